@@ -1,0 +1,60 @@
+// prettier-ignore
+export const MOVE_IDS = [
+  // Warm-up and mobility
+  'march', 'arm-circles', 'shoulder-rolls', 'hip-circles', 'standing-side-reach', 'leg-swing', 'roll-down',
+  // Legs and glutes
+  'squat', 'sit-to-stand', 'sumo-squat', 'reverse-lunge', 'side-lunge', 'curtsy-lunge', 'split-squat',
+  'good-morning', 'single-leg-deadlift', 'calf-raise', 'wall-sit', 'glute-bridge', 'single-leg-bridge',
+  'donkey-kick', 'fire-hydrant', 'clamshell', 'side-lying-leg-lift',
+  // Arms and back
+  'push-up', 'knee-push-up', 'wall-push-up', 'pike-push-up', 'chair-dip', 'superman', 'standing-w-pull',
+  // Core
+  'forearm-plank', 'plank-shoulder-tap', 'side-plank', 'bird-dog', 'dead-bug', 'crunch', 'bicycle-crunch',
+  'leg-lower', 'heel-slide', 'standing-knee-to-elbow', 'standing-pelvic-tilt',
+  // Cardio
+  'jumping-jack', 'step-jack', 'high-knees', 'butt-kicks', 'squat-jump', 'skater', 'mountain-climber', 'burpee',
+  // Dance
+  'step-touch', 'hamstring-curl-step', 'mambo-step', 'disco-point', 'heel-dig',
+  // Kickboxing
+  'jab-cross', 'hook', 'uppercut', 'front-kick', 'side-kick', 'knee-strike',
+  // Barre
+  'plie', 'releve-plie', 'arabesque-lift', 'standing-side-leg-lift',
+  // Dumbbells
+  'biceps-curl', 'shoulder-press', 'lateral-raise', 'bent-over-row', 'triceps-kickback', 'romanian-deadlift',
+  'goblet-squat', 'thruster', 'floor-press',
+  // Resistance band and kettlebell
+  'band-pull-apart', 'band-side-step', 'kettlebell-swing',
+  // Yoga
+  'cat-cow', 'childs-pose', 'downward-dog', 'cobra', 'warrior-two', 'triangle', 'tree', 'chair-pose', 'low-lunge',
+  // Stretching and breath
+  'hamstring-stretch', 'quad-stretch', 'calf-stretch', 'chest-opener', 'knees-to-chest', 'butterfly',
+  'seated-side-bend', 'neck-stretch', 'seated-breathing', 'sun-breath',
+] as const;
+
+export type MoveId = (typeof MOVE_IDS)[number];
+
+/** Done on the right side, then the left. Every other move is symmetrical or alternates within its loop. */
+// prettier-ignore
+export const ONE_SIDED_MOVE_IDS: readonly MoveId[] = [
+  'leg-swing', 'reverse-lunge', 'split-squat', 'single-leg-deadlift', 'single-leg-bridge', 'donkey-kick',
+  'fire-hydrant', 'clamshell', 'side-lying-leg-lift', 'side-plank', 'jab-cross', 'side-kick', 'knee-strike',
+  'arabesque-lift', 'standing-side-leg-lift', 'warrior-two', 'triangle', 'tree', 'low-lunge',
+  'hamstring-stretch', 'quad-stretch', 'calf-stretch',
+];
+
+/** Also drawn with a pregnant figure. Workouts of the `pregnancy` style use only these. */
+// prettier-ignore
+export const PREGNANT_FIGURE_MOVE_IDS: readonly MoveId[] = [
+  'march', 'shoulder-rolls', 'hip-circles', 'standing-side-reach', 'sit-to-stand', 'sumo-squat', 'calf-raise',
+  'clamshell', 'wall-push-up', 'standing-w-pull', 'bird-dog', 'standing-pelvic-tilt', 'step-touch', 'heel-dig',
+  'standing-side-leg-lift', 'biceps-curl', 'lateral-raise', 'cat-cow', 'warrior-two', 'calf-stretch',
+  'chest-opener', 'butterfly', 'seated-side-bend', 'seated-breathing',
+];
+
+/** Also drawn at half speed from two camera angles. */
+// prettier-ignore
+export const MASTER_CLASS_MOVE_IDS: readonly MoveId[] = [
+  'squat', 'reverse-lunge', 'glute-bridge', 'push-up', 'forearm-plank', 'bird-dog', 'dead-bug',
+  'romanian-deadlift', 'bent-over-row', 'shoulder-press', 'downward-dog', 'plie', 'jab-cross',
+  'kettlebell-swing',
+];

@@ -1,0 +1,209 @@
+import { z } from 'zod/v3';
+
+import {
+  ALLERGENS,
+  BADGE_RULES,
+  BODY_AREAS,
+  EQUIPMENT,
+  GOALS,
+  HABIT_CATEGORIES,
+  LEVELS,
+  MEDITATION_THEMES,
+  PLACES,
+  PREGNANCY_STATUSES,
+  RECIPE_CATEGORIES,
+  RECIPE_DIETS,
+  SAFETY_TAGS,
+  WORKOUT_STYLES,
+} from './vocabulary';
+
+const id = z
+  .string()
+  .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Expected a kebab-case id')
+  .max(64);
+const text = z.string().trim().min(1);
+const mediaId = text;
+const positiveInteger = z.number().int().positive();
+
+export const moveSchema = z.object({
+  id,
+  name: text,
+  level: z.enum(LEVELS),
+  bodyAreas: z.enum(BODY_AREAS).array().min(1),
+  equipment: z.enum(EQUIPMENT).array(),
+  safetyTags: z.enum(SAFETY_TAGS).array(),
+  setupSteps: text.array().min(1),
+  cues: text.array().min(1),
+  commonMistake: text,
+  /** `moveId` is set when the easier option is another illustrated move. */
+  easierOption: z.object({ text, moveId: id.optional() }),
+  gifId: mediaId,
+  posterId: mediaId,
+  loopId: mediaId,
+  masterClassId: id.optional(),
+});
+
+export const workoutSchema = z.object({
+  id,
+  title: text,
+  description: text,
+  style: z.enum(WORKOUT_STYLES),
+  level: z.enum(LEVELS),
+  bodyAreas: z.enum(BODY_AREAS).array().min(1),
+  equipment: z.enum(EQUIPMENT).array(),
+  places: z.enum(PLACES).array().min(1),
+  minutes: positiveInteger.max(90),
+  format: z.enum(['video', 'gif']),
+  /** One MP4 for the `video` format; the distinct GIFs for the `gif` format. */
+  mediaIds: mediaId.array().min(1),
+  posterId: mediaId,
+  isMasterClass: z.boolean(),
+  pregnancySafe: z.boolean(),
+  /** Low enough in load for a member who has not had her postnatal check. */
+  isGentle: z.boolean(),
+  publishedAt: z.string().datetime(),
+});
+
+export const exerciseSchema = z
+  .object({
+    id,
+    workoutId: id,
+    order: positiveInteger,
+    name: text,
+    moveId: id,
+    section: z.enum(['warmUp', 'main', 'coolDown']),
+    /** Pictures show the right side; the player mirrors the GIF for `left`. */
+    side: z.enum(['left', 'right']).optional(),
+    gifId: mediaId,
+    posterId: mediaId,
+    reps: positiveInteger.optional(),
+    secondsPerRep: z.number().positive().optional(),
+    seconds: positiveInteger.optional(),
+    restSeconds: z.number().int().nonnegative(),
+    /** Teaching text for a master class chapter, shown and spoken instead of the move's cues. */
+    caption: text.optional(),
+  })
+  .refine((exercise) => (exercise.reps === undefined) !== (exercise.seconds === undefined), {
+    path: ['seconds'],
+    message: 'Expected exactly one of reps and seconds',
+  })
+  .refine((exercise) => (exercise.reps === undefined) === (exercise.secondsPerRep === undefined), {
+    path: ['secondsPerRep'],
+    message: 'Expected secondsPerRep exactly when reps is set',
+  });
+
+const workoutTemplateSchema = z.object({
+  type: z.literal('workout'),
+  /** In order of preference. */
+  styles: z.enum(WORKOUT_STYLES).array().min(1),
+  bodyArea: z.enum(BODY_AREAS),
+  /** Target length as a fraction of the member's `minutesPerDay`. It grows week by week. */
+  minutesRatio: z.number().min(0.3).max(1),
+});
+
+const meditationTemplateSchema = z.object({
+  type: z.literal('meditation'),
+  theme: z.enum(MEDITATION_THEMES),
+});
+
+export const programSchema = z.object({
+  id,
+  title: text,
+  description: text,
+  weeks: z.number().int().min(4).max(12),
+  level: z.enum(LEVELS),
+  goals: z.enum(GOALS).array().min(1),
+  pregnancyStatus: z.enum(PREGNANCY_STATUSES),
+  places: z.enum(PLACES).array().min(1),
+  /** The daily minutes that the program is designed around; the last criterion of assignment. */
+  typicalMinutes: positiveInteger,
+  /** A member starts on the first two and is offered the others in order. */
+  habitIds: id.array().min(3),
+  /** Meals and habits are scheduled every day, so they have no template. */
+  days: z
+    .object({
+      week: positiveInteger,
+      day: positiveInteger.max(7),
+      items: z.discriminatedUnion('type', [workoutTemplateSchema, meditationTemplateSchema]).array(),
+    })
+    .array(),
+});
+
+export const recipeSchema = z.object({
+  id,
+  title: text,
+  description: text,
+  category: z.enum(RECIPE_CATEGORIES),
+  diets: z.enum(RECIPE_DIETS).array(),
+  allergens: z.enum(ALLERGENS).array(),
+  pregnancySafe: z.boolean(),
+  servings: positiveInteger,
+  prepMinutes: positiveInteger,
+  /** Quantities make `servings` servings. `unit` is empty for counted items. */
+  ingredients: z.object({ name: text, qty: z.number().positive(), unit: z.string() }).array().min(1),
+  steps: text.array().min(1),
+  /** Energy and macros are per serving. */
+  kcal: positiveInteger,
+  proteinG: z.number().nonnegative(),
+  carbsG: z.number().nonnegative(),
+  fatG: z.number().nonnegative(),
+});
+
+export const tipSchema = z.object({ id, text });
+
+export const meditationSchema = z.object({
+  id,
+  title: text,
+  description: text,
+  theme: z.enum(MEDITATION_THEMES),
+  minutes: positiveInteger,
+  audioId: mediaId,
+  /** One sentence per entry, in time order. */
+  guidance: z.object({ atSeconds: z.number().int().nonnegative(), text }).array().min(1),
+});
+
+export const habitSchema = z.object({
+  id,
+  title: text.max(60),
+  category: z.enum(HABIT_CATEGORIES),
+  reason: text,
+  twoMinuteVersion: text,
+  /** Example endings of "After I …" and "I will …". */
+  exampleCue: text,
+  exampleRoutine: text,
+});
+
+export const badgeSchema = z.object({
+  id,
+  name: text,
+  rule: z.enum(BADGE_RULES),
+  /** A percentage for `habitStrength`; a count for every other rule. */
+  threshold: positiveInteger,
+  criteria: text,
+  /** Inline, so that a badge earned offline can be drawn. */
+  artworkSvg: text,
+});
+
+export const catalogContentSchema = z.object({
+  moves: moveSchema.array(),
+  workouts: workoutSchema.array(),
+  exercises: exerciseSchema.array(),
+  programs: programSchema.array(),
+  recipes: recipeSchema.array(),
+  tips: tipSchema.array(),
+  meditations: meditationSchema.array(),
+  habits: habitSchema.array(),
+  badges: badgeSchema.array(),
+});
+
+export type Move = z.infer<typeof moveSchema>;
+export type Workout = z.infer<typeof workoutSchema>;
+export type Exercise = z.infer<typeof exerciseSchema>;
+export type WorkoutTemplate = z.infer<typeof workoutTemplateSchema>;
+export type Program = z.infer<typeof programSchema>;
+export type Recipe = z.infer<typeof recipeSchema>;
+export type Tip = z.infer<typeof tipSchema>;
+export type Meditation = z.infer<typeof meditationSchema>;
+export type Habit = z.infer<typeof habitSchema>;
+export type Badge = z.infer<typeof badgeSchema>;
+export type CatalogContent = z.infer<typeof catalogContentSchema>;

@@ -1,0 +1,96 @@
+export const GOALS = ['loseWeight', 'buildMuscle', 'endurance', 'flexibility', 'stress'] as const;
+export type Goal = (typeof GOALS)[number];
+
+/** Ordered from easiest to hardest. */
+export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
+export type Level = (typeof LEVELS)[number];
+
+export const PLACES = ['home', 'gym', 'travel'] as const;
+export type Place = (typeof PLACES)[number];
+
+/** A mat, a wall and a chair are assumed to be available and are not equipment. */
+export const EQUIPMENT = ['dumbbells', 'resistanceBand', 'kettlebell'] as const;
+export type Equipment = (typeof EQUIPMENT)[number];
+
+export const BODY_AREAS = ['fullBody', 'back', 'abs', 'glutes', 'arms', 'legs'] as const;
+export type BodyArea = (typeof BODY_AREAS)[number];
+
+export const WORKOUT_STYLES = [
+  'toning',
+  'sculpting',
+  'yoga',
+  'pregnancy',
+  'postnatal',
+  'barre',
+  'meditation',
+  'strength',
+  'danceCardio',
+  'kickboxing',
+  'dumbbell',
+  'hiit',
+  'tabata',
+  'stretching',
+] as const;
+export type WorkoutStyle = (typeof WORKOUT_STYLES)[number];
+
+/** A move with any of these tags makes its workout unsafe in pregnancy. */
+export const SAFETY_TAGS = [
+  'supine',
+  'prone',
+  'jump',
+  'crunch',
+  'fullPlank',
+  'deepTwist',
+  'fallRisk',
+] as const;
+export type SafetyTag = (typeof SAFETY_TAGS)[number];
+
+export const PREGNANCY_STATUSES = ['none', 'pregnant', 'postnatal'] as const;
+export type PregnancyStatus = (typeof PREGNANCY_STATUSES)[number];
+
+export const RECIPE_DIETS = ['vegetarian', 'vegan', 'highProtein', 'glutenFree'] as const;
+export type RecipeDiet = (typeof RECIPE_DIETS)[number];
+
+export const DIETS = ['none', ...RECIPE_DIETS] as const;
+export type Diet = (typeof DIETS)[number];
+
+export const MEAL_SLOTS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
+export type MealSlot = (typeof MEAL_SLOTS)[number];
+
+export const RECIPE_CATEGORIES = ['breakfast', 'lunch', 'dinner', 'snack', 'smoothie', 'dessert'] as const;
+export type RecipeCategory = (typeof RECIPE_CATEGORIES)[number];
+
+export const ALLERGENS = [
+  'gluten',
+  'milk',
+  'egg',
+  'fish',
+  'shellfish',
+  'peanut',
+  'treeNut',
+  'soy',
+  'sesame',
+  'mustard',
+  'celery',
+  'sulphite',
+] as const;
+export type Allergen = (typeof ALLERGENS)[number];
+
+export const MEDITATION_THEMES = ['selfLove', 'calm', 'creativity', 'gratitude', 'sleep'] as const;
+export type MeditationTheme = (typeof MEDITATION_THEMES)[number];
+
+export const HABIT_CATEGORIES = ['movement', 'food', 'sleep', 'stress', 'selfCare'] as const;
+export type HabitCategory = (typeof HABIT_CATEGORIES)[number];
+
+export const BADGE_RULES = [
+  'workouts',
+  'streak',
+  'minutes',
+  'variety',
+  'habitStrength',
+  'meditations',
+  'meals',
+  'programs',
+  'comebacks',
+] as const;
+export type BadgeRule = (typeof BADGE_RULES)[number];
