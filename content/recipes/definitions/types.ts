@@ -1,0 +1,18 @@
+import type { IngredientId } from '../ingredients';
+import type { Unit } from '../ingredients/types';
+
+export type IngredientLine = [quantity: number, unit: Unit, ingredientId: IngredientId];
+
+/** The authored part of a recipe. `buildRecipe` derives the macros, diets, allergens and pregnancy flag. */
+export interface RecipeDefinition {
+  /** Meal plans and favourites store this id, so it must not change after publication. */
+  id: string;
+  title: string;
+  description: string;
+  servings: number;
+  /** Active plus cooking time. Unattended chilling or freezing is excluded and stated in the steps. */
+  prepMinutes: number;
+  /** Water, and salt and pepper added to taste, appear only in the steps. */
+  ingredients: IngredientLine[];
+  steps: string[];
+}

@@ -1,0 +1,50 @@
+import type { Ingredient } from './types';
+
+export const VEGETABLES = {
+  broccoli: { name: 'broccoli florets', stepKeyword: 'broccoli', usdaId: '11090', origin: 'nonAnimal' },
+  carrot: {
+    name: 'carrot',
+    pluralName: 'carrots',
+    stepKeyword: 'carrot',
+    usdaId: '11124',
+    gramsPerUnit: { each: 72 },
+    origin: 'nonAnimal',
+  },
+  cherryTomatoes: { name: 'cherry tomatoes', stepKeyword: 'tomato', usdaId: '11529', origin: 'nonAnimal' },
+  garlic: {
+    name: 'garlic clove',
+    pluralName: 'garlic cloves',
+    stepKeyword: 'garlic',
+    usdaId: '11215',
+    gramsPerUnit: { each: 3 },
+    origin: 'nonAnimal',
+  },
+  ginger: { name: 'fresh ginger', stepKeyword: 'ginger', usdaId: '11216', origin: 'nonAnimal' },
+  newPotatoes: { name: 'new potatoes', stepKeyword: 'potato', usdaId: '11352', origin: 'nonAnimal' },
+  onion: {
+    name: 'onion',
+    pluralName: 'onions',
+    stepKeyword: 'onion',
+    usdaId: '11282',
+    gramsPerUnit: { each: 110 },
+    origin: 'nonAnimal',
+  },
+  redCabbage: { name: 'red cabbage', stepKeyword: 'cabbage', usdaId: '11112', origin: 'nonAnimal' },
+  redOnion: {
+    name: 'red onion',
+    pluralName: 'red onions',
+    stepKeyword: 'onion',
+    usdaId: '11282',
+    gramsPerUnit: { each: 110 },
+    origin: 'nonAnimal',
+  },
+  spinach: { name: 'baby spinach', stepKeyword: 'spinach', usdaId: '11457', origin: 'nonAnimal' },
+  springOnion: {
+    name: 'spring onion',
+    pluralName: 'spring onions',
+    stepKeyword: 'spring onion',
+    usdaId: '11291',
+    gramsPerUnit: { each: 15 },
+    origin: 'nonAnimal',
+  },
+} satisfies Record<string, Ingredient>;
