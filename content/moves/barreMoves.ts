@@ -1,0 +1,55 @@
+import type { MoveDefinitions } from './types';
+
+export const barreMoves = {
+  plie: {
+    name: 'Plié',
+    level: 'beginner',
+    bodyAreas: ['legs', 'glutes'],
+    equipment: [],
+    safetyTags: [],
+    setupSteps: [
+      'Stand tall and turn your legs out from the hips.',
+      'Point your toes the same way as your knees.',
+    ],
+    cues: ['Bend your knees out over your toes.', 'Stay tall and draw your inner thighs together to rise.'],
+    commonMistake: 'Forcing the turn-out from the feet, so that the knees roll in.',
+    easierOption: { text: 'Hold a chair and bend only a little.' },
+  },
+  'releve-plie': {
+    name: 'Plié in relevé',
+    level: 'intermediate',
+    bodyAreas: ['legs', 'glutes'],
+    equipment: [],
+    safetyTags: [],
+    setupSteps: [
+      'Hold the back of a sturdy chair and turn your legs out.',
+      'Rise onto the balls of your feet.',
+    ],
+    cues: ['Keep your heels high as you bend.', 'Stack your shoulders over your hips.'],
+    commonMistake: 'Letting the ankles roll outwards.',
+    easierOption: { text: 'Keep your heels on the floor.', moveId: 'plie' },
+  },
+  'arabesque-lift': {
+    name: 'Arabesque lift',
+    level: 'beginner',
+    bodyAreas: ['glutes', 'back'],
+    equipment: [],
+    safetyTags: [],
+    setupSteps: ['Hold the back of a sturdy chair and lean forward a little.', 'Point one foot behind you.'],
+    cues: ['Lift your long leg from the glute.', 'Keep your hips square.'],
+    commonMistake: 'Arching the lower back to lift higher.',
+    easierOption: { text: 'Lift your toes just clear of the floor.' },
+  },
+  'standing-side-leg-lift': {
+    name: 'Standing side leg lift',
+    level: 'beginner',
+    bodyAreas: ['glutes', 'legs'],
+    equipment: [],
+    safetyTags: [],
+    isLowLoad: true,
+    setupSteps: ['Hold the back of a sturdy chair.', 'Shift your weight onto one leg and soften that knee.'],
+    cues: ['Lift your free leg out to the side.', 'Stay upright and lower it slowly.'],
+    commonMistake: 'Leaning away to lift the leg higher.',
+    easierOption: { text: 'Tap your toes out along the floor, and stop if your pelvis aches.' },
+  },
+} satisfies Partial<MoveDefinitions>;

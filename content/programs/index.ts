@@ -1,0 +1,16 @@
+import type { Program } from '@/domain/catalog/schema';
+
+import { advancedPrograms } from './advancedPrograms';
+import { beginnerPrograms } from './beginnerPrograms';
+import { buildProgram } from './buildProgram';
+import { intermediatePrograms } from './intermediatePrograms';
+import { postnatalPrograms } from './postnatalPrograms';
+import { pregnancyPrograms } from './pregnancyPrograms';
+
+export const programs: Program[] = [
+  ...beginnerPrograms,
+  ...intermediatePrograms,
+  ...advancedPrograms,
+  ...pregnancyPrograms,
+  ...postnatalPrograms,
+].map(buildProgram);
