@@ -1,0 +1,93 @@
+import { CORAL, CREAM, GOLD, ORANGE, PINK, PLUM, SAND, SKY } from '../colors';
+import { drawPath, drawRect, drawSparkle, drawStroke, rotateElements } from '../svg';
+import type { BadgeDefinition } from '../types';
+
+export const workoutBadges: BadgeDefinition[] = [
+  {
+    id: 'first-workout',
+    name: 'First workout',
+    threshold: 1,
+    criteria: 'Finish your first workout.',
+    // A running shoe.
+    illustration: [
+      rotateElements(-14, [
+        drawPath('M24 57L25 37Q26 33 29 35Q36 43 42 33Q44 31 46 34Q53 46 66 48Q74 50 74 57Z', CREAM),
+        drawPath('M24 57L24.6 45Q34 47 35 57ZM61 57Q61 51 66 48Q74 50 74 57Z', PINK),
+        drawRect(22, 55, 54, 8, 4, GOLD),
+        drawStroke('M48 39L44 42M52 43L48 46M57 46L53 49', PLUM, 2),
+        drawStroke('M28 69H44M50 69H55', PINK, 2.5),
+      ]),
+      drawSparkle(63, 30, 6, GOLD),
+    ],
+  },
+  {
+    id: 'workouts-5',
+    name: 'Warmed up',
+    threshold: 5,
+    criteria: 'Finish 5 workouts.',
+    // A water bottle.
+    illustration: [
+      rotateElements(12, [
+        drawStroke('M44 27V24Q44 20 48 20T52 24V27', CREAM, 2.5),
+        drawRect(41, 26, 14, 8, 2, GOLD),
+        drawRect(36, 33, 24, 42, 7, CREAM),
+        drawPath('M39 50Q43 46 48 49T57 47V68Q57 72 53 72H43Q39 72 39 68Z', SKY),
+        drawStroke('M43 56H47M43 61H47M43 66H47', PLUM, 1.5),
+      ]),
+      drawPath('M27 38Q32 45 32 48A5 5 0 0 1 22 48Q22 45 27 38Z', SKY),
+      drawSparkle(70, 54, 5.5, GOLD),
+    ],
+  },
+  {
+    id: 'workouts-15',
+    name: 'Getting stronger',
+    threshold: 15,
+    criteria: 'Finish 15 workouts.',
+    // A dumbbell.
+    illustration: [
+      rotateElements(-30, [
+        drawRect(19, 45, 58, 6, 3, CREAM),
+        drawRect(23, 38, 8, 20, 3, ORANGE),
+        drawRect(65, 38, 8, 20, 3, ORANGE),
+        drawRect(29, 33, 9, 30, 3.5, GOLD),
+        drawRect(58, 33, 9, 30, 3.5, GOLD),
+        drawRect(42, 44, 12, 8, 2, PLUM),
+      ]),
+      drawSparkle(39, 28, 6, CREAM),
+      drawSparkle(58, 68, 4.5, PINK),
+    ],
+  },
+  {
+    id: 'workouts-30',
+    name: 'Thirty strong',
+    threshold: 30,
+    criteria: 'Finish 30 workouts.',
+    // A kettlebell with a heart.
+    illustration: [
+      drawStroke('M38 44L35 33Q34 24 42 24H54Q62 24 61 33L58 44', GOLD, 6),
+      drawPath('M38 72A19.5 19.5 0 1 1 58 72Z', CREAM),
+      drawPath('M58 72H51Q67 60 59 39.2A19.5 19.5 0 0 1 58 72Z', SAND),
+      drawPath('M47 64C33 55 41 45 47 52C53 45 61 55 47 64Z', CORAL),
+      drawSparkle(23, 44, 4.5, GOLD),
+      drawSparkle(73, 42, 4, PINK),
+    ],
+  },
+  {
+    id: 'workouts-100',
+    name: 'The hundred club',
+    threshold: 100,
+    criteria: 'Finish 100 workouts.',
+    // A trophy.
+    illustration: [
+      drawStroke('M35 32H26Q25 46 38 48M61 32H70Q71 46 58 48', ORANGE, 3.5),
+      drawRect(44.5, 53, 7, 13, 1, ORANGE),
+      drawPath('M33 26H63V39Q63 56 48 57Q33 56 33 39Z', GOLD),
+      drawRect(31, 24, 34, 4, 2, CREAM),
+      drawRect(35, 64, 26, 9, 2.5, CREAM),
+      drawRect(42, 67, 12, 3, 1.5, PLUM),
+      drawPath('M48 33L50.4 38.2L56 38.8L51.8 42.6L53 48L48 45.3L43 48L44.2 42.6L40 38.8L45.6 38.2Z', CORAL),
+      drawSparkle(27, 58, 4.5, CREAM),
+      drawSparkle(69, 58, 4.5, CREAM),
+    ],
+  },
+];
