@@ -1,0 +1,98 @@
+import type { Catalog } from '../catalog/catalog';
+import { DAY_MS, getLocalDate } from '../dates';
+import type { Member } from '../member/types';
+import { awardBadges } from '../rewards/badges';
+import { extendSchedule } from '../schedule/dayPlan';
+import { getEnrollmentState } from '../schedule/enrollment';
+import { getLatestOpenedDate } from '../schedule/horizon';
+import type { ActionHandler, Actor } from './context';
+import { markBadgesAnnounced } from './handlers/badges';
+import { adoptHabit, dropHabit } from './handlers/habits';
+import {
+  correctLogMinutes,
+  finishMeditation,
+  finishWorkout,
+  logActivity,
+  rateEffort,
+  removeLog,
+} from './handlers/logs';
+import { completeOnboarding, createMember } from './handlers/onboarding';
+import { openDay, updateProfile } from './handlers/profile';
+import { answerEffortOffer, setPaused, startProgram } from './handlers/program';
+import { tickHabit, tickMeal, tickMeditation, tickWorkout } from './handlers/ticks';
+import { importWatchRecord } from './handlers/watch';
+import { moveWorkout, swapWorkout } from './handlers/workoutChanges';
+import { ActionRefusedError, refuseUnless, type Refusal } from './refusal';
+import type { Action, ActionType } from './schema';
+import { createStamp } from './stamp';
+
+const HANDLERS: { [Type in ActionType]: ActionHandler<Type> } = {
+  completeOnboarding,
+  updateProfile,
+  openDay,
+  tickHabit,
+  tickMeditation,
+  tickMeal,
+  tickWorkout,
+  finishWorkout,
+  finishMeditation,
+  logActivity,
+  importWatchRecord,
+  correctLogMinutes,
+  rateEffort,
+  removeLog,
+  startProgram,
+  setPaused,
+  swapWorkout,
+  moveWorkout,
+  answerEffortOffer,
+  adoptHabit,
+  dropHabit,
+  markBadgesAnnounced,
+};
+
+export interface ActionEnvironment {
+  catalog: Catalog;
+  actor: Actor;
+  /** The server's own times, which bound how far a device's clock is trusted. The phone has none. */
+  serverTimes?: { now: number; accountCreatedAt: number };
+}
+
+/** Applies one action, on the phone and on the server alike. Throws `ActionRefusedError` if it is refused. */
+export function applyAction(member: Member | null, action: Action, environment: ActionEnvironment): Member {
+  const { catalog, actor, serverTimes } = environment;
+  if (serverTimes) {
+    refuseUnless(action.at <= serverTimes.now + DAY_MS, 'clockAhead');
+    refuseUnless(action.at >= serverTimes.accountCreatedAt - DAY_MS, 'beforeJoining');
+  }
+  const context = { catalog, actor, today: getLocalDate(action), stamp: createStamp(action) };
+  const current = member ?? (action.type === 'completeOnboarding' ? createMember(action, context) : null);
+  refuseUnless(current, 'notOnboarded');
+
+  // TypeScript cannot correlate `action` with the handler that its `type` selects.
+  const handleAction = HANDLERS[action.type] as ActionHandler<ActionType>;
+  const updated = handleAction(extendSchedule(current, context.today, catalog), action, context);
+
+  const state = getEnrollmentState(updated.summary, getLatestOpenedDate(updated.summary));
+  const summary = { ...updated.summary, enrollment: { ...updated.summary.enrollment, state } };
+  return { ...updated, summary: awardBadges(summary, catalog, action.at) };
+}
+
+/** Applies `actions` in order. A refused action is reported and blocks no other. */
+export function applyActions(
+  initialMember: Member | null,
+  actions: Action[],
+  environment: ActionEnvironment,
+): { member: Member | null; refusals: Refusal[] } {
+  let member = initialMember;
+  const refusals: Refusal[] = [];
+  for (const action of actions) {
+    try {
+      member = applyAction(member, action, environment);
+    } catch (error) {
+      if (!(error instanceof ActionRefusedError)) throw error;
+      refusals.push({ actionId: action.id, reason: error.reason });
+    }
+  }
+  return { member, refusals };
+}

@@ -1,0 +1,32 @@
+import { addDays, countDaysBetween, getLocalDate, type DateKey } from '../dates';
+import { MAX_BACKDATE_DAYS, SCHEDULE_HORIZON_DAYS } from '../limits';
+import type { Summary } from '../member/types';
+import { refuseUnless } from './refusal';
+
+function isWithinBackdateLimit(date: DateKey, today: DateKey): boolean {
+  return date >= addDays(today, -MAX_BACKDATE_DAYS);
+}
+
+export function isLoggableDate(summary: Summary, date: DateKey, today: DateKey): boolean {
+  return date <= today && date >= summary.joinedDate && isWithinBackdateLimit(date, today);
+}
+
+export function isPlannableDate(date: DateKey, today: DateKey): boolean {
+  return date >= today && date <= addDays(today, SCHEDULE_HORIZON_DAYS);
+}
+
+export function assertElapsedDate(summary: Summary, date: DateKey, today: DateKey): void {
+  refuseUnless(date <= today, 'futureDate');
+  refuseUnless(date >= summary.joinedDate, 'beforeJoining');
+}
+
+export function assertLoggableDate(summary: Summary, date: DateKey, today: DateKey): void {
+  assertElapsedDate(summary, date, today);
+  refuseUnless(isWithinBackdateLimit(date, today), 'dateTooOld');
+}
+
+/** Refuses unless `startedAt` falls on `date` in some time zone. */
+export function assertStartMatchesDate(startedAt: number, date: DateKey): void {
+  const utcDate = getLocalDate({ at: startedAt, utcOffsetMinutes: 0 });
+  refuseUnless(Math.abs(countDaysBetween(utcDate, date)) <= 1, 'invalidAction');
+}

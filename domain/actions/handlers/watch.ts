@@ -1,0 +1,38 @@
+import { updateFacts } from '../../activity/saveDay';
+import { listDaysAround, saveDayWithLogs } from '../../activity/workoutLogs';
+import { findById, removeById, upsertById } from '../../collections';
+import { DAY_MS } from '../../dates';
+import { getDay } from '../../schedule/dayPlan';
+import type { ActionHandler } from '../context';
+import { assertElapsedDate, assertStartMatchesDate } from '../dateRules';
+import { refuseUnless } from '../refusal';
+import { isNewerStamp } from '../stamp';
+
+/** Watches sync late, so a record is accepted however old it is, back to the date she joined. */
+export const importWatchRecord: ActionHandler<'importWatchRecord'> = (member, action, context) => {
+  const { recordId, title, startedAt, endedAt } = action;
+  refuseUnless(endedAt > startedAt && endedAt - startedAt <= DAY_MS, 'invalidAction');
+  assertStartMatchesDate(startedAt, action.date);
+
+  // Read again in another time zone, the same record can arrive with an adjacent date.
+  const nearbyDays = listDaysAround(member, action.previousDate ?? action.date, 1);
+  if (nearbyDays.some((day) => day.facts.removedLogIds.includes(recordId))) return member;
+  const storedDay = nearbyDays.find((day) => findById(day.facts.watchRecords, recordId));
+  const storedRecord = storedDay && findById(storedDay.facts.watchRecords, recordId);
+  if (!isNewerStamp(context.stamp, storedRecord?.stamp)) return member;
+
+  const keepsStoredDate = storedDay && storedRecord?.startedAt === startedAt;
+  if (!keepsStoredDate) assertElapsedDate(member.summary, action.date, context.today);
+  const withoutRecord = storedDay
+    ? saveDayWithLogs(
+        member,
+        updateFacts(storedDay, { watchRecords: removeById(storedDay.facts.watchRecords, recordId) }),
+      )
+    : member;
+  const day = getDay(withoutRecord, keepsStoredDate ? storedDay.date : action.date, context.catalog);
+  const record = { id: recordId, title, startedAt, endedAt, stamp: context.stamp };
+  return saveDayWithLogs(
+    withoutRecord,
+    updateFacts(day, { watchRecords: upsertById(day.facts.watchRecords, record) }),
+  );
+};

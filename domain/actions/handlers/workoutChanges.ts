@@ -1,0 +1,86 @@
+import { saveDay } from '../../activity/saveDay';
+import { findById, removeById, upsertById } from '../../collections';
+import type { DateKey } from '../../dates';
+import type { Member, ScheduleItem } from '../../member/types';
+import { getDay } from '../../schedule/dayPlan';
+import { isEnrollmentItem, isPausedOn } from '../../schedule/enrollment';
+import { createWorkoutItem, sortItems } from '../../schedule/items';
+import { isWorkoutSafe } from '../../schedule/suitability';
+import type { ActionContext, ActionHandler } from '../context';
+import { isLoggableDate, isPlannableDate } from '../dateRules';
+import { refuseUnless } from '../refusal';
+import { isNewerStamp } from '../stamp';
+
+function isSuperseded(member: Member, itemId: string, context: ActionContext): boolean {
+  return !isNewerStamp(context.stamp, findById(member.summary.enrollment.overrides, itemId)?.stamp);
+}
+
+function getUnfinishedWorkout(items: ScheduleItem[], itemId: string): ScheduleItem {
+  const item = findById(items, itemId);
+  refuseUnless(item?.type === 'workout', 'itemNotFound');
+  refuseUnless(!item.done, 'itemAlreadyDone');
+  return item;
+}
+
+function createChosenItem(
+  member: Member,
+  itemId: string,
+  workoutId: string,
+  context: ActionContext,
+): ScheduleItem {
+  const workout = context.catalog.workouts.find(workoutId);
+  refuseUnless(workout, 'unknownContent');
+  refuseUnless(isWorkoutSafe(workout, member.summary.profile), 'unsafeWorkout');
+  return createWorkoutItem(itemId, workout, context.actor);
+}
+
+/** Puts `item` on `date` and records the override that keeps it there through later replans. */
+function scheduleItem(
+  member: Member,
+  item: ScheduleItem,
+  { date, isMoved }: { date: DateKey; isMoved: boolean },
+  { actor, catalog, stamp }: ActionContext,
+): Member {
+  const day = getDay(member, date, catalog);
+  const { enrollment } = member.summary;
+  const override = {
+    id: item.id,
+    stamp,
+    workoutId: item.refId,
+    date: isMoved ? date : null,
+    plannedBy: item.plannedBy,
+  };
+  const summary = {
+    ...member.summary,
+    enrollment: {
+      ...enrollment,
+      overrides: upsertById(enrollment.overrides, override),
+      adjustedByCoach: enrollment.adjustedByCoach || actor === 'coach',
+    },
+  };
+  return saveDay({ ...member, summary }, { ...day, items: sortItems(upsertById(day.items, item)) });
+}
+
+export const swapWorkout: ActionHandler<'swapWorkout'> = (member, { date, itemId, workoutId }, context) => {
+  if (isSuperseded(member, itemId, context)) return member;
+  refuseUnless(isPlannableDate(date, context.today), 'dateNotPlannable');
+  const { id } = getUnfinishedWorkout(getDay(member, date, context.catalog).items, itemId);
+  const isMoved = Boolean(findById(member.summary.enrollment.overrides, id)?.date);
+  return scheduleItem(member, createChosenItem(member, id, workoutId, context), { date, isMoved }, context);
+};
+
+export const moveWorkout: ActionHandler<'moveWorkout'> = (member, { date, itemId, toDate }, context) => {
+  const { summary } = member;
+  const { today } = context;
+  if (isSuperseded(member, itemId, context)) return member;
+  refuseUnless(isEnrollmentItem(summary.enrollment, itemId), 'itemNotFound');
+  refuseUnless(isLoggableDate(summary, date, today) || isPlannableDate(date, today), 'dateNotPlannable');
+  refuseUnless(isPlannableDate(toDate, today) && !isPausedOn(summary, toDate), 'dateNotPlannable');
+
+  const fromDay = getDay(member, date, context.catalog);
+  const storedItem = getUnfinishedWorkout(fromDay.items, itemId);
+  const item = createChosenItem(member, itemId, storedItem.refId, context);
+  const plannedBy = storedItem.plannedBy === 'coach' ? 'coach' : item.plannedBy;
+  const withoutItem = saveDay(member, { ...fromDay, items: removeById(fromDay.items, itemId) });
+  return scheduleItem(withoutItem, { ...item, plannedBy }, { date: toDate, isMoved: true }, context);
+};

@@ -1,0 +1,35 @@
+export type RefusalReason =
+  | 'invalidAction'
+  | 'clockAhead'
+  | 'notOnboarded'
+  | 'futureDate'
+  | 'dateTooOld'
+  | 'beforeJoining'
+  | 'dateNotPlannable'
+  | 'unknownContent'
+  | 'itemNotFound'
+  | 'itemAlreadyDone'
+  | 'unsafeWorkout'
+  | 'unsuitableProgram'
+  | 'unsuitableRecipe'
+  | 'tooManyHabits'
+  | 'limitReached';
+
+export interface Refusal {
+  actionId: string;
+  reason: RefusalReason;
+}
+
+/** Thrown by an action handler. The action has no effect and blocks no other. */
+export class ActionRefusedError extends Error {
+  reason: RefusalReason;
+
+  constructor(reason: RefusalReason) {
+    super(`Action refused with reason ${reason}`);
+    this.reason = reason;
+  }
+}
+
+export function refuseUnless(condition: unknown, reason: RefusalReason): asserts condition {
+  if (!condition) throw new ActionRefusedError(reason);
+}

@@ -1,0 +1,72 @@
+import { listDatesAround, MERGE_RADIUS_DAYS } from '../activity/workoutLogs';
+import { listUnique } from '../collections';
+import { addDays, getLocalDate, listDates, type DateKey } from '../dates';
+import type { Summary } from '../member/types';
+import { getLatestOpenedDate, MAX_DATE_REWIND_DAYS } from '../schedule/horizon';
+import { PLAN_FIELDS } from '../schedule/suitability';
+import type { Action } from './schema';
+
+/** A replan reads the earlier days of the program week, to avoid repeating their workouts. */
+const REPLAN_LOOKBACK_DAYS = MAX_DATE_REWIND_DAYS + 6;
+
+function listTargetDates(action: Action): DateKey[] {
+  switch (action.type) {
+    case 'tickHabit':
+    case 'tickMeal':
+    case 'tickMeditation':
+    case 'swapWorkout':
+      return [action.date];
+    case 'moveWorkout':
+      return [action.date, action.toDate];
+    case 'finishMeditation':
+      return [getLocalDate(action)];
+    case 'finishWorkout':
+      return listDatesAround(getLocalDate(action), MERGE_RADIUS_DAYS);
+    case 'tickWorkout':
+    case 'logActivity':
+    case 'correctLogMinutes':
+    case 'rateEffort':
+    case 'removeLog':
+      return listDatesAround(action.date, MERGE_RADIUS_DAYS);
+    case 'importWatchRecord':
+      return [action.date, action.previousDate ?? action.date].flatMap((date) =>
+        listDatesAround(date, MERGE_RADIUS_DAYS + 1),
+      );
+    default:
+      return [];
+  }
+}
+
+function canReplan(action: Action, isCatalogChanged: boolean): boolean {
+  switch (action.type) {
+    case 'openDay':
+      return isCatalogChanged;
+    case 'updateProfile':
+      return PLAN_FIELDS.some((field) => field in action.changes);
+    case 'completeOnboarding':
+    case 'startProgram':
+    case 'setPaused':
+    case 'answerEffortOffer':
+    case 'adoptHabit':
+    case 'dropHabit':
+      return true;
+    default:
+      return false;
+  }
+}
+
+/** The dates whose stored days the server must load before it applies `actions`. */
+export function listRequiredDates(
+  summary: Summary | null,
+  actions: Action[],
+  catalogVersion: string,
+): DateKey[] {
+  if (!summary) return [];
+  const dates = actions.flatMap(listTargetDates);
+  if (actions.some((action) => canReplan(action, summary.catalogVersion !== catalogVersion))) {
+    const firstDate = addDays(getLatestOpenedDate(summary), -REPLAN_LOOKBACK_DAYS);
+    dates.push(...listDates(firstDate, summary.scheduledThrough));
+  }
+  // No day is stored before she joined or beyond the schedule's end.
+  return listUnique(dates).filter((date) => date >= summary.joinedDate && date <= summary.scheduledThrough);
+}

@@ -1,0 +1,95 @@
+import { z } from 'zod/v3';
+
+import { MEAL_SLOTS } from '../catalog/vocabulary';
+import { MAX_LOG_MINUTES, MAX_TITLE_LENGTH } from '../limits';
+import { editableProfileSchema, onboardingAnswersSchema } from '../member/profile';
+import { createLineSchema, dateKeySchema, idSchema } from '../validation';
+
+const instant = z.number().int().min(0).max(Date.UTC(2200, 0));
+const logMinutes = z.number().min(0.5).max(MAX_LOG_MINUTES);
+
+export const titleSchema = createLineSchema(1, MAX_TITLE_LENGTH, 'titleLength');
+
+function defineAction<Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) {
+  return z
+    .object({
+      id: idSchema.max(64),
+      at: instant,
+      zone: z.string().regex(/^[\w+:/-]{1,64}$/),
+      utcOffsetMinutes: z.number().int().min(-720).max(840),
+      type: z.literal(type),
+      ...shape,
+    })
+    .strict();
+}
+
+export const actionSchema = z.discriminatedUnion('type', [
+  defineAction('completeOnboarding', { answers: onboardingAnswersSchema }),
+  defineAction('updateProfile', { changes: editableProfileSchema.partial() }),
+  /** Sent when the date, the zone or the catalogue has changed since her last action. */
+  defineAction('openDay', {}),
+
+  defineAction('tickHabit', { date: dateKeySchema, done: z.boolean(), habitId: idSchema }),
+  defineAction('tickMeditation', { date: dateKeySchema, done: z.boolean(), meditationId: idSchema }),
+  defineAction('tickMeal', {
+    date: dateKeySchema,
+    done: z.boolean(),
+    slot: z.enum(MEAL_SLOTS),
+    recipeId: idSchema,
+    /** True for a recipe eaten in addition to the slot's planned one. */
+    isExtra: z.boolean().optional(),
+  }),
+  defineAction('tickWorkout', {
+    date: dateKeySchema,
+    done: z.boolean(),
+    itemId: idSchema.startsWith('workout:'),
+    workoutId: idSchema,
+    watchRecordId: idSchema.optional(),
+  }),
+
+  // For these two, `at` is the instant she started, which decides the date.
+  defineAction('finishWorkout', { logId: idSchema, workoutId: idSchema, minutes: logMinutes }),
+  defineAction('finishMeditation', { logId: idSchema, meditationId: idSchema }),
+  defineAction('logActivity', {
+    date: dateKeySchema,
+    logId: idSchema,
+    title: titleSchema,
+    minutes: logMinutes,
+    startedAt: instant.nullable(),
+  }),
+  defineAction('importWatchRecord', {
+    date: dateKeySchema,
+    recordId: idSchema,
+    title: titleSchema,
+    startedAt: instant,
+    endedAt: instant,
+    /** Where an earlier version of the record is stored, if the device knows of one. */
+    previousDate: dateKeySchema.optional(),
+  }),
+  defineAction('correctLogMinutes', { date: dateKeySchema, logId: idSchema, minutes: logMinutes }),
+  defineAction('rateEffort', {
+    date: dateKeySchema,
+    logId: idSchema,
+    effort: z.number().int().min(1).max(5),
+  }),
+  defineAction('removeLog', { date: dateKeySchema, logId: idSchema }),
+
+  defineAction('startProgram', { programId: idSchema }),
+  defineAction('setPaused', { isPaused: z.boolean() }),
+  defineAction('swapWorkout', { date: dateKeySchema, itemId: idSchema, workoutId: idSchema }),
+  defineAction('moveWorkout', { date: dateKeySchema, itemId: idSchema, toDate: dateKeySchema }),
+  defineAction('answerEffortOffer', { answer: z.enum(['easier', 'harder', 'keep']) }),
+
+  defineAction('adoptHabit', { habitId: idSchema, customTitle: titleSchema.optional() }),
+  defineAction('dropHabit', { habitId: idSchema }),
+  defineAction('markBadgesAnnounced', { badgeIds: idSchema.array().max(100) }),
+]);
+
+export type Action = z.infer<typeof actionSchema>;
+export type ActionType = Action['type'];
+export type ActionOf<Type extends ActionType> = Extract<Action, { type: Type }>;
+
+/** An action without the id and moment that are added when it is dispatched. */
+export type ActionPayload = {
+  [Type in ActionType]: Omit<ActionOf<Type>, 'id' | 'at' | 'zone' | 'utcOffsetMinutes'>;
+}[ActionType];

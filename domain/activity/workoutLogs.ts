@@ -1,0 +1,82 @@
+import type { Workout } from '../catalog/schema';
+import { compareStrings, findById } from '../collections';
+import { addDays, listDates, MINUTE_MS, type DateKey } from '../dates';
+import type { Day, DayFacts, Member, WatchRecord, WorkoutLog } from '../member/types';
+import { saveDay } from './saveDay';
+import { listMerges } from './watchMerge';
+
+/** A merge can cross midnight, so a change reaches the adjacent dates, which depend on theirs in turn. */
+export const MERGE_RADIUS_DAYS = 2;
+
+type LogFields = Pick<WorkoutLog, 'id' | 'origin' | 'startedAt' | 'minutes'>;
+
+export function createActivityLog(fields: LogFields, title: string): WorkoutLog {
+  const source = fields.origin === 'import' ? 'watch' : 'app';
+  return { ...fields, title, source, workoutId: null, style: null, effort: null, mergedRecordIds: [] };
+}
+
+export function createWorkoutLog(fields: LogFields, workout: Workout): WorkoutLog {
+  return { ...createActivityLog(fields, workout.title), workoutId: workout.id, style: workout.style };
+}
+
+function createWatchLog({ id, title, startedAt, endedAt }: WatchRecord): WorkoutLog {
+  return createActivityLog(
+    { id, origin: 'import', startedAt, minutes: (endedAt - startedAt) / MINUTE_MS },
+    title,
+  );
+}
+
+export function listDatesAround(date: DateKey, radiusDays: number): DateKey[] {
+  return listDates(addDays(date, -radiusDays), addDays(date, radiusDays));
+}
+
+export function listDaysAround(member: Member, date: DateKey, radiusDays: number): Day[] {
+  return listDatesAround(date, radiusDays).flatMap((nearbyDate) => member.days[nearbyDate] ?? []);
+}
+
+function listAppLogs(facts: DayFacts): WorkoutLog[] {
+  return [...facts.workoutLogs, ...facts.ticks.flatMap((tick) => tick.workoutLog ?? [])];
+}
+
+/** The logs of `day` after removals, watch merges and corrections. `nearbyDays` includes `day`. */
+function computeWorkoutLogs({ facts }: Day, nearbyDays: Day[]): WorkoutLog[] {
+  const removedIds = new Set(nearbyDays.flatMap((nearby) => nearby.facts.removedLogIds));
+  const isKept = ({ id }: { id: string }) => !removedIds.has(id);
+  const merges = listMerges(
+    nearbyDays.flatMap((nearby) => listAppLogs(nearby.facts)).filter(isKept),
+    nearbyDays.flatMap((nearby) => nearby.facts.watchRecords).filter(isKept),
+  );
+  const mergedRecordIds = new Set(merges.flatMap((merge) => merge.recordIds));
+  const watchLogs = facts.watchRecords
+    .filter((record) => !mergedRecordIds.has(record.id))
+    .map(createWatchLog);
+
+  return [...listAppLogs(facts), ...watchLogs]
+    .filter(isKept)
+    .map((log) => {
+      const merge = findById(merges, log.id);
+      const minutes =
+        findById(facts.minuteCorrections, log.id)?.value ?? log.minutes + (merge?.extraMinutes ?? 0);
+      return {
+        ...log,
+        minutes: Math.round(minutes),
+        effort: findById(facts.effortRatings, log.id)?.value ?? null,
+        mergedRecordIds: merge?.recordIds ?? [],
+      };
+    })
+    .sort(
+      (first, second) =>
+        (first.startedAt ?? 0) - (second.startedAt ?? 0) || compareStrings(first.id, second.id),
+    );
+}
+
+/** Saves `day`, then recomputes the workout logs of it and of its stored adjacent days. */
+export function saveDayWithLogs(member: Member, day: Day): Member {
+  const updated = { ...member, days: { ...member.days, [day.date]: day } };
+  return listDaysAround(updated, day.date, 1)
+    .map((nearby) => ({
+      ...nearby,
+      workoutLogs: computeWorkoutLogs(nearby, listDaysAround(updated, nearby.date, 1)),
+    }))
+    .reduce(saveDay, updated);
+}

@@ -1,0 +1,64 @@
+import type { CatalogChunk, CatalogSection, PublishedContent } from './published';
+import type { Badge, Exercise, Habit, Meditation, Move, Program, Recipe, Tip, Workout } from './schema';
+
+export interface CatalogTable<Entry> {
+  list(): Entry[];
+  find(id: string): Entry | undefined;
+}
+
+export interface Catalog {
+  version: string;
+  moves: CatalogTable<Move>;
+  workouts: CatalogTable<Workout>;
+  exercises: CatalogTable<Exercise>;
+  programs: CatalogTable<Program>;
+  recipes: CatalogTable<Recipe>;
+  tips: CatalogTable<Tip>;
+  meditations: CatalogTable<Meditation>;
+  habits: CatalogTable<Habit>;
+  badges: CatalogTable<Badge>;
+  media: CatalogTable<PublishedContent['media'][number]>;
+}
+
+function createTable<Entry extends { id: string }>(loadEntries: () => Entry[]): CatalogTable<Entry> {
+  let entries: Entry[] | undefined;
+  let entriesById: Map<string, Entry> | undefined;
+  const list = () => (entries ??= loadEntries());
+  return {
+    list,
+    find: (id) => (entriesById ??= new Map(list().map((entry) => [entry.id, entry]))).get(id),
+  };
+}
+
+/** Each section is loaded on first use, so a launch pays only for the sections that Today shows. */
+export function createCatalog(
+  version: string,
+  loadSection: <Section extends CatalogSection>(section: Section) => PublishedContent[Section],
+): Catalog {
+  return {
+    version,
+    moves: createTable(() => loadSection('moves')),
+    workouts: createTable(() => loadSection('workouts')),
+    exercises: createTable(() => loadSection('exercises')),
+    programs: createTable(() => loadSection('programs')),
+    recipes: createTable(() => loadSection('recipes')),
+    tips: createTable(() => loadSection('tips')),
+    meditations: createTable(() => loadSection('meditations')),
+    habits: createTable(() => loadSection('habits')),
+    badges: createTable(() => loadSection('badges')),
+    media: createTable(() => loadSection('media')),
+  };
+}
+
+export function createCatalogFromChunks(version: string, chunks: CatalogChunk[]): Catalog {
+  return createCatalog(version, (section) =>
+    chunks.filter((chunk) => chunk.section === section).flatMap((chunk) => JSON.parse(chunk.json)),
+  );
+}
+
+export function listExercises(catalog: Catalog, workoutId: string): Exercise[] {
+  return catalog.exercises
+    .list()
+    .filter((exercise) => exercise.workoutId === workoutId)
+    .sort((first, second) => first.order - second.order);
+}

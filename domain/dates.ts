@@ -1,0 +1,69 @@
+/** A calendar date as `YYYY-MM-DD`. Date keys sort chronologically as strings. */
+export type DateKey = string;
+
+export const SECOND_MS = 1_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 86_400_000;
+
+/**
+ * An instant with the device's zone at that instant. Dates derive from `utcOffsetMinutes`, so the phone and
+ * the server agree without depending on either one's time zone database.
+ */
+export interface Moment {
+  at: number;
+  zone: string;
+  utcOffsetMinutes: number;
+}
+
+/** Days since 1970-01-01. */
+export function toEpochDay(date: DateKey): number {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function fromEpochDay(epochDay: number): DateKey {
+  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function getLocalDate({ at, utcOffsetMinutes }: Omit<Moment, 'zone'>): DateKey {
+  return fromEpochDay(Math.floor((at + utcOffsetMinutes * MINUTE_MS) / DAY_MS));
+}
+
+export function addDays(date: DateKey, dayCount: number): DateKey {
+  return fromEpochDay(toEpochDay(date) + dayCount);
+}
+
+/** Negative when `to` is before `from`. */
+export function countDaysBetween(from: DateKey, to: DateKey): number {
+  return toEpochDay(to) - toEpochDay(from);
+}
+
+/** Includes both bounds. Empty when `to` is before `from`. */
+export function listDates(from: DateKey, to: DateKey): DateKey[] {
+  const dateCount = Math.max(0, countDaysBetween(from, to) + 1);
+  return Array.from({ length: dateCount }, (_, offset) => addDays(from, offset));
+}
+
+export function getLaterDate(first: DateKey, second: DateKey): DateKey {
+  return first > second ? first : second;
+}
+
+export function getEarlierDate(first: DateKey, second: DateKey): DateKey {
+  return first < second ? first : second;
+}
+
+/** 0 for Monday to 6 for Sunday. */
+export function getWeekdayIndex(date: DateKey): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}
+
+/** The Monday on or before `date`. */
+export function getWeekStart(date: DateKey): DateKey {
+  return addDays(date, -getWeekdayIndex(date));
+}
+
+/** Monday to Sunday of the week that contains `date`. */
+export function listWeekDates(date: DateKey): DateKey[] {
+  const weekStart = getWeekStart(date);
+  return listDates(weekStart, addDays(weekStart, 6));
+}

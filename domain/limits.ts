@@ -1,0 +1,19 @@
+/** Version of everything that is stored: Firestore documents, the outbox and the mirror. */
+export const FORMAT_VERSION = 1;
+
+export const MAX_ACTIONS_PER_BATCH = 100;
+export const SCHEDULE_HORIZON_DAYS = 14;
+export const MAX_BACKDATE_DAYS = 7;
+
+export const MIN_NAME_LENGTH = 2;
+export const MAX_NAME_LENGTH = 30;
+export const MIN_MINUTES_PER_DAY = 10;
+export const MAX_MINUTES_PER_DAY = 90;
+
+export const MAX_TITLE_LENGTH = 60;
+export const MAX_LOG_MINUTES = 720;
+export const MAX_ACTIVE_HABITS = 8;
+
+// These bound the size of a member's documents, far above real use.
+export const MAX_FACTS_PER_DAY = 400;
+export const MAX_TOGGLE_EVENTS = 2_000;

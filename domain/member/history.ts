@@ -1,0 +1,59 @@
+import { listUnique, sumBy } from '../collections';
+import { countDaysBetween, toEpochDay, type DateKey } from '../dates';
+import { isInRanges, listOnRanges } from './toggles';
+import type { Day, DayDigest, ItemType, Summary } from './types';
+
+export const EMPTY_DIGEST: DayDigest = {
+  workoutCount: 0,
+  workoutMinutes: 0,
+  meditationCount: 0,
+  mealCount: 0,
+  plannedWorkoutCount: 0,
+  plannedWorkoutDoneCount: 0,
+  styles: [],
+  habitIds: [],
+};
+
+export function createDigest({ items, workoutLogs, meditationLogs }: Day): DayDigest {
+  const listDoneItems = (type: ItemType) => items.filter((item) => item.type === type && item.done);
+  return {
+    workoutCount: workoutLogs.length,
+    workoutMinutes: sumBy(workoutLogs, (log) => log.minutes),
+    meditationCount: meditationLogs.length,
+    mealCount: listDoneItems('meal').length,
+    plannedWorkoutCount: items.filter((item) => item.type === 'workout').length,
+    plannedWorkoutDoneCount: listDoneItems('workout').length,
+    styles: listUnique(workoutLogs.flatMap((log) => log.style ?? [])).sort(),
+    habitIds: listDoneItems('habit')
+      .map((item) => item.refId)
+      .sort(),
+  };
+}
+
+export function getHistoryIndex(summary: Summary, date: DateKey): number {
+  return countDaysBetween(summary.joinedDate, date);
+}
+
+export function getDigest(summary: Summary, date: DateKey): DayDigest {
+  return summary.history[getHistoryIndex(summary, date)] ?? EMPTY_DIGEST;
+}
+
+export function setDigest(summary: Summary, date: DateKey, digest: DayDigest): Summary {
+  const index = getHistoryIndex(summary, date);
+  const history = summary.history.slice();
+  while (history.length < index) history.push(EMPTY_DIGEST);
+  history[index] = digest;
+  return { ...summary, history };
+}
+
+export function isActiveDay(digest: DayDigest): boolean {
+  return digest.workoutCount + digest.meditationCount + digest.mealCount + digest.habitIds.length > 0;
+}
+
+/** Returns a predicate on history indexes: true for a paused or skipped date, which is never a miss. */
+export function createExcusedDayPredicate(summary: Summary): (historyIndex: number) => boolean {
+  const joinedDay = toEpochDay(summary.joinedDate);
+  const skippedRanges = summary.skippedDates.map(toEpochDay).map((start) => ({ start, end: start + 1 }));
+  const ranges = [...listOnRanges(summary.pauseEvents), ...skippedRanges];
+  return (historyIndex) => isInRanges(ranges, joinedDay + historyIndex);
+}

@@ -1,0 +1,37 @@
+import { z } from 'zod/v3';
+
+import { DIETS, EQUIPMENT, GOALS, LEVELS, PLACES, PREGNANCY_STATUSES } from '../catalog/vocabulary';
+import { MAX_MINUTES_PER_DAY, MAX_NAME_LENGTH, MIN_MINUTES_PER_DAY, MIN_NAME_LENGTH } from '../limits';
+import { createLineSchema } from '../validation';
+
+export const displayNameSchema = createLineSchema(MIN_NAME_LENGTH, MAX_NAME_LENGTH, 'nameLength');
+
+const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'timeInvalid');
+
+export const onboardingAnswersSchema = z
+  .object({
+    displayName: displayNameSchema,
+    goals: z.enum(GOALS).array().min(1, 'goalRequired').max(GOALS.length),
+    level: z.enum(LEVELS),
+    places: z.enum(PLACES).array().min(1, 'placeRequired').max(PLACES.length),
+    equipment: z.enum(EQUIPMENT).array().max(EQUIPMENT.length),
+    minutesPerDay: z.number().int().min(MIN_MINUTES_PER_DAY).max(MAX_MINUTES_PER_DAY),
+    diet: z.enum(DIETS),
+    pregnancyStatus: z.enum(PREGNANCY_STATUSES),
+    hasHadPostnatalCheck: z.boolean(),
+    reminderTime: timeOfDaySchema,
+    leaderboardVisible: z.boolean(),
+  })
+  .strict();
+
+export const editableProfileSchema = onboardingAnswersSchema.extend({
+  hasSeenSafetyAdvice: z.boolean(),
+});
+
+export type OnboardingAnswers = z.infer<typeof onboardingAnswersSchema>;
+export type EditableProfile = z.infer<typeof editableProfileSchema>;
+
+export interface Profile extends EditableProfile {
+  timezone: string;
+  utcOffsetMinutes: number;
+}

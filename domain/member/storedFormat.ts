@@ -1,0 +1,76 @@
+import type { WorkoutStyle } from '../catalog/vocabulary';
+import { listUnique } from '../collections';
+import { FORMAT_VERSION } from '../limits';
+import type { Day, DayDigest, Summary } from './types';
+
+/** `revision` grows with each server write for a member, so a device can ask for what changed since its own. */
+interface StoredFields {
+  formatVersion: number;
+  revision: number;
+}
+
+export type StoredDay = Day & StoredFields;
+
+export interface StoredSummary extends Omit<Summary, 'history'>, StoredFields {
+  /** JSON of `EncodedDigest[]`: about 30 bytes a day, where Firestore maps would take over 300. */
+  history: string;
+  /** The styles and habit ids that `history` refers to by index. */
+  historyKeys: string[];
+}
+
+type EncodedDigest = [
+  workoutCount: number,
+  workoutMinutes: number,
+  meditationCount: number,
+  mealCount: number,
+  plannedWorkoutCount: number,
+  plannedWorkoutDoneCount: number,
+  styleIndexes: number[],
+  habitIndexes: number[],
+];
+
+function encodeDigest(digest: DayDigest, keys: string[]): EncodedDigest {
+  return [
+    digest.workoutCount,
+    digest.workoutMinutes,
+    digest.meditationCount,
+    digest.mealCount,
+    digest.plannedWorkoutCount,
+    digest.plannedWorkoutDoneCount,
+    digest.styles.map((style) => keys.indexOf(style)),
+    digest.habitIds.map((habitId) => keys.indexOf(habitId)),
+  ];
+}
+
+function decodeDigest(encoded: EncodedDigest, keys: string[]): DayDigest {
+  return {
+    workoutCount: encoded[0],
+    workoutMinutes: encoded[1],
+    meditationCount: encoded[2],
+    mealCount: encoded[3],
+    plannedWorkoutCount: encoded[4],
+    plannedWorkoutDoneCount: encoded[5],
+    styles: encoded[6].map((index) => keys[index] as WorkoutStyle),
+    habitIds: encoded[7].map((index) => keys[index] as string),
+  };
+}
+
+export function encodeSummary(summary: Summary, revision: number): StoredSummary {
+  const historyKeys = listUnique(summary.history.flatMap((digest) => [...digest.styles, ...digest.habitIds]));
+  const history = JSON.stringify(summary.history.map((digest) => encodeDigest(digest, historyKeys)));
+  return { ...summary, history, historyKeys, formatVersion: FORMAT_VERSION, revision };
+}
+
+export function decodeSummary(stored: StoredSummary): Summary {
+  const { formatVersion, revision, history, historyKeys, ...fields } = stored;
+  const digests: EncodedDigest[] = JSON.parse(history);
+  return { ...fields, history: digests.map((digest) => decodeDigest(digest, historyKeys)) };
+}
+
+export function encodeDay(day: Day, revision: number): StoredDay {
+  return { ...day, formatVersion: FORMAT_VERSION, revision };
+}
+
+export function decodeDays(storedDays: StoredDay[]): Record<string, Day> {
+  return Object.fromEntries(storedDays.map(({ formatVersion, revision, ...day }) => [day.date, day]));
+}

@@ -1,0 +1,179 @@
+import type { Stamp } from '../actions/stamp';
+import type { MealSlot, WorkoutStyle } from '../catalog/vocabulary';
+import type { DateKey } from '../dates';
+import type { Profile } from './profile';
+import type { ToggleEvent } from './toggles';
+
+export type Planner = 'program' | 'member' | 'coach';
+export type ItemType = 'workout' | 'meal' | 'meditation' | 'habit';
+
+export interface ScheduleItem {
+  /** Unique within its day. A workout keeps its id when it moves to another day. */
+  id: string;
+  type: ItemType;
+  refId: string;
+  title: string;
+  /** Set for meals only. */
+  slot: MealSlot | null;
+  plannedBy: Planner;
+  done: boolean;
+  doneAt: number | null;
+}
+
+export interface WorkoutLog {
+  id: string;
+  /** Null for an activity done outside the app. */
+  workoutId: string | null;
+  title: string;
+  style: WorkoutStyle | null;
+  /** Null when only the date is known. Such a log never merges with a watch record. */
+  startedAt: number | null;
+  minutes: number;
+  effort: number | null;
+  source: 'app' | 'watch';
+  origin: 'player' | 'tick' | 'manual' | 'import';
+  mergedRecordIds: string[];
+}
+
+export interface MeditationLog {
+  id: string;
+  meditationId: string;
+  completedAt: number;
+}
+
+export interface WatchRecord {
+  id: string;
+  title: string;
+  startedAt: number;
+  endedAt: number;
+  stamp: Stamp;
+}
+
+/** The latest tick or untick of the item with this `id`. */
+export interface Tick {
+  id: string;
+  stamp: Stamp;
+  at: number;
+  done: boolean;
+  /** A log that the tick made exists only while this tick is the item's latest. */
+  workoutLog: WorkoutLog | null;
+  meditationLog: MeditationLog | null;
+  /** The watch record that stands for the workout instead of a new log. */
+  watchRecordId: string | null;
+}
+
+/** The latest correction of one field of the log with this `id`. */
+export interface Correction {
+  id: string;
+  stamp: Stamp;
+  value: number;
+}
+
+/** What she did on a date. The same actions give the same facts in any order. */
+export interface DayFacts {
+  ticks: Tick[];
+  workoutLogs: WorkoutLog[];
+  watchRecords: WatchRecord[];
+  meditationLogs: MeditationLog[];
+  minuteCorrections: Correction[];
+  effortRatings: Correction[];
+  removedLogIds: string[];
+}
+
+/** Stored at `members/{userId}/days/{date}`. */
+export interface Day {
+  date: DateKey;
+  items: ScheduleItem[];
+  facts: DayFacts;
+  // Recomputed from `facts`.
+  workoutLogs: WorkoutLog[];
+  meditationLogs: MeditationLog[];
+  points: number;
+}
+
+/** The figures of one day that totals, streaks, habits and badges are recomputed from. */
+export interface DayDigest {
+  workoutCount: number;
+  workoutMinutes: number;
+  meditationCount: number;
+  mealCount: number;
+  plannedWorkoutCount: number;
+  plannedWorkoutDoneCount: number;
+  styles: WorkoutStyle[];
+  habitIds: string[];
+}
+
+/** A swap or move of the program's workout with this item `id`. */
+export interface WorkoutOverride {
+  id: string;
+  stamp: Stamp;
+  workoutId: string;
+  /** Null while the workout stays on its program day. */
+  date: DateKey | null;
+  plannedBy: Planner;
+}
+
+export interface IntensityChange {
+  direction: 'easier' | 'harder';
+  fromDate: DateKey;
+  toDate: DateKey;
+}
+
+export interface Enrollment {
+  id: string;
+  stamp: Stamp;
+  programId: string;
+  weeks: number;
+  plannedWorkoutCount: number;
+  startDate: DateKey;
+  /** As of the member's latest action. Use `getEnrollmentState` for any given date. */
+  state: 'active' | 'paused' | 'completed';
+  assignedByCoach: boolean;
+  adjustedByCoach: boolean;
+  overrides: WorkoutOverride[];
+  completedWorkouts: { id: string; date: DateKey }[];
+  intensityChange: IntensityChange | null;
+}
+
+export interface MemberHabit {
+  id: string;
+  /** Her own wording, or that of the catalogue when she adopted the habit. */
+  title: string;
+  /** On while the habit is adopted. */
+  events: ToggleEvent[];
+}
+
+export interface EarnedBadge {
+  id: string;
+  earnedAt: number;
+  isAnnounced: boolean;
+}
+
+/** Stored at `members/{userId}`, with `history` encoded. */
+export interface Summary {
+  joinedDate: DateKey;
+  profile: Profile;
+  profileStamps: Partial<Record<keyof Profile, Stamp>>;
+  enrollment: Enrollment;
+  /** Programs of earlier enrollments that she finished. */
+  finishedProgramIds: string[];
+  /** On while the program is paused. */
+  pauseEvents: ToggleEvent[];
+  /** Dates that she lost by crossing the date line westwards. */
+  skippedDates: DateKey[];
+  habits: MemberHabit[];
+  badges: EarnedBadge[];
+  /** When she last answered an offer of an easier or harder week. */
+  effortAnsweredAt: number;
+  scheduledThrough: DateKey;
+  /** The catalogue version that the upcoming days were planned from. */
+  catalogVersion: string;
+  /** One digest per date, starting at `joinedDate`. */
+  history: DayDigest[];
+}
+
+/** A member's summary and the part of her days that is loaded. */
+export interface Member {
+  summary: Summary;
+  days: Record<DateKey, Day>;
+}

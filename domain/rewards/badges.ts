@@ -1,0 +1,65 @@
+import type { Catalog } from '../catalog/catalog';
+import type { BadgeRule } from '../catalog/vocabulary';
+import { findById, listUnique, sumBy } from '../collections';
+import { listHabitStrengths, toPercent } from '../habits/strength';
+import { createExcusedDayPredicate, isActiveDay } from '../member/history';
+import type { Summary } from '../member/types';
+import { isProgramFinished } from '../schedule/enrollment';
+import { getLongestStreak } from './streak';
+
+/** Missed days in a row after which an active day is a comeback. */
+export const COMEBACK_GAP_DAYS = 3;
+
+function countComebacks(summary: Summary): number {
+  const isExcused = createExcusedDayPredicate(summary);
+  const firstActiveIndex = summary.history.findIndex(isActiveDay);
+  let comebackCount = 0;
+  let gapDays = 0;
+  summary.history.forEach((digest, index) => {
+    if (isActiveDay(digest)) {
+      if (index > firstActiveIndex && gapDays >= COMEBACK_GAP_DAYS) comebackCount += 1;
+      gapDays = 0;
+    } else if (!isExcused(index)) {
+      gapDays += 1;
+    }
+  });
+  return comebackCount;
+}
+
+function getPeakHabitPercent(summary: Summary): number {
+  const peaks = summary.habits.map((habit) =>
+    listHabitStrengths(summary, habit.id, summary.scheduledThrough).reduce(
+      (peak, strength) => Math.max(peak, strength),
+      0,
+    ),
+  );
+  return toPercent(Math.max(0, ...peaks));
+}
+
+const BADGE_MEASURES: Record<BadgeRule, (summary: Summary) => number> = {
+  workouts: ({ history }) => sumBy(history, (digest) => digest.workoutCount),
+  streak: getLongestStreak,
+  minutes: ({ history }) => sumBy(history, (digest) => digest.workoutMinutes),
+  variety: ({ history }) => listUnique(history.flatMap((digest) => digest.styles)).length,
+  habitStrength: getPeakHabitPercent,
+  meditations: ({ history }) => sumBy(history, (digest) => digest.meditationCount),
+  meals: ({ history }) => sumBy(history, (digest) => digest.mealCount),
+  programs: (summary) => summary.finishedProgramIds.length + Number(isProgramFinished(summary.enrollment)),
+  comebacks: countComebacks,
+};
+
+/** Each badge that she lacks, with her figure for its rule over her whole history. */
+export function listLockedBadges(summary: Summary, catalog: Catalog) {
+  const lockedBadges = catalog.badges.list().filter((badge) => !findById(summary.badges, badge.id));
+  return listUnique(lockedBadges.map((badge) => badge.rule)).flatMap((rule) => {
+    const value = BADGE_MEASURES[rule](summary);
+    return lockedBadges.filter((badge) => badge.rule === rule).map((badge) => ({ badge, value }));
+  });
+}
+
+export function awardBadges(summary: Summary, catalog: Catalog, earnedAt: number): Summary {
+  const newBadges = listLockedBadges(summary, catalog)
+    .filter(({ badge, value }) => value >= badge.threshold)
+    .map(({ badge }) => ({ id: badge.id, earnedAt, isAnnounced: false }));
+  return newBadges.length > 0 ? { ...summary, badges: [...summary.badges, ...newBadges] } : summary;
+}

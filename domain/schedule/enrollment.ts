@@ -1,0 +1,98 @@
+import type { ActionContext } from '../actions/context';
+import type { Program, WorkoutTemplate } from '../catalog/schema';
+import { listUnique, sumBy } from '../collections';
+import { fromEpochDay, toEpochDay, type DateKey } from '../dates';
+import { isToggledOn, listOnRanges } from '../member/toggles';
+import type { Enrollment, Summary } from '../member/types';
+
+export interface ProgramWorkout {
+  /** Zero-based count of unpaused days since the start date. */
+  dayIndex: number;
+  week: number;
+  template: WorkoutTemplate;
+}
+
+export function listProgramWorkouts(program: Program): ProgramWorkout[] {
+  return program.days.flatMap(({ week, day, items }) => {
+    const template = items.find((item) => item.type === 'workout');
+    return template ? [{ dayIndex: (week - 1) * 7 + day - 1, week, template }] : [];
+  });
+}
+
+export function createEnrollment(id: string, program: Program, context: ActionContext): Enrollment {
+  const isByCoach = context.actor === 'coach';
+  return {
+    id,
+    stamp: context.stamp,
+    programId: program.id,
+    weeks: program.weeks,
+    plannedWorkoutCount: listProgramWorkouts(program).length,
+    startDate: context.today,
+    state: 'active',
+    assignedByCoach: isByCoach,
+    adjustedByCoach: isByCoach,
+    overrides: [],
+    completedWorkouts: [],
+    intensityChange: null,
+  };
+}
+
+export function getWorkoutItemId(enrollment: Enrollment, dayIndex: number): string {
+  return `workout:${enrollment.id}:${dayIndex}`;
+}
+
+export function isEnrollmentItem(enrollment: Enrollment, itemId: string): boolean {
+  return itemId.startsWith(`workout:${enrollment.id}:`);
+}
+
+export function isPausedOn(summary: Summary, date: DateKey): boolean {
+  return isToggledOn(summary.pauseEvents, date);
+}
+
+/** Unpaused days from the start date up to `date`. During a pause, this is the day that she resumes on. */
+export function getProgramDayIndex(summary: Summary, date: DateKey): number {
+  const startDay = toEpochDay(summary.enrollment.startDate);
+  const endDay = toEpochDay(date);
+  const pausedDayCount = sumBy(listOnRanges(summary.pauseEvents), (range) =>
+    Math.max(0, Math.min(range.end, endDay) - Math.max(range.start, startDay)),
+  );
+  return endDay - startDay - pausedDayCount;
+}
+
+/** The inverse of `getProgramDayIndex`. Null when an open pause leaves the date unknown. */
+export function getProgramDayDate(summary: Summary, dayIndex: number): DateKey | null {
+  const startDay = toEpochDay(summary.enrollment.startDate);
+  let epochDay = startDay + dayIndex;
+  for (const range of listOnRanges(summary.pauseEvents)) {
+    if (range.end > startDay && range.start <= epochDay) {
+      epochDay += range.end - Math.max(range.start, startDay);
+    }
+  }
+  return Number.isFinite(epochDay) ? fromEpochDay(epochDay) : null;
+}
+
+export function getProgramDay(summary: Summary, date: DateKey): { week: number; day: number } {
+  const dayIndex = Math.max(0, getProgramDayIndex(summary, date));
+  return { week: Math.floor(dayIndex / 7) + 1, day: (dayIndex % 7) + 1 };
+}
+
+export function getEnrollmentState(summary: Summary, date: DateKey): Enrollment['state'] {
+  if (getProgramDay(summary, date).week > summary.enrollment.weeks) return 'completed';
+  return isPausedOn(summary, date) ? 'paused' : 'active';
+}
+
+export function countCompletedWorkouts(enrollment: Enrollment): number {
+  return listUnique(enrollment.completedWorkouts.map((workout) => workout.id)).length;
+}
+
+export function getPercentComplete(enrollment: Enrollment): number {
+  return Math.round((100 * countCompletedWorkouts(enrollment)) / enrollment.plannedWorkoutCount);
+}
+
+/** A program counts as finished when it ran to its end with at least half of its workouts done. */
+export function isProgramFinished(enrollment: Enrollment): boolean {
+  return (
+    enrollment.state === 'completed' &&
+    2 * countCompletedWorkouts(enrollment) >= enrollment.plannedWorkoutCount
+  );
+}

@@ -1,0 +1,58 @@
+import type { Meditation, Recipe, Workout } from '../catalog/schema';
+import { MEAL_SLOTS, type MealSlot } from '../catalog/vocabulary';
+import { rankByScore } from '../collections';
+import type { ItemType, Planner, ScheduleItem } from '../member/types';
+
+const ITEM_TYPE_ORDER: ItemType[] = ['workout', 'meal', 'meditation', 'habit'];
+
+function createItem(
+  id: string,
+  type: ItemType,
+  content: { id: string; title: string },
+  plannedBy: Planner,
+): ScheduleItem {
+  return {
+    id,
+    type,
+    refId: content.id,
+    title: content.title,
+    slot: null,
+    plannedBy,
+    done: false,
+    doneAt: null,
+  };
+}
+
+export function createWorkoutItem(itemId: string, workout: Workout, plannedBy: Planner): ScheduleItem {
+  return createItem(itemId, 'workout', workout, plannedBy);
+}
+
+export function getMealItemId(slot: MealSlot): string {
+  return `meal:${slot}`;
+}
+
+export function createMealItem(slot: MealSlot, recipe: Recipe, plannedBy: Planner): ScheduleItem {
+  return { ...createItem(getMealItemId(slot), 'meal', recipe, plannedBy), slot };
+}
+
+export function createExtraMealItem(slot: MealSlot, recipe: Recipe): ScheduleItem {
+  return { ...createMealItem(slot, recipe, 'member'), id: `${getMealItemId(slot)}:${recipe.id}` };
+}
+
+export function isExtraMeal(item: ScheduleItem): boolean {
+  return item.slot !== null && item.id !== getMealItemId(item.slot);
+}
+
+export function createMeditationItem(meditation: Meditation): ScheduleItem {
+  return createItem('meditation', 'meditation', meditation, 'program');
+}
+
+export function createHabitItem(habit: { id: string; title: string }): ScheduleItem {
+  return createItem(`habit:${habit.id}`, 'habit', habit, 'program');
+}
+
+export function sortItems(items: ScheduleItem[]): ScheduleItem[] {
+  const getPosition = ({ type, slot }: ScheduleItem) =>
+    ITEM_TYPE_ORDER.indexOf(type) * MEAL_SLOTS.length + (slot ? MEAL_SLOTS.indexOf(slot) : 0);
+  return rankByScore(items, (item) => -getPosition(item));
+}

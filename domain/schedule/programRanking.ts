@@ -1,0 +1,36 @@
+import type { Catalog } from '../catalog/catalog';
+import type { Program } from '../catalog/schema';
+import { getLevelIndex, isProgramSafe, isWithinLevel, type PlanProfile } from './suitability';
+
+/** Criteria in order of priority. A higher value is better. */
+function getRankingKey(program: Program, profile: PlanProfile, pastProgramIds: string[]): number[] {
+  const mainGoal = program.goals[0];
+  return [
+    Number(isWithinLevel(program, profile)),
+    -Math.abs(getLevelIndex(program.level) - getLevelIndex(profile.level)),
+    Number(!pastProgramIds.includes(program.id)),
+    program.goals.filter((goal) => profile.goals.includes(goal)).length,
+    Number(profile.goals.some((goal) => goal === mainGoal)),
+    Number(program.places.some((place) => profile.places.includes(place))),
+    -Math.abs(program.typicalMinutes - profile.minutesPerDay),
+  ];
+}
+
+function compareKeysDescending(first: number[], second: number[]): number {
+  const differences = first.map((value, index) => (second[index] ?? 0) - value);
+  return differences.find((difference) => difference !== 0) ?? 0;
+}
+
+/** The programs that are safe for her, best first. Within a level, `pastProgramIds` come last. */
+export function rankPrograms(
+  catalog: Catalog,
+  profile: PlanProfile,
+  pastProgramIds: string[] = [],
+): Program[] {
+  return catalog.programs
+    .list()
+    .filter((program) => isProgramSafe(program, profile))
+    .map((program) => ({ program, key: getRankingKey(program, profile, pastProgramIds) }))
+    .sort((first, second) => compareKeysDescending(first.key, second.key))
+    .map(({ program }) => program);
+}

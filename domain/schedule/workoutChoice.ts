@@ -1,0 +1,81 @@
+import type { Workout, WorkoutTemplate } from '../catalog/schema';
+import type { WorkoutStyle } from '../catalog/vocabulary';
+import { rankByScore } from '../collections';
+import { MIN_MINUTES_PER_DAY } from '../limits';
+import type { IntensityChange } from '../member/types';
+import { hashString } from './hash';
+import { getLevelIndex, getWorkoutAudience, type PlanProfile } from './suitability';
+
+/** Relative effort per minute, used only to tell an easier workout from a harder one. */
+const STYLE_INTENSITY: Record<WorkoutStyle, number> = {
+  meditation: 0.3,
+  stretching: 0.4,
+  yoga: 0.6,
+  pregnancy: 0.6,
+  postnatal: 0.6,
+  barre: 0.9,
+  toning: 1,
+  danceCardio: 1,
+  sculpting: 1.1,
+  strength: 1.2,
+  dumbbell: 1.2,
+  kickboxing: 1.2,
+  hiit: 1.4,
+  tabata: 1.5,
+};
+
+const SCORE_WEIGHTS = {
+  styleMatch: 30,
+  perStyleRank: -4,
+  bodyAreaMatch: 8,
+  perLevelBelow: -9,
+  relativeLengthError: -50,
+  otherAudience: -100,
+  maxVariety: 10,
+};
+
+export function getWorkoutLoad(workout: Workout): number {
+  return workout.minutes * STYLE_INTENSITY[workout.style] * (1 + 0.25 * getLevelIndex(workout.level));
+}
+
+function scoreWorkout(workout: Workout, template: WorkoutTemplate, profile: PlanProfile): number {
+  const styleRank = template.styles.indexOf(workout.style);
+  const targetMinutes = Math.max(MIN_MINUTES_PER_DAY, profile.minutesPerDay * template.minutesRatio);
+  const audience = getWorkoutAudience(workout) ?? profile.pregnancyStatus;
+  return (
+    (styleRank >= 0 ? SCORE_WEIGHTS.styleMatch + styleRank * SCORE_WEIGHTS.perStyleRank : 0) +
+    (workout.bodyAreas.includes(template.bodyArea) ? SCORE_WEIGHTS.bodyAreaMatch : 0) +
+    (getLevelIndex(profile.level) - getLevelIndex(workout.level)) * SCORE_WEIGHTS.perLevelBelow +
+    (Math.abs(workout.minutes - targetMinutes) / targetMinutes) * SCORE_WEIGHTS.relativeLengthError +
+    (audience === profile.pregnancyStatus ? 0 : SCORE_WEIGHTS.otherAudience)
+  );
+}
+
+/** Orders `candidates` by their match with `template`. `varietySeed` reorders close matches. */
+export function rankWorkouts(
+  candidates: Workout[],
+  template: WorkoutTemplate,
+  profile: PlanProfile,
+  varietySeed: string,
+): Workout[] {
+  return rankByScore(
+    candidates,
+    (workout) =>
+      scoreWorkout(workout, template, profile) +
+      (hashString(`${varietySeed}/${workout.id}`) % SCORE_WEIGHTS.maxVariety),
+  );
+}
+
+/** The best-ranked workout whose load differs from that of `planned` in `direction`, or `planned` itself. */
+export function shiftIntensity(
+  planned: Workout,
+  ranked: Workout[],
+  direction: IntensityChange['direction'],
+): Workout {
+  const plannedLoad = getWorkoutLoad(planned);
+  const isShifted = (workout: Workout) =>
+    direction === 'easier'
+      ? getWorkoutLoad(workout) <= plannedLoad * 0.8
+      : getWorkoutLoad(workout) >= plannedLoad * 1.1;
+  return ranked.find(isShifted) ?? planned;
+}

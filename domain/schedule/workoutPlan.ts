@@ -1,0 +1,93 @@
+import type { Catalog } from '../catalog/catalog';
+import { findById } from '../collections';
+import type { DateKey } from '../dates';
+import type { Member, ScheduleItem, Summary, WorkoutOverride } from '../member/types';
+import { getProgramDayDate, getWorkoutItemId, listProgramWorkouts, type ProgramWorkout } from './enrollment';
+import { getLatestOpenedDate } from './horizon';
+import { createWorkoutItem } from './items';
+import { isWithinLevel, isWorkoutSafe, isWorkoutSuitable } from './suitability';
+import { rankWorkouts, shiftIntensity } from './workoutChoice';
+
+/** One workout of the enrollment, before it is resolved to a catalogue workout. */
+export interface WorkoutSlot extends ProgramWorkout {
+  itemId: string;
+  /** After moves and pauses. Null during an open pause. */
+  date: DateKey | null;
+  override: WorkoutOverride | undefined;
+}
+
+export function listWorkoutSlots(summary: Summary, catalog: Catalog): WorkoutSlot[] {
+  const { enrollment } = summary;
+  const program = catalog.programs.find(enrollment.programId);
+  return (program ? listProgramWorkouts(program) : []).map((programWorkout) => {
+    const itemId = getWorkoutItemId(enrollment, programWorkout.dayIndex);
+    const override = findById(enrollment.overrides, itemId);
+    const date =
+      findById(enrollment.completedWorkouts, itemId)?.date ??
+      override?.date ??
+      getProgramDayDate(summary, programWorkout.dayIndex);
+    return { ...programWorkout, itemId, date, override };
+  });
+}
+
+/** The slot's item if the planner must not choose it: it is done, past, or chosen by her or her coach. */
+function findFixedItem(
+  { summary, days }: Member,
+  slot: WorkoutSlot,
+  catalog: Catalog,
+): ScheduleItem | undefined {
+  if (slot.date) {
+    const storedItem = findById(days[slot.date]?.items ?? [], slot.itemId);
+    const storedWorkout = storedItem && catalog.workouts.find(storedItem.refId);
+    const isPast = slot.date < getLatestOpenedDate(summary);
+    // After a flight west, a past date is today again, so it too must stay suitable.
+    const isSuitable = storedWorkout && isWorkoutSuitable(storedWorkout, summary.profile);
+    if (storedItem?.done || (isPast && isSuitable)) return storedItem;
+  }
+  const workout = slot.override && catalog.workouts.find(slot.override.workoutId);
+  if (!slot.override || !workout || !isWorkoutSafe(workout, summary.profile)) return undefined;
+  const isStillValid = slot.override.plannedBy === 'coach' || isWithinLevel(workout, summary.profile);
+  return isStillValid ? createWorkoutItem(slot.itemId, workout, slot.override.plannedBy) : undefined;
+}
+
+/** Resolves the slots of one program week together, so that no workout repeats within it. */
+export function resolveWeek(member: Member, weekSlots: WorkoutSlot[], catalog: Catalog): ScheduleItem[] {
+  const { profile, enrollment } = member.summary;
+  const candidates = catalog.workouts.list().filter((workout) => isWorkoutSuitable(workout, profile));
+  const items = weekSlots.flatMap((slot) => findFixedItem(member, slot, catalog) ?? []);
+
+  for (const slot of weekSlots.filter(({ itemId }) => !findById(items, itemId))) {
+    const unused = candidates.filter((workout) => !items.some((item) => item.refId === workout.id));
+    const ranked = rankWorkouts(unused.length > 0 ? unused : candidates, slot.template, profile, slot.itemId);
+    const [bestMatch] = ranked;
+    if (!bestMatch) continue;
+    const change = enrollment.intensityChange;
+    const isShifted = change && slot.date && slot.date >= change.fromDate && slot.date <= change.toDate;
+    const workout = isShifted ? shiftIntensity(bestMatch, ranked, change.direction) : bestMatch;
+    items.push(createWorkoutItem(slot.itemId, workout, 'program'));
+  }
+  return items;
+}
+
+/** Returns a function from a date to its planned workout items. Each program week is resolved once. */
+export function createWorkoutPlanner(member: Member, catalog: Catalog): (date: DateKey) => ScheduleItem[] {
+  const slots = listWorkoutSlots(member.summary, catalog);
+  const itemsByWeek = new Map<number, ScheduleItem[]>();
+
+  const getWeekItems = (week: number) => {
+    const items =
+      itemsByWeek.get(week) ??
+      resolveWeek(
+        member,
+        slots.filter((slot) => slot.week === week),
+        catalog,
+      );
+    itemsByWeek.set(week, items);
+    return items;
+  };
+
+  return (date) =>
+    slots
+      .filter((slot) => slot.date === date)
+      .flatMap((slot) => findById(getWeekItems(slot.week), slot.itemId) ?? []);
+}

@@ -1,0 +1,18 @@
+import { z } from 'zod/v3';
+
+import { countCharacters, normalizeLine } from './text';
+
+// A schema's custom messages are keys of the `validation` translations, so that a form and the server
+// share one schema.
+
+export const idSchema = z.string().regex(/^[A-Za-z0-9][\w.:-]{0,127}$/);
+
+export const dateKeySchema = z.string().date();
+
+/** One line of typed text, normalised before its length is checked. */
+export function createLineSchema(minLength: number, maxLength: number, messageKey: string) {
+  return z
+    .string()
+    .transform(normalizeLine)
+    .refine((text) => countCharacters(text) >= minLength && countCharacters(text) <= maxLength, messageKey);
+}

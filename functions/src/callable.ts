@@ -1,0 +1,35 @@
+import { HttpsError, onCall } from 'firebase-functions/https';
+import type { z } from 'zod/v3';
+
+import type { Clock } from './clock';
+
+export interface Caller {
+  id: string;
+  email: string;
+}
+
+export interface CallContext {
+  caller: Caller;
+  now: number;
+}
+
+/** Wraps `handleCall` in a callable that requires a signed-in caller and input that matches `schema`. */
+export function createCallable<Schema extends z.ZodTypeAny, Response>(
+  clock: Clock,
+  schema: Schema,
+  handleCall: (input: z.output<Schema>, context: CallContext) => Promise<Response>,
+) {
+  return onCall(async ({ auth, data }) => {
+    if (!auth?.token.email)
+      throw new HttpsError('unauthenticated', 'The request has no email account token.');
+    const parsed = schema.safeParse(data);
+    if (!parsed.success) {
+      const problems = parsed.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+      throw new HttpsError('invalid-argument', problems.slice(0, 5).join('; '));
+    }
+    return handleCall(parsed.data, {
+      caller: { id: auth.uid, email: auth.token.email },
+      now: await clock(auth.uid),
+    });
+  });
+}

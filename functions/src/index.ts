@@ -1,0 +1,3 @@
+import { createFunctions } from './createFunctions';
+
+module.exports = createFunctions(async () => Date.now());

@@ -1,0 +1,32 @@
+import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
+
+import { FORMAT_VERSION } from '@/domain/limits';
+import type { Account } from '@/domain/member/account';
+
+export function getAccountRef(userId: string) {
+  return getFirestore().doc(`users/${userId}`);
+}
+
+export function createAccount(email: string, createdAt: number): Account {
+  return {
+    formatVersion: FORMAT_VERSION,
+    email,
+    createdAt,
+    role: 'member',
+    coachId: null,
+    nutritionistId: null,
+    entitlements: [],
+    deletedAt: null,
+  };
+}
+
+/** Undefined before the caller's first call. Throws for a deleted account, whose token is valid for an hour more. */
+export async function readCallerAccount(
+  transaction: Transaction,
+  callerId: string,
+): Promise<Account | undefined> {
+  const account = (await transaction.get(getAccountRef(callerId))).data() as Account | undefined;
+  if (account?.deletedAt) throw new HttpsError('permission-denied', `Account ${callerId} is deleted.`);
+  return account;
+}

@@ -1,0 +1,26 @@
+import { getFirestore } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
+
+import { createCatalogFromChunks, type Catalog } from '@/domain/catalog/catalog';
+import type { CatalogChunk, CatalogManifest } from '@/domain/catalog/published';
+
+let cachedCatalog: Catalog | undefined;
+
+/** Costs one read while this instance holds the published version. */
+export async function loadCatalog(): Promise<Catalog> {
+  const firestore = getFirestore();
+  const manifest = (await firestore.doc('catalog/manifest').get()).data() as CatalogManifest | undefined;
+  if (!manifest)
+    throw new HttpsError('unavailable', 'catalog/manifest does not exist. Publish the catalogue.');
+
+  if (cachedCatalog?.version !== manifest.version) {
+    const snapshots = await firestore.getAll(
+      ...manifest.chunkIds.map((id) => firestore.doc(`catalogChunks/${id}`)),
+    );
+    cachedCatalog = createCatalogFromChunks(
+      manifest.version,
+      snapshots.map((snapshot) => snapshot.data() as CatalogChunk),
+    );
+  }
+  return cachedCatalog;
+}

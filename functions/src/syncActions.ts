@@ -1,0 +1,55 @@
+import { getFirestore } from 'firebase-admin/firestore';
+import { z } from 'zod/v3';
+
+import { applyActions } from '@/domain/actions/applyAction';
+import type { Refusal } from '@/domain/actions/refusal';
+import { actionSchema, type Action } from '@/domain/actions/schema';
+import type { SyncResponse } from '@/domain/actions/sync';
+import { MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
+import { idSchema } from '@/domain/validation';
+
+import type { CallContext } from './callable';
+import { createAccount, getAccountRef, readCallerAccount } from './store/accounts';
+import { loadCatalog } from './store/catalog';
+import { readMember, writeMember } from './store/members';
+
+/** Actions are validated one by one afterwards, so that a malformed one blocks no other. */
+export const syncRequestSchema = z
+  .object({ actions: z.object({ id: idSchema }).passthrough().array().max(MAX_ACTIONS_PER_BATCH) })
+  .strict();
+
+function parseActions(inputs: { id: string }[]): { actions: Action[]; refusals: Refusal[] } {
+  const actions: Action[] = [];
+  const refusals: Refusal[] = [];
+  for (const input of inputs) {
+    const parsed = actionSchema.safeParse(input);
+    if (parsed.success) actions.push(parsed.data);
+    else refusals.push({ actionId: input.id, reason: 'invalidAction' });
+  }
+  return { actions, refusals };
+}
+
+/** Applies a batch from the caller's outbox in one transaction. Her first call creates her account. */
+export async function syncActions(
+  request: z.infer<typeof syncRequestSchema>,
+  { caller, now }: CallContext,
+): Promise<SyncResponse> {
+  const { actions, refusals: invalidActions } = parseActions(request.actions);
+  const catalog = await loadCatalog();
+
+  return getFirestore().runTransaction(async (transaction) => {
+    const storedAccount = await readCallerAccount(transaction, caller.id);
+    const account = storedAccount ?? createAccount(caller.email, now);
+    const loaded = await readMember(transaction, caller.id, actions, catalog.version);
+
+    const { member, refusals } = applyActions(loaded.member, actions, {
+      catalog,
+      actor: 'member',
+      serverTimes: { now, accountCreatedAt: account.createdAt },
+    });
+
+    if (!storedAccount) transaction.create(getAccountRef(caller.id), account);
+    const revision = member ? writeMember(transaction, caller.id, loaded, member) : loaded.revision;
+    return { revision, refusals: [...invalidActions, ...refusals] };
+  });
+}
