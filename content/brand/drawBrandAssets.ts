@@ -20,7 +20,6 @@ const BRAND_ASSETS: BrandAsset[] = [
   { fileName: 'icon.png', sizePixels: 1024, markRatio: 0.8, backgroundColor: '#FFFAF6' },
   // Android's safe zone is a circle of 66/108 of the image.
   { fileName: 'adaptive-icon.png', sizePixels: 1024, markRatio: 0.56 },
-  // Android 12 and later mask the splash icon to a circle, so the mark stays within the inscribed one.
   { fileName: 'splash-icon.png', sizePixels: 640, markRatio: 0.9 },
   { fileName: 'favicon.png', sizePixels: 48, markRatio: 0.99 },
   { fileName: 'logo.png', sizePixels: 480, markRatio: 0.98 },

@@ -3,55 +3,48 @@ import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 /** Path coordinates have the flower's centre at the origin and its petal tips at this distance. */
 const MODEL_RADIUS = 100;
 
-/** One ring of three petals. Paths describe the petal that points up. */
+/** A ring of three petals. `layers` draw the petal that points up, back to front. */
 interface PetalRing {
   rotationDegrees: number;
-  outlinePath: string;
-  shadePath: string;
-  /** The underside, visible where the tip curls back. */
-  curlPath: string;
-  midribPath: string;
-  curlColor: string;
-  gradientStops: [offset: number, color: string][];
+  layers: { color: string; path: string }[];
 }
 
+// Each ring's layers are: the curled underside, the blade, its shaded half, and two bands of the throat.
 const OUTER_RING: PetalRing = {
   rotationDegrees: 60,
-  outlinePath: 'M0 0C-14-14-28-38-24-62C-21-81-6-95 14-97C10-88 23-76 24-56C25-34 12-14 0 0Z',
-  shadePath: 'M0 0C-3-40-7-76 14-97C10-88 23-76 24-56C25-34 12-14 0 0Z',
-  curlPath: 'M-20-74C-14-87-2-95 14-97C9-84-6-85-20-74Z',
-  midribPath: 'M-3 0C-4-28-4-48-1-68C-1-48 1-28 3 0Z',
-  curlColor: '#E8657A',
-  gradientStops: [
-    [0.12, '#F5B94F'],
-    [0.4, '#D9504A'],
-    [0.6, '#B8324B'],
-    [1, '#B8324B'],
+  layers: [
+    { color: '#EE7486', path: 'M-22-68C-17-85-3-95 14-97L4-68Z' },
+    {
+      color: '#C93E57',
+      path: 'M0 0C-14-14-30-42-22-68C-10-85 7-82 14-97C11-87 24-77 24-56C25-34 12-14 0 0Z',
+    },
+    { color: '#B8324B', path: 'M0 0C-1-40-5-72 14-97C11-87 24-77 24-56C25-34 12-14 0 0Z' },
+    { color: '#E8684D', path: 'M0 0C-17-20-13-44 0.5-65C3-44 21-26 0 0Z' },
+    { color: '#F5A544', path: 'M0 0C-10-14-8-28-1-43C3-28 12-16 0 0Z' },
   ],
 };
 
 const INNER_RING: PetalRing = {
   rotationDegrees: 0,
-  outlinePath: 'M0 2C-18-8-36-36-31-61C-27-83-7-97 16-99C13-88 31-79 32-55C33-32 17-9 0 2Z',
-  shadePath: 'M0 2C-3-40-7-78 16-99C13-88 31-79 32-55C33-32 17-9 0 2Z',
-  curlPath: 'M-26-74C-18-89-2-97 16-99C10-84-9-87-26-74Z',
-  midribPath: 'M-4 0C-5-30-5-54 1-77C-1-54 1-30 4 0Z',
-  curlColor: '#FFB8B4',
-  gradientStops: [
-    [0.08, '#FFE08A'],
-    [0.27, '#FBBE4F'],
-    [0.5, '#F8776A'],
-    [1, '#F0607A'],
+  layers: [
+    { color: '#FFB9B9', path: 'M-29-67C-23-86-5-97 16-99L4-67Z' },
+    {
+      color: '#FA7A82',
+      path: 'M0 0C-18-10-38-38-29-67C-15-87 8-82 16-99C13-88 32-79 32-55C33-32 17-10 0 0Z',
+    },
+    { color: '#F06474', path: 'M0 0C-1-40-5-74 16-99C13-88 32-79 32-55C33-32 17-10 0 0Z' },
+    { color: '#FCA05F', path: 'M0 0C-26-16-19-47 1.5-70C6-49 31-22 0 0Z' },
+    { color: '#FFD068', path: 'M0 3C-16-6-13-27-1-46C4-29 19-9 0 3Z' },
   ],
 };
 
 const STAMENS = [
-  { filamentPath: 'M0 3Q-4-18-19-31', x: -19, y: -31, antherDegrees: -45 },
-  { filamentPath: 'M0 3Q4-22-5-45', x: -5, y: -45, antherDegrees: -20 },
-  { filamentPath: 'M0 3Q11-18 12-44', x: 12, y: -44, antherDegrees: 8 },
-  { filamentPath: 'M0 3Q17-9 24-29', x: 24, y: -29, antherDegrees: 30 },
-  { filamentPath: 'M0 3Q17-1 29-12', x: 29, y: -12, antherDegrees: 55 },
-  { filamentPath: 'M0 3Q-10-10-26-14', x: -26, y: -14, antherDegrees: -70 },
+  { filamentPath: 'M0 1Q-4-18-19-31', x: -19, y: -31, antherDegrees: -45 },
+  { filamentPath: 'M0 1Q4-22-5-45', x: -5, y: -45, antherDegrees: -20 },
+  { filamentPath: 'M0 1Q11-18 12-44', x: 12, y: -44, antherDegrees: 8 },
+  { filamentPath: 'M0 1Q17-9 24-29', x: 24, y: -29, antherDegrees: 30 },
+  { filamentPath: 'M0 1Q17-1 29-12', x: 29, y: -12, antherDegrees: 55 },
+  { filamentPath: 'M0 1Q-10-10-26-14', x: -26, y: -14, antherDegrees: -70 },
 ];
 
 function convertToRadians(degrees: number): number {
@@ -59,28 +52,21 @@ function convertToRadians(degrees: number): number {
 }
 
 function drawPetalRing(context: SKRSContext2D, ring: PetalRing): void {
-  const gradient = context.createRadialGradient(0, 0, 0, 0, 0, MODEL_RADIUS);
-  for (const [offset, color] of ring.gradientStops) gradient.addColorStop(offset, color);
-
   for (const petalDegrees of [0, 120, 240]) {
     context.save();
     context.rotate(convertToRadians(ring.rotationDegrees + petalDegrees));
-    context.fillStyle = gradient;
-    context.fill(new Path2D(ring.outlinePath));
-    context.fillStyle = 'rgba(170, 30, 50, 0.13)';
-    context.fill(new Path2D(ring.shadePath));
-    context.fillStyle = ring.curlColor;
-    context.fill(new Path2D(ring.curlPath));
-    context.fillStyle = '#FFD277';
-    context.fill(new Path2D(ring.midribPath));
+    for (const layer of ring.layers) {
+      context.fillStyle = layer.color;
+      context.fill(new Path2D(layer.path));
+    }
     context.restore();
   }
 }
 
 function drawStamens(context: SKRSContext2D): void {
   context.lineCap = 'round';
-  context.lineWidth = 2;
-  context.strokeStyle = '#FFFAF6';
+  context.lineWidth = 1.6;
+  context.strokeStyle = '#8E2440';
   context.fillStyle = '#5E1830';
   for (const stamen of STAMENS) {
     context.stroke(new Path2D(stamen.filamentPath));
