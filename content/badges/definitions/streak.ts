@@ -22,7 +22,7 @@ export const streakBadges: BadgeDefinition[] = [
   },
   {
     id: 'streak-7',
-    name: 'Seven days running',
+    name: 'A full week',
     threshold: 7,
     criteria: 'Be active 7 days in a row.',
     // A candle in a holder.

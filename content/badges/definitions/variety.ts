@@ -10,13 +10,12 @@ export const varietyBadges: BadgeDefinition[] = [
     criteria: 'Try 3 different workout styles.',
     // A kite.
     illustration: [
-      drawStroke('M43 59Q42 73 33 67T22 60', CREAM, 1.8),
+      drawStroke('M43 59Q38 68 31 62T21 60', PINK, 2.4),
+      drawStroke('M43 59Q39 67 45 70T46 79', GOLD, 2.4),
       drawPath('M61 21L39 31L54 37Z', GOLD),
       drawPath('M61 21L69 44L54 37Z', PINK),
       drawPath('M39 31L43 60L54 37Z', CREAM),
       drawPath('M69 44L43 60L54 37Z', MINT),
-      drawPath('M36 63L45 72L46 65L37 72Z', GOLD),
-      drawPath('M27 57L27 68L22 65L32 60Z', PINK),
       drawSparkle(28, 41, 5, CREAM),
       drawSparkle(63, 63, 4, GOLD),
     ],

@@ -28,11 +28,12 @@ export const workoutBadges: BadgeDefinition[] = [
     // A water bottle.
     illustration: [
       rotateElements(12, [
-        drawStroke('M44 27V24Q44 20 48 20T52 24V27', CREAM, 2.5),
-        drawRect(41, 26, 14, 8, 2, GOLD),
-        drawRect(36, 33, 24, 42, 7, CREAM),
-        drawPath('M39 50Q43 46 48 49T57 47V68Q57 72 53 72H43Q39 72 39 68Z', SKY),
-        drawStroke('M43 56H47M43 61H47M43 66H47', PLUM, 1.5),
+        drawStroke('M53 25H59A4.5 4.5 0 0 1 59 34H54', GOLD, 2.2),
+        drawRect(42, 27, 12, 8, 0, SAND),
+        drawRect(40, 22, 16, 7, 2.5, GOLD),
+        drawPath('M36 43Q36 35 42 33H54Q60 35 60 43V71Q60 75 56 75H40Q36 75 36 71Z', CREAM),
+        drawRect(36, 47, 24, 19, 0, '#5CC6B2'),
+        drawStroke('M40 54Q42 51 45 54T51 54T56 54M40 60Q42 57 45 60T51 60T56 60', CREAM, 1.8),
       ]),
       drawPath('M27 38Q32 45 32 48A5 5 0 0 1 22 48Q22 45 27 38Z', SKY),
       drawSparkle(70, 54, 5.5, GOLD),
