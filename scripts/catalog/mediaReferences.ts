@@ -1,0 +1,50 @@
+import type { MediaLibrary } from '@/content/join/mediaLibrary';
+import type { CatalogContent } from '@/domain/catalog/schema';
+
+import type { Problem } from './problem';
+
+interface MediaReference extends Omit<Problem, 'message'> {
+  mediaId: string;
+}
+
+function listSectionReferences<Field extends string>(
+  section: keyof CatalogContent,
+  entries: ({ id: string } & Record<NoInfer<Field>, string | string[]>)[],
+  fields: Field[],
+): MediaReference[] {
+  return entries.flatMap((entry) =>
+    fields.flatMap((field) => {
+      const mediaIds: string | string[] = entry[field];
+      return [mediaIds].flat().map((mediaId) => ({ section, entryId: entry.id, field, mediaId }));
+    }),
+  );
+}
+
+function listMediaReferences(content: CatalogContent): MediaReference[] {
+  return [
+    ...listSectionReferences('moves', content.moves, ['gifId', 'posterId', 'loopId']),
+    ...listSectionReferences('workouts', content.workouts, ['mediaIds', 'posterId']),
+    ...listSectionReferences('exercises', content.exercises, ['gifId', 'posterId']),
+    ...listSectionReferences('meditations', content.meditations, ['audioId']),
+  ];
+}
+
+/** Returns every distinct media id in `content`, sorted. */
+export function listMediaIds(content: CatalogContent): string[] {
+  return [...new Set(listMediaReferences(content).map((reference) => reference.mediaId))].sort();
+}
+
+/** An https URL names a file that is hosted elsewhere, so it is neither checked nor copied. */
+export function isExternalMedia(mediaId: string): boolean {
+  return mediaId.startsWith('https://');
+}
+
+export function findMediaProblems(content: CatalogContent, library: MediaLibrary): Problem[] {
+  return listMediaReferences(content)
+    .filter(({ mediaId }) => !isExternalMedia(mediaId))
+    .flatMap(({ mediaId, ...location }) =>
+      library
+        .findMissingFiles(mediaId)
+        .map((fileId) => ({ ...location, message: `Missing media file ${fileId}` })),
+    );
+}

@@ -1,0 +1,33 @@
+import { getContentHash } from '@/content/join/contentHash';
+import type { CatalogManifest, PublishedContent } from '@/domain/catalog/published';
+
+import { buildChunks } from './buildChunks';
+import type { CatalogStore } from './catalogStore';
+
+/**
+ * Writes the chunks before the manifest, so that a manifest never names a missing chunk. The previous
+ * manifest's chunks are kept for clients that are still downloading them. Unchanged content is a no-op.
+ */
+export async function publishContent(
+  content: PublishedContent,
+  store: CatalogStore,
+): Promise<CatalogManifest> {
+  const chunksById = buildChunks(content);
+  const chunkIds = [...chunksById.keys()];
+  const manifest = { version: getContentHash(chunkIds.join()), chunkIds };
+
+  const previousManifest = await store.readManifest();
+  if (previousManifest?.version === manifest.version) return manifest;
+
+  const storedChunkIds = await store.listChunkIds();
+  for (const [chunkId, chunk] of chunksById) {
+    if (!storedChunkIds.includes(chunkId)) await store.writeChunk(chunkId, chunk);
+  }
+  await store.writeManifest(manifest);
+
+  const retainedChunkIds = new Set([...chunkIds, ...(previousManifest?.chunkIds ?? [])]);
+  for (const chunkId of storedChunkIds) {
+    if (!retainedChunkIds.has(chunkId)) await store.deleteChunk(chunkId);
+  }
+  return manifest;
+}
