@@ -1,7 +1,7 @@
 const nodeProject = {
   testEnvironment: 'node',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/.dev-data/'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/.dev-data/', '<rootDir>/dev/functions/lib/'],
   transform: {
     '\\.ts$': [
       'babel-jest',
@@ -14,6 +14,11 @@ const nodeProject = {
   },
 };
 
+const emulatorProject = {
+  ...nodeProject,
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpEmulatorTests.ts'],
+};
+
 module.exports = {
   projects: [
     {
@@ -23,7 +28,7 @@ module.exports = {
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/'],
     },
     { ...nodeProject, displayName: 'scenarios', testMatch: ['<rootDir>/test/scenarios/*.test.ts'] },
-    { ...nodeProject, displayName: 'rules', testMatch: ['<rootDir>/test/rules/*.test.ts'] },
-    { ...nodeProject, displayName: 'functions', testMatch: ['<rootDir>/test/functions/*.test.ts'] },
+    { ...emulatorProject, displayName: 'rules', testMatch: ['<rootDir>/test/rules/*.test.ts'] },
+    { ...emulatorProject, displayName: 'functions', testMatch: ['<rootDir>/test/functions/*.test.ts'] },
   ],
 };

@@ -1,0 +1,40 @@
+import type { Action } from '@/domain/actions/schema';
+import type { SyncResponse } from '@/domain/actions/sync';
+import { MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
+
+import { DEV_PROJECT_ID } from '../ports';
+import type { Account } from './authClient';
+import { LOOPBACK_HOST } from './environment';
+import { requestJson } from './requestJson';
+
+const FUNCTIONS_REGION = 'us-central1';
+
+export function createFunctionsClient(functionsPort: number) {
+  const baseUrl = `http://${LOOPBACK_HOST}:${functionsPort}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`;
+
+  /** Calls the callable `name` as `account`, or signed out if `account` is null. */
+  async function callFunction<Result>(account: Account | null, name: string, data: unknown): Promise<Result> {
+    const { result } = await requestJson<{ result: Result }>(`${baseUrl}/${name}`, {
+      method: 'POST',
+      body: { data },
+      bearerToken: account?.idToken,
+    });
+    return result;
+  }
+
+  /**
+   * Sends `actions` in order, in as many batches as they need, and returns the last revision with the
+   * refusals of all batches. An empty list is sent as one empty batch.
+   */
+  async function sendActions(account: Account, actions: Action[]): Promise<SyncResponse> {
+    const batchResult = await callFunction<SyncResponse>(account, 'syncActions', {
+      actions: actions.slice(0, MAX_ACTIONS_PER_BATCH),
+    });
+    if (actions.length <= MAX_ACTIONS_PER_BATCH) return batchResult;
+
+    const { revision, refusals } = await sendActions(account, actions.slice(MAX_ACTIONS_PER_BATCH));
+    return { revision, refusals: [...batchResult.refusals, ...refusals] };
+  }
+
+  return { callFunction, sendActions };
+}

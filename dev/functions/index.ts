@@ -1,0 +1,7 @@
+import './clearCloudEnvironment';
+
+import { createFunctions } from '@/functions/src/createFunctions';
+
+import { readDevClock } from './devClock';
+
+module.exports = createFunctions(readDevClock);

@@ -1,0 +1,18 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+
+export interface Service {
+  stop(): Promise<void>;
+}
+
+export async function startHttpServer(app: RequestListener, host: string, port: number): Promise<Service> {
+  const server = createServer(app).listen(port, host);
+  await once(server, 'listening');
+  return {
+    async stop() {
+      server.close();
+      server.closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}

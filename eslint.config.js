@@ -1,0 +1,84 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const SHARED_LAYERS = ['constants', 'locales', 'assets', 'types'];
+
+/** The project paths that each layer may import, besides itself. test/ and bench/ may import anything. */
+const ALLOWED_IMPORTS = {
+  'index.ts': ['App.tsx', 'lib', ...SHARED_LAYERS],
+  'App.tsx': ['global.css', 'stores', 'lib', ...SHARED_LAYERS],
+  app: ['components', 'hooks', 'stores', 'domain', ...SHARED_LAYERS],
+  components: ['hooks', 'domain', ...SHARED_LAYERS],
+  'components/ui': SHARED_LAYERS,
+  hooks: ['stores', 'lib', 'domain', ...SHARED_LAYERS],
+  stores: ['lib', 'domain', ...SHARED_LAYERS],
+  lib: ['domain', ...SHARED_LAYERS],
+  types: ['domain', ...SHARED_LAYERS],
+  domain: [],
+  constants: [],
+  locales: [],
+  functions: ['domain'],
+  content: ['domain'],
+  scripts: ['domain', 'content'],
+};
+
+const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedPaths]) => ({
+  target: layer,
+  from: '.',
+  except: [layer, 'node_modules', ...allowedPaths],
+  message: `${layer} may import only: ${[layer, ...allowedPaths].join(', ')}.`,
+}));
+
+const devZone = { target: 'dev', from: ['test', 'bench'], message: 'dev may not import test or bench.' };
+
+/** Metro does not tree-shake, so a barrel import bundles the whole package. */
+const BARREL_IMPORTS = [
+  { name: 'lucide-react-native', allowTypeImports: true, message: 'Import each icon from its own module.' },
+  { name: 'date-fns', message: 'Import each function from its own module, such as date-fns/addDays.' },
+  { name: 'date-fns/locale', message: 'Import each locale from its own module.' },
+  { name: '@expo-google-fonts/inter', message: 'Import each weight from its own module.' },
+  { name: 'zod', message: 'Import zod/v3.' },
+];
+
+const FIREBASE_CLIENT_IMPORTS = {
+  regex: '^@?firebase(/|$)',
+  message: 'The app uses the Firebase SDK only through lib/.',
+};
+
+const NON_DOMAIN_PACKAGES = {
+  regex: '^(?!\\.|@/|zod/v3$|date-fns/)',
+  message: 'domain may import no package but zod/v3 and date-fns.',
+};
+
+function restrictPackages(...patterns) {
+  return { 'no-restricted-imports': ['error', { paths: BARREL_IMPORTS, patterns }] };
+}
+
+module.exports = defineConfig([
+  globalIgnores([
+    '**/.expo/',
+    '.dev-data/',
+    'android/',
+    'ios/',
+    'dist/',
+    'functions/lib/',
+    'dev/functions/lib/',
+    'test-results/',
+  ]),
+  expoConfig,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [...layerZones, devZone] }],
+      ...restrictPackages(FIREBASE_CLIENT_IMPORTS),
+    },
+  },
+  { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['lib/**', 'dev/**', 'test/**', 'bench/**'], rules: restrictPackages() },
+  { files: ['domain/**'], rules: restrictPackages(NON_DOMAIN_PACKAGES) },
+  {
+    files: ['**/*.test.ts', '**/*.test.tsx'],
+    rules: { 'import/no-restricted-paths': 'off', 'no-restricted-imports': 'off' },
+  },
+]);

@@ -1,0 +1,29 @@
+import which from 'which';
+
+import { ScriptError } from '@/scripts/support/runScript';
+
+export function findChromium(): string {
+  const command = process.env.CHROMIUM_PATH ?? 'chromium';
+  const executablePath = which.sync(command, { nothrow: true });
+  if (!executablePath) {
+    throw new ScriptError(
+      `"${command}" was not found. Put Chromium on PATH, or set CHROMIUM_PATH to it or to Chrome.`,
+    );
+  }
+  return executablePath;
+}
+
+/** Returns Playwright launch options for the installed Chromium, with its background networking off. */
+export function getChromiumLaunchOptions() {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-gpu',
+      '--disable-quic',
+      '--disable-sync',
+      '--no-first-run',
+    ],
+  };
+}
