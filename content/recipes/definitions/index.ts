@@ -2,18 +2,22 @@ import type { RecipeCategory } from '@/domain/catalog/vocabulary';
 
 import { BREAKFASTS } from './breakfasts';
 import { DESSERTS } from './desserts';
+import { FISH_DINNERS } from './fishDinners';
+import { MEAT_DINNERS } from './meatDinners';
 import { POULTRY_DINNERS } from './poultryDinners';
 import { SALADS } from './salads';
+import { SANDWICHES_AND_BOWLS } from './sandwichesAndBowls';
 import { SMOOTHIES } from './smoothies';
 import { SNACKS } from './snacks';
 import { SOUPS } from './soups';
 import { VEGAN_DINNERS } from './veganDinners';
+import { VEGETARIAN_DINNERS } from './vegetarianDinners';
 import type { RecipeDefinition } from './types';
 
 export const DEFINITIONS_BY_CATEGORY: Record<RecipeCategory, RecipeDefinition[]> = {
   breakfast: BREAKFASTS,
-  lunch: [...SOUPS, ...SALADS],
-  dinner: [...VEGAN_DINNERS, ...POULTRY_DINNERS],
+  lunch: [...SOUPS, ...SALADS, ...SANDWICHES_AND_BOWLS],
+  dinner: [...VEGAN_DINNERS, ...POULTRY_DINNERS, ...VEGETARIAN_DINNERS, ...MEAT_DINNERS, ...FISH_DINNERS],
   snack: SNACKS,
   smoothie: SMOOTHIES,
   dessert: DESSERTS,

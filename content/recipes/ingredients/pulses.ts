@@ -1,12 +1,67 @@
 import type { Ingredient } from './types';
 
 export const PULSES = {
+  blackBeans: {
+    name: 'tinned black beans (drained weight)',
+    stepKeyword: 'beans',
+    usdaId: '16315',
+    usdaSubstitute: 'Black beans boiled with salt; the canned row includes the liquid',
+    origin: 'nonAnimal',
+  },
+  butterBeans: {
+    name: 'tinned butter beans (drained weight)',
+    stepKeyword: 'beans',
+    usdaId: '16372',
+    usdaSubstitute: 'Large lima beans boiled with salt; the canned row includes the liquid',
+    origin: 'nonAnimal',
+  },
+  cannellini: {
+    name: 'tinned cannellini beans (drained weight)',
+    stepKeyword: 'beans',
+    usdaId: '16350',
+    usdaSubstitute: 'White beans boiled with salt; the canned row includes the liquid',
+    origin: 'nonAnimal',
+  },
+  chickpeas: {
+    name: 'tinned chickpeas (drained weight)',
+    stepKeyword: 'chickpeas',
+    usdaId: '16358',
+    origin: 'nonAnimal',
+  },
   edamame: {
     name: 'frozen shelled edamame',
     stepKeyword: 'edamame',
     usdaId: '11211',
     origin: 'nonAnimal',
     allergens: ['soy'],
+  },
+  gramFlour: {
+    name: 'gram (chickpea) flour',
+    stepKeyword: 'flour',
+    usdaId: '16157',
+    gramsPerUnit: { tbsp: 6 },
+    origin: 'nonAnimal',
+  },
+  greenLentils: { name: 'dried green lentils', stepKeyword: 'lentils', usdaId: '16069', origin: 'nonAnimal' },
+  hummus: {
+    name: 'hummus',
+    stepKeyword: 'hummus',
+    usdaId: '16158',
+    gramsPerUnit: { tbsp: 15 },
+    origin: 'nonAnimal',
+    allergens: ['sesame'],
+  },
+  kidneyBeans: {
+    name: 'tinned kidney beans (drained weight)',
+    stepKeyword: 'kidney beans',
+    usdaId: '16145',
+    origin: 'nonAnimal',
+  },
+  pintoBeans: {
+    name: 'tinned pinto beans (drained weight)',
+    stepKeyword: 'beans',
+    usdaId: '16146',
+    origin: 'nonAnimal',
   },
   redLentils: { name: 'dried red lentils', stepKeyword: 'lentils', usdaId: '16144', origin: 'nonAnimal' },
   silkenTofu: {
@@ -23,6 +78,29 @@ export const PULSES = {
     gramsPerUnit: { ml: 1.02 },
     origin: 'nonAnimal',
     allergens: ['soy'],
+  },
+  soyYogurt: {
+    name: 'plain soya yogurt',
+    stepKeyword: 'yogurt',
+    usdaId: '16252',
+    usdaSubstitute: 'One US brand of plain soya yogurt',
+    gramsPerUnit: { tbsp: 15 },
+    origin: 'nonAnimal',
+    allergens: ['soy'],
+  },
+  tempeh: {
+    name: 'plain soya tempeh',
+    stepKeyword: 'tempeh',
+    usdaId: '16114',
+    origin: 'nonAnimal',
+    allergens: ['soy'],
+  },
+  tinnedLentils: {
+    name: 'tinned green lentils (drained weight)',
+    stepKeyword: 'lentils',
+    usdaId: '16370',
+    usdaSubstitute: 'Lentils boiled with salt',
+    origin: 'nonAnimal',
   },
   tofu: {
     name: 'extra-firm tofu',
