@@ -149,7 +149,7 @@ export const intermediatePrograms: ProgramDefinition[] = [
     level: 'intermediate',
     goals: ['flexibility', 'stress'],
     pregnancyStatus: 'none',
-    typicalMinutes: 25,
+    typicalMinutes: 30,
     initialMinutesRatio: 0.75,
     habitIds: ['desk-stretch', 'slow-breaths', 'time-outside', 'screens-off', 'morning-daylight'],
     meditationThemes: { workoutDay: 'calm', restDay: 'creativity', lastDayOfWeek: 'gratitude' },

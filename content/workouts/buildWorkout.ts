@@ -1,0 +1,53 @@
+import type { Exercise } from '@/domain/catalog/schema';
+
+import { getGifId, getLoopId, getPosterId, getVideoId } from '../mediaIds';
+import { moveDefinitions } from '../moves/moveDefinitions';
+import { expandBlock } from './expandBlock';
+import { STARTER_PUBLISHED_AT } from './publishedAt';
+import { deriveSuitability } from './suitability';
+import type { Block, BuiltWorkout, ExerciseClip, WorkoutDefinition } from './types';
+
+const WARM_UP_REST_SECONDS = 5;
+/** Longer than in the warm-up, because cool-downs move between standing and the floor. */
+const COOL_DOWN_REST_SECONDS = 10;
+
+function expandSection(section: Exercise['section'], blocks: Block[]) {
+  return blocks.flatMap(expandBlock).map((set) => ({ ...set, section }));
+}
+
+export function buildWorkout(definition: WorkoutDefinition): BuiltWorkout {
+  const { posterMoveId, warmUp, main, coolDown, ...publishedFields } = definition;
+  const variant = definition.style === 'pregnancy' ? 'pregnant' : 'standard';
+  const sets = [
+    ...expandSection('warmUp', [{ rounds: 1, restSeconds: WARM_UP_REST_SECONDS, sets: warmUp }]),
+    ...expandSection('main', main),
+    ...expandSection('coolDown', [
+      { rounds: 1, restSeconds: COOL_DOWN_REST_SECONDS, finalRestSeconds: 0, sets: coolDown },
+    ]),
+  ];
+  const clips: ExerciseClip[] = sets.map((set, index) => ({
+    exercise: {
+      id: `${definition.id}-${index + 1}`,
+      workoutId: definition.id,
+      order: index + 1,
+      name: moveDefinitions[set.moveId].name,
+      gifId: getGifId(set.moveId, variant),
+      posterId: getPosterId(set.moveId, variant),
+      ...set,
+    },
+    loopId: getLoopId(set.moveId, variant, set.side),
+  }));
+  const moveIds = [...new Set(sets.map((set) => set.moveId))];
+  const gifIds = moveIds.map((moveId) => getGifId(moveId, variant));
+  return {
+    workout: {
+      ...publishedFields,
+      ...deriveSuitability(definition, moveIds),
+      mediaIds: definition.format === 'video' ? [getVideoId(definition.id)] : gifIds,
+      posterId: getPosterId(posterMoveId, variant),
+      isMasterClass: false,
+      publishedAt: STARTER_PUBLISHED_AT,
+    },
+    clips,
+  };
+}

@@ -1,0 +1,54 @@
+import type { Exercise } from '@/domain/catalog/schema';
+
+import { moveDefinitions } from '../moves/moveDefinitions';
+import { MOVE_IDS, ONE_SIDED_MOVE_IDS, type MoveId } from '../moves/moveIds';
+import type { Block, SetNotation } from './types';
+
+const DEFAULT_SECONDS_PER_REP = 3;
+const SIDE_SWITCH_SECONDS = 5;
+const SIDE_LYING_SWITCH_SECONDS = 10;
+const SIDE_LYING_MOVE_IDS: readonly MoveId[] = ['clamshell', 'side-lying-leg-lift', 'side-plank'];
+const SET_NOTATION_PATTERN = /^(\S+) (?:(\d+)s|x(\d+))$/;
+
+export interface ExpandedSet extends Pick<
+  Exercise,
+  'side' | 'seconds' | 'reps' | 'secondsPerRep' | 'restSeconds'
+> {
+  moveId: MoveId;
+}
+
+function parseSet(notation: SetNotation): Omit<ExpandedSet, 'side' | 'restSeconds'> {
+  const [, parsedId, seconds, reps] = SET_NOTATION_PATTERN.exec(notation) ?? [];
+  const moveId = MOVE_IDS.find((id) => id === parsedId);
+  if (!moveId) {
+    throw new Error(`Invalid set "${notation}": expected "<moveId> <seconds>s" or "<moveId> x<reps>"`);
+  }
+  if (seconds) return { moveId, seconds: Number(seconds) };
+  const secondsPerRep = moveDefinitions[moveId].secondsPerRep ?? DEFAULT_SECONDS_PER_REP;
+  return { moveId, reps: Number(reps), secondsPerRep };
+}
+
+function expandSet(notation: SetNotation, restSeconds: number): ExpandedSet[] {
+  const set = parseSet(notation);
+  if (!ONE_SIDED_MOVE_IDS.includes(set.moveId)) return [{ ...set, restSeconds }];
+  const switchSeconds = SIDE_LYING_MOVE_IDS.includes(set.moveId)
+    ? SIDE_LYING_SWITCH_SECONDS
+    : SIDE_SWITCH_SECONDS;
+  return [
+    { ...set, side: 'right', restSeconds: switchSeconds },
+    { ...set, side: 'left', restSeconds },
+  ];
+}
+
+/** Unrolls the rounds of a block, and splits each one-sided set into right, then left. */
+export function expandBlock({
+  rounds,
+  restSeconds,
+  finalRestSeconds = restSeconds,
+  sets,
+}: Block): ExpandedSet[] {
+  const notations = Array.from({ length: rounds }, () => sets).flat();
+  return notations.flatMap((notation, index) =>
+    expandSet(notation, index === notations.length - 1 ? finalRestSeconds : restSeconds),
+  );
+}

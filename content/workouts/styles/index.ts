@@ -1,0 +1,32 @@
+import type { WorkoutDefinition } from '../types';
+import { barreWorkouts } from './barre';
+import { danceCardioWorkouts } from './danceCardio';
+import { dumbbellWorkouts } from './dumbbell';
+import { hiitWorkouts } from './hiit';
+import { kickboxingWorkouts } from './kickboxing';
+import { meditationWorkouts } from './meditation';
+import { postnatalWorkouts } from './postnatal';
+import { pregnancyWorkouts } from './pregnancy';
+import { sculptingWorkouts } from './sculpting';
+import { strengthWorkouts } from './strength';
+import { stretchingWorkouts } from './stretching';
+import { tabataWorkouts } from './tabata';
+import { toningWorkouts } from './toning';
+import { yogaWorkouts } from './yoga';
+
+export const workoutDefinitions: WorkoutDefinition[] = [
+  ...toningWorkouts,
+  ...sculptingWorkouts,
+  ...strengthWorkouts,
+  ...dumbbellWorkouts,
+  ...barreWorkouts,
+  ...danceCardioWorkouts,
+  ...kickboxingWorkouts,
+  ...hiitWorkouts,
+  ...tabataWorkouts,
+  ...yogaWorkouts,
+  ...stretchingWorkouts,
+  ...meditationWorkouts,
+  ...pregnancyWorkouts,
+  ...postnatalWorkouts,
+];

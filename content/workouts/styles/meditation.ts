@@ -1,0 +1,85 @@
+import type { WorkoutDefinition } from '../types';
+
+export const meditationWorkouts: WorkoutDefinition[] = [
+  {
+    id: 'five-quiet-minutes',
+    title: 'Five quiet minutes',
+    description: 'Let your arms follow your breath, then sit and be still for a moment.',
+    style: 'meditation',
+    level: 'beginner',
+    bodyAreas: ['fullBody'],
+    minutes: 5,
+    format: 'video',
+    posterMoveId: 'sun-breath',
+    warmUp: ['shoulder-rolls 30s'],
+    main: [
+      { rounds: 1, restSeconds: 5, sets: ['sun-breath 60s', 'neck-stretch 60s', 'seated-side-bend 60s'] },
+    ],
+    coolDown: ['seated-breathing 60s'],
+  },
+  {
+    id: 'breathe-and-sway',
+    title: 'Breathe and sway',
+    description:
+      'A standing meditation for when sitting still is too much. Notice your feet on the floor as you move.',
+    style: 'meditation',
+    level: 'beginner',
+    bodyAreas: ['fullBody', 'back'],
+    minutes: 10,
+    format: 'gif',
+    posterMoveId: 'hip-circles',
+    warmUp: ['shoulder-rolls 30s', 'neck-stretch 30s'],
+    main: [
+      { rounds: 2, restSeconds: 5, sets: ['sun-breath 70s', 'hip-circles 70s', 'standing-side-reach 70s'] },
+    ],
+    coolDown: ['sun-breath 60s'],
+  },
+  {
+    id: 'before-bed',
+    title: 'Before bed',
+    description: 'Dim the lights and move slowly on the floor, letting each breath out grow a little longer.',
+    style: 'meditation',
+    level: 'beginner',
+    bodyAreas: ['back', 'fullBody'],
+    minutes: 15,
+    format: 'video',
+    posterMoveId: 'seated-side-bend',
+    warmUp: ['neck-stretch 30s', 'shoulder-rolls 30s'],
+    main: [
+      {
+        rounds: 2,
+        restSeconds: 10,
+        sets: ['cat-cow 75s', 'childs-pose 75s', 'seated-side-bend 75s', 'butterfly 75s'],
+      },
+    ],
+    coolDown: ['seated-breathing 120s'],
+  },
+  {
+    id: 'the-long-exhale',
+    title: 'The long exhale',
+    description: 'Movement that becomes smaller and slower until only the breath is left.',
+    style: 'meditation',
+    level: 'beginner',
+    bodyAreas: ['fullBody'],
+    minutes: 20,
+    format: 'video',
+    posterMoveId: 'seated-breathing',
+    warmUp: ['shoulder-rolls 40s', 'neck-stretch 40s', 'standing-side-reach 40s'],
+    main: [
+      {
+        rounds: 1,
+        restSeconds: 10,
+        sets: [
+          'sun-breath 110s',
+          'standing-pelvic-tilt 110s',
+          'cat-cow 110s',
+          'childs-pose 110s',
+          'seated-side-bend 110s',
+          'butterfly 110s',
+        ],
+      },
+      { rounds: 1, restSeconds: 10, sets: ['seated-breathing 180s'] },
+    ],
+    coolDown: ['childs-pose 150s'],
+  },
+];

@@ -1,0 +1,48 @@
+import type { Exercise, Workout } from '@/domain/catalog/schema';
+
+import type { MoveId } from '../moves/moveIds';
+
+/** A timed set (`'wall-sit 30s'`) or a counted set (`'squat x12'`). For a one-sided move it is per side. */
+export type SetNotation = `${MoveId} ${number}s` | `${MoveId} x${number}`;
+
+/** A circuit: `sets` in order, repeated `rounds` times. */
+export interface Block {
+  rounds: number;
+  /** The rest after each set. */
+  restSeconds: number;
+  /** Replaces `restSeconds` after the last set of the last round. */
+  finalRestSeconds?: number;
+  sets: SetNotation[];
+}
+
+type AuthoredField = 'id' | 'title' | 'description' | 'style' | 'level' | 'bodyAreas' | 'minutes' | 'format';
+
+export interface WorkoutDefinition extends Pick<Workout, AuthoredField> {
+  posterMoveId: MoveId;
+  warmUp: SetNotation[];
+  main: Block[];
+  coolDown: SetNotation[];
+}
+
+export interface MasterClassDefinition extends Pick<Workout, 'title' | 'description' | 'style'> {
+  moveId: MoveId;
+  captions: {
+    setUp: string;
+    movement: string;
+    secondAngle: string;
+    mistakes: string;
+    easierOption: string;
+    practice: string;
+  };
+}
+
+/** An exercise with the video loop that shows it. `loopId` is a build input and is not published. */
+export interface ExerciseClip {
+  exercise: Exercise;
+  loopId: string;
+}
+
+export interface BuiltWorkout {
+  workout: Workout;
+  clips: ExerciseClip[];
+}
