@@ -2,6 +2,7 @@ import { programSchema } from '@/domain/catalog/schema';
 import { GOALS, LEVELS } from '@/domain/catalog/vocabulary';
 
 import { programs } from '.';
+import { habits } from '../habits';
 import { workouts } from '../workouts';
 
 const createRange = (length) => Array.from({ length }, (_, index) => index + 1);
@@ -82,6 +83,10 @@ describe.each(programs)('$id', (program) => {
 
   it('has five or six distinct habits', () => {
     expect([5, 6]).toContain(new Set(program.habitIds).size);
+  });
+
+  it('refers only to published habits', () => {
+    expect(habits.map(({ id }) => id)).toEqual(expect.arrayContaining(program.habitIds));
   });
 
   it('has a suitable equipment-free workout for the styles and body area of every template', () => {
