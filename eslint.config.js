@@ -13,7 +13,7 @@ const ALLOWED_IMPORTS = {
   hooks: ['stores', 'lib', 'domain', ...SHARED_LAYERS],
   stores: ['lib', 'domain', ...SHARED_LAYERS],
   lib: ['domain', ...SHARED_LAYERS],
-  types: ['domain', ...SHARED_LAYERS],
+  types: ['domain', 'constants', 'locales', 'assets'],
   domain: [],
   constants: [],
   locales: [],

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { lanNetwork } from 'lan-network';
 
 import { runExpo } from '@/scripts/support/runCommand';
-import { runScript, ScriptError } from '@/scripts/support/runScript';
+import { runScript } from '@/scripts/support/runScript';
 
 import { DEFAULT_WEB_PORT } from './ports';
 import { SAMPLE_ACCOUNTS } from './seed/sampleAccounts';

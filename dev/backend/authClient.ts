@@ -10,43 +10,39 @@ export interface AccountDetails {
   password: string;
 }
 
-/** A signed-in account. */
-export interface Account extends AccountDetails {
+export interface Session {
   userId: string;
   idToken: string;
 }
 
-interface AuthResponse {
-  localId: string;
-  idToken: string;
-  displayName: string;
-}
+export type Account = AccountDetails & Session;
 
 export function createAuthClient(authPort: number) {
   const origin = `http://${LOOPBACK_HOST}:${authPort}`;
 
-  async function authenticate(
+  async function requestSession(
     endpoint: 'signUp' | 'signInWithPassword',
     request: { email: string; password: string; displayName?: string },
-  ): Promise<Account> {
-    const { localId, idToken, displayName } = await requestJson<AuthResponse>(
+  ): Promise<Session> {
+    const { localId, idToken } = await requestJson<{ localId: string; idToken: string }>(
       `${origin}/identitytoolkit.googleapis.com/v1/accounts:${endpoint}?key=emulator`,
       { method: 'POST', body: { ...request, returnSecureToken: true } },
     );
-    return { userId: localId, idToken, name: displayName, email: request.email, password: request.password };
+    return { userId: localId, idToken };
   }
 
-  /** Creates only the Auth user; her first `syncActions` call creates her account document. */
-  function createAccount({
+  /** Creates only the Auth user, signed in. Her first `syncActions` call creates her account document. */
+  async function createAccount({
     name = 'Test Member',
     email = `member-${randomUUID()}@example.com`,
     password = randomUUID(),
   }: Partial<AccountDetails> = {}): Promise<Account> {
-    return authenticate('signUp', { email, password, displayName: name });
+    const session = await requestSession('signUp', { email, password, displayName: name });
+    return { name, email, password, ...session };
   }
 
-  function signIn({ email, password }: Omit<AccountDetails, 'name'>): Promise<Account> {
-    return authenticate('signInWithPassword', { email, password });
+  function signIn({ email, password }: Omit<AccountDetails, 'name'>): Promise<Session> {
+    return requestSession('signInWithPassword', { email, password });
   }
 
   /** Production projects have this on by default, and it changes the error codes of sign-in. */

@@ -39,12 +39,15 @@ export function isExternalMedia(mediaId: string): boolean {
   return mediaId.startsWith('https://');
 }
 
+/** Reports each missing file once, at the first entry that needs it. */
 export function findMediaProblems(content: CatalogContent, library: MediaLibrary): Problem[] {
-  return listMediaReferences(content)
-    .filter(({ mediaId }) => !isExternalMedia(mediaId))
-    .flatMap(({ mediaId, ...location }) =>
-      library
-        .findMissingFiles(mediaId)
-        .map((fileId) => ({ ...location, message: `Missing media file ${fileId}` })),
-    );
+  const problemsByFileId = new Map<string, Problem>();
+  for (const { mediaId, ...location } of listMediaReferences(content)) {
+    if (isExternalMedia(mediaId)) continue;
+    for (const fileId of library.findMissingFiles(mediaId)) {
+      if (problemsByFileId.has(fileId)) continue;
+      problemsByFileId.set(fileId, { ...location, message: `Missing media file ${fileId}` });
+    }
+  }
+  return [...problemsByFileId.values()];
 }
