@@ -1,0 +1,50 @@
+import type { Point } from '../geometry/convexHull';
+import { cos, sin } from '../geometry/scalar';
+import { cross, dot, type Vector } from '../geometry/vector';
+
+export const FRAME_WIDTH = 960;
+export const FRAME_HEIGHT = 720;
+
+/** An orthographic camera. */
+export interface Camera {
+  /** Unit vector from the subject towards the camera. */
+  direction: Vector;
+  pixelsPerCentimetre: number;
+  projectPoint: (position: Vector) => Point;
+  /** Horizontal distance of `position` in front of `reference`, towards the camera. */
+  getNearness: (position: Vector, reference: Vector) => number;
+}
+
+const MIN_VIEW_HEIGHT = 145;
+const MAX_FILL_FRACTION = 0.92;
+/** The share of the spare height that goes below the subject. */
+const BOTTOM_MARGIN_FRACTION = 0.36;
+
+/** Returns the camera that centres `positions` and keeps all of them inside the frame. */
+export function fitCamera(yaw: number, pitch: number, positions: readonly Vector[]): Camera {
+  const direction: Vector = [sin(yaw) * cos(pitch), sin(pitch), cos(yaw) * cos(pitch)];
+  const levelDirection: Vector = [sin(yaw), 0, cos(yaw)];
+  const screenRight: Vector = [cos(yaw), 0, -sin(yaw)];
+  const screenUp = cross(direction, screenRight);
+  const xValues = positions.map((position) => dot(position, screenRight));
+  const yValues = positions.map((position) => dot(position, screenUp));
+  const [left, right] = [Math.min(...xValues), Math.max(...xValues)];
+  const [bottom, top] = [Math.min(...yValues), Math.max(...yValues)];
+  const pixelsPerCentimetre = Math.min(
+    FRAME_HEIGHT / MIN_VIEW_HEIGHT,
+    (FRAME_HEIGHT * MAX_FILL_FRACTION) / (top - bottom),
+    (FRAME_WIDTH * MAX_FILL_FRACTION) / (right - left),
+  );
+  const spareHeight = FRAME_HEIGHT - (top - bottom) * pixelsPerCentimetre;
+  const originX = FRAME_WIDTH / 2 - ((left + right) / 2) * pixelsPerCentimetre;
+  const originY = FRAME_HEIGHT - spareHeight * BOTTOM_MARGIN_FRACTION + bottom * pixelsPerCentimetre;
+  return {
+    direction,
+    pixelsPerCentimetre,
+    projectPoint: (position) => [
+      originX + dot(position, screenRight) * pixelsPerCentimetre,
+      originY - dot(position, screenUp) * pixelsPerCentimetre,
+    ],
+    getNearness: (position, reference) => dot(position, levelDirection) - dot(reference, levelDirection),
+  };
+}

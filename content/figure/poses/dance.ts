@@ -1,0 +1,143 @@
+import { clamp, cos, lerp } from '../geometry/scalar';
+import type { Vector } from '../geometry/vector';
+import {
+  blendLimb,
+  FIST,
+  pinAnkle,
+  pinArm,
+  pinFoot,
+  pinHandToHip,
+  swingArm,
+  swingLeg,
+} from '../posing/limbs';
+import { BALL_X, createStance, getSideStep } from '../posing/standingPositions';
+import { createAlternatingReps, easeKeyframes, easePulse, getArc } from '../posing/timing';
+import { ANKLE_HEIGHT } from '../skeleton/dimensions';
+import type { AnimationGroup } from './types';
+
+export const danceAnimations = {
+  'step-touch': {
+    durationSeconds: 2.24,
+    cameraYaw: 78,
+    motion: createAlternatingReps((opening, direction, repTime) => {
+      const { hipZ, legs } = getSideStep({ direction, repTime, stepLength: 40, halfWidth: 8.5 });
+      const sway = direction * opening;
+      return {
+        hip: [-2 * opening, 89.3 - 6 * opening, hipZ],
+        lean: 3,
+        tilt: -4 * sway,
+        sideBend: 10 * sway,
+        headTilt: -3 * sway,
+        legs,
+        arms: () =>
+          pinArm(
+            'chest',
+            [lerp(25, 17, opening), lerp(-15, -24, opening), lerp(6, 46, opening)],
+            [-0.5, -1, 0.3],
+            { roll: 40 * opening },
+          ),
+      };
+    }),
+  },
+
+  'hamstring-curl-step': {
+    durationSeconds: 2.4,
+    cameraYaw: 42,
+    motion: createAlternatingReps((curl, activeSide) => {
+      const stance = createStance(24, 12);
+      const curledLeg = swingLeg({ flexion: -2, abduction: 12, kneeBend: 20 + 95 * curl, toePoint: 20 });
+      return {
+        hip: [0, 84 + 5 * curl, -14 * activeSide * curl],
+        lean: 6,
+        curl: -4,
+        legs: (side) =>
+          side === activeSide ? blendLimb(stance(side), curledLeg, clamp(curl * 1.6)) : stance(side),
+        arms: () => pinArm('chest', [lerp(46, 6, curl), lerp(-12, -24, curl), 21], [-0.6, -1, 0.25], FIST),
+      };
+    }),
+  },
+
+  'mambo-step': {
+    durationSeconds: 2.4,
+    cameraYaw: 34,
+    motion: createAlternatingReps((step, activeSide) => {
+      // The right foot rocks forward and the left foot rocks back.
+      const rock = activeSide * step;
+      return {
+        hip: [1 + 17 * rock, 88.5 - 2 * step, 5 * rock],
+        lean: 2,
+        tilt: -7 * rock,
+        sideBend: 11 * rock,
+        turn: 12 * rock,
+        twist: -24 * rock,
+        headTurn: 6 * rock,
+        legs: (side) =>
+          side === activeSide
+            ? pinFoot([BALL_X + 35 * rock, 4 * getArc(step), side * 9], {
+                pitch: 26 * clamp(-rock),
+                yaw: side * 12,
+              })
+            : pinFoot([BALL_X, 0, side * 9], { pitch: 28 * clamp(rock), yaw: side * 12 }),
+        arms: (side) =>
+          pinArm(
+            'chest',
+            [19 - 10 * side * rock, -17 - 6 * side * rock, 24 + 12 * side * rock],
+            [-0.6, -0.7, 0.7],
+            { grip: 0.4, roll: -40 },
+          ),
+      };
+    }),
+  },
+
+  'disco-point': {
+    durationSeconds: 4.8,
+    cameraYaw: 80,
+    motion: {
+      ...createAlternatingReps((_, activeSide, repTime) => {
+        const engagement = easePulse(repTime, 0, 0.2, 0.8, 1);
+        const height = easeKeyframes(repTime, [
+          [0, 0.6],
+          [0.22, 1],
+          [0.5, 0],
+          [0.78, 1],
+          [1, 0.6],
+        ]);
+        const sway = activeSide * engagement * (2 * height - 1);
+        const wrist: Vector = [
+          lerp(23, 7, height) + 12 * getArc(height),
+          lerp(-34, 44, height),
+          lerp(-12, 46, height),
+        ];
+        const pointingArm = pinArm('chest', wrist, [0, -0.7, 1], { grip: 1, isPointing: true });
+        return {
+          hip: [0, 85.5 - 1.5 * cos(1440 * repTime), 8 * sway],
+          tilt: -8 * sway,
+          sideBend: 6 * sway,
+          twist: -8 * sway,
+          headTurn: -16 * sway,
+          nod: -8 * sway * activeSide,
+          legs: createStance(27, 18),
+          arms: (side) => blendLimb(pinHandToHip(side), pointingArm, side === activeSide ? engagement : 0),
+        };
+      }),
+      posterTime: 0.12,
+    },
+  },
+
+  'heel-dig': {
+    durationSeconds: 2.24,
+    cameraYaw: 28,
+    motion: createAlternatingReps((dig, activeSide) => ({
+      hip: [-4 * dig, 89.5 - 6 * dig, -2 * activeSide * dig],
+      lean: 2 + 5 * dig,
+      curl: -3,
+      legs: (side) => {
+        const reach = side === activeSide ? dig : 0;
+        return pinAnkle([29 * reach, ANKLE_HEIGHT + 0.5 * reach + 4 * getArc(reach), side * 10], {
+          pitch: -38 * reach,
+        });
+      },
+      arms: () => swingArm(8 + 14 * dig, 22, 55 + 65 * dig, { grip: 0.9, roll: 40 }),
+    })),
+  },
+} satisfies AnimationGroup;

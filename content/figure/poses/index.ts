@@ -1,0 +1,29 @@
+import type { MoveId } from '../../moves/moveIds';
+import type { MoveAnimation } from '../animation';
+import { barreAnimations } from './barre';
+import { cardioAnimations } from './cardio';
+import { coreAnimations } from './core';
+import { danceAnimations } from './dance';
+import { equipmentAnimations } from './equipment';
+import { glutesAnimations } from './glutes';
+import { kickboxingAnimations } from './kickboxing';
+import { mobilityAnimations } from './mobility';
+import { squatsAnimations } from './squats';
+import { stretchingAnimations } from './stretching';
+import { upperBodyAnimations } from './upperBody';
+import { yogaAnimations } from './yoga';
+
+export const MOVE_ANIMATIONS: Record<MoveId, MoveAnimation> = {
+  ...barreAnimations,
+  ...cardioAnimations,
+  ...coreAnimations,
+  ...danceAnimations,
+  ...equipmentAnimations,
+  ...glutesAnimations,
+  ...kickboxingAnimations,
+  ...mobilityAnimations,
+  ...squatsAnimations,
+  ...stretchingAnimations,
+  ...upperBodyAnimations,
+  ...yogaAnimations,
+};

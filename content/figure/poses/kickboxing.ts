@@ -1,0 +1,165 @@
+import { clamp, lerp } from '../geometry/scalar';
+import { DOWN } from '../geometry/vector';
+import { blendLimb, FIST, pinArm, pinFoot, swingLeg } from '../posing/limbs';
+import { BALL_X, STANDING } from '../posing/standingPositions';
+import { createAlternatingReps, createCycle, createRep, easePulse } from '../posing/timing';
+import { RIGHT_SIDE, type Pose, type Side } from '../skeleton/pose';
+import type { AnimationGroup } from './types';
+
+const GUARD_ARM = pinArm('chest', [19, 3, 11], [0.2, -1, 0.2], { grip: 1, roll: 20 });
+
+/** A square stance in which the heel on `activeSide` lifts and turns with the hip. */
+function createPivotStance(activeSide: Side, pivot: number): Pose['legs'] {
+  return (side) => {
+    const amount = side === activeSide ? pivot : 0;
+    return pinFoot([BALL_X, 0, side * 22], { pitch: 32 * amount, yaw: side * (12 - 40 * amount) });
+  };
+}
+
+export const kickboxingAnimations = {
+  'jab-cross': {
+    durationSeconds: 2,
+    cameraYaw: 20,
+    secondaryYaw: 60,
+    motion: createCycle(0.57, (time) => {
+      const jab = easePulse(time, 0.05, 0.2, 0.23, 0.42);
+      const cross = easePulse(time, 0.37, 0.55, 0.6, 0.85);
+      const turn = -22 - 4 * jab + 32 * cross;
+      const twist = -4 - 16 * jab + 26 * cross;
+      return {
+        hip: [3 * jab + 7 * cross, 83, 0],
+        lean: 6 + 4 * cross,
+        turn,
+        twist,
+        headTurn: -turn - twist,
+        legs: (side) =>
+          side === RIGHT_SIDE
+            ? pinFoot([-18, 0, 15], { pitch: 14 + 31 * cross, yaw: 28 * (1 - cross) })
+            : pinFoot([36, 0, -10], { yaw: 10 }),
+        arms: (side) => {
+          const isRearArm = side === RIGHT_SIDE;
+          const punch = pinArm('world', [isRearArm ? 72 : 67.5, 131, side * 4], [0, -1, side * 0.4], {
+            grip: 1,
+            palm: DOWN,
+          });
+          return blendLimb(GUARD_ARM, punch, isRearArm ? cross : jab);
+        },
+      };
+    }),
+  },
+
+  hook: {
+    durationSeconds: 2.4,
+    cameraYaw: 76,
+    motion: createAlternatingReps((punch, activeSide) => {
+      const rotation = activeSide * punch;
+      const hookingArm = pinArm('chest', [33, 4, lerp(52, 16, punch)], [0, 0.05, 1], FIST);
+      return {
+        hip: [0, 85, -3 * rotation],
+        lean: 5,
+        turn: 18 * rotation,
+        twist: 16 * rotation,
+        headTurn: -30 * rotation,
+        legs: createPivotStance(activeSide, punch),
+        arms: (side) => blendLimb(GUARD_ARM, hookingArm, side === activeSide ? clamp(punch * 1.5) : 0),
+      };
+    }),
+  },
+
+  uppercut: {
+    durationSeconds: 2.4,
+    cameraYaw: 38,
+    motion: createAlternatingReps((_, activeSide, repTime) => {
+      const dip = easePulse(repTime, 0, 0.24, 0.24, 0.48);
+      const punch = easePulse(repTime, 0.2, 0.5, 0.58, 0.95);
+      const rotation = activeSide * (punch - 0.4 * dip);
+      const punchingArm = pinArm(
+        'chest',
+        [19 + 6 * dip + 17 * punch, 3 - 19 * dip + 7 * punch, 11 + 6 * punch],
+        [0.2, -1, 0.2],
+        { grip: 1, roll: 20 + 65 * punch },
+      );
+      return {
+        hip: [-4 * dip, 85.5 - 7 * dip + 2 * punch, 0],
+        lean: 5 + 9 * dip - 3 * punch,
+        turn: 14 * rotation,
+        twist: 14 * rotation,
+        headTurn: -24 * rotation,
+        legs: createPivotStance(activeSide, punch),
+        arms: (side) => (side === activeSide ? punchingArm : GUARD_ARM),
+      };
+    }),
+  },
+
+  'front-kick': {
+    durationSeconds: 4,
+    cameraYaw: 22,
+    motion: createAlternatingReps((_, activeSide, repTime) => {
+      const chamber = easePulse(repTime, 0.04, 0.34, 0.68, 0.96);
+      const kick = easePulse(repTime, 0.3, 0.48, 0.54, 0.72);
+      const kickingLeg = swingLeg({
+        flexion: lerp(94, 72, kick),
+        kneeBend: lerp(112, 9, kick),
+        toePoint: 12,
+      });
+      return {
+        hip: [3 * kick, 88.5, -5 * activeSide * chamber],
+        lean: 3 - 5 * chamber - 9 * kick,
+        curl: 7 * chamber,
+        legs: (side) => blendLimb(STANDING.legs(side), kickingLeg, side === activeSide ? chamber : 0),
+        arms: () => GUARD_ARM,
+      };
+    }),
+  },
+
+  'side-kick': {
+    durationSeconds: 2.4,
+    cameraYaw: 82,
+    motion: createCycle(0.51, (time) => {
+      const chamber = easePulse(time, 0.04, 0.34, 0.68, 0.96);
+      const kick = easePulse(time, 0.3, 0.48, 0.54, 0.72);
+      const kickingLeg = swingLeg({
+        flexion: lerp(78, 10, kick),
+        abduction: lerp(20, 50, kick),
+        turnOut: -12,
+        kneeBend: lerp(112, 8, kick),
+        toePoint: -5,
+      });
+      return {
+        hip: [0, 88, -11 * chamber],
+        lean: 4,
+        tilt: -12 * chamber - 18 * kick,
+        sideBend: 8 * kick,
+        headTilt: 12 * kick,
+        headTurn: -45 * chamber,
+        legs: (side) =>
+          side === RIGHT_SIDE
+            ? blendLimb(STANDING.legs(side), kickingLeg, chamber)
+            : pinFoot([8, 0, -22], { yaw: -45 }),
+        arms: () => GUARD_ARM,
+      };
+    }),
+  },
+
+  'knee-strike': {
+    durationSeconds: 1.76,
+    cameraYaw: 20,
+    motion: createRep((strike) => ({
+      hip: [lerp(-12, 3, strike), lerp(82, 89, strike), -3 * strike],
+      lean: lerp(16, -5, strike),
+      curl: lerp(-5, 10, strike),
+      legs: (side) =>
+        side === RIGHT_SIDE
+          ? blendLimb(
+              pinFoot([-46, 0, 10], { pitch: 45 }),
+              swingLeg({ flexion: 98, kneeBend: 122, toePoint: 40 }),
+              strike,
+            )
+          : pinFoot([BALL_X, 0, -9]),
+      arms: () =>
+        pinArm('chest', [lerp(40, 30, strike), lerp(26, -22, strike), 13], [0, -1, 0.5], {
+          grip: lerp(0.4, 1, strike),
+        }),
+    })),
+  },
+} satisfies AnimationGroup;
