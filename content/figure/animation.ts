@@ -27,6 +27,12 @@ export interface MoveAnimation {
   cameraPitch?: number;
   /** Camera yaw of the secondary lesson loop. */
   secondaryYaw?: number;
+  /** Overrides the camera yaw that is derived for the pregnant figure. */
+  pregnantYaw?: number;
+  /** Frames only the upper body. */
+  isCloseUp?: boolean;
+  /** The world axis of the long side of the mat. The default lies across the view. */
+  matAxis?: 'x' | 'z';
   isBarefoot?: boolean;
   equipment?: Equipment;
   /** A chair or a wall replaces the mat. */

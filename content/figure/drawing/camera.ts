@@ -15,13 +15,17 @@ export interface Camera {
   getNearness: (position: Vector, reference: Vector) => number;
 }
 
-const MIN_VIEW_HEIGHT = 145;
 const MAX_FILL_FRACTION = 0.92;
 /** The share of the spare height that goes below the subject. */
 const BOTTOM_MARGIN_FRACTION = 0.36;
 
 /** Returns the camera that centres `positions` and keeps all of them inside the frame. */
-export function fitCamera(yaw: number, pitch: number, positions: readonly Vector[]): Camera {
+export function fitCamera(
+  yaw: number,
+  pitch: number,
+  positions: readonly Vector[],
+  minViewHeight: number,
+): Camera {
   const direction: Vector = [sin(yaw) * cos(pitch), sin(pitch), cos(yaw) * cos(pitch)];
   const levelDirection: Vector = [sin(yaw), 0, cos(yaw)];
   const screenRight: Vector = [cos(yaw), 0, -sin(yaw)];
@@ -31,7 +35,7 @@ export function fitCamera(yaw: number, pitch: number, positions: readonly Vector
   const [left, right] = [Math.min(...xValues), Math.max(...xValues)];
   const [bottom, top] = [Math.min(...yValues), Math.max(...yValues)];
   const pixelsPerCentimetre = Math.min(
-    FRAME_HEIGHT / MIN_VIEW_HEIGHT,
+    FRAME_HEIGHT / minViewHeight,
     (FRAME_HEIGHT * MAX_FILL_FRACTION) / (top - bottom),
     (FRAME_WIDTH * MAX_FILL_FRACTION) / (right - left),
   );

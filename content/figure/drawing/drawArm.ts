@@ -9,7 +9,7 @@ import { OUTLINE_WIDTH, type Painter } from './painter';
 import { createHull, createSolid } from './shapes';
 import { FOREARM_PROFILE, UPPER_ARM_PROFILE } from './shapeTables';
 
-const OUTLINE_SHADE = 0.2;
+const OUTLINE_SHADE = 0.23;
 
 const getElbowScale = (build: Build): number => lerp(1, build.limbs, 0.7);
 

@@ -43,7 +43,7 @@ export function drawShoe(painter: Painter, { foot, toes }: Leg, soleColor: strin
   painter.fillOutlinedShapes(
     upper,
     shadeColor(SHOE_COLOR, shade * 0.7),
-    shadeColor(SHOE_COLOR, shade + 0.25),
+    shadeColor(SHOE_COLOR, shade + 0.34),
   );
 
   // Seen from the toes, the upper hides the rear of the sole; the visible length shrinks continuously.

@@ -17,7 +17,7 @@ import {
 import { drawHairstyle } from './drawHairstyle';
 import { drawHead } from './drawHead';
 import { drawLeg } from './drawLeg';
-import { createTorsoSurface, drawBump, drawTorso } from './drawTorso';
+import { createTorsoSurface, drawBump, drawTorso, drawUpperTorso } from './drawTorso';
 import { Painter } from './painter';
 import type { Scene } from './scene';
 
@@ -47,6 +47,8 @@ interface Part {
 const HAIR_LAG_SECONDS = 0.16;
 /** A shoulder or hip this far behind the spine is hidden by the torso. */
 const OCCLUSION_DEPTH = 5;
+/** The spine distance at which the torso emerges from the thighs. */
+const HIP_TOP_DISTANCE = 8;
 
 /** Limbs on the side away from the camera are darker. */
 function getLimbShade({ camera }: Scene, { pelvis }: Skeleton, side: Side): number {
@@ -54,7 +56,7 @@ function getLimbShade({ camera }: Scene, { pelvis }: Skeleton, side: Side): numb
 }
 
 function getArmLayers(
-  { camera }: Scene,
+  { animation, camera }: Scene,
   { chest, pelvis }: Skeleton,
   arm: Arm,
 ): [upperArm: Part['layer'], forearm: Part['layer']] {
@@ -62,6 +64,9 @@ function getArmLayers(
   const forearmPoint = lerpVector(arm.joint, arm.end, 0.8);
   const nearnessToChest = camera.getNearness(forearmPoint, chest.origin);
   const nearnessToPelvis = camera.getNearness(forearmPoint, pelvis.origin);
+  if (animation.equipment === 'kettlebell') {
+    return [shoulderNearness < 0 ? 'farArms' : 'nearUpperArm', 'betweenLegs'];
+  }
   if (shoulderNearness < -OCCLUSION_DEPTH) {
     return ['farArms', Math.min(nearnessToChest, nearnessToPelvis) > 2 ? 'crossingForearm' : 'farArms'];
   }
@@ -102,12 +107,18 @@ function getLegPart(painter: Painter, scene: Scene, skeleton: Skeleton, leg: Leg
   };
 }
 
+function isTorsoInFrontOfThighs({ camera }: Scene, { chest, pelvis, legs }: Skeleton): boolean {
+  const isFrontView = legs.every((leg) => camera.getNearness(leg.root, pelvis.origin) < OCCLUSION_DEPTH);
+  const isKneeRaised = legs.some((leg) => leg.joint[1] > leg.root[1]);
+  return isFrontView && !isKneeRaised && camera.getNearness(chest.origin, pelvis.origin) > 0;
+}
+
 function getEquipmentParts(painter: Painter, { animation, appearance }: Scene, skeleton: Skeleton): Part[] {
   switch (animation.equipment) {
     case 'goblet-dumbbell':
       return [{ layer: 'heldWeight', draw: () => drawGobletDumbbell(painter, skeleton) }];
     case 'kettlebell':
-      return [{ layer: 'betweenLegs', draw: () => drawKettlebell(painter, skeleton) }];
+      return [{ layer: 'betweenLegs', nearness: -Infinity, draw: () => drawKettlebell(painter, skeleton) }];
     case 'long-band':
       return [{ layer: 'heldWeight', draw: () => drawLongBand(painter, skeleton) }];
     case 'loop-band':
@@ -136,6 +147,12 @@ export function drawFrame(context: SKRSContext2D, scene: Scene, time: number): v
     ...skeleton.arms.flatMap((arm) => getArmParts(painter, scene, skeleton, arm)),
     ...getEquipmentParts(painter, scene, skeleton),
   ];
+  if (isTorsoInFrontOfThighs(scene, skeleton)) {
+    parts.push({
+      layer: 'overLegs',
+      draw: () => drawUpperTorso(painter, torso, appearance, HIP_TOP_DISTANCE),
+    });
+  }
   if (appearance.isPregnant)
     parts.push({ layer: 'overLegs', draw: () => drawBump(painter, torso, appearance) });
   parts.sort(

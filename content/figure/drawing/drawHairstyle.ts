@@ -1,13 +1,15 @@
 import type { Appearance } from '../appearance';
-import { cos, divideRange, lerp, sin } from '../geometry/scalar';
+import { clamp, cos, divideRange, lerp, sin } from '../geometry/scalar';
 import { createSpline, type Spline } from '../geometry/spline';
 import { toWorld, toWorldDirection, translateTransform, type Transform } from '../geometry/transform';
-import { add, addScaled, normalize, type Vector } from '../geometry/vector';
+import { add, addScaled, dot, normalize, type Vector } from '../geometry/vector';
 import type { Painter } from './painter';
 import { createHull, type Shape } from './shapes';
 
 const SEGMENT_COUNT = 15;
 const SEGMENT_LENGTH = 2;
+/** Turns hair that lies on the floor away from a side camera, which keeps it inside the frame. */
+const FLOOR_SPREAD = 0.8;
 const GRAVITY: Vector = [0, -0.46, 0];
 // prettier-ignore
 const PONYTAIL_RADIUS = createSpline([[0, 1.9], [2, 3.2], [5, 4.1], [9, 3.1], [12, 1.7], [15, 0.3]]);
@@ -21,9 +23,9 @@ function createStrand(root: Transform, getRadius: Spline, lag: Vector): Shape[] 
   let position = liftAboveFloor(root.origin, getRadius(0));
   let direction = normalize(root.forward);
   for (let index = 0; index < SEGMENT_COUNT; index++) {
-    direction = normalize(addScaled(add(direction, GRAVITY), lag, 0.016));
+    direction = normalize(addScaled(add(direction, GRAVITY), lag, 0.011));
     const next = liftAboveFloor(addScaled(position, direction, SEGMENT_LENGTH), getRadius(index + 1));
-    if (next[1] < 4.3) direction = normalize([direction[0] + root.up[0], 0, direction[2] + root.up[2]]);
+    if (next[1] < 4.3) direction = normalize([direction[0] + root.up[0], 0, direction[2] - FLOOR_SPREAD]);
     segments.push(createHull([position, getRadius(index)], [next, getRadius(index + 1)]));
     position = next;
   }
@@ -50,9 +52,12 @@ function createCurls(centre: Transform, radius: number, curlRadius: number): Sha
 /** Draws the hair that stands off the scalp. `lag` is the offset from the head to its recent position. */
 export function drawHairstyle(painter: Painter, head: Transform, lag: Vector, appearance: Appearance): void {
   const { hairColor, topColor } = appearance;
+  // A strand is swept to one side as she faces the camera, so that the head does not hide it.
+  const sweep = clamp(dot(head.forward, painter.camera.direction)) ** 2;
   const createRoot = (x: number, y: number, rise: number): Transform => ({
-    ...translateTransform(head, x, y, 0),
-    forward: toWorldDirection(head, -1, rise, -0.2),
+    ...translateTransform(head, x, y, 1.5 * sweep),
+
+    forward: toWorldDirection(head, -1, rise, 0.7 * sweep),
   });
   const drawTie = (x: number, y: number, radius: number) =>
     painter.fillShapes([createHull([toWorld(head, x, y, 0), radius])], topColor);

@@ -6,7 +6,7 @@ import { OUTLINE_WIDTH, type Painter } from './painter';
 import { createHull, type Shape } from './shapes';
 
 const PALM_LENGTH = 7.6;
-const FINGER_OUTLINE_WIDTH = 0.22;
+const FINGER_OUTLINE_WIDTH = 0.3;
 
 /** From the little finger to the index finger; `offset` is towards the thumb. */
 const FINGERS = [

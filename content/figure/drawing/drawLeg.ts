@@ -45,7 +45,7 @@ export function drawLeg(
   const knee = createHull([leg.joint, 4.85 * getKneeScale(build)]);
   const outlined = [createSolid(thigh, 15, THIGH_LENGTH), knee, createSolid(shin, 0, hemDistance)];
   const color = shadeColor(leggingsColor, shade * 1.7);
-  painter.fillShapes(outlined, shadeColor(leggingsColor, 0.42), OUTLINE_WIDTH);
+  painter.fillShapes(outlined, shadeColor(leggingsColor, 0.55), OUTLINE_WIDTH);
   painter.fillShapes(hip, color, OUTLINE_WIDTH + 0.1);
   painter.fillShapes(outlined, color);
 

@@ -4,7 +4,7 @@ import type { Vector } from '../geometry/vector';
 import type { Camera } from './camera';
 import type { Shape } from './shapes';
 
-export const OUTLINE_WIDTH = 0.36;
+export const OUTLINE_WIDTH = 0.48;
 
 /** Draws 3D shapes and lines on a canvas in flat colours. */
 export class Painter {

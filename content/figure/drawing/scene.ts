@@ -25,6 +25,11 @@ const MAT_HALF_LENGTH = 76;
 const MAT_HALF_WIDTH = 32;
 const MAT_MARGIN = 10;
 const HAIR_RADIUS = 21;
+const ARM_LANDMARK_NAMES = ['elbow', 'wrist', 'fingers'];
+const MAX_CONTACT_HEIGHT = 12;
+const MIN_VIEW_HEIGHT = 145;
+const CLOSE_UP_VIEW_HEIGHT = 124;
+const CLOSE_UP_MIN_HEIGHT = 62;
 
 function getMatEdges(coordinates: number[], minHalfSize: number): number[] {
   const [minimum, maximum] = [Math.min(...coordinates), Math.max(...coordinates)];
@@ -32,18 +37,20 @@ function getMatEdges(coordinates: number[], minHalfSize: number): number[] {
   return [(minimum + maximum) / 2 - halfSize, (minimum + maximum) / 2 + halfSize];
 }
 
-/** Returns a mat that lies across the primary view, under every landmark that nears the floor. */
+/** Returns a mat that lies across the primary view, under her body and under hands that touch the floor. */
 function fitMat(animation: MoveAnimation, landmarks: Landmark[]): Vector[] {
   if (animation.chair || animation.wallX !== undefined) return [];
-  const contacts = landmarks.filter(({ position, radius }) => position[1] - radius < 12);
-  const isFrontView = animation.cameraYaw >= MIN_FRONT_VIEW_YAW;
+  const contacts = landmarks.filter(
+    ({ name, position }) => !ARM_LANDMARK_NAMES.includes(name) || position[1] < MAX_CONTACT_HEIGHT,
+  );
+  const { matAxis = animation.cameraYaw >= MIN_FRONT_VIEW_YAW ? 'z' : 'x' } = animation;
   const xEdges = getMatEdges(
     contacts.map(({ position }) => position[0]),
-    isFrontView ? MAT_HALF_WIDTH : MAT_HALF_LENGTH,
+    matAxis === 'x' ? MAT_HALF_LENGTH : MAT_HALF_WIDTH,
   );
   const zEdges = getMatEdges(
     contacts.map(({ position }) => position[2]),
-    isFrontView ? MAT_HALF_LENGTH : MAT_HALF_WIDTH,
+    matAxis === 'z' ? MAT_HALF_LENGTH : MAT_HALF_WIDTH,
   );
   return xEdges.flatMap((x) => zEdges.map((z): Vector => [x, 0, z]));
 }
@@ -72,12 +79,16 @@ export function createScene(
     ? [0, CHAIR_BACK_HEIGHT].flatMap((height) => getChairCorners(chair, height))
     : [];
   const floorPoint: Vector = [0, -12, 0];
-  const yaw = appearance.isPregnant ? Math.min(cameraYaw, MAX_PREGNANT_CAMERA_YAW) : cameraYaw;
-  const camera = fitCamera(yaw, cameraPitch, [
-    ...landmarks.flatMap(getExtremePoints),
-    ...matCorners,
-    ...chairCorners,
-    floorPoint,
-  ]);
+  const { pregnantYaw = Math.min(cameraYaw, MAX_PREGNANT_CAMERA_YAW) } = animation;
+  const yaw = appearance.isPregnant ? pregnantYaw : cameraYaw;
+  const positions = [...landmarks.flatMap(getExtremePoints), ...matCorners, ...chairCorners, floorPoint];
+  const camera = animation.isCloseUp
+    ? fitCamera(
+        yaw,
+        cameraPitch,
+        positions.filter(([, y]) => y > CLOSE_UP_MIN_HEIGHT),
+        CLOSE_UP_VIEW_HEIGHT,
+      )
+    : fitCamera(yaw, cameraPitch, positions, MIN_VIEW_HEIGHT);
   return { animation, appearance, camera, matCorners };
 }

@@ -54,12 +54,12 @@ export const barreAnimations = {
     chair: CHAIR_IN_FRONT,
     motion: createRep((lift) => ({
       hip: [-14, 89.8, -2],
-      lean: lerp(20, 33, lift),
+      lean: lerp(22.5, 33, lift),
       curl: lerp(-10, -18, lift),
       nod: -8,
       legs: (side) =>
         side === RIGHT_SIDE
-          ? swingLeg({ flexion: lerp(-8, -26, lift), turnOut: 15, kneeBend: 2, toePoint: 58 })
+          ? swingLeg({ flexion: lerp(-6, -26, lift), turnOut: 15, kneeBend: 2, toePoint: 58 })
           : pinFoot([0, 0, -9], { yaw: -12 }),
       arms: holdChairInFront,
     })),

@@ -40,9 +40,7 @@ function createJog(getLiftedLeg: (lift: number) => LegPose): Motion {
       curl: -2,
       twist: -7 * activeSide * lift,
       legs: (side) =>
-        side === activeSide
-          ? blendLimb(getSupportLeg(side), getLiftedLeg(lift), clamp(lift * 2.5))
-          : getSupportLeg(side),
+        side === activeSide ? blendLimb(getSupportLeg(side), getLiftedLeg(lift), lift) : getSupportLeg(side),
       arms: (side) => pumpArm(-side * activeSide * lift),
     };
   });
@@ -112,15 +110,15 @@ export const cardioAnimations = {
   },
 
   'high-knees': {
-    durationSeconds: 0.88,
+    durationSeconds: 0.96,
     cameraYaw: 24,
     motion: createJog((lift) => swingLeg({ flexion: 98 * lift, kneeBend: 105 * lift, toePoint: 22 })),
   },
 
   'butt-kicks': {
-    durationSeconds: 0.88,
+    durationSeconds: 1.04,
     cameraYaw: 16,
-    motion: createJog((lift) => swingLeg({ flexion: 2, kneeBend: 132 * lift, toePoint: 28 })),
+    motion: createJog((lift) => swingLeg({ flexion: 2, kneeBend: lerp(60, 132, lift), toePoint: 28 })),
   },
 
   'squat-jump': {
@@ -128,14 +126,15 @@ export const cardioAnimations = {
     cameraYaw: 26,
     motion: createCycle(0.62, (time) => {
       const depth =
-        0.92 * (easeStep(time, 0, 0.32) - clamp((time - 0.36) / 0.14) ** 2) +
+        0.05 +
+        0.87 * (easeStep(time, 0, 0.32) - clamp((time - 0.36) / 0.14) ** 2) +
         0.45 * getArc(time, 0.74, 1) ** 1.3;
       const flight = getArc(time, 0.5, 0.74);
       const squat = getSquat(depth);
       const elevation = easeKeyframes(time, [
         [0, 20],
         [0.33, -22],
-        [0.6, 158],
+        [0.6, 112],
         [0.86, 55],
         [1, 20],
       ]);
@@ -151,7 +150,7 @@ export const cardioAnimations = {
 
   skater: {
     durationSeconds: 2.24,
-    cameraYaw: 80,
+    cameraYaw: 89,
     motion: createCycle(0.25, (time) => {
       const shift = sin(90 * sin(360 * time));
       const landing = easeStep(Math.abs(sin(360 * time)), 0.2, 1);
@@ -167,7 +166,7 @@ export const cardioAnimations = {
           const trail = easeStep(-side * sin(360 * time), 0, 1);
           return pinFoot(
             [BALL_X - 62 * trail, 12 * (1 - support) - 5 * trail, side * (16 + 30 * support - 90 * trail)],
-            { pitch: 24 * (1 - support) + 40 * trail, yaw: side * (8 + 20 * trail) },
+            { pitch: 24 * (1 - support) + 40 * trail, yaw: side * (15 + 13 * trail) },
           );
         },
         arms: (side) =>
@@ -197,5 +196,5 @@ export const cardioAnimations = {
     }),
   },
 
-  burpee: { durationSeconds: 4.4, cameraYaw: 14, motion: createCycle(0.265, getBurpeePose) },
+  burpee: { durationSeconds: 4.4, cameraYaw: 14, motion: createCycle(0.19, getBurpeePose) },
 } satisfies AnimationGroup;

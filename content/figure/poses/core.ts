@@ -16,6 +16,8 @@ import { LEG_REACH } from '../skeleton/dimensions';
 import { RIGHT_SIDE, type LegPose } from '../skeleton/pose';
 import type { AnimationGroup } from './types';
 
+const FORWARD_ELBOW_ARM = pinArm('head', [0, -6, 12], [1, -1, 0.15], { grip: 0.45 });
+
 /** At an `extension` of 0 the hip and knee are at right angles; at 1 the leg is long and low. */
 function extendTabletopLeg(extension: number): LegPose {
   return swingLeg({ flexion: lerp(87, 10, extension), kneeBend: lerp(90, 3, extension), toePoint: 15 });
@@ -49,7 +51,7 @@ export const coreAnimations = {
 
   'side-plank': {
     durationSeconds: 4,
-    cameraYaw: 76,
+    cameraYaw: 62,
     cameraPitch: 10,
     motion: createHold((exhalation) => {
       const incline = 16 + 1.4 * exhalation;
@@ -61,7 +63,7 @@ export const coreAnimations = {
         arms: (side) =>
           side === RIGHT_SIDE
             ? pinArm('world', [22.8, 2.8, 127], [-1, -1, 0], { palm: DOWN, grip: 0 })
-            : swingArm(76 + 3 * exhalation, 90, 2, { grip: 0 }),
+            : swingArm(101 + 3 * exhalation, 90, 2, { grip: 0 }),
       };
     }),
   },
@@ -94,7 +96,7 @@ export const coreAnimations = {
     durationSeconds: 6.4,
     cameraYaw: 12,
     cameraPitch: 12,
-    secondaryYaw: 50,
+    secondaryYaw: -32,
     motion: createAlternatingReps((reach, activeSide) => ({
       ...SUPINE,
       legs: (side) => extendTabletopLeg(side === activeSide ? reach : 0),
@@ -162,23 +164,24 @@ export const coreAnimations = {
 
   'standing-knee-to-elbow': {
     durationSeconds: 4,
-    cameraYaw: 74,
+    cameraYaw: 89,
     motion: createAlternatingReps((lift, activeSide) => ({
       hip: [-3 * lift, 90 - lift, -6 * activeSide * lift],
       lean: 6 * lift,
-      curl: 36 * lift,
-      nod: -14 * lift,
-      twist: -46 * activeSide * lift,
-      sideBend: 6 * activeSide * lift,
+      curl: 44 * lift,
+      nod: -24 * lift,
+      twist: -56 * activeSide * lift,
+      headTurn: 34 * activeSide * lift,
+      sideBend: 2 * activeSide * lift,
       legs: (side) =>
         side === activeSide
           ? blendLimb(
               STANDING.legs(side),
-              swingLeg({ flexion: 118, abduction: -8, kneeBend: 112, toePoint: 25 }),
+              swingLeg({ flexion: 122, abduction: -14, kneeBend: 112, toePoint: 25 }),
               lift,
             )
           : STANDING.legs(side),
-      arms: () => HAND_BEHIND_HEAD,
+      arms: (side) => blendLimb(HAND_BEHIND_HEAD, FORWARD_ELBOW_ARM, side === activeSide ? 0 : 0.75 * lift),
     })),
   },
 

@@ -42,16 +42,20 @@ export const danceAnimations = {
 
   'hamstring-curl-step': {
     durationSeconds: 2.4,
-    cameraYaw: 42,
+    cameraYaw: 28,
     motion: createAlternatingReps((curl, activeSide) => {
       const stance = createStance(24, 12);
-      const curledLeg = swingLeg({ flexion: -2, abduction: 12, kneeBend: 20 + 95 * curl, toePoint: 20 });
+      const curledLeg = swingLeg({
+        flexion: -2,
+        abduction: 12,
+        kneeBend: 40 + 75 * curl,
+        toePoint: 20 * curl - 15,
+      });
       return {
         hip: [0, 84 + 5 * curl, -14 * activeSide * curl],
         lean: 6,
         curl: -4,
-        legs: (side) =>
-          side === activeSide ? blendLimb(stance(side), curledLeg, clamp(curl * 1.6)) : stance(side),
+        legs: (side) => (side === activeSide ? blendLimb(stance(side), curledLeg, curl) : stance(side)),
         arms: () => pinArm('chest', [lerp(46, 6, curl), lerp(-12, -24, curl), 21], [-0.6, -1, 0.25], FIST),
       };
     }),
@@ -59,12 +63,12 @@ export const danceAnimations = {
 
   'mambo-step': {
     durationSeconds: 2.4,
-    cameraYaw: 34,
+    cameraYaw: 18,
     motion: createAlternatingReps((step, activeSide) => {
       // The right foot rocks forward and the left foot rocks back.
       const rock = activeSide * step;
       return {
-        hip: [1 + 17 * rock, 88.5 - 2 * step, 5 * rock],
+        hip: [1 + 24 * rock, 88.5 - 2 * step, 5 * rock],
         lean: 2,
         tilt: -7 * rock,
         sideBend: 11 * rock,
@@ -73,7 +77,7 @@ export const danceAnimations = {
         headTurn: 6 * rock,
         legs: (side) =>
           side === activeSide
-            ? pinFoot([BALL_X + 35 * rock, 4 * getArc(step), side * 9], {
+            ? pinFoot([BALL_X + 46 * rock, 4 * getArc(step), side * 9], {
                 pitch: 26 * clamp(-rock),
                 yaw: side * 12,
               })
@@ -92,8 +96,8 @@ export const danceAnimations = {
   'disco-point': {
     durationSeconds: 4.8,
     cameraYaw: 80,
-    motion: {
-      ...createAlternatingReps((_, activeSide, repTime) => {
+    motion: createAlternatingReps(
+      (_, activeSide, repTime) => {
         const engagement = easePulse(repTime, 0, 0.2, 0.8, 1);
         const height = easeKeyframes(repTime, [
           [0, 0.6],
@@ -119,21 +123,21 @@ export const danceAnimations = {
           legs: createStance(27, 18),
           arms: (side) => blendLimb(pinHandToHip(side), pointingArm, side === activeSide ? engagement : 0),
         };
-      }),
-      posterTime: 0.12,
-    },
+      },
+      { posterTime: 0.12 },
+    ),
   },
 
   'heel-dig': {
     durationSeconds: 2.24,
-    cameraYaw: 28,
+    cameraYaw: 13,
     motion: createAlternatingReps((dig, activeSide) => ({
-      hip: [-4 * dig, 89.5 - 6 * dig, -2 * activeSide * dig],
+      hip: [-4 * dig, 89.5 - 7.5 * dig, -2 * activeSide * dig],
       lean: 2 + 5 * dig,
       curl: -3,
       legs: (side) => {
         const reach = side === activeSide ? dig : 0;
-        return pinAnkle([29 * reach, ANKLE_HEIGHT + 0.5 * reach + 4 * getArc(reach), side * 10], {
+        return pinAnkle([33 * reach, ANKLE_HEIGHT + 0.5 * reach + 4 * getArc(reach), side * 10], {
           pitch: -38 * reach,
         });
       },

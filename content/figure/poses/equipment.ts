@@ -9,15 +9,15 @@ import type { AnimationGroup } from './types';
 export const equipmentAnimations = {
   'biceps-curl': {
     durationSeconds: 3.04,
-    cameraYaw: 40,
+    cameraYaw: 26,
     equipment: 'dumbbells',
-    motion: {
-      ...createRep((curl) => ({
+    motion: createRep(
+      (curl) => ({
         ...STANDING,
-        arms: () => swingArm(lerp(9, 12, curl), 24, lerp(10, 128, curl), { grip: 1, roll: 80 }),
-      })),
-      posterTime: 0.32,
-    },
+        arms: () => swingArm(lerp(9, 12, curl), 14, lerp(10, 128, curl), { grip: 1, roll: 80 }),
+      }),
+      { posterTime: 0.32 },
+    ),
   },
 
   'shoulder-press': {
@@ -25,16 +25,16 @@ export const equipmentAnimations = {
     cameraYaw: 74,
     secondaryYaw: 26,
     equipment: 'dumbbells',
-    motion: {
-      ...createRep((press) => {
+    motion: createRep(
+      (press) => {
         const elevation = lerp(58, 168, press);
         return {
           ...STANDING,
           arms: () => swingArm(elevation, 70, 178 - elevation, { grip: 1, palm: FORWARD }),
         };
-      }),
-      posterTime: 0.25,
-    },
+      },
+      { posterTime: 0.25 },
+    ),
   },
 
   'lateral-raise': {
@@ -55,7 +55,7 @@ export const equipmentAnimations = {
     motion: createRep((pull) => ({
       ...getHinge(0.85),
       shoulderForward: lerp(1.5, -1.5, pull),
-      arms: () => pinArm('chest', [lerp(44, 11, pull), lerp(-26, -31, pull), 21], [-1, -1, 0.15], FIST),
+      arms: () => pinArm('chest', [lerp(44, 4, pull), lerp(-26, -29, pull), 21], [-1, -1, 0.15], FIST),
     })),
   },
 
@@ -71,12 +71,12 @@ export const equipmentAnimations = {
 
   'romanian-deadlift': {
     durationSeconds: 4,
-    cameraYaw: 20,
+    cameraYaw: 14,
     secondaryYaw: 64,
     equipment: 'dumbbells',
     motion: createRep((depth) => ({
       ...getHinge(depth),
-      arms: () => swingArm(lerp(15, 57, depth) - 9 * getArc(depth), 2, 3, { grip: 1, roll: -90 }),
+      arms: () => swingArm(lerp(16, 63, depth) - 7 * getArc(depth), 2, 3, { grip: 1, roll: -90 }),
     })),
   },
 
@@ -143,7 +143,7 @@ export const equipmentAnimations = {
 
   'band-side-step': {
     durationSeconds: 4,
-    cameraYaw: 76,
+    cameraYaw: 85,
     equipment: 'loop-band',
     motion: createAlternatingReps((opening, direction, repTime) => {
       const { hipZ, legs } = getSideStep({ direction, repTime, stepLength: 30, halfWidth: 17 });
@@ -160,8 +160,8 @@ export const equipmentAnimations = {
 
   'kettlebell-swing': {
     durationSeconds: 2,
-    cameraYaw: 20,
-    secondaryYaw: 48,
+    cameraYaw: 14,
+    secondaryYaw: 50,
     equipment: 'kettlebell',
     motion: createCycle(0.44, (time) => {
       const swing = easePulse(time, 0, 0.5, 0.5, 1);

@@ -34,11 +34,12 @@ export const glutesAnimations = {
 
   'fire-hydrant': {
     durationSeconds: 3.04,
-    cameraYaw: 56,
-    cameraPitch: 14,
+    cameraYaw: 68,
+    cameraPitch: 13,
+    matAxis: 'x',
     motion: createRep((lift) => ({
       ...ALL_FOURS,
-      nod: -14,
+      nod: -22,
       legs: (side) =>
         side === RIGHT_SIDE
           ? swingLeg({ flexion: 82, abduction: 68 * lift, kneeBend: 92, toePoint: 50 })
@@ -49,7 +50,8 @@ export const glutesAnimations = {
   clamshell: {
     durationSeconds: 3.04,
     cameraYaw: 84,
-    cameraPitch: 18,
+    pregnantYaw: 84,
+    cameraPitch: 24,
     isBarefoot: true,
     motion: createRep((opening) => ({
       ...SIDE_LYING,

@@ -12,7 +12,7 @@ const GUARD_ARM = pinArm('chest', [19, 3, 11], [0.2, -1, 0.2], { grip: 1, roll: 
 function createPivotStance(activeSide: Side, pivot: number): Pose['legs'] {
   return (side) => {
     const amount = side === activeSide ? pivot : 0;
-    return pinFoot([BALL_X, 0, side * 22], { pitch: 32 * amount, yaw: side * (12 - 40 * amount) });
+    return pinFoot([BALL_X, 0, side * 22], { pitch: 32 * amount, yaw: side * (12 - 28 * amount) });
   };
 }
 
@@ -50,32 +50,41 @@ export const kickboxingAnimations = {
 
   hook: {
     durationSeconds: 2.4,
-    cameraYaw: 76,
-    motion: createAlternatingReps((punch, activeSide) => {
-      const rotation = activeSide * punch;
-      const hookingArm = pinArm('chest', [33, 4, lerp(52, 16, punch)], [0, 0.05, 1], FIST);
-      return {
-        hip: [0, 85, -3 * rotation],
-        lean: 5,
-        turn: 18 * rotation,
-        twist: 16 * rotation,
-        headTurn: -30 * rotation,
-        legs: createPivotStance(activeSide, punch),
-        arms: (side) => blendLimb(GUARD_ARM, hookingArm, side === activeSide ? clamp(punch * 1.5) : 0),
-      };
-    }),
+    cameraYaw: 86,
+    cameraPitch: 14,
+    motion: createAlternatingReps(
+      (punch, activeSide) => {
+        const rotation = activeSide * punch;
+        const hookingArm = pinArm(
+          'chest',
+          [lerp(16, 33, punch), 8, lerp(74, 20, punch)],
+          [-0.5, 0.05, 1],
+          FIST,
+        );
+        return {
+          hip: [0, 85, -3 * rotation],
+          lean: 5,
+          turn: 18 * rotation,
+          twist: 16 * rotation,
+          headTurn: -30 * rotation,
+          legs: createPivotStance(activeSide, punch),
+          arms: (side) => blendLimb(GUARD_ARM, hookingArm, side === activeSide ? clamp(punch * 1.5) : 0),
+        };
+      },
+      { posterTime: 0.16 },
+    ),
   },
 
   uppercut: {
     durationSeconds: 2.4,
-    cameraYaw: 38,
+    cameraYaw: 22,
     motion: createAlternatingReps((_, activeSide, repTime) => {
       const dip = easePulse(repTime, 0, 0.24, 0.24, 0.48);
       const punch = easePulse(repTime, 0.2, 0.5, 0.58, 0.95);
       const rotation = activeSide * (punch - 0.4 * dip);
       const punchingArm = pinArm(
         'chest',
-        [19 + 6 * dip + 17 * punch, 3 - 19 * dip + 7 * punch, 11 + 6 * punch],
+        [19 + 6 * dip + 20 * punch, 3 - 19 * dip + 7 * punch, 11 + 6 * punch],
         [0.2, -1, 0.2],
         { grip: 1, roll: 20 + 65 * punch },
       );
@@ -119,8 +128,8 @@ export const kickboxingAnimations = {
       const chamber = easePulse(time, 0.04, 0.34, 0.68, 0.96);
       const kick = easePulse(time, 0.3, 0.48, 0.54, 0.72);
       const kickingLeg = swingLeg({
-        flexion: lerp(78, 10, kick),
-        abduction: lerp(20, 50, kick),
+        flexion: lerp(86, 10, kick),
+        abduction: lerp(42, 50, kick),
         turnOut: -12,
         kneeBend: lerp(112, 8, kick),
         toePoint: -5,
@@ -157,7 +166,7 @@ export const kickboxingAnimations = {
             )
           : pinFoot([BALL_X, 0, -9]),
       arms: () =>
-        pinArm('chest', [lerp(40, 30, strike), lerp(26, -22, strike), 13], [0, -1, 0.5], {
+        pinArm('chest', [lerp(45, 30, strike), lerp(14, -22, strike), 13], [0, -1, 0.5], {
           grip: lerp(0.4, 1, strike),
         }),
     })),

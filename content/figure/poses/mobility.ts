@@ -31,7 +31,7 @@ export const mobilityAnimations = {
     cameraYaw: 28,
     motion: createAlternatingReps((lift, activeSide) => ({
       ...STANDING,
-      hip: [1, 90.2, -2 * activeSide * lift],
+      hip: [1, 89.6, -2 * activeSide * lift],
       twist: -6 * activeSide * lift,
       legs: (side) =>
         side === activeSide
@@ -53,7 +53,8 @@ export const mobilityAnimations = {
 
   'shoulder-rolls': {
     durationSeconds: 3.2,
-    cameraYaw: 48,
+    cameraYaw: 62,
+    isCloseUp: true,
     motion: createCycle(0.4, (time) => {
       const lift = (1 - cos(360 * time)) / 2;
       const forward = sin(360 * time);
@@ -62,9 +63,9 @@ export const mobilityAnimations = {
         curl: -2 + 4 * forward,
         nod: -4 * forward,
         breath: lift,
-        shoulderLift: 6 * lift - 0.5,
+        shoulderLift: 5.5 * lift - 1,
         shoulderForward: 4.5 * forward,
-        arms: () => pinArm('chest', [5 + 4 * forward, -50.5 + 8 * lift, 23], [-1, 0, 0.3], { grip: 0.3 }),
+        arms: () => pinArm('chest', [5 + 4 * forward, -51 + 7.5 * lift, 23], [-1, 0, 0.3], { grip: 0.3 }),
       };
     }),
   },
@@ -104,6 +105,7 @@ export const mobilityAnimations = {
           side === activeSide
             ? swingArm(lerp(10, 164, raise), lerp(58, 86, raise), lerp(9, 30, raise), {
                 roll: lerp(-35, 60, raise),
+                grip: lerp(0.3, 0.1, raise),
               })
             : blendLimb(RELAXED_ARM, pinHandToHip(side), raise),
       };
@@ -140,7 +142,7 @@ export const mobilityAnimations = {
     isBarefoot: true,
     motion: createCycle(0.3, (time) => {
       const curl = 62 * easePulse(time, 0.05, 0.32, 0.68, 0.94);
-      const lean = 88 * easePulse(time, 0.14, 0.47, 0.54, 0.86);
+      const lean = 80 * easePulse(time, 0.14, 0.47, 0.54, 0.86);
       return {
         ...STANDING,
         hip: [1 - 0.19 * lean, 90 - 0.065 * lean, 0],

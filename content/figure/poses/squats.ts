@@ -99,7 +99,7 @@ export const squatsAnimations = {
 
   'side-lunge': {
     durationSeconds: 8,
-    cameraYaw: 74,
+    cameraYaw: 86,
     motion: createAlternatingReps((_, activeSide, repTime) => {
       const step = easePulse(repTime, 0.03, 0.28, 0.72, 0.97);
       const depth = easePulse(repTime, 0.18, 0.48, 0.55, 0.84);
@@ -119,7 +119,7 @@ export const squatsAnimations = {
 
   'curtsy-lunge': {
     durationSeconds: 8,
-    cameraYaw: 76,
+    cameraYaw: 89,
     motion: createAlternatingReps((_, activeSide, repTime) => {
       const step = easePulse(repTime, 0.03, 0.32, 0.68, 0.97);
       const depth = easePulse(repTime, 0.16, 0.48, 0.55, 0.86);
@@ -130,7 +130,10 @@ export const squatsAnimations = {
         nod: -10 * depth,
         legs: (side) =>
           side === activeSide
-            ? pinFoot([BALL_X, 0, side * 10], { yaw: side * 8 })
+            ? pinFoot([BALL_X, 0, side * 10], {
+                yaw: side * 8,
+                kneeDirection: [1, 0, side * (0.14 + 0.1 * depth)],
+              })
             : pinFoot([BALL_X - 66 * step, 6 * getArc(step), side * (10 - 54 * step ** 2)], {
                 pitch: 62 * step,
                 yaw: side * (8 + 14 * step),
@@ -185,9 +188,9 @@ export const squatsAnimations = {
     cameraYaw: 14,
     chair: CHAIR_IN_FRONT,
     motion: createRep((lift) => ({
-      hip: [8 + 6 * lift, STANDING_HEIGHT + 10, 0],
+      hip: [3 + 7 * lift, STANDING_HEIGHT + 10, 0],
       lean: 2,
-      legs: (side) => pinFoot([18, 0, side * 10], { pitch: 44 * lift }),
+      legs: (side) => pinFoot([13, 0, side * 10], { pitch: 44 * lift }),
       arms: holdChairInFront,
     })),
   },

@@ -11,7 +11,7 @@ import type { AnimationGroup } from './types';
 export const stretchingAnimations = {
   'hamstring-stretch': {
     durationSeconds: 4.8,
-    cameraYaw: 16,
+    cameraYaw: 6,
     motion: createHold((exhalation) => ({
       hip: [-15 - 3 * exhalation, 80, 0],
       lean: 44 + 8 * exhalation,
@@ -19,16 +19,17 @@ export const stretchingAnimations = {
       nod: -10,
       legs: (side) => (side === RIGHT_SIDE ? pinAnkle([27, 8, 9], { pitch: -42 }) : pinFoot([6, 0, -9])),
       arms: () =>
-        pinArm('thigh', [10, 15, 1], [0.2, 1, 0.8], { fingers: [0.55, -0.85, 0], palm: [-1, -0.5, 0] }),
+        pinArm('thigh', [10, 22, 1], [0.2, 1, 0.8], { fingers: [0.55, -0.85, 0], palm: [-1, -0.5, 0] }),
     })),
   },
 
   'quad-stretch': {
     durationSeconds: 4.8,
-    cameraYaw: 10,
+    cameraYaw: 6,
+    isBarefoot: true,
     chair: CHAIR_IN_FRONT,
     motion: createHold((exhalation) => {
-      const ankle: Vector = [-13 - 2 * exhalation, 82 + 2.5 * exhalation, 9];
+      const ankle: Vector = [-17 - 2 * exhalation, 82 + 3 * exhalation, 9];
       return {
         hip: [8, 90, -2],
         lean: 3,
@@ -151,7 +152,8 @@ export const stretchingAnimations = {
 
   'neck-stretch': {
     durationSeconds: 8,
-    cameraYaw: 80,
+    cameraYaw: 82,
+    isCloseUp: true,
     motion: createAlternatingReps((_, activeSide, repTime) => {
       const stretch = easePulse(repTime, 0, 0.32, 0.7, 1);
       return {
@@ -180,8 +182,8 @@ export const stretchingAnimations = {
     durationSeconds: 7.2,
     cameraYaw: 74,
     isBarefoot: true,
-    motion: {
-      ...createRep((raise) => ({
+    motion: createRep(
+      (raise) => ({
         ...STANDING,
         curl: -2 - 5 * raise,
         nod: -12 * raise,
@@ -191,8 +193,8 @@ export const stretchingAnimations = {
             roll: lerp(-10, 80, raise),
             grip: 0.05,
           }),
-      })),
-      posterTime: 0.31,
-    },
+      }),
+      { posterTime: 0.31 },
+    ),
   },
 } satisfies AnimationGroup;

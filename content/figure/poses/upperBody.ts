@@ -24,43 +24,52 @@ export const upperBodyAnimations = {
     durationSeconds: 3.04,
     cameraYaw: 12,
     secondaryYaw: 54,
-    motion: createRep((depth) => ({
-      ...getPlank(lerp(17.5, 5.5, depth)),
-      arms: (side) => pinPalmToFloor(39, side * 22),
-    })),
+    motion: createRep(
+      (depth) => ({
+        ...getPlank(lerp(17.5, 5.5, depth)),
+        arms: (side) => pinPalmToFloor(39, side * 22),
+      }),
+      { posterTime: 0.22 },
+    ),
   },
 
   'knee-push-up': {
     durationSeconds: 3.04,
     cameraYaw: 14,
-    motion: createRep((depth) => {
-      const incline = lerp(32.7, 12.5, depth);
-      return {
-        hip: [THIGH_LENGTH * cos(incline), KNEE_HEIGHT + THIGH_LENGTH * sin(incline), 0],
-        lean: 90 - incline,
-        nod: -4,
-        legs: (side) => pinKneelingLeg(0, side * 8),
-        arms: (side) => pinPalmToFloor(73, side * 22),
-      };
-    }),
+    motion: createRep(
+      (depth) => {
+        const incline = lerp(32.7, 12.5, depth);
+        return {
+          hip: [THIGH_LENGTH * cos(incline), KNEE_HEIGHT + THIGH_LENGTH * sin(incline), 0],
+          lean: 90 - incline,
+          nod: -4,
+          legs: (side) => pinKneelingLeg(0, side * 8),
+          arms: (side) => pinPalmToFloor(73, side * 22),
+        };
+      },
+      { posterTime: 0.16 },
+    ),
   },
 
   'wall-push-up': {
     durationSeconds: 3.04,
     cameraYaw: -7,
     wallX: PUSH_WALL_X,
-    motion: createRep((depth) => {
-      const lean = lerp(10.6, 21, depth);
-      const legs = (side: Side) => pinFoot([BALL_X, 0, side * 9]);
-      return {
-        hip: getHipAboveAnkle(legs(RIGHT_SIDE), 90 - lean),
-        lean,
-        nod: -4,
-        headTurn: -10,
-        legs,
-        arms: (side) => pinPalmToWall(PUSH_WALL_X, 124, side * 21),
-      };
-    }),
+    motion: createRep(
+      (depth) => {
+        const lean = lerp(11.2, 21, depth);
+        const legs = (side: Side) => pinFoot([BALL_X, 0, side * 9]);
+        return {
+          hip: getHipAboveAnkle(legs(RIGHT_SIDE), 90 - lean),
+          lean,
+          nod: -4,
+          headTurn: -10,
+          legs,
+          arms: (side) => pinPalmToWall(PUSH_WALL_X, 124, side * 21),
+        };
+      },
+      { posterTime: 0.3 },
+    ),
   },
 
   'pike-push-up': {
@@ -71,7 +80,7 @@ export const upperBodyAnimations = {
       const hip = getHipAboveAnkle(legs(RIGHT_SIDE), lerp(57, 41, depth));
       return {
         hip,
-        lean: getLeanOverHands(hip, 39, lerp(54, 34, depth)),
+        lean: getLeanOverHands(hip, 39, lerp(53, 34, depth)),
         nod: lerp(14, -14, depth),
         legs,
         arms: (side) => pinPalmToFloor(39, side * 19),
@@ -101,13 +110,13 @@ export const upperBodyAnimations = {
   superman: {
     durationSeconds: 4,
     cameraYaw: 10,
-    cameraPitch: 10,
+    cameraPitch: 17,
     motion: createRep((lift) => ({
       ...PRONE,
       curl: -22 * lift,
-      nod: lerp(-4, 14, lift),
+      nod: lerp(-8, 4, lift),
       legs: () => swingLeg({ flexion: lerp(0.5, -16, lift), abduction: 2, toePoint: 62 }),
-      arms: () => swingArm(lerp(165, 171, lift), 32, 2, { palm: DOWN, grip: 0 }),
+      arms: () => swingArm(lerp(153, 154, lift), 62, 2, { palm: DOWN, grip: 0 }),
     })),
   },
 

@@ -10,7 +10,7 @@ import {
 } from '../posing/floorPositions';
 import { pinArm, pinFoot, pinPalmToFloor, swingArm, WRIST_HEIGHT } from '../posing/limbs';
 import { BALL_X, createStance } from '../posing/standingPositions';
-import { createCycle, createHold, easePulse } from '../posing/timing';
+import { createCycle, createHold, createRep, easePulse } from '../posing/timing';
 import { ANKLE_TO_BALL, THIGH_LENGTH } from '../skeleton/dimensions';
 import { RIGHT_SIDE, type Pose, type Side } from '../skeleton/pose';
 import { solveChain } from '../skeleton/solveChain';
@@ -29,13 +29,17 @@ export const yogaAnimations = {
     durationSeconds: 6.4,
     cameraYaw: 10,
     isBarefoot: true,
-    motion: createHold((rounding) => ({
-      ...ALL_FOURS,
-      lean: lerp(102.6, 48.5, rounding),
-      curl: lerp(-35, 60, rounding),
-      nod: lerp(-18, 28, rounding),
-      arms: (side) => pinPalmToFloor(44, side * 16),
-    })),
+    motion: createRep(
+      (rounding) => ({
+        ...ALL_FOURS,
+        lean: lerp(102.6, 54, rounding),
+        curl: lerp(-35, 50, rounding),
+        nod: lerp(-24, 28, rounding),
+        breath: 1 - rounding,
+        arms: (side) => pinPalmToFloor(44, side * 16),
+      }),
+      { posterTime: 0 },
+    ),
   },
 
   'childs-pose': {
@@ -44,11 +48,11 @@ export const yogaAnimations = {
     cameraPitch: 12,
     isBarefoot: true,
     motion: createHold((exhalation) => ({
-      hip: [-33 - 0.8 * exhalation, 27 - 1.4 * exhalation, 0],
+      hip: [-33 - 0.8 * exhalation, 28.5 - 1.2 * exhalation, 0],
       lean: 84,
       curl: 34 - exhalation,
-      nod: -22,
-      legs: (side) => ({ ...pinKneelingLeg(2, side * 6), kneeDirection: [1, -0.4, side * 0.35] }),
+      nod: -18,
+      legs: (side) => ({ ...pinKneelingLeg(3.5, side * 6), kneeDirection: [1, -0.4, side * 0.35] }),
       arms: (side) =>
         pinArm('world', [61, WRIST_HEIGHT, side * 20], [0, -0.3, side], {
           fingers: [1, -0.07, 0],
@@ -91,10 +95,10 @@ export const yogaAnimations = {
       const lift = easePulse(time, 0.02, 0.36, 0.68, 0.98);
       return {
         ...PRONE,
-        curl: lerp(-6, -54, lift),
+        curl: lerp(-6, -60, lift),
         breath: lift,
         arms: (side) =>
-          pinArm('world', [42, WRIST_HEIGHT, side * 21], [-1, 0.5, 0.15 * side], {
+          pinArm('world', [35, WRIST_HEIGHT, side * 21], [-1, 0.5, 0.15 * side], {
             fingers: [1, -0.07, 0],
             palm: DOWN,
             grip: 0,
@@ -165,15 +169,15 @@ export const yogaAnimations = {
 
   'chair-pose': {
     durationSeconds: 4.8,
-    cameraYaw: 18,
+    cameraYaw: 24,
     isBarefoot: true,
     motion: createHold((exhalation) => ({
       hip: [-20 - 2 * exhalation, 68 - 4 * exhalation, 0],
       lean: 38 + 2 * exhalation,
       curl: -10,
-      nod: -14,
+      nod: 0,
       legs: createStance(9, 0),
-      arms: () => swingArm(150, 6, 3, { grip: 0 }),
+      arms: () => swingArm(173, 10, 3, { grip: 0 }),
     })),
   },
 

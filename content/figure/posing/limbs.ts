@@ -64,7 +64,7 @@ export const WRIST_HEIGHT = 2.2;
 export const FIST: HandPose = { grip: 1 };
 export const RELAXED_ARM = swingArm(10, 58, 9, { grip: 0.3, roll: -35 });
 export const CLASPED_ARM = pinArm('chest', [25, -12, 3.5], [-0.1, -1, 0.7], { grip: 0.8 });
-export const HAND_BEHIND_HEAD = pinArm('head', [-4.5, -5, 11.5], [0.45, 0.1, 1], { grip: 0.55 });
+export const HAND_BEHIND_HEAD = pinArm('head', [-6.5, -3, 11.5], [0.12, 0.1, 1], { grip: 0.45 });
 
 export function pinPalmToFloor(x: number, z: number): ArmPose {
   const hand: HandPose = { fingers: [1, -0.07, 0], palm: DOWN, grip: 0 };
@@ -86,8 +86,8 @@ export function pinHandToChair(x: number, z: number, reachDirection: Vector): Ar
 }
 
 export function pinHandToHip(side: Side): ArmPose {
-  return pinArm('pelvis', [1, 15, 18], [-0.45, 0, 1], {
-    fingers: [0.6, -0.5, -0.62 * side],
+  return pinArm('pelvis', [0, 15, 19.5], [-0.45, 0, 1], {
+    fingers: [0.6, -0.55, -0.5 * side],
     palm: [-0.6, 0, -side],
     grip: 0.2,
   });

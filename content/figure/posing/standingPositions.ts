@@ -22,9 +22,9 @@ export const STANDING: Pose = {
 };
 
 export const CHAIR_IN_FRONT: Chair = { x: 42, z: 0, yaw: 0 };
-export const CHAIR_ON_LEFT: Chair = { x: 10, z: -49, yaw: 90 };
+export const CHAIR_ON_LEFT: Chair = { x: 10, z: -55, yaw: 90 };
 export const holdChairInFront: Pose['arms'] = (side) => pinHandToChair(35, side * 14, FORWARD);
-export const HAND_ON_LEFT_CHAIR = pinHandToChair(8, -42, [0.2, 0, -1]);
+export const HAND_ON_LEFT_CHAIR = pinHandToChair(8, -47.5, [0.2, 0, -1]);
 
 /** At a `depth` of 1 the thighs are level. */
 export function getSquat(depth: number): Pose {

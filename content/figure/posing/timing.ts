@@ -39,15 +39,16 @@ export function createCycle(posterTime: number, getPose: (time: number) => Pose)
 }
 
 /** One repetition: `progress` goes from 0 to 1 and back, with a pause at both ends. */
-export function createRep(getPose: (progress: number) => Pose): Motion {
-  return createCycle(0.52, (time) => getPose(getRepProgress(time)));
+export function createRep(getPose: (progress: number) => Pose, { posterTime = 0.52 } = {}): Motion {
+  return createCycle(posterTime, (time) => getPose(getRepProgress(time)));
 }
 
 /** A repetition on the right, then one on the left. `repTime` runs from 0 to 1 in each. */
 export function createAlternatingReps(
   getPose: (progress: number, activeSide: Side, repTime: number) => Pose,
+  { posterTime = 0.26 } = {},
 ): Motion {
-  return createCycle(0.26, (time) => {
+  return createCycle(posterTime, (time) => {
     const isFirstRep = time < 0.5;
     const repTime = isFirstRep ? time * 2 : time * 2 - 1;
     return getPose(getRepProgress(repTime), isFirstRep ? RIGHT_SIDE : LEFT_SIDE, repTime);

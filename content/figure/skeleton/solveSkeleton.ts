@@ -21,6 +21,8 @@ export interface Skeleton {
   head: Transform;
   legs: readonly [right: Leg, left: Leg];
   arms: readonly [right: Arm, left: Arm];
+  shoulderForward: number;
+  shoulderLift: number;
   breath: number;
 }
 
@@ -85,5 +87,15 @@ export function solveSkeleton(pose: Pose): Skeleton {
   const rightLeg = solveLeg(pelvis, RIGHT_SIDE, pose.legs(RIGHT_SIDE));
   const leftLeg = solveLeg(pelvis, LEFT_SIDE, pose.legs(LEFT_SIDE));
   const arms = [solveArmAboveLeg(rightLeg), solveArmAboveLeg(leftLeg)] as const;
-  return { getSpineTransform, pelvis, chest, head, legs: [rightLeg, leftLeg], arms, breath };
+  return {
+    getSpineTransform,
+    pelvis,
+    chest,
+    head,
+    legs: [rightLeg, leftLeg],
+    arms,
+    shoulderForward,
+    shoulderLift,
+    breath,
+  };
 }
