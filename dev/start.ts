@@ -25,7 +25,7 @@ runScript(async () => {
     options: { port: { type: 'string', default: String(DEFAULT_WEB_PORT) }, lan: { type: 'boolean' } },
   });
   const webPort = parseWebPort('--port', values.port);
-  const lanAddress = values.lan ? (await lanNetwork()).address : undefined;
+  const lanAddress = values.lan ? (await lanNetwork({ noDhcp: true })).address : undefined;
   const interruptSignal = createInterruptSignal();
 
   console.log('Starting the Firebase emulators…');

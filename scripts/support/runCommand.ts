@@ -31,7 +31,14 @@ export async function runCommand(name: string, args: string[], { env, signal }: 
   }
 }
 
+const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Even offline, `expo start` otherwise downloads a debugger shell and advertises itself over Bonjour.
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
 /** Runs the Expo CLI without its network requests. */
 export function runExpo(args: string[], signal?: AbortSignal): Promise<void> {
-  return runCommand('expo', args, { env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }, signal });
+  return runCommand('expo', args, { env: EXPO_ENVIRONMENT, signal });
 }
