@@ -41,8 +41,9 @@ export async function startStack({
   const bindHost = lanAddress ? '0.0.0.0' : LOOPBACK_HOST;
   assertEmulatorPrerequisites();
   await assertPortsFree(ports);
-  await bundleFunctions(getFunctionsDirectory(webPort));
 
+  console.log('Starting the Firebase emulators…');
+  await bundleFunctions(getFunctionsDirectory(webPort));
   const emulators = await startEmulators(ports, bindHost, persistData);
   const services: Service[] = [emulators];
   async function stop(): Promise<void> {

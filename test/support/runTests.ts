@@ -59,7 +59,6 @@ runScript(async () => {
     return runSuite(args);
   }
 
-  console.log('Starting the Firebase emulators…');
   const stack = await startStack({ webPort: TEST_PORTS.web });
   try {
     await runSuite(args);
