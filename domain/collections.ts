@@ -33,3 +33,8 @@ export function rankByScore<Item>(items: readonly Item[], getScore: (item: Item)
 export function compareStrings(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
 }
+
+/** Adds `value` if it is absent, and removes it if it is present. */
+export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}

@@ -9,6 +9,7 @@ export const MIN_NAME_LENGTH = 2;
 export const MAX_NAME_LENGTH = 30;
 export const MIN_MINUTES_PER_DAY = 10;
 export const MAX_MINUTES_PER_DAY = 90;
+export const MINUTES_PER_DAY_OPTIONS = [MIN_MINUTES_PER_DAY, 15, 20, 30, 45, 60, MAX_MINUTES_PER_DAY];
 
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_LOG_MINUTES = 720;

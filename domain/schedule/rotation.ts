@@ -1,5 +1,5 @@
 import { toEpochDay, type DateKey } from '../dates';
-import { hashString } from './hash';
+import { hashString } from '../hash';
 
 /** A prime larger than any pool, so stepping by it visits every index before repeating one. */
 const ROTATION_STRIDE = 104_729;

@@ -3,7 +3,7 @@ import type { WorkoutStyle } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
 import { MIN_MINUTES_PER_DAY } from '../limits';
 import type { IntensityChange } from '../member/types';
-import { hashString } from './hash';
+import { hashString } from '../hash';
 import { getLevelIndex, getWorkoutAudience, type PlanProfile } from './suitability';
 
 /** Relative effort per minute, used only to tell an easier workout from a harder one. */

@@ -1,4 +1,4 @@
-/** 32-bit FNV-1a. It gives plans variety that the phone and the server both reproduce. */
+/** 32-bit FNV-1a: fast, not cryptographic, and identical on the phone and the server. */
 export function hashString(text: string): number {
   let hash = 0x811c9dc5;
   for (let index = 0; index < text.length; index += 1) {

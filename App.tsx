@@ -1,0 +1,42 @@
+import '@expo/metro-runtime';
+import './global.css';
+
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { routeContext } from './lib/routeContext';
+import { setServices, type Services } from './lib/services';
+import { watchDevice } from './stores/device.store';
+import { restorePreferences } from './stores/preferences.store';
+import { restoreSession } from './stores/session.store';
+
+/** Builds the root component around the services that an entry point hands in. */
+export function createApp(services: Services) {
+  setServices(services);
+  void SplashScreen.preventAutoHideAsync();
+  const restoration = Promise.all([restorePreferences(), restoreSession()]);
+
+  return function App() {
+    const [isRestored, setIsRestored] = useState(false);
+    const [hasFonts, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
+    // A browser redraws text when its font arrives. A phone does not, so it waits behind the splash screen.
+    const isReady = isRestored && (hasFonts || fontError !== null || Platform.OS === 'web');
+
+    useEffect(() => {
+      void restoration.finally(() => setIsRestored(true));
+      return watchDevice();
+    }, []);
+
+    useEffect(() => {
+      if (isReady) SplashScreen.hide();
+    }, [isReady]);
+
+    return isReady ? <ExpoRoot context={routeContext} /> : null;
+  };
+}

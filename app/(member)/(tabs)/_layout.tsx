@@ -1,0 +1,18 @@
+import { Tabs } from 'expo-router';
+import Sun from 'lucide-react-native/icons/sun';
+
+import { TabBar } from '@/components/ui/TabBar';
+import { t } from '@/locales';
+
+const ICONS_BY_ROUTE = { index: Sun };
+
+export default function TabsLayout() {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} iconsByRoute={ICONS_BY_ROUTE} />}
+    >
+      <Tabs.Screen name="index" options={{ title: t('common.tabs.today') }} />
+    </Tabs>
+  );
+}

@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+import { useMemo } from 'react';
+
+import { OnboardingPrompt } from '@/components/onboarding/OnboardingPrompt';
+import { MemberEffects } from '@/components/shell/MemberEffects';
+import { MemberContext } from '@/hooks/useMember';
+import { useCatalogStore } from '@/stores/catalog.store';
+import { useDeviceStore } from '@/stores/device.store';
+import { dispatchAction, useMemberStore } from '@/stores/member.store';
+
+// Created once, so that an action re-renders the consumers of the context and not the navigator.
+const navigator = <Stack screenOptions={{ headerShown: false }} />;
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MemberLayout() {
+  const member = useMemberStore((view) => view.member);
+  const catalog = useCatalogStore((state) => state.catalog);
+  const today = useDeviceStore((device) => device.today);
+  const context = useMemo(
+    () => member && catalog && { member, catalog, today, dispatch: dispatchAction },
+    [member, catalog, today],
+  );
+
+  if (!context) return <OnboardingPrompt />;
+  return (
+    <MemberContext value={context}>
+      <MemberEffects />
+      {navigator}
+    </MemberContext>
+  );
+}

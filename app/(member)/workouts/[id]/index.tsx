@@ -1,0 +1,48 @@
+import { useLocalSearchParams } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { PageIntro } from '@/components/ui/PageIntro';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { NotFoundScreen } from '@/components/ui/States';
+import { Tag } from '@/components/ui/Tag';
+import { ExerciseList } from '@/components/workouts/ExerciseList';
+import { Illustration } from '@/components/workouts/Illustration';
+import { SafetyWarning } from '@/components/workouts/SafetyWarning';
+import { StartButton } from '@/components/workouts/StartButton';
+import { describeEquipment } from '@/components/workouts/workoutText';
+import { listExercises } from '@/domain/catalog/catalog';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+import { formatMinutes } from '@/locales/format';
+
+export default function WorkoutDetailScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { catalog } = useMember();
+  const workout = catalog.workouts.find(id);
+  if (!workout) return <NotFoundScreen />;
+
+  return (
+    <Screen header={<ScreenHeader />} footer={<StartButton workout={workout} />}>
+      <Card>
+        <Illustration mediaId={workout.posterId} />
+      </Card>
+      <PageIntro title={workout.title} message={workout.description} />
+      <SafetyWarning workout={workout} />
+      <View className="flex-row flex-wrap gap-2">
+        <Tag icon={Clock} accent="primary" label={formatMinutes(workout.minutes)} />
+        <Tag icon={Dumbbell} label={describeEquipment(workout)} />
+        <Tag label={t(`terms.style.${workout.style}`)} />
+        <Tag label={t(`terms.level.${workout.level}`)} />
+        {workout.bodyAreas.map((area) => (
+          <Tag key={area} label={t(`terms.bodyArea.${area}`)} />
+        ))}
+        <Tag label={t(`terms.format.${workout.format}`)} />
+        {workout.pregnancySafe && <Tag accent="done" label={t('workouts.pregnancySafe')} />}
+      </View>
+      <ExerciseList exercises={listExercises(catalog, workout.id)} />
+    </Screen>
+  );
+}

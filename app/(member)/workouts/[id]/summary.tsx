@@ -1,0 +1,107 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import FastForward from 'lucide-react-native/icons/fast-forward';
+import Flame from 'lucide-react-native/icons/flame';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sun from 'lucide-react-native/icons/sun';
+
+import { EffortScale } from '@/components/player/EffortScale';
+import { Button } from '@/components/ui/Button';
+import { Celebration } from '@/components/ui/Celebration';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { NotFoundScreen } from '@/components/ui/States';
+import { StatGrid, StatTile } from '@/components/ui/StatTile';
+import { listRemovalActions } from '@/domain/actions/payloads';
+import { findById } from '@/domain/collections';
+import { getDigest } from '@/domain/member/history';
+import { hasSkippedMuch } from '@/domain/player/session';
+import { DAILY_POINTS_CAP, getDayPoints, getPointsFromLog } from '@/domain/rewards/points';
+import { getCurrentStreak } from '@/domain/rewards/streak';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+export default function WorkoutSummaryScreen() {
+  const { date, logId, ...params } = useLocalSearchParams<{
+    date: string;
+    logId: string;
+    trainedMinutes: string;
+  }>();
+  const { member, summary, today, dispatch } = useMember();
+  const day = member.days[date];
+  const log = day && findById(day.workoutLogs, logId);
+  if (!log) return <NotFoundScreen />;
+
+  const trainedMinutes = Number(params.trainedMinutes);
+  const digest = getDigest(summary, date);
+  const earnedPoints = getPointsFromLog(digest, log.minutes);
+  const close = () => router.dismissTo('/');
+
+  const trainedAction =
+    trainedMinutes > 0
+      ? {
+          label: t('player.summary.logTrained', { minutes: trainedMinutes }),
+          onPress: () => dispatch({ type: 'correctLogMinutes', date, logId, minutes: trainedMinutes }),
+        }
+      : {
+          label: t('player.summary.logNothing'),
+          onPress() {
+            close();
+            listRemovalActions(day, logId).forEach((payload) => dispatch(payload));
+          },
+        };
+
+  return (
+    <Screen footer={<Button label={t('common.done')} onPress={close} />}>
+      <Celebration title={t('player.summary.title')} message={log.title} />
+      <StatGrid>
+        <StatTile
+          icon={Clock}
+          accent="calm"
+          value={log.minutes}
+          label={t('player.summary.minutes', { count: log.minutes })}
+        />
+        <StatTile
+          icon={Sparkles}
+          accent="primary"
+          value={`+${earnedPoints}`}
+          label={t('player.summary.points', { count: earnedPoints })}
+        />
+        <StatTile
+          icon={Flame}
+          accent="streak"
+          value={getCurrentStreak(summary, today)}
+          label={t('today.streak')}
+        />
+        <StatTile
+          icon={Sun}
+          accent="done"
+          value={getDayPoints(digest)}
+          label={t('player.summary.dayPoints')}
+        />
+      </StatGrid>
+      {earnedPoints < log.minutes && (
+        <Notice
+          icon={Sparkles}
+          accent="streak"
+          message={t('player.summary.capReached', { cap: DAILY_POINTS_CAP })}
+        />
+      )}
+      {hasSkippedMuch(trainedMinutes, log.minutes) && log.mergedRecordIds.length === 0 && (
+        <Notice
+          icon={FastForward}
+          accent="calm"
+          message={t('player.summary.skippedMessage')}
+          actions={[trainedAction]}
+        />
+      )}
+      <Section title={t('player.summary.effortTitle')}>
+        <EffortScale
+          value={log.effort}
+          onChange={(effort) => dispatch({ type: 'rateEffort', date, logId, effort })}
+        />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { Stack } from 'expo-router';
+
+import { AppFrame } from '@/components/shell/AppFrame';
+import { useDeferredConnection } from '@/hooks/useDeferredConnection';
+import { useMemberStore } from '@/stores/member.store';
+import { useSessionStore } from '@/stores/session.store';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+export default function RootLayout() {
+  const isSignedIn = useSessionStore((session) => session.user !== null);
+  const isOnboarded = useMemberStore((view) => view.member !== null);
+  useDeferredConnection();
+
+  return (
+    <AppFrame>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(member)" />
+        </Stack.Protected>
+        <Stack.Protected guard={isSignedIn && !isOnboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </Stack>
+    </AppFrame>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { PageIntro } from '@/components/ui/PageIntro';
+import { goBack, Screen, ScreenHeader } from '@/components/ui/Screen';
+import { ErrorNotice } from '@/components/ui/States';
+
+interface AuthScreenProps {
+  title: string;
+  message: string;
+  submitLabel: string;
+  task: { isRunning: boolean; errorMessage?: string };
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+export function AuthScreen({ title, message, submitLabel, task, onSubmit, children }: AuthScreenProps) {
+  return (
+    <Screen
+      header={<ScreenHeader onBack={() => goBack('/welcome')} />}
+      footer={<Button label={submitLabel} isLoading={task.isRunning} onPress={onSubmit} />}
+    >
+      <PageIntro title={title} message={message} />
+      <ErrorNotice message={task.errorMessage} />
+      {children}
+    </Screen>
+  );
+}

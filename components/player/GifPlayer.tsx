@@ -1,0 +1,139 @@
+import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { NotFoundScreen } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { Illustration } from '@/components/workouts/Illustration';
+import { MoveSheet } from '@/components/workouts/MoveSheet';
+import type { Workout } from '@/domain/catalog/schema';
+import { SECOND_MS } from '@/domain/dates';
+import { toEasierExercise } from '@/domain/player/easierOption';
+import {
+  extendRest,
+  getRemainingSeconds,
+  getSegmentIndex,
+  skipToNextExercise,
+  skipToPreviousExercise,
+  toggleEasierOption,
+  type PlayerSession,
+} from '@/domain/player/session';
+import { getTimelineSeconds, type Segment } from '@/domain/player/timeline';
+import { useMember } from '@/hooks/useMember';
+import { usePlayerClock } from '@/hooks/usePlayerClock';
+import { useSessionControls } from '@/hooks/useWorkoutSession';
+import { t } from '@/locales';
+
+import { ExerciseControls } from './ExerciseControls';
+import { PlayerHeader } from './PlayerHeader';
+import { RestPanel } from './RestPanel';
+import { getCounterText, getCurrentCue } from './segmentText';
+import { SegmentTitle } from './SegmentTitle';
+import { useCues } from './useCues';
+
+/** Limits the picture's width by the window's height, so that the clock stays in view on a short phone. */
+const PICTURE_WIDTH_PER_WINDOW_HEIGHT = 0.43;
+
+export interface PlayerProps {
+  workout: Workout;
+  session: PlayerSession;
+  timeline: Segment[];
+}
+
+export function GifPlayer({ workout, session, timeline }: PlayerProps) {
+  const { catalog } = useMember();
+  const controls = useSessionControls();
+  const maxPictureWidth = useWindowDimensions().height * PICTURE_WIDTH_PER_WINDOW_HEIGHT;
+  const [isHowToOpen, setIsHowToOpen] = useState(false);
+
+  const isPlaying = session.status === 'playing';
+  const segment = timeline[getSegmentIndex(session, timeline)];
+  const isEasier = segment !== undefined && session.easierMoveIds.includes(segment.exercise.moveId);
+  const exercise = segment && (isEasier ? toEasierExercise(segment.exercise, catalog) : segment.exercise);
+  const remainingSeconds = segment ? getRemainingSeconds(session, segment) : 0;
+  usePlayerClock(timeline, isPlaying && segment !== undefined);
+  useCues(isPlaying && segment && exercise ? { kind: segment.kind, exercise } : null, remainingSeconds);
+  if (!segment || !exercise) return <NotFoundScreen />;
+
+  const totalSeconds = getTimelineSeconds(timeline);
+  const positionSeconds = session.positionMs / SECOND_MS;
+  const move = catalog.moves.find(segment.exercise.moveId);
+
+  function openHowTo(): void {
+    controls.setStatus('paused');
+    setIsHowToOpen(true);
+  }
+  const skipToNext = () => controls.update((current) => skipToNextExercise(current, timeline));
+
+  return (
+    <Screen
+      header={
+        <PlayerHeader
+          workout={workout}
+          timeline={timeline}
+          segment={segment}
+          secondsLeft={totalSeconds - positionSeconds}
+        />
+      }
+      footer={
+        <ExerciseControls
+          isPlaying={isPlaying}
+          onPrevious={() => controls.update((current) => skipToPreviousExercise(current, timeline))}
+          onNext={skipToNext}
+        />
+      }
+    >
+      <ProgressBar label={t('player.progress')} accent="primary" ratio={positionSeconds / totalSeconds} />
+      <Card className="w-full self-center" style={{ maxWidth: maxPictureWidth }}>
+        <Illustration mediaId={exercise.gifId} label={exercise.name} isMirrored={exercise.side === 'left'} />
+      </Card>
+      <View className="grow justify-center gap-3">
+        <SegmentTitle kind={segment.kind} exercise={exercise} />
+        {segment.kind === 'work' ? (
+          <>
+            <Text
+              role="timer"
+              variant="clock"
+              color={isPlaying ? 'primary' : 'muted'}
+              className="text-center"
+              style={{ fontVariant: ['tabular-nums'] }}
+            >
+              {getCounterText(session, segment)}
+            </Text>
+            <Text color="muted" className="min-h-12 text-center">
+              {isEasier ? move?.easierOption.text : getCurrentCue(session, segment, move)}
+            </Text>
+          </>
+        ) : (
+          <RestPanel
+            durationSeconds={segment.durationSeconds}
+            remainingSeconds={remainingSeconds}
+            endsAt={isPlaying ? session.updatedAt + Math.round(remainingSeconds * SECOND_MS) : null}
+            onExtend={() => controls.update(extendRest)}
+            onSkip={skipToNext}
+          />
+        )}
+      </View>
+      <View className="flex-row flex-wrap justify-center gap-2">
+        <Chip
+          label={t('player.easier')}
+          isSelected={isEasier}
+          onPress={() => controls.update((current) => toggleEasierOption(current, segment.exercise.moveId))}
+        />
+        <Button
+          variant="plain"
+          size="compact"
+          icon={CircleHelp}
+          label={t('workouts.howTo')}
+          onPress={openHowTo}
+        />
+      </View>
+      {isHowToOpen && <MoveSheet exercise={exercise} onClose={() => setIsHowToOpen(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { CountdownCircleTimer, type ColorFormat } from 'react-native-countdown-circle-timer';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useColors } from '@/components/ui/Theme';
+import { REST_EXTENSION_SECONDS } from '@/domain/player/session';
+import { t } from '@/locales';
+
+interface RestTiming {
+  durationSeconds: number;
+  remainingSeconds: number;
+  /** The instant at which the rest ends. Null while it is paused. */
+  endsAt: number | null;
+}
+
+interface RestPanelProps extends RestTiming {
+  onExtend: () => void;
+  onSkip: () => void;
+}
+
+/** The session holds the time. The ring only animates, and is remounted whenever the rest's end changes. */
+function CountdownRing({ durationSeconds, remainingSeconds, endsAt }: RestTiming) {
+  const colors = useColors();
+  const [initialSeconds] = useState(remainingSeconds);
+  return (
+    <CountdownCircleTimer
+      isPlaying={endsAt !== null}
+      duration={Math.max(durationSeconds, initialSeconds)}
+      initialRemainingTime={initialSeconds}
+      size={112}
+      strokeWidth={8}
+      colors={colors.calm as ColorFormat}
+      trailColor={colors.calmTint as ColorFormat}
+    >
+      {() => (
+        <Text role="timer" variant="display">
+          {Math.ceil(remainingSeconds)}
+        </Text>
+      )}
+    </CountdownCircleTimer>
+  );
+}
+
+export function RestPanel({ onExtend, onSkip, ...timing }: RestPanelProps) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Button
+        className="flex-1"
+        variant="neutral"
+        size="compact"
+        label={t('player.addRest', { seconds: REST_EXTENSION_SECONDS })}
+        onPress={onExtend}
+      />
+      <CountdownRing key={timing.endsAt ?? timing.remainingSeconds} {...timing} />
+      <Button className="flex-1" variant="neutral" size="compact" label={t('player.skip')} onPress={onSkip} />
+    </View>
+  );
+}

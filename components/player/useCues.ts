@@ -1,0 +1,66 @@
+import { setAudioModeAsync, useAudioPlayer, type AudioPlayer } from 'expo-audio';
+import * as Haptics from 'expo-haptics';
+import { useEffect, useEffectEvent } from 'react';
+
+import { describeSide } from '@/components/workouts/workoutText';
+import type { Exercise } from '@/domain/catalog/schema';
+import type { Segment } from '@/domain/player/timeline';
+import { useMember } from '@/hooks/useMember';
+import { usePreferences } from '@/hooks/usePreferences';
+import { useSpeech } from '@/hooks/useSpeech';
+import { t } from '@/locales';
+
+const COUNTDOWN_SECONDS = 3;
+
+// Ending the audio session after each beep would cut the voice off.
+const BEEP_OPTIONS = { keepAudioSessionActive: true };
+
+function getSpokenText(kind: Segment['kind'], exercise: Exercise, moveCues: string[]): string {
+  const parts =
+    kind === 'work'
+      ? [
+          exercise.name,
+          describeSide(exercise),
+          exercise.reps && t('workouts.reps', { reps: exercise.reps }),
+          exercise.caption ?? moveCues.join(' '),
+        ]
+      : [t(`player.segment.${kind}`), kind !== 'switchSides' && `${t('player.upNext')}: ${exercise.name}`];
+  return parts.filter(Boolean).join('. ');
+}
+
+/** The voice, beeps and haptics that let her follow a workout without looking. Pass null while it is paused. */
+export function useCues(segment: Pick<Segment, 'kind' | 'exercise'> | null, remainingSeconds: number): void {
+  const { catalog } = useMember();
+  const { isMuted } = usePreferences();
+  const countdownBeep = useAudioPlayer(require('@/assets/sounds/countdown.wav'), BEEP_OPTIONS);
+  const startBeep = useAudioPlayer(require('@/assets/sounds/start.wav'), BEEP_OPTIONS);
+
+  useEffect(() => {
+    void setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: false,
+      interruptionMode: 'mixWithOthers',
+    });
+  }, []);
+
+  const moveCues = (segment && catalog.moves.find(segment.exercise.moveId)?.cues) ?? [];
+  useSpeech(segment && !isMuted ? getSpokenText(segment.kind, segment.exercise, moveCues) : null);
+
+  const playBeep = useEffectEvent((beep: AudioPlayer) => {
+    if (isMuted) return;
+    void beep.seekTo(0);
+    beep.play();
+  });
+
+  const workingExerciseId = segment?.kind === 'work' ? segment.exercise.id : null;
+  useEffect(() => {
+    if (!workingExerciseId) return;
+    playBeep(startBeep);
+    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+  }, [workingExerciseId, startBeep]);
+
+  const countdown = segment && remainingSeconds <= COUNTDOWN_SECONDS ? Math.ceil(remainingSeconds) : 0;
+  useEffect(() => {
+    if (countdown > 0) playBeep(countdownBeep);
+  }, [countdown, countdownBeep]);
+}

@@ -1,0 +1,160 @@
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Flower2 from 'lucide-react-native/icons/flower-2';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Leaf from 'lucide-react-native/icons/leaf';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import Scale from 'lucide-react-native/icons/scale';
+import Sprout from 'lucide-react-native/icons/sprout';
+import Wind from 'lucide-react-native/icons/wind';
+import { View } from 'react-native';
+
+import { ChipGroup } from '@/components/ui/Chip';
+import { ListGroup } from '@/components/ui/List';
+import { OptionCard } from '@/components/ui/OptionCard';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import {
+  DIETS,
+  EQUIPMENT,
+  GOALS,
+  LEVELS,
+  PLACES,
+  PREGNANCY_STATUSES,
+  type Place,
+} from '@/domain/catalog/vocabulary';
+import { toggleValue } from '@/domain/collections';
+import { MINUTES_PER_DAY_OPTIONS } from '@/domain/limits';
+import type { OnboardingAnswers } from '@/domain/member/profile';
+import { t } from '@/locales';
+
+const GOAL_LOOKS = {
+  loseWeight: { icon: Scale, accent: 'streak' },
+  buildMuscle: { icon: Dumbbell, accent: 'primary' },
+  endurance: { icon: HeartPulse, accent: 'primary' },
+  flexibility: { icon: PersonStanding, accent: 'done' },
+  stress: { icon: Wind, accent: 'calm' },
+} as const;
+
+const LEVEL_ICONS = { beginner: Sprout, intermediate: Leaf, advanced: Flower2 };
+
+export interface ProfileFieldsProps {
+  answers: OnboardingAnswers;
+  onChange: (changes: Partial<OnboardingAnswers>) => void;
+}
+
+export function GoalFields({ answers, onChange }: ProfileFieldsProps) {
+  return (
+    <View className="gap-3">
+      {GOALS.map((goal) => (
+        <OptionCard
+          key={goal}
+          {...GOAL_LOOKS[goal]}
+          role="checkbox"
+          title={t(`terms.goal.${goal}`)}
+          description={t(`onboarding.goalDescriptions.${goal}`)}
+          isSelected={answers.goals.includes(goal)}
+          onPress={() => onChange({ goals: toggleValue(answers.goals, goal) })}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function LevelFields({ answers, onChange }: ProfileFieldsProps) {
+  return (
+    <View role="radiogroup" aria-label={t('onboarding.level')} className="gap-3">
+      {LEVELS.map((level) => (
+        <OptionCard
+          key={level}
+          icon={LEVEL_ICONS[level]}
+          accent="done"
+          role="radio"
+          title={t(`terms.level.${level}`)}
+          description={t(`onboarding.levelDescriptions.${level}`)}
+          isSelected={answers.level === level}
+          onPress={() => onChange({ level })}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function RoutineFields({ answers, onChange }: ProfileFieldsProps) {
+  function togglePlace(place: Place): void {
+    const places = toggleValue(answers.places, place);
+    const isAddingGym = place === 'gym' && places.includes('gym');
+    onChange(isAddingGym ? { places, equipment: [...EQUIPMENT] } : { places });
+  }
+
+  return (
+    <View className="gap-6">
+      <ChipGroup
+        label={t('onboarding.places')}
+        options={PLACES}
+        selection={answers.places}
+        getLabel={(place) => t(`terms.place.${place}`)}
+        onPress={togglePlace}
+      />
+      <ChipGroup
+        label={t('onboarding.minutes')}
+        options={MINUTES_PER_DAY_OPTIONS}
+        selection={answers.minutesPerDay}
+        getLabel={String}
+        onPress={(minutesPerDay) => onChange({ minutesPerDay })}
+      />
+      <ChipGroup
+        label={t('onboarding.equipment')}
+        options={EQUIPMENT}
+        selection={answers.equipment}
+        getLabel={(equipment) => t(`terms.equipment.${equipment}`)}
+        onPress={(equipment) => onChange({ equipment: toggleValue(answers.equipment, equipment) })}
+      />
+    </View>
+  );
+}
+
+export function DietFields({ answers, onChange }: ProfileFieldsProps) {
+  return (
+    <ChipGroup
+      label={t('onboarding.diet')}
+      options={DIETS}
+      selection={answers.diet}
+      getLabel={(diet) => t(`terms.diet.${diet}`)}
+      onPress={(diet) => onChange({ diet })}
+    />
+  );
+}
+
+export function PregnancyFields({ answers, onChange }: ProfileFieldsProps) {
+  return (
+    <View className="gap-3">
+      <ChipGroup
+        label={t('onboarding.pregnancyStatus')}
+        options={PREGNANCY_STATUSES}
+        selection={answers.pregnancyStatus}
+        getLabel={(status) => t(`terms.pregnancyStatus.${status}`)}
+        onPress={(pregnancyStatus) => onChange({ pregnancyStatus, hasHadPostnatalCheck: false })}
+      />
+      {answers.pregnancyStatus === 'postnatal' && (
+        <ListGroup>
+          <SwitchRow
+            title={t('onboarding.postnatalCheck')}
+            subtitle={t('onboarding.postnatalCheckHelp')}
+            isOn={answers.hasHadPostnatalCheck}
+            onChange={(hasHadPostnatalCheck) => onChange({ hasHadPostnatalCheck })}
+          />
+        </ListGroup>
+      )}
+    </View>
+  );
+}
+
+export function LeaderboardSwitch({ answers, onChange }: ProfileFieldsProps) {
+  return (
+    <SwitchRow
+      title={t('onboarding.leaderboard')}
+      subtitle={t('onboarding.leaderboardHelp')}
+      isOn={answers.leaderboardVisible}
+      onChange={(leaderboardVisible) => onChange({ leaderboardVisible })}
+    />
+  );
+}

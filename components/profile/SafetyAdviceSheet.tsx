@@ -1,0 +1,37 @@
+import Phone from 'lucide-react-native/icons/phone';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TextList } from '@/components/ui/TextList';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+/** Renders nothing unless she is pregnant or postnatal. */
+export function SafetyAdviceSheet({ onClose }: { onClose: () => void }) {
+  const status = useMember().profile.pregnancyStatus;
+  if (status === 'none') return null;
+
+  const signs = [
+    ...t('safety.signs', { returnObjects: true }),
+    ...t(`safety.extraSigns.${status}`, { returnObjects: true }),
+  ];
+  return (
+    <Sheet
+      title={t('safety.title')}
+      onClose={onClose}
+      footer={<Button label={t('safety.acknowledge')} onPress={onClose} />}
+    >
+      <Text>{t(`safety.advice.${status}`)}</Text>
+      <Section title={t('safety.stopTitle')}>
+        <TextList items={signs} />
+      </Section>
+      <Notice icon={Phone} accent="primary" message={t('safety.emergency')} />
+      <Text variant="small" color="muted">
+        {t('safety.findAgain')}
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/Sheet';
+import { ErrorNotice } from '@/components/ui/States';
+import { useAsyncTask } from '@/hooks/useAsyncTask';
+import { useSession, useUnsentActionCount } from '@/hooks/useSession';
+import { t } from '@/locales';
+
+export function SignOutButton() {
+  const task = useAsyncTask(useSession().signOut);
+  const unsentCount = useUnsentActionCount();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <ErrorNotice message={task.errorMessage} />
+      <Button
+        label={t('settings.signOut')}
+        icon={LogOut}
+        variant="neutral"
+        isLoading={task.isRunning}
+        onPress={unsentCount > 0 ? () => setIsConfirming(true) : task.run}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t(unsentCount > 0 ? 'settings.unsentTitle' : 'settings.signOut')}
+          message={t('settings.unsentMessage', { count: unsentCount })}
+          confirmLabel={t(unsentCount > 0 ? 'settings.signOutAnyway' : 'settings.signOut')}
+          cancelLabel={t('settings.staySignedIn')}
+          onConfirm={task.run}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+import { useColorScheme, View } from 'react-native';
+
+import { ColorSchemeContext, ThemeScope } from '@/components/ui/Theme';
+import { PALETTES } from '@/constants/colors';
+import { usePreferences } from '@/hooks/usePreferences';
+
+import { ToastHost } from './ToastHost';
+
+/** Applies the theme, centres the app in a wide window, and hosts toasts. */
+export function AppFrame({ children }: { children: ReactNode }) {
+  const { theme } = usePreferences();
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? systemScheme : theme;
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, ...PALETTES[scheme] },
+    }),
+    [scheme],
+  );
+
+  return (
+    <ColorSchemeContext value={scheme}>
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <ThemeScope className="flex-1 items-center bg-surface">
+          <View className="w-full max-w-content flex-1 overflow-hidden bg-background">
+            {children}
+            <ToastHost />
+          </View>
+        </ThemeScope>
+      </ThemeProvider>
+    </ColorSchemeContext>
+  );
+}

@@ -1,0 +1,73 @@
+import * as Haptics from 'expo-haptics';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SvgXml } from 'react-native-svg';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { IconSquare } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useCurrentToast } from '@/hooks/useToasts';
+import type { ToastMessage } from '@/types/toast';
+
+const VISIBLE_MS: Record<ToastMessage['kind'], number> = { success: 2_500, error: 6_000, badge: 4_500 };
+
+function ToastCard({ kind, title, body, artworkSvg, onPress }: ToastMessage) {
+  const handlePress = () => {
+    Toast.hide();
+    onPress?.();
+  };
+  return (
+    <View role="alert" className="w-full px-4">
+      <Pressable
+        role="button"
+        onPress={handlePress}
+        className="flex-row items-center gap-3 rounded-2xl border border-outline bg-card p-3 active:opacity-80"
+      >
+        {artworkSvg ? (
+          <SvgXml xml={artworkSvg} width={56} height={56} />
+        ) : (
+          <IconSquare
+            icon={kind === 'error' ? CircleAlert : CircleCheck}
+            accent={kind === 'error' ? 'primary' : 'done'}
+          />
+        )}
+        <View className="flex-1">
+          <Text variant="strong">{title}</Text>
+          {body ? (
+            <Text variant="small" color="muted">
+              {body}
+            </Text>
+          ) : null}
+        </View>
+      </Pressable>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  card: ({ props, isVisible }: ToastConfigParams<ToastMessage>) =>
+    isVisible ? <ToastCard {...props} /> : null,
+};
+
+/** Shows the queued toasts one after another. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  const { message, removeCurrentToast } = useCurrentToast();
+
+  useEffect(() => {
+    if (!message) return;
+    Toast.show({
+      type: 'card',
+      props: message,
+      visibilityTime: VISIBLE_MS[message.kind],
+      onHide: removeCurrentToast,
+    });
+    AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.body ?? ''}`);
+    if (message.kind === 'badge') void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+  }, [message, removeCurrentToast]);
+
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 56} />;
+}

@@ -1,0 +1,12 @@
+import { LoadingState, UnreachableState } from '@/components/ui/States';
+import { useHasLasted } from '@/hooks/useHasLasted';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+const UNREACHABLE_AFTER_MS = 10_000;
+
+/** Stands in for data that arrives by itself once the server is reachable. */
+export function WaitingState() {
+  const isOnline = useIsOnline();
+  const isOverdue = useHasLasted(true, UNREACHABLE_AFTER_MS);
+  return isOnline && !isOverdue ? <LoadingState /> : <UnreachableState />;
+}

@@ -1,0 +1,84 @@
+import { clsx } from 'clsx';
+import * as Haptics from 'expo-haptics';
+import { useState } from 'react';
+import { Pressable } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { CheckMark } from '@/components/ui/CheckMark';
+import { ConfirmSheet, Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { isLoggableDate } from '@/domain/actions/dateRules';
+import { createTickAction, listRemovalActions, listUnclaimedWatchLogs } from '@/domain/actions/payloads';
+import { listPlayedLogs } from '@/domain/activity/saveDay';
+import type { Day, ScheduleItem } from '@/domain/member/types';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+/** An item's checkbox, with the two questions that a tick or an untick can raise. */
+export function ItemTick({ day, item }: { day: Day; item: ScheduleItem }) {
+  const { summary, today, dispatch } = useMember();
+  const [question, setQuestion] = useState<'useWatchRecord' | 'removePlayedLog'>();
+  const isEnabled = isLoggableDate(summary, day.date, today);
+  const closeQuestion = () => setQuestion(undefined);
+
+  function setDone(done: boolean, watchRecordId?: string): void {
+    closeQuestion();
+    void dispatch(createTickAction(day.date, item, done, watchRecordId));
+    if (done) void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+  }
+
+  function removePlayedLogs(): void {
+    listPlayedLogs(day.facts, item)
+      .flatMap((log) => listRemovalActions(day, log.id))
+      .forEach((payload) => dispatch(payload));
+    setDone(false);
+  }
+
+  function handlePress(): void {
+    if (item.done && listPlayedLogs(day.facts, item).length > 0) setQuestion('removePlayedLog');
+    else if (!item.done && item.type === 'workout' && listUnclaimedWatchLogs(day).length > 0)
+      setQuestion('useWatchRecord');
+    else setDone(!item.done);
+  }
+
+  return (
+    <>
+      <Pressable
+        role="checkbox"
+        aria-label={item.title}
+        aria-checked={item.done}
+        disabled={!isEnabled}
+        onPress={handlePress}
+        className={clsx(
+          'h-12 w-12 items-center justify-center active:opacity-60',
+          !isEnabled && !item.done && 'opacity-30',
+        )}
+      >
+        <CheckMark isChecked={item.done} accent="done" />
+      </Pressable>
+      {question === 'removePlayedLog' && (
+        <ConfirmSheet
+          title={t('today.untickTitle')}
+          message={t('today.untickMessage', { title: item.title })}
+          confirmLabel={t('common.remove')}
+          cancelLabel={t('today.keep')}
+          onConfirm={removePlayedLogs}
+          onClose={closeQuestion}
+        />
+      )}
+      {question === 'useWatchRecord' && (
+        <Sheet title={t('today.watchTitle')} onClose={closeQuestion}>
+          <Text color="muted">{t('today.watchMessage', { title: item.title })}</Text>
+          {listUnclaimedWatchLogs(day).map(({ id, title, minutes }) => (
+            <Button
+              key={id}
+              label={t('today.useWatchRecord', { title, minutes })}
+              onPress={() => setDone(true, id)}
+            />
+          ))}
+          <Button variant="neutral" label={t('today.logSeparately')} onPress={() => setDone(true)} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import type { Accent } from '@/constants/colors';
+
+import { Text } from './Text';
+import { useColors } from './Theme';
+
+const ACCENTS: Accent[] = ['primary', 'done', 'streak', 'calm'];
+
+export function Avatar({ name, photoUrl, size = 40 }: { name: string; photoUrl?: string; size?: number }) {
+  const colors = useColors();
+  const [initial = ''] = name;
+  const accent = ACCENTS[(name.codePointAt(0) ?? 0) % ACCENTS.length] ?? 'primary';
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden rounded-full"
+      style={{ width: size, height: size, backgroundColor: colors[`${accent}Tint`] }}
+    >
+      <Text variant={size > 56 ? 'title' : 'strong'} color={accent} allowFontScaling={false}>
+        {initial.toUpperCase()}
+      </Text>
+      {photoUrl ? (
+        <Image source={photoUrl} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+      ) : null}
+    </View>
+  );
+}

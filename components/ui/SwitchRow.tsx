@@ -1,0 +1,38 @@
+import { Switch, View } from 'react-native';
+
+import { PALETTES } from '@/constants/colors';
+
+import { ListRow } from './List';
+import { useColors } from './Theme';
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+// react-native-web takes the colour of the thumb in its on position from `activeThumbColor`.
+const THUMB_COLORS = { thumbColor: PALETTES.light.card, activeThumbColor: PALETTES.light.card };
+
+export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps) {
+  const colors = useColors();
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      trailing={
+        <View className="px-2">
+          <Switch
+            aria-label={title}
+            value={isOn}
+            onValueChange={onChange}
+            trackColor={{ false: colors.outline, true: colors.primary }}
+            {...THUMB_COLORS}
+            style={{ height: 28 }}
+          />
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import Feather from 'lucide-react-native/icons/feather';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextList } from '@/components/ui/TextList';
+import type { Exercise } from '@/domain/catalog/schema';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+import { Illustration } from './Illustration';
+
+export function MoveSheet({ exercise, onClose }: { exercise: Exercise; onClose: () => void }) {
+  const move = useMember().catalog.moves.find(exercise.moveId);
+  if (!move) return null;
+
+  return (
+    <Sheet title={move.name} onClose={onClose}>
+      <Card>
+        <Illustration mediaId={exercise.gifId} label={move.name} />
+      </Card>
+      <Section title={t('workouts.setUp')}>
+        <TextList isNumbered items={move.setupSteps} />
+      </Section>
+      <Section title={t('workouts.cues')}>
+        <TextList items={move.cues} />
+      </Section>
+      <Notice
+        icon={TriangleAlert}
+        accent="streak"
+        title={t('workouts.mistake')}
+        message={move.commonMistake}
+      />
+      <Notice icon={Feather} accent="done" title={t('workouts.easier')} message={move.easierOption.text} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,22 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { Notice } from '@/components/ui/Notice';
+import { Tag } from '@/components/ui/Tag';
+import type { Workout } from '@/domain/catalog/schema';
+import { isWorkoutSafe } from '@/domain/schedule/suitability';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+/** Warns a pregnant or postnatal member about a workout that her program would leave out. */
+export function SafetyWarning({ workout, isCompact }: { workout: Workout; isCompact?: boolean }) {
+  const { profile } = useMember();
+  const status = profile.pregnancyStatus;
+  if (status === 'none' || isWorkoutSafe(workout, profile)) return null;
+
+  const title = t(`safety.warningTag.${status}`);
+  return isCompact ? (
+    <Tag icon={TriangleAlert} accent="streak" label={title} />
+  ) : (
+    <Notice icon={TriangleAlert} accent="streak" title={title} message={t(`safety.warning.${status}`)} />
+  );
+}

@@ -1,0 +1,23 @@
+import type { Exercise, Workout } from '@/domain/catalog/schema';
+import { t } from '@/locales';
+import { formatMinutes, joinDetails } from '@/locales/format';
+
+export function describeEquipment({ equipment }: Workout): string {
+  return equipment.map((item) => t(`terms.equipment.${item}`)).join(', ') || t('terms.equipment.none');
+}
+
+export function describeWorkout(workout: Workout): string {
+  return joinDetails(
+    formatMinutes(workout.minutes),
+    t(`terms.style.${workout.style}`),
+    t(`terms.level.${workout.level}`),
+  );
+}
+
+export function describeDose({ reps, seconds }: Exercise): string {
+  return reps ? t('workouts.reps', { reps }) : t('common.seconds', { seconds });
+}
+
+export function describeSide({ side }: Exercise): string | undefined {
+  return side && t(`workouts.side.${side}`);
+}

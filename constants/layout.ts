@@ -1,0 +1,5 @@
+export const MAX_CONTENT_WIDTH = 520;
+export const GUTTER = 16;
+export const TAB_BAR_HEIGHT = 64;
+export const TAB_BAR_MARGIN = 8;
+export const ILLUSTRATION_ASPECT_RATIO = 4 / 3;

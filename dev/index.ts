@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/App';
+
+registerRootComponent(
+  createApp({
+    loadBackend: async () => (await import('./app/emulatorBackend')).createEmulatorBackend(),
+  }),
+);

@@ -1,0 +1,162 @@
+import type { Workout } from '../catalog/schema';
+import { HOUR_MS, getLocalDate, MINUTE_MS, SECOND_MS, type Moment } from '../dates';
+import { getTimelineSeconds, type Segment } from './timeline';
+
+export const REST_EXTENSION_SECONDS = 15;
+
+/** A longer gap between two clock readings means that she was away from the player. */
+const AWAY_THRESHOLD_MS = 3 * SECOND_MS;
+
+/** Below this share of the listed minutes, the summary offers the minutes really trained. */
+const MIN_TRAINED_RATIO = 0.75;
+
+/** A workout that began before midnight can be resumed for this long. */
+const OVERNIGHT_RESUME_MS = 6 * HOUR_MS;
+
+/** The state of both players. Every transition is a pure function of timestamps. */
+export interface PlayerSession {
+  logId: string;
+  workoutId: string;
+  format: Workout['format'];
+  start: Moment;
+  status: 'playing' | 'paused' | 'finished';
+  /** The position on the workout's timeline. */
+  positionMs: number;
+  /** Rest that she added, which runs out before the position moves on. */
+  extraRestMs: number;
+  /** Time spent in the player while it was playing. */
+  trainedMs: number;
+  /** The instant up to which elapsed time has been applied. */
+  updatedAt: number;
+  easierMoveIds: string[];
+}
+
+export function createSession(logId: string, workout: Workout, start: Moment): PlayerSession {
+  return {
+    logId,
+    workoutId: workout.id,
+    format: workout.format,
+    start,
+    status: 'playing',
+    positionMs: 0,
+    extraRestMs: 0,
+    trainedMs: 0,
+    updatedAt: start.at,
+    easierMoveIds: [],
+  };
+}
+
+function getEndMs(segment: Segment): number {
+  return (segment.startSeconds + segment.durationSeconds) * SECOND_MS;
+}
+
+/** The last index at the timeline's end, and -1 for an empty timeline. */
+export function getSegmentIndex(session: PlayerSession, timeline: Segment[]): number {
+  const index = timeline.findIndex((segment) => session.positionMs < getEndMs(segment));
+  return index >= 0 ? index : timeline.length - 1;
+}
+
+export function getRemainingSeconds(session: PlayerSession, segment: Segment): number {
+  return Math.max(0, getEndMs(segment) - session.positionMs + session.extraRestMs) / SECOND_MS;
+}
+
+/** The rep that a counted exercise has reached at its illustrated tempo, from 1. */
+export function getCurrentRep(session: PlayerSession, segment: Segment): number {
+  const { reps = 1 } = segment.exercise;
+  const progress = 1 - getRemainingSeconds(session, segment) / segment.durationSeconds;
+  return Math.min(reps, Math.floor(progress * reps) + 1);
+}
+
+function moveTo(session: PlayerSession, timeline: Segment[], positionMs: number): PlayerSession {
+  const totalMs = getTimelineSeconds(timeline) * SECOND_MS;
+  return positionMs >= totalMs
+    ? { ...session, positionMs: totalMs, status: 'finished' }
+    : { ...session, positionMs };
+}
+
+function addElapsedTime(session: PlayerSession, timeline: Segment[], elapsedMs: number): PlayerSession {
+  const usedExtraMs = Math.min(session.extraRestMs, elapsedMs);
+  const extraRestMs = session.extraRestMs - usedExtraMs;
+  return moveTo({ ...session, extraRestMs }, timeline, session.positionMs + elapsedMs - usedExtraMs);
+}
+
+/** Time away counts down a rest, but an exercise waits for her, paused. None of it is time trained. */
+function addTimeAway(session: PlayerSession, timeline: Segment[], awayMs: number): PlayerSession {
+  const segment = timeline[getSegmentIndex(session, timeline)];
+  if (!segment || segment.kind === 'work') return { ...session, status: 'paused' };
+  if (awayMs < getRemainingSeconds(session, segment) * SECOND_MS)
+    return addElapsedTime(session, timeline, awayMs);
+  return { ...session, positionMs: getEndMs(segment), extraRestMs: 0, status: 'paused' };
+}
+
+/** Advances the GIF player to the wall clock's `now`. */
+export function advanceToTime(session: PlayerSession, timeline: Segment[], now: number): PlayerSession {
+  if (session.status !== 'playing') return session;
+  const elapsedMs = Math.max(0, now - session.updatedAt);
+  const updated = { ...session, updatedAt: now };
+  if (elapsedMs > AWAY_THRESHOLD_MS) return addTimeAway(updated, timeline, elapsedMs);
+  return addElapsedTime({ ...updated, trainedMs: session.trainedMs + elapsedMs }, timeline, elapsedMs);
+}
+
+/** Follows the video's own clock. A seek moves the position and adds no time trained. */
+export function advanceToVideoPosition(session: PlayerSession, positionMs: number): PlayerSession {
+  const playedMs = positionMs - session.positionMs;
+  const isPlayback = session.status === 'playing' && playedMs > 0 && playedMs <= AWAY_THRESHOLD_MS;
+  return { ...session, positionMs, trainedMs: session.trainedMs + (isPlayback ? playedMs : 0) };
+}
+
+export function setStatus(
+  session: PlayerSession,
+  status: PlayerSession['status'],
+  now: number,
+): PlayerSession {
+  return session.status === 'finished' ? session : { ...session, status, updatedAt: now };
+}
+
+export function extendRest(session: PlayerSession): PlayerSession {
+  return { ...session, extraRestMs: session.extraRestMs + REST_EXTENSION_SECONDS * SECOND_MS };
+}
+
+/** Jumps to the start of the next exercise, or finishes after the last one. */
+export function skipToNextExercise(session: PlayerSession, timeline: Segment[]): PlayerSession {
+  const next = timeline
+    .slice(getSegmentIndex(session, timeline) + 1)
+    .find((segment) => segment.kind === 'work');
+  return moveTo({ ...session, extraRestMs: 0 }, timeline, (next?.startSeconds ?? Infinity) * SECOND_MS);
+}
+
+/** Jumps to the start of the previous exercise, or to the workout's start from the first one. */
+export function skipToPreviousExercise(session: PlayerSession, timeline: Segment[]): PlayerSession {
+  const previous = timeline
+    .slice(0, getSegmentIndex(session, timeline))
+    .findLast((segment) => segment.kind === 'work');
+  return { ...session, extraRestMs: 0, positionMs: (previous?.startSeconds ?? 0) * SECOND_MS };
+}
+
+export function toggleEasierOption(session: PlayerSession, moveId: string): PlayerSession {
+  const { easierMoveIds } = session;
+  return {
+    ...session,
+    easierMoveIds: easierMoveIds.includes(moveId)
+      ? easierMoveIds.filter((id) => id !== moveId)
+      : [...easierMoveIds, moveId],
+  };
+}
+
+export function getTrainedMinutes(session: PlayerSession, workout: Workout): number {
+  return Math.min(workout.minutes, Math.round(session.trainedMs / MINUTE_MS));
+}
+
+/** Reaching the end logs the listed minutes. Ending early logs those really trained. */
+export function getLoggedMinutes(session: PlayerSession, workout: Workout): number {
+  return session.status === 'finished' ? workout.minutes : getTrainedMinutes(session, workout);
+}
+
+export function hasSkippedMuch(trainedMinutes: number, loggedMinutes: number): boolean {
+  return trainedMinutes < loggedMinutes * MIN_TRAINED_RATIO;
+}
+
+/** A workout belongs to the date it began, so one from an earlier day is saved or discarded, not resumed. */
+export function isResumable(session: PlayerSession, now: Moment): boolean {
+  return getLocalDate(session.start) === getLocalDate(now) || now.at - session.start.at < OVERNIGHT_RESUME_MS;
+}

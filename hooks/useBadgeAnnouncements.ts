@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+
+import { t } from '@/locales';
+import { showToast } from '@/stores/toast.store';
+
+import { useMember } from './useMember';
+
+/** Shows each new badge once. The mark syncs with the action that earned it, so no other device repeats it. */
+export function useBadgeAnnouncements(): void {
+  const { summary, catalog, dispatch } = useMember();
+
+  useEffect(() => {
+    const newBadges = summary.badges
+      .filter((badge) => !badge.isAnnounced)
+      .flatMap(({ id }) => catalog.badges.find(id) ?? []);
+    if (newBadges.length === 0) return;
+    void dispatch({ type: 'markBadgesAnnounced', badgeIds: newBadges.map((badge) => badge.id) });
+    for (const { name, criteria, artworkSvg } of newBadges) {
+      showToast({ kind: 'badge', title: t('common.newBadge', { name }), body: criteria, artworkSvg });
+    }
+  }, [summary.badges, catalog, dispatch]);
+}

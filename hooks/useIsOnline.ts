@@ -1,0 +1,5 @@
+import { useDeviceStore } from '@/stores/device.store';
+
+export function useIsOnline(): boolean {
+  return useDeviceStore((device) => device.isOnline);
+}

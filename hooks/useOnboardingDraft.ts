@@ -1,0 +1,31 @@
+import type { OnboardingAnswers } from '@/domain/member/profile';
+import { onboardingStore, type OnboardingDraft } from '@/stores/onboarding.store';
+import { useSessionStore } from '@/stores/session.store';
+
+const DEFAULT_ANSWERS: Omit<OnboardingAnswers, 'displayName'> = {
+  goals: [],
+  level: 'beginner',
+  places: ['home'],
+  equipment: [],
+  minutesPerDay: 20,
+  diet: 'none',
+  pregnancyStatus: 'none',
+  hasHadPostnatalCheck: false,
+  reminderTime: '07:30',
+  leaderboardVisible: true,
+};
+
+function updateDraft(changes: Partial<OnboardingDraft>): void {
+  void onboardingStore.setValue({ ...onboardingStore.getValue(), ...changes });
+}
+
+function updateAnswers(changes: Partial<OnboardingAnswers>): void {
+  updateDraft({ answers: { ...onboardingStore.getValue().answers, ...changes } });
+}
+
+export function useOnboardingDraft() {
+  const { value: draft, isLoaded } = onboardingStore.useStore();
+  const displayName = useSessionStore((session) => session.user?.displayName ?? '');
+  const answers: OnboardingAnswers = { ...DEFAULT_ANSWERS, displayName, ...draft.answers };
+  return { ...draft, answers, isLoaded, hasAccountName: displayName !== '', updateDraft, updateAnswers };
+}

@@ -1,0 +1,5 @@
+import { updatePreferences, usePreferencesStore } from '@/stores/preferences.store';
+
+export function usePreferences() {
+  return { ...usePreferencesStore(), updatePreferences };
+}

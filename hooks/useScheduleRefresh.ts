@@ -1,0 +1,26 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { getLatestOpenedDate } from '@/domain/schedule/horizon';
+import { useDeviceStore } from '@/stores/device.store';
+
+import { useMember } from './useMember';
+
+/**
+ * Extends her schedule on a new day, and has her profile's zone follow the device. It reacts to this device
+ * only, so two devices in different zones do not keep overwriting each other.
+ */
+export function useScheduleRefresh(): void {
+  const { summary, profile, catalog, dispatch } = useMember();
+  const { today, zone, utcOffsetMinutes, isForeground } = useDeviceStore();
+
+  const refreshSchedule = useEffectEvent(() => {
+    const isZoneChanged = profile.timezone !== zone || profile.utcOffsetMinutes !== utcOffsetMinutes;
+    if (today > getLatestOpenedDate(summary) || isZoneChanged || summary.catalogVersion !== catalog.version) {
+      void dispatch({ type: 'openDay' });
+    }
+  });
+
+  useEffect(() => {
+    if (isForeground) refreshSchedule();
+  }, [today, zone, utcOffsetMinutes, isForeground, catalog.version]);
+}

@@ -1,0 +1,10 @@
+import { countUnsentActions, useMemberStore } from '@/stores/member.store';
+import { signOut, useSessionStore } from '@/stores/session.store';
+
+export function useSession() {
+  return { ...useSessionStore(), account: useMemberStore((view) => view.account), signOut };
+}
+
+export function useUnsentActionCount(): number {
+  return useMemberStore(countUnsentActions);
+}

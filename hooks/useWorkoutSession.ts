@@ -1,0 +1,62 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Workout } from '@/domain/catalog/schema';
+import {
+  createSession,
+  getLoggedMinutes,
+  isResumable,
+  setStatus,
+  type PlayerSession,
+} from '@/domain/player/session';
+import { getDeviceMoment } from '@/lib/deviceClock';
+import { dispatchAction } from '@/stores/member.store';
+import { playerStore } from '@/stores/player.store';
+
+import { useMember } from './useMember';
+
+const sessionControls = {
+  start: (workout: Workout) => playerStore.setValue(createSession(randomUUID(), workout, getDeviceMoment())),
+
+  update(transition: (session: PlayerSession) => PlayerSession): void {
+    const session = playerStore.getValue();
+    if (session) void playerStore.setValue(transition(session));
+  },
+
+  setStatus(status: PlayerSession['status']): void {
+    sessionControls.update((session) => setStatus(session, status, Date.now()));
+  },
+
+  discard: () => playerStore.setValue(null),
+
+  /** Logs the session, and ends it only if the log was stored. */
+  async save(session: PlayerSession, workout: Workout): Promise<boolean> {
+    const minutes = getLoggedMinutes(session, workout);
+    const isSaved = await dispatchAction(
+      { type: 'finishWorkout', logId: session.logId, workoutId: workout.id, minutes },
+      session.start,
+    );
+    if (isSaved) await playerStore.setValue(null);
+    return isSaved;
+  },
+};
+
+export function useSessionControls() {
+  return sessionControls;
+}
+
+/** The stored session as it changes, several times a second while playing. */
+export function useWorkoutSession() {
+  const { value: session, isLoaded } = playerStore.useStore();
+  return { session, isLoaded };
+}
+
+/** The workout that she began and has not ended. It does not re-render as the player's clock advances. */
+export function useUnfinishedWorkout() {
+  const { catalog } = useMember();
+  playerStore.useStore(({ value }) => `${value?.logId}/${value?.status}`);
+  const session = playerStore.getValue();
+  const workout = session && catalog.workouts.find(session.workoutId);
+  return session && workout
+    ? { session, workout, isResumable: isResumable(session, getDeviceMoment()) }
+    : null;
+}

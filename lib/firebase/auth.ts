@@ -1,0 +1,40 @@
+import {
+  createUserWithEmailAndPassword,
+  getAuth,
+  onAuthStateChanged,
+  sendPasswordResetEmail,
+  signInWithEmailAndPassword,
+  signOut as signOutOfFirebase,
+  updateProfile,
+  type User,
+} from 'firebase/auth';
+
+import type { SignInValues, SignUpValues } from '@/domain/credentials';
+import type { SessionUser } from '@/types/session';
+
+function toSessionUser(user: User): SessionUser {
+  return { id: user.uid, email: user.email ?? '', displayName: user.displayName ?? '' };
+}
+
+export async function signUp({ displayName, email, password }: SignUpValues): Promise<SessionUser> {
+  const { user } = await createUserWithEmailAndPassword(getAuth(), email, password);
+  // The account exists even if this fails. The name only prefills onboarding on another device.
+  updateProfile(user, { displayName }).catch(console.warn);
+  return { ...toSessionUser(user), displayName };
+}
+
+export async function signIn({ email, password }: SignInValues): Promise<SessionUser> {
+  return toSessionUser((await signInWithEmailAndPassword(getAuth(), email, password)).user);
+}
+
+export function sendPasswordReset(email: string): Promise<void> {
+  return sendPasswordResetEmail(getAuth(), email);
+}
+
+export function signOut(): Promise<void> {
+  return signOutOfFirebase(getAuth());
+}
+
+export function watchUserId(onChange: (userId: string | null) => void): () => void {
+  return onAuthStateChanged(getAuth(), (user) => onChange(user?.uid ?? null));
+}

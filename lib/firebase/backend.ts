@@ -1,0 +1,19 @@
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeAuth } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
+
+import * as catalog from '../firestore/catalog';
+import * as members from '../firestore/members';
+import * as auth from './auth';
+import { authPersistence } from './authPersistence';
+import * as callables from './callables';
+
+/** Everything that needs the Firebase SDK, behind one module so that it loads as one lazy chunk. */
+export function createBackend(options: FirebaseOptions) {
+  initializeAuth(initializeApp(options), { persistence: authPersistence });
+  // Firestore logs being offline as an error, and offline is a normal state here.
+  setLogLevel('silent');
+  return { auth, callables, catalog, members };
+}
+
+export type Backend = ReturnType<typeof createBackend>;

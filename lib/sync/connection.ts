@@ -1,0 +1,90 @@
+import type { Refusal } from '@/domain/actions/refusal';
+import type { Action } from '@/domain/actions/schema';
+import { MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
+import type { Account } from '@/domain/member/account';
+import type { StoredDay, StoredSummary } from '@/domain/member/storedFormat';
+
+import type { Backend } from '../firebase/backend';
+import { getMirrorStartDate, mergeDays } from './mirror';
+import type { Replica } from './replica';
+import { createRetryingTask } from './retryingTask';
+import { keepSubscribed } from './subscription';
+
+export interface Connection {
+  flush(): void;
+  /** Sends the outbox and catches the mirror up, without waiting for a retry timer. */
+  sync(): void;
+  close(): void;
+}
+
+/** Keeps `replica` in step with the server: flushes its outbox, and fills its mirror from snapshots. */
+export function connectReplica(
+  replica: Replica,
+  { callables, members }: Pick<Backend, 'callables' | 'members'>,
+  onRefusal: (action: Action, refusal: Refusal) => void,
+): Connection {
+  const { userId } = replica;
+  // Each is undefined until its first server snapshot.
+  let latestAccount: Account | null | undefined;
+  let latestSummary: StoredSummary | null | undefined;
+
+  const flushTask = createRetryingTask(async () => {
+    const actions = replica.listUnsentActions().slice(0, MAX_ACTIONS_PER_BATCH);
+    // An empty batch creates a missing account.
+    if (actions.length === 0 && latestAccount !== null) return;
+    const response = await callables.syncActions({ actions });
+    await replica.recordResponse(actions, response);
+    for (const action of actions) {
+      const refusal = response.refusals.find(({ actionId }) => actionId === action.id);
+      if (refusal) onRefusal(action, refusal);
+    }
+    if (replica.listUnsentActions().length > 0) flushTask.trigger();
+  });
+
+  async function fetchDays(summary: StoredSummary): Promise<StoredDay[]> {
+    const mirroredRevision = replica.getMirror()?.summary?.revision;
+    if (mirroredRevision === undefined || mirroredRevision > summary.revision) {
+      return members.fetchDaysBetween(userId, getMirrorStartDate(summary), summary.scheduledThrough);
+    }
+    const changedDays =
+      mirroredRevision < summary.revision
+        ? await members.fetchDaysChangedSince(userId, mirroredRevision)
+        : [];
+    return mergeDays(replica.getMirror()?.days ?? [], changedDays);
+  }
+
+  const mirrorTask = createRetryingTask(async () => {
+    const [account, summary] = [latestAccount, latestSummary];
+    if (account === undefined || summary === undefined) return;
+    await replica.setMirror({ account, summary, days: summary ? await fetchDays(summary) : [] });
+  });
+
+  function sync(): void {
+    flushTask.trigger();
+    mirrorTask.trigger();
+  }
+
+  const unsubscribers = [
+    keepSubscribed<Account | null>(
+      (observer) => members.watchAccount(userId, observer),
+      (account) => {
+        latestAccount = account;
+        sync();
+      },
+    ),
+    keepSubscribed<StoredSummary | null>(
+      (observer) => members.watchSummary(userId, observer),
+      (summary) => {
+        latestSummary = summary;
+        mirrorTask.trigger();
+      },
+    ),
+  ];
+  flushTask.trigger();
+
+  return {
+    flush: flushTask.trigger,
+    sync,
+    close: () => [...unsubscribers, flushTask.stop, mirrorTask.stop].forEach((stop) => stop()),
+  };
+}

@@ -1,0 +1,27 @@
+import type { Action } from '@/domain/actions/schema';
+
+import { getUserKey, readRecords, removeRecords, writeRecord } from '../storage';
+
+export interface OutboxEntry {
+  /** Orders entries by dispatch. A workout's own `at` is its start, so `at` cannot. */
+  sequence: number;
+  action: Action;
+}
+
+// One record per action keeps a write small, and confines damage to that action.
+export function getOutboxPrefix(userId: string): string {
+  return getUserKey(userId, 'outbox/');
+}
+
+export async function readOutbox(userId: string): Promise<OutboxEntry[]> {
+  const entries = await readRecords<OutboxEntry>(getOutboxPrefix(userId));
+  return entries.sort((first, second) => first.sequence - second.sequence);
+}
+
+export function addToOutbox(userId: string, entry: OutboxEntry): Promise<void> {
+  return writeRecord(getOutboxPrefix(userId) + entry.action.id, entry);
+}
+
+export function removeFromOutbox(userId: string, entries: OutboxEntry[]): Promise<void> {
+  return removeRecords(entries.map((entry) => getOutboxPrefix(userId) + entry.action.id));
+}

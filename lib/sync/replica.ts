@@ -1,0 +1,109 @@
+import { applyAction, applyActions } from '@/domain/actions/applyAction';
+import { refuseUnless } from '@/domain/actions/refusal';
+import type { Action } from '@/domain/actions/schema';
+import type { SyncResponse } from '@/domain/actions/sync';
+import type { Catalog } from '@/domain/catalog/catalog';
+import type { Account } from '@/domain/member/account';
+import { decodeDays, decodeSummary } from '@/domain/member/storedFormat';
+import type { Member } from '@/domain/member/types';
+
+import { readMirror, writeMirror, type Mirror } from './mirror';
+import { addToOutbox, readOutbox, removeFromOutbox, type OutboxEntry } from './outbox';
+
+/** What the screens show: the mirror with the outbox's actions applied. */
+export interface ReplicaView {
+  account: Account | null;
+  member: Member | null;
+  unsentActions: Action[];
+}
+
+export type Replica = Awaited<ReturnType<typeof openReplica>>;
+
+/** One user's mirror and outbox on this device. It does no networking. */
+export async function openReplica(userId: string, onChange: (view: ReplicaView) => void) {
+  let [mirror, outbox] = await Promise.all([readMirror(userId), readOutbox(userId)]);
+  let catalog: Catalog | null = null;
+  let member: Member | null = null;
+  let storedRevision = mirror?.summary?.revision ?? 0;
+  let isClosed = false;
+  /** Not stored: after a restart these actions are sent again, which changes nothing. */
+  const acceptedRevisions = new Map<string, number>();
+
+  function listUnsentActions(): Action[] {
+    return outbox.map((entry) => entry.action).filter((action) => !acceptedRevisions.has(action.id));
+  }
+
+  function publishView(): void {
+    if (isClosed) return;
+    onChange({ account: mirror?.account ?? null, member, unsentActions: listUnsentActions() });
+  }
+
+  function recomputeMember(): void {
+    const confirmed = mirror?.summary
+      ? { summary: decodeSummary(mirror.summary), days: decodeDays(mirror.days) }
+      : null;
+    const actions = outbox.map((entry) => entry.action);
+    member = catalog && mirror ? applyActions(confirmed, actions, { catalog, actor: 'member' }).member : null;
+    publishView();
+  }
+
+  async function removeEntries(isRemoved: (actionId: string) => boolean): Promise<void> {
+    const removedEntries = outbox.filter((entry) => isRemoved(entry.action.id));
+    outbox = outbox.filter((entry) => !isRemoved(entry.action.id));
+    removedEntries.forEach((entry) => acceptedRevisions.delete(entry.action.id));
+    await removeFromOutbox(userId, removedEntries);
+  }
+
+  /** An action leaves the outbox only when the stored mirror holds its result. */
+  function removeMirroredEntries(): Promise<void> {
+    return removeEntries((actionId) => (acceptedRevisions.get(actionId) ?? Infinity) <= storedRevision);
+  }
+
+  return {
+    userId,
+    getMirror: () => mirror,
+    listUnsentActions,
+
+    setCatalog(newCatalog: Catalog | null): void {
+      catalog = newCatalog;
+      recomputeMember();
+    },
+
+    /** Shows the result at once. Rejects, leaving no trace, if the action is refused or cannot be stored. */
+    async addAction(action: Action): Promise<void> {
+      refuseUnless(catalog, 'unknownContent');
+      member = applyAction(member, action, { catalog, actor: 'member' });
+      const entry: OutboxEntry = { sequence: (outbox.at(-1)?.sequence ?? 0) + 1, action };
+      outbox = [...outbox, entry];
+      publishView();
+      try {
+        await addToOutbox(userId, entry);
+      } catch (error) {
+        outbox = outbox.filter((other) => other !== entry);
+        recomputeMember();
+        throw error;
+      }
+    },
+
+    async recordResponse(sentActions: Action[], { revision, refusals }: SyncResponse): Promise<void> {
+      sentActions.forEach((action) => acceptedRevisions.set(action.id, revision));
+      await removeEntries((actionId) => refusals.some((refusal) => refusal.actionId === actionId));
+      await removeMirroredEntries();
+      if (refusals.length > 0 || revision <= storedRevision) recomputeMember();
+      else publishView();
+    },
+
+    async setMirror(newMirror: Mirror): Promise<void> {
+      if (isClosed) return;
+      mirror = newMirror;
+      await writeMirror(userId, newMirror);
+      storedRevision = newMirror.summary?.revision ?? 0;
+      await removeMirroredEntries();
+      recomputeMember();
+    },
+
+    close(): void {
+      isClosed = true;
+    },
+  };
+}

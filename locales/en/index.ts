@@ -1,0 +1,13 @@
+export { auth } from './auth';
+export { common } from './common';
+export { meditation } from './meditation';
+export { nutrition } from './nutrition';
+export { onboarding } from './onboarding';
+export { player } from './player';
+export { safety } from './safety';
+export { settings } from './settings';
+export { sync } from './sync';
+export { terms } from './terms';
+export { today } from './today';
+export { validation } from './validation';
+export { workouts } from './workouts';

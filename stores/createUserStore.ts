@@ -1,0 +1,41 @@
+import { create } from 'zustand';
+
+import { getUserKey, readRecord, writeRecord } from '@/lib/storage';
+
+import { useSessionStore } from './session.store';
+
+/**
+ * A store that is saved on this device for the signed-in user. It loads when she signs in and resets when she
+ * signs out. `shouldSave` limits the writes of a value that changes many times a second.
+ */
+export function createUserStore<Value>(
+  name: string,
+  initialValue: Value,
+  shouldSave: (value: Value, previousValue: Value) => boolean = () => true,
+) {
+  const useStore = create(() => ({ value: initialValue, isLoaded: false }));
+  const getUserId = () => useSessionStore.getState().user?.id;
+
+  async function loadValue(): Promise<void> {
+    const userId = getUserId();
+    useStore.setState({ value: initialValue, isLoaded: false });
+    if (!userId) return;
+    const storedValue = await readRecord<Value>(getUserKey(userId, name));
+    if (userId === getUserId()) useStore.setState({ value: storedValue ?? initialValue, isLoaded: true });
+  }
+
+  async function setValue(value: Value): Promise<void> {
+    const userId = getUserId();
+    if (!userId) return;
+    const previousValue = useStore.getState().value;
+    useStore.setState({ value });
+    if (shouldSave(value, previousValue)) await writeRecord(getUserKey(userId, name), value);
+  }
+
+  void loadValue();
+  useSessionStore.subscribe(({ user }, previous) => {
+    if (user?.id !== previous.user?.id) void loadValue();
+  });
+
+  return { useStore, setValue, getValue: () => useStore.getState().value };
+}

@@ -1,0 +1,41 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+
+import { getLocalDate, MINUTE_MS } from '@/domain/dates';
+import { getDeviceMoment } from '@/lib/deviceClock';
+
+function readLocalTime() {
+  const moment = getDeviceMoment();
+  return { today: getLocalDate(moment), zone: moment.zone, utcOffsetMinutes: moment.utcOffsetMinutes };
+}
+
+export const useDeviceStore = create(() => ({ ...readLocalTime(), isOnline: true, isForeground: true }));
+
+/** Follows the device's date, zone, connectivity and foreground state. Returns a function that stops. */
+export function watchDevice(): () => void {
+  let minuteTimer: ReturnType<typeof setTimeout>;
+  function refreshLocalTime(): void {
+    clearTimeout(minuteTimer);
+    useDeviceStore.setState(readLocalTime());
+    minuteTimer = setTimeout(refreshLocalTime, MINUTE_MS - (Date.now() % MINUTE_MS));
+  }
+  refreshLocalTime();
+
+  const appStateSubscription = AppState.addEventListener('change', (status) => {
+    refreshLocalTime();
+    useDeviceStore.setState({ isForeground: status === 'active' });
+  });
+
+  // The reachability check would poll a third-party address. Failed requests are retried anyway.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) =>
+    useDeviceStore.setState({ isOnline: isConnected !== false }),
+  );
+
+  return () => {
+    clearTimeout(minuteTimer);
+    appStateSubscription.remove();
+    stopWatchingNetwork();
+  };
+}

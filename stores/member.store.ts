@@ -1,0 +1,104 @@
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+
+import { ActionRefusedError, type RefusalReason } from '@/domain/actions/refusal';
+import type { Action, ActionPayload } from '@/domain/actions/schema';
+import { SECOND_MS, type DateKey, type Moment } from '@/domain/dates';
+import { getDeviceMoment } from '@/lib/deviceClock';
+import type { Backend } from '@/lib/firebase/backend';
+import { getBackend } from '@/lib/services';
+import { connectReplica, type Connection } from '@/lib/sync/connection';
+import { mergeDays } from '@/lib/sync/mirror';
+import { openReplica, type Replica, type ReplicaView } from '@/lib/sync/replica';
+import { t } from '@/locales';
+
+import { useCatalogStore } from './catalog.store';
+import { useDeviceStore } from './device.store';
+import { showToast } from './toast.store';
+
+/** Lets actions that belong together, such as a workout and its badge's announcement, share a batch. */
+const FLUSH_DELAY_MS = 250;
+
+const EMPTY_VIEW: ReplicaView = { account: null, member: null, unsentActions: [] };
+
+export const useMemberStore = create<ReplicaView>(() => EMPTY_VIEW);
+
+let replica: Replica | undefined;
+let connection: Connection | undefined;
+let lastActionAt = 0;
+
+useCatalogStore.subscribe(({ catalog }) => replica?.setCatalog(catalog));
+useDeviceStore.subscribe((device, previous) => {
+  if ((device.isOnline && !previous.isOnline) || (device.isForeground && !previous.isForeground))
+    connection?.sync();
+});
+
+/** False for bookkeeping that the app sends by itself, which she is never told about. */
+function isUserAction({ type }: ActionPayload): boolean {
+  return type !== 'openDay' && type !== 'markBadgesAnnounced';
+}
+
+export function countUnsentActions(view: ReplicaView): number {
+  return view.unsentActions.filter(isUserAction).length;
+}
+
+function reportFailure(action: Action, reason: RefusalReason | 'storageFailed'): void {
+  if (isUserAction(action))
+    showToast({ kind: 'error', title: t('sync.notSaved'), body: t(`sync.reasons.${reason}`) });
+}
+
+export async function openMember(userId: string): Promise<void> {
+  replica = await openReplica(userId, (view) => useMemberStore.setState(view));
+  replica.setCatalog(useCatalogStore.getState().catalog);
+}
+
+export function connectMember(backend: Backend): void {
+  connection =
+    replica && connectReplica(replica, backend, (action, { reason }) => reportFailure(action, reason));
+}
+
+export function closeMember(): void {
+  connection?.close();
+  replica?.close();
+  connection = undefined;
+  replica = undefined;
+  useMemberStore.setState(EMPTY_VIEW);
+}
+
+/** Two actions within one millisecond must keep their order, since the later one wins. */
+function getNextActionMoment(): Moment {
+  const now = Date.now();
+  const isTied = now <= lastActionAt && lastActionAt - now < SECOND_MS;
+  lastActionAt = isTied ? lastActionAt + 1 : now;
+  return getDeviceMoment(lastActionAt);
+}
+
+/**
+ * Applies an action at once, stores it in the outbox and starts a flush. Resolves to false, after telling her
+ * why, if the action is refused or cannot be stored.
+ */
+export async function dispatchAction(
+  payload: ActionPayload,
+  moment: Moment = getNextActionMoment(),
+): Promise<boolean> {
+  if (!replica) return false;
+  const action: Action = { ...payload, ...moment, id: randomUUID() };
+  try {
+    await replica.addAction(action);
+  } catch (error) {
+    if (!(error instanceof ActionRefusedError)) console.error(error);
+    reportFailure(action, error instanceof ActionRefusedError ? error.reason : 'storageFailed');
+    return false;
+  }
+  setTimeout(() => connection?.flush(), FLUSH_DELAY_MS);
+  return true;
+}
+
+/** Adds days from before the mirror's window to the member in memory. */
+export async function loadDays(from: DateKey, to: DateKey): Promise<void> {
+  const activeReplica = replica;
+  if (!activeReplica) return;
+  const days = await (await getBackend()).members.fetchDaysBetween(activeReplica.userId, from, to);
+  const mirror = activeReplica.getMirror();
+  if (mirror) await activeReplica.setMirror({ ...mirror, days: mergeDays(mirror.days, days) });
+}

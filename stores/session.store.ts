@@ -1,0 +1,97 @@
+import { create } from 'zustand';
+
+import type { SignInValues, SignUpValues } from '@/domain/credentials';
+import { getErrorCode } from '@/lib/errors';
+import { getBackend } from '@/lib/services';
+import { getUserKey, listKeys, readRecord, removeRecords, writeRecord } from '@/lib/storage';
+import { getOutboxPrefix } from '@/lib/sync/outbox';
+import { createRetryingTask } from '@/lib/sync/retryingTask';
+import type { SessionUser } from '@/types/session';
+
+import { restoreCatalog, watchCatalog } from './catalog.store';
+import { closeMember, connectMember, openMember } from './member.store';
+
+const SESSION_KEY = 'session';
+
+interface SessionState {
+  user: SessionUser | null;
+  /** True once Firebase has loaded and confirmed that `user` is signed in. */
+  isConnected: boolean;
+}
+
+export const useSessionStore = create<SessionState>(() => ({ user: null, isConnected: false }));
+
+let unsubscribers: (() => void)[] = [];
+
+/** Removes her data from this device. Her unsent actions stay for her next sign-in if `keepsOutbox` is set. */
+async function endSession({ keepsOutbox }: { keepsOutbox: boolean }): Promise<void> {
+  const { user } = useSessionStore.getState();
+  if (!user) return;
+  unsubscribers.forEach((unsubscribe) => unsubscribe());
+  unsubscribers = [];
+  useSessionStore.setState({ user: null, isConnected: false });
+  closeMember();
+  const userKeys = await listKeys(getUserKey(user.id, ''));
+  await removeRecords([
+    SESSION_KEY,
+    ...userKeys.filter((key) => !keepsOutbox || !key.startsWith(getOutboxPrefix(user.id))),
+  ]);
+}
+
+const connectTask = createRetryingTask(async () => {
+  const backend = await getBackend();
+  const { user } = useSessionStore.getState();
+  if (!user || unsubscribers.length > 0) return;
+
+  const stopWatchingUser = backend.auth.watchUserId((userId) => {
+    if (userId !== user.id) {
+      // Firebase revoked the session, for example after a password reset.
+      void endSession({ keepsOutbox: true });
+      return;
+    }
+    connectMember(backend);
+    unsubscribers.push(watchCatalog(backend));
+    useSessionStore.setState({ isConnected: true });
+  });
+  unsubscribers.push(stopWatchingUser);
+});
+
+/** Loads Firebase and starts syncing the signed-in user. Calling it again changes nothing. */
+export const connectSession = connectTask.trigger;
+
+/** Opens the stored session from this device's storage alone. */
+export async function restoreSession(): Promise<void> {
+  const user = await readRecord<SessionUser>(SESSION_KEY);
+  await Promise.all([restoreCatalog(), user && openMember(user.id)]);
+  useSessionStore.setState({ user });
+}
+
+async function startSession(user: SessionUser): Promise<void> {
+  await writeRecord(SESSION_KEY, user);
+  await openMember(user.id);
+  useSessionStore.setState({ user });
+  connectSession();
+}
+
+export async function signUp(values: SignUpValues): Promise<void> {
+  await startSession(await (await getBackend()).auth.signUp(values));
+}
+
+export async function signIn(values: SignInValues): Promise<void> {
+  await startSession(await (await getBackend()).auth.signIn(values));
+}
+
+export async function sendPasswordReset(email: string): Promise<void> {
+  try {
+    await (await getBackend()).auth.sendPasswordReset(email);
+  } catch (error) {
+    // The reply must not reveal whether the address has an account.
+    if (getErrorCode(error) !== 'auth/user-not-found') throw error;
+  }
+}
+
+export async function signOut(): Promise<void> {
+  const backend = await getBackend();
+  await endSession({ keepsOutbox: true });
+  await backend.auth.signOut();
+}

@@ -1,0 +1,66 @@
+import { expect } from '@playwright/test';
+
+import { NOW, toInstant } from '@/test/support/members';
+
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: typeof name === 'string' });
+}
+
+/** Screens further down the stack stay in the page, hidden. */
+export function getText(scope, text) {
+  return scope.getByText(text).filter({ visible: true });
+}
+
+export function getField(scope, name) {
+  return scope.getByRole('textbox', { name, exact: true });
+}
+
+export function getTick(scope, name) {
+  return scope.getByRole('checkbox', { name, exact: true });
+}
+
+export function getSheet(page) {
+  return page.getByRole('dialog');
+}
+
+export async function openTab(page, name) {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function submitSignIn(page, { email, password }) {
+  await getField(page, 'Email').fill(email);
+  await getField(page, 'Password').fill(password);
+  await getButton(page, 'Sign in').click();
+}
+
+/** Sets the device's clock to the local time `now`, from where it keeps running, and signs in. */
+export async function signIn(page, account, now = NOW) {
+  await page.clock.install({ time: toInstant(now) });
+  await page.goto('/sign-in');
+  await submitSignIn(page, account);
+  await expect(page.getByRole('tablist')).toBeAttached();
+}
+
+export async function expectPointsToday(page, points) {
+  await expect(page.getByLabel(`${points} points today`, { exact: true })).toBeVisible();
+}
+
+export async function expectStreak(page, dayCount) {
+  await expect(
+    page.getByLabel(`${dayCount} day streak`, { exact: true }).filter({ visible: true }),
+  ).toBeVisible();
+}
+
+export async function skipToSummary(page) {
+  const progressText = await getText(page, /Move \d+ of \d+/).textContent();
+  const moveCount = Number(/of (\d+)/.exec(progressText)[1]);
+  await getButton(page, 'Pause').click();
+  const lastMove = getText(page, `Move ${moveCount} of ${moveCount}`);
+  while (!(await lastMove.isVisible())) await getButton(page, 'Next move').click();
+  await getButton(page, 'Next move').click();
+  await expect(page.getByRole('heading', { name: 'Well done' })).toBeVisible();
+}
+
+export function findItem(day, type) {
+  return day.items.find((item) => item.type === type);
+}

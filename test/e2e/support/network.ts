@@ -1,0 +1,27 @@
+import { TEST_PORTS } from '@/test/support/testStack';
+
+const isAppUrl = (url) => Number(url.port) === TEST_PORTS.web;
+const isBackendUrl = (url) => url.protocol === 'http:' && !isAppUrl(url);
+
+/** Airplane mode. The app's own files still load, as they do from a phone's bundle. */
+export async function goOffline(page) {
+  await page.context().route(isAppUrl, async (route) => {
+    const response = await fetch(route.request().url());
+    const body = Buffer.from(await response.arrayBuffer());
+    await route.fulfill({ status: response.status, contentType: response.headers.get('Content-Type'), body });
+  });
+  await page.context().setOffline(true);
+}
+
+export async function goOnline(page) {
+  await page.context().setOffline(false);
+}
+
+/** The device has a connection, but no new request reaches the backend. */
+export async function blockBackend(page) {
+  await page.context().route(isBackendUrl, (route) => route.abort());
+}
+
+export async function unblockBackend(page) {
+  await page.context().unroute(isBackendUrl);
+}
