@@ -10,6 +10,8 @@ export async function goOffline(page) {
     const body = Buffer.from(await response.arrayBuffer());
     await route.fulfill({ status: response.status, contentType: response.headers.get('Content-Type'), body });
   });
+  // Chromium treats a page served by the route above as remote, and asks before it may reach the emulators.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(true);
 }
 

@@ -1,0 +1,64 @@
+import { buildAction, parseZonedTime } from '@/dev/backend/buildAction';
+import { buildOnboardingAnswers } from '@/dev/backend/onboardingAnswers';
+import { applyActions } from '@/domain/actions/applyAction';
+import { createTickAction } from '@/domain/actions/payloads';
+import { addDays } from '@/domain/dates';
+import { getDay } from '@/domain/schedule/dayPlan';
+
+import { catalog as starterCatalog } from './catalog';
+
+/** A Monday. */
+const JOINED_DATE = '2027-01-04';
+
+/** The date `dayOffset` days after she joined. */
+export function getDate(dayOffset) {
+  return addDays(JOINED_DATE, dayOffset);
+}
+
+/** A member who exists only in memory, driven through the domain's own actions. */
+export function createLocalMember(answers = {}) {
+  let state = null;
+  let actionCount = 0;
+
+  /** Applies an action on `day`, and returns the reason if it is refused. Ids rise, so later calls win ties. */
+  function tryAction(
+    payload,
+    { day = 0, time = '09:00', zone = 'America/New_York', actor = 'member', catalog = starterCatalog } = {},
+  ) {
+    actionCount += 1;
+    const at = parseZonedTime(`${getDate(day)}T${time}`, zone);
+    const action = {
+      ...buildAction(payload, { at, zone }),
+      id: `action-${String(actionCount).padStart(6, '0')}`,
+    };
+    const { member, refusals } = applyActions(state, [action], { catalog, actor });
+    state = member;
+    return refusals[0]?.reason;
+  }
+
+  function applyAction(payload, options) {
+    const reason = tryAction(payload, options);
+    if (reason) throw new Error(`${payload.type} was refused with ${reason}`);
+  }
+
+  const readDay = (day) => getDay(state, getDate(day), starterCatalog);
+  const listItems = (day, type) => readDay(day).items.filter((item) => item.type === type);
+
+  applyAction({ type: 'completeOnboarding', answers: buildOnboardingAnswers(answers) }, { time: '00:00' });
+
+  return {
+    tryAction,
+    applyAction,
+    readDay,
+    listItems,
+    /** Ticks the first item of `type` on `day`. */
+    tickItem: (day, type, options) =>
+      applyAction(createTickAction(getDate(day), listItems(day, type)[0], true), { day, ...options }),
+    get state() {
+      return state;
+    },
+    get summary() {
+      return state.summary;
+    },
+  };
+}
