@@ -11,7 +11,6 @@ const DATE_PATTERNS = {
   month: 'MMMM yyyy',
   weekday: 'EEEE',
   weekdayShort: 'EEE',
-  dayOfMonth: 'd',
 };
 
 /** `date` is `YYYY-MM-DD`. */

@@ -2,7 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/Sheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ErrorNotice } from '@/components/ui/States';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useSession, useUnsentActionCount } from '@/hooks/useSession';

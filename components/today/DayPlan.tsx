@@ -1,31 +1,29 @@
-import BedDouble from 'lucide-react-native/icons/bed-double';
+import type { ReactNode } from 'react';
 
+import { ActivitySection } from '@/components/activity/ActivitySection';
 import { ListGroup } from '@/components/ui/List';
-import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import type { Day, ItemType } from '@/domain/member/types';
 import { t } from '@/locales';
 
+import { DayWorkouts } from './DayWorkouts';
 import { HabitRow, MealRow, MeditationRow } from './ItemRow';
-import { WorkoutCard } from './WorkoutCard';
 
-export function DayPlan({ day }: { day: Day }) {
+interface DayPlanProps {
+  day: Day;
+  /** Shown under the workout, so that they never push its Start button out of view. */
+  offers?: ReactNode;
+  /** Called after she has brought this day's missed workout to today. */
+  onPickUp: () => void;
+}
+
+export function DayPlan({ day, offers, onPickUp }: DayPlanProps) {
   const listItems = (type: ItemType) => day.items.filter((item) => item.type === type);
-  const workouts = listItems('workout');
 
   return (
     <>
-      {workouts.map((item) => (
-        <WorkoutCard key={item.id} day={day} item={item} />
-      ))}
-      {workouts.length === 0 && (
-        <Notice
-          icon={BedDouble}
-          accent="calm"
-          title={t('today.restDayTitle')}
-          message={t('today.restDayMessage')}
-        />
-      )}
+      <DayWorkouts day={day} onPickUp={onPickUp} />
+      {offers}
       <Section title={t('today.meals')}>
         <ListGroup>
           {listItems('meal').map((item) => (
@@ -47,6 +45,7 @@ export function DayPlan({ day }: { day: Day }) {
           ))}
         </ListGroup>
       </Section>
+      <ActivitySection day={day} />
     </>
   );
 }

@@ -5,7 +5,8 @@ import { Pressable } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { CheckMark } from '@/components/ui/CheckMark';
-import { ConfirmSheet, Sheet } from '@/components/ui/Sheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { isLoggableDate } from '@/domain/actions/dateRules';
 import { createTickAction, listRemovalActions, listUnclaimedWatchLogs } from '@/domain/actions/payloads';

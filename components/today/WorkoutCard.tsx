@@ -9,18 +9,25 @@ import { Illustration } from '@/components/workouts/Illustration';
 import { SafetyWarning } from '@/components/workouts/SafetyWarning';
 import { StartButton } from '@/components/workouts/StartButton';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
-import { describeEquipment } from '@/components/workouts/workoutText';
+import { describeWorkoutNeeds } from '@/components/workouts/workoutText';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
-import { formatMinutes, joinDetails } from '@/locales/format';
 
 import type { ItemProps } from './ItemRow';
 import { ItemTick } from './ItemTick';
+import { WorkoutChanges } from '@/components/program/WorkoutChanges';
+import { Button } from '@/components/ui/Button';
+import { isPlannableDate } from '@/domain/actions/dateRules';
+import { canPickUpWorkout } from '@/domain/schedule/alternatives';
 
-export function WorkoutCard({ day, item }: ItemProps) {
-  const { catalog, today } = useMember();
+export function WorkoutCard({ day, item, onPickUp }: ItemProps & { onPickUp: () => void }) {
+  const { summary, catalog, today, dispatch } = useMember();
   const workout = catalog.workouts.find(item.refId);
   if (!workout) return null;
+
+  async function pickUp(): Promise<void> {
+    if (await dispatch({ type: 'moveWorkout', date: day.date, itemId: item.id, toDate: today })) onPickUp();
+  }
 
   const tick = <ItemTick day={day} item={item} />;
   const openDetail = () => router.push(`/workouts/${workout.id}`);
@@ -51,17 +58,20 @@ export function WorkoutCard({ day, item }: ItemProps) {
               {workout.title}
             </Text>
             <Text variant="small" color="muted">
-              {joinDetails(
-                formatMinutes(workout.minutes),
-                t(`terms.style.${workout.style}`),
-                describeEquipment(workout),
-              )}
+              {describeWorkoutNeeds(workout)}
             </Text>
           </View>
           {tick}
         </View>
+        {item.plannedBy === 'coach' && <Tag accent="calm" label={t('today.chosenByCoach')} />}
         <SafetyWarning workout={workout} />
         {day.date === today && <StartButton workout={workout} />}
+        {isPlannableDate(day.date, today) && (
+          <WorkoutChanges date={day.date} itemId={item.id} workout={workout} />
+        )}
+        {canPickUpWorkout(summary, day, item, today, catalog) && (
+          <Button variant="tinted" label={t('program.doToday')} onPress={pickUp} />
+        )}
       </View>
     </Card>
   );

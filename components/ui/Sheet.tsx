@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,16 +11,38 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ThemeScope } from './Theme';
 
+function DiscardPrompt({ onKeep, onDiscard }: { onKeep: () => void; onDiscard: () => void }) {
+  return (
+    <>
+      <Text role="alert" variant="strong" className="text-center">
+        {t('common.discardTitle')}
+      </Text>
+      <Button label={t('common.keepEditing')} onPress={onKeep} />
+      <Button label={t('common.discard')} variant="neutral" onPress={onDiscard} />
+    </>
+  );
+}
+
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** Makes closing ask first. */
+  hasUnsavedInput?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ title, onClose, footer, children }: SheetProps) {
+export function Sheet({ title, onClose, hasUnsavedInput, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const requestClose = () => (hasUnsavedInput ? setIsConfirmingClose(true) : onClose());
+  const shownFooter = isConfirmingClose ? (
+    <DiscardPrompt onKeep={() => setIsConfirmingClose(false)} onDiscard={onClose} />
+  ) : (
+    footer
+  );
+
   return (
     <Modal
       transparent
@@ -28,11 +50,16 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
         <ThemeScope className="flex-1 justify-end">
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim" />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={requestClose}
+            className="absolute inset-0 bg-scrim web:outline-none"
+          />
           <View
             className="w-full max-w-content shrink self-center rounded-t-3xl bg-background"
             style={{ marginTop: insets.top + 40, paddingBottom: insets.bottom }}
@@ -41,7 +68,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
               <Text role="heading" variant="heading" className="flex-1">
                 {title}
               </Text>
-              <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+              <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
             </View>
             <ScrollView
               tabIndex={0}
@@ -50,40 +77,10 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
             >
               {children}
             </ScrollView>
-            {footer ? <View className="gap-2 px-4 pb-4 pt-2">{footer}</View> : null}
+            {shownFooter ? <View className="gap-2 px-4 pb-4 pt-2">{shownFooter}</View> : null}
           </View>
         </ThemeScope>
       </KeyboardAvoidingView>
     </Modal>
-  );
-}
-
-interface ConfirmSheetProps {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  onConfirm: () => void;
-  onClose: () => void;
-}
-
-export function ConfirmSheet({
-  title,
-  message,
-  confirmLabel,
-  cancelLabel = t('common.cancel'),
-  onConfirm,
-  onClose,
-}: ConfirmSheetProps) {
-  const handleConfirm = () => {
-    onClose();
-    onConfirm();
-  };
-  return (
-    <Sheet title={title} onClose={onClose}>
-      <Text color="muted">{message}</Text>
-      <Button label={confirmLabel} onPress={handleConfirm} />
-      <Button label={cancelLabel} variant="neutral" onPress={onClose} />
-    </Sheet>
   );
 }

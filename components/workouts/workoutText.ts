@@ -21,3 +21,11 @@ export function describeDose({ reps, seconds }: Exercise): string {
 export function describeSide({ side }: Exercise): string | undefined {
   return side && t(`workouts.side.${side}`);
 }
+
+export function describeWorkoutNeeds(workout: Workout): string {
+  return joinDetails(
+    formatMinutes(workout.minutes),
+    t(`terms.style.${workout.style}`),
+    describeEquipment(workout),
+  );
+}

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, getLocalDate, type DateKey } from '../dates';
+import { addDays, countDaysBetween, getLaterDate, getLocalDate, listDates, type DateKey } from '../dates';
 import { MAX_BACKDATE_DAYS, SCHEDULE_HORIZON_DAYS } from '../limits';
 import type { Summary } from '../member/types';
 import { refuseUnless } from './refusal';
@@ -29,4 +29,9 @@ export function assertLoggableDate(summary: Summary, date: DateKey, today: DateK
 export function assertStartMatchesDate(startedAt: number, date: DateKey): void {
   const utcDate = getLocalDate({ at: startedAt, utcOffsetMinutes: 0 });
   refuseUnless(Math.abs(countDaysBetween(utcDate, date)) <= 1, 'invalidAction');
+}
+
+/** Oldest first. */
+export function listLoggableDates(summary: Summary, today: DateKey): DateKey[] {
+  return listDates(getLaterDate(summary.joinedDate, addDays(today, -MAX_BACKDATE_DAYS)), today);
 }

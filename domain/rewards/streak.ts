@@ -1,5 +1,11 @@
 import type { DateKey } from '../dates';
-import { createExcusedDayPredicate, EMPTY_DIGEST, getHistoryIndex, isActiveDay } from '../member/history';
+import {
+  createExcusedDayPredicate,
+  EMPTY_DIGEST,
+  getDigest,
+  getHistoryIndex,
+  isActiveDay,
+} from '../member/history';
 import type { DayDigest, Summary } from '../member/types';
 
 type DayPredicate = (digest: DayDigest) => boolean;
@@ -33,4 +39,9 @@ export function getLongestStreak(summary: Summary, isCounted: DayPredicate = isA
     longest = Math.max(longest, current);
   });
   return longest;
+}
+
+export function getDayStatus(summary: Summary, date: DateKey, isCounted: DayPredicate = isActiveDay) {
+  if (isCounted(getDigest(summary, date))) return 'active';
+  return createExcusedDayPredicate(summary)(getHistoryIndex(summary, date)) ? 'paused' : 'plain';
 }

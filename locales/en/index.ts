@@ -1,9 +1,12 @@
+export { activity } from './activity';
 export { auth } from './auth';
 export { common } from './common';
 export { meditation } from './meditation';
 export { nutrition } from './nutrition';
 export { onboarding } from './onboarding';
 export { player } from './player';
+export { points } from './points';
+export { program } from './program';
 export { safety } from './safety';
 export { settings } from './settings';
 export { sync } from './sync';

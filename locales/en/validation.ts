@@ -7,5 +7,7 @@ export const validation = {
   goalRequired: 'Choose at least one goal.',
   placeRequired: 'Choose at least one place.',
   timeInvalid: 'Choose a time.',
+  minutesInvalid: 'Enter a number of minutes, like 30.',
+  minutesRange: 'Enter between 1 and 720 minutes.',
   titleLength: 'Give it a name of up to 60 characters.',
 };

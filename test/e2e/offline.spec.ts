@@ -37,3 +37,78 @@ test(
     await expectPointsToday(page, 2);
   },
 );
+
+const SYNC_URL = '**/syncActions';
+
+function countOutboxEntries(page) {
+  return page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('/outbox/')).length);
+}
+
+test('a reply lost after the commit counts the workout once', async ({ page }) => {
+  const member = await createMember();
+  await signIn(page, member);
+  await page.route(SYNC_URL, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await getTick(page, findItem(await member.readDay(), 'workout').title).click();
+
+  await page.waitForResponse(SYNC_URL);
+  await expect.poll(() => countOutboxEntries(page)).toBe(0);
+  expect((await member.readDay()).workoutLogs).toHaveLength(1);
+});
+
+test('killing the app in the middle of a flush loses and doubles nothing', async ({ page }) => {
+  const { member, habitTitle } = await signInWithHabit(page);
+  await page.route(SYNC_URL, (route) => route.fetch(), { times: 1 });
+  await getTick(page, findItem(await member.readDay(), 'meditation').title).click();
+  await expect.poll(async () => (await member.readDay()).points).toBe(5);
+  await getTick(page, habitTitle).click();
+  await page.reload();
+
+  await expectPointsToday(page, 7);
+  await expect.poll(() => countOutboxEntries(page)).toBe(0);
+  expect((await member.readDay()).points).toBe(7);
+});
+
+test('a damaged mirror is rebuilt, and the outbox is still sent', async ({ page }) => {
+  const { member, habitTitle } = await signInWithHabit(page);
+  await blockBackend(page);
+  await page.reload();
+  await getTick(page, habitTitle).click();
+  await page.evaluate(
+    (key) => localStorage.setItem(key, localStorage.getItem(key).slice(0, 500)),
+    `user/${member.userId}/mirror`,
+  );
+  await page.reload();
+  await unblockBackend(page);
+
+  await expect(getTick(page, habitTitle)).toBeChecked();
+  await expect.poll(async () => (await member.readDay()).points).toBe(2);
+});
+
+test('signing out with unsent actions warns her, and the next account sees none of them', async ({
+  page,
+}) => {
+  const { habitTitle } = await signInWithHabit(page);
+  const nextMember = await createMember();
+  await blockBackend(page);
+  await getTick(page, habitTitle).click();
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Sign out').click();
+  await expect(getText(page, '1 change is only on this phone')).toBeVisible();
+  await getButton(page, 'Sign out anyway').click();
+
+  await getButton(page, 'I already have an account').click();
+  await unblockBackend(page);
+  await submitSignIn(page, nextMember);
+  await getTick(page, findItem(await nextMember.readDay(), 'meditation').title).click();
+  await expectPointsToday(page, 5);
+  await expect.poll(async () => (await nextMember.readDay()).points).toBe(5);
+});
+
+test('an action that the server refuses is undone and explained', async ({ page }) => {
+  const { member, habitTitle } = await signInWithHabit(page);
+  await member.setServerTime('2027-01-04T12:00');
+  await getTick(page, habitTitle).click();
+
+  await expect(getText(page, 'Your phone’s date is set ahead')).toBeVisible();
+  await expect(getTick(page, habitTitle)).not.toBeChecked();
+});

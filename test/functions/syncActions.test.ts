@@ -102,3 +102,12 @@ describe('a batch', () => {
     expect(await backend.sendActions(member, actions)).toEqual(firstResponse);
   });
 });
+
+it('loses nothing when two devices flush at once', async () => {
+  const member = await createMember();
+  const outboxes = ['phone', 'tablet'].map((device) =>
+    Array.from({ length: 20 }, (_, index) => createWalk(`${device}-${index}`, 2)),
+  );
+  await Promise.all(outboxes.map((actions) => backend.sendActions(member, actions)));
+  expect((await member.readDay()).points).toBe(80);
+});

@@ -1,9 +1,9 @@
 import type { Program } from '../../catalog/schema';
-import { addDays } from '../../dates';
 import { MAX_TOGGLE_EVENTS } from '../../limits';
 import { addToggleEvent } from '../../member/toggles';
 import type { Summary } from '../../member/types';
 import { replanWith } from '../../schedule/dayPlan';
+import { createIntensityChange } from '../../schedule/effortOffer';
 import { createEnrollment, isPausedOn, isProgramFinished } from '../../schedule/enrollment';
 import { isProgramSafe } from '../../schedule/suitability';
 import type { ActionContext, ActionHandler } from '../context';
@@ -74,7 +74,7 @@ export const answerEffortOffer: ActionHandler<'answerEffortOffer'> = (
   const intensityChange =
     answer === 'keep' || enrollment.assignedByCoach
       ? enrollment.intensityChange
-      : { direction: answer, fromDate: today, toDate: addDays(today, 7) };
+      : createIntensityChange(answer, today);
   return replanWith(
     member,
     { effortAnsweredAt: at, enrollment: { ...enrollment, intensityChange } },

@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { PastDay } from '@/components/today/PastDay';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { NotFoundScreen } from '@/components/ui/States';
+import { dateKeySchema } from '@/domain/validation';
+import { formatDate } from '@/locales/format';
+
+export default function DayScreen() {
+  const { data: date } = dateKeySchema.safeParse(useLocalSearchParams().date);
+  if (!date) return <NotFoundScreen />;
+  return (
+    <Screen header={<ScreenHeader title={formatDate(date, 'long')} />}>
+      <PastDay date={date} />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Flame from 'lucide-react-native/icons/flame';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trophy from 'lucide-react-native/icons/trophy';
+
+import { PointsBreakdown } from '@/components/points/PointsBreakdown';
+import { MonthCalendar } from '@/components/ui/MonthCalendar';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { StatGrid, StatTile } from '@/components/ui/StatTile';
+import { Text } from '@/components/ui/Text';
+import { getDigest } from '@/domain/member/history';
+import { getAllTimePoints, getWeekPoints } from '@/domain/rewards/points';
+import { getCurrentStreak, getDayStatus, getLongestStreak } from '@/domain/rewards/streak';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+void MonthCalendar.preload();
+
+export default function PointsScreen() {
+  const { summary, today } = useMember();
+  return (
+    <Screen header={<ScreenHeader title={t('points.title')} />}>
+      <StatGrid>
+        <StatTile
+          icon={Flame}
+          accent="streak"
+          value={getCurrentStreak(summary, today)}
+          label={t('today.streak')}
+        />
+        <StatTile
+          icon={Trophy}
+          accent="streak"
+          value={getLongestStreak(summary)}
+          label={t('points.bestStreak')}
+        />
+        <StatTile
+          icon={CalendarRange}
+          accent="primary"
+          value={getWeekPoints(summary, today)}
+          label={t('points.weekPoints')}
+        />
+        <StatTile
+          icon={Sparkles}
+          accent="primary"
+          value={getAllTimePoints(summary)}
+          label={t('points.allTimePoints')}
+        />
+      </StatGrid>
+      <Section title={t('points.todayTitle')}>
+        <PointsBreakdown digest={getDigest(summary, today)} />
+      </Section>
+      <Section title={t('points.calendarTitle')}>
+        <Text variant="small" color="muted">
+          {t('points.streakRule')}
+        </Text>
+        <MonthCalendar
+          today={today}
+          minDate={summary.joinedDate}
+          maxDate={today}
+          getStatus={(date) => getDayStatus(summary, date)}
+          onSelect={(date) => router.push(`/days/${date}`)}
+        />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { ProgramChooser as default } from '@/components/program/ProgramChooser';

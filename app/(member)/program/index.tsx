@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import Repeat from 'lucide-react-native/icons/repeat';
+
+import { CompletionCard } from '@/components/program/CompletionCard';
+import { PausedNotice, PauseRow } from '@/components/program/PauseControls';
+import { ProgramProgress } from '@/components/program/ProgramProgress';
+import { ProgramWeek } from '@/components/program/ProgramWeek';
+import { IconSquare } from '@/components/ui/Icon';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { PageIntro } from '@/components/ui/PageIntro';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { getEnrollmentState, getProgramDay } from '@/domain/schedule/enrollment';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+export default function ProgramScreen() {
+  const { summary, catalog, today } = useMember();
+  const { enrollment } = summary;
+  const program = catalog.programs.find(enrollment.programId);
+  const state = getEnrollmentState(summary, today);
+  const currentWeek = getProgramDay(summary, today).week;
+
+  return (
+    <Screen header={<ScreenHeader title={t('program.title')} />}>
+      {state === 'completed' ? (
+        <CompletionCard />
+      ) : (
+        program && <PageIntro title={program.title} message={program.description} />
+      )}
+      <ProgramProgress />
+      {state === 'paused' && <PausedNotice />}
+      {Array.from({ length: enrollment.weeks }, (_, index) => (
+        <ProgramWeek
+          key={`${enrollment.id}/${index}`}
+          week={index + 1}
+          isCurrent={index + 1 === currentWeek}
+        />
+      ))}
+      <ListGroup>
+        <ListRow
+          leading={<IconSquare icon={Repeat} accent="primary" />}
+          title={t('program.change')}
+          onPress={() => router.push('/program/choose')}
+        />
+        {state === 'active' && <PauseRow />}
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Wind from 'lucide-react-native/icons/wind';
+import { useState } from 'react';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { IconSquare } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { Section } from '@/components/ui/Section';
+import { isLoggableDate } from '@/domain/actions/dateRules';
+import type { Day, MeditationLog } from '@/domain/member/types';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+import { LogActivitySheet } from './LogActivitySheet';
+import { LogRow } from './LogRow';
+
+function MeditationLogRow({ day, log }: { day: Day; log: MeditationLog }) {
+  const { catalog, dispatch } = useMember();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const title = catalog.meditations.find(log.meditationId)?.title ?? t('today.meditation');
+  const question = t('activity.removeTitle', { title });
+  return (
+    <>
+      <ListRow
+        leading={<IconSquare icon={Wind} accent="calm" />}
+        title={title}
+        subtitle={t('today.meditation')}
+        trailing={
+          <IconButton icon={Trash2} color="muted" label={question} onPress={() => setIsConfirming(true)} />
+        }
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={question}
+          message={t('activity.removeMessage')}
+          confirmLabel={t('common.remove')}
+          onConfirm={() => dispatch({ type: 'removeLog', date: day.date, logId: log.id })}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ActivitySection({ day }: { day: Day }) {
+  const { summary, today } = useMember();
+  const [isLogging, setIsLogging] = useState(false);
+  const canLog = isLoggableDate(summary, day.date, today);
+  if (!canLog && day.workoutLogs.length + day.meditationLogs.length === 0) return null;
+
+  return (
+    <Section title={t('activity.logged')}>
+      <ListGroup>
+        {day.workoutLogs.map((log) => (
+          <LogRow key={log.id} day={day} log={log} />
+        ))}
+        {day.meditationLogs.map((log) => (
+          <MeditationLogRow key={log.id} day={day} log={log} />
+        ))}
+        {canLog && (
+          <ListRow
+            leading={<IconSquare icon={Plus} accent="primary" />}
+            title={t('activity.log')}
+            subtitle={t('activity.logHelp')}
+            onPress={() => setIsLogging(true)}
+          />
+        )}
+      </ListGroup>
+      {isLogging && <LogActivitySheet initialDate={day.date} onClose={() => setIsLogging(false)} />}
+    </Section>
+  );
+}

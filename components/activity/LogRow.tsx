@@ -1,0 +1,43 @@
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Watch from 'lucide-react-native/icons/watch';
+import { useState } from 'react';
+
+import { IconSquare } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/List';
+import type { Day, WorkoutLog } from '@/domain/member/types';
+import { t } from '@/locales';
+import { formatDate, formatMinutes, joinDetails } from '@/locales/format';
+
+import { LogSheet } from './LogSheet';
+
+const ORIGIN_ICONS = { player: Dumbbell, tick: Dumbbell, manual: Footprints, import: Watch };
+
+interface LogRowProps {
+  day: Day;
+  log: WorkoutLog;
+  hasDate?: boolean;
+  isReadOnly?: boolean;
+}
+
+export function LogRow({ day, log, hasDate, isReadOnly }: LogRowProps) {
+  const [isEditing, setIsEditing] = useState(false);
+  const subtitle = joinDetails(
+    hasDate && formatDate(day.date, 'medium'),
+    formatMinutes(log.minutes),
+    log.effort !== null && t('activity.effort', { effort: log.effort }),
+    log.source === 'watch' && t('activity.fromWatch'),
+    log.mergedRecordIds.length > 0 && t('activity.mergedWithWatch'),
+  );
+  return (
+    <>
+      <ListRow
+        leading={<IconSquare icon={ORIGIN_ICONS[log.origin]} accent="primary" />}
+        title={log.title}
+        subtitle={subtitle}
+        onPress={isReadOnly ? undefined : () => setIsEditing(true)}
+      />
+      {isEditing && <LogSheet day={day} log={log} onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import { useState } from 'react';
+
+import { IconSquare } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+export function PauseRow() {
+  const { dispatch } = useMember();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <ListRow
+        leading={<IconSquare icon={CirclePause} accent="calm" />}
+        title={t('program.pause')}
+        subtitle={t('program.pauseHelp')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('program.pauseTitle')}
+          message={t('program.pauseMessage')}
+          confirmLabel={t('program.pauseConfirm')}
+          onConfirm={() => dispatch({ type: 'setPaused', isPaused: true })}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function PausedNotice({ canResume = true }: { canResume?: boolean }) {
+  const { dispatch } = useMember();
+  const resumeAction = {
+    label: t('program.resume'),
+    onPress: () => dispatch({ type: 'setPaused', isPaused: false }),
+  };
+  return (
+    <Notice
+      icon={CirclePause}
+      accent="calm"
+      title={t(canResume ? 'program.pausedTitle' : 'program.paused')}
+      message={t('program.pausedMessage')}
+      actions={canResume ? [resumeAction] : []}
+    />
+  );
+}

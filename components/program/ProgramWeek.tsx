@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { ListGroup } from '@/components/ui/List';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { WorkoutRow } from '@/components/workouts/WorkoutRow';
+import { listWeekWorkouts } from '@/domain/schedule/programOverview';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+import { formatMinutes, formatRelativeDate, joinDetails } from '@/locales/format';
+
+export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: boolean }) {
+  const { member, profile, catalog, today } = useMember();
+  const [isExpanded, setIsExpanded] = useState(isCurrent);
+  const plannedWorkouts = listWeekWorkouts(member, week, catalog);
+  const doneCount = plannedWorkouts.filter((planned) => planned.isDone).length;
+
+  return (
+    <ListGroup>
+      <Pressable
+        role="button"
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        className="flex-row items-center gap-3 px-4 py-3 active:opacity-60"
+      >
+        <View className="flex-1">
+          <Text variant="strong">{t('program.week', { week })}</Text>
+          <Text variant="small" color="muted">
+            {t('program.workoutsDone', { done: doneCount, total: plannedWorkouts.length })}
+          </Text>
+        </View>
+        {isCurrent && (
+          <View>
+            <Tag accent="primary" label={t('program.thisWeek')} />
+          </View>
+        )}
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="muted" />
+      </Pressable>
+      {isExpanded &&
+        plannedWorkouts.map(({ itemId, workoutId, date, isDone }) => {
+          const workout = catalog.workouts.find(workoutId);
+          const dateText = date ? formatRelativeDate(date, today) : t('program.afterResume');
+          return (
+            workout && (
+              <WorkoutRow
+                key={itemId}
+                workout={workout}
+                subtitle={joinDetails(dateText, formatMinutes(workout.minutes))}
+                onPress={() => router.push(`/workouts/${workoutId}`)}
+              >
+                {profile.pregnancyStatus === 'pregnant' && workout.pregnancySafe && (
+                  <Tag accent="calm" label={t('workouts.pregnancySafe')} />
+                )}
+                {isDone && <Tag icon={Check} accent="done" label={t('today.workoutDone')} />}
+              </WorkoutRow>
+            )
+          );
+        })}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,46 @@
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { Sheet } from '@/components/ui/Sheet';
+import type { DateKey } from '@/domain/dates';
+import { getDigest } from '@/domain/member/history';
+import { listMoveDates } from '@/domain/schedule/alternatives';
+import { useMember } from '@/hooks/useMember';
+import { useShowToast } from '@/hooks/useToasts';
+import { t } from '@/locales';
+import { formatDate, formatRelativeDate } from '@/locales/format';
+
+export function RescheduleSheet({
+  date,
+  itemId,
+  onClose,
+}: {
+  date: DateKey;
+  itemId: string;
+  onClose: () => void;
+}) {
+  const { summary, today, dispatch } = useMember();
+  const showToast = useShowToast();
+
+  async function moveTo(toDate: DateKey): Promise<void> {
+    onClose();
+    if (await dispatch({ type: 'moveWorkout', date, itemId, toDate })) {
+      showToast({ kind: 'success', title: t('program.moved', { date: formatDate(toDate, 'long') }) });
+    }
+  }
+
+  return (
+    <Sheet title={t('program.moveTitle')} onClose={onClose}>
+      <ListGroup>
+        {listMoveDates(summary, date, today).map((option) => (
+          <ListRow
+            key={option}
+            title={formatRelativeDate(option, today)}
+            value={t(
+              getDigest(summary, option).plannedWorkoutCount > 0 ? 'program.hasWorkout' : 'program.freeDay',
+            )}
+            onPress={() => moveTo(option)}
+          />
+        ))}
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,24 @@
+import type { Program } from '@/domain/catalog/schema';
+import type { DateKey } from '@/domain/dates';
+import type { Summary } from '@/domain/member/types';
+import { getEnrollmentState, getProgramDay } from '@/domain/schedule/enrollment';
+import { t } from '@/locales';
+import { joinDetails } from '@/locales/format';
+
+export function describeProgramPosition(summary: Summary, date: DateKey): string {
+  const state = getEnrollmentState(summary, date);
+  if (state === 'completed') return t('today.programComplete');
+  const { week } = getProgramDay(summary, date);
+  return joinDetails(
+    t('today.programWeek', { week, weeks: summary.enrollment.weeks }),
+    state === 'paused' && t('program.paused'),
+  );
+}
+
+export function describeProgram({ weeks, level, goals }: Program): string {
+  return joinDetails(
+    t('program.weekCount', { weeks }),
+    t(`terms.level.${level}`),
+    goals.map((goal) => t(`terms.goal.${goal}`)).join(', '),
+  );
+}

@@ -1,0 +1,36 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+
+import { EmptyState, LoadingState, UnreachableState } from '@/components/ui/States';
+import { StatGrid, StatTile } from '@/components/ui/StatTile';
+import type { DateKey } from '@/domain/dates';
+import { getDigest } from '@/domain/member/history';
+import { getDayPoints } from '@/domain/rewards/points';
+import { useMember } from '@/hooks/useMember';
+import { useStoredDays } from '@/hooks/useStoredDays';
+import { t } from '@/locales';
+
+import { DayPlan } from './DayPlan';
+import { router } from 'expo-router';
+
+export function PastDay({ date }: { date: DateKey }) {
+  const { member, summary } = useMember();
+  const { isReady, hasFailed, retry } = useStoredDays(date, date);
+  const day = member.days[date];
+
+  return (
+    <>
+      <StatGrid>
+        <StatTile
+          icon={Sparkles}
+          accent="primary"
+          value={getDayPoints(getDigest(summary, date))}
+          label={t('points.dayPoints')}
+        />
+      </StatGrid>
+      {day && <DayPlan day={day} onPickUp={() => router.dismissTo('/')} />}
+      {!day && isReady && <EmptyState icon={CalendarOff} title={t('activity.nothingLogged')} />}
+      {!day && !isReady && (hasFailed ? <UnreachableState onRetry={retry} /> : <LoadingState />)}
+    </>
+  );
+}

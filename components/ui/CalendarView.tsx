@@ -1,0 +1,112 @@
+import { clsx } from 'clsx';
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { createContext, use, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { Calendar, type DateData } from 'react-native-calendars';
+
+import { t } from '@/locales';
+import { formatDate } from '@/locales/format';
+
+import { Card } from './Card';
+import { DayCircle, describeDay, type DayStatus } from './DayCircle';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface CalendarProps {
+  today: string;
+  minDate: string;
+  maxDate: string;
+  getStatus: (date: string) => DayStatus;
+  isSelectable?: (date: string) => boolean;
+  onSelect: (date: string) => void;
+}
+
+// The library memoises its day cells, so they read the props from a context to stay current.
+const CalendarContext = createContext<CalendarProps | null>(null);
+
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+const SAMPLE_WEEK = ['01', '02', '03', '04', '05', '06', '07'].map((day) => `2024-01-${day}`);
+
+function CalendarDay({ date: dateData }: { date?: DateData }) {
+  const props = use(CalendarContext);
+  if (!props || !dateData) return null;
+  const date = dateData.dateString;
+  const isInRange = date >= props.minDate && date <= props.maxDate;
+  const status = isInRange ? props.getStatus(date) : 'plain';
+  return (
+    <Pressable
+      role="button"
+      aria-label={describeDay(date, status)}
+      disabled={!isInRange || props.isSelectable?.(date) === false}
+      onPress={() => props.onSelect(date)}
+      className={clsx(
+        'h-11 w-full items-center justify-center rounded-xl border active:opacity-60',
+        date === props.today ? 'border-primary' : 'border-transparent',
+        !isInRange && 'opacity-40',
+      )}
+    >
+      <DayCircle date={date} status={status} />
+    </Pressable>
+  );
+}
+
+function WeekdayHeader() {
+  return (
+    <View aria-hidden className="flex-row pb-1">
+      {SAMPLE_WEEK.map((date) => (
+        <Text
+          key={date}
+          variant="tag"
+          color="muted"
+          maxFontSizeMultiplier={1.2}
+          className="flex-1 text-center"
+        >
+          {formatDate(date, 'weekdayShort')}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export default function CalendarView(props: CalendarProps) {
+  const [month, setMonth] = useState(props.today.slice(0, 7));
+  const shiftMonth = (monthCount: number) =>
+    setMonth(format(addMonths(parseISO(month), monthCount), 'yyyy-MM'));
+
+  return (
+    <Card className="pb-2">
+      <View className="flex-row items-center justify-between p-1">
+        <IconButton
+          icon={ChevronLeft}
+          label={t('points.previousMonth')}
+          isDisabled={month <= props.minDate.slice(0, 7)}
+          onPress={() => shiftMonth(-1)}
+        />
+        <Text variant="strong" className="shrink text-center">
+          {formatDate(`${month}-01`, 'month')}
+        </Text>
+        <IconButton
+          icon={ChevronRight}
+          label={t('points.nextMonth')}
+          isDisabled={month >= props.maxDate.slice(0, 7)}
+          onPress={() => shiftMonth(1)}
+        />
+      </View>
+      <CalendarContext value={props}>
+        <Calendar
+          key={month}
+          initialDate={`${month}-01`}
+          firstDay={1}
+          hideExtraDays
+          theme={CALENDAR_THEME}
+          customHeader={WeekdayHeader}
+          dayComponent={CalendarDay}
+        />
+      </CalendarContext>
+    </Card>
+  );
+}

@@ -1,0 +1,193 @@
+import * as fc from 'fast-check';
+
+import { buildAction, parseZonedTime } from '@/dev/backend/buildAction';
+import { catalog } from '@/test/support/catalog';
+import { createLocalMember, getDate } from '@/test/support/localMember';
+
+import { getLocalDate, MINUTE_MS } from '../dates';
+import { decodeDays, decodeSummary, encodeDay, encodeSummary } from '../member/storedFormat';
+import { getDayPoints } from '../rewards/points';
+import { getCurrentStreak, getLongestStreak } from '../rewards/streak';
+import { applyActions } from './applyAction';
+import { createTickAction } from './payloads';
+import { listRequiredDates } from './requiredDates';
+
+const PROPERTY_OPTIONS = { seed: 20270104, numRuns: 60 };
+const ENVIRONMENT = { catalog, actor: 'member' };
+const LAST_DAY = 4;
+
+const joinedMember = createLocalMember();
+const dayArbitrary = fc.integer({ min: 0, max: LAST_DAY });
+const itemArbitrary = dayArbitrary.chain((day) =>
+  fc.constantFrom(...joinedMember.readDay(day).items).map((item) => ({ date: getDate(day), item })),
+);
+const workoutItemArbitrary = itemArbitrary.filter(({ item }) => item.type === 'workout');
+
+/** Logs and records have few ids and cluster around midnight, so that they collide and merge often. */
+const logArbitrary = fc
+  .record({ day: fc.integer({ min: 1, max: 2 }), index: fc.nat(5) })
+  .map(({ day, index }) => {
+    const startedAt = parseZonedTime(`${getDate(day)}T23:10`, 'America/New_York') + index * 19 * MINUTE_MS;
+    const date = getLocalDate({ at: startedAt, utcOffsetMinutes: -300 });
+    return {
+      date,
+      startedAt,
+      logId: `log-${day}-${index}`,
+      recordId: `record-${day}-${index}`,
+      minutes: 8 + index * 7,
+    };
+  });
+
+const payloadArbitrary = fc.oneof(
+  {
+    weight: 4,
+    arbitrary: fc
+      .tuple(itemArbitrary, fc.boolean())
+      .map(([{ date, item }, done]) => createTickAction(date, item, done)),
+  },
+  {
+    weight: 2,
+    arbitrary: fc
+      .tuple(workoutItemArbitrary, fc.boolean())
+      .map(([{ date, item }, done]) => createTickAction(date, item, done)),
+  },
+  {
+    weight: 2,
+    arbitrary: logArbitrary.map(({ date, logId, minutes, startedAt }) => ({
+      type: 'logActivity',
+      date,
+      logId,
+      title: 'Run',
+      minutes,
+      startedAt,
+    })),
+  },
+  {
+    weight: 2,
+    arbitrary: fc
+      .tuple(logArbitrary, fc.integer({ min: 5, max: 120 }))
+      .map(([{ date, recordId, startedAt }, minutes]) => ({
+        type: 'importWatchRecord',
+        date,
+        recordId,
+        title: 'Run',
+        startedAt,
+        endedAt: startedAt + minutes * MINUTE_MS,
+      })),
+  },
+  fc
+    .tuple(logArbitrary, fc.constantFrom('logId', 'recordId'))
+    .map(([log, idField]) => ({ type: 'removeLog', date: log.date, logId: log[idField] })),
+  fc
+    .tuple(logArbitrary, fc.integer({ min: 1, max: 250 }))
+    .map(([{ date, logId }, minutes]) => ({ type: 'correctLogMinutes', date, logId, minutes })),
+  fc
+    .uuid()
+    .map((logId) => ({ type: 'finishWorkout', logId, workoutId: 'full-body-foundations', minutes: 20 })),
+  fc.uuid().map((logId) => ({ type: 'finishMeditation', logId, meditationId: 'three-minute-reset' })),
+  fc.boolean().map((isPaused) => ({ type: 'setPaused', isPaused })),
+  workoutItemArbitrary.map(({ date, item }) => ({
+    type: 'swapWorkout',
+    date,
+    itemId: item.id,
+    workoutId: 'five-minute-wake-up',
+  })),
+  fc
+    .tuple(workoutItemArbitrary, dayArbitrary)
+    .map(([{ date, item }, day]) => ({ type: 'moveWorkout', date, itemId: item.id, toDate: getDate(day) })),
+  fc
+    .constantFrom({ diet: 'vegan' }, { level: 'advanced' }, { pregnancyStatus: 'pregnant' })
+    .map((changes) => ({ type: 'updateProfile', changes })),
+  fc
+    .constantFrom('adoptHabit', 'dropHabit')
+    .map((type) => ({ type, habitId: joinedMember.summary.habits[0].id })),
+);
+
+const actionsArbitrary = fc
+  .array(
+    fc.tuple(
+      payloadArbitrary,
+      dayArbitrary,
+      fc.constantFrom('00:20', '09:00', '23:40'),
+      fc.constantFrom('America/New_York', 'America/Los_Angeles'),
+    ),
+    { minLength: 10, maxLength: 30 },
+  )
+  .map((rows) =>
+    rows.map(([payload, day, time, zone], index) => ({
+      ...buildAction(payload, { at: parseZonedTime(`${getDate(day)}T${time}`, zone), zone }),
+      id: `generated-${index}`,
+    })),
+  );
+
+function shuffle(items) {
+  return fc.shuffledSubarray(items, { minLength: items.length });
+}
+
+function applyAll(actions, member = joinedMember.state) {
+  return applyActions(member, actions, ENVIRONMENT).member;
+}
+
+function readRewards({ summary }) {
+  return {
+    dayPoints: summary.history.slice(0, LAST_DAY + 1).map(getDayPoints),
+    streak: getCurrentStreak(summary, getDate(LAST_DAY)),
+    longestStreak: getLongestStreak(summary),
+  };
+}
+
+/** Applies a batch as the server does: through the stored format, with only the required days loaded. */
+function applyOnServer(member, actions) {
+  const summary = decodeSummary(encodeSummary(member.summary, 1));
+  const storedDays = listRequiredDates(summary, actions, catalog.version).flatMap((date) =>
+    member.days[date] ? [encodeDay(member.days[date], 1)] : [],
+  );
+  const updated = applyAll(actions, { summary, days: decodeDays(storedDays) });
+  return { ...member, summary: updated.summary, days: { ...member.days, ...updated.days } };
+}
+
+it('gives the same points and streak in any order, with any duplication', () => {
+  const deliveries = actionsArbitrary.chain((actions) =>
+    fc
+      .subarray(actions)
+      .chain((duplicates) => fc.tuple(fc.constant(actions), shuffle([...actions, ...duplicates]))),
+  );
+  fc.assert(
+    fc.property(deliveries, ([actions, delivered]) => {
+      expect(readRewards(applyAll(delivered))).toEqual(readRewards(applyAll(actions)));
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it('gives the same points and streak for any split across two devices', () => {
+  const splits = actionsArbitrary.chain((actions) => fc.tuple(fc.constant(actions), fc.subarray(actions)));
+  fc.assert(
+    fc.property(splits, ([actions, firstOutbox]) => {
+      const secondOutbox = actions.filter((action) => !firstOutbox.includes(action));
+      const onServer = [secondOutbox, firstOutbox].reduce(applyOnServer, joinedMember.state);
+      expect(readRewards(onServer)).toEqual(readRewards(applyAll(actions)));
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it('gives the phone exactly the state that the server reaches action by action', () => {
+  fc.assert(
+    fc.property(actionsArbitrary, (actions) => {
+      const onServer = actions.map((action) => [action]).reduce(applyOnServer, joinedMember.state);
+      expect(applyAll(actions)).toEqual(onServer);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it('shows the same points and streak while the outbox still holds mirrored actions', () => {
+  fc.assert(
+    fc.property(actionsArbitrary, (actions) => {
+      const mirror = applyOnServer(joinedMember.state, actions);
+      expect(readRewards(applyAll(actions, mirror))).toEqual(readRewards(mirror));
+    }),
+    PROPERTY_OPTIONS,
+  );
+});

@@ -1,0 +1,27 @@
+import { correctionFormSchema } from './activityForm';
+
+it.each([
+  ['45', 45],
+  [' 45 min ', 45],
+  ['45mins', 45],
+  ['４５', 45],
+  ['٤٥', 45],
+  ['44,6', 45],
+  ['1.5 h', 90],
+  ['1h 15', 75],
+  ['1 hour 15 minutes', 75],
+  ['720', 720],
+])('reads %j as %d minutes', (minutes, expected) => {
+  expect(correctionFormSchema.parse({ minutes }).minutes).toBe(expected);
+});
+
+it.each([
+  ['', 'minutesInvalid'],
+  ['1:30', 'minutesInvalid'],
+  ['-5', 'minutesInvalid'],
+  ['5 km', 'minutesInvalid'],
+  ['0', 'minutesRange'],
+  ['721', 'minutesRange'],
+])('rejects %j with %s', (minutes, expectedMessage) => {
+  expect(correctionFormSchema.safeParse({ minutes }).error.issues[0].message).toBe(expectedMessage);
+});

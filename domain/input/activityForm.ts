@@ -1,0 +1,25 @@
+import { z } from 'zod/v3';
+
+import { titleSchema } from '../actions/schema';
+import { MAX_LOG_MINUTES } from '../limits';
+import { normalizeNumericText, parseQuantity } from './numbers';
+
+const MINUTE_UNIT = /^(m|mins?|minutes?)?$/;
+const HOUR_UNIT = /^(h|hrs?|hours?)$/;
+
+/** Reads `45`, `45 min`, `1.5 h` and `1h 30`. NaN for anything else, such as `1:30`, which has two readings. */
+function parseMinutes(text: string): number {
+  const [, hours, remainder] = /^(\d+)\s*(?:h|hrs?|hours?)\s*(\d.*)$/.exec(normalizeNumericText(text)) ?? [];
+  const quantity = parseQuantity(remainder ?? text);
+  if (quantity && MINUTE_UNIT.test(quantity.unit)) return Number(hours ?? 0) * 60 + quantity.value;
+  return quantity && !hours && HOUR_UNIT.test(quantity.unit) ? quantity.value * 60 : NaN;
+}
+
+const minutesSchema = z
+  .string()
+  .transform((text) => Math.round(parseMinutes(text)))
+  .pipe(z.number({ message: 'minutesInvalid' }).min(1, 'minutesRange').max(MAX_LOG_MINUTES, 'minutesRange'));
+
+export const correctionFormSchema = z.object({ minutes: minutesSchema });
+
+export const activityFormSchema = correctionFormSchema.extend({ title: titleSchema });

@@ -1,0 +1,91 @@
+import { isLoggableDate, listLoggableDates } from '../actions/dateRules';
+import type { Catalog } from '../catalog/catalog';
+import type { Workout, WorkoutTemplate } from '../catalog/schema';
+import { EQUIPMENT, type Place } from '../catalog/vocabulary';
+import { findById, rankByScore } from '../collections';
+import { addDays, listDates, type DateKey } from '../dates';
+import { SCHEDULE_HORIZON_DAYS } from '../limits';
+import type { Day, Member, ScheduleItem, Summary } from '../member/types';
+import { isEnrollmentItem, isPausedOn } from './enrollment';
+import { isWorkoutSafe, isWorkoutSuitable, type PlanProfile } from './suitability';
+import { rankWorkouts } from './workoutChoice';
+
+export const SHORT_WORKOUT_MINUTES = 10;
+
+const MAX_SWAP_OPTIONS = 8;
+
+export interface SwapCriteria {
+  isShort: boolean;
+  /** Where she is that day, if not at her usual places. */
+  place: Place | null;
+}
+
+/** Workouts that suit her, most like `current` first. Those planned within a week of `date` come last. */
+export function listSwapOptions(
+  member: Member,
+  date: DateKey,
+  current: Workout,
+  { isShort, place }: SwapCriteria,
+  catalog: Catalog,
+): Workout[] {
+  const { profile } = member.summary;
+  const swapProfile: PlanProfile = {
+    ...profile,
+    minutesPerDay: isShort ? SHORT_WORKOUT_MINUTES : profile.minutesPerDay,
+    places: place ? [place] : profile.places,
+    equipment: { gym: [...EQUIPMENT], travel: [], home: profile.equipment }[place ?? 'home'],
+  };
+  const template: WorkoutTemplate = {
+    type: 'workout',
+    styles: place === 'gym' ? ['dumbbell', 'strength', current.style] : [current.style],
+    bodyArea: current.bodyAreas[0] ?? 'fullBody',
+    minutesRatio: Math.min(1, current.minutes / swapProfile.minutesPerDay),
+  };
+  const nearbyIds = listDates(addDays(date, -6), addDays(date, 6))
+    .flatMap((nearbyDate) => member.days[nearbyDate]?.items ?? [])
+    .map((item) => item.refId);
+
+  const candidates = catalog.workouts
+    .list()
+    .filter((workout) => workout.id !== current.id && isWorkoutSuitable(workout, swapProfile));
+  const ranked = rankWorkouts(candidates, template, swapProfile, date);
+  return rankByScore(ranked, (workout) => Number(!nearbyIds.includes(workout.id))).slice(0, MAX_SWAP_OPTIONS);
+}
+
+/** The unpaused dates, from today and within a week of `date`, that a workout on `date` can move to. */
+export function listMoveDates(summary: Summary, date: DateKey, today: DateKey): DateKey[] {
+  return listDates(today, addDays(today, SCHEDULE_HORIZON_DAYS)).filter(
+    (option) =>
+      option !== date &&
+      option >= addDays(date, -6) &&
+      option <= addDays(date, 6) &&
+      !isPausedOn(summary, option),
+  );
+}
+
+/** True for an unfinished workout of the last week that she can still bring to today. */
+export function canPickUpWorkout(
+  summary: Summary,
+  day: Day,
+  item: ScheduleItem,
+  today: DateKey,
+  catalog: Catalog,
+): boolean {
+  const { enrollment, profile } = summary;
+  const workout = isEnrollmentItem(enrollment, item.id) ? catalog.workouts.find(item.refId) : undefined;
+  return (
+    workout !== undefined &&
+    isWorkoutSafe(workout, profile) &&
+    !findById(enrollment.completedWorkouts, item.id) &&
+    day.date < today &&
+    isLoggableDate(summary, day.date, today) &&
+    !isPausedOn(summary, today)
+  );
+}
+
+export function findLatestMissedWorkout(member: Member, today: DateKey, catalog: Catalog) {
+  return listLoggableDates(member.summary, today)
+    .flatMap((date) => member.days[date] ?? [])
+    .flatMap((day) => day.items.map((item) => ({ day, item })))
+    .findLast(({ day, item }) => canPickUpWorkout(member.summary, day, item, today, catalog));
+}

@@ -1,0 +1,82 @@
+import { catalog } from '@/test/support/catalog';
+import { createLocalMember, getDate } from '@/test/support/localMember';
+
+import { sumBy } from '../collections';
+import { findEffortOffer } from './effortOffer';
+import { getWorkoutLoad } from './workoutChoice';
+
+function createRatedMember(efforts, answers = { minutesPerDay: 30 }) {
+  const member = createLocalMember(answers);
+  efforts.forEach((effort, index) => {
+    const logId = `log-${index}`;
+    member.applyAction(
+      { type: 'finishWorkout', logId, workoutId: 'five-minute-wake-up', minutes: 5 },
+      { time: `0${index + 1}:00` },
+    );
+    member.applyAction({ type: 'rateEffort', date: getDate(0), logId, effort });
+  });
+  return member;
+}
+
+const findOffer = (member) => findEffortOffer(member.state, getDate(0), catalog);
+const listWorkouts = (member, days) =>
+  days.flatMap((day) => member.listItems(day, 'workout')).map((item) => catalog.workouts.find(item.refId));
+const measureLoad = (member) => sumBy(listWorkouts(member, [1, 2, 3, 4, 5, 6, 7]), getWorkoutLoad);
+
+it.each([
+  [[5, 5], 'easier'],
+  [[1, 2], 'harder'],
+  [[5], undefined],
+  [[5, 4, 5], undefined],
+  [[2, 2, 3], undefined],
+])('answers the ratings %j with the offer %s', (efforts, expected) => {
+  expect(findOffer(createRatedMember(efforts))?.direction).toBe(expected);
+});
+
+it('offers the next level beside a harder week', () => {
+  expect(findOffer(createRatedMember([2, 2]))).toEqual({
+    direction: 'harder',
+    canShiftWeek: true,
+    nextLevel: 'intermediate',
+  });
+});
+
+it.each(['pregnant', 'postnatal'])('never offers harder to a %s member', (pregnancyStatus) => {
+  expect(findOffer(createRatedMember([1, 1], { pregnancyStatus }))).toBeNull();
+});
+
+it.each([
+  ['easier', -1],
+  ['harder', 1],
+])('changes the coming week’s load when she accepts %s', (answer, expectedSign) => {
+  const member = createRatedMember([]);
+  const loadBefore = measureLoad(member);
+  member.applyAction({ type: 'answerEffortOffer', answer });
+  expect(Math.sign(measureLoad(member) - loadBefore)).toBe(expectedSign);
+});
+
+it('does not ask again about ratings that she has answered', () => {
+  const member = createRatedMember([5, 5]);
+  member.applyAction({ type: 'answerEffortOffer', answer: 'keep' });
+  expect(findOffer(member)).toBeNull();
+});
+
+it('leaves a coach’s swap alone', () => {
+  const member = createRatedMember([5, 5]);
+  const itemId = member.listItems(2, 'workout')[0].id;
+  member.applyAction(
+    { type: 'swapWorkout', date: getDate(2), itemId, workoutId: 'full-body-foundations' },
+    { actor: 'coach' },
+  );
+  member.applyAction({ type: 'answerEffortOffer', answer: 'easier' });
+  expect(listWorkouts(member, [2])[0].id).toBe('full-body-foundations');
+});
+
+it('offers no change to a program that her coach assigned', () => {
+  const member = createRatedMember([1, 1]);
+  member.applyAction(
+    { type: 'startProgram', programId: member.summary.enrollment.programId },
+    { actor: 'coach' },
+  );
+  expect(findOffer(member)).toEqual({ direction: 'harder', canShiftWeek: false, nextLevel: null });
+});

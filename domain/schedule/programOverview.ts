@@ -1,0 +1,53 @@
+import type { Catalog } from '../catalog/catalog';
+import type { Program } from '../catalog/schema';
+import { findById, sumBy } from '../collections';
+import type { DateKey } from '../dates';
+import { getHistoryIndex, isActiveDay } from '../member/history';
+import type { Member, Summary } from '../member/types';
+import { getDayPoints } from '../rewards/points';
+import { countCompletedWorkouts, getProgramDayDate } from './enrollment';
+import { rankPrograms } from './programRanking';
+import { listWorkoutSlots, resolveWeek } from './workoutPlan';
+
+export interface PlannedWorkout {
+  itemId: string;
+  workoutId: string;
+  /** Null during an open pause. */
+  date: DateKey | null;
+  isDone: boolean;
+}
+
+/** The workouts of program week `week`: as scheduled where a day is stored, and as they will be beyond that. */
+export function listWeekWorkouts(member: Member, week: number, catalog: Catalog): PlannedWorkout[] {
+  const slots = listWorkoutSlots(member.summary, catalog).filter((slot) => slot.week === week);
+  const resolvedItems = resolveWeek(member, slots, catalog);
+  return slots.flatMap(({ itemId, date }) => {
+    const storedItems = (date ? member.days[date]?.items : undefined) ?? [];
+    const item = findById(storedItems, itemId) ?? findById(resolvedItems, itemId);
+    const isDone = findById(member.summary.enrollment.completedWorkouts, itemId) !== undefined;
+    return item ? [{ itemId, workoutId: item.refId, date, isDone }] : [];
+  });
+}
+
+/** What she did from the program's first day to its last. */
+export function getProgramAchievements(summary: Summary) {
+  const { enrollment } = summary;
+  const endDate = getProgramDayDate(summary, enrollment.weeks * 7 - 1) ?? summary.scheduledThrough;
+  const digests = summary.history.slice(
+    Math.max(0, getHistoryIndex(summary, enrollment.startDate)),
+    getHistoryIndex(summary, endDate) + 1,
+  );
+  return {
+    workoutCount: countCompletedWorkouts(enrollment),
+    minutes: sumBy(digests, (digest) => digest.workoutMinutes),
+    activeDayCount: digests.filter(isActiveDay).length,
+    points: sumBy(digests, getDayPoints),
+  };
+}
+
+export function findNextProgram(summary: Summary, catalog: Catalog): Program | undefined {
+  return rankPrograms(catalog, summary.profile, [
+    ...summary.finishedProgramIds,
+    summary.enrollment.programId,
+  ])[0];
+}

@@ -1,0 +1,13 @@
+import { useCallback, useState } from 'react';
+
+import type { DateKey } from '@/domain/dates';
+
+import { useMember } from './useMember';
+
+/** A date that she picks, which returns to today when the day turns over. */
+export function useSelectedDate(): [DateKey, (date: DateKey) => void] {
+  const { today } = useMember();
+  const [selection, setSelection] = useState({ date: today, selectedOn: today });
+  const selectDate = useCallback((date: DateKey) => setSelection({ date, selectedOn: today }), [today]);
+  return [selection.selectedOn === today ? selection.date : today, selectDate];
+}

@@ -1,0 +1,18 @@
+export const activity = {
+  logged: 'Your log',
+  log: 'Log an activity',
+  logHelp: 'A walk, a class or anything else',
+  kind: 'What did you do?',
+  kinds: { walk: 'Walk', run: 'Run', class: 'Class', cycle: 'Cycle', swim: 'Swim' },
+  suggestions: 'Suggestions',
+  minutes: 'Minutes',
+  day: 'When?',
+  saved: 'Logged {{title}}, {{minutes}} min',
+  effort: 'Effort {{effort}}',
+  fromWatch: 'From your watch',
+  mergedWithWatch: 'Merged with your watch',
+  removeLog: 'Remove log',
+  removeTitle: 'Remove {{title}}?',
+  removeMessage: 'Its points go with it. Badges you’ve earned stay.',
+  nothingLogged: 'Nothing was logged on this day',
+};

@@ -1,0 +1,21 @@
+export const points = {
+  title: 'Points and streak',
+  bestStreak: 'best streak',
+  weekPoints: 'points this week',
+  allTimePoints: 'points in all',
+  dayPoints: 'points that day',
+  todayTitle: 'Today’s points',
+  workouts: 'Workouts',
+  workoutsRule: '1 point a minute',
+  meditations: 'Meditations',
+  habits: 'Habits',
+  eachRule: '{{points}} points each',
+  total: '{{points}} of {{cap}}',
+  capRule: 'A day is worth up to {{cap}} points, and the week starts on Monday.',
+  capReached: 'Today adds up to {{uncapped}}, and a day is worth up to {{cap}}.',
+  calendarTitle: 'Your days',
+  streakRule:
+    'Any tick or log makes a day count, a meal too. Paused days never break your streak. Tap a day to open it.',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+};
