@@ -16,6 +16,14 @@ export const SLOT_BY_CATEGORY: Record<RecipeCategory, MealSlot> = {
   dessert: 'snack',
 };
 
+/** A pool of 16 dinners keeps any one from repeating within two weeks. */
+const SLOT_LIMITS: Record<MealSlot, { maxMinutes: number; minPoolSize: number }> = {
+  breakfast: { maxMinutes: 15, minPoolSize: 10 },
+  lunch: { maxMinutes: 30, minPoolSize: 10 },
+  dinner: { maxMinutes: 45, minPoolSize: 16 },
+  snack: { maxMinutes: 15, minPoolSize: 7 },
+};
+
 /** Desserts are in the library for her to choose, and are never planned for her. */
 export function listSlotRecipes(catalog: Catalog, profile: PlanProfile, slot: MealSlot): Recipe[] {
   return catalog.recipes
@@ -24,10 +32,19 @@ export function listSlotRecipes(catalog: Catalog, profile: PlanProfile, slot: Me
     .filter((recipe) => isRecipeSuitable(recipe, profile));
 }
 
+/** The quick recipes, topped up with the next quickest where her diet would leave too few. */
+function listPlannableRecipes(catalog: Catalog, profile: PlanProfile, slot: MealSlot): Recipe[] {
+  const { maxMinutes, minPoolSize } = SLOT_LIMITS[slot];
+  const recipes = listSlotRecipes(catalog, profile, slot);
+  const sortedMinutes = recipes.map((recipe) => recipe.prepMinutes).sort((first, second) => first - second);
+  const minutesLimit = Math.max(maxMinutes, sortedMinutes[minPoolSize - 1] ?? Infinity);
+  return recipes.filter((recipe) => recipe.prepMinutes <= minutesLimit);
+}
+
 export function planMeals(summary: Summary, date: DateKey, catalog: Catalog): ScheduleItem[] {
   return MEAL_SLOTS.flatMap((slot) => {
     const recipe = pickForDate(
-      listSlotRecipes(catalog, summary.profile, slot),
+      listPlannableRecipes(catalog, summary.profile, slot),
       date,
       `${summary.joinedDate}/${slot}`,
     );
