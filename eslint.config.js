@@ -70,6 +70,8 @@ module.exports = defineConfig([
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [...layerZones, devZone] }],
+      // It rejects the documented usage of fast-check and i18next, such as `fc.assert`.
+      'import/no-named-as-default-member': 'off',
       ...restrictPackages(FIREBASE_CLIENT_IMPORTS),
     },
   },
