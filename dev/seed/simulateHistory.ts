@@ -1,0 +1,101 @@
+import type { Action } from '@/domain/actions/schema';
+import type { Catalog } from '@/domain/catalog/catalog';
+import { addDays, getWeekdayIndex, type DateKey } from '@/domain/dates';
+import { MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
+import type { OnboardingAnswers } from '@/domain/member/profile';
+import type { Member } from '@/domain/member/types';
+
+import type { Session } from '../backend/authClient';
+import type { Backend } from '../backend/createBackend';
+import { createActionRecorder } from './actionRecorder';
+import { createSeededRandom } from './seededRandom';
+import { simulateDay } from './simulateDay';
+
+const SATURDAY_INDEX = 5;
+const WEEKEND_ADHERENCE = 0.55;
+
+interface Absence {
+  /** Where the absence starts, as a fraction of the history's length. */
+  startFraction: number;
+  dayCount: number;
+}
+
+const MISSED_DAYS: Absence = { startFraction: 0.3, dayCount: 4 };
+const PAUSED_DAYS: Absence = { startFraction: 0.6, dayCount: 5 };
+/** A shorter history has no room for both absences with active days around them. */
+const MIN_DAYS_FOR_ABSENCES = 21;
+
+export interface HistoryOptions {
+  catalog: Catalog;
+  answers: OnboardingAnswers;
+  /** She joins `dayCount` days before `today`, and her last action is on the day before `today`. */
+  dayCount: number;
+  today: DateKey;
+  /** An IANA time zone. */
+  zone: string;
+  /** `daily` has no empty day. `human` has weaker weekends and, from 21 days, missed days and a pause. */
+  pattern: 'daily' | 'human';
+  seed: number;
+}
+
+export interface History {
+  actions: Action[];
+  /** The result of `actions`. */
+  member: Member;
+}
+
+function isAbsent(absence: Absence, dayIndex: number, { pattern, dayCount }: HistoryOptions): boolean {
+  if (pattern === 'daily' || dayCount < MIN_DAYS_FOR_ABSENCES) return false;
+  const startIndex = Math.floor(dayCount * absence.startFraction);
+  return dayIndex >= startIndex && dayIndex < startIndex + absence.dayCount;
+}
+
+/** Generates a member's actions from onboarding onwards. Equal `options` give equal actions. */
+export function simulateHistory(options: HistoryOptions): History {
+  const { catalog, answers, dayCount, today, zone, pattern, seed } = options;
+  const recorder = createActionRecorder(catalog, zone, `simulated-${seed}`);
+  const simulation = { catalog, recorder, random: createSeededRandom(seed) };
+  const joinedDate = addDays(today, -dayCount);
+
+  recorder.advanceClockTo(joinedDate, '06:30');
+  recorder.recordAction({ type: 'completeOnboarding', answers });
+  recorder.recordAction({ type: 'updateProfile', changes: { hasSeenSafetyAdvice: true } });
+
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
+    const date = addDays(joinedDate, dayIndex);
+    const isPaused = isAbsent(PAUSED_DAYS, dayIndex, options);
+    if (isPaused !== isAbsent(PAUSED_DAYS, dayIndex - 1, options)) {
+      recorder.advanceClockTo(date, '06:30');
+      recorder.recordAction({ type: 'setPaused', isPaused });
+    }
+    if (isPaused || isAbsent(MISSED_DAYS, dayIndex, options)) continue;
+
+    const isWeekend = getWeekdayIndex(date) >= SATURDAY_INDEX;
+    simulateDay(simulation, date, pattern === 'human' && isWeekend ? WEEKEND_ADHERENCE : 1);
+  }
+  return { actions: recorder.actions, member: recorder.getMember() };
+}
+
+/**
+ * Sends `actions` through `syncActions` with the caller's server clock at the time of each batch, then resets
+ * that clock. `session` must not have called the server before. Throws if an action is refused.
+ */
+export async function sendHistory(backend: Backend, session: Session, actions: Action[]): Promise<void> {
+  async function sendBatch(batch: Action[]): Promise<void> {
+    await backend.setServerClock(session.userId, Math.max(...batch.map((action) => action.at)));
+    const { refusals } = await backend.sendActions(session, batch);
+    if (refusals.length > 0) {
+      throw new Error(`syncActions refused the history of ${session.userId}: ${JSON.stringify(refusals)}`);
+    }
+  }
+
+  try {
+    // The first call sets the account's `createdAt`, and the server refuses actions from before it.
+    await sendBatch(actions.slice(0, 1));
+    for (let index = 1; index < actions.length; index += MAX_ACTIONS_PER_BATCH) {
+      await sendBatch(actions.slice(index, index + MAX_ACTIONS_PER_BATCH));
+    }
+  } finally {
+    await backend.resetServerClock(session.userId);
+  }
+}
