@@ -86,7 +86,7 @@ export function drawLoopBand(painter: Painter, { legs }: Skeleton, build: Build)
     3.8,
   );
   painter.fillShapes(
-    thighs.map((thigh) => createDecal(thigh, { getSpan: () => [30.5, 35.5], rowCount: 2 })),
+    thighs.map((thigh) => createDecal(thigh, { getSpan: () => [29.5, 36], rowCount: 1 })),
     BAND_COLOR,
     0.2,
   );

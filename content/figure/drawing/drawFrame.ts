@@ -1,6 +1,7 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 import { clamp } from '../geometry/scalar';
 import { dot, lerpVector, subtract } from '../geometry/vector';
+import { SPINE_LENGTH } from '../skeleton/dimensions';
 import type { Side } from '../skeleton/pose';
 import type { Arm } from '../skeleton/solveArm';
 import type { Leg } from '../skeleton/solveLeg';
@@ -30,6 +31,7 @@ const LAYERS = [
   'betweenLegs',
   'nearLegs',
   'overLegs',
+  'underHead',
   'head',
   'upperArms',
   'crossingForearm',
@@ -44,6 +46,7 @@ interface Part {
   draw: () => void;
 }
 
+const MAX_FLOOR_CHEST_HEIGHT = 65;
 const HAIR_LAG_SECONDS = 0.16;
 /** A shoulder or hip this far behind the spine is hidden by the torso. */
 const OCCLUSION_DEPTH = 5;
@@ -55,11 +58,21 @@ function getLimbShade({ camera }: Scene, { pelvis }: Skeleton, side: Side): numb
   return clamp(-side * dot(pelvis.right, camera.direction) * 1.4 - 0.5) * 0.19;
 }
 
+/** True when she is on hands and feet or knees, with her head towards the camera. */
+function isFloorPoseFacingCamera({ camera }: Scene, { chest, pelvis }: Skeleton): boolean {
+  return (
+    chest.origin[1] < MAX_FLOOR_CHEST_HEIGHT &&
+    camera.getNearness(chest.origin, pelvis.origin) > SPINE_LENGTH / 2
+  );
+}
+
 function getArmLayers(
-  { animation, camera }: Scene,
-  { chest, pelvis }: Skeleton,
+  scene: Scene,
+  skeleton: Skeleton,
   arm: Arm,
 ): [upperArm: Part['layer'], forearm: Part['layer']] {
+  const { animation, camera } = scene;
+  const { chest, head, pelvis } = skeleton;
   const shoulderNearness = camera.getNearness(arm.root, chest.origin);
   const forearmPoint = lerpVector(arm.joint, arm.end, 0.8);
   const nearnessToChest = camera.getNearness(forearmPoint, chest.origin);
@@ -70,7 +83,11 @@ function getArmLayers(
   if (shoulderNearness < -OCCLUSION_DEPTH) {
     return ['farArms', Math.min(nearnessToChest, nearnessToPelvis) > 2 ? 'crossingForearm' : 'farArms'];
   }
-  if (shoulderNearness > OCCLUSION_DEPTH) return ['nearUpperArm', 'nearForearms'];
+  if (shoulderNearness > OCCLUSION_DEPTH) {
+    const isBehindHead =
+      isFloorPoseFacingCamera(scene, skeleton) && camera.getNearness(arm.end, head.origin) < -OCCLUSION_DEPTH;
+    return isBehindHead ? ['underHead', 'underHead'] : ['nearUpperArm', 'nearForearms'];
+  }
   return ['upperArms', Math.max(nearnessToChest, nearnessToPelvis) < -8 ? 'farArms' : 'nearForearms'];
 }
 
@@ -147,7 +164,7 @@ export function drawFrame(context: SKRSContext2D, scene: Scene, time: number): v
     ...skeleton.arms.flatMap((arm) => getArmParts(painter, scene, skeleton, arm)),
     ...getEquipmentParts(painter, scene, skeleton),
   ];
-  if (isTorsoInFrontOfThighs(scene, skeleton)) {
+  if (isTorsoInFrontOfThighs(scene, skeleton) || isFloorPoseFacingCamera(scene, skeleton)) {
     parts.push({
       layer: 'overLegs',
       draw: () => drawUpperTorso(painter, torso, appearance, HIP_TOP_DISTANCE),

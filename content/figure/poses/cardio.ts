@@ -196,5 +196,5 @@ export const cardioAnimations = {
     }),
   },
 
-  burpee: { durationSeconds: 4.4, cameraYaw: 14, motion: createCycle(0.19, getBurpeePose) },
+  burpee: { durationSeconds: 4.4, cameraYaw: 14, motion: createCycle(0.28, getBurpeePose) },
 } satisfies AnimationGroup;

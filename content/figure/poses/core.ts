@@ -41,9 +41,10 @@ export const coreAnimations = {
     cameraYaw: 42,
     motion: createAlternatingReps((lift, activeSide) => {
       const plank = getPlank(HIGH_PLANK_INCLINE, 17);
-      const tappingArm = pinArm('chest', [11, -2, -5], [1, -0.5, 0.4], { palm: UP });
+      const tappingArm = pinArm('chest', [13, -6, -5], [1, -0.5, 0.4], { palm: UP });
       return {
         ...plank,
+        nod: -16,
         arms: (side) => blendLimb(plank.arms(side), tappingArm, side === activeSide ? lift : 0),
       };
     }),

@@ -53,7 +53,7 @@ export const mobilityAnimations = {
 
   'shoulder-rolls': {
     durationSeconds: 3.2,
-    cameraYaw: 62,
+    cameraYaw: 54,
     isCloseUp: true,
     motion: createCycle(0.4, (time) => {
       const lift = (1 - cos(360 * time)) / 2;
@@ -114,7 +114,7 @@ export const mobilityAnimations = {
 
   'leg-swing': {
     durationSeconds: 2,
-    cameraYaw: 26,
+    cameraYaw: 14,
     chair: CHAIR_ON_LEFT,
     motion: createCycle(0.25, (time) => {
       const swing = sin(360 * time);

@@ -78,7 +78,7 @@ export const squatsAnimations = {
     durationSeconds: 4,
     cameraYaw: 14,
     secondaryYaw: 62,
-    motion: createCycle(0.5, (time) => {
+    motion: createCycle(0.35, (time) => {
       const step = easePulse(time, 0.04, 0.3, 0.7, 0.96);
       const depth = easePulse(time, 0.12, 0.48, 0.54, 0.9);
       return {
@@ -197,7 +197,7 @@ export const squatsAnimations = {
 
   'wall-sit': {
     durationSeconds: 4,
-    cameraYaw: 20,
+    cameraYaw: 7,
     wallX: -53,
     motion: createHold((exhalation) => ({
       hip: [-42, 50, 0],

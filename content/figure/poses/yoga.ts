@@ -151,8 +151,8 @@ export const yogaAnimations = {
         side === RIGHT_SIDE
           ? {
               kind: 'pinned',
-              ankle: [4, 68, 3],
-              kneeDirection: [0.45, 0, 1],
+              ankle: [5, 75, 3.5],
+              kneeDirection: [0.4, -0.5, 1],
               footForward: [0.1, -1, -0.08],
               footUp: RIGHT,
               toeBend: 0,
