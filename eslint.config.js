@@ -72,6 +72,10 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [...layerZones, devZone] }],
       // It rejects the documented usage of fast-check and i18next, such as `fc.assert`.
       'import/no-named-as-default-member': 'off',
+      // package.json overrides this plugin with a version that understands useEffectEvent. Expo's config
+      // finds no rules in that version's preset, so they are enabled here.
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
       ...restrictPackages(FIREBASE_CLIENT_IMPORTS),
     },
   },
