@@ -10,8 +10,8 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { routeContext } from './lib/routeContext';
 import { setServices, type Services } from './lib/services';
+import { routeContext } from './routes';
 import { watchDevice } from './stores/device.store';
 import { restorePreferences } from './stores/preferences.store';
 import { restoreSession } from './stores/session.store';

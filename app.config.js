@@ -26,7 +26,7 @@ module.exports = ({ projectRoot }) => {
     },
     web: { output: 'single', favicon: getAssetPath('favicon.png') },
     plugins: [
-      ['expo-router', { asyncRoutes: { web: 'production', default: false } }],
+      'expo-router',
       [
         'expo-splash-screen',
         {

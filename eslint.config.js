@@ -1,12 +1,12 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const SHARED_LAYERS = ['constants', 'locales', 'assets', 'types'];
 
 /** The project paths that each layer may import, besides itself. test/ and bench/ may import anything. */
 const ALLOWED_IMPORTS = {
   'index.ts': ['App.tsx', 'lib', ...SHARED_LAYERS],
-  'App.tsx': ['global.css', 'stores', 'lib', ...SHARED_LAYERS],
+  'App.tsx': ['global.css', 'routes.ts', 'routes.web.ts', 'stores', 'lib', ...SHARED_LAYERS],
   app: ['components', 'hooks', 'stores', 'domain', ...SHARED_LAYERS],
   components: ['hooks', 'domain', ...SHARED_LAYERS],
   'components/ui': SHARED_LAYERS,
@@ -77,6 +77,15 @@ module.exports = defineConfig([
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       ...restrictPackages(FIREBASE_CLIENT_IMPORTS),
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
     },
   },
   { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },

@@ -1,5 +1,7 @@
 const nodeProject = {
   testEnvironment: 'node',
+  // Global look-ups are slow inside Jest's sandbox, and the planner's tests make millions.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Array', 'Object'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/.dev-data/', '<rootDir>/dev/functions/lib/'],
   transform: {

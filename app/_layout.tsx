@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { AppFrame } from '@/components/shell/AppFrame';
+import { preloadLazyComponents } from '@/components/ui/createLazyComponent';
 import { useDeferredConnection } from '@/hooks/useDeferredConnection';
 import { useMemberStore } from '@/stores/member.store';
 import { useSessionStore } from '@/stores/session.store';
@@ -10,7 +11,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 export default function RootLayout() {
   const isSignedIn = useSessionStore((session) => session.user !== null);
   const isOnboarded = useMemberStore((view) => view.member !== null);
-  useDeferredConnection();
+  useDeferredConnection(preloadLazyComponents);
 
   return (
     <AppFrame>

@@ -1,6 +1,5 @@
-import { registerRootComponent } from 'expo';
-
 import { createApp } from '@/App';
+import { registerRootComponent } from 'expo';
 
 registerRootComponent(
   createApp({

@@ -1,9 +1,8 @@
 import { parseArgs } from 'node:util';
 
-import { lanNetwork } from 'lan-network';
-
 import { runExpo } from '@/scripts/support/runCommand';
 import { runScript } from '@/scripts/support/runScript';
+import { lanNetwork } from 'lan-network';
 
 import { DEFAULT_WEB_PORT } from './ports';
 import { SAMPLE_ACCOUNTS } from './seed/sampleAccounts';

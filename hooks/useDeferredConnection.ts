@@ -1,22 +1,16 @@
 import { useEffect } from 'react';
 
-import { preloadRoutes } from '@/lib/routeContext';
 import { useMemberStore } from '@/stores/member.store';
-import { connectSession, useSessionStore } from '@/stores/session.store';
+import { connectSession } from '@/stores/session.store';
 
 /** Evaluating the Firebase SDK blocks the JavaScript thread, so it waits until her first screen is drawn. */
 const CONNECT_DELAY_MS = 1_000;
 
-export function useDeferredConnection(): void {
-  const isConnected = useSessionStore((session) => session.isConnected);
-
+/** Connects to the backend after start-up, and then calls `onLoaded`, which must be a stable function. */
+export function useDeferredConnection(onLoaded: () => void): void {
   useEffect(() => {
     const canDrawFromMirror = useMemberStore.getState().member !== null;
-    const timer = setTimeout(connectSession, canDrawFromMirror ? CONNECT_DELAY_MS : 0);
+    const timer = setTimeout(() => connectSession().then(onLoaded), canDrawFromMirror ? CONNECT_DELAY_MS : 0);
     return () => clearTimeout(timer);
-  }, []);
-
-  useEffect(() => {
-    if (isConnected) preloadRoutes();
-  }, [isConnected]);
+  }, [onLoaded]);
 }

@@ -16,8 +16,6 @@ import { getCurrentStreak, getDayStatus, getLongestStreak } from '@/domain/rewar
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
-void MonthCalendar.preload();
-
 export default function PointsScreen() {
   const { summary, today } = useMember();
   return (

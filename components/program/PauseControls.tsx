@@ -1,10 +1,10 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useState } from 'react';
 
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconSquare } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { goBack, Screen, ScreenHeader } from '@/components/ui/Screen';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Tag } from '@/components/ui/Tag';
 import type { Program } from '@/domain/catalog/schema';
 import { rankPrograms } from '@/domain/schedule/programRanking';

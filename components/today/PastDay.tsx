@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
@@ -11,7 +12,6 @@ import { useStoredDays } from '@/hooks/useStoredDays';
 import { t } from '@/locales';
 
 import { DayPlan } from './DayPlan';
-import { router } from 'expo-router';
 
 export function PastDay({ date }: { date: DateKey }) {
   const { member, summary } = useMember();

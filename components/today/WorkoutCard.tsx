@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { Pressable, View } from 'react-native';
 
+import { WorkoutChanges } from '@/components/program/WorkoutChanges';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
@@ -10,15 +12,13 @@ import { SafetyWarning } from '@/components/workouts/SafetyWarning';
 import { StartButton } from '@/components/workouts/StartButton';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { describeWorkoutNeeds } from '@/components/workouts/workoutText';
+import { isPlannableDate } from '@/domain/actions/dateRules';
+import { canPickUpWorkout } from '@/domain/schedule/alternatives';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
 import type { ItemProps } from './ItemRow';
 import { ItemTick } from './ItemTick';
-import { WorkoutChanges } from '@/components/program/WorkoutChanges';
-import { Button } from '@/components/ui/Button';
-import { isPlannableDate } from '@/domain/actions/dateRules';
-import { canPickUpWorkout } from '@/domain/schedule/alternatives';
 
 export function WorkoutCard({ day, item, onPickUp }: ItemProps & { onPickUp: () => void }) {
   const { summary, catalog, today, dispatch } = useMember();

@@ -1,5 +1,5 @@
-import { MOVE_IDS, PREGNANT_FIGURE_MOVE_IDS } from '../moves/moveIds';
 import { getAppearance } from './appearance';
+import { MOVE_IDS, PREGNANT_FIGURE_MOVE_IDS } from '../moves/moveIds';
 
 describe.each([
   ['standard', MOVE_IDS],

@@ -1,5 +1,6 @@
 // Usage: npm run content:draw [-- <move id>...]
 import path from 'node:path';
+
 import { MOVE_IDS, type MoveId } from '../moves/moveIds';
 import { getRenderJobs } from './encoding/renderJobs';
 import { runRenderJob } from './encoding/runRenderJob';

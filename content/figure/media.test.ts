@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+
 import { MOVE_IDS } from '../moves/moveIds';
 import { getRenderJobs } from './encoding/renderJobs';
 

@@ -2,12 +2,12 @@ import type { Exercise } from '@/domain/catalog/schema';
 import { buildTimeline, getTimelineSeconds } from '@/domain/player/timeline';
 
 import { getGifId, getLessonLoopId, getLoopId, getPosterId, getVideoId, type LessonAngle } from '../mediaIds';
-import { getMasterClassId } from '../moves/masterClassId';
-import { moveDefinitions } from '../moves/moveDefinitions';
-import { ONE_SIDED_MOVE_IDS, type MoveId } from '../moves/moveIds';
 import { STARTER_PUBLISHED_AT } from './publishedAt';
 import { deriveSuitability } from './suitability';
 import type { BuiltWorkout, ExerciseClip, MasterClassDefinition } from './types';
+import { getMasterClassId } from '../moves/masterClassId';
+import { moveDefinitions } from '../moves/moveDefinitions';
+import { ONE_SIDED_MOVE_IDS, type MoveId } from '../moves/moveIds';
 
 const SECOND_SIDE_CAPTION =
   'Now change sides and keep the same pace. One side often feels less steady, so give it a few slow repetitions first.';

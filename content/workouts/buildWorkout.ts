@@ -1,11 +1,11 @@
 import type { Exercise } from '@/domain/catalog/schema';
 
 import { getGifId, getLoopId, getPosterId, getVideoId } from '../mediaIds';
-import { moveDefinitions } from '../moves/moveDefinitions';
 import { expandBlock } from './expandBlock';
 import { STARTER_PUBLISHED_AT } from './publishedAt';
 import { deriveSuitability } from './suitability';
 import type { Block, BuiltWorkout, ExerciseClip, WorkoutDefinition } from './types';
+import { moveDefinitions } from '../moves/moveDefinitions';
 
 const WARM_UP_REST_SECONDS = 5;
 /** Longer than in the warm-up, because cool-downs move between standing and the floor. */

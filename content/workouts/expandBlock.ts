@@ -1,8 +1,8 @@
 import type { Exercise } from '@/domain/catalog/schema';
 
+import type { Block, SetNotation } from './types';
 import { moveDefinitions } from '../moves/moveDefinitions';
 import { MOVE_IDS, ONE_SIDED_MOVE_IDS, type MoveId } from '../moves/moveIds';
-import type { Block, SetNotation } from './types';
 
 const DEFAULT_SECONDS_PER_REP = 3;
 const SIDE_SWITCH_SECONDS = 5;

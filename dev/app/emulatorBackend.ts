@@ -1,8 +1,7 @@
+import { createBackend, type Backend } from '@/lib/firebase/backend';
 import { connectAuthEmulator, getAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
-
-import { createBackend, type Backend } from '@/lib/firebase/backend';
 
 import { DEV_PROJECT_ID } from '../ports';
 import { devHost, devPorts } from './devServer';

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Action, ActionPayload } from '@/domain/actions/schema';
 import { tz, tzOffset } from '@date-fns/tz';
 import { parseISO } from 'date-fns/parseISO';
-
-import type { Action, ActionPayload } from '@/domain/actions/schema';
 
 /** Returns the epoch milliseconds of a wall-clock time in `zone`, such as `2027-03-14T07:30`. */
 export function parseZonedTime(localDateTime: string, zone: string): number {

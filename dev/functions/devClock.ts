@@ -1,6 +1,5 @@
-import { getFirestore } from 'firebase-admin/firestore';
-
 import type { Clock } from '@/functions/src/clock';
+import { getFirestore } from 'firebase-admin/firestore';
 
 export interface ClockDocument {
   offsetMs: number;

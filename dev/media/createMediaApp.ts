@@ -1,7 +1,6 @@
+import type { MediaLibrary } from '@/content/join/mediaLibrary';
 import cors from 'cors';
 import express, { static as serveStatic, type Express } from 'express';
-
-import type { MediaLibrary } from '@/content/join/mediaLibrary';
 
 import { createJoinedMediaRouter } from './joinedMediaRouter';
 

@@ -2,9 +2,8 @@ import { existsSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import path from 'node:path';
 
-import { Router } from 'express';
-
 import type { MediaLibrary } from '@/content/join/mediaLibrary';
+import { Router } from 'express';
 
 /** Serves the full-length files of `library`, joining each into `cacheDirectory` on its first request. */
 export function createJoinedMediaRouter(library: MediaLibrary, cacheDirectory: string): Router {

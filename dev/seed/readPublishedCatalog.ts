@@ -1,7 +1,6 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
 import { createCatalogFromChunks, type Catalog } from '@/domain/catalog/catalog';
 import type { CatalogChunk, CatalogManifest } from '@/domain/catalog/published';
+import type { Firestore } from 'firebase-admin/firestore';
 
 /** Reads the catalogue that the server plans from, so that a local simulation gets the same plans. */
 export async function readPublishedCatalog(firestore: Firestore): Promise<Catalog> {

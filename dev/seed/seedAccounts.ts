@@ -1,8 +1,8 @@
+import { SAMPLE_ACCOUNTS } from './sampleAccounts';
 import type { Account, AccountDetails } from '../backend/authClient';
 import { buildAction } from '../backend/buildAction';
 import type { Backend } from '../backend/createBackend';
 import { buildOnboardingAnswers } from '../backend/onboardingAnswers';
-import { SAMPLE_ACCOUNTS } from './sampleAccounts';
 
 type SeedData = (backend: Backend, account: Account) => Promise<void>;
 

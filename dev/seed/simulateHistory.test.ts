@@ -3,8 +3,8 @@ import { getLocalDate } from '@/domain/dates';
 import { isActiveDay } from '@/domain/member/history';
 import { catalog } from '@/test/support/catalog';
 
-import { buildOnboardingAnswers } from '../backend/onboardingAnswers';
 import { simulateHistory, type HistoryOptions } from './simulateHistory';
+import { buildOnboardingAnswers } from '../backend/onboardingAnswers';
 
 const OPTIONS: HistoryOptions = {
   catalog,

@@ -5,11 +5,11 @@ import { MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
 import type { OnboardingAnswers } from '@/domain/member/profile';
 import type { Member } from '@/domain/member/types';
 
-import type { Session } from '../backend/authClient';
-import type { Backend } from '../backend/createBackend';
 import { createActionRecorder } from './actionRecorder';
 import { createSeededRandom } from './seededRandom';
 import { simulateDay } from './simulateDay';
+import type { Session } from '../backend/authClient';
+import type { Backend } from '../backend/createBackend';
 
 const SATURDAY_INDEX = 5;
 const WEEKEND_ADHERENCE = 0.55;

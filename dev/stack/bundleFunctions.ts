@@ -1,10 +1,9 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { build, context } from 'esbuild';
-
 import functionsPackage from '@/functions/package.json';
 import { getFunctionsBuildOptions } from '@/scripts/release/functionsBuildOptions';
+import { build, context } from 'esbuild';
 
 import type { Service } from './httpServer';
 

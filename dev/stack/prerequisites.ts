@@ -1,8 +1,7 @@
 import { spawnSync } from 'node:child_process';
 
-import which from 'which';
-
 import { ScriptError } from '@/scripts/support/runScript';
+import which from 'which';
 
 export function assertEmulatorPrerequisites(): void {
   if (!which.sync('firebase', { nothrow: true })) {

@@ -1,11 +1,10 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
 import { catalogContent, mediaLibrary } from '@/content';
 import { createCatalogStore } from '@/scripts/catalog/catalogStore';
 import { isExternalMedia, listMediaIds } from '@/scripts/catalog/mediaReferences';
 import { publishContent } from '@/scripts/catalog/publishContent';
 import { getMediaUrl } from '@/scripts/catalog/publishMedia';
 import { parseCatalog } from '@/scripts/catalog/validateCatalog';
+import type { Firestore } from 'firebase-admin/firestore';
 
 /** Unlike `content:publish`, only warns about missing media, so an entry can be tried before it is drawn. */
 export async function publishDevCatalog(firestore: Firestore, mediaBaseUrl: string): Promise<void> {

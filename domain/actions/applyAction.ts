@@ -1,11 +1,11 @@
 import type { Catalog } from '../catalog/catalog';
 import { DAY_MS, getLocalDate } from '../dates';
+import type { ActionHandler, Actor } from './context';
 import type { Member } from '../member/types';
 import { awardBadges } from '../rewards/badges';
 import { extendSchedule } from '../schedule/dayPlan';
 import { getEnrollmentState } from '../schedule/enrollment';
 import { getLatestOpenedDate } from '../schedule/horizon';
-import type { ActionHandler, Actor } from './context';
 import { markBadgesAnnounced } from './handlers/badges';
 import { adoptHabit, dropHabit } from './handlers/habits';
 import {

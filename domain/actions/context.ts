@@ -1,8 +1,8 @@
 import type { Catalog } from '../catalog/catalog';
 import type { DateKey } from '../dates';
-import type { Member } from '../member/types';
 import type { ActionOf, ActionType } from './schema';
 import type { Stamp } from './stamp';
+import type { Member } from '../member/types';
 
 export type Actor = 'member' | 'coach';
 

@@ -5,12 +5,12 @@ import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 
 import { getLocalDate, MINUTE_MS } from '../dates';
-import { decodeDays, decodeSummary, encodeDay, encodeSummary } from '../member/storedFormat';
-import { getDayPoints } from '../rewards/points';
-import { getCurrentStreak, getLongestStreak } from '../rewards/streak';
 import { applyActions } from './applyAction';
 import { createTickAction } from './payloads';
 import { listRequiredDates } from './requiredDates';
+import { decodeDays, decodeSummary, encodeDay, encodeSummary } from '../member/storedFormat';
+import { getDayPoints } from '../rewards/points';
+import { getCurrentStreak, getLongestStreak } from '../rewards/streak';
 
 const PROPERTY_OPTIONS = { seed: 20270104, numRuns: 60 };
 const ENVIRONMENT = { catalog, actor: 'member' };

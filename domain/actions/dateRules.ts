@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween, getLaterDate, getLocalDate, listDates, type DateKey } from '../dates';
 import { MAX_BACKDATE_DAYS, SCHEDULE_HORIZON_DAYS } from '../limits';
-import type { Summary } from '../member/types';
 import { refuseUnless } from './refusal';
+import type { Summary } from '../member/types';
 
 function isWithinBackdateLimit(date: DateKey, today: DateKey): boolean {
   return date >= addDays(today, -MAX_BACKDATE_DAYS);

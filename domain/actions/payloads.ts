@@ -1,8 +1,8 @@
 import { findById } from '../collections';
 import type { DateKey } from '../dates';
+import type { ActionPayload } from './schema';
 import type { Day, ScheduleItem, WorkoutLog } from '../member/types';
 import { isExtraMeal } from '../schedule/items';
-import type { ActionPayload } from './schema';
 
 export function createTickAction(
   date: DateKey,

@@ -1,10 +1,10 @@
 import { listDatesAround, MERGE_RADIUS_DAYS } from '../activity/workoutLogs';
 import { listUnique } from '../collections';
 import { addDays, getLocalDate, listDates, type DateKey } from '../dates';
+import type { Action } from './schema';
 import type { Summary } from '../member/types';
 import { getLatestOpenedDate, MAX_DATE_REWIND_DAYS } from '../schedule/horizon';
 import { PLAN_FIELDS } from '../schedule/suitability';
-import type { Action } from './schema';
 
 /** A replan reads the earlier days of the program week, to avoid repeating their workouts. */
 const REPLAN_LOOKBACK_DAYS = MAX_DATE_REWIND_DAYS + 6;

@@ -1,9 +1,9 @@
 import type { Workout } from '../catalog/schema';
 import { compareStrings, findById } from '../collections';
 import { addDays, listDates, MINUTE_MS, type DateKey } from '../dates';
-import type { Day, DayFacts, Member, WatchRecord, WorkoutLog } from '../member/types';
 import { saveDay } from './saveDay';
 import { listMerges } from './watchMerge';
+import type { Day, DayFacts, Member, WatchRecord, WorkoutLog } from '../member/types';
 
 /** A merge can cross midnight, so a change reaches the adjacent dates, which depend on theirs in turn. */
 export const MERGE_RADIUS_DAYS = 2;

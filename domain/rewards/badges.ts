@@ -1,3 +1,4 @@
+import { getLongestStreak } from './streak';
 import type { Catalog } from '../catalog/catalog';
 import type { BadgeRule } from '../catalog/vocabulary';
 import { findById, listUnique, sumBy } from '../collections';
@@ -5,7 +6,6 @@ import { listHabitStrengths, toPercent } from '../habits/strength';
 import { createExcusedDayPredicate, isActiveDay } from '../member/history';
 import type { Summary } from '../member/types';
 import { isProgramFinished } from '../schedule/enrollment';
-import { getLongestStreak } from './streak';
 
 /** Missed days in a row after which an active day is a comeback. */
 export const COMEBACK_GAP_DAYS = 3;

@@ -5,10 +5,10 @@ import { EQUIPMENT, type Place } from '../catalog/vocabulary';
 import { findById, rankByScore } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
 import { SCHEDULE_HORIZON_DAYS } from '../limits';
-import type { Day, Member, ScheduleItem, Summary } from '../member/types';
 import { isEnrollmentItem, isPausedOn } from './enrollment';
 import { isWorkoutSafe, isWorkoutSuitable, type PlanProfile } from './suitability';
 import { rankWorkouts } from './workoutChoice';
+import type { Day, Member, ScheduleItem, Summary } from '../member/types';
 
 export const SHORT_WORKOUT_MINUTES = 10;
 

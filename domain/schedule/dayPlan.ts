@@ -2,8 +2,6 @@ import { EMPTY_FACTS, saveDay } from '../activity/saveDay';
 import type { Catalog } from '../catalog/catalog';
 import { findById } from '../collections';
 import type { DateKey } from '../dates';
-import { getHabitTitle, listActiveHabits } from '../habits/memberHabits';
-import type { Day, Member, ScheduleItem, Summary } from '../member/types';
 import { isEnrollmentItem, isPausedOn } from './enrollment';
 import { listReplannableDates, listUnscheduledDates } from './horizon';
 import { createHabitItem, sortItems } from './items';
@@ -11,6 +9,8 @@ import { planMeals } from './mealPlan';
 import { planMeditations } from './meditationPlan';
 import { isRecipeSuitable, isWorkoutSafe } from './suitability';
 import { createWorkoutPlanner } from './workoutPlan';
+import { getHabitTitle, listActiveHabits } from '../habits/memberHabits';
+import type { Day, Member, ScheduleItem, Summary } from '../member/types';
 
 /** True for a coach's workout from an earlier enrollment, which outlasts the change of program. */
 function isCarriedCoachWorkout(

@@ -2,11 +2,11 @@ import type { Catalog } from '../catalog/catalog';
 import { LEVELS, type Level } from '../catalog/vocabulary';
 import { sumBy } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
-import type { IntensityChange, Member } from '../member/types';
 import { getEnrollmentState } from './enrollment';
 import { getLevelIndex } from './suitability';
 import { getWorkoutLoad } from './workoutChoice';
 import { createWorkoutPlanner } from './workoutPlan';
+import type { IntensityChange, Member } from '../member/types';
 
 const RATING_LOOKBACK_DAYS = 21;
 const TOO_HARD_EFFORT = 5;

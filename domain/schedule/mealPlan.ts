@@ -1,11 +1,11 @@
+import { createMealItem } from './items';
+import { pickForDate } from './rotation';
+import { isRecipeSuitable, type PlanProfile } from './suitability';
 import type { Catalog } from '../catalog/catalog';
 import type { Recipe } from '../catalog/schema';
 import { MEAL_SLOTS, type MealSlot, type RecipeCategory } from '../catalog/vocabulary';
 import type { DateKey } from '../dates';
 import type { ScheduleItem, Summary } from '../member/types';
-import { createMealItem } from './items';
-import { pickForDate } from './rotation';
-import { isRecipeSuitable, type PlanProfile } from './suitability';
 
 export const SLOT_BY_CATEGORY: Record<RecipeCategory, MealSlot> = {
   breakfast: 'breakfast',

@@ -1,9 +1,9 @@
 import type { Catalog } from '../catalog/catalog';
 import type { DateKey } from '../dates';
-import type { ScheduleItem, Summary } from '../member/types';
 import { getProgramDay } from './enrollment';
 import { createMeditationItem } from './items';
 import { pickForDate } from './rotation';
+import type { ScheduleItem, Summary } from '../member/types';
 
 const MAX_PLANNED_MEDITATION_MINUTES = 10;
 

@@ -2,12 +2,12 @@ import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
 import { findById, sumBy } from '../collections';
 import type { DateKey } from '../dates';
-import { getHistoryIndex, isActiveDay } from '../member/history';
-import type { Member, Summary } from '../member/types';
-import { getDayPoints } from '../rewards/points';
 import { countCompletedWorkouts, getProgramDayDate } from './enrollment';
 import { rankPrograms } from './programRanking';
 import { listWorkoutSlots, resolveWeek } from './workoutPlan';
+import { getHistoryIndex, isActiveDay } from '../member/history';
+import type { Member, Summary } from '../member/types';
+import { getDayPoints } from '../rewards/points';
 
 export interface PlannedWorkout {
   itemId: string;

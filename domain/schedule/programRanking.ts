@@ -1,6 +1,6 @@
+import { getLevelIndex, isProgramSafe, isWithinLevel, type PlanProfile } from './suitability';
 import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
-import { getLevelIndex, isProgramSafe, isWithinLevel, type PlanProfile } from './suitability';
 
 /** Criteria in order of priority. A higher value is better. */
 function getRankingKey(program: Program, profile: PlanProfile, pastProgramIds: string[]): number[] {

@@ -1,10 +1,10 @@
 import type { Workout, WorkoutTemplate } from '../catalog/schema';
 import type { WorkoutStyle } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
-import { MIN_MINUTES_PER_DAY } from '../limits';
-import type { IntensityChange } from '../member/types';
 import { hashString } from '../hash';
+import { MIN_MINUTES_PER_DAY } from '../limits';
 import { getLevelIndex, getWorkoutAudience, type PlanProfile } from './suitability';
+import type { IntensityChange } from '../member/types';
 
 /** Relative effort per minute, used only to tell an easier workout from a harder one. */
 const STYLE_INTENSITY: Record<WorkoutStyle, number> = {

@@ -1,12 +1,12 @@
 import type { Catalog } from '../catalog/catalog';
 import { findById } from '../collections';
 import type { DateKey } from '../dates';
-import type { Member, ScheduleItem, Summary, WorkoutOverride } from '../member/types';
 import { getProgramDayDate, getWorkoutItemId, listProgramWorkouts, type ProgramWorkout } from './enrollment';
 import { getLatestOpenedDate } from './horizon';
 import { createWorkoutItem } from './items';
 import { isWithinLevel, isWorkoutSafe, isWorkoutSuitable } from './suitability';
 import { rankWorkouts, shiftIntensity } from './workoutChoice';
+import type { Member, ScheduleItem, Summary, WorkoutOverride } from '../member/types';
 
 /** One workout of the enrollment, before it is resolved to a catalogue workout. */
 export interface WorkoutSlot extends ProgramWorkout {

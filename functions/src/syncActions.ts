@@ -1,12 +1,11 @@
-import { getFirestore } from 'firebase-admin/firestore';
-import { z } from 'zod/v3';
-
 import { applyActions } from '@/domain/actions/applyAction';
 import type { Refusal } from '@/domain/actions/refusal';
 import { actionSchema, type Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
 import { MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
 import { idSchema } from '@/domain/validation';
+import { getFirestore } from 'firebase-admin/firestore';
+import { z } from 'zod/v3';
 
 import type { CallContext } from './callable';
 import { createAccount, getAccountRef, readCallerAccount } from './store/accounts';

@@ -2,11 +2,11 @@ import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 
-import * as catalog from '../firestore/catalog';
-import * as members from '../firestore/members';
 import * as auth from './auth';
 import { authPersistence } from './authPersistence';
 import * as callables from './callables';
+import * as catalog from '../firestore/catalog';
+import * as members from '../firestore/members';
 
 /** Everything that needs the Firebase SDK, behind one module so that it loads as one lazy chunk. */
 export function createBackend(options: FirebaseOptions) {

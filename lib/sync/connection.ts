@@ -4,11 +4,11 @@ import { MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
 import type { Account } from '@/domain/member/account';
 import type { StoredDay, StoredSummary } from '@/domain/member/storedFormat';
 
-import type { Backend } from '../firebase/backend';
 import { getMirrorStartDate, mergeDays } from './mirror';
 import type { Replica } from './replica';
 import { createRetryingTask } from './retryingTask';
 import { keepSubscribed } from './subscription';
+import type { Backend } from '../firebase/backend';
 
 export interface Connection {
   flush(): void;

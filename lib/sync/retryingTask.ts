@@ -3,7 +3,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 
 export interface RetryingTask {
   /** Runs the task now, or once more after the run in flight. */
-  trigger(): void;
+  trigger(): Promise<void>;
   stop(): void;
 }
 

@@ -3,10 +3,10 @@ import type { ZodIssue } from 'zod/v3';
 import type { MediaLibrary } from '@/content/join/mediaLibrary';
 import { catalogContentSchema, type CatalogContent } from '@/domain/catalog/schema';
 
-import { ScriptError } from '../support/runScript';
 import { findIntegrityProblems } from './findIntegrityProblems';
 import { findMediaProblems } from './mediaReferences';
 import { formatProblem, type Problem } from './problem';
+import { ScriptError } from '../support/runScript';
 
 function createCatalogError(problems: Problem[]): ScriptError {
   return new ScriptError(['The catalogue is invalid:', ...problems.map(formatProblem)].join('\n  '));

@@ -36,6 +36,8 @@ const EXPO_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   // Even offline, `expo start` otherwise downloads a debugger shell and advertises itself over Bonjour.
   EXPO_UNSTABLE_HEADLESS: '1',
+  // The dev server cannot serve a lazily bundled module from outside dev/.
+  EXPO_NO_METRO_LAZY: '1',
 };
 
 /** Runs the Expo CLI without its network requests. */

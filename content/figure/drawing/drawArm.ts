@@ -1,13 +1,13 @@
 import type { Appearance, Build } from '../appearance';
-import { lerp } from '../geometry/scalar';
-import { createBoneSurface, scaleProfile, type Surface } from '../geometry/surface';
-import { FOREARM_LENGTH, UPPER_ARM_LENGTH } from '../skeleton/dimensions';
-import type { Arm } from '../skeleton/solveArm';
 import { shadeColor } from './colors';
 import { drawHand } from './drawHand';
 import { OUTLINE_WIDTH, type Painter } from './painter';
 import { createHull, createSolid } from './shapes';
 import { FOREARM_PROFILE, UPPER_ARM_PROFILE } from './shapeTables';
+import { lerp } from '../geometry/scalar';
+import { createBoneSurface, scaleProfile, type Surface } from '../geometry/surface';
+import { FOREARM_LENGTH, UPPER_ARM_LENGTH } from '../skeleton/dimensions';
+import type { Arm } from '../skeleton/solveArm';
 
 const OUTLINE_SHADE = 0.23;
 

@@ -1,12 +1,12 @@
-import { getConvexHull } from '../geometry/convexHull';
-import { cos, divideRange, sin } from '../geometry/scalar';
-import type { Vector } from '../geometry/vector';
-import type { Skeleton } from '../skeleton/solveSkeleton';
 import { FRAME_HEIGHT, FRAME_WIDTH } from './camera';
 import { BACKGROUND_COLOR, CIRCLE_COLOR, FLOOR_COLOR, shadeColor } from './colors';
 import { createRoundedPolygon, drawChair, drawWall } from './drawFurniture';
 import type { Painter } from './painter';
 import type { Scene } from './scene';
+import { getConvexHull } from '../geometry/convexHull';
+import { cos, divideRange, sin } from '../geometry/scalar';
+import type { Vector } from '../geometry/vector';
+import type { Skeleton } from '../skeleton/solveSkeleton';
 
 const SHADOW_RADIUS = 10;
 const SHADOW_COLOR = 'rgba(58,22,48,0.11)';

@@ -1,4 +1,8 @@
 import type { Build } from '../appearance';
+import { shadeColor } from './colors';
+import { createThighSurface } from './drawLeg';
+import type { Painter } from './painter';
+import { createDecal, createHull, createSolid } from './shapes';
 import { clamp } from '../geometry/scalar';
 import { createBoneSurface, getRingPoint } from '../geometry/surface';
 import { toWorld } from '../geometry/transform';
@@ -14,10 +18,6 @@ import {
 } from '../geometry/vector';
 import type { Arm } from '../skeleton/solveArm';
 import type { Skeleton } from '../skeleton/solveSkeleton';
-import { shadeColor } from './colors';
-import { createThighSurface } from './drawLeg';
-import type { Painter } from './painter';
-import { createDecal, createHull, createSolid } from './shapes';
 
 const WEIGHT_COLOR = '#5d6678';
 const WEIGHT_FACE_COLOR = '#8992a5';

@@ -1,9 +1,9 @@
-import { toWorld, type Transform } from '../geometry/transform';
-import { dot } from '../geometry/vector';
-import type { Leg } from '../skeleton/solveLeg';
 import { shadeColor } from './colors';
 import type { Painter } from './painter';
 import { createHull, type Shape, type Sphere } from './shapes';
+import { toWorld, type Transform } from '../geometry/transform';
+import { dot } from '../geometry/vector';
+import type { Leg } from '../skeleton/solveLeg';
 
 const SHOE_COLOR = '#ffffff';
 

@@ -1,11 +1,5 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import { clamp } from '../geometry/scalar';
-import { dot, lerpVector, subtract } from '../geometry/vector';
-import { SPINE_LENGTH } from '../skeleton/dimensions';
-import type { Side } from '../skeleton/pose';
-import type { Arm } from '../skeleton/solveArm';
-import type { Leg } from '../skeleton/solveLeg';
-import { solveSkeleton, type Skeleton } from '../skeleton/solveSkeleton';
+
 import { drawForearm, drawUpperArm } from './drawArm';
 import { drawBackground } from './drawBackground';
 import {
@@ -21,6 +15,13 @@ import { drawLeg } from './drawLeg';
 import { createTorsoSurface, drawBump, drawTorso, drawUpperTorso } from './drawTorso';
 import { Painter } from './painter';
 import type { Scene } from './scene';
+import { clamp } from '../geometry/scalar';
+import { dot, lerpVector, subtract } from '../geometry/vector';
+import { SPINE_LENGTH } from '../skeleton/dimensions';
+import type { Side } from '../skeleton/pose';
+import type { Arm } from '../skeleton/solveArm';
+import type { Leg } from '../skeleton/solveLeg';
+import { solveSkeleton, type Skeleton } from '../skeleton/solveSkeleton';
 
 /** Back to front. Parts within a layer are sorted by nearness to the camera. */
 const LAYERS = [

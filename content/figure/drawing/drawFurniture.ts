@@ -1,9 +1,9 @@
 import { CHAIR_BACK_HEIGHT, CHAIR_SEAT_DEPTH, CHAIR_SEAT_HEIGHT, type Chair } from '../animation';
-import { createTransform, toWorld } from '../geometry/transform';
-import type { Vector } from '../geometry/vector';
 import { FLOOR_COLOR, shadeColor } from './colors';
 import type { Painter } from './painter';
 import { createHull, type Shape, type Sphere } from './shapes';
+import { createTransform, toWorld } from '../geometry/transform';
+import type { Vector } from '../geometry/vector';
 
 const WOOD_COLOR = '#d3a273';
 const WALL_COLOR = '#e6cfc2';

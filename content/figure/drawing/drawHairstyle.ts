@@ -1,10 +1,10 @@
 import type { Appearance } from '../appearance';
+import type { Painter } from './painter';
+import { createHull, type Shape } from './shapes';
 import { clamp, cos, divideRange, lerp, sin } from '../geometry/scalar';
 import { createSpline, type Spline } from '../geometry/spline';
 import { toWorld, toWorldDirection, translateTransform, type Transform } from '../geometry/transform';
 import { add, addScaled, dot, normalize, type Vector } from '../geometry/vector';
-import type { Painter } from './painter';
-import { createHull, type Shape } from './shapes';
 
 const SEGMENT_COUNT = 15;
 const SEGMENT_LENGTH = 2;

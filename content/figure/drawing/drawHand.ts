@@ -1,9 +1,9 @@
+import { OUTLINE_WIDTH, type Painter } from './painter';
+import { createHull, type Shape } from './shapes';
 import { cos, lerp, sin } from '../geometry/scalar';
 import { toWorld, type Transform } from '../geometry/transform';
 import { dot } from '../geometry/vector';
 import type { Arm } from '../skeleton/solveArm';
-import { OUTLINE_WIDTH, type Painter } from './painter';
-import { createHull, type Shape } from './shapes';
 
 const PALM_LENGTH = 7.6;
 const FINGER_OUTLINE_WIDTH = 0.3;

@@ -1,13 +1,13 @@
 import type { Appearance } from '../appearance';
+import { shadeColor } from './colors';
+import { OUTLINE_WIDTH, type Painter } from './painter';
+import { createDecal, createHull, createSolid } from './shapes';
+import { HAIRLINE, HEAD_PROFILE } from './shapeTables';
 import { cos, divideRange, lerp, sin } from '../geometry/scalar';
 import { createSurface, getRingPoint, type Surface } from '../geometry/surface';
 import { toWorld, toWorldDirection, translateTransform, type Transform } from '../geometry/transform';
 import { dot } from '../geometry/vector';
 import { SIDES } from '../skeleton/pose';
-import { shadeColor } from './colors';
-import { OUTLINE_WIDTH, type Painter } from './painter';
-import { createDecal, createHull, createSolid } from './shapes';
-import { HAIRLINE, HEAD_PROFILE } from './shapeTables';
 
 const EYE_COLOR = '#21131a';
 const CHIN_HEIGHT = -11.6;

@@ -1,13 +1,13 @@
 import type { Appearance, Build } from '../appearance';
-import { lerp } from '../geometry/scalar';
-import { createBoneSurface, scaleProfile, type Surface } from '../geometry/surface';
-import { SHIN_LENGTH, THIGH_LENGTH } from '../skeleton/dimensions';
-import type { Leg } from '../skeleton/solveLeg';
 import { shadeColor } from './colors';
 import { drawBareFoot, drawShoe } from './drawFoot';
 import { OUTLINE_WIDTH, type Painter } from './painter';
 import { createDecal, createHull, createSolid } from './shapes';
 import { SHIN_PROFILE, THIGH_PROFILE } from './shapeTables';
+import { lerp } from '../geometry/scalar';
+import { createBoneSurface, scaleProfile, type Surface } from '../geometry/surface';
+import { SHIN_LENGTH, THIGH_LENGTH } from '../skeleton/dimensions';
+import type { Leg } from '../skeleton/solveLeg';
 
 const getKneeScale = (build: Build): number => lerp(1, build.limbs, 0.7);
 

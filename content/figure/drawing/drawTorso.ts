@@ -1,13 +1,13 @@
 import type { Appearance } from '../appearance';
+import { shadeColor } from './colors';
+import type { Painter } from './painter';
+import { createDecal, createSolid } from './shapes';
+import { NECKLINE, TORSO_PROFILE } from './shapeTables';
 import { clamp, cos, lerp } from '../geometry/scalar';
 import { createSpline } from '../geometry/spline';
 import { createSurface, type Surface } from '../geometry/surface';
 import { translateTransform, type Transform } from '../geometry/transform';
 import type { Skeleton } from '../skeleton/solveSkeleton';
-import { shadeColor } from './colors';
-import type { Painter } from './painter';
-import { createDecal, createSolid } from './shapes';
-import { NECKLINE, TORSO_PROFILE } from './shapeTables';
 
 const BUMP_DEPTH = 13;
 const HIGHLIGHT_COLOR = 'rgba(255,255,255,0.11)';

@@ -1,8 +1,9 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import type { Point } from '../geometry/convexHull';
-import type { Vector } from '../geometry/vector';
+
 import type { Camera } from './camera';
 import type { Shape } from './shapes';
+import type { Point } from '../geometry/convexHull';
+import type { Vector } from '../geometry/vector';
 
 export const OUTLINE_WIDTH = 0.48;
 

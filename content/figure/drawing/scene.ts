@@ -1,11 +1,11 @@
 import { CHAIR_BACK_HEIGHT, type MoveAnimation } from '../animation';
 import type { Appearance } from '../appearance';
+import { fitCamera, type Camera } from './camera';
+import { getChairCorners } from './drawFurniture';
 import { divideRange } from '../geometry/scalar';
 import { add, type Vector } from '../geometry/vector';
 import { getLandmarks, type Landmark } from '../skeleton/landmarks';
 import { solveSkeleton } from '../skeleton/solveSkeleton';
-import { fitCamera, type Camera } from './camera';
-import { getChairCorners } from './drawFurniture';
 
 /** Everything that is constant over one loop. */
 export interface Scene {

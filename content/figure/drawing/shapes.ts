@@ -1,9 +1,9 @@
+import type { Camera } from './camera';
 import { getClampedItem } from '../geometry/arrays';
 import { getConvexHull, type Point } from '../geometry/convexHull';
 import { cos, divideRange, sin } from '../geometry/scalar';
 import { getRingPoint, type Surface } from '../geometry/surface';
 import type { Vector } from '../geometry/vector';
-import type { Camera } from './camera';
 
 /** A 3D shape, as a function that projects it to polygons. `margin` inflates it, for outlines. */
 export type Shape = (camera: Camera, margin: number) => Point[][];

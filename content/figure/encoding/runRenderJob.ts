@@ -1,9 +1,11 @@
-import { createCanvas } from '@napi-rs/canvas';
 import { execFile } from 'node:child_process';
 import { copyFile, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+
+import { createCanvas } from '@napi-rs/canvas';
+
 import { getAppearance } from '../appearance';
 import { FRAME_HEIGHT, FRAME_WIDTH } from '../drawing/camera';
 import { drawFrame } from '../drawing/drawFrame';

@@ -1,3 +1,4 @@
+import type { AnimationGroup } from './types';
 import { lerp } from '../geometry/scalar';
 import { pinArm, pinFoot, pinHandToHip, swingArm, swingLeg } from '../posing/limbs';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../posing/standingPositions';
 import { createRep, getArc } from '../posing/timing';
 import { RIGHT_SIDE } from '../skeleton/pose';
-import type { AnimationGroup } from './types';
 
 export const barreAnimations = {
   plie: {

@@ -1,4 +1,5 @@
 import type { Motion } from '../animation';
+import type { AnimationGroup } from './types';
 import { clamp, lerp, sin } from '../geometry/scalar';
 import { add, lerpVector } from '../geometry/vector';
 import {
@@ -21,7 +22,6 @@ import {
   getArc,
 } from '../posing/timing';
 import type { ArmPose, LegPose, Pose, Side } from '../skeleton/pose';
-import type { AnimationGroup } from './types';
 
 function sweepArm(raise: number): ArmPose {
   return swingArm(lerp(13, 154, raise), 84, lerp(4, 28, raise), { roll: lerp(-50, 20, raise), grip: 0.05 });

@@ -1,3 +1,4 @@
+import type { AnimationGroup } from './types';
 import { clamp, cos, lerp, sin } from '../geometry/scalar';
 import { DOWN, FORWARD, UP } from '../geometry/vector';
 import { ALL_FOURS, getPlank, HIGH_PLANK_INCLINE, SUPINE } from '../posing/floorPositions';
@@ -14,7 +15,6 @@ import { STANDING } from '../posing/standingPositions';
 import { createAlternatingReps, createCycle, createHold, createRep, getArc } from '../posing/timing';
 import { LEG_REACH } from '../skeleton/dimensions';
 import { RIGHT_SIDE, type LegPose } from '../skeleton/pose';
-import type { AnimationGroup } from './types';
 
 const FORWARD_ELBOW_ARM = pinArm('head', [0, -6, 12], [1, -1, 0.15], { grip: 0.45 });
 

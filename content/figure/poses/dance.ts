@@ -1,3 +1,4 @@
+import type { AnimationGroup } from './types';
 import { clamp, cos, lerp } from '../geometry/scalar';
 import type { Vector } from '../geometry/vector';
 import {
@@ -13,7 +14,6 @@ import {
 import { BALL_X, createStance, getSideStep } from '../posing/standingPositions';
 import { createAlternatingReps, easeKeyframes, easePulse, getArc } from '../posing/timing';
 import { ANKLE_HEIGHT } from '../skeleton/dimensions';
-import type { AnimationGroup } from './types';
 
 export const danceAnimations = {
   'step-touch': {

@@ -1,10 +1,10 @@
+import type { AnimationGroup } from './types';
 import { cos, lerp, sin } from '../geometry/scalar';
 import { FORWARD } from '../geometry/vector';
 import { SUPINE } from '../posing/floorPositions';
 import { CLASPED_ARM, FIST, pinArm, swingArm } from '../posing/limbs';
 import { createStance, getHinge, getSideStep, getSquat, STANDING } from '../posing/standingPositions';
 import { createAlternatingReps, createCycle, createRep, easePulse, easeStep, getArc } from '../posing/timing';
-import type { AnimationGroup } from './types';
 
 export const equipmentAnimations = {
   'biceps-curl': {

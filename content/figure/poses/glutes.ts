@@ -1,9 +1,9 @@
+import type { AnimationGroup } from './types';
 import { cos, lerp, sin } from '../geometry/scalar';
 import { ALL_FOURS, getBridge, SIDE_LYING, SUPINE } from '../posing/floorPositions';
 import { swingLeg } from '../posing/limbs';
 import { createRep } from '../posing/timing';
 import { RIGHT_SIDE } from '../skeleton/pose';
-import type { AnimationGroup } from './types';
 
 export const glutesAnimations = {
   'glute-bridge': { durationSeconds: 3.04, cameraYaw: 8, secondaryYaw: 48, motion: createRep(getBridge) },

@@ -1,10 +1,10 @@
+import type { AnimationGroup } from './types';
 import { clamp, lerp } from '../geometry/scalar';
 import { DOWN } from '../geometry/vector';
 import { blendLimb, FIST, pinArm, pinFoot, swingLeg } from '../posing/limbs';
 import { BALL_X, STANDING } from '../posing/standingPositions';
 import { createAlternatingReps, createCycle, createRep, easePulse } from '../posing/timing';
 import { RIGHT_SIDE, type Pose, type Side } from '../skeleton/pose';
-import type { AnimationGroup } from './types';
 
 const GUARD_ARM = pinArm('chest', [19, 3, 11], [0.2, -1, 0.2], { grip: 1, roll: 20 });
 

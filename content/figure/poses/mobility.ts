@@ -1,3 +1,4 @@
+import type { AnimationGroup } from './types';
 import { cos, lerp, sin } from '../geometry/scalar';
 import {
   blendLimb,
@@ -18,7 +19,6 @@ import {
 } from '../posing/standingPositions';
 import { createAlternatingReps, createCycle, easePulse } from '../posing/timing';
 import { RIGHT_SIDE } from '../skeleton/pose';
-import type { AnimationGroup } from './types';
 
 /** Returns the radius fraction and the angle of a spiral that leaves the centre and returns to it. */
 function getSpiral(repTime: number): { radius: number; angle: number } {

@@ -1,10 +1,10 @@
+import { MOVE_ANIMATIONS } from '.';
 import { MASTER_CLASS_MOVE_IDS, MOVE_IDS, ONE_SIDED_MOVE_IDS } from '../../moves/moveIds';
 import { getFrameCount } from '../encoding/renderJobs';
 import { divideRange } from '../geometry/scalar';
 import { getDistance } from '../geometry/vector';
 import { getLandmarks } from '../skeleton/landmarks';
 import { solveSkeleton } from '../skeleton/solveSkeleton';
-import { MOVE_ANIMATIONS } from '.';
 
 const TOLERANCE_CM = 1;
 

@@ -1,4 +1,5 @@
 import type { Chair } from '../animation';
+import type { AnimationGroup } from './types';
 import { clamp, lerp } from '../geometry/scalar';
 import { CLASPED_ARM, pinArm, pinFoot, pinHandToHip, swingArm, swingLeg } from '../posing/limbs';
 import {
@@ -20,7 +21,6 @@ import {
 } from '../posing/timing';
 import { STANDING_HEIGHT } from '../skeleton/dimensions';
 import { RIGHT_SIDE } from '../skeleton/pose';
-import type { AnimationGroup } from './types';
 
 const SEAT: Chair = { x: -64, z: 0, yaw: 0 };
 

@@ -1,3 +1,4 @@
+import type { AnimationGroup } from './types';
 import { clamp, cos, lerp, sin } from '../geometry/scalar';
 import { add, DOWN, FORWARD, type Vector } from '../geometry/vector';
 import { CROSS_LEGGED, SUPINE } from '../posing/floorPositions';
@@ -6,7 +7,6 @@ import { CHAIR_IN_FRONT, holdChairInFront, STANDING } from '../posing/standingPo
 import { createAlternatingReps, createHold, createRep, easePulse } from '../posing/timing';
 import { STANDING_HEIGHT } from '../skeleton/dimensions';
 import { RIGHT_SIDE, type Side } from '../skeleton/pose';
-import type { AnimationGroup } from './types';
 
 export const stretchingAnimations = {
   'hamstring-stretch': {

@@ -1,4 +1,5 @@
 import { CHAIR_SEAT_HEIGHT } from '../animation';
+import type { AnimationGroup } from './types';
 import { cos, lerp, sin } from '../geometry/scalar';
 import { DOWN, FORWARD } from '../geometry/vector';
 import {
@@ -15,7 +16,6 @@ import { BALL_X, STANDING } from '../posing/standingPositions';
 import { createRep } from '../posing/timing';
 import { THIGH_LENGTH } from '../skeleton/dimensions';
 import { RIGHT_SIDE, type Side } from '../skeleton/pose';
-import type { AnimationGroup } from './types';
 
 const PUSH_WALL_X = 76;
 

@@ -1,3 +1,4 @@
+import type { AnimationGroup } from './types';
 import { cos, lerp, sin } from '../geometry/scalar';
 import { BACKWARD, DOWN, RIGHT, UP } from '../geometry/vector';
 import {
@@ -14,7 +15,6 @@ import { createCycle, createHold, createRep, easePulse } from '../posing/timing'
 import { ANKLE_TO_BALL, THIGH_LENGTH } from '../skeleton/dimensions';
 import { RIGHT_SIDE, type Pose, type Side } from '../skeleton/pose';
 import { solveChain } from '../skeleton/solveChain';
-import type { AnimationGroup } from './types';
 
 /** The right foot points along +z and the left foot is turned slightly in. */
 function createWideStance(halfWidth: number): Pose['legs'] {

@@ -1,9 +1,9 @@
+import { pinAnkle, pinArm, pinFoot, pinPalmToFloor, swingLeg, WRIST_HEIGHT } from './limbs';
 import { atan2, cos, lerp, sin } from '../geometry/scalar';
 import { DOWN, subtract, UP, type Vector } from '../geometry/vector';
 import { LEG_REACH, SHIN_LENGTH, SPINE_LENGTH } from '../skeleton/dimensions';
 import { RIGHT_SIDE, type PinnedLeg, type Pose } from '../skeleton/pose';
 import { solveChain } from '../skeleton/solveChain';
-import { pinAnkle, pinArm, pinFoot, pinPalmToFloor, swingLeg, WRIST_HEIGHT } from './limbs';
 
 export const KNEE_HEIGHT = 5.2;
 export const PLANK_TOES_X = -78;

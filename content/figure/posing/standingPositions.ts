@@ -1,10 +1,10 @@
 import type { Chair } from '../animation';
+import { pinFoot, pinHandToChair, RELAXED_ARM } from './limbs';
+import { easeStep, getArc } from './timing';
 import { lerp } from '../geometry/scalar';
 import { FORWARD } from '../geometry/vector';
 import { STANDING_HEIGHT } from '../skeleton/dimensions';
 import type { Pose } from '../skeleton/pose';
-import { pinFoot, pinHandToChair, RELAXED_ARM } from './limbs';
-import { easeStep, getArc } from './timing';
 
 /** The x of the ball of a foot whose ankle is under the hips. */
 export const BALL_X = 11;

@@ -1,6 +1,6 @@
+import type { Skeleton } from './solveSkeleton';
 import { toWorld } from '../geometry/transform';
 import type { Vector } from '../geometry/vector';
-import type { Skeleton } from './solveSkeleton';
 
 export interface Landmark {
   name: string;

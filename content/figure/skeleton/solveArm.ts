@@ -1,3 +1,6 @@
+import { FOREARM_LENGTH, UPPER_ARM_LENGTH } from './dimensions';
+import type { ArmAnchor, ArmPose, Blend, HandPose, PinnedArm, Side, SwungArm } from './pose';
+import { solveChain, type Chain } from './solveChain';
 import { clamp, cos, lerp, sin } from '../geometry/scalar';
 import { toWorld, toWorldDirection, type Transform } from '../geometry/transform';
 import {
@@ -14,9 +17,6 @@ import {
   subtract,
   type Vector,
 } from '../geometry/vector';
-import { FOREARM_LENGTH, UPPER_ARM_LENGTH } from './dimensions';
-import type { ArmAnchor, ArmPose, Blend, HandPose, PinnedArm, Side, SwungArm } from './pose';
-import { solveChain, type Chain } from './solveChain';
 
 export interface Arm extends Chain {
   side: Side;

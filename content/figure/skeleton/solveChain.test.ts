@@ -1,5 +1,5 @@
-import { FORWARD } from '../geometry/vector';
 import { solveChain } from './solveChain';
+import { FORWARD } from '../geometry/vector';
 
 test('the joint bends towards the pole when the target is in reach', () => {
   const { joint } = solveChain([0, 8, 0], [0, 0, 0], 5, 5, FORWARD);

@@ -1,9 +1,9 @@
-import { lerp } from '../geometry/scalar';
-import { rotateTransform, toWorld, translateTransform, type Transform } from '../geometry/transform';
-import { add, addScaled, cross, lerpVector, normalize, orthonormalize, UP } from '../geometry/vector';
 import { ANKLE_HEIGHT, ANKLE_TO_BALL, HIP_HALF_WIDTH, SHIN_LENGTH, THIGH_LENGTH } from './dimensions';
 import type { LegAngles, LegPose, PinnedLeg, Side } from './pose';
 import { solveChain, type Chain } from './solveChain';
+import { lerp } from '../geometry/scalar';
+import { rotateTransform, toWorld, translateTransform, type Transform } from '../geometry/transform';
+import { add, addScaled, cross, lerpVector, normalize, orthonormalize, UP } from '../geometry/vector';
 
 export interface Leg extends Chain {
   side: Side;

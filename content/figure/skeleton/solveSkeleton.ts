@@ -1,3 +1,7 @@
+import { HIP_HALF_WIDTH, LEG_REACH, SHOULDER_HALF_WIDTH, SPINE_LENGTH } from './dimensions';
+import { LEFT_SIDE, RIGHT_SIDE, SIDES, type Pose, type TrunkPose } from './pose';
+import { solveArm, type Arm } from './solveArm';
+import { solveLeg, type Leg } from './solveLeg';
 import { getClampedItem } from '../geometry/arrays';
 import { clamp } from '../geometry/scalar';
 import {
@@ -8,10 +12,6 @@ import {
   type Transform,
 } from '../geometry/transform';
 import { add, cross, getDirection, type Vector } from '../geometry/vector';
-import { HIP_HALF_WIDTH, LEG_REACH, SHOULDER_HALF_WIDTH, SPINE_LENGTH } from './dimensions';
-import { LEFT_SIDE, RIGHT_SIDE, SIDES, type Pose, type TrunkPose } from './pose';
-import { solveArm, type Arm } from './solveArm';
-import { solveLeg, type Leg } from './solveLeg';
 
 export interface Skeleton {
   /** `distance` is measured up the spine from the hip joints. */

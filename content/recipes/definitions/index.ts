@@ -10,9 +10,9 @@ import { SANDWICHES_AND_BOWLS } from './sandwichesAndBowls';
 import { SMOOTHIES } from './smoothies';
 import { SNACKS } from './snacks';
 import { SOUPS } from './soups';
+import type { RecipeDefinition } from './types';
 import { VEGAN_DINNERS } from './veganDinners';
 import { VEGETARIAN_DINNERS } from './vegetarianDinners';
-import type { RecipeDefinition } from './types';
 
 export const DEFINITIONS_BY_CATEGORY: Record<RecipeCategory, RecipeDefinition[]> = {
   breakfast: BREAKFASTS,

@@ -1,7 +1,7 @@
 import { INGREDIENTS } from '.';
 import { DEFINITIONS_BY_CATEGORY } from '../definitions';
-import { usdaFoods } from '../usda/foods';
 import { MEAT_AND_FISH } from './meatAndFish';
+import { usdaFoods } from '../usda/foods';
 
 const ingredients = Object.values(INGREDIENTS);
 

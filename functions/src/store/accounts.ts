@@ -1,8 +1,7 @@
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
-import { HttpsError } from 'firebase-functions/https';
-
 import { FORMAT_VERSION } from '@/domain/limits';
 import type { Account } from '@/domain/member/account';
+import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
 
 export function getAccountRef(userId: string) {
   return getFirestore().doc(`users/${userId}`);

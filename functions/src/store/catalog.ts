@@ -1,8 +1,7 @@
-import { getFirestore } from 'firebase-admin/firestore';
-import { HttpsError } from 'firebase-functions/https';
-
 import { createCatalogFromChunks, type Catalog } from '@/domain/catalog/catalog';
 import type { CatalogChunk, CatalogManifest } from '@/domain/catalog/published';
+import { getFirestore } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
 
 let cachedCatalog: Catalog | undefined;
 

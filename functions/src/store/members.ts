@@ -1,7 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
-
 import { listRequiredDates } from '@/domain/actions/requiredDates';
 import type { Action } from '@/domain/actions/schema';
 import type { DateKey } from '@/domain/dates';
@@ -14,6 +12,7 @@ import {
   type StoredSummary,
 } from '@/domain/member/storedFormat';
 import type { Member } from '@/domain/member/types';
+import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 export interface LoadedMember {
   /** Null before onboarding. */

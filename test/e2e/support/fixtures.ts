@@ -20,6 +20,7 @@ async function prepareContext(context, consoleErrors) {
 export const test = base.extend({
   timezoneId: TEST_ZONE,
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
   consoleErrors: async ({}, provide) => {
     const consoleErrors = [];
     await provide(consoleErrors);
