@@ -3,7 +3,7 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-/** The Metro config of the Expo project in `projectRoot`: the release entry here, or the dev entry in dev/. */
+/** The Metro config of the Expo project in `projectRoot`, which shares this directory's node_modules. */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];

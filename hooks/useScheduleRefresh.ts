@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { getLatestOpenedDate } from '@/domain/schedule/horizon';
+import { getDeviceMoment, getDeviceZone } from '@/lib/deviceClock';
 import { useDeviceStore } from '@/stores/device.store';
 
 import { useMember } from './useMember';
@@ -11,16 +12,17 @@ import { useMember } from './useMember';
  */
 export function useScheduleRefresh(): void {
   const { summary, profile, catalog, dispatch } = useMember();
-  const { today, zone, utcOffsetMinutes, isForeground } = useDeviceStore();
+  const { today, utcOffsetMinutes, isForeground } = useDeviceStore();
 
   const refreshSchedule = useEffectEvent(() => {
-    const isZoneChanged = profile.timezone !== zone || profile.utcOffsetMinutes !== utcOffsetMinutes;
+    const isZoneChanged =
+      profile.timezone !== getDeviceZone() || profile.utcOffsetMinutes !== utcOffsetMinutes;
     if (today > getLatestOpenedDate(summary) || isZoneChanged || summary.catalogVersion !== catalog.version) {
-      void dispatch({ type: 'openDay' });
+      void dispatch({ type: 'openDay' }, getDeviceMoment());
     }
   });
 
   useEffect(() => {
     if (isForeground) refreshSchedule();
-  }, [today, zone, utcOffsetMinutes, isForeground, catalog.version]);
+  }, [today, utcOffsetMinutes, isForeground, catalog.version]);
 }

@@ -2,12 +2,11 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
-import { getLocalDate, MINUTE_MS } from '@/domain/dates';
-import { getDeviceMoment } from '@/lib/deviceClock';
+import { MINUTE_MS } from '@/domain/dates';
+import { getDeviceDate, getUtcOffsetMinutes } from '@/lib/deviceClock';
 
 function readLocalTime() {
-  const moment = getDeviceMoment();
-  return { today: getLocalDate(moment), zone: moment.zone, utcOffsetMinutes: moment.utcOffsetMinutes };
+  return { today: getDeviceDate(), utcOffsetMinutes: getUtcOffsetMinutes() };
 }
 
 export const useDeviceStore = create(() => ({ ...readLocalTime(), isOnline: true, isForeground: true }));

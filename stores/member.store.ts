@@ -70,7 +70,8 @@ function getNextActionMoment(): Moment {
   const now = Date.now();
   const isTied = now <= lastActionAt && lastActionAt - now < SECOND_MS;
   lastActionAt = isTied ? lastActionAt + 1 : now;
-  return getDeviceMoment(lastActionAt);
+  // Her profile's zone follows the device, and reading it from there is free.
+  return getDeviceMoment(lastActionAt, useMemberStore.getState().member?.summary.profile.timezone);
 }
 
 /**

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { ActivitySection } from '@/components/activity/ActivitySection';
 import { ListGroup } from '@/components/ui/List';
@@ -13,39 +13,47 @@ interface DayPlanProps {
   day: Day;
   /** Shown under the workout, so that they never push its Start button out of view. */
   offers?: ReactNode;
+  footer?: ReactNode;
   /** Called after she has brought this day's missed workout to today. */
   onPickUp: () => void;
 }
 
-export function DayPlan({ day, offers, onPickUp }: DayPlanProps) {
+export function DayPlan({ day, offers, footer, onPickUp }: DayPlanProps) {
+  // The first draw has only the workout, and the rest follows in a render that a tap can interrupt.
+  const isBelowFoldDrawn = useDeferredValue(true, false);
   const listItems = (type: ItemType) => day.items.filter((item) => item.type === type);
 
   return (
     <>
       <DayWorkouts day={day} onPickUp={onPickUp} />
-      {offers}
-      <Section title={t('today.meals')}>
-        <ListGroup>
-          {listItems('meal').map((item) => (
-            <MealRow key={item.id} day={day} item={item} />
-          ))}
-        </ListGroup>
-      </Section>
-      <Section title={t('today.meditation')}>
-        <ListGroup>
-          {listItems('meditation').map((item) => (
-            <MeditationRow key={item.id} day={day} item={item} />
-          ))}
-        </ListGroup>
-      </Section>
-      <Section title={t('today.habits')}>
-        <ListGroup>
-          {listItems('habit').map((item) => (
-            <HabitRow key={item.id} day={day} item={item} />
-          ))}
-        </ListGroup>
-      </Section>
-      <ActivitySection day={day} />
+      {isBelowFoldDrawn && (
+        <>
+          {offers}
+          <Section title={t('today.meals')}>
+            <ListGroup>
+              {listItems('meal').map((item) => (
+                <MealRow key={item.id} day={day} item={item} />
+              ))}
+            </ListGroup>
+          </Section>
+          <Section title={t('today.meditation')}>
+            <ListGroup>
+              {listItems('meditation').map((item) => (
+                <MeditationRow key={item.id} day={day} item={item} />
+              ))}
+            </ListGroup>
+          </Section>
+          <Section title={t('today.habits')}>
+            <ListGroup>
+              {listItems('habit').map((item) => (
+                <HabitRow key={item.id} day={day} item={item} />
+              ))}
+            </ListGroup>
+          </Section>
+          <ActivitySection day={day} />
+          {footer}
+        </>
+      )}
     </>
   );
 }

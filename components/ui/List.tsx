@@ -35,6 +35,7 @@ interface ListRowProps {
   value?: string;
   /** A control beside the row's own touch target. It replaces the chevron. */
   trailing?: ReactNode;
+  hasChevron?: boolean;
   onPress?: () => void;
 }
 
@@ -46,9 +47,10 @@ export function ListRow({
   leading,
   value,
   trailing,
+  hasChevron = !trailing,
   onPress,
 }: ListRowProps) {
-  const classes = clsx('min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4', trailing ? 'pr-1' : 'pr-4');
+  const classes = clsx('min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4', hasChevron ? 'pr-4' : 'pr-1');
   const content = (
     <>
       {leading}
@@ -68,7 +70,7 @@ export function ListRow({
           {value}
         </Text>
       ) : null}
-      {onPress && !trailing && <Icon icon={ChevronRight} color="muted" size={18} />}
+      {onPress && hasChevron && <Icon icon={ChevronRight} color="muted" size={18} />}
     </>
   );
   return (

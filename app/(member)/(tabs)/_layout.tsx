@@ -9,7 +9,7 @@ const ICONS_BY_ROUTE = { index: Sun };
 export default function TabsLayout() {
   return (
     <Tabs
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
       tabBar={(props) => <TabBar {...props} iconsByRoute={ICONS_BY_ROUTE} />}
     >
       <Tabs.Screen name="index" options={{ title: t('common.tabs.today') }} />

@@ -70,12 +70,20 @@ export default function TodayScreen() {
         />
       </StatGrid>
       {isToday && <ResumeNotice day={day} />}
-      <DayPlan day={day} onPickUp={() => selectDate(today)} offers={isToday && <EffortOfferNotice />} />
-      {isToday && !isPausedOn(summary, today) && (
-        <Card>
-          <PauseRow />
-        </Card>
-      )}
+      <DayPlan
+        day={day}
+        footer={
+          isToday &&
+          !isPausedOn(summary, today) && (
+            <Card>
+              <PauseRow />
+            </Card>
+          )
+        }
+        onPickUp={() => selectDate(today)}
+        offers={isToday && <EffortOfferNotice />}
+      />
+
       {!profile.hasSeenSafetyAdvice && (
         <SafetyAdviceSheet
           onClose={() => dispatch({ type: 'updateProfile', changes: { hasSeenSafetyAdvice: true } })}
