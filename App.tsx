@@ -22,6 +22,9 @@ export function createApp(services: Services) {
   void SplashScreen.preventAutoHideAsync();
   const restoration = Promise.all([restorePreferences(), restoreSession()]);
 
+  // Re-rendering `ExpoRoot` rebuilds its route tree and loses a tap in progress, so it is created once.
+  const routes = <ExpoRoot context={routeContext} />;
+
   return function App() {
     const [isRestored, setIsRestored] = useState(false);
     const [hasFonts, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
@@ -37,6 +40,6 @@ export function createApp(services: Services) {
       if (isReady) SplashScreen.hide();
     }, [isReady]);
 
-    return isReady ? <ExpoRoot context={routeContext} /> : null;
+    return isReady ? routes : null;
   };
 }

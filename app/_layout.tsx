@@ -17,7 +17,8 @@ export default function RootLayout() {
     <AppFrame>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={isSignedIn}>
-          <Stack.Screen name="(member)" />
+          {/* Until her plan has loaded, the router would otherwise show the URL of an arbitrary child. */}
+          <Stack.Screen name="(member)" initialParams={{ screen: '(tabs)' }} />
         </Stack.Protected>
         <Stack.Protected guard={isSignedIn && !isOnboarded}>
           <Stack.Screen name="onboarding" />

@@ -3,7 +3,8 @@ import type { PlayerSession } from '@/domain/player/session';
 import { createUserStore } from './createUserStore';
 
 function hasSavableChange(session: PlayerSession | null, previous: PlayerSession | null): boolean {
-  if (!session || !previous || session.status !== 'playing' || session.logId !== previous.logId) return true;
+  if (!session || !previous || session.status !== previous.status || session.logId !== previous.logId)
+    return true;
   return Math.floor(session.positionMs / 1_000) !== Math.floor(previous.positionMs / 1_000);
 }
 

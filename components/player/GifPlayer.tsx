@@ -1,16 +1,14 @@
-import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
-import { useState } from 'react';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { NotFoundScreen } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Illustration } from '@/components/workouts/Illustration';
-import { MoveSheet } from '@/components/workouts/MoveSheet';
 import type { Workout } from '@/domain/catalog/schema';
 import { SECOND_MS } from '@/domain/dates';
 import { toEasierExercise } from '@/domain/player/easierOption';
@@ -24,12 +22,15 @@ import {
   type PlayerSession,
 } from '@/domain/player/session';
 import { getTimelineSeconds, type Segment } from '@/domain/player/timeline';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMember } from '@/hooks/useMember';
+import { useOfflineWorkout } from '@/hooks/useOfflineWorkout';
 import { usePlayerClock } from '@/hooks/usePlayerClock';
 import { useSessionControls } from '@/hooks/useWorkoutSession';
 import { t } from '@/locales';
 
 import { ExerciseControls } from './ExerciseControls';
+import { HowToButton } from './HowToButton';
 import { PlayerHeader } from './PlayerHeader';
 import { RestPanel } from './RestPanel';
 import { getCounterText, getCurrentCue } from './segmentText';
@@ -49,7 +50,8 @@ export function GifPlayer({ workout, session, timeline }: PlayerProps) {
   const { catalog } = useMember();
   const controls = useSessionControls();
   const maxPictureWidth = useWindowDimensions().height * PICTURE_WIDTH_PER_WINDOW_HEIGHT;
-  const [isHowToOpen, setIsHowToOpen] = useState(false);
+  const isOnline = useIsOnline();
+  const { isSaved } = useOfflineWorkout(workout.id);
 
   const isPlaying = session.status === 'playing';
   const segment = timeline[getSegmentIndex(session, timeline)];
@@ -64,10 +66,6 @@ export function GifPlayer({ workout, session, timeline }: PlayerProps) {
   const positionSeconds = session.positionMs / SECOND_MS;
   const move = catalog.moves.find(segment.exercise.moveId);
 
-  function openHowTo(): void {
-    controls.setStatus('paused');
-    setIsHowToOpen(true);
-  }
   const skipToNext = () => controls.update((current) => skipToNextExercise(current, timeline));
 
   return (
@@ -125,15 +123,9 @@ export function GifPlayer({ workout, session, timeline }: PlayerProps) {
           isSelected={isEasier}
           onPress={() => controls.update((current) => toggleEasierOption(current, segment.exercise.moveId))}
         />
-        <Button
-          variant="plain"
-          size="compact"
-          icon={CircleHelp}
-          label={t('workouts.howTo')}
-          onPress={openHowTo}
-        />
+        <HowToButton exercise={exercise} />
       </View>
-      {isHowToOpen && <MoveSheet exercise={exercise} onClose={() => setIsHowToOpen(false)} />}
+      {!isOnline && !isSaved && <Notice icon={CloudOff} accent="streak" message={t('player.gifsMissing')} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
-import { useEffect, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { goBack, Screen, ScreenHeader } from '@/components/ui/Screen';
 import type { Workout } from '@/domain/catalog/schema';
 import { getLoggedMinutes } from '@/domain/player/session';
 import { useSessionControls, useUnfinishedWorkout, useWorkoutSession } from '@/hooks/useWorkoutSession';
@@ -14,6 +15,7 @@ export function SessionGate({ workout }: { workout: Workout }) {
   const unfinished = useUnfinishedWorkout();
   const controls = useSessionControls();
   const hasOpenedRef = useRef(false);
+  const wasCoveredRef = useRef(false);
 
   const isResuming = unfinished?.workout.id === workout.id && unfinished.isResumable;
   const isBlocked =
@@ -26,8 +28,20 @@ export function SessionGate({ workout }: { workout: Workout }) {
     else void controls.start(workout);
   }, [isLoaded, isBlocked, isResuming, controls, workout]);
 
+  // A master class opened from this player can end its session, which leaves nothing to return to.
+  const isFocused = useIsFocused();
+  const leaveIfEnded = useEffectEvent(() => {
+    if (wasCoveredRef.current && !isResuming) goBack();
+  });
+  useEffect(() => {
+    if (isFocused) leaveIfEnded();
+    else wasCoveredRef.current = true;
+  }, [isFocused]);
+
   if (session && isResuming) return <WorkoutPlayer workout={workout} session={session} />;
   return (
-    <Screen header={<ScreenHeader />}>{isBlocked && <UnfinishedWorkoutNotice {...unfinished} />}</Screen>
+    <Screen header={<ScreenHeader />}>
+      {isBlocked ? <UnfinishedWorkoutNotice {...unfinished} /> : null}
+    </Screen>
   );
 }

@@ -15,12 +15,14 @@ import { useSessionControls } from '@/hooks/useWorkoutSession';
 import { t } from '@/locales';
 
 import { GifPlayer } from './GifPlayer';
+import { VideoPlayer } from './VideoPlayer';
 
 /** What both players share: the screen kept on, the question before leaving, and the log and summary. */
 export function WorkoutPlayer({ workout, session }: { workout: Workout; session: PlayerSession }) {
   const { catalog } = useMember();
   const controls = useSessionControls();
   const timeline = useMemo(() => buildTimeline(listExercises(catalog, workout.id)), [catalog, workout.id]);
+  const Player = session.format === 'video' ? VideoPlayer : GifPlayer;
   const isFinished = session.status === 'finished';
   const guard = useLeaveGuard(!isFinished, () => controls.setStatus('paused'));
   const trainedMinutes = getTrainedMinutes(session, workout);
@@ -55,7 +57,7 @@ export function WorkoutPlayer({ workout, session }: { workout: Workout; session:
 
   return (
     <>
-      <GifPlayer workout={workout} session={session} timeline={timeline} />
+      <Player workout={workout} session={session} timeline={timeline} />
       {guard.isConfirming && (
         <Sheet title={t('player.exitTitle')} onClose={guard.cancel}>
           <Button label={t('player.keepGoing')} onPress={handleKeepGoing} />

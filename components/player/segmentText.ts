@@ -21,5 +21,7 @@ export function getCurrentCue(
   move: Move | undefined,
 ): string | undefined {
   const elapsedSeconds = segment.durationSeconds - getRemainingSeconds(session, segment);
-  return move?.cues[Math.floor(elapsedSeconds / SECONDS_PER_CUE) % move.cues.length];
+  return (
+    segment.exercise.caption ?? move?.cues[Math.floor(elapsedSeconds / SECONDS_PER_CUE) % move.cues.length]
+  );
 }

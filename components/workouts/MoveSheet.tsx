@@ -1,6 +1,9 @@
+import { router } from 'expo-router';
 import Feather from 'lucide-react-native/icons/feather';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
@@ -16,8 +19,27 @@ export function MoveSheet({ exercise, onClose }: { exercise: Exercise; onClose: 
   const move = useMember().catalog.moves.find(exercise.moveId);
   if (!move) return null;
 
+  function openMasterClass(): void {
+    onClose();
+    router.push(`/workouts/${move?.masterClassId}`);
+  }
+  const hasOtherClass = move.masterClassId !== undefined && move.masterClassId !== exercise.workoutId;
+
   return (
-    <Sheet title={move.name} onClose={onClose}>
+    <Sheet
+      title={move.name}
+      onClose={onClose}
+      footer={
+        hasOtherClass && (
+          <Button
+            variant="tinted"
+            icon={GraduationCap}
+            label={t('library.watchMasterClass')}
+            onPress={openMasterClass}
+          />
+        )
+      }
+    >
       <Card>
         <Illustration mediaId={exercise.gifId} label={move.name} />
       </Card>

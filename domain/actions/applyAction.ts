@@ -7,6 +7,7 @@ import { extendSchedule } from '../schedule/dayPlan';
 import { getEnrollmentState } from '../schedule/enrollment';
 import { getLatestOpenedDate } from '../schedule/horizon';
 import { markBadgesAnnounced } from './handlers/badges';
+import { setFavourite } from './handlers/favourites';
 import { adoptHabit, dropHabit } from './handlers/habits';
 import {
   correctLogMinutes,
@@ -48,6 +49,7 @@ const HANDLERS: { [Type in ActionType]: ActionHandler<Type> } = {
   answerEffortOffer,
   adoptHabit,
   dropHabit,
+  setFavourite,
   markBadgesAnnounced,
 };
 

@@ -82,6 +82,11 @@ export const actionSchema = z.discriminatedUnion('type', [
 
   defineAction('adoptHabit', { habitId: idSchema, customTitle: titleSchema.optional() }),
   defineAction('dropHabit', { habitId: idSchema }),
+  defineAction('setFavourite', {
+    kind: z.enum(['workout', 'recipe']),
+    contentId: idSchema,
+    isFavourite: z.boolean(),
+  }),
   defineAction('markBadgesAnnounced', { badgeIds: idSchema.array().max(100) }),
 ]);
 

@@ -163,6 +163,7 @@ export interface Summary {
   skippedDates: DateKey[];
   habits: MemberHabit[];
   badges: EarnedBadge[];
+  favourites: { id: string; stamp: Stamp; isOn: boolean }[];
   /** When she last answered an offer of an easier or harder week. */
   effortAnsweredAt: number;
   scheduledThrough: DateKey;

@@ -104,7 +104,16 @@ it('logs the minutes trained when she ends early', () => {
 });
 
 it('counts video playback as time trained, and a seek as none', () => {
-  const session = [1_000, 2_000, 200_000, 201_000, 5_000].reduce(advanceToVideoPosition, playFor(0));
+  const readings = [
+    [2_000, 2_000],
+    [200_000, 2_000],
+    [201_000, 3_000],
+    [5_000, 4_000],
+  ];
+  const session = readings.reduce(
+    (current, [positionMs, now]) => advanceToVideoPosition(current, positionMs, now),
+    playFor(0),
+  );
   expect(session).toMatchObject({ positionMs: 5_000, trainedMs: 3_000 });
 });
 

@@ -1,6 +1,7 @@
 import type { Workout } from '../catalog/schema';
 import { HOUR_MS, getLocalDate, MINUTE_MS, SECOND_MS, type Moment } from '../dates';
 import { getTimelineSeconds, type Segment } from './timeline';
+import { toggleValue } from '../collections';
 
 export const REST_EXTENSION_SECONDS = 15;
 
@@ -98,11 +99,14 @@ export function advanceToTime(session: PlayerSession, timeline: Segment[], now: 
   return addElapsedTime({ ...updated, trainedMs: session.trainedMs + elapsedMs }, timeline, elapsedMs);
 }
 
-/** Follows the video's own clock. A seek moves the position and adds no time trained. */
-export function advanceToVideoPosition(session: PlayerSession, positionMs: number): PlayerSession {
-  const playedMs = positionMs - session.positionMs;
-  const isPlayback = session.status === 'playing' && playedMs > 0 && playedMs <= AWAY_THRESHOLD_MS;
-  return { ...session, positionMs, trainedMs: session.trainedMs + (isPlayback ? playedMs : 0) };
+/** Follows the video's own clock. Time trained cannot outrun the wall clock, so a seek adds none. */
+export function advanceToVideoPosition(
+  session: PlayerSession,
+  positionMs: number,
+  now: number,
+): PlayerSession {
+  const playedMs = Math.max(0, Math.min(positionMs - session.positionMs, now - session.updatedAt));
+  return { ...session, positionMs, trainedMs: session.trainedMs + playedMs, updatedAt: now };
 }
 
 export function setStatus(
@@ -134,13 +138,7 @@ export function skipToPreviousExercise(session: PlayerSession, timeline: Segment
 }
 
 export function toggleEasierOption(session: PlayerSession, moveId: string): PlayerSession {
-  const { easierMoveIds } = session;
-  return {
-    ...session,
-    easierMoveIds: easierMoveIds.includes(moveId)
-      ? easierMoveIds.filter((id) => id !== moveId)
-      : [...easierMoveIds, moveId],
-  };
+  return { ...session, easierMoveIds: toggleValue(session.easierMoveIds, moveId) };
 }
 
 export function getTrainedMinutes(session: PlayerSession, workout: Workout): number {

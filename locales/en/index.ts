@@ -1,6 +1,7 @@
 export { activity } from './activity';
 export { auth } from './auth';
 export { common } from './common';
+export { library } from './library';
 export { meditation } from './meditation';
 export { nutrition } from './nutrition';
 export { onboarding } from './onboarding';

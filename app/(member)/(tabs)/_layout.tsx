@@ -1,10 +1,11 @@
 import { Tabs } from 'expo-router';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Sun from 'lucide-react-native/icons/sun';
 
 import { TabBar } from '@/components/ui/TabBar';
 import { t } from '@/locales';
 
-const ICONS_BY_ROUTE = { index: Sun };
+const ICONS_BY_ROUTE = { index: Sun, workouts: Dumbbell };
 
 export default function TabsLayout() {
   return (
@@ -13,6 +14,7 @@ export default function TabsLayout() {
       tabBar={(props) => <TabBar {...props} iconsByRoute={ICONS_BY_ROUTE} />}
     >
       <Tabs.Screen name="index" options={{ title: t('common.tabs.today') }} />
+      <Tabs.Screen name="workouts" options={{ title: t('common.tabs.workouts') }} />
     </Tabs>
   );
 }

@@ -38,6 +38,7 @@ export function createMember(action: ActionOf<'completeOnboarding'>, context: Ac
       skippedDates: [],
       habits,
       badges: [],
+      favourites: [],
       effortAnsweredAt: 0,
       scheduledThrough: addDays(today, -1),
       catalogVersion: catalog.version,

@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { View } from 'react-native';
 
+import { FavouriteButton } from '@/components/library/FavouriteButton';
 import { Card } from '@/components/ui/Card';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
@@ -10,6 +11,7 @@ import { NotFoundScreen } from '@/components/ui/States';
 import { Tag } from '@/components/ui/Tag';
 import { ExerciseList } from '@/components/workouts/ExerciseList';
 import { Illustration } from '@/components/workouts/Illustration';
+import { OfflineControl } from '@/components/workouts/OfflineControl';
 import { SafetyWarning } from '@/components/workouts/SafetyWarning';
 import { StartButton } from '@/components/workouts/StartButton';
 import { describeEquipment } from '@/components/workouts/workoutText';
@@ -25,7 +27,10 @@ export default function WorkoutDetailScreen() {
   if (!workout) return <NotFoundScreen />;
 
   return (
-    <Screen header={<ScreenHeader />} footer={<StartButton workout={workout} />}>
+    <Screen
+      header={<ScreenHeader actions={<FavouriteButton kind="workout" contentId={workout.id} />} />}
+      footer={<StartButton workout={workout} />}
+    >
       <Card>
         <Illustration mediaId={workout.posterId} />
       </Card>
@@ -42,6 +47,7 @@ export default function WorkoutDetailScreen() {
         <Tag label={t(`terms.format.${workout.format}`)} />
         {workout.pregnancySafe && <Tag accent="done" label={t('workouts.pregnancySafe')} />}
       </View>
+      <OfflineControl workout={workout} />
       <ExerciseList exercises={listExercises(catalog, workout.id)} />
     </Screen>
   );

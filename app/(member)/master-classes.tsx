@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+
+import { Card } from '@/components/ui/Card';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { WorkoutRow } from '@/components/workouts/WorkoutRow';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+export default function MasterClassesScreen() {
+  const { catalog } = useMember();
+  return (
+    <Screen header={<ScreenHeader title={t('library.masterClasses')} />}>
+      <Text color="muted">{t('library.masterClassesIntro')}</Text>
+      {catalog.moves.list().map(({ id, name, masterClassId }) => {
+        const masterClass = masterClassId ? catalog.workouts.find(masterClassId) : undefined;
+        return (
+          masterClass && (
+            <Section key={id} title={name}>
+              <Card>
+                <WorkoutRow
+                  workout={masterClass}
+                  onPress={() => router.push(`/workouts/${masterClass.id}`)}
+                />
+              </Card>
+            </Section>
+          )
+        );
+      })}
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { t } from '@/locales';
+
+/** `onClear` is undefined while nothing narrows the list. */
+export function ResultCount({ text, onClear }: { text: string; onClear?: () => void }) {
+  return (
+    <View className="min-h-11 flex-row items-center justify-between">
+      <Text role="status" aria-live="polite" variant="label" color="muted">
+        {text}
+      </Text>
+      {onClear && (
+        <Button
+          variant="plain"
+          size="compact"
+          className="-mr-3"
+          label={t('library.clearAll')}
+          onPress={onClear}
+        />
+      )}
+    </View>
+  );
+}

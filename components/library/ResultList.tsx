@@ -1,0 +1,55 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, type ReactNode } from 'react';
+import { FlatList, View, type ListRenderItem } from 'react-native';
+
+import { useContentPadding } from '@/components/ui/Screen';
+import { EmptyState } from '@/components/ui/States';
+import { GUTTER } from '@/constants/layout';
+import { t } from '@/locales';
+
+/** The horizontal margin that each item and the header add for themselves. */
+const ITEM_MARGIN = 6;
+
+// Items hold no state, so keying them by index lets each keystroke reuse the mounted cells.
+const getIndexKey = (_item: unknown, index: number) => String(index);
+
+interface ResultListProps<Item> {
+  items: Item[];
+  columnCount?: number;
+  renderItem: ListRenderItem<Item>;
+  header: ReactNode;
+  emptyMessage: string;
+}
+
+/** A virtualised list of library results that fills a tab. */
+export function ResultList<Item>({
+  items,
+  columnCount = 1,
+  renderItem,
+  header,
+  emptyMessage,
+}: ResultListProps<Item>) {
+  const contentPadding = useContentPadding(true);
+  const renderCell = useCallback<ListRenderItem<Item>>(
+    (info) => <View style={{ width: `${100 / columnCount}%` }}>{renderItem(info)}</View>,
+    [columnCount, renderItem],
+  );
+  return (
+    <FlatList
+      key={columnCount}
+      data={items}
+      numColumns={columnCount}
+      renderItem={renderCell}
+      keyExtractor={getIndexKey}
+      initialNumToRender={6 / columnCount}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ ...contentPadding, paddingHorizontal: GUTTER - ITEM_MARGIN }}
+      ListHeaderComponent={<View className="mx-1.5 gap-3">{header}</View>}
+      ListEmptyComponent={
+        <EmptyState icon={SearchX} title={t('library.nothingFound')} message={emptyMessage} />
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { clsx } from 'clsx';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { CARD_CLASSES } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { Illustration } from '@/components/workouts/Illustration';
+import { SafetyWarning } from '@/components/workouts/SafetyWarning';
+import type { Workout } from '@/domain/catalog/schema';
+import { t } from '@/locales';
+import { formatMinutes, joinDetails } from '@/locales/format';
+
+export const WorkoutTile = memo(function WorkoutTile({ workout }: { workout: Workout }) {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.push(`/workouts/${workout.id}`)}
+      className={clsx(CARD_CLASSES, 'mx-1.5 mb-3 grow active:opacity-70')}
+    >
+      <Illustration mediaId={workout.posterId} />
+      <View className="gap-0.5 p-3">
+        <Text variant="label">{workout.title}</Text>
+        <Text variant="caption" color="muted">
+          {joinDetails(formatMinutes(workout.minutes), t(`terms.style.${workout.style}`))}
+        </Text>
+        <Text variant="caption" color="muted">
+          {joinDetails(t(`terms.level.${workout.level}`), t(`terms.format.${workout.format}`))}
+        </Text>
+        <SafetyWarning isCompact workout={workout} />
+      </View>
+    </Pressable>
+  );
+});

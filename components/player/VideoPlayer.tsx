@@ -1,0 +1,38 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState } from 'react';
+
+import { Notice } from '@/components/ui/Notice';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useOfflineWorkout } from '@/hooks/useOfflineWorkout';
+import { useSessionControls } from '@/hooks/useWorkoutSession';
+import { t } from '@/locales';
+
+import type { PlayerProps } from './GifPlayer';
+import { VideoScreen } from './VideoScreen';
+
+/** Plays the video, and offers a retry or the cached GIFs when it cannot. */
+export function VideoPlayer(props: PlayerProps) {
+  const controls = useSessionControls();
+  const isOnline = useIsOnline();
+  const { isSaved } = useOfflineWorkout(props.workout.id);
+  const [attempt, setAttempt] = useState(0);
+
+  function switchToGifs(): void {
+    controls.update((session) => ({ ...session, format: 'gif' }));
+    controls.setStatus('playing');
+  }
+
+  const unavailableNotice = (
+    <Notice
+      isAlert
+      icon={CloudOff}
+      accent="streak"
+      message={t(isOnline ? 'player.videoFailed' : 'player.videoOffline')}
+      actions={[
+        ...(isSaved ? [{ label: t('player.playAsGifs'), onPress: switchToGifs }] : []),
+        { label: t('common.retry'), onPress: () => setAttempt(attempt + 1) },
+      ]}
+    />
+  );
+  return <VideoScreen key={attempt} {...props} unavailableNotice={unavailableNotice} />;
+}

@@ -1,0 +1,37 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+
+import { t } from '@/locales';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { TextField } from './TextField';
+
+export function SearchField({
+  label,
+  value,
+  onChange,
+}: {
+  label: string;
+  value: string;
+  onChange: (query: string) => void;
+}) {
+  return (
+    <TextField
+      isLabelHidden
+      label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChange}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      leading={<Icon icon={Search} color="muted" />}
+      trailing={
+        value ? (
+          <IconButton icon={X} color="muted" label={t('library.clearSearch')} onPress={() => onChange('')} />
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { findById } from '../collections';
+import type { Summary } from '../member/types';
+
+export type FavouriteKind = 'workout' | 'recipe';
+
+export function getFavouriteId(kind: FavouriteKind, contentId: string): string {
+  return `${kind}:${contentId}`;
+}
+
+export function isFavourite(
+  favourites: Summary['favourites'],
+  kind: FavouriteKind,
+  contentId: string,
+): boolean {
+  return findById(favourites, getFavouriteId(kind, contentId))?.isOn ?? false;
+}

@@ -1,0 +1,78 @@
+import { createMember } from '@/test/support/members';
+
+import { expectPointsToday, getButton, getText, signIn } from './support/app';
+import { expect, test } from './support/fixtures';
+import { goOffline } from './support/network';
+
+async function openWorkout(page) {
+  await signIn(page, await createMember());
+  await page.goto('/workouts/five-minute-wake-up');
+}
+
+async function startWorkout(page) {
+  await getButton(page, 'Start workout').click();
+  await expect(getText(page, /Move 1 of/)).toBeVisible();
+}
+
+/** Advances the clock in steps that are short enough to count as time in the player. */
+async function trainFor(page, seconds) {
+  await getButton(page, 'Pause').click();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  await getButton(page, 'Play').click();
+  for (let elapsed = 0; elapsed < seconds; elapsed += 3) await page.clock.fastForward(3_000);
+  await page.clock.resume();
+}
+
+test('a saved GIF workout plays to its end offline, untouched', async ({ page }) => {
+  await openWorkout(page);
+  await getButton(page, 'Save for offline').click();
+  await expect(getText(page, 'Ready offline')).toBeVisible();
+  await goOffline(page);
+  await page.reload();
+  await startWorkout(page);
+  await expect(page.getByRole('img', { name: /./ })).toHaveJSProperty('naturalWidth', 480);
+
+  await trainFor(page, 333);
+  await expect(page.getByRole('heading', { name: 'Well done' })).toBeVisible();
+  await expect(getText(page, /You skipped/)).toBeHidden();
+  await getButton(page, 'Done').click();
+  await expectPointsToday(page, 5);
+});
+
+test('after a restart, Today offers to resume at the same move', async ({ page }) => {
+  await openWorkout(page);
+  await startWorkout(page);
+  await getButton(page, 'Pause').click();
+  while (await getText(page, /Move [12] of/).isVisible()) await getButton(page, 'Next move').click();
+  await page.goto('/');
+  await getButton(page, 'Resume workout').click();
+
+  await expect(getText(page, /Move 3 of/)).toBeVisible();
+});
+
+test('going back asks first, and offers the minutes that she trained', async ({ page }) => {
+  await openWorkout(page);
+  await startWorkout(page);
+  await trainFor(page, 105);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'End and save 2 min').click();
+  await getButton(page, 'Done').click();
+
+  await expectPointsToday(page, 2);
+});
+
+test('a workout waits for her while the phone is locked', async ({ page }) => {
+  await openWorkout(page);
+  await startWorkout(page);
+  await page.clock.fastForward('30:00');
+
+  await expect(getButton(page, 'Play')).toBeVisible();
+  await expect(getText(page, /Move 1 of/)).toBeVisible();
+});
+
+test('the GIFs of today’s workout are cached without her asking', async ({ page }) => {
+  await signIn(page, await createMember());
+  await getButton(page, /^View /).click();
+
+  await expect(getText(page, /^Ready offline/)).toBeVisible();
+});
