@@ -16,11 +16,11 @@ export default function RootLayout() {
   return (
     <AppFrame>
       <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={isSignedIn}>
-          {/* Until her plan has loaded, the router would otherwise show the URL of an arbitrary child. */}
-          <Stack.Screen name="(member)" initialParams={{ screen: '(tabs)' }} />
+        <Stack.Protected guard={isSignedIn && isOnboarded}>
+          <Stack.Screen name="(member)" />
         </Stack.Protected>
         <Stack.Protected guard={isSignedIn && !isOnboarded}>
+          <Stack.Screen name="start" />
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>

@@ -40,7 +40,7 @@ export default function OnboardingScreen() {
 
   function handleDefer(): void {
     updateDraft({ isDeferred: true });
-    router.replace('/');
+    router.replace('/start');
   }
 
   const handleBack = () => (stepIndex > 0 ? updateDraft({ stepIndex: stepIndex - 1 }) : handleDefer());

@@ -14,7 +14,9 @@ export const MINUTES_PER_DAY_OPTIONS = [MIN_MINUTES_PER_DAY, 15, 20, 30, 45, 60,
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_LOG_MINUTES = 720;
 export const MAX_ACTIVE_HABITS = 8;
+export const MAX_PLAN_TEXT_LENGTH = 120;
 
 // These bound the size of a member's documents, far above real use.
 export const MAX_FACTS_PER_DAY = 400;
 export const MAX_TOGGLE_EVENTS = 2_000;
+export const MAX_STORED_HABITS = 200;

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { MAX_TITLE_LENGTH } from './limits';
 import { countCharacters, normalizeLine } from './text';
 
 // A schema's custom messages are keys of the `validation` translations, so that a form and the server
@@ -16,3 +17,5 @@ export function createLineSchema(minLength: number, maxLength: number, messageKe
     .transform(normalizeLine)
     .refine((text) => countCharacters(text) >= minLength && countCharacters(text) <= maxLength, messageKey);
 }
+
+export const titleSchema = createLineSchema(1, MAX_TITLE_LENGTH, 'titleLength');

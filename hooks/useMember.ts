@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 
 import type { Catalog } from '@/domain/catalog/catalog';
 import type { DateKey } from '@/domain/dates';
+import type { EditableProfile } from '@/domain/member/profile';
 import type { Member } from '@/domain/member/types';
 import type { dispatchAction } from '@/stores/member.store';
 
@@ -18,5 +19,8 @@ export const MemberContext = createContext<MemberContextValue | null>(null);
 export function useMember() {
   const value = use(MemberContext);
   if (!value) throw new Error('useMember was called outside MemberContext');
-  return { ...value, summary: value.member.summary, profile: value.member.summary.profile };
+  const { summary } = value.member;
+  const updateProfile = (changes: Partial<EditableProfile>) =>
+    value.dispatch({ type: 'updateProfile', changes });
+  return { ...value, summary, profile: summary.profile, updateProfile };
 }

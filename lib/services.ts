@@ -1,9 +1,13 @@
+import type { PushService } from '@/types/push';
+
 import type { Backend } from './firebase/backend';
 
 /** What an entry point hands to the root component. */
 export interface Services {
   /** Imports and starts Firebase. Today is drawn before this is called. */
   loadBackend(): Promise<Backend>;
+  // Where one of these is absent, so are its controls.
+  push?: PushService;
 }
 
 let services: Services | undefined;

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -16,6 +17,10 @@ const DATE_PATTERNS = {
 /** `date` is `YYYY-MM-DD`. */
 export function formatDate(date: string, pattern: keyof typeof DATE_PATTERNS): string {
   return format(parseISO(date), DATE_PATTERNS[pattern]);
+}
+
+export function formatInstant(at: number, pattern: keyof typeof DATE_PATTERNS): string {
+  return format(at, DATE_PATTERNS[pattern]);
 }
 
 export function formatRelativeDate(date: string, today: string): string {
@@ -46,4 +51,15 @@ const FRACTION_GLYPHS: Record<string, string> = { '0.25': '¼', '0.50': '½', '0
 export function formatQuantity(quantity: number): string {
   const glyph = FRACTION_GLYPHS[(quantity % 1).toFixed(2)];
   return glyph ? `${Math.floor(quantity) || ''}${glyph}` : String(quantity);
+}
+
+export function formatChange(change: number): string {
+  return change > 0 ? `+${change}` : String(change).replace('-', '−');
+}
+
+export function formatWeekRange(weekStart: string): string {
+  return t('review.range', {
+    from: formatDate(weekStart, 'short'),
+    to: format(addDays(parseISO(weekStart), 6), DATE_PATTERNS.withYear),
+  });
 }

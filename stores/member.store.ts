@@ -35,7 +35,7 @@ useDeviceStore.subscribe((device, previous) => {
 
 /** False for bookkeeping that the app sends by itself, which she is never told about. */
 function isUserAction({ type }: ActionPayload): boolean {
-  return type !== 'openDay' && type !== 'markBadgesAnnounced';
+  return type !== 'openDay' && type !== 'markBadgesAnnounced' && type !== 'markReview';
 }
 
 export function countUnsentActions(view: ReplicaView): number {

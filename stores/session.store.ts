@@ -10,6 +10,8 @@ import type { SessionUser } from '@/types/session';
 
 import { restoreCatalog, watchCatalog } from './catalog.store';
 import { closeMember, connectMember, openMember } from './member.store';
+import { replaceReminders } from './reminders.store';
+import { useToastStore } from './toast.store';
 
 const SESSION_KEY = 'session';
 
@@ -31,6 +33,8 @@ async function endSession({ keepsOutbox }: { keepsOutbox: boolean }): Promise<vo
   unsubscribers = [];
   useSessionStore.setState({ user: null, isConnected: false });
   closeMember();
+  replaceReminders([]);
+  useToastStore.setState({ queue: [] });
   const userKeys = await listKeys(getUserKey(user.id, ''));
   await removeRecords([
     SESSION_KEY,

@@ -1,5 +1,5 @@
 export interface ToastMessage {
-  kind: 'success' | 'error' | 'badge';
+  kind: 'success' | 'error' | 'badge' | 'reminder';
   title: string;
   body?: string;
   artworkSvg?: string;

@@ -1,10 +1,8 @@
 import { Stack } from 'expo-router';
 import { useMemo } from 'react';
 
-import { OnboardingPrompt } from '@/components/onboarding/OnboardingPrompt';
 import { MemberEffects } from '@/components/shell/MemberEffects';
-import { START_UP_DELAY_MS } from '@/constants/timing';
-import { useHasLasted } from '@/hooks/useHasLasted';
+
 import { MemberContext } from '@/hooks/useMember';
 import { useCatalogStore } from '@/stores/catalog.store';
 import { useDeviceStore } from '@/stores/device.store';
@@ -24,12 +22,10 @@ export default function MemberLayout() {
     [member, catalog, today],
   );
 
-  const isStartUpOver = useHasLasted(true, START_UP_DELAY_MS);
-
-  if (!context) return <OnboardingPrompt />;
+  if (!context) return null;
   return (
     <MemberContext value={context}>
-      {isStartUpOver && <MemberEffects />}
+      <MemberEffects />
       {navigator}
     </MemberContext>
   );

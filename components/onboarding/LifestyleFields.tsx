@@ -6,27 +6,25 @@ import {
   PregnancyFields,
   type ProfileFieldsProps,
 } from '@/components/profile/ProfileFields';
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { TimeField } from '@/components/ui/TimeField';
+import { ListGroup } from '@/components/ui/List';
+import { TimeRow } from '@/components/ui/TimeRow';
+import { useReminderPermission } from '@/hooks/useReminders';
 import { t } from '@/locales';
 
 export function LifestyleFields(props: ProfileFieldsProps) {
-  const label = t('onboarding.reminderTime');
+  const { isAvailable } = useReminderPermission();
   return (
     <View className="gap-6">
       <DietFields {...props} />
       <PregnancyFields {...props} />
       <ListGroup>
-        <ListRow
-          title={label}
-          trailing={
-            <TimeField
-              label={label}
-              value={props.answers.reminderTime}
-              onChange={(reminderTime) => props.onChange({ reminderTime })}
-            />
-          }
-        />
+        {isAvailable && (
+          <TimeRow
+            label={t('onboarding.reminderTime')}
+            value={props.answers.reminderTime}
+            onChange={(reminderTime) => props.onChange({ reminderTime })}
+          />
+        )}
         <LeaderboardSwitch {...props} />
       </ListGroup>
     </View>

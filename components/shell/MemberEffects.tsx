@@ -1,11 +1,20 @@
 import { useBadgeAnnouncements } from '@/hooks/useBadgeAnnouncements';
 import { useMediaPrefetch } from '@/hooks/useMediaPrefetch';
+import { useReminders } from '@/hooks/useReminders';
 import { useScheduleRefresh } from '@/hooks/useScheduleRefresh';
+import { START_UP_DELAY_MS } from '@/constants/timing';
+import { useHasLasted } from '@/hooks/useHasLasted';
+
+function DeferredEffects() {
+  useScheduleRefresh();
+
+  useMediaPrefetch();
+  useReminders();
+  return null;
+}
 
 /** The background work that runs for as long as a member has the app open. */
 export function MemberEffects() {
-  useScheduleRefresh();
   useBadgeAnnouncements();
-  useMediaPrefetch();
-  return null;
+  return useHasLasted(true, START_UP_DELAY_MS) && <DeferredEffects />;
 }

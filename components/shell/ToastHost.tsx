@@ -1,4 +1,5 @@
 import * as Haptics from 'expo-haptics';
+import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
@@ -9,10 +10,18 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { IconSquare } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useCurrentToast } from '@/hooks/useToasts';
 import type { ToastMessage } from '@/types/toast';
 
-const VISIBLE_MS: Record<ToastMessage['kind'], number> = { success: 2_500, error: 6_000, badge: 4_500 };
+const LOOKS = {
+  success: { icon: CircleCheck, accent: 'done', visibleMs: 2_500 },
+  error: { icon: CircleAlert, accent: 'primary', visibleMs: 6_000 },
+  badge: { icon: CircleCheck, accent: 'done', visibleMs: 4_500 },
+  reminder: { icon: Bell, accent: 'calm', visibleMs: 10_000 },
+} as const;
+
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function ToastCard({ kind, title, body, artworkSvg, onPress }: ToastMessage) {
   const handlePress = () => {
@@ -29,10 +38,7 @@ function ToastCard({ kind, title, body, artworkSvg, onPress }: ToastMessage) {
         {artworkSvg ? (
           <SvgXml xml={artworkSvg} width={56} height={56} />
         ) : (
-          <IconSquare
-            icon={kind === 'error' ? CircleAlert : CircleCheck}
-            accent={kind === 'error' ? 'primary' : 'done'}
-          />
+          <IconSquare icon={LOOKS[kind].icon} accent={LOOKS[kind].accent} />
         )}
         <View className="flex-1">
           <Text variant="strong">{title}</Text>
@@ -55,19 +61,26 @@ const TOAST_CONFIG: ToastConfig = {
 /** Shows the queued toasts one after another. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const { message, removeCurrentToast } = useCurrentToast();
 
   useEffect(() => {
-    if (!message) return;
+    if (!message) return Toast.hide();
     Toast.show({
       type: 'card',
       props: message,
-      visibilityTime: VISIBLE_MS[message.kind],
+      visibilityTime: LOOKS[message.kind].visibleMs,
       onHide: removeCurrentToast,
     });
     AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.body ?? ''}`);
     if (message.kind === 'badge') void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
   }, [message, removeCurrentToast]);
 
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 56} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      topOffset={insets.top + 56}
+    />
+  );
 }

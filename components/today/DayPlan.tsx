@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useDeferredValue, type ReactNode } from 'react';
 
 import { ActivitySection } from '@/components/activity/ActivitySection';
@@ -43,7 +44,14 @@ export function DayPlan({ day, offers, footer, onPickUp }: DayPlanProps) {
               ))}
             </ListGroup>
           </Section>
-          <Section title={t('today.habits')}>
+          <Section
+            title={t('today.habits')}
+            action={{
+              label: t('habits.seeAll'),
+              accessibilityLabel: t('habits.seeAllHabits'),
+              onPress: () => router.push('/habits'),
+            }}
+          >
             <ListGroup>
               {listItems('habit').map((item) => (
                 <HabitRow key={item.id} day={day} item={item} />

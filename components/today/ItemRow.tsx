@@ -1,6 +1,10 @@
 import { getHabitIcon } from '@/components/habits/habitIcons';
+import { describeStrength, getTwoMinuteVersion } from '@/components/habits/habitText';
 import { THEME_ICONS } from '@/components/meditation/themeIcons';
 import { CATEGORY_ICONS } from '@/components/nutrition/categoryIcons';
+import { findById } from '@/domain/collections';
+import { hasMissedYesterday } from '@/domain/habits/recovery';
+import { getHabitPercent } from '@/domain/habits/strength';
 import type { Day, ScheduleItem } from '@/domain/member/types';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
@@ -45,14 +49,25 @@ export function MeditationRow({ day, item }: ItemProps) {
 }
 
 export function HabitRow({ day, item }: ItemProps) {
-  const habit = useMember().catalog.habits.find(item.refId);
+  const { summary, catalog, today } = useMember();
+  const habit = findById(summary.habits, item.refId);
+  const cue = habit?.plan?.cue;
+  const isRecovering = habit && day.date === today && !item.done && hasMissedYesterday(summary, habit, today);
   return (
     <TickableRow
       day={day}
       item={item}
-      icon={getHabitIcon(habit)}
+      icon={getHabitIcon(catalog.habits.find(item.refId))}
       accent="done"
+      subtitle={
+        cue ? t('habits.plan.cue', { cue }) : describeStrength(getHabitPercent(summary, item.refId, today))
+      }
       path={`/habits/${item.refId}`}
+      note={
+        isRecovering
+          ? t('habits.keepItSmall', { version: getTwoMinuteVersion(item.refId, catalog) })
+          : undefined
+      }
     />
   );
 }

@@ -5,7 +5,7 @@ export const SAMPLE_ACCOUNTS = {
     name: 'Maya Okafor',
     email: 'maya@example.com',
     password: SAMPLE_PASSWORD,
-    description: 'member with a program',
+    description: 'member with ten weeks of history',
   },
   newMember: {
     name: 'Nina Alvarez',

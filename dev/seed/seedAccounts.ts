@@ -1,6 +1,10 @@
+import type { OnboardingAnswers } from '@/domain/member/profile';
+import { format } from 'date-fns/format';
+
+import { readPublishedCatalog } from './readPublishedCatalog';
 import { SAMPLE_ACCOUNTS } from './sampleAccounts';
+import { sendHistory, simulateHistory } from './simulateHistory';
 import type { Account, AccountDetails } from '../backend/authClient';
-import { buildAction } from '../backend/buildAction';
 import type { Backend } from '../backend/createBackend';
 import { buildOnboardingAnswers } from '../backend/onboardingAnswers';
 
@@ -25,17 +29,23 @@ const seedNewMember: SeedData = async (backend, account) => {
   await backend.sendActions(account, []);
 };
 
-const seedOnboardedMember: SeedData = async (backend, account) => {
-  const answers = buildOnboardingAnswers({ displayName: account.name });
-  const { refusals } = await backend.sendActions(account, [
-    buildAction({ type: 'completeOnboarding', answers }),
-  ]);
-  if (refusals.length > 0) {
-    throw new Error(`syncActions refused the seed of ${account.email}: ${JSON.stringify(refusals)}`);
-  }
-};
+function createHistorySeed(dayCount: number, answers: Partial<OnboardingAnswers> = {}): SeedData {
+  return async (backend, account) => {
+    const zone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+    const { actions } = simulateHistory({
+      catalog: await readPublishedCatalog(backend.firestore),
+      answers: buildOnboardingAnswers({ displayName: account.name, minutesPerDay: 30, ...answers }),
+      dayCount,
+      today: format(Date.now(), 'yyyy-MM-dd'),
+      zone,
+      pattern: 'human',
+      seed: dayCount,
+    });
+    await sendHistory(backend, account, actions);
+  };
+}
 
 export async function seedAccounts(backend: Backend): Promise<void> {
-  await seedAccount(backend, SAMPLE_ACCOUNTS.member, seedOnboardedMember);
+  await seedAccount(backend, SAMPLE_ACCOUNTS.member, createHistorySeed(70));
   await seedAccount(backend, SAMPLE_ACCOUNTS.newMember, seedNewMember);
 }

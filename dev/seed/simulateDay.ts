@@ -6,7 +6,7 @@ import { getDigest, isActiveDay } from '@/domain/member/history';
 import type { ItemType, ScheduleItem } from '@/domain/member/types';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { getEnrollmentState } from '@/domain/schedule/enrollment';
-import { rankPrograms } from '@/domain/schedule/programRanking';
+import { findNextProgram } from '@/domain/schedule/programOverview';
 
 import type { ActionRecorder } from './actionRecorder';
 import type { SeededRandom } from './seededRandom';
@@ -32,8 +32,7 @@ export interface Simulation {
 function startNextProgramIfDue({ catalog, recorder }: Simulation, date: DateKey): void {
   const { summary } = recorder.getMember();
   if (getEnrollmentState(summary, date) !== 'completed') return;
-  const pastProgramIds = [...summary.finishedProgramIds, summary.enrollment.programId];
-  const [program] = rankPrograms(catalog, summary.profile, pastProgramIds);
+  const program = findNextProgram(summary, catalog);
   if (program) recorder.recordAction({ type: 'startProgram', programId: program.id });
 }
 

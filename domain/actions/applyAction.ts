@@ -8,7 +8,7 @@ import { getEnrollmentState } from '../schedule/enrollment';
 import { getLatestOpenedDate } from '../schedule/horizon';
 import { markBadgesAnnounced } from './handlers/badges';
 import { setFavourite } from './handlers/favourites';
-import { adoptHabit, dropHabit } from './handlers/habits';
+import { adoptHabit, declineHabit, dropHabit, setHabitPlan } from './handlers/habits';
 import {
   correctLogMinutes,
   finishMeditation,
@@ -20,6 +20,7 @@ import {
 import { completeOnboarding, createMember } from './handlers/onboarding';
 import { openDay, updateProfile } from './handlers/profile';
 import { answerEffortOffer, setPaused, startProgram } from './handlers/program';
+import { markReview } from './handlers/reviews';
 import { tickHabit, tickMeal, tickMeditation, tickWorkout } from './handlers/ticks';
 import { importWatchRecord } from './handlers/watch';
 import { moveWorkout, swapWorkout } from './handlers/workoutChanges';
@@ -49,6 +50,9 @@ const HANDLERS: { [Type in ActionType]: ActionHandler<Type> } = {
   answerEffortOffer,
   adoptHabit,
   dropHabit,
+  declineHabit,
+  setHabitPlan,
+  markReview,
   setFavourite,
   markBadgesAnnounced,
 };

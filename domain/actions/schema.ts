@@ -1,14 +1,13 @@
 import { z } from 'zod/v3';
 
 import { MEAL_SLOTS } from '../catalog/vocabulary';
-import { MAX_LOG_MINUTES, MAX_TITLE_LENGTH } from '../limits';
+import { habitPlanSchema } from '../habits/plan';
+import { MAX_LOG_MINUTES } from '../limits';
 import { editableProfileSchema, onboardingAnswersSchema } from '../member/profile';
-import { createLineSchema, dateKeySchema, idSchema } from '../validation';
+import { dateKeySchema, idSchema, titleSchema } from '../validation';
 
 const instant = z.number().int().min(0).max(Date.UTC(2200, 0));
 const logMinutes = z.number().min(0.5).max(MAX_LOG_MINUTES);
-
-export const titleSchema = createLineSchema(1, MAX_TITLE_LENGTH, 'titleLength');
 
 function defineAction<Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) {
   return z
@@ -82,6 +81,10 @@ export const actionSchema = z.discriminatedUnion('type', [
 
   defineAction('adoptHabit', { habitId: idSchema, customTitle: titleSchema.optional() }),
   defineAction('dropHabit', { habitId: idSchema }),
+  defineAction('declineHabit', { habitId: idSchema }),
+  defineAction('setHabitPlan', { habitId: idSchema, plan: habitPlanSchema }),
+
+  defineAction('markReview', { weekStart: dateKeySchema, state: z.enum(['seen', 'accepted']) }),
   defineAction('setFavourite', {
     kind: z.enum(['workout', 'recipe']),
     contentId: idSchema,

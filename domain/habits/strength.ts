@@ -32,3 +32,7 @@ export function getHabitStrength(summary: Summary, habitId: string, today: DateK
 export function toPercent(strength: number): number {
   return Math.round(strength * 100);
 }
+
+export function getHabitPercent(summary: Summary, habitId: string, today: DateKey): number {
+  return toPercent(getHabitStrength(summary, habitId, today));
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
-import { titleSchema } from '../actions/schema';
 import { MAX_LOG_MINUTES } from '../limits';
+import { titleSchema } from '../validation';
 import { normalizeNumericText, parseQuantity } from './numbers';
 
 const MINUTE_UNIT = /^(m|mins?|minutes?)?$/;

@@ -26,6 +26,9 @@ export const onboardingAnswersSchema = z
 
 export const editableProfileSchema = onboardingAnswersSchema.extend({
   hasSeenSafetyAdvice: z.boolean(),
+  classRemindersOn: z.boolean(),
+  habitRemindersOn: z.boolean(),
+  habitReminderTime: timeOfDaySchema,
 });
 
 export type OnboardingAnswers = z.infer<typeof onboardingAnswersSchema>;

@@ -3,6 +3,7 @@ import type { MealSlot, WorkoutStyle } from '../catalog/vocabulary';
 import type { DateKey } from '../dates';
 import type { Profile } from './profile';
 import type { ToggleEvent } from './toggles';
+import type { HabitPlan } from '../habits/plan';
 
 export type Planner = 'program' | 'member' | 'coach';
 export type ItemType = 'workout' | 'meal' | 'meditation' | 'habit';
@@ -139,6 +140,7 @@ export interface MemberHabit {
   id: string;
   /** Her own wording, or that of the catalogue when she adopted the habit. */
   title: string;
+  plan: (HabitPlan & { stamp: Stamp }) | null;
   /** On while the habit is adopted. */
   events: ToggleEvent[];
 }
@@ -162,6 +164,9 @@ export interface Summary {
   /** Dates that she lost by crossing the date line westwards. */
   skippedDates: DateKey[];
   habits: MemberHabit[];
+  declinedHabitIds: string[];
+  /** The latest weeks whose review she opened, and whose suggestion she accepted. */
+  reviewedWeeks: { seen: DateKey | null; accepted: DateKey | null };
   badges: EarnedBadge[];
   favourites: { id: string; stamp: Stamp; isOn: boolean }[];
   /** When she last answered an offer of an easier or harder week. */

@@ -1,8 +1,9 @@
-import { getLongestStreak } from './streak';
+import { getCurrentStreak, getLongestStreak } from './streak';
 import type { Catalog } from '../catalog/catalog';
 import type { BadgeRule } from '../catalog/vocabulary';
-import { findById, listUnique, sumBy } from '../collections';
-import { listHabitStrengths, toPercent } from '../habits/strength';
+import { findById, listUnique, rankByScore, sumBy } from '../collections';
+import type { DateKey } from '../dates';
+import { getHabitPercent, listHabitStrengths, toPercent } from '../habits/strength';
 import { createExcusedDayPredicate, isActiveDay } from '../member/history';
 import type { Summary } from '../member/types';
 import { isProgramFinished } from '../schedule/enrollment';
@@ -49,7 +50,7 @@ const BADGE_MEASURES: Record<BadgeRule, (summary: Summary) => number> = {
 };
 
 /** Each badge that she lacks, with her figure for its rule over her whole history. */
-export function listLockedBadges(summary: Summary, catalog: Catalog) {
+function listLockedBadges(summary: Summary, catalog: Catalog) {
   const lockedBadges = catalog.badges.list().filter((badge) => !findById(summary.badges, badge.id));
   return listUnique(lockedBadges.map((badge) => badge.rule)).flatMap((rule) => {
     const value = BADGE_MEASURES[rule](summary);
@@ -62,4 +63,24 @@ export function awardBadges(summary: Summary, catalog: Catalog, earnedAt: number
     .filter(({ badge, value }) => value >= badge.threshold)
     .map(({ badge }) => ({ id: badge.id, earnedAt, isAnnounced: false }));
   return newBadges.length > 0 ? { ...summary, badges: [...summary.badges, ...newBadges] } : summary;
+}
+
+/** Each locked badge with how far she is towards it now. A streak or a habit's strength can have fallen from its best. */
+export function listBadgeProgress(summary: Summary, today: DateKey, catalog: Catalog) {
+  const currentValues: Partial<Record<BadgeRule, number>> = {
+    streak: getCurrentStreak(summary, today),
+    habitStrength: Math.max(0, ...summary.habits.map((habit) => getHabitPercent(summary, habit.id, today))),
+  };
+  return listLockedBadges(summary, catalog).map(({ badge, value }) => ({
+    badge,
+    value: currentValues[badge.rule] ?? value,
+  }));
+}
+
+/** A comeback is never held out as a goal, since it takes days away. */
+export function findNearestBadge(summary: Summary, today: DateKey, catalog: Catalog) {
+  const candidates = listBadgeProgress(summary, today, catalog).filter(
+    ({ badge }) => badge.rule !== 'comebacks',
+  );
+  return rankByScore(candidates, ({ badge, value }) => value / badge.threshold)[0];
 }

@@ -18,6 +18,7 @@ export const common = {
   yesterday: 'Yesterday',
   minutes: '{{minutes}} min',
   seconds: '{{seconds}} sec',
+  trendDescription: '{{title}}: from {{first}} to {{last}}',
   newBadge: 'New badge: {{name}}',
   unreachableTitle: 'We can’t reach Daylily',
   unreachableMessage: 'Check your connection. This will load once you’re back online.',

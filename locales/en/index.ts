@@ -1,6 +1,8 @@
 export { activity } from './activity';
 export { auth } from './auth';
+export { badges } from './badges';
 export { common } from './common';
+export { habits } from './habits';
 export { library } from './library';
 export { meditation } from './meditation';
 export { nutrition } from './nutrition';
@@ -8,6 +10,8 @@ export { onboarding } from './onboarding';
 export { player } from './player';
 export { points } from './points';
 export { program } from './program';
+export { reminders } from './reminders';
+export { review } from './review';
 export { safety } from './safety';
 export { settings } from './settings';
 export { sync } from './sync';

@@ -1,24 +1,19 @@
-import { router } from 'expo-router';
-import Flame from 'lucide-react-native/icons/flame';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-
+import { HabitOfferNotice, WelcomeBackNotice } from '@/components/habits/HabitNotices';
 import { SafetyAdviceSheet } from '@/components/profile/SafetyAdviceSheet';
 import { EffortOfferNotice } from '@/components/program/EffortOfferNotice';
 import { PauseRow } from '@/components/program/PauseControls';
+import { ReviewNotice } from '@/components/review/ReviewNotice';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { DayPlan } from '@/components/today/DayPlan';
 import { ResumeNotice } from '@/components/today/ResumeNotice';
 import { SyncStatus } from '@/components/today/SyncStatus';
+import { TodayStats } from '@/components/today/TodayStats';
 import { WeekNavigator } from '@/components/today/WeekNavigator';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import { StatGrid, StatTile } from '@/components/ui/StatTile';
 import { listLoggableDates } from '@/domain/actions/dateRules';
 import { addDays } from '@/domain/dates';
 import { SCHEDULE_HORIZON_DAYS } from '@/domain/limits';
-import { getDigest } from '@/domain/member/history';
-import { getDayPoints } from '@/domain/rewards/points';
-import { getCurrentStreak } from '@/domain/rewards/streak';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { isPausedOn } from '@/domain/schedule/enrollment';
 import { useMember } from '@/hooks/useMember';
@@ -26,10 +21,8 @@ import { useSelectedDate } from '@/hooks/useSelectedDate';
 import { t } from '@/locales';
 import { formatRelativeDate } from '@/locales/format';
 
-const openPoints = () => router.push('/points');
-
 export default function TodayScreen() {
-  const { member, summary, profile, catalog, today, dispatch } = useMember();
+  const { member, summary, profile, catalog, today, updateProfile } = useMember();
   const [date, selectDate] = useSelectedDate();
   const day = getDay(member, date, catalog);
   const isToday = date === today;
@@ -53,22 +46,8 @@ export default function TodayScreen() {
         maxDate={addDays(today, SCHEDULE_HORIZON_DAYS)}
         onSelect={selectDate}
       />
-      <StatGrid>
-        <StatTile
-          icon={Flame}
-          accent="streak"
-          value={getCurrentStreak(summary, today)}
-          label={t('today.streak')}
-          onPress={openPoints}
-        />
-        <StatTile
-          icon={Sparkles}
-          accent="primary"
-          value={getDayPoints(getDigest(summary, today))}
-          label={t('today.points')}
-          onPress={openPoints}
-        />
-      </StatGrid>
+      <TodayStats />
+      {isToday && <WelcomeBackNotice />}
       {isToday && <ResumeNotice day={day} />}
       <DayPlan
         day={day}
@@ -81,13 +60,19 @@ export default function TodayScreen() {
           )
         }
         onPickUp={() => selectDate(today)}
-        offers={isToday && <EffortOfferNotice />}
+        offers={
+          isToday && (
+            <>
+              <EffortOfferNotice />
+              <ReviewNotice />
+              <HabitOfferNotice />
+            </>
+          )
+        }
       />
 
       {!profile.hasSeenSafetyAdvice && (
-        <SafetyAdviceSheet
-          onClose={() => dispatch({ type: 'updateProfile', changes: { hasSeenSafetyAdvice: true } })}
-        />
+        <SafetyAdviceSheet onClose={() => updateProfile({ hasSeenSafetyAdvice: true })} />
       )}
     </Screen>
   );

@@ -1,27 +1,73 @@
 import { useLocalSearchParams } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
+import { useState } from 'react';
 
+import { HabitHistory } from '@/components/habits/HabitHistory';
+import { HabitPlanSection } from '@/components/habits/HabitPlanSection';
+import { getTwoMinuteVersion } from '@/components/habits/habitText';
+import { ItemTick } from '@/components/today/ItemTick';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { NotFoundScreen } from '@/components/ui/States';
+import { findById } from '@/domain/collections';
+import { getHabitTitle } from '@/domain/habits/memberHabits';
+import { isToggledOn } from '@/domain/member/toggles';
+import { getDay } from '@/domain/schedule/dayPlan';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
 export default function HabitScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const habit = useMember().catalog.habits.find(id);
+  const { id: habitId } = useLocalSearchParams<{ id: string }>();
+  const { member, summary, catalog, today, dispatch } = useMember();
+  const [isConfirmingDrop, setIsConfirmingDrop] = useState(false);
+  const habit = findById(summary.habits, habitId);
   if (!habit) return <NotFoundScreen />;
 
+  const title = getHabitTitle(habit, catalog);
+  const isActive = isToggledOn(habit.events, today);
+  const day = getDay(member, today, catalog);
+  const item = day.items.find(({ type, refId }) => type === 'habit' && refId === habitId);
+
   return (
-    <Screen header={<ScreenHeader />}>
-      <PageIntro title={habit.title} message={habit.reason} />
+    <Screen
+      header={<ScreenHeader />}
+      footer={
+        !isActive && (
+          <Button label={t('habits.takeUpAgain')} onPress={() => dispatch({ type: 'adoptHabit', habitId })} />
+        )
+      }
+    >
+      <PageIntro title={title} message={catalog.habits.find(habitId)?.reason} />
+      {item && (
+        <Card>
+          <ListRow title={t('habits.doneToday')} trailing={<ItemTick day={day} item={item} />} />
+        </Card>
+      )}
       <Notice
         icon={Timer}
         accent="done"
         title={t('today.twoMinuteVersion')}
-        message={habit.twoMinuteVersion}
+        message={getTwoMinuteVersion(habitId, catalog)}
       />
+      <HabitPlanSection habit={habit} />
+      <HabitHistory habit={habit} isActive={isActive} />
+      {isActive && (
+        <Button variant="plain" label={t('habits.drop')} onPress={() => setIsConfirmingDrop(true)} />
+      )}
+      {isConfirmingDrop && (
+        <ConfirmSheet
+          title={t('habits.dropTitle', { title })}
+          message={t('habits.dropMessage')}
+          confirmLabel={t('habits.dropConfirm')}
+          onConfirm={() => dispatch({ type: 'dropHabit', habitId })}
+          onClose={() => setIsConfirmingDrop(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { ReminderSettings } from '@/components/settings/ReminderSettings';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { t } from '@/locales';
@@ -5,6 +6,7 @@ import { t } from '@/locales';
 export default function SettingsScreen() {
   return (
     <Screen header={<ScreenHeader title={t('settings.title')} />}>
+      <ReminderSettings />
       <SignOutButton />
     </Screen>
   );

@@ -1,11 +1,12 @@
-import { findById, sumBy, upsertById } from '../../collections';
+import { findById, listUnique, sumBy, upsertById } from '../../collections';
 import { listActiveHabits } from '../../habits/memberHabits';
-import { MAX_ACTIVE_HABITS, MAX_TOGGLE_EVENTS } from '../../limits';
+import { MAX_ACTIVE_HABITS, MAX_STORED_HABITS, MAX_TOGGLE_EVENTS } from '../../limits';
 import { addToggleEvent } from '../../member/toggles';
 import type { Member, MemberHabit } from '../../member/types';
 import { replanWith } from '../../schedule/dayPlan';
 import type { ActionContext, ActionHandler } from '../context';
 import { refuseUnless } from '../refusal';
+import { isNewerStamp } from '../stamp';
 
 function toggleHabit(member: Member, habit: MemberHabit, isOn: boolean, context: ActionContext): Member {
   const events = addToggleEvent(habit.events, { stamp: context.stamp, date: context.today, isOn });
@@ -18,13 +19,19 @@ export const adoptHabit: ActionHandler<'adoptHabit'> = (member, { habitId, custo
   const title = storedHabit?.title ?? context.catalog.habits.find(habitId)?.title ?? customTitle;
   refuseUnless(title, 'unknownContent');
 
-  const updated = toggleHabit(member, storedHabit ?? { id: habitId, title, events: [] }, true, context);
+  const updated = toggleHabit(
+    member,
+    storedHabit ?? { id: habitId, title, plan: null, events: [] },
+    true,
+    context,
+  );
   const { summary } = updated;
   refuseUnless(
     listActiveHabits(summary, summary.scheduledThrough).length <= MAX_ACTIVE_HABITS,
     'tooManyHabits',
   );
   refuseUnless(sumBy(summary.habits, (habit) => habit.events.length) <= MAX_TOGGLE_EVENTS, 'limitReached');
+  refuseUnless(summary.habits.length <= MAX_STORED_HABITS, 'limitReached');
   return updated;
 };
 
@@ -32,4 +39,18 @@ export const dropHabit: ActionHandler<'dropHabit'> = (member, action, context) =
   const habit = findById(member.summary.habits, action.habitId);
   refuseUnless(habit, 'itemNotFound');
   return toggleHabit(member, habit, false, context);
+};
+
+export const setHabitPlan: ActionHandler<'setHabitPlan'> = (member, action, { stamp }) => {
+  const habit = findById(member.summary.habits, action.habitId);
+  refuseUnless(habit, 'itemNotFound');
+  if (!isNewerStamp(stamp, habit.plan?.stamp)) return member;
+  const habits = upsertById(member.summary.habits, { ...habit, plan: { ...action.plan, stamp } });
+  return { ...member, summary: { ...member.summary, habits } };
+};
+
+export const declineHabit: ActionHandler<'declineHabit'> = (member, { habitId }, { catalog }) => {
+  refuseUnless(catalog.habits.find(habitId), 'unknownContent');
+  const declinedHabitIds = listUnique([...member.summary.declinedHabitIds, habitId]);
+  return { ...member, summary: { ...member.summary, declinedHabitIds } };
 };

@@ -20,11 +20,14 @@ export function createMember(action: ActionOf<'completeOnboarding'>, context: Ac
     timezone: action.zone,
     utcOffsetMinutes: action.utcOffsetMinutes,
     hasSeenSafetyAdvice: false,
+    classRemindersOn: true,
+    habitRemindersOn: true,
+    habitReminderTime: '19:00',
   };
   const habits = program.habitIds
     .flatMap((habitId) => catalog.habits.find(habitId) ?? [])
     .slice(0, STARTING_HABIT_COUNT)
-    .map(({ id, title }) => ({ id, title, events: [{ stamp, date: today, isOn: true }] }));
+    .map(({ id, title }) => ({ id, title, plan: null, events: [{ stamp, date: today, isOn: true }] }));
 
   return {
     days: {},
@@ -37,6 +40,8 @@ export function createMember(action: ActionOf<'completeOnboarding'>, context: Ac
       pauseEvents: [],
       skippedDates: [],
       habits,
+      declinedHabitIds: [],
+      reviewedWeeks: { seen: null, accepted: null },
       badges: [],
       favourites: [],
       effortAnsweredAt: 0,

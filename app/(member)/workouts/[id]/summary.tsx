@@ -5,8 +5,10 @@ import Flame from 'lucide-react-native/icons/flame';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 
+import { LockedBadgeRow } from '@/components/badges/BadgeRow';
 import { EffortScale } from '@/components/player/EffortScale';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Celebration } from '@/components/ui/Celebration';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -17,6 +19,7 @@ import { listRemovalActions } from '@/domain/actions/payloads';
 import { findById } from '@/domain/collections';
 import { getDigest } from '@/domain/member/history';
 import { hasSkippedMuch } from '@/domain/player/session';
+import { findNearestBadge } from '@/domain/rewards/badges';
 import { DAILY_POINTS_CAP, getDayPoints, getPointsFromLog } from '@/domain/rewards/points';
 import { getCurrentStreak } from '@/domain/rewards/streak';
 import { useMember } from '@/hooks/useMember';
@@ -28,7 +31,7 @@ export default function WorkoutSummaryScreen() {
     logId: string;
     trainedMinutes: string;
   }>();
-  const { member, summary, today, dispatch } = useMember();
+  const { member, summary, catalog, today, dispatch } = useMember();
   const day = member.days[date];
   const log = day && findById(day.workoutLogs, logId);
   if (!log) return <NotFoundScreen />;
@@ -36,6 +39,7 @@ export default function WorkoutSummaryScreen() {
   const trainedMinutes = Number(params.trainedMinutes);
   const digest = getDigest(summary, date);
   const earnedPoints = getPointsFromLog(digest, log.minutes);
+  const nearestBadge = findNearestBadge(summary, today, catalog);
   const close = () => router.dismissTo('/');
 
   const trainedAction =
@@ -102,6 +106,13 @@ export default function WorkoutSummaryScreen() {
           onChange={(effort) => dispatch({ type: 'rateEffort', date, logId, effort })}
         />
       </Section>
+      {nearestBadge && (
+        <Section title={t('badges.next')}>
+          <Card>
+            <LockedBadgeRow {...nearestBadge} />
+          </Card>
+        </Section>
+      )}
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { useOnboardingDraft } from '@/hooks/useOnboardingDraft';
 import { t } from '@/locales';
 
 /** Today for a signed-in user with no program, or whose program has not arrived yet. */
-export function OnboardingPrompt() {
+export default function StartScreen() {
   const { isLoaded, isDeferred, updateDraft } = useOnboardingDraft();
   const canOnboard = useCanOnboard() && isLoaded;
 

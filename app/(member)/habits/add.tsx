@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import { CustomHabitSheet } from '@/components/habits/CustomHabitSheet';
+import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { HABIT_CATEGORIES, type HabitCategory } from '@/domain/catalog/vocabulary';
+import { findById } from '@/domain/collections';
+import { listActiveHabits } from '@/domain/habits/memberHabits';
+import { MAX_ACTIVE_HABITS } from '@/domain/limits';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+export default function AddHabitScreen() {
+  const { summary, catalog, today, dispatch } = useMember();
+  const [category, setCategory] = useState<HabitCategory>('movement');
+  const [isWriting, setIsWriting] = useState(false);
+  const activeHabits = listActiveHabits(summary, today);
+  const isFull = activeHabits.length >= MAX_ACTIVE_HABITS;
+  const options = catalog.habits
+    .list()
+    .filter((habit) => habit.category === category && !findById(activeHabits, habit.id));
+
+  async function adoptHabit(habitId: string, customTitle?: string): Promise<void> {
+    if (!(await dispatch({ type: 'adoptHabit', habitId, customTitle }))) return;
+    setIsWriting(false);
+    router.replace(`/habits/${habitId}`);
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('habits.add')} />}
+      footer={
+        <Button
+          variant="tinted"
+          icon={PenLine}
+          label={t('habits.writeOwn')}
+          isDisabled={isFull}
+          onPress={() => setIsWriting(true)}
+        />
+      }
+    >
+      {isFull && <Notice icon={Info} accent="streak" message={t('habits.full')} />}
+      <ChipGroup
+        isLabelHidden
+        label={t('habits.title')}
+        options={HABIT_CATEGORIES}
+        selection={category}
+        getLabel={(option) => t(`terms.habitCategory.${option}`)}
+        onPress={setCategory}
+      />
+      <ListGroup>
+        {options.map(({ id, title, reason }) => (
+          <ListRow
+            key={id}
+            title={title}
+            subtitle={reason}
+            trailing={
+              <IconButton
+                variant="surface"
+                icon={Plus}
+                color="primary"
+                label={t('habits.addNamed', { title })}
+                isDisabled={isFull}
+                onPress={() => adoptHabit(id)}
+              />
+            }
+          />
+        ))}
+      </ListGroup>
+      {isWriting && <CustomHabitSheet onAdopt={adoptHabit} onClose={() => setIsWriting(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Sprout from 'lucide-react-native/icons/sprout';
+
+import { HabitStrengthRow } from '@/components/habits/HabitStrengthRow';
+import { Button } from '@/components/ui/Button';
+import { ListGroup } from '@/components/ui/List';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { listActiveHabits } from '@/domain/habits/memberHabits';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+export default function HabitsScreen() {
+  const { summary, today } = useMember();
+  const activeHabits = listActiveHabits(summary, today);
+  const droppedHabits = summary.habits.filter((habit) => !activeHabits.includes(habit));
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('habits.title')} />}
+      footer={<Button icon={Plus} label={t('habits.add')} onPress={() => router.push('/habits/add')} />}
+    >
+      <Text color="muted">{t('habits.intro')}</Text>
+      <ListGroup>
+        {activeHabits.map((habit) => (
+          <HabitStrengthRow key={habit.id} habit={habit} />
+        ))}
+      </ListGroup>
+      {activeHabits.length === 0 && (
+        <EmptyState icon={Sprout} title={t('habits.emptyTitle')} message={t('habits.emptyMessage')} />
+      )}
+      {droppedHabits.length > 0 && (
+        <Section title={t('habits.dropped')}>
+          <ListGroup>
+            {droppedHabits.map((habit) => (
+              <HabitStrengthRow key={habit.id} habit={habit} />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { ReviewBody } from '@/components/review/ReviewBody';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { NotFoundScreen } from '@/components/ui/States';
+import { hasReview } from '@/domain/review/weeklyReview';
+import { dateKeySchema } from '@/domain/validation';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+import { formatWeekRange } from '@/locales/format';
+
+export default function ReviewScreen() {
+  const { data: weekStart } = dateKeySchema.safeParse(useLocalSearchParams().weekStart);
+  const { summary, today } = useMember();
+  if (!weekStart || !hasReview(summary, weekStart, today)) return <NotFoundScreen />;
+  return (
+    <Screen header={<ScreenHeader title={t('review.title')} subtitle={formatWeekRange(weekStart)} />}>
+      <ReviewBody weekStart={weekStart} />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+
+import { CardList } from '@/components/ui/CardList';
+import { ListRow } from '@/components/ui/List';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { EmptyState } from '@/components/ui/States';
+import type { DateKey } from '@/domain/dates';
+import { getWeekTotals, listReviewWeekStarts } from '@/domain/review/weeklyReview';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+import { formatMinutes, formatWeekRange, joinDetails } from '@/locales/format';
+
+export default function ReviewsScreen() {
+  const { summary, today } = useMember();
+
+  function renderWeek(weekStart: DateKey) {
+    const { minutes, points } = getWeekTotals(summary, weekStart);
+    return (
+      <ListRow
+        title={formatWeekRange(weekStart)}
+        subtitle={joinDetails(formatMinutes(minutes), t('review.pointCount', { points }))}
+        onPress={() => router.push(`/reviews/${weekStart}`)}
+      />
+    );
+  }
+
+  return (
+    <Screen isScrollable={false} header={<ScreenHeader title={t('review.listTitle')} />}>
+      <CardList
+        items={listReviewWeekStarts(summary, today)}
+        getKey={String}
+        renderRow={renderWeek}
+        emptyState={
+          <EmptyState icon={NotebookText} title={t('review.emptyTitle')} message={t('review.emptyMessage')} />
+        }
+      />
+    </Screen>
+  );
+}

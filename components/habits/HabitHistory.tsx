@@ -1,0 +1,76 @@
+import Flame from 'lucide-react-native/icons/flame';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Trophy from 'lucide-react-native/icons/trophy';
+
+import { TrendChart } from '@/components/progress/TrendChart';
+import { Card } from '@/components/ui/Card';
+import { MonthCalendar } from '@/components/ui/MonthCalendar';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { StatGrid, StatTile } from '@/components/ui/StatTile';
+import { Text } from '@/components/ui/Text';
+import { isLoggableDate } from '@/domain/actions/dateRules';
+import type { DateKey } from '@/domain/dates';
+import {
+  getHabitDayStatus,
+  getHabitRuns,
+  listOftenMissedWeekdays,
+  listStrengthTrend,
+} from '@/domain/habits/insights';
+import { getHabitPercent } from '@/domain/habits/strength';
+import type { MemberHabit } from '@/domain/member/types';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+import { describeStrength } from './habitText';
+
+export function HabitHistory({ habit, isActive }: { habit: MemberHabit; isActive: boolean }) {
+  const { summary, today, dispatch } = useMember();
+  const trend = listStrengthTrend(summary, habit.id, today);
+  const runs = getHabitRuns(summary, habit.id, today);
+  const weekdayNames = t('habits.weekdays', { returnObjects: true });
+  const weekdays = listOftenMissedWeekdays(summary, habit, today)
+    .map((weekday) => weekdayNames[weekday])
+    .join(', ');
+  const getStatus = (date: DateKey) => getHabitDayStatus(summary, habit.id, date);
+
+  return (
+    <>
+      <Section title={t('habits.trendTitle')}>
+        <Card className="gap-2 p-4">
+          <Text variant="subheading" color="done">
+            {describeStrength(getHabitPercent(summary, habit.id, today))}
+          </Text>
+          <TrendChart title={t('habits.trendTitle')} accent="done" points={trend} />
+          {trend.length === 0 && <Text color="muted">{t('habits.trendEmpty')}</Text>}
+        </Card>
+      </Section>
+      <StatGrid>
+        <StatTile icon={Flame} accent="streak" value={runs.current} label={t('habits.currentRun')} />
+        <StatTile icon={Trophy} accent="streak" value={runs.best} label={t('habits.bestRun')} />
+      </StatGrid>
+      <Section title={t('habits.calendarTitle')}>
+        {isActive && (
+          <Text variant="small" color="muted">
+            {t('habits.calendarHelp')}
+          </Text>
+        )}
+        <MonthCalendar
+          today={today}
+          minDate={summary.joinedDate}
+          maxDate={today}
+          getStatus={getStatus}
+          isSelectable={(date) => isActive && isLoggableDate(summary, date, today)}
+          onSelect={(date) =>
+            dispatch({ type: 'tickHabit', date, habitId: habit.id, done: getStatus(date) !== 'active' })
+          }
+        />
+      </Section>
+      <Notice
+        icon={Lightbulb}
+        accent="calm"
+        message={weekdays ? t('habits.missedWeekdays', { weekdays }) : t('habits.noMissedWeekdays')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import Sprout from 'lucide-react-native/icons/sprout';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+
+import { Notice } from '@/components/ui/Notice';
+import { findHabitOffer } from '@/domain/habits/insights';
+import { findStrongestHabit, isReturningFromAbsence } from '@/domain/habits/recovery';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+import { getTwoMinuteVersion } from './habitText';
+
+export function HabitOfferNotice() {
+  const { summary, catalog, today, dispatch } = useMember();
+  const habit = findHabitOffer(summary, today, catalog);
+  if (!habit) return null;
+  return (
+    <Notice
+      icon={Sprout}
+      accent="done"
+      title={t('habits.offerTitle')}
+      message={t('habits.offerMessage', { title: habit.title, reason: habit.reason })}
+      actions={[
+        {
+          label: t('habits.offerAccept'),
+          onPress: () => dispatch({ type: 'adoptHabit', habitId: habit.id }),
+        },
+        {
+          label: t('habits.offerDecline'),
+          onPress: () => dispatch({ type: 'declineHabit', habitId: habit.id }),
+        },
+      ]}
+    />
+  );
+}
+
+export function WelcomeBackNotice() {
+  const { summary, catalog, today, dispatch } = useMember();
+  if (!isReturningFromAbsence(summary, today)) return null;
+  const habitId = findStrongestHabit(summary, today)?.habit.id;
+  return (
+    <Notice
+      icon={Sunrise}
+      accent="done"
+      title={t('habits.welcomeTitle')}
+      message={
+        habitId
+          ? t('habits.welcomeStep', { version: getTwoMinuteVersion(habitId, catalog) })
+          : t('habits.welcomeMessage')
+      }
+      actions={
+        habitId
+          ? [
+              {
+                label: t('habits.welcomeAction'),
+                onPress: () => dispatch({ type: 'tickHabit', date: today, habitId, done: true }),
+              },
+            ]
+          : []
+      }
+    />
+  );
+}

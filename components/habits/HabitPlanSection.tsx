@@ -1,0 +1,93 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FormField } from '@/components/ui/FormField';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { habitPlanSchema, type HabitPlan } from '@/domain/habits/plan';
+import type { MemberHabit } from '@/domain/member/types';
+import { useMember } from '@/hooks/useMember';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { t } from '@/locales';
+
+function HabitPlanSheet({
+  habitId,
+  plan,
+  onClose,
+}: {
+  habitId: string;
+  plan: HabitPlan;
+  onClose: () => void;
+}) {
+  const { catalog, dispatch } = useMember();
+  const examples = catalog.habits.find(habitId);
+  const { control, handleSubmit, formState } = useSchemaForm(habitPlanSchema, plan);
+  const submit = handleSubmit(async (newPlan) => {
+    if (await dispatch({ type: 'setHabitPlan', habitId, plan: newPlan })) onClose();
+  });
+
+  return (
+    <Sheet
+      title={t('habits.plan.title')}
+      hasUnsavedInput={formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={submit} />}
+    >
+      <FormField
+        control={control}
+        name="cue"
+        autoCapitalize="none"
+        label={t('habits.plan.cueLabel')}
+        placeholder={examples?.exampleCue ?? t('habits.plan.cueExample')}
+      />
+      <FormField
+        control={control}
+        name="routine"
+        autoCapitalize="none"
+        label={t('habits.plan.routineLabel')}
+        placeholder={examples?.exampleRoutine}
+      />
+      <FormField
+        control={control}
+        name="fallback"
+        autoCapitalize="none"
+        label={t('habits.plan.fallbackLabel')}
+        placeholder={t('habits.plan.fallbackExample')}
+      />
+    </Sheet>
+  );
+}
+
+export function HabitPlanSection({ habit }: { habit: MemberHabit }) {
+  const [isEditing, setIsEditing] = useState(false);
+  const { cue = '', routine = '', fallback = '' } = habit.plan ?? {};
+  const sentence = [cue && t('habits.plan.cue', { cue }), routine && t('habits.plan.routine', { routine })]
+    .filter(Boolean)
+    .join(', ');
+  const hasPlan = sentence !== '' || fallback !== '';
+
+  return (
+    <Section
+      title={t('habits.plan.title')}
+      action={{
+        label: t(hasPlan ? 'habits.plan.edit' : 'habits.plan.make'),
+        onPress: () => setIsEditing(true),
+      }}
+    >
+      <Card className="gap-1 p-4">
+        {sentence ? <Text variant="strong">{`${sentence}.`}</Text> : null}
+        {fallback ? <Text color="muted">{t('habits.plan.fallback', { fallback })}</Text> : null}
+        {!hasPlan && <Text color="muted">{t('habits.plan.empty')}</Text>}
+      </Card>
+      {isEditing && (
+        <HabitPlanSheet
+          habitId={habit.id}
+          plan={{ cue, routine, fallback }}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </Section>
+  );
+}

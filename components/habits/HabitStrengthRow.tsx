@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { IconSquare } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/List';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { getHabitTitle } from '@/domain/habits/memberHabits';
+import { getHabitPercent } from '@/domain/habits/strength';
+import type { MemberHabit } from '@/domain/member/types';
+import { useMember } from '@/hooks/useMember';
+
+import { getHabitIcon } from './habitIcons';
+import { describeStrength } from './habitText';
+
+export function HabitStrengthRow({ habit }: { habit: MemberHabit }) {
+  const { summary, catalog, today } = useMember();
+  const percent = getHabitPercent(summary, habit.id, today);
+  return (
+    <ListRow
+      leading={<IconSquare icon={getHabitIcon(catalog.habits.find(habit.id))} accent="done" />}
+      title={getHabitTitle(habit, catalog)}
+      subtitle={describeStrength(percent)}
+      onPress={() => router.push(`/habits/${habit.id}`)}
+    >
+      <View aria-hidden className="pt-1">
+        <ProgressBar label={describeStrength(percent)} ratio={percent / 100} />
+      </View>
+    </ListRow>
+  );
+}

@@ -1,0 +1,86 @@
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useEffect } from 'react';
+
+import { describeStrength } from '@/components/habits/habitText';
+import { Card } from '@/components/ui/Card';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Section } from '@/components/ui/Section';
+import { StatGrid, StatTile } from '@/components/ui/StatTile';
+import { Text } from '@/components/ui/Text';
+import { findById } from '@/domain/collections';
+import type { DateKey } from '@/domain/dates';
+import { getHabitTitle } from '@/domain/habits/memberHabits';
+import {
+  findWeeklyWin,
+  getLastWeekStart,
+  getWeeklyReview,
+  WEEKLY_MINUTES_GUIDELINE,
+} from '@/domain/review/weeklyReview';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+import { formatChange, joinDetails } from '@/locales/format';
+
+import { SuggestionCard } from './SuggestionCard';
+
+export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
+  const { summary, catalog, today, dispatch } = useMember();
+  const review = getWeeklyReview(summary, weekStart);
+  const win = findWeeklyWin(review);
+  const winTitle = win.kind === 'habit' ? findById(summary.habits, win.habitId)?.title : '';
+  const minutesText = t('review.minutes', { minutes: review.minutes, guideline: WEEKLY_MINUTES_GUIDELINE });
+  const isUnseen = (summary.reviewedWeeks.seen ?? '') < weekStart;
+
+  useEffect(() => {
+    if (isUnseen) void dispatch({ type: 'markReview', weekStart, state: 'seen' });
+  }, [isUnseen, weekStart, dispatch]);
+
+  return (
+    <>
+      <Notice
+        icon={Trophy}
+        accent="streak"
+        title={t('review.winTitle')}
+        message={t(`review.wins.${win.kind}`, { count: win.count, title: winTitle })}
+      />
+      <StatGrid>
+        <StatTile
+          icon={Dumbbell}
+          accent="primary"
+          value={t('review.workoutRatio', { done: review.plannedDoneCount, planned: review.plannedCount })}
+          label={t('review.workouts')}
+        />
+        <StatTile icon={Sparkles} accent="primary" value={review.points} label={t('review.points')} />
+      </StatGrid>
+      <Card className="gap-2 p-4">
+        <Text variant="subheading">{minutesText}</Text>
+        <ProgressBar label={minutesText} accent="calm" ratio={review.minutes / WEEKLY_MINUTES_GUIDELINE} />
+        <Text variant="small" color="muted">
+          {t('review.guideline', { guideline: WEEKLY_MINUTES_GUIDELINE })}
+        </Text>
+      </Card>
+      {review.habits.length > 0 && (
+        <Section title={t('habits.title')}>
+          <ListGroup>
+            {review.habits.map(({ habit, tickCount, percent, change }) => (
+              <ListRow
+                key={habit.id}
+                title={getHabitTitle(habit, catalog)}
+                subtitle={joinDetails(t('review.habitDays', { days: tickCount }), describeStrength(percent))}
+                value={formatChange(change)}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+      {weekStart === getLastWeekStart(today) && (
+        <Section title={t('review.suggestionTitle')}>
+          <SuggestionCard review={review} />
+        </Section>
+      )}
+    </>
+  );
+}

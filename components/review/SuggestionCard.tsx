@@ -1,0 +1,37 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { getSuggestion } from '@/domain/review/suggestion';
+import type { WeeklyReview } from '@/domain/review/weeklyReview';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+export function SuggestionCard({ review }: { review: WeeklyReview }) {
+  const { summary, catalog, today, dispatch } = useMember();
+  const { weekStart, minutes, workoutCount, plannedCount } = review;
+  if (summary.reviewedWeeks.accepted === weekStart)
+    return <Notice isAlert icon={CircleCheck} accent="done" message={t('review.accepted')} />;
+
+  const { kind, subject, actions } = getSuggestion(summary, review, today, catalog);
+  async function acceptSuggestion(): Promise<void> {
+    const results = await Promise.all(actions.map((payload) => dispatch(payload)));
+    if (results.every(Boolean)) await dispatch({ type: 'markReview', weekStart, state: 'accepted' });
+  }
+
+  return (
+    <Card className="gap-3 p-4">
+      <Text>
+        {t(`review.suggestions.${kind}.message`, {
+          subject,
+          minutes,
+          done: workoutCount,
+          planned: plannedCount,
+        })}
+      </Text>
+      <Button label={t(`review.suggestions.${kind}.action`, { subject })} onPress={acceptSuggestion} />
+    </Card>
+  );
+}

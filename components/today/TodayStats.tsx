@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import Flame from 'lucide-react-native/icons/flame';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sprout from 'lucide-react-native/icons/sprout';
+
+import { StatGrid, StatTile } from '@/components/ui/StatTile';
+import { findStrongestHabit } from '@/domain/habits/recovery';
+import { getDigest } from '@/domain/member/history';
+import { getDayPoints } from '@/domain/rewards/points';
+import { getCurrentStreak } from '@/domain/rewards/streak';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+const openPoints = () => router.push('/points');
+
+export function TodayStats() {
+  const { summary, today } = useMember();
+  const streak = getCurrentStreak(summary, today);
+  // After a break, she sees the strength that she kept instead of a streak of zero.
+  const keptPercent = streak === 0 ? (findStrongestHabit(summary, today)?.percent ?? 0) : 0;
+
+  return (
+    <StatGrid>
+      {keptPercent > 0 ? (
+        <StatTile
+          icon={Sprout}
+          accent="done"
+          value={t('habits.percent', { percent: keptPercent })}
+          label={t('habits.strengthKept')}
+          onPress={() => router.push('/habits')}
+        />
+      ) : (
+        <StatTile
+          icon={Flame}
+          accent="streak"
+          value={streak}
+          label={t('today.streak')}
+          onPress={openPoints}
+        />
+      )}
+      <StatTile
+        icon={Sparkles}
+        accent="primary"
+        value={getDayPoints(getDigest(summary, today))}
+        label={t('today.points')}
+        onPress={openPoints}
+      />
+    </StatGrid>
+  );
+}

@@ -1,0 +1,3 @@
+import { createLazyComponent } from './createLazyComponent';
+
+export const Chart = createLazyComponent(() => import('./ChartView'));

@@ -1,0 +1,53 @@
+import { catalog } from '@/test/support/catalog';
+import { createLocalMember, getDate } from '@/test/support/localMember';
+
+import { getSuggestion } from './suggestion';
+import { findWeeklyWin, getWeeklyReview, listReviewWeekStarts } from './weeklyReview';
+
+function reviewFirstWeek(answers, workoutDays) {
+  const member = createLocalMember(answers);
+  workoutDays.forEach((day) => member.tickItem(day, 'workout'));
+  const review = getWeeklyReview(member.summary, getDate(0));
+  return { review, suggestion: getSuggestion(member.summary, review, getDate(7), catalog) };
+}
+
+it('appears on the Monday after her first week', () => {
+  const { summary } = createLocalMember();
+  expect([6, 7, 14].map((day) => listReviewWeekStarts(summary, getDate(day)))).toEqual([
+    [],
+    [getDate(0)],
+    [getDate(7), getDate(0)],
+  ]);
+});
+
+it('totals the week, and leaves the next Monday out', () => {
+  const member = createLocalMember();
+  member.applyAction(
+    { type: 'logActivity', date: getDate(1), logId: 'walk', title: 'Walk', minutes: 40, startedAt: null },
+    { day: 1 },
+  );
+  [5, 6, 7].forEach((day) => member.tickItem(day, 'habit'));
+  expect(getWeeklyReview(member.summary, getDate(0))).toMatchObject({
+    plannedCount: 3,
+    plannedDoneCount: 0,
+    minutes: 40,
+    points: 44,
+    habits: [
+      { tickCount: 2, percent: 10, change: 10 },
+      { tickCount: 0, change: 0 },
+    ],
+  });
+});
+
+it('names doing every workout as the win', () => {
+  expect(findWeeklyWin(reviewFirstWeek({}, [0, 2, 4]).review)).toEqual({ kind: 'allWorkouts', count: 3 });
+});
+
+it.each([
+  ['shorter workouts when she missed most', {}, [0], { kind: 'shorterWorkouts', subject: 15 }],
+  ['longer workouts when she did all', {}, [0, 2, 4], { kind: 'longerWorkouts', subject: 30 }],
+  ['a movement habit when workouts cannot be shorter', { minutesPerDay: 10 }, [], { kind: 'movementHabit' }],
+  ['no longer workouts in pregnancy', { pregnancyStatus: 'pregnant' }, [0, 2, 4], { kind: 'movementHabit' }],
+])('suggests %s', (_name, answers, workoutDays, expected) => {
+  expect(reviewFirstWeek(answers, workoutDays).suggestion).toMatchObject(expected);
+});

@@ -1,0 +1,75 @@
+import { rankByScore, sumBy } from '../collections';
+import { addDays, countDaysBetween, getWeekStart, listWeekDates, type DateKey } from '../dates';
+import { listHabitStrengths, toPercent } from '../habits/strength';
+import { getDigest, getHistoryIndex, isActiveDay } from '../member/history';
+import { isToggledOn } from '../member/toggles';
+import type { Summary } from '../member/types';
+import { getWeekPoints } from '../rewards/points';
+
+/** The World Health Organization's guideline for moderate activity. */
+export const WEEKLY_MINUTES_GUIDELINE = 150;
+
+export function getWeekTotals(summary: Summary, weekStart: DateKey) {
+  const digests = listWeekDates(weekStart).map((date) => getDigest(summary, date));
+  return {
+    plannedCount: sumBy(digests, (digest) => digest.plannedWorkoutCount),
+    plannedDoneCount: sumBy(digests, (digest) => digest.plannedWorkoutDoneCount),
+    workoutCount: sumBy(digests, (digest) => digest.workoutCount),
+    minutes: sumBy(digests, (digest) => digest.workoutMinutes),
+    meditationCount: sumBy(digests, (digest) => digest.meditationCount),
+    activeDayCount: digests.filter(isActiveDay).length,
+    points: getWeekPoints(summary, weekStart),
+  };
+}
+
+function listHabitChanges(summary: Summary, weekStart: DateKey) {
+  const dates = listWeekDates(weekStart);
+  const startIndex = getHistoryIndex(summary, weekStart);
+  return summary.habits
+    .filter((habit) => dates.some((date) => isToggledOn(habit.events, date)))
+    .map((habit) => {
+      const strengths = listHabitStrengths(summary, habit.id, addDays(weekStart, 7));
+      const percent = toPercent(strengths[startIndex + 6] ?? 0);
+      const tickCount = dates.filter((date) => getDigest(summary, date).habitIds.includes(habit.id)).length;
+      return { habit, tickCount, percent, change: percent - toPercent(strengths[startIndex - 1] ?? 0) };
+    });
+}
+
+export function getWeeklyReview(summary: Summary, weekStart: DateKey) {
+  return { weekStart, ...getWeekTotals(summary, weekStart), habits: listHabitChanges(summary, weekStart) };
+}
+
+export type WeeklyReview = ReturnType<typeof getWeeklyReview>;
+
+export type WeeklyWin =
+  | { kind: 'guideline' | 'allWorkouts' | 'activeDays' | 'freshStart'; count: number }
+  | { kind: 'habit'; count: number; habitId: string };
+
+export function findWeeklyWin(review: WeeklyReview): WeeklyWin {
+  const [bestHabit] = rankByScore(review.habits, ({ tickCount }) => tickCount);
+  if (review.minutes >= WEEKLY_MINUTES_GUIDELINE) return { kind: 'guideline', count: review.minutes };
+  if (review.plannedCount > 0 && review.plannedDoneCount === review.plannedCount)
+    return { kind: 'allWorkouts', count: review.plannedCount };
+  if (bestHabit && bestHabit.tickCount >= 5)
+    return { kind: 'habit', count: bestHabit.tickCount, habitId: bestHabit.habit.id };
+  return { kind: review.activeDayCount > 0 ? 'activeDays' : 'freshStart', count: review.activeDayCount };
+}
+
+export function getLastWeekStart(today: DateKey): DateKey {
+  return addDays(getWeekStart(today), -7);
+}
+
+/** True for the Monday of a week that has ended since she joined. */
+export function hasReview(summary: Summary, weekStart: DateKey, today: DateKey): boolean {
+  return (
+    weekStart === getWeekStart(weekStart) &&
+    weekStart >= getWeekStart(summary.joinedDate) &&
+    weekStart <= getLastWeekStart(today)
+  );
+}
+
+/** Latest first. */
+export function listReviewWeekStarts(summary: Summary, today: DateKey): DateKey[] {
+  const weekCount = countDaysBetween(getWeekStart(summary.joinedDate), getWeekStart(today)) / 7;
+  return Array.from({ length: weekCount }, (_, index) => addDays(getLastWeekStart(today), -7 * index));
+}

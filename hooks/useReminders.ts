@@ -1,0 +1,64 @@
+import { parseISO } from 'date-fns/parseISO';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { planReminders, type PlannedReminder } from '@/domain/reminders';
+import { getDeviceMoment } from '@/lib/deviceClock';
+import { getServices } from '@/lib/services';
+import { t } from '@/locales';
+import { useDeviceStore } from '@/stores/device.store';
+import {
+  registerForReminders,
+  replaceReminders,
+  useRemindersStore,
+  type ScheduledReminder,
+} from '@/stores/reminders.store';
+import { showToast } from '@/stores/toast.store';
+
+import { useMember } from './useMember';
+
+function toScheduledReminder({ kind, date, time, items }: PlannedReminder): ScheduledReminder {
+  const onlyItem = items.length === 1 ? items[0] : undefined;
+  return {
+    at: parseISO(`${date}T${time}`).getTime(),
+    title: t(`reminders.${kind}Title`),
+    body: items.map((item) => item.title).join(', '),
+    path: onlyItem ? `/${kind}s/${onlyItem.refId}` : '/',
+  };
+}
+
+/** Keeps this device's reminders in step with her plan, and opens the ones that arrive. */
+export function useReminders(): void {
+  const { member, profile, catalog, today } = useMember();
+  const { utcOffsetMinutes, isForeground } = useDeviceStore();
+  const permission = useRemindersStore((state) => state.permission);
+  const isEnabled = profile.classRemindersOn || profile.habitRemindersOn;
+
+  useEffect(() => {
+    // She can change the permission in the system's settings whenever the app is in the background.
+    if (isEnabled && isForeground) void registerForReminders();
+  }, [isEnabled, isForeground]);
+
+  useEffect(() => {
+    if (isEnabled && permission !== 'granted') return;
+    replaceReminders(planReminders(member, getDeviceMoment(), catalog).map(toScheduledReminder));
+  }, [member, catalog, today, utcOffsetMinutes, isEnabled, permission]);
+
+  useEffect(
+    () =>
+      getServices().push?.onReceive(({ title, body, path }, wasOpened) => {
+        if (wasOpened) router.navigate(path);
+        else showToast({ kind: 'reminder', title, body, onPress: () => router.navigate(path) });
+      }),
+    [],
+  );
+}
+
+export function useReminderPermission() {
+  const permission = useRemindersStore((state) => state.permission);
+  return {
+    isAvailable: getServices().push !== undefined,
+    isDenied: permission === 'denied',
+    request: registerForReminders,
+  };
+}

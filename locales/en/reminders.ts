@@ -1,0 +1,13 @@
+export const reminders = {
+  title: 'Reminders',
+  workoutTitle: 'Today’s workout is ready',
+  habitTitle: 'Two minutes still counts',
+  classReminders: 'Class reminders',
+  classTime: 'Class reminder time',
+  habitReminders: 'Habit reminders',
+  habitTime: 'Habit reminder time',
+  help: 'We stay quiet once it’s done, and while you’re paused.',
+  denied:
+    'Notifications are off for Daylily. To allow them, open your phone’s Settings, then Notifications, then Daylily.',
+  openSettings: 'Open phone settings',
+};

@@ -1,0 +1,60 @@
+export const review = {
+  title: 'Weekly review',
+  listTitle: 'Weekly reviews',
+  range: '{{from}} to {{to}}',
+  readyTitle: 'Your week in review',
+  readyMessage: 'See how last week went, with one idea for this one.',
+  open: 'Open my review',
+  emptyTitle: 'Your first review arrives on Monday',
+  emptyMessage: 'It looks back on your workouts, minutes and habits.',
+  winTitle: 'Your win',
+  wins: {
+    guideline: 'You moved for {{count}} minutes, which meets the weekly guideline.',
+    allWorkouts: 'You did every workout that was planned.',
+    habit: '{{title}}: you did it on {{count}} days of 7.',
+    activeDays_one: 'You showed up for yourself on one day, and that counts.',
+    activeDays_other: 'You showed up for yourself on {{count}} days.',
+    freshStart: 'You’re here now, and a new week has begun.',
+  },
+  workouts: 'planned workouts',
+  workoutRatio: '{{done}} of {{planned}}',
+  points: 'points',
+  pointCount: '{{points}} points',
+  minutes: '{{minutes}} of {{guideline}} minutes',
+  guideline:
+    'The World Health Organization suggests at least {{guideline}} minutes of moderate activity a week. Any amount helps.',
+  habitDays: '{{days}} of 7 days',
+  suggestionTitle: 'One idea for this week',
+  suggestions: {
+    shorterWorkouts: {
+      message: 'You fitted in {{done}} of {{planned}} workouts. Shorter ones may be easier to start.',
+      action: 'Plan for {{subject}} minutes a day',
+    },
+    longerWorkouts: {
+      message:
+        'You did every workout, for {{minutes}} minutes in all. A little longer would take you closer to 150.',
+      action: 'Plan for {{subject}} minutes a day',
+    },
+    dropHabit: {
+      message: '“{{subject}}” rarely fitted your week. Setting it aside leaves room for the others.',
+      action: 'Set it aside',
+    },
+    movementHabit: {
+      message: 'You logged {{minutes}} minutes. “{{subject}}” adds movement without another workout.',
+      action: 'Add this habit',
+    },
+    stressHabit: {
+      message: 'There was no time to meditate last week. “{{subject}}” takes only a moment.',
+      action: 'Add this habit',
+    },
+    nextHabit: {
+      message: 'You logged {{minutes}} minutes. “{{subject}}” could be your next small step.',
+      action: 'Add this habit',
+    },
+    keepPlan: {
+      message: 'Your days are full enough as they are. Another week the same is a good plan.',
+      action: 'Keep my plan',
+    },
+  },
+  accepted: 'You’ve taken this week’s idea, and your plan reflects it.',
+};
