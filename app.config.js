@@ -1,6 +1,8 @@
 const path = require('node:path');
 
 const { version } = require('./package.json');
+const withAsyncStorageSize = require('./plugins/withAsyncStorageSize');
+const withLegacyCameraStorage = require('./plugins/withLegacyCameraStorage');
 
 const LIGHT_BACKGROUND = '#FFFAF6';
 const DARK_BACKGROUND = '#17141B';
@@ -23,10 +25,27 @@ module.exports = ({ projectRoot }) => {
       adaptiveIcon: { foregroundImage: getAssetPath('adaptive-icon.png'), backgroundColor: LIGHT_BACKGROUND },
       // A backup would copy her session token and health data off the phone.
       allowBackup: false,
+      permissions: ['android.permission.health.READ_EXERCISE'],
+      // Declared by Expo's template or by a library, and unused by the app.
+      blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.RECORD_AUDIO',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
     },
     web: { output: 'single', favicon: getAssetPath('favicon.png') },
     plugins: [
       'expo-router',
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: 'Daylily uses the camera when you take a progress, profile or message photo.',
+          photosPermission:
+            'Daylily opens your photos when you choose one for your progress, profile or a message.',
+          microphonePermission: false,
+        },
+      ],
       [
         'expo-splash-screen',
         {
@@ -40,6 +59,21 @@ module.exports = ({ projectRoot }) => {
         'expo-audio',
         { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
       ],
+      [
+        'react-native-health',
+        {
+          healthSharePermission:
+            'Daylily reads your workouts so that the ones from your watch count in your progress.',
+          // Never displayed. App Store validation requires it because the library links HealthKit's write API.
+          healthUpdatePermission:
+            'Daylily only reads your workouts. It never adds to or changes your health data.',
+        },
+      ],
+      'react-native-health-connect',
+      // Health Connect's client library requires API 26.
+      ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+      [withAsyncStorageSize, { sizeInMb: 50 }],
+      withLegacyCameraStorage,
     ],
   };
 };
