@@ -19,7 +19,7 @@ const ALLOWED_IMPORTS = {
   locales: [],
   functions: ['domain'],
   content: ['domain'],
-  scripts: ['domain', 'content'],
+  scripts: ['domain', 'content', 'functions/src'],
 };
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedPaths]) => ({

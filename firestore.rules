@@ -49,6 +49,10 @@ service cloud.firestore {
       match /days/{date} {
         allow read: if isOwner(memberId) || isAssignedStaff(memberId);
       }
+
+      match /progress/{year} {
+        allow read: if isOwner(memberId) || isAssignedStaff(memberId);
+      }
     }
   }
 }

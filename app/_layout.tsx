@@ -23,6 +23,9 @@ export default function RootLayout() {
           <Stack.Screen name="start" />
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="delete-account" />
+        </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>
           <Stack.Screen name="(auth)" />
         </Stack.Protected>

@@ -1,9 +1,10 @@
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { View } from 'react-native';
 
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { WaitingState } from '@/components/shell/WaitingState';
+import { Button } from '@/components/ui/Button';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
@@ -39,6 +40,14 @@ export default function StartScreen() {
         )}
       </View>
       <SignOutButton />
+      {canOnboard && (
+        <Button
+          variant="plain"
+          size="compact"
+          label={t('settings.deletion.title')}
+          onPress={() => router.push('/delete-account')}
+        />
+      )}
     </Screen>
   );
 }

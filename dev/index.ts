@@ -1,11 +1,18 @@
 import { createApp } from '@/App';
 import { registerRootComponent } from 'expo';
 
+import { withDevPanel } from './app/panel/withDevPanel';
+import { healthStandIn } from './app/standIns/health';
+import { mediaStorageStandIn } from './app/standIns/mediaStorage';
 import { pushStandIn } from './app/standIns/push';
+import { subscriptionsStandIn } from './app/standIns/subscriptions';
 
-registerRootComponent(
-  createApp({
-    loadBackend: async () => (await import('./app/emulatorBackend')).createEmulatorBackend(),
-    push: pushStandIn,
-  }),
-);
+const App = createApp({
+  loadBackend: async () => (await import('./app/emulatorBackend')).createEmulatorBackend(),
+  health: healthStandIn,
+  mediaStorage: mediaStorageStandIn,
+  push: pushStandIn,
+  subscriptions: subscriptionsStandIn,
+});
+
+registerRootComponent(withDevPanel(App));

@@ -16,7 +16,12 @@ export const MAX_LOG_MINUTES = 720;
 export const MAX_ACTIVE_HABITS = 8;
 export const MAX_PLAN_TEXT_LENGTH = 120;
 
+export const MAX_NOTE_LENGTH = 300;
+export const MAX_PHOTOS_PER_ENTRY = 4;
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+
 // These bound the size of a member's documents, far above real use.
 export const MAX_FACTS_PER_DAY = 400;
 export const MAX_TOGGLE_EVENTS = 2_000;
 export const MAX_STORED_HABITS = 200;
+export const MAX_PROGRESS_ENTRIES_PER_YEAR = 500;

@@ -19,3 +19,11 @@ export function createLineSchema(minLength: number, maxLength: number, messageKe
 }
 
 export const titleSchema = createLineSchema(1, MAX_TITLE_LENGTH, 'titleLength');
+
+/** Typed text that keeps its line breaks. */
+export function createParagraphSchema(maxLength: number, messageKey: string) {
+  return z
+    .string()
+    .trim()
+    .refine((text) => countCharacters(text) <= maxLength, messageKey);
+}

@@ -1,4 +1,7 @@
+import type { HealthSource } from '@/types/health';
+import type { MediaStorage } from '@/types/mediaStorage';
 import type { PushService } from '@/types/push';
+import type { Subscriptions } from '@/types/subscriptions';
 
 import type { Backend } from './firebase/backend';
 
@@ -7,7 +10,10 @@ export interface Services {
   /** Imports and starts Firebase. Today is drawn before this is called. */
   loadBackend(): Promise<Backend>;
   // Where one of these is absent, so are its controls.
+  health?: HealthSource;
+  mediaStorage?: MediaStorage;
   push?: PushService;
+  subscriptions?: Subscriptions;
 }
 
 let services: Services | undefined;

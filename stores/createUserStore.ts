@@ -32,10 +32,10 @@ export function createUserStore<Value>(
     if (shouldSave(value, previousValue)) await writeRecord(getUserKey(userId, name), value);
   }
 
-  void loadValue();
+  let loading = loadValue();
   useSessionStore.subscribe(({ user }, previous) => {
-    if (user?.id !== previous.user?.id) void loadValue();
+    if (user?.id !== previous.user?.id) loading = loadValue();
   });
 
-  return { useStore, setValue, getValue: () => useStore.getState().value };
+  return { useStore, setValue, waitUntilLoaded: () => loading, getValue: () => useStore.getState().value };
 }

@@ -1,16 +1,17 @@
 import { create } from 'zustand';
 
 import { getCacheKey } from '@/lib/media/cacheKey';
-import { downloadFile, listCachedFiles, removeCachedFile } from '@/lib/media/mediaCache';
+import { createFileStore } from '@/lib/media/fileStore';
 
 /** Maps each cache key to its local URI. */
 export const useMediaCacheStore = create<Record<string, string | undefined>>(() => ({}));
 
+const files = createFileStore('media');
 const downloadsByKey = new Map<string, Promise<void>>();
 let restoration: Promise<void> | undefined;
 
 export function restoreMediaCache(): Promise<void> {
-  restoration ??= listCachedFiles().then((urisByKey) => useMediaCacheStore.setState(urisByKey));
+  restoration ??= files.list().then((urisByKey) => useMediaCacheStore.setState(urisByKey));
   return restoration;
 }
 
@@ -19,7 +20,8 @@ async function cacheUrl(url: string): Promise<void> {
   if (useMediaCacheStore.getState()[key]) return;
   const download =
     downloadsByKey.get(key) ??
-    downloadFile(url, key)
+    files
+      .download(url, key)
       .then((uri) => useMediaCacheStore.setState({ [key]: uri }))
       .finally(() => downloadsByKey.delete(key));
   downloadsByKey.set(key, download);
@@ -42,5 +44,5 @@ export async function pruneMediaCache(publishedUrls: string[]): Promise<void> {
     ([key, uri]) => uri && !publishedKeys.has(key),
   );
   useMediaCacheStore.setState(Object.fromEntries(staleEntries.map(([key]) => [key, undefined])));
-  await Promise.all(staleEntries.map(([key]) => removeCachedFile(key)));
+  await Promise.all(staleEntries.map(([key]) => files.remove(key)));
 }

@@ -8,7 +8,7 @@ import { getDeviceMoment } from '@/lib/deviceClock';
 import type { Backend } from '@/lib/firebase/backend';
 import { getBackend } from '@/lib/services';
 import { connectReplica, type Connection } from '@/lib/sync/connection';
-import { mergeDays } from '@/lib/sync/mirror';
+import { mergeIntoMirror } from '@/lib/sync/mirror';
 import { openReplica, type Replica, type ReplicaView } from '@/lib/sync/replica';
 import { t } from '@/locales';
 
@@ -101,5 +101,5 @@ export async function loadDays(from: DateKey, to: DateKey): Promise<void> {
   if (!activeReplica) return;
   const days = await (await getBackend()).members.fetchDaysBetween(activeReplica.userId, from, to);
   const mirror = activeReplica.getMirror();
-  if (mirror) await activeReplica.setMirror({ ...mirror, days: mergeDays(mirror.days, days) });
+  if (mirror) await activeReplica.setMirror(mergeIntoMirror(mirror, days));
 }

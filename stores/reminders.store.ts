@@ -2,7 +2,8 @@ import { create } from 'zustand';
 
 import { getServices } from '@/lib/services';
 import { createRetryingTask } from '@/lib/sync/retryingTask';
-import type { PermissionStatus, ReminderContent } from '@/types/push';
+import type { PermissionStatus } from '@/types/permission';
+import type { ReminderContent } from '@/types/push';
 
 export interface ScheduledReminder extends ReminderContent {
   at: number;

@@ -2,9 +2,8 @@ import { create } from 'zustand';
 
 import type { SignInValues, SignUpValues } from '@/domain/credentials';
 import { getErrorCode } from '@/lib/errors';
-import { getBackend } from '@/lib/services';
+import { getBackend, getServices } from '@/lib/services';
 import { getUserKey, listKeys, readRecord, removeRecords, writeRecord } from '@/lib/storage';
-import { getOutboxPrefix } from '@/lib/sync/outbox';
 import { createRetryingTask } from '@/lib/sync/retryingTask';
 import type { SessionUser } from '@/types/session';
 
@@ -25,8 +24,8 @@ export const useSessionStore = create<SessionState>(() => ({ user: null, isConne
 
 let unsubscribers: (() => void)[] = [];
 
-/** Removes her data from this device. Her unsent actions stay for her next sign-in if `keepsOutbox` is set. */
-async function endSession({ keepsOutbox }: { keepsOutbox: boolean }): Promise<void> {
+/** Removes her data from this device. Her `unsent/` records stay for her next sign-in if `keepsUnsent` is set. */
+async function endSession({ keepsUnsent }: { keepsUnsent: boolean }): Promise<void> {
   const { user } = useSessionStore.getState();
   if (!user) return;
   unsubscribers.forEach((unsubscribe) => unsubscribe());
@@ -38,7 +37,7 @@ async function endSession({ keepsOutbox }: { keepsOutbox: boolean }): Promise<vo
   const userKeys = await listKeys(getUserKey(user.id, ''));
   await removeRecords([
     SESSION_KEY,
-    ...userKeys.filter((key) => !keepsOutbox || !key.startsWith(getOutboxPrefix(user.id))),
+    ...userKeys.filter((key) => !keepsUnsent || !key.startsWith(getUserKey(user.id, 'unsent/'))),
   ]);
 }
 
@@ -50,7 +49,7 @@ const connectTask = createRetryingTask(async () => {
   const stopWatchingUser = backend.auth.watchUserId((userId) => {
     if (userId !== user.id) {
       // Firebase revoked the session, for example after a password reset.
-      void endSession({ keepsOutbox: true });
+      void endSession({ keepsUnsent: true });
       return;
     }
     connectMember(backend);
@@ -96,6 +95,16 @@ export async function sendPasswordReset(email: string): Promise<void> {
 
 export async function signOut(): Promise<void> {
   const backend = await getBackend();
-  await endSession({ keepsOutbox: true });
+  await endSession({ keepsUnsent: true });
+  await backend.auth.signOut();
+}
+
+export async function deleteAccount(password: string): Promise<void> {
+  const backend = await getBackend();
+  await backend.auth.confirmPassword(password);
+  // Her photos go first, while media storage still accepts her token.
+  await getServices().mediaStorage?.removeAll();
+  await backend.callables.deleteAccount({});
+  await endSession({ keepsUnsent: false });
   await backend.auth.signOut();
 }

@@ -1,11 +1,11 @@
+import type { PermissionStatus } from './permission';
+
 export interface ReminderContent {
   title: string;
   body: string;
   /** The route that the reminder opens. */
   path: string;
 }
-
-export type PermissionStatus = 'granted' | 'denied';
 
 export interface PushService {
   /** Asks for permission if she has not been asked yet, and registers this device. */

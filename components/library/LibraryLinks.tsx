@@ -1,18 +1,16 @@
-import { router } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Wind from 'lucide-react-native/icons/wind';
 
-import { IconSquare } from '@/components/ui/Icon';
-import { ListGroup, ListRow } from '@/components/ui/List';
+import { ShortcutRow } from '@/components/ui/ShortcutRow';
 import { t } from '@/locales';
 
 export function LibraryLinks() {
   return (
-    <ListGroup>
-      <ListRow
-        leading={<IconSquare icon={GraduationCap} accent="streak" size={32} />}
-        title={t('library.masterClasses')}
-        onPress={() => router.push('/master-classes')}
-      />
-    </ListGroup>
+    <ShortcutRow
+      shortcuts={[
+        { path: '/master-classes', icon: GraduationCap, accent: 'streak', title: t('library.masterClasses') },
+        { path: '/meditations', icon: Wind, accent: 'calm', title: t('meditation.listTitle') },
+      ]}
+    />
   );
 }

@@ -17,7 +17,7 @@ import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 import { formatMinutes, formatQuantity } from '@/locales/format';
 
-const MACROS = ['kcal', 'proteinG', 'carbsG', 'fatG'] as const;
+import { MacroCard } from './MacroCard';
 
 export function RecipeBody({ recipe }: { recipe: Recipe }) {
   const { profile } = useMember();
@@ -37,24 +37,13 @@ export function RecipeBody({ recipe }: { recipe: Recipe }) {
         <Notice icon={TriangleAlert} accent="streak" message={t('nutrition.pregnancyWarning')} />
       )}
       <Section title={t('nutrition.perServing')}>
-        <Card className="flex-row flex-wrap justify-around gap-2 p-4">
-          {MACROS.map((macro) => (
-            <View key={macro} className="items-center">
-              <Text variant="subheading">
-                {macro === 'kcal' ? recipe.kcal : t('nutrition.grams', { grams: Math.round(recipe[macro]) })}
-              </Text>
-              <Text variant="caption" color="muted">
-                {t(`nutrition.macros.${macro}`)}
-              </Text>
-            </View>
-          ))}
-        </Card>
+        <MacroCard recipes={[recipe]} />
       </Section>
       <Section title={t('nutrition.ingredients')}>
         <ListGroup>
           {recipe.ingredients.map(({ name, qty, unit }, index) => (
             <View key={index} className="flex-row gap-3 px-4 py-3">
-              <Text className="flex-1">{name}</Text>
+              <Text className="flex-1">{name.charAt(0).toUpperCase() + name.slice(1)}</Text>
               <Text variant="strong" color="muted">
                 {`${formatQuantity(qty)} ${unit}`.trim()}
               </Text>

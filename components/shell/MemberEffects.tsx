@@ -1,15 +1,19 @@
+import { START_UP_DELAY_MS } from '@/constants/timing';
 import { useBadgeAnnouncements } from '@/hooks/useBadgeAnnouncements';
+import { useHasLasted } from '@/hooks/useHasLasted';
+import { useHealthImport } from '@/hooks/useHealthSync';
 import { useMediaPrefetch } from '@/hooks/useMediaPrefetch';
+import { usePendingPhotoRemovals } from '@/hooks/usePhotos';
 import { useReminders } from '@/hooks/useReminders';
 import { useScheduleRefresh } from '@/hooks/useScheduleRefresh';
-import { START_UP_DELAY_MS } from '@/constants/timing';
-import { useHasLasted } from '@/hooks/useHasLasted';
 
 function DeferredEffects() {
   useScheduleRefresh();
 
   useMediaPrefetch();
   useReminders();
+  useHealthImport();
+  usePendingPhotoRemovals();
   return null;
 }
 

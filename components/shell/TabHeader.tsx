@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
 
-import { Avatar } from '@/components/ui/Avatar';
+import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { Text } from '@/components/ui/Text';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
@@ -26,7 +26,7 @@ export function TabHeader({ title, subtitle }: { title: string; subtitle?: strin
         onPress={() => router.push('/settings')}
         className="active:opacity-60"
       >
-        <Avatar name={profile.displayName} size={44} />
+        <PersonAvatar person={profile} size={44} />
       </Pressable>
     </View>
   );

@@ -37,7 +37,14 @@ export function DayPlan({ day, offers, footer, onPickUp }: DayPlanProps) {
               ))}
             </ListGroup>
           </Section>
-          <Section title={t('today.meditation')}>
+          <Section
+            title={t('today.meditation')}
+            action={{
+              label: t('habits.seeAll'),
+              accessibilityLabel: t('meditation.seeAll'),
+              onPress: () => router.push('/meditations'),
+            }}
+          >
             <ListGroup>
               {listItems('meditation').map((item) => (
                 <MeditationRow key={item.id} day={day} item={item} />

@@ -66,7 +66,7 @@ export function WorkoutCard({ day, item, onPickUp }: ItemProps & { onPickUp: () 
         {item.plannedBy === 'coach' && <Tag accent="calm" label={t('today.chosenByCoach')} />}
         <SafetyWarning workout={workout} />
         {day.date === today && <StartButton workout={workout} />}
-        {isPlannableDate(day.date, today) && (
+        {isPlannableDate(summary, day.date, today) && (
           <WorkoutChanges date={day.date} itemId={item.id} workout={workout} />
         )}
         {canPickUpWorkout(summary, day, item, today, catalog) && (

@@ -1,19 +1,13 @@
 import { clsx } from 'clsx';
-import { addMonths } from 'date-fns/addMonths';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { createContext, use, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
-import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
 
 import { Card } from './Card';
 import { DayCircle, describeDay, type DayStatus } from './DayCircle';
-import { IconButton } from './IconButton';
+import { MonthStepper } from './MonthStepper';
 import { Text } from './Text';
 
 export interface CalendarProps {
@@ -74,28 +68,9 @@ function WeekdayHeader() {
 
 export default function CalendarView(props: CalendarProps) {
   const [month, setMonth] = useState(props.today.slice(0, 7));
-  const shiftMonth = (monthCount: number) =>
-    setMonth(format(addMonths(parseISO(month), monthCount), 'yyyy-MM'));
-
   return (
     <Card className="pb-2">
-      <View className="flex-row items-center justify-between p-1">
-        <IconButton
-          icon={ChevronLeft}
-          label={t('points.previousMonth')}
-          isDisabled={month <= props.minDate.slice(0, 7)}
-          onPress={() => shiftMonth(-1)}
-        />
-        <Text variant="strong" className="shrink text-center">
-          {formatDate(`${month}-01`, 'month')}
-        </Text>
-        <IconButton
-          icon={ChevronRight}
-          label={t('points.nextMonth')}
-          isDisabled={month >= props.maxDate.slice(0, 7)}
-          onPress={() => shiftMonth(1)}
-        />
-      </View>
+      <MonthStepper month={month} minDate={props.minDate} maxDate={props.maxDate} onChange={setMonth} />
       <CalendarContext value={props}>
         <Calendar
           key={month}

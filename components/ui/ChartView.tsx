@@ -65,10 +65,13 @@ function Plot({ kind, accent, points, width }: ChartProps & { width: number }) {
   }
 
   const span = (points.at(-1)?.position ?? 0) - (points[0]?.position ?? 0);
-  const data = points.map(({ position, value }, index) => ({
-    value: value - axis.min,
-    spacing: span === 0 ? 0 : (((points[index + 1]?.position ?? position) - position) / span) * innerWidth,
-  }));
+  const data = points.map(({ position, value }, index) => {
+    const nextPoint = points[index + 1];
+    return {
+      value: value - axis.min,
+      spacing: nextPoint ? ((nextPoint.position - position) / (span || 1)) * innerWidth : EDGE_SPACING,
+    };
+  });
   return (
     <LineChart
       {...sharedProps}

@@ -2,7 +2,7 @@ import type { Exercise, Workout } from '@/domain/catalog/schema';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
 
-export function describeEquipment({ equipment }: Workout): string {
+export function describeEquipment({ equipment }: Pick<Workout, 'equipment'>): string {
   return equipment.map((item) => t(`terms.equipment.${item}`)).join(', ') || t('terms.equipment.none');
 }
 

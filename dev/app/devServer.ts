@@ -1,3 +1,5 @@
+import '@expo/metro-runtime';
+
 import { getPorts } from '../ports';
 
 // On a phone, Expo's runtime sets `location` to the dev server that the bundle came from.

@@ -13,3 +13,10 @@ export function createEmulatorBackend(): Backend {
   connectFunctionsEmulator(getFunctions(), devHost, devPorts.functions);
   return backend;
 }
+
+export async function getSignedInUser() {
+  await getAuth().authStateReady();
+  const user = getAuth().currentUser;
+  if (!user) throw new Error('getSignedInUser was called while signed out');
+  return user;
+}

@@ -97,3 +97,20 @@ export function simulateDay(simulation: Simulation, date: DateKey, adherence: nu
   if (!isActive || random.drawBoolean(WALK_PROBABILITY)) logWalk(simulation, date);
   announceBadges(simulation);
 }
+
+/** Logs figures that drift slowly down from where she started, with day-to-day noise. */
+export function logProgressEntry({ random, recorder }: Simulation, date: DateKey): void {
+  const decline = Math.log1p(countDaysBetween(recorder.getMember().summary.joinedDate, date) / 14);
+  const drawValue = (startValue: number) =>
+    Number((startValue - decline + random.drawInteger(-4, 4) / 10).toFixed(1));
+  const entry = {
+    id: recorder.createId(),
+    date,
+    weightKg: drawValue(72),
+    waistCm: drawValue(84),
+    hipsCm: drawValue(104),
+    photoIds: [],
+    note: '',
+  };
+  recorder.recordAction({ type: 'saveProgressEntry', entry });
+}

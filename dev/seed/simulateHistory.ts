@@ -7,7 +7,7 @@ import type { Member } from '@/domain/member/types';
 
 import { createActionRecorder } from './actionRecorder';
 import { createSeededRandom } from './seededRandom';
-import { simulateDay } from './simulateDay';
+import { logProgressEntry, simulateDay } from './simulateDay';
 import type { Session } from '../backend/authClient';
 import type { Backend } from '../backend/createBackend';
 
@@ -33,7 +33,7 @@ export interface HistoryOptions {
   today: DateKey;
   /** An IANA time zone. */
   zone: string;
-  /** `daily` has no empty day. `human` has weaker weekends and, from 21 days, missed days and a pause. */
+  /** `daily` has an activity and a progress entry every day. `human` has weaker weekends and, from 21 days, missed days and a pause. */
   pattern: 'daily' | 'human';
   seed: number;
 }
@@ -72,6 +72,7 @@ export function simulateHistory(options: HistoryOptions): History {
 
     const isWeekend = getWeekdayIndex(date) >= SATURDAY_INDEX;
     simulateDay(simulation, date, pattern === 'human' && isWeekend ? WEEKEND_ADHERENCE : 1);
+    if (pattern === 'daily' || dayIndex % 7 === 0) logProgressEntry(simulation, date);
   }
   return { actions: recorder.actions, member: recorder.getMember() };
 }

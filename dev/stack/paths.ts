@@ -12,3 +12,7 @@ export function getStackDirectory(webPort: number): string {
 export function getFunctionsDirectory(webPort: number): string {
   return resolveFromRoot('dev/functions/lib', String(webPort));
 }
+
+export function getUploadsDirectory(webPort: number): string {
+  return resolveFromRoot('.dev-data', String(webPort), 'uploads');
+}

@@ -6,11 +6,12 @@ import { createMediaApp } from '../media/createMediaApp';
 import { getPorts } from '../ports';
 import { bundleFunctions, watchFunctions } from './bundleFunctions';
 import { startHttpServer, type Service } from './httpServer';
-import { getFunctionsDirectory, MEDIA_CACHE_DIRECTORY } from './paths';
+import { getFunctionsDirectory, getUploadsDirectory, MEDIA_CACHE_DIRECTORY } from './paths';
 import { assertPortsFree } from './portChecks';
 import { assertEmulatorPrerequisites } from './prerequisites';
 import { publishDevCatalog } from './publishDevCatalog';
 import { startEmulators, type Emulators } from './startEmulators';
+import { createUploadsRouter } from '../media/uploadsRouter';
 
 export interface StackOptions {
   webPort: number;
@@ -51,11 +52,12 @@ export async function startStack({
   }
 
   try {
+    const backend = createBackend(webPort);
     const mediaApp = createMediaApp(mediaLibrary, MEDIA_CACHE_DIRECTORY);
+    mediaApp.use('/uploads', createUploadsRouter(backend, getUploadsDirectory(webPort)));
     services.push(await startHttpServer(mediaApp, bindHost, ports.media));
     if (watch) services.push(await watchFunctions(getFunctionsDirectory(webPort)));
 
-    const backend = createBackend(webPort);
     await backend.enableEmailEnumerationProtection();
     await publishDevCatalog(backend.firestore, `http://${lanAddress ?? 'localhost'}:${ports.media}`);
     return { backend, emulators, stop };

@@ -17,9 +17,11 @@ import {
   rateEffort,
   removeLog,
 } from './handlers/logs';
+import { planMeal } from './handlers/meals';
 import { completeOnboarding, createMember } from './handlers/onboarding';
 import { openDay, updateProfile } from './handlers/profile';
 import { answerEffortOffer, setPaused, startProgram } from './handlers/program';
+import { removeProgressEntry, saveProgressEntry } from './handlers/progress';
 import { markReview } from './handlers/reviews';
 import { tickHabit, tickMeal, tickMeditation, tickWorkout } from './handlers/ticks';
 import { importWatchRecord } from './handlers/watch';
@@ -47,6 +49,9 @@ const HANDLERS: { [Type in ActionType]: ActionHandler<Type> } = {
   setPaused,
   swapWorkout,
   moveWorkout,
+  planMeal,
+  saveProgressEntry,
+  removeProgressEntry,
   answerEffortOffer,
   adoptHabit,
   dropHabit,
@@ -80,7 +85,11 @@ export function applyAction(member: Member | null, action: Action, environment: 
   const updated = handleAction(extendSchedule(current, context.today, catalog), action, context);
 
   const state = getEnrollmentState(updated.summary, getLatestOpenedDate(updated.summary));
-  const summary = { ...updated.summary, enrollment: { ...updated.summary.enrollment, state } };
+  const adjustedByCoach = updated.summary.enrollment.adjustedByCoach || actor === 'coach';
+  const summary = {
+    ...updated.summary,
+    enrollment: { ...updated.summary.enrollment, state, adjustedByCoach },
+  };
   return { ...updated, summary: awardBadges(summary, catalog, action.at) };
 }
 

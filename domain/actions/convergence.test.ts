@@ -8,7 +8,7 @@ import { getLocalDate, MINUTE_MS } from '../dates';
 import { applyActions } from './applyAction';
 import { createTickAction } from './payloads';
 import { listRequiredDates } from './requiredDates';
-import { decodeDays, decodeSummary, encodeDay, encodeSummary } from '../member/storedFormat';
+import { decodeMember, decodeSummary, encodeDocument, encodeSummary } from '../member/storedFormat';
 import { getDayPoints } from '../rewards/points';
 import { getCurrentStreak, getLongestStreak } from '../rewards/streak';
 
@@ -140,9 +140,9 @@ function readRewards({ summary }) {
 function applyOnServer(member, actions) {
   const summary = decodeSummary(encodeSummary(member.summary, 1));
   const storedDays = listRequiredDates(summary, actions, catalog.version).flatMap((date) =>
-    member.days[date] ? [encodeDay(member.days[date], 1)] : [],
+    member.days[date] ? [encodeDocument(member.days[date], 1)] : [],
   );
-  const updated = applyAll(actions, { summary, days: decodeDays(storedDays) });
+  const updated = applyAll(actions, decodeMember(summary, storedDays, []));
   return { ...member, summary: updated.summary, days: { ...member.days, ...updated.days } };
 }
 

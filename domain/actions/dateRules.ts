@@ -2,6 +2,7 @@ import { addDays, countDaysBetween, getLaterDate, getLocalDate, listDates, type 
 import { MAX_BACKDATE_DAYS, SCHEDULE_HORIZON_DAYS } from '../limits';
 import { refuseUnless } from './refusal';
 import type { Summary } from '../member/types';
+import { getLatestOpenedDate } from '../schedule/horizon';
 
 function isWithinBackdateLimit(date: DateKey, today: DateKey): boolean {
   return date >= addDays(today, -MAX_BACKDATE_DAYS);
@@ -11,13 +12,18 @@ export function isLoggableDate(summary: Summary, date: DateKey, today: DateKey):
   return date <= today && date >= summary.joinedDate && isWithinBackdateLimit(date, today);
 }
 
-export function isPlannableDate(date: DateKey, today: DateKey): boolean {
-  return date >= today && date <= addDays(today, SCHEDULE_HORIZON_DAYS);
+export function isPlannableDate(summary: Summary, date: DateKey, today: DateKey): boolean {
+  return date >= getLaterDate(today, summary.joinedDate) && date <= addDays(today, SCHEDULE_HORIZON_DAYS);
 }
 
 export function assertElapsedDate(summary: Summary, date: DateKey, today: DateKey): void {
   refuseUnless(date <= today, 'futureDate');
   refuseUnless(date >= summary.joinedDate, 'beforeJoining');
+}
+
+/** Like `assertElapsedDate`, but also allows a later date that she lived before flying west. */
+export function assertLivedDate(summary: Summary, date: DateKey, today: DateKey): void {
+  assertElapsedDate(summary, date, getLaterDate(today, getLatestOpenedDate(summary)));
 }
 
 export function assertLoggableDate(summary: Summary, date: DateKey, today: DateKey): void {

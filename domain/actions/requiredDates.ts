@@ -3,6 +3,7 @@ import { listUnique } from '../collections';
 import { addDays, getLocalDate, listDates, type DateKey } from '../dates';
 import type { Action } from './schema';
 import type { Summary } from '../member/types';
+import { getYear } from '../progress/entries';
 import { getLatestOpenedDate, MAX_DATE_REWIND_DAYS } from '../schedule/horizon';
 import { PLAN_FIELDS } from '../schedule/suitability';
 
@@ -15,6 +16,7 @@ function listTargetDates(action: Action): DateKey[] {
     case 'tickMeal':
     case 'tickMeditation':
     case 'swapWorkout':
+    case 'planMeal':
       return [action.date];
     case 'moveWorkout':
       return [action.date, action.toDate];
@@ -69,4 +71,13 @@ export function listRequiredDates(
   }
   // No day is stored before she joined or beyond the schedule's end.
   return listUnique(dates).filter((date) => date >= summary.joinedDate && date <= summary.scheduledThrough);
+}
+
+/** The years whose progress entries the server must load before it applies `actions`. */
+export function listRequiredYears(actions: Action[]): string[] {
+  const dates = actions.flatMap((action) => {
+    if (action.type === 'saveProgressEntry') return [action.entry.date];
+    return action.type === 'removeProgressEntry' ? [action.date] : [];
+  });
+  return listUnique(dates.map(getYear));
 }

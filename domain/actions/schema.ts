@@ -4,6 +4,7 @@ import { MEAL_SLOTS } from '../catalog/vocabulary';
 import { habitPlanSchema } from '../habits/plan';
 import { MAX_LOG_MINUTES } from '../limits';
 import { editableProfileSchema, onboardingAnswersSchema } from '../member/profile';
+import { progressEntrySchema } from '../progress/schema';
 import { dateKeySchema, idSchema, titleSchema } from '../validation';
 
 const instant = z.number().int().min(0).max(Date.UTC(2200, 0));
@@ -77,12 +78,16 @@ export const actionSchema = z.discriminatedUnion('type', [
   defineAction('setPaused', { isPaused: z.boolean() }),
   defineAction('swapWorkout', { date: dateKeySchema, itemId: idSchema, workoutId: idSchema }),
   defineAction('moveWorkout', { date: dateKeySchema, itemId: idSchema, toDate: dateKeySchema }),
+  defineAction('planMeal', { date: dateKeySchema, slot: z.enum(MEAL_SLOTS), recipeId: idSchema }),
   defineAction('answerEffortOffer', { answer: z.enum(['easier', 'harder', 'keep']) }),
 
   defineAction('adoptHabit', { habitId: idSchema, customTitle: titleSchema.optional() }),
   defineAction('dropHabit', { habitId: idSchema }),
   defineAction('declineHabit', { habitId: idSchema }),
   defineAction('setHabitPlan', { habitId: idSchema, plan: habitPlanSchema }),
+
+  defineAction('saveProgressEntry', { entry: progressEntrySchema }),
+  defineAction('removeProgressEntry', { date: dateKeySchema, entryId: idSchema }),
 
   defineAction('markReview', { weekStart: dateKeySchema, state: z.enum(['seen', 'accepted']) }),
   defineAction('setFavourite', {

@@ -15,6 +15,7 @@ export const EMPTY_FACTS: DayFacts = {
   minuteCorrections: [],
   effortRatings: [],
   removedLogIds: [],
+  mealChoices: [],
 };
 
 export function updateFacts(day: Day, changes: Partial<DayFacts>): Day {

@@ -80,3 +80,12 @@ export function saveDayWithLogs(member: Member, day: Day): Member {
     }))
     .reduce(saveDay, updated);
 }
+
+/** The logs of the loaded days from `from` to `to`, latest first. */
+export function listLogsBetween(member: Member, from: DateKey, to: DateKey): { day: Day; log: WorkoutLog }[] {
+  return Object.values(member.days)
+    .filter(({ date }) => date >= from && date <= to)
+    .sort((first, second) => compareStrings(first.date, second.date))
+    .flatMap((day) => day.workoutLogs.map((log) => ({ day, log })))
+    .reverse();
+}

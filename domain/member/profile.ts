@@ -2,7 +2,8 @@ import { z } from 'zod/v3';
 
 import { DIETS, EQUIPMENT, GOALS, LEVELS, PLACES, PREGNANCY_STATUSES } from '../catalog/vocabulary';
 import { MAX_MINUTES_PER_DAY, MAX_NAME_LENGTH, MIN_MINUTES_PER_DAY, MIN_NAME_LENGTH } from '../limits';
-import { createLineSchema } from '../validation';
+import { UNITS } from '../progress/measures';
+import { createLineSchema, idSchema } from '../validation';
 
 export const displayNameSchema = createLineSchema(MIN_NAME_LENGTH, MAX_NAME_LENGTH, 'nameLength');
 
@@ -29,6 +30,8 @@ export const editableProfileSchema = onboardingAnswersSchema.extend({
   classRemindersOn: z.boolean(),
   habitRemindersOn: z.boolean(),
   habitReminderTime: timeOfDaySchema,
+  units: z.enum(UNITS),
+  photoId: idSchema.nullable(),
 });
 
 export type OnboardingAnswers = z.infer<typeof onboardingAnswersSchema>;

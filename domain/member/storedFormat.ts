@@ -1,7 +1,8 @@
 import type { WorkoutStyle } from '../catalog/vocabulary';
 import { listUnique } from '../collections';
 import { FORMAT_VERSION } from '../limits';
-import type { Day, DayDigest, Summary } from './types';
+import type { Day, DayDigest, Member, Summary } from './types';
+import type { ProgressYear } from '../progress/entries';
 
 /** `revision` grows with each server write for a member, so a device can ask for what changed since its own. */
 interface StoredFields {
@@ -10,12 +11,15 @@ interface StoredFields {
 }
 
 export type StoredDay = Day & StoredFields;
+export type StoredProgressYear = ProgressYear & StoredFields;
 
 export interface StoredSummary extends Omit<Summary, 'history'>, StoredFields {
   /** JSON of `EncodedDigest[]`: about 30 bytes a day, where Firestore maps would take over 300. */
   history: string;
   /** The styles and habit ids that `history` refers to by index. */
   historyKeys: string[];
+  /** The revision at which a progress year last changed. */
+  progressRevision: number;
 }
 
 type EncodedDigest = [
@@ -55,22 +59,26 @@ function decodeDigest(encoded: EncodedDigest, keys: string[]): DayDigest {
   };
 }
 
-export function encodeSummary(summary: Summary, revision: number): StoredSummary {
+export function encodeSummary(summary: Summary, revision: number, progressRevision: number): StoredSummary {
   const historyKeys = listUnique(summary.history.flatMap((digest) => [...digest.styles, ...digest.habitIds]));
   const history = JSON.stringify(summary.history.map((digest) => encodeDigest(digest, historyKeys)));
-  return { ...summary, history, historyKeys, formatVersion: FORMAT_VERSION, revision };
+  return encodeDocument({ ...summary, history, historyKeys, progressRevision }, revision);
 }
 
 export function decodeSummary(stored: StoredSummary): Summary {
-  const { formatVersion, revision, history, historyKeys, ...fields } = stored;
+  const { formatVersion, revision, progressRevision, history, historyKeys, ...fields } = stored;
   const digests: EncodedDigest[] = JSON.parse(history);
   return { ...fields, history: digests.map((digest) => decodeDigest(digest, historyKeys)) };
 }
 
-export function encodeDay(day: Day, revision: number): StoredDay {
-  return { ...day, formatVersion: FORMAT_VERSION, revision };
+export function encodeDocument<Content>(content: Content, revision: number): Content & StoredFields {
+  return { ...content, formatVersion: FORMAT_VERSION, revision };
 }
 
-export function decodeDays(storedDays: StoredDay[]): Record<string, Day> {
-  return Object.fromEntries(storedDays.map(({ formatVersion, revision, ...day }) => [day.date, day]));
+export function decodeMember(summary: Summary, days: StoredDay[], progress: StoredProgressYear[]): Member {
+  return {
+    summary,
+    days: Object.fromEntries(days.map(({ formatVersion, revision, ...day }) => [day.date, day])),
+    progress: Object.fromEntries(progress.map(({ year, versions }) => [year, { year, versions }])),
+  };
 }

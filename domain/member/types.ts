@@ -4,6 +4,7 @@ import type { DateKey } from '../dates';
 import type { Profile } from './profile';
 import type { ToggleEvent } from './toggles';
 import type { HabitPlan } from '../habits/plan';
+import type { ProgressYear } from '../progress/entries';
 
 export type Planner = 'program' | 'member' | 'coach';
 export type ItemType = 'workout' | 'meal' | 'meditation' | 'habit';
@@ -79,6 +80,8 @@ export interface DayFacts {
   minuteCorrections: Correction[];
   effortRatings: Correction[];
   removedLogIds: string[];
+  /** When the recipe of each meal item was last chosen. */
+  mealChoices: { id: string; stamp: Stamp }[];
 }
 
 /** Stored at `members/{userId}/days/{date}`. */
@@ -178,8 +181,9 @@ export interface Summary {
   history: DayDigest[];
 }
 
-/** A member's summary and the part of her days that is loaded. */
+/** A member's summary and the part of her days and progress years that is loaded. */
 export interface Member {
   summary: Summary;
   days: Record<DateKey, Day>;
+  progress: Record<string, ProgressYear>;
 }

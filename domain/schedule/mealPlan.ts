@@ -1,11 +1,11 @@
-import { createMealItem } from './items';
+import { createExtraMealItem, createMealItem } from './items';
 import { pickForDate } from './rotation';
 import { isRecipeSuitable, type PlanProfile } from './suitability';
 import type { Catalog } from '../catalog/catalog';
 import type { Recipe } from '../catalog/schema';
 import { MEAL_SLOTS, type MealSlot, type RecipeCategory } from '../catalog/vocabulary';
 import type { DateKey } from '../dates';
-import type { ScheduleItem, Summary } from '../member/types';
+import type { Day, ScheduleItem, Summary } from '../member/types';
 
 export const SLOT_BY_CATEGORY: Record<RecipeCategory, MealSlot> = {
   breakfast: 'breakfast',
@@ -50,4 +50,12 @@ export function planMeals(summary: Summary, date: DateKey, catalog: Catalog): Sc
     );
     return recipe ? [createMealItem(slot, recipe, 'program')] : [];
   });
+}
+
+/** The item that "Log as eaten" ticks: the day's own if `recipe` is on it, or else an extra one. */
+export function getMealItemFor(day: Day, recipe: Recipe): ScheduleItem {
+  return (
+    day.items.find(({ type, refId }) => type === 'meal' && refId === recipe.id) ??
+    createExtraMealItem(SLOT_BY_CATEGORY[recipe.category], recipe)
+  );
 }

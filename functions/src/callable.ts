@@ -6,6 +6,8 @@ import type { Clock } from './clock';
 export interface Caller {
   id: string;
   email: string;
+  /** Time since she last entered her password, by the real clock that Firebase Authentication uses. */
+  signInAgeMs: number;
 }
 
 export interface CallContext {
@@ -28,7 +30,11 @@ export function createCallable<Schema extends z.ZodTypeAny, Response>(
       throw new HttpsError('invalid-argument', problems.slice(0, 5).join('; '));
     }
     return handleCall(parsed.data, {
-      caller: { id: auth.uid, email: auth.token.email },
+      caller: {
+        id: auth.uid,
+        email: auth.token.email,
+        signInAgeMs: Date.now() - auth.token.auth_time * 1_000,
+      },
       now: await clock(auth.uid),
     });
   });

@@ -1,7 +1,9 @@
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   getAuth,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
   signOut as signOutOfFirebase,
@@ -25,6 +27,13 @@ export async function signUp({ displayName, email, password }: SignUpValues): Pr
 
 export async function signIn({ email, password }: SignInValues): Promise<SessionUser> {
   return toSessionUser((await signInWithEmailAndPassword(getAuth(), email, password)).user);
+}
+
+export async function confirmPassword(password: string): Promise<void> {
+  await getAuth().authStateReady();
+  const user = getAuth().currentUser;
+  if (!user?.email) throw new Error('confirmPassword was called while signed out');
+  await reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password));
 }
 
 export function sendPasswordReset(email: string): Promise<void> {

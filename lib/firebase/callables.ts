@@ -14,3 +14,4 @@ function defineCallable<Request, Response>(name: string) {
 }
 
 export const syncActions = defineCallable<{ actions: Action[] }, SyncResponse>('syncActions');
+export const deleteAccount = defineCallable<Record<string, never>, null>('deleteAccount');

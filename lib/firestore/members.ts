@@ -9,7 +9,7 @@ import {
 
 import type { DateKey } from '@/domain/dates';
 import type { Account } from '@/domain/member/account';
-import type { StoredDay, StoredSummary } from '@/domain/member/storedFormat';
+import type { StoredDay, StoredProgressYear, StoredSummary } from '@/domain/member/storedFormat';
 import type { Observer } from '@/types/observer';
 
 import { watchDocument } from './listeners';
@@ -22,17 +22,19 @@ export function watchSummary(userId: string, observer: Observer<StoredSummary | 
   return watchDocument(`members/${userId}`, observer);
 }
 
-async function fetchDays(userId: string, ...constraints: QueryConstraint[]): Promise<StoredDay[]> {
-  const snapshot = await getDocsFromServer(
-    query(collection(getFirestore(), 'members', userId, 'days'), ...constraints),
-  );
-  return snapshot.docs.map((document) => document.data() as StoredDay);
+async function fetchDocuments<Data>(path: string, ...constraints: QueryConstraint[]): Promise<Data[]> {
+  const snapshot = await getDocsFromServer(query(collection(getFirestore(), path), ...constraints));
+  return snapshot.docs.map((document) => document.data() as Data);
 }
 
 export function fetchDaysChangedSince(userId: string, revision: number): Promise<StoredDay[]> {
-  return fetchDays(userId, where('revision', '>', revision));
+  return fetchDocuments(`members/${userId}/days`, where('revision', '>', revision));
 }
 
 export function fetchDaysBetween(userId: string, from: DateKey, to: DateKey): Promise<StoredDay[]> {
-  return fetchDays(userId, where('date', '>=', from), where('date', '<=', to));
+  return fetchDocuments(`members/${userId}/days`, where('date', '>=', from), where('date', '<=', to));
+}
+
+export function fetchProgressChangedSince(userId: string, revision: number): Promise<StoredProgressYear[]> {
+  return fetchDocuments(`members/${userId}/progress`, where('revision', '>', revision));
 }

@@ -2,9 +2,9 @@ import type { Refusal } from '@/domain/actions/refusal';
 import type { Action } from '@/domain/actions/schema';
 import { MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
 import type { Account } from '@/domain/member/account';
-import type { StoredDay, StoredSummary } from '@/domain/member/storedFormat';
+import type { StoredSummary } from '@/domain/member/storedFormat';
 
-import { getMirrorStartDate, mergeDays } from './mirror';
+import { fetchMirror } from './fetchMirror';
 import type { Replica } from './replica';
 import { createRetryingTask } from './retryingTask';
 import { keepSubscribed } from './subscription';
@@ -41,22 +41,10 @@ export function connectReplica(
     if (replica.listUnsentActions().length > 0) flushTask.trigger();
   });
 
-  async function fetchDays(summary: StoredSummary): Promise<StoredDay[]> {
-    const mirroredRevision = replica.getMirror()?.summary?.revision;
-    if (mirroredRevision === undefined || mirroredRevision > summary.revision) {
-      return members.fetchDaysBetween(userId, getMirrorStartDate(summary), summary.scheduledThrough);
-    }
-    const changedDays =
-      mirroredRevision < summary.revision
-        ? await members.fetchDaysChangedSince(userId, mirroredRevision)
-        : [];
-    return mergeDays(replica.getMirror()?.days ?? [], changedDays);
-  }
-
   const mirrorTask = createRetryingTask(async () => {
     const [account, summary] = [latestAccount, latestSummary];
     if (account === undefined || summary === undefined) return;
-    await replica.setMirror({ account, summary, days: summary ? await fetchDays(summary) : [] });
+    await replica.setMirror({ ...(await fetchMirror(members, userId, summary, replica.getMirror)), account });
   });
 
   function sync(): void {

@@ -1,6 +1,6 @@
 import { addDays, getEarlierDate, getLaterDate, type DateKey } from '@/domain/dates';
 import type { Account } from '@/domain/member/account';
-import type { StoredDay, StoredSummary } from '@/domain/member/storedFormat';
+import type { StoredDay, StoredProgressYear, StoredSummary } from '@/domain/member/storedFormat';
 import { getLatestOpenedDate } from '@/domain/schedule/horizon';
 
 import { getUserKey, readRecord, writeRecord } from '../storage';
@@ -14,7 +14,11 @@ export interface Mirror {
   /** Null when the server confirmed that she has not onboarded. */
   summary: StoredSummary | null;
   days: StoredDay[];
+  progress: StoredProgressYear[];
 }
+
+/** Each progress year is a record of its own, so that a tick does not rewrite them all. */
+type MirrorRecord = Omit<Mirror, 'progress'> & { progressYears: string[] };
 
 /** The mirror covers her current program, within fixed bounds, so its size does not grow with her history. */
 export function getMirrorStartDate(summary: Pick<StoredSummary, 'enrollment' | 'scheduledThrough'>): DateKey {
@@ -23,20 +27,54 @@ export function getMirrorStartDate(summary: Pick<StoredSummary, 'enrollment' | '
   return getLaterDate(startDate, addDays(latestDate, -MAX_MIRRORED_DAYS));
 }
 
-/** For each date, keeps the day with the highest revision. */
-export function mergeDays(days: StoredDay[], fetchedDays: StoredDay[]): StoredDay[] {
-  const byRevision = [...days, ...fetchedDays].sort((first, second) => first.revision - second.revision);
-  return [...new Map(byRevision.map((day) => [day.date, day])).values()];
+/** For each key, keeps the document with the highest revision. */
+function mergeByRevision<Document extends { revision: number }>(
+  documents: Document[],
+  getKey: (document: Document) => string,
+): Document[] {
+  const byRevision = [...documents].sort((first, second) => first.revision - second.revision);
+  return [...new Map(byRevision.map((document) => [getKey(document), document])).values()];
 }
 
-export function readMirror(userId: string): Promise<Mirror | null> {
-  return readRecord(getUserKey(userId, 'mirror'));
-}
-
-export function writeMirror(userId: string, mirror: Mirror): Promise<void> {
-  const startDate = mirror.summary ? getMirrorStartDate(mirror.summary) : '';
-  return writeRecord(getUserKey(userId, 'mirror'), {
+export function mergeIntoMirror(
+  mirror: Mirror,
+  days: StoredDay[],
+  progress: StoredProgressYear[] = [],
+): Mirror {
+  return {
     ...mirror,
-    days: mirror.days.filter((day) => day.date >= startDate),
-  });
+    days: mergeByRevision([...mirror.days, ...days], (day) => day.date),
+    progress: mergeByRevision([...mirror.progress, ...progress], ({ year }) => year),
+  };
+}
+
+export async function readMirror(userId: string): Promise<Mirror | null> {
+  const record = await readRecord<MirrorRecord>(getUserKey(userId, 'mirror'));
+  if (!record) return null;
+  const { progressYears, ...fields } = record;
+  const progress = await Promise.all(
+    progressYears.map((year) => readRecord<StoredProgressYear>(getUserKey(userId, `progress/${year}`))),
+  );
+  return progress.every((year) => year !== null) ? { ...fields, progress } : null;
+}
+
+/** Skips the progress years that `storedMirror` holds already. */
+export async function writeMirror(
+  userId: string,
+  { account, summary, days, progress }: Mirror,
+  storedMirror: Mirror | null,
+): Promise<void> {
+  const changedYears = progress.filter((year) => !storedMirror?.progress.includes(year));
+  await Promise.all(
+    changedYears.map((changed) => writeRecord(getUserKey(userId, `progress/${changed.year}`), changed)),
+  );
+
+  const startDate = summary ? getMirrorStartDate(summary) : '';
+  const record: MirrorRecord = {
+    account,
+    summary,
+    days: days.filter((day) => day.date >= startDate),
+    progressYears: progress.map(({ year }) => year),
+  };
+  await writeRecord(getUserKey(userId, 'mirror'), record);
 }

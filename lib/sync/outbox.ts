@@ -10,7 +10,7 @@ export interface OutboxEntry {
 
 // One record per action keeps a write small, and confines damage to that action.
 export function getOutboxPrefix(userId: string): string {
-  return getUserKey(userId, 'outbox/');
+  return getUserKey(userId, 'unsent/outbox/');
 }
 
 export async function readOutbox(userId: string): Promise<OutboxEntry[]> {

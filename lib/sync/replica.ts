@@ -4,7 +4,7 @@ import type { Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
 import type { Catalog } from '@/domain/catalog/catalog';
 import type { Account } from '@/domain/member/account';
-import { decodeDays, decodeSummary } from '@/domain/member/storedFormat';
+import { decodeMember, decodeSummary } from '@/domain/member/storedFormat';
 import type { Member } from '@/domain/member/types';
 
 import { readMirror, writeMirror, type Mirror } from './mirror';
@@ -24,10 +24,12 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
   let [mirror, outbox] = await Promise.all([readMirror(userId), readOutbox(userId)]);
   let catalog: Catalog | null = null;
   let member: Member | null = null;
-  let storedRevision = mirror?.summary?.revision ?? 0;
+  let storedMirror = mirror;
   let isClosed = false;
   /** Not stored: after a restart these actions are sent again, which changes nothing. */
   const acceptedRevisions = new Map<string, number>();
+
+  const getStoredRevision = () => storedMirror?.summary?.revision ?? 0;
 
   function listUnsentActions(): Action[] {
     return outbox.map((entry) => entry.action).filter((action) => !acceptedRevisions.has(action.id));
@@ -40,7 +42,7 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
 
   function recomputeMember(): void {
     const confirmed = mirror?.summary
-      ? { summary: decodeSummary(mirror.summary), days: decodeDays(mirror.days) }
+      ? decodeMember(decodeSummary(mirror.summary), mirror.days, mirror.progress)
       : null;
     const actions = outbox.map((entry) => entry.action);
     member = catalog && mirror ? applyActions(confirmed, actions, { catalog, actor: 'member' }).member : null;
@@ -56,7 +58,7 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
 
   /** An action leaves the outbox only when the stored mirror holds its result. */
   function removeMirroredEntries(): Promise<void> {
-    return removeEntries((actionId) => (acceptedRevisions.get(actionId) ?? Infinity) <= storedRevision);
+    return removeEntries((actionId) => (acceptedRevisions.get(actionId) ?? Infinity) <= getStoredRevision());
   }
 
   return {
@@ -89,15 +91,15 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
       sentActions.forEach((action) => acceptedRevisions.set(action.id, revision));
       await removeEntries((actionId) => refusals.some((refusal) => refusal.actionId === actionId));
       await removeMirroredEntries();
-      if (refusals.length > 0 || revision <= storedRevision) recomputeMember();
+      if (refusals.length > 0 || revision <= getStoredRevision()) recomputeMember();
       else publishView();
     },
 
     async setMirror(newMirror: Mirror): Promise<void> {
       if (isClosed) return;
       mirror = newMirror;
-      await writeMirror(userId, newMirror);
-      storedRevision = newMirror.summary?.revision ?? 0;
+      await writeMirror(userId, newMirror, storedMirror);
+      storedMirror = newMirror;
       await removeMirroredEntries();
       recomputeMember();
     },

@@ -1,4 +1,6 @@
 export const meditation = {
+  listTitle: 'Meditations',
+  seeAll: 'See all meditations',
   offline: 'Meditations need a connection to start. Try again once you’re back online.',
   loadFailed: 'The audio is taking too long to load.',
   progress: 'Meditation progress',

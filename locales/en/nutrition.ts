@@ -1,5 +1,22 @@
 export const nutrition = {
   kcal: '{{kcal}} kcal',
+  views: { day: 'Day', week: 'Week', recipes: 'Recipes' },
+  tip: 'Today’s tip',
+  portionNote:
+    'These meals are ideas, and the figures are not a limit. Add sides, seconds and snacks to suit your hunger, especially if you’re pregnant or breastfeeding.',
+  search: 'Search recipes or ingredients',
+  diets: 'Diets',
+  recipeCount_one: '{{count}} recipe',
+  recipeCount_other: '{{count}} recipes',
+  addToPlan: 'Add to plan',
+  added: 'Added to your plan',
+  meal: 'Meal',
+  replaces: 'This replaces {{title}}.',
+  alreadyEaten: 'You’ve already eaten {{title}}. Choose another day or meal.',
+  unsuitable:
+    'Your plan keeps to the diet and pregnancy status in your Settings, and this recipe doesn’t match them. You can still log it as eaten.',
+  logAsEaten: 'Log as eaten',
+  eaten: 'Eaten today',
   grams: '{{grams}} g',
   servings: 'Serves {{servings}}',
   perServing: 'Per serving',

@@ -9,5 +9,11 @@ export const validation = {
   timeInvalid: 'Choose a time.',
   minutesInvalid: 'Enter a number of minutes, like 30.',
   minutesRange: 'Enter between 1 and 720 minutes.',
+  planLength: 'Keep it to 120 characters.',
+  noteLength: 'Keep the note to 300 characters.',
+  weightInvalid: 'Enter one number in kg or lb, like 65.5.',
+  weightRange: 'Weight must be between 30 and 250 kg (66.2 and 551.1 lb).',
+  lengthInvalid: 'Enter one number in cm or in, like 80.5.',
+  lengthRange: 'A measurement must be between 30 and 200 cm (11.9 and 78.7 in).',
   titleLength: 'Give it a name of up to 60 characters.',
 };

@@ -5,6 +5,7 @@ const DOCUMENTS = {
   'catalogChunks/workouts-1': { json: '[]' },
   'members/owner': { revision: 1 },
   'members/owner/days/2027-01-06': { date: '2027-01-06', revision: 1, points: 2 },
+  'members/owner/progress/2027': { year: '2027', revision: 1 },
   'members/deletedMember': { revision: 1 },
   'unknownCollection/document': { value: 1 },
 };
@@ -27,6 +28,7 @@ it.each([
 
 it.each([
   ['members/owner/days', OWNER_AND_STAFF],
+  ['members/owner/progress', OWNER_AND_STAFF],
   ['members', []],
   ['users', []],
   ['catalogChunks', []],
@@ -41,6 +43,7 @@ it.each([
   ['points', 'members/owner/days/2027-01-06', { points: 200 }],
   ['the history that a streak is counted from', 'members/owner', { history: '[]' }],
   ['a badge', 'members/owner', { badges: [{ id: 'workouts-30' }] }],
+  ['a progress entry', 'members/owner/progress/2027', { versions: [] }],
   ['the catalogue', 'catalog/manifest', { version: 'v2' }],
 ])('lets no client write %s', async (_name, path, changes) => {
   expect(await listAllowedCallers((firestore) => firestore.doc(path).update(changes))).toEqual([]);

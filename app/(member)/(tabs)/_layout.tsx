@@ -1,12 +1,13 @@
 import { Tabs } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Salad from 'lucide-react-native/icons/salad';
 import Sun from 'lucide-react-native/icons/sun';
 
 import { TabBar } from '@/components/ui/TabBar';
 import { t } from '@/locales';
 
-const ICONS_BY_ROUTE = { index: Sun, workouts: Dumbbell, progress: ChartLine };
+const ICONS_BY_ROUTE = { index: Sun, workouts: Dumbbell, nutrition: Salad, progress: ChartLine };
 
 export default function TabsLayout() {
   return (
@@ -16,6 +17,7 @@ export default function TabsLayout() {
     >
       <Tabs.Screen name="index" options={{ title: t('common.tabs.today') }} />
       <Tabs.Screen name="workouts" options={{ title: t('common.tabs.workouts') }} />
+      <Tabs.Screen name="nutrition" options={{ title: t('common.tabs.nutrition') }} />
       <Tabs.Screen name="progress" options={{ title: t('common.tabs.progress') }} />
     </Tabs>
   );

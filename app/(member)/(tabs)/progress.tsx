@@ -1,5 +1,13 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { HealthStatusRow } from '@/components/progress/HealthStatusRow';
+import { ProgressCharts } from '@/components/progress/ProgressCharts';
 import { ProgressLinks } from '@/components/progress/ProgressLinks';
+import { RecentWorkouts } from '@/components/progress/RecentWorkouts';
 import { TabHeader } from '@/components/shell/TabHeader';
+import { Button } from '@/components/ui/Button';
+import { ListGroup, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/locales';
 
@@ -7,6 +15,14 @@ export default function ProgressScreen() {
   return (
     <Screen hasTabBar header={<TabHeader title={t('common.tabs.progress')} />}>
       <ProgressLinks />
+      <Button icon={Plus} label={t('progress.logEntry')} onPress={() => router.push('/entries/edit')} />
+      <ProgressCharts />
+      <RecentWorkouts maxCount={3} />
+      <ListGroup>
+        <ListRow title={t('progress.history')} onPress={() => router.push('/history')} />
+        <ListRow title={t('progress.entries')} onPress={() => router.push('/entries')} />
+      </ListGroup>
+      <HealthStatusRow />
     </Screen>
   );
 }

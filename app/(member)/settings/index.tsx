@@ -1,13 +1,84 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { PersonAvatar } from '@/components/photos/PersonAvatar';
+import { LeaderboardSwitch } from '@/components/profile/ProfileFields';
+import { SafetyAdviceSheet } from '@/components/profile/SafetyAdviceSheet';
+import { HealthSettings } from '@/components/settings/HealthSettings';
+import { MembershipRow } from '@/components/settings/MembershipRow';
+import { PLAN_TOPICS } from '@/components/settings/planTopics';
 import { ReminderSettings } from '@/components/settings/ReminderSettings';
 import { SignOutButton } from '@/components/settings/SignOutButton';
+import { ThemeControl } from '@/components/settings/ThemeControl';
+import { Button } from '@/components/ui/Button';
+import { ListGroup, ListRow } from '@/components/ui/List';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Segmented } from '@/components/ui/Segmented';
+import { UNITS } from '@/domain/progress/measures';
+import { useMember } from '@/hooks/useMember';
+import { useSession } from '@/hooks/useSession';
 import { t } from '@/locales';
 
 export default function SettingsScreen() {
+  const { profile, updateProfile } = useMember();
+  const { user } = useSession();
+  const [isAdviceOpen, setIsAdviceOpen] = useState(false);
+
   return (
     <Screen header={<ScreenHeader title={t('settings.title')} />}>
+      <ListGroup>
+        <ListRow
+          leading={<PersonAvatar person={profile} size={52} />}
+          title={profile.displayName}
+          subtitle={user?.email}
+          onPress={() => router.push('/settings/profile')}
+        />
+      </ListGroup>
+      <Section title={t('settings.plan')}>
+        <ListGroup>
+          {PLAN_TOPICS.map(({ id, describe }) => (
+            <ListRow
+              key={id}
+              title={t(`settings.topics.${id}`)}
+              subtitle={describe(profile)}
+              onPress={() => router.push(`/settings/${id}`)}
+            />
+          ))}
+          {profile.pregnancyStatus !== 'none' && (
+            <ListRow title={t('safety.title')} onPress={() => setIsAdviceOpen(true)} />
+          )}
+        </ListGroup>
+      </Section>
       <ReminderSettings />
-      <SignOutButton />
+      <HealthSettings />
+      <Section title={t('settings.privacy')}>
+        <ListGroup>
+          <LeaderboardSwitch answers={profile} onChange={updateProfile} />
+        </ListGroup>
+      </Section>
+      <Section title={t('settings.units')}>
+        <Segmented
+          label={t('settings.units')}
+          options={UNITS}
+          value={profile.units}
+          getLabel={(units) => t(`settings.unitNames.${units}`)}
+          onChange={(units) => updateProfile({ units })}
+        />
+      </Section>
+      <Section title={t('settings.theme')}>
+        <ThemeControl />
+      </Section>
+      <Section title={t('settings.account')}>
+        <MembershipRow />
+        <SignOutButton />
+        <Button
+          variant="plain"
+          label={t('settings.deletion.title')}
+          onPress={() => router.push('/delete-account')}
+        />
+      </Section>
+      {isAdviceOpen && <SafetyAdviceSheet onClose={() => setIsAdviceOpen(false)} />}
     </Screen>
   );
 }

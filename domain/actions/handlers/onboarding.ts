@@ -23,6 +23,8 @@ export function createMember(action: ActionOf<'completeOnboarding'>, context: Ac
     classRemindersOn: true,
     habitRemindersOn: true,
     habitReminderTime: '19:00',
+    units: 'metric',
+    photoId: null,
   };
   const habits = program.habitIds
     .flatMap((habitId) => catalog.habits.find(habitId) ?? [])
@@ -31,6 +33,7 @@ export function createMember(action: ActionOf<'completeOnboarding'>, context: Ac
 
   return {
     days: {},
+    progress: {},
     summary: {
       joinedDate: today,
       profile,

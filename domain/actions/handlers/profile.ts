@@ -1,15 +1,12 @@
-import type { Catalog } from '../../catalog/catalog';
-import type { Program } from '../../catalog/schema';
 import { listUnique } from '../../collections';
 import { addDays } from '../../dates';
 import type { Profile } from '../../member/profile';
 import type { Summary } from '../../member/types';
 import { replanWith } from '../../schedule/dayPlan';
-import { rankPrograms } from '../../schedule/programRanking';
-import { isProgramSafe, PLAN_FIELDS } from '../../schedule/suitability';
 import type { ActionHandler } from '../context';
 import { isNewerStamp, type Stamp } from '../stamp';
 import { getProgramSwitchChanges } from './program';
+import { findReplacementProgram, hasPlanChanged } from '../../schedule/reassignment';
 
 /** A forward jump of the UTC offset by more than this means that she crossed the date line westwards. */
 const DATE_LINE_OFFSET_JUMP_MINUTES = 12 * 60;
@@ -26,32 +23,13 @@ function mergeProfile(summary: Summary, changes: Partial<Profile>, stamp: Stamp)
   };
 }
 
-function hasChanged(before: Profile, after: Profile, field: keyof Profile): boolean {
-  return [before[field]].flat().sort().join() !== [after[field]].flat().sort().join();
-}
-
-/** The program to move her to after a profile change, or undefined while her current one still fits. */
-function findReplacementProgram(before: Profile, summary: Summary, catalog: Catalog): Program | undefined {
-  const { profile, enrollment } = summary;
-  const current = catalog.programs.find(enrollment.programId);
-  const [best] = rankPrograms(catalog, profile);
-  if (!current || !isProgramSafe(current, profile)) return best;
-  if (enrollment.assignedByCoach || enrollment.state === 'completed' || best?.id === current.id)
-    return undefined;
-
-  const isWrongLevel = hasChanged(before, profile, 'level') && current.level !== best?.level;
-  const isWrongGoal =
-    hasChanged(before, profile, 'goals') && !profile.goals.some((goal) => goal === current.goals[0]);
-  return isWrongLevel || isWrongGoal ? best : undefined;
-}
-
 export const updateProfile: ActionHandler<'updateProfile'> = (member, action, context) => {
   const before = member.summary.profile;
   const isNewStatus = (action.changes.pregnancyStatus ?? before.pregnancyStatus) !== before.pregnancyStatus;
   // Answers given for one pregnancy status do not carry over to another.
   const resets = isNewStatus ? { hasHadPostnatalCheck: false, hasSeenSafetyAdvice: false } : {};
   const summary = mergeProfile(member.summary, { ...resets, ...action.changes }, context.stamp);
-  if (!PLAN_FIELDS.some((field) => hasChanged(before, summary.profile, field))) return { ...member, summary };
+  if (!hasPlanChanged(before, summary.profile)) return { ...member, summary };
 
   const program = findReplacementProgram(before, summary, context.catalog);
   const changes = program ? getProgramSwitchChanges(summary, action.id, program, context) : {};

@@ -39,7 +39,7 @@ function scheduleItem(
   member: Member,
   item: ScheduleItem,
   { date, isMoved }: { date: DateKey; isMoved: boolean },
-  { actor, catalog, stamp }: ActionContext,
+  { catalog, stamp }: ActionContext,
 ): Member {
   const day = getDay(member, date, catalog);
   const { enrollment } = member.summary;
@@ -55,7 +55,6 @@ function scheduleItem(
     enrollment: {
       ...enrollment,
       overrides: upsertById(enrollment.overrides, override),
-      adjustedByCoach: enrollment.adjustedByCoach || actor === 'coach',
     },
   };
   return saveDay({ ...member, summary }, { ...day, items: sortItems(upsertById(day.items, item)) });
@@ -63,7 +62,7 @@ function scheduleItem(
 
 export const swapWorkout: ActionHandler<'swapWorkout'> = (member, { date, itemId, workoutId }, context) => {
   if (isSuperseded(member, itemId, context)) return member;
-  refuseUnless(isPlannableDate(date, context.today), 'dateNotPlannable');
+  refuseUnless(isPlannableDate(member.summary, date, context.today), 'dateNotPlannable');
   const { id } = getUnfinishedWorkout(getDay(member, date, context.catalog).items, itemId);
   const isMoved = Boolean(findById(member.summary.enrollment.overrides, id)?.date);
   return scheduleItem(member, createChosenItem(member, id, workoutId, context), { date, isMoved }, context);
@@ -74,8 +73,11 @@ export const moveWorkout: ActionHandler<'moveWorkout'> = (member, { date, itemId
   const { today } = context;
   if (isSuperseded(member, itemId, context)) return member;
   refuseUnless(isEnrollmentItem(summary.enrollment, itemId), 'itemNotFound');
-  refuseUnless(isLoggableDate(summary, date, today) || isPlannableDate(date, today), 'dateNotPlannable');
-  refuseUnless(isPlannableDate(toDate, today) && !isPausedOn(summary, toDate), 'dateNotPlannable');
+  refuseUnless(
+    isLoggableDate(summary, date, today) || isPlannableDate(summary, date, today),
+    'dateNotPlannable',
+  );
+  refuseUnless(isPlannableDate(summary, toDate, today) && !isPausedOn(summary, toDate), 'dateNotPlannable');
 
   const fromDay = getDay(member, date, context.catalog);
   const storedItem = getUnfinishedWorkout(fromDay.items, itemId);

@@ -1,50 +1,74 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { listRequiredDates } from '@/domain/actions/requiredDates';
+import { listRequiredDates, listRequiredYears } from '@/domain/actions/requiredDates';
 import type { Action } from '@/domain/actions/schema';
-import type { DateKey } from '@/domain/dates';
 import {
-  decodeDays,
+  decodeMember,
   decodeSummary,
-  encodeDay,
+  encodeDocument,
   encodeSummary,
   type StoredDay,
+  type StoredProgressYear,
   type StoredSummary,
 } from '@/domain/member/storedFormat';
 import type { Member } from '@/domain/member/types';
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { getFirestore, type CollectionReference, type Transaction } from 'firebase-admin/firestore';
 
 export interface LoadedMember {
   /** Null before onboarding. */
   member: Member | null;
   revision: number;
+  progressRevision: number;
 }
 
 export function getSummaryRef(userId: string) {
   return getFirestore().doc(`members/${userId}`);
 }
 
-function getDayRef(userId: string, date: DateKey) {
-  return getSummaryRef(userId).collection('days').doc(date);
+async function readDocuments<Data>(
+  transaction: Transaction,
+  collection: CollectionReference,
+  ids: string[],
+): Promise<Data[]> {
+  const snapshots = ids.length > 0 ? await transaction.getAll(...ids.map((id) => collection.doc(id))) : [];
+  return snapshots.filter((snapshot) => snapshot.exists).map((snapshot) => snapshot.data() as Data);
 }
 
-/** Reads the summary and only the days that `actions` can touch. */
+/** Reads the summary, and only the days and progress years that `actions` can touch. */
 export async function readMember(
   transaction: Transaction,
   userId: string,
-  actions: Action[],
-  catalogVersion: string,
+  actions: Action[] = [],
+  catalogVersion = '',
 ): Promise<LoadedMember> {
-  const stored = (await transaction.get(getSummaryRef(userId))).data() as StoredSummary | undefined;
-  if (!stored) return { member: null, revision: 0 };
+  const summaryRef = getSummaryRef(userId);
+  const stored = (await transaction.get(summaryRef)).data() as StoredSummary | undefined;
+  if (!stored) return { member: null, revision: 0, progressRevision: 0 };
 
   const summary = decodeSummary(stored);
-  const dayRefs = listRequiredDates(summary, actions, catalogVersion).map((date) => getDayRef(userId, date));
-  const snapshots = dayRefs.length > 0 ? await transaction.getAll(...dayRefs) : [];
-  const storedDays = snapshots
-    .filter((snapshot) => snapshot.exists)
-    .map((snapshot) => snapshot.data() as StoredDay);
-  return { member: { summary, days: decodeDays(storedDays) }, revision: stored.revision };
+  const [days, progress] = await Promise.all([
+    readDocuments<StoredDay>(
+      transaction,
+      summaryRef.collection('days'),
+      listRequiredDates(summary, actions, catalogVersion),
+    ),
+    readDocuments<StoredProgressYear>(
+      transaction,
+      summaryRef.collection('progress'),
+      listRequiredYears(actions),
+    ),
+  ]);
+  return {
+    member: decodeMember(summary, days, progress),
+    revision: stored.revision,
+    progressRevision: stored.progressRevision,
+  };
+}
+
+function listChangedDocuments(collection: 'days' | 'progress', before: Member | null, after: Member) {
+  return Object.entries<object>(after[collection])
+    .filter(([id, content]) => !isDeepStrictEqual(content, before?.[collection][id]))
+    .map(([id, content]) => ({ collection, id, content, isNew: !before?.[collection][id] }));
 }
 
 /** Writes what differs from `loaded`, and returns the member's revision afterwards. */
@@ -54,20 +78,22 @@ export function writeMember(
   loaded: LoadedMember,
   member: Member,
 ): number {
-  const loadedDays = loaded.member?.days ?? {};
-  const changedDays = Object.values(member.days).filter(
-    (day) => !isDeepStrictEqual(day, loadedDays[day.date]),
-  );
-  if (changedDays.length === 0 && isDeepStrictEqual(member.summary, loaded.member?.summary))
+  const changedYears = listChangedDocuments('progress', loaded.member, member);
+  const changedDocuments = [...listChangedDocuments('days', loaded.member, member), ...changedYears];
+  if (changedDocuments.length === 0 && isDeepStrictEqual(member.summary, loaded.member?.summary))
     return loaded.revision;
 
+  const summaryRef = getSummaryRef(userId);
   const revision = loaded.revision + 1;
-  transaction.set(getSummaryRef(userId), encodeSummary(member.summary, revision));
-  for (const day of changedDays) {
-    const dayRef = getDayRef(userId, day.date);
-    // `create` fails if the day exists, so a day that was not loaded is never overwritten.
-    if (loadedDays[day.date]) transaction.set(dayRef, encodeDay(day, revision));
-    else transaction.create(dayRef, encodeDay(day, revision));
+  transaction.set(
+    summaryRef,
+    encodeSummary(member.summary, revision, changedYears.length > 0 ? revision : loaded.progressRevision),
+  );
+  for (const { collection, id, content, isNew } of changedDocuments) {
+    const documentRef = summaryRef.collection(collection).doc(id);
+    // `create` fails if the document exists, so one that was not loaded is never overwritten.
+    if (isNew) transaction.create(documentRef, encodeDocument(content, revision));
+    else transaction.set(documentRef, encodeDocument(content, revision));
   }
   return revision;
 }

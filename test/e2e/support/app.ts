@@ -64,3 +64,31 @@ export async function skipToSummary(page) {
 export function findItem(day, type) {
   return day.items.find((item) => item.type === type);
 }
+
+export function getSwitch(page, name) {
+  return page.getByRole('switch', { name });
+}
+
+/** Waits for her reminders too, since the panel grows when they are listed. */
+export async function openDevPanel(page) {
+  await getButton(page, 'Open the dev panel').click();
+  await expect(getSheet(page)).toContainText(/Scheduled reminders: [1-9]/);
+}
+
+export async function toggleStandIn(page, name) {
+  await openDevPanel(page);
+  await getSwitch(page, name).click();
+  await getButton(page, 'Close').click();
+}
+
+export async function choosePhoto(page, file = 'assets/logo.png') {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Choose a photo').click(),
+  ]);
+  await chooser.setFiles(file);
+}
+
+export async function expectPhoto(page) {
+  await expect(getButton(page, 'Photo').locator('img')).toHaveJSProperty('naturalWidth', 480);
+}

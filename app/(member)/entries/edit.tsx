@@ -1,0 +1,106 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { EntryDateRow } from '@/components/progress/EntryDateRow';
+import { EntryPhotos } from '@/components/progress/EntryPhotos';
+import { DiscardSheet } from '@/components/shell/DiscardSheet';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FormField } from '@/components/ui/FormField';
+import { goBack, Screen, ScreenHeader } from '@/components/ui/Screen';
+import { ErrorNotice } from '@/components/ui/States';
+import { findById } from '@/domain/collections';
+import { listProgressEntries } from '@/domain/progress/entries';
+import { DIMENSIONS, MEASURES, toDisplayValue, type Measure } from '@/domain/progress/measures';
+import { createProgressFormSchema } from '@/domain/progress/schema';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useMember } from '@/hooks/useMember';
+import { useProgressEntryEditor } from '@/hooks/useProgressEntryEditor';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { t } from '@/locales';
+
+export default function EditEntryScreen() {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const {
+    member,
+    profile: { units },
+    today,
+  } = useMember();
+  const [entry] = useState(() => findById(listProgressEntries(member.progress), id));
+  const editor = useProgressEntryEditor(entry);
+  const [problem, setProblem] = useState<Exclude<Awaited<ReturnType<typeof editor.saveEntry>>, 'saved'>>();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  const getText = (measure: Measure) =>
+    entry?.[measure] ? String(toDisplayValue(entry[measure], measure, units, 2)) : '';
+  const { control, handleSubmit, formState } = useSchemaForm(createProgressFormSchema(units), {
+    date: entry?.date ?? today,
+    weightKg: getText('weightKg'),
+    waistCm: getText('waistCm'),
+    hipsCm: getText('hipsCm'),
+    note: entry?.note ?? '',
+  });
+  const { field: dateField } = useController({ control, name: 'date' });
+  const guard = useLeaveGuard(formState.isDirty || editor.hasPhotoChanges);
+
+  function closeScreen(): void {
+    guard.allowLeaving();
+    goBack();
+  }
+
+  const submit = handleSubmit(async (values) => {
+    const outcome = await editor.saveEntry(values);
+    if (outcome === 'saved') closeScreen();
+    else setProblem(outcome);
+  });
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t(entry ? 'progress.editEntry' : 'progress.logEntry')} />}
+      footer={
+        <>
+          <ErrorNotice message={problem && t(`progress.problems.${problem}`)} />
+          <Button
+            label={t(problem && problem !== 'empty' ? 'common.retry' : 'common.save')}
+            isLoading={formState.isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <EntryDateRow date={dateField.value} onChange={dateField.onChange} />
+      {MEASURES.map((measure) => (
+        <FormField
+          key={measure}
+          control={control}
+          name={measure}
+          inputMode="decimal"
+          label={t('progress.fieldLabel', {
+            name: t(`progress.measures.${measure}`),
+            unit: DIMENSIONS[measure][units].symbol,
+          })}
+        />
+      ))}
+      <FormField control={control} name="note" multiline label={t('progress.note')} />
+      <EntryPhotos photos={editor.photos} onChange={editor.setPhotos} />
+      {entry && (
+        <Button
+          variant="plain"
+          label={t('progress.deleteEntry')}
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      )}
+      {isConfirmingDelete && (
+        <ConfirmSheet
+          title={t('progress.deleteTitle')}
+          message={t('progress.deleteMessage')}
+          confirmLabel={t('progress.deleteConfirm')}
+          onConfirm={() => editor.removeEntry().then(closeScreen)}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+      )}
+      <DiscardSheet guard={guard} />
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { EntryList } from '@/components/progress/EntryList';
+import { Button } from '@/components/ui/Button';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { t } from '@/locales';
+
+export default function EntriesScreen() {
+  return (
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader title={t('progress.entries')} />}
+      footer={
+        <Button icon={Plus} label={t('progress.logEntry')} onPress={() => router.push('/entries/edit')} />
+      }
+    >
+      <EntryList hasPhotos onOpen={(id) => router.push({ pathname: '/entries/edit', params: { id } })} />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+
+import { THEME_ICONS } from '@/components/meditation/themeIcons';
+import { IconSquare } from '@/components/ui/Icon';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { MEDITATION_THEMES } from '@/domain/catalog/vocabulary';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+import { formatMinutes } from '@/locales/format';
+
+export default function MeditationsScreen() {
+  const meditations = useMember().catalog.meditations.list();
+  return (
+    <Screen header={<ScreenHeader title={t('meditation.listTitle')} />}>
+      {MEDITATION_THEMES.map((theme) => (
+        <Section key={theme} title={t(`terms.theme.${theme}`)}>
+          <ListGroup>
+            {meditations
+              .filter((meditation) => meditation.theme === theme)
+              .map(({ id, title, minutes }) => (
+                <ListRow
+                  key={id}
+                  leading={<IconSquare icon={THEME_ICONS[theme]} accent="calm" />}
+                  title={title}
+                  subtitle={formatMinutes(minutes)}
+                  onPress={() => router.push(`/meditations/${id}`)}
+                />
+              ))}
+          </ListGroup>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

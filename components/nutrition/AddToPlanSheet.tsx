@@ -1,0 +1,69 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/Chip';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import type { Recipe } from '@/domain/catalog/schema';
+import { MEAL_SLOTS } from '@/domain/catalog/vocabulary';
+import { findById } from '@/domain/collections';
+import { addDays, listDates } from '@/domain/dates';
+import { getDay } from '@/domain/schedule/dayPlan';
+import { getMealItemId } from '@/domain/schedule/items';
+import { SLOT_BY_CATEGORY } from '@/domain/schedule/mealPlan';
+import { isRecipeSuitable } from '@/domain/schedule/suitability';
+import { useMember } from '@/hooks/useMember';
+import { useShowToast } from '@/hooks/useToasts';
+import { t } from '@/locales';
+import { formatRelativeDate } from '@/locales/format';
+
+export function AddToPlanSheet({ recipe, onClose }: { recipe: Recipe; onClose: () => void }) {
+  const { member, profile, catalog, today, dispatch } = useMember();
+  const showToast = useShowToast();
+  const [date, setDate] = useState(today);
+  const [slot, setSlot] = useState(SLOT_BY_CATEGORY[recipe.category]);
+  const replacedItem = findById(getDay(member, date, catalog).items, getMealItemId(slot));
+
+  async function addToPlan(): Promise<void> {
+    onClose();
+    if (await dispatch({ type: 'planMeal', date, slot, recipeId: recipe.id }))
+      showToast({ kind: 'success', title: t('nutrition.added') });
+  }
+
+  if (!isRecipeSuitable(recipe, profile)) {
+    return (
+      <Sheet title={t('nutrition.addToPlan')} onClose={onClose}>
+        <Text color="muted">{t('nutrition.unsuitable')}</Text>
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={t('nutrition.addToPlan')}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} isDisabled={replacedItem?.done} onPress={addToPlan} />}
+    >
+      <ChipGroup
+        label={t('today.chooseDay')}
+        options={listDates(today, addDays(today, 6))}
+        selection={date}
+        getLabel={(option) => formatRelativeDate(option, today)}
+        onPress={setDate}
+      />
+      <ChipGroup
+        label={t('nutrition.meal')}
+        options={MEAL_SLOTS}
+        selection={slot}
+        getLabel={(option) => t(`terms.meal.${option}`)}
+        onPress={setSlot}
+      />
+      {replacedItem && (
+        <Text variant="small" color="muted">
+          {t(replacedItem.done ? 'nutrition.alreadyEaten' : 'nutrition.replaces', {
+            title: replacedItem.title,
+          })}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+
+import { MealRow } from '@/components/today/ItemRow';
+import { ListGroup } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { addDays, listDates } from '@/domain/dates';
+import { getDay } from '@/domain/schedule/dayPlan';
+import { pickForDate } from '@/domain/schedule/rotation';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+import { formatRelativeDate } from '@/locales/format';
+
+import { MacroCard } from './MacroCard';
+
+export function MealPlan({ dayCount }: { dayCount: number }) {
+  const { member, summary, catalog, today } = useMember();
+  const tip = pickForDate(catalog.tips.list(), today, summary.joinedDate);
+
+  return (
+    <>
+      {tip && <Notice icon={Lightbulb} accent="streak" title={t('nutrition.tip')} message={tip.text} />}
+      {listDates(today, addDays(today, dayCount - 1)).map((date) => {
+        const day = getDay(member, date, catalog);
+        const meals = day.items.filter((item) => item.type === 'meal');
+        return (
+          <Section key={date} title={formatRelativeDate(date, today)}>
+            <ListGroup>
+              {meals.map((item) => (
+                <MealRow key={item.id} day={day} item={item} />
+              ))}
+            </ListGroup>
+            {dayCount === 1 && (
+              <MacroCard recipes={meals.flatMap((item) => catalog.recipes.find(item.refId) ?? [])} />
+            )}
+          </Section>
+        );
+      })}
+      <Text variant="small" color="muted">
+        {t('nutrition.portionNote')}
+      </Text>
+    </>
+  );
+}

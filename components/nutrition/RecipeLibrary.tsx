@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import { memo, useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { ResultCount } from '@/components/library/ResultCount';
+import { ResultList } from '@/components/library/ResultList';
+import { Card } from '@/components/ui/Card';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { SearchField } from '@/components/ui/SearchField';
+import type { Recipe } from '@/domain/catalog/schema';
+import {
+  RECIPE_CATEGORIES,
+  RECIPE_DIETS,
+  type RecipeCategory,
+  type RecipeDiet,
+} from '@/domain/catalog/vocabulary';
+import { toggleValue } from '@/domain/collections';
+import { isFavourite } from '@/domain/library/favourites';
+import { filterRecipes, searchRecipes } from '@/domain/library/recipeFilters';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+import { RecipeRow } from './RecipeRow';
+
+interface RecipeFilters {
+  diets: RecipeDiet[];
+  category: RecipeCategory | null;
+  isFavouritesOnly: boolean;
+}
+
+const NO_FILTERS: RecipeFilters = { diets: [], category: null, isFavouritesOnly: false };
+
+const FilterChips = memo(function FilterChips({
+  filters,
+  onChange,
+}: {
+  filters: RecipeFilters;
+  onChange: (filters: RecipeFilters) => void;
+}) {
+  const { diets, category, isFavouritesOnly } = filters;
+  return (
+    <>
+      <ChipGroup
+        isLabelHidden
+        label={t('nutrition.diets')}
+        options={RECIPE_DIETS}
+        selection={diets}
+        getLabel={(diet) => t(`terms.diet.${diet}`)}
+        onPress={(diet) => onChange({ ...filters, diets: toggleValue(diets, diet) })}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="-mx-4"
+        contentContainerClassName="gap-2 px-4"
+      >
+        <Chip
+          label={t('library.favourites')}
+          isSelected={isFavouritesOnly}
+          onPress={() => onChange({ ...filters, isFavouritesOnly: !isFavouritesOnly })}
+        />
+        {RECIPE_CATEGORIES.map((option) => (
+          <Chip
+            key={option}
+            label={t(`terms.meal.${option}`)}
+            isSelected={option === category}
+            onPress={() => onChange({ ...filters, category: option === category ? null : option })}
+          />
+        ))}
+      </ScrollView>
+    </>
+  );
+});
+
+const renderRecipe = ({ item }: { item: Recipe }) => (
+  <Card className="mx-1.5 mb-2">
+    <RecipeRow recipe={item} onPress={() => router.push(`/recipes/${item.id}`)} />
+  </Card>
+);
+
+export function RecipeLibrary() {
+  const { summary, catalog } = useMember();
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const { diets, category, isFavouritesOnly } = filters;
+
+  const filtered = useMemo(
+    () =>
+      filterRecipes(catalog.recipes.list(), diets, category).filter(
+        ({ id }) => !isFavouritesOnly || isFavourite(summary.favourites, 'recipe', id),
+      ),
+    [catalog, diets, category, isFavouritesOnly, summary.favourites],
+  );
+  const results = useMemo(() => searchRecipes(filtered, query), [filtered, query]);
+  const isNarrowed = query !== '' || diets.length > 0 || category !== null || isFavouritesOnly;
+
+  function clearAll(): void {
+    setQuery('');
+    setFilters(NO_FILTERS);
+  }
+
+  return (
+    <ResultList
+      items={results}
+      renderItem={renderRecipe}
+      emptyMessage={t(isFavouritesOnly ? 'library.noFavourites' : 'library.noResults')}
+      header={
+        <>
+          <SearchField label={t('nutrition.search')} value={query} onChange={setQuery} />
+          <FilterChips filters={filters} onChange={setFilters} />
+          <ResultCount
+            text={t('nutrition.recipeCount', { count: results.length })}
+            onClear={isNarrowed ? clearAll : undefined}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import { Avatar } from '@/components/ui/Avatar';
+import { usePhotoUrl } from '@/hooks/usePhotos';
+
+export function PersonAvatar({
+  person,
+  size,
+}: {
+  person: { displayName: string; photoId: string | null };
+  size?: number;
+}) {
+  return <Avatar name={person.displayName} photoUrl={usePhotoUrl(person.photoId) ?? undefined} size={size} />;
+}

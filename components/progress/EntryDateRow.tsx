@@ -1,0 +1,41 @@
+import { useState } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/List';
+import { MonthCalendar } from '@/components/ui/MonthCalendar';
+import { Sheet } from '@/components/ui/Sheet';
+import type { DateKey } from '@/domain/dates';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+import { formatDate } from '@/locales/format';
+
+export function EntryDateRow({ date, onChange }: { date: DateKey; onChange: (date: DateKey) => void }) {
+  const { summary, today } = useMember();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectDate(newDate: DateKey): void {
+    setIsOpen(false);
+    onChange(newDate);
+  }
+
+  return (
+    <Card>
+      <ListRow
+        title={t('progress.date')}
+        value={formatDate(date, 'withYear')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('progress.date')} onClose={() => setIsOpen(false)}>
+          <MonthCalendar
+            today={today}
+            minDate={summary.joinedDate}
+            maxDate={today}
+            getStatus={(option) => (option === date ? 'selected' : 'plain')}
+            onSelect={selectDate}
+          />
+        </Sheet>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import Ruler from 'lucide-react-native/icons/ruler';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { Photo } from '@/components/photos/Photo';
+import { CardList } from '@/components/ui/CardList';
+import { ListRow } from '@/components/ui/List';
+import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { listProgressEntries } from '@/domain/progress/entries';
+import type { ProgressEntry } from '@/domain/progress/schema';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+import { formatDate } from '@/locales/format';
+
+import { describeMeasures } from './progressText';
+
+export function EntryList({ hasPhotos, onOpen }: { hasPhotos: boolean; onOpen?: (entryId: string) => void }) {
+  const { member, profile } = useMember();
+  const entries = useMemo(() => listProgressEntries(member.progress).reverse(), [member.progress]);
+
+  const renderEntry = (entry: ProgressEntry) => (
+    <>
+      <ListRow
+        title={formatDate(entry.date, 'withYear')}
+        subtitle={describeMeasures(entry, profile.units)}
+        onPress={onOpen && (() => onOpen(entry.id))}
+      >
+        {entry.note ? <Text variant="small">{entry.note}</Text> : null}
+      </ListRow>
+      {hasPhotos && entry.photoIds.length > 0 && (
+        <View className="flex-row flex-wrap gap-2 px-4 pb-3">
+          {entry.photoIds.map((photoId) => (
+            <Photo key={photoId} photo={photoId} size={72} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <CardList
+      items={entries}
+      getKey={(entry) => entry.id}
+      renderRow={renderEntry}
+      emptyState={
+        <EmptyState
+          icon={Ruler}
+          title={t('progress.noEntries')}
+          message={onOpen && t('progress.noEntriesMessage')}
+        />
+      }
+    />
+  );
+}

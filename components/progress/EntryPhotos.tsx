@@ -1,0 +1,45 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { View } from 'react-native';
+
+import { Photo } from '@/components/photos/Photo';
+import { PhotoButtons } from '@/components/photos/PhotoButtons';
+import { IconButton } from '@/components/ui/IconButton';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { MAX_PHOTOS_PER_ENTRY } from '@/domain/limits';
+import { usePhotoStorage } from '@/hooks/usePhotos';
+import type { DraftPhoto } from '@/hooks/useProgressEntryEditor';
+import { t } from '@/locales';
+
+export function EntryPhotos({
+  photos,
+  onChange,
+}: {
+  photos: DraftPhoto[];
+  onChange: (photos: DraftPhoto[]) => void;
+}) {
+  if (!usePhotoStorage().mediaStorage) return null;
+  return (
+    <Section title={t('progress.photos')}>
+      <Text variant="small" color="muted">
+        {t('progress.photoPrivacy')}
+      </Text>
+      <View className="flex-row flex-wrap gap-2">
+        {photos.map((photo) => (
+          <View key={typeof photo === 'string' ? photo : photo.uri} className="items-center">
+            <Photo photo={photo} size={80} />
+            <IconButton
+              icon={Trash2}
+              color="muted"
+              label={t('photos.remove')}
+              onPress={() => onChange(photos.filter((other) => other !== photo))}
+            />
+          </View>
+        ))}
+      </View>
+      {photos.length < MAX_PHOTOS_PER_ENTRY && (
+        <PhotoButtons onPick={(file) => onChange([...photos, file])} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import { router, useFocusEffect } from 'expo-router';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Watch from 'lucide-react-native/icons/watch';
+import { useCallback } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { IconSquare } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/List';
+import { useHealthSync } from '@/hooks/useHealthSync';
+import { t } from '@/locales';
+import { formatInstant } from '@/locales/format';
+
+import { HealthHelp } from './HealthHelp';
+
+export function HealthStatusRow() {
+  const { isAvailable, status, lastSyncAt, hasFailed, syncHealth } = useHealthSync();
+  useFocusEffect(useCallback(() => void syncHealth(), [syncHealth]));
+  if (!isAvailable) return null;
+  if (status === 'denied' || status === 'unavailable') return <HealthHelp />;
+
+  const rowProps = { leading: <IconSquare icon={Watch} accent="done" size={32} />, title: t('health.title') };
+  const syncText =
+    lastSyncAt === null ? undefined : t('health.lastSync', { time: formatInstant(lastSyncAt, 'dateTime') });
+  return (
+    <Card>
+      {status === 'on' ? (
+        <ListRow
+          {...rowProps}
+          subtitle={hasFailed ? t('health.failed') : syncText}
+          trailing={<IconButton icon={RefreshCw} label={t('health.syncNow')} onPress={syncHealth} />}
+        />
+      ) : (
+        <ListRow {...rowProps} subtitle={t('health.off')} onPress={() => router.push('/settings')} />
+      )}
+    </Card>
+  );
+}

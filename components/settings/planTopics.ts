@@ -1,0 +1,37 @@
+import {
+  DietFields,
+  GoalFields,
+  LevelFields,
+  PregnancyFields,
+  RoutineFields,
+} from '@/components/profile/ProfileFields';
+import { describeEquipment } from '@/components/workouts/workoutText';
+import type { Profile } from '@/domain/member/profile';
+import { t } from '@/locales';
+import { formatMinutes, joinDetails } from '@/locales/format';
+
+/** The groups of onboarding answers that Settings lets her change. */
+export const PLAN_TOPICS = [
+  {
+    id: 'goals',
+    Fields: GoalFields,
+    describe: ({ goals }: Profile) => goals.map((goal) => t(`terms.goal.${goal}`)).join(', '),
+  },
+  { id: 'level', Fields: LevelFields, describe: ({ level }: Profile) => t(`terms.level.${level}`) },
+  {
+    id: 'routine',
+    Fields: RoutineFields,
+    describe: (profile: Profile) =>
+      joinDetails(
+        formatMinutes(profile.minutesPerDay),
+        profile.places.map((place) => t(`terms.place.${place}`)).join(', '),
+        describeEquipment(profile),
+      ),
+  },
+  { id: 'diet', Fields: DietFields, describe: ({ diet }: Profile) => t(`terms.diet.${diet}`) },
+  {
+    id: 'pregnancy',
+    Fields: PregnancyFields,
+    describe: ({ pregnancyStatus }: Profile) => t(`terms.pregnancyStatus.${pregnancyStatus}`),
+  },
+] as const;

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { MINUTE_MS } from '@/domain/dates';
+import { MAX_PHOTO_BYTES } from '@/domain/limits';
+import { idSchema } from '@/domain/validation';
+import { raw, Router } from 'express';
+import { z } from 'zod/v3';
+
+import { canSeeUpload, verifyCaller, type Upload } from './uploadAccess';
+import type { Backend } from '../backend/createBackend';
+
+const TICKET_LIFETIME_MS = 10 * MINUTE_MS;
+
+const uploadQuerySchema = z
+  .discriminatedUnion('kind', [
+    z.object({ kind: z.enum(['coach', 'members']) }),
+    z.object({ kind: z.literal('thread'), threadId: idSchema }),
+  ])
+  .and(z.object({ mimeType: z.string().regex(/^image\/(jpeg|png|webp|gif|heic|heif|avif)$/) }));
+
+/** The server side of the media storage stand-in. An image tag sends no token, so it loads a short-lived ticket. */
+export function createUploadsRouter(backend: Backend, directory: string): Router {
+  mkdirSync(directory, { recursive: true });
+  const tickets = new Map<string, { uploadId: string; expiresAt: number }>();
+  const getPath = (uploadId: string, extension: 'json' | 'bin') =>
+    path.join(directory, `${path.basename(uploadId)}.${extension}`);
+  const readUpload = (uploadId: string): Upload | null =>
+    existsSync(getPath(uploadId, 'json'))
+      ? JSON.parse(readFileSync(getPath(uploadId, 'json'), 'utf8'))
+      : null;
+
+  function removeIfOwned(uploadId: string, callerId: string): void {
+    if (readUpload(uploadId)?.ownerId !== callerId) return;
+    rmSync(getPath(uploadId, 'bin'));
+    rmSync(getPath(uploadId, 'json'));
+  }
+
+  const router = Router();
+
+  router.get('/tickets/:ticket', (request, response) => {
+    const ticket = tickets.get(request.params.ticket);
+    const upload = ticket && ticket.expiresAt > Date.now() && readUpload(ticket.uploadId);
+    if (!upload) return response.sendStatus(404);
+    return response
+      .type(upload.mimeType)
+      .set('Cache-Control', 'no-store')
+      .send(readFileSync(getPath(ticket.uploadId, 'bin')));
+  });
+
+  router.use(async (request, response, next) => {
+    response.locals.callerId = await verifyCaller(backend, request.get('Authorization'));
+    return response.locals.callerId ? next() : response.sendStatus(401);
+  });
+
+  router.post('/', raw({ type: () => true, limit: MAX_PHOTO_BYTES }), (request, response) => {
+    const query = uploadQuerySchema.safeParse(request.query);
+    if (!query.success) return response.sendStatus(400);
+    const { mimeType, ...audience } = query.data;
+    const uploadId = randomUUID();
+    const upload: Upload = { ownerId: response.locals.callerId, mimeType, audience };
+    writeFileSync(getPath(uploadId, 'bin'), request.body);
+    writeFileSync(getPath(uploadId, 'json'), JSON.stringify(upload));
+    return response.send(uploadId);
+  });
+
+  router.post('/:uploadId/tickets', async ({ params: { uploadId } }, response) => {
+    const upload = readUpload(uploadId);
+    if (!upload || !(await canSeeUpload(backend, response.locals.callerId, upload)))
+      return response.sendStatus(403);
+    const ticket = randomUUID();
+    tickets.set(ticket, { uploadId, expiresAt: Date.now() + TICKET_LIFETIME_MS });
+    return response.send(ticket);
+  });
+
+  router.delete('/{:uploadId}', ({ params: { uploadId } }, response) => {
+    const uploadIds = uploadId
+      ? [uploadId]
+      : readdirSync(directory).map((fileName) => path.parse(fileName).name);
+    uploadIds.forEach((id) => removeIfOwned(id, response.locals.callerId));
+    return response.sendStatus(204);
+  });
+
+  return router;
+}

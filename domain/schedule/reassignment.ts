@@ -1,0 +1,33 @@
+import { rankPrograms } from './programRanking';
+import { isProgramSafe, PLAN_FIELDS } from './suitability';
+import type { Catalog } from '../catalog/catalog';
+import type { Program } from '../catalog/schema';
+import type { Profile } from '../member/profile';
+import type { Summary } from '../member/types';
+
+function hasChanged(before: Profile, after: Profile, field: keyof Profile): boolean {
+  return [before[field]].flat().sort().join() !== [after[field]].flat().sort().join();
+}
+
+export function hasPlanChanged(before: Profile, after: Profile): boolean {
+  return PLAN_FIELDS.some((field) => hasChanged(before, after, field));
+}
+
+/** The program to move her to after a profile change, or undefined while her current one still fits. */
+export function findReplacementProgram(
+  before: Profile,
+  summary: Summary,
+  catalog: Catalog,
+): Program | undefined {
+  const { profile, enrollment } = summary;
+  const current = catalog.programs.find(enrollment.programId);
+  const [best] = rankPrograms(catalog, profile);
+  if (!current || !isProgramSafe(current, profile)) return best;
+  if (enrollment.assignedByCoach || enrollment.state === 'completed' || best?.id === current.id)
+    return undefined;
+
+  const isWrongLevel = hasChanged(before, profile, 'level') && current.level !== best?.level;
+  const isWrongGoal =
+    hasChanged(before, profile, 'goals') && !profile.goals.some((goal) => goal === current.goals[0]);
+  return isWrongLevel || isWrongGoal ? best : undefined;
+}

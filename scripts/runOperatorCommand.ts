@@ -1,0 +1,24 @@
+import { parseArgs } from 'node:util';
+
+import { COMMANDS } from './operator/commands';
+import { connectFirebase } from './support/firebaseTarget';
+import { runScript, ScriptError } from './support/runScript';
+
+const USAGE = [
+  'Usage: npm run operator -- --project <id> [--emulator <host:port>] <command>',
+  ...Object.entries(COMMANDS).map(([name, { parameters }]) => `  ${name} ${parameters.join(' ')}`),
+].join('\n');
+
+runScript(async () => {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { project: { type: 'string' }, emulator: { type: 'string' } },
+  });
+  const [name = '', ...commandValues] = positionals;
+  const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
+  if (!values.project || command?.parameters.length !== commandValues.length) throw new ScriptError(USAGE);
+
+  connectFirebase({ projectId: values.project, emulatorHost: values.emulator });
+  await command.run(...commandValues);
+  console.log(`Done: ${positionals.join(' ')}`);
+});

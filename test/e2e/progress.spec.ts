@@ -1,0 +1,142 @@
+import { backend } from '@/test/support/backend';
+import { createMember, TODAY } from '@/test/support/members';
+
+import {
+  choosePhoto,
+  expectPhoto,
+  getButton,
+  getField,
+  getSwitch,
+  getText,
+  openDevPanel,
+  openTab,
+  signIn,
+  toggleStandIn,
+} from './support/app';
+import { expect, test } from './support/fixtures';
+
+async function openEntryForm(page) {
+  await openTab(page, 'Progress');
+  await getButton(page, 'Log entry').click();
+}
+
+async function readEntries({ userId }) {
+  const year = await backend.firestore.doc(`members/${userId}/progress/2027`).get();
+  return (year.data()?.versions ?? []).flatMap(({ entry }) => entry ?? []);
+}
+
+test(
+  'with sync on, a watch workout is imported, and one that duplicates an app log is merged',
+  { tag: '@acceptance-6' },
+  async ({ page }) => {
+    const member = await createMember();
+    await member.sendAction(
+      { type: 'finishWorkout', logId: 'log', workoutId: 'full-body-foundations', minutes: 20 },
+      `${TODAY}T11:38`,
+    );
+    await signIn(page, member);
+    await getButton(page, 'Settings').click();
+    await getSwitch(page, 'Health sync').click();
+    await getButton(page, 'Back').click();
+    await openDevPanel(page);
+    await getButton(page, 'Record a watch workout').click();
+    await page.getByRole('radio', { name: '180 min ago' }).click();
+    await getButton(page, 'Record a watch workout').click();
+    await getButton(page, 'Close').click();
+    await openTab(page, 'Progress');
+
+    await expect(getButton(page, /Wed 6 Jan/)).toHaveText([
+      /Full-body foundations.*20 min · Merged with your watch/,
+      /Watch workout.*20 min · From your watch/,
+    ]);
+    await expect
+      .poll(() => member.readDay())
+      .toMatchObject({ points: 40, workoutLogs: [{ source: 'watch' }, { source: 'app' }] });
+  },
+);
+
+test(
+  'a weight of 20 kg shows a validation error and saves nothing',
+  { tag: '@acceptance-11' },
+  async ({ page }) => {
+    const member = await createMember();
+    await signIn(page, member);
+    await openEntryForm(page);
+    await getField(page, 'Weight (kg)').fill('20');
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('alert')).toContainText('between 30 and 250 kg');
+
+    await page.goto('/entries');
+    await expect(getText(page, 'No entries yet')).toBeVisible();
+    expect(await readEntries(member)).toEqual([]);
+  },
+);
+
+test('with no logs, Progress says how to get charts', async ({ page }) => {
+  await signIn(page, await createMember());
+  await openTab(page, 'Progress');
+
+  await expect(getText(page, 'Complete your first workout to see charts.')).toBeVisible();
+});
+
+test('an entry can be logged, edited and deleted', async ({ page }) => {
+  const member = await createMember();
+  await signIn(page, member);
+  await openEntryForm(page);
+  await getField(page, 'Weight (kg)').fill(' 65,5 kg');
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('img', { name: 'Weight: from 65.5 to 65.5' })).toBeVisible();
+
+  await getButton(page, 'Entries and photos').click();
+  await getButton(page, /Weight 65.5 kg/).click();
+  await getField(page, 'Waist (cm)').fill('80');
+  await getButton(page, 'Save').click();
+  await expect.poll(() => readEntries(member)).toMatchObject([{ weightKg: 65.5, waistCm: 80 }]);
+
+  await getButton(page, /Waist 80 cm/).click();
+  await getButton(page, 'Delete entry').click();
+  await getButton(page, 'Delete').click();
+  await expect(getText(page, 'No entries yet')).toBeVisible();
+});
+
+test('leaving the form with typed text asks first', async ({ page }) => {
+  await signIn(page, await createMember());
+  await openEntryForm(page);
+  await getField(page, 'Note').fill('Slept well');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
+
+  await expect(getField(page, 'Note')).toHaveValue('Slept well');
+});
+
+test('a photo over 10 MB is refused', async ({ page }) => {
+  await signIn(page, await createMember());
+  await openEntryForm(page);
+  await choosePhoto(page, {
+    name: 'large.png',
+    mimeType: 'image/png',
+    buffer: Buffer.alloc(10 * 1024 * 1024 + 1),
+  });
+
+  await expect(page.getByRole('alert')).toContainText('over 10 MB');
+});
+
+test('a failed upload keeps her entry, and a retry adds the photo to it', async ({ page }) => {
+  const member = await createMember();
+  await signIn(page, member);
+  await toggleStandIn(page, 'Fail uploads');
+  await openEntryForm(page);
+  await getField(page, 'Weight (kg)').fill('64');
+  await choosePhoto(page);
+  await expectPhoto(page);
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Your entry is saved, but a photo didn’t upload');
+
+  await toggleStandIn(page, 'Fail uploads');
+  await getButton(page, 'Try again').click();
+  await getButton(page, 'Entries and photos').click();
+  await expectPhoto(page);
+  await expect
+    .poll(() => readEntries(member))
+    .toMatchObject([{ weightKg: 64, photoIds: [expect.any(String)] }]);
+});

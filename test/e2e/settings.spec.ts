@@ -1,0 +1,101 @@
+import { backend } from '@/test/support/backend';
+import { createMember } from '@/test/support/members';
+
+import {
+  getButton,
+  getField,
+  getSheet,
+  getSwitch,
+  getText,
+  openDevPanel,
+  signIn,
+  submitSignIn,
+  toggleStandIn,
+} from './support/app';
+import { expect, test } from './support/fixtures';
+
+async function openSettings(page) {
+  const member = await createMember();
+  await signIn(page, member);
+  await getButton(page, 'Settings').click();
+  return member;
+}
+
+async function submitDeletion(page, password) {
+  await getButton(page, 'Delete account').click();
+  await getField(page, 'Password').fill(password);
+  await getButton(page, 'Delete my account').click();
+}
+
+test(
+  'with health permission refused, the sync toggle is off and help is shown',
+  { tag: '@acceptance-7' },
+  async ({ page }) => {
+    await openSettings(page);
+    await toggleStandIn(page, 'Refuse health permission');
+    await getSwitch(page, 'Health sync').click();
+
+    await expect(getText(page, /isn’t allowed to read your workouts. To allow it, open/)).toBeVisible();
+    await expect(getSwitch(page, 'Health sync')).not.toBeChecked();
+  },
+);
+
+test(
+  'after she deletes her account, nothing of hers is on the phone and sign-in says "Account not found"',
+  { tag: '@acceptance-12' },
+  async ({ page }) => {
+    const member = await openSettings(page);
+    await submitDeletion(page, member.password);
+    await getButton(page, 'I already have an account').click();
+    await submitSignIn(page, member);
+
+    await expect(page.getByRole('alert')).toContainText('Account not found');
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(member.userId);
+  },
+);
+
+test('a wrong password deletes nothing', async ({ page }) => {
+  const { userId } = await openSettings(page);
+  await submitDeletion(page, 'not her password');
+
+  await expect(page.getByRole('alert')).toContainText('password is wrong');
+  expect((await backend.auth.getUser(userId)).disabled).toBe(false);
+});
+
+test('with notifications refused, both reminder toggles are off and help is shown', async ({ page }) => {
+  await openSettings(page);
+  await toggleStandIn(page, 'Refuse notifications');
+  await page.reload();
+
+  await expect(page.getByRole('alert')).toContainText('Notifications are off for Daylily');
+  await expect(page.getByRole('switch', { name: /reminders/, checked: false })).toHaveCount(2);
+});
+
+test('signing out clears her reminders', async ({ page }) => {
+  await openSettings(page);
+  await openDevPanel(page);
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Sign out').click();
+  await getButton(page, 'Open the dev panel').click();
+
+  await expect(getSheet(page)).toContainText('Scheduled reminders: 0');
+});
+
+test('becoming pregnant starts a pregnancy program and shows the safety advice', async ({ page }) => {
+  await openSettings(page);
+  await getButton(page, /^Pregnancy/).click();
+  await page.getByRole('radio', { name: 'Pregnant' }).click();
+  await expect(getText(page, /Saving starts a new program today/)).toBeVisible();
+  await getButton(page, 'Save').click();
+
+  await expect(getSheet(page)).toContainText('Check with your midwife or doctor');
+});
+
+test('a purchase shows as active, and stores no entitlement on the phone’s word', async ({ page }) => {
+  const { userId } = await openSettings(page);
+  await getButton(page, /^Membership/).click();
+  await getButton(page, 'Start a membership').click();
+
+  await expect(getSheet(page)).toContainText('Your membership is active');
+  expect((await backend.firestore.doc(`users/${userId}`).get()).data().entitlements).toEqual([]);
+});

@@ -1,0 +1,19 @@
+export interface MediaFile {
+  uri: string;
+  mimeType: string;
+  byteCount: number;
+}
+
+/** Who may see a file besides its owner: her current coach, the readers of a thread, or every member. */
+export type MediaAudience = { kind: 'coach' } | { kind: 'thread'; threadId: string } | { kind: 'members' };
+
+/** Stores the signed-in user's own photos. Each method rejects if it is refused or times out. */
+export interface MediaStorage {
+  /** Returns the file's id. */
+  upload(file: MediaFile, audience: MediaAudience): Promise<string>;
+  getUrl(id: string): Promise<string>;
+  /** Succeeds if the file is gone already. */
+  remove(id: string): Promise<void>;
+  /** Removes every file that she has uploaded. */
+  removeAll(): Promise<void>;
+}
