@@ -31,6 +31,18 @@ service cloud.firestore {
       return isCoach() && member.deletedAt == null && request.auth.uid in [member.coachId, member.nutritionistId];
     }
 
+    function isReader(document) {
+      return isSignedIn() && request.auth.uid in document.readerIds;
+    }
+
+    function getThread(threadId) {
+      return get(/databases/$(database)/documents/threads/$(threadId)).data;
+    }
+
+    function canReadThread(thread) {
+      return isReader(thread) || (isCoach() && thread.isFlagged == true);
+    }
+
     match /catalog/manifest {
       allow get: if isSignedIn();
     }
@@ -53,6 +65,49 @@ service cloud.firestore {
       match /progress/{year} {
         allow read: if isOwner(memberId) || isAssignedStaff(memberId);
       }
+    }
+
+    match /leaderboard/{userId} {
+      allow read: if isSignedIn();
+    }
+
+    // A program can reveal a pregnancy, so only its own members can read its rows.
+    match /programs/{programId}/peers/{userId} {
+      allow read: if isSignedIn()
+        && get(/databases/$(database)/documents/members/$(request.auth.uid)).data.enrollment.programId == programId;
+    }
+
+    match /connections/{pairId} {
+      allow read: if isReader(resource.data);
+    }
+
+    match /threads/{threadId} {
+      allow read: if canReadThread(resource.data);
+
+      match /messages/{messageId} {
+        allow read: if canReadThread(getThread(threadId));
+      }
+    }
+
+    // The two kinds of document that a client writes, each only by its owner.
+    match /readMarkers/{markerId} {
+      function isValidMarker(marker) {
+        let thread = getThread(marker.threadId);
+        return marker.keys().hasOnly(['threadId', 'userId', 'sequence'])
+          && markerId == marker.threadId + '_' + marker.userId
+          && isReader(thread)
+          && marker.sequence is int && marker.sequence >= 0 && marker.sequence <= thread.messageCount;
+      }
+
+      allow read: if isOwner(resource.data.userId) || isReader(getThread(resource.data.threadId));
+      allow create, update: if isOwner(request.resource.data.userId) && isValidMarker(request.resource.data);
+    }
+
+    match /presence/{staffId} {
+      allow get: if isSignedIn()
+        && staffId in [getAccount(request.auth.uid).coachId, getAccount(request.auth.uid).nutritionistId];
+      allow create, update: if isOwner(staffId) && isCoach()
+        && request.resource.data == { 'lastActiveAt': request.time };
     }
   }
 }

@@ -10,20 +10,25 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
 export default function RootLayout() {
   const isSignedIn = useSessionStore((session) => session.user !== null);
+  const isCoach = useMemberStore((view) => view.account?.role === 'coach');
   const isOnboarded = useMemberStore((view) => view.member !== null);
   useDeferredConnection(preloadLazyComponents);
 
   return (
     <AppFrame>
       <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={isSignedIn && isOnboarded}>
+        <Stack.Protected guard={isSignedIn && !isCoach && isOnboarded}>
           <Stack.Screen name="(member)" />
         </Stack.Protected>
-        <Stack.Protected guard={isSignedIn && !isOnboarded}>
+        <Stack.Protected guard={isSignedIn && isCoach}>
+          <Stack.Screen name="coach" />
+        </Stack.Protected>
+        <Stack.Protected guard={isSignedIn && !isCoach && !isOnboarded}>
           <Stack.Screen name="start" />
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
         <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="messages/[threadId]" />
           <Stack.Screen name="delete-account" />
         </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>

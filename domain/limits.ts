@@ -20,6 +20,10 @@ export const MAX_NOTE_LENGTH = 300;
 export const MAX_PHOTOS_PER_ENTRY = 4;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
+export const MAX_MESSAGE_LENGTH = 2_000;
+export const MAX_MESSAGES_PER_MINUTE = 60;
+export const MAX_PENDING_REQUESTS = 50;
+
 // These bound the size of a member's documents, far above real use.
 export const MAX_FACTS_PER_DAY = 400;
 export const MAX_TOGGLE_EVENTS = 2_000;

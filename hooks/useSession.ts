@@ -8,3 +8,8 @@ export function useSession() {
 export function useUnsentActionCount(): number {
   return useMemberStore(countUnsentActions);
 }
+
+/** Empty only in the moment between signing out and leaving the screen. */
+export function useUserId(): string {
+  return useSessionStore((session) => session.user?.id ?? '');
+}

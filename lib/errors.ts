@@ -1,3 +1,4 @@
+import type { CommunityRefusal } from '@/domain/community/requests';
 import { t } from '@/locales';
 import type { common } from '@/locales/en/common';
 
@@ -23,5 +24,9 @@ export function getErrorCode(error: unknown): string {
 
 /** The text that she sees for `error`. A raw error is never shown. */
 export function getErrorMessage(error: unknown): string {
-  return t(`common.errors.${MESSAGE_KEY_BY_CODE[getErrorCode(error)] ?? 'unknown'}`);
+  const reason =
+    error instanceof Error && 'details' in error
+      ? (error.details as { reason?: CommunityRefusal } | undefined)?.reason
+      : undefined;
+  return t(`common.errors.${reason ?? MESSAGE_KEY_BY_CODE[getErrorCode(error)] ?? 'unknown'}`);
 }

@@ -62,7 +62,7 @@ const MeasureCharts = memo(function MeasureCharts({
   });
 });
 
-export function ProgressCharts() {
+export function ProgressCharts({ emptyTitle }: { emptyTitle: string }) {
   const { member, summary, profile, today } = useMember();
   const hasWorkouts = summary.history.some((digest) => digest.workoutCount > 0);
   const weeks = listRecentWeeks(summary, today);
@@ -71,7 +71,7 @@ export function ProgressCharts() {
     <>
       {!hasWorkouts && (
         <Card>
-          <EmptyState icon={ChartColumn} title={t('progress.empty')} />
+          <EmptyState icon={ChartColumn} title={emptyTitle} />
         </Card>
       )}
       {hasWorkouts &&

@@ -1,25 +1,37 @@
 import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
-import { Text } from '@/components/ui/Text';
+import { CountBadge } from '@/components/ui/CountBadge';
+import { IconButton } from '@/components/ui/IconButton';
+import { LargeHeader } from '@/components/ui/LargeHeader';
 import { useMember } from '@/hooks/useMember';
+import { useRecentUnreadCount } from '@/hooks/useThreads';
 import { t } from '@/locales';
 
-export function TabHeader({ title, subtitle }: { title: string; subtitle?: string }) {
+const MessagesButton = memo(function MessagesButton() {
+  const unreadCount = useRecentUnreadCount();
+  return (
+    <View>
+      <IconButton
+        icon={MessageCircle}
+        label={unreadCount > 0 ? t('messages.withUnread', { unreadCount }) : t('messages.title')}
+        onPress={() => router.push('/threads')}
+      />
+      <View aria-hidden className="absolute right-0 top-0" style={{ pointerEvents: 'none' }}>
+        <CountBadge count={unreadCount} />
+      </View>
+    </View>
+  );
+});
+
+export function TabHeader(props: { title: string; subtitle?: string }) {
   const { profile } = useMember();
   return (
-    <View className="min-h-[68px] flex-row items-center gap-1 px-4 py-2">
-      <View className="flex-1">
-        {subtitle ? (
-          <Text variant="small" color="muted" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : null}
-        <Text role="heading" variant="title" numberOfLines={1}>
-          {title}
-        </Text>
-      </View>
+    <LargeHeader {...props}>
+      <MessagesButton />
       <Pressable
         role="button"
         aria-label={t('settings.title')}
@@ -28,6 +40,6 @@ export function TabHeader({ title, subtitle }: { title: string; subtitle?: strin
       >
         <PersonAvatar person={profile} size={44} />
       </Pressable>
-    </View>
+    </LargeHeader>
   );
 }

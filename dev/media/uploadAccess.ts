@@ -1,3 +1,4 @@
+import { canUseThread, type Thread } from '@/domain/community/threads';
 import type { Account } from '@/domain/member/account';
 import type { MediaAudience } from '@/types/mediaStorage';
 
@@ -25,5 +26,10 @@ export async function canSeeUpload(
   const owner = await readAccount(ownerId);
   if (!owner || owner.deletedAt) return false;
   if (callerId === ownerId || audience.kind === 'members') return true;
-  return audience.kind === 'coach' && callerId === owner.coachId;
+  if (audience.kind === 'coach') return callerId === owner.coachId;
+
+  const thread = (await firestore.doc(`threads/${audience.threadId}`).get()).data() as Thread | undefined;
+  return (
+    thread !== undefined && canUseThread(thread, callerId, (await readAccount(callerId))?.role === 'coach')
+  );
 }

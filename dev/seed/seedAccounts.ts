@@ -1,4 +1,7 @@
+import type { Specialty } from '@/domain/member/account';
 import type { OnboardingAnswers } from '@/domain/member/profile';
+import { setRole } from '@/functions/src/staff/roles';
+import { connectFirebase } from '@/scripts/support/firebaseTarget';
 import { format } from 'date-fns/format';
 
 import { readPublishedCatalog } from './readPublishedCatalog';
@@ -7,6 +10,8 @@ import { sendHistory, simulateHistory } from './simulateHistory';
 import type { Account, AccountDetails } from '../backend/authClient';
 import type { Backend } from '../backend/createBackend';
 import { buildOnboardingAnswers } from '../backend/onboardingAnswers';
+import { DEV_PROJECT_ID } from '../ports';
+import { seedConversations } from './seedConversations';
 
 type SeedData = (backend: Backend, account: Account) => Promise<void>;
 
@@ -45,7 +50,21 @@ function createHistorySeed(dayCount: number, answers: Partial<OnboardingAnswers>
   };
 }
 
+function createStaffSeed(specialty: Specialty): SeedData {
+  return async (backend, account) => {
+    await seedNewMember(backend, account);
+    await setRole(account.userId, { role: 'coach', staff: { specialty, displayName: account.name } });
+  };
+}
+
 export async function seedAccounts(backend: Backend): Promise<void> {
-  await seedAccount(backend, SAMPLE_ACCOUNTS.member, createHistorySeed(70));
+  connectFirebase({ projectId: DEV_PROJECT_ID });
+  await seedAccount(backend, SAMPLE_ACCOUNTS.coach, createStaffSeed('trainer'));
+  await seedAccount(backend, SAMPLE_ACCOUNTS.nutritionist, createStaffSeed('nutritionist'));
   await seedAccount(backend, SAMPLE_ACCOUNTS.newMember, seedNewMember);
+  await seedAccount(backend, SAMPLE_ACCOUNTS.member, createHistorySeed(70));
+  await seedAccount(backend, SAMPLE_ACCOUNTS.peer, async (_backend, account) => {
+    await createHistorySeed(66, { diet: 'vegetarian' })(backend, account);
+    await seedConversations(backend);
+  });
 }

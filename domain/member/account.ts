@@ -1,13 +1,22 @@
-export type Role = 'member' | 'coach' | 'admin';
+export const SPECIALTIES = ['trainer', 'nutritionist'] as const;
+export type Specialty = (typeof SPECIALTIES)[number];
+
+/** The account field that holds a member's staff of each specialty. */
+export const STAFF_ID_FIELDS = { trainer: 'coachId', nutritionist: 'nutritionistId' } as const;
 
 /** Stored at `users/{userId}`. Only the server writes it. */
 export interface Account {
   formatVersion: number;
   email: string;
   createdAt: number;
-  role: Role;
+  role: 'member' | 'coach' | 'admin';
+  /** Set for the `coach` role. */
+  staff: { specialty: Specialty; displayName: string } | null;
+  isOnboarded: boolean;
   coachId: string | null;
   nutritionistId: string | null;
   entitlements: string[];
+  /** Members whose rows the app leaves out for her, without saying which of the two blocked the other. */
+  hiddenUserIds: string[];
   deletedAt: number | null;
 }

@@ -30,6 +30,7 @@ export const editableProfileSchema = onboardingAnswersSchema.extend({
   classRemindersOn: z.boolean(),
   habitRemindersOn: z.boolean(),
   habitReminderTime: timeOfDaySchema,
+  isVisibleToPregnancyPeers: z.boolean(),
   units: z.enum(UNITS),
   photoId: idSchema.nullable(),
 });

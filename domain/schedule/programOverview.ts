@@ -51,3 +51,14 @@ export function findNextProgram(summary: Summary, catalog: Catalog): Program | u
     summary.enrollment.programId,
   ])[0];
 }
+
+/** The share, in percent, of the workouts due before today that she has done. Null while none was due. */
+export function getAdherencePercent(summary: Summary, today: DateKey, catalog: Catalog): number | null {
+  const dueSlots = listWorkoutSlots(summary, catalog).filter(
+    ({ itemId, date }) =>
+      (date !== null && date < today) || findById(summary.enrollment.completedWorkouts, itemId),
+  );
+  return dueSlots.length > 0
+    ? Math.round((100 * countCompletedWorkouts(summary.enrollment)) / dueSlots.length)
+    : null;
+}

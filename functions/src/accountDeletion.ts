@@ -1,11 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from '@/domain/dates';
-import type { Account } from '@/domain/member/account';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 import type { CallContext } from './callable';
-import { createAccount, getAccountRef } from './store/accounts';
+import { hideFromCommunity, purgeFromCommunity } from './community/removal';
+import { createAccount, getAccountRef, readAccount } from './store/accounts';
 import { getSummaryRef } from './store/members';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
@@ -13,7 +13,7 @@ const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 /** The account document blocks her tokens, so it must outlive the last of them, which is valid for an hour. */
 const PURGE_DELAY_MS = 2 * HOUR_MS;
 
-/** Blocks sign-in and existing tokens at once. A repeated call completes one that failed part-way. */
+/** Blocks sign-in and existing tokens, and hides her, at once. A repeated call completes one that failed part-way. */
 export async function deleteAccount(_request: unknown, { caller, now }: CallContext): Promise<null> {
   if (caller.signInAgeMs > MAX_SIGN_IN_AGE_MS) {
     throw new HttpsError(
@@ -23,10 +23,14 @@ export async function deleteAccount(_request: unknown, { caller, now }: CallCont
   }
 
   await getFirestore().runTransaction(async (transaction) => {
-    const accountRef = getAccountRef(caller.id);
-    const account =
-      ((await transaction.get(accountRef)).data() as Account | undefined) ?? createAccount(caller.email, now);
-    transaction.set(accountRef, { ...account, deletedAt: account.deletedAt ?? now });
+    const account = (await readAccount(transaction, caller.id)) ?? createAccount(caller.email, now);
+    if (account.staff)
+      throw new HttpsError(
+        'failed-precondition',
+        'The coach role must be removed first, which reassigns her members.',
+      );
+    await hideFromCommunity(transaction, caller.id);
+    transaction.set(getAccountRef(caller.id), { ...account, deletedAt: account.deletedAt ?? now });
   });
   await getAuth().updateUser(caller.id, { disabled: true });
   await getAuth().revokeRefreshTokens(caller.id);
@@ -35,6 +39,7 @@ export async function deleteAccount(_request: unknown, { caller, now }: CallCont
 
 /** Removes the account document last, so that the next run resumes a purge that was interrupted. */
 async function purgeAccount(userId: string): Promise<void> {
+  await purgeFromCommunity(userId);
   await getFirestore().recursiveDelete(getSummaryRef(userId));
   // Unlike `deleteUser`, this succeeds for a user that is gone already.
   const { errors } = await getAuth().deleteUsers([userId]);

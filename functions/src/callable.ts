@@ -15,6 +15,13 @@ export interface CallContext {
   now: number;
 }
 
+export function parseInput<Schema extends z.ZodTypeAny>(schema: Schema, input: unknown): z.output<Schema> {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) return parsed.data;
+  const problems = parsed.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+  throw new HttpsError('invalid-argument', problems.slice(0, 5).join('; '));
+}
+
 /** Wraps `handleCall` in a callable that requires a signed-in caller and input that matches `schema`. */
 export function createCallable<Schema extends z.ZodTypeAny, Response>(
   clock: Clock,
@@ -24,12 +31,7 @@ export function createCallable<Schema extends z.ZodTypeAny, Response>(
   return onCall(async ({ auth, data }) => {
     if (!auth?.token.email)
       throw new HttpsError('unauthenticated', 'The request has no email account token.');
-    const parsed = schema.safeParse(data);
-    if (!parsed.success) {
-      const problems = parsed.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
-      throw new HttpsError('invalid-argument', problems.slice(0, 5).join('; '));
-    }
-    return handleCall(parsed.data, {
+    return handleCall(parseInput(schema, data), {
       caller: {
         id: auth.uid,
         email: auth.token.email,

@@ -1,3 +1,8 @@
+import {
+  adjustmentRequestSchema,
+  connectionRequestSchema,
+  messageRequestSchema,
+} from '@/domain/community/requests';
 import { initializeApp } from 'firebase-admin/app';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod/v3';
@@ -5,15 +10,29 @@ import { z } from 'zod/v3';
 import { deleteAccount, purgeDeletedAccounts } from './accountDeletion';
 import { createCallable } from './callable';
 import type { Clock } from './clock';
+import { changeConnection } from './community/changeConnection';
+import { flagUnansweredThreads, sendMessage } from './community/messages';
+import { adjustPlan } from './staff/adjustPlan';
+import { assignWaitingMembers } from './staff/assignment';
 import { syncActions, syncRequestSchema } from './syncActions';
 
 export function createFunctions(clock: Clock) {
   initializeApp();
+
+  function createSweep(schedule: string, runSweep: (now: number) => Promise<void>) {
+    return onSchedule({ schedule, timeoutSeconds: 540 }, async () => runSweep(await clock(null)));
+  }
+
   return {
     syncActions: createCallable(clock, syncRequestSchema, syncActions),
+    changeConnection: createCallable(clock, connectionRequestSchema, changeConnection),
+    sendMessage: createCallable(clock, messageRequestSchema, sendMessage),
+    adjustPlan: createCallable(clock, adjustmentRequestSchema, adjustPlan),
     deleteAccount: createCallable(clock, z.object({}).strict(), deleteAccount),
-    purgeDeletedAccounts: onSchedule({ schedule: 'every 6 hours', timeoutSeconds: 1_800 }, async () =>
-      purgeDeletedAccounts(await clock(null)),
-    ),
+
+    flagUnansweredThreads: createSweep('every 10 minutes', flagUnansweredThreads),
+    // Catches a member whose assignment failed, or raced with the first grant of a role.
+    assignWaitingMembers: createSweep('every 60 minutes', assignWaitingMembers),
+    purgeDeletedAccounts: createSweep('every 6 hours', purgeDeletedAccounts),
   };
 }

@@ -1,4 +1,3 @@
-import { applyActions } from '@/domain/actions/applyAction';
 import type { Refusal } from '@/domain/actions/refusal';
 import { actionSchema, type Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
@@ -8,9 +7,10 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod/v3';
 
 import type { CallContext } from './callable';
+import { commitActions } from './commitActions';
+import { assignNewMember } from './staff/assignment';
 import { createAccount, getAccountRef, readCallerAccount } from './store/accounts';
 import { loadCatalog } from './store/catalog';
-import { readMember, writeMember } from './store/members';
 
 /** Actions are validated one by one afterwards, so that a malformed one blocks no other. */
 export const syncRequestSchema = z
@@ -36,19 +36,24 @@ export async function syncActions(
   const { actions, refusals: invalidActions } = parseActions(request.actions);
   const catalog = await loadCatalog();
 
-  return getFirestore().runTransaction(async (transaction) => {
+  const { revision, refusals, isNewMember } = await getFirestore().runTransaction(async (transaction) => {
     const storedAccount = await readCallerAccount(transaction, caller.id);
     const account = storedAccount ?? createAccount(caller.email, now);
-    const loaded = await readMember(transaction, caller.id, actions, catalog.version);
-
-    const { member, refusals } = applyActions(loaded.member, actions, {
+    const response = await commitActions(transaction, {
+      userId: caller.id,
+      account,
+      actions,
+      now,
       catalog,
       actor: 'member',
-      serverTimes: { now, accountCreatedAt: account.createdAt },
     });
 
-    if (!storedAccount) transaction.create(getAccountRef(caller.id), account);
-    const revision = member ? writeMember(transaction, caller.id, loaded, member) : loaded.revision;
-    return { revision, refusals: [...invalidActions, ...refusals] };
+    const isOnboarded = response.revision > 0;
+    if (isOnboarded !== storedAccount?.isOnboarded)
+      transaction.set(getAccountRef(caller.id), { ...account, isOnboarded });
+    return { ...response, isNewMember: isOnboarded && !account.isOnboarded && !account.staff };
   });
+
+  if (isNewMember) await assignNewMember(caller.id);
+  return { revision, refusals: [...invalidActions, ...refusals] };
 }

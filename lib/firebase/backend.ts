@@ -6,14 +6,16 @@ import * as auth from './auth';
 import { authPersistence } from './authPersistence';
 import * as callables from './callables';
 import * as catalog from '../firestore/catalog';
+import * as community from '../firestore/community';
 import * as members from '../firestore/members';
+import * as messages from '../firestore/messages';
 
 /** Everything that needs the Firebase SDK, behind one module so that it loads as one lazy chunk. */
 export function createBackend(options: FirebaseOptions) {
   initializeAuth(initializeApp(options), { persistence: authPersistence });
   // Firestore logs being offline as an error, and offline is a normal state here.
   setLogLevel('silent');
-  return { auth, callables, catalog, members };
+  return { auth, callables, catalog, community, members, messages };
 }
 
 export type Backend = ReturnType<typeof createBackend>;

@@ -1,7 +1,8 @@
 import { getFunctions, httpsCallable } from 'firebase/functions';
 
-import type { Action } from '@/domain/actions/schema';
+import type { Action, ActionPayload } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
+import type { ConnectionRequest, MessageRequest } from '@/domain/community/requests';
 
 const CALL_TIMEOUT_MS = 30_000;
 
@@ -15,3 +16,9 @@ function defineCallable<Request, Response>(name: string) {
 
 export const syncActions = defineCallable<{ actions: Action[] }, SyncResponse>('syncActions');
 export const deleteAccount = defineCallable<Record<string, never>, null>('deleteAccount');
+export const changeConnection = defineCallable<ConnectionRequest, null>('changeConnection');
+export const sendMessage = defineCallable<MessageRequest, null>('sendMessage');
+export const adjustPlan = defineCallable<
+  { memberId: string; action: ActionPayload & { id: string } },
+  SyncResponse
+>('adjustPlan');

@@ -1,4 +1,4 @@
-import { doc, getFirestore, onSnapshot } from 'firebase/firestore';
+import { doc, getFirestore, onSnapshot, type Query } from 'firebase/firestore';
 
 import type { Observer } from '@/types/observer';
 
@@ -9,6 +9,19 @@ export function watchDocument<Data>(path: string, observer: Observer<Data | null
     { includeMetadataChanges: true },
     (snapshot) => {
       if (!snapshot.metadata.fromCache) observer.next((snapshot.data() as Data | undefined) ?? null);
+    },
+    observer.error,
+  );
+}
+
+/** Reports each server-confirmed result of `query`, with every document's id. */
+export function watchQuery<Data>(query: Query, observer: Observer<(Data & { id: string })[]>): () => void {
+  return onSnapshot(
+    query,
+    { includeMetadataChanges: true },
+    (snapshot) => {
+      if (!snapshot.metadata.fromCache)
+        observer.next(snapshot.docs.map((document) => ({ ...(document.data() as Data), id: document.id })));
     },
     observer.error,
   );

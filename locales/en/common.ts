@@ -42,6 +42,11 @@ export const common = {
     invalidCredential: 'Account not found, or the password is wrong.',
     tooManyRequests: 'Too many attempts. Wait a few minutes, then try again.',
     offline: 'We can’t reach Daylily. Check your connection and try again.',
+    memberUnavailable: 'This member isn’t available.',
+    threadUnavailable: 'You can no longer send messages in this conversation.',
+    tooManyPendingRequests: 'You have 50 requests waiting, which is the limit. Withdraw one to send another.',
+    tooManyMessages: 'You can send up to 60 messages a minute. Wait a moment, then retry.',
+    notYourMember: 'This member is no longer assigned to you.',
     unknown: 'That didn’t work. Please try again.',
   },
 };

@@ -1,11 +1,14 @@
 export { activity } from './activity';
 export { auth } from './auth';
 export { badges } from './badges';
+export { coach } from './coach';
 export { common } from './common';
+export { community } from './community';
 export { habits } from './habits';
 export { health } from './health';
 export { library } from './library';
 export { meditation } from './meditation';
+export { messages } from './messages';
 export { nutrition } from './nutrition';
 export { onboarding } from './onboarding';
 export { photos } from './photos';

@@ -6,6 +6,7 @@ export const program = {
   percentComplete: '{{percent}}% complete',
   workoutsDone: '{{done}} of {{total}} workouts',
   afterResume: 'After you resume',
+  adjustedByCoach: 'Adjusted by your coach',
   change: 'Change program',
   chooseTitle: 'Choose a program',
   bestMatch: 'Best match',

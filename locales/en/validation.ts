@@ -15,5 +15,6 @@ export const validation = {
   weightRange: 'Weight must be between 30 and 250 kg (66.2 and 551.1 lb).',
   lengthInvalid: 'Enter one number in cm or in, like 80.5.',
   lengthRange: 'A measurement must be between 30 and 200 cm (11.9 and 78.7 in).',
+  messageLength: 'A message can have up to 2,000 characters.',
   titleLength: 'Give it a name of up to 60 characters.',
 };

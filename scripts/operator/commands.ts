@@ -1,19 +1,42 @@
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 
+import type { Account, Specialty } from '@/domain/member/account';
+import { displayNameSchema } from '@/domain/member/profile';
+import { assignStaff } from '@/functions/src/staff/assignment';
+import { setRole } from '@/functions/src/staff/roles';
 import { getAccountRef } from '@/functions/src/store/accounts';
 
 import { ScriptError } from '../support/runScript';
 
-async function findUserId(email: string): Promise<string> {
+async function findAccount(email: string): Promise<Account & { id: string }> {
   const accounts = await getFirestore()
     .collection('users')
     .where('email', '==', email.trim().toLowerCase())
     .where('deletedAt', '==', null)
     .get();
-  const userId = accounts.docs[0]?.id;
-  if (!userId)
+  const [snapshot] = accounts.docs;
+  if (!snapshot)
     throw new ScriptError(`No account has the email ${email}. Its owner must sign up in the app first.`);
-  return userId;
+  return { ...(snapshot.data() as Account), id: snapshot.id };
+}
+
+async function findUserId(email: string): Promise<string> {
+  return (await findAccount(email)).id;
+}
+
+async function grantStaffRole(email: string, specialty: Specialty, name: string): Promise<void> {
+  const { data: displayName } = displayNameSchema.safeParse(name);
+  if (!displayName) throw new ScriptError(`<name> must have 2 to 30 characters; received "${name}".`);
+  await setRole(await findUserId(email), { role: 'coach', staff: { specialty, displayName } });
+}
+
+async function reassignMember(memberEmail: string, staffEmail: string): Promise<void> {
+  const member = await findAccount(memberEmail);
+  const { id: staffId, staff } = await findAccount(staffEmail);
+  if (!member.isOnboarded || member.staff)
+    throw new ScriptError(`${memberEmail} is not an onboarded member.`);
+  if (!staff) throw new ScriptError(`${staffEmail} is neither a coach nor a nutritionist.`);
+  await assignStaff(member.id, staff.specialty, staffId);
 }
 
 interface Command {
@@ -22,6 +45,23 @@ interface Command {
 }
 
 export const COMMANDS: Record<string, Command> = {
+  'grant-coach': {
+    parameters: ['<email>', '<name>'],
+    run: (email, name) => grantStaffRole(email, 'trainer', name),
+  },
+  'grant-nutritionist': {
+    parameters: ['<email>', '<name>'],
+    run: (email, name) => grantStaffRole(email, 'nutritionist', name),
+  },
+  'grant-admin': {
+    parameters: ['<email>'],
+    run: async (email) => setRole(await findUserId(email), { role: 'admin', staff: null }),
+  },
+  'remove-role': {
+    parameters: ['<email>'],
+    run: async (email) => setRole(await findUserId(email), { role: 'member', staff: null }),
+  },
+  reassign: { parameters: ['<member email>', '<staff email>'], run: reassignMember },
   'grant-entitlement': {
     parameters: ['<email>', '<entitlement>'],
     run: async (email, entitlement) =>

@@ -16,7 +16,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
 
-/** A member who ticked her first habit every day from joining to `lastDate`, and has seen her badges. */
+/** A member who ticked her first habit every day from joining to `lastDate`. */
 async function createMemberWithRun(joinedDate, lastDate) {
   const member = await createMember({ joinedAt: `${joinedDate}T06:00` });
   const [habit] = (await member.readSummary()).habits;
@@ -26,10 +26,7 @@ async function createMemberWithRun(joinedDate, lastDate) {
       createAction({ type: 'tickHabit', date, habitId: habit.id, done: true }, `${date}T09:00`),
     ),
   );
-  await member.sendAction({
-    type: 'markBadgesAnnounced',
-    badgeIds: (await member.readSummary()).badges.map(({ id }) => id),
-  });
+
   return { member, habit };
 }
 

@@ -1,6 +1,7 @@
 import { requestJson } from '@/dev/backend/requestJson';
 import { DEV_PROJECT_ID } from '@/dev/ports';
 import { backend } from '@/test/support/backend';
+import { changeConnection, connectMembers, createStaffFor, sendMessage } from '@/test/support/community';
 import { runSweep } from '@/test/support/functions';
 import { createMember, TODAY, toInstant } from '@/test/support/members';
 import { TEST_PORTS } from '@/test/support/testStack';
@@ -21,6 +22,26 @@ async function findPathsContaining(texts) {
     .filter(({ document }) => texts.some((text) => JSON.stringify(document).includes(text)))
     .map(({ document }) => document.name);
 }
+
+async function populateCommunity(member) {
+  const [friend, blocked] = await Promise.all([createMember(), createMember()]);
+  const threadId = await connectMembers(member, friend);
+  await sendMessage(member, threadId);
+  await sendMessage(friend, threadId);
+  await backend.firestore
+    .doc(`readMarkers/${threadId}_${friend.userId}`)
+    .set({ threadId, userId: friend.userId, sequence: 1 });
+  await changeConnection(member, 'block', blocked);
+  await sendMessage(member, (await createStaffFor(member)).threadId);
+}
+
+it('removes her public rows at once', async () => {
+  const member = await createMember();
+  await deleteAccount(member);
+  expect(
+    (await findPathsContaining([member.userId])).filter((path) => /leaderboard|peers/.test(path)),
+  ).toEqual([]);
+});
 
 it('blocks sign-in at once', async () => {
   const member = await createMember();
@@ -59,6 +80,7 @@ it('leaves no trace of her anywhere in the database after the purge, even when i
     workoutId: 'five-minute-wake-up',
     minutes: 5,
   });
+  await populateCommunity(member);
   await deleteAccount(member);
   await backend.resetServerClock(member.userId);
   expect(await findPathsContaining([member.userId])).toContainEqual(

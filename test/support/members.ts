@@ -28,6 +28,11 @@ export async function createMember({ joinedAt = `${TODAY}T06:00`, now = NOW, ...
     setServerTime: (localTime) => backend.setServerClock(account.userId, toInstant(localTime)),
     readSummary: async () => decodeSummary((await summaryRef.get()).data()),
     readDay: async (date = TODAY) => (await summaryRef.collection('days').doc(date).get()).data(),
+    /** Keeps the toasts of badges earned during set-up from covering the screen. */
+    async markBadgesAnnounced() {
+      const badgeIds = (await member.readSummary()).badges.map(({ id }) => id);
+      await member.sendAction({ type: 'markBadgesAnnounced', badgeIds });
+    },
     /** Sends one action, and throws if it is refused. */
     async sendAction(payload, localTime = `${now.slice(0, 10)}T07:00`) {
       const { refusals } = await backend.sendActions(account, [createAction(payload, localTime)]);

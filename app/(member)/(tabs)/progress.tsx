@@ -16,7 +16,7 @@ export default function ProgressScreen() {
     <Screen hasTabBar header={<TabHeader title={t('common.tabs.progress')} />}>
       <ProgressLinks />
       <Button icon={Plus} label={t('progress.logEntry')} onPress={() => router.push('/entries/edit')} />
-      <ProgressCharts />
+      <ProgressCharts emptyTitle={t('progress.empty')} />
       <RecentWorkouts maxCount={3} />
       <ListGroup>
         <ListRow title={t('progress.history')} onPress={() => router.push('/history')} />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 
+import { AskCoachRow } from '@/components/program/AskCoachRow';
 import { CompletionCard } from '@/components/program/CompletionCard';
 import { PausedNotice, PauseRow } from '@/components/program/PauseControls';
 import { ProgramProgress } from '@/components/program/ProgramProgress';
@@ -9,6 +10,7 @@ import { IconSquare } from '@/components/ui/Icon';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { Tag } from '@/components/ui/Tag';
 import { getEnrollmentState, getProgramDay } from '@/domain/schedule/enrollment';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
@@ -27,6 +29,7 @@ export default function ProgramScreen() {
       ) : (
         program && <PageIntro title={program.title} message={program.description} />
       )}
+      {enrollment.adjustedByCoach && <Tag accent="calm" label={t('program.adjustedByCoach')} />}
       <ProgramProgress />
       {state === 'paused' && <PausedNotice />}
       {Array.from({ length: enrollment.weeks }, (_, index) => (
@@ -37,6 +40,10 @@ export default function ProgramScreen() {
         />
       ))}
       <ListGroup>
+        <AskCoachRow
+          title={program?.title ?? t('program.title')}
+          week={Math.min(currentWeek, enrollment.weeks)}
+        />
         <ListRow
           leading={<IconSquare icon={Repeat} accent="primary" />}
           title={t('program.change')}

@@ -15,6 +15,7 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { UNITS } from '@/domain/progress/measures';
 import { useMember } from '@/hooks/useMember';
 import { useSession } from '@/hooks/useSession';
@@ -55,6 +56,14 @@ export default function SettingsScreen() {
       <Section title={t('settings.privacy')}>
         <ListGroup>
           <LeaderboardSwitch answers={profile} onChange={updateProfile} />
+          {profile.pregnancyStatus !== 'none' && profile.leaderboardVisible && (
+            <SwitchRow
+              title={t('community.pregnancyPeers')}
+              subtitle={t('community.pregnancyPeersHelp')}
+              isOn={profile.isVisibleToPregnancyPeers}
+              onChange={(isOn) => updateProfile({ isVisibleToPregnancyPeers: isOn })}
+            />
+          )}
         </ListGroup>
       </Section>
       <Section title={t('settings.units')}>

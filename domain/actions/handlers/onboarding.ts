@@ -23,6 +23,7 @@ export function createMember(action: ActionOf<'completeOnboarding'>, context: Ac
     classRemindersOn: true,
     habitRemindersOn: true,
     habitReminderTime: '19:00',
+    isVisibleToPregnancyPeers: false,
     units: 'metric',
     photoId: null,
   };

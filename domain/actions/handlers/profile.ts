@@ -27,7 +27,9 @@ export const updateProfile: ActionHandler<'updateProfile'> = (member, action, co
   const before = member.summary.profile;
   const isNewStatus = (action.changes.pregnancyStatus ?? before.pregnancyStatus) !== before.pregnancyStatus;
   // Answers given for one pregnancy status do not carry over to another.
-  const resets = isNewStatus ? { hasHadPostnatalCheck: false, hasSeenSafetyAdvice: false } : {};
+  const resets = isNewStatus
+    ? { hasHadPostnatalCheck: false, hasSeenSafetyAdvice: false, isVisibleToPregnancyPeers: false }
+    : {};
   const summary = mergeProfile(member.summary, { ...resets, ...action.changes }, context.stamp);
   if (!hasPlanChanged(before, summary.profile)) return { ...member, summary };
 

@@ -13,11 +13,18 @@ export function createAccount(email: string, createdAt: number): Account {
     email,
     createdAt,
     role: 'member',
+    staff: null,
+    isOnboarded: false,
     coachId: null,
     nutritionistId: null,
     entitlements: [],
+    hiddenUserIds: [],
     deletedAt: null,
   };
+}
+
+export async function readAccount(transaction: Transaction, userId: string): Promise<Account | undefined> {
+  return (await transaction.get(getAccountRef(userId))).data() as Account | undefined;
 }
 
 /** Undefined before the caller's first call. Throws for a deleted account, whose token is valid for an hour more. */
@@ -25,7 +32,7 @@ export async function readCallerAccount(
   transaction: Transaction,
   callerId: string,
 ): Promise<Account | undefined> {
-  const account = (await transaction.get(getAccountRef(callerId))).data() as Account | undefined;
+  const account = await readAccount(transaction, callerId);
   if (account?.deletedAt) throw new HttpsError('permission-denied', `Account ${callerId} is deleted.`);
   return account;
 }

@@ -11,7 +11,7 @@ import {
   type StoredProgressYear,
   type StoredSummary,
 } from '@/domain/member/storedFormat';
-import type { Member } from '@/domain/member/types';
+import type { Member, Summary } from '@/domain/member/types';
 import { getFirestore, type CollectionReference, type Transaction } from 'firebase-admin/firestore';
 
 export interface LoadedMember {
@@ -38,8 +38,8 @@ async function readDocuments<Data>(
 export async function readMember(
   transaction: Transaction,
   userId: string,
-  actions: Action[] = [],
-  catalogVersion = '',
+  actions: Action[],
+  catalogVersion: string,
 ): Promise<LoadedMember> {
   const summaryRef = getSummaryRef(userId);
   const stored = (await transaction.get(summaryRef)).data() as StoredSummary | undefined;
@@ -63,6 +63,10 @@ export async function readMember(
     revision: stored.revision,
     progressRevision: stored.progressRevision,
   };
+}
+
+export async function readSummary(transaction: Transaction, userId: string): Promise<Summary | undefined> {
+  return (await readMember(transaction, userId, [], '')).member?.summary;
 }
 
 function listChangedDocuments(collection: 'days' | 'progress', before: Member | null, after: Member) {

@@ -35,6 +35,7 @@ export async function submitSignIn(page, { email, password }) {
 
 /** Sets the device's clock to the local time `now`, from where it keeps running, and signs in. */
 export async function signIn(page, account, now = NOW) {
+  await account.markBadgesAnnounced?.();
   await page.clock.install({ time: toInstant(now) });
   await page.goto('/sign-in');
   await submitSignIn(page, account);
@@ -91,4 +92,9 @@ export async function choosePhoto(page, file = 'assets/logo.png') {
 
 export async function expectPhoto(page) {
   await expect(getButton(page, 'Photo').locator('img')).toHaveJSProperty('naturalWidth', 480);
+}
+
+/** Tests share one leaderboard and one coach team, so they find their own members by name. */
+export function createUniqueName() {
+  return `Member ${crypto.randomUUID().slice(0, 8)}`;
 }

@@ -7,7 +7,9 @@ import { USES_DEV_STACK } from '@/test/support/testStack';
 const NETWORK_LOG_PATTERN = /^Failed to load resource: (net::ERR_|.* status of (400|403|429) )/;
 
 async function prepareContext(context, consoleErrors) {
-  context.on('weberror', (webError) => consoleErrors.push(webError.error().stack));
+  context.on('weberror', (webError) =>
+    consoleErrors.push(webError.error().stack || webError.error().message),
+  );
   context.on('console', (message) => {
     if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) {
       consoleErrors.push(`${message.text()} (${message.location().url})`);

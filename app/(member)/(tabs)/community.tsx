@@ -1,0 +1,74 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Connections } from '@/components/community/Connections';
+import { Leaderboard } from '@/components/community/Leaderboard';
+import { Peers } from '@/components/community/Peers';
+import { PersonSheet } from '@/components/community/PersonSheet';
+import { VisibilityNotice } from '@/components/community/VisibilityNotice';
+import { LiveContent } from '@/components/shell/LiveContent';
+import { TabHeader } from '@/components/shell/TabHeader';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Segmented } from '@/components/ui/Segmented';
+import { findById } from '@/domain/collections';
+import type { Person } from '@/domain/community/publicRows';
+import { useContacts } from '@/hooks/useCommunity';
+import { t } from '@/locales';
+
+const VIEWS = ['leaderboard', 'peers', 'connections'] as const;
+
+export default function CommunityScreen() {
+  const [view, setView] = useState<(typeof VIEWS)[number]>('leaderboard');
+  const [openPerson, setOpenPerson] = useState<Person & { id: string }>();
+  const contacts = useContacts();
+  const requestCount = contacts.data?.filter(({ status }) => status === 'received').length ?? 0;
+
+  return (
+    <Screen
+      hasTabBar
+      header={
+        <>
+          <TabHeader title={t('common.tabs.community')} />
+          <View className="px-4 pb-2">
+            <Segmented
+              label={t('common.tabs.community')}
+              options={VIEWS}
+              value={view}
+              getLabel={(option) => t(`community.views.${option}`)}
+              onChange={setView}
+            />
+          </View>
+        </>
+      }
+    >
+      {requestCount > 0 && view !== 'connections' && (
+        <Notice
+          icon={UserPlus}
+          accent="done"
+          message={t('community.requestsWaiting', { count: requestCount })}
+          actions={[{ label: t('community.seeRequests'), onPress: () => setView('connections') }]}
+        />
+      )}
+      {view === 'leaderboard' && <Leaderboard onOpen={setOpenPerson} />}
+      {view === 'peers' && (
+        <>
+          <VisibilityNotice isProgramList />
+          <Peers onOpen={setOpenPerson} />
+        </>
+      )}
+      {view === 'connections' && (
+        <LiveContent live={contacts}>
+          {(data) => <Connections contacts={data} onOpen={setOpenPerson} />}
+        </LiveContent>
+      )}
+      {openPerson && (
+        <PersonSheet
+          contact={findById(contacts.data ?? [], openPerson.id) ?? { ...openPerson, status: 'none' }}
+          onClose={() => setOpenPerson(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

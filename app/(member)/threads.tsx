@@ -1,0 +1,67 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+
+import { ThreadRow } from '@/components/messages/ThreadRow';
+import { LiveContent } from '@/components/shell/LiveContent';
+import { IconSquare } from '@/components/ui/Icon';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { SPECIALTIES, type Specialty } from '@/domain/member/account';
+import { useThreads, type ListedThread } from '@/hooks/useThreads';
+import { t } from '@/locales';
+
+function TeamRow({ specialty, thread }: { specialty: Specialty; thread: ListedThread | undefined }) {
+  const role = t(`messages.specialty.${specialty}`);
+  if (!thread)
+    return (
+      <ListRow
+        leading={<IconSquare icon={Hourglass} accent="calm" size={44} />}
+        title={role}
+        subtitle={t('messages.unassigned')}
+      />
+    );
+  return (
+    <ThreadRow
+      thread={thread}
+      tag={<Tag accent="calm" label={thread.memberIds.length > 1 ? role : t('messages.unassigned')} />}
+    />
+  );
+}
+
+export default function ThreadsScreen() {
+  return (
+    <Screen header={<ScreenHeader title={t('messages.title')} />}>
+      <LiveContent live={useThreads()}>
+        {(threads) => (
+          <>
+            <Section title={t('messages.team')}>
+              <ListGroup>
+                {SPECIALTIES.map((specialty) => (
+                  <TeamRow
+                    key={specialty}
+                    specialty={specialty}
+                    thread={threads.find(({ coaching }) => coaching?.specialty === specialty)}
+                  />
+                ))}
+              </ListGroup>
+            </Section>
+            <Section title={t('messages.connections')}>
+              <ListGroup>
+                {threads
+                  .filter(({ kind }) => kind === 'peer')
+                  .map((thread) => (
+                    <ThreadRow key={thread.id} thread={thread} />
+                  ))}
+              </ListGroup>
+              {threads.every(({ kind }) => kind !== 'peer') && (
+                <Text color="muted">{t('messages.noConnections')}</Text>
+              )}
+            </Section>
+          </>
+        )}
+      </LiveContent>
+    </Screen>
+  );
+}

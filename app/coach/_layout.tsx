@@ -1,0 +1,12 @@
+import { Stack } from 'expo-router';
+
+import { usePresence } from '@/hooks/useCoaching';
+
+export default function CoachLayout() {
+  usePresence();
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  );
+}

@@ -1,0 +1,104 @@
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { RecipeRow } from '@/components/nutrition/RecipeRow';
+import { WorkoutChanges } from '@/components/program/WorkoutChanges';
+import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/Chip';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { Tag } from '@/components/ui/Tag';
+import { WorkoutRow } from '@/components/workouts/WorkoutRow';
+import type { MealSlot } from '@/domain/catalog/vocabulary';
+import { addDays, listDates, type DateKey } from '@/domain/dates';
+import type { ScheduleItem } from '@/domain/member/types';
+import { getDay } from '@/domain/schedule/dayPlan';
+import { listSlotRecipes } from '@/domain/schedule/mealPlan';
+import { useMember } from '@/hooks/useMember';
+import { useSelectedDate } from '@/hooks/useSelectedDate';
+import { t } from '@/locales';
+import { formatRelativeDate } from '@/locales/format';
+
+function PlannedWorkout({ date, item }: { date: DateKey; item: ScheduleItem }) {
+  const workout = useMember().catalog.workouts.find(item.refId);
+  if (!workout) return null;
+  return (
+    <Card>
+      <WorkoutRow workout={workout}>
+        {item.done && <Tag accent="done" label={t('today.workoutDone')} />}
+      </WorkoutRow>
+      {!item.done && (
+        <View className="px-4 pb-4">
+          <WorkoutChanges date={date} itemId={item.id} workout={workout} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function PlannedMeal({ date, item, slot }: { date: DateKey; item: ScheduleItem; slot: MealSlot }) {
+  const { profile, catalog, dispatch } = useMember();
+  const [isSwapping, setIsSwapping] = useState(false);
+  const meal = t(`terms.meal.${slot}`);
+
+  function swapTo(recipeId: string): void {
+    setIsSwapping(false);
+    void dispatch({ type: 'planMeal', date, slot, recipeId });
+  }
+
+  return (
+    <>
+      <ListRow
+        title={item.title}
+        subtitle={meal}
+        value={t(item.done ? 'today.workoutDone' : 'program.swap')}
+        onPress={item.done ? undefined : () => setIsSwapping(true)}
+      />
+      {isSwapping && (
+        <Sheet title={t('coach.swapMeal', { meal: meal.toLowerCase() })} onClose={() => setIsSwapping(false)}>
+          <ListGroup>
+            {listSlotRecipes(catalog, profile, slot)
+              .filter(({ id }) => id !== item.refId)
+              .map((recipe) => (
+                <RecipeRow key={recipe.id} recipe={recipe} onPress={() => swapTo(recipe.id)} />
+              ))}
+          </ListGroup>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function ComingDays() {
+  const { member, catalog, today } = useMember();
+  const [date, selectDate] = useSelectedDate();
+  const { items } = getDay(member, date, catalog);
+  const workoutItems = items.filter(({ type }) => type === 'workout');
+
+  return (
+    <Section title={t('coach.comingDays')}>
+      <ChipGroup
+        isLabelHidden
+        label={t('today.chooseDay')}
+        options={listDates(today, addDays(today, 7))}
+        selection={date}
+        getLabel={(option) => formatRelativeDate(option, today)}
+        onPress={selectDate}
+      />
+      {workoutItems.map((item) => (
+        <PlannedWorkout key={item.id} date={date} item={item} />
+      ))}
+      {workoutItems.length === 0 && (
+        <Notice icon={BedDouble} accent="calm" message={t('coach.noWorkoutPlanned')} />
+      )}
+      <ListGroup>
+        {items.map(
+          (item) => item.slot && <PlannedMeal key={item.id} date={date} item={item} slot={item.slot} />,
+        )}
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,90 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Flame from 'lucide-react-native/icons/flame';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { View } from 'react-native';
+
+import { describeProgramPosition } from '@/components/program/programText';
+import { ProgressCharts } from '@/components/progress/ProgressCharts';
+import { RecentWorkouts } from '@/components/progress/RecentWorkouts';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { StatGrid, StatTile } from '@/components/ui/StatTile';
+import { Tag } from '@/components/ui/Tag';
+import { describeEquipment } from '@/components/workouts/workoutText';
+import { getCoachThreadId } from '@/domain/community/threads';
+import { getCurrentStreak } from '@/domain/rewards/streak';
+import { getAdherencePercent } from '@/domain/schedule/programOverview';
+import { useMember } from '@/hooks/useMember';
+import { useSession } from '@/hooks/useSession';
+import { t } from '@/locales';
+import { formatMinutes, joinDetails } from '@/locales/format';
+
+import { ComingDays } from './ComingDays';
+
+export function MemberOverview() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { summary, profile, catalog, today } = useMember();
+  const threadId = getCoachThreadId(id, useSession().account?.staff?.specialty ?? 'trainer');
+  const percent = getAdherencePercent(summary, today, catalog);
+  const programText = joinDetails(
+    catalog.programs.find(summary.enrollment.programId)?.title,
+    describeProgramPosition(summary, today),
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={profile.displayName}
+          subtitle={programText}
+          actions={
+            <IconButton
+              icon={MessageCircle}
+              label={t('community.message')}
+              onPress={() => router.push(`/messages/${threadId}`)}
+            />
+          }
+        />
+      }
+    >
+      <View className="flex-row flex-wrap gap-2">
+        {profile.pregnancyStatus !== 'none' && (
+          <Tag accent="streak" label={t(`terms.pregnancyStatus.${profile.pregnancyStatus}`)} />
+        )}
+        {profile.diet !== 'none' && <Tag accent="done" label={t(`terms.diet.${profile.diet}`)} />}
+        <Tag label={t(`terms.level.${profile.level}`)} />
+        <Tag label={formatMinutes(profile.minutesPerDay)} />
+        <Tag label={describeEquipment(profile)} />
+        {profile.goals.map((goal) => (
+          <Tag key={goal} label={t(`terms.goal.${goal}`)} />
+        ))}
+      </View>
+      <StatGrid>
+        <StatTile
+          icon={Flame}
+          accent="streak"
+          value={getCurrentStreak(summary, today)}
+          label={t('today.streak')}
+        />
+        <StatTile
+          icon={CalendarCheck}
+          accent="done"
+          value={percent === null ? '–' : t('habits.percent', { percent })}
+          label={t('coach.adherence')}
+        />
+      </StatGrid>
+      <ListGroup>
+        <ListRow
+          title={t('coach.assignProgram')}
+          onPress={() => router.push(`/coach/members/${id}/program`)}
+        />
+        <ListRow title={t('progress.entries')} onPress={() => router.push(`/coach/members/${id}/entries`)} />
+      </ListGroup>
+      <ComingDays />
+      <RecentWorkouts isReadOnly maxCount={10} />
+      <ProgressCharts emptyTitle={t('coach.noWorkouts')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+
+import { PersonAvatar } from '@/components/photos/PersonAvatar';
+import { describeProgramPosition } from '@/components/program/programText';
+import { ListRow } from '@/components/ui/List';
+import type { Person } from '@/domain/community/publicRows';
+import { getCurrentStreak } from '@/domain/rewards/streak';
+import { getAdherencePercent } from '@/domain/schedule/programOverview';
+import { useCoachedSummary } from '@/hooks/useCoaching';
+import { t } from '@/locales';
+import { joinDetails } from '@/locales/format';
+
+function describeStanding({
+  summary,
+  today,
+  catalog,
+}: NonNullable<ReturnType<typeof useCoachedSummary>>): string {
+  const percent = getAdherencePercent(summary, today, catalog);
+  return joinDetails(
+    t('coach.streak', { days: getCurrentStreak(summary, today) }),
+    percent !== null && t('coach.adherenceValue', { percent }),
+    describeProgramPosition(summary, today),
+  );
+}
+
+export function MemberRow({ member }: { member: Person & { id: string } }) {
+  const standing = useCoachedSummary(member.id);
+  return (
+    <ListRow
+      leading={<PersonAvatar person={member} size={44} />}
+      title={member.displayName}
+      subtitle={standing ? describeStanding(standing) : t('common.loading')}
+      onPress={() => router.push(`/coach/members/${member.id}`)}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import Medal from 'lucide-react-native/icons/medal';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { PersonAvatar } from '@/components/photos/PersonAvatar';
+import { LiveContent } from '@/components/shell/LiveContent';
+import { ChipGroup } from '@/components/ui/Chip';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { EmptyState } from '@/components/ui/States';
+import { StatGrid, StatTile } from '@/components/ui/StatTile';
+import { Text } from '@/components/ui/Text';
+import type { Person } from '@/domain/community/publicRows';
+import { getWeekStart } from '@/domain/dates';
+import { useLeaderboard } from '@/hooks/useCommunity';
+import { useMember } from '@/hooks/useMember';
+import { useUserId } from '@/hooks/useSession';
+import { t } from '@/locales';
+
+import { VisibilityNotice } from './VisibilityNotice';
+
+const PERIODS = ['week', 'allTime'] as const;
+const SCOPES = ['global', 'program'] as const;
+
+export type OpenPerson = (person: Person & { id: string }) => void;
+
+export function Leaderboard({ onOpen }: { onOpen: OpenPerson }) {
+  const { summary, today } = useMember();
+  const userId = useUserId();
+  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('week');
+  const [scope, setScope] = useState<(typeof SCOPES)[number]>('global');
+  const board = useLeaderboard({
+    programId: scope === 'program' ? summary.enrollment.programId : null,
+    weekStart: period === 'week' ? getWeekStart(today) : null,
+  });
+
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-x-6 gap-y-2">
+        <ChipGroup
+          isLabelHidden
+          label={t('community.period')}
+          options={PERIODS}
+          selection={period}
+          getLabel={(option) => t(`community.periods.${option}`)}
+          onPress={setPeriod}
+        />
+        <ChipGroup
+          isLabelHidden
+          label={t('community.scope')}
+          options={SCOPES}
+          selection={scope}
+          getLabel={(option) => t(`community.scopes.${option}`)}
+          onPress={setScope}
+        />
+      </View>
+      <StatGrid>
+        <StatTile
+          icon={Medal}
+          accent="streak"
+          value={board.ownRank ? t('community.rank', { rank: board.ownRank }) : '–'}
+          label={t('community.yourRank')}
+        />
+        <StatTile
+          icon={Sparkles}
+          accent="primary"
+          value={board.ownPoints}
+          label={t('community.yourPoints')}
+        />
+      </StatGrid>
+      <VisibilityNotice isProgramList={scope === 'program'} />
+      <LiveContent live={board}>
+        {(rows) =>
+          rows.length === 0 ? (
+            <EmptyState
+              icon={Medal}
+              title={t('community.emptyBoard')}
+              message={t('community.emptyBoardMessage')}
+            />
+          ) : (
+            <ListGroup>
+              {rows.map((row) => (
+                <ListRow
+                  key={row.id}
+                  leading={
+                    <>
+                      <Text
+                        variant="strong"
+                        color={row.rank <= 3 ? 'streak' : 'muted'}
+                        className="min-w-6 text-center"
+                      >
+                        {row.rank}
+                      </Text>
+                      <PersonAvatar person={row} size={36} />
+                    </>
+                  }
+                  title={row.id === userId ? t('community.you', { name: row.displayName }) : row.displayName}
+                  titleColor={row.id === userId ? 'primary' : 'text'}
+                  value={t('community.points', { points: row.points })}
+                  onPress={row.id === userId ? () => router.push('/points') : () => onOpen(row)}
+                />
+              ))}
+            </ListGroup>
+          )
+        }
+      </LiveContent>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import Check from 'lucide-react-native/icons/check';
+import Users from 'lucide-react-native/icons/users';
+
+import { PersonAvatar } from '@/components/photos/PersonAvatar';
+import { LiveContent } from '@/components/shell/LiveContent';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { EmptyState } from '@/components/ui/States';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { hasTrainedToday } from '@/domain/community/publicRows';
+import { usePeers } from '@/hooks/useCommunity';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+import type { OpenPerson } from './Leaderboard';
+
+export function Peers({ maxCount, onOpen }: { maxCount?: number; onOpen: OpenPerson }) {
+  const { summary, catalog, today } = useMember();
+  const title = catalog.programs.find(summary.enrollment.programId)?.title ?? t('program.title');
+
+  return (
+    <LiveContent live={usePeers()}>
+      {(peers) =>
+        peers.length === 0 ? (
+          <EmptyState icon={Users} title={t('community.noPeers')} message={t('community.noPeersMessage')} />
+        ) : (
+          <>
+            <Text color="muted">{`${t('community.peersIntro', { title })} ${t('community.trainedCount', { count: peers.filter((peer) => hasTrainedToday(peer, today)).length })}`}</Text>
+            <ListGroup>
+              {peers.slice(0, maxCount).map((peer) => (
+                <ListRow
+                  key={peer.id}
+                  leading={<PersonAvatar person={peer} />}
+                  title={peer.displayName}
+                  onPress={() => onOpen(peer)}
+                >
+                  {hasTrainedToday(peer, today) && (
+                    <Tag icon={Check} accent="done" label={t('community.trainedToday')} />
+                  )}
+                </ListRow>
+              ))}
+            </ListGroup>
+          </>
+        )
+      }
+    </LiveContent>
+  );
+}

@@ -1,0 +1,75 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Photo } from '@/components/photos/Photo';
+import { PhotoButtons } from '@/components/photos/PhotoButtons';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextField } from '@/components/ui/TextField';
+import { messageBodySchema } from '@/domain/community/requests';
+import { useDraft } from '@/hooks/useConversation';
+import { usePhotoStorage } from '@/hooks/usePhotos';
+import { t, translateValidation } from '@/locales';
+import type { MediaFile } from '@/types/mediaStorage';
+
+export function Composer({ threadId, prefill }: { threadId: string; prefill: string }) {
+  const { text, setText, sendMessage } = useDraft(threadId, prefill);
+  const { mediaStorage } = usePhotoStorage();
+  const [attachment, setAttachment] = useState<MediaFile | 'choosing' | null>(null);
+  const file = attachment === 'choosing' ? null : attachment;
+  const { data: body = '', error } = messageBodySchema.safeParse(text);
+
+  function handleSend(): void {
+    sendMessage(threadId, body, file);
+    setText('');
+    setAttachment(null);
+  }
+
+  return (
+    <>
+      {attachment === 'choosing' && <PhotoButtons onPick={setAttachment} />}
+      {file && (
+        <View className="flex-row items-center gap-1">
+          <Photo photo={file} size={64} />
+          <IconButton
+            icon={Trash2}
+            color="muted"
+            label={t('photos.remove')}
+            onPress={() => setAttachment(null)}
+          />
+        </View>
+      )}
+      <View className="flex-row items-end gap-2">
+        {mediaStorage && !file && (
+          <IconButton
+            variant="surface"
+            icon={ImagePlus}
+            label={t('messages.attach')}
+            onPress={() => setAttachment(attachment ? null : 'choosing')}
+          />
+        )}
+        <View className="flex-1">
+          <TextField
+            isLabelHidden
+            multiline
+            label={t('messages.field')}
+            placeholder={t('messages.field')}
+            value={text}
+            onChangeText={setText}
+            error={translateValidation(error?.issues[0]?.message)}
+            style={{ maxHeight: 132 }}
+          />
+        </View>
+        <IconButton
+          variant="filled"
+          icon={SendHorizontal}
+          label={t('messages.send')}
+          isDisabled={error !== undefined || (body === '' && !file)}
+          onPress={handleSend}
+        />
+      </View>
+    </>
+  );
+}

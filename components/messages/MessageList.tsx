@@ -1,0 +1,85 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { FlatList, View } from 'react-native';
+
+import { WaitingState } from '@/components/shell/WaitingState';
+import { Button } from '@/components/ui/Button';
+import { EmptyState, ErrorNotice } from '@/components/ui/States';
+import { FieldError } from '@/components/ui/TextField';
+import { GUTTER } from '@/constants/layout';
+import type { Message, Thread } from '@/domain/community/threads';
+import {
+  useMessages,
+  useOutgoingMessages,
+  useReadState,
+  type OutgoingMessage,
+} from '@/hooks/useConversation';
+import { useUserId } from '@/hooks/useSession';
+import { t } from '@/locales';
+import { formatInstant, joinDetails } from '@/locales/format';
+
+import { MessageBubble } from './MessageBubble';
+
+export function MessageList({ threadId, thread }: { threadId: string; thread: Thread | null | undefined }) {
+  const userId = useUserId();
+  const { messages, olderPageTask } = useMessages(threadId, thread);
+  const { outgoing, retryMessage, discardMessage } = useOutgoingMessages(threadId, messages);
+  const readSequence = useReadState(thread, messages?.[0]?.sequence ?? 0);
+
+  function renderOutgoing(message: OutgoingMessage) {
+    return (
+      <MessageBubble
+        isOwn
+        body={message.body}
+        photo={message.imageId ?? message.file}
+        caption={t(`messages.state.${message.state}`)}
+      >
+        {message.state === 'failed' && (
+          <>
+            <FieldError message={message.errorMessage} />
+            <View className="flex-row gap-2">
+              <Button
+                variant="plain"
+                size="compact"
+                label={t('messages.discard')}
+                onPress={() => discardMessage(message.id)}
+              />
+              <Button
+                variant="tinted"
+                size="compact"
+                label={t('messages.retry')}
+                onPress={() => retryMessage(message.id)}
+              />
+            </View>
+          </>
+        )}
+      </MessageBubble>
+    );
+  }
+
+  function renderDelivered({ body, imageId, senderId, senderName, sentAt, sequence }: Message) {
+    const isOwn = senderId === userId;
+    const caption = joinDetails(
+      !isOwn && senderName,
+      formatInstant(sentAt, 'dateTime'),
+      isOwn && t(sequence <= readSequence ? 'messages.state.read' : 'messages.state.sent'),
+    );
+    return <MessageBubble isOwn={isOwn} body={body} photo={imageId} caption={caption} />;
+  }
+
+  const items = [...outgoing, ...(messages ?? [])];
+  if (items.length === 0)
+    return messages ? <EmptyState icon={MessageCircle} title={t('messages.sayHello')} /> : <WaitingState />;
+  return (
+    <FlatList
+      inverted
+      tabIndex={0}
+      data={items}
+      renderItem={({ item }) => ('state' in item ? renderOutgoing(item) : renderDelivered(item))}
+      onEndReached={() => olderPageTask.run()}
+      onEndReachedThreshold={0.5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ padding: GUTTER }}
+      ListFooterComponent={messages ? <ErrorNotice message={olderPageTask.errorMessage} /> : <WaitingState />}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PersonAvatar } from '@/components/photos/PersonAvatar';
+import { ListRow } from '@/components/ui/List';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { useUserId } from '@/hooks/useSession';
+import type { ListedThread } from '@/hooks/useThreads';
+import { t } from '@/locales';
+
+import { describeLastMessage, getPartner } from './threadText';
+
+export function ThreadRow({ thread, tag }: { thread: ListedThread; tag?: ReactNode }) {
+  const userId = useUserId();
+  const partner = getPartner(thread, userId);
+  const { unreadCount } = thread;
+  return (
+    <ListRow
+      leading={<PersonAvatar person={partner} size={44} />}
+      title={partner.displayName}
+      onPress={() => router.push(`/messages/${thread.id}`)}
+    >
+      <Text
+        variant={unreadCount > 0 ? 'label' : 'small'}
+        color={unreadCount > 0 ? 'text' : 'muted'}
+        numberOfLines={1}
+      >
+        {describeLastMessage(thread, userId)}
+      </Text>
+      <View className="flex-row flex-wrap gap-1">
+        {tag}
+        {unreadCount > 0 && <Tag accent="primary" label={t('messages.unread', { unreadCount })} />}
+      </View>
+    </ListRow>
+  );
+}

@@ -1,0 +1,20 @@
+import { findOtherPerson } from '@/domain/community/connections';
+import type { Person } from '@/domain/community/publicRows';
+import type { Thread } from '@/domain/community/threads';
+import { t } from '@/locales';
+
+/** Whom `userId` is talking to. For any staff in a coach thread, that is the member. */
+export function getPartner(thread: Thread, userId: string): Person {
+  const { coaching, people } = thread;
+  const partner =
+    coaching && coaching.memberId !== userId ? people[coaching.memberId] : findOtherPerson(thread, userId);
+  return (
+    partner ?? { displayName: t(`messages.specialty.${coaching?.specialty ?? 'trainer'}`), photoId: null }
+  );
+}
+
+export function describeLastMessage({ lastMessage }: Thread, userId: string): string {
+  if (!lastMessage) return t('messages.sayHello');
+  const preview = lastMessage.preview || t('photos.photo');
+  return lastMessage.senderId === userId ? t('messages.ownPreview', { preview }) : preview;
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod/v3';
+
+import { MAX_MESSAGE_LENGTH } from '../limits';
+import { createParagraphSchema, idSchema } from '../validation';
+import { CONNECTION_OPERATIONS } from './connections';
+
+/** Why a community callable refused, sent as its error's `details.reason`. */
+export type CommunityRefusal =
+  'memberUnavailable' | 'threadUnavailable' | 'tooManyPendingRequests' | 'tooManyMessages' | 'notYourMember';
+
+export const connectionRequestSchema = z
+  .object({ otherId: idSchema, operation: z.enum(CONNECTION_OPERATIONS) })
+  .strict();
+
+export const messageBodySchema = createParagraphSchema(MAX_MESSAGE_LENGTH, 'messageLength');
+
+export const messageRequestSchema = z
+  .object({ id: idSchema, threadId: idSchema, body: messageBodySchema, imageId: idSchema.nullable() })
+  .strict()
+  .refine(({ body, imageId }) => body !== '' || imageId !== null, 'Expected a body or an imageId');
+
+/** The server adds the moment, in the member's own zone, and then validates the whole action. */
+export const adjustmentRequestSchema = z
+  .object({
+    memberId: idSchema,
+    action: z
+      .object({ id: idSchema, type: z.enum(['startProgram', 'swapWorkout', 'moveWorkout', 'planMeal']) })
+      .passthrough(),
+  })
+  .strict();
+
+export type ConnectionRequest = z.infer<typeof connectionRequestSchema>;
+export type MessageRequest = z.infer<typeof messageRequestSchema>;
+export type AdjustmentRequest = z.infer<typeof adjustmentRequestSchema>;

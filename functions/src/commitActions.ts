@@ -1,0 +1,38 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { applyActions, type ActionEnvironment } from '@/domain/actions/applyAction';
+import type { Action } from '@/domain/actions/schema';
+import type { SyncResponse } from '@/domain/actions/sync';
+import { toPerson } from '@/domain/community/publicRows';
+import type { Account } from '@/domain/member/account';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { writePersonCopies, writePublicRows } from './community/publicCopies';
+import { readMember, writeMember } from './store/members';
+
+interface Batch extends Omit<ActionEnvironment, 'serverTimes'> {
+  userId: string;
+  account: Account;
+  actions: Action[];
+  now: number;
+}
+
+/** Loads a member, runs the domain, and stores the result with everything that is derived from it. */
+export async function commitActions(
+  transaction: Transaction,
+  { userId, account, actions, now, catalog, actor }: Batch,
+): Promise<SyncResponse> {
+  const loaded = await readMember(transaction, userId, actions, catalog.version);
+  const serverTimes = { now, accountCreatedAt: account.createdAt };
+  const { member, refusals } = applyActions(loaded.member, actions, { catalog, actor, serverTimes });
+  if (!member) return { revision: loaded.revision, refusals };
+
+  if (account.role !== 'coach') {
+    const before = loaded.member?.summary;
+    const person = toPerson(member.summary.profile);
+    if (before && !isDeepStrictEqual(person, toPerson(before.profile)))
+      await writePersonCopies(transaction, userId, person);
+    writePublicRows(transaction, userId, before, member.summary);
+  }
+  return { revision: writeMember(transaction, userId, loaded, member), refusals };
+}

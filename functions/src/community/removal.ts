@@ -1,0 +1,49 @@
+import { FieldValue, getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
+
+import { getRateLimitRef } from './messages';
+import { queryShared, writePublicRows } from './publicCopies';
+import { readSummary } from '../store/members';
+
+/** Removes her rows, and closes her connections and threads to every reader. It reads before it writes. */
+export async function hideFromCommunity(transaction: Transaction, userId: string): Promise<void> {
+  const [summary, connections, threads] = await Promise.all([
+    readSummary(transaction, userId),
+    transaction.get(queryShared('connections', userId)),
+    transaction.get(queryShared('threads', userId)),
+  ]);
+  writePublicRows(transaction, userId, summary, undefined);
+  connections.forEach(({ ref }) => transaction.delete(ref));
+  threads.forEach(({ ref }) =>
+    transaction.update(ref, { readerIds: [], waitingSince: null, isFlagged: false }),
+  );
+}
+
+async function deleteMatches(query: Query): Promise<void> {
+  await Promise.all((await query.get()).docs.map(({ ref }) => ref.delete()));
+}
+
+async function updateMatches(query: Query, changes: object): Promise<void> {
+  await Promise.all((await query.get()).docs.map(({ ref }) => ref.update(changes)));
+}
+
+export async function purgeFromCommunity(userId: string): Promise<void> {
+  const firestore = getFirestore();
+  for (const { id, ref } of (await queryShared('threads', userId).get()).docs) {
+    // The thread goes last, since it is how an interrupted purge finds the rest.
+    await deleteMatches(firestore.collection('readMarkers').where('threadId', '==', id));
+    await firestore.recursiveDelete(ref.collection('messages'));
+    await ref.delete();
+  }
+  await updateMatches(firestore.collection('users').where('hiddenUserIds', 'array-contains', userId), {
+    hiddenUserIds: FieldValue.arrayRemove(userId),
+  });
+  await getRateLimitRef(userId).delete();
+
+  // A former coach also leaves these, in her former members' threads.
+  await deleteMatches(firestore.collectionGroup('messages').where('senderId', '==', userId));
+  await deleteMatches(firestore.collection('readMarkers').where('userId', '==', userId));
+  await updateMatches(firestore.collection('threads').where('lastMessage.senderId', '==', userId), {
+    lastMessage: null,
+  });
+  await firestore.doc(`presence/${userId}`).delete();
+}

@@ -1,0 +1,29 @@
+import { SPECIALTIES, type Account } from '@/domain/member/account';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { assignStaff, assignWaitingMembers, queryMembersOf } from './assignment';
+import { writePublicRows } from '../community/publicCopies';
+import { getAccountRef } from '../store/accounts';
+import { readSummary } from '../store/members';
+
+/** Sets a role, and moves members to or from the user as it requires. Running it again completes a failed run. */
+export async function setRole(
+  userId: string,
+  { role, staff }: Pick<Account, 'role' | 'staff'>,
+): Promise<void> {
+  await getFirestore().runTransaction(async (transaction) => {
+    const summary = await readSummary(transaction, userId);
+    transaction.update(getAccountRef(userId), { role, staff });
+    // Staff are on no leaderboard.
+    if (staff) writePublicRows(transaction, userId, summary, undefined);
+    else writePublicRows(transaction, userId, undefined, summary);
+  });
+
+  for (const specialty of SPECIALTIES) {
+    if (staff) await assignStaff(userId, specialty, null);
+    if (staff?.specialty === specialty) continue;
+    for (const member of (await queryMembersOf(specialty, userId).get()).docs)
+      await assignStaff(member.id, specialty, null);
+  }
+  await assignWaitingMembers();
+}

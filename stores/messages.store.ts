@@ -1,0 +1,75 @@
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+
+import { findById, upsertById } from '@/domain/collections';
+import type { MessageRequest } from '@/domain/community/requests';
+import type { Thread } from '@/domain/community/threads';
+import { getErrorMessage } from '@/lib/errors';
+import { getBackend, getServices } from '@/lib/services';
+import type { MediaFile } from '@/types/mediaStorage';
+
+import { createUserStore } from './createUserStore';
+
+export interface UnsentMessage extends MessageRequest {
+  file: MediaFile | null;
+}
+
+export type SendState = { state: 'sending' | 'sent' } | { state: 'failed'; errorMessage?: string };
+
+/** Messages stay here from before their first attempt until the thread shows them. */
+export const unsentMessagesStore = createUserStore<UnsentMessage[]>('unsent/messages', []);
+
+/** Not stored, so a message that was on its way when the app was killed comes back as failed. */
+export const useSendStatesStore = create<Record<string, SendState | undefined>>(() => ({}));
+
+/** Her thread list as last seen, so that she can open a thread and write while offline. */
+export const cachedThreadsStore = createUserStore<Thread[] | null>('threads', null);
+
+/** What she has typed and not sent, by thread id. */
+export const draftsStore = createUserStore<Record<string, string>>('drafts', {});
+
+/** Sends run one after another, so that messages arrive in the order she wrote them. */
+let sendQueue = Promise.resolve();
+
+function saveUnsentMessage(message: UnsentMessage): Promise<void> {
+  return unsentMessagesStore.setValue(upsertById(unsentMessagesStore.getValue(), message));
+}
+
+async function deliverMessage(messageId: string): Promise<void> {
+  const message = findById(unsentMessagesStore.getValue(), messageId);
+  if (!message) return;
+  const { id, threadId, body, file } = message;
+  const imageId =
+    message.imageId ??
+    (file && (await getServices().mediaStorage?.upload(file, { kind: 'thread', threadId }))) ??
+    null;
+  // She may have signed out during the upload.
+  if (!findById(unsentMessagesStore.getValue(), id)) return;
+  if (imageId !== message.imageId) await saveUnsentMessage({ ...message, imageId });
+  await (await getBackend()).callables.sendMessage({ id, threadId, body, imageId });
+}
+
+function enqueueDelivery(messageId: string, storing: Promise<void>): void {
+  const setSendState = (sendState: SendState) => useSendStatesStore.setState({ [messageId]: sendState });
+  setSendState({ state: 'sending' });
+  sendQueue = Promise.all([sendQueue, storing])
+    .then(() => deliverMessage(messageId))
+    .then(
+      () => setSendState({ state: 'sent' }),
+      (error: unknown) => setSendState({ state: 'failed', errorMessage: getErrorMessage(error) }),
+    );
+}
+
+export function sendMessage(threadId: string, body: string, file: MediaFile | null): void {
+  const id = randomUUID();
+  enqueueDelivery(id, saveUnsentMessage({ id, threadId, body, file, imageId: null }));
+}
+
+export function retryMessage(messageId: string): void {
+  enqueueDelivery(messageId, Promise.resolve());
+}
+
+export async function removeUnsentMessages(messageIds: string[]): Promise<void> {
+  const remaining = unsentMessagesStore.getValue().filter(({ id }) => !messageIds.includes(id));
+  if (remaining.length < unsentMessagesStore.getValue().length) await unsentMessagesStore.setValue(remaining);
+}

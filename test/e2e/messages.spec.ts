@@ -1,0 +1,131 @@
+import { backend } from '@/test/support/backend';
+import {
+  connectMembers,
+  createStaff,
+  createStaffFor,
+  readDocument,
+  sendMessage,
+} from '@/test/support/community';
+import { createMember } from '@/test/support/members';
+
+import {
+  choosePhoto,
+  createUniqueName,
+  expectPhoto,
+  findItem,
+  getButton,
+  getField,
+  getSheet,
+  getText,
+  openTab,
+  signIn,
+} from './support/app';
+import { expect, test } from './support/fixtures';
+import { blockBackend, unblockBackend } from './support/network';
+
+async function writeMessage(page, text) {
+  await getField(page, 'Message').fill(text);
+  await getButton(page, 'Send').click();
+}
+
+test(
+  'a message to her coach shows as sent, and appears live on the coach’s device',
+  { tag: '@acceptance-9' },
+  async ({ page, secondPage }) => {
+    const member = await createMember({ displayName: createUniqueName() });
+    await signIn(secondPage, await createStaffFor(member));
+    await signIn(page, member);
+    await getButton(page, 'Messages').click();
+    await getButton(page, /Test Coach.*Your coach/).click();
+    await expect(getText(page, /Last active/)).toBeVisible();
+    await writeMessage(page, 'Is <b>this</b> right?');
+    await expect(getText(page, /· Sent$/)).toBeVisible();
+
+    await getButton(secondPage, new RegExp(`${member.name} Is <b>this</b> right.*1 unread`)).click();
+    await expect(getText(page, /· Read$/)).toBeVisible();
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Back').click();
+    await writeMessage(secondPage, 'It is.');
+    await expect(getButton(page, 'Messages, 1 unread')).toBeVisible();
+  },
+);
+
+test('an image that she sends shows on the other device', async ({ page, secondPage }) => {
+  const [member, friend] = await Promise.all([createMember(), createMember()]);
+  const threadId = await connectMembers(member, friend);
+  await Promise.all([signIn(page, member), signIn(secondPage, friend)]);
+  await Promise.all([page, secondPage].map((device) => device.goto(`/messages/${threadId}`)));
+  await getButton(page, 'Attach a photo').click();
+  await choosePhoto(page);
+  await getButton(page, 'Send').click();
+
+  await expectPhoto(secondPage);
+});
+
+test('a failed message survives a restart, and its retry sends it once', async ({ page }) => {
+  const member = await createMember();
+  const { threadId } = await createStaffFor(member);
+  await signIn(page, member);
+  await getButton(page, /^Program/).click();
+  await getButton(page, 'Ask my coach to adjust').click();
+  await expect(getField(page, 'Message')).toHaveValue(/^Hi, could you adjust my plan\? I’m in week 1/);
+  await blockBackend(page);
+  await writeMessage(page, 'Shorter, please');
+  await expect(getText(page, 'Not sent')).toBeVisible();
+
+  await unblockBackend(page);
+  await page.reload();
+  await getButton(page, 'Retry').click();
+  await expect(getText(page, /· Sent$/)).toBeVisible();
+  expect((await readDocument(`threads/${threadId}`)).messageCount).toBe(1);
+});
+
+test('older messages load as she scrolls back', async ({ page }) => {
+  const member = await createMember();
+  const { threadId } = await createStaffFor(member);
+  for (let number = 1; number <= 35; number += 1)
+    await sendMessage(member, threadId, { body: `Note ${number}.` });
+  await signIn(page, member);
+  await page.goto(`/messages/${threadId}`);
+  await expect(getText(page, 'Note 35.')).toBeVisible();
+  await expect(getText(page, 'Note 1.')).toHaveCount(0);
+
+  await expect(async () => {
+    await getText(page, /^Note \d+\.$/)
+      .last()
+      .scrollIntoViewIfNeeded();
+    expect(await getText(page, 'Note 1.').count()).toBe(1);
+  }).toPass();
+});
+
+test('any coach sees a flagged thread, and her answer clears the flag', async ({ page }) => {
+  const member = await createMember({ displayName: createUniqueName() });
+  const { threadId } = await createStaffFor(member);
+  await sendMessage(member, threadId);
+  await backend.firestore.doc(`threads/${threadId}`).update({ isFlagged: true, waitingSince: 0 });
+  await signIn(page, await createStaff());
+  await getButton(page, new RegExp(`${member.name}.*Flagged`)).click();
+  await writeMessage(page, 'Sorry for the wait.');
+
+  await expect
+    .poll(() => readDocument(`threads/${threadId}`))
+    .toMatchObject({ isFlagged: false, messageCount: 2 });
+});
+
+test('a coach swaps a member’s workout and meal, and the member sees it at once', async ({
+  page,
+  secondPage,
+}) => {
+  const member = await createMember({ displayName: createUniqueName(), diet: 'vegan' });
+  const { title } = findItem(await member.readDay(), 'meal');
+  await Promise.all([signIn(page, await createStaffFor(member)), signIn(secondPage, member)]);
+  await openTab(page, 'Members');
+  await getButton(page, new RegExp(`${member.name} 0 day streak`)).click();
+  await getButton(page, 'Swap').click();
+  await getButton(getSheet(page), /min/).first().click();
+  await expect(getText(secondPage, 'Chosen by your coach')).toBeVisible();
+
+  await getButton(page, /Breakfast Swap$/).click();
+  await getButton(getSheet(page), /Vegan/).first().click();
+  await expect(getText(secondPage, title)).toBeHidden();
+});
