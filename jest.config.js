@@ -21,6 +21,37 @@ const emulatorProject = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpEmulatorTests.ts'],
 };
 
+// Prefixes of the packages that publish ES modules, JSX or Flow.
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@?firebase',
+  'lucide',
+  'gifted-charts',
+];
+
+function createNativeProject(platform) {
+  const babelTransform = [
+    'babel-jest',
+    {
+      caller: { name: 'metro', bundler: 'metro', platform },
+      plugins: [require.resolve('./test/native/support/transformDynamicImport')],
+    },
+  ];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    clearMocks: true,
+    testMatch: ['<rootDir>/test/native/*.test.tsx'],
+    moduleNameMapper: nodeProject.moduleNameMapper,
+    modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    setupFilesAfterEnv: ['<rootDir>/test/native/support/setUpNativeTests.ts'],
+  };
+}
+
 module.exports = {
   projects: [
     {
@@ -32,5 +63,7 @@ module.exports = {
     { ...nodeProject, displayName: 'scenarios', testMatch: ['<rootDir>/test/scenarios/*.test.ts'] },
     { ...emulatorProject, displayName: 'rules', testMatch: ['<rootDir>/test/rules/*.test.ts'] },
     { ...emulatorProject, displayName: 'functions', testMatch: ['<rootDir>/test/functions/*.test.ts'] },
+    createNativeProject('ios'),
+    createNativeProject('android'),
   ],
 };

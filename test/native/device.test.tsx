@@ -1,0 +1,193 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import * as Speech from 'expo-speech';
+import { AppState, DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
+
+import { PALETTES } from '@/constants/colors';
+import { TAB_BAR_MARGIN } from '@/constants/layout';
+import { useMemberStore } from '@/stores/member.store';
+import { catalog } from '@/test/support/catalog';
+
+import {
+  advanceTime,
+  launchApp,
+  launchAsMember,
+  launchBeforeOnboarding,
+  openRoute,
+  pressControl,
+  startWorkout,
+} from './support/app';
+import { getLatestAudioPlayer, setAudioModeAsync } from './support/fakeAudio';
+
+/** The value of a style `property` on the nearest host ancestor of `element` that sets it. */
+function getAncestorStyle({ parent }, property) {
+  if (!parent) return undefined;
+  const style = typeof parent.type === 'string' ? StyleSheet.flatten(parent.props.style) : undefined;
+  return style?.[property] ?? getAncestorStyle(parent, property);
+}
+
+describe('safe-area insets', () => {
+  const insets = { top: 59, right: 0, bottom: 34, left: 0 };
+
+  function emitInsets() {
+    const frame = { x: 0, y: 0, width: 393, height: 852 };
+    return fireEventAsync(screen.UNSAFE_getAllByType('RNCSafeAreaProvider')[0], 'insetsChange', {
+      nativeEvent: { insets, frame },
+    });
+  }
+
+  test('the header starts below the status bar', async () => {
+    await launchAsMember();
+    await emitInsets();
+
+    expect(screen.UNSAFE_getAllByProps({ role: 'main' }).at(-1)).toHaveStyle({ paddingTop: insets.top });
+  });
+
+  test('the footer ends above the home indicator', async () => {
+    await launchApp();
+    await emitInsets();
+
+    const button = screen.getByRole('button', { name: 'Get started' });
+    expect(getAncestorStyle(button, 'paddingBottom')).toBeGreaterThan(insets.bottom);
+  });
+
+  test('the tab bar floats above the home indicator', async () => {
+    await launchAsMember();
+    await emitInsets();
+
+    const tab = screen.getByRole('tab', { name: 'Today' });
+    expect(getAncestorStyle(tab, 'bottom')).toBe(insets.bottom + TAB_BAR_MARGIN);
+  });
+});
+
+test('colour variables resolve inside the Modal of a sheet', async () => {
+  await launchAsMember();
+  await pressControl('button', 'Swap');
+
+  const closeButton = screen.getByRole('button', { name: 'Close' });
+  expect(getAncestorStyle(closeButton, 'backgroundColor')).toBe(PALETTES.light.background);
+});
+
+describe('meditation audio', () => {
+  const meditation = catalog.meditations.list()[0];
+
+  async function playMeditation() {
+    await launchAsMember();
+    await openRoute(`/meditations/${meditation.id}`);
+    const player = getLatestAudioPlayer();
+    await act(async () => player.emitStatus({ isLoaded: true }));
+    await pressControl('button', 'Play');
+    return player;
+  }
+
+  function emitAppState(status) {
+    const subscriptions = AppState.addEventListener.mock.calls.filter(
+      ([eventName]) => eventName === 'change',
+    );
+    return act(async () => subscriptions.forEach(([, listener]) => listener(status)));
+  }
+
+  test('background playback is enabled before the audio starts', async () => {
+    const player = await playMeditation();
+
+    expect(setAudioModeAsync).toHaveBeenCalledWith({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'doNotMix',
+    });
+    expect(setAudioModeAsync.mock.invocationCallOrder[0]).toBeLessThan(
+      player.play.mock.invocationCallOrder[0],
+    );
+  });
+
+  test('the lock screen shows the title', async () => {
+    const player = await playMeditation();
+
+    expect(player.setActiveForLockScreen).toHaveBeenCalledWith(true, {
+      title: meditation.title,
+      artist: 'Daylily',
+    });
+  });
+
+  test('guidance is spoken in the background', async () => {
+    const { atSeconds, text } = meditation.guidance.at(-1);
+    const player = await playMeditation();
+    await emitAppState('background');
+    await act(async () => player.emitStatus({ currentTime: atSeconds }));
+
+    expect(Speech.speak).toHaveBeenLastCalledWith(text, expect.anything());
+  });
+
+  test('an end that is reported twice earns points once', async () => {
+    const player = await playMeditation();
+    await act(async () => player.emitStatus({ didJustFinish: true }));
+    await act(async () => player.emitStatus({ didJustFinish: true }));
+    await pressControl('button', 'Done');
+
+    expect(screen.getByLabelText('5 points today')).toBeVisible();
+  });
+});
+
+describe('the time picker', () => {
+  const pickReminderTime = Platform.select({
+    async ios(time) {
+      const nativeEvent = { timestamp: time.getTime() };
+      await fireEventAsync(screen.getByLabelText('Class reminder time'), 'change', { nativeEvent });
+    },
+    async android(time) {
+      DateTimePickerAndroid.open.mockImplementationOnce(({ onChange }) => onChange({ type: 'set' }, time));
+      await pressControl('button', /^Class reminder time/);
+    },
+  });
+
+  test('a time picked in Settings becomes her reminder time', async () => {
+    await launchAsMember();
+    await pressControl('button', 'Settings');
+    await pickReminderTime(new Date('2020-01-01T18:45'));
+
+    expect(useMemberStore.getState().member.summary.profile.reminderTime).toBe('18:45');
+  });
+});
+
+if (Platform.OS === 'android') {
+  describe('the hardware back button', () => {
+    async function pressHardwareBack() {
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+      await advanceTime(0);
+    }
+
+    test('returns to the previous onboarding step with its answer kept', async () => {
+      await launchBeforeOnboarding();
+      await pressControl('checkbox', /Build muscle/);
+      await pressControl('button', 'Continue');
+      await pressHardwareBack();
+
+      expect(screen.getByRole('checkbox', { name: /Build muscle/ })).toBeChecked();
+    });
+
+    test('defers onboarding from its first step', async () => {
+      await launchBeforeOnboarding();
+      await pressHardwareBack();
+
+      expect(screen.getByRole('button', { name: 'Finish setting up' })).toBeVisible();
+    });
+
+    test('pauses the player and asks before leaving', async () => {
+      await launchAsMember();
+      await startWorkout('gif');
+      await pressHardwareBack();
+
+      expect(screen.getByRole('heading', { name: 'End this workout?' })).toBeVisible();
+      expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+    });
+
+    test('leaves a resumable workout once she confirms', async () => {
+      await launchAsMember();
+      await startWorkout('gif');
+      await pressHardwareBack();
+      await pressControl('button', 'Finish it later');
+
+      expect(screen.getByRole('button', { name: 'Resume workout' })).toBeVisible();
+    });
+  });
+}

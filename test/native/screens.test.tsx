@@ -1,0 +1,167 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import * as Speech from 'expo-speech';
+import { StyleSheet } from 'react-native';
+
+import { PALETTES } from '@/constants/colors';
+import { catalog } from '@/test/support/catalog';
+import { createLocalMember } from '@/test/support/localMember';
+
+import {
+  advanceTime,
+  launchApp,
+  launchAsMember,
+  launchBeforeOnboarding,
+  openRoute,
+  pressControl,
+  startWorkout,
+} from './support/app';
+import { getLatestVideoPlayer } from './support/fakeVideo';
+import { backend } from './support/services';
+
+const getHeading = (name) => screen.getByRole('heading', { name });
+const fillField = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
+
+describe('before she has a plan', () => {
+  test('a first launch opens Welcome', async () => {
+    await launchApp();
+
+    expect(getHeading('Daylily')).toBeVisible();
+  });
+
+  test('sign-up sends her details and waits for the backend', async () => {
+    await launchApp();
+    await pressControl('button', 'Get started');
+    await fillField('Your name', 'Ana');
+    await fillField('Email', 'ana@example.test');
+    await fillField('Password', 'a long password');
+    await pressControl('button', 'Create account');
+
+    expect(backend.auth.signUp).toHaveBeenCalledWith({
+      displayName: 'Ana',
+      email: 'ana@example.test',
+      password: 'a long password',
+    });
+    expect(screen.getByRole('button', { name: 'Create account' })).toBeBusy();
+  });
+
+  test('onboarding ends on Today', async () => {
+    await launchBeforeOnboarding();
+    await pressControl('checkbox', /Build muscle/);
+    await pressControl('button', 'Continue');
+    await pressControl('button', 'Continue');
+    await pressControl('button', 'Continue');
+    await pressControl('button', 'Build my plan');
+
+    expect(screen.getByText('Hello, Test Member')).toBeVisible();
+  });
+});
+
+describe('tabs', () => {
+  test('ticking a habit on Today adds its points', async () => {
+    const [habit] = (await launchAsMember()).listItems(0, 'habit');
+    expect(screen.getByLabelText('0 points today')).toBeVisible();
+
+    await pressControl('checkbox', habit.title);
+
+    expect(screen.getByLabelText('2 points today')).toBeVisible();
+  });
+
+  test('a search in the library leads to the workout detail', async () => {
+    const workout = catalog.workouts.list()[0];
+    await launchAsMember();
+    await pressControl('tab', 'Workouts');
+    await fillField('Search workouts', workout.title);
+    await pressControl('button', workout.title);
+
+    expect(screen.getByText(workout.description)).toBeVisible();
+  });
+
+  test('Nutrition lists the meals of the day', async () => {
+    const [meal] = (await launchAsMember()).listItems(0, 'meal');
+    await pressControl('tab', 'Nutrition');
+
+    expect(getHeading('Nutrition')).toBeVisible();
+    expect(screen.getByText(meal.title)).toBeVisible();
+  });
+
+  test('Progress draws a bar chart of her workouts', async () => {
+    const member = createLocalMember();
+    member.tickItem(0, 'workout');
+    await launchAsMember(member);
+    await pressControl('tab', 'Progress');
+
+    const chart = screen.getByRole('img', { name: /^Workouts per week: .*1$/ });
+    await fireEventAsync(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+
+    const bars = chart.findAll(
+      ({ props }) => StyleSheet.flatten(props.style)?.backgroundColor === PALETTES.light.primary,
+    );
+    expect(bars.length).toBeGreaterThan(0);
+  });
+});
+
+describe('players', () => {
+  test('the GIF player counts down and announces the first move', async () => {
+    await launchAsMember();
+    await startWorkout('gif');
+    expect(screen.getByText('Get ready')).toBeVisible();
+
+    await advanceTime(11_000);
+
+    expect(screen.queryByText('Get ready')).toBeNull();
+    expect(Speech.speak).toHaveBeenCalledTimes(2);
+  });
+
+  test('the video plays once it has loaded, mixed with her music', async () => {
+    await launchAsMember();
+    const workout = await startWorkout('video');
+    const player = getLatestVideoPlayer();
+    expect(player.playing).toBe(false);
+
+    await act(async () => player.finishLoading(workout.minutes * 60));
+
+    expect(player).toMatchObject({ playing: true, audioMixingMode: 'mixWithOthers' });
+  });
+
+  test('the end of the video opens the summary with its points', async () => {
+    await launchAsMember();
+    const workout = await startWorkout('video');
+    await act(async () => getLatestVideoPlayer().finishLoading(workout.minutes * 60));
+    await act(async () => getLatestVideoPlayer().emit('playToEnd'));
+    await advanceTime(0);
+
+    expect(getHeading('Well done')).toBeVisible();
+    expect(screen.getByLabelText(`+${workout.minutes} points`)).toBeVisible();
+  });
+});
+
+describe('other screens', () => {
+  test('a habit can be ticked on its own screen', async () => {
+    const [habit] = (await launchAsMember()).listItems(0, 'habit');
+    await openRoute(`/habits/${habit.refId}`);
+    await pressControl('checkbox', habit.title);
+
+    expect(getHeading(habit.title)).toBeVisible();
+    expect(screen.getByRole('checkbox', { name: habit.title })).toBeChecked();
+  });
+
+  test('the dark theme in Settings changes the colours of Tailwind classes', async () => {
+    await launchAsMember();
+    await pressControl('button', 'Settings');
+    await pressControl('radio', 'Dark');
+
+    expect(screen.getByRole('button', { name: 'Sign out' })).toHaveStyle({
+      backgroundColor: PALETTES.dark.card,
+    });
+  });
+
+  test('a thread shows her message while it is being sent', async () => {
+    await launchAsMember();
+    await openRoute('/messages/thread-1');
+    await fillField('Message', 'Is it fine to train twice?');
+    await pressControl('button', 'Send');
+
+    expect(screen.getByText('Is it fine to train twice?')).toBeVisible();
+    expect(screen.getByText('Sending…')).toBeVisible();
+  });
+});

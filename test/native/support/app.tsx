@@ -1,0 +1,68 @@
+// Mocks linking, gestures and animations, so it must load before the router does.
+import 'expo-router/testing-library';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createApp } from '@/App';
+import { closeMember } from '@/stores/member.store';
+import { usePreferencesStore } from '@/stores/preferences.store';
+import { useToastStore } from '@/stores/toast.store';
+import { catalog } from '@/test/support/catalog';
+import { createLocalMember, getDate } from '@/test/support/localMember';
+
+import { registerStyles } from './registerStyles';
+import { services } from './services';
+import { storeSession } from './storedData';
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(`${getDate(0)}T12:00`) });
+  registerStyles();
+  closeMember();
+  usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  useToastStore.setState(useToastStore.getInitialState());
+  await AsyncStorage.clear();
+});
+
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders the root component from whatever AsyncStorage holds. */
+export async function launchApp() {
+  const App = createApp(services);
+  await renderAsync(<App />);
+  await advanceTime(0);
+}
+
+export async function launchBeforeOnboarding() {
+  await storeSession(null);
+  await launchApp();
+}
+
+/** Opens Today at noon on the day that `member` joined. */
+export async function launchAsMember(member = createLocalMember()) {
+  member.applyAction({ type: 'updateProfile', changes: { hasSeenSafetyAdvice: true } }, { time: '00:00' });
+  await storeSession(member.state);
+  await launchApp();
+  return member;
+}
+
+export async function openRoute(path) {
+  await act(async () => router.push(path));
+  await advanceTime(0);
+}
+
+export async function pressControl(role, name) {
+  await fireEventAsync.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
+}
+
+/** Starts the catalogue's first workout in `format` from its detail screen. */
+export async function startWorkout(format) {
+  const workout = catalog.workouts.list().find((candidate) => candidate.format === format);
+  await openRoute(`/workouts/${workout.id}`);
+  await pressControl('button', 'Start workout');
+  return workout;
+}

@@ -1,0 +1,20 @@
+const createPendingCall = () => jest.fn(() => new Promise(() => {}));
+const createSilentSubscription = () => jest.fn(() => () => {});
+
+/** A backend that accepts calls and never answers them. */
+export const backend = {
+  auth: { signUp: createPendingCall(), watchUserId: createSilentSubscription() },
+  callables: { sendMessage: createPendingCall() },
+  members: { fetchDaysBetween: createPendingCall() },
+};
+
+export const services = {
+  loadBackend: async () => backend,
+  // Settings shows reminder times only when there is a push service.
+  push: {
+    registerDevice: async () => 'granted',
+    scheduleReminder: async () => {},
+    clearReminders: async () => {},
+    onReceive: createSilentSubscription(),
+  },
+};

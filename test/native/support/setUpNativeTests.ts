@@ -1,0 +1,46 @@
+import { format } from 'node:util';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+// The iOS picker is a view, which renders in Jest. The Android one is a dialog that a native module opens.
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('react-native').Platform.OS === 'android'
+    ? { DateTimePickerAndroid: { open: jest.fn() } }
+    : jest.requireActual('@react-native-community/datetimepicker'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-audio', () => jest.requireActual('./fakeAudio'));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
+jest.mock('expo-video', () => jest.requireActual('./fakeVideo'));
+
+// These three modules depend on Metro: its dev server, its CSS transformer and `require.context`.
+jest.mock('@expo/metro-runtime', () => ({}));
+jest.mock('@/global.css', () => ({}));
+jest.mock('@/routes', () => ({
+  // A new context per launch, since on Android the router restores its last state for the same context.
+  get routeContext() {
+    return jest.requireActual('expo-router/testing-library').getMockContext('./app');
+  },
+}));
+
+// The catalogue's index also imports the media joiner, whose library needs Node's export conditions.
+jest.mock('@/content/join/joinMedia', () => ({}));
+
+// With an empty Jest cache, the first render also transforms the modules that load lazily.
+jest.setTimeout(120_000);
+
+let consoleMessages = [];
+
+beforeEach(() => {
+  consoleMessages = [];
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...args) => consoleMessages.push(format(...args)));
+  }
+});
+
+afterEach(() => expect(consoleMessages).toEqual([]));

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+
+import { catalogContent } from '@/content';
+import { FORMAT_VERSION } from '@/domain/limits';
+import { encodeDocument, encodeSummary } from '@/domain/member/storedFormat';
+import { downloadCatalog } from '@/lib/catalogCache';
+import { writeRecord } from '@/lib/storage';
+import { writeMirror } from '@/lib/sync/mirror';
+import { buildChunks } from '@/scripts/catalog/buildChunks';
+import { listMediaIds } from '@/scripts/catalog/mediaReferences';
+
+const REVISION = 1;
+
+const media = listMediaIds(catalogContent).map((id) => ({ id, url: `https://media.test/${id}` }));
+const chunksById = buildChunks({ ...catalogContent, media });
+
+/** Writes what an earlier sign-in leaves in AsyncStorage. `member` is null before onboarding. */
+export async function storeSession(member) {
+  const user = { id: randomUUID(), email: 'member@example.test', displayName: 'Test Member' };
+  const mirror = {
+    account: {
+      formatVersion: FORMAT_VERSION,
+      email: user.email,
+      createdAt: 0,
+      role: 'member',
+      staff: null,
+      isOnboarded: member !== null,
+      coachId: null,
+      nutritionistId: null,
+      entitlements: [],
+      hiddenUserIds: [],
+      deletedAt: null,
+    },
+    summary: member && encodeSummary(member.summary, REVISION, 0),
+    days: Object.values(member?.days ?? {}).map((day) => encodeDocument(day, REVISION)),
+    progress: [],
+  };
+  await downloadCatalog({ version: 'test', chunkIds: [...chunksById.keys()] }, async (id) =>
+    chunksById.get(id),
+  );
+  await writeMirror(user.id, mirror, null);
+  await writeRecord('session', user);
+}
