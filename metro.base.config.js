@@ -7,6 +7,12 @@ const { withNativeWind } = require('nativewind/metro');
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
+  // These settings are inlined into cached modules, so a build must not reuse those of other settings.
+  config.cacheVersion = JSON.stringify(
+    Object.entries(process.env)
+      .filter(([name]) => name.startsWith('EXPO_PUBLIC_FIREBASE_'))
+      .sort(),
+  );
   // Inline requires evaluate a module on first use, which keeps forms and players out of start-up.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },

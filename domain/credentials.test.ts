@@ -13,6 +13,7 @@ it.each([
   ['  Mary   Anne ', 'Mary Anne'],
   ['Zoe\u0308', 'Zoë'],
   ['李娜', '李娜'],
+  ['Zoë \uD83D', 'Zoë'],
   ['فاطمة', 'فاطمة'],
   ['<b>O’Neil</b>', '<b>O’Neil</b>'],
   ['🌸'.repeat(30), '🌸'.repeat(30)],

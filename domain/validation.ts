@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { MAX_TITLE_LENGTH } from './limits';
-import { countCharacters, normalizeLine } from './text';
+import { countCharacters, normalizeLine, removeLoneSurrogates } from './text';
 
 // A schema's custom messages are keys of the `validation` translations, so that a form and the server
 // share one schema.
@@ -25,5 +25,6 @@ export function createParagraphSchema(maxLength: number, messageKey: string) {
   return z
     .string()
     .trim()
+    .transform(removeLoneSurrogates)
     .refine((text) => countCharacters(text) <= maxLength, messageKey);
 }

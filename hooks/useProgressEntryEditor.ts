@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { findById } from '@/domain/collections';
-import { getYear, listProgressEntries } from '@/domain/progress/entries';
+import { listProgressEntries } from '@/domain/progress/entries';
 import { isEmptyEntry, type ProgressEntry } from '@/domain/progress/schema';
 import type { MediaFile } from '@/types/mediaStorage';
 
@@ -39,10 +39,8 @@ export function useProgressEntryEditor(initialEntry: ProgressEntry | undefined) 
     const hasFailedUpload = entry.photoIds.length < photos.length;
     if (isEmptyEntry(entry)) return hasFailedUpload ? 'uploadFailed' : 'empty';
 
-    if (!(await dispatch({ type: 'saveProgressEntry', entry }))) return 'refused';
-    if (storedEntry && getYear(storedEntry.date) !== getYear(entry.date)) {
-      await dispatch({ type: 'removeProgressEntry', entryId, date: storedEntry.date });
-    }
+    if (!(await dispatch({ type: 'saveProgressEntry', entry, previousDate: storedEntry?.date })))
+      return 'refused';
     await removePhotos(storedPhotoIds.filter((id) => !entry.photoIds.includes(id)));
     return hasFailedUpload ? 'savedWithoutPhoto' : 'saved';
   }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Workout } from '@/domain/catalog/schema';
+import { getLocalDate } from '@/domain/dates';
 import {
   createSession,
   getLoggedMinutes,
@@ -9,7 +10,7 @@ import {
   type PlayerSession,
 } from '@/domain/player/session';
 import { getDeviceMoment } from '@/lib/deviceClock';
-import { dispatchAction } from '@/stores/member.store';
+import { dispatchAction, useMemberStore } from '@/stores/member.store';
 import { playerStore } from '@/stores/player.store';
 
 import { useMember } from './useMember';
@@ -31,8 +32,10 @@ const sessionControls = {
   /** Logs the session, and ends it only if the log was stored. */
   async save(session: PlayerSession, workout: Workout): Promise<boolean> {
     const minutes = getLoggedMinutes(session, workout);
+    const day = useMemberStore.getState().member?.days[getLocalDate(session.start)];
+    const itemId = day?.items.find(({ type, refId }) => type === 'workout' && refId === workout.id)?.id;
     const isSaved = await dispatchAction(
-      { type: 'finishWorkout', logId: session.logId, workoutId: workout.id, minutes },
+      { type: 'finishWorkout', logId: session.logId, workoutId: workout.id, minutes, itemId },
       session.start,
     );
     if (isSaved) await playerStore.setValue(null);

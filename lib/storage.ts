@@ -10,8 +10,7 @@ function decodeRecord<Value>(text: string | null): Value | null {
   const header = text && HEADER_PATTERN.exec(text);
   if (!header) return null;
   const json = text.slice(header[0].length);
-  const isIntact = Number(header[1]) === FORMAT_VERSION && Number(header[2]) === hashString(json);
-  return isIntact ? JSON.parse(json) : null;
+  return Number(header[2]) === hashString(json) ? JSON.parse(json) : null;
 }
 
 /** Every key of a user has this prefix, so that signing out can remove all of hers. */

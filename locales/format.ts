@@ -10,6 +10,7 @@ const DATE_PATTERNS = {
   short: 'd MMM',
   withYear: 'd MMM yyyy',
   month: 'MMMM yyyy',
+  time: 'HH:mm',
   dateTime: 'd MMM, HH:mm',
   weekday: 'EEEE',
   weekdayShort: 'EEE',

@@ -7,6 +7,7 @@ import { listMediaIds } from './catalog/mediaReferences';
 import { publishContent } from './catalog/publishContent';
 import { getMediaUrl, writeMediaDirectory } from './catalog/publishMedia';
 import { parsePublishOptions } from './catalog/publishOptions';
+import { addRetiredEntries } from './catalog/retiredEntries';
 import { validateCatalog } from './catalog/validateCatalog';
 import { connectFirebase } from './support/firebaseTarget';
 import { runScript } from './support/runScript';
@@ -22,7 +23,8 @@ runScript(async () => {
 
   const media = mediaIds.map((id) => ({ id, url: getMediaUrl(id, target.mediaBaseUrl, mediaLibrary) }));
   connectFirebase(target);
-  const manifest = await publishContent({ ...content, media }, createCatalogStore(getFirestore()));
+  const store = createCatalogStore(getFirestore());
+  const manifest = await publishContent(await addRetiredEntries({ ...content, media }, store), store);
   console.log(`Published catalogue ${manifest.version} to ${target.projectId}.`);
   console.log(`It expects the contents of ${mediaDirectory} at ${target.mediaBaseUrl}.`);
 });

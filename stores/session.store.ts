@@ -101,10 +101,15 @@ export async function signOut(): Promise<void> {
 
 export async function deleteAccount(password: string): Promise<void> {
   const backend = await getBackend();
-  await backend.auth.confirmPassword(password);
-  // Her photos go first, while media storage still accepts her token.
-  await getServices().mediaStorage?.removeAll();
-  await backend.callables.deleteAccount({});
+  try {
+    await backend.auth.confirmPassword(password);
+    // Her photos go first, while media storage still accepts her token.
+    await getServices().mediaStorage?.removeAll();
+    await backend.callables.deleteAccount({});
+  } catch (error) {
+    // An earlier attempt deleted the account, and its reply was lost.
+    if (getErrorCode(error) !== 'auth/user-disabled') throw error;
+  }
   await endSession({ keepsUnsent: false });
   await backend.auth.signOut();
 }

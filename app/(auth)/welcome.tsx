@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Sun from 'lucide-react-native/icons/sun';
@@ -7,11 +6,12 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconSquare } from '@/components/ui/Icon';
+import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/locales';
 
-const PROMISES = [
+const FEATURE_HIGHLIGHTS = [
   { key: 'plan', icon: Sun, accent: 'streak' },
   { key: 'time', icon: Timer, accent: 'done' },
   { key: 'life', icon: CalendarHeart, accent: 'calm' },
@@ -28,9 +28,7 @@ export default function WelcomeScreen() {
       }
     >
       <View className="grow items-center justify-center gap-1 pt-6">
-        <View className="mb-5 rounded-full bg-primaryTint p-7">
-          <Image source={require('@/assets/logo.png')} alt="" style={{ width: 150, height: 150 }} />
-        </View>
+        <Logo size={150} />
         <Text role="heading" variant="display">
           {t('common.appName')}
         </Text>
@@ -39,10 +37,10 @@ export default function WelcomeScreen() {
         </Text>
       </View>
       <View className="gap-4 px-2">
-        {PROMISES.map(({ key, icon, accent }) => (
+        {FEATURE_HIGHLIGHTS.map(({ key, icon, accent }) => (
           <View key={key} className="flex-row items-center gap-3">
             <IconSquare icon={icon} accent={accent} size={44} />
-            <Text className="flex-1">{t(`auth.promises.${key}`)}</Text>
+            <Text className="flex-1">{t(`auth.highlights.${key}`)}</Text>
           </View>
         ))}
       </View>

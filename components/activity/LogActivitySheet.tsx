@@ -1,19 +1,25 @@
+import { parseISO } from 'date-fns/parseISO';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
+import { TimeRow } from '@/components/ui/TimeRow';
 import { listLoggableDates } from '@/domain/actions/dateRules';
-import type { DateKey } from '@/domain/dates';
+import { MINUTE_MS, type DateKey } from '@/domain/dates';
 import { activityFormSchema } from '@/domain/input/activityForm';
+import { useHealthSync } from '@/hooks/useHealthSync';
 import { useMember } from '@/hooks/useMember';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShowToast } from '@/hooks/useToasts';
 import { t } from '@/locales';
-import { formatRelativeDate } from '@/locales/format';
+import { formatInstant, formatRelativeDate } from '@/locales/format';
+
+const DEFAULT_MINUTES = 30;
 
 export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKey; onClose: () => void }) {
   const { summary, today, dispatch } = useMember();
@@ -23,12 +29,18 @@ export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKe
   const [logId] = useState(randomUUID);
   const { control, handleSubmit, setValue, formState } = useSchemaForm(activityFormSchema, {
     title: t('activity.kinds.walk'),
-    minutes: '30',
+    minutes: String(DEFAULT_MINUTES),
   });
+  // With a start time, the log merges with her watch's record of the same activity.
+  const isWatchSynced = useHealthSync().status === 'on';
+  const [startTime, setStartTime] = useState(() =>
+    formatInstant(Date.now() - DEFAULT_MINUTES * MINUTE_MS, 'time'),
+  );
   const typedTitle = useWatch({ control, name: 'title' });
 
   const submit = handleSubmit(async (values) => {
-    if (!(await dispatch({ type: 'logActivity', date, logId, startedAt: null, ...values }))) return;
+    const startedAt = isWatchSynced ? parseISO(`${date}T${startTime}`).getTime() : null;
+    if (!(await dispatch({ type: 'logActivity', date, logId, startedAt, ...values }))) return;
     onClose();
     showToast({ kind: 'success', title: t('activity.saved', values) });
   });
@@ -63,6 +75,11 @@ export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKe
         getLabel={(option) => formatRelativeDate(option, today)}
         onPress={setDate}
       />
+      {isWatchSynced && (
+        <Card>
+          <TimeRow label={t('activity.startTime')} value={startTime} onChange={setStartTime} />
+        </Card>
+      )}
     </Sheet>
   );
 }

@@ -6,7 +6,7 @@ import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { isLoggableDate } from '@/domain/actions/dateRules';
-import { listRemovalActions } from '@/domain/actions/payloads';
+import { listCorrectionActions, listRemovalActions } from '@/domain/actions/payloads';
 import { correctionFormSchema } from '@/domain/input/activityForm';
 import type { Day, WorkoutLog } from '@/domain/member/types';
 import { useMember } from '@/hooks/useMember';
@@ -24,8 +24,8 @@ export function LogSheet({ day, log, onClose }: { day: Day; log: WorkoutLog; onC
   const target = { date: day.date, logId: log.id };
 
   const submit = handleSubmit(async ({ minutes }) => {
-    if (minutes === log.minutes || (await dispatch({ type: 'correctLogMinutes', ...target, minutes })))
-      onClose();
+    const payloads = minutes === log.minutes ? [] : listCorrectionActions(day.date, log, minutes);
+    if ((await Promise.all(payloads.map((payload) => dispatch(payload)))).every(Boolean)) onClose();
   });
 
   function removeLog(): void {

@@ -10,7 +10,7 @@ import { useCoachedSummary } from '@/hooks/useCoaching';
 import { t } from '@/locales';
 import { joinDetails } from '@/locales/format';
 
-function describeStanding({
+function describeMemberStats({
   summary,
   today,
   catalog,
@@ -24,12 +24,12 @@ function describeStanding({
 }
 
 export function MemberRow({ member }: { member: Person & { id: string } }) {
-  const standing = useCoachedSummary(member.id);
+  const stats = useCoachedSummary(member.id);
   return (
     <ListRow
       leading={<PersonAvatar person={member} size={44} />}
       title={member.displayName}
-      subtitle={standing ? describeStanding(standing) : t('common.loading')}
+      subtitle={stats ? describeMemberStats(stats) : t('common.loading')}
       onPress={() => router.push(`/coach/members/${member.id}`)}
     />
   );

@@ -11,7 +11,7 @@ export function VisibilityNotice({ isProgramList }: { isProgramList: boolean }) 
   if (isProgramList ? isVisibleToPeers(summary) : profile.leaderboardVisible) return null;
 
   const isHiddenEverywhere = !profile.leaderboardVisible;
-  const showHer = () =>
+  const enableVisibility = () =>
     updateProfile(isHiddenEverywhere ? { leaderboardVisible: true } : { isVisibleToPregnancyPeers: true });
   return (
     <Notice
@@ -21,7 +21,7 @@ export function VisibilityNotice({ isProgramList }: { isProgramList: boolean }) 
       actions={[
         {
           label: t(isHiddenEverywhere ? 'onboarding.leaderboard' : 'community.pregnancyPeers'),
-          onPress: showHer,
+          onPress: enableVisibility,
         },
       ]}
     />

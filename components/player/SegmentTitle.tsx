@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { describeDose, describeSide } from '@/components/workouts/workoutText';
+import { describeRepsOrDuration, describeSide } from '@/components/workouts/workoutText';
 import type { Segment } from '@/domain/player/timeline';
 import { t } from '@/locales';
 import { joinDetails } from '@/locales/format';
@@ -23,7 +23,7 @@ export function SegmentTitle({ kind, exercise }: Pick<Segment, 'kind' | 'exercis
         {joinDetails(
           !isWork && `${t('player.upNext')}: ${exercise.name}`,
           describeSide(exercise),
-          describeDose(exercise),
+          describeRepsOrDuration(exercise),
         )}
       </Text>
     </View>

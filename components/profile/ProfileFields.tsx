@@ -26,7 +26,7 @@ import { MINUTES_PER_DAY_OPTIONS } from '@/domain/limits';
 import type { OnboardingAnswers } from '@/domain/member/profile';
 import { t } from '@/locales';
 
-const GOAL_LOOKS = {
+const GOAL_STYLES = {
   loseWeight: { icon: Scale, accent: 'streak' },
   buildMuscle: { icon: Dumbbell, accent: 'primary' },
   endurance: { icon: HeartPulse, accent: 'primary' },
@@ -47,7 +47,7 @@ export function GoalFields({ answers, onChange }: ProfileFieldsProps) {
       {GOALS.map((goal) => (
         <OptionCard
           key={goal}
-          {...GOAL_LOOKS[goal]}
+          {...GOAL_STYLES[goal]}
           role="checkbox"
           title={t(`terms.goal.${goal}`)}
           description={t(`onboarding.goalDescriptions.${goal}`)}

@@ -4,14 +4,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import type { Workout } from '@/domain/catalog/schema';
 import type { DateKey } from '@/domain/dates';
-import { isEnrollmentItem } from '@/domain/schedule/enrollment';
-import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
 import { RescheduleSheet } from './RescheduleSheet';
 import { SwapSheet } from './SwapSheet';
 
-/** The ways to bend an unfinished workout of today or later. */
+/** Buttons that swap or move an unfinished workout of today or later. */
 export function WorkoutChanges({
   date,
   itemId,
@@ -21,7 +19,6 @@ export function WorkoutChanges({
   itemId: string;
   workout: Workout;
 }) {
-  const { summary } = useMember();
   const [openSheet, setOpenSheet] = useState<'short' | 'swap' | 'move'>();
   const closeSheet = () => setOpenSheet(undefined);
 
@@ -41,15 +38,14 @@ export function WorkoutChanges({
         label={t('program.swap')}
         onPress={() => setOpenSheet('swap')}
       />
-      {isEnrollmentItem(summary.enrollment, itemId) && (
-        <Button
-          variant="neutral"
-          size="compact"
-          className="grow"
-          label={t('program.move')}
-          onPress={() => setOpenSheet('move')}
-        />
-      )}
+
+      <Button
+        variant="neutral"
+        size="compact"
+        className="grow"
+        label={t('program.move')}
+        onPress={() => setOpenSheet('move')}
+      />
       {openSheet === 'move' && <RescheduleSheet date={date} itemId={itemId} onClose={closeSheet} />}
       {(openSheet === 'short' || openSheet === 'swap') && (
         <SwapSheet

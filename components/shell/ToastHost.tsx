@@ -14,7 +14,7 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useCurrentToast } from '@/hooks/useToasts';
 import type { ToastMessage } from '@/types/toast';
 
-const LOOKS = {
+const STYLES = {
   success: { icon: CircleCheck, accent: 'done', visibleMs: 2_500 },
   error: { icon: CircleAlert, accent: 'primary', visibleMs: 6_000 },
   badge: { icon: CircleCheck, accent: 'done', visibleMs: 4_500 },
@@ -38,7 +38,7 @@ function ToastCard({ kind, title, body, artworkSvg, onPress }: ToastMessage) {
         {artworkSvg ? (
           <SvgXml xml={artworkSvg} width={56} height={56} />
         ) : (
-          <IconSquare icon={LOOKS[kind].icon} accent={LOOKS[kind].accent} />
+          <IconSquare icon={STYLES[kind].icon} accent={STYLES[kind].accent} />
         )}
         <View className="flex-1">
           <Text variant="strong">{title}</Text>
@@ -69,7 +69,7 @@ export function ToastHost() {
     Toast.show({
       type: 'card',
       props: message,
-      visibilityTime: LOOKS[message.kind].visibleMs,
+      visibilityTime: STYLES[message.kind].visibleMs,
       onHide: removeCurrentToast,
     });
     AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.body ?? ''}`);

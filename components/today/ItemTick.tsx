@@ -22,7 +22,7 @@ export function ItemTick({ day, item }: { day: Day; item: ScheduleItem }) {
   const isEnabled = isLoggableDate(summary, day.date, today);
   const closeQuestion = () => setQuestion(undefined);
 
-  function setDone(done: boolean, watchRecordId?: string): void {
+  function setDone(done: boolean, watchRecordId?: string | null): void {
     closeQuestion();
     void dispatch(createTickAction(day.date, item, done, watchRecordId));
     if (done) void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
@@ -77,7 +77,7 @@ export function ItemTick({ day, item }: { day: Day; item: ScheduleItem }) {
               onPress={() => setDone(true, id)}
             />
           ))}
-          <Button variant="neutral" label={t('today.logSeparately')} onPress={() => setDone(true)} />
+          <Button variant="neutral" label={t('today.logSeparately')} onPress={() => setDone(true, null)} />
         </Sheet>
       )}
     </>

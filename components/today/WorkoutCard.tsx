@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import { Pressable, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WorkoutChanges } from '@/components/program/WorkoutChanges';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +15,7 @@ import { StartButton } from '@/components/workouts/StartButton';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { describeWorkoutNeeds } from '@/components/workouts/workoutText';
 import { isPlannableDate } from '@/domain/actions/dateRules';
+import type { Workout } from '@/domain/catalog/schema';
 import { canPickUpWorkout } from '@/domain/schedule/alternatives';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
@@ -20,8 +23,48 @@ import { t } from '@/locales';
 import type { ItemProps } from './ItemRow';
 import { ItemTick } from './ItemTick';
 
+/** In a shorter safe area, a full-width poster would push Start under the tab bar. */
+const MIN_HEIGHT_FOR_POSTER = 755;
+
+function PosterHeader({
+  workout,
+  tick,
+  onPress,
+}: {
+  workout: Workout;
+  tick: ReactNode;
+  onPress: () => void;
+}) {
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={t('today.viewWorkout', { title: workout.title })}
+        onPress={onPress}
+        className="active:opacity-80"
+      >
+        <Illustration mediaId={workout.posterId} />
+      </Pressable>
+      <View className="flex-row items-center gap-2 py-3 pl-4 pr-2">
+        <View className="flex-1">
+          <Text role="heading" aria-level={2} variant="heading">
+            {workout.title}
+          </Text>
+          <Text variant="small" color="muted">
+            {describeWorkoutNeeds(workout)}
+          </Text>
+        </View>
+        {tick}
+      </View>
+    </>
+  );
+}
+
 export function WorkoutCard({ day, item, onPickUp }: ItemProps & { onPickUp: () => void }) {
   const { summary, catalog, today, dispatch } = useMember();
+  const { height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const hasRoomForPoster = height - insets.top - insets.bottom >= MIN_HEIGHT_FOR_POSTER * fontScale;
   const workout = catalog.workouts.find(item.refId);
   if (!workout) return null;
 
@@ -43,28 +86,19 @@ export function WorkoutCard({ day, item, onPickUp }: ItemProps & { onPickUp: () 
 
   return (
     <Card>
-      <Pressable
-        role="button"
-        aria-label={t('today.viewWorkout', { title: workout.title })}
-        onPress={openDetail}
-        className="active:opacity-80"
-      >
-        <Illustration mediaId={workout.posterId} />
-      </Pressable>
-      <View className="gap-3 p-4 pt-3">
-        <View className="-mr-2 flex-row items-center gap-2">
-          <View className="flex-1">
-            <Text role="heading" aria-level={2} variant="heading">
-              {workout.title}
-            </Text>
-            <Text variant="small" color="muted">
-              {describeWorkoutNeeds(workout)}
-            </Text>
-          </View>
-          {tick}
-        </View>
+      {hasRoomForPoster ? (
+        <PosterHeader workout={workout} tick={tick} onPress={openDetail} />
+      ) : (
+        <WorkoutRow
+          workout={workout}
+          subtitle={describeWorkoutNeeds(workout)}
+          trailing={tick}
+          onPress={openDetail}
+        />
+      )}
+      <View className="gap-3 px-4 pb-4">
         {item.plannedBy === 'coach' && <Tag accent="calm" label={t('today.chosenByCoach')} />}
-        <SafetyWarning workout={workout} />
+        {hasRoomForPoster && <SafetyWarning workout={workout} />}
         {day.date === today && <StartButton workout={workout} />}
         {isPlannableDate(summary, day.date, today) && (
           <WorkoutChanges date={day.date} itemId={item.id} workout={workout} />

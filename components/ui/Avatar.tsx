@@ -22,7 +22,7 @@ export function Avatar({ name, photoUrl, size = 40 }: { name: string; photoUrl?:
         {initial.toUpperCase()}
       </Text>
       {photoUrl ? (
-        <Image source={photoUrl} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <Image source={photoUrl} accessibilityLabel="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
       ) : null}
     </View>
   );

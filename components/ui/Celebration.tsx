@@ -1,14 +1,12 @@
-import { Image } from 'expo-image';
 import { View } from 'react-native';
 
+import { Logo } from './Logo';
 import { Text } from './Text';
 
 export function Celebration({ title, message }: { title: string; message: string }) {
   return (
     <View className="items-center gap-1 pb-2 pt-6">
-      <View className="mb-3 rounded-full bg-primaryTint p-4">
-        <Image source={require('@/assets/logo.png')} alt="" style={{ width: 88, height: 88 }} />
-      </View>
+      <Logo size={88} />
       <Text role="heading" variant="title" className="text-center">
         {title}
       </Text>

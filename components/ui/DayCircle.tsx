@@ -6,14 +6,14 @@ import { formatDate } from '@/locales/format';
 
 import { Text } from './Text';
 
-const LOOKS = {
+const STYLES = {
   active: { background: 'bg-done', color: 'card' },
   selected: { background: 'bg-primary', color: 'onPrimary' },
   paused: { background: 'bg-calmTint', color: 'calm' },
   plain: { background: 'bg-transparent', color: 'text' },
 } as const;
 
-export type DayStatus = keyof typeof LOOKS;
+export type DayStatus = keyof typeof STYLES;
 
 export function describeDay(date: string, status: DayStatus): string {
   const dateText = formatDate(date, 'long');
@@ -22,8 +22,8 @@ export function describeDay(date: string, status: DayStatus): string {
 
 export function DayCircle({ date, status }: { date: string; status: DayStatus }) {
   return (
-    <View className={clsx('h-8 w-8 items-center justify-center rounded-2xl', LOOKS[status].background)}>
-      <Text variant="label" color={LOOKS[status].color} maxFontSizeMultiplier={1.3}>
+    <View className={clsx('h-8 w-8 items-center justify-center rounded-2xl', STYLES[status].background)}>
+      <Text variant="label" color={STYLES[status].color} maxFontSizeMultiplier={1.3}>
         {Number(date.slice(8))}
       </Text>
     </View>

@@ -50,7 +50,10 @@ export function ListRow({
   hasChevron = !trailing,
   onPress,
 }: ListRowProps) {
-  const classes = clsx('min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4', hasChevron ? 'pr-4' : 'pr-1');
+  const classes = clsx(
+    'min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4',
+    hasChevron || value ? 'pr-4' : 'pr-1',
+  );
   const content = (
     <>
       {leading}

@@ -9,13 +9,13 @@ import { joinDetails } from '@/locales/format';
 
 import { Illustration } from './Illustration';
 import { MoveSheet } from './MoveSheet';
-import { describeDose } from './workoutText';
+import { describeRepsOrDuration } from './workoutText';
 
 /** Folds the rounds and the two sides of an exercise into one row. */
 function groupSets(exercises: Exercise[]): { exercise: Exercise; setCount: number }[] {
   const groups = new Map<string, { exercise: Exercise; setCount: number }>();
   for (const exercise of exercises.filter(({ side }) => side !== 'left')) {
-    const key = `${exercise.name}/${describeDose(exercise)}`;
+    const key = `${exercise.name}/${describeRepsOrDuration(exercise)}`;
     groups.set(key, { exercise, setCount: (groups.get(key)?.setCount ?? 0) + 1 });
   }
   return [...groups.values()];
@@ -36,7 +36,7 @@ export function ExerciseList({ exercises }: { exercises: Exercise[] }) {
                   leading={<Illustration mediaId={exercise.posterId} width={72} />}
                   title={exercise.name}
                   subtitle={joinDetails(
-                    describeDose(exercise),
+                    describeRepsOrDuration(exercise),
                     exercise.side && t('workouts.eachSide'),
                     setCount > 1 && t('workouts.setCount', { sets: setCount }),
                   )}

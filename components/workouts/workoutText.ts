@@ -14,7 +14,7 @@ export function describeWorkout(workout: Workout): string {
   );
 }
 
-export function describeDose({ reps, seconds }: Exercise): string {
+export function describeRepsOrDuration({ reps, seconds }: Exercise): string {
   return reps ? t('workouts.reps', { reps }) : t('common.seconds', { seconds });
 }
 

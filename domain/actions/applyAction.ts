@@ -1,9 +1,11 @@
 import type { Catalog } from '../catalog/catalog';
+import { sumBy } from '../collections';
 import { DAY_MS, getLocalDate } from '../dates';
 import type { ActionHandler, Actor } from './context';
-import type { Member } from '../member/types';
+import { MAX_TOGGLE_EVENTS } from '../limits';
+import type { Member, Summary } from '../member/types';
 import { awardBadges } from '../rewards/badges';
-import { extendSchedule } from '../schedule/dayPlan';
+import { extendSchedule, replanIfDisallowed } from '../schedule/dayPlan';
 import { getEnrollmentState } from '../schedule/enrollment';
 import { getLatestOpenedDate } from '../schedule/horizon';
 import { markBadgesAnnounced } from './handlers/badges';
@@ -27,6 +29,7 @@ import { tickHabit, tickMeal, tickMeditation, tickWorkout } from './handlers/tic
 import { importWatchRecord } from './handlers/watch';
 import { moveWorkout, swapWorkout } from './handlers/workoutChanges';
 import { ActionRefusedError, refuseUnless, type Refusal } from './refusal';
+import { canReopenItems } from './requiredDates';
 import type { Action, ActionType } from './schema';
 import { createStamp } from './stamp';
 
@@ -69,6 +72,10 @@ export interface ActionEnvironment {
   serverTimes?: { now: number; accountCreatedAt: number };
 }
 
+function countToggleEvents({ pauseEvents, habits }: Summary): number {
+  return pauseEvents.length + sumBy(habits, (habit) => habit.events.length);
+}
+
 /** Applies one action, on the phone and on the server alike. Throws `ActionRefusedError` if it is refused. */
 export function applyAction(member: Member | null, action: Action, environment: ActionEnvironment): Member {
   const { catalog, actor, serverTimes } = environment;
@@ -82,7 +89,11 @@ export function applyAction(member: Member | null, action: Action, environment: 
 
   // TypeScript cannot correlate `action` with the handler that its `type` selects.
   const handleAction = HANDLERS[action.type] as ActionHandler<ActionType>;
-  const updated = handleAction(extendSchedule(current, context.today, catalog), action, context);
+  const handled = handleAction(extendSchedule(current, context.today, catalog), action, context);
+  const updated = canReopenItems(action, current.summary)
+    ? replanIfDisallowed(handled, context.today, catalog)
+    : handled;
+  refuseUnless(countToggleEvents(updated.summary) <= MAX_TOGGLE_EVENTS, 'limitReached');
 
   const state = getEnrollmentState(updated.summary, getLatestOpenedDate(updated.summary));
   const adjustedByCoach = updated.summary.enrollment.adjustedByCoach || actor === 'coach';

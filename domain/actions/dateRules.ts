@@ -22,7 +22,7 @@ export function assertElapsedDate(summary: Summary, date: DateKey, today: DateKe
 }
 
 /** Like `assertElapsedDate`, but also allows a later date that she lived before flying west. */
-export function assertLivedDate(summary: Summary, date: DateKey, today: DateKey): void {
+export function assertOpenedDate(summary: Summary, date: DateKey, today: DateKey): void {
   assertElapsedDate(summary, date, getLaterDate(today, getLatestOpenedDate(summary)));
 }
 

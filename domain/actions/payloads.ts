@@ -8,7 +8,7 @@ export function createTickAction(
   date: DateKey,
   item: ScheduleItem,
   done: boolean,
-  watchRecordId?: string,
+  watchRecordId?: string | null,
 ): ActionPayload {
   switch (item.type) {
     case 'habit':
@@ -35,7 +35,15 @@ export function listRemovalActions(day: Day, logId: string): ActionPayload[] {
   return [...recordIds, logId].map((id) => ({ type: 'removeLog', date: day.date, logId: id }));
 }
 
-/** The day's watch logs that match no app log and that no tick stands on yet. */
+/** The minutes that she types are the merged log's total, so they replace its watch records. */
+export function listCorrectionActions(date: DateKey, log: WorkoutLog, minutes: number): ActionPayload[] {
+  return [
+    { type: 'correctLogMinutes', date, logId: log.id, minutes },
+    ...log.mergedRecordIds.map((logId): ActionPayload => ({ type: 'removeLog', date, logId })),
+  ];
+}
+
+/** The day's watch logs that match no app log and that no tick refers to. */
 export function listUnclaimedWatchLogs(day: Day): WorkoutLog[] {
   return day.workoutLogs.filter(
     (log) => log.source === 'watch' && !day.facts.ticks.some((tick) => tick.watchRecordId === log.id),

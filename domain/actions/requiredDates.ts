@@ -39,6 +39,13 @@ function listTargetDates(action: Action): DateKey[] {
   }
 }
 
+/** True for an action that can make an item that was done or past an unfinished one of today. */
+export function canReopenItems(action: Action, summary: Summary): boolean {
+  if (action.type === 'tickWorkout' || action.type === 'tickMeal') return !action.done;
+  if (action.type === 'openDay') return action.utcOffsetMinutes !== summary.profile.utcOffsetMinutes;
+  return action.type === 'removeLog';
+}
+
 function canReplan(action: Action, isCatalogChanged: boolean): boolean {
   switch (action.type) {
     case 'openDay':
@@ -65,7 +72,12 @@ export function listRequiredDates(
 ): DateKey[] {
   if (!summary) return [];
   const dates = actions.flatMap(listTargetDates);
-  if (actions.some((action) => canReplan(action, summary.catalogVersion !== catalogVersion))) {
+  if (
+    actions.some(
+      (action) =>
+        canReopenItems(action, summary) || canReplan(action, summary.catalogVersion !== catalogVersion),
+    )
+  ) {
     const firstDate = addDays(getLatestOpenedDate(summary), -REPLAN_LOOKBACK_DAYS);
     dates.push(...listDates(firstDate, summary.scheduledThrough));
   }
@@ -76,7 +88,8 @@ export function listRequiredDates(
 /** The years whose progress entries the server must load before it applies `actions`. */
 export function listRequiredYears(actions: Action[]): string[] {
   const dates = actions.flatMap((action) => {
-    if (action.type === 'saveProgressEntry') return [action.entry.date];
+    if (action.type === 'saveProgressEntry')
+      return [action.entry.date, action.previousDate ?? action.entry.date];
     return action.type === 'removeProgressEntry' ? [action.date] : [];
   });
   return listUnique(dates.map(getYear));

@@ -8,6 +8,7 @@ import { progressEntrySchema } from '../progress/schema';
 import { dateKeySchema, idSchema, titleSchema } from '../validation';
 
 const instant = z.number().int().min(0).max(Date.UTC(2200, 0));
+const workoutItemId = idSchema.startsWith('workout:');
 const logMinutes = z.number().min(0.5).max(MAX_LOG_MINUTES);
 
 function defineAction<Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) {
@@ -42,13 +43,20 @@ export const actionSchema = z.discriminatedUnion('type', [
   defineAction('tickWorkout', {
     date: dateKeySchema,
     done: z.boolean(),
-    itemId: idSchema.startsWith('workout:'),
+    itemId: workoutItemId,
     workoutId: idSchema,
-    watchRecordId: idSchema.optional(),
+    /** A watch record to use instead of a new log, or null if she said that none is this workout. */
+    watchRecordId: idSchema.nullish(),
   }),
 
   // For these two, `at` is the instant she started, which decides the date.
-  defineAction('finishWorkout', { logId: idSchema, workoutId: idSchema, minutes: logMinutes }),
+  defineAction('finishWorkout', {
+    logId: idSchema,
+    workoutId: idSchema,
+    minutes: logMinutes,
+    /** The schedule item that the workout was on her device. */
+    itemId: workoutItemId.optional(),
+  }),
   defineAction('finishMeditation', { logId: idSchema, meditationId: idSchema }),
   defineAction('logActivity', {
     date: dateKeySchema,
@@ -86,7 +94,7 @@ export const actionSchema = z.discriminatedUnion('type', [
   defineAction('declineHabit', { habitId: idSchema }),
   defineAction('setHabitPlan', { habitId: idSchema, plan: habitPlanSchema }),
 
-  defineAction('saveProgressEntry', { entry: progressEntrySchema }),
+  defineAction('saveProgressEntry', { entry: progressEntrySchema, previousDate: dateKeySchema.optional() }),
   defineAction('removeProgressEntry', { date: dateKeySchema, entryId: idSchema }),
 
   defineAction('markReview', { weekStart: dateKeySchema, state: z.enum(['seen', 'accepted']) }),

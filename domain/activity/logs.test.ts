@@ -76,6 +76,16 @@ describe('the watch merge', () => {
     expect(readMinutes(createMemberWith(payloads))).toEqual(expected);
   });
 
+  it('matches a log by its corrected minutes', () => {
+    const correction = { type: 'correctLogMinutes', date: getDate(0), logId: 'app', minutes: 8 };
+    const member = createMemberWith([
+      createAppLog('app', '09:00', 30),
+      correction,
+      createWatchRecord('watch', '09:25', 60),
+    ]);
+    expect(readMinutes(member)).toEqual({ app: 8, watch: 60 });
+  });
+
   it('crosses midnight', () => {
     const member = createMemberWith([
       createWatchRecord('watch', '00:01', 19, 1),
@@ -127,6 +137,12 @@ describe('a scheduled workout', () => {
     const member = createMemberWith([createWatchRecord('watch', '07:00', 33)]);
     setDone(member, true, 'watch');
     expect([member.listItems(0, 'workout')[0].done, readMinutes(member)]).toEqual([true, { watch: 33 }]);
+  });
+
+  it('does not merge with a record that she says was something else', () => {
+    const member = createMemberWith([createWatchRecord('watch', '08:18', 40)]);
+    member.applyAction(createTickAction(getDate(0), member.listItems(0, 'workout')[0], true, null));
+    expect(member.readDay(0).workoutLogs).toHaveLength(2);
   });
 
   it('is ticked by finishing it in the player', () => {

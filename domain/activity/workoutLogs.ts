@@ -34,8 +34,18 @@ export function listDaysAround(member: Member, date: DateKey, radiusDays: number
   return listDatesAround(date, radiusDays).flatMap((nearbyDate) => member.days[nearbyDate] ?? []);
 }
 
+function applyCorrections(facts: DayFacts, log: WorkoutLog): WorkoutLog {
+  return {
+    ...log,
+    minutes: findById(facts.minuteCorrections, log.id)?.value ?? log.minutes,
+    effort: findById(facts.effortRatings, log.id)?.value ?? null,
+  };
+}
+
 function listAppLogs(facts: DayFacts): WorkoutLog[] {
-  return [...facts.workoutLogs, ...facts.ticks.flatMap((tick) => tick.workoutLog ?? [])];
+  return [...facts.workoutLogs, ...facts.ticks.flatMap((tick) => tick.workoutLog ?? [])].map((log) =>
+    applyCorrections(facts, log),
+  );
 }
 
 /** The logs of `day` after removals, watch merges and corrections. `nearbyDays` includes `day`. */
@@ -49,18 +59,15 @@ function computeWorkoutLogs({ facts }: Day, nearbyDays: Day[]): WorkoutLog[] {
   const mergedRecordIds = new Set(merges.flatMap((merge) => merge.recordIds));
   const watchLogs = facts.watchRecords
     .filter((record) => !mergedRecordIds.has(record.id))
-    .map(createWatchLog);
+    .map((record) => applyCorrections(facts, createWatchLog(record)));
 
   return [...listAppLogs(facts), ...watchLogs]
     .filter(isKept)
     .map((log) => {
       const merge = findById(merges, log.id);
-      const minutes =
-        findById(facts.minuteCorrections, log.id)?.value ?? log.minutes + (merge?.extraMinutes ?? 0);
       return {
         ...log,
-        minutes: Math.round(minutes),
-        effort: findById(facts.effortRatings, log.id)?.value ?? null,
+        minutes: Math.round(log.minutes) + (merge?.extraMinutes ?? 0),
         mergedRecordIds: merge?.recordIds ?? [],
       };
     })

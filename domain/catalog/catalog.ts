@@ -1,9 +1,13 @@
 import type { CatalogChunk, CatalogSection, PublishedContent } from './published';
 import type { Badge, Exercise, Habit, Meditation, Move, Program, Recipe, Tip, Workout } from './schema';
 
+type Retirable<Entry> = Entry & { isRetired?: boolean };
+
 export interface CatalogTable<Entry> {
+  /** The entries on offer. */
   list(): Entry[];
-  find(id: string): Entry | undefined;
+  /** Also finds an entry that an earlier version published and this one has retired. */
+  find(id: string): Retirable<Entry> | undefined;
 }
 
 export interface Catalog {
@@ -20,13 +24,15 @@ export interface Catalog {
   media: CatalogTable<PublishedContent['media'][number]>;
 }
 
-function createTable<Entry extends { id: string }>(loadEntries: () => Entry[]): CatalogTable<Entry> {
-  let entries: Entry[] | undefined;
-  let entriesById: Map<string, Entry> | undefined;
-  const list = () => (entries ??= loadEntries());
+function createTable<Entry extends { id: string }>(
+  loadEntries: () => Retirable<Entry>[],
+): CatalogTable<Entry> {
+  let entriesById: Map<string, Retirable<Entry>> | undefined;
+  let offeredEntries: Entry[] | undefined;
+  const getEntriesById = () => (entriesById ??= new Map(loadEntries().map((entry) => [entry.id, entry])));
   return {
-    list,
-    find: (id) => (entriesById ??= new Map(list().map((entry) => [entry.id, entry]))).get(id),
+    list: () => (offeredEntries ??= [...getEntriesById().values()].filter((entry) => !entry.isRetired)),
+    find: (id) => getEntriesById().get(id),
   };
 }
 

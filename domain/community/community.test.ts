@@ -37,6 +37,7 @@ it.each([
   ['a request, a withdraw', undefined],
   ['a request, b decline, a withdraw, a request', 'declined'],
   ['a request, b decline, b request', 'accepted'],
+  ['a request, b decline, a block, a unblock, a request', 'declined'],
   ['a block, b request', 'refused'],
   ['a block, b unblock', 'blocked'],
   ['a block, b block, a unblock', 'blocked'],

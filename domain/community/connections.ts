@@ -17,6 +17,8 @@ export interface Relation {
   state: 'pending' | 'accepted' | 'declined' | 'blocked';
   /** Both members, or only those who blocked, which keeps a block private. */
   readerIds: string[];
+  /** True while blocked if the request had been declined, which unblocking must not undo. */
+  wasDeclined?: boolean;
 }
 
 /** Stored at `connections/{pair id}`. */
@@ -28,6 +30,25 @@ export interface Connection extends Relation {
 /** The id of two members' connection and of their thread. */
 export function getPairId(firstId: string, secondId: string): string {
   return [firstId, secondId].sort().join('_');
+}
+
+function addBlock(relation: Relation, blockerId: string): Relation {
+  if (relation.state === 'blocked')
+    return { ...relation, readerIds: listUnique([...relation.readerIds, blockerId]) };
+  return {
+    ...relation,
+    state: 'blocked',
+    readerIds: [blockerId],
+    wasDeclined: relation.state === 'declined',
+  };
+}
+
+function removeBlock(relation: Relation, blockerId: string): Relation | null {
+  const readerIds = relation.readerIds.filter((id) => id !== blockerId);
+  if (readerIds.length > 0) return { ...relation, readerIds };
+  return relation.wasDeclined
+    ? { ...relation, state: 'declined', readerIds: [relation.fromId, relation.toId] }
+    : null;
 }
 
 /** The relation after `actorId` applies `operation`: null if there is none, `refused` if she may not. */
@@ -44,15 +65,9 @@ export function changeRelation(
     readerIds: [actorId, otherId],
   };
 
-  if (operation === 'block' || relation?.state === 'blocked') {
-    const blockerIds = relation?.state === 'blocked' ? relation.readerIds : [];
-    if (operation !== 'block' && operation !== 'unblock') return 'refused';
-    const readerIds =
-      operation === 'block'
-        ? listUnique([...blockerIds, actorId])
-        : blockerIds.filter((id) => id !== actorId);
-    return readerIds.length > 0 ? { ...request, state: 'blocked', readerIds } : null;
-  }
+  if (operation === 'block') return addBlock(relation ?? request, actorId);
+  if (relation?.state === 'blocked')
+    return operation === 'unblock' ? removeBlock(relation, actorId) : 'refused';
 
   const isRecipient = relation?.toId === actorId;
   switch (operation) {

@@ -1,4 +1,5 @@
 import { addDays, getWeekStart, type DateKey } from '../dates';
+import { getDigest } from '../member/history';
 import type { Summary } from '../member/types';
 import { getAllTimePoints, getWeekPoints } from '../rewards/points';
 import { getLatestOpenedDate } from '../schedule/horizon';
@@ -15,7 +16,7 @@ export interface LeaderboardRow extends Person {
   allTimePoints: number;
   /** By week start. It has two weeks, since it is still Sunday for some members when it is Monday for her. */
   weekPoints: Record<DateKey, number>;
-  /** Only on the copy at `programs/{programId}/peers/{userId}`. */
+  /** Only on the copy at `programs/{programId}/peers/{userId}`, and only until that date has passed. */
   lastTrainedDate?: DateKey | null;
 }
 
@@ -53,8 +54,8 @@ export function getPublicRows(summary: Summary): Record<string, LeaderboardRow> 
   };
   if (!isVisibleToPeers(summary)) return { [getBoardPath(null)]: row };
 
-  const trainedIndex = summary.history.findLastIndex((digest) => digest.workoutCount > 0);
-  const lastTrainedDate = trainedIndex >= 0 ? addDays(summary.joinedDate, trainedIndex) : null;
+  const latestDate = getLatestOpenedDate(summary);
+  const lastTrainedDate = getDigest(summary, latestDate).workoutCount > 0 ? latestDate : null;
   return {
     [getBoardPath(null)]: row,
     [getBoardPath(summary.enrollment.programId)]: { ...row, lastTrainedDate },

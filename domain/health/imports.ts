@@ -1,7 +1,9 @@
+import { createTickAction } from '../actions/payloads';
 import type { ActionPayload } from '../actions/schema';
+import { findById } from '../collections';
 import { DAY_MS, MINUTE_MS, type DateKey } from '../dates';
 import { MAX_TITLE_LENGTH } from '../limits';
-import type { Member } from '../member/types';
+import type { Day, Member } from '../member/types';
 
 /** Watches sync late, so each read goes back this far before the previous one. */
 const READ_OVERLAP_MS = 7 * DAY_MS;
@@ -32,6 +34,19 @@ function isCopyOf(record: HealthWorkout, other: HealthWorkout): boolean {
   return other.sourceId !== record.sourceId && isOtherLonger && overlapMs * 2 > getDurationMs(record);
 }
 
+/** Removes a copy that was imported before its original synced, and moves a tick that used it to the original. */
+function listReplacementActions(
+  { date, items, facts }: Day,
+  copyId: string,
+  originalId: string,
+): ActionPayload[] {
+  const tickedItems = items.filter((item) => findById(facts.ticks, item.id)?.watchRecordId === copyId);
+  return [
+    { type: 'removeLog', date, logId: copyId },
+    ...tickedItems.map((item) => createTickAction(date, item, true, originalId)),
+  ];
+}
+
 /** The actions that bring her logs up to date with `workouts`. `getDate` gives an instant's local date. */
 export function listImportActions(
   member: Member,
@@ -42,7 +57,7 @@ export function listImportActions(
   const days = Object.values(member.days);
   const removedIds = new Set(days.flatMap((day) => day.facts.removedLogIds));
   const storedById = new Map(
-    days.flatMap(({ date, facts }) => facts.watchRecords.map((record) => [record.id, { ...record, date }])),
+    days.flatMap((day) => day.facts.watchRecords.map((record) => [record.id, { ...record, day }])),
   );
   const records = workouts.filter(
     (workout) => getDurationMs(workout) >= MINUTE_MS && getDurationMs(workout) <= DAY_MS,
@@ -53,9 +68,8 @@ export function listImportActions(
     const date = getDate(startedAt);
     const stored = storedById.get(id);
     if (removedIds.has(id) || date < member.summary.joinedDate || date > today) return [];
-    // The longer record can sync after its copy was imported.
-    if (records.some((other) => isCopyOf(record, other)))
-      return stored ? [{ type: 'removeLog', date: stored.date, logId: id }] : [];
+    const original = records.find((other) => isCopyOf(record, other));
+    if (original) return stored ? listReplacementActions(stored.day, id, original.id) : [];
     if (stored?.startedAt === startedAt && stored.endedAt === endedAt) return [];
 
     const title = [...record.title].slice(0, MAX_TITLE_LENGTH).join('');
@@ -67,7 +81,7 @@ export function listImportActions(
         title,
         startedAt,
         endedAt,
-        previousDate: stored?.date,
+        previousDate: stored?.day.date,
       },
     ];
   });

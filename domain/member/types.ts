@@ -111,9 +111,10 @@ export interface DayDigest {
 export interface WorkoutOverride {
   id: string;
   stamp: Stamp;
-  workoutId: string;
-  /** Null while the workout stays on its program day. */
-  date: DateKey | null;
+  /** Null once the planner is free to choose again. */
+  workoutId: string | null;
+  /** The program day that it is on. Unlike a date, this shifts with a pause. */
+  dayIndex: number;
   plannedBy: Planner;
 }
 

@@ -2,7 +2,6 @@ import { EMPTY_FACTS, saveDay } from '../activity/saveDay';
 import type { Catalog } from '../catalog/catalog';
 import { findById } from '../collections';
 import type { DateKey } from '../dates';
-import { isEnrollmentItem, isPausedOn } from './enrollment';
 import { listReplannableDates, listUnscheduledDates } from './horizon';
 import { createHabitItem, sortItems } from './items';
 import { planMeals } from './mealPlan';
@@ -12,23 +11,14 @@ import { createWorkoutPlanner } from './workoutPlan';
 import { getHabitTitle, listActiveHabits } from '../habits/memberHabits';
 import type { Day, Member, ScheduleItem, Summary } from '../member/types';
 
-/** True for a coach's workout from an earlier enrollment, which outlasts the change of program. */
-function isCarriedCoachWorkout(
-  item: ScheduleItem,
-  date: DateKey,
-  summary: Summary,
-  catalog: Catalog,
-): boolean {
-  if (item.type !== 'workout' || item.plannedBy !== 'coach') return false;
-  if (summary.enrollment.assignedByCoach || isEnrollmentItem(summary.enrollment, item.id)) return false;
-  const workout = catalog.workouts.find(item.refId);
-  return workout !== undefined && isWorkoutSafe(workout, summary.profile) && !isPausedOn(summary, date);
+function isAllowedItem({ type, refId }: ScheduleItem, { profile }: Summary, catalog: Catalog): boolean {
+  const workout = type === 'workout' ? catalog.workouts.find(refId) : undefined;
+  const recipe = type === 'meal' ? catalog.recipes.find(refId) : undefined;
+  return (!workout || isWorkoutSafe(workout, profile)) && (!recipe || isRecipeSuitable(recipe, profile));
 }
 
 function isChosenMeal(item: ScheduleItem, summary: Summary, catalog: Catalog): boolean {
-  if (item.type !== 'meal' || item.plannedBy === 'program') return false;
-  const recipe = catalog.recipes.find(item.refId);
-  return recipe !== undefined && isRecipeSuitable(recipe, summary.profile);
+  return item.type === 'meal' && item.plannedBy !== 'program' && isAllowedItem(item, summary, catalog);
 }
 
 /** Returns a function that plans a date afresh, keeping the stored items that a replan must not touch. */
@@ -45,15 +35,9 @@ function createDayPlanner(member: Member, catalog: Catalog): (date: DateKey) => 
       meditationLogs: [],
       points: 0,
     };
-    const carriedWorkouts = day.items.filter(
-      (item) => !item.done && isCarriedCoachWorkout(item, date, summary, catalog),
-    );
-    const keptItems = [
-      ...day.items.filter((item) => item.done || isChosenMeal(item, summary, catalog)),
-      ...carriedWorkouts,
-    ];
+    const keptItems = day.items.filter((item) => item.done || isChosenMeal(item, summary, catalog));
     const plannedItems = [
-      ...(carriedWorkouts.length > 0 ? [] : planWorkouts(date)),
+      ...planWorkouts(date),
       ...planMeals(summary, date, catalog),
       ...planMeditations(summary, date, catalog),
       ...listActiveHabits(summary, date).map((habit) =>
@@ -94,4 +78,12 @@ export function replanWith(
 ): Member {
   const summary = { ...member.summary, ...changes, catalogVersion: catalog.version };
   return planDates({ ...member, summary }, listReplannableDates(summary, today), catalog);
+}
+
+/** Replans if today has an unfinished item that is unsafe or off her diet, such as one just unticked. */
+export function replanIfDisallowed(member: Member, today: DateKey, catalog: Catalog): Member {
+  const hasDisallowedItem = member.days[today]?.items.some(
+    (item) => !item.done && !isAllowedItem(item, member.summary, catalog),
+  );
+  return hasDisallowedItem ? replanWith(member, {}, today, catalog) : member;
 }

@@ -20,7 +20,6 @@ export function listProgramWorkouts(program: Program): ProgramWorkout[] {
 }
 
 export function createEnrollment(id: string, program: Program, context: ActionContext): Enrollment {
-  const isByCoach = context.actor === 'coach';
   return {
     id,
     stamp: context.stamp,
@@ -29,8 +28,8 @@ export function createEnrollment(id: string, program: Program, context: ActionCo
     plannedWorkoutCount: listProgramWorkouts(program).length,
     startDate: context.today,
     state: 'active',
-    assignedByCoach: isByCoach,
-    adjustedByCoach: isByCoach,
+    assignedByCoach: context.actor === 'coach',
+    adjustedByCoach: false,
     overrides: [],
     completedWorkouts: [],
     intensityChange: null,
@@ -89,10 +88,8 @@ export function getPercentComplete(enrollment: Enrollment): number {
   return Math.round((100 * countCompletedWorkouts(enrollment)) / enrollment.plannedWorkoutCount);
 }
 
-/** A program counts as finished when it ran to its end with at least half of its workouts done. */
+/** A program is finished when all its workouts are done, or when it ran to its end with at least half done. */
 export function isProgramFinished(enrollment: Enrollment): boolean {
-  return (
-    enrollment.state === 'completed' &&
-    2 * countCompletedWorkouts(enrollment) >= enrollment.plannedWorkoutCount
-  );
+  const requiredShare = enrollment.state === 'completed' ? 0.5 : 1;
+  return countCompletedWorkouts(enrollment) >= requiredShare * enrollment.plannedWorkoutCount;
 }

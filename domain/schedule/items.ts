@@ -1,6 +1,6 @@
 import type { Meditation, Recipe, Workout } from '../catalog/schema';
 import { MEAL_SLOTS, type MealSlot } from '../catalog/vocabulary';
-import { rankByScore } from '../collections';
+import { findById, rankByScore, upsertById } from '../collections';
 import type { ItemType, Planner, ScheduleItem } from '../member/types';
 
 const ITEM_TYPE_ORDER: ItemType[] = ['workout', 'meal', 'meditation', 'habit'];
@@ -55,4 +55,12 @@ export function sortItems(items: ScheduleItem[]): ScheduleItem[] {
   const getPosition = ({ type, slot }: ScheduleItem) =>
     ITEM_TYPE_ORDER.indexOf(type) * MEAL_SLOTS.length + (slot ? MEAL_SLOTS.indexOf(slot) : 0);
   return rankByScore(items, (item) => -getPosition(item));
+}
+
+/**
+ * Puts back an item that she completed, in case another device has since swapped or moved it, so that what she
+ * did counts whichever action arrives first.
+ */
+export function restoreItem(items: ScheduleItem[], item: ScheduleItem): ScheduleItem[] {
+  return findById(items, item.id)?.refId === item.refId ? items : sortItems(upsertById(items, item));
 }

@@ -4,6 +4,7 @@ import { createLocalMember, getDate } from '@/test/support/localMember';
 import { findLatestMissedWorkout, listSwapOptions } from './alternatives';
 import { getPercentComplete } from './enrollment';
 import { findNextProgram } from './programOverview';
+import { createTickAction } from '../actions/payloads';
 
 // Her program has workouts on days 0, 2 and 4 of its first week.
 const getWorkoutItem = (member, day) => member.listItems(day, 'workout')[0];
@@ -227,4 +228,74 @@ describe('a meal that she adds to her plan', () => {
   it('is refused if it is off her diet', () => {
     expect(createLocalMember({ diet: 'vegan' }).tryAction(payload)).toBe('unsuitableRecipe');
   });
+});
+
+describe('an unsafe workout from before she became pregnant', () => {
+  function createMemberWithUnsafeWorkout() {
+    const member = createLocalMember();
+    swapWorkout(member, 0, 'full-body-foundations');
+    return member;
+  }
+  const listTodaysWorkoutIds = (member) => member.listItems(0, 'workout').map((item) => item.refId);
+
+  it('leaves Today when she unticks it', () => {
+    const member = createMemberWithUnsafeWorkout();
+    const item = getWorkoutItem(member, 0);
+    member.tickItem(0, 'workout');
+    updateProfile(member, { pregnancyStatus: 'pregnant' });
+    member.applyAction(createTickAction(getDate(0), item, false));
+    expect(listTodaysWorkoutIds(member)).not.toContain('full-body-foundations');
+  });
+
+  it('does not return when she flies west into its date', () => {
+    const member = createMemberWithUnsafeWorkout();
+    updateProfile(member, { pregnancyStatus: 'pregnant' }, { day: 1, time: '00:30' });
+    member.applyAction({ type: 'openDay' }, { zone: 'Pacific/Honolulu', time: '23:00' });
+    expect(listTodaysWorkoutIds(member)).not.toContain('full-body-foundations');
+  });
+});
+
+describe('a moved workout', () => {
+  it('shifts with a pause that covers its new date', () => {
+    const member = createLocalMember();
+    moveWorkout(member, 0, 1);
+    member.applyAction({ type: 'setPaused', isPaused: true }, { day: 1 });
+    member.applyAction({ type: 'setPaused', isPaused: false }, { day: 3 });
+    expect(countWorkouts(member, [0, 1, 2, 3, 4])).toEqual([0, 0, 0, 1, 1]);
+  });
+
+  it('is shortened when she lowers her minutes', () => {
+    const member = createLocalMember({ minutesPerDay: 30 });
+    moveWorkout(member, 0, 1);
+    updateProfile(member, { minutesPerDay: 10 });
+    expect(getWorkout(member, 1).minutes).toBeLessThanOrEqual(10);
+  });
+});
+
+it('counts a workout finished offline even if her coach’s later swap arrives first', () => {
+  const member = createLocalMember();
+  const { id: itemId, refId: workoutId } = getWorkoutItem(member, 0);
+  swapWorkout(member, 0, 'five-minute-wake-up', { actor: 'coach', time: '12:00' });
+  member.applyAction(
+    { type: 'finishWorkout', logId: 'log', workoutId, itemId, minutes: 10 },
+    { time: '08:00' },
+  );
+  expect(getWorkoutItem(member, 0)).toMatchObject({ refId: workoutId, done: true });
+});
+
+it('counts a coach’s swap that outlasted a change of program towards the new one', () => {
+  const member = createLocalMember();
+  swapWorkout(member, 0, 'five-minute-wake-up', { actor: 'coach' });
+  updateProfile(member, { level: 'advanced' });
+  member.tickItem(0, 'workout');
+  expect(member.summary.enrollment.completedWorkouts).toHaveLength(1);
+});
+
+it('records a finished program when her coach assigns the next before she opens the app', () => {
+  const member = createLocalMember();
+  const { weeks, programId } = member.summary.enrollment;
+  const days = Array.from({ length: (weeks - 1) * 7 }, (_, day) => day);
+  days.filter((day) => getWorkoutItem(member, day)).forEach((day) => member.tickItem(day, 'workout'));
+  member.applyAction({ type: 'startProgram', programId }, { actor: 'coach', day: weeks * 7 });
+  expect(member.summary.finishedProgramIds).toEqual([programId]);
 });

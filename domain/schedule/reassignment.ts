@@ -9,8 +9,8 @@ function hasChanged(before: Profile, after: Profile, field: keyof Profile): bool
   return [before[field]].flat().sort().join() !== [after[field]].flat().sort().join();
 }
 
-export function hasPlanChanged(before: Profile, after: Profile): boolean {
-  return PLAN_FIELDS.some((field) => hasChanged(before, after, field));
+export function listChangedPlanFields(before: Profile, after: Profile) {
+  return PLAN_FIELDS.filter((field) => hasChanged(before, after, field));
 }
 
 /** The program to move her to after a profile change, or undefined while her current one still fits. */

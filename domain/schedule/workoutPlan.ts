@@ -4,7 +4,7 @@ import type { DateKey } from '../dates';
 import { getProgramDayDate, getWorkoutItemId, listProgramWorkouts, type ProgramWorkout } from './enrollment';
 import { getLatestOpenedDate } from './horizon';
 import { createWorkoutItem } from './items';
-import { isWithinLevel, isWorkoutSafe, isWorkoutSuitable } from './suitability';
+import { isWorkoutSafe, isWorkoutSuitable } from './suitability';
 import { rankWorkouts, shiftIntensity } from './workoutChoice';
 import type { Member, ScheduleItem, Summary, WorkoutOverride } from '../member/types';
 
@@ -24,8 +24,7 @@ export function listWorkoutSlots(summary: Summary, catalog: Catalog): WorkoutSlo
     const override = findById(enrollment.overrides, itemId);
     const date =
       findById(enrollment.completedWorkouts, itemId)?.date ??
-      override?.date ??
-      getProgramDayDate(summary, programWorkout.dayIndex);
+      getProgramDayDate(summary, (override ?? programWorkout).dayIndex);
     return { ...programWorkout, itemId, date, override };
   });
 }
@@ -44,10 +43,10 @@ function findFixedItem(
     const isSuitable = storedWorkout && isWorkoutSuitable(storedWorkout, summary.profile);
     if (storedItem?.done || (isPast && isSuitable)) return storedItem;
   }
-  const workout = slot.override && catalog.workouts.find(slot.override.workoutId);
-  if (!slot.override || !workout || !isWorkoutSafe(workout, summary.profile)) return undefined;
-  const isStillValid = slot.override.plannedBy === 'coach' || isWithinLevel(workout, summary.profile);
-  return isStillValid ? createWorkoutItem(slot.itemId, workout, slot.override.plannedBy) : undefined;
+  if (!slot.override?.workoutId) return undefined;
+  const workout = catalog.workouts.find(slot.override.workoutId);
+  const isUsable = workout && !workout.isRetired && isWorkoutSafe(workout, summary.profile);
+  return isUsable ? createWorkoutItem(slot.itemId, workout, slot.override.plannedBy) : undefined;
 }
 
 /** Resolves the slots of one program week together, so that no workout repeats within it. */

@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@/domain/dates';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 
 import type { CallContext } from './callable';
 import { hideFromCommunity, purgeFromCommunity } from './community/removal';
@@ -52,5 +53,9 @@ export async function purgeDeletedAccounts(now: number): Promise<void> {
     .collection('users')
     .where('deletedAt', '<=', now - PURGE_DELAY_MS)
     .get();
-  for (const account of accounts.docs) await purgeAccount(account.id);
+  for (const { id } of accounts.docs) {
+    await purgeAccount(id).catch((error: unknown) =>
+      logger.error(`purgeAccount failed for user ${id}`, error),
+    );
+  }
 }

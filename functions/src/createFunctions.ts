@@ -12,6 +12,7 @@ import { createCallable } from './callable';
 import type { Clock } from './clock';
 import { changeConnection } from './community/changeConnection';
 import { flagUnansweredThreads, sendMessage } from './community/messages';
+import { clearPastTrainingDates } from './community/publicCopies';
 import { adjustPlan } from './staff/adjustPlan';
 import { assignWaitingMembers } from './staff/assignment';
 import { syncActions, syncRequestSchema } from './syncActions';
@@ -33,6 +34,7 @@ export function createFunctions(clock: Clock) {
     flagUnansweredThreads: createSweep('every 10 minutes', flagUnansweredThreads),
     // Catches a member whose assignment failed, or raced with the first grant of a role.
     assignWaitingMembers: createSweep('every 60 minutes', assignWaitingMembers),
+    clearPastTrainingDates: createSweep('every 10 minutes', clearPastTrainingDates),
     purgeDeletedAccounts: createSweep('every 6 hours', purgeDeletedAccounts),
   };
 }

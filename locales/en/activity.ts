@@ -7,6 +7,7 @@ export const activity = {
   suggestions: 'Suggestions',
   minutes: 'Minutes',
   day: 'When?',
+  startTime: 'Started at',
   saved: 'Logged {{title}}, {{minutes}} min',
   effort: 'Effort {{effort}}',
   fromWatch: 'From your watch',

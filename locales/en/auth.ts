@@ -1,6 +1,6 @@
 export const auth = {
   tagline: 'A little, every day',
-  promises: {
+  highlights: {
     plan: 'One simple plan for today: a workout, meals and a moment of calm',
     time: 'From 10 minutes, at home, at the gym or away',
     life: 'A busy week bends the plan. It never breaks it',

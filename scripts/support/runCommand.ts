@@ -41,6 +41,10 @@ const EXPO_ENVIRONMENT = {
 };
 
 /** Runs the Expo CLI without its network requests. */
-export function runExpo(args: string[], signal?: AbortSignal): Promise<void> {
-  return runCommand('expo', args, { env: EXPO_ENVIRONMENT, signal });
+export function runExpo(
+  args: string[],
+  signal?: AbortSignal,
+  env: CommandOptions['env'] = {},
+): Promise<void> {
+  return runCommand('expo', args, { env: { ...EXPO_ENVIRONMENT, ...env }, signal });
 }

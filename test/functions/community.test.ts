@@ -1,6 +1,7 @@
 import { getPairId } from '@/domain/community/connections';
 import { backend } from '@/test/support/backend';
 import { changeConnection, connectMembers, readDocument, sendMessage } from '@/test/support/community';
+import { runSweep } from '@/test/support/functions';
 import { createMember, NOW, toInstant } from '@/test/support/members';
 
 const createPair = () => Promise.all([createMember(), createMember()]);
@@ -53,6 +54,22 @@ describe('her public rows', () => {
 
     await member.sendAction({ type: 'updateProfile', changes: { leaderboardVisible: true } }, NOW);
     expect(await readRows(member)).toMatchObject([{ allTimePoints: 5 }, { weekPoints: { '2027-01-04': 5 } }]);
+  });
+
+  it('lose her training date once the day has passed', async () => {
+    const member = await createMember({ joinedAt: '2026-11-02T06:00', now: '2026-11-02T12:00' });
+    await member.sendAction({
+      type: 'finishWorkout',
+      logId: 'log',
+      workoutId: 'five-minute-wake-up',
+      minutes: 5,
+    });
+    const dates = [];
+    for (const localTime of ['2026-11-02T23:00', '2026-11-03T09:00']) {
+      await runSweep('clearPastTrainingDates', toInstant(localTime));
+      dates.push((await readRows(member))[1].lastTrainedDate);
+    }
+    expect(dates).toEqual(['2026-11-02', null]);
   });
 
   it('follow her to another program', async () => {

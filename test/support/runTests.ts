@@ -3,13 +3,13 @@
 import { createInterruptSignal } from '@/dev/stack/interruptSignal';
 import { isPortInUse } from '@/dev/stack/portChecks';
 import { startStack } from '@/dev/stack/startStack';
-import { exportWeb } from '@/dev/web/exportWeb';
+import { exportReleaseWeb, exportWeb } from '@/dev/web/exportWeb';
 import { startWebServer } from '@/dev/web/startWebServer';
 import { runCommand } from '@/scripts/support/runCommand';
 import { runScript, ScriptError } from '@/scripts/support/runScript';
 
 import { findChromium } from './chromium';
-import { TEST_PORTS, USES_DEV_STACK } from './testStack';
+import { RELEASE_WEB_PORT, TEST_PORTS, USES_DEV_STACK } from './testStack';
 
 const signal = createInterruptSignal();
 
@@ -19,13 +19,15 @@ function runJest(args: string[]): Promise<void> {
 
 async function runPlaywright(args: string[]): Promise<void> {
   const env = { CHROMIUM_PATH: findChromium() };
-  const webServer = USES_DEV_STACK
-    ? null
-    : await startWebServer(await exportWeb(TEST_PORTS.web, signal), TEST_PORTS.web);
+  const webServers = [];
   try {
+    if (!USES_DEV_STACK) {
+      webServers.push(await startWebServer(await exportWeb(TEST_PORTS.web, signal), TEST_PORTS.web));
+      webServers.push(await startWebServer(await exportReleaseWeb(TEST_PORTS.web, signal), RELEASE_WEB_PORT));
+    }
     await runCommand('playwright', ['test', ...args], { env, signal });
   } finally {
-    await webServer?.stop();
+    await Promise.all(webServers.map((server) => server.stop()));
   }
 }
 

@@ -9,3 +9,6 @@ export const USES_DEV_STACK = process.env.TEST_STACK === 'dev';
 const defaultPort = USES_DEV_STACK ? DEFAULT_WEB_PORT : DEFAULT_TEST_PORT;
 
 export const TEST_PORTS = getPorts(parseWebPort('TEST_PORT', process.env.TEST_PORT ?? String(defaultPort)));
+
+/** The last of the 20 ports that a stack reserves. */
+export const RELEASE_WEB_PORT = TEST_PORTS.web + 19;

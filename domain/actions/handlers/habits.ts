@@ -1,6 +1,6 @@
-import { findById, listUnique, sumBy, upsertById } from '../../collections';
+import { findById, listUnique, upsertById } from '../../collections';
 import { listActiveHabits } from '../../habits/memberHabits';
-import { MAX_ACTIVE_HABITS, MAX_STORED_HABITS, MAX_TOGGLE_EVENTS } from '../../limits';
+import { MAX_ACTIVE_HABITS, MAX_STORED_HABITS } from '../../limits';
 import { addToggleEvent } from '../../member/toggles';
 import type { Member, MemberHabit } from '../../member/types';
 import { replanWith } from '../../schedule/dayPlan';
@@ -30,7 +30,7 @@ export const adoptHabit: ActionHandler<'adoptHabit'> = (member, { habitId, custo
     listActiveHabits(summary, summary.scheduledThrough).length <= MAX_ACTIVE_HABITS,
     'tooManyHabits',
   );
-  refuseUnless(sumBy(summary.habits, (habit) => habit.events.length) <= MAX_TOGGLE_EVENTS, 'limitReached');
+
   refuseUnless(summary.habits.length <= MAX_STORED_HABITS, 'limitReached');
   return updated;
 };

@@ -2,24 +2,38 @@ import { saveDay, updateFacts } from '../../activity/saveDay';
 import { createActivityLog, createWorkoutLog, saveDayWithLogs } from '../../activity/workoutLogs';
 import { findById, listUnique, upsertById } from '../../collections';
 import { addDays, MINUTE_MS, type DateKey } from '../../dates';
-import type { Correction, Day, Member, WorkoutLog } from '../../member/types';
+import { getDigest, isActiveDay } from '../../member/history';
+import type { Correction, Day, Member, ScheduleItem, WorkoutLog } from '../../member/types';
 import { getDay } from '../../schedule/dayPlan';
 import { MAX_DATE_REWIND_DAYS } from '../../schedule/horizon';
+import { createWorkoutItem, restoreItem } from '../../schedule/items';
 import type { ActionContext, ActionHandler } from '../context';
 import { assertElapsedDate, assertLoggableDate, assertStartMatchesDate } from '../dateRules';
 import { refuseUnless } from '../refusal';
 import { isNewerStamp } from '../stamp';
 
-function addWorkoutLog(member: Member, date: DateKey, log: WorkoutLog, context: ActionContext): Member {
+function addWorkoutLog(
+  member: Member,
+  date: DateKey,
+  log: WorkoutLog,
+  context: ActionContext,
+  item?: ScheduleItem,
+): Member {
   assertLoggableDate(member.summary, date, context.today);
   const day = getDay(member, date, context.catalog);
   if (findById(day.facts.workoutLogs, log.id)) return member;
-  return saveDayWithLogs(member, updateFacts(day, { workoutLogs: [...day.facts.workoutLogs, log] }));
+  const items = item ? restoreItem(day.items, item) : day.items;
+  return saveDayWithLogs(
+    member,
+    updateFacts({ ...day, items }, { workoutLogs: [...day.facts.workoutLogs, log] }),
+  );
 }
 
 /** The day of a log that is being changed. After a flight west, its date can lie ahead of today. */
 function getLogDay(member: Member, date: DateKey, context: ActionContext): Day {
   assertElapsedDate(member.summary, date, addDays(context.today, MAX_DATE_REWIND_DAYS));
+  // A phone that no longer holds an old day leaves the change to the server, which always loads it.
+  refuseUnless(member.days[date] || !isActiveDay(getDigest(member.summary, date)), 'itemNotFound');
   return getDay(member, date, context.catalog);
 }
 
@@ -36,7 +50,8 @@ export const finishWorkout: ActionHandler<'finishWorkout'> = (member, action, co
     { id: action.logId, origin: 'player', startedAt: action.at, minutes },
     workout,
   );
-  return addWorkoutLog(member, context.today, log, context);
+  const item = action.itemId ? createWorkoutItem(action.itemId, workout, 'member') : undefined;
+  return addWorkoutLog(member, context.today, log, context, item);
 };
 
 export const logActivity: ActionHandler<'logActivity'> = (member, action, context) => {

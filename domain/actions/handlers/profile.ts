@@ -1,12 +1,13 @@
 import { listUnique } from '../../collections';
-import { addDays } from '../../dates';
+import { addDays, getLocalDate, type DateKey } from '../../dates';
 import type { Profile } from '../../member/profile';
 import type { Summary } from '../../member/types';
 import { replanWith } from '../../schedule/dayPlan';
 import type { ActionHandler } from '../context';
-import { isNewerStamp, type Stamp } from '../stamp';
+import { getStampInstant, isNewerStamp, type Stamp } from '../stamp';
 import { getProgramSwitchChanges } from './program';
-import { findReplacementProgram, hasPlanChanged } from '../../schedule/reassignment';
+import { releaseUnsuitableOverrides } from '../../schedule/overrides';
+import { findReplacementProgram, listChangedPlanFields } from '../../schedule/reassignment';
 
 /** A forward jump of the UTC offset by more than this means that she crossed the date line westwards. */
 const DATE_LINE_OFFSET_JUMP_MINUTES = 12 * 60;
@@ -31,12 +32,30 @@ export const updateProfile: ActionHandler<'updateProfile'> = (member, action, co
     ? { hasHadPostnatalCheck: false, hasSeenSafetyAdvice: false, isVisibleToPregnancyPeers: false }
     : {};
   const summary = mergeProfile(member.summary, { ...resets, ...action.changes }, context.stamp);
-  if (!hasPlanChanged(before, summary.profile)) return { ...member, summary };
+  const changedFields = listChangedPlanFields(before, summary.profile);
+  if (changedFields.length === 0) return { ...member, summary };
 
   const program = findReplacementProgram(before, summary, context.catalog);
-  const changes = program ? getProgramSwitchChanges(summary, action.id, program, context) : {};
+  const affectsWorkouts = changedFields.some((field) => field !== 'diet');
+  const enrollment = affectsWorkouts
+    ? releaseUnsuitableOverrides(summary, context.catalog)
+    : summary.enrollment;
+  const changes = program ? getProgramSwitchChanges(summary, action.id, program, context) : { enrollment };
   return replanWith({ ...member, summary }, changes, context.today, context.catalog);
 };
+
+/** True if she has crossed the date line westwards, and last opened the app before yesterday. */
+function hasSkippedYesterday(
+  { profile, profileStamps }: Summary,
+  newOffsetMinutes: number,
+  today: DateKey,
+): boolean {
+  const { utcOffsetMinutes } = profile;
+  if (!profileStamps.utcOffsetMinutes || newOffsetMinutes - utcOffsetMinutes <= DATE_LINE_OFFSET_JUMP_MINUTES)
+    return false;
+  const lastOpenedAt = getStampInstant(profileStamps.utcOffsetMinutes);
+  return getLocalDate({ at: lastOpenedAt, utcOffsetMinutes }) < addDays(today, -1);
+}
 
 export const openDay: ActionHandler<'openDay'> = (
   member,
@@ -44,11 +63,9 @@ export const openDay: ActionHandler<'openDay'> = (
   { catalog, stamp, today },
 ) => {
   const merged = mergeProfile(member.summary, { timezone: zone, utcOffsetMinutes }, stamp);
-  const offsetJump = merged.profile.utcOffsetMinutes - member.summary.profile.utcOffsetMinutes;
-  const skippedDates =
-    offsetJump > DATE_LINE_OFFSET_JUMP_MINUTES
-      ? listUnique([...merged.skippedDates, addDays(today, -1)])
-      : merged.skippedDates;
+  const skippedDates = hasSkippedYesterday(member.summary, merged.profile.utcOffsetMinutes, today)
+    ? listUnique([...merged.skippedDates, addDays(today, -1)])
+    : merged.skippedDates;
   const updated = { ...member, summary: { ...merged, skippedDates } };
   return merged.catalogVersion === catalog.version ? updated : replanWith(updated, {}, today, catalog);
 };

@@ -1,10 +1,16 @@
 import type { Program } from '../../catalog/schema';
-import { MAX_TOGGLE_EVENTS } from '../../limits';
+import { addDays } from '../../dates';
 import { addToggleEvent } from '../../member/toggles';
 import type { Summary } from '../../member/types';
 import { replanWith } from '../../schedule/dayPlan';
 import { createIntensityChange } from '../../schedule/effortOffer';
-import { createEnrollment, isPausedOn, isProgramFinished } from '../../schedule/enrollment';
+import {
+  createEnrollment,
+  getEnrollmentState,
+  isPausedOn,
+  isProgramFinished,
+} from '../../schedule/enrollment';
+import { carryCoachOverrides } from '../../schedule/overrides';
 import { isProgramSafe } from '../../schedule/suitability';
 import type { ActionContext, ActionHandler } from '../context';
 import { refuseUnless } from '../refusal';
@@ -17,30 +23,23 @@ export function getProgramSwitchChanges(
   program: Program,
   context: ActionContext,
 ): Partial<Summary> {
-  const { enrollment, finishedProgramIds } = summary;
+  const { today, actor } = context;
+  const enrollment = createEnrollment(enrollmentId, program, context);
+  const overrides = actor === 'member' ? carryCoachOverrides(summary, enrollment, program, today) : [];
+  // Switching on the program's last day counts as reaching its end.
+  const ended = { ...summary.enrollment, state: getEnrollmentState(summary, addDays(today, 1)) };
   return {
-    enrollment: createEnrollment(enrollmentId, program, context),
-    finishedProgramIds: isProgramFinished(enrollment)
-      ? [...finishedProgramIds, enrollment.programId]
-      : finishedProgramIds,
+    enrollment: { ...enrollment, overrides, adjustedByCoach: overrides.length > 0 },
+    finishedProgramIds: [
+      ...summary.finishedProgramIds,
+      ...(isProgramFinished(ended) ? [ended.programId] : []),
+    ],
   };
 }
 
-export const setPaused: ActionHandler<'setPaused'> = (member, action, { catalog, stamp, today }) => {
-  const { enrollment, pauseEvents } = member.summary;
-  if (pauseEvents.some((event) => event.stamp === stamp)) return member;
-  refuseUnless(!action.isPaused || pauseEvents.length < MAX_TOGGLE_EVENTS, 'limitReached');
-  // A workout that was moved into the pause returns to its program day, which shifts with the pause.
-  const overrides = enrollment.overrides.map((override) =>
-    action.isPaused && override.stamp < stamp && override.date !== null && override.date >= today
-      ? { ...override, date: null }
-      : override,
-  );
-  const changes = {
-    pauseEvents: addToggleEvent(pauseEvents, { stamp, date: today, isOn: action.isPaused }),
-    enrollment: { ...enrollment, overrides },
-  };
-  return replanWith(member, changes, today, catalog);
+export const setPaused: ActionHandler<'setPaused'> = (member, { isPaused }, { catalog, stamp, today }) => {
+  const pauseEvents = addToggleEvent(member.summary.pauseEvents, { stamp, date: today, isOn: isPaused });
+  return replanWith(member, { pauseEvents }, today, catalog);
 };
 
 export const startProgram: ActionHandler<'startProgram'> = (member, action, context) => {

@@ -5,7 +5,7 @@ import type { Member } from '../../member/types';
 import { getYear } from '../../progress/entries';
 import type { ProgressEntry } from '../../progress/schema';
 import type { ActionContext, ActionHandler } from '../context';
-import { assertLivedDate } from '../dateRules';
+import { assertOpenedDate } from '../dateRules';
 import { refuseUnless } from '../refusal';
 import { isNewerStamp } from '../stamp';
 
@@ -15,7 +15,7 @@ function saveVersion(
   entry: ProgressEntry | null,
   { stamp, today }: ActionContext,
 ): Member {
-  assertLivedDate(member.summary, date, today);
+  assertOpenedDate(member.summary, date, today);
   const year = getYear(date);
   const storedVersions = member.progress[year]?.versions ?? [];
   if (!isNewerStamp(stamp, findById(storedVersions, id)?.stamp)) return member;
@@ -25,8 +25,17 @@ function saveVersion(
   return { ...member, progress: { ...member.progress, [year]: { year, versions } } };
 }
 
-export const saveProgressEntry: ActionHandler<'saveProgressEntry'> = (member, { entry }, context) =>
-  saveVersion(member, entry, entry, context);
+export const saveProgressEntry: ActionHandler<'saveProgressEntry'> = (
+  member,
+  { entry, previousDate },
+  context,
+) => {
+  const hasChangedYear = previousDate !== undefined && getYear(previousDate) !== getYear(entry.date);
+  const base = hasChangedYear
+    ? saveVersion(member, { id: entry.id, date: previousDate }, null, context)
+    : member;
+  return saveVersion(base, entry, entry, context);
+};
 
 export const removeProgressEntry: ActionHandler<'removeProgressEntry'> = (
   member,

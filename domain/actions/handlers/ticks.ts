@@ -12,7 +12,7 @@ import {
   createMeditationItem,
   createWorkoutItem,
   isExtraMeal,
-  sortItems,
+  restoreItem,
 } from '../../schedule/items';
 import type { ActionContext, ActionHandler } from '../context';
 import { assertLoggableDate } from '../dateRules';
@@ -25,13 +25,9 @@ interface TickAction {
   done: boolean;
 }
 
-/**
- * A tick names the item as she saw it. If another device has since swapped or moved that item, the tick puts
- * it back, so that what she did counts whichever action arrives first.
- */
 function updateTickedItems(items: ScheduleItem[], item: ScheduleItem, done: boolean): ScheduleItem[] {
-  if (!done) return isExtraMeal(item) ? removeById(items, item.id) : items;
-  return findById(items, item.id)?.refId === item.refId ? items : sortItems(upsertById(items, item));
+  if (done) return restoreItem(items, item);
+  return isExtraMeal(item) ? removeById(items, item.id) : items;
 }
 
 function applyTick(
@@ -91,7 +87,8 @@ export const tickWorkout: ActionHandler<'tickWorkout'> = (member, action, contex
   const workout = context.catalog.workouts.find(action.workoutId);
   refuseUnless(workout, 'unknownContent');
   // She ticks after training, so a tick on the same date marks the workout's end.
-  const startedAt = action.date === context.today ? action.at - workout.minutes * MINUTE_MS : null;
+  const canMerge = action.date === context.today && action.watchRecordId !== null;
+  const startedAt = canMerge ? action.at - workout.minutes * MINUTE_MS : null;
   const logs = action.watchRecordId
     ? { watchRecordId: action.watchRecordId }
     : {

@@ -3,7 +3,7 @@ import { findById, removeById, upsertById } from '../../collections';
 import type { DateKey } from '../../dates';
 import type { Member, ScheduleItem } from '../../member/types';
 import { getDay } from '../../schedule/dayPlan';
-import { isEnrollmentItem, isPausedOn } from '../../schedule/enrollment';
+import { getProgramDayIndex, isEnrollmentItem, isPausedOn } from '../../schedule/enrollment';
 import { createWorkoutItem, sortItems } from '../../schedule/items';
 import { isWorkoutSafe } from '../../schedule/suitability';
 import type { ActionContext, ActionHandler } from '../context';
@@ -11,8 +11,13 @@ import { isLoggableDate, isPlannableDate } from '../dateRules';
 import { refuseUnless } from '../refusal';
 import { isNewerStamp } from '../stamp';
 
-function isSuperseded(member: Member, itemId: string, context: ActionContext): boolean {
-  return !isNewerStamp(context.stamp, findById(member.summary.enrollment.overrides, itemId)?.stamp);
+/** True if a later change to this workout, or a later change of program, has been applied. */
+function isSuperseded(
+  { summary: { enrollment } }: Member,
+  itemId: string,
+  { stamp }: ActionContext,
+): boolean {
+  return !isNewerStamp(stamp, (findById(enrollment.overrides, itemId) ?? enrollment).stamp);
 }
 
 function getUnfinishedWorkout(items: ScheduleItem[], itemId: string): ScheduleItem {
@@ -29,7 +34,7 @@ function createChosenItem(
   context: ActionContext,
 ): ScheduleItem {
   const workout = context.catalog.workouts.find(workoutId);
-  refuseUnless(workout, 'unknownContent');
+  refuseUnless(workout && !workout.isRetired, 'unknownContent');
   refuseUnless(isWorkoutSafe(workout, member.summary.profile), 'unsafeWorkout');
   return createWorkoutItem(itemId, workout, context.actor);
 }
@@ -38,7 +43,7 @@ function createChosenItem(
 function scheduleItem(
   member: Member,
   item: ScheduleItem,
-  { date, isMoved }: { date: DateKey; isMoved: boolean },
+  date: DateKey,
   { catalog, stamp }: ActionContext,
 ): Member {
   const day = getDay(member, date, catalog);
@@ -47,7 +52,7 @@ function scheduleItem(
     id: item.id,
     stamp,
     workoutId: item.refId,
-    date: isMoved ? date : null,
+    dayIndex: getProgramDayIndex(member.summary, date),
     plannedBy: item.plannedBy,
   };
   const summary = {
@@ -64,8 +69,8 @@ export const swapWorkout: ActionHandler<'swapWorkout'> = (member, { date, itemId
   if (isSuperseded(member, itemId, context)) return member;
   refuseUnless(isPlannableDate(member.summary, date, context.today), 'dateNotPlannable');
   const { id } = getUnfinishedWorkout(getDay(member, date, context.catalog).items, itemId);
-  const isMoved = Boolean(findById(member.summary.enrollment.overrides, id)?.date);
-  return scheduleItem(member, createChosenItem(member, id, workoutId, context), { date, isMoved }, context);
+
+  return scheduleItem(member, createChosenItem(member, id, workoutId, context), date, context);
 };
 
 export const moveWorkout: ActionHandler<'moveWorkout'> = (member, { date, itemId, toDate }, context) => {
@@ -84,5 +89,5 @@ export const moveWorkout: ActionHandler<'moveWorkout'> = (member, { date, itemId
   const item = createChosenItem(member, itemId, storedItem.refId, context);
   const plannedBy = storedItem.plannedBy === 'coach' ? 'coach' : item.plannedBy;
   const withoutItem = saveDay(member, { ...fromDay, items: removeById(fromDay.items, itemId) });
-  return scheduleItem(withoutItem, { ...item, plannedBy }, { date: toDate, isMoved: true }, context);
+  return scheduleItem(withoutItem, { ...item, plannedBy }, toDate, context);
 };

@@ -1,8 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { getPublicRows, type Person } from '@/domain/community/publicRows';
+import { getLocalDate } from '@/domain/dates';
 import type { Summary } from '@/domain/member/types';
 import { FieldPath, getFirestore, type Transaction } from 'firebase-admin/firestore';
+
+const MAX_ROWS_PER_SWEEP = 5_000;
 
 export function queryShared(collection: 'connections' | 'threads', userId: string) {
   return getFirestore().collection(collection).where('memberIds', 'array-contains', userId);
@@ -38,4 +41,20 @@ export async function writePersonCopies(
   for (const document of snapshots.flatMap((snapshot) => snapshot.docs)) {
     transaction.update(document.ref, new FieldPath('people', userId), person);
   }
+}
+
+/** Clears each training date that has passed in every time zone, since peers may know only about today. */
+export async function clearPastTrainingDates(now: number): Promise<void> {
+  const earliestToday = getLocalDate({ at: now, utcOffsetMinutes: -12 * 60 });
+  const rows = await getFirestore()
+    .collectionGroup('peers')
+    .where('lastTrainedDate', '<', earliestToday)
+    .limit(MAX_ROWS_PER_SWEEP)
+    .get();
+  // The precondition skips a row that she has rewritten since the query. The next run retries other failures.
+  await Promise.allSettled(
+    rows.docs.map(({ ref, updateTime }) =>
+      ref.update({ lastTrainedDate: null }, { lastUpdateTime: updateTime }),
+    ),
+  );
 }

@@ -1,0 +1,68 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { backend } from '@/test/support/backend';
+
+import { getButton, getText, signIn, submitSignIn } from './support/app';
+import { expect, test } from './support/fixtures';
+import { createTourMember, listCoachStops, listMemberStops, visitStop } from './support/tour';
+
+const APPEARANCES = [
+  { colorScheme: 'light', width: 390, historyDayCount: 30 },
+  { colorScheme: 'dark', width: 320, historyDayCount: 0 },
+];
+
+async function checkScreen(page, name) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const findings = violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+  expect.soft(findings, name).toEqual([]);
+}
+
+async function checkStops(page, stops) {
+  for (const stop of stops) {
+    await visitStop(page, stop);
+    await checkScreen(page, JSON.stringify(stop));
+  }
+}
+
+for (const { colorScheme, width, historyDayCount } of APPEARANCES) {
+  test.describe(`${colorScheme}, ${width} px wide, with ${historyDayCount} days of history`, () => {
+    test.use({ colorScheme, viewport: { width, height: 844 } });
+    test.slow();
+
+    for (const half of [0, 1]) {
+      test(`a member’s screens, part ${half + 1}, have no console error or serious axe finding`, async ({
+        page,
+      }) => {
+        const { member, coach } = await createTourMember(historyDayCount);
+        await signIn(page, member);
+        await checkStops(
+          page,
+          listMemberStops(member, coach).filter((_, index) => index % 2 === half),
+        );
+      });
+    }
+
+    test('a coach’s screens have no console error or serious axe finding', async ({ page }) => {
+      const { member, coach } = await createTourMember(historyDayCount);
+      await signIn(page, coach);
+      await checkStops(page, listCoachStops(member));
+    });
+
+    test('the screens before Today have no console error or serious axe finding', async ({ page }) => {
+      await checkStops(
+        page,
+        ['/welcome', '/sign-up', '/reset-password', '/sign-in'].map((path) => ({ path })),
+      );
+      await submitSignIn(page, await backend.createAccount());
+      await page.getByRole('checkbox', { name: /Endurance/ }).click();
+      for (const step of [1, 2, 3, 4]) {
+        await expect(getText(page, `Step ${step} of 4`)).toBeVisible();
+        await checkScreen(page, `onboarding step ${step}`);
+        await getButton(page, step < 4 ? 'Continue' : 'Finish later').click();
+      }
+      await checkStops(page, [{ path: '/start' }]);
+    });
+  });
+}

@@ -1,0 +1,45 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
+import { resolveFromRoot } from '@/scripts/support/paths';
+
+// The emulator enforces no index, so these tests read each query's clauses from its statement in the source.
+
+const { indexes, fieldOverrides } = JSON.parse(
+  readFileSync(resolveFromRoot('firestore.indexes.json'), 'utf8'),
+);
+
+const statements = ['lib/firestore', 'functions/src', 'scripts'].flatMap((directory) =>
+  readdirSync(resolveFromRoot(directory), { recursive: true })
+    .filter((fileName) => fileName.endsWith('.ts'))
+    .flatMap((fileName) => readFileSync(resolveFromRoot(directory, fileName), 'utf8').split(';')),
+);
+
+/** The index fields that a statement's query needs, or null if single-field indexes serve it. */
+function getCompositeFields(statement) {
+  const clauses = [...statement.matchAll(/(where|orderBy)\('([\w.]+)'(?:, '([^']+)')?/g)];
+  const fieldsByPath = new Map(
+    clauses.map(([, , fieldPath, operator]) => [
+      fieldPath,
+      operator === 'array-contains'
+        ? { fieldPath, arrayConfig: 'CONTAINS' }
+        : { fieldPath, order: operator === 'desc' ? 'DESCENDING' : 'ASCENDING' },
+    ]),
+  );
+  const isOrdered = clauses.some(([, clause, , operator]) => clause === 'orderBy' || /[<>!]/.test(operator));
+  return isOrdered && fieldsByPath.size > 1 ? [...fieldsByPath.values()] : null;
+}
+
+it('declares exactly the composite indexes that the queries need', () => {
+  const requiredFields = statements.map(getCompositeFields).filter(Boolean);
+  expect(new Set(indexes.map((index) => index.fields))).toEqual(new Set(requiredFields));
+});
+
+it('declares an index for each collection group query', () => {
+  const required = statements.flatMap(
+    (statement) => /collectionGroup\('(\w+)'\)\s*\.where\('(\w+)'/.exec(statement)?.slice(1).join('.') ?? [],
+  );
+  const declared = fieldOverrides
+    .filter((override) => override.indexes.some(({ queryScope }) => queryScope === 'COLLECTION_GROUP'))
+    .map(({ collectionGroup, fieldPath }) => `${collectionGroup}.${fieldPath}`);
+  expect(required.sort()).toEqual(declared.sort());
+});
