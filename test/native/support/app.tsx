@@ -17,7 +17,8 @@ import { services } from './services';
 import { storeSession } from './storedData';
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date(`${getDate(0)}T12:00`) });
+  // In every time zone, 21:00 local time is later than her onboarding at midnight in New York.
+  jest.useFakeTimers({ now: new Date(`${getDate(0)}T21:00`) });
   registerStyles();
   closeMember();
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
@@ -41,7 +42,7 @@ export async function launchBeforeOnboarding() {
   await launchApp();
 }
 
-/** Opens Today at noon on the day that `member` joined. */
+/** Opens Today on the day that `member` joined. */
 export async function launchAsMember(member = createLocalMember()) {
   member.applyAction({ type: 'updateProfile', changes: { hasSeenSafetyAdvice: true } }, { time: '00:00' });
   await storeSession(member.state);
