@@ -16,6 +16,7 @@ export function useMeditationPlayback(meditation: Meditation) {
   const { isLoaded, playing, currentTime } = useAudioPlayerStatus(player);
   const [isFinished, setIsFinished] = useState(false);
   const startRef = useRef<Moment | null>(null);
+  const isOnLockScreenRef = useRef(false);
 
   useEventListener(player, 'playbackStatusUpdate', async ({ didJustFinish }) => {
     const start = startRef.current;
@@ -38,7 +39,10 @@ export function useMeditationPlayback(meditation: Meditation) {
       interruptionMode: 'doNotMix',
     });
     // Without lock-screen controls, Android stops background audio after about three minutes.
-    player.setActiveForLockScreen(true, { title: meditation.title, artist: t('common.appName') });
+    // iOS adds another play/pause handler on each call, and two handlers cancel each other.
+    if (!isOnLockScreenRef.current)
+      player.setActiveForLockScreen(true, { title: meditation.title, artist: t('common.appName') });
+    isOnLockScreenRef.current = true;
     player.play();
   }
 

@@ -5,7 +5,12 @@ import { MAX_PHOTO_BYTES } from '@/domain/limits';
 import { t } from '@/locales';
 import type { MediaFile } from '@/types/mediaStorage';
 
-const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 0.8 };
+const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
+  mediaTypes: ['images'],
+  quality: 0.8,
+  // Without this, an iPhone returns the original HEIC file, which most browsers cannot show.
+  preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
 
 type PhotoSource = 'camera' | 'gallery';
 type PickResult = MediaFile | 'cancelled' | 'cameraDenied' | 'tooLarge' | 'unreadable';

@@ -1,6 +1,6 @@
-import { useEvent, useEventListener } from 'expo';
-import { useVideoPlayer } from 'expo-video';
-import { useEffect, useState } from 'react';
+import { useEventListener } from 'expo';
+import { useVideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Workout } from '@/domain/catalog/schema';
 import { SECOND_MS } from '@/domain/dates';
@@ -23,17 +23,28 @@ export function useVideoPlayback(workout: Workout, session: PlayerSession, isFul
   const player = useVideoPlayer(useMediaUrl(workout.mediaIds[0]) ?? null, (newPlayer) => {
     newPlayer.audioMixingMode = 'mixWithOthers';
   });
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const [status, setStatus] = useState(player.status);
 
   function seekTo(positionMs: number): void {
     player.currentTime = positionMs / SECOND_MS;
     controls.update((current) => ({ ...current, positionMs }));
   }
 
-  useEventListener(player, 'statusChange', (event) => {
-    if (event.status !== 'readyToPlay' || hasLoaded) return;
+  function handleStatus(newStatus: VideoPlayerStatus): void {
+    setStatus(newStatus);
+    if (newStatus !== 'readyToPlay' || hasLoaded) return;
     if (session.positionMs > 0) seekTo(session.positionMs);
     setHasLoaded(true);
+  }
+
+  useEventListener(player, 'statusChange', (event) => handleStatus(event.status));
+  // The player starts loading during the render, so its status can change before the listener is added.
+  const readStatus = useEffectEvent(() => handleStatus(player.status));
+  useEffect(() => readStatus(), [player]);
+
+  // iOS pauses while it leaves full screen, and resumes only after it has reported the exit.
+  useEventListener(player, 'playingChange', () => {
+    if (player.playing && session.status === 'paused') controls.setStatus('playing');
   });
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (player.status === 'readyToPlay')

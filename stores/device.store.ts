@@ -23,7 +23,8 @@ export function watchDevice(): () => void {
 
   const appStateSubscription = AppState.addEventListener('change', (status) => {
     refreshLocalTime();
-    useDeviceStore.setState({ isForeground: status === 'active' });
+    // iOS is 'inactive' under Control Centre or a permission prompt, with the app still in view.
+    useDeviceStore.setState({ isForeground: status !== 'background' });
   });
 
   // The reachability check would poll a third-party address. Failed requests are retried anyway.

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import Flame from 'lucide-react-native/icons/flame';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trophy from 'lucide-react-native/icons/trophy';
 
 import { PointsBreakdown } from '@/components/points/PointsBreakdown';
+import { StreakTile } from '@/components/points/StreakTile';
 import { MonthCalendar } from '@/components/ui/MonthCalendar';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -12,7 +12,7 @@ import { StatGrid, StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { getDigest } from '@/domain/member/history';
 import { getAllTimePoints, getWeekPoints } from '@/domain/rewards/points';
-import { getCurrentStreak, getDayStatus, getLongestStreak } from '@/domain/rewards/streak';
+import { getDayStatus, getLongestStreak } from '@/domain/rewards/streak';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
@@ -21,12 +21,7 @@ export default function PointsScreen() {
   return (
     <Screen header={<ScreenHeader title={t('points.title')} />}>
       <StatGrid>
-        <StatTile
-          icon={Flame}
-          accent="streak"
-          value={getCurrentStreak(summary, today)}
-          label={t('today.streak')}
-        />
+        <StreakTile />
         <StatTile
           icon={Trophy}
           accent="streak"

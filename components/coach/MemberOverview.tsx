@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import Flame from 'lucide-react-native/icons/flame';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { View } from 'react-native';
 
+import { StreakTile } from '@/components/points/StreakTile';
 import { describeProgramPosition } from '@/components/program/programText';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
 import { RecentWorkouts } from '@/components/progress/RecentWorkouts';
@@ -14,7 +14,6 @@ import { StatGrid, StatTile } from '@/components/ui/StatTile';
 import { Tag } from '@/components/ui/Tag';
 import { describeEquipment } from '@/components/workouts/workoutText';
 import { getCoachThreadId } from '@/domain/community/threads';
-import { getCurrentStreak } from '@/domain/rewards/streak';
 import { getAdherencePercent } from '@/domain/schedule/programOverview';
 import { useMember } from '@/hooks/useMember';
 import { useSession } from '@/hooks/useSession';
@@ -62,12 +61,7 @@ export function MemberOverview() {
         ))}
       </View>
       <StatGrid>
-        <StatTile
-          icon={Flame}
-          accent="streak"
-          value={getCurrentStreak(summary, today)}
-          label={t('today.streak')}
-        />
+        <StreakTile />
         <StatTile
           icon={CalendarCheck}
           accent="done"

@@ -8,9 +8,11 @@ import { t } from '@/locales';
 export function ResultCount({ text, onClear }: { text: string; onClear?: () => void }) {
   return (
     <View className="min-h-11 flex-row items-center justify-between">
-      <Text role="status" aria-live="polite" variant="label" color="muted">
-        {text}
-      </Text>
+      <View role="status" aria-live="polite" className="shrink">
+        <Text variant="label" color="muted">
+          {text}
+        </Text>
+      </View>
       {onClear && (
         <Button
           variant="plain"

@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import { VideoView } from 'expo-video';
 import Maximize from 'lucide-react-native/icons/maximize';
 import { useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -34,6 +34,12 @@ const VIDEO_STYLE = {
   width: '100%',
   aspectRatio: ILLUSTRATION_ASPECT_RATIO,
   backgroundColor: ILLUSTRATION_BACKGROUND,
+} as const;
+
+// iOS allows only the orientations that the app declares, which is portrait.
+const FULL_SCREEN_OPTIONS = {
+  enable: true,
+  orientation: Platform.OS === 'ios' ? 'default' : 'landscape',
 } as const;
 
 export function VideoScreen({
@@ -112,7 +118,7 @@ export function VideoScreen({
           player={player}
           playsInline
           nativeControls={isFullScreen}
-          fullscreenOptions={{ enable: true, orientation: 'landscape' }}
+          fullscreenOptions={FULL_SCREEN_OPTIONS}
           onFullscreenExit={handleFullScreenExit}
           style={VIDEO_STYLE}
         />
@@ -126,6 +132,7 @@ export function VideoScreen({
       <View className="-my-2 flex-row items-center gap-2">
         <Slider
           aria-label={t('player.seek')}
+          accessibilityLabel={t('player.seek')}
           aria-valuemin={0}
           aria-valuemax={Math.round(durationSeconds)}
           aria-valuenow={Math.floor(positionSeconds)}

@@ -48,8 +48,11 @@ export function useCues(segment: Pick<Segment, 'kind' | 'exercise'> | null, rema
 
   const playBeep = useEffectEvent((beep: AudioPlayer) => {
     if (isMuted) return;
-    void beep.seekTo(0);
-    beep.play();
+    // Rejects if she leaves the screen during the seek, which releases the player.
+    beep
+      .seekTo(0)
+      .then(() => beep.play())
+      .catch(() => undefined);
   });
 
   const workingExerciseId = segment?.kind === 'work' ? segment.exercise.id : null;

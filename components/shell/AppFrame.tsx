@@ -1,7 +1,7 @@
 import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { Appearance, Platform, useColorScheme, View } from 'react-native';
 
 import { ColorSchemeContext, ThemeScope } from '@/components/ui/Theme';
 import { PALETTES } from '@/constants/colors';
@@ -23,14 +23,18 @@ export function AppFrame({ children }: { children: ReactNode }) {
     [scheme],
   );
 
+  // The keyboard and the system's dialogs follow the native appearance.
+  useEffect(() => {
+    if (Platform.OS !== 'web') Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
+
   return (
     <ColorSchemeContext value={scheme}>
       <ThemeProvider value={navigationTheme}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <ThemeScope className="flex-1 items-center bg-surface">
           <View className="w-full max-w-content flex-1 overflow-hidden bg-background">
-            {children}
-            <ToastHost />
+            <ToastHost>{children}</ToastHost>
           </View>
         </ThemeScope>
       </ThemeProvider>

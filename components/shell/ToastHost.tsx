@@ -2,13 +2,14 @@ import * as Haptics from 'expo-haptics';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SvgXml } from 'react-native-svg';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { IconSquare } from '@/components/ui/Icon';
+import { ErrorToastContext } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useCurrentToast } from '@/hooks/useToasts';
@@ -59,7 +60,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 /** Shows the queued toasts one after another. */
-export function ToastHost() {
+export function ToastHost({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const { message, removeCurrentToast } = useCurrentToast();
@@ -77,10 +78,13 @@ export function ToastHost() {
   }, [message, removeCurrentToast]);
 
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-      topOffset={insets.top + 56}
-    />
+    <ErrorToastContext value={message?.kind === 'error' ? (message.body ?? message.title) : undefined}>
+      {children}
+      <Toast
+        config={TOAST_CONFIG}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+        topOffset={insets.top + 56}
+      />
+    </ErrorToastContext>
   );
 }

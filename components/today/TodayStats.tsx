@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import Flame from 'lucide-react-native/icons/flame';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sprout from 'lucide-react-native/icons/sprout';
 
+import { StreakTile } from '@/components/points/StreakTile';
 import { StatGrid, StatTile } from '@/components/ui/StatTile';
 import { findStrongestHabit } from '@/domain/habits/recovery';
 import { getDigest } from '@/domain/member/history';
@@ -30,13 +30,7 @@ export function TodayStats() {
           onPress={() => router.push('/habits')}
         />
       ) : (
-        <StatTile
-          icon={Flame}
-          accent="streak"
-          value={streak}
-          label={t('today.streak')}
-          onPress={openPoints}
-        />
+        <StreakTile onPress={openPoints} />
       )}
       <StatTile
         icon={Sparkles}

@@ -1,13 +1,14 @@
 import { router, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from '@/constants/layout';
 import { t } from '@/locales';
 
 import { IconButton } from './IconButton';
+import { KeyboardFrame } from './KeyboardFrame';
 import { Text } from './Text';
 
 /** A screen opened from a link has no history, so it goes to `fallback`. */
@@ -36,7 +37,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, onBack = goBack, actions }: ScreenHeaderProps) {
   return (
-    <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-2">
+    <View className="min-h-14 flex-row items-center gap-1 py-1 pl-1 pr-2">
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
       <View className="flex-1">
         {title ? (
@@ -69,7 +70,7 @@ export function Screen({ header, footer, hasTabBar, isScrollable = true, childre
   const insets = useSafeAreaInsets();
   const contentPadding = useContentPadding(hasTabBar);
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
+    <KeyboardFrame>
       <View role="main" className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
         {header}
         {isScrollable ? (
@@ -92,6 +93,6 @@ export function Screen({ header, footer, hasTabBar, isScrollable = true, childre
           </View>
         ) : null}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 }

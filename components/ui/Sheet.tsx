@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { createContext, use, useState, type ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/constants/layout';
@@ -8,8 +8,13 @@ import { t } from '@/locales';
 
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { KeyboardFrame } from './KeyboardFrame';
 import { Text } from './Text';
+import { FieldError } from './TextField';
 import { ThemeScope } from './Theme';
+
+/** The text of the error toast on screen. Toasts are drawn beneath a modal, so a sheet repeats it. */
+export const ErrorToastContext = createContext<string | undefined>(undefined);
 
 function DiscardPrompt({ onKeep, onDiscard }: { onKeep: () => void; onDiscard: () => void }) {
   return (
@@ -35,6 +40,7 @@ interface SheetProps {
 /** A bottom sheet that is open for as long as it is mounted. */
 export function Sheet({ title, onClose, hasUnsavedInput, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const errorToastText = use(ErrorToastContext);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestClose = () => (hasUnsavedInput ? setIsConfirmingClose(true) : onClose());
   const shownFooter = isConfirmingClose ? (
@@ -52,7 +58,7 @@ export function Sheet({ title, onClose, hasUnsavedInput, footer, children }: She
       aria-label={title}
       onRequestClose={requestClose}
     >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
+      <KeyboardFrame>
         <ThemeScope className="flex-1 justify-end">
           <Pressable
             aria-hidden
@@ -77,10 +83,15 @@ export function Sheet({ title, onClose, hasUnsavedInput, footer, children }: She
             >
               {children}
             </ScrollView>
+            {errorToastText !== undefined && (
+              <View className="px-4 pb-2">
+                <FieldError message={errorToastText} />
+              </View>
+            )}
             {shownFooter ? <View className="gap-2 px-4 pb-4 pt-2">{shownFooter}</View> : null}
           </View>
         </ThemeScope>
-      </KeyboardAvoidingView>
+      </KeyboardFrame>
     </Modal>
   );
 }

@@ -24,7 +24,7 @@ export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps) {
       trailing={
         <View className="px-2">
           <Switch
-            aria-label={title}
+            accessibilityLabel={title}
             value={isOn}
             onValueChange={onChange}
             trackColor={{ false: colors.outline, true: colors.primary }}

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
 
 import { TEXT_STYLES } from '@/constants/typography';
 
@@ -19,8 +19,12 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return message ? (
-    <Text role="alert" aria-live="polite" variant="small" color="primary">
+    <Text role="alert" variant="small" color="primary">
       {message}
     </Text>
   ) : null;

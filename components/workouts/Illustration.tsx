@@ -24,6 +24,7 @@ export const Illustration = memo(function Illustration({
     <Image
       source={useMediaUrl(mediaId)}
       recyclingKey={mediaId}
+      accessible={label !== ''}
       accessibilityLabel={label}
       style={{
         width: width ?? '100%',

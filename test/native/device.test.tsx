@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
-import { AppState, DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
+import { AppState, DeviceEventEmitter, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 
 import { PALETTES } from '@/constants/colors';
 import { TAB_BAR_MARGIN } from '@/constants/layout';
@@ -109,6 +109,14 @@ describe('meditation audio', () => {
     });
   });
 
+  test('resuming does not register the lock-screen controls again', async () => {
+    const player = await playMeditation();
+    await pressControl('button', 'Pause');
+    await pressControl('button', 'Play');
+
+    expect(player.setActiveForLockScreen).toHaveBeenCalledTimes(1);
+  });
+
   test('guidance is spoken in the background', async () => {
     const { atSeconds, text } = meditation.guidance.at(-1);
     const player = await playMeditation();
@@ -149,7 +157,30 @@ describe('the time picker', () => {
   });
 });
 
+test('a switch has a name for the screen reader', async () => {
+  await launchAsMember();
+  await pressControl('button', 'Settings');
+
+  expect(screen.getByLabelText('Class reminders')).toHaveProp('accessibilityLabel', 'Class reminders');
+});
+
 if (Platform.OS === 'android') {
+  test('a screen regains its full height when the keyboard closes', async () => {
+    await launchApp();
+    const getFrame = () => screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1).findByType('View');
+    const emitKeyboardEvent = (name, screenY) =>
+      act(async () => DeviceEventEmitter.emit(name, { endCoordinates: { screenY } }));
+    await fireEventAsync(getFrame(), 'layout', {
+      persist() {},
+      nativeEvent: { layout: { y: 0, height: 800 } },
+    });
+
+    await emitKeyboardEvent('keyboardDidShow', 500);
+    expect(getFrame()).toHaveStyle({ paddingBottom: 300 });
+    await emitKeyboardEvent('keyboardDidHide', 752);
+    expect(getFrame()).toHaveStyle({ paddingBottom: 0 });
+  });
+
   describe('the hardware back button', () => {
     async function pressHardwareBack() {
       await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));

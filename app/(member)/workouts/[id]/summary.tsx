@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import FastForward from 'lucide-react-native/icons/fast-forward';
-import Flame from 'lucide-react-native/icons/flame';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 
 import { LockedBadgeRow } from '@/components/badges/BadgeRow';
 import { EffortScale } from '@/components/player/EffortScale';
+import { StreakTile } from '@/components/points/StreakTile';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Celebration } from '@/components/ui/Celebration';
@@ -21,7 +21,6 @@ import { getDigest } from '@/domain/member/history';
 import { hasSkippedMuch } from '@/domain/player/session';
 import { findNearestBadge } from '@/domain/rewards/badges';
 import { DAILY_POINTS_CAP, getDayPoints, getPointsFromLog } from '@/domain/rewards/points';
-import { getCurrentStreak } from '@/domain/rewards/streak';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
@@ -72,12 +71,7 @@ export default function WorkoutSummaryScreen() {
           value={`+${earnedPoints}`}
           label={t('player.summary.points', { count: earnedPoints })}
         />
-        <StatTile
-          icon={Flame}
-          accent="streak"
-          value={getCurrentStreak(summary, today)}
-          label={t('today.streak')}
-        />
+        <StreakTile />
         <StatTile
           icon={Sun}
           accent="done"

@@ -1,0 +1,19 @@
+import Flame from 'lucide-react-native/icons/flame';
+
+import { StatTile } from '@/components/ui/StatTile';
+import { getCurrentStreak } from '@/domain/rewards/streak';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/locales';
+
+export function StreakTile({ onPress }: { onPress?: () => void }) {
+  const { summary, today } = useMember();
+  return (
+    <StatTile
+      icon={Flame}
+      accent="streak"
+      value={getCurrentStreak(summary, today)}
+      label={t('today.streak')}
+      onPress={onPress}
+    />
+  );
+}
