@@ -2,18 +2,18 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { Recipe } from '@/domain/catalog/schema';
 import { sumBy } from '@/domain/collections';
+import type { Portion } from '@/domain/schedule/servings';
 import { t } from '@/locales';
 
 const MACROS = ['kcal', 'proteinG', 'carbsG', 'fatG'] as const;
 
-/** The energy and macros of one serving of each of `recipes`, together. */
-export function MacroCard({ recipes }: { recipes: Recipe[] }) {
+/** The energy and macros of `portions`, together. */
+export function MacroCard({ portions }: { portions: Portion[] }) {
   return (
     <Card className="flex-row flex-wrap justify-around gap-2 p-4">
       {MACROS.map((macro) => {
-        const total = Math.round(sumBy(recipes, (recipe) => recipe[macro]));
+        const total = Math.round(sumBy(portions, ({ recipe, servings }) => recipe[macro] * servings));
         return (
           <View key={macro} className="items-center">
             <Text variant="subheading">

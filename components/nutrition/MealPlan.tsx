@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { addDays, listDates } from '@/domain/dates';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { pickForDate } from '@/domain/schedule/rotation';
+import { listPortions } from '@/domain/schedule/servings';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 import { formatRelativeDate } from '@/locales/format';
@@ -31,9 +32,7 @@ export function MealPlan({ dayCount }: { dayCount: number }) {
                 <MealRow key={item.id} day={day} item={item} />
               ))}
             </ListGroup>
-            {dayCount === 1 && (
-              <MacroCard recipes={meals.flatMap((item) => catalog.recipes.find(item.refId) ?? [])} />
-            )}
+            {dayCount === 1 && <MacroCard portions={listPortions(day, summary.profile, catalog)} />}
           </Section>
         );
       })}

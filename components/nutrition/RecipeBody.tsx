@@ -37,7 +37,7 @@ export function RecipeBody({ recipe }: { recipe: Recipe }) {
         <Notice icon={TriangleAlert} accent="streak" message={t('nutrition.pregnancyWarning')} />
       )}
       <Section title={t('nutrition.perServing')}>
-        <MacroCard recipes={[recipe]} />
+        <MacroCard portions={[{ recipe, servings: 1 }]} />
       </Section>
       <Section title={t('nutrition.ingredients')}>
         <ListGroup>

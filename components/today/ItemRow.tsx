@@ -6,6 +6,7 @@ import { findById } from '@/domain/collections';
 import { hasMissedYesterday } from '@/domain/habits/recovery';
 import { getHabitPercent } from '@/domain/habits/strength';
 import type { Day, ScheduleItem } from '@/domain/member/types';
+import { listPortions } from '@/domain/schedule/servings';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
@@ -18,7 +19,8 @@ export interface ItemProps {
 }
 
 export function MealRow({ day, item }: ItemProps) {
-  const recipe = useMember().catalog.recipes.find(item.refId);
+  const { profile, catalog } = useMember();
+  const { recipe, servings = 1 } = findById(listPortions(day, profile, catalog), item.id) ?? {};
   const slot = item.slot ?? 'snack';
   return (
     <TickableRow
@@ -26,7 +28,11 @@ export function MealRow({ day, item }: ItemProps) {
       item={item}
       icon={CATEGORY_ICONS[slot]}
       accent="streak"
-      subtitle={joinDetails(t(`terms.meal.${slot}`), recipe && formatMinutes(recipe.prepMinutes))}
+      subtitle={joinDetails(
+        t(`terms.meal.${slot}`),
+        recipe && formatMinutes(recipe.prepMinutes),
+        servings > 1 ? t('nutrition.portion', { servings }) : undefined,
+      )}
       path={`/recipes/${item.refId}`}
     />
   );

@@ -19,6 +19,7 @@ export const nutrition = {
   eaten: 'Eaten today',
   grams: '{{grams}} g',
   servings: 'Serves {{servings}}',
+  portion: '{{servings}} servings',
   perServing: 'Per serving',
   macros: { kcal: 'kcal', proteinG: 'protein', carbsG: 'carbs', fatG: 'fat' },
   ingredients: 'Ingredients',
