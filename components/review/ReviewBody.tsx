@@ -50,7 +50,10 @@ export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
         <StatTile
           icon={Dumbbell}
           accent="primary"
-          value={t('review.workoutRatio', { done: review.plannedDoneCount, planned: review.plannedCount })}
+          value={
+            review.plannedCount &&
+            t('review.workoutRatio', { done: review.plannedDoneCount, planned: review.plannedCount })
+          }
           label={t('review.workouts')}
         />
         <StatTile icon={Sparkles} accent="primary" value={review.points} label={t('review.points')} />
@@ -65,11 +68,14 @@ export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
       {review.habits.length > 0 && (
         <Section title={t('habits.title')}>
           <ListGroup>
-            {review.habits.map(({ habit, tickCount, percent, change }) => (
+            {review.habits.map(({ habit, tickCount, dayCount, percent, change }) => (
               <ListRow
                 key={habit.id}
                 title={getHabitTitle(habit, catalog)}
-                subtitle={joinDetails(t('review.habitDays', { days: tickCount }), describeStrength(percent))}
+                subtitle={joinDetails(
+                  t('review.habitDays', { days: tickCount, count: dayCount }),
+                  describeStrength(percent),
+                )}
                 value={formatChange(change)}
               />
             ))}

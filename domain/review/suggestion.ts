@@ -1,16 +1,19 @@
 import type { ActionPayload } from '../actions/schema';
 import type { Catalog } from '../catalog/catalog';
 import { rankByScore } from '../collections';
-import type { DateKey } from '../dates';
+import { listWeekDates, type DateKey } from '../dates';
 import { WEEKLY_MINUTES_GUIDELINE, type WeeklyReview } from './weeklyReview';
 import { listUntriedHabits } from '../habits/insights';
 import { getHabitTitle, STARTING_HABIT_COUNT } from '../habits/memberHabits';
 import { MINUTES_PER_DAY_OPTIONS } from '../limits';
 import { isToggledOn } from '../member/toggles';
 import type { Summary } from '../member/types';
+import { createWorkoutPlanner } from '../schedule/workoutPlan';
 
 const MAX_SUGGESTED_MINUTES_PER_DAY = 30;
 const MAX_STRUGGLING_TICK_COUNT = 2;
+/** A week with a longer pause says nothing about her plan. */
+const MAX_PAUSED_DAYS = 3;
 
 export interface Suggestion {
   kind:
@@ -20,6 +23,7 @@ export interface Suggestion {
     | 'movementHabit'
     | 'stressHabit'
     | 'nextHabit'
+    | 'resumePlan'
     | 'keepPlan';
   /** The new daily minutes, or the habit's title. */
   subject: number | string;
@@ -27,9 +31,11 @@ export interface Suggestion {
 }
 
 function suggestWorkoutLength(
-  { profile, enrollment }: Summary,
+  summary: Summary,
   review: WeeklyReview,
+  catalog: Catalog,
 ): Suggestion | undefined {
+  const { profile, enrollment } = summary;
   if (enrollment.assignedByCoach) return undefined;
   const createSuggestion = (
     kind: Suggestion['kind'],
@@ -40,9 +46,12 @@ function suggestWorkoutLength(
       : undefined;
 
   if (review.workoutCount * 2 < review.plannedCount) {
+    const plannedMinutes = listWeekDates(review.weekStart)
+      .flatMap(createWorkoutPlanner({ summary, days: {}, progress: {} }, catalog))
+      .map((item) => catalog.workouts.find(item.refId)?.minutes ?? 0);
     return createSuggestion(
       'shorterWorkouts',
-      MINUTES_PER_DAY_OPTIONS.findLast((minutes) => minutes < profile.minutesPerDay),
+      MINUTES_PER_DAY_OPTIONS.findLast((minutes) => minutes < Math.max(...plannedMinutes)),
     );
   }
   const hasDoneAll = review.plannedCount > 1 && review.plannedDoneCount === review.plannedCount;
@@ -108,8 +117,9 @@ export function getSuggestion(
   today: DateKey,
   catalog: Catalog,
 ): Suggestion {
+  if (review.pausedDayCount > MAX_PAUSED_DAYS) return { kind: 'resumePlan', subject: '', actions: [] };
   return (
-    suggestWorkoutLength(summary, review) ??
+    suggestWorkoutLength(summary, review, catalog) ??
     suggestDroppingHabit(review, today, catalog) ??
     suggestNewHabit(summary, review, today, catalog) ?? { kind: 'keepPlan', subject: '', actions: [] }
   );

@@ -39,12 +39,36 @@ it('totals the week, and leaves the next Monday out', () => {
   });
 });
 
+function reviewWeekPausedFrom(day) {
+  const member = createLocalMember();
+  member.applyAction({ type: 'setPaused', isPaused: true }, { day });
+  return { summary: member.summary, review: getWeeklyReview(member.summary, getDate(0)) };
+}
+
+it('counts a habit only on unpaused days', () => {
+  expect(reviewWeekPausedFrom(3).review.habits).toMatchObject([{ dayCount: 3 }, { dayCount: 3 }]);
+});
+
+it('suggests no change after a paused week', () => {
+  const { summary, review } = reviewWeekPausedFrom(0);
+  expect(getSuggestion(summary, review, getDate(7), catalog)).toMatchObject({
+    kind: 'resumePlan',
+    actions: [],
+  });
+});
+
 it('names doing every workout as the win', () => {
   expect(findWeeklyWin(reviewFirstWeek({}, [0, 2, 4]).review)).toEqual({ kind: 'allWorkouts', count: 3 });
 });
 
 it.each([
-  ['shorter workouts when she missed most', {}, [0], { kind: 'shorterWorkouts', subject: 15 }],
+  [
+    'shorter workouts when she missed most',
+    { minutesPerDay: 30 },
+    [0],
+    { kind: 'shorterWorkouts', subject: 20 },
+  ],
+  ['no shorter workouts when hers took 10 minutes', { minutesPerDay: 15 }, [], { kind: 'movementHabit' }],
   ['longer workouts when she did all', {}, [0, 2, 4], { kind: 'longerWorkouts', subject: 30 }],
   ['a movement habit when workouts cannot be shorter', { minutesPerDay: 10 }, [], { kind: 'movementHabit' }],
   ['no longer workouts in pregnancy', { pregnancyStatus: 'pregnant' }, [0, 2, 4], { kind: 'movementHabit' }],

@@ -5,6 +5,7 @@ import { getDigest, getHistoryIndex, isActiveDay } from '../member/history';
 import { isToggledOn } from '../member/toggles';
 import type { Summary } from '../member/types';
 import { getWeekPoints } from '../rewards/points';
+import { isPausedOn } from '../schedule/enrollment';
 
 /** The World Health Organization's guideline for moderate activity. */
 export const WEEKLY_MINUTES_GUIDELINE = 150;
@@ -26,23 +27,37 @@ function listHabitChanges(summary: Summary, weekStart: DateKey) {
   const dates = listWeekDates(weekStart);
   const startIndex = getHistoryIndex(summary, weekStart);
   return summary.habits
-    .filter((habit) => dates.some((date) => isToggledOn(habit.events, date)))
+
     .map((habit) => {
       const strengths = listHabitStrengths(summary, habit.id, addDays(weekStart, 7));
       const percent = toPercent(strengths[startIndex + 6] ?? 0);
-      const tickCount = dates.filter((date) => getDigest(summary, date).habitIds.includes(habit.id)).length;
-      return { habit, tickCount, percent, change: percent - toPercent(strengths[startIndex - 1] ?? 0) };
-    });
+      const isTicked = (date: DateKey) => getDigest(summary, date).habitIds.includes(habit.id);
+      const isDue = (date: DateKey) => isToggledOn(habit.events, date) && !isPausedOn(summary, date);
+      return {
+        habit,
+        tickCount: dates.filter(isTicked).length,
+        dayCount: dates.filter((date) => isTicked(date) || isDue(date)).length,
+        percent,
+        change: percent - toPercent(strengths[startIndex - 1] ?? 0),
+      };
+    })
+    .filter(({ dayCount }) => dayCount > 0);
 }
 
 export function getWeeklyReview(summary: Summary, weekStart: DateKey) {
-  return { weekStart, ...getWeekTotals(summary, weekStart), habits: listHabitChanges(summary, weekStart) };
+  const pausedDayCount = listWeekDates(weekStart).filter((date) => isPausedOn(summary, date)).length;
+  return {
+    weekStart,
+    pausedDayCount,
+    ...getWeekTotals(summary, weekStart),
+    habits: listHabitChanges(summary, weekStart),
+  };
 }
 
 export type WeeklyReview = ReturnType<typeof getWeeklyReview>;
 
 export type WeeklyWin =
-  | { kind: 'guideline' | 'allWorkouts' | 'activeDays' | 'freshStart'; count: number }
+  | { kind: 'guideline' | 'allWorkouts' | 'activeDays' | 'rest' | 'freshStart'; count: number }
   | { kind: 'habit'; count: number; habitId: string };
 
 export function findWeeklyWin(review: WeeklyReview): WeeklyWin {
@@ -52,7 +67,8 @@ export function findWeeklyWin(review: WeeklyReview): WeeklyWin {
     return { kind: 'allWorkouts', count: review.plannedCount };
   if (bestHabit && bestHabit.tickCount >= 5)
     return { kind: 'habit', count: bestHabit.tickCount, habitId: bestHabit.habit.id };
-  return { kind: review.activeDayCount > 0 ? 'activeDays' : 'freshStart', count: review.activeDayCount };
+  if (review.activeDayCount > 0) return { kind: 'activeDays', count: review.activeDayCount };
+  return { kind: review.pausedDayCount > 0 ? 'rest' : 'freshStart', count: 0 };
 }
 
 export function getLastWeekStart(today: DateKey): DateKey {

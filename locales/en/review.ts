@@ -14,6 +14,7 @@ export const review = {
     habit: '{{title}}: you did it on {{count}} days of 7.',
     activeDays_one: 'You showed up for yourself on one day, and that counts.',
     activeDays_other: 'You showed up for yourself on {{count}} days.',
+    rest: 'You paused when you needed to, and kept your place.',
     freshStart: 'You’re here now, and a new week has begun.',
   },
   workouts: 'planned workouts',
@@ -23,7 +24,8 @@ export const review = {
   minutes: '{{minutes}} of {{guideline}} minutes',
   guideline:
     'The World Health Organization suggests at least {{guideline}} minutes of moderate activity a week. Any amount helps.',
-  habitDays: '{{days}} of 7 days',
+  habitDays_one: '{{days}} of {{count}} day',
+  habitDays_other: '{{days}} of {{count}} days',
   suggestionTitle: 'One idea for this week',
   suggestions: {
     shorterWorkouts: {
@@ -50,6 +52,10 @@ export const review = {
     nextHabit: {
       message: 'You logged {{minutes}} minutes. “{{subject}}” could be your next small step.',
       action: 'Add this habit',
+    },
+    resumePlan: {
+      message: 'Your plan was paused for most of that week. Pick it up as it is, whenever you’re ready.',
+      action: 'Keep my plan',
     },
     keepPlan: {
       message: 'Your days are full enough as they are. Another week the same is a good plan.',
