@@ -1,9 +1,11 @@
 import { useMemo, useState } from 'react';
 
 import type { Workout } from '@/domain/catalog/schema';
+import { rankByScore } from '@/domain/collections';
 import { isFavourite } from '@/domain/library/favourites';
 import { createSearch } from '@/domain/library/search';
 import { filterWorkouts, type WorkoutFilter } from '@/domain/library/workoutFilters';
+import { isWorkoutSafe } from '@/domain/schedule/suitability';
 import { t } from '@/locales';
 
 import { useMember } from './useMember';
@@ -35,8 +37,10 @@ export function useWorkoutLibrary() {
       .filter(({ id, isMasterClass }) =>
         isFavouritesOnly ? isFavourite(summary.favourites, 'workout', id) : !isMasterClass,
       );
-    return filterWorkouts(workouts, filters);
-  }, [catalog, summary.favourites, filters, isFavouritesOnly]);
+    return rankByScore(filterWorkouts(workouts, filters), (workout) =>
+      Number(isWorkoutSafe(workout, summary.profile)),
+    );
+  }, [catalog, summary.favourites, summary.profile, filters, isFavouritesOnly]);
 
   return {
     ...criteria,

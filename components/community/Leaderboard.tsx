@@ -59,7 +59,7 @@ export function Leaderboard({ onOpen }: { onOpen: OpenPerson }) {
         <StatTile
           icon={Medal}
           accent="streak"
-          value={board.ownRank ? t('community.rank', { rank: board.ownRank }) : '–'}
+          value={board.ownPoints > 0 && board.ownRank ? t('community.rank', { rank: board.ownRank }) : '–'}
           label={t('community.yourRank')}
         />
         <StatTile

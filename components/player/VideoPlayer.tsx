@@ -10,11 +10,11 @@ import { t } from '@/locales';
 import type { PlayerProps } from './GifPlayer';
 import { VideoScreen } from './VideoScreen';
 
-/** Plays the video, and offers a retry or the cached GIFs when it cannot. */
+/** Plays the video, and offers a retry or the GIF player when it cannot. */
 export function VideoPlayer(props: PlayerProps) {
   const controls = useSessionControls();
   const isOnline = useIsOnline();
-  const { isSaved } = useOfflineWorkout(props.workout.id);
+  const { hasGifs, isSaved } = useOfflineWorkout(props.workout.id);
   const [attempt, setAttempt] = useState(0);
 
   function switchToGifs(): void {
@@ -29,7 +29,14 @@ export function VideoPlayer(props: PlayerProps) {
       accent="streak"
       message={t(isOnline ? 'player.videoFailed' : 'player.videoOffline')}
       actions={[
-        ...(isSaved ? [{ label: t('player.playAsGifs'), onPress: switchToGifs }] : []),
+        ...(hasGifs
+          ? [
+              {
+                label: t(isSaved || isOnline ? 'player.playAsGifs' : 'player.playWithCues'),
+                onPress: switchToGifs,
+              },
+            ]
+          : []),
         { label: t('common.retry'), onPress: () => setAttempt(attempt + 1) },
       ]}
     />

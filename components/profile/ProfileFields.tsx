@@ -6,6 +6,7 @@ import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Scale from 'lucide-react-native/icons/scale';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Wind from 'lucide-react-native/icons/wind';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ChipGroup } from '@/components/ui/Chip';
@@ -79,10 +80,13 @@ export function LevelFields({ answers, onChange }: ProfileFieldsProps) {
 }
 
 export function RoutineFields({ answers, onChange }: ProfileFieldsProps) {
+  const [equipmentWithoutGym, setEquipmentWithoutGym] = useState<typeof answers.equipment>([]);
+
   function togglePlace(place: Place): void {
     const places = toggleValue(answers.places, place);
-    const isAddingGym = place === 'gym' && places.includes('gym');
-    onChange(isAddingGym ? { places, equipment: [...EQUIPMENT] } : { places });
+    if (place !== 'gym') return onChange({ places });
+    setEquipmentWithoutGym(answers.equipment);
+    onChange({ places, equipment: places.includes('gym') ? [...EQUIPMENT] : equipmentWithoutGym });
   }
 
   return (

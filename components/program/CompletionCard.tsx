@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Celebration } from '@/components/ui/Celebration';
 import { StatGrid, StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
+import { isProgramFinished } from '@/domain/schedule/enrollment';
 import { findNextProgram, getProgramAchievements } from '@/domain/schedule/programOverview';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
@@ -20,7 +21,10 @@ export function CompletionCard() {
   const { programId, plannedWorkoutCount } = summary.enrollment;
   const achievements = getProgramAchievements(summary);
   const nextProgram = findNextProgram(summary, catalog);
-  const title = catalog.programs.find(programId)?.title ?? t('program.title');
+  const program = catalog.programs.find(programId);
+  const title = program?.title ?? t('program.title');
+  const canRestart =
+    program && !program.isRetired && program.id !== nextProgram?.id && !isProgramFinished(summary.enrollment);
 
   return (
     <View className="gap-3">
@@ -61,6 +65,13 @@ export function CompletionCard() {
             {describeProgram(nextProgram)}
           </Text>
         </>
+      )}
+      {canRestart && (
+        <Button
+          variant="neutral"
+          label={t('program.startAgain')}
+          onPress={() => dispatch({ type: 'startProgram', programId })}
+        />
       )}
       <Button
         variant="plain"

@@ -1,51 +1,69 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useState } from 'react';
 
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import type { Level } from '@/domain/catalog/vocabulary';
 import { findEffortOffer } from '@/domain/schedule/effortOffer';
+import { findReplacementProgram } from '@/domain/schedule/reassignment';
 import { useMember } from '@/hooks/useMember';
 import { useShowToast } from '@/hooks/useToasts';
 import { t } from '@/locales';
 
 export function EffortOfferNotice() {
-  const { member, catalog, today, dispatch } = useMember();
+  const { member, summary, profile, catalog, today, dispatch } = useMember();
   const showToast = useShowToast();
+  const [pendingLevel, setPendingLevel] = useState<Level>();
   const offer = findEffortOffer(member, today, catalog);
   if (!offer) return null;
 
-  const { direction, canShiftWeek, nextLevel } = offer;
+  const { direction, ratedWorkoutIds, canShiftWeek, nextLevel } = offer;
   const keepPlan = () => dispatch({ type: 'answerEffortOffer', answer: 'keep' });
   const confirmChange = (isSaved: boolean) =>
     isSaved && showToast({ kind: 'success', title: t('program.effort.changed') });
-  const shiftWeek = () => dispatch({ type: 'answerEffortOffer', answer: direction }).then(confirmChange);
+  const shiftWeek = () =>
+    dispatch({ type: 'answerEffortOffer', answer: direction, ratedWorkoutIds }).then(confirmChange);
   function moveUpTo(level: Level): void {
     void keepPlan();
     void dispatch({ type: 'updateProfile', changes: { level } }).then(confirmChange);
   }
 
+  const getMoveUpLabel = (level: Level) =>
+    t('program.effort.nextLevel', { level: t(`terms.level.${level}`) });
+  function describeMoveUp(level: Level): string {
+    const program = findReplacementProgram(profile, { ...summary, profile: { ...profile, level } }, catalog);
+    return program
+      ? t('program.effort.newProgram', { title: program.title })
+      : t('program.effort.sameProgram');
+  }
+
   const changeActions = [
     ...(canShiftWeek ? [{ label: t(`program.effort.${direction}`), onPress: shiftWeek }] : []),
-    ...(nextLevel
-      ? [
-          {
-            label: t('program.effort.nextLevel', { level: t(`terms.level.${nextLevel}`) }),
-            onPress: () => moveUpTo(nextLevel),
-          },
-        ]
-      : []),
+    ...(nextLevel ? [{ label: getMoveUpLabel(nextLevel), onPress: () => setPendingLevel(nextLevel) }] : []),
   ];
   const offerText = t(
     changeActions.length > 0 ? `program.effort.${direction}Offer` : 'program.effort.noOffer',
   );
 
   return (
-    <Notice
-      icon={direction === 'easier' ? TrendingDown : TrendingUp}
-      accent="streak"
-      title={t(`program.effort.${direction}Title`)}
-      message={`${t(`program.effort.${direction}Reason`)} ${offerText}`}
-      actions={[...changeActions, { label: t('program.effort.keep'), onPress: keepPlan }]}
-    />
+    <>
+      <Notice
+        icon={direction === 'easier' ? TrendingDown : TrendingUp}
+        accent="streak"
+        title={t(`program.effort.${direction}Title`)}
+        message={`${t(`program.effort.${direction}Reason`)} ${offerText}`}
+        actions={[...changeActions, { label: t('program.effort.keep'), onPress: keepPlan }]}
+      />
+      {pendingLevel && (
+        <ConfirmSheet
+          title={getMoveUpLabel(pendingLevel)}
+          message={describeMoveUp(pendingLevel)}
+          confirmLabel={t('program.effort.moveUp')}
+          onConfirm={() => moveUpTo(pendingLevel)}
+          onClose={() => setPendingLevel(undefined)}
+        />
+      )}
+    </>
   );
 }

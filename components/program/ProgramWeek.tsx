@@ -58,6 +58,9 @@ export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: bool
                   <Tag accent="calm" label={t('workouts.pregnancySafe')} />
                 )}
                 {isDone && <Tag icon={Check} accent="done" label={t('today.workoutDone')} />}
+                {!isDone && date !== null && date < today && (
+                  <Tag accent="streak" label={t('program.notDone')} />
+                )}
               </WorkoutRow>
             )
           );

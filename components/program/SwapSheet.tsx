@@ -5,14 +5,21 @@ import { ChipGroup } from '@/components/ui/Chip';
 import { ListGroup } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { EmptyState } from '@/components/ui/States';
+import { Tag } from '@/components/ui/Tag';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { describeWorkoutNeeds } from '@/components/workouts/workoutText';
 import type { Workout } from '@/domain/catalog/schema';
 import { PLACES, type Place } from '@/domain/catalog/vocabulary';
 import type { DateKey } from '@/domain/dates';
-import { listSwapOptions } from '@/domain/schedule/alternatives';
+import { findProgramWorkout, listSwapOptions } from '@/domain/schedule/alternatives';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMember } from '@/hooks/useMember';
+import { useOfflineWorkout } from '@/hooks/useOfflineWorkout';
 import { t } from '@/locales';
+
+function ReadyOfflineTag({ workoutId }: { workoutId: string }) {
+  return useOfflineWorkout(workoutId).isSaved && <Tag accent="done" label={t('library.savedOffline')} />;
+}
 
 interface SwapSheetProps {
   date: DateKey;
@@ -26,6 +33,8 @@ export function SwapSheet({ date, itemId, workout, isShort, onClose }: SwapSheet
   const { member, catalog, dispatch } = useMember();
   const [place, setPlace] = useState<Place | null>(null);
   const options = listSwapOptions(member, date, workout, { isShort, place }, catalog);
+  const programWorkout = findProgramWorkout(member, date, workout, catalog);
+  const isOnline = useIsOnline();
 
   function swapTo(workoutId: string): void {
     onClose();
@@ -50,7 +59,10 @@ export function SwapSheet({ date, itemId, workout, isShort, onClose }: SwapSheet
             workout={option}
             subtitle={describeWorkoutNeeds(option)}
             onPress={() => swapTo(option.id)}
-          />
+          >
+            {option.id === programWorkout.id && <Tag accent="primary" label={t('program.originalWorkout')} />}
+            {!isOnline && <ReadyOfflineTag workoutId={option.id} />}
+          </WorkoutRow>
         ))}
       </ListGroup>
       {options.length === 0 && <EmptyState icon={SearchX} title={t('program.noOptions')} />}

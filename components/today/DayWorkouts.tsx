@@ -4,6 +4,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { CompletionCard } from '@/components/program/CompletionCard';
 import { PausedNotice } from '@/components/program/PauseControls';
 import { Notice } from '@/components/ui/Notice';
+import { isReturningFromAbsence } from '@/domain/habits/recovery';
 import type { Day } from '@/domain/member/types';
 import { findLatestMissedWorkout } from '@/domain/schedule/alternatives';
 import { getEnrollmentState, isPausedOn } from '@/domain/schedule/enrollment';
@@ -23,7 +24,7 @@ function MissedWorkoutNotice() {
       icon={Undo2}
       accent="primary"
       title={t('program.missedTitle')}
-      message={t('program.missedMessage', { title: item.title, weekday: formatDate(day.date, 'weekday') })}
+      message={t('program.missedMessage', { title: item.title, date: formatDate(day.date, 'long') })}
       actions={[
         {
           label: t('program.doToday'),
@@ -56,7 +57,7 @@ export function DayWorkouts({ day, onPickUp }: { day: Day; onPickUp: () => void 
           message={t('today.restDayMessage')}
         />
       )}
-      {isRestDay && isToday && <MissedWorkoutNotice />}
+      {isRestDay && isToday && !isReturningFromAbsence(summary, today) && <MissedWorkoutNotice />}
       {state === 'completed' && isToday && <CompletionCard />}
     </>
   );

@@ -4,10 +4,9 @@ import Sprout from 'lucide-react-native/icons/sprout';
 
 import { StreakTile } from '@/components/points/StreakTile';
 import { StatGrid, StatTile } from '@/components/ui/StatTile';
-import { findStrongestHabit } from '@/domain/habits/recovery';
+import { findStrongestHabit, isReturningFromAbsence } from '@/domain/habits/recovery';
 import { getDigest } from '@/domain/member/history';
 import { getDayPoints } from '@/domain/rewards/points';
-import { getCurrentStreak } from '@/domain/rewards/streak';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
@@ -15,9 +14,11 @@ const openPoints = () => router.push('/points');
 
 export function TodayStats() {
   const { summary, today } = useMember();
-  const streak = getCurrentStreak(summary, today);
+
   // After a break, she sees the strength that she kept instead of a streak of zero.
-  const keptPercent = streak === 0 ? (findStrongestHabit(summary, today)?.percent ?? 0) : 0;
+  const keptPercent = isReturningFromAbsence(summary, today)
+    ? (findStrongestHabit(summary, today)?.percent ?? 0)
+    : 0;
 
   return (
     <StatGrid>

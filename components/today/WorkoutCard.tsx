@@ -16,6 +16,7 @@ import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { describeWorkoutNeeds } from '@/components/workouts/workoutText';
 import { isPlannableDate } from '@/domain/actions/dateRules';
 import type { Workout } from '@/domain/catalog/schema';
+import { isReturningFromAbsence } from '@/domain/habits/recovery';
 import { canPickUpWorkout } from '@/domain/schedule/alternatives';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
@@ -23,7 +24,7 @@ import { t } from '@/locales';
 import type { ItemProps } from './ItemRow';
 import { ItemTick } from './ItemTick';
 
-/** In a shorter safe area, a full-width poster would push Start under the tab bar. */
+/** In a shorter safe area, or below the welcome-back notice, a full-width poster would push Start under the tab bar. */
 const MIN_HEIGHT_FOR_POSTER = 755;
 
 function PosterHeader({
@@ -64,7 +65,9 @@ export function WorkoutCard({ day, item, onPickUp }: ItemProps & { onPickUp: () 
   const { summary, catalog, today, dispatch } = useMember();
   const { height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const hasRoomForPoster = height - insets.top - insets.bottom >= MIN_HEIGHT_FOR_POSTER * fontScale;
+  const hasRoomForPoster =
+    height - insets.top - insets.bottom >= MIN_HEIGHT_FOR_POSTER * fontScale &&
+    !isReturningFromAbsence(summary, today);
   const workout = catalog.workouts.find(item.refId);
   if (!workout) return null;
 

@@ -25,7 +25,7 @@ export function describeSide({ side }: Exercise): string | undefined {
 export function describeWorkoutNeeds(workout: Workout): string {
   return joinDetails(
     formatMinutes(workout.minutes),
-    t(`terms.style.${workout.style}`),
+    workout.style === 'dumbbell' ? undefined : t(`terms.style.${workout.style}`),
     describeEquipment(workout),
   );
 }

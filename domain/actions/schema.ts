@@ -87,7 +87,10 @@ export const actionSchema = z.discriminatedUnion('type', [
   defineAction('swapWorkout', { date: dateKeySchema, itemId: idSchema, workoutId: idSchema }),
   defineAction('moveWorkout', { date: dateKeySchema, itemId: idSchema, toDate: dateKeySchema }),
   defineAction('planMeal', { date: dateKeySchema, slot: z.enum(MEAL_SLOTS), recipeId: idSchema }),
-  defineAction('answerEffortOffer', { answer: z.enum(['easier', 'harder', 'keep']) }),
+  defineAction('answerEffortOffer', {
+    answer: z.enum(['easier', 'harder', 'keep']),
+    ratedWorkoutIds: z.array(idSchema).max(2).optional(),
+  }),
 
   defineAction('adoptHabit', { habitId: idSchema, customTitle: titleSchema.optional() }),
   defineAction('dropHabit', { habitId: idSchema }),

@@ -120,6 +120,8 @@ export interface WorkoutOverride {
 
 export interface IntensityChange {
   direction: 'easier' | 'harder';
+  /** The workouts that she found too hard or too easy. */
+  ratedWorkoutIds: string[];
   fromDate: DateKey;
   toDate: DateKey;
 }

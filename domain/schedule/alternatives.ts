@@ -8,6 +8,7 @@ import { SCHEDULE_HORIZON_DAYS } from '../limits';
 import { isEnrollmentItem, isPausedOn } from './enrollment';
 import { isWorkoutSafe, isWorkoutSuitable, type PlanProfile } from './suitability';
 import { rankWorkouts } from './workoutChoice';
+import { createWorkoutPlanner } from './workoutPlan';
 import type { Day, Member, ScheduleItem, Summary } from '../member/types';
 
 export const SHORT_WORKOUT_MINUTES = 10;
@@ -20,7 +21,24 @@ export interface SwapCriteria {
   place: Place | null;
 }
 
-/** Workouts that suit her, most like `current` first. Those planned within a week of `date` come last. */
+/** The workout that her program would have in the place of `current` without any swap. */
+export function findProgramWorkout(
+  member: Member,
+  date: DateKey,
+  current: Workout,
+  catalog: Catalog,
+): Workout {
+  const { enrollment } = member.summary;
+  const itemId = member.days[date]?.items.find(({ refId }) => refId === current.id)?.id;
+  const overrides = enrollment.overrides.map((override) =>
+    override.id === itemId ? { ...override, workoutId: null } : override,
+  );
+  const summary = { ...member.summary, enrollment: { ...enrollment, overrides } };
+  const item = createWorkoutPlanner({ ...member, summary }, catalog)(date).find(({ id }) => id === itemId);
+  return (item && catalog.workouts.find(item.refId)) ?? current;
+}
+
+/** Workouts that suit her: her program's own, then those most like it. Those planned within a week come last. */
 export function listSwapOptions(
   member: Member,
   date: DateKey,
@@ -35,11 +53,12 @@ export function listSwapOptions(
     places: place ? [place] : profile.places,
     equipment: { gym: [...EQUIPMENT], travel: [], home: profile.equipment }[place ?? 'home'],
   };
+  const planned = findProgramWorkout(member, date, current, catalog);
   const template: WorkoutTemplate = {
     type: 'workout',
-    styles: place === 'gym' ? ['dumbbell', 'strength', current.style] : [current.style],
-    bodyArea: current.bodyAreas[0] ?? 'fullBody',
-    minutesRatio: Math.min(1, current.minutes / swapProfile.minutesPerDay),
+    styles: place === 'gym' ? ['dumbbell', 'strength', planned.style] : [planned.style],
+    bodyArea: planned.bodyAreas[0] ?? 'fullBody',
+    minutesRatio: Math.min(1, planned.minutes / swapProfile.minutesPerDay),
   };
   const nearbyIds = listDates(addDays(date, -6), addDays(date, 6))
     .flatMap((nearbyDate) => member.days[nearbyDate]?.items ?? [])
@@ -49,7 +68,8 @@ export function listSwapOptions(
     .list()
     .filter((workout) => workout.id !== current.id && isWorkoutSuitable(workout, swapProfile));
   const ranked = rankWorkouts(candidates, template, swapProfile, date);
-  return rankByScore(ranked, (workout) => Number(!nearbyIds.includes(workout.id))).slice(0, MAX_SWAP_OPTIONS);
+  const getPriority = ({ id }: Workout) => (id === planned.id ? 2 : Number(!nearbyIds.includes(id)));
+  return rankByScore(ranked, getPriority).slice(0, MAX_SWAP_OPTIONS);
 }
 
 /** The unpaused dates, from today and within a week of `date`, that a workout on `date` can move to. */

@@ -12,8 +12,7 @@ const RATING_LOOKBACK_DAYS = 21;
 const TOO_HARD_EFFORT = 5;
 const MAX_TOO_EASY_EFFORT = 2;
 
-export interface EffortOffer {
-  direction: IntensityChange['direction'];
+export interface EffortOffer extends Pick<IntensityChange, 'direction' | 'ratedWorkoutIds'> {
   /** False when her coach chose the program, or when the library has nothing easier or harder that suits her. */
   canShiftWeek: boolean;
   nextLevel: Level | null;
@@ -21,20 +20,21 @@ export interface EffortOffer {
 
 export function createIntensityChange(
   direction: IntensityChange['direction'],
+  ratedWorkoutIds: string[],
   today: DateKey,
 ): IntensityChange {
-  return { direction, fromDate: today, toDate: addDays(today, 7) };
+  return { direction, ratedWorkoutIds, fromDate: today, toDate: addDays(today, 7) };
 }
 
 /** Her last two ratings of library workouts begun since she last answered an offer. */
-function listLatestEfforts({ summary, days }: Member, today: DateKey): number[] {
+function listLatestRatings({ summary, days }: Member, today: DateKey) {
   return listDates(addDays(today, -RATING_LOOKBACK_DAYS), today)
     .flatMap((date) =>
       (days[date]?.workoutLogs ?? []).filter(
         (log) => (log.startedAt ?? Date.parse(date)) > summary.effortAnsweredAt,
       ),
     )
-    .flatMap((log) => (log.workoutId && log.effort ? [log.effort] : []))
+    .flatMap(({ workoutId, effort }) => (workoutId && effort ? [{ workoutId, effort }] : []))
     .slice(-2);
 }
 
@@ -55,35 +55,37 @@ function measureWeekLoad(
 }
 
 /** True if accepting an easier or harder week would really move her planned load in that direction. */
-export function canShiftWeek(
-  member: Member,
-  direction: IntensityChange['direction'],
-  today: DateKey,
-  catalog: Catalog,
-): boolean {
+function canShiftWeek(member: Member, change: IntensityChange, today: DateKey, catalog: Catalog): boolean {
   const { enrollment } = member.summary;
   if (enrollment.assignedByCoach) return false;
   const loadChange =
-    measureWeekLoad(member, createIntensityChange(direction, today), today, catalog) -
+    measureWeekLoad(member, change, today, catalog) -
     measureWeekLoad(member, enrollment.intensityChange, today, catalog);
-  return direction === 'easier' ? loadChange < 0 : loadChange > 0;
+  return change.direction === 'easier' ? loadChange < 0 : loadChange > 0;
 }
 
 export function findEffortOffer(member: Member, today: DateKey, catalog: Catalog): EffortOffer | null {
   const { profile, enrollment } = member.summary;
-  const efforts = listLatestEfforts(member, today);
-  if (efforts.length < 2 || getEnrollmentState(member.summary, today) !== 'active') return null;
+  const ratings = listLatestRatings(member, today);
+  if (ratings.length < 2 || getEnrollmentState(member.summary, today) !== 'active') return null;
 
-  if (efforts.every((effort) => effort === TOO_HARD_EFFORT)) {
-    return {
-      direction: 'easier',
-      canShiftWeek: canShiftWeek(member, 'easier', today, catalog),
-      nextLevel: null,
-    };
-  }
-  if (efforts.every((effort) => effort <= MAX_TOO_EASY_EFFORT) && profile.pregnancyStatus === 'none') {
+  const ratedWorkoutIds = ratings.map(({ workoutId }) => workoutId);
+  const createOffer = (direction: EffortOffer['direction'], nextLevel: Level | null): EffortOffer => ({
+    direction,
+    ratedWorkoutIds,
+    canShiftWeek: canShiftWeek(
+      member,
+      createIntensityChange(direction, ratedWorkoutIds, today),
+      today,
+      catalog,
+    ),
+    nextLevel,
+  });
+
+  if (ratings.every(({ effort }) => effort === TOO_HARD_EFFORT)) return createOffer('easier', null);
+  if (ratings.every(({ effort }) => effort <= MAX_TOO_EASY_EFFORT) && profile.pregnancyStatus === 'none') {
     const nextLevel = enrollment.assignedByCoach ? null : (LEVELS[getLevelIndex(profile.level) + 1] ?? null);
-    return { direction: 'harder', canShiftWeek: canShiftWeek(member, 'harder', today, catalog), nextLevel };
+    return createOffer('harder', nextLevel);
   }
   return null;
 }

@@ -115,6 +115,16 @@ describe('a swap', () => {
   });
 });
 
+it('offers the program’s own workout first after a swap', () => {
+  const member = createLocalMember({ minutesPerDay: 45 });
+  const original = getWorkout(member, 0);
+  swapWorkout(member, 0, 'five-minute-wake-up');
+  const criteria = { isShort: false, place: null };
+  expect(listSwapOptions(member.state, getDate(0), getWorkout(member, 0), criteria, catalog)[0]).toBe(
+    original,
+  );
+});
+
 describe('a move', () => {
   it('survives a later replan', () => {
     const member = createLocalMember();

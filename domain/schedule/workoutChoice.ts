@@ -1,3 +1,4 @@
+import type { Catalog } from '../catalog/catalog';
 import type { Workout, WorkoutTemplate } from '../catalog/schema';
 import type { WorkoutStyle } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
@@ -28,7 +29,7 @@ const SCORE_WEIGHTS = {
   styleMatch: 30,
   perStyleRank: -4,
   bodyAreaMatch: 8,
-  perLevelBelow: -9,
+  squaredLevelGap: -9,
   relativeLengthError: -50,
   otherAudience: -100,
   maxVariety: 10,
@@ -45,7 +46,7 @@ function scoreWorkout(workout: Workout, template: WorkoutTemplate, profile: Plan
   return (
     (styleRank >= 0 ? SCORE_WEIGHTS.styleMatch + styleRank * SCORE_WEIGHTS.perStyleRank : 0) +
     (workout.bodyAreas.includes(template.bodyArea) ? SCORE_WEIGHTS.bodyAreaMatch : 0) +
-    (getLevelIndex(profile.level) - getLevelIndex(workout.level)) * SCORE_WEIGHTS.perLevelBelow +
+    (getLevelIndex(profile.level) - getLevelIndex(workout.level)) ** 2 * SCORE_WEIGHTS.squaredLevelGap +
     (Math.abs(workout.minutes - targetMinutes) / targetMinutes) * SCORE_WEIGHTS.relativeLengthError +
     (audience === profile.pregnancyStatus ? 0 : SCORE_WEIGHTS.otherAudience)
   );
@@ -66,16 +67,23 @@ export function rankWorkouts(
   );
 }
 
-/** The best-ranked workout whose load differs from that of `planned` in `direction`, or `planned` itself. */
+/**
+ * The best-ranked workout whose load lies past that of `planned` and, where possible, past those of the workouts
+ * that she rated. It is `planned` itself if there is none.
+ */
 export function shiftIntensity(
   planned: Workout,
   ranked: Workout[],
-  direction: IntensityChange['direction'],
+  { direction, ratedWorkoutIds }: IntensityChange,
+  catalog: Catalog,
 ): Workout {
-  const plannedLoad = getWorkoutLoad(planned);
-  const isShifted = (workout: Workout) =>
+  const isShifted = (workout: Workout, from: Workout) =>
     direction === 'easier'
-      ? getWorkoutLoad(workout) <= plannedLoad * 0.8
-      : getWorkoutLoad(workout) >= plannedLoad * 1.1;
-  return ranked.find(isShifted) ?? planned;
+      ? getWorkoutLoad(workout) <= getWorkoutLoad(from) * 0.8
+      : getWorkoutLoad(workout) >= getWorkoutLoad(from) * 1.1;
+  const rated = ratedWorkoutIds.flatMap((id) => catalog.workouts.find(id) ?? []);
+  const shifted = ranked.filter(
+    (workout) => isShifted(workout, planned) && !ratedWorkoutIds.includes(workout.id),
+  );
+  return shifted.find((workout) => rated.every((from) => isShifted(workout, from))) ?? shifted[0] ?? planned;
 }

@@ -62,7 +62,7 @@ export function resolveWeek(member: Member, weekSlots: WorkoutSlot[], catalog: C
     if (!bestMatch) continue;
     const change = enrollment.intensityChange;
     const isShifted = change && slot.date && slot.date >= change.fromDate && slot.date <= change.toDate;
-    const workout = isShifted ? shiftIntensity(bestMatch, ranked, change.direction) : bestMatch;
+    const workout = isShifted ? shiftIntensity(bestMatch, ranked, change, catalog) : bestMatch;
     items.push(createWorkoutItem(slot.itemId, workout, 'program'));
   }
   return items;

@@ -21,7 +21,7 @@ export const common = {
   trendDescription: '{{title}}: from {{first}} to {{last}}',
   newBadge: 'New badge: {{name}}',
   unreachableTitle: 'We can’t reach Daylily',
-  unreachableMessage: 'Check your connection. This will load once you’re back online.',
+  unreachableMessage: 'Check your connection. This will load as soon as we can reach it.',
   notFoundTitle: 'That’s no longer here',
   notFoundMessage: 'It may have been removed. Go back to find something else.',
   crashTitle: 'Something went wrong',

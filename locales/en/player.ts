@@ -19,6 +19,7 @@ export const player = {
   fullScreen: 'Full screen',
   videoOffline: 'Video needs a connection, and you’re offline.',
   videoFailed: 'The video couldn’t be loaded.',
+  playWithCues: 'Follow the timer and cues',
   playAsGifs: 'Do it with GIFs',
   gifsMissing: 'You’re offline, so some pictures may not show. The timer and cues still work.',
   exitTitle: 'End this workout?',

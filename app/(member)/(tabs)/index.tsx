@@ -1,4 +1,5 @@
 import { HabitOfferNotice, WelcomeBackNotice } from '@/components/habits/HabitNotices';
+import { PostnatalCheckNotice } from '@/components/profile/PostnatalCheckNotice';
 import { SafetyAdviceSheet } from '@/components/profile/SafetyAdviceSheet';
 import { EffortOfferNotice } from '@/components/program/EffortOfferNotice';
 import { PauseRow } from '@/components/program/PauseControls';
@@ -66,6 +67,7 @@ export default function TodayScreen() {
               <EffortOfferNotice />
               <ReviewNotice />
               <HabitOfferNotice />
+              <PostnatalCheckNotice />
             </>
           )
         }

@@ -64,7 +64,7 @@ export const startProgram: ActionHandler<'startProgram'> = (member, action, cont
 
 export const answerEffortOffer: ActionHandler<'answerEffortOffer'> = (
   member,
-  { answer, at },
+  { answer, ratedWorkoutIds = [], at },
   { catalog, today },
 ) => {
   const { enrollment, profile, effortAnsweredAt } = member.summary;
@@ -73,7 +73,7 @@ export const answerEffortOffer: ActionHandler<'answerEffortOffer'> = (
   const intensityChange =
     answer === 'keep' || enrollment.assignedByCoach
       ? enrollment.intensityChange
-      : createIntensityChange(answer, today);
+      : createIntensityChange(answer, ratedWorkoutIds, today);
   return replanWith(
     member,
     { effortAnsweredAt: at, enrollment: { ...enrollment, intensityChange } },
