@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 import { useMemo } from 'react';
 
 import { MemberEffects } from '@/components/shell/MemberEffects';
-
 import { MemberContext } from '@/hooks/useMember';
 import { useCatalogStore } from '@/stores/catalog.store';
 import { useDeviceStore } from '@/stores/device.store';
