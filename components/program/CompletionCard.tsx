@@ -29,32 +29,34 @@ export function CompletionCard() {
   return (
     <View className="gap-3">
       <Celebration title={t('program.completeTitle', { title })} message={t('program.completeMessage')} />
-      <StatGrid>
-        <StatTile
-          icon={Dumbbell}
-          accent="primary"
-          value={achievements.workoutCount}
-          label={t('program.achievements.workouts', { total: plannedWorkoutCount })}
-        />
-        <StatTile
-          icon={Clock}
-          accent="calm"
-          value={achievements.minutes}
-          label={t('program.achievements.minutes')}
-        />
-        <StatTile
-          icon={CalendarCheck}
-          accent="done"
-          value={achievements.activeDayCount}
-          label={t('program.achievements.activeDays')}
-        />
-        <StatTile
-          icon={Sparkles}
-          accent="streak"
-          value={achievements.points}
-          label={t('program.achievements.points')}
-        />
-      </StatGrid>
+      {achievements.activeDayCount > 0 && (
+        <StatGrid>
+          <StatTile
+            icon={Dumbbell}
+            accent="primary"
+            value={achievements.workoutCount}
+            label={t('program.achievements.workouts', { total: plannedWorkoutCount })}
+          />
+          <StatTile
+            icon={Clock}
+            accent="calm"
+            value={achievements.minutes}
+            label={t('program.achievements.minutes')}
+          />
+          <StatTile
+            icon={CalendarCheck}
+            accent="done"
+            value={achievements.activeDayCount}
+            label={t('program.achievements.activeDays')}
+          />
+          <StatTile
+            icon={Sparkles}
+            accent="streak"
+            value={achievements.points}
+            label={t('program.achievements.points')}
+          />
+        </StatGrid>
+      )}
       {nextProgram && (
         <>
           <Button

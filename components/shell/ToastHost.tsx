@@ -83,7 +83,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
       <Toast
         config={TOAST_CONFIG}
         animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-        topOffset={insets.top + 56}
+        topOffset={insets.top + 68}
       />
     </ErrorToastContext>
   );

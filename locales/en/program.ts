@@ -63,7 +63,7 @@ export const program = {
     harder: 'Make this week harder',
     nextLevel: 'Move up to {{level}}',
     moveUp: 'Move up',
-    newProgram: 'You’ll start {{title}} today, from week 1. Your streak, points and habits carry on.',
+    newProgram: 'You’ll start “{{title}}” today, from week 1. Your streak, points and habits carry on.',
     sameProgram: 'Your program stays the same, with harder workouts from today.',
     keep: 'Keep my plan',
     changed: 'Your plan is updated',

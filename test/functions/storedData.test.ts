@@ -46,8 +46,8 @@ describe('version 1 on the phone', () => {
 
   it('keeps the progress entries of both years', () => {
     expect(listProgressEntries(view.member.progress)).toMatchObject([
-      { date: TODAY, weightKg: 69.2 },
       { date: '2026-12-29', weightKg: 70, note: 'Après les fêtes 🌼' },
+      { date: TODAY, weightKg: 69.2 },
     ]);
   });
 });
