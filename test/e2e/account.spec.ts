@@ -44,6 +44,7 @@ test(
     await tap(getButton(page, 'Build my plan'));
 
     await expect(getButton(page, 'Start workout')).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Meals' })).toBeVisible();
     const titles = await page
       .getByRole('checkbox')
       .evaluateAll((ticks) => ticks.map((tick) => tick.ariaLabel));

@@ -90,8 +90,8 @@ test('the weekly review shows her week, takes its suggestion in a tap, and can b
   await getButton(page, 'Open my review').click();
   await expect(page.getByLabel('0 of 3 planned workouts')).toBeVisible();
   await expect(getText(page, '7 of 7 days · Sprouting · 31% strong')).toBeVisible();
-  await getButton(page, 'Plan for 15 minutes a day').click();
-  await expect.poll(async () => (await member.readSummary()).profile.minutesPerDay).toBe(15);
+  await getButton(page, 'Plan for 10 minutes a day').click();
+  await expect.poll(async () => (await member.readSummary()).profile.minutesPerDay).toBe(10);
 
   await getButton(page, 'Back').click();
   await openTab(page, 'Progress');

@@ -77,7 +77,7 @@ test('offline, she swaps for a gym workout in 3 taps', async ({ page }) => {
     .click();
 
   await expect(getSheet(page)).toBeHidden();
-  await expect(getText(page, /min · .* Dumbbells/)).toBeVisible();
+  await expect(getText(page, /min · .*Dumbbells/)).toBeVisible();
 });
 
 test('offline, she moves a workout to tomorrow in 2 taps, and the program shows it', async ({ page }) => {
