@@ -6,6 +6,10 @@ import { useDeferredConnection } from '@/hooks/useDeferredConnection';
 import { useMemberStore } from '@/stores/member.store';
 import { useSessionStore } from '@/stores/session.store';
 
+// Inline requires would register these two for preloading only at their first render.
+import '@/components/ui/Chart';
+import '@/components/ui/MonthCalendar';
+
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
 export default function RootLayout() {

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Accent } from '@/constants/colors';
@@ -6,7 +7,7 @@ import type { Accent } from '@/constants/colors';
 import { Icon } from './Icon';
 import { useColors } from './Theme';
 
-export function CheckMark({
+export const CheckMark = memo(function CheckMark({
   isChecked,
   accent,
   size = 28,
@@ -29,4 +30,4 @@ export function CheckMark({
       {isChecked && <Icon icon={Check} color="card" size={size * 0.6} strokeWidth={3.5} />}
     </View>
   );
-}
+});

@@ -35,7 +35,7 @@ export const Icon = memo(function Icon({
   );
 });
 
-export function IconSquare({
+export const IconSquare = memo(function IconSquare({
   icon,
   accent,
   size = 40,
@@ -58,4 +58,4 @@ export function IconSquare({
       <Icon icon={icon} color={accent} size={size / 2} />
     </View>
   );
-}
+});

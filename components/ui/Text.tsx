@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
@@ -20,7 +21,7 @@ interface TextProps extends NativeTextProps {
   color?: ColorToken;
 }
 
-export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
+export const Text = memo(function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
   const colors = useColors();
   return (
     <NativeText
@@ -29,4 +30,4 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
       {...props}
     />
   );
-}
+});
