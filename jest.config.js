@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const nodeProject = {
   testEnvironment: 'node',
   // Global look-ups are slow inside Jest's sandbox, and the planner's tests make millions.
@@ -53,6 +55,8 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
+  // Jest's default is a single worker on two cores.
+  maxWorkers: Math.min(availableParallelism(), 8),
   projects: [
     {
       ...nodeProject,

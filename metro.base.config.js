@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
@@ -7,6 +8,8 @@ const { withNativeWind } = require('nativewind/metro');
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
+  // Metro's default is a single worker on two cores.
+  config.maxWorkers = Math.min(availableParallelism(), 8);
   // These settings are inlined into cached modules, so a build must not reuse those of other settings.
   config.cacheVersion = JSON.stringify(
     Object.entries(process.env)

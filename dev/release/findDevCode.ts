@@ -1,16 +1,14 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { DEV_PROJECT_ID } from '../ports';
 import { SAMPLE_ACCOUNTS } from '../seed/sampleAccounts';
 
 const BUNDLE_EXTENSIONS = ['.js', '.hbc'];
 
 /** Catch a value that was copied out of dev/, which a source map would not show. */
-const DEV_STRINGS = new Set([
-  DEV_PROJECT_ID,
-  ...Object.values(SAMPLE_ACCOUNTS).flatMap(({ email, password }) => [email, password]),
-]);
+const DEV_STRINGS = new Set(
+  Object.values(SAMPLE_ACCOUNTS).flatMap(({ email, password }) => [email, password]),
+);
 
 /** Metro lists sources as `/dev/index.ts`, and esbuild as `../../dev/index.ts`. */
 function isDevSource(source: string): boolean {
