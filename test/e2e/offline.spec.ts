@@ -4,6 +4,7 @@ import {
   expectPointsToday,
   findItem,
   getButton,
+  getSheet,
   getText,
   getTick,
   signIn,
@@ -111,4 +112,23 @@ test('an action that the server refuses is undone and explained', async ({ page 
 
   await expect(getText(page, 'Your phone’s date is set ahead')).toBeVisible();
   await expect(getTick(page, habitTitle)).not.toBeChecked();
+});
+
+test('with storage full, a form stays open and says why it was not saved', async ({
+  page,
+  consoleErrors,
+}) => {
+  await signIn(page, await createMember());
+  await getButton(page, 'Log an activity').click();
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = (key, value) => {
+      if (value.includes('logActivity')) throw new Error('Quota exceeded');
+      setItem.call(localStorage, key, value);
+    };
+  });
+  await getButton(page, 'Save').click();
+
+  await expect(getSheet(page).getByRole('alert')).toContainText('Free up some space');
+  expect(consoleErrors.splice(0)).toEqual([expect.stringContaining('Quota exceeded')]);
 });

@@ -7,6 +7,7 @@ import {
   getSheet,
   getSwitch,
   getText,
+  getTick,
   openDevPanel,
   signIn,
   submitSignIn,
@@ -98,4 +99,16 @@ test('a purchase shows as active, and stores no entitlement on the phone’s wor
 
   await expect(getSheet(page)).toContainText('Your membership is active');
   expect((await backend.firestore.doc(`users/${userId}`).get()).data().entitlements).toEqual([]);
+});
+
+test('unticking Gym restores the equipment that she had before', async ({ page }) => {
+  await openSettings(page);
+  await getButton(page, /^Time, place and equipment/).click();
+  await getTick(page, 'Dumbbells').click();
+  await getTick(page, 'Gym').click();
+  await expect(getTick(page, 'Kettlebell')).toBeChecked();
+  await getTick(page, 'Gym').click();
+
+  await expect(getTick(page, 'Kettlebell')).not.toBeChecked();
+  await expect(getTick(page, 'Dumbbells')).toBeChecked();
 });
