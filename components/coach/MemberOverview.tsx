@@ -55,6 +55,7 @@ export function MemberOverview() {
         {profile.diet !== 'none' && <Tag accent="done" label={t(`terms.diet.${profile.diet}`)} />}
         <Tag label={t(`terms.level.${profile.level}`)} />
         <Tag label={formatMinutes(profile.minutesPerDay)} />
+        <Tag label={profile.places.map((place) => t(`terms.place.${place}`)).join(', ')} />
         <Tag label={describeEquipment(profile)} />
         {profile.goals.map((goal) => (
           <Tag key={goal} label={t(`terms.goal.${goal}`)} />

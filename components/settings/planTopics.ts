@@ -15,7 +15,16 @@ export const PLAN_TOPICS = [
   {
     id: 'goals',
     Fields: GoalFields,
-    describe: ({ goals }: Profile) => goals.map((goal) => t(`terms.goal.${goal}`)).join(', '),
+    describe: ({ goals, pregnancyStatus }: Profile) =>
+      goals
+        .map((goal) =>
+          t(
+            goal === 'loseWeight' && pregnancyStatus !== 'none'
+              ? 'settings.weightLossOnHold'
+              : `terms.goal.${goal}`,
+          ),
+        )
+        .join(', '),
   },
   { id: 'level', Fields: LevelFields, describe: ({ level }: Profile) => t(`terms.level.${level}`) },
   {

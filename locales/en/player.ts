@@ -42,6 +42,7 @@ export const player = {
     dayPoints: 'day’s total',
     capReached: 'You’ve reached the day’s limit of {{cap}} points. Every minute is still in your log.',
     skippedMessage: 'You skipped a fair part of this one. Would you rather log only the time you trained?',
+    allSkippedMessage: 'You skipped nearly all of this one. Would you rather leave it out of your log?',
     logTrained: 'Log {{minutes}} min instead',
     logNothing: 'Don’t log it',
     effortTitle: 'How did that feel?',

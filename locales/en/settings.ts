@@ -10,6 +10,7 @@ export const settings = {
     pregnancy: 'Pregnancy',
   },
   planHelp: 'Your plan updates from today. What you’ve already done stays.',
+  weightLossOnHold: 'Lose weight (on hold for now)',
   newProgram: 'Saving starts a new program today: {{title}}. Your streak, points and habits carry on.',
   watch: 'Watch',
   privacy: 'Privacy',

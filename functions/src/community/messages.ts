@@ -2,7 +2,7 @@ import type { MessageRequest } from '@/domain/community/requests';
 import { addMessage, canUseThread, REPLY_DEADLINE_MS, type Message } from '@/domain/community/threads';
 import { MINUTE_MS } from '@/domain/dates';
 import { MAX_MESSAGES_PER_MINUTE } from '@/domain/limits';
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { getFirestore, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
 
 import type { CallContext } from '../callable';
 import { createRefusal } from './refusal';
@@ -13,21 +13,22 @@ export function getRateLimitRef(userId: string) {
   return getFirestore().doc(`rateLimits/${userId}`);
 }
 
-async function consumeMessageAllowance(transaction: Transaction, userId: string, now: number): Promise<void> {
-  const sendTimes: number[] = (await transaction.get(getRateLimitRef(userId))).get('sendTimes') ?? [];
+function consumeMessageAllowance(transaction: Transaction, rateLimit: DocumentSnapshot, now: number): void {
+  const sendTimes: number[] = rateLimit.get('sendTimes') ?? [];
   const recentTimes = sendTimes.filter((sentAt) => sentAt > now - MINUTE_MS);
   if (recentTimes.length >= MAX_MESSAGES_PER_MINUTE) throw createRefusal('tooManyMessages');
-  transaction.set(getRateLimitRef(userId), { sendTimes: [...recentTimes, now] });
+  transaction.set(rateLimit.ref, { sendTimes: [...recentTimes, now] });
 }
 
 /** The phone chooses the message's id, so a retry of one that did arrive changes nothing. */
 export function sendMessage(request: MessageRequest, { caller, now }: CallContext): Promise<null> {
   const messageRef = getThreadRef(request.threadId).collection('messages').doc(request.id);
   return getFirestore().runTransaction(async (transaction) => {
-    const [account, thread, storedMessage] = await Promise.all([
+    const [account, thread, storedMessage, rateLimit] = await Promise.all([
       readCallerAccount(transaction, caller.id),
       readThread(transaction, request.threadId),
       transaction.get(messageRef),
+      transaction.get(getRateLimitRef(caller.id)),
     ]);
     if (storedMessage.get('senderId') === caller.id) return null;
     if (
@@ -37,7 +38,7 @@ export function sendMessage(request: MessageRequest, { caller, now }: CallContex
       !canUseThread(thread, caller.id, account.role === 'coach')
     )
       throw createRefusal('threadUnavailable');
-    await consumeMessageAllowance(transaction, caller.id, now);
+    consumeMessageAllowance(transaction, rateLimit, now);
 
     const message: Message = {
       ...request,

@@ -90,7 +90,9 @@ export default function WorkoutSummaryScreen() {
         <Notice
           icon={FastForward}
           accent="calm"
-          message={t('player.summary.skippedMessage')}
+          message={t(
+            trainedMinutes > 0 ? 'player.summary.skippedMessage' : 'player.summary.allSkippedMessage',
+          )}
           actions={[trainedAction]}
         />
       )}
