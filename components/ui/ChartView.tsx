@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
 
 import type { Accent } from '@/constants/colors';
+import { GUTTER, MAX_CONTENT_WIDTH } from '@/constants/layout';
 import { FONTS } from '@/constants/typography';
 
 import { getAxis } from './chartAxis';
@@ -13,6 +14,8 @@ const PLOT_HEIGHT = 140;
 const AXIS_WIDTH = 40;
 const EDGE_SPACING = 8;
 const MAX_MARKED_POINTS = 24;
+/** The screen's gutter, and a card's border and padding. */
+const CARD_CONTENT_INSET = 2 * GUTTER + 1;
 
 export interface ChartProps {
   kind: 'line' | 'bar';
@@ -87,7 +90,10 @@ function Plot({ kind, accent, points, width }: ChartProps & { width: number }) {
 }
 
 export default function ChartView(props: ChartProps) {
-  const [width, setWidth] = useState(0);
+  // Starts at the width of a card's content, so that the plot need not wait a frame for its layout.
+  const [width, setWidth] = useState(
+    Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * CARD_CONTENT_INSET,
+  );
   const hasOneLabel = props.startLabel === props.endLabel;
   return (
     <View
@@ -101,7 +107,7 @@ export default function ChartView(props: ChartProps) {
         className="overflow-hidden"
         style={{ height: PLOT_HEIGHT + 24, pointerEvents: 'none' }}
       >
-        {width > 0 && <Plot {...props} width={width - AXIS_WIDTH} />}
+        <Plot {...props} width={width - AXIS_WIDTH} />
       </View>
       <View
         className={hasOneLabel ? 'items-center' : 'flex-row justify-between'}

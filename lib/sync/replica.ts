@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { applyAction, applyActions } from '@/domain/actions/applyAction';
 import { refuseUnless } from '@/domain/actions/refusal';
 import type { Action } from '@/domain/actions/schema';
@@ -45,7 +47,10 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
       ? decodeMember(decodeSummary(mirror.summary), mirror.days, mirror.progress)
       : null;
     const actions = outbox.map((entry) => entry.action);
-    member = catalog && mirror ? applyActions(confirmed, actions, { catalog, actor: 'member' }).member : null;
+    const recomputed =
+      catalog && mirror ? applyActions(confirmed, actions, { catalog, actor: 'member' }).member : null;
+    // The server usually confirms what is on screen already, and keeping that object saves a render.
+    if (!isEqual(recomputed, member)) member = recomputed;
     publishView();
   }
 
