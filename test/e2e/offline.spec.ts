@@ -119,7 +119,7 @@ test('with storage full, a form stays open and says why it was not saved', async
   consoleErrors,
 }) => {
   await signIn(page, await createMember());
-  await getButton(page, 'Log an activity').click();
+  await getButton(page, /^Log an activity/).click();
   await page.evaluate(() => {
     const { setItem } = Storage.prototype;
     Storage.prototype.setItem = (key, value) => {

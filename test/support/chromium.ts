@@ -2,6 +2,27 @@ import which from 'which';
 
 import { ScriptError } from '@/scripts/support/runScript';
 
+const DISABLED_FEATURES = [
+  // These load a hidden page for every browser context, which takes 1.4 s of CPU each time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The flag replaces Playwright's list, so the rest repeat the entries that apply on Linux.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+];
+
 export function findChromium(): string {
   const command = process.env.CHROMIUM_PATH ?? 'chromium';
   const executablePath = which.sync(command, { nothrow: true });
@@ -20,6 +41,7 @@ export function getChromiumLaunchOptions() {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
