@@ -27,7 +27,10 @@ let replica: Replica | undefined;
 let connection: Connection | undefined;
 let lastActionAt = 0;
 
-useCatalogStore.subscribe(({ catalog }) => replica?.setCatalog(catalog));
+useCatalogStore.subscribe(({ catalog }) => {
+  replica?.setCatalog(catalog);
+  connection?.flush();
+});
 useDeviceStore.subscribe((device, previous) => {
   if ((device.isOnline && !previous.isOnline) || (device.isForeground && !previous.isForeground))
     connection?.sync();

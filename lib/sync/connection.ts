@@ -30,8 +30,10 @@ export function connectReplica(
 
   const flushTask = createRetryingTask(async () => {
     const actions = replica.listUnsentActions().slice(0, MAX_ACTIONS_PER_BATCH);
-    // An empty batch creates a missing account.
-    if (actions.length === 0 && latestAccount !== null) return;
+    // An empty batch creates a missing account. It waits for the catalogue, so that the account's snapshot
+    // does not share the listen stream with that download.
+    const shouldCreateAccount = latestAccount === null && replica.hasCatalog();
+    if (actions.length === 0 && !shouldCreateAccount) return;
     const response = await callables.syncActions({ actions });
     await replica.recordResponse(actions, response);
     for (const action of actions) {

@@ -69,6 +69,7 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
   return {
     userId,
     getMirror: () => mirror,
+    hasCatalog: () => catalog !== null,
     listUnsentActions,
 
     setCatalog(newCatalog: Catalog | null): void {
