@@ -61,8 +61,6 @@ runScript(async () => {
     return runSuite(args);
   }
 
-  // On two cores, the JVM's optimising compiler and concurrent collector take CPU from the tests.
-  process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
   const stack = await startStack({ webPort: TEST_PORTS.web });
   try {
     await runSuite(args);

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import { trackListenChannels } from '@/test/support/listenChannels';
 import { TEST_ZONE } from '@/test/support/members';
 import { USES_DEV_STACK } from '@/test/support/testStack';
 
@@ -31,15 +32,20 @@ export const test = base.extend({
 
   context: async ({ context, consoleErrors }, provide) => {
     await prepareContext(context, consoleErrors);
+    const endListenChannels = trackListenChannels(context);
     await provide(context);
+    await context.close();
+    await endListenChannels();
   },
 
   /** Another device, with its own storage. */
   secondPage: async ({ browser, consoleErrors }, provide) => {
     const context = await browser.newContext();
     await prepareContext(context, consoleErrors);
+    const endListenChannels = trackListenChannels(context);
     await provide(await context.newPage());
     await context.close();
+    await endListenChannels();
   },
 });
 
