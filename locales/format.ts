@@ -12,7 +12,6 @@ const DATE_PATTERNS = {
   month: 'MMMM yyyy',
   time: 'HH:mm',
   dateTime: 'd MMM, HH:mm',
-  weekday: 'EEEE',
   weekdayShort: 'EEE',
 };
 

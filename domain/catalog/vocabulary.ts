@@ -1,5 +1,4 @@
 export const GOALS = ['loseWeight', 'buildMuscle', 'endurance', 'flexibility', 'stress'] as const;
-export type Goal = (typeof GOALS)[number];
 
 /** Ordered from easiest to hardest. */
 export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
@@ -43,7 +42,6 @@ export const SAFETY_TAGS = [
   'deepTwist',
   'fallRisk',
 ] as const;
-export type SafetyTag = (typeof SAFETY_TAGS)[number];
 
 export const PREGNANCY_STATUSES = ['none', 'pregnant', 'postnatal'] as const;
 export type PregnancyStatus = (typeof PREGNANCY_STATUSES)[number];
