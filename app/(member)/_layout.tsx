@@ -2,15 +2,18 @@ import { Stack } from 'expo-router';
 import { useMemo } from 'react';
 
 import { MemberEffects } from '@/components/shell/MemberEffects';
+import { AfterFirstDraw } from '@/components/ui/FirstDraw';
 import { MemberContext } from '@/hooks/useMember';
 import { useCatalogStore } from '@/stores/catalog.store';
 import { useDeviceStore } from '@/stores/device.store';
 import { dispatchAction, useMemberStore } from '@/stores/member.store';
 
 // Created once, so that an action re-renders the consumers of the context and not the navigator.
-const navigator = <Stack screenOptions={{ headerShown: false }} />;
-
-export const unstable_settings = { anchor: '(tabs)' };
+const navigator = (
+  <Stack screenOptions={{ headerShown: false }}>
+    <Stack.Screen name="(tabs)" />
+  </Stack>
+);
 
 export default function MemberLayout() {
   const member = useMemberStore((view) => view.member);
@@ -24,7 +27,9 @@ export default function MemberLayout() {
   if (!context) return null;
   return (
     <MemberContext value={context}>
-      <MemberEffects />
+      <AfterFirstDraw>
+        <MemberEffects />
+      </AfterFirstDraw>
       {navigator}
     </MemberContext>
   );

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme, View } from 'react-native';
 
+import { FirstDrawProvider } from '@/components/ui/FirstDraw';
 import { ColorSchemeContext, ThemeScope } from '@/components/ui/Theme';
 import { PALETTES } from '@/constants/colors';
 import { usePreferences } from '@/hooks/usePreferences';
@@ -34,7 +35,9 @@ export function AppFrame({ children }: { children: ReactNode }) {
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <ThemeScope className="flex-1 items-center bg-surface">
           <View className="w-full max-w-content flex-1 overflow-hidden bg-background">
-            <ToastHost>{children}</ToastHost>
+            <FirstDrawProvider>
+              <ToastHost>{children}</ToastHost>
+            </FirstDrawProvider>
           </View>
         </ThemeScope>
       </ThemeProvider>

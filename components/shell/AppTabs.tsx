@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router';
 
+import { AfterFirstDraw } from '@/components/ui/FirstDraw';
 import type { IconComponent } from '@/components/ui/Icon';
 import { TabBar } from '@/components/ui/TabBar';
 
@@ -8,7 +9,11 @@ export function AppTabs({ tabs }: { tabs: { name: string; title: string; icon: I
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} iconsByRoute={iconsByRoute} />}
+      tabBar={(props) => (
+        <AfterFirstDraw>
+          <TabBar {...props} iconsByRoute={iconsByRoute} />
+        </AfterFirstDraw>
+      )}
     >
       {tabs.map(({ name, title }) => (
         <Tabs.Screen key={name} name={name} options={{ title }} />

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { CountBadge } from '@/components/ui/CountBadge';
+import { AfterFirstDraw } from '@/components/ui/FirstDraw';
 import { IconButton } from '@/components/ui/IconButton';
 import { LargeHeader } from '@/components/ui/LargeHeader';
 import { useMember } from '@/hooks/useMember';
@@ -31,15 +32,17 @@ export function TabHeader(props: { title: string; subtitle?: string }) {
   const { profile } = useMember();
   return (
     <LargeHeader {...props}>
-      <MessagesButton />
-      <Pressable
-        role="button"
-        aria-label={t('settings.title')}
-        onPress={() => router.push('/settings')}
-        className="active:opacity-60"
-      >
-        <PersonAvatar person={profile} size={44} />
-      </Pressable>
+      <AfterFirstDraw>
+        <MessagesButton />
+        <Pressable
+          role="button"
+          aria-label={t('settings.title')}
+          onPress={() => router.push('/settings')}
+          className="active:opacity-60"
+        >
+          <PersonAvatar person={profile} size={44} />
+        </Pressable>
+      </AfterFirstDraw>
     </LargeHeader>
   );
 }

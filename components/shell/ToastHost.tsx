@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SvgXml } from 'react-native-svg';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { AfterFirstDraw } from '@/components/ui/FirstDraw';
 import { IconSquare } from '@/components/ui/Icon';
 import { ErrorToastContext } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -60,7 +61,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 /** Shows the queued toasts one after another. */
-export function ToastHost({ children }: { children: ReactNode }) {
+function ToastQueue() {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const { message, removeCurrentToast } = useCurrentToast();
@@ -78,13 +79,22 @@ export function ToastHost({ children }: { children: ReactNode }) {
   }, [message, removeCurrentToast]);
 
   return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      topOffset={insets.top + 68}
+    />
+  );
+}
+
+export function ToastHost({ children }: { children: ReactNode }) {
+  const { message } = useCurrentToast();
+  return (
     <ErrorToastContext value={message?.kind === 'error' ? (message.body ?? message.title) : undefined}>
       {children}
-      <Toast
-        config={TOAST_CONFIG}
-        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-        topOffset={insets.top + 68}
-      />
+      <AfterFirstDraw>
+        <ToastQueue />
+      </AfterFirstDraw>
     </ErrorToastContext>
   );
 }

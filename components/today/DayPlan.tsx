@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ActivitySection } from '@/components/activity/ActivitySection';
+import { AfterFirstDraw } from '@/components/ui/FirstDraw';
 import { ListGroup } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import type { Day, ItemType } from '@/domain/member/types';
@@ -20,55 +21,51 @@ interface DayPlanProps {
 }
 
 export function DayPlan({ day, offers, footer, onPickUp }: DayPlanProps) {
-  // The first draw has only the workout, and the rest follows in a render that a tap can interrupt.
-  const isBelowFoldDrawn = useDeferredValue(true, false);
   const listItems = (type: ItemType) => day.items.filter((item) => item.type === type);
 
   return (
     <>
       <DayWorkouts day={day} onPickUp={onPickUp} />
-      {isBelowFoldDrawn && (
-        <>
-          {offers}
-          <Section title={t('today.meals')}>
-            <ListGroup>
-              {listItems('meal').map((item) => (
-                <MealRow key={item.id} day={day} item={item} />
-              ))}
-            </ListGroup>
-          </Section>
-          <Section
-            title={t('today.meditation')}
-            action={{
-              label: t('habits.seeAll'),
-              accessibilityLabel: t('meditation.seeAll'),
-              onPress: () => router.push('/meditations'),
-            }}
-          >
-            <ListGroup>
-              {listItems('meditation').map((item) => (
-                <MeditationRow key={item.id} day={day} item={item} />
-              ))}
-            </ListGroup>
-          </Section>
-          <Section
-            title={t('today.habits')}
-            action={{
-              label: t('habits.seeAll'),
-              accessibilityLabel: t('habits.seeAllHabits'),
-              onPress: () => router.push('/habits'),
-            }}
-          >
-            <ListGroup>
-              {listItems('habit').map((item) => (
-                <HabitRow key={item.id} day={day} item={item} />
-              ))}
-            </ListGroup>
-          </Section>
-          <ActivitySection day={day} />
-          {footer}
-        </>
-      )}
+      <AfterFirstDraw>
+        {offers}
+        <Section title={t('today.meals')}>
+          <ListGroup>
+            {listItems('meal').map((item) => (
+              <MealRow key={item.id} day={day} item={item} />
+            ))}
+          </ListGroup>
+        </Section>
+        <Section
+          title={t('today.meditation')}
+          action={{
+            label: t('habits.seeAll'),
+            accessibilityLabel: t('meditation.seeAll'),
+            onPress: () => router.push('/meditations'),
+          }}
+        >
+          <ListGroup>
+            {listItems('meditation').map((item) => (
+              <MeditationRow key={item.id} day={day} item={item} />
+            ))}
+          </ListGroup>
+        </Section>
+        <Section
+          title={t('today.habits')}
+          action={{
+            label: t('habits.seeAll'),
+            accessibilityLabel: t('habits.seeAllHabits'),
+            onPress: () => router.push('/habits'),
+          }}
+        >
+          <ListGroup>
+            {listItems('habit').map((item) => (
+              <HabitRow key={item.id} day={day} item={item} />
+            ))}
+          </ListGroup>
+        </Section>
+        <ActivitySection day={day} />
+        {footer}
+      </AfterFirstDraw>
     </>
   );
 }

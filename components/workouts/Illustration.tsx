@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
 import { memo } from 'react';
+import { View } from 'react-native';
 
+import { useIsFirstDraw } from '@/components/ui/FirstDraw';
 import { ILLUSTRATION_BACKGROUND } from '@/constants/colors';
 import { ILLUSTRATION_ASPECT_RATIO } from '@/constants/layout';
 import { useMediaUrl } from '@/hooks/useMediaUrl';
@@ -20,19 +22,23 @@ export const Illustration = memo(function Illustration({
   width,
   isMirrored,
 }: IllustrationProps) {
+  const url = useMediaUrl(mediaId);
+  const style = {
+    width: width ?? '100%',
+    aspectRatio: ILLUSTRATION_ASPECT_RATIO,
+    borderRadius: width ? 12 : 0,
+    backgroundColor: ILLUSTRATION_BACKGROUND,
+    transform: [{ scaleX: isMirrored ? -1 : 1 }],
+  } as const;
+
+  if (useIsFirstDraw()) return <View style={style} />;
   return (
     <Image
-      source={useMediaUrl(mediaId)}
+      source={url}
       recyclingKey={mediaId}
       accessible={label !== ''}
       accessibilityLabel={label}
-      style={{
-        width: width ?? '100%',
-        aspectRatio: ILLUSTRATION_ASPECT_RATIO,
-        borderRadius: width ? 12 : 0,
-        backgroundColor: ILLUSTRATION_BACKGROUND,
-        transform: [{ scaleX: isMirrored ? -1 : 1 }],
-      }}
+      style={style}
     />
   );
 });

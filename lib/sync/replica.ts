@@ -21,6 +21,13 @@ export interface ReplicaView {
 
 export type Replica = Awaited<ReturnType<typeof openReplica>>;
 
+function applyOutbox(mirror: Mirror, outbox: OutboxEntry[], catalog: Catalog): Member | null {
+  const confirmed =
+    mirror.summary && decodeMember(decodeSummary(mirror.summary), mirror.days, mirror.progress);
+  const actions = outbox.map((entry) => entry.action);
+  return applyActions(confirmed, actions, { catalog, actor: 'member' }).member;
+}
+
 /** One user's mirror and outbox on this device. It does no networking. */
 export async function openReplica(userId: string, onChange: (view: ReplicaView) => void) {
   let [mirror, outbox] = await Promise.all([readMirror(userId), readOutbox(userId)]);
@@ -43,12 +50,7 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
   }
 
   function recomputeMember(): void {
-    const confirmed = mirror?.summary
-      ? decodeMember(decodeSummary(mirror.summary), mirror.days, mirror.progress)
-      : null;
-    const actions = outbox.map((entry) => entry.action);
-    const recomputed =
-      catalog && mirror ? applyActions(confirmed, actions, { catalog, actor: 'member' }).member : null;
+    const recomputed = mirror && catalog && applyOutbox(mirror, outbox, catalog);
     // The server usually confirms what is on screen already, and keeping that object saves a render.
     if (!isEqual(recomputed, member)) member = recomputed;
     publishView();

@@ -4,9 +4,10 @@ import { recipes } from '@/content/recipes';
 import { DEV_PROJECT_ID } from '@/dev/ports';
 import { backend } from '@/test/support/backend';
 import { createMember } from '@/test/support/members';
+import { submitSignIn } from '@/test/support/signInForm';
 import { TEST_PORTS } from '@/test/support/testStack';
 
-import { getButton, getField, getText, signIn, submitSignIn } from './support/app';
+import { getButton, getField, getText, signIn } from './support/app';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
 

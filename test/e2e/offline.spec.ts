@@ -1,15 +1,7 @@
 import { createMember } from '@/test/support/members';
+import { submitSignIn } from '@/test/support/signInForm';
 
-import {
-  expectPointsToday,
-  findItem,
-  getButton,
-  getSheet,
-  getText,
-  getTick,
-  signIn,
-  submitSignIn,
-} from './support/app';
+import { expectPointsToday, findItem, getButton, getSheet, getText, getTick, signIn } from './support/app';
 import { expect, test } from './support/fixtures';
 import { blockBackend, goOffline, goOnline, unblockBackend } from './support/network';
 

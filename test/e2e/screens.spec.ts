@@ -1,8 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { backend } from '@/test/support/backend';
+import { submitSignIn } from '@/test/support/signInForm';
 
-import { getButton, getText, signIn, submitSignIn } from './support/app';
+import { getButton, getText, signIn } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createTourMember, listCoachStops, listMemberStops, visitStop } from './support/tour';
 

@@ -1,5 +1,6 @@
 import { backend } from '@/test/support/backend';
 import { createMember } from '@/test/support/members';
+import { submitSignIn } from '@/test/support/signInForm';
 
 import {
   getButton,
@@ -10,7 +11,6 @@ import {
   getTick,
   openDevPanel,
   signIn,
-  submitSignIn,
   toggleStandIn,
 } from './support/app';
 import { expect, test } from './support/fixtures';

@@ -6,11 +6,13 @@ import { PauseRow } from '@/components/program/PauseControls';
 import { ReviewNotice } from '@/components/review/ReviewNotice';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { DayPlan } from '@/components/today/DayPlan';
+import { OverviewPlaceholder } from '@/components/today/OverviewPlaceholder';
 import { ResumeNotice } from '@/components/today/ResumeNotice';
 import { SyncStatus } from '@/components/today/SyncStatus';
 import { TodayStats } from '@/components/today/TodayStats';
 import { WeekNavigator } from '@/components/today/WeekNavigator';
 import { Card } from '@/components/ui/Card';
+import { AfterFirstDraw } from '@/components/ui/FirstDraw';
 import { Screen } from '@/components/ui/Screen';
 import { listLoggableDates } from '@/domain/actions/dateRules';
 import { addDays } from '@/domain/dates';
@@ -41,13 +43,15 @@ export default function TodayScreen() {
         </>
       }
     >
-      <WeekNavigator
-        selectedDate={date}
-        minDate={listLoggableDates(summary, today)[0] ?? today}
-        maxDate={addDays(today, SCHEDULE_HORIZON_DAYS)}
-        onSelect={selectDate}
-      />
-      <TodayStats />
+      <AfterFirstDraw placeholder={<OverviewPlaceholder />}>
+        <WeekNavigator
+          selectedDate={date}
+          minDate={listLoggableDates(summary, today)[0] ?? today}
+          maxDate={addDays(today, SCHEDULE_HORIZON_DAYS)}
+          onSelect={selectDate}
+        />
+        <TodayStats />
+      </AfterFirstDraw>
       {isToday && <WelcomeBackNotice />}
       {isToday && <ResumeNotice day={day} />}
       <DayPlan

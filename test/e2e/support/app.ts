@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { NOW, toInstant } from '@/test/support/members';
+import { submitSignIn } from '@/test/support/signInForm';
 
 export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: typeof name === 'string' });
@@ -25,12 +26,6 @@ export function getSheet(page) {
 
 export async function openTab(page, name) {
   await page.getByRole('tab', { name }).click();
-}
-
-export async function submitSignIn(page, { email, password }) {
-  await getField(page, 'Email').fill(email);
-  await getField(page, 'Password').fill(password);
-  await getButton(page, 'Sign in').click();
 }
 
 /** Sets the device's clock to the local time `now`, from where it keeps running, and signs in. */
