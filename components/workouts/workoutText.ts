@@ -2,8 +2,12 @@ import type { Exercise, Workout } from '@/domain/catalog/schema';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
 
-export function describeEquipment({ equipment }: Pick<Workout, 'equipment'>): string {
-  return equipment.map((item) => t(`terms.equipment.${item}`)).join(', ') || t('terms.equipment.none');
+export function describeEquipment({
+  equipment,
+  needsChair,
+}: Pick<Workout, 'equipment' | 'needsChair'>): string {
+  const items = needsChair ? [...equipment, 'chair' as const] : equipment;
+  return items.map((item) => t(`terms.equipment.${item}`)).join(', ') || t('terms.equipment.none');
 }
 
 export function describeWorkout(workout: Workout): string {

@@ -42,6 +42,13 @@ export const ONE_SIDED_MOVE_IDS: readonly MoveId[] = [
   'hamstring-stretch', 'quad-stretch', 'calf-stretch',
 ];
 
+/** Done on a chair, or holding one. */
+// prettier-ignore
+export const CHAIR_MOVE_IDS: readonly MoveId[] = [
+  'leg-swing', 'sit-to-stand', 'calf-raise', 'chair-dip', 'releve-plie', 'arabesque-lift',
+  'standing-side-leg-lift', 'quad-stretch',
+];
+
 /** Also drawn with a pregnant figure. Workouts of the `pregnancy` style use only these. */
 // prettier-ignore
 export const PREGNANT_FIGURE_MOVE_IDS: readonly MoveId[] = [

@@ -6,6 +6,7 @@ describe('deriveSuitability', () => {
   it('puts no restriction on a short beginner workout of low-load moves', () => {
     expect(deriveSuitability(shortBeginnerWorkout, ['march', 'wall-push-up'])).toEqual({
       equipment: [],
+      needsChair: false,
       places: ['home', 'gym', 'travel'],
       pregnancySafe: true,
       isGentle: true,
@@ -19,6 +20,10 @@ describe('deriveSuitability', () => {
       'thruster',
     ]);
     expect(equipment).toEqual(['dumbbells', 'resistanceBand']);
+  });
+
+  it('needs a chair if any move does', () => {
+    expect(deriveSuitability(shortBeginnerWorkout, ['march', 'chair-dip']).needsChair).toBe(true);
   });
 
   it('allows travel with a resistance band', () => {

@@ -2,12 +2,12 @@ import type { Workout } from '@/domain/catalog/schema';
 import { EQUIPMENT, type WorkoutStyle } from '@/domain/catalog/vocabulary';
 
 import { moveDefinitions } from '../moves/moveDefinitions';
-import type { MoveId } from '../moves/moveIds';
+import { CHAIR_MOVE_IDS, type MoveId } from '../moves/moveIds';
 
 const PREGNANCY_UNSAFE_STYLES: readonly WorkoutStyle[] = ['kickboxing', 'hiit', 'tabata'];
 const MAX_GENTLE_MINUTES = 20;
 
-type Suitability = Pick<Workout, 'equipment' | 'places' | 'pregnancySafe' | 'isGentle'>;
+type Suitability = Pick<Workout, 'equipment' | 'needsChair' | 'places' | 'pregnancySafe' | 'isGentle'>;
 
 /** Derives who can do a workout, and where, from all of its moves, warm-up and cool-down included. */
 export function deriveSuitability(
@@ -23,6 +23,7 @@ export function deriveSuitability(
   const isLowLoad = minutes <= MAX_GENTLE_MINUTES && moves.every((move) => move.isLowLoad);
   return {
     equipment,
+    needsChair: moveIds.some((moveId) => CHAIR_MOVE_IDS.includes(moveId)),
     places: suitsTravel ? ['home', 'gym', 'travel'] : ['home', 'gym'],
     pregnancySafe,
     isGentle: level === 'beginner' && pregnancySafe && equipment.length === 0 && isLowLoad,

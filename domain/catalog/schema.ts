@@ -51,6 +51,8 @@ export const workoutSchema = z.object({
   level: z.enum(LEVELS),
   bodyAreas: z.enum(BODY_AREAS).array().min(1),
   equipment: z.enum(EQUIPMENT).array(),
+  /** A chair is named beside the equipment, and does not restrict who is given the workout. */
+  needsChair: z.boolean().optional(),
   places: z.enum(PLACES).array().min(1),
   minutes: positiveInteger.max(90),
   format: z.enum(['video', 'gif']),

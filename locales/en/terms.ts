@@ -10,6 +10,7 @@ export const terms = {
   place: { home: 'Home', gym: 'Gym', travel: 'Travel' },
   equipment: {
     none: 'No equipment',
+    chair: 'Chair',
     dumbbells: 'Dumbbells',
     resistanceBand: 'Resistance band',
     kettlebell: 'Kettlebell',

@@ -1,5 +1,5 @@
 import { MOVE_ANIMATIONS } from '.';
-import { MASTER_CLASS_MOVE_IDS, MOVE_IDS, ONE_SIDED_MOVE_IDS } from '../../moves/moveIds';
+import { CHAIR_MOVE_IDS, MASTER_CLASS_MOVE_IDS, MOVE_IDS, ONE_SIDED_MOVE_IDS } from '../../moves/moveIds';
 import { getFrameCount } from '../encoding/renderJobs';
 import { divideRange } from '../geometry/scalar';
 import { getDistance } from '../geometry/vector';
@@ -69,4 +69,9 @@ test('no two moves have the same poses', () => {
 test.each(MASTER_CLASS_MOVE_IDS)('the lesson cameras of %s are at least 35 degrees apart', (moveId) => {
   const { cameraYaw, secondaryYaw } = MOVE_ANIMATIONS[moveId];
   expect(Math.abs(secondaryYaw - cameraYaw)).toBeGreaterThanOrEqual(35);
+});
+
+test('the moves drawn with a chair are those that need one', () => {
+  const drawnMoveIds = MOVE_IDS.filter((moveId) => MOVE_ANIMATIONS[moveId].chair);
+  expect(new Set(drawnMoveIds)).toEqual(new Set(CHAIR_MOVE_IDS));
 });
