@@ -8,10 +8,8 @@ import { EmptyState } from '@/components/ui/States';
 import { Tag } from '@/components/ui/Tag';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { describeWorkoutNeeds } from '@/components/workouts/workoutText';
-import type { Workout } from '@/domain/catalog/schema';
 import { PLACES, type Place } from '@/domain/catalog/vocabulary';
-import type { DateKey } from '@/domain/dates';
-import { findProgramWorkout, listSwapOptions } from '@/domain/schedule/alternatives';
+import { listSwapOptions, type SwapTarget } from '@/domain/schedule/alternatives';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMember } from '@/hooks/useMember';
 import { useOfflineWorkout } from '@/hooks/useOfflineWorkout';
@@ -22,23 +20,20 @@ function ReadyOfflineTag({ workoutId }: { workoutId: string }) {
 }
 
 interface SwapSheetProps {
-  date: DateKey;
-  itemId: string;
-  workout: Workout;
+  target: SwapTarget;
   isShort: boolean;
   onClose: () => void;
 }
 
-export function SwapSheet({ date, itemId, workout, isShort, onClose }: SwapSheetProps) {
+export function SwapSheet({ target, isShort, onClose }: SwapSheetProps) {
   const { member, catalog, dispatch } = useMember();
   const [place, setPlace] = useState<Place | null>(null);
-  const options = listSwapOptions(member, date, workout, { isShort, place }, catalog);
-  const programWorkout = findProgramWorkout(member, date, workout, catalog);
+  const options = listSwapOptions(member, target, { isShort, place }, catalog);
   const isOnline = useIsOnline();
 
   function swapTo(workoutId: string): void {
     onClose();
-    void dispatch({ type: 'swapWorkout', date, itemId, workoutId });
+    void dispatch({ type: 'swapWorkout', date: target.date, itemId: target.itemId, workoutId });
   }
 
   return (
@@ -53,15 +48,15 @@ export function SwapSheet({ date, itemId, workout, isShort, onClose }: SwapSheet
         />
       )}
       <ListGroup>
-        {options.map((option) => (
+        {options.map(({ workout, isProgramWorkout }) => (
           <WorkoutRow
-            key={option.id}
-            workout={option}
-            subtitle={describeWorkoutNeeds(option)}
-            onPress={() => swapTo(option.id)}
+            key={workout.id}
+            workout={workout}
+            subtitle={describeWorkoutNeeds(workout)}
+            onPress={() => swapTo(workout.id)}
           >
-            {option.id === programWorkout.id && <Tag accent="primary" label={t('program.originalWorkout')} />}
-            {!isOnline && <ReadyOfflineTag workoutId={option.id} />}
+            {isProgramWorkout && <Tag accent="primary" label={t('program.originalWorkout')} />}
+            {!isOnline && <ReadyOfflineTag workoutId={workout.id} />}
           </WorkoutRow>
         ))}
       </ListGroup>

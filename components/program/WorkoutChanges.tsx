@@ -2,23 +2,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import type { Workout } from '@/domain/catalog/schema';
-import type { DateKey } from '@/domain/dates';
+import type { SwapTarget } from '@/domain/schedule/alternatives';
 import { t } from '@/locales';
 
 import { RescheduleSheet } from './RescheduleSheet';
 import { SwapSheet } from './SwapSheet';
 
 /** Buttons that swap or move an unfinished workout of today or later. */
-export function WorkoutChanges({
-  date,
-  itemId,
-  workout,
-}: {
-  date: DateKey;
-  itemId: string;
-  workout: Workout;
-}) {
+export function WorkoutChanges(target: SwapTarget) {
   const [openSheet, setOpenSheet] = useState<'short' | 'swap' | 'move'>();
   const closeSheet = () => setOpenSheet(undefined);
 
@@ -46,15 +37,11 @@ export function WorkoutChanges({
         label={t('program.move')}
         onPress={() => setOpenSheet('move')}
       />
-      {openSheet === 'move' && <RescheduleSheet date={date} itemId={itemId} onClose={closeSheet} />}
+      {openSheet === 'move' && (
+        <RescheduleSheet date={target.date} itemId={target.itemId} onClose={closeSheet} />
+      )}
       {(openSheet === 'short' || openSheet === 'swap') && (
-        <SwapSheet
-          date={date}
-          itemId={itemId}
-          workout={workout}
-          isShort={openSheet === 'short'}
-          onClose={closeSheet}
-        />
+        <SwapSheet target={target} isShort={openSheet === 'short'} onClose={closeSheet} />
       )}
     </View>
   );

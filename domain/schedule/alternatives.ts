@@ -21,31 +21,34 @@ export interface SwapCriteria {
   place: Place | null;
 }
 
-/** The workout that her program would have in the place of `current` without any swap. */
-export function findProgramWorkout(
+/** The schedule item that she is swapping, and the workout that it holds now. */
+export interface SwapTarget {
+  date: DateKey;
+  itemId: string;
+  workout: Workout;
+}
+
+/** The workout that her program would have in the place of the target without any swap. */
+function findProgramWorkout(
   member: Member,
-  date: DateKey,
-  current: Workout,
+  { date, itemId, workout }: SwapTarget,
   catalog: Catalog,
 ): Workout {
   const { enrollment } = member.summary;
-  const itemId = member.days[date]?.items.find(({ refId }) => refId === current.id)?.id;
-  const overrides = enrollment.overrides.map((override) =>
-    override.id === itemId ? { ...override, workoutId: null } : override,
-  );
+  const overrides = enrollment.overrides.map((override) => ({ ...override, workoutId: null }));
   const summary = { ...member.summary, enrollment: { ...enrollment, overrides } };
-  const item = createWorkoutPlanner({ ...member, summary }, catalog)(date).find(({ id }) => id === itemId);
-  return (item && catalog.workouts.find(item.refId)) ?? current;
+  const item = findById(createWorkoutPlanner({ ...member, summary }, catalog)(date), itemId);
+  return (item && catalog.workouts.find(item.refId)) ?? workout;
 }
 
 /** Workouts that suit her: her program's own, then those most like it. Those planned within a week come last. */
 export function listSwapOptions(
   member: Member,
-  date: DateKey,
-  current: Workout,
+  target: SwapTarget,
   { isShort, place }: SwapCriteria,
   catalog: Catalog,
-): Workout[] {
+): { workout: Workout; isProgramWorkout: boolean }[] {
+  const { date, workout: current } = target;
   const { profile } = member.summary;
   const swapProfile: PlanProfile = {
     ...profile,
@@ -53,7 +56,7 @@ export function listSwapOptions(
     places: place ? [place] : profile.places,
     equipment: { gym: [...EQUIPMENT], travel: [], home: profile.equipment }[place ?? 'home'],
   };
-  const planned = findProgramWorkout(member, date, current, catalog);
+  const planned = findProgramWorkout(member, target, catalog);
   const template: WorkoutTemplate = {
     type: 'workout',
     styles: place === 'gym' ? ['dumbbell', 'strength', planned.style] : [planned.style],
@@ -69,7 +72,9 @@ export function listSwapOptions(
     .filter((workout) => workout.id !== current.id && isWorkoutSuitable(workout, swapProfile));
   const ranked = rankWorkouts(candidates, template, swapProfile, date);
   const getPriority = ({ id }: Workout) => (id === planned.id ? 2 : Number(!nearbyIds.includes(id)));
-  return rankByScore(ranked, getPriority).slice(0, MAX_SWAP_OPTIONS);
+  return rankByScore(ranked, getPriority)
+    .slice(0, MAX_SWAP_OPTIONS)
+    .map((workout) => ({ workout, isProgramWorkout: workout.id === planned.id }));
 }
 
 /** The unpaused dates, from today and within a week of `date`, that a workout on `date` can move to. */

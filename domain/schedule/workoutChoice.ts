@@ -1,6 +1,6 @@
 import type { Catalog } from '../catalog/catalog';
 import type { Workout, WorkoutTemplate } from '../catalog/schema';
-import type { WorkoutStyle } from '../catalog/vocabulary';
+import type { BodyArea, WorkoutStyle } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
 import { hashString } from '../hash';
 import { MIN_MINUTES_PER_DAY } from '../limits';
@@ -25,6 +25,8 @@ const STYLE_INTENSITY: Record<WorkoutStyle, number> = {
   tabata: 1.5,
 };
 
+const RESISTANCE_STYLES: WorkoutStyle[] = ['barre', 'toning', 'sculpting', 'strength', 'dumbbell'];
+
 const SCORE_WEIGHTS = {
   styleMatch: 30,
   perStyleRank: -4,
@@ -37,6 +39,11 @@ const SCORE_WEIGHTS = {
 
 export function getWorkoutLoad(workout: Workout): number {
   return workout.minutes * STYLE_INTENSITY[workout.style] * (1 + 0.25 * getLevelIndex(workout.level));
+}
+
+/** The one body area that a resistance workout concentrates on, and that needs a day to recover from it. */
+export function findLoadedArea({ style, bodyAreas: [mainArea] }: Workout): BodyArea | undefined {
+  return RESISTANCE_STYLES.includes(style) && mainArea !== 'fullBody' ? mainArea : undefined;
 }
 
 function scoreWorkout(workout: Workout, template: WorkoutTemplate, profile: PlanProfile): number {

@@ -5,7 +5,9 @@ import { getProgramDayDate, getWorkoutItemId, listProgramWorkouts, type ProgramW
 import { getLatestOpenedDate } from './horizon';
 import { createWorkoutItem } from './items';
 import { isWorkoutSafe, isWorkoutSuitable } from './suitability';
-import { rankWorkouts, shiftIntensity } from './workoutChoice';
+import { findLoadedArea, rankWorkouts, shiftIntensity } from './workoutChoice';
+import type { Workout } from '../catalog/schema';
+import type { BodyArea } from '../catalog/vocabulary';
 import type { Member, ScheduleItem, Summary, WorkoutOverride } from '../member/types';
 
 /** One workout of the enrollment, before it is resolved to a catalogue workout. */
@@ -49,15 +51,32 @@ function findFixedItem(
   return isUsable ? createWorkoutItem(slot.itemId, workout, slot.override.plannedBy) : undefined;
 }
 
-/** Resolves the slots of one program week together, so that no workout repeats within it. */
+/** Keeps the workouts that satisfy `isPreferred`, or all of them if none does. */
+function preferWorkouts(workouts: Workout[], isPreferred: (workout: Workout) => boolean): Workout[] {
+  const preferred = workouts.filter(isPreferred);
+  return preferred.length > 0 ? preferred : workouts;
+}
+
+/** Resolves a program week's slots together, so that no workout repeats and no area is loaded two days running. */
 export function resolveWeek(member: Member, weekSlots: WorkoutSlot[], catalog: Catalog): ScheduleItem[] {
   const { profile, enrollment } = member.summary;
   const candidates = catalog.workouts.list().filter((workout) => isWorkoutSuitable(workout, profile));
   const items = weekSlots.flatMap((slot) => findFixedItem(member, slot, catalog) ?? []);
 
+  function findAreaLoadedOn(dayIndex: number): BodyArea | undefined {
+    const slot = weekSlots.find((candidate) => candidate.dayIndex === dayIndex);
+    const item = slot && findById(items, slot.itemId);
+    const workout = item && catalog.workouts.find(item.refId);
+    return workout && findLoadedArea(workout);
+  }
+
   for (const slot of weekSlots.filter(({ itemId }) => !findById(items, itemId))) {
-    const unused = candidates.filter((workout) => !items.some((item) => item.refId === workout.id));
-    const ranked = rankWorkouts(unused.length > 0 ? unused : candidates, slot.template, profile, slot.itemId);
+    const previousArea = findAreaLoadedOn(slot.dayIndex - 1);
+    const unused = preferWorkouts(candidates, ({ id }) => !items.some((item) => item.refId === id));
+    const rested = previousArea
+      ? preferWorkouts(unused, (workout) => findLoadedArea(workout) !== previousArea)
+      : unused;
+    const ranked = rankWorkouts(rested, slot.template, profile, slot.itemId);
     const [bestMatch] = ranked;
     if (!bestMatch) continue;
     const change = enrollment.intensityChange;

@@ -1,0 +1,68 @@
+import { catalog } from '@/test/support/catalog';
+import { createLocalMember, getDate } from '@/test/support/localMember';
+import {
+  countWorkouts,
+  getWorkout,
+  getWorkoutItem,
+  moveWorkout,
+  updateProfile,
+} from '@/test/support/planActions';
+
+import { findLatestMissedWorkout } from './alternatives';
+
+describe('a move', () => {
+  it('survives a later replan', () => {
+    const member = createLocalMember();
+    moveWorkout(member, 0, 1);
+    updateProfile(member, { diet: 'vegan' });
+    expect(countWorkouts(member, [0, 1, 2])).toEqual([0, 1, 1]);
+  });
+
+  it('picks a missed workout up, which is then no longer missed', () => {
+    const member = createLocalMember();
+    const { item } = findLatestMissedWorkout(member.state, getDate(1), catalog);
+    moveWorkout(member, 0, 1, { day: 1 });
+    expect([
+      getWorkoutItem(member, 1).refId,
+      findLatestMissedWorkout(member.state, getDate(1), catalog),
+    ]).toEqual([item.refId, undefined]);
+  });
+
+  it('into the past is refused', () => {
+    expect(moveWorkout(createLocalMember(), 2, 0, { day: 1 })).toBe('dateNotPlannable');
+  });
+});
+
+describe('a moved workout', () => {
+  it('shifts with a pause that covers its new date', () => {
+    const member = createLocalMember();
+    moveWorkout(member, 0, 1);
+    member.applyAction({ type: 'setPaused', isPaused: true }, { day: 1 });
+    member.applyAction({ type: 'setPaused', isPaused: false }, { day: 3 });
+    expect(countWorkouts(member, [0, 1, 2, 3, 4])).toEqual([0, 0, 0, 1, 1]);
+  });
+
+  it('is shortened when she lowers her minutes', () => {
+    const member = createLocalMember({ minutesPerDay: 30 });
+    moveWorkout(member, 0, 1);
+    updateProfile(member, { minutesPerDay: 10 });
+    expect(getWorkout(member, 1).minutes).toBeLessThanOrEqual(10);
+  });
+});
+
+describe('a pause', () => {
+  it('shifts the remaining workouts by its length', () => {
+    const member = createLocalMember();
+    member.applyAction({ type: 'setPaused', isPaused: true }, { day: 1 });
+    member.applyAction({ type: 'setPaused', isPaused: false }, { day: 4 });
+    expect(countWorkouts(member, [1, 2, 3, 4, 5, 6, 7])).toEqual([0, 0, 0, 0, 1, 0, 1]);
+  });
+
+  it('does not bring back the workout that she did on its first day', () => {
+    const member = createLocalMember();
+    member.tickItem(0, 'workout');
+    member.applyAction({ type: 'setPaused', isPaused: true });
+    member.applyAction({ type: 'setPaused', isPaused: false }, { day: 3 });
+    expect(countWorkouts(member, [0, 3, 5])).toEqual([1, 0, 1]);
+  });
+});
