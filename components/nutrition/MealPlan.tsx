@@ -1,7 +1,6 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 
-import { MealRow } from '@/components/today/ItemRow';
-import { ListGroup } from '@/components/ui/List';
+import { MealList } from '@/components/today/MealList';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -24,14 +23,9 @@ export function MealPlan({ dayCount }: { dayCount: number }) {
       {tip && <Notice icon={Lightbulb} accent="streak" title={t('nutrition.tip')} message={tip.text} />}
       {listDates(today, addDays(today, dayCount - 1)).map((date) => {
         const day = getDay(member, date, catalog);
-        const meals = day.items.filter((item) => item.type === 'meal');
         return (
           <Section key={date} title={formatRelativeDate(date, today)}>
-            <ListGroup>
-              {meals.map((item) => (
-                <MealRow key={item.id} day={day} item={item} />
-              ))}
-            </ListGroup>
+            <MealList day={day} />
             {dayCount === 1 && <MacroCard portions={listPortions(day, summary.profile, catalog)} />}
           </Section>
         );

@@ -9,7 +9,8 @@ import type { Day, ItemType } from '@/domain/member/types';
 import { t } from '@/locales';
 
 import { DayWorkouts } from './DayWorkouts';
-import { HabitRow, MealRow, MeditationRow } from './ItemRow';
+import { HabitRow, MeditationRow } from './ItemRow';
+import { MealList } from './MealList';
 
 interface DayPlanProps {
   day: Day;
@@ -29,11 +30,7 @@ export function DayPlan({ day, offers, footer, onPickUp }: DayPlanProps) {
       <AfterFirstDraw>
         {offers}
         <Section title={t('today.meals')}>
-          <ListGroup>
-            {listItems('meal').map((item) => (
-              <MealRow key={item.id} day={day} item={item} />
-            ))}
-          </ListGroup>
+          <MealList day={day} />
         </Section>
         <Section
           title={t('today.meditation')}

@@ -1,12 +1,10 @@
 import { getHabitIcon } from '@/components/habits/habitIcons';
 import { describeStrength, getTwoMinuteVersion } from '@/components/habits/habitText';
 import { THEME_ICONS } from '@/components/meditation/themeIcons';
-import { CATEGORY_ICONS } from '@/components/nutrition/categoryIcons';
 import { findById } from '@/domain/collections';
 import { hasMissedYesterday } from '@/domain/habits/recovery';
 import { getHabitPercent } from '@/domain/habits/strength';
 import type { Day, ScheduleItem } from '@/domain/member/types';
-import { listPortions } from '@/domain/schedule/servings';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
@@ -16,26 +14,6 @@ import { TickableRow } from './TickableRow';
 export interface ItemProps {
   day: Day;
   item: ScheduleItem;
-}
-
-export function MealRow({ day, item }: ItemProps) {
-  const { profile, catalog } = useMember();
-  const { recipe, servings = 1 } = findById(listPortions(day, profile, catalog), item.id) ?? {};
-  const slot = item.slot ?? 'snack';
-  return (
-    <TickableRow
-      day={day}
-      item={item}
-      icon={CATEGORY_ICONS[slot]}
-      accent="streak"
-      subtitle={joinDetails(
-        t(`terms.meal.${slot}`),
-        recipe && formatMinutes(recipe.prepMinutes),
-        servings > 1 ? t('nutrition.portion', { servings }) : undefined,
-      )}
-      path={`/recipes/${item.refId}`}
-    />
-  );
 }
 
 export function MeditationRow({ day, item }: ItemProps) {
