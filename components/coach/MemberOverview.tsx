@@ -3,6 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { View } from 'react-native';
 
+import { HabitStrengthRow } from '@/components/habits/HabitStrengthRow';
 import { StreakTile } from '@/components/points/StreakTile';
 import { describeProgramPosition } from '@/components/program/programText';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
@@ -10,10 +11,12 @@ import { RecentWorkouts } from '@/components/progress/RecentWorkouts';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { StatGrid, StatTile } from '@/components/ui/StatTile';
 import { Tag } from '@/components/ui/Tag';
 import { describeEquipment } from '@/components/workouts/workoutText';
 import { getCoachThreadId } from '@/domain/community/threads';
+import { listActiveHabits } from '@/domain/habits/memberHabits';
 import { getAdherencePercent } from '@/domain/schedule/programOverview';
 import { useMember } from '@/hooks/useMember';
 import { useSession } from '@/hooks/useSession';
@@ -21,12 +24,14 @@ import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
 
 import { ComingDays } from './ComingDays';
+import { PregnancyStatusTag } from './PregnancyStatusTag';
 
 export function MemberOverview() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { summary, profile, catalog, today } = useMember();
   const threadId = getCoachThreadId(id, useSession().account?.staff?.specialty ?? 'trainer');
   const percent = getAdherencePercent(summary, today, catalog);
+  const habits = listActiveHabits(summary, today);
   const programText = joinDetails(
     catalog.programs.find(summary.enrollment.programId)?.title,
     describeProgramPosition(summary, today),
@@ -49,9 +54,7 @@ export function MemberOverview() {
       }
     >
       <View className="flex-row flex-wrap gap-2">
-        {profile.pregnancyStatus !== 'none' && (
-          <Tag accent="streak" label={t(`terms.pregnancyStatus.${profile.pregnancyStatus}`)} />
-        )}
+        <PregnancyStatusTag profile={profile} />
         {profile.diet !== 'none' && <Tag accent="done" label={t(`terms.diet.${profile.diet}`)} />}
         <Tag label={t(`terms.level.${profile.level}`)} />
         <Tag label={formatMinutes(profile.minutesPerDay)} />
@@ -78,6 +81,15 @@ export function MemberOverview() {
         <ListRow title={t('progress.entries')} onPress={() => router.push(`/coach/members/${id}/entries`)} />
       </ListGroup>
       <ComingDays />
+      {habits.length > 0 && (
+        <Section title={t('coach.habits')}>
+          <ListGroup>
+            {habits.map((habit) => (
+              <HabitStrengthRow key={habit.id} isReadOnly habit={habit} />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
       <RecentWorkouts isReadOnly maxCount={10} />
       <ProgressCharts emptyTitle={t('coach.noWorkouts')} />
     </Screen>

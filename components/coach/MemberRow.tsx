@@ -10,6 +10,8 @@ import { useCoachedSummary } from '@/hooks/useCoaching';
 import { t } from '@/locales';
 import { joinDetails } from '@/locales/format';
 
+import { PregnancyStatusTag } from './PregnancyStatusTag';
+
 function describeMemberStats({
   summary,
   today,
@@ -31,6 +33,8 @@ export function MemberRow({ member }: { member: Person & { id: string } }) {
       title={member.displayName}
       subtitle={stats ? describeMemberStats(stats) : t('common.loading')}
       onPress={() => router.push(`/coach/members/${member.id}`)}
-    />
+    >
+      {stats && <PregnancyStatusTag profile={stats.summary.profile} />}
+    </ListRow>
   );
 }

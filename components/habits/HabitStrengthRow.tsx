@@ -12,7 +12,7 @@ import { useMember } from '@/hooks/useMember';
 import { getHabitIcon } from './habitIcons';
 import { describeStrength } from './habitText';
 
-export function HabitStrengthRow({ habit }: { habit: MemberHabit }) {
+export function HabitStrengthRow({ habit, isReadOnly }: { habit: MemberHabit; isReadOnly?: boolean }) {
   const { summary, catalog, today } = useMember();
   const percent = getHabitPercent(summary, habit.id, today);
   return (
@@ -20,7 +20,7 @@ export function HabitStrengthRow({ habit }: { habit: MemberHabit }) {
       leading={<IconSquare icon={getHabitIcon(catalog.habits.find(habit.id))} accent="done" />}
       title={getHabitTitle(habit, catalog)}
       subtitle={describeStrength(percent)}
-      onPress={() => router.push(`/habits/${habit.id}`)}
+      onPress={isReadOnly ? undefined : () => router.push(`/habits/${habit.id}`)}
     >
       <View aria-hidden className="pt-1">
         <ProgressBar label={describeStrength(percent)} ratio={percent / 100} />

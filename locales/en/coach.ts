@@ -13,6 +13,7 @@ export const coach = {
   openMember: 'Open her profile',
   assignProgram: 'Assign a program',
   comingDays: 'Her coming days',
+  habits: 'Her habits',
   noWorkouts: 'She hasn’t logged a workout yet.',
   noWorkoutPlanned: 'No workout is planned on this day.',
   swapMeal: 'Swap {{meal}}',
