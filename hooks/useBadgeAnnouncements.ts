@@ -16,7 +16,12 @@ export function useBadgeAnnouncements(): void {
     if (newBadges.length === 0) return;
     void dispatch({ type: 'markBadgesAnnounced', badgeIds: newBadges.map((badge) => badge.id) });
     for (const { name, criteria, artworkSvg } of newBadges) {
-      showToast({ kind: 'badge', title: t('common.newBadge', { name }), body: criteria, artworkSvg });
+      showToast({
+        kind: 'badge',
+        title: t('common.newBadge', { name }),
+        body: t('common.goalMet', { criteria }),
+        artworkSvg,
+      });
     }
   }, [summary.badges, catalog, dispatch]);
 }

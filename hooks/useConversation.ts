@@ -7,6 +7,7 @@ import { getBackend } from '@/lib/services';
 import { useDeviceStore } from '@/stores/device.store';
 import {
   draftsStore,
+  relinkUnsentPhotos,
   removeUnsentMessages,
   retryMessage,
   sendMessage,
@@ -62,6 +63,11 @@ export function useMessages(threadId: string, thread: Thread | null | undefined)
 export function useOutgoingMessages(threadId: string, messages: Message[] = []) {
   const unsentMessages = unsentMessagesStore.useStore((state) => state.value);
   const sendStates = useSendStatesStore();
+
+  useEffect(() => {
+    void relinkUnsentPhotos();
+  }, []);
+
   const outgoing = unsentMessages
     .filter((message) => message.threadId === threadId && !findById(messages, message.id))
     .map((message): OutgoingMessage => ({ ...message, ...(sendStates[message.id] ?? { state: 'failed' }) }))

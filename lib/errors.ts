@@ -1,4 +1,4 @@
-import type { CommunityRefusal } from '@/domain/community/requests';
+import type { CallRefusal } from '@/domain/callRefusal';
 import { t } from '@/locales';
 import type { common } from '@/locales/en/common';
 
@@ -22,11 +22,16 @@ export function getErrorCode(error: unknown): string {
   return error instanceof Error && 'code' in error ? String(error.code) : '';
 }
 
+/** The reason for which a callable refused the request, if that is what `error` is. */
+export function getRefusalReason(error: unknown): CallRefusal | undefined {
+  return error instanceof Error && 'details' in error
+    ? (error.details as { reason?: CallRefusal } | undefined)?.reason
+    : undefined;
+}
+
 /** The text that she sees for `error`. A raw error is never shown. */
 export function getErrorMessage(error: unknown): string {
-  const reason =
-    error instanceof Error && 'details' in error
-      ? (error.details as { reason?: CommunityRefusal } | undefined)?.reason
-      : undefined;
-  return t(`common.errors.${reason ?? MESSAGE_KEY_BY_CODE[getErrorCode(error)] ?? 'unknown'}`);
+  return t(
+    `common.errors.${getRefusalReason(error) ?? MESSAGE_KEY_BY_CODE[getErrorCode(error)] ?? 'unknown'}`,
+  );
 }

@@ -27,10 +27,7 @@ let replica: Replica | undefined;
 let connection: Connection | undefined;
 let lastActionAt = 0;
 
-useCatalogStore.subscribe(({ catalog }) => {
-  replica?.setCatalog(catalog);
-  connection?.flush();
-});
+useCatalogStore.subscribe(({ catalog }) => replica?.setCatalog(catalog));
 useDeviceStore.subscribe((device, previous) => {
   if ((device.isOnline && !previous.isOnline) || (device.isForeground && !previous.isForeground))
     connection?.sync();
@@ -55,9 +52,13 @@ export async function openMember(userId: string): Promise<void> {
   replica.setCatalog(useCatalogStore.getState().catalog);
 }
 
-export function connectMember(backend: Backend): void {
+export function connectMember(backend: Backend, onAccountDeleted: () => void): void {
   connection =
-    replica && connectReplica(replica, backend, (action, { reason }) => reportFailure(action, reason));
+    replica &&
+    connectReplica(replica, backend, {
+      onRefusal: (action, { reason }) => reportFailure(action, reason),
+      onAccountDeleted,
+    });
 }
 
 export function closeMember(): void {

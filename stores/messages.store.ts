@@ -5,10 +5,13 @@ import { findById, upsertById } from '@/domain/collections';
 import type { MessageRequest } from '@/domain/community/requests';
 import type { Thread } from '@/domain/community/threads';
 import { getErrorMessage } from '@/lib/errors';
+import { removeFiles } from '@/lib/media/removeFiles';
+import { openUnsentPhotoStore } from '@/lib/media/unsentPhotos';
 import { getBackend, getServices } from '@/lib/services';
 import type { MediaFile } from '@/types/mediaStorage';
 
 import { createUserStore } from './createUserStore';
+import { useSessionStore } from './session.store';
 
 export interface UnsentMessage extends MessageRequest {
   file: MediaFile | null;
@@ -31,6 +34,20 @@ export const draftsStore = createUserStore<Record<string, string>>('drafts', {})
 /** Sends run one after another, so that messages arrive in the order she wrote them. */
 let sendQueue = Promise.resolve();
 
+function openPhotoStore() {
+  return openUnsentPhotoStore(useSessionStore.getState().user?.id ?? '');
+}
+
+/** Points each unsent photo at its stored copy, whose URI can differ from one launch to the next. */
+export async function relinkUnsentPhotos(): Promise<void> {
+  await unsentMessagesStore.waitUntilLoaded();
+  const urisById = await openPhotoStore().list();
+  for (const [id, uri] of Object.entries(urisById)) {
+    const message = findById(unsentMessagesStore.getValue(), id);
+    if (message?.file) await saveUnsentMessage({ ...message, file: { ...message.file, uri } });
+  }
+}
+
 function saveUnsentMessage(message: UnsentMessage): Promise<void> {
   return unsentMessagesStore.setValue(upsertById(unsentMessagesStore.getValue(), message));
 }
@@ -49,7 +66,7 @@ async function deliverMessage(messageId: string): Promise<void> {
   await (await getBackend()).callables.sendMessage({ id, threadId, body, imageId });
 }
 
-function enqueueDelivery(messageId: string, storing: Promise<void>): void {
+function enqueueDelivery(messageId: string, storing: Promise<unknown>): void {
   const setSendState = (sendState: SendState) => useSendStatesStore.setState({ [messageId]: sendState });
   setSendState({ state: 'sending' });
   sendQueue = Promise.all([sendQueue, storing])
@@ -62,7 +79,11 @@ function enqueueDelivery(messageId: string, storing: Promise<void>): void {
 
 export function sendMessage(threadId: string, body: string, file: MediaFile | null): void {
   const id = randomUUID();
-  enqueueDelivery(id, saveUnsentMessage({ id, threadId, body, file, imageId: null }));
+  const storing = Promise.all([
+    saveUnsentMessage({ id, threadId, body, file, imageId: null }),
+    file && openPhotoStore().copy(file.uri, id),
+  ]);
+  enqueueDelivery(id, storing);
 }
 
 export function retryMessage(messageId: string): void {
@@ -71,5 +92,9 @@ export function retryMessage(messageId: string): void {
 
 export async function removeUnsentMessages(messageIds: string[]): Promise<void> {
   const remaining = unsentMessagesStore.getValue().filter(({ id }) => !messageIds.includes(id));
-  if (remaining.length < unsentMessagesStore.getValue().length) await unsentMessagesStore.setValue(remaining);
+  if (remaining.length === unsentMessagesStore.getValue().length) return;
+  await Promise.all([
+    unsentMessagesStore.setValue(remaining),
+    removeFiles(openPhotoStore(), (messageId) => messageIds.includes(messageId)),
+  ]);
 }

@@ -2,6 +2,8 @@ import { create } from 'zustand';
 
 import type { SignInValues, SignUpValues } from '@/domain/credentials';
 import { getErrorCode } from '@/lib/errors';
+import { removeFiles } from '@/lib/media/removeFiles';
+import { openUnsentPhotoStore } from '@/lib/media/unsentPhotos';
 import { getBackend, getServices } from '@/lib/services';
 import { getUserKey, listKeys, readRecord, removeRecords, writeRecord } from '@/lib/storage';
 import { createRetryingTask } from '@/lib/sync/retryingTask';
@@ -39,6 +41,14 @@ async function endSession({ keepsUnsent }: { keepsUnsent: boolean }): Promise<vo
     SESSION_KEY,
     ...userKeys.filter((key) => !keepsUnsent || !key.startsWith(getUserKey(user.id, 'unsent/'))),
   ]);
+  if (!keepsUnsent) await removeFiles(openUnsentPhotoStore(user.id));
+}
+
+/** Leaves nothing of the deleted account `userId` on this device. */
+async function endDeletedSession(userId: string | undefined): Promise<void> {
+  if (userId !== useSessionStore.getState().user?.id) return;
+  await endSession({ keepsUnsent: false });
+  await (await getBackend()).auth.signOut();
 }
 
 const connectTask = createRetryingTask(async () => {
@@ -52,7 +62,7 @@ const connectTask = createRetryingTask(async () => {
       void endSession({ keepsUnsent: true });
       return;
     }
-    connectMember(backend);
+    connectMember(backend, () => void endDeletedSession(user.id));
     unsubscribers.push(watchCatalog(backend));
     useSessionStore.setState({ isConnected: true });
   });
@@ -100,6 +110,7 @@ export async function signOut(): Promise<void> {
 }
 
 export async function deleteAccount(password: string): Promise<void> {
+  const { user } = useSessionStore.getState();
   const backend = await getBackend();
   try {
     await backend.auth.confirmPassword(password);
@@ -110,6 +121,5 @@ export async function deleteAccount(password: string): Promise<void> {
     // An earlier attempt deleted the account, and its reply was lost.
     if (getErrorCode(error) !== 'auth/user-disabled') throw error;
   }
-  await endSession({ keepsUnsent: false });
-  await backend.auth.signOut();
+  await endDeletedSession(user?.id);
 }

@@ -1,4 +1,5 @@
 import { createBackend, type Backend } from '@/lib/firebase/backend';
+import { useCatalogStore } from '@/stores/catalog.store';
 import { connectAuthEmulator, getAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
@@ -6,12 +7,29 @@ import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { DEV_PROJECT_ID } from '../ports';
 import { devHost, devPorts } from './devServer';
 
+function waitForCatalog(): Promise<void> {
+  return new Promise((resolve) => {
+    if (useCatalogStore.getState().catalog) return resolve();
+    const unsubscribe = useCatalogStore.subscribe(({ catalog }) => {
+      if (!catalog) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 export function createEmulatorBackend(): Backend {
   const backend = createBackend({ projectId: DEV_PROJECT_ID, apiKey: 'emulator' });
   connectAuthEmulator(getAuth(), `http://${devHost}:${devPorts.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(getFirestore(), devHost, devPorts.firestore);
   connectFunctionsEmulator(getFunctions(), devHost, devPorts.functions);
-  return backend;
+
+  // A snapshot that the emulator sends during the catalogue's download may not reach its listener.
+  const syncActions: Backend['callables']['syncActions'] = async (request) => {
+    await waitForCatalog();
+    return backend.callables.syncActions(request);
+  };
+  return { ...backend, callables: { ...backend.callables, syncActions } };
 }
 
 export async function getSignedInUser() {

@@ -4,10 +4,6 @@ import { MAX_MESSAGE_LENGTH } from '../limits';
 import { createParagraphSchema, idSchema } from '../validation';
 import { CONNECTION_OPERATIONS } from './connections';
 
-/** Why a community callable refused, sent as its error's `details.reason`. */
-export type CommunityRefusal =
-  'memberUnavailable' | 'threadUnavailable' | 'tooManyPendingRequests' | 'tooManyMessages' | 'notYourMember';
-
 export const connectionRequestSchema = z
   .object({ otherId: idSchema, operation: z.enum(CONNECTION_OPERATIONS) })
   .strict();

@@ -5,6 +5,8 @@ export interface FileStore {
   list(): Promise<Record<string, string>>;
   /** Returns the local URI. */
   download(url: string, fileName: string): Promise<string>;
+  /** Copies the local file at `uri` into the store. */
+  copy(uri: string, fileName: string): Promise<void>;
   remove(fileName: string): Promise<void>;
 }
 
@@ -23,6 +25,8 @@ export function createFileStore(storeName: string): FileStore {
       file.move(directory);
       return file.uri;
     },
+
+    copy: async (uri, fileName) => new File(uri).copy(new File(directory, fileName)),
 
     remove: async (fileName) => new File(directory, fileName).delete(),
   };

@@ -1,6 +1,14 @@
 import type { FileStore } from './fileStore';
 
 export function createFileStore(storeName: string): FileStore {
+  async function storeBlob(url: string, fileName: string): Promise<Blob> {
+    const response = await fetch(url);
+    if (!response.ok) throw new Error(`GET ${url} returned ${response.status}`);
+    const blob = await response.blob();
+    await (await caches.open(storeName)).put(`/${fileName}`, new Response(blob));
+    return blob;
+  }
+
   return {
     async list() {
       const cache = await caches.open(storeName);
@@ -11,12 +19,10 @@ export function createFileStore(storeName: string): FileStore {
       return Object.fromEntries((await Promise.all(entries)).flat());
     },
 
-    async download(url, fileName) {
-      const response = await fetch(url);
-      if (!response.ok) throw new Error(`GET ${url} returned ${response.status}`);
-      const blob = await response.blob();
-      await (await caches.open(storeName)).put(`/${fileName}`, new Response(blob));
-      return URL.createObjectURL(blob);
+    download: async (url, fileName) => URL.createObjectURL(await storeBlob(url, fileName)),
+
+    async copy(uri, fileName) {
+      await storeBlob(uri, fileName);
     },
 
     async remove(fileName) {

@@ -8,6 +8,7 @@ import { fetchMirror } from './fetchMirror';
 import type { Replica } from './replica';
 import { createRetryingTask } from './retryingTask';
 import { keepSubscribed } from './subscription';
+import { getRefusalReason } from '../errors';
 import type { Backend } from '../firebase/backend';
 
 export interface Connection {
@@ -17,24 +18,31 @@ export interface Connection {
   close(): void;
 }
 
+interface ConnectionListeners {
+  onRefusal(action: Action, refusal: Refusal): void;
+  onAccountDeleted(): void;
+}
+
 /** Keeps `replica` in step with the server: flushes its outbox, and fills its mirror from snapshots. */
 export function connectReplica(
   replica: Replica,
   { callables, members }: Pick<Backend, 'callables' | 'members'>,
-  onRefusal: (action: Action, refusal: Refusal) => void,
+  { onRefusal, onAccountDeleted }: ConnectionListeners,
 ): Connection {
   const { userId } = replica;
   // Each is undefined until its first server snapshot.
   let latestAccount: Account | null | undefined;
   let latestSummary: StoredSummary | null | undefined;
+  let isAccountUnreadable = false;
 
   const flushTask = createRetryingTask(async () => {
     const actions = replica.listUnsentActions().slice(0, MAX_ACTIONS_PER_BATCH);
-    // An empty batch creates a missing account. It waits for the catalogue, so that the account's snapshot
-    // does not share the listen stream with that download.
-    const shouldCreateAccount = latestAccount === null && replica.hasCatalog();
-    if (actions.length === 0 && !shouldCreateAccount) return;
-    const response = await callables.syncActions({ actions });
+    // An empty batch creates a missing account, and finds out whether an unreadable one was deleted.
+    if (actions.length === 0 && latestAccount !== null && !isAccountUnreadable) return;
+    const response = await callables.syncActions({ actions }).catch((error: unknown) => {
+      if (getRefusalReason(error) === 'accountDeleted') onAccountDeleted();
+      throw error;
+    });
     await replica.recordResponse(actions, response);
     for (const action of actions) {
       const refusal = response.refusals.find(({ actionId }) => actionId === action.id);
@@ -59,7 +67,12 @@ export function connectReplica(
       (observer) => members.watchAccount(userId, observer),
       (account) => {
         latestAccount = account;
+        isAccountUnreadable = false;
         sync();
+      },
+      () => {
+        isAccountUnreadable = true;
+        flushTask.trigger();
       },
     ),
     keepSubscribed<StoredSummary | null>(

@@ -71,7 +71,6 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
   return {
     userId,
     getMirror: () => mirror,
-    hasCatalog: () => catalog !== null,
     listUnsentActions,
 
     setCatalog(newCatalog: Catalog | null): void {

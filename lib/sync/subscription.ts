@@ -6,6 +6,7 @@ const RESUBSCRIBE_DELAY_MS = 15_000;
 export function keepSubscribed<Value>(
   subscribe: (observer: Observer<Value>) => () => void,
   onValue: (value: Value) => void,
+  onError?: () => void,
 ): () => void {
   let stop: () => void;
 
@@ -15,6 +16,7 @@ export function keepSubscribed<Value>(
       error() {
         const timer = setTimeout(openListener, RESUBSCRIBE_DELAY_MS);
         stop = () => clearTimeout(timer);
+        onError?.();
       },
     });
   }

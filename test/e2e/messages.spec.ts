@@ -80,6 +80,26 @@ test('a failed message survives a restart, and its retry sends it once', async (
   expect((await readDocument(`threads/${threadId}`)).messageCount).toBe(1);
 });
 
+test('the photo of a failed message survives a restart, and its retry uploads it', async ({ page }) => {
+  const member = await createMember();
+  const { threadId } = await createStaffFor(member);
+  await signIn(page, member);
+  await page.goto(`/messages/${threadId}`);
+  await getButton(page, 'Attach a photo').click();
+  await choosePhoto(page);
+  await blockBackend(page);
+  await getButton(page, 'Send').click();
+  await expect(getText(page, 'Not sent')).toBeVisible();
+
+  await unblockBackend(page);
+  await page.reload();
+  await expectPhoto(page);
+  await getButton(page, 'Retry').click();
+  await expect(getText(page, /· Sent$/)).toBeVisible();
+  await page.reload();
+  await expectPhoto(page);
+});
+
 test('older messages load as she scrolls back', async ({ page }) => {
   const member = await createMember();
   const { threadId } = await createStaffFor(member);
@@ -110,6 +130,16 @@ test('any coach sees a flagged thread, and her answer clears the flag', async ({
   await expect
     .poll(() => readDocument(`threads/${threadId}`))
     .toMatchObject({ isFlagged: false, messageCount: 2 });
+});
+
+test('a coach sees who is postnatal in her list, and that member’s habits', async ({ page }) => {
+  const member = await createMember({ displayName: createUniqueName(), pregnancyStatus: 'postnatal' });
+  const { title } = findItem(await member.readDay(), 'habit');
+  await signIn(page, await createStaffFor(member));
+  await openTab(page, 'Members');
+  await getButton(page, new RegExp(`${member.name}.*Postnatal`)).click();
+
+  await expect(getText(page, title)).toBeVisible();
 });
 
 test('a coach swaps a member’s workout and meal, and the member sees it at once', async ({

@@ -3,6 +3,7 @@ import { createMember } from '@/test/support/members';
 import { submitSignIn } from '@/test/support/signInForm';
 
 import {
+  findItem,
   getButton,
   getField,
   getSheet,
@@ -46,7 +47,7 @@ test(
   { tag: '@acceptance-12' },
   async ({ page }) => {
     const member = await openSettings(page);
-    await submitDeletion(page, member.password);
+    await Promise.all([page.waitForResponse('**/deleteAccount'), submitDeletion(page, member.password)]);
     await getButton(page, 'I already have an account').click();
     await submitSignIn(page, member);
 
@@ -54,6 +55,33 @@ test(
     expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(member.userId);
   },
 );
+
+test('deleting her account elsewhere signs this phone out and removes what it had not sent', async ({
+  page,
+}) => {
+  const member = await createMember();
+  const { title } = findItem(await member.readDay(), 'habit');
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await signIn(page, member);
+  await page.route('**/syncActions', (route) => route.abort());
+  await getTick(page, title).click();
+  await expect.poll(readStorage).toContain('unsent/outbox');
+  await backend.callFunction(member, 'deleteAccount', {});
+  await page.unroute('**/syncActions');
+
+  await expect(getButton(page, 'I already have an account')).toBeVisible();
+  await expect.poll(readStorage).not.toContain(member.userId);
+});
+
+test('deleting her account elsewhere signs out a phone that has nothing to send', async ({ page }) => {
+  const member = await openSettings(page);
+  // Her reminders are listed only after the launch's background work has started.
+  await openDevPanel(page);
+  await getButton(page, 'Close').click();
+  await backend.callFunction(member, 'deleteAccount', {});
+
+  await expect(getButton(page, 'I already have an account')).toBeVisible();
+});
 
 test('a wrong password deletes nothing', async ({ page }) => {
   const { userId } = await openSettings(page);

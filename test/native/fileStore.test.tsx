@@ -45,3 +45,12 @@ test('remove deletes the file', async () => {
 
   expect(contentsByUri.size).toBe(0);
 });
+
+test('a copy outlasts the cached file that it was made from', async () => {
+  const pickedUri = 'file:///cache/ImagePicker/photo.jpg';
+  contentsByUri.set(pickedUri, 'JFIF');
+  await createFileStore('photos').copy(pickedUri, 'message-1');
+  contentsByUri.delete(pickedUri);
+
+  expect([...contentsByUri]).toEqual([['file:///documents/photos/message-1', 'JFIF']]);
+});

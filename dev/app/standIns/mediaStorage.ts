@@ -1,4 +1,5 @@
 import { createFileStore } from '@/lib/media/fileStore';
+import { removeFiles } from '@/lib/media/removeFiles';
 import { getBackend } from '@/lib/services';
 import type { MediaStorage } from '@/types/mediaStorage';
 
@@ -30,15 +31,6 @@ async function getRemoteUrl(id: string): Promise<string> {
   return `${UPLOADS_URL}/tickets/${await requestUploads('POST', `/${id}/tickets`)}`;
 }
 
-async function removeOwnFiles(isRemoved: (id: string) => boolean): Promise<void> {
-  const files = await getOwnFiles();
-  await Promise.all(
-    Object.keys(await files.list())
-      .filter(isRemoved)
-      .map(files.remove),
-  );
-}
-
 /** Keeps her files in app storage, and on the dev media server for the others who may see them. */
 export const mediaStorageStandIn: MediaStorage = {
   async upload(file, audience) {
@@ -54,11 +46,11 @@ export const mediaStorageStandIn: MediaStorage = {
 
   async remove(id) {
     await requestUploads('DELETE', `/${id}`);
-    await removeOwnFiles((fileId) => fileId === id);
+    await removeFiles(await getOwnFiles(), (fileId) => fileId === id);
   },
 
   async removeAll() {
     await requestUploads('DELETE', '');
-    await removeOwnFiles(() => true);
+    await removeFiles(await getOwnFiles());
   },
 };

@@ -7,7 +7,7 @@ import type { Profile } from '@/domain/member/profile';
 import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import type { CallContext } from '../callable';
-import { createRefusal } from './refusal';
+import { createRefusal } from '../refusal';
 import { getAccountRef, readAccount, readCallerAccount } from '../store/accounts';
 import { readSummary } from '../store/members';
 import { getThreadRef, readThread } from '../store/threads';

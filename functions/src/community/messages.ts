@@ -5,7 +5,7 @@ import { MAX_MESSAGES_PER_MINUTE } from '@/domain/limits';
 import { getFirestore, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
 
 import type { CallContext } from '../callable';
-import { createRefusal } from './refusal';
+import { createRefusal } from '../refusal';
 import { readCallerAccount } from '../store/accounts';
 import { getThreadRef, readThread } from '../store/threads';
 

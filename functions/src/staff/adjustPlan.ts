@@ -5,7 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { parseInput, type CallContext } from '../callable';
 import { commitActions } from '../commitActions';
-import { createRefusal } from '../community/refusal';
+import { createRefusal } from '../refusal';
 import { readAccount, readCallerAccount } from '../store/accounts';
 import { loadCatalog } from '../store/catalog';
 import { readSummary } from '../store/members';

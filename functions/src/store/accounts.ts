@@ -1,7 +1,8 @@
 import { FORMAT_VERSION } from '@/domain/limits';
 import type { Account } from '@/domain/member/account';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
-import { HttpsError } from 'firebase-functions/https';
+
+import { createRefusal } from '../refusal';
 
 export function getAccountRef(userId: string) {
   return getFirestore().doc(`users/${userId}`);
@@ -33,6 +34,6 @@ export async function readCallerAccount(
   callerId: string,
 ): Promise<Account | undefined> {
   const account = await readAccount(transaction, callerId);
-  if (account?.deletedAt) throw new HttpsError('permission-denied', `Account ${callerId} is deleted.`);
+  if (account?.deletedAt) throw createRefusal('accountDeleted');
   return account;
 }

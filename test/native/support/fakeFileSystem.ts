@@ -12,9 +12,10 @@ export function resetFileSystem() {
 }
 
 class Entry {
+  /** Takes a directory and a name, or a whole URI. */
   constructor(parent, name) {
     this.name = name;
-    this.uri = `${parent.uri}/${name}`;
+    this.uri = name === undefined ? parent : `${parent.uri}/${name}`;
   }
 }
 
@@ -29,6 +30,11 @@ export class File extends Entry {
 
   get exists() {
     return contentsByUri.has(this.uri);
+  }
+
+  copy(destination) {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    contentsByUri.set(destination.uri, contentsByUri.get(this.uri));
   }
 
   move(directory) {

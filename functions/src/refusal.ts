@@ -1,7 +1,8 @@
-import type { CommunityRefusal } from '@/domain/community/requests';
+import type { CallRefusal } from '@/domain/callRefusal';
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
 
-const ERROR_CODES: Record<CommunityRefusal, FunctionsErrorCode> = {
+const ERROR_CODES: Record<CallRefusal, FunctionsErrorCode> = {
+  accountDeleted: 'permission-denied',
   memberUnavailable: 'failed-precondition',
   threadUnavailable: 'permission-denied',
   notYourMember: 'permission-denied',
@@ -9,6 +10,6 @@ const ERROR_CODES: Record<CommunityRefusal, FunctionsErrorCode> = {
   tooManyMessages: 'resource-exhausted',
 };
 
-export function createRefusal(reason: CommunityRefusal): HttpsError {
+export function createRefusal(reason: CallRefusal): HttpsError {
   return new HttpsError(ERROR_CODES[reason], `Request refused with reason ${reason}.`, { reason });
 }

@@ -1,0 +1,8 @@
+/** Why a callable refused a whole request. It is sent as the `reason` in the error's details. */
+export type CallRefusal =
+  | 'accountDeleted'
+  | 'memberUnavailable'
+  | 'threadUnavailable'
+  | 'tooManyPendingRequests'
+  | 'tooManyMessages'
+  | 'notYourMember';

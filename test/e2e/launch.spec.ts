@@ -1,0 +1,42 @@
+import { createMember } from '@/test/support/members';
+
+import { expectPointsToday, findItem, getButton, getTick, signIn } from './support/app';
+import { expect, test } from './support/fixtures';
+
+/** Runs in the page. It records the state of Today at the moment when its first checkbox is added. */
+function recordFirstDraw() {
+  const observer = new MutationObserver(() => {
+    const tick = document.querySelector('[role="checkbox"]');
+    if (!tick) return;
+    observer.disconnect();
+    const poster = document.querySelector('[role="button"][aria-label^="View "]');
+    window.firstDraw = {
+      hasTabBar: document.querySelector('[role="tablist"]') !== null,
+      posterBox: poster.getBoundingClientRect().toJSON(),
+    };
+  });
+  observer.observe(document, { childList: true, subtree: true });
+}
+
+test('the workout card is drawn first, and does not move when the rest of Today follows', async ({
+  page,
+}) => {
+  const member = await createMember();
+  await signIn(page, member);
+  await page.addInitScript(recordFirstDraw);
+  await page.reload();
+  await expect(getTick(page, findItem(await member.readDay(), 'habit').title)).toBeVisible();
+
+  expect(await page.evaluate(() => window.firstDraw)).toMatchObject({
+    hasTabBar: false,
+    posterBox: await getButton(page, /^View /).boundingBox(),
+  });
+});
+
+test('Back leads to Today from a screen that a link launched', async ({ page }) => {
+  await signIn(page, await createMember());
+  await page.goto('/badges');
+  await getButton(page, 'Back').click();
+
+  await expectPointsToday(page, 0);
+});
