@@ -9,7 +9,8 @@ const DARK_BACKGROUND = '#17141B';
 const APP_ID = process.env.DAYLILY_APP_ID ?? 'app.daylily';
 
 module.exports = ({ projectRoot }) => {
-  const getAssetPath = (fileName) => path.relative(projectRoot, path.join(__dirname, 'assets', fileName));
+  const getAssetPath = (fileName, baseDirectory = projectRoot) =>
+    path.relative(baseDirectory, path.join(__dirname, 'assets', fileName));
 
   return {
     name: 'Daylily',
@@ -34,7 +35,8 @@ module.exports = ({ projectRoot }) => {
         'android.permission.SYSTEM_ALERT_WINDOW',
       ],
     },
-    web: { output: 'single', favicon: getAssetPath('favicon.png') },
+    // Expo resolves this one path against the working directory, not the project.
+    web: { output: 'single', favicon: getAssetPath('favicon.png', process.cwd()) },
     plugins: [
       'expo-router',
       [

@@ -1,10 +1,12 @@
 import { Image } from 'expo-image';
-import { memo } from 'react';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useIsFirstDraw } from '@/components/ui/FirstDraw';
-import { ILLUSTRATION_BACKGROUND } from '@/constants/colors';
+import { ILLUSTRATION_BACKGROUND, PALETTES } from '@/constants/colors';
 import { ILLUSTRATION_ASPECT_RATIO } from '@/constants/layout';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMediaUrl } from '@/hooks/useMediaUrl';
 
 interface IllustrationProps {
@@ -23,6 +25,9 @@ export const Illustration = memo(function Illustration({
   isMirrored,
 }: IllustrationProps) {
   const url = useMediaUrl(mediaId);
+  const isFirstDraw = useIsFirstDraw();
+  const isOnline = useIsOnline();
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const style = {
     width: width ?? '100%',
     aspectRatio: ILLUSTRATION_ASPECT_RATIO,
@@ -31,13 +36,22 @@ export const Illustration = memo(function Illustration({
     transform: [{ scaleX: isMirrored ? -1 : 1 }],
   } as const;
 
-  if (useIsFirstDraw()) return <View style={style} />;
+  if (isFirstDraw) return <View style={style} />;
+  // The image mounts again, and so reloads, when the connection returns.
+  if (failedUrl === url && !isOnline) {
+    return (
+      <View className="items-center justify-center" style={style}>
+        <Dumbbell aria-hidden color={PALETTES.light.outline} size={width ? 24 : 48} strokeWidth={1.5} />
+      </View>
+    );
+  }
   return (
     <Image
       source={url}
       recyclingKey={mediaId}
       accessible={label !== ''}
       accessibilityLabel={label}
+      onError={() => setFailedUrl(url ?? null)}
       style={style}
     />
   );
