@@ -150,27 +150,42 @@ export const cardioAnimations = {
 
   skater: {
     durationSeconds: 2.24,
-    cameraYaw: 89,
+    cameraYaw: 90,
+    cameraPitch: 12,
     motion: createCycle(0.25, (time) => {
-      const shift = sin(90 * sin(360 * time));
-      const landing = easeStep(Math.abs(sin(360 * time)), 0.2, 1);
+      const swing = sin(360 * time);
+      const shift = sin(90 * swing);
+      const landing = easeStep(Math.abs(swing), 0.2, 1);
       return {
-        hip: [-15 * landing, 95 - 23 * landing, 36 * shift],
-        lean: 14 + 26 * landing,
-        curl: -6,
-        nod: -20 * landing,
+        hip: [-20 * landing, 101 - 33 * landing, 36 * shift],
+        lean: 14 + 28 * landing,
+        tilt: -12 * swing * landing,
+        curl: -8,
+        nod: -24 * landing,
         twist: -22 * shift,
         headTurn: 18 * shift,
         legs: (side) => {
           const support = easeStep(side * shift, -0.25, 0.8);
-          const trail = easeStep(-side * sin(360 * time), 0, 1);
+          const trail = easeStep(-side * swing, 0, 1);
+          // The foot moves back before it moves across, so that it clears the supporting leg.
+          const crossing = trail ** 2;
           return pinFoot(
-            [BALL_X - 62 * trail, 12 * (1 - support) - 5 * trail, side * (16 + 30 * support - 90 * trail)],
-            { pitch: 24 * (1 - support) + 40 * trail, yaw: side * (15 + 13 * trail) },
+            [
+              BALL_X - 70 * trail,
+              19 * (1 - support) - 12 * trail,
+              side * (28 + 12 * support - 114 * crossing),
+            ],
+            {
+              pitch: 24 * (1 - support) + 36 * trail,
+              yaw: side * (12 + 36 * crossing),
+              kneeDirection: [1, 0, 0.2 * side * trail],
+            },
           );
         },
-        arms: (side) =>
-          blendLimb(swingArm(62, -22, 40, FIST), swingArm(62, 122, 12, FIST), (1 + side * shift) / 2),
+        arms: (side) => {
+          const opening = (1 + side * swing) / 2;
+          return swingArm(lerp(38, 64, swing ** 2), lerp(-20, 112, opening), lerp(28, 10, opening), FIST);
+        },
       };
     }),
   },

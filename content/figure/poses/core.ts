@@ -2,15 +2,7 @@ import type { AnimationGroup } from './types';
 import { clamp, cos, lerp, sin } from '../geometry/scalar';
 import { DOWN, FORWARD, UP } from '../geometry/vector';
 import { ALL_FOURS, getPlank, HIGH_PLANK_INCLINE, SUPINE } from '../posing/floorPositions';
-import {
-  blendLimb,
-  HAND_BEHIND_HEAD,
-  pinAnkle,
-  pinArm,
-  pinHandToHip,
-  swingArm,
-  swingLeg,
-} from '../posing/limbs';
+import { blendLimb, HAND_BEHIND_HEAD, pinAnkle, pinArm, swingArm, swingLeg } from '../posing/limbs';
 import { STANDING } from '../posing/standingPositions';
 import { createAlternatingReps, createCycle, createHold, createRep, getArc } from '../posing/timing';
 import { LEG_REACH } from '../skeleton/dimensions';
@@ -188,15 +180,26 @@ export const coreAnimations = {
 
   'standing-pelvic-tilt': {
     durationSeconds: 4,
-    cameraYaw: 14,
-    motion: createRep((tuck) => ({
-      ...STANDING,
-      hip: [lerp(-4, 3, tuck), 87.5, 0],
-      lean: lerp(13, -14, tuck),
-      curl: lerp(-19, 21, tuck),
-      nod: lerp(5, -5, tuck),
-      breath: 1 - tuck,
-      arms: pinHandToHip,
-    })),
+    cameraYaw: 6,
+    cameraPitch: 3,
+    isCloseUp: true,
+    motion: createRep(
+      (tuck) => ({
+        ...STANDING,
+        hip: [lerp(-6, 4, tuck), lerp(87.5, 86, tuck), 0],
+        lean: lerp(18, -23, tuck),
+        curl: lerp(-25, 32, tuck),
+        nod: lerp(7, -9, tuck),
+        breath: 1 - tuck,
+        // The elbows point sideways to leave the lumbar curve visible, and the fingers tilt with the pelvis.
+        arms: (side) =>
+          pinArm('pelvis', [-2, 14, 19.5], [0, 0, 1], {
+            fingers: [0.8, lerp(-0.8, -0.05, tuck), -0.4 * side],
+            palm: [-0.6, 0, -side],
+            grip: 0.2,
+          }),
+      }),
+      { posterTime: 0 },
+    ),
   },
 } satisfies AnimationGroup;

@@ -63,32 +63,30 @@ export const danceAnimations = {
 
   'mambo-step': {
     durationSeconds: 2.4,
-    cameraYaw: 18,
-    motion: createAlternatingReps((step, activeSide) => {
-      // The right foot rocks forward and the left foot rocks back.
-      const rock = activeSide * step;
+    cameraYaw: 40,
+    cameraPitch: 11,
+    motion: createAlternatingReps((_, activeSide, repTime) => {
+      // The right foot steps back and the left foot steps forward, so the legs do not cross on screen.
+      const direction = -activeSide;
+      const step = easePulse(repTime, 0, 0.34, 0.66, 1);
+      const weightShift = easePulse(repTime, 0.02, 0.48, 0.52, 0.98);
+      const heelLift = easePulse(repTime, 0.24, 0.48, 0.52, 0.76);
+      const sway = activeSide * weightShift;
       return {
-        hip: [1 + 24 * rock, 88.5 - 2 * step, 5 * rock],
+        hip: [1 + 26 * direction * weightShift, 89 - 2 * step, 8 * sway],
         lean: 2,
-        tilt: -7 * rock,
-        sideBend: 11 * rock,
-        turn: 12 * rock,
-        twist: -24 * rock,
-        headTurn: 6 * rock,
+        curl: -4,
+        tilt: -10 * sway,
+        sideBend: 15 * sway,
+        headTilt: -5 * sway,
         legs: (side) =>
           side === activeSide
-            ? pinFoot([BALL_X + 46 * rock, 4 * getArc(step), side * 9], {
-                pitch: 26 * clamp(-rock),
+            ? pinFoot([BALL_X + 42 * direction * step, 5 * getArc(step), side * 9], {
+                pitch: 26 * clamp(-direction * step),
                 yaw: side * 12,
               })
-            : pinFoot([BALL_X, 0, side * 9], { pitch: 28 * clamp(rock), yaw: side * 12 }),
-        arms: (side) =>
-          pinArm(
-            'chest',
-            [19 - 10 * side * rock, -17 - 6 * side * rock, 24 + 12 * side * rock],
-            [-0.6, -0.7, 0.7],
-            { grip: 0.4, roll: -40 },
-          ),
+            : pinFoot([BALL_X, 0, side * 9], { pitch: 34 * heelLift, yaw: side * 12 }),
+        arms: (side) => swingArm(44 + 28 * side * sway, 86, 58 - 16 * side * sway, { grip: 0.1, roll: 40 }),
       };
     }),
   },

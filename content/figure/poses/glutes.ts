@@ -34,15 +34,20 @@ export const glutesAnimations = {
 
   'fire-hydrant': {
     durationSeconds: 3.04,
-    cameraYaw: 68,
-    cameraPitch: 13,
+    cameraYaw: 60,
+    cameraPitch: 20,
     matAxis: 'x',
     motion: createRep((lift) => ({
       ...ALL_FOURS,
       nod: -22,
       legs: (side) =>
         side === RIGHT_SIDE
-          ? swingLeg({ flexion: 82, abduction: 68 * lift, kneeBend: 92, toePoint: 50 })
+          ? swingLeg({
+              flexion: 83,
+              abduction: lerp(2, 80, lift),
+              kneeBend: lerp(92, 108, lift),
+              toePoint: 50,
+            })
           : ALL_FOURS.legs(side),
     })),
   },

@@ -1,12 +1,21 @@
 import type { AnimationGroup } from './types';
-import { clamp, lerp } from '../geometry/scalar';
+import { lerp } from '../geometry/scalar';
 import { DOWN } from '../geometry/vector';
-import { blendLimb, FIST, pinArm, pinFoot, swingLeg } from '../posing/limbs';
+import { blendLimb, pinArm, pinFoot, swingLeg } from '../posing/limbs';
 import { BALL_X, STANDING } from '../posing/standingPositions';
-import { createAlternatingReps, createCycle, createRep, easePulse } from '../posing/timing';
-import { RIGHT_SIDE, type Pose, type Side } from '../skeleton/pose';
+import { createAlternatingReps, createCycle, createRep, easePulse, easeStep } from '../posing/timing';
+import { RIGHT_SIDE, type ArmPose, type Pose, type Side } from '../skeleton/pose';
 
 const GUARD_ARM = pinArm('chest', [19, 3, 11], [0.2, -1, 0.2], { grip: 1, roll: 20 });
+const CHEEK_GUARD_ARM = pinArm('chest', [15, 6, 12.5], [0.1, -1, 0.55], { grip: 1, roll: 20 });
+
+/** A bent arm with the elbow at shoulder height. The fist is lateral at a `sweep` of 0 and in front at 1. */
+function pinHookArm(sweep: number): ArmPose {
+  return pinArm('chest', [lerp(20, 32, sweep), lerp(11, 9, sweep), lerp(45, 29, sweep)], [0.1, -0.1, 1], {
+    grip: 1,
+    palm: DOWN,
+  });
+}
 
 /** A square stance in which the heel on `activeSide` lifts and turns with the hip. */
 function createPivotStance(activeSide: Side, pivot: number): Pose['legs'] {
@@ -50,28 +59,26 @@ export const kickboxingAnimations = {
 
   hook: {
     durationSeconds: 2.4,
-    cameraYaw: 86,
-    cameraPitch: 14,
+    cameraYaw: 90,
+    cameraPitch: 5,
     motion: createAlternatingReps(
-      (punch, activeSide) => {
-        const rotation = activeSide * punch;
-        const hookingArm = pinArm(
-          'chest',
-          [lerp(16, 33, punch), 8, lerp(74, 20, punch)],
-          [-0.5, 0.05, 1],
-          FIST,
-        );
+      (_, activeSide, repTime) => {
+        const windUp = easePulse(repTime, 0, 0.24, 0.24, 0.5);
+        const armLift = easePulse(repTime, 0.04, 0.3, 0.68, 0.96);
+        const punch = easePulse(repTime, 0.24, 0.54, 0.66, 0.98);
+        const rotation = activeSide * (punch - 0.4 * windUp);
+        const hookArm = pinHookArm(easeStep(repTime, 0.26, 0.54));
         return {
-          hip: [0, 85, -3 * rotation],
-          lean: 5,
-          turn: 18 * rotation,
-          twist: 16 * rotation,
+          hip: [-2, 85.5 - 3 * windUp, -6 * rotation],
+          lean: 2,
+          turn: 22 * rotation,
+          twist: 14 * rotation,
           headTurn: -30 * rotation,
-          legs: createPivotStance(activeSide, punch),
-          arms: (side) => blendLimb(GUARD_ARM, hookingArm, side === activeSide ? clamp(punch * 1.5) : 0),
+          legs: createPivotStance(activeSide, 1.4 * punch),
+          arms: (side) => blendLimb(CHEEK_GUARD_ARM, hookArm, side === activeSide ? armLift : 0),
         };
       },
-      { posterTime: 0.16 },
+      { posterTime: 0.2 },
     ),
   },
 

@@ -1,6 +1,7 @@
 import type { Chair } from '../animation';
 import type { AnimationGroup } from './types';
 import { clamp, lerp } from '../geometry/scalar';
+import { FORWARD } from '../geometry/vector';
 import { CLASPED_ARM, pinArm, pinFoot, pinHandToHip, swingArm, swingLeg } from '../posing/limbs';
 import {
   BALL_X,
@@ -119,26 +120,27 @@ export const squatsAnimations = {
 
   'curtsy-lunge': {
     durationSeconds: 8,
-    cameraYaw: 89,
+    cameraYaw: 90,
+    cameraPitch: 14,
     motion: createAlternatingReps((_, activeSide, repTime) => {
       const step = easePulse(repTime, 0.03, 0.32, 0.68, 0.97);
-      const depth = easePulse(repTime, 0.16, 0.48, 0.55, 0.86);
+      const depth = easePulse(repTime, 0.2, 0.48, 0.55, 0.82);
+      // The foot moves back before it moves across, so that it clears the front leg.
+      const crossing = step ** 3;
       return {
-        hip: [-8 * step - 13 * depth, 90.2 - 3 * step - 24 * depth, activeSide * 12 * step],
-        lean: 2 + 18 * depth,
+        hip: [-10 * step - 14 * depth, 90.2 - 7 * step - 25 * depth, activeSide * 9 * step],
+        lean: 2 + 16 * depth,
         curl: -5,
-        nod: -10 * depth,
+        nod: -12 * depth,
         legs: (side) =>
           side === activeSide
-            ? pinFoot([BALL_X, 0, side * 10], {
-                yaw: side * 8,
-                kneeDirection: [1, 0, side * (0.14 + 0.1 * depth)],
-              })
-            : pinFoot([BALL_X - 66 * step, 6 * getArc(step), side * (10 - 54 * step ** 2)], {
-                pitch: 62 * step,
-                yaw: side * (8 + 14 * step),
+            ? pinFoot([BALL_X, 0, side * 11], { yaw: side * 8, kneeDirection: FORWARD })
+            : pinFoot([BALL_X - 66 * step, 6 * getArc(step), side * (11 - 63 * crossing)], {
+                pitch: 58 * step,
+                yaw: side * (8 + 34 * step),
+                kneeDirection: [1, -0.4 * step, 0.4 * side * getArc(step)],
               }),
-        arms: () => CLASPED_ARM,
+        arms: pinHandToHip,
       };
     }),
   },
