@@ -10,6 +10,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { reloadOnZoneChange } from './lib/reloadOnZoneChange';
 import { setServices, type Services } from './lib/services';
 import { routeContext } from './routes';
 import { watchDevice } from './stores/device.store';
@@ -35,6 +36,8 @@ export function createApp(services: Services) {
       void restoration.finally(() => setIsRestored(true));
       return watchDevice();
     }, []);
+
+    useEffect(reloadOnZoneChange, []);
 
     useEffect(() => {
       if (isReady) SplashScreen.hide();
