@@ -32,13 +32,15 @@ async function writeChunks(version: string, chunks: CachedChunk[]): Promise<void
   const staleKeys = (await listKeys(CHUNK_KEY_PREFIX)).filter(
     (key) => !entries.some(([newKey]) => newKey === key),
   );
-  await removeRecords(staleKeys);
+
   await AsyncStorage.multiSet(entries);
   const index: CacheIndex = {
     version,
     chunks: chunks.map(({ id, section, json }) => ({ id, section, length: json.length })),
   };
   await writeRecord(INDEX_KEY, index);
+  // The old version stays whole until the index refers to the new one.
+  await removeRecords(staleKeys);
 }
 
 export async function readCachedCatalog(): Promise<Catalog | null> {
