@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 
-import { getReadStart, listImportActions } from '@/domain/health/imports';
+import { getSyncWindow, listImportActions } from '@/domain/health/imports';
 import { getDeviceDate } from '@/lib/deviceClock';
 import { getServices } from '@/lib/services';
 
@@ -35,15 +35,15 @@ export async function syncHealth(): Promise<void> {
   const joinedDate = useMemberStore.getState().member?.summary.joinedDate;
   if (!health || status !== 'on' || !joinedDate) return;
 
-  const since = new Date(getReadStart(parseISO(joinedDate).getTime(), lastSyncAt));
-  const workouts = await health.readWorkouts(since).catch(() => null);
+  const { readFrom, importFrom } = getSyncWindow(parseISO(joinedDate).getTime(), lastSyncAt);
+  const workouts = await health.readWorkouts(new Date(readFrom)).catch(() => null);
   const { member } = useMemberStore.getState();
   if (!member || useSessionStore.getState().user !== user) return;
   if (!workouts) return updateState({ hasFailed: true });
 
   const results = await Promise.all(
-    listImportActions(member, workouts, getDeviceDate(), getDeviceDate).map((payload) =>
-      dispatchAction(payload),
+    listImportActions(member, workouts, { importFrom, today: getDeviceDate() }, getDeviceDate).map(
+      (payload) => dispatchAction(payload),
     ),
   );
   const hasFailed = results.includes(false);

@@ -34,7 +34,7 @@ export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKe
   // With a start time, the log merges with her watch's record of the same activity.
   const isWatchSynced = useHealthSync().status === 'on';
   const [startTime, setStartTime] = useState(() =>
-    formatInstant(Date.now() - DEFAULT_MINUTES * MINUTE_MS, 'time'),
+    formatInstant(Math.max(parseISO(today).getTime(), Date.now() - DEFAULT_MINUTES * MINUTE_MS), 'time'),
   );
   const typedTitle = useWatch({ control, name: 'title' });
 

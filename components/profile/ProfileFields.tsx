@@ -136,7 +136,10 @@ export function PregnancyFields({ answers, onChange }: ProfileFieldsProps) {
         options={PREGNANCY_STATUSES}
         selection={answers.pregnancyStatus}
         getLabel={(status) => t(`terms.pregnancyStatus.${status}`)}
-        onPress={(pregnancyStatus) => onChange({ pregnancyStatus, hasHadPostnatalCheck: false })}
+        onPress={(pregnancyStatus) => {
+          if (pregnancyStatus !== answers.pregnancyStatus)
+            onChange({ pregnancyStatus, hasHadPostnatalCheck: false });
+        }}
       />
       {answers.pregnancyStatus === 'postnatal' && (
         <ListGroup>

@@ -9,8 +9,11 @@ import { Button } from '@/components/ui/Button';
 import { Celebration } from '@/components/ui/Celebration';
 import { StatGrid, StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
-import { isProgramFinished } from '@/domain/schedule/enrollment';
-import { findNextProgram, getProgramAchievements } from '@/domain/schedule/programOverview';
+import {
+  canRestartProgram,
+  findNextProgram,
+  getProgramAchievements,
+} from '@/domain/schedule/programOverview';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
@@ -21,10 +24,8 @@ export function CompletionCard() {
   const { programId, plannedWorkoutCount } = summary.enrollment;
   const achievements = getProgramAchievements(summary);
   const nextProgram = findNextProgram(summary, catalog);
-  const program = catalog.programs.find(programId);
-  const title = program?.title ?? t('program.title');
-  const canRestart =
-    program && !program.isRetired && program.id !== nextProgram?.id && !isProgramFinished(summary.enrollment);
+  const title = catalog.programs.find(programId)?.title ?? t('program.title');
+  const canRestart = canRestartProgram(summary, catalog) && programId !== nextProgram?.id;
 
   return (
     <View className="gap-3">

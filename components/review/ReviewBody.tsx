@@ -18,6 +18,7 @@ import {
   findWeeklyWin,
   getLastWeekStart,
   getWeeklyReview,
+  isReviewSeen,
   WEEKLY_MINUTES_GUIDELINE,
 } from '@/domain/review/weeklyReview';
 import { useMember } from '@/hooks/useMember';
@@ -30,9 +31,10 @@ export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
   const { summary, catalog, today, dispatch } = useMember();
   const review = getWeeklyReview(summary, weekStart);
   const win = findWeeklyWin(review);
-  const winTitle = win.kind === 'habit' ? findById(summary.habits, win.habitId)?.title : '';
+  const winHabit = win.kind === 'habit' ? findById(summary.habits, win.habitId) : undefined;
+  const winTitle = winHabit && getHabitTitle(winHabit, catalog);
   const minutesText = t('review.minutes', { minutes: review.minutes, guideline: WEEKLY_MINUTES_GUIDELINE });
-  const isUnseen = (summary.reviewedWeeks.seen ?? '') < weekStart;
+  const isUnseen = !isReviewSeen(summary, weekStart);
 
   useEffect(() => {
     if (isUnseen) void dispatch({ type: 'markReview', weekStart, state: 'seen' });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 
 import { Notice } from '@/components/ui/Notice';
-import { getLastWeekStart, hasReview } from '@/domain/review/weeklyReview';
+import { getLastWeekStart, hasReview, isReviewSeen } from '@/domain/review/weeklyReview';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
@@ -10,7 +10,7 @@ import { t } from '@/locales';
 export function ReviewNotice() {
   const { summary, today } = useMember();
   const weekStart = getLastWeekStart(today);
-  if (!hasReview(summary, weekStart, today) || (summary.reviewedWeeks.seen ?? '') >= weekStart) return null;
+  if (!hasReview(summary, weekStart, today) || isReviewSeen(summary, weekStart)) return null;
   return (
     <Notice
       icon={NotebookText}

@@ -29,14 +29,14 @@ export function ItemTick({ day, item }: { day: Day; item: ScheduleItem }) {
   }
 
   function removePlayedLogs(): void {
-    listPlayedLogs(day.facts, item)
+    listPlayedLogs(day, item)
       .flatMap((log) => listRemovalActions(day, log.id))
       .forEach((payload) => dispatch(payload));
     setDone(false);
   }
 
   function handlePress(): void {
-    if (item.done && listPlayedLogs(day.facts, item).length > 0) setQuestion('removePlayedLog');
+    if (item.done && listPlayedLogs(day, item).length > 0) setQuestion('removePlayedLog');
     else if (!item.done && item.type === 'workout' && listUnclaimedWatchLogs(day).length > 0)
       setQuestion('useWatchRecord');
     else setDone(!item.done);

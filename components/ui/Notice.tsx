@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Accent } from '@/constants/colors';
@@ -16,11 +15,10 @@ interface NoticeProps {
   /** Announces the notice to screen readers when it appears. */
   isAlert?: boolean;
   /** The first is emphasised. */
-  actions?: Pick<ButtonProps, 'label' | 'onPress' | 'isLoading'>[];
-  children?: ReactNode;
+  actions?: Pick<ButtonProps, 'label' | 'onPress'>[];
 }
 
-export function Notice({ icon, accent, title, message, isAlert, actions = [], children }: NoticeProps) {
+export function Notice({ icon, accent, title, message, isAlert, actions = [] }: NoticeProps) {
   const colors = useColors();
   return (
     <View
@@ -35,7 +33,7 @@ export function Notice({ icon, accent, title, message, isAlert, actions = [], ch
           <Text variant="small">{message}</Text>
         </View>
       </View>
-      {children}
+
       {actions.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {actions.map((action, index) => (

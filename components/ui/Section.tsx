@@ -6,7 +6,7 @@ import { Text } from './Text';
 
 interface SectionProps {
   title: string;
-  action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'accessibilityLabel'>;
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'accessibilityLabel'>;
   children: ReactNode;
 }
 

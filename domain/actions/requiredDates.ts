@@ -4,6 +4,7 @@ import { addDays, getLocalDate, listDates, type DateKey } from '../dates';
 import type { Action } from './schema';
 import type { Summary } from '../member/types';
 import { getYear } from '../progress/entries';
+import { findWorkoutItemDate, getProgramDay, getWorkoutItemId } from '../schedule/enrollment';
 import { getLatestOpenedDate, MAX_DATE_REWIND_DAYS } from '../schedule/horizon';
 import { PLAN_FIELDS } from '../schedule/suitability';
 
@@ -39,6 +40,12 @@ function listTargetDates(action: Action): DateKey[] {
   }
 }
 
+/** Where the server has the workout that `action` completes, which another device may have moved. */
+function findPlannedDate(action: Action, summary: Summary): DateKey | null {
+  const isCompletion = action.type === 'tickWorkout' || action.type === 'finishWorkout';
+  return isCompletion && action.itemId ? findWorkoutItemDate(summary, action.itemId) : null;
+}
+
 /** True for an action that can make an item that was done or past an unfinished one of today. */
 export function canReopenItems(action: Action, summary: Summary): boolean {
   if (action.type === 'tickWorkout' || action.type === 'tickMeal') return !action.done;
@@ -64,6 +71,15 @@ function canReplan(action: Action, isCatalogChanged: boolean): boolean {
   }
 }
 
+/** The dates of the program week that contains `date`. A pause can spread them over any length of time. */
+function listProgramWeekDates(summary: Summary, date: DateKey): DateKey[] {
+  const firstDayIndex = (getProgramDay(summary, date).week - 1) * 7;
+  return [...Array(7).keys()].flatMap(
+    (offset) =>
+      findWorkoutItemDate(summary, getWorkoutItemId(summary.enrollment, firstDayIndex + offset)) ?? [],
+  );
+}
+
 /** The dates whose stored days the server must load before it applies `actions`. */
 export function listRequiredDates(
   summary: Summary | null,
@@ -71,7 +87,10 @@ export function listRequiredDates(
   catalogVersion: string,
 ): DateKey[] {
   if (!summary) return [];
-  const dates = actions.flatMap(listTargetDates);
+  const dates = [
+    ...actions.flatMap(listTargetDates),
+    ...actions.flatMap((action) => findPlannedDate(action, summary) ?? []),
+  ];
   if (
     actions.some(
       (action) =>
@@ -79,7 +98,10 @@ export function listRequiredDates(
     )
   ) {
     const firstDate = addDays(getLatestOpenedDate(summary), -REPLAN_LOOKBACK_DAYS);
-    dates.push(...listDates(firstDate, summary.scheduledThrough));
+    dates.push(
+      ...listProgramWeekDates(summary, firstDate),
+      ...listDates(firstDate, summary.scheduledThrough),
+    );
   }
   // No day is stored before she joined or beyond the schedule's end.
   return listUnique(dates).filter((date) => date >= summary.joinedDate && date <= summary.scheduledThrough);

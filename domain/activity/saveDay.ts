@@ -1,5 +1,5 @@
 import { refuseUnless } from '../actions/refusal';
-import { findById, sumBy } from '../collections';
+import { findById, rankByScore, sumBy } from '../collections';
 import { MINUTE_MS } from '../dates';
 import { MAX_FACTS_PER_DAY } from '../limits';
 import { createDigest, setDigest } from '../member/history';
@@ -24,8 +24,12 @@ export function updateFacts(day: Day, changes: Partial<DayFacts>): Day {
   return { ...day, facts };
 }
 
-/** The logs that she made by playing the content of `item`, wherever she opened it. */
-export function listPlayedLogs(facts: DayFacts, item: ScheduleItem): { id: string; completedAt: number }[] {
+interface PlayedLog {
+  id: string;
+  completedAt: number;
+}
+
+function listContentLogs(facts: DayFacts, item: ScheduleItem): PlayedLog[] {
   const workoutLogs = facts.workoutLogs
     .filter((log) => item.type === 'workout' && log.workoutId === item.refId)
     .map(({ id, startedAt, minutes }) => ({ id, completedAt: (startedAt ?? 0) + minutes * MINUTE_MS }));
@@ -35,8 +39,22 @@ export function listPlayedLogs(facts: DayFacts, item: ScheduleItem): { id: strin
   return [...workoutLogs, ...meditationLogs].filter((log) => !facts.removedLogIds.includes(log.id));
 }
 
-function getDoneAt(facts: DayFacts, item: ScheduleItem): number | null {
-  const [playedLog] = listPlayedLogs(facts, item);
+/**
+ * The logs that she made by playing the content of `item`, wherever she opened it. Items with the same content
+ * take logs in turn: first those that a log has completed already, and last those that she has ticked.
+ */
+export function listPlayedLogs({ facts, items }: Day, item: ScheduleItem): PlayedLog[] {
+  const logs = listContentLogs(facts, item);
+  const getPriority = ({ id, doneAt }: ScheduleItem) =>
+    logs.some((log) => log.completedAt === doneAt) ? 2 : Number(!findById(facts.ticks, id)?.done);
+  const sameItems = items.filter(({ type, refId }) => type === item.type && refId === item.refId);
+  const itemIndex = rankByScore(sameItems, getPriority).findIndex(({ id }) => id === item.id);
+  return logs.filter((_, logIndex) => logIndex % sameItems.length === itemIndex);
+}
+
+function getDoneAt(day: Day, item: ScheduleItem): number | null {
+  const { facts } = day;
+  const [playedLog] = listPlayedLogs(day, item);
   if (playedLog) return playedLog.completedAt;
   const tick = findById(facts.ticks, item.id);
   if (!tick?.done) return null;
@@ -59,7 +77,7 @@ function recordCompletedWorkouts(enrollment: Enrollment, { date, items }: Day): 
 export function saveDay(member: Member, changedDay: Day): Member {
   const { facts } = changedDay;
   const items = changedDay.items.map((item) => {
-    const doneAt = getDoneAt(facts, item);
+    const doneAt = getDoneAt(changedDay, item);
     return doneAt === item.doneAt ? item : { ...item, done: doneAt !== null, doneAt };
   });
   const meditationLogs = [

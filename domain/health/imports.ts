@@ -18,8 +18,13 @@ export interface HealthWorkout {
   endedAt: number;
 }
 
-export function getReadStart(joinedAt: number, lastSyncAt: number | null): number {
-  return lastSyncAt === null ? joinedAt : Math.max(joinedAt, lastSyncAt - READ_OVERLAP_MS);
+/**
+ * The start times from which records are read and imported. Reading starts earlier by the longest record's
+ * length, so that a copy is never seen without its original.
+ */
+export function getSyncWindow(joinedAt: number, lastSyncAt: number | null) {
+  const importFrom = lastSyncAt === null ? joinedAt : Math.max(joinedAt, lastSyncAt - READ_OVERLAP_MS);
+  return { readFrom: Math.max(joinedAt, importFrom - DAY_MS), importFrom };
 }
 
 function getDurationMs({ startedAt, endedAt }: HealthWorkout): number {
@@ -51,7 +56,7 @@ function listReplacementActions(
 export function listImportActions(
   member: Member,
   workouts: HealthWorkout[],
-  today: DateKey,
+  { importFrom, today }: { importFrom: number; today: DateKey },
   getDate: (at: number) => DateKey,
 ): ActionPayload[] {
   const days = Object.values(member.days);
@@ -67,7 +72,8 @@ export function listImportActions(
     const { id, startedAt, endedAt } = record;
     const date = getDate(startedAt);
     const stored = storedById.get(id);
-    if (removedIds.has(id) || date < member.summary.joinedDate || date > today) return [];
+    if (removedIds.has(id) || startedAt < importFrom) return [];
+    if (date < member.summary.joinedDate || date > today) return [];
     const original = records.find((other) => isCopyOf(record, other));
     if (original) return stored ? listReplacementActions(stored.day, id, original.id) : [];
     if (stored?.startedAt === startedAt && stored.endedAt === endedAt) return [];

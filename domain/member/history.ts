@@ -1,7 +1,7 @@
 import { listUnique, sumBy } from '../collections';
 import { countDaysBetween, toEpochDay, type DateKey } from '../dates';
 import { isInRanges, listOnRanges } from './toggles';
-import type { Day, DayDigest, ItemType, Summary } from './types';
+import type { Day, DayDigest, ItemType, Member, Summary } from './types';
 
 export const EMPTY_DIGEST: DayDigest = {
   workoutCount: 0,
@@ -48,6 +48,12 @@ export function setDigest(summary: Summary, date: DateKey, digest: DayDigest): S
 
 export function isActiveDay(digest: DayDigest): boolean {
   return digest.workoutCount + digest.meditationCount + digest.mealCount + digest.habitIds.length > 0;
+}
+
+/** True if `date` has a stored day that `member` does not hold, as on a phone for a date before its mirror. */
+export function isUnloadedDay({ summary, days }: Member, date: DateKey): boolean {
+  const digest = getDigest(summary, date);
+  return !days[date] && (isActiveDay(digest) || digest.plannedWorkoutCount > 0);
 }
 
 /** Returns a predicate on history indexes: true for a paused or skipped date, which is never a miss. */

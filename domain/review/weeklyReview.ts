@@ -84,6 +84,10 @@ export function hasReview(summary: Summary, weekStart: DateKey, today: DateKey):
   );
 }
 
+export function isReviewSeen(summary: Summary, weekStart: DateKey): boolean {
+  return (summary.reviewedWeeks.seen ?? '') >= weekStart;
+}
+
 /** Latest first. */
 export function listReviewWeekStarts(summary: Summary, today: DateKey): DateKey[] {
   const weekCount = countDaysBetween(getWeekStart(summary.joinedDate), getWeekStart(today)) / 7;

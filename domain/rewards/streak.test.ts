@@ -22,6 +22,14 @@ it('is not broken by the date that she loses flying west over the date line', ()
   expect(getCurrentStreak(member.summary, getDate(3))).toBe(3);
 });
 
+it('is not broken by that date when she opened the app in its first minutes', () => {
+  const member = createLocalMember();
+  tickHabitIn(member, 'America/Los_Angeles', [0, 1]);
+  member.applyAction({ type: 'openDay' }, { day: 2, time: '00:10', zone: 'America/Los_Angeles' });
+  tickHabitIn(member, 'Australia/Sydney', [3]);
+  expect(getCurrentStreak(member.summary, getDate(3))).toBe(3);
+});
+
 it('is broken by a date that she misses on a flight that loses none', () => {
   const member = createLocalMember();
   tickHabitIn(member, 'America/New_York', [0, 1]);

@@ -100,6 +100,7 @@ export function canPickUpWorkout(
   const workout = isEnrollmentItem(enrollment, item.id) ? catalog.workouts.find(item.refId) : undefined;
   return (
     workout !== undefined &&
+    !workout.isRetired &&
     isWorkoutSafe(workout, profile) &&
     !findById(enrollment.completedWorkouts, item.id) &&
     day.date < today &&

@@ -6,8 +6,8 @@ import { listReplannableDates, listUnscheduledDates } from './horizon';
 import { createHabitItem, sortItems } from './items';
 import { planMeals } from './mealPlan';
 import { planMeditations } from './meditationPlan';
-import { isRecipeSuitable, isWorkoutSafe } from './suitability';
-import { createWorkoutPlanner } from './workoutPlan';
+import { isRecipeSuitable, isWorkoutSafe, isWorkoutSuitable } from './suitability';
+import { createWorkoutPlanner, listWorkoutSlots } from './workoutPlan';
 import { getHabitTitle, listActiveHabits } from '../habits/memberHabits';
 import type { Day, Member, ScheduleItem, Summary } from '../member/types';
 
@@ -80,10 +80,44 @@ export function replanWith(
   return planDates({ ...member, summary }, listReplannableDates(summary, today), catalog);
 }
 
-/** Replans if today has an unfinished item that is unsafe or off her diet, such as one just unticked. */
+/** Like `replanWith`, but keeps the stored workouts, which a replan can reorder after a swap. */
+export function replanExceptWorkouts(
+  member: Member,
+  changes: Partial<Summary>,
+  today: DateKey,
+  catalog: Catalog,
+): Member {
+  const updated = { ...member, summary: { ...member.summary, ...changes } };
+  const keepStoredWorkouts = (planned: Day): Day => ({
+    ...planned,
+    items: [
+      ...(member.days[planned.date] ?? planned).items.filter((item) => item.type === 'workout'),
+      ...planned.items.filter((item) => item.type !== 'workout'),
+    ],
+  });
+  return listReplannableDates(updated.summary, today)
+    .map(createDayPlanner(updated, catalog))
+    .map(keepStoredWorkouts)
+    .reduce(saveDay, updated);
+}
+
+/** True for a workout that her program no longer has on `date`, or would no longer choose for her. */
+function isOutdatedWorkout(item: ScheduleItem, date: DateKey, summary: Summary, catalog: Catalog): boolean {
+  const workout = item.type === 'workout' ? catalog.workouts.find(item.refId) : undefined;
+  if (!workout) return false;
+  const hasSlot = listWorkoutSlots(summary, catalog).some(
+    (slot) => slot.itemId === item.id && slot.date === date,
+  );
+  return !hasSlot || (item.plannedBy === 'program' && !isWorkoutSuitable(workout, summary.profile));
+}
+
+/** Replans if today has an unfinished item that is unsafe, off her diet or outdated, such as one just unticked. */
 export function replanIfDisallowed(member: Member, today: DateKey, catalog: Catalog): Member {
+  const { summary } = member;
   const hasDisallowedItem = member.days[today]?.items.some(
-    (item) => !item.done && !isAllowedItem(item, member.summary, catalog),
+    (item) =>
+      !item.done &&
+      (!isAllowedItem(item, summary, catalog) || isOutdatedWorkout(item, today, summary, catalog)),
   );
   return hasDisallowedItem ? replanWith(member, {}, today, catalog) : member;
 }

@@ -1,6 +1,6 @@
 import type { ActionContext } from '../actions/context';
 import type { Program, WorkoutTemplate } from '../catalog/schema';
-import { listUnique, sumBy } from '../collections';
+import { findById, listUnique, sumBy } from '../collections';
 import { fromEpochDay, toEpochDay, type DateKey } from '../dates';
 import { isToggledOn, listOnRanges } from '../member/toggles';
 import type { Enrollment, Summary } from '../member/types';
@@ -68,6 +68,15 @@ export function getProgramDayDate(summary: Summary, dayIndex: number): DateKey |
     }
   }
   return Number.isFinite(epochDay) ? fromEpochDay(epochDay) : null;
+}
+
+/** The date that workout `itemId` is planned for, after moves and pauses. Null if it has none. */
+export function findWorkoutItemDate(summary: Summary, itemId: string): DateKey | null {
+  const { enrollment } = summary;
+  const dayIndex =
+    findById(enrollment.overrides, itemId)?.dayIndex ??
+    [...Array(enrollment.weeks * 7).keys()].find((index) => getWorkoutItemId(enrollment, index) === itemId);
+  return dayIndex === undefined ? null : getProgramDayDate(summary, dayIndex);
 }
 
 export function getProgramDay(summary: Summary, date: DateKey): { week: number; day: number } {

@@ -2,7 +2,7 @@ import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
 import { findById, sumBy } from '../collections';
 import type { DateKey } from '../dates';
-import { countCompletedWorkouts, getProgramDayDate } from './enrollment';
+import { countCompletedWorkouts, getProgramDayDate, isProgramFinished } from './enrollment';
 import { rankPrograms } from './programRanking';
 import { listWorkoutSlots, resolveWeek } from './workoutPlan';
 import { getHistoryIndex, isActiveDay } from '../member/history';
@@ -61,4 +61,11 @@ export function getAdherencePercent(summary: Summary, today: DateKey, catalog: C
   return dueSlots.length > 0
     ? Math.round((100 * countCompletedWorkouts(summary.enrollment)) / dueSlots.length)
     : null;
+}
+
+/** True if she ended her program with under half of it done, and it is still on offer. */
+export function canRestartProgram({ enrollment }: Summary, catalog: Catalog): boolean {
+  return (
+    findById(catalog.programs.list(), enrollment.programId) !== undefined && !isProgramFinished(enrollment)
+  );
 }

@@ -96,3 +96,42 @@ it('replaces a planned workout that a new catalogue withdraws', () => {
   member.applyAction({ type: 'openDay' }, { catalog: newCatalog });
   expect(getWorkout(member, 2).id).not.toBe(withdrawnId);
 });
+
+describe('a workout that she unticks after a change of plan', () => {
+  function untickAfter(change) {
+    const member = createLocalMember({ level: 'advanced', minutesPerDay: 60 });
+    const item = getWorkoutItem(member, 0);
+    member.tickItem(0, 'workout');
+    member.applyAction(change);
+    member.applyAction(createTickAction(getDate(0), item, false));
+    return member.listItems(0, 'workout').map(({ refId }) => catalog.workouts.find(refId));
+  }
+
+  it('gives way to her new program’s', () => {
+    expect(untickAfter({ type: 'updateProfile', changes: { level: 'beginner' } })).toMatchObject([
+      { level: 'beginner' },
+    ]);
+  });
+
+  it('is shortened to her new minutes', () => {
+    expect(untickAfter({ type: 'updateProfile', changes: { minutesPerDay: 10 } })).toMatchObject([
+      { minutes: 10 },
+    ]);
+  });
+
+  it('leaves a paused day', () => {
+    expect(untickAfter({ type: 'setPaused', isPaused: true })).toEqual([]);
+  });
+});
+
+it.each([
+  { type: 'adoptHabit', habitId: 'stretch', customTitle: 'Stretch' },
+  { type: 'updateProfile', changes: { diet: 'vegan' } },
+])('%j after a swap changes no coming workout', (payload) => {
+  const member = createLocalMember({ minutesPerDay: 45 });
+  const listWorkoutIds = () => [0, 2, 4].map((day) => getWorkout(member, day).id);
+  swapWorkout(member, 0, 'five-minute-wake-up');
+  const expected = listWorkoutIds();
+  member.applyAction(payload);
+  expect(listWorkoutIds()).toEqual(expected);
+});

@@ -1,10 +1,11 @@
-import { catalog } from '@/test/support/catalog';
+import { catalog, createTestCatalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 import {
   countWorkouts,
   getWorkout,
   getWorkoutItem,
   moveWorkout,
+  swapWorkout,
   updateProfile,
 } from '@/test/support/planActions';
 
@@ -64,5 +65,39 @@ describe('a pause', () => {
     member.applyAction({ type: 'setPaused', isPaused: true });
     member.applyAction({ type: 'setPaused', isPaused: false }, { day: 3 });
     expect(countWorkouts(member, [0, 3, 5])).toEqual([1, 0, 1]);
+  });
+});
+
+it('does not offer a missed workout that has been retired', () => {
+  const member = createLocalMember();
+  const newCatalog = createTestCatalog({ workouts: [{ ...getWorkout(member, 0), isRetired: true }] }, 'next');
+  expect(findLatestMissedWorkout(member.state, getDate(1), newCatalog)).toBeUndefined();
+});
+
+describe('a day that holds one workout twice', () => {
+  const workoutId = 'five-minute-wake-up';
+
+  function playWorkouts(logIds) {
+    const member = createLocalMember();
+    [0, 2].forEach((day) => swapWorkout(member, day, workoutId));
+    moveWorkout(member, 0, 2);
+    logIds.forEach((logId, index) =>
+      member.applyAction(
+        { type: 'finishWorkout', logId, workoutId, minutes: 5 },
+        { day: 2, time: `1${index}:00` },
+      ),
+    );
+    return member;
+  }
+
+  it.each([[['first']], [['first', 'second']]])('completes one item for each of the logs %j', (logIds) => {
+    expect(playWorkouts(logIds).summary.enrollment.completedWorkouts).toHaveLength(logIds.length);
+  });
+
+  it('keeps the same item done through a replan', () => {
+    const member = playWorkouts(['first']);
+    const expected = member.summary.enrollment.completedWorkouts;
+    updateProfile(member, { minutesPerDay: 45 }, { day: 2, time: '20:00' });
+    expect(member.summary.enrollment.completedWorkouts).toEqual(expected);
   });
 });

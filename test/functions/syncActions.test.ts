@@ -111,3 +111,15 @@ it('loses nothing when two devices flush at once', async () => {
   await Promise.all(outboxes.map((actions) => backend.sendActions(member, actions)));
   expect((await member.readDay()).points).toBe(80);
 });
+
+it.each([
+  { type: 'tickWorkout', date: TODAY, done: true },
+  { type: 'finishWorkout', logId: 'log', minutes: 10 },
+])('a late $type removes the workout from the date that another device moved it to', async (completion) => {
+  const member = await createMember();
+  const { id: itemId, refId: workoutId } = (await member.readDay()).items[0];
+  const toDate = '2027-01-12';
+  await member.sendAction({ type: 'moveWorkout', date: TODAY, itemId, toDate }, `${TODAY}T10:00`);
+  await member.sendAction({ ...completion, itemId, workoutId }, `${TODAY}T09:00`);
+  expect((await member.readDay(toDate)).items.map((item) => item.id)).not.toContain(itemId);
+});

@@ -3,7 +3,7 @@ import { listActiveHabits } from '../../habits/memberHabits';
 import { MAX_ACTIVE_HABITS, MAX_STORED_HABITS } from '../../limits';
 import { addToggleEvent } from '../../member/toggles';
 import type { Member, MemberHabit } from '../../member/types';
-import { replanWith } from '../../schedule/dayPlan';
+import { replanExceptWorkouts } from '../../schedule/dayPlan';
 import type { ActionContext, ActionHandler } from '../context';
 import { refuseUnless } from '../refusal';
 import { isNewerStamp } from '../stamp';
@@ -11,7 +11,7 @@ import { isNewerStamp } from '../stamp';
 function toggleHabit(member: Member, habit: MemberHabit, isOn: boolean, context: ActionContext): Member {
   const events = addToggleEvent(habit.events, { stamp: context.stamp, date: context.today, isOn });
   const habits = upsertById(member.summary.habits, { ...habit, events });
-  return replanWith(member, { habits }, context.today, context.catalog);
+  return replanExceptWorkouts(member, { habits }, context.today, context.catalog);
 }
 
 export const adoptHabit: ActionHandler<'adoptHabit'> = (member, { habitId, customTitle }, context) => {

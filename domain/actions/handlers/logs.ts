@@ -2,11 +2,12 @@ import { saveDay, updateFacts } from '../../activity/saveDay';
 import { createActivityLog, createWorkoutLog, saveDayWithLogs } from '../../activity/workoutLogs';
 import { findById, listUnique, upsertById } from '../../collections';
 import { addDays, MINUTE_MS, type DateKey } from '../../dates';
-import { getDigest, isActiveDay } from '../../member/history';
+import { isUnloadedDay } from '../../member/history';
 import type { Correction, Day, Member, ScheduleItem, WorkoutLog } from '../../member/types';
 import { getDay } from '../../schedule/dayPlan';
 import { MAX_DATE_REWIND_DAYS } from '../../schedule/horizon';
 import { createWorkoutItem, restoreItem } from '../../schedule/items';
+import { removeMovedCopies } from '../../schedule/movedCopies';
 import type { ActionContext, ActionHandler } from '../context';
 import { assertElapsedDate, assertLoggableDate, assertStartMatchesDate } from '../dateRules';
 import { refuseUnless } from '../refusal';
@@ -33,7 +34,7 @@ function addWorkoutLog(
 function getLogDay(member: Member, date: DateKey, context: ActionContext): Day {
   assertElapsedDate(member.summary, date, addDays(context.today, MAX_DATE_REWIND_DAYS));
   // A phone that no longer holds an old day leaves the change to the server, which always loads it.
-  refuseUnless(member.days[date] || !isActiveDay(getDigest(member.summary, date)), 'itemNotFound');
+  refuseUnless(!isUnloadedDay(member, date), 'itemNotFound');
   return getDay(member, date, context.catalog);
 }
 
@@ -51,7 +52,8 @@ export const finishWorkout: ActionHandler<'finishWorkout'> = (member, action, co
     workout,
   );
   const item = action.itemId ? createWorkoutItem(action.itemId, workout, 'member') : undefined;
-  return addWorkoutLog(member, context.today, log, context, item);
+  const updated = addWorkoutLog(member, context.today, log, context, item);
+  return item ? removeMovedCopies(updated, item.id) : updated;
 };
 
 export const logActivity: ActionHandler<'logActivity'> = (member, action, context) => {

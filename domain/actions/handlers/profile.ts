@@ -2,7 +2,7 @@ import { listUnique } from '../../collections';
 import { addDays, getLocalDate, type DateKey } from '../../dates';
 import type { Profile } from '../../member/profile';
 import type { Summary } from '../../member/types';
-import { replanWith } from '../../schedule/dayPlan';
+import { replanExceptWorkouts, replanWith } from '../../schedule/dayPlan';
 import type { ActionHandler } from '../context';
 import { getStampInstant, isNewerStamp, type Stamp } from '../stamp';
 import { getProgramSwitchChanges } from './program';
@@ -35,16 +35,16 @@ export const updateProfile: ActionHandler<'updateProfile'> = (member, action, co
   const changedFields = listChangedPlanFields(before, summary.profile);
   if (changedFields.length === 0) return { ...member, summary };
 
+  if (changedFields.every((field) => field === 'diet'))
+    return replanExceptWorkouts(member, summary, context.today, context.catalog);
+
   const program = findReplacementProgram(before, summary, context.catalog);
-  const affectsWorkouts = changedFields.some((field) => field !== 'diet');
-  const enrollment = affectsWorkouts
-    ? releaseUnsuitableOverrides(summary, context.catalog)
-    : summary.enrollment;
+  const enrollment = releaseUnsuitableOverrides(summary, context.catalog);
   const changes = program ? getProgramSwitchChanges(summary, action.id, program, context) : { enrollment };
   return replanWith({ ...member, summary }, changes, context.today, context.catalog);
 };
 
-/** True if she has crossed the date line westwards, and last opened the app before yesterday. */
+/** True if she has crossed the date line westwards, which cost her all or most of yesterday. */
 function hasSkippedYesterday(
   { profile, profileStamps }: Summary,
   newOffsetMinutes: number,
@@ -54,7 +54,7 @@ function hasSkippedYesterday(
   if (!profileStamps.utcOffsetMinutes || newOffsetMinutes - utcOffsetMinutes <= DATE_LINE_OFFSET_JUMP_MINUTES)
     return false;
   const lastOpenedAt = getStampInstant(profileStamps.utcOffsetMinutes);
-  return getLocalDate({ at: lastOpenedAt, utcOffsetMinutes }) < addDays(today, -1);
+  return getLocalDate({ at: lastOpenedAt, utcOffsetMinutes }) < today;
 }
 
 export const openDay: ActionHandler<'openDay'> = (

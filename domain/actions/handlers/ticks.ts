@@ -14,6 +14,7 @@ import {
   isExtraMeal,
   restoreItem,
 } from '../../schedule/items';
+import { removeMovedCopies } from '../../schedule/movedCopies';
 import type { ActionContext, ActionHandler } from '../context';
 import { assertLoggableDate } from '../dateRules';
 import { refuseUnless } from '../refusal';
@@ -98,5 +99,5 @@ export const tickWorkout: ActionHandler<'tickWorkout'> = (member, action, contex
         ),
       };
   const item = createWorkoutItem(action.itemId, workout, 'member');
-  return saveDayWithLogs(member, applyTick(member, action, context, item, logs));
+  return removeMovedCopies(saveDayWithLogs(member, applyTick(member, action, context, item, logs)), item.id);
 };

@@ -2,6 +2,7 @@ import { updateFacts } from '../../activity/saveDay';
 import { listDaysAround, saveDayWithLogs } from '../../activity/workoutLogs';
 import { findById, removeById, upsertById } from '../../collections';
 import { DAY_MS } from '../../dates';
+import { isUnloadedDay } from '../../member/history';
 import { getDay } from '../../schedule/dayPlan';
 import type { ActionHandler } from '../context';
 import { assertElapsedDate, assertStartMatchesDate } from '../dateRules';
@@ -13,6 +14,8 @@ export const importWatchRecord: ActionHandler<'importWatchRecord'> = (member, ac
   const { recordId, title, startedAt, endedAt } = action;
   refuseUnless(endedAt > startedAt && endedAt - startedAt <= DAY_MS, 'invalidAction');
   assertStartMatchesDate(startedAt, action.date);
+  // The action is still sent, and the server always loads the day.
+  if (isUnloadedDay(member, action.date)) return member;
 
   // Read again in another time zone, the same record can arrive with an adjacent date.
   const nearbyDays = listDaysAround(member, action.previousDate ?? action.date, 1);
