@@ -27,6 +27,12 @@ function toScheduledReminder({ kind, date, time, items }: PlannedReminder): Sche
   };
 }
 
+/** Returns to Today instead of opening a second one over the current screen. */
+function openPath(path: string): void {
+  if (path === '/' && router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
+}
+
 /** Keeps this device's reminders in step with her plan, and opens the ones that arrive. */
 export function useReminders(): void {
   const { member, profile, catalog, today } = useMember();
@@ -47,8 +53,8 @@ export function useReminders(): void {
   useEffect(
     () =>
       getServices().push?.onReceive(({ title, body, path }, wasOpened) => {
-        if (wasOpened) router.navigate(path);
-        else showToast({ kind: 'reminder', title, body, onPress: () => router.navigate(path) });
+        if (wasOpened) openPath(path);
+        else showToast({ kind: 'reminder', title, body, onPress: () => openPath(path) });
       }),
     [],
   );

@@ -27,6 +27,11 @@ const sessionControls = {
     sessionControls.update((session) => setStatus(session, status, Date.now()));
   },
 
+  /** Does nothing if another session has replaced that of `logId`. */
+  pauseSession(logId: string): void {
+    if (playerStore.getValue()?.logId === logId) sessionControls.setStatus('paused');
+  },
+
   discard: () => playerStore.setValue(null),
 
   /** Logs the session, and ends it only if the log was stored. */

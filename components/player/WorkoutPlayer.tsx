@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo } from 'react';
@@ -24,6 +25,7 @@ export function WorkoutPlayer({ workout, session }: { workout: Workout; session:
   const timeline = useMemo(() => buildTimeline(listExercises(catalog, workout.id)), [catalog, workout.id]);
   const Player = session.format === 'video' ? VideoPlayer : GifPlayer;
   const isFinished = session.status === 'finished';
+  const isFocused = useIsFocused();
   const guard = useLeaveGuard(!isFinished, () => controls.setStatus('paused'));
   const trainedMinutes = getTrainedMinutes(session, workout);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -42,8 +44,13 @@ export function WorkoutPlayer({ workout, session }: { workout: Workout; session:
 
   const handleFinish = useEffectEvent(saveAndShowSummary);
   useEffect(() => {
-    if (isFinished) void handleFinish();
-  }, [isFinished]);
+    if (isFinished && isFocused) void handleFinish();
+  }, [isFinished, isFocused]);
+
+  // A reminder can open another screen over this one, and time there must not count as training.
+  useEffect(() => {
+    if (!isFocused) controls.pauseSession(session.logId);
+  }, [controls, isFocused, session.logId]);
 
   function handleKeepGoing(): void {
     guard.cancel();
@@ -57,7 +64,7 @@ export function WorkoutPlayer({ workout, session }: { workout: Workout; session:
 
   return (
     <>
-      <Player workout={workout} session={session} timeline={timeline} />
+      {isFocused && <Player workout={workout} session={session} timeline={timeline} />}
       {guard.isConfirming && (
         <Sheet title={t('player.exitTitle')} onClose={guard.cancel}>
           <Button label={t('player.keepGoing')} onPress={handleKeepGoing} />

@@ -2,20 +2,25 @@ import { router } from 'expo-router';
 
 import { UnfinishedWorkoutNotice } from '@/components/player/UnfinishedWorkoutNotice';
 import type { Day } from '@/domain/member/types';
+import { isWorkoutSafe } from '@/domain/schedule/suitability';
+import { useMember } from '@/hooks/useMember';
 import { useUnfinishedWorkout } from '@/hooks/useWorkoutSession';
 
 /** Offers an unfinished workout, unless today's workout card already has its Resume button. */
 export function ResumeNotice({ day }: { day: Day }) {
+  const { profile } = useMember();
   const unfinished = useUnfinishedWorkout();
   if (!unfinished) return null;
 
   const { session, workout, isResumable } = unfinished;
   if (isResumable && day.items.some((item) => item.refId === workout.id && !item.done)) return null;
+  // The detail screen has the warning for a workout that is unsafe for her.
+  const path = `/workouts/${workout.id}${isWorkoutSafe(workout, profile) ? '/play' : ''}`;
   return (
     <UnfinishedWorkoutNotice
       session={session}
       workout={workout}
-      onResume={isResumable ? () => router.navigate(`/workouts/${workout.id}/play`) : undefined}
+      onResume={isResumable ? () => router.navigate(path) : undefined}
     />
   );
 }

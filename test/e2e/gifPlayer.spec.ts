@@ -1,6 +1,14 @@
 import { createMember } from '@/test/support/members';
 
-import { expectPointsToday, getButton, getText, signIn } from './support/app';
+import {
+  expectPointsToday,
+  findItem,
+  getButton,
+  getText,
+  getTick,
+  openDevPanel,
+  signIn,
+} from './support/app';
 import { expect, test } from './support/fixtures';
 import { goOffline } from './support/network';
 
@@ -68,6 +76,38 @@ test('a workout waits for her while the phone is locked', async ({ page }) => {
 
   await expect(getButton(page, 'Play')).toBeVisible();
   await expect(getText(page, /Move 1 of/)).toBeVisible();
+});
+
+test('a workout waits for her while a reminder’s screen covers it', async ({ page }) => {
+  await openWorkout(page);
+  await startWorkout(page);
+  await openDevPanel(page);
+  await getButton(page, /08:00.*Fire now/)
+    .first()
+    .click();
+  await getButton(page.getByRole('alert'), /^Today’s workout is ready/).click();
+  await expect(getButton(page, 'Start workout')).toBeVisible();
+  for (let elapsed = 0; elapsed < 60; elapsed += 3) await page.clock.fastForward(3_000);
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Play')).toBeVisible();
+  await expect(getText(page, /Move 1 of/)).toBeVisible();
+});
+
+test('an unfinished workout that has become unsafe shows its warning before it resumes', async ({ page }) => {
+  const member = await createMember();
+  await signIn(page, member);
+  await page.goto('/workouts/core-basics');
+  await startWorkout(page);
+  await member.sendAction({
+    type: 'updateProfile',
+    changes: { pregnancyStatus: 'pregnant', hasSeenSafetyAdvice: true },
+  });
+  await page.goto('/');
+  await expect(getTick(page, findItem(await member.readDay(), 'workout').title)).toBeVisible();
+  await getButton(page, 'Resume workout').click();
+
+  await expect(getText(page, 'Not for pregnancy')).toBeVisible();
 });
 
 test('the GIFs of today’s workout are cached without her asking', async ({ page }) => {
