@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { PageIntro } from '@/components/ui/PageIntro';
-import { goBack, Screen, ScreenHeader } from '@/components/ui/Screen';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { ErrorNotice } from '@/components/ui/States';
 
 interface AuthScreenProps {
@@ -17,7 +17,7 @@ interface AuthScreenProps {
 export function AuthScreen({ title, message, submitLabel, task, onSubmit, children }: AuthScreenProps) {
   return (
     <Screen
-      header={<ScreenHeader onBack={() => goBack('/welcome')} />}
+      header={<ScreenHeader />}
       footer={<Button label={submitLabel} isLoading={task.isRunning} onPress={onSubmit} />}
     >
       <PageIntro title={title} message={message} />

@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -11,10 +11,10 @@ import { IconButton } from './IconButton';
 import { KeyboardFrame } from './KeyboardFrame';
 import { Text } from './Text';
 
-/** A screen opened from a link has no history, so it goes to `fallback`. */
-export function goBack(fallback: Href = '/'): void {
+/** A screen that a link launched has no history, so it goes to the user's first screen. */
+export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace(fallback);
+  else router.replace('/home');
 }
 
 /** Padding for scrolling content that keeps its end clear of the home bar and the tab bar. */

@@ -1,3 +1,4 @@
+import { createStaffFor } from '@/test/support/community';
 import { createMember } from '@/test/support/members';
 
 import { expectPointsToday, findItem, getButton, getTick, signIn } from './support/app';
@@ -39,4 +40,14 @@ test('Back leads to Today from a screen that a link launched', async ({ page }) 
   await getButton(page, 'Back').click();
 
   await expectPointsToday(page, 0);
+});
+
+test('Back leads a coach to her inbox from a screen that a link launched', async ({ page }) => {
+  const member = await createMember();
+  await signIn(page, await createStaffFor(member));
+  await page.goto(`/coach/members/${member.userId}`);
+  await expect(getButton(page, 'Assign a program')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
 });

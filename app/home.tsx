@@ -1,0 +1,8 @@
+import { Redirect } from 'expo-router';
+
+import { useHomePath } from '@/hooks/useHomePath';
+
+/** Leads to the first screen of whoever is signed in. */
+export default function HomeScreen() {
+  return <Redirect href={useHomePath()} />;
+}
