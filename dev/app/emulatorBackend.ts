@@ -24,7 +24,7 @@ export function createEmulatorBackend(): Backend {
   connectFirestoreEmulator(getFirestore(), devHost, devPorts.firestore);
   connectFunctionsEmulator(getFunctions(), devHost, devPorts.functions);
 
-  // A snapshot that the emulator sends during the catalogue's download may not reach its listener.
+  // Her account must not be created during the catalogue's download. See "Emulator faults" in docs/development.md.
   const syncActions: Backend['callables']['syncActions'] = async (request) => {
     await waitForCatalog();
     return backend.callables.syncActions(request);

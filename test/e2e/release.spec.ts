@@ -30,9 +30,22 @@ async function redirectToEmulators(context) {
   });
 }
 
+/** Her account must not be created during the catalogue's download. See "Emulator faults" in docs/development.md. */
+async function holdSyncUntilCatalogIsStored(page) {
+  await page.route(
+    '**/syncActions',
+    async (route) => {
+      await page.waitForFunction(() => localStorage.getItem('catalog/index'));
+      await route.continue();
+    },
+    { times: 1 },
+  );
+}
+
 test('the release build signs up and finishes a workout with no stand-in', async ({ page, context }) => {
   const email = `${randomUUID()}@example.com`;
   await redirectToEmulators(context);
+  await holdSyncUntilCatalogIsStored(page);
   await page.goto('/sign-up');
   await getField(page, 'Your name').fill('Zoë');
   await getField(page, 'Email').fill(email);
