@@ -19,11 +19,7 @@ export function SafetyAdviceSheet({ onClose }: { onClose: () => void }) {
     ...t(`safety.extraSigns.${status}`, { returnObjects: true }),
   ];
   return (
-    <Sheet
-      title={t('safety.title')}
-      onClose={onClose}
-      footer={<Button label={t('safety.acknowledge')} onPress={onClose} />}
-    >
+    <Sheet title={t('safety.title')} onClose={onClose}>
       <Text>{t(`safety.advice.${status}`)}</Text>
       <Section title={t('safety.stopTitle')}>
         <TextList items={signs} />
@@ -32,6 +28,8 @@ export function SafetyAdviceSheet({ onClose }: { onClose: () => void }) {
       <Text variant="small" color="muted">
         {t('safety.findAgain')}
       </Text>
+      {/* Not pinned, so that on a small phone she scrolls past every sign to reach it. */}
+      <Button label={t('safety.acknowledge')} onPress={onClose} />
     </Sheet>
   );
 }

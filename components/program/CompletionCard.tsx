@@ -61,7 +61,11 @@ export function CompletionCard() {
       {nextProgram && (
         <>
           <Button
-            label={t('program.startNext', { title: nextProgram.title })}
+            label={
+              nextProgram.id === programId
+                ? t('program.startAgain')
+                : t('program.startNext', { title: nextProgram.title })
+            }
             onPress={() => dispatch({ type: 'startProgram', programId: nextProgram.id })}
           />
           <Text variant="small" color="muted" className="text-center">

@@ -6,11 +6,19 @@ import { IconSquare } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { useMember } from '@/hooks/useMember';
+import { useShowToast } from '@/hooks/useToasts';
 import { t } from '@/locales';
 
 export function PauseRow() {
   const { dispatch } = useMember();
+  const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  async function pausePlan(): Promise<void> {
+    if (await dispatch({ type: 'setPaused', isPaused: true }))
+      showToast({ kind: 'success', title: t('program.pausedToast') });
+  }
+
   return (
     <>
       <ListRow
@@ -24,7 +32,7 @@ export function PauseRow() {
           title={t('program.pauseTitle')}
           message={t('program.pauseMessage')}
           confirmLabel={t('program.pauseConfirm')}
-          onConfirm={() => dispatch({ type: 'setPaused', isPaused: true })}
+          onConfirm={pausePlan}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -5,14 +5,17 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { goBack, Screen, ScreenHeader } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
 import type { Program } from '@/domain/catalog/schema';
+import { isPausedOn } from '@/domain/schedule/enrollment';
 import { rankPrograms } from '@/domain/schedule/programRanking';
 import { useMember } from '@/hooks/useMember';
+import { useSession } from '@/hooks/useSession';
 import { t } from '@/locales';
 
 import { describeProgram } from './programText';
 
 export function ProgramChooser() {
-  const { summary, profile, catalog, dispatch } = useMember();
+  const { summary, profile, catalog, today, dispatch } = useMember();
+  const startsAfterPause = useSession().account?.role === 'coach' && isPausedOn(summary, today);
   const [chosenProgram, setChosenProgram] = useState<Program>();
 
   async function startProgram(programId: string): Promise<void> {
@@ -44,7 +47,7 @@ export function ProgramChooser() {
       {chosenProgram && (
         <ConfirmSheet
           title={t('program.startTitle', { title: chosenProgram.title })}
-          message={`${chosenProgram.description}\n\n${t('program.startMessage')}`}
+          message={`${chosenProgram.description}\n\n${t(startsAfterPause ? 'program.startAfterPauseMessage' : 'program.startMessage')}`}
           confirmLabel={t('program.start')}
           onConfirm={() => startProgram(chosenProgram.id)}
           onClose={() => setChosenProgram(undefined)}

@@ -48,6 +48,9 @@ export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
         title={t('review.winTitle')}
         message={t(`review.wins.${win.kind}`, { count: win.count, title: winTitle })}
       />
+      {review.pausedDayCount > 0 && (
+        <Text color="muted">{t('review.pausedDays', { count: review.pausedDayCount })}</Text>
+      )}
       <StatGrid>
         <StatTile
           icon={Dumbbell}

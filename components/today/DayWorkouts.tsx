@@ -41,7 +41,7 @@ export function DayWorkouts({ day, onPickUp }: { day: Day; onPickUp: () => void 
   const workoutItems = day.items.filter((item) => item.type === 'workout');
   const isToday = day.date === today;
   const state = getEnrollmentState(summary, day.date);
-  const isRestDay = workoutItems.length === 0 && state === 'active';
+  const isRestDay = workoutItems.length === 0 && state === 'active' && !day.pickedUpCount;
 
   return (
     <>
@@ -49,6 +49,7 @@ export function DayWorkouts({ day, onPickUp }: { day: Day; onPickUp: () => void 
       {workoutItems.map((item) => (
         <WorkoutCard key={item.id} day={day} item={item} onPickUp={onPickUp} />
       ))}
+      {day.pickedUpCount ? <Notice icon={Undo2} accent="calm" message={t('program.pickedUp')} /> : null}
       {isRestDay && (
         <Notice
           icon={BedDouble}

@@ -14,14 +14,14 @@ export const EMPTY_DIGEST: DayDigest = {
   habitIds: [],
 };
 
-export function createDigest({ items, workoutLogs, meditationLogs }: Day): DayDigest {
+export function createDigest({ items, workoutLogs, meditationLogs, pickedUpCount = 0 }: Day): DayDigest {
   const listDoneItems = (type: ItemType) => items.filter((item) => item.type === type && item.done);
   return {
     workoutCount: workoutLogs.length,
     workoutMinutes: sumBy(workoutLogs, (log) => log.minutes),
     meditationCount: meditationLogs.length,
     mealCount: listDoneItems('meal').length,
-    plannedWorkoutCount: items.filter((item) => item.type === 'workout').length,
+    plannedWorkoutCount: items.filter((item) => item.type === 'workout').length + pickedUpCount,
     plannedWorkoutDoneCount: listDoneItems('workout').length,
     styles: listUnique(workoutLogs.flatMap((log) => log.style ?? [])).sort(),
     habitIds: listDoneItems('habit')

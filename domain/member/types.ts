@@ -89,6 +89,8 @@ export interface Day {
   date: DateKey;
   items: ScheduleItem[];
   facts: DayFacts;
+  /** Missed workouts that she moved to a later week. They still count as planned in this date's week. */
+  pickedUpCount?: number;
   // Recomputed from `facts`.
   workoutLogs: WorkoutLog[];
   meditationLogs: MeditationLog[];

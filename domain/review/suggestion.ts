@@ -8,6 +8,7 @@ import { getHabitTitle, STARTING_HABIT_COUNT } from '../habits/memberHabits';
 import { MINUTES_PER_DAY_OPTIONS } from '../limits';
 import { isToggledOn } from '../member/toggles';
 import type { Summary } from '../member/types';
+import { isPausedOn } from '../schedule/enrollment';
 import { createWorkoutPlanner } from '../schedule/workoutPlan';
 
 const MAX_SUGGESTED_MINUTES_PER_DAY = 30;
@@ -24,6 +25,7 @@ export interface Suggestion {
     | 'stressHabit'
     | 'nextHabit'
     | 'resumePlan'
+    | 'easeBack'
     | 'keepPlan';
   /** The new daily minutes, or the habit's title. */
   subject: number | string;
@@ -117,7 +119,11 @@ export function getSuggestion(
   today: DateKey,
   catalog: Catalog,
 ): Suggestion {
-  if (review.pausedDayCount > MAX_PAUSED_DAYS) return { kind: 'resumePlan', subject: '', actions: [] };
+  if (review.pausedDayCount > MAX_PAUSED_DAYS) {
+    return isPausedOn(summary, today)
+      ? { kind: 'resumePlan', subject: '', actions: [{ type: 'setPaused', isPaused: false }] }
+      : { kind: 'easeBack', subject: '', actions: [] };
+  }
   return (
     suggestWorkoutLength(summary, review, catalog) ??
     suggestDroppingHabit(review, today, catalog) ??

@@ -1,5 +1,6 @@
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
+import { moveWorkout } from '@/test/support/planActions';
 
 import { getSuggestion } from './suggestion';
 import { findWeeklyWin, getWeeklyReview, listReviewWeekStarts } from './weeklyReview';
@@ -49,12 +50,31 @@ it('counts a habit only on unpaused days', () => {
   expect(reviewWeekPausedFrom(3).review.habits).toMatchObject([{ dayCount: 3 }, { dayCount: 3 }]);
 });
 
-it('suggests no change after a paused week', () => {
+it('suggests resuming after a paused week', () => {
   const { summary, review } = reviewWeekPausedFrom(0);
-  expect(getSuggestion(summary, review, getDate(7), catalog)).toMatchObject({
-    kind: 'resumePlan',
+  expect(getSuggestion(summary, review, getDate(7), catalog).actions).toEqual([
+    { type: 'setPaused', isPaused: false },
+  ]);
+});
+
+it('suggests no change after a paused week once she has resumed', () => {
+  const member = createLocalMember();
+  member.applyAction({ type: 'setPaused', isPaused: true });
+  member.applyAction({ type: 'setPaused', isPaused: false }, { day: 7 });
+  const review = getWeeklyReview(member.summary, getDate(0));
+  expect(getSuggestion(member.summary, review, getDate(7), catalog)).toMatchObject({
+    kind: 'easeBack',
     actions: [],
   });
+});
+
+it.each([
+  ['the same week', 5],
+  ['the next week', 7],
+])('counts a missed workout once when she picks it up in %s', (_name, day) => {
+  const member = createLocalMember();
+  moveWorkout(member, 4, day, { day });
+  expect(getWeeklyReview(member.summary, getDate(0)).plannedCount).toBe(3);
 });
 
 it('names doing every workout as the win', () => {

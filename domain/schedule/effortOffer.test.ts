@@ -63,6 +63,15 @@ it('plans an easier week below the workouts that she rated too hard', () => {
   expect(Math.max(...loads)).toBeLessThan(getWorkoutLoad(rated));
 });
 
+it('keeps the whole easier week through a pause', () => {
+  const member = createRatedMember([]);
+  member.applyAction({ type: 'answerEffortOffer', answer: 'easier' });
+  const expected = listWorkouts(member, [0, 2, 4, 7]);
+  member.applyAction({ type: 'setPaused', isPaused: true });
+  member.applyAction({ type: 'setPaused', isPaused: false }, { day: 10 });
+  expect(listWorkouts(member, [10, 12, 14, 17])).toEqual(expected);
+});
+
 it('does not ask again about ratings that she has answered', () => {
   const member = createRatedMember([5, 5]);
   member.applyAction({ type: 'answerEffortOffer', answer: 'keep' });

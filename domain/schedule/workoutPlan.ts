@@ -1,14 +1,20 @@
 import type { Catalog } from '../catalog/catalog';
 import { findById } from '../collections';
-import type { DateKey } from '../dates';
-import { getProgramDayDate, getWorkoutItemId, listProgramWorkouts, type ProgramWorkout } from './enrollment';
+import { countDaysBetween, type DateKey } from '../dates';
+import {
+  getProgramDayDate,
+  getProgramDayIndex,
+  getWorkoutItemId,
+  listProgramWorkouts,
+  type ProgramWorkout,
+} from './enrollment';
 import { getLatestOpenedDate } from './horizon';
 import { createWorkoutItem } from './items';
 import { isWorkoutSafe, isWorkoutSuitable } from './suitability';
 import { findLoadedArea, rankWorkouts, shiftIntensity } from './workoutChoice';
 import type { Workout } from '../catalog/schema';
 import type { BodyArea } from '../catalog/vocabulary';
-import type { Member, ScheduleItem, Summary, WorkoutOverride } from '../member/types';
+import type { IntensityChange, Member, ScheduleItem, Summary, WorkoutOverride } from '../member/types';
 
 /** One workout of the enrollment, before it is resolved to a catalogue workout. */
 export interface WorkoutSlot extends ProgramWorkout {
@@ -51,6 +57,12 @@ function findFixedItem(
   return isUsable ? createWorkoutItem(slot.itemId, workout, slot.override.plannedBy) : undefined;
 }
 
+/** Counts in program days, so that a pause does not use up an easier or harder week. */
+function isWithinChange(summary: Summary, slot: WorkoutSlot, { fromDate, toDate }: IntensityChange): boolean {
+  const dayOffset = (slot.override ?? slot).dayIndex - getProgramDayIndex(summary, fromDate);
+  return dayOffset >= 0 && dayOffset <= countDaysBetween(fromDate, toDate);
+}
+
 /** Keeps the workouts that satisfy `isPreferred`, or all of them if none does. */
 function preferWorkouts(workouts: Workout[], isPreferred: (workout: Workout) => boolean): Workout[] {
   const preferred = workouts.filter(isPreferred);
@@ -80,7 +92,7 @@ export function resolveWeek(member: Member, weekSlots: WorkoutSlot[], catalog: C
     const [bestMatch] = ranked;
     if (!bestMatch) continue;
     const change = enrollment.intensityChange;
-    const isShifted = change && slot.date && slot.date >= change.fromDate && slot.date <= change.toDate;
+    const isShifted = change && isWithinChange(member.summary, slot, change);
     const workout = isShifted ? shiftIntensity(bestMatch, ranked, change, catalog) : bestMatch;
     items.push(createWorkoutItem(slot.itemId, workout, 'program'));
   }

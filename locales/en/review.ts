@@ -24,6 +24,8 @@ export const review = {
   minutes: '{{minutes}} of {{guideline}} minutes',
   guideline:
     'The World Health Organization suggests at least {{guideline}} minutes of moderate activity a week. Any amount helps.',
+  pausedDays_one: 'Your plan was paused for {{count}} day of this week.',
+  pausedDays_other: 'Your plan was paused for {{count}} days of this week.',
   habitDays_one: '{{days}} of {{count}} day',
   habitDays_other: '{{days}} of {{count}} days',
   suggestionTitle: 'One idea for this week',
@@ -55,6 +57,10 @@ export const review = {
     },
     resumePlan: {
       message: 'Your plan was paused for most of that week. Pick it up as it is, whenever you’re ready.',
+      action: 'Resume my plan',
+    },
+    easeBack: {
+      message: 'You’re back after a pause. Your plan as it stands is enough for this week.',
       action: 'Keep my plan',
     },
     keepPlan: {

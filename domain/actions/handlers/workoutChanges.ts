@@ -1,6 +1,6 @@
 import { saveDay } from '../../activity/saveDay';
 import { findById, removeById, upsertById } from '../../collections';
-import type { DateKey } from '../../dates';
+import { getWeekStart, type DateKey } from '../../dates';
 import type { Member, ScheduleItem } from '../../member/types';
 import { getDay } from '../../schedule/dayPlan';
 import { getProgramDayIndex, isEnrollmentItem, isPausedOn } from '../../schedule/enrollment';
@@ -88,6 +88,10 @@ export const moveWorkout: ActionHandler<'moveWorkout'> = (member, { date, itemId
   const storedItem = getUnfinishedWorkout(fromDay.items, itemId);
   const item = createChosenItem(member, itemId, storedItem.refId, context);
   const plannedBy = storedItem.plannedBy === 'coach' ? 'coach' : item.plannedBy;
-  const withoutItem = saveDay(member, { ...fromDay, items: removeById(fromDay.items, itemId) });
+  const withoutItem = saveDay(member, {
+    ...fromDay,
+    items: removeById(fromDay.items, itemId),
+    ...(date < getWeekStart(today) && { pickedUpCount: (fromDay.pickedUpCount ?? 0) + 1 }),
+  });
   return scheduleItem(withoutItem, { ...item, plannedBy }, toDate, context);
 };
