@@ -15,12 +15,23 @@ export interface MemberContextValue {
 
 export const MemberContext = createContext<MemberContextValue | null>(null);
 
-/** The onboarded member whose screens these are. */
-export function useMember() {
-  const value = use(MemberContext);
-  if (!value) throw new Error('useMember was called outside MemberContext');
+/** Where this is provided, `useMember` returns its value, which follows `MemberContext` by one render. */
+export const DeferredMemberContext = createContext<MemberContextValue | null>(null);
+
+function toMemberView(value: MemberContextValue | null) {
+  if (!value) throw new Error('A member hook was called outside MemberContext');
   const { summary } = value.member;
   const updateProfile = (changes: Partial<EditableProfile>) =>
     value.dispatch({ type: 'updateProfile', changes });
   return { ...value, summary, profile: summary.profile, updateProfile };
+}
+
+/** The onboarded member whose screens these are. */
+export function useMember() {
+  return toMemberView(use(DeferredMemberContext) ?? use(MemberContext));
+}
+
+/** Like `useMember`, but never deferred. It is for what must change in the same frame as her tap. */
+export function useLatestMember() {
+  return toMemberView(use(MemberContext));
 }

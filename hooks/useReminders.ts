@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import { planReminders, type PlannedReminder } from '@/domain/reminders';
 import { getDeviceMoment } from '@/lib/deviceClock';
@@ -36,6 +36,8 @@ function openPath(path: string): void {
 /** Keeps this device's reminders in step with her plan, and opens the ones that arrive. */
 export function useReminders(): void {
   const { member, profile, catalog, today } = useMember();
+  // Deferred, so that a tick is drawn before her reminders are planned again.
+  const deferredMember = useDeferredValue(member);
   const { utcOffsetMinutes, isForeground } = useDeviceStore();
   const permission = useRemindersStore((state) => state.permission);
   const isEnabled = profile.classRemindersOn || profile.habitRemindersOn;
@@ -47,8 +49,9 @@ export function useReminders(): void {
 
   useEffect(() => {
     if (isEnabled && permission !== 'granted') return;
-    replaceReminders(planReminders(member, getDeviceMoment(), catalog).map(toScheduledReminder));
-  }, [member, catalog, today, utcOffsetMinutes, isEnabled, permission]);
+    const now = getDeviceMoment(Date.now(), deferredMember.summary.profile.timezone);
+    replaceReminders(planReminders(deferredMember, now, catalog).map(toScheduledReminder));
+  }, [deferredMember, catalog, today, utcOffsetMinutes, isEnabled, permission]);
 
   useEffect(
     () =>

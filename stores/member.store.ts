@@ -16,8 +16,8 @@ import { useCatalogStore } from './catalog.store';
 import { useDeviceStore } from './device.store';
 import { showToast } from './toast.store';
 
-/** Lets actions that belong together, such as a workout and its badge's announcement, share a batch. */
-const FLUSH_DELAY_MS = 250;
+/** Lets actions that belong together, such as a run of ticks or a workout and its badge, share a batch. */
+const FLUSH_DELAY_MS = 1_000;
 
 const EMPTY_VIEW: ReplicaView = { account: null, member: null, unsentActions: [] };
 
@@ -26,11 +26,14 @@ export const useMemberStore = create<ReplicaView>(() => EMPTY_VIEW);
 let replica: Replica | undefined;
 let connection: Connection | undefined;
 let lastActionAt = 0;
+let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
 useCatalogStore.subscribe(({ catalog }) => replica?.setCatalog(catalog));
 useDeviceStore.subscribe((device, previous) => {
   if ((device.isOnline && !previous.isOnline) || (device.isForeground && !previous.isForeground))
     connection?.sync();
+  // A phone suspends timers in the background.
+  if (!device.isForeground && previous.isForeground) connection?.flush();
 });
 
 /** False for bookkeeping that the app sends by itself, which she is never told about. */
@@ -69,6 +72,13 @@ export function closeMember(): void {
   useMemberStore.setState(EMPTY_VIEW);
 }
 
+function scheduleFlush(): void {
+  flushTimer ??= setTimeout(() => {
+    flushTimer = undefined;
+    connection?.flush();
+  }, FLUSH_DELAY_MS);
+}
+
 /** Two actions within one millisecond must keep their order, since the later one wins. */
 function getNextActionMoment(): Moment {
   const now = Date.now();
@@ -95,7 +105,7 @@ export async function dispatchAction(
     reportFailure(action, error instanceof ActionRefusedError ? error.reason : 'storageFailed');
     return false;
   }
-  setTimeout(() => connection?.flush(), FLUSH_DELAY_MS);
+  scheduleFlush();
   return true;
 }
 

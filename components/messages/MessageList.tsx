@@ -1,4 +1,5 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { WaitingState } from '@/components/shell/WaitingState';
@@ -18,6 +19,23 @@ import { t } from '@/locales';
 import { formatInstant, joinDetails } from '@/locales/format';
 
 import { MessageBubble } from './MessageBubble';
+
+// Memoised on plain values, so that a new message or read marker re-renders only the bubbles that it changes.
+const DeliveredMessage = memo(function DeliveredMessage({
+  body,
+  imageId,
+  senderName,
+  sentAt,
+  isOwn,
+  isRead,
+}: Message & { isOwn: boolean; isRead: boolean }) {
+  const caption = joinDetails(
+    !isOwn && senderName,
+    formatInstant(sentAt, 'dateTime'),
+    isOwn && t(isRead ? 'messages.state.read' : 'messages.state.sent'),
+  );
+  return <MessageBubble isOwn={isOwn} body={body} photo={imageId} caption={caption} />;
+});
 
 export function MessageList({ threadId, thread }: { threadId: string; thread: Thread | null | undefined }) {
   const userId = useUserId();
@@ -56,14 +74,14 @@ export function MessageList({ threadId, thread }: { threadId: string; thread: Th
     );
   }
 
-  function renderDelivered({ body, imageId, senderId, senderName, sentAt, sequence }: Message) {
-    const isOwn = senderId === userId;
-    const caption = joinDetails(
-      !isOwn && senderName,
-      formatInstant(sentAt, 'dateTime'),
-      isOwn && t(sequence <= readSequence ? 'messages.state.read' : 'messages.state.sent'),
+  function renderDelivered(message: Message) {
+    return (
+      <DeliveredMessage
+        {...message}
+        isOwn={message.senderId === userId}
+        isRead={message.sequence <= readSequence}
+      />
     );
-    return <MessageBubble isOwn={isOwn} body={body} photo={imageId} caption={caption} />;
   }
 
   const items = [...outgoing, ...(messages ?? [])];

@@ -2,11 +2,11 @@ import Flame from 'lucide-react-native/icons/flame';
 
 import { StatTile } from '@/components/ui/StatTile';
 import { getCurrentStreak } from '@/domain/rewards/streak';
-import { useMember } from '@/hooks/useMember';
+import { useLatestMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
 export function StreakTile({ onPress }: { onPress?: () => void }) {
-  const { summary, today } = useMember();
+  const { summary, today } = useLatestMember();
   return (
     <StatTile
       icon={Flame}

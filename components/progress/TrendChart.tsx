@@ -5,8 +5,8 @@ import { downsampleTrend, type TrendPoint } from '@/domain/trend';
 import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
 
-/** About one point to every five pixels of a phone's width. */
-const MAX_CHART_POINTS = 60;
+/** About one point to every seven pixels of a phone's plot. */
+const MAX_CHART_POINTS = 40;
 
 export function TrendChart({
   title,

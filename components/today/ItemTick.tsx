@@ -11,13 +11,16 @@ import { Text } from '@/components/ui/Text';
 import { isLoggableDate } from '@/domain/actions/dateRules';
 import { createTickAction, listRemovalActions, listUnclaimedWatchLogs } from '@/domain/actions/payloads';
 import { listPlayedLogs } from '@/domain/activity/saveDay';
+import { findById } from '@/domain/collections';
 import type { Day, ScheduleItem } from '@/domain/member/types';
-import { useMember } from '@/hooks/useMember';
+import { useLatestMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
 /** An item's checkbox, with the two questions that a tick or an untick can raise. */
-export function ItemTick({ day, item }: { day: Day; item: ScheduleItem }) {
-  const { summary, today, dispatch } = useMember();
+export function ItemTick(props: { day: Day; item: ScheduleItem }) {
+  const { member, summary, today, dispatch } = useLatestMember();
+  const day = member.days[props.day.date] ?? props.day;
+  const item = findById(day.items, props.item.id) ?? props.item;
   const [question, setQuestion] = useState<'useWatchRecord' | 'removePlayedLog'>();
   const isEnabled = isLoggableDate(summary, day.date, today);
   const closeQuestion = () => setQuestion(undefined);

@@ -7,13 +7,13 @@ import { StatGrid, StatTile } from '@/components/ui/StatTile';
 import { findStrongestHabit, isReturningFromAbsence } from '@/domain/habits/recovery';
 import { getDigest } from '@/domain/member/history';
 import { getDayPoints } from '@/domain/rewards/points';
-import { useMember } from '@/hooks/useMember';
+import { useLatestMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
 const openPoints = () => router.push('/points');
 
 export function TodayStats() {
-  const { summary, today } = useMember();
+  const { summary, today } = useLatestMember();
 
   // After a break, she sees the strength that she kept instead of a streak of zero.
   const keptPercent = isReturningFromAbsence(summary, today)

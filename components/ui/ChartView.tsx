@@ -28,6 +28,9 @@ export interface ChartProps {
   description: string;
 }
 
+/** Replaces the empty text element that the library would lay out under every point. */
+const renderNoLabel = () => null;
+
 function Plot({ kind, accent, points, width }: ChartProps & { width: number }) {
   const colors = useColors();
   const values = points.map((point) => point.value);
@@ -57,7 +60,7 @@ function Plot({ kind, accent, points, width }: ChartProps & { width: number }) {
       <BarChart
         {...sharedProps}
         disablePress
-        data={values.map((value) => ({ value }))}
+        data={values.map((value) => ({ value, labelComponent: renderNoLabel }))}
         barWidth={slotWidth * 0.65}
         spacing={slotWidth * 0.35}
         barBorderTopLeftRadius={4}
@@ -72,6 +75,7 @@ function Plot({ kind, accent, points, width }: ChartProps & { width: number }) {
     const nextPoint = points[index + 1];
     return {
       value: value - axis.min,
+      labelComponent: renderNoLabel,
       spacing: nextPoint ? ((nextPoint.position - position) / (span || 1)) * innerWidth : EDGE_SPACING,
     };
   });

@@ -1,5 +1,6 @@
 export const progress = {
   empty: 'Complete your first workout to see charts.',
+  chartedMeasure: 'Measure to chart',
   workoutsPerWeek: 'Workouts per week',
   minutesPerWeek: 'Minutes per week',
   thisWeek: '{{value}} this week',

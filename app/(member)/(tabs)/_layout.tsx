@@ -3,8 +3,10 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Salad from 'lucide-react-native/icons/salad';
 import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
+import { use, useDeferredValue } from 'react';
 
 import { AppTabs } from '@/components/shell/AppTabs';
+import { DeferredMemberContext, MemberContext } from '@/hooks/useMember';
 import { t } from '@/locales';
 
 const TABS = [
@@ -15,6 +17,11 @@ const TABS = [
   { name: 'community', title: t('common.tabs.community'), icon: Users },
 ];
 
+// Created once, so that an action re-renders the consumers of the context and not the navigator.
+const navigator = <AppTabs tabs={TABS} />;
+
 export default function MemberTabsLayout() {
-  return <AppTabs tabs={TABS} />;
+  // Every tab that she has opened stays mounted, and a tick must not wait for all of them to render.
+  const deferredMember = useDeferredValue(use(MemberContext));
+  return <DeferredMemberContext value={deferredMember}>{navigator}</DeferredMemberContext>;
 }

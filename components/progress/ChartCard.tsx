@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+
+export function ChartCard({
+  title,
+  latest,
+  children,
+}: {
+  title: string;
+  latest: string;
+  children: ReactNode;
+}) {
+  return (
+    <Card className="gap-2 p-4">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text role="heading" aria-level={2} variant="strong">
+          {title}
+        </Text>
+        <Text variant="label" color="muted">
+          {latest}
+        </Text>
+      </View>
+      {children}
+    </Card>
+  );
+}

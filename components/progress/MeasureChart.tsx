@@ -1,0 +1,42 @@
+import { memo, useState } from 'react';
+
+import { Segmented } from '@/components/ui/Segmented';
+import type { Member } from '@/domain/member/types';
+import { listMeasureTrend, listProgressEntries } from '@/domain/progress/entries';
+import { DIMENSIONS, MEASURES, type Measure, type Units } from '@/domain/progress/measures';
+import { t } from '@/locales';
+
+import { ChartCard } from './ChartCard';
+import { TrendChart } from './TrendChart';
+
+/** Charts the one that she picks of the body measures that she has recorded. */
+export const MeasureChart = memo(function MeasureChart({
+  progress,
+  units,
+}: {
+  progress: Member['progress'];
+  units: Units;
+}) {
+  const [pickedMeasure, setPickedMeasure] = useState<Measure>();
+  const entries = listProgressEntries(progress);
+  const measures = MEASURES.filter((option) => entries.some((entry) => entry[option] !== null));
+  const measure = measures.find((option) => option === pickedMeasure) ?? measures[0];
+  if (!measure) return null;
+
+  const points = listMeasureTrend(entries, measure, units);
+  const title = t(`progress.measures.${measure}`);
+  return (
+    <ChartCard title={title} latest={`${points.at(-1)?.value} ${DIMENSIONS[measure][units].symbol}`}>
+      <TrendChart title={title} accent="done" points={points} />
+      {measures.length > 1 && (
+        <Segmented
+          label={t('progress.chartedMeasure')}
+          options={measures}
+          value={measure}
+          getLabel={(option) => t(`progress.measures.${option}`)}
+          onChange={setPickedMeasure}
+        />
+      )}
+    </ChartCard>
+  );
+});
