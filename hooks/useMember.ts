@@ -15,7 +15,7 @@ export interface MemberContextValue {
 
 export const MemberContext = createContext<MemberContextValue | null>(null);
 
-/** Where this is provided, `useMember` returns its value, which follows `MemberContext` by one render. */
+/** Where this is provided, `useMember` returns its value, which follows `MemberContext` by one frame. */
 export const DeferredMemberContext = createContext<MemberContextValue | null>(null);
 
 function toMemberView(value: MemberContextValue | null) {

@@ -1,16 +1,12 @@
-import { createContext, startTransition, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
+
+import { useValueAfterFrame } from './useValueAfterFrame';
 
 const IsFirstDrawContext = createContext(false);
 
 /** Splits a launch in two: one frame of the main content, then the rest in a render that a tap can interrupt. */
 export function FirstDrawProvider({ children }: { children: ReactNode }) {
-  const [isFirstDraw, setIsFirstDraw] = useState(true);
-
-  useEffect(() => {
-    const frameId = requestAnimationFrame(() => startTransition(() => setIsFirstDraw(false)));
-    return () => cancelAnimationFrame(frameId);
-  }, []);
-
+  const isFirstDraw = useValueAfterFrame(false, true);
   return <IsFirstDrawContext value={isFirstDraw}>{children}</IsFirstDrawContext>;
 }
 

@@ -99,6 +99,17 @@ test('an entry can be logged, edited and deleted', async ({ page }) => {
   await expect(getText(page, 'No entries yet')).toBeVisible();
 });
 
+test('she switches the chart between the measures that she has recorded', async ({ page }) => {
+  await signIn(page, await createMember());
+  await openEntryForm(page);
+  await getField(page, 'Weight (kg)').fill('65');
+  await getField(page, 'Waist (cm)').fill('80');
+  await getButton(page, 'Save').click();
+  await page.getByRole('radio', { name: 'Waist' }).click();
+
+  await expect(page.getByRole('img', { name: 'Waist: from 80 to 80' })).toBeVisible();
+});
+
 test('leaving the form with typed text asks first', async ({ page }) => {
   await signIn(page, await createMember());
   await openEntryForm(page);

@@ -3,9 +3,10 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Salad from 'lucide-react-native/icons/salad';
 import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
-import { use, useDeferredValue } from 'react';
+import { use } from 'react';
 
 import { AppTabs } from '@/components/shell/AppTabs';
+import { useValueAfterFrame } from '@/components/ui/useValueAfterFrame';
 import { DeferredMemberContext, MemberContext } from '@/hooks/useMember';
 import { t } from '@/locales';
 
@@ -22,6 +23,6 @@ const navigator = <AppTabs tabs={TABS} />;
 
 export default function MemberTabsLayout() {
   // Every tab that she has opened stays mounted, and a tick must not wait for all of them to render.
-  const deferredMember = useDeferredValue(use(MemberContext));
+  const deferredMember = useValueAfterFrame(use(MemberContext));
   return <DeferredMemberContext value={deferredMember}>{navigator}</DeferredMemberContext>;
 }
