@@ -26,6 +26,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     hasTouch: true,
     isMobile: true,
+    // A toast that is still sliding can move from under the pointer between a click's press and release.
+    contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),
   },

@@ -130,6 +130,15 @@ test('badges earned together are announced one after another', async ({ page }) 
   await expect(getButton(page, /^New badge: .*150 minutes/)).toBeVisible();
 });
 
+test('a badge’s toast slides fully into view when motion is not reduced', async ({ page }) => {
+  const member = await createMember();
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await signIn(page, member);
+  await getTick(page, findItem(await member.readDay(), 'workout').title).click();
+
+  await expect(getButton(page, /^New badge: First workout/)).toBeInViewport({ ratio: 1 });
+});
+
 /** Advances by the minute, so that reminders are planned after start-up and before they are due. */
 async function advanceHalfAnHour(page) {
   for (let minute = 0; minute < 30; minute += 1) await page.clock.fastForward('01:00');
