@@ -1,6 +1,6 @@
 import { listDatesAround, MERGE_RADIUS_DAYS } from '../activity/workoutLogs';
-import { listUnique } from '../collections';
-import { addDays, getLocalDate, listDates, type DateKey } from '../dates';
+import { findById, listUnique } from '../collections';
+import { addDays, getLaterDate, getLocalDate, listDates, type DateKey } from '../dates';
 import type { Action } from './schema';
 import type { Summary } from '../member/types';
 import { getYear } from '../progress/entries';
@@ -73,11 +73,20 @@ function canReplan(action: Action, isCatalogChanged: boolean): boolean {
 
 /** The dates of the program week that contains `date`. A pause can spread them over any length of time. */
 function listProgramWeekDates(summary: Summary, date: DateKey): DateKey[] {
+  const { enrollment } = summary;
   const firstDayIndex = (getProgramDay(summary, date).week - 1) * 7;
-  return [...Array(7).keys()].flatMap(
-    (offset) =>
-      findWorkoutItemDate(summary, getWorkoutItemId(summary.enrollment, firstDayIndex + offset)) ?? [],
-  );
+  return [...Array(7).keys()].flatMap((offset) => {
+    const itemId = getWorkoutItemId(enrollment, firstDayIndex + offset);
+    return findById(enrollment.completedWorkouts, itemId)?.date ?? findWorkoutItemDate(summary, itemId) ?? [];
+  });
+}
+
+/** After an absence, the schedule's last program week is completed around those of its days that have passed. */
+function listExtensionDates(summary: Summary, actions: Action[]): DateKey[] {
+  const openedDate = getLatestOpenedDate(summary);
+  const today = actions.map(getLocalDate).reduce(getLaterDate, openedDate);
+  if (today === openedDate) return [];
+  return listProgramWeekDates(summary, addDays(summary.scheduledThrough, 1)).filter((date) => date < today);
 }
 
 /** The dates whose stored days the server must load before it applies `actions`. */
@@ -90,6 +99,7 @@ export function listRequiredDates(
   const dates = [
     ...actions.flatMap(listTargetDates),
     ...actions.flatMap((action) => findPlannedDate(action, summary) ?? []),
+    ...listExtensionDates(summary, actions),
   ];
   if (
     actions.some(
