@@ -9,7 +9,7 @@ export const activity = {
   day: 'When?',
   startTime: 'Started at',
   saved: 'Logged {{title}}, {{minutes}} min',
-  effort: 'Effort {{effort}}',
+  effort: 'Effort\u00a0{{effort}}',
   fromWatch: 'From your watch',
   mergedWithWatch: 'Merged with your watch',
   removeLog: 'Remove log',
