@@ -30,6 +30,8 @@ export default function RootLayout() {
         </Stack.Protected>
         <Stack.Protected guard={homePath !== '/welcome'}>
           <Stack.Screen name="messages/[threadId]" />
+        </Stack.Protected>
+        <Stack.Protected guard={homePath === '/' || homePath === '/start'}>
           <Stack.Screen name="delete-account" />
         </Stack.Protected>
         <Stack.Protected guard={homePath === '/welcome'}>

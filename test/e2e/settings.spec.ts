@@ -1,4 +1,5 @@
 import { backend } from '@/test/support/backend';
+import { createStaff } from '@/test/support/community';
 import { createMember } from '@/test/support/members';
 import { submitSignIn } from '@/test/support/signInForm';
 
@@ -89,6 +90,13 @@ test('a wrong password deletes nothing', async ({ page }) => {
 
   await expect(page.getByRole('alert')).toContainText('password is wrong');
   expect((await backend.auth.getUser(userId)).disabled).toBe(false);
+});
+
+test('a link to account deletion takes a coach to her inbox', async ({ page }) => {
+  await signIn(page, await createStaff());
+  await page.goto('/delete-account');
+
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
 });
 
 test('with notifications refused, both reminder toggles are off and help is shown', async ({ page }) => {
