@@ -1,10 +1,10 @@
 import { listDatesAround, MERGE_RADIUS_DAYS } from '../activity/workoutLogs';
-import { findById, listUnique } from '../collections';
+import { listUnique } from '../collections';
 import { addDays, getLaterDate, getLocalDate, listDates, type DateKey } from '../dates';
 import type { Action } from './schema';
 import type { Summary } from '../member/types';
 import { getYear } from '../progress/entries';
-import { findWorkoutItemDate, getProgramDay, getWorkoutItemId } from '../schedule/enrollment';
+import { findWorkoutItemDate, getProgramDay, getWorkoutSlotDate } from '../schedule/enrollment';
 import { getLatestOpenedDate, MAX_DATE_REWIND_DAYS } from '../schedule/horizon';
 import { PLAN_FIELDS } from '../schedule/suitability';
 
@@ -73,12 +73,9 @@ function canReplan(action: Action, isCatalogChanged: boolean): boolean {
 
 /** The dates of the program week that contains `date`. A pause can spread them over any length of time. */
 function listProgramWeekDates(summary: Summary, date: DateKey): DateKey[] {
-  const { enrollment } = summary;
-  const firstDayIndex = (getProgramDay(summary, date).week - 1) * 7;
-  return [...Array(7).keys()].flatMap((offset) => {
-    const itemId = getWorkoutItemId(enrollment, firstDayIndex + offset);
-    return findById(enrollment.completedWorkouts, itemId)?.date ?? findWorkoutItemDate(summary, itemId) ?? [];
-  });
+  const { week } = getProgramDay(summary, date);
+  if (week > summary.enrollment.weeks) return [];
+  return [...Array(7).keys()].flatMap((offset) => getWorkoutSlotDate(summary, (week - 1) * 7 + offset) ?? []);
 }
 
 /** After an absence, the schedule's last program week is completed around those of its days that have passed. */

@@ -70,6 +70,16 @@ export function getProgramDayDate(summary: Summary, dayIndex: number): DateKey |
   return Number.isFinite(epochDay) ? fromEpochDay(epochDay) : null;
 }
 
+/** The date on which the workout of program day `dayIndex` was done, or else is planned. Null during an open pause. */
+export function getWorkoutSlotDate(summary: Summary, dayIndex: number): DateKey | null {
+  const { enrollment } = summary;
+  const itemId = getWorkoutItemId(enrollment, dayIndex);
+  return (
+    findById(enrollment.completedWorkouts, itemId)?.date ??
+    getProgramDayDate(summary, findById(enrollment.overrides, itemId)?.dayIndex ?? dayIndex)
+  );
+}
+
 /** The date that workout `itemId` is planned for, after moves and pauses. Null if it has none. */
 export function findWorkoutItemDate(summary: Summary, itemId: string): DateKey | null {
   const { enrollment } = summary;

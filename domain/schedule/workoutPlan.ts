@@ -2,9 +2,9 @@ import type { Catalog } from '../catalog/catalog';
 import { findById } from '../collections';
 import { countDaysBetween, type DateKey } from '../dates';
 import {
-  getProgramDayDate,
   getProgramDayIndex,
   getWorkoutItemId,
+  getWorkoutSlotDate,
   listProgramWorkouts,
   type ProgramWorkout,
 } from './enrollment';
@@ -30,9 +30,7 @@ export function listWorkoutSlots(summary: Summary, catalog: Catalog): WorkoutSlo
   return (program ? listProgramWorkouts(program) : []).map((programWorkout) => {
     const itemId = getWorkoutItemId(enrollment, programWorkout.dayIndex);
     const override = findById(enrollment.overrides, itemId);
-    const date =
-      findById(enrollment.completedWorkouts, itemId)?.date ??
-      getProgramDayDate(summary, (override ?? programWorkout).dayIndex);
+    const date = getWorkoutSlotDate(summary, programWorkout.dayIndex);
     return { ...programWorkout, itemId, date, override };
   });
 }
