@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { buildAction, parseZonedTime } from '@/dev/backend/buildAction';
+import { parseZonedTime } from '@/dev/backend/buildAction';
 import { catalog } from '@/test/support/catalog';
-import { createLocalMember, getDate } from '@/test/support/localMember';
+import { createLocalAction, createLocalMember, getDate } from '@/test/support/localMember';
 
 import { getLocalDate, MINUTE_MS } from '../dates';
 import { applyActions } from './applyAction';
@@ -115,7 +115,7 @@ const actionsArbitrary = fc
   )
   .map((rows) =>
     rows.map(([payload, day, time, zone], index) => ({
-      ...buildAction(payload, { at: parseZonedTime(`${getDate(day)}T${time}`, zone), zone }),
+      ...createLocalAction(payload, { day, time, zone }),
       id: `generated-${index}`,
     })),
   );

@@ -1,14 +1,10 @@
-import { buildAction, parseZonedTime } from '@/dev/backend/buildAction';
 import { catalog } from '@/test/support/catalog';
-import { createLocalMember, getDate } from '@/test/support/localMember';
+import { createLocalAction, createLocalMember, getDate } from '@/test/support/localMember';
 
 import { listRequiredDates } from './requiredDates';
 
-const ZONE = 'America/New_York';
-
 function listDatesLoadedFor(member, payload, day) {
-  const action = buildAction(payload, { at: parseZonedTime(`${getDate(day)}T09:00`, ZONE), zone: ZONE });
-  return listRequiredDates(member.summary, [action], catalog.version);
+  return listRequiredDates(member.summary, [createLocalAction(payload, { day })], catalog.version);
 }
 
 it('loads the days of her program week from before a long pause when she resumes', () => {

@@ -15,20 +15,21 @@ export function getDate(dayOffset) {
   return addDays(JOINED_DATE, dayOffset);
 }
 
+/** An action taken `day` days after she joined. */
+export function createLocalAction(payload, { day = 0, time = '09:00', zone = 'America/New_York' } = {}) {
+  return buildAction(payload, { at: parseZonedTime(`${getDate(day)}T${time}`, zone), zone });
+}
+
 /** A member who exists only in memory, driven through the domain's own actions. */
 export function createLocalMember(answers = {}) {
   let state = null;
   let actionCount = 0;
 
   /** Applies an action on `day`, and returns the reason if it is refused. Ids rise, so later calls win ties. */
-  function tryAction(
-    payload,
-    { day = 0, time = '09:00', zone = 'America/New_York', actor = 'member', catalog = starterCatalog } = {},
-  ) {
+  function tryAction(payload, { actor = 'member', catalog = starterCatalog, ...moment } = {}) {
     actionCount += 1;
-    const at = parseZonedTime(`${getDate(day)}T${time}`, zone);
     const action = {
-      ...buildAction(payload, { at, zone }),
+      ...createLocalAction(payload, moment),
       id: `action-${String(actionCount).padStart(6, '0')}`,
     };
     const { member, refusals } = applyActions(state, [action], { catalog, actor });
