@@ -34,7 +34,7 @@ export function findChromium(): string {
   return executablePath;
 }
 
-/** Returns Playwright launch options for the installed Chromium, with its background networking off. */
+/** Returns Playwright launch options for the installed Chromium, which can reach only loopback. */
 export function getChromiumLaunchOptions() {
   return {
     executablePath: findChromium(),
@@ -45,6 +45,8 @@ export function getChromiumLaunchOptions() {
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
+      // The Firestore SDK probes a Google address when it is offline.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
       '--no-first-run',
     ],
   };
