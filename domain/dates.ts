@@ -6,6 +6,8 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 86_400_000;
 
+export const MAX_UTC_OFFSET_MINUTES = 14 * 60;
+
 /**
  * An instant with the device's zone at that instant. Dates derive from `utcOffsetMinutes`, so the phone and
  * the server agree without depending on either one's time zone database.
@@ -14,6 +16,8 @@ export interface Moment {
   at: number;
   zone: string;
   utcOffsetMinutes: number;
+  /** Her date, while a zone change has put the device's date behind it. Set by `holdOpenedDate`. */
+  heldDate?: DateKey;
 }
 
 /** Days since 1970-01-01. */
@@ -25,8 +29,8 @@ export function fromEpochDay(epochDay: number): DateKey {
   return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
 }
 
-export function getLocalDate({ at, utcOffsetMinutes }: Omit<Moment, 'zone'>): DateKey {
-  return fromEpochDay(Math.floor((at + utcOffsetMinutes * MINUTE_MS) / DAY_MS));
+export function getLocalDate({ at, utcOffsetMinutes, heldDate }: Omit<Moment, 'zone'>): DateKey {
+  return heldDate ?? fromEpochDay(Math.floor((at + utcOffsetMinutes * MINUTE_MS) / DAY_MS));
 }
 
 export function addDays(date: DateKey, dayCount: number): DateKey {

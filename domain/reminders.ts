@@ -1,5 +1,6 @@
 import type { Catalog } from './catalog/catalog';
 import { addDays, getLocalDate, listDates, MINUTE_MS, type DateKey, type Moment } from './dates';
+import { getToday } from './member/today';
 import type { Member, ScheduleItem } from './member/types';
 import { getDay } from './schedule/dayPlan';
 import { isPausedOn } from './schedule/enrollment';
@@ -18,7 +19,8 @@ export interface PlannedReminder {
 /** The reminders still to come. There is none for what is done, and none on a paused day. */
 export function planReminders(member: Member, now: Moment, catalog: Catalog): PlannedReminder[] {
   const { profile } = member.summary;
-  const today = getLocalDate(now);
+  const today = getToday(member.summary, now);
+  const deviceDate = getLocalDate(now);
   const localTime = new Date(now.at + now.utcOffsetMinutes * MINUTE_MS).toISOString().slice(11, 16);
   const enabledKinds = [
     ...(profile.classRemindersOn ? [{ kind: 'workout', time: profile.reminderTime } as const] : []),
@@ -36,5 +38,5 @@ export function planReminders(member: Member, now: Moment, catalog: Catalog): Pl
         items: openItems.filter((item) => item.type === kind),
       }));
     })
-    .filter(({ date, time, items }) => items.length > 0 && (date > today || time > localTime));
+    .filter(({ date, time, items }) => items.length > 0 && (date > deviceDate || time > localTime));
 }

@@ -2,8 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 
 import type { ActionPayload } from '@/domain/actions/schema';
-import { getLocalDate, MINUTE_MS, type DateKey } from '@/domain/dates';
+import { MINUTE_MS, type DateKey } from '@/domain/dates';
 import { decodeMember, decodeSummary } from '@/domain/member/storedFormat';
+import { getToday } from '@/domain/member/today';
 import type { Member, Summary } from '@/domain/member/types';
 import { getErrorMessage } from '@/lib/errors';
 import { getBackend } from '@/lib/services';
@@ -37,8 +38,8 @@ export function usePresence(): void {
   }, [user, isConnected, isForeground]);
 }
 
-function getMemberToday({ profile }: Summary): DateKey {
-  return getLocalDate({ at: Date.now(), utcOffsetMinutes: profile.utcOffsetMinutes });
+function getMemberToday(summary: Summary): DateKey {
+  return getToday(summary, { at: Date.now(), utcOffsetMinutes: summary.profile.utcOffsetMinutes });
 }
 
 export function useCoachedSummary(memberId: string) {

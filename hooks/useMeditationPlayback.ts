@@ -5,9 +5,8 @@ import { useRef, useState } from 'react';
 
 import type { Meditation } from '@/domain/catalog/schema';
 import type { Moment } from '@/domain/dates';
-import { getDeviceMoment } from '@/lib/deviceClock';
 import { t } from '@/locales';
-import { dispatchAction } from '@/stores/member.store';
+import { dispatchAction, getMemberMoment } from '@/stores/member.store';
 
 import { useMediaUrl } from './useMediaUrl';
 
@@ -32,7 +31,7 @@ export function useMeditationPlayback(meditation: Meditation) {
   });
 
   async function play(): Promise<void> {
-    startRef.current ??= getDeviceMoment();
+    startRef.current ??= getMemberMoment();
     await setAudioModeAsync({
       playsInSilentMode: true,
       shouldPlayInBackground: true,

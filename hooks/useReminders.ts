@@ -38,7 +38,8 @@ export function useReminders(): void {
   const { member, profile, catalog, today } = useMember();
   // Deferred, so that a tick is drawn before her reminders are planned again.
   const deferredMember = useDeferredValue(member);
-  const { utcOffsetMinutes, isForeground } = useDeviceStore();
+  const utcOffsetMinutes = useDeviceStore((device) => device.utcOffsetMinutes);
+  const isForeground = useDeviceStore((device) => device.isForeground);
   const permission = useRemindersStore((state) => state.permission);
   const isEnabled = profile.classRemindersOn || profile.habitRemindersOn;
 

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { getLatestOpenedDate } from '@/domain/schedule/horizon';
-import { getDeviceMoment, getDeviceZone } from '@/lib/deviceClock';
+import { getDeviceZone } from '@/lib/deviceClock';
 import { useDeviceStore } from '@/stores/device.store';
+import { getMemberMoment } from '@/stores/member.store';
 
 import { useMember } from './useMember';
 
@@ -11,14 +12,15 @@ import { useMember } from './useMember';
  * only, so two devices in different zones do not keep overwriting each other.
  */
 export function useScheduleRefresh(): void {
-  const { summary, profile, catalog, dispatch } = useMember();
-  const { today, utcOffsetMinutes, isForeground } = useDeviceStore();
+  const { summary, profile, catalog, today, dispatch } = useMember();
+  const utcOffsetMinutes = useDeviceStore((device) => device.utcOffsetMinutes);
+  const isForeground = useDeviceStore((device) => device.isForeground);
 
   const refreshSchedule = useEffectEvent(() => {
     const isZoneChanged =
       profile.timezone !== getDeviceZone() || profile.utcOffsetMinutes !== utcOffsetMinutes;
     if (today > getLatestOpenedDate(summary) || isZoneChanged || summary.catalogVersion !== catalog.version) {
-      void dispatch({ type: 'openDay' }, getDeviceMoment());
+      void dispatch({ type: 'openDay' }, getMemberMoment());
     }
   });
 

@@ -9,14 +9,13 @@ import {
   setStatus,
   type PlayerSession,
 } from '@/domain/player/session';
-import { getDeviceMoment } from '@/lib/deviceClock';
-import { dispatchAction, useMemberStore } from '@/stores/member.store';
+import { dispatchAction, getMemberMoment, useMemberStore } from '@/stores/member.store';
 import { playerStore } from '@/stores/player.store';
 
 import { useMember } from './useMember';
 
 const sessionControls = {
-  start: (workout: Workout) => playerStore.setValue(createSession(randomUUID(), workout, getDeviceMoment())),
+  start: (workout: Workout) => playerStore.setValue(createSession(randomUUID(), workout, getMemberMoment())),
 
   update(transition: (session: PlayerSession) => PlayerSession): void {
     const session = playerStore.getValue();
@@ -65,6 +64,6 @@ export function useUnfinishedWorkout() {
   const session = playerStore.getValue();
   const workout = session && catalog.workouts.find(session.workoutId);
   return session && workout
-    ? { session, workout, isResumable: isResumable(session, getDeviceMoment()) }
+    ? { session, workout, isResumable: isResumable(session, getMemberMoment()) }
     : null;
 }

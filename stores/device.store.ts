@@ -3,15 +3,15 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { MINUTE_MS } from '@/domain/dates';
-import { getDeviceDate, getUtcOffsetMinutes } from '@/lib/deviceClock';
+import { getUtcOffsetMinutes } from '@/lib/deviceClock';
 
 function readLocalTime() {
-  return { today: getDeviceDate(), utcOffsetMinutes: getUtcOffsetMinutes() };
+  return { at: Date.now(), utcOffsetMinutes: getUtcOffsetMinutes() };
 }
 
 export const useDeviceStore = create(() => ({ ...readLocalTime(), isOnline: true, isForeground: true }));
 
-/** Follows the device's date, zone, connectivity and foreground state. Returns a function that stops. */
+/** Follows the device's time (to the minute), zone, connectivity and foreground state. Returns a function that stops. */
 export function watchDevice(): () => void {
   let minuteTimer: ReturnType<typeof setTimeout>;
   function refreshLocalTime(): void {

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { ActionRefusedError, type RefusalReason } from '@/domain/actions/refusal';
 import type { Action, ActionPayload } from '@/domain/actions/schema';
 import { SECOND_MS, type DateKey, type Moment } from '@/domain/dates';
+import { holdOpenedDate } from '@/domain/member/today';
 import { getDeviceMoment } from '@/lib/deviceClock';
 import type { Backend } from '@/lib/firebase/backend';
 import { getBackend } from '@/lib/services';
@@ -79,13 +80,20 @@ function scheduleFlush(): void {
   }, FLUSH_DELAY_MS);
 }
 
+/** The moment to stamp an action or a session's start with. Its date is her today. */
+export function getMemberMoment(deviceMoment: Moment = getDeviceMoment()): Moment {
+  const { member } = useMemberStore.getState();
+  return member ? holdOpenedDate(member.summary, deviceMoment) : deviceMoment;
+}
+
 /** Two actions within one millisecond must keep their order, since the later one wins. */
 function getNextActionMoment(): Moment {
   const now = Date.now();
   const isTied = now <= lastActionAt && lastActionAt - now < SECOND_MS;
   lastActionAt = isTied ? lastActionAt + 1 : now;
   // Her profile's zone follows the device, and reading it from there is free.
-  return getDeviceMoment(lastActionAt, useMemberStore.getState().member?.summary.profile.timezone);
+  const zone = useMemberStore.getState().member?.summary.profile.timezone;
+  return getMemberMoment(getDeviceMoment(lastActionAt, zone));
 }
 
 /**

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { MemberEffects } from '@/components/shell/MemberEffects';
 import { AfterFirstDraw } from '@/components/ui/FirstDraw';
+import { getToday } from '@/domain/member/today';
 import { MemberContext } from '@/hooks/useMember';
 import { useCatalogStore } from '@/stores/catalog.store';
 import { useDeviceStore } from '@/stores/device.store';
@@ -18,9 +19,9 @@ const navigator = (
 export default function MemberLayout() {
   const member = useMemberStore((view) => view.member);
   const catalog = useCatalogStore((state) => state.catalog);
-  const today = useDeviceStore((device) => device.today);
+  const today = useDeviceStore((device) => member && getToday(member.summary, device));
   const context = useMemo(
-    () => member && catalog && { member, catalog, today, dispatch: dispatchAction },
+    () => member && catalog && today && { member, catalog, today, dispatch: dispatchAction },
     [member, catalog, today],
   );
 

@@ -3,11 +3,13 @@ import { sumBy } from '../collections';
 import { DAY_MS, getLocalDate } from '../dates';
 import type { ActionHandler, Actor } from './context';
 import { MAX_TOGGLE_EVENTS } from '../limits';
+import { recordOpenedUtcOffset } from '../member/today';
 import type { Member, Summary } from '../member/types';
 import { awardBadges } from '../rewards/badges';
 import { extendSchedule, replanIfDisallowed } from '../schedule/dayPlan';
 import { getEnrollmentState } from '../schedule/enrollment';
 import { getLatestOpenedDate } from '../schedule/horizon';
+import { assertValidHeldDate } from './dateRules';
 import { markBadgesAnnounced } from './handlers/badges';
 import { setFavourite } from './handlers/favourites';
 import { adoptHabit, declineHabit, dropHabit, setHabitPlan } from './handlers/habits';
@@ -83,13 +85,15 @@ export function applyAction(member: Member | null, action: Action, environment: 
     refuseUnless(action.at <= serverTimes.now + DAY_MS, 'clockAhead');
     refuseUnless(action.at >= serverTimes.accountCreatedAt - DAY_MS, 'beforeJoining');
   }
+  assertValidHeldDate(action);
   const context = { catalog, actor, today: getLocalDate(action), stamp: createStamp(action) };
   const current = member ?? (action.type === 'completeOnboarding' ? createMember(action, context) : null);
   refuseUnless(current, 'notOnboarded');
+  const opened = { ...current, summary: recordOpenedUtcOffset(current.summary, action) };
 
   // TypeScript cannot correlate `action` with the handler that its `type` selects.
   const handleAction = HANDLERS[action.type] as ActionHandler<ActionType>;
-  const handled = handleAction(extendSchedule(current, context.today, catalog), action, context);
+  const handled = handleAction(extendSchedule(opened, context.today, catalog), action, context);
   const updated = canReopenItems(action, current.summary)
     ? replanIfDisallowed(handled, context.today, catalog)
     : handled;

@@ -1,4 +1,13 @@
-import { addDays, countDaysBetween, getLaterDate, getLocalDate, listDates, type DateKey } from '../dates';
+import {
+  addDays,
+  countDaysBetween,
+  getLaterDate,
+  getLocalDate,
+  listDates,
+  MAX_UTC_OFFSET_MINUTES,
+  type DateKey,
+  type Moment,
+} from '../dates';
 import { MAX_BACKDATE_DAYS, SCHEDULE_HORIZON_DAYS } from '../limits';
 import { refuseUnless } from './refusal';
 import type { Summary } from '../member/types';
@@ -29,6 +38,13 @@ export function assertOpenedDate(summary: Summary, date: DateKey, today: DateKey
 export function assertLoggableDate(summary: Summary, date: DateKey, today: DateKey): void {
   assertElapsedDate(summary, date, today);
   refuseUnless(isWithinBackdateLimit(date, today), 'dateTooOld');
+}
+
+/** Refuses a `heldDate` that is before the device's date, or that has not begun in any time zone. */
+export function assertValidHeldDate({ at, utcOffsetMinutes, heldDate }: Moment): void {
+  if (heldDate === undefined) return;
+  refuseUnless(heldDate >= getLocalDate({ at, utcOffsetMinutes }), 'invalidAction');
+  refuseUnless(heldDate <= getLocalDate({ at, utcOffsetMinutes: MAX_UTC_OFFSET_MINUTES }), 'futureDate');
 }
 
 /** Refuses unless `startedAt` falls on `date` in some time zone. */

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { MEAL_SLOTS } from '../catalog/vocabulary';
+import { MAX_UTC_OFFSET_MINUTES } from '../dates';
 import { habitPlanSchema } from '../habits/plan';
 import { MAX_LOG_MINUTES } from '../limits';
 import { editableProfileSchema, onboardingAnswersSchema } from '../member/profile';
@@ -17,7 +18,8 @@ function defineAction<Type extends string, Shape extends z.ZodRawShape>(type: Ty
       id: idSchema.max(64),
       at: instant,
       zone: z.string().regex(/^[\w+:/-]{1,64}$/),
-      utcOffsetMinutes: z.number().int().min(-720).max(840),
+      utcOffsetMinutes: z.number().int().min(-720).max(MAX_UTC_OFFSET_MINUTES),
+      heldDate: dateKeySchema.optional(),
       type: z.literal(type),
       ...shape,
     })
@@ -26,7 +28,11 @@ function defineAction<Type extends string, Shape extends z.ZodRawShape>(type: Ty
 
 export const actionSchema = z.discriminatedUnion('type', [
   defineAction('completeOnboarding', { answers: onboardingAnswersSchema }),
-  defineAction('updateProfile', { changes: editableProfileSchema.partial() }),
+  defineAction('updateProfile', {
+    changes: editableProfileSchema.partial(),
+    /** True keeps her program where another matches `changes` better. An unsafe one is always replaced. */
+    keepsProgram: z.boolean().optional(),
+  }),
   /** Sent when the date, the zone or the catalogue has changed since her last action. */
   defineAction('openDay', {}),
 

@@ -180,6 +180,8 @@ export interface Summary {
   /** When she last answered an offer of an easier or harder week. */
   effortAnsweredAt: number;
   scheduledThrough: DateKey;
+  /** The highest UTC offset among the actions of her latest opened date. Absent in format version 1. */
+  openedUtcOffsetMinutes?: number;
   /** The catalogue version that the upcoming days were planned from. */
   catalogVersion: string;
   /** One digest per date, starting at `joinedDate`. */

@@ -1,6 +1,7 @@
 import { actionSchema } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
 import type { AdjustmentRequest } from '@/domain/community/requests';
+import { getToday } from '@/domain/member/today';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { parseInput, type CallContext } from '../callable';
@@ -27,7 +28,8 @@ export async function adjustPlan(
     if (!isAssigned || !account || account.deletedAt || !summary) throw createRefusal('notYourMember');
 
     const { timezone, utcOffsetMinutes } = summary.profile;
-    const action = parseInput(actionSchema, { ...payload, at: now, zone: timezone, utcOffsetMinutes });
+    const moment = { at: now, zone: timezone, utcOffsetMinutes };
+    const action = parseInput(actionSchema, { ...payload, ...moment, heldDate: getToday(summary, moment) });
     return commitActions(transaction, {
       userId: memberId,
       account,

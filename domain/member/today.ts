@@ -1,0 +1,35 @@
+import { getEarlierDate, getLaterDate, getLocalDate, type DateKey, type Moment } from '../dates';
+import type { Summary } from './types';
+import { getLatestOpenedDate } from '../schedule/horizon';
+
+function getOpenedUtcOffsetMinutes(summary: Summary): number {
+  return summary.openedUtcOffsetMinutes ?? summary.profile.utcOffsetMinutes;
+}
+
+/**
+ * Her current date, for every screen and rule. It is the device's date, except that a zone change never takes
+ * it below her latest opened date. Correcting a fast clock does, since that date has then not begun in the zone
+ * where she opened it.
+ */
+export function getToday(summary: Summary, now: Omit<Moment, 'zone'>): DateKey {
+  const dateInOpenedZone = getLocalDate({ at: now.at, utcOffsetMinutes: getOpenedUtcOffsetMinutes(summary) });
+  return getLaterDate(getLocalDate(now), getEarlierDate(getLatestOpenedDate(summary), dateInOpenedZone));
+}
+
+/** Sets `heldDate` if `getToday` is ahead of the device, so that an action's date is independent of its delivery. */
+export function holdOpenedDate(summary: Summary, now: Moment): Moment {
+  const today = getToday(summary, now);
+  return today === getLocalDate(now) ? now : { ...now, heldDate: today };
+}
+
+/** Updates `openedUtcOffsetMinutes` for an action at `moment`. Call it before the action extends the schedule. */
+export function recordOpenedUtcOffset(summary: Summary, moment: Moment): Summary {
+  const date = getLocalDate(moment);
+  const openedDate = getLatestOpenedDate(summary);
+  if (date < openedDate) return summary;
+  const openedUtcOffsetMinutes =
+    date > openedDate
+      ? moment.utcOffsetMinutes
+      : Math.max(moment.utcOffsetMinutes, getOpenedUtcOffsetMinutes(summary));
+  return { ...summary, openedUtcOffsetMinutes };
+}
