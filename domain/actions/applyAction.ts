@@ -28,7 +28,7 @@ import { answerEffortOffer, setPaused, startProgram } from './handlers/program';
 import { removeProgressEntry, saveProgressEntry } from './handlers/progress';
 import { markReview } from './handlers/reviews';
 import { tickHabit, tickMeal, tickMeditation, tickWorkout } from './handlers/ticks';
-import { importWatchRecord } from './handlers/watch';
+import { answerWatchMatch, importWatchRecord } from './handlers/watch';
 import { moveWorkout, swapWorkout } from './handlers/workoutChanges';
 import { ActionRefusedError, refuseUnless, type Refusal } from './refusal';
 import { canReopenItems } from './requiredDates';
@@ -47,6 +47,7 @@ const HANDLERS: { [Type in ActionType]: ActionHandler<Type> } = {
   finishMeditation,
   logActivity,
   importWatchRecord,
+  answerWatchMatch,
   correctLogMinutes,
   rateEffort,
   removeLog,

@@ -44,7 +44,7 @@ export function listCorrectionActions(date: DateKey, log: WorkoutLog, minutes: n
 }
 
 /** The day's watch logs that match no app log and that no tick refers to. */
-export function listUnclaimedWatchLogs(day: Day): WorkoutLog[] {
+export function listUnclaimedWatchLogs(day: Pick<Day, 'facts' | 'workoutLogs'>): WorkoutLog[] {
   return day.workoutLogs.filter(
     (log) => log.source === 'watch' && !day.facts.ticks.some((tick) => tick.watchRecordId === log.id),
   );

@@ -27,6 +27,7 @@ function listTargetDates(action: Action): DateKey[] {
       return listDatesAround(getLocalDate(action), MERGE_RADIUS_DAYS);
     case 'tickWorkout':
     case 'logActivity':
+    case 'answerWatchMatch':
     case 'correctLogMinutes':
     case 'rateEffort':
     case 'removeLog':

@@ -70,6 +70,8 @@ export const actionSchema = z.discriminatedUnion('type', [
     title: titleSchema,
     minutes: logMinutes,
     startedAt: instant.nullable(),
+    /** True if she left `startedAt` at the form's default. */
+    isStartEstimated: z.boolean().optional(),
   }),
   defineAction('importWatchRecord', {
     date: dateKeySchema,
@@ -77,8 +79,17 @@ export const actionSchema = z.discriminatedUnion('type', [
     title: titleSchema,
     startedAt: instant,
     endedAt: instant,
+    pausedSeconds: z.number().int().min(0).optional(),
+    /** True if the health store has deleted or superseded the record. */
+    isRetracted: z.boolean().optional(),
     /** Where an earlier version of the record is stored, if the device knows of one. */
     previousDate: dateKeySchema.optional(),
+  }),
+  defineAction('answerWatchMatch', {
+    date: dateKeySchema,
+    logId: idSchema,
+    recordId: idSchema,
+    isSame: z.boolean(),
   }),
   defineAction('correctLogMinutes', { date: dateKeySchema, logId: idSchema, minutes: logMinutes }),
   defineAction('rateEffort', {

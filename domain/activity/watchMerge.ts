@@ -1,5 +1,6 @@
 import { compareStrings, sumBy } from '../collections';
 import { MINUTE_MS } from '../dates';
+import { getPausedMs } from '../health/activeDuration';
 import type { WatchRecord, WorkoutLog } from '../member/types';
 
 /** The largest gap at which a record matches a log, and the most uncovered time that counts as clock slack. */
@@ -13,8 +14,10 @@ interface Interval {
 
 interface MergeGroup {
   logs: Interval[];
-  records: Interval[];
+  records: WatchRecord[];
 }
+
+type DeclinedPredicate = (logId: string, record: WatchRecord) => boolean;
 
 /** The watch records folded into the app log with this `id`, and the minutes that they add to it. */
 export interface Merge {
@@ -42,10 +45,12 @@ function measureUnionMs(intervals: Interval[]): number {
 }
 
 /** Connected components of the matches. A record that matches no log is in no group. */
-function groupMatches(logs: Interval[], records: Interval[]): MergeGroup[] {
+function groupMatches(logs: Interval[], records: WatchRecord[], isDeclined: DeclinedPredicate): MergeGroup[] {
   let groups: MergeGroup[] = logs.map((log) => ({ logs: [log], records: [] }));
   for (const record of records) {
-    const linked = groups.filter((group) => group.logs.some((log) => isMatch(log, record)));
+    const linked = groups.filter((group) =>
+      group.logs.some((log) => isMatch(log, record) && !isDeclined(log.id, record)),
+    );
     if (linked.length === 0) continue;
     groups = [
       ...groups.filter((group) => !linked.includes(group)),
@@ -58,19 +63,28 @@ function groupMatches(logs: Interval[], records: Interval[]): MergeGroup[] {
   return groups;
 }
 
-export function listMerges(appLogs: WorkoutLog[], watchRecords: WatchRecord[]): Merge[] {
+/** The minutes that a merge adds, given those that its records cover and its app logs do not. */
+export function dropClockSlack(uncoveredMinutes: number): number {
+  return uncoveredMinutes > MERGE_TOLERANCE_MINUTES ? uncoveredMinutes : 0;
+}
+
+export function listMerges(
+  appLogs: WorkoutLog[],
+  watchRecords: WatchRecord[],
+  isDeclined: DeclinedPredicate,
+): Merge[] {
   const logIntervals = appLogs.flatMap(({ id, startedAt, minutes }) =>
     startedAt === null ? [] : [{ id, startedAt, endedAt: startedAt + minutes * MINUTE_MS }],
   );
-  return groupMatches(logIntervals, watchRecords).flatMap(({ logs, records }) => {
+  return groupMatches(logIntervals, watchRecords, isDeclined).flatMap(({ logs, records }) => {
     const [earliestLog] = [...logs].sort(compareIntervals);
     if (!earliestLog || records.length === 0) return [];
-    const uncoveredMs = measureUnionMs([...logs, ...records]) - measureUnionMs(logs);
-    const uncoveredMinutes = Math.round(uncoveredMs / MINUTE_MS);
+    const uncoveredMs =
+      measureUnionMs([...logs, ...records]) - measureUnionMs(logs) - sumBy(records, getPausedMs);
     return {
       id: earliestLog.id,
       recordIds: records.map((record) => record.id).sort(),
-      extraMinutes: uncoveredMinutes > MERGE_TOLERANCE_MINUTES ? uncoveredMinutes : 0,
+      extraMinutes: dropClockSlack(Math.round(uncoveredMs / MINUTE_MS)),
     };
   });
 }

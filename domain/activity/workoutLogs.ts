@@ -1,7 +1,9 @@
 import type { Workout } from '../catalog/schema';
 import { compareStrings, findById } from '../collections';
 import { addDays, listDates, MINUTE_MS, type DateKey } from '../dates';
+import { getActiveMs } from '../health/activeDuration';
 import { saveDay } from './saveDay';
+import { applyConfirmedStart, isDeclinedMatch, markPendingMatches } from './watchMatches';
 import { listMerges } from './watchMerge';
 import type { Day, DayFacts, Member, WatchRecord, WorkoutLog } from '../member/types';
 
@@ -19,9 +21,10 @@ export function createWorkoutLog(fields: LogFields, workout: Workout): WorkoutLo
   return { ...createActivityLog(fields, workout.title), workoutId: workout.id, style: workout.style };
 }
 
-function createWatchLog({ id, title, startedAt, endedAt }: WatchRecord): WorkoutLog {
+function createWatchLog(record: WatchRecord): WorkoutLog {
+  const { id, title, startedAt } = record;
   return createActivityLog(
-    { id, origin: 'import', startedAt, minutes: (endedAt - startedAt) / MINUTE_MS },
+    { id, origin: 'import', startedAt, minutes: getActiveMs(record) / MINUTE_MS },
     title,
   );
 }
@@ -44,8 +47,12 @@ function applyCorrections(facts: DayFacts, log: WorkoutLog): WorkoutLog {
 
 function listAppLogs(facts: DayFacts): WorkoutLog[] {
   return [...facts.workoutLogs, ...facts.ticks.flatMap((tick) => tick.workoutLog ?? [])].map((log) =>
-    applyCorrections(facts, log),
+    applyConfirmedStart(facts, applyCorrections(facts, log)),
   );
+}
+
+function listCurrentRecords(facts: DayFacts): WatchRecord[] {
+  return facts.watchRecords.filter((record) => !record.isRetracted);
 }
 
 /** The logs of `day` after removals, watch merges and corrections. `nearbyDays` includes `day`. */
@@ -54,10 +61,11 @@ function computeWorkoutLogs({ facts }: Day, nearbyDays: Day[]): WorkoutLog[] {
   const isKept = ({ id }: { id: string }) => !removedIds.has(id);
   const merges = listMerges(
     nearbyDays.flatMap((nearby) => listAppLogs(nearby.facts)).filter(isKept),
-    nearbyDays.flatMap((nearby) => nearby.facts.watchRecords).filter(isKept),
+    nearbyDays.flatMap((nearby) => listCurrentRecords(nearby.facts)).filter(isKept),
+    (logId, record) => nearbyDays.some((nearby) => isDeclinedMatch(nearby.facts, logId, record)),
   );
   const mergedRecordIds = new Set(merges.flatMap((merge) => merge.recordIds));
-  const watchLogs = facts.watchRecords
+  const watchLogs = listCurrentRecords(facts)
     .filter((record) => !mergedRecordIds.has(record.id))
     .map((record) => applyCorrections(facts, createWatchLog(record)));
 
@@ -83,7 +91,10 @@ export function saveDayWithLogs(member: Member, day: Day): Member {
   return listDaysAround(updated, day.date, 1)
     .map((nearby) => ({
       ...nearby,
-      workoutLogs: computeWorkoutLogs(nearby, listDaysAround(updated, nearby.date, 1)),
+      workoutLogs: markPendingMatches(
+        nearby.facts,
+        computeWorkoutLogs(nearby, listDaysAround(updated, nearby.date, 1)),
+      ),
     }))
     .reduce(saveDay, updated);
 }

@@ -17,8 +17,8 @@ export const EMPTY_DIGEST: DayDigest = {
 export function createDigest({ items, workoutLogs, meditationLogs, pickedUpCount = 0 }: Day): DayDigest {
   const listDoneItems = (type: ItemType) => items.filter((item) => item.type === type && item.done);
   return {
-    workoutCount: workoutLogs.length,
-    workoutMinutes: sumBy(workoutLogs, (log) => log.minutes),
+    workoutCount: workoutLogs.filter((log) => !log.pendingMatch).length,
+    workoutMinutes: sumBy(workoutLogs, (log) => log.pendingMatch?.extraMinutes ?? log.minutes),
     meditationCount: meditationLogs.length,
     mealCount: listDoneItems('meal').length,
     plannedWorkoutCount: items.filter((item) => item.type === 'workout').length + pickedUpCount,

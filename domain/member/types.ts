@@ -28,13 +28,17 @@ export interface WorkoutLog {
   workoutId: string | null;
   title: string;
   style: WorkoutStyle | null;
-  /** Null when only the date is known. Such a log never merges with a watch record. */
+  /** Null when only the date is known. Such a log merges only with a watch record that she confirms. */
   startedAt: number | null;
+  /** True if `startedAt` is the app's estimate. Defaults to true for a tick's log, and to false otherwise. */
+  isStartEstimated?: boolean;
   minutes: number;
   effort: number | null;
   source: 'app' | 'watch';
   origin: 'player' | 'tick' | 'manual' | 'import';
   mergedRecordIds: string[];
+  /** Set on a watch log that may duplicate the app log `logId`. Until she answers, only `extraMinutes` count. */
+  pendingMatch?: { logId: string; extraMinutes: number };
 }
 
 export interface MeditationLog {
@@ -48,7 +52,17 @@ export interface WatchRecord {
   title: string;
   startedAt: number;
   endedAt: number;
+  pausedSeconds?: number;
+  /** True once the health store has deleted or superseded the record. A later import restores it. */
+  isRetracted?: boolean;
   stamp: Stamp;
+}
+
+/** Her latest answer to whether an app log and a watch record are one workout. `id` joins their ids. */
+export interface MatchAnswer {
+  id: string;
+  stamp: Stamp;
+  isSame: boolean;
 }
 
 /** The latest tick or untick of the item with this `id`. */
@@ -62,6 +76,8 @@ export interface Tick {
   meditationLog: MeditationLog | null;
   /** The watch record that stands for the workout instead of a new log. */
   watchRecordId: string | null;
+  /** True if she said that none of the records imported before this tick is the workout. */
+  declinesWatchRecords?: boolean;
 }
 
 /** The latest correction of one field of the log with this `id`. */
@@ -76,6 +92,7 @@ export interface DayFacts {
   ticks: Tick[];
   workoutLogs: WorkoutLog[];
   watchRecords: WatchRecord[];
+  matchAnswers?: MatchAnswer[];
   meditationLogs: MeditationLog[];
   minuteCorrections: Correction[];
   effortRatings: Correction[];

@@ -31,7 +31,7 @@ function addWorkoutLog(
 }
 
 /** The day of a log that is being changed. After a flight west, its date can lie ahead of today. */
-function getLogDay(member: Member, date: DateKey, context: ActionContext): Day {
+export function getLogDay(member: Member, date: DateKey, context: ActionContext): Day {
   assertElapsedDate(member.summary, date, addDays(context.today, MAX_DATE_REWIND_DAYS));
   // A phone that no longer holds an old day leaves the change to the server, which always loads it.
   refuseUnless(!isUnloadedDay(member, date), 'itemNotFound');
@@ -57,14 +57,10 @@ export const finishWorkout: ActionHandler<'finishWorkout'> = (member, action, co
 };
 
 export const logActivity: ActionHandler<'logActivity'> = (member, action, context) => {
-  const { logId, date, startedAt, minutes, title } = action;
+  const { logId, date, startedAt, minutes, title, isStartEstimated = false } = action;
   if (startedAt !== null) assertStartMatchesDate(startedAt, date);
-  return addWorkoutLog(
-    member,
-    date,
-    createActivityLog({ id: logId, origin: 'manual', startedAt, minutes }, title),
-    context,
-  );
+  const log = createActivityLog({ id: logId, origin: 'manual', startedAt, minutes }, title);
+  return addWorkoutLog(member, date, { ...log, isStartEstimated }, context);
 };
 
 export const finishMeditation: ActionHandler<'finishMeditation'> = (member, action, { catalog, today }) => {

@@ -36,7 +36,7 @@ function applyTick(
   { at, date, done }: TickAction,
   { catalog, stamp, today }: ActionContext,
   item: ScheduleItem,
-  logs: Partial<Pick<Tick, 'workoutLog' | 'meditationLog' | 'watchRecordId'>> = {},
+  logs: Partial<Pick<Tick, 'workoutLog' | 'meditationLog' | 'watchRecordId' | 'declinesWatchRecords'>> = {},
 ): Day {
   assertLoggableDate(member.summary, date, today);
   const day = getDay(member, date, catalog);
@@ -93,6 +93,7 @@ export const tickWorkout: ActionHandler<'tickWorkout'> = (member, action, contex
   const logs = action.watchRecordId
     ? { watchRecordId: action.watchRecordId }
     : {
+        declinesWatchRecords: action.watchRecordId === null,
         workoutLog: createWorkoutLog(
           { id: action.id, origin: 'tick', startedAt, minutes: workout.minutes },
           workout,

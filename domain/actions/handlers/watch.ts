@@ -1,18 +1,21 @@
 import { updateFacts } from '../../activity/saveDay';
+import { getMatchAnswerId } from '../../activity/watchMatches';
 import { listDaysAround, saveDayWithLogs } from '../../activity/workoutLogs';
 import { findById, removeById, upsertById } from '../../collections';
 import { DAY_MS } from '../../dates';
+import { getActiveMs } from '../../health/activeDuration';
 import { isUnloadedDay } from '../../member/history';
 import { getDay } from '../../schedule/dayPlan';
 import type { ActionHandler } from '../context';
 import { assertElapsedDate, assertStartMatchesDate } from '../dateRules';
 import { refuseUnless } from '../refusal';
 import { isNewerStamp } from '../stamp';
+import { getLogDay } from './logs';
 
 /** Watches sync late, so a record is accepted however old it is, back to the date she joined. */
 export const importWatchRecord: ActionHandler<'importWatchRecord'> = (member, action, context) => {
-  const { recordId, title, startedAt, endedAt } = action;
-  refuseUnless(endedAt > startedAt && endedAt - startedAt <= DAY_MS, 'invalidAction');
+  const { recordId, title, startedAt, endedAt, pausedSeconds = 0, isRetracted = false } = action;
+  refuseUnless(getActiveMs(action) > 0 && endedAt - startedAt <= DAY_MS, 'invalidAction');
   assertStartMatchesDate(startedAt, action.date);
   // The action is still sent, and the server always loads the day.
   if (isUnloadedDay(member, action.date)) return member;
@@ -33,9 +36,26 @@ export const importWatchRecord: ActionHandler<'importWatchRecord'> = (member, ac
       )
     : member;
   const day = getDay(withoutRecord, keepsStoredDate ? storedDay.date : action.date, context.catalog);
-  const record = { id: recordId, title, startedAt, endedAt, stamp: context.stamp };
+  const record = {
+    id: recordId,
+    title,
+    startedAt,
+    endedAt,
+    pausedSeconds,
+    isRetracted,
+    stamp: context.stamp,
+  };
   return saveDayWithLogs(
     withoutRecord,
     updateFacts(day, { watchRecords: upsertById(day.facts.watchRecords, record) }),
   );
+};
+
+export const answerWatchMatch: ActionHandler<'answerWatchMatch'> = (member, action, context) => {
+  const day = getLogDay(member, action.date, context);
+  const { matchAnswers = [] } = day.facts;
+  const id = getMatchAnswerId(action.logId, action.recordId);
+  if (!isNewerStamp(context.stamp, findById(matchAnswers, id)?.stamp)) return member;
+  const answer = { id, stamp: context.stamp, isSame: action.isSame };
+  return saveDayWithLogs(member, updateFacts(day, { matchAnswers: upsertById(matchAnswers, answer) }));
 };
