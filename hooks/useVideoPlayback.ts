@@ -43,8 +43,8 @@ export function useVideoPlayback(workout: Workout, session: PlayerSession, isFul
   useEffect(() => readStatus(), [player]);
 
   // iOS pauses while it leaves full screen, and resumes only after it has reported the exit.
-  useEventListener(player, 'playingChange', () => {
-    if (player.playing && session.status === 'paused') controls.setStatus('playing');
+  useEventListener(player, 'playingChange', ({ isPlaying }) => {
+    if (isPlaying && session.status === 'paused') controls.setStatus('playing');
   });
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (player.status === 'readyToPlay')

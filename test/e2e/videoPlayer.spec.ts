@@ -35,6 +35,17 @@ test('a video plays, seeks and finishes on its own clock', async ({ page }) => {
   await expectPointsToday(page, workout.minutes);
 });
 
+test('Pause pauses the video element, and Play resumes it', async ({ page }) => {
+  await openWorkout(page);
+  await getButton(page, 'Start workout').click();
+  await expectVideoToAdvance(page);
+
+  await getButton(page, 'Pause').click();
+  await expect(page.locator('video')).toHaveJSProperty('paused', true);
+  await getButton(page, 'Play').click();
+  await expectVideoToAdvance(page);
+});
+
 test('a video resumes at its chapter after a restart', async ({ page }) => {
   await openWorkout(page);
   await getButton(page, 'Start workout').click();
