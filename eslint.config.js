@@ -50,6 +50,13 @@ const NON_DOMAIN_PACKAGES = {
   message: 'domain may import no package but zod/v3 and date-fns.',
 };
 
+const UNGUARDED_CONTROLS = {
+  regex: '^(react-native|react-native-gesture-handler|expo-router)$',
+  importNamePattern: '^(Pressable|Touchable\\w+|\\w*Button|Switch|Link)$',
+  message:
+    'Use Pressable, Button or SwitchRow from components/ui, which ignore the second press of a double tap.',
+};
+
 function restrictPackages(...patterns) {
   return { 'no-restricted-imports': ['error', { paths: BARREL_IMPORTS, patterns }] };
 }
@@ -76,7 +83,7 @@ module.exports = defineConfig([
       // finds no rules in that version's preset, so they are enabled here.
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
-      ...restrictPackages(FIREBASE_CLIENT_IMPORTS),
+      ...restrictPackages(FIREBASE_CLIENT_IMPORTS, UNGUARDED_CONTROLS),
       'import/order': [
         'error',
         {
@@ -91,6 +98,10 @@ module.exports = defineConfig([
   { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['lib/**', 'dev/**', 'test/**', 'bench/**'], rules: restrictPackages() },
+  {
+    files: ['components/ui/Pressable.tsx', 'components/ui/SwitchRow.tsx'],
+    rules: restrictPackages(FIREBASE_CLIENT_IMPORTS),
+  },
   { files: ['domain/**'], rules: restrictPackages(NON_DOMAIN_PACKAGES) },
   {
     files: ['**/*.test.ts', '**/*.test.tsx'],

@@ -67,6 +67,7 @@ export function MeditationPlayer({ meditation, onRetry }: { meditation: Meditati
           leading={
             <IconButton
               variant="surface"
+              isRepeatable
               icon={RotateCcw}
               label={t('meditation.restart')}
               isDisabled={!hasStarted}

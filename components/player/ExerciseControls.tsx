@@ -26,6 +26,7 @@ export function ExerciseControls({ isPlaying, onPrevious, onNext }: ExerciseCont
             isFilled
             icon={SkipBack}
             label={t('player.previous')}
+            isRepeatable
             onPress={onPrevious}
           />
         )
@@ -37,6 +38,7 @@ export function ExerciseControls({ isPlaying, onPrevious, onNext }: ExerciseCont
             isFilled
             icon={SkipForward}
             label={t('player.next')}
+            isRepeatable
             onPress={onNext}
           />
         )

@@ -51,6 +51,7 @@ export function RestPanel({ onExtend, onSkip, ...timing }: RestPanelProps) {
         variant="neutral"
         size="compact"
         label={t('player.addRest', { seconds: REST_EXTENSION_SECONDS })}
+        isRepeatable
         onPress={onExtend}
       />
       <CountdownRing key={timing.endsAt ?? timing.remainingSeconds} {...timing} />

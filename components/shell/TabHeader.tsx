@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { AfterFirstDraw } from '@/components/ui/FirstDraw';
 import { IconButton } from '@/components/ui/IconButton';
 import { LargeHeader } from '@/components/ui/LargeHeader';
+import { Pressable } from '@/components/ui/Pressable';
 import { useMember } from '@/hooks/useMember';
 import { useRecentUnreadCount } from '@/hooks/useThreads';
 import { t } from '@/locales';

@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
-import { Pressable } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Pressable } from '@/components/ui/Pressable';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { isLoggableDate } from '@/domain/actions/dateRules';

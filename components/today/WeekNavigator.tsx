@@ -39,6 +39,7 @@ export function WeekNavigator(selection: DateSelection) {
           color="muted"
           label={t('today.previousWeek')}
           isDisabled={previousSunday < minDate}
+          isRepeatable
           onPress={() => selectWeekOf(previousSunday)}
         />
         <Button variant="plain" size="compact" className="flex-1" {...link} />
@@ -47,6 +48,7 @@ export function WeekNavigator(selection: DateSelection) {
           color="muted"
           label={t('today.nextWeek')}
           isDisabled={nextMonday > maxDate}
+          isRepeatable
           onPress={() => selectWeekOf(nextMonday)}
         />
       </View>

@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DayCircle, describeDay, type DayStatus } from '@/components/ui/DayCircle';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { listWeekDates, type DateKey } from '@/domain/dates';
 import { getDigest } from '@/domain/member/history';

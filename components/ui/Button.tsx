@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 
 import { Icon, type IconComponent } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { useColors } from './Theme';
 
@@ -27,6 +28,7 @@ export interface ButtonProps {
   icon?: IconComponent;
   isLoading?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   accessibilityLabel?: string;
   className?: string;
 }
@@ -39,6 +41,7 @@ export function Button({
   icon,
   isLoading,
   isDisabled,
+  isRepeatable,
   accessibilityLabel,
   className,
 }: ButtonProps) {
@@ -50,7 +53,8 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       className={clsx(
         'flex-row items-center justify-center gap-2 active:opacity-70',
         container,

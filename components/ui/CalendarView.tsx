@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { createContext, use, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
 import { formatDate } from '@/locales/format';
@@ -8,6 +8,7 @@ import { formatDate } from '@/locales/format';
 import { Card } from './Card';
 import { DayCircle, describeDay, type DayStatus } from './DayCircle';
 import { MonthStepper } from './MonthStepper';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 export interface CalendarProps {

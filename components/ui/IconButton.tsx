@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
-import { Pressable } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 
 import { Icon, type IconComponent } from './Icon';
+import { Pressable } from './Pressable';
 
 const VARIANTS = {
   plain: { container: 'h-11 w-11', color: 'text', iconSize: 22 },
@@ -20,6 +20,7 @@ interface IconButtonProps {
   color?: ColorToken;
   isFilled?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -30,6 +31,7 @@ export function IconButton({
   color,
   isFilled,
   isDisabled,
+  isRepeatable,
 }: IconButtonProps) {
   const style = VARIANTS[variant];
   return (
@@ -37,7 +39,8 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       className={clsx(
         'items-center justify-center rounded-full active:opacity-60',
         style.container,

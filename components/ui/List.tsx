@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, isValidElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 /** A card whose children are separated by hairlines. */
@@ -79,7 +80,7 @@ export function ListRow({
   return (
     <View className="flex-row items-center">
       {onPress ? (
-        <Pressable role="button" onPress={() => onPress()} className={clsx(classes, 'active:opacity-60')}>
+        <Pressable role="button" onPress={onPress} className={clsx(classes, 'active:opacity-60')}>
           {content}
         </Pressable>
       ) : (

@@ -28,6 +28,7 @@ export function MonthStepper({ month, minDate, maxDate, onChange }: MonthStepper
         icon={ChevronLeft}
         label={t('points.previousMonth')}
         isDisabled={month <= minDate.slice(0, 7)}
+        isRepeatable
         onPress={() => shiftMonth(-1)}
       />
       <Text variant="strong" className="shrink text-center">
@@ -37,6 +38,7 @@ export function MonthStepper({ month, minDate, maxDate, onChange }: MonthStepper
         icon={ChevronRight}
         label={t('points.nextMonth')}
         isDisabled={month >= maxDate.slice(0, 7)}
+        isRepeatable
         onPress={() => shiftMonth(1)}
       />
     </View>

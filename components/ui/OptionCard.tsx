@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Accent } from '@/constants/colors';
 
 import { CheckMark } from './CheckMark';
 import { IconSquare, type IconComponent } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface OptionCardProps {

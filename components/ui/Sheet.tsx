@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, useState, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/constants/layout';
@@ -9,6 +9,7 @@ import { t } from '@/locales';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { KeyboardFrame } from './KeyboardFrame';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { FieldError } from './TextField';
 import { ThemeScope } from './Theme';

@@ -1,11 +1,12 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Accent } from '@/constants/colors';
 
 import { CARD_CLASSES } from './Card';
 import { IconSquare, type IconComponent } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface Shortcut {

@@ -1,11 +1,12 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Accent } from '@/constants/colors';
 
 import { CARD_CLASSES } from './Card';
 import { IconSquare, type IconComponent } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const MIN_TILE_WIDTH = 130;

@@ -4,6 +4,7 @@ import { PALETTES } from '@/constants/colors';
 
 import { ListRow } from './List';
 import { useColors } from './Theme';
+import { useNativeControlGuard } from './usePressGuard';
 
 interface SwitchRowProps {
   title: string;
@@ -17,16 +18,22 @@ const THUMB_COLORS = { thumbColor: PALETTES.light.card, activeThumbColor: PALETT
 
 export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps) {
   const colors = useColors();
+  const { wrapperProps, acceptChange } = useNativeControlGuard();
+
+  function handleValueChange(value: boolean): void {
+    if (acceptChange()) onChange(value);
+  }
+
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
       trailing={
-        <View className="px-2">
+        <View className="px-2" {...wrapperProps}>
           <Switch
             accessibilityLabel={title}
             value={isOn}
-            onValueChange={onChange}
+            onValueChange={handleValueChange}
             trackColor={{ false: colors.outline, true: colors.primary }}
             {...THUMB_COLORS}
             style={{ height: 28 }}

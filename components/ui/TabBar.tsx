@@ -2,11 +2,12 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { clsx } from 'clsx';
 import { BlurView } from 'expo-blur';
 import { use } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from '@/constants/layout';
 
 import { Icon, type IconComponent } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { ColorSchemeContext } from './Theme';
 

@@ -16,7 +16,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 
 const styles = StyleSheet.create(TEXT_STYLES);
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends Omit<NativeTextProps, 'onPress'> {
   variant?: TextVariant;
   color?: ColorToken;
 }

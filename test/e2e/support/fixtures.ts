@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { trackListenChannels } from '@/test/support/listenChannels';
 import { TEST_ZONE } from '@/test/support/members';
+import { installTapClock } from '@/test/support/tapClock';
 import { USES_DEV_STACK } from '@/test/support/testStack';
 
 // Chromium itself logs every failed request, which being offline and a refused sign-in both cause.
@@ -16,6 +17,7 @@ async function prepareContext(context, consoleErrors) {
       consoleErrors.push(`${message.text()} (${message.location().url})`);
     }
   });
+  await installTapClock(context);
   // A saved source file would otherwise reload the page in the middle of a test.
   if (USES_DEV_STACK) await context.routeWebSocket(/\/(hot|message)/, () => {});
 }

@@ -6,6 +6,7 @@ import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react
 import { router } from 'expo-router';
 
 import { createApp } from '@/App';
+import { DOUBLE_TAP_WINDOW_MS } from '@/components/ui/pressGuard';
 import { closeMember } from '@/stores/member.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import { useToastStore } from '@/stores/toast.store';
@@ -55,8 +56,28 @@ export async function openRoute(path) {
   await advanceTime(0);
 }
 
-export async function pressControl(role, name) {
-  await fireEventAsync.press(screen.getByRole(role, { name }));
+let touchTimestamp = 0;
+
+/** A touch `intervalMs` after the previous one. The default is too long for a double tap. */
+function createTouchEvent({ intervalMs = DOUBLE_TAP_WINDOW_MS, pageX = 200, pageY = 400 } = {}) {
+  touchTimestamp += intervalMs;
+  return { nativeEvent: { timestamp: touchTimestamp, pageX, pageY } };
+}
+
+export async function pressElement(element, touchOptions) {
+  await fireEventAsync.press(element, createTouchEvent(touchOptions));
+  await advanceTime(0);
+}
+
+export function pressControl(role, name, touchOptions) {
+  return pressElement(screen.getByRole(role, { name }), touchOptions);
+}
+
+export async function toggleSwitch(name, touchOptions) {
+  const element = screen.getByRole('switch', { name });
+  await fireEventAsync(element, 'startShouldSetResponderCapture', createTouchEvent(touchOptions));
+  // The host component's prop is `value` on iOS and `on` on Android.
+  await fireEventAsync(element, 'valueChange', !(element.props.value ?? element.props.on));
   await advanceTime(0);
 }
 
