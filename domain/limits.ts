@@ -29,3 +29,5 @@ export const MAX_FACTS_PER_DAY = 400;
 export const MAX_TOGGLE_EVENTS = 2_000;
 export const MAX_STORED_HABITS = 200;
 export const MAX_PROGRESS_ENTRIES_PER_YEAR = 500;
+/** Counts removed photos too. */
+export const MAX_PHOTO_IDS_PER_YEAR = 3_000;

@@ -1,42 +1,25 @@
-import * as ImagePicker from 'expo-image-picker';
 import { useState } from 'react';
 
-import { MAX_PHOTO_BYTES } from '@/domain/limits';
+import { pickPhotoFile, type PhotoSource } from '@/lib/media/pickPhoto';
 import { t } from '@/locales';
 import type { MediaFile } from '@/types/mediaStorage';
 
-const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
-  mediaTypes: ['images'],
-  quality: 0.8,
-  // Without this, an iPhone returns the original HEIC file, which most browsers cannot show.
-  preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
-};
+export type PhotoPicker = ReturnType<typeof usePhotoPicker>;
 
-type PhotoSource = 'camera' | 'gallery';
-type PickResult = MediaFile | 'cancelled' | 'cameraDenied' | 'tooLarge' | 'unreadable';
-
-async function pickFile(source: PhotoSource): Promise<PickResult> {
-  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted)
-    return 'cameraDenied';
-  const launchPicker =
-    source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-  const asset = (await launchPicker(PICKER_OPTIONS)).assets?.[0];
-  if (!asset) return 'cancelled';
-
-  const { uri, mimeType = 'image/jpeg', fileSize: byteCount = 0 } = asset;
-  if (byteCount > MAX_PHOTO_BYTES) return 'tooLarge';
-  return mimeType.startsWith('image/') ? { uri, mimeType, byteCount } : 'unreadable';
-}
-
+/** `isPicking` lasts until the photo is decoded. A form must not submit before then, or it would omit the photo. */
 export function usePhotoPicker(onPick: (file: MediaFile) => void) {
+  const [isPicking, setIsPicking] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const clearError = () => setErrorMessage(undefined);
 
   async function pickPhoto(source: PhotoSource): Promise<void> {
-    setErrorMessage(undefined);
-    const result = await pickFile(source).catch(() => 'unreadable' as const);
+    clearError();
+    setIsPicking(true);
+    const result = await pickPhotoFile(source).catch(() => 'unreadable' as const);
+    setIsPicking(false);
     if (typeof result !== 'string') onPick(result);
     else if (result !== 'cancelled') setErrorMessage(t(`photos.${result}`));
   }
 
-  return { pickPhoto, errorMessage };
+  return { pickPhoto, isPicking, errorMessage, clearError };
 }

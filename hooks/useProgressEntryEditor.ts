@@ -2,55 +2,61 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { findById } from '@/domain/collections';
+import { MAX_PHOTOS_PER_ENTRY } from '@/domain/limits';
 import { listProgressEntries } from '@/domain/progress/entries';
-import { isEmptyEntry, type ProgressEntry } from '@/domain/progress/schema';
+import type { ProgressEntry } from '@/domain/progress/schema';
+import { dispatchWithPhotos } from '@/stores/member.store';
 import type { MediaFile } from '@/types/mediaStorage';
 
 import { useMember } from './useMember';
-import { usePhotoStorage } from './usePhotos';
 
-/** An uploaded photo's id, or a picked file that is not uploaded yet. */
+/** A saved photo's id, or a file that she has picked in this form. */
 export type DraftPhoto = string | MediaFile;
 
 /** Saves and removes one progress entry with its photos. Without `initialEntry`, it makes a new one. */
 export function useProgressEntryEditor(initialEntry: ProgressEntry | undefined) {
-  const { member, dispatch } = useMember();
-  const { mediaStorage, removePhotos } = usePhotoStorage();
+  const { member } = useMember();
+  const initialPhotoIds = initialEntry?.photoIds ?? [];
   const [entryId] = useState(() => initialEntry?.id ?? randomUUID());
-  const [photos, setPhotos] = useState<DraftPhoto[]>(initialEntry?.photoIds ?? []);
-  const storedEntry = findById(listProgressEntries(member.progress), entryId);
-  const storedPhotoIds = storedEntry?.photoIds ?? [];
+  const [photos, setPhotos] = useState<DraftPhoto[]>(initialPhotoIds);
+  const keptPhotoIds = photos.filter((photo) => typeof photo === 'string');
+  const newFiles = photos.filter((photo) => typeof photo !== 'string');
+  const removedPhotoIds = initialPhotoIds.filter((id) => !keptPhotoIds.includes(id));
+  const findStoredEntry = () => findById(listProgressEntries(member.progress), entryId);
 
-  async function uploadPhoto(photo: DraftPhoto): Promise<DraftPhoto> {
-    return typeof photo === 'string' || !mediaStorage
-      ? photo
-      : mediaStorage.upload(photo, { kind: 'coach' }).catch(() => photo);
+  /** Resolves to whether the entry was saved. */
+  function saveEntry(values: Omit<ProgressEntry, 'id' | 'photoIds'>): Promise<boolean> {
+    return dispatchWithPhotos(newFiles, { kind: 'coach' }, (newPhotoIds) => ({
+      type: 'saveProgressEntry',
+      // Two phones' photos can exceed the limit together. An omitted photo stays, since no removal names it.
+      entry: {
+        ...values,
+        id: entryId,
+        photoIds: [...keptPhotoIds, ...newPhotoIds].slice(0, MAX_PHOTOS_PER_ENTRY),
+      },
+      previousDate: findStoredEntry()?.date,
+      removedPhotoIds,
+    }));
   }
 
-  /** A failed upload holds nothing else back: the rest is saved, and the photo stays here for a retry. */
-  async function saveEntry(values: Omit<ProgressEntry, 'id' | 'photoIds'>) {
-    const uploadedPhotos = await Promise.all(photos.map(uploadPhoto));
-    setPhotos(uploadedPhotos);
-    const entry = {
-      ...values,
-      id: entryId,
-      photoIds: uploadedPhotos.filter((photo) => typeof photo === 'string'),
-    };
-    const hasFailedUpload = entry.photoIds.length < photos.length;
-    if (isEmptyEntry(entry)) return hasFailedUpload ? 'uploadFailed' : 'empty';
-
-    if (!(await dispatch({ type: 'saveProgressEntry', entry, previousDate: storedEntry?.date })))
-      return 'refused';
-    await removePhotos(storedPhotoIds.filter((id) => !entry.photoIds.includes(id)));
-    return hasFailedUpload ? 'savedWithoutPhoto' : 'saved';
+  /** Resolves to whether the entry is gone. */
+  async function removeEntry(): Promise<boolean> {
+    const entry = findStoredEntry();
+    if (!entry) return true;
+    return dispatchWithPhotos([], { kind: 'coach' }, () => ({
+      type: 'removeProgressEntry',
+      entryId,
+      date: entry.date,
+      removedPhotoIds: entry.photoIds,
+    }));
   }
 
-  async function removeEntry(): Promise<void> {
-    if (storedEntry && (await dispatch({ type: 'removeProgressEntry', entryId, date: storedEntry.date })))
-      await removePhotos(storedPhotoIds);
-  }
-
-  const hasPhotoChanges =
-    photos.length !== storedPhotoIds.length || photos.some((photo, index) => photo !== storedPhotoIds[index]);
-  return { photos, setPhotos, hasPhotoChanges, saveEntry, removeEntry };
+  return {
+    photos,
+    hasPhotoChanges: newFiles.length > 0 || removedPhotoIds.length > 0,
+    addPhoto: (file: MediaFile) => setPhotos((current) => [...current, file]),
+    removePhoto: (photo: DraftPhoto) => setPhotos((current) => current.filter((other) => other !== photo)),
+    saveEntry,
+    removeEntry,
+  };
 }

@@ -5,6 +5,7 @@ import { ActionRefusedError, type RefusalReason } from '@/domain/actions/refusal
 import type { Action, ActionPayload } from '@/domain/actions/schema';
 import { SECOND_MS, type DateKey, type Moment } from '@/domain/dates';
 import { holdOpenedDate } from '@/domain/member/today';
+import { resolveActionPhotoIds } from '@/domain/photos/localIds';
 import { getDeviceMoment } from '@/lib/deviceClock';
 import type { Backend } from '@/lib/firebase/backend';
 import { getBackend } from '@/lib/services';
@@ -12,9 +13,18 @@ import { connectReplica, type Connection } from '@/lib/sync/connection';
 import { mergeIntoMirror } from '@/lib/sync/mirror';
 import { openReplica, type Replica, type ReplicaView } from '@/lib/sync/replica';
 import { t } from '@/locales';
+import type { MediaAudience, MediaFile } from '@/types/mediaStorage';
 
 import { useCatalogStore } from './catalog.store';
 import { useDeviceStore } from './device.store';
+import {
+  closePhotoQueues,
+  flushPhotoQueues,
+  openPhotoQueues,
+  removeUnreferencedPhotos,
+  storeLocalPhotos,
+  useUploadQueueStore,
+} from './photos.store';
 import { showToast } from './toast.store';
 
 /** Lets actions that belong together, such as a run of ticks or a workout and its badge, share a batch. */
@@ -29,10 +39,13 @@ let connection: Connection | undefined;
 let lastActionAt = 0;
 let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
+useMemberStore.subscribe(removeUnreferencedPhotos);
 useCatalogStore.subscribe(({ catalog }) => replica?.setCatalog(catalog));
 useDeviceStore.subscribe((device, previous) => {
-  if ((device.isOnline && !previous.isOnline) || (device.isForeground && !previous.isForeground))
+  if ((device.isOnline && !previous.isOnline) || (device.isForeground && !previous.isForeground)) {
     connection?.sync();
+    flushPhotoQueues();
+  }
   // A phone suspends timers in the background.
   if (!device.isForeground && previous.isForeground) connection?.flush();
 });
@@ -46,14 +59,18 @@ export function countUnsentActions(view: ReplicaView): number {
   return view.unsentActions.filter(isUserAction).length;
 }
 
+function showFailureToast(reason: RefusalReason | 'storageFailed'): void {
+  showToast({ kind: 'error', title: t('sync.notSaved'), body: t(`sync.reasons.${reason}`) });
+}
+
 function reportFailure(action: Action, reason: RefusalReason | 'storageFailed'): void {
-  if (isUserAction(action))
-    showToast({ kind: 'error', title: t('sync.notSaved'), body: t(`sync.reasons.${reason}`) });
+  if (isUserAction(action)) showFailureToast(reason);
 }
 
 export async function openMember(userId: string): Promise<void> {
   replica = await openReplica(userId, (view) => useMemberStore.setState(view));
   replica.setCatalog(useCatalogStore.getState().catalog);
+  openPhotoQueues(replica, scheduleFlush);
 }
 
 export function connectMember(backend: Backend, onAccountDeleted: () => void): void {
@@ -63,11 +80,13 @@ export function connectMember(backend: Backend, onAccountDeleted: () => void): v
       onRefusal: (action, { reason }) => reportFailure(action, reason),
       onAccountDeleted,
     });
+  flushPhotoQueues();
 }
 
 export function closeMember(): void {
   connection?.close();
   replica?.close();
+  closePhotoQueues();
   connection = undefined;
   replica = undefined;
   useMemberStore.setState(EMPTY_VIEW);
@@ -115,6 +134,26 @@ export async function dispatchAction(
   }
   scheduleFlush();
   return true;
+}
+
+/**
+ * Like `dispatchAction`, for an action that adds or removes photos. `files` go into the upload queue, and
+ * `createPayload` receives their local ids. It does not wait for the network.
+ */
+export async function dispatchWithPhotos(
+  files: MediaFile[],
+  audience: MediaAudience,
+  createPayload: (localIds: string[]) => ActionPayload,
+): Promise<boolean> {
+  const localIds = await storeLocalPhotos(files, audience).catch(console.error);
+  if (!localIds) {
+    showFailureToast('storageFailed');
+    return false;
+  }
+  const { resolvedIds } = useUploadQueueStore.getState();
+  const isDispatched = await dispatchAction(resolveActionPhotoIds(createPayload(localIds), resolvedIds));
+  flushPhotoQueues();
+  return isDispatched;
 }
 
 /** Adds days from before the mirror's window to the member in memory. */

@@ -9,7 +9,7 @@ export type MediaAudience = { kind: 'coach' } | { kind: 'thread'; threadId: stri
 
 /** Stores the signed-in user's own photos. Each method rejects if it is refused or times out. */
 export interface MediaStorage {
-  /** Returns the file's id. */
+  /** Returns the file's id, which must match `idSchema` and not start with `LOCAL_PHOTO_ID_PREFIX`. */
   upload(file: MediaFile, audience: MediaAudience): Promise<string>;
   getUrl(id: string): Promise<string>;
   /** Succeeds if the file is gone already. */

@@ -7,19 +7,27 @@ import { View } from 'react-native';
 import { Photo } from '@/components/photos/Photo';
 import { PhotoButtons } from '@/components/photos/PhotoButtons';
 import { IconButton } from '@/components/ui/IconButton';
+import { ErrorNotice } from '@/components/ui/States';
 import { TextField } from '@/components/ui/TextField';
 import { messageBodySchema } from '@/domain/community/requests';
 import { useDraft } from '@/hooks/useConversation';
-import { usePhotoStorage } from '@/hooks/usePhotos';
+import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { useHasMediaStorage } from '@/hooks/usePhotos';
 import { t, translateValidation } from '@/locales';
 import type { MediaFile } from '@/types/mediaStorage';
 
 export function Composer({ threadId, prefill }: { threadId: string; prefill: string }) {
   const { text, setText, sendMessage } = useDraft(threadId, prefill);
-  const { mediaStorage } = usePhotoStorage();
+  const hasMediaStorage = useHasMediaStorage();
   const [attachment, setAttachment] = useState<MediaFile | 'choosing' | null>(null);
+  const picker = usePhotoPicker(setAttachment);
   const file = attachment === 'choosing' ? null : attachment;
   const { data: body = '', error } = messageBodySchema.safeParse(text);
+
+  function togglePhotoButtons(): void {
+    picker.clearError();
+    setAttachment(attachment ? null : 'choosing');
+  }
 
   function handleSend(): void {
     sendMessage(threadId, body, file);
@@ -29,7 +37,12 @@ export function Composer({ threadId, prefill }: { threadId: string; prefill: str
 
   return (
     <>
-      {attachment === 'choosing' && <PhotoButtons onPick={setAttachment} />}
+      {attachment === 'choosing' && (
+        <>
+          <PhotoButtons picker={picker} />
+          <ErrorNotice message={picker.errorMessage} />
+        </>
+      )}
       {file && (
         <View className="flex-row items-center gap-1">
           <Photo photo={file} size={64} />
@@ -42,12 +55,12 @@ export function Composer({ threadId, prefill }: { threadId: string; prefill: str
         </View>
       )}
       <View className="flex-row items-end gap-2">
-        {mediaStorage && !file && (
+        {hasMediaStorage && !file && (
           <IconButton
             variant="surface"
             icon={ImagePlus}
             label={t('messages.attach')}
-            onPress={() => setAttachment(attachment ? null : 'choosing')}
+            onPress={togglePhotoButtons}
           />
         )}
         <View className="flex-1">
@@ -66,7 +79,7 @@ export function Composer({ threadId, prefill }: { threadId: string; prefill: str
           variant="filled"
           icon={SendHorizontal}
           label={t('messages.send')}
-          isDisabled={error !== undefined || (body === '' && !file)}
+          isDisabled={picker.isPicking || error !== undefined || (body === '' && !file)}
           onPress={handleSend}
         />
       </View>

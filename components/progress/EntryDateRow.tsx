@@ -29,6 +29,7 @@ export function EntryDateRow({ date, onChange }: { date: DateKey; onChange: (dat
         <Sheet title={t('progress.date')} onClose={() => setIsOpen(false)}>
           <MonthCalendar
             today={today}
+            initialDate={date}
             minDate={summary.joinedDate}
             maxDate={today}
             getStatus={(option) => (option === date ? 'selected' : 'plain')}

@@ -1,3 +1,4 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useMemo } from 'react';
 import { View } from 'react-native';
@@ -6,7 +7,9 @@ import { Photo } from '@/components/photos/Photo';
 import { CardList } from '@/components/ui/CardList';
 import { ListRow } from '@/components/ui/List';
 import { EmptyState } from '@/components/ui/States';
+import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { isLocalPhotoId } from '@/domain/photos/localIds';
 import { listProgressEntries } from '@/domain/progress/entries';
 import type { ProgressEntry } from '@/domain/progress/schema';
 import { useMember } from '@/hooks/useMember';
@@ -33,6 +36,11 @@ export function EntryList({ hasPhotos, onOpen }: { hasPhotos: boolean; onOpen?: 
           {entry.photoIds.map((photoId) => (
             <Photo key={photoId} photo={photoId} size={72} />
           ))}
+        </View>
+      )}
+      {entry.photoIds.some(isLocalPhotoId) && (
+        <View className="px-4 pb-3">
+          <Tag icon={CloudUpload} label={t('photos.waiting')} />
         </View>
       )}
     </>

@@ -7,18 +7,19 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { MAX_PHOTOS_PER_ENTRY } from '@/domain/limits';
-import { usePhotoStorage } from '@/hooks/usePhotos';
+import type { PhotoPicker } from '@/hooks/usePhotoPicker';
+import { useHasMediaStorage } from '@/hooks/usePhotos';
 import type { DraftPhoto } from '@/hooks/useProgressEntryEditor';
 import { t } from '@/locales';
 
-export function EntryPhotos({
-  photos,
-  onChange,
-}: {
+interface EntryPhotosProps {
   photos: DraftPhoto[];
-  onChange: (photos: DraftPhoto[]) => void;
-}) {
-  if (!usePhotoStorage().mediaStorage) return null;
+  picker: PhotoPicker;
+  onRemove: (photo: DraftPhoto) => void;
+}
+
+export function EntryPhotos({ photos, picker, onRemove }: EntryPhotosProps) {
+  if (!useHasMediaStorage()) return null;
   return (
     <Section title={t('progress.photos')}>
       <Text variant="small" color="muted">
@@ -32,14 +33,12 @@ export function EntryPhotos({
               icon={Trash2}
               color="muted"
               label={t('photos.remove')}
-              onPress={() => onChange(photos.filter((other) => other !== photo))}
+              onPress={() => onRemove(photo)}
             />
           </View>
         ))}
       </View>
-      {photos.length < MAX_PHOTOS_PER_ENTRY && (
-        <PhotoButtons onPick={(file) => onChange([...photos, file])} />
-      )}
+      {photos.length < MAX_PHOTOS_PER_ENTRY && <PhotoButtons picker={picker} />}
     </Section>
   );
 }

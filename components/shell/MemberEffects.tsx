@@ -3,7 +3,6 @@ import { useBadgeAnnouncements } from '@/hooks/useBadgeAnnouncements';
 import { useHasLasted } from '@/hooks/useHasLasted';
 import { useHealthImport } from '@/hooks/useHealthSync';
 import { useMediaPrefetch } from '@/hooks/useMediaPrefetch';
-import { usePendingPhotoRemovals } from '@/hooks/usePhotos';
 import { useReminders } from '@/hooks/useReminders';
 import { useScheduleRefresh } from '@/hooks/useScheduleRefresh';
 
@@ -13,7 +12,6 @@ function DeferredEffects() {
   useMediaPrefetch();
   useReminders();
   useHealthImport();
-  usePendingPhotoRemovals();
   return null;
 }
 

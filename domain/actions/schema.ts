@@ -11,6 +11,8 @@ import { dateKeySchema, idSchema, titleSchema } from '../validation';
 const instant = z.number().int().min(0).max(Date.UTC(2200, 0));
 const workoutItemId = idSchema.startsWith('workout:');
 const logMinutes = z.number().min(0.5).max(MAX_LOG_MINUTES);
+/** The photos that she removed from a progress entry. A format version 1 action lacks this field. */
+const removedPhotoIds = idSchema.array().max(100).optional();
 
 function defineAction<Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) {
   return z
@@ -114,8 +116,12 @@ export const actionSchema = z.discriminatedUnion('type', [
   defineAction('declineHabit', { habitId: idSchema }),
   defineAction('setHabitPlan', { habitId: idSchema, plan: habitPlanSchema }),
 
-  defineAction('saveProgressEntry', { entry: progressEntrySchema, previousDate: dateKeySchema.optional() }),
-  defineAction('removeProgressEntry', { date: dateKeySchema, entryId: idSchema }),
+  defineAction('saveProgressEntry', {
+    entry: progressEntrySchema,
+    previousDate: dateKeySchema.optional(),
+    removedPhotoIds,
+  }),
+  defineAction('removeProgressEntry', { date: dateKeySchema, entryId: idSchema, removedPhotoIds }),
 
   defineAction('markReview', { weekStart: dateKeySchema, state: z.enum(['seen', 'accepted']) }),
   defineAction('setFavourite', {

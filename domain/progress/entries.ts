@@ -1,30 +1,70 @@
 import type { Stamp } from '../actions/stamp';
-import { compareStrings } from '../collections';
+import { compareStrings, listUnique } from '../collections';
 import { addDays, getWeekStart, toEpochDay, type DateKey } from '../dates';
 import type { Member, Summary } from '../member/types';
 import { getWeekTotals } from '../review/weeklyReview';
 import type { TrendPoint } from '../trend';
 import { toDisplayValue, type Measure, type Units } from './measures';
+import { mergePhotoHistories, type PhotoHistory } from './photoHistory';
 import type { ProgressEntry } from './schema';
 
 const CHARTED_WEEK_COUNT = 12;
 
+/** The latest state of an entry within one year. */
+export interface EntryVersion {
+  id: string;
+  stamp: Stamp;
+  /** As its latest save sent it. Null once the entry is removed, or has moved to another year. */
+  entry: ProgressEntry | null;
+  /** The photos of every save. Absent while only format version 1 actions have written the entry. */
+  photoHistory?: PhotoHistory;
+}
+
 /** Stored at `members/{userId}/progress/{year}`, so that years of entries take a few reads. */
 export interface ProgressYear {
   year: string;
-  /** The latest version of each entry. `entry` is null once it is removed. */
-  versions: { id: string; stamp: Stamp; entry: ProgressEntry | null }[];
+  versions: EntryVersion[];
 }
 
 export function getYear(date: DateKey): string {
   return date.slice(0, 4);
 }
 
+export function getPhotoHistory(version: EntryVersion): PhotoHistory {
+  return version.photoHistory ?? { keptIds: version.entry?.photoIds ?? [], removedIds: [] };
+}
+
+/** A move to another year writes the same stamp to both years, and the version that holds the entry wins. */
+function getLaterVersion(first: EntryVersion, second: EntryVersion): EntryVersion {
+  if (first.stamp === second.stamp) return first.entry ? first : second;
+  return first.stamp > second.stamp ? first : second;
+}
+
+/** Merges one entry's versions: the latest one's values and photo order, with the photos of them all. */
+function mergeEntryVersions(versions: EntryVersion[]): ProgressEntry | null {
+  const { entry } = versions.reduce(getLaterVersion);
+  if (!entry) return null;
+  const { keptIds } = mergePhotoHistories(versions.map(getPhotoHistory));
+  return {
+    ...entry,
+    photoIds: listUnique([...entry.photoIds, ...keptIds]).filter((id) => keptIds.includes(id)),
+  };
+}
+
+/** Returns each entry once, although an entry has a version in every year that it has been dated in. */
+export function mergeProgressYears(years: ProgressYear[]): ProgressEntry[] {
+  const versionsById = new Map<string, EntryVersion[]>();
+  for (const version of years.flatMap(({ versions }) => versions)) {
+    versionsById.set(version.id, [...(versionsById.get(version.id) ?? []), version]);
+  }
+  return [...versionsById.values()].flatMap((versions) => mergeEntryVersions(versions) ?? []);
+}
+
 /** Oldest first. */
 export function listProgressEntries(progress: Member['progress']): ProgressEntry[] {
-  return Object.values(progress)
-    .flatMap(({ versions }) => versions.flatMap(({ entry }) => entry ?? []))
-    .sort((first, second) => compareStrings(first.date, second.date));
+  return mergeProgressYears(Object.values(progress)).sort((first, second) =>
+    compareStrings(first.date, second.date),
+  );
 }
 
 export function listMeasureTrend(entries: ProgressEntry[], measure: Measure, units: Units): TrendPoint[] {

@@ -30,10 +30,9 @@ export const progressEntrySchema = z
 
 export type ProgressEntry = z.infer<typeof progressEntrySchema>;
 
-export function isEmptyEntry(entry: ProgressEntry): boolean {
-  return (
-    MEASURES.every((measure) => entry[measure] === null) && entry.note === '' && entry.photoIds.length === 0
-  );
+/** True if she has typed no measure and no note. */
+export function isBlankEntryForm(texts: Partial<Record<Measure | 'note', string>>): boolean {
+  return [...MEASURES, 'note' as const].every((field) => !texts[field]?.trim());
 }
 
 /** Reads a typed value into the stored unit. A unit that she typed overrides `defaultUnits`. */

@@ -36,7 +36,7 @@ export function connectReplica(
   let isAccountUnreadable = false;
 
   const flushTask = createRetryingTask(async () => {
-    const actions = replica.listUnsentActions().slice(0, MAX_ACTIONS_PER_BATCH);
+    const actions = replica.listSendableActions().slice(0, MAX_ACTIONS_PER_BATCH);
     // An empty batch creates a missing account, and finds out whether an unreadable one was deleted.
     if (actions.length === 0 && latestAccount !== null && !isAccountUnreadable) return;
     const response = await callables.syncActions({ actions }).catch((error: unknown) => {
@@ -48,7 +48,7 @@ export function connectReplica(
       const refusal = response.refusals.find(({ actionId }) => actionId === action.id);
       if (refusal) onRefusal(action, refusal);
     }
-    if (replica.listUnsentActions().length > 0) flushTask.trigger();
+    if (replica.listSendableActions().length > 0) flushTask.trigger();
   });
 
   const mirrorTask = createRetryingTask(async () => {

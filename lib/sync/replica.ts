@@ -8,6 +8,7 @@ import type { Catalog } from '@/domain/catalog/catalog';
 import type { Account } from '@/domain/member/account';
 import { decodeMember, decodeSummary } from '@/domain/member/storedFormat';
 import type { Member } from '@/domain/member/types';
+import { listLocalPhotoIds } from '@/domain/photos/localIds';
 
 import { readMirror, writeMirror, type Mirror } from './mirror';
 import { addToOutbox, readOutbox, removeFromOutbox, type OutboxEntry } from './outbox';
@@ -40,8 +41,12 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
 
   const getStoredRevision = () => storedMirror?.summary?.revision ?? 0;
 
+  function listOutboxActions(): Action[] {
+    return outbox.map((entry) => entry.action);
+  }
+
   function listUnsentActions(): Action[] {
-    return outbox.map((entry) => entry.action).filter((action) => !acceptedRevisions.has(action.id));
+    return listOutboxActions().filter((action) => !acceptedRevisions.has(action.id));
   }
 
   function publishView(): void {
@@ -71,7 +76,13 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
   return {
     userId,
     getMirror: () => mirror,
-    listUnsentActions,
+    getMember: () => member,
+    listOutboxActions,
+
+    /** An action is held back until its photos are uploaded, so that the server stores both or neither. */
+    listSendableActions(): Action[] {
+      return listUnsentActions().filter((action) => listLocalPhotoIds(action).length === 0);
+    },
 
     setCatalog(newCatalog: Catalog | null): void {
       catalog = newCatalog;
@@ -92,6 +103,15 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
         recomputeMember();
         throw error;
       }
+    },
+
+    /** Replaces each action in the outbox with the result of `rewriteAction`, which must keep its id. */
+    async rewriteActions(rewriteAction: (action: Action) => Action): Promise<void> {
+      const previousOutbox = outbox;
+      outbox = outbox.map((entry) => ({ ...entry, action: rewriteAction(entry.action) }));
+      const changedEntries = outbox.filter((entry, index) => !isEqual(entry, previousOutbox[index]));
+      recomputeMember();
+      await Promise.all(changedEntries.map((entry) => addToOutbox(userId, entry)));
     },
 
     async recordResponse(sentActions: Action[], { revision, refusals }: SyncResponse): Promise<void> {

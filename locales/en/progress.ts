@@ -16,12 +16,7 @@ export const progress = {
   photos: 'Photos',
 
   photoPrivacy: 'Up to 4. Only you and your coach can see them.',
-  problems: {
-    empty: 'Add a number, a note or a photo first.',
-    refused: 'Your entry wasn’t saved.',
-    uploadFailed: 'The photo didn’t upload. Check your connection and try again.',
-    savedWithoutPhoto: 'Your entry is saved, but a photo didn’t upload. Check your connection and try again.',
-  },
+  emptyEntry: 'Add a number, a note or a photo first.',
   deleteEntry: 'Delete entry',
   deleteTitle: 'Delete this entry?',
   deleteMessage: 'Its photos are deleted too. This can’t be undone.',

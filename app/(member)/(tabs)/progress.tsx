@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 
+import { UploadNotice } from '@/components/photos/UploadNotice';
 import { HealthStatusRow } from '@/components/progress/HealthStatusRow';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
 import { ProgressLinks } from '@/components/progress/ProgressLinks';
@@ -16,6 +17,7 @@ export default function ProgressScreen() {
     <Screen hasTabBar header={<TabHeader title={t('common.tabs.progress')} />}>
       <ProgressLinks />
       <Button icon={Plus} label={t('progress.logEntry')} onPress={() => router.push('/entries/edit')} />
+      <UploadNotice />
       <ProgressCharts emptyTitle={t('progress.empty')} />
       <RecentWorkouts maxCount={3} />
       <ListGroup>

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import { EntryDateRow } from '@/components/progress/EntryDateRow';
 import { EntryPhotos } from '@/components/progress/EntryPhotos';
@@ -13,9 +13,11 @@ import { ErrorNotice } from '@/components/ui/States';
 import { findById } from '@/domain/collections';
 import { listProgressEntries } from '@/domain/progress/entries';
 import { DIMENSIONS, MEASURES, toDisplayValue, type Measure } from '@/domain/progress/measures';
-import { createProgressFormSchema } from '@/domain/progress/schema';
+import { createProgressFormSchema, isBlankEntryForm } from '@/domain/progress/schema';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMember } from '@/hooks/useMember';
+import { useNavigateWhenFocused } from '@/hooks/useNavigateWhenFocused';
+import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { useProgressEntryEditor } from '@/hooks/useProgressEntryEditor';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/locales';
@@ -29,7 +31,8 @@ export default function EditEntryScreen() {
   } = useMember();
   const [entry] = useState(() => findById(listProgressEntries(member.progress), id));
   const editor = useProgressEntryEditor(entry);
-  const [problem, setProblem] = useState<Exclude<Awaited<ReturnType<typeof editor.saveEntry>>, 'saved'>>();
+  const picker = usePhotoPicker(editor.addPhoto);
+  const navigateWhenFocused = useNavigateWhenFocused();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   const getText = (measure: Measure) =>
@@ -42,27 +45,35 @@ export default function EditEntryScreen() {
     note: entry?.note ?? '',
   });
   const { field: dateField } = useController({ control, name: 'date' });
-  const guard = useLeaveGuard(formState.isDirty || editor.hasPhotoChanges);
+  const isEmpty = isBlankEntryForm(useWatch({ control })) && editor.photos.length === 0;
+  // A save in progress cannot be discarded, so leaving during one asks nothing.
+  const guard = useLeaveGuard(!formState.isSubmitting && (formState.isDirty || editor.hasPhotoChanges));
 
   function closeScreen(): void {
     guard.allowLeaving();
-    goBack();
+    navigateWhenFocused(goBack);
   }
 
   const submit = handleSubmit(async (values) => {
-    const outcome = await editor.saveEntry(values);
-    if (outcome === 'saved') closeScreen();
-    else setProblem(outcome);
+    picker.clearError();
+    if (!isEmpty && (await editor.saveEntry(values))) closeScreen();
   });
+
+  async function deleteEntry(): Promise<void> {
+    if (await editor.removeEntry()) closeScreen();
+  }
+
+  const emptyMessage = formState.isSubmitted && isEmpty ? t('progress.emptyEntry') : undefined;
 
   return (
     <Screen
       header={<ScreenHeader title={t(entry ? 'progress.editEntry' : 'progress.logEntry')} />}
       footer={
         <>
-          <ErrorNotice message={problem && t(`progress.problems.${problem}`)} />
+          <ErrorNotice message={picker.errorMessage ?? emptyMessage} />
           <Button
-            label={t(problem && problem !== 'empty' ? 'common.retry' : 'common.save')}
+            label={t('common.save')}
+            isDisabled={picker.isPicking}
             isLoading={formState.isSubmitting}
             onPress={submit}
           />
@@ -83,7 +94,7 @@ export default function EditEntryScreen() {
         />
       ))}
       <FormField control={control} name="note" multiline label={t('progress.note')} />
-      <EntryPhotos photos={editor.photos} onChange={editor.setPhotos} />
+      <EntryPhotos photos={editor.photos} picker={picker} onRemove={editor.removePhoto} />
       {entry && (
         <Button
           variant="plain"
@@ -96,7 +107,7 @@ export default function EditEntryScreen() {
           title={t('progress.deleteTitle')}
           message={t('progress.deleteMessage')}
           confirmLabel={t('progress.deleteConfirm')}
-          onConfirm={() => editor.removeEntry().then(closeScreen)}
+          onConfirm={deleteEntry}
           onClose={() => setIsConfirmingDelete(false)}
         />
       )}

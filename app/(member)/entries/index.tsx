@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 
+import { UploadNotice } from '@/components/photos/UploadNotice';
 import { EntryList } from '@/components/progress/EntryList';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
@@ -12,7 +13,10 @@ export default function EntriesScreen() {
       isScrollable={false}
       header={<ScreenHeader title={t('progress.entries')} />}
       footer={
-        <Button icon={Plus} label={t('progress.logEntry')} onPress={() => router.push('/entries/edit')} />
+        <>
+          <UploadNotice />
+          <Button icon={Plus} label={t('progress.logEntry')} onPress={() => router.push('/entries/edit')} />
+        </>
       }
     >
       <EntryList hasPhotos onOpen={(id) => router.push({ pathname: '/entries/edit', params: { id } })} />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
+import { UploadNotice } from '@/components/photos/UploadNotice';
 import { LeaderboardSwitch } from '@/components/profile/ProfileFields';
 import { SafetyAdviceSheet } from '@/components/profile/SafetyAdviceSheet';
 import { HealthSettings } from '@/components/settings/HealthSettings';
@@ -36,6 +37,7 @@ export default function SettingsScreen() {
           onPress={() => router.push('/settings/profile')}
         />
       </ListGroup>
+      <UploadNotice />
       <Section title={t('settings.plan')}>
         <ListGroup>
           {PLAN_TOPICS.map(({ id, describe }) => (

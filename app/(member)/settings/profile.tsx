@@ -10,12 +10,14 @@ import { FormField } from '@/components/ui/FormField';
 import { goBack, Screen, ScreenHeader } from '@/components/ui/Screen';
 import { ErrorNotice } from '@/components/ui/States';
 import { onboardingAnswersSchema } from '@/domain/member/profile';
-import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMember } from '@/hooks/useMember';
-import { usePhotoStorage } from '@/hooks/usePhotos';
+import { useNavigateWhenFocused } from '@/hooks/useNavigateWhenFocused';
+import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { useHasMediaStorage } from '@/hooks/usePhotos';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/locales';
+import { dispatchWithPhotos } from '@/stores/member.store';
 import type { MediaFile } from '@/types/mediaStorage';
 
 const AVATAR_SIZE = 104;
@@ -23,33 +25,46 @@ const AVATAR_SIZE = 104;
 const nameSchema = onboardingAnswersSchema.pick({ displayName: true });
 
 export default function ProfileSettingsScreen() {
-  const { profile, updateProfile } = useMember();
-  const { mediaStorage, removePhotos } = usePhotoStorage();
+  const { profile } = useMember();
+  const hasMediaStorage = useHasMediaStorage();
+  const navigateWhenFocused = useNavigateWhenFocused();
   // Undefined keeps her current photo, and null removes it.
   const [newPhoto, setNewPhoto] = useState<MediaFile | null>();
+  const picker = usePhotoPicker(setNewPhoto);
   const { control, handleSubmit, formState } = useSchemaForm(nameSchema, {
     displayName: profile.displayName,
   });
   const isPhotoChanged = newPhoto !== undefined;
-  const guard = useLeaveGuard(formState.isDirty || isPhotoChanged);
+  // A save in progress cannot be discarded, so leaving during one asks nothing.
+  const guard = useLeaveGuard(!formState.isSubmitting && (formState.isDirty || isPhotoChanged));
 
-  const task = useAsyncTask(async ({ displayName }: { displayName: string }) => {
-    const photoId = newPhoto && (await mediaStorage?.upload(newPhoto, { kind: 'members' }));
-    if (!(await updateProfile({ displayName, photoId }))) return;
-    if (isPhotoChanged && profile.photoId) await removePhotos([profile.photoId]);
+  const submit = handleSubmit(async ({ displayName }) => {
+    const isSaved = await dispatchWithPhotos(
+      newPhoto ? [newPhoto] : [],
+      { kind: 'members' },
+      ([localId]) => ({
+        type: 'updateProfile',
+        changes: { displayName, photoId: newPhoto === null ? null : localId },
+      }),
+    );
+    if (!isSaved) return;
     guard.allowLeaving();
-    goBack();
+    navigateWhenFocused(goBack);
   });
 
   return (
     <Screen
       header={<ScreenHeader title={t('settings.profile')} />}
       footer={
-        <Button
-          label={t(task.errorMessage ? 'common.retry' : 'common.save')}
-          isLoading={task.isRunning}
-          onPress={handleSubmit(task.run)}
-        />
+        <>
+          <ErrorNotice message={picker.errorMessage} />
+          <Button
+            label={t('common.save')}
+            isDisabled={picker.isPicking}
+            isLoading={formState.isSubmitting}
+            onPress={submit}
+          />
+        </>
       }
     >
       <View className="items-center">
@@ -59,11 +74,10 @@ export default function ProfileSettingsScreen() {
           <PersonAvatar person={profile} size={AVATAR_SIZE} />
         )}
       </View>
-      {mediaStorage && <PhotoButtons onPick={setNewPhoto} />}
+      {hasMediaStorage && <PhotoButtons picker={picker} />}
       {(isPhotoChanged ? newPhoto : profile.photoId) ? (
         <Button variant="plain" size="compact" label={t('photos.remove')} onPress={() => setNewPhoto(null)} />
       ) : null}
-      <ErrorNotice message={task.errorMessage && t('photos.uploadFailed')} />
       <FormField control={control} name="displayName" label={t('auth.name')} autoCapitalize="words" />
       <DiscardSheet guard={guard} />
     </Screen>

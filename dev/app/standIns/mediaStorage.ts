@@ -38,7 +38,7 @@ export const mediaStorageStandIn: MediaStorage = {
       throw new Error('upload was refused because areUploadsFailing is set');
     const query = new URLSearchParams({ ...audience, mimeType: file.mimeType });
     const id = await requestUploads('POST', `?${query}`, await (await fetch(file.uri)).blob());
-    await (await getOwnFiles()).download(await getRemoteUrl(id), id);
+    await (await getOwnFiles()).copy(file.uri, id);
     return id;
   },
 

@@ -1,44 +1,62 @@
-import { findById, upsertById } from '../../collections';
+import { findById, sumBy, upsertById } from '../../collections';
 import type { DateKey } from '../../dates';
-import { MAX_PROGRESS_ENTRIES_PER_YEAR } from '../../limits';
+import { MAX_PHOTO_IDS_PER_YEAR, MAX_PROGRESS_ENTRIES_PER_YEAR } from '../../limits';
 import type { Member } from '../../member/types';
-import { getYear } from '../../progress/entries';
-import type { ProgressEntry } from '../../progress/schema';
-import type { ActionContext, ActionHandler } from '../context';
+import { getPhotoHistory, getYear, type EntryVersion } from '../../progress/entries';
+import { mergePhotoHistories } from '../../progress/photoHistory';
+import type { ActionHandler } from '../context';
 import { assertOpenedDate } from '../dateRules';
 import { refuseUnless } from '../refusal';
 import { isNewerStamp } from '../stamp';
 
-function saveVersion(
-  member: Member,
-  { id, date }: { id: string; date: DateKey },
-  entry: ProgressEntry | null,
-  { stamp, today }: ActionContext,
-): Member {
+/** The later stamp wins the entry's values, and both versions contribute their photos. */
+function mergeVersions(stored: EntryVersion, incoming: EntryVersion): EntryVersion {
+  const latest = isNewerStamp(incoming.stamp, stored.stamp) ? incoming : stored;
+  // Format version 1 removes a photo by omitting it, so between two such versions the later list stands.
+  if (!stored.photoHistory && !incoming.photoHistory) return latest;
+  return { ...latest, photoHistory: mergePhotoHistories([stored, incoming].map(getPhotoHistory)) };
+}
+
+function countPhotoIds(version: EntryVersion): number {
+  const { keptIds, removedIds } = getPhotoHistory(version);
+  return keptIds.length + removedIds.length;
+}
+
+function createVersion(version: EntryVersion, removedPhotoIds: string[] | undefined): EntryVersion {
+  if (!removedPhotoIds) return version;
+  const photoHistory = mergePhotoHistories([
+    { keptIds: version.entry?.photoIds ?? [], removedIds: removedPhotoIds },
+  ]);
+  return { ...version, photoHistory };
+}
+
+function saveVersion(member: Member, date: DateKey, version: EntryVersion, today: DateKey): Member {
   assertOpenedDate(member.summary, date, today);
   const year = getYear(date);
   const storedVersions = member.progress[year]?.versions ?? [];
-  if (!isNewerStamp(stamp, findById(storedVersions, id)?.stamp)) return member;
-
-  const versions = upsertById(storedVersions, { id, stamp, entry });
+  const storedVersion = findById(storedVersions, version.id);
+  const versions = upsertById(
+    storedVersions,
+    storedVersion ? mergeVersions(storedVersion, version) : version,
+  );
   refuseUnless(versions.length <= MAX_PROGRESS_ENTRIES_PER_YEAR, 'limitReached');
+  refuseUnless(sumBy(versions, countPhotoIds) <= MAX_PHOTO_IDS_PER_YEAR, 'limitReached');
   return { ...member, progress: { ...member.progress, [year]: { year, versions } } };
 }
 
 export const saveProgressEntry: ActionHandler<'saveProgressEntry'> = (
   member,
-  { entry, previousDate },
-  context,
+  { entry, previousDate, removedPhotoIds },
+  { stamp, today },
 ) => {
-  const hasChangedYear = previousDate !== undefined && getYear(previousDate) !== getYear(entry.date);
-  const base = hasChangedYear
-    ? saveVersion(member, { id: entry.id, date: previousDate }, null, context)
-    : member;
-  return saveVersion(base, entry, entry, context);
+  const { id, date } = entry;
+  const hasChangedYear = previousDate !== undefined && getYear(previousDate) !== getYear(date);
+  const base = hasChangedYear ? saveVersion(member, previousDate, { id, stamp, entry: null }, today) : member;
+  return saveVersion(base, date, createVersion({ id, stamp, entry }, removedPhotoIds), today);
 };
 
 export const removeProgressEntry: ActionHandler<'removeProgressEntry'> = (
   member,
-  { entryId, date },
-  context,
-) => saveVersion(member, { id: entryId, date }, null, context);
+  { entryId, date, removedPhotoIds },
+  { stamp, today },
+) => saveVersion(member, date, createVersion({ id: entryId, stamp, entry: null }, removedPhotoIds), today);

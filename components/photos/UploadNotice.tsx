@@ -1,0 +1,22 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+
+import { Notice } from '@/components/ui/Notice';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useFailedUploads } from '@/hooks/usePhotos';
+import { t } from '@/locales';
+
+/** Shown while the upload queue holds a photo whose latest upload failed. */
+export function UploadNotice() {
+  const isOnline = useIsOnline();
+  const { failedCount, retryUploads } = useFailedUploads();
+  if (failedCount === 0) return null;
+  return (
+    <Notice
+      isAlert
+      icon={CloudUpload}
+      accent="streak"
+      message={t(isOnline ? 'photos.uploadFailed' : 'photos.uploadOffline', { count: failedCount })}
+      actions={isOnline ? [{ label: t('common.retry'), onPress: retryUploads }] : []}
+    />
+  );
+}
