@@ -1,3 +1,6 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
 import { HealthHelp } from '@/components/progress/HealthHelp';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
@@ -8,7 +11,8 @@ import { useHealthSync } from '@/hooks/useHealthSync';
 import { t } from '@/locales';
 
 export function HealthSettings() {
-  const { isAvailable, status, setHealthSync } = useHealthSync();
+  const { isAvailable, status, setHealthSync, syncHealth } = useHealthSync();
+  useFocusEffect(useCallback(() => void syncHealth(), [syncHealth]));
   const task = useAsyncTask(setHealthSync);
   if (!isAvailable) return null;
   return (

@@ -1,9 +1,11 @@
+import { isLoggableDate } from '../actions/dateRules';
 import { createTickAction } from '../actions/payloads';
 import type { ActionPayload } from '../actions/schema';
 import { findById } from '../collections';
 import { DAY_MS, MINUTE_MS, type DateKey } from '../dates';
+import { getActiveMs, getPausedMs } from './activeDuration';
 import { MAX_TITLE_LENGTH } from '../limits';
-import type { Day, Member } from '../member/types';
+import type { Day, Member, WatchRecord } from '../member/types';
 
 /** Watches sync late, so each read goes back this far before the previous one. */
 const READ_OVERLAP_MS = 7 * DAY_MS;
@@ -16,7 +18,20 @@ export interface HealthWorkout {
   title: string;
   startedAt: number;
   endedAt: number;
+  /** The whole seconds between `startedAt` and `endedAt` for which the workout was paused. */
+  pausedSeconds: number;
 }
+
+/** One read of this device's health store. */
+export interface HealthRead {
+  workouts: HealthWorkout[];
+  /** The record ids that the store returned before this read. */
+  previousIds: string[];
+  importFrom: number;
+  readAt: number;
+}
+
+type TimeSpan = Pick<HealthWorkout, 'startedAt' | 'endedAt'>;
 
 /**
  * The start times from which records are read and imported. Reading starts earlier by the longest record's
@@ -27,68 +42,101 @@ export function getSyncWindow(joinedAt: number, lastSyncAt: number | null) {
   return { readFrom: Math.max(joinedAt, importFrom - DAY_MS), importFrom };
 }
 
-function getDurationMs({ startedAt, endedAt }: HealthWorkout): number {
+function getSpanMs({ startedAt, endedAt }: TimeSpan): number {
   return endedAt - startedAt;
+}
+
+function measureOverlapMs(first: TimeSpan, second: TimeSpan): number {
+  return Math.min(first.endedAt, second.endedAt) - Math.max(first.startedAt, second.startedAt);
 }
 
 /** True if over half of `record` lies inside a longer record from another app. Ids break a tie in length. */
 function isCopyOf(record: HealthWorkout, other: HealthWorkout): boolean {
-  const overlapMs = Math.min(record.endedAt, other.endedAt) - Math.max(record.startedAt, other.startedAt);
-  const extraMs = getDurationMs(other) - getDurationMs(record);
+  const overlapMs = measureOverlapMs(record, other);
+  const extraMs = getSpanMs(other) - getSpanMs(record);
   const isOtherLonger = extraMs > 0 || (extraMs === 0 && other.id < record.id);
-  return other.sourceId !== record.sourceId && isOtherLonger && overlapMs * 2 > getDurationMs(record);
+  return other.sourceId !== record.sourceId && isOtherLonger && overlapMs * 2 > getSpanMs(record);
 }
 
-/** Removes a copy that was imported before its original synced, and moves a tick that used it to the original. */
-function listReplacementActions(
+function isImportableLength(record: HealthWorkout): boolean {
+  return getActiveMs(record) >= MINUTE_MS && getSpanMs(record) <= DAY_MS;
+}
+
+function isUpToDate(stored: WatchRecord, record: HealthWorkout): boolean {
+  return (
+    !stored.isRetracted &&
+    stored.startedAt === record.startedAt &&
+    stored.endedAt === record.endedAt &&
+    getPausedMs(stored) === getPausedMs(record)
+  );
+}
+
+function createImportAction(date: DateKey, record: HealthWorkout | WatchRecord) {
+  const { id: recordId, startedAt, endedAt, pausedSeconds } = record;
+  const title = [...record.title].slice(0, MAX_TITLE_LENGTH).join('');
+  return { type: 'importWatchRecord', date, recordId, title, startedAt, endedAt, pausedSeconds } as const;
+}
+
+/** Moves each tick that uses `recordId` to `replacementId`, or gives it a log of its own if that is null. */
+function listRetickActions(
   { date, items, facts }: Day,
-  copyId: string,
-  originalId: string,
+  recordId: string,
+  replacementId: string | null,
 ): ActionPayload[] {
-  const tickedItems = items.filter((item) => findById(facts.ticks, item.id)?.watchRecordId === copyId);
-  return [
-    { type: 'removeLog', date, logId: copyId },
-    ...tickedItems.map((item) => createTickAction(date, item, true, originalId)),
-  ];
+  return items
+    .filter((item) => findById(facts.ticks, item.id)?.watchRecordId === recordId)
+    .map((item) => createTickAction(date, item, true, replacementId));
 }
 
-/** The actions that bring her logs up to date with `workouts`. `getDate` gives an instant's local date. */
+/**
+ * True if `read` would contain `stored` unless the health store had deleted it. An empty read proves nothing,
+ * since iOS returns one for a denied permission. Nor does the absence of a record from another phone's store.
+ */
+function isCoveredByRead(
+  stored: WatchRecord,
+  { workouts, previousIds, importFrom, readAt }: HealthRead,
+): boolean {
+  const isFromThisStore = previousIds.includes(stored.id) || findById(workouts, stored.id) !== undefined;
+  return (
+    workouts.length > 0 && isFromThisStore && stored.startedAt >= importFrom && stored.startedAt < readAt
+  );
+}
+
+/** The actions that bring her logs up to date with `read`. `getDate` gives an instant's local date. */
 export function listImportActions(
   member: Member,
-  workouts: HealthWorkout[],
-  { importFrom, today }: { importFrom: number; today: DateKey },
+  read: HealthRead,
+  today: DateKey,
   getDate: (at: number) => DateKey,
 ): ActionPayload[] {
   const days = Object.values(member.days);
   const removedIds = new Set(days.flatMap((day) => day.facts.removedLogIds));
-  const storedById = new Map(
-    days.flatMap((day) => day.facts.watchRecords.map((record) => [record.id, { ...record, day }])),
-  );
-  const records = workouts.filter(
-    (workout) => getDurationMs(workout) >= MINUTE_MS && getDurationMs(workout) <= DAY_MS,
-  );
+  const isKept = ({ id }: { id: string }) => !removedIds.has(id);
+  const storedRecords = days
+    .flatMap((day) => day.facts.watchRecords.map((record) => ({ ...record, day })))
+    .filter(isKept);
+  const candidates = read.workouts.filter(isImportableLength);
+  const records = candidates
+    .filter((record) => !candidates.some((other) => isCopyOf(record, other)))
+    .filter(isKept);
 
-  return records.flatMap((record): ActionPayload[] => {
-    const { id, startedAt, endedAt } = record;
-    const date = getDate(startedAt);
-    const stored = storedById.get(id);
-    if (removedIds.has(id) || startedAt < importFrom) return [];
-    if (date < member.summary.joinedDate || date > today) return [];
-    const original = records.find((other) => isCopyOf(record, other));
-    if (original) return stored ? listReplacementActions(stored.day, id, original.id) : [];
-    if (stored?.startedAt === startedAt && stored.endedAt === endedAt) return [];
-
-    const title = [...record.title].slice(0, MAX_TITLE_LENGTH).join('');
-    return [
-      {
-        type: 'importWatchRecord',
-        date,
-        recordId: id,
-        title,
-        startedAt,
-        endedAt,
-        previousDate: stored?.day.date,
-      },
-    ];
+  const retractions = storedRecords
+    .filter((stored) => !stored.isRetracted && isCoveredByRead(stored, read) && !findById(records, stored.id))
+    .flatMap(({ day, ...stored }) => {
+      const replacement = records.find((record) => measureOverlapMs(stored, record) > 0);
+      const canRetick = isLoggableDate(member.summary, day.date, today);
+      return [
+        { ...createImportAction(day.date, stored), isRetracted: true },
+        ...(canRetick ? listRetickActions(day, stored.id, replacement?.id ?? null) : []),
+      ];
+    });
+  const imports = records.flatMap((record) => {
+    const date = getDate(record.startedAt);
+    const stored = findById(storedRecords, record.id);
+    if (record.startedAt < read.importFrom || date < member.summary.joinedDate || date > today) return [];
+    if (stored && isUpToDate(stored, record)) return [];
+    return [{ ...createImportAction(date, record), previousDate: stored?.day.date }];
   });
+  // Retractions go first, so that a record and its replacement never earn a badge together.
+  return [...retractions, ...imports];
 }

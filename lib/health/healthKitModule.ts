@@ -6,6 +6,9 @@ export type WorkoutSample = Pick<
   'id' | 'sourceId' | 'activityName' | 'start' | 'end'
 >;
 
+/** `duration` is in seconds, and excludes the time between pause and resume events. */
+type WorkoutDuration = Pick<HKWorkoutQueriedSampleType, 'id' | 'duration'>;
+
 type NativeCallback<Result> = (error: HKErrorResponse | null, result: Result) => void;
 
 /** Follows the Objective-C source. The package's typings declare errors as strings, but they are objects. */
@@ -18,6 +21,10 @@ interface HealthKitModule {
   getSamples(
     options: { type: 'Workout'; startDate: string },
     callback: NativeCallback<WorkoutSample[]>,
+  ): void;
+  getAnchoredWorkouts(
+    options: { startDate: string },
+    callback: NativeCallback<{ data: WorkoutDuration[] }>,
   ): void;
 }
 
@@ -43,12 +50,17 @@ export async function requestWorkoutAuthorization(): Promise<void> {
   );
 }
 
-/**
- * Returns all matches in one response, since no `limit` is set, and needs no prior `initHealthKit` call.
- * `getAnchoredWorkouts` is unsuitable: it omits every workout whose `metadata` is nil.
- */
+/** Returns all matches in one response, since no `limit` is set, and needs no prior `initHealthKit` call. */
 export function queryWorkoutSamples(since: Date): Promise<WorkoutSample[]> {
   return callNativeMethod((callback) =>
     getNativeModule().getSamples({ type: 'Workout', startDate: since.toISOString() }, callback),
   );
+}
+
+/** Only `getAnchoredWorkouts` reports `duration`, and it omits every workout whose `metadata` is nil. */
+export async function queryWorkoutDurations(since: Date): Promise<WorkoutDuration[]> {
+  const { data } = await callNativeMethod<{ data: WorkoutDuration[] }>((callback) =>
+    getNativeModule().getAnchoredWorkouts({ startDate: since.toISOString() }, callback),
+  );
+  return data;
 }

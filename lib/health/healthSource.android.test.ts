@@ -1,5 +1,5 @@
 import { NativeModules } from 'react-native';
-import { ExerciseType, SdkAvailabilityStatus } from 'react-native-health-connect';
+import { ExerciseSegmentType, ExerciseType, SdkAvailabilityStatus } from 'react-native-health-connect';
 
 import { healthSource } from './healthSource.android';
 
@@ -10,6 +10,7 @@ jest.mock('react-native', () => ({
       getSdkStatus: jest.fn(),
       initialize: jest.fn(),
       requestPermission: jest.fn(),
+      getGrantedPermissions: jest.fn(),
       readRecords: jest.fn(),
     },
   },
@@ -69,6 +70,7 @@ beforeEach(() => {
     return true;
   });
   nativeModule.requestPermission.mockImplementation(() => resolveIfInitialized([READ_EXERCISE]));
+  nativeModule.getGrantedPermissions.mockImplementation(() => resolveIfInitialized([READ_EXERCISE]));
   nativeModule.readRecords.mockImplementation(() => resolveIfInitialized({ records: [], pageToken: null }));
 });
 
@@ -110,6 +112,18 @@ describe('requestPermission', () => {
   });
 });
 
+describe('getPermission', () => {
+  test('returns granted without a permission request', async () => {
+    expect(await healthSource.getPermission()).toBe('granted');
+    expect(nativeModule.requestPermission).not.toHaveBeenCalled();
+  });
+
+  test('returns denied after the permission was revoked', async () => {
+    nativeModule.getGrantedPermissions.mockResolvedValue([]);
+    expect(await healthSource.getPermission()).toBe('denied');
+  });
+});
+
 describe('readWorkouts', () => {
   test('reads after a restart without a permission request', async () => {
     expect(await healthSource.readWorkouts(SINCE)).toEqual([]);
@@ -125,8 +139,23 @@ describe('readWorkouts', () => {
         title: 'Run',
         startedAt: Date.parse('2026-03-02T06:00:00.000Z'),
         endedAt: Date.parse('2026-03-02T06:30:15.250Z'),
+        pausedSeconds: 0,
       },
     ]);
+  });
+
+  test.each([
+    ['PAUSE', 900],
+    ['REST', 0],
+  ])('converts 15 minutes of %s segments to %d pausedSeconds', async (typeName, expected) => {
+    const segmentType = ExerciseSegmentType[typeName];
+    const segments = [
+      { startTime: '2026-03-02T06:05:00Z', endTime: '2026-03-02T06:15:00Z', repetitions: 0, segmentType },
+      { startTime: '2026-03-02T06:20:00Z', endTime: '2026-03-02T06:25:00Z', repetitions: 0, segmentType },
+    ];
+    stubPage([createRecord({ segments })]);
+    const [workout] = await healthSource.readWorkouts(SINCE);
+    expect(workout.pausedSeconds).toBe(expected);
   });
 
   test('truncates nanoseconds to milliseconds', async () => {

@@ -1,12 +1,14 @@
 import { parseISO } from 'date-fns/parseISO';
 import * as HealthConnect from 'react-native-health-connect';
 
+import { sumBy } from '@/domain/collections';
+import { SECOND_MS } from '@/domain/dates';
 import type { HealthWorkout } from '@/domain/health/imports';
-import type { HealthSource } from '@/types/health';
+import type { HealthPermission, HealthSource } from '@/types/health';
 
 import { getActivityTitle, type WatchActivity } from './activityTitle';
 
-const { ExerciseType, SdkAvailabilityStatus } = HealthConnect;
+const { ExerciseSegmentType, ExerciseType, SdkAvailabilityStatus } = HealthConnect;
 
 const RECORD_TYPE = 'ExerciseSession';
 
@@ -36,7 +38,22 @@ const ACTIVITY_BY_EXERCISE_TYPE: Record<number, WatchActivity> = {
   [ExerciseType.YOGA]: 'yoga',
 };
 
-function convertRecord(record: HealthConnect.RecordResult<typeof RECORD_TYPE>): HealthWorkout {
+type SessionRecord = HealthConnect.RecordResult<typeof RECORD_TYPE>;
+
+/** `Instant.toString` emits up to 9 fractional digits, and `Date.parse` is specified only for 3. */
+function parseInstant(text: string): number {
+  return parseISO(text).getTime();
+}
+
+/** A `REST` segment is part of the workout, as a rest in the app's own player is. */
+function sumPausedSeconds({ segments = [] }: SessionRecord): number {
+  const pauses = segments.filter(({ segmentType }) => segmentType === ExerciseSegmentType.PAUSE);
+  return Math.round(
+    sumBy(pauses, (pause) => parseInstant(pause.endTime) - parseInstant(pause.startTime)) / SECOND_MS,
+  );
+}
+
+function convertRecord(record: SessionRecord): HealthWorkout {
   const { id, dataOrigin } = record.metadata ?? {};
   if (id === undefined || dataOrigin === undefined) {
     throw new Error(`${RECORD_TYPE} record is missing metadata.id or metadata.dataOrigin`);
@@ -45,24 +62,30 @@ function convertRecord(record: HealthConnect.RecordResult<typeof RECORD_TYPE>): 
     id,
     sourceId: dataOrigin,
     title: getActivityTitle(ACTIVITY_BY_EXERCISE_TYPE[record.exerciseType]),
-    // `Instant.toString` emits up to 9 fractional digits, and `Date.parse` is specified only for 3.
-    startedAt: parseISO(record.startTime).getTime(),
-    endedAt: parseISO(record.endTime).getTime(),
+    startedAt: parseInstant(record.startTime),
+    endedAt: parseInstant(record.endTime),
+    pausedSeconds: sumPausedSeconds(record),
   };
 }
 
+async function resolvePermission(
+  listGrantedPermissions: () => Promise<{ accessType: string; recordType: string }[]>,
+): Promise<HealthPermission> {
+  if ((await HealthConnect.getSdkStatus()) !== SdkAvailabilityStatus.SDK_AVAILABLE) return 'unavailable';
+  await HealthConnect.initialize();
+  const isGranted = (await listGrantedPermissions()).some(
+    ({ accessType, recordType }) => accessType === 'read' && recordType === RECORD_TYPE,
+  );
+  return isGranted ? 'granted' : 'denied';
+}
+
 export const healthSource: HealthSource = {
-  async requestPermission() {
-    if ((await HealthConnect.getSdkStatus()) !== SdkAvailabilityStatus.SDK_AVAILABLE) return 'unavailable';
-    await HealthConnect.initialize();
-    const grantedPermissions = await HealthConnect.requestPermission([
-      { accessType: 'read', recordType: RECORD_TYPE },
-    ]);
-    const isGranted = grantedPermissions.some(
-      ({ accessType, recordType }) => accessType === 'read' && recordType === RECORD_TYPE,
-    );
-    return isGranted ? 'granted' : 'denied';
-  },
+  requestPermission: () =>
+    resolvePermission(() =>
+      HealthConnect.requestPermission([{ accessType: 'read', recordType: RECORD_TYPE }]),
+    ),
+
+  getPermission: () => resolvePermission(HealthConnect.getGrantedPermissions),
 
   async readWorkouts(since) {
     // The permission persists across process restarts, but the native client does not.

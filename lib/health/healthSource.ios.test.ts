@@ -9,6 +9,7 @@ jest.mock('react-native', () => ({
       isAvailable: jest.fn(),
       initHealthKit: jest.fn(),
       getSamples: jest.fn(),
+      getAnchoredWorkouts: jest.fn(),
     }),
   },
 }));
@@ -44,6 +45,7 @@ beforeEach(() => {
   stubCallback(nativeModule.isAvailable, null, true);
   stubCallback(nativeModule.initHealthKit, null, true);
   stubCallback(nativeModule.getSamples, null, []);
+  stubCallback(nativeModule.getAnchoredWorkouts, null, { anchor: 'anchor', data: [] });
 });
 
 describe('requestPermission', () => {
@@ -70,6 +72,11 @@ describe('requestPermission', () => {
   });
 });
 
+test('getPermission returns granted without an authorization request', async () => {
+  expect(await healthSource.getPermission()).toBe('granted');
+  expect(nativeModule.initHealthKit).not.toHaveBeenCalled();
+});
+
 describe('readWorkouts', () => {
   test('queries workouts from the start date without a limit', async () => {
     await healthSource.readWorkouts(SINCE);
@@ -84,7 +91,7 @@ describe('readWorkouts', () => {
     expect(nativeModule.initHealthKit).not.toHaveBeenCalled();
   });
 
-  test('converts a sample to a workout', async () => {
+  test('converts a sample that getAnchoredWorkouts omits to a workout without pauses', async () => {
     stubCallback(nativeModule.getSamples, null, [createSample()]);
     expect(await healthSource.readWorkouts(SINCE)).toEqual([
       {
@@ -93,8 +100,24 @@ describe('readWorkouts', () => {
         title: 'Run',
         startedAt: Date.parse('2026-03-02T06:00:00.000Z'),
         endedAt: Date.parse('2026-03-02T06:30:15.250Z'),
+        pausedSeconds: 0,
       },
     ]);
+  });
+
+  test.each([
+    [1800, 3600],
+    [5399.9996, 0],
+    [5401, 0],
+  ])('converts a 90-minute sample with duration %d to %d pausedSeconds', async (duration, expected) => {
+    const sample = createSample({ end: '2026-03-02T08:30:00.000+0100', metadata: { HKIndoorWorkout: 0 } });
+    stubCallback(nativeModule.getSamples, null, [sample]);
+    stubCallback(nativeModule.getAnchoredWorkouts, null, {
+      anchor: 'anchor',
+      data: [{ ...sample, duration }],
+    });
+    const [workout] = await healthSource.readWorkouts(SINCE);
+    expect(workout.pausedSeconds).toBe(expected);
   });
 
   test.each([

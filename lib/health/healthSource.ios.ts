@@ -1,11 +1,14 @@
 import { parseISO } from 'date-fns/parseISO';
 
+import { findById } from '@/domain/collections';
+import { SECOND_MS } from '@/domain/dates';
 import type { HealthWorkout } from '@/domain/health/imports';
 import type { HealthSource } from '@/types/health';
 
 import { getActivityTitle, type WatchActivity } from './activityTitle';
 import {
   isHealthKitAvailable,
+  queryWorkoutDurations,
   queryWorkoutSamples,
   requestWorkoutAuthorization,
   type WorkoutSample,
@@ -36,14 +39,18 @@ const ACTIVITY_BY_NAME: Record<string, WatchActivity> = {
   Yoga: 'yoga',
 };
 
-function convertSample(sample: WorkoutSample): HealthWorkout {
+function convertSample(sample: WorkoutSample, activeSeconds: number | undefined): HealthWorkout {
+  // The UTC offset has no colon (+0100), so the result of `Date.parse` would be engine-dependent.
+  const startedAt = parseISO(sample.start).getTime();
+  const endedAt = parseISO(sample.end).getTime();
+  const spanSeconds = (endedAt - startedAt) / SECOND_MS;
   return {
     id: sample.id,
     sourceId: sample.sourceId,
     title: getActivityTitle(ACTIVITY_BY_NAME[sample.activityName]),
-    // The UTC offset has no colon (+0100), so the result of `Date.parse` would be engine-dependent.
-    startedAt: parseISO(sample.start).getTime(),
-    endedAt: parseISO(sample.end).getTime(),
+    startedAt,
+    endedAt,
+    pausedSeconds: activeSeconds ? Math.max(0, Math.round(spanSeconds - activeSeconds)) : 0,
   };
 }
 
@@ -54,8 +61,11 @@ export const healthSource: HealthSource = {
     return 'granted';
   },
 
+  getPermission: async () => ((await isHealthKitAvailable()) ? 'granted' : 'unavailable'),
+
   async readWorkouts(since) {
     const samples = await queryWorkoutSamples(since);
-    return samples.map(convertSample);
+    const durations = await queryWorkoutDurations(since);
+    return samples.map((sample) => convertSample(sample, findById(durations, sample.id)?.duration));
   },
 };

@@ -6,7 +6,7 @@ export const health = {
   failed: 'The last sync didn’t work.',
   syncNow: 'Sync now',
   denied: 'Daylily isn’t allowed to read your workouts.',
-  nothingYet: 'No workouts have arrived yet. If you expected some, check the permission.',
+  nothingYet: 'No recent workouts have arrived. If you expected some, check the permission.',
   unavailable:
     'This phone has no health store. On Android, install or update Health Connect from Google Play.',
   path: {

@@ -1,9 +1,14 @@
-import type { HealthSource } from '@/types/health';
+import type { HealthPermission, HealthSource } from '@/types/health';
 
 import { readControls } from './controls';
 
+async function getPermission(): Promise<HealthPermission> {
+  return (await readControls()).isHealthDenied ? 'denied' : 'granted';
+}
+
 export const healthStandIn: HealthSource = {
-  requestPermission: async () => ((await readControls()).isHealthDenied ? 'denied' : 'granted'),
+  requestPermission: getPermission,
+  getPermission,
 
   async readWorkouts(since) {
     const { isHealthDenied, watchWorkouts } = await readControls();
