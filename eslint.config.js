@@ -57,6 +57,14 @@ const UNGUARDED_CONTROLS = {
     'Use Pressable, Button or SwitchRow from components/ui, which ignore the second press of a double tap.',
 };
 
+const ASYNC_SCOPE =
+  ':matches(:function[async=true], CallExpression[callee.property.name=/^(then|catch|finally)$/])';
+const NAVIGATION = ":matches(MemberExpression[object.name='router'], Identifier[name='goBack'])";
+const NAVIGATION_AFTER_AWAIT = {
+  selector: `${ASYNC_SCOPE} ${NAVIGATION}:not(CallExpression[callee.name='navigateWhenFocused'] *)`,
+  message: 'Another screen can be focused after an await. Navigate through useNavigateWhenFocused.',
+};
+
 function restrictPackages(...patterns) {
   return { 'no-restricted-imports': ['error', { paths: BARREL_IMPORTS, patterns }] };
 }
@@ -84,6 +92,7 @@ module.exports = defineConfig([
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       ...restrictPackages(FIREBASE_CLIENT_IMPORTS, UNGUARDED_CONTROLS),
+      'no-restricted-syntax': ['error', NAVIGATION_AFTER_AWAIT],
       'import/order': [
         'error',
         {

@@ -8,6 +8,7 @@ import type { DateKey } from '@/domain/dates';
 import { getDigest } from '@/domain/member/history';
 import { getDayPoints } from '@/domain/rewards/points';
 import { useMember } from '@/hooks/useMember';
+import { useNavigateWhenFocused } from '@/hooks/useNavigateWhenFocused';
 import { useStoredDays } from '@/hooks/useStoredDays';
 import { t } from '@/locales';
 
@@ -16,6 +17,7 @@ import { DayPlan } from './DayPlan';
 export function PastDay({ date }: { date: DateKey }) {
   const { member, summary } = useMember();
   const { isReady, hasFailed, retry } = useStoredDays(date, date);
+  const navigateWhenFocused = useNavigateWhenFocused();
   const day = member.days[date];
 
   return (
@@ -28,7 +30,7 @@ export function PastDay({ date }: { date: DateKey }) {
           label={t('points.dayPoints')}
         />
       </StatGrid>
-      {day && <DayPlan day={day} onPickUp={() => router.dismissTo('/')} />}
+      {day && <DayPlan day={day} onPickUp={() => navigateWhenFocused(() => router.dismissTo('/'))} />}
       {!day && isReady && <EmptyState icon={CalendarOff} title={t('activity.nothingLogged')} />}
       {!day && !isReady && (hasFailed ? <UnreachableState onRetry={retry} /> : <LoadingState />)}
     </>

@@ -25,6 +25,11 @@ export default function CommunityScreen() {
   const contacts = useContacts();
   const requestCount = contacts.data?.filter(({ status }) => status === 'received').length ?? 0;
 
+  // A slow operation can call `onClose` after another person's sheet has been opened.
+  function closePersonSheet(personId: string): void {
+    setOpenPerson((current) => (current?.id === personId ? undefined : current));
+  }
+
   return (
     <Screen
       hasTabBar
@@ -66,7 +71,7 @@ export default function CommunityScreen() {
       {openPerson && (
         <PersonSheet
           contact={findById(contacts.data ?? [], openPerson.id) ?? { ...openPerson, status: 'none' }}
-          onClose={() => setOpenPerson(undefined)}
+          onClose={() => closePersonSheet(openPerson.id)}
         />
       )}
     </Screen>

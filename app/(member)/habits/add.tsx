@@ -16,10 +16,12 @@ import { findById } from '@/domain/collections';
 import { listActiveHabits } from '@/domain/habits/memberHabits';
 import { MAX_ACTIVE_HABITS } from '@/domain/limits';
 import { useMember } from '@/hooks/useMember';
+import { useNavigateWhenFocused } from '@/hooks/useNavigateWhenFocused';
 import { t } from '@/locales';
 
 export default function AddHabitScreen() {
   const { summary, catalog, today, dispatch } = useMember();
+  const navigateWhenFocused = useNavigateWhenFocused();
   const [category, setCategory] = useState<HabitCategory>('movement');
   const [isWriting, setIsWriting] = useState(false);
   const activeHabits = listActiveHabits(summary, today);
@@ -31,7 +33,7 @@ export default function AddHabitScreen() {
   async function adoptHabit(habitId: string, customTitle?: string): Promise<void> {
     if (!(await dispatch({ type: 'adoptHabit', habitId, customTitle }))) return;
     setIsWriting(false);
-    router.replace(`/habits/${habitId}`);
+    navigateWhenFocused(() => router.replace(`/habits/${habitId}`));
   }
 
   return (
