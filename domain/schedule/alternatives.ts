@@ -5,7 +5,7 @@ import { EQUIPMENT, type Place } from '../catalog/vocabulary';
 import { findById, rankByScore } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
 import { SCHEDULE_HORIZON_DAYS } from '../limits';
-import { isEnrollmentItem, isPausedOn } from './enrollment';
+import { getEnrollmentState, isEnrollmentItem, isPausedOn } from './enrollment';
 import { isWorkoutSafe, isWorkoutSuitable, type PlanProfile } from './suitability';
 import { rankWorkouts } from './workoutChoice';
 import { createWorkoutPlanner } from './workoutPlan';
@@ -77,14 +77,14 @@ export function listSwapOptions(
     .map((workout) => ({ workout, isProgramWorkout: workout.id === planned.id }));
 }
 
-/** The unpaused dates, from today and within a week of `date`, that a workout on `date` can move to. */
+/** The program's active dates, from today and within a week of `date`, that a workout on `date` can move to. */
 export function listMoveDates(summary: Summary, date: DateKey, today: DateKey): DateKey[] {
   return listDates(today, addDays(today, SCHEDULE_HORIZON_DAYS)).filter(
     (option) =>
       option !== date &&
       option >= addDays(date, -6) &&
       option <= addDays(date, 6) &&
-      !isPausedOn(summary, option),
+      getEnrollmentState(summary, option) === 'active',
   );
 }
 

@@ -62,9 +62,11 @@ export function getProgramDayIndex(summary: Summary, date: DateKey): number {
 export function getProgramDayDate(summary: Summary, dayIndex: number): DateKey | null {
   const startDay = toEpochDay(summary.enrollment.startDate);
   let epochDay = startDay + dayIndex;
+  // `dayIndex` is negative for a workout that she moved to before the start date.
+  const firstDay = Math.min(startDay, epochDay);
   for (const range of listOnRanges(summary.pauseEvents)) {
-    if (range.end > startDay && range.start <= epochDay) {
-      epochDay += range.end - Math.max(range.start, startDay);
+    if (range.end > firstDay && range.start <= epochDay) {
+      epochDay += range.end - Math.max(range.start, firstDay);
     }
   }
   return Number.isFinite(epochDay) ? fromEpochDay(epochDay) : null;

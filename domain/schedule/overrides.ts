@@ -6,6 +6,13 @@ import { getProgramDayIndex, getWorkoutItemId, listProgramWorkouts } from './enr
 import { isWorkoutSuitable } from './suitability';
 import type { Enrollment, Summary, WorkoutOverride } from '../member/types';
 
+/** The swaps and moves of unfinished workouts on `today` or later. */
+export function listUpcomingOverrides(summary: Summary, today: DateKey): WorkoutOverride[] {
+  const { overrides, completedWorkouts } = summary.enrollment;
+  const todayIndex = getProgramDayIndex(summary, today);
+  return overrides.filter(({ id, dayIndex }) => dayIndex >= todayIndex && !findById(completedWorkouts, id));
+}
+
 /** Her coach's coming workouts as overrides of `newEnrollment`. Each keeps its date and takes the next slot. */
 export function carryCoachOverrides(
   summary: Summary,
@@ -13,17 +20,16 @@ export function carryCoachOverrides(
   newProgram: Program,
   today: DateKey,
 ): WorkoutOverride[] {
-  const { overrides, completedWorkouts } = summary.enrollment;
   const carried: WorkoutOverride[] = [];
-  for (const override of overrides.filter(
-    ({ id, plannedBy }) => plannedBy === 'coach' && !findById(completedWorkouts, id),
+  for (const override of listUpcomingOverrides(summary, today).filter(
+    ({ plannedBy }) => plannedBy === 'coach',
   )) {
-    const dayIndex = override.dayIndex - getProgramDayIndex(summary, today);
+    const dayIndex = override.dayIndex - getProgramDayIndex(summary, newEnrollment.startDate);
     const id = listProgramWorkouts(newProgram)
       .filter((workout) => workout.dayIndex >= dayIndex)
       .map((workout) => getWorkoutItemId(newEnrollment, workout.dayIndex))
       .find((itemId) => !findById(carried, itemId));
-    if (id && dayIndex >= 0) carried.push({ ...override, id, dayIndex });
+    if (id) carried.push({ ...override, id, dayIndex });
   }
   return carried;
 }

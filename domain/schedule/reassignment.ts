@@ -13,6 +13,12 @@ export function listChangedPlanFields(before: Profile, after: Profile) {
   return PLAN_FIELDS.filter((field) => hasChanged(before, after, field));
 }
 
+/** False if her program has left the catalogue or is unsafe for her profile. */
+export function canKeepProgram({ profile, enrollment }: Summary, catalog: Catalog): boolean {
+  const program = catalog.programs.find(enrollment.programId);
+  return program !== undefined && isProgramSafe(program, profile);
+}
+
 /** The program to move her to after a profile change, or undefined while her current one still fits. */
 export function findReplacementProgram(
   before: Profile,
@@ -22,7 +28,7 @@ export function findReplacementProgram(
   const { profile, enrollment } = summary;
   const current = catalog.programs.find(enrollment.programId);
   const [best] = rankPrograms(catalog, profile);
-  if (!current || !isProgramSafe(current, profile)) return best;
+  if (!current || !canKeepProgram(summary, catalog)) return best;
   if (enrollment.assignedByCoach || enrollment.state === 'completed' || best?.id === current.id)
     return undefined;
 

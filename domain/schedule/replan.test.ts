@@ -107,10 +107,8 @@ describe('a workout that she unticks after a change of plan', () => {
     return member.listItems(0, 'workout').map(({ refId }) => catalog.workouts.find(refId));
   }
 
-  it('gives way to her new program’s', () => {
-    expect(untickAfter({ type: 'updateProfile', changes: { level: 'beginner' } })).toMatchObject([
-      { level: 'beginner' },
-    ]);
+  it('is removed with its program', () => {
+    expect(untickAfter({ type: 'updateProfile', changes: { level: 'beginner' } })).toEqual([]);
   });
 
   it('is shortened to her new minutes', () => {

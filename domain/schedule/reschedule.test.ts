@@ -9,7 +9,7 @@ import {
   updateProfile,
 } from '@/test/support/planActions';
 
-import { findLatestMissedWorkout } from './alternatives';
+import { findLatestMissedWorkout, listMoveDates } from './alternatives';
 
 describe('a move', () => {
   it('survives a later replan', () => {
@@ -27,6 +27,13 @@ describe('a move', () => {
       getWorkoutItem(member, 1).refId,
       findLatestMissedWorkout(member.state, getDate(1), catalog),
     ]).toEqual([item.refId, undefined]);
+  });
+
+  it('is offered no date after the program’s last day', () => {
+    const { summary } = createLocalMember();
+    const lastDay = summary.enrollment.weeks * 7 - 1;
+    const date = getDate(lastDay - 2);
+    expect(listMoveDates(summary, date, date)).toEqual([getDate(lastDay - 1), getDate(lastDay)]);
   });
 
   it('into the past is refused', () => {

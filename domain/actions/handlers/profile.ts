@@ -5,9 +5,9 @@ import type { Summary } from '../../member/types';
 import { replanExceptWorkouts, replanWith } from '../../schedule/dayPlan';
 import type { ActionHandler } from '../context';
 import { getStampInstant, isNewerStamp, type Stamp } from '../stamp';
-import { getProgramSwitchChanges } from './program';
 import { releaseUnsuitableOverrides } from '../../schedule/overrides';
-import { findReplacementProgram, listChangedPlanFields } from '../../schedule/reassignment';
+import { getProgramSwitchChanges } from '../../schedule/programSwitch';
+import { canKeepProgram, findReplacementProgram, listChangedPlanFields } from '../../schedule/reassignment';
 
 /** A forward jump of the UTC offset by more than this means that she crossed the date line westwards. */
 const DATE_LINE_OFFSET_JUMP_MINUTES = 12 * 60;
@@ -38,7 +38,8 @@ export const updateProfile: ActionHandler<'updateProfile'> = (member, action, co
   if (changedFields.every((field) => field === 'diet'))
     return replanExceptWorkouts(member, summary, context.today, context.catalog);
 
-  const program = findReplacementProgram(before, summary, context.catalog);
+  const isProgramKept = action.keepsProgram && canKeepProgram(summary, context.catalog);
+  const program = isProgramKept ? undefined : findReplacementProgram(before, summary, context.catalog);
   const enrollment = releaseUnsuitableOverrides(summary, context.catalog);
   const changes = program ? getProgramSwitchChanges(summary, action.id, program, context) : { enrollment };
   return replanWith({ ...member, summary }, changes, context.today, context.catalog);

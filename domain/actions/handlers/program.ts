@@ -1,41 +1,12 @@
-import type { Program } from '../../catalog/schema';
-import { addDays } from '../../dates';
 import { addToggleEvent } from '../../member/toggles';
-import type { Summary } from '../../member/types';
 import { replanWith } from '../../schedule/dayPlan';
 import { createIntensityChange } from '../../schedule/effortOffer';
-import {
-  createEnrollment,
-  getEnrollmentState,
-  isPausedOn,
-  isProgramFinished,
-} from '../../schedule/enrollment';
-import { carryCoachOverrides } from '../../schedule/overrides';
+import { isPausedOn } from '../../schedule/enrollment';
+import { getProgramSwitchChanges } from '../../schedule/programSwitch';
 import { isProgramSafe } from '../../schedule/suitability';
-import type { ActionContext, ActionHandler } from '../context';
+import type { ActionHandler } from '../context';
 import { refuseUnless } from '../refusal';
 import { isNewerStamp } from '../stamp';
-
-/** The summary fields that change when `program` replaces her current one. */
-export function getProgramSwitchChanges(
-  summary: Summary,
-  enrollmentId: string,
-  program: Program,
-  context: ActionContext,
-): Partial<Summary> {
-  const { today, actor } = context;
-  const enrollment = createEnrollment(enrollmentId, program, context);
-  const overrides = actor === 'member' ? carryCoachOverrides(summary, enrollment, program, today) : [];
-  // Switching on the program's last day counts as reaching its end.
-  const ended = { ...summary.enrollment, state: getEnrollmentState(summary, addDays(today, 1)) };
-  return {
-    enrollment: { ...enrollment, overrides, adjustedByCoach: overrides.length > 0 },
-    finishedProgramIds: [
-      ...summary.finishedProgramIds,
-      ...(isProgramFinished(ended) ? [ended.programId] : []),
-    ],
-  };
-}
 
 export const setPaused: ActionHandler<'setPaused'> = (member, { isPaused }, { catalog, stamp, today }) => {
   const pauseEvents = addToggleEvent(member.summary.pauseEvents, { stamp, date: today, isOn: isPaused });
