@@ -20,12 +20,23 @@ import {
   getWeeklyReview,
   isReviewSeen,
   WEEKLY_MINUTES_GUIDELINE,
+  type WeeklyReview,
 } from '@/domain/review/weeklyReview';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 import { formatChange, joinDetails } from '@/locales/format';
 
 import { SuggestionCard } from './SuggestionCard';
+
+/** A week with no planned workout, such as a paused one, shows the workouts that she logged. */
+function describeWorkouts({ plannedCount, plannedDoneCount, workoutCount }: WeeklyReview) {
+  if (plannedCount === 0)
+    return { value: workoutCount, label: t('review.workouts', { count: workoutCount }) };
+  return {
+    value: t('review.workoutRatio', { done: plannedDoneCount, planned: plannedCount }),
+    label: t('review.plannedWorkouts'),
+  };
+}
 
 export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
   const { summary, catalog, today, dispatch } = useMember();
@@ -52,15 +63,7 @@ export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
         <Text color="muted">{t('review.pausedDays', { count: review.pausedDayCount })}</Text>
       )}
       <StatGrid>
-        <StatTile
-          icon={Dumbbell}
-          accent="primary"
-          value={
-            review.plannedCount &&
-            t('review.workoutRatio', { done: review.plannedDoneCount, planned: review.plannedCount })
-          }
-          label={t('review.workouts')}
-        />
+        <StatTile icon={Dumbbell} accent="primary" {...describeWorkouts(review)} />
         <StatTile icon={Sparkles} accent="primary" value={review.points} label={t('review.points')} />
       </StatGrid>
       <Card className="gap-2 p-4">

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
 import { Button } from '@/components/ui/Button';
@@ -10,12 +11,12 @@ import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
 export function SuggestionCard({ review }: { review: WeeklyReview }) {
-  const { summary, catalog, today, dispatch } = useMember();
-  const { weekStart, minutes, workoutCount, plannedCount } = review;
+  const { member, summary, catalog, today, dispatch } = useMember();
+  const { weekStart, minutes, plannedDoneCount, plannedCount } = review;
   if (summary.reviewedWeeks.accepted === weekStart)
     return <Notice isAlert icon={CircleCheck} accent="done" message={t('review.accepted')} />;
 
-  const { kind, subject, actions } = getSuggestion(summary, review, today, catalog);
+  const { kind, subject, actions } = getSuggestion(member, review, today, catalog);
   async function acceptSuggestion(): Promise<void> {
     const results = await Promise.all(actions.map((payload) => dispatch(payload)));
     if (results.every(Boolean)) await dispatch({ type: 'markReview', weekStart, state: 'accepted' });
@@ -27,11 +28,16 @@ export function SuggestionCard({ review }: { review: WeeklyReview }) {
         {t(`review.suggestions.${kind}.message`, {
           subject,
           minutes,
-          done: workoutCount,
+          done: plannedDoneCount,
           planned: plannedCount,
         })}
       </Text>
-      <Button label={t(`review.suggestions.${kind}.action`, { subject })} onPress={acceptSuggestion} />
+      {kind !== 'keepPlan' && kind !== 'easeBack' && (
+        <Button
+          label={t(`review.suggestions.${kind}.action`, { subject })}
+          onPress={kind === 'nextProgram' ? () => router.push('/program/choose') : acceptSuggestion}
+        />
+      )}
     </Card>
   );
 }

@@ -1,17 +1,15 @@
 import type { ActionPayload } from '../actions/schema';
 import type { Catalog } from '../catalog/catalog';
 import { rankByScore } from '../collections';
-import { listWeekDates, type DateKey } from '../dates';
+import type { DateKey } from '../dates';
 import { WEEKLY_MINUTES_GUIDELINE, type WeeklyReview } from './weeklyReview';
+import { findLongerMinutes, findShorterMinutes } from './workoutLength';
 import { listUntriedHabits } from '../habits/insights';
 import { getHabitTitle, STARTING_HABIT_COUNT } from '../habits/memberHabits';
-import { MINUTES_PER_DAY_OPTIONS } from '../limits';
 import { isToggledOn } from '../member/toggles';
-import type { Summary } from '../member/types';
-import { isPausedOn } from '../schedule/enrollment';
-import { createWorkoutPlanner } from '../schedule/workoutPlan';
+import type { Member, Summary } from '../member/types';
+import { getEnrollmentState, isPausedOn } from '../schedule/enrollment';
 
-const MAX_SUGGESTED_MINUTES_PER_DAY = 30;
 const MAX_STRUGGLING_TICK_COUNT = 2;
 /** A week with a longer pause says nothing about her plan. */
 const MAX_PAUSED_DAYS = 3;
@@ -24,6 +22,7 @@ export interface Suggestion {
     | 'movementHabit'
     | 'stressHabit'
     | 'nextHabit'
+    | 'nextProgram'
     | 'resumePlan'
     | 'easeBack'
     | 'keepPlan';
@@ -33,11 +32,12 @@ export interface Suggestion {
 }
 
 function suggestWorkoutLength(
-  summary: Summary,
+  member: Member,
   review: WeeklyReview,
+  today: DateKey,
   catalog: Catalog,
 ): Suggestion | undefined {
-  const { profile, enrollment } = summary;
+  const { profile, enrollment } = member.summary;
   if (enrollment.assignedByCoach) return undefined;
   const createSuggestion = (
     kind: Suggestion['kind'],
@@ -47,24 +47,15 @@ function suggestWorkoutLength(
       ? { kind, subject: minutesPerDay, actions: [{ type: 'updateProfile', changes: { minutesPerDay } }] }
       : undefined;
 
-  if (review.workoutCount * 2 < review.plannedCount) {
-    const plannedMinutes = listWeekDates(review.weekStart)
-      .flatMap(createWorkoutPlanner({ summary, days: {}, progress: {} }, catalog))
-      .map((item) => catalog.workouts.find(item.refId)?.minutes ?? 0);
-    return createSuggestion(
-      'shorterWorkouts',
-      MINUTES_PER_DAY_OPTIONS.findLast((minutes) => minutes < Math.max(...plannedMinutes)),
-    );
-  }
+  // Unplanned workouts count too, since they show that she had the time.
+  const hasDoneUnderHalf = Math.max(review.plannedDoneCount, review.workoutCount) * 2 < review.plannedCount;
+  if (hasDoneUnderHalf)
+    return createSuggestion('shorterWorkouts', findShorterMinutes(member, today, catalog));
+
   const hasDoneAll = review.plannedCount > 1 && review.plannedDoneCount === review.plannedCount;
   if (!hasDoneAll || review.minutes >= WEEKLY_MINUTES_GUIDELINE || profile.pregnancyStatus !== 'none')
     return undefined;
-  return createSuggestion(
-    'longerWorkouts',
-    MINUTES_PER_DAY_OPTIONS.find(
-      (minutes) => minutes > profile.minutesPerDay && minutes <= MAX_SUGGESTED_MINUTES_PER_DAY,
-    ),
-  );
+  return createSuggestion('longerWorkouts', findLongerMinutes(member, today, catalog));
 }
 
 function suggestDroppingHabit(
@@ -114,18 +105,21 @@ function suggestNewHabit(
 
 /** The one change that the reviewed week's figures most support. */
 export function getSuggestion(
-  summary: Summary,
+  member: Member,
   review: WeeklyReview,
   today: DateKey,
   catalog: Catalog,
 ): Suggestion {
+  const { summary } = member;
+  if (getEnrollmentState(summary, today) === 'completed')
+    return { kind: 'nextProgram', subject: '', actions: [] };
   if (review.pausedDayCount > MAX_PAUSED_DAYS) {
     return isPausedOn(summary, today)
       ? { kind: 'resumePlan', subject: '', actions: [{ type: 'setPaused', isPaused: false }] }
       : { kind: 'easeBack', subject: '', actions: [] };
   }
   return (
-    suggestWorkoutLength(summary, review, catalog) ??
+    suggestWorkoutLength(member, review, today, catalog) ??
     suggestDroppingHabit(review, today, catalog) ??
     suggestNewHabit(summary, review, today, catalog) ?? { kind: 'keepPlan', subject: '', actions: [] }
   );

@@ -10,6 +10,9 @@ import { isPausedOn } from '../schedule/enrollment';
 /** The World Health Organization's guideline for moderate activity. */
 export const WEEKLY_MINUTES_GUIDELINE = 150;
 
+/** The week in which she joined is reviewed only if she was a member for this many of its days. */
+const MIN_REVIEWED_DAYS = 4;
+
 export function getWeekTotals(summary: Summary, weekStart: DateKey) {
   const digests = listWeekDates(weekStart).map((date) => getDigest(summary, date));
   return {
@@ -27,7 +30,6 @@ function listHabitChanges(summary: Summary, weekStart: DateKey) {
   const dates = listWeekDates(weekStart);
   const startIndex = getHistoryIndex(summary, weekStart);
   return summary.habits
-
     .map((habit) => {
       const strengths = listHabitStrengths(summary, habit.id, addDays(weekStart, 7));
       const percent = toPercent(strengths[startIndex + 6] ?? 0);
@@ -75,11 +77,15 @@ export function getLastWeekStart(today: DateKey): DateKey {
   return addDays(getWeekStart(today), -7);
 }
 
-/** True for the Monday of a week that has ended since she joined. */
+export function getFirstReviewWeekStart(summary: Summary): DateKey {
+  return getWeekStart(addDays(summary.joinedDate, MIN_REVIEWED_DAYS - 1));
+}
+
+/** True for the Monday of a week that has ended, from her first reviewed week onwards. */
 export function hasReview(summary: Summary, weekStart: DateKey, today: DateKey): boolean {
   return (
     weekStart === getWeekStart(weekStart) &&
-    weekStart >= getWeekStart(summary.joinedDate) &&
+    weekStart >= getFirstReviewWeekStart(summary) &&
     weekStart <= getLastWeekStart(today)
   );
 }
@@ -90,6 +96,6 @@ export function isReviewSeen(summary: Summary, weekStart: DateKey): boolean {
 
 /** Latest first. */
 export function listReviewWeekStarts(summary: Summary, today: DateKey): DateKey[] {
-  const weekCount = countDaysBetween(getWeekStart(summary.joinedDate), getWeekStart(today)) / 7;
+  const weekCount = Math.max(0, countDaysBetween(getFirstReviewWeekStart(summary), getWeekStart(today)) / 7);
   return Array.from({ length: weekCount }, (_, index) => addDays(getLastWeekStart(today), -7 * index));
 }

@@ -1,6 +1,6 @@
 import { EMPTY_FACTS, saveDay } from '../activity/saveDay';
 import type { Catalog } from '../catalog/catalog';
-import { findById } from '../collections';
+import { findById, listUnique } from '../collections';
 import type { DateKey } from '../dates';
 import { listReplannableDates, listUnscheduledDates } from './horizon';
 import { createHabitItem, sortItems } from './items';
@@ -61,11 +61,23 @@ export function getDay(member: Member, date: DateKey, catalog: Catalog): Day {
   return member.days[date] ?? createDayPlanner(member, catalog)(date);
 }
 
+/** The program's workout dates that lie after the schedule's end and before `today`. */
+function listAbsentWorkoutDates(summary: Summary, today: DateKey, catalog: Catalog): DateKey[] {
+  return listWorkoutSlots(summary, catalog)
+    .flatMap((slot) => slot.date ?? [])
+    .filter((date) => date > summary.scheduledThrough && date < today);
+}
+
 /** Generates the schedule up to the horizon of `today`. Calling it again changes nothing. */
 export function extendSchedule(member: Member, today: DateKey, catalog: Catalog): Member {
-  const dates = listUnscheduledDates(member.summary.scheduledThrough, today);
-  const scheduledThrough = dates.at(-1);
+  const unscheduledDates = listUnscheduledDates(member.summary.scheduledThrough, today);
+  const scheduledThrough = unscheduledDates.at(-1);
   if (!scheduledThrough) return member;
+  // However long an absence was, its workout dates are stored, since weekly totals count them as planned.
+  const dates = listUnique([
+    ...listAbsentWorkoutDates(member.summary, today, catalog),
+    ...unscheduledDates,
+  ]).sort();
   return planDates({ ...member, summary: { ...member.summary, scheduledThrough } }, dates, catalog);
 }
 

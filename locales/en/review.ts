@@ -5,19 +5,21 @@ export const review = {
   readyTitle: 'Your week in review',
   readyMessage: 'See how last week went, with one idea for this one.',
   open: 'Open my review',
-  emptyTitle: 'Your first review arrives on Monday',
+  emptyTitle: 'Your first review arrives on {{date}}',
   emptyMessage: 'It looks back on your workouts, minutes and habits.',
   winTitle: 'Your win',
   wins: {
     guideline: 'You moved for {{count}} minutes, which meets the weekly guideline.',
     allWorkouts: 'You did every workout that was planned.',
-    habit: '{{title}}: you did it on {{count}} days of 7.',
+    habit: '{{title}}: you did it on {{count}} days.',
     activeDays_one: 'You showed up for yourself on one day, and that counts.',
     activeDays_other: 'You showed up for yourself on {{count}} days.',
     rest: 'You paused when you needed to, and kept your place.',
     freshStart: 'You’re here now, and a new week has begun.',
   },
-  workouts: 'planned workouts',
+  plannedWorkouts: 'planned workouts',
+  workouts_one: 'workout',
+  workouts_other: 'workouts',
   workoutRatio: '{{done}} of {{planned}}',
   points: 'points',
   pointCount: '{{points}} points',
@@ -31,7 +33,7 @@ export const review = {
   suggestionTitle: 'One idea for this week',
   suggestions: {
     shorterWorkouts: {
-      message: 'You fitted in {{done}} of {{planned}} workouts. Shorter ones may be easier to start.',
+      message: 'You fitted in {{done}} of {{planned}} planned workouts. Shorter ones may be easier to start.',
       action: 'Plan for {{subject}} minutes a day',
     },
     longerWorkouts: {
@@ -55,18 +57,20 @@ export const review = {
       message: 'You logged {{minutes}} minutes. “{{subject}}” could be your next small step.',
       action: 'Add this habit',
     },
+    nextProgram: {
+      message: 'Your program has ended. A new one puts workouts back in your week.',
+      action: 'Choose a program',
+    },
     resumePlan: {
       message: 'Your plan was paused for most of that week. Pick it up as it is, whenever you’re ready.',
       action: 'Resume my plan',
     },
     easeBack: {
       message: 'You’re back after a pause. Your plan as it stands is enough for this week.',
-      action: 'Keep my plan',
     },
     keepPlan: {
       message: 'Your days are full enough as they are. Another week the same is a good plan.',
-      action: 'Keep my plan',
     },
   },
-  accepted: 'You’ve taken this week’s idea, and your plan reflects it.',
+  accepted: 'You’ve taken this week’s idea.',
 };

@@ -5,14 +5,15 @@ import { CardList } from '@/components/ui/CardList';
 import { ListRow } from '@/components/ui/List';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
-import type { DateKey } from '@/domain/dates';
-import { getWeekTotals, listReviewWeekStarts } from '@/domain/review/weeklyReview';
+import { addDays, type DateKey } from '@/domain/dates';
+import { getFirstReviewWeekStart, getWeekTotals, listReviewWeekStarts } from '@/domain/review/weeklyReview';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
-import { formatMinutes, formatWeekRange, joinDetails } from '@/locales/format';
+import { formatDate, formatMinutes, formatWeekRange, joinDetails } from '@/locales/format';
 
 export default function ReviewsScreen() {
   const { summary, today } = useMember();
+  const firstReviewDate = addDays(getFirstReviewWeekStart(summary), 7);
 
   function renderWeek(weekStart: DateKey) {
     const { minutes, points } = getWeekTotals(summary, weekStart);
@@ -32,7 +33,11 @@ export default function ReviewsScreen() {
         getKey={String}
         renderRow={renderWeek}
         emptyState={
-          <EmptyState icon={NotebookText} title={t('review.emptyTitle')} message={t('review.emptyMessage')} />
+          <EmptyState
+            icon={NotebookText}
+            title={t('review.emptyTitle', { date: formatDate(firstReviewDate, 'long') })}
+            message={t('review.emptyMessage')}
+          />
         }
       />
     </Screen>

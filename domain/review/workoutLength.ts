@@ -1,0 +1,65 @@
+import type { Catalog } from '../catalog/catalog';
+import { sumBy } from '../collections';
+import { listWeekDates, type DateKey } from '../dates';
+import { MINUTES_PER_DAY_OPTIONS } from '../limits';
+import type { Member, ScheduleItem } from '../member/types';
+import { getDay } from '../schedule/dayPlan';
+import { releaseUnsuitableOverrides } from '../schedule/overrides';
+import { createWorkoutPlanner } from '../schedule/workoutPlan';
+
+const MAX_SUGGESTED_MINUTES_PER_DAY = 30;
+const MAX_INCREASE_MINUTES = 10;
+
+function listRemainingWorkouts(
+  today: DateKey,
+  listItems: (date: DateKey) => ScheduleItem[],
+  catalog: Catalog,
+) {
+  return listWeekDates(today)
+    .filter((date) => date >= today)
+    .flatMap(listItems)
+    .filter((item) => item.type === 'workout' && !item.done)
+    .flatMap((item) => catalog.workouts.find(item.refId) ?? []);
+}
+
+function listScheduledWorkouts(member: Member, today: DateKey, catalog: Catalog) {
+  return listRemainingWorkouts(today, (date) => getDay(member, date, catalog).items, catalog);
+}
+
+/** How many minutes the rest of this week's workouts would gain if her profile had `minutesPerDay`. */
+function measureMinuteChange(
+  member: Member,
+  minutesPerDay: number,
+  today: DateKey,
+  catalog: Catalog,
+): number {
+  const changed = { ...member.summary, profile: { ...member.summary.profile, minutesPerDay } };
+  const summary = { ...changed, enrollment: releaseUnsuitableOverrides(changed, catalog) };
+  const replanned = listRemainingWorkouts(
+    today,
+    createWorkoutPlanner({ ...member, summary }, catalog),
+    catalog,
+  );
+  const scheduled = listScheduledWorkouts(member, today, catalog);
+  return sumBy(replanned, ({ minutes }) => minutes) - sumBy(scheduled, ({ minutes }) => minutes);
+}
+
+/** The highest daily minutes, below her longest remaining workout, that shorten the rest of this week. */
+export function findShorterMinutes(member: Member, today: DateKey, catalog: Catalog): number | undefined {
+  const longestMinutes = Math.max(
+    0,
+    ...listScheduledWorkouts(member, today, catalog).map(({ minutes }) => minutes),
+  );
+  return MINUTES_PER_DAY_OPTIONS.filter((minutes) => minutes < longestMinutes).findLast(
+    (minutes) => measureMinuteChange(member, minutes, today, catalog) < 0,
+  );
+}
+
+/** The lowest daily minutes, a small step above hers, that lengthen the rest of this week. */
+export function findLongerMinutes(member: Member, today: DateKey, catalog: Catalog): number | undefined {
+  const { minutesPerDay } = member.summary.profile;
+  const maxMinutes = Math.min(minutesPerDay + MAX_INCREASE_MINUTES, MAX_SUGGESTED_MINUTES_PER_DAY);
+  return MINUTES_PER_DAY_OPTIONS.filter((minutes) => minutes > minutesPerDay && minutes <= maxMinutes).find(
+    (minutes) => measureMinuteChange(member, minutes, today, catalog) > 0,
+  );
+}
