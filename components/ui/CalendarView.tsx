@@ -13,6 +13,8 @@ import { Text } from './Text';
 
 export interface CalendarProps {
   today: string;
+  /** The calendar opens on this date's month. Defaults to `today`. */
+  initialDate?: string;
   minDate: string;
   maxDate: string;
   getStatus: (date: string) => DayStatus;
@@ -68,7 +70,7 @@ function WeekdayHeader() {
 }
 
 export default function CalendarView(props: CalendarProps) {
-  const [month, setMonth] = useState(props.today.slice(0, 7));
+  const [month, setMonth] = useState((props.initialDate ?? props.today).slice(0, 7));
   return (
     <Card className="pb-2">
       <MonthStepper month={month} minDate={props.minDate} maxDate={props.maxDate} onChange={setMonth} />
