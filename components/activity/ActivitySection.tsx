@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { isLoggableDate } from '@/domain/actions/dateRules';
+import { listRemovalActions } from '@/domain/actions/payloads';
 import type { Day, MeditationLog } from '@/domain/member/types';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
@@ -36,7 +37,7 @@ function MeditationLogRow({ day, log }: { day: Day; log: MeditationLog }) {
           title={question}
           message={t('activity.removeMessage')}
           confirmLabel={t('common.remove')}
-          onConfirm={() => dispatch({ type: 'removeLog', date: day.date, logId: log.id })}
+          onConfirm={() => listRemovalActions(day, log.id).forEach((payload) => dispatch(payload))}
           onClose={() => setIsConfirming(false)}
         />
       )}

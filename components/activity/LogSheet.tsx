@@ -24,7 +24,7 @@ export function LogSheet({ day, log, onClose }: { day: Day; log: WorkoutLog; onC
   const target = { date: day.date, logId: log.id };
 
   const submit = handleSubmit(async ({ minutes }) => {
-    const payloads = minutes === log.minutes ? [] : listCorrectionActions(day.date, log, minutes);
+    const payloads = minutes === log.minutes ? [] : listCorrectionActions(day, log.id, minutes);
     if ((await Promise.all(payloads.map((payload) => dispatch(payload)))).every(Boolean)) onClose();
   });
 

@@ -1,3 +1,5 @@
+import { listDuplicateAttemptIds } from '../activity/attempts';
+import { listReplacedMeditationLogIds } from '../activity/meditationLogs';
 import { findById } from '../collections';
 import type { DateKey } from '../dates';
 import type { ActionPayload } from './schema';
@@ -29,17 +31,25 @@ export function createTickAction(
   }
 }
 
-/** Removes a log together with the watch records folded into it, which would otherwise take its place. */
-export function listRemovalActions(day: Day, logId: string): ActionPayload[] {
-  const recordIds = findById(day.workoutLogs, logId)?.mergedRecordIds ?? [];
-  return [...recordIds, logId].map((id) => ({ type: 'removeLog', date: day.date, logId: id }));
+/** Removes the watch records and duplicates that log `logId` stands for, which would otherwise take its place. */
+function listMergedRemovalActions(day: Day, logId: string): ActionPayload[] {
+  return [
+    ...(findById(day.workoutLogs, logId)?.mergedRecordIds ?? []),
+    ...listDuplicateAttemptIds(day, logId),
+    ...listReplacedMeditationLogIds(day.facts, logId),
+  ].map((id) => ({ type: 'removeLog', date: day.date, logId: id }));
 }
 
-/** The minutes that she types are the merged log's total, so they replace its watch records. */
-export function listCorrectionActions(date: DateKey, log: WorkoutLog, minutes: number): ActionPayload[] {
+/** Removes a workout or meditation log together with everything merged into it. */
+export function listRemovalActions(day: Day, logId: string): ActionPayload[] {
+  return [...listMergedRemovalActions(day, logId), { type: 'removeLog', date: day.date, logId }];
+}
+
+/** The minutes that she types are the merged log's total, so they replace everything merged into it. */
+export function listCorrectionActions(day: Day, logId: string, minutes: number): ActionPayload[] {
   return [
-    { type: 'correctLogMinutes', date, logId: log.id, minutes },
-    ...log.mergedRecordIds.map((logId): ActionPayload => ({ type: 'removeLog', date, logId })),
+    ...listMergedRemovalActions(day, logId),
+    { type: 'correctLogMinutes', date: day.date, logId, minutes },
   ];
 }
 

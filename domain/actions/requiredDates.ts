@@ -4,8 +4,9 @@ import { addDays, getLaterDate, getLocalDate, listDates, type DateKey } from '..
 import type { Action } from './schema';
 import type { Summary } from '../member/types';
 import { getYear } from '../progress/entries';
-import { findWorkoutItemDate, getProgramDay, getWorkoutSlotDate } from '../schedule/enrollment';
+import { getProgramDay, getWorkoutSlotDate } from '../schedule/enrollment';
 import { getLatestOpenedDate, MAX_DATE_REWIND_DAYS } from '../schedule/horizon';
+import { listAttemptedItemIds, listItemDates } from '../schedule/itemPlacement';
 import { PLAN_FIELDS } from '../schedule/suitability';
 
 /** A replan reads the earlier days of the program week, to avoid repeating their workouts. */
@@ -41,17 +42,31 @@ function listTargetDates(action: Action): DateKey[] {
   }
 }
 
-/** Where the server has the workout that `action` completes, which another device may have moved. */
-function findPlannedDate(action: Action, summary: Summary): DateKey | null {
-  const isCompletion = action.type === 'tickWorkout' || action.type === 'finishWorkout';
-  return isCompletion && action.itemId ? findWorkoutItemDate(summary, action.itemId) : null;
+/** The workout items that `action` can complete or reopen, and so move to another date. */
+function listPlacedItemIds(action: Action, summary: Summary): string[] {
+  switch (action.type) {
+    case 'tickWorkout':
+    case 'finishWorkout':
+      return action.itemId ? [action.itemId] : [];
+    case 'correctLogMinutes':
+    case 'removeLog':
+      return listAttemptedItemIds(summary, action.date);
+    default:
+      return [];
+  }
+}
+
+function listPlacementDates(action: Action, summary: Summary): DateKey[] {
+  return listPlacedItemIds(action, summary)
+    .flatMap((itemId) => listItemDates(summary, itemId))
+    .flatMap((date) => listDatesAround(date, MERGE_RADIUS_DAYS));
 }
 
 /** True for an action that can make an item that was done or past an unfinished one of today. */
 export function canReopenItems(action: Action, summary: Summary): boolean {
   if (action.type === 'tickWorkout' || action.type === 'tickMeal') return !action.done;
   if (action.type === 'openDay') return action.utcOffsetMinutes !== summary.profile.utcOffsetMinutes;
-  return action.type === 'removeLog';
+  return action.type === 'removeLog' || action.type === 'correctLogMinutes';
 }
 
 function canReplan(action: Action, isCatalogChanged: boolean): boolean {
@@ -96,7 +111,7 @@ export function listRequiredDates(
   if (!summary) return [];
   const dates = [
     ...actions.flatMap(listTargetDates),
-    ...actions.flatMap((action) => findPlannedDate(action, summary) ?? []),
+    ...actions.flatMap((action) => listPlacementDates(action, summary)),
     ...listExtensionDates(summary, actions),
   ];
   if (

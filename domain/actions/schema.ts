@@ -62,8 +62,10 @@ export const actionSchema = z.discriminatedUnion('type', [
     logId: idSchema,
     workoutId: idSchema,
     minutes: logMinutes,
-    /** The schedule item that the workout was on her device. */
+    /** The schedule item that the workout was on her device, on any date. */
     itemId: workoutItemId.optional(),
+    /** True if the log counts beside any other of the workout. Defaults to true only without `itemId`. */
+    isRepeat: z.boolean().optional(),
   }),
   defineAction('finishMeditation', { logId: idSchema, meditationId: idSchema }),
   defineAction('logActivity', {

@@ -2,6 +2,7 @@ import type { Workout } from '../catalog/schema';
 import { compareStrings, findById } from '../collections';
 import { addDays, listDates, MINUTE_MS, type DateKey } from '../dates';
 import { getActiveMs } from '../health/activeDuration';
+import { listUncountedLogIds } from './attempts';
 import { saveDay } from './saveDay';
 import { applyConfirmedStart, isDeclinedMatch, markPendingMatches } from './watchMatches';
 import { listMerges } from './watchMerge';
@@ -18,7 +19,12 @@ export function createActivityLog(fields: LogFields, title: string): WorkoutLog 
 }
 
 export function createWorkoutLog(fields: LogFields, workout: Workout): WorkoutLog {
-  return { ...createActivityLog(fields, workout.title), workoutId: workout.id, style: workout.style };
+  return {
+    ...createActivityLog(fields, workout.title),
+    workoutId: workout.id,
+    style: workout.style,
+    listedMinutes: workout.minutes,
+  };
 }
 
 function createWatchLog(record: WatchRecord): WorkoutLog {
@@ -55,10 +61,12 @@ function listCurrentRecords(facts: DayFacts): WatchRecord[] {
   return facts.watchRecords.filter((record) => !record.isRetracted);
 }
 
-/** The logs of `day` after removals, watch merges and corrections. `nearbyDays` includes `day`. */
+/** The logs of `day` after removals, deduplication, watch merges and corrections. `nearbyDays` includes `day`. */
 function computeWorkoutLogs({ facts }: Day, nearbyDays: Day[]): WorkoutLog[] {
-  const removedIds = new Set(nearbyDays.flatMap((nearby) => nearby.facts.removedLogIds));
-  const isKept = ({ id }: { id: string }) => !removedIds.has(id);
+  const excludedIds = new Set(
+    nearbyDays.flatMap((nearby) => [...nearby.facts.removedLogIds, ...listUncountedLogIds(nearby)]),
+  );
+  const isKept = ({ id }: { id: string }) => !excludedIds.has(id);
   const merges = listMerges(
     nearbyDays.flatMap((nearby) => listAppLogs(nearby.facts)).filter(isKept),
     nearbyDays.flatMap((nearby) => listCurrentRecords(nearby.facts)).filter(isKept),

@@ -14,14 +14,19 @@ export const EMPTY_DIGEST: DayDigest = {
   habitIds: [],
 };
 
-export function createDigest({ items, workoutLogs, meditationLogs, pickedUpCount = 0 }: Day): DayDigest {
+export function countPickedUpWorkouts({ pickedUpIds = [], pickedUpCount = 0 }: Day): number {
+  return pickedUpIds.length + pickedUpCount;
+}
+
+export function createDigest(day: Day): DayDigest {
+  const { items, workoutLogs, meditationLogs } = day;
   const listDoneItems = (type: ItemType) => items.filter((item) => item.type === type && item.done);
   return {
     workoutCount: workoutLogs.filter((log) => !log.pendingMatch).length,
     workoutMinutes: sumBy(workoutLogs, (log) => log.pendingMatch?.extraMinutes ?? log.minutes),
     meditationCount: meditationLogs.length,
     mealCount: listDoneItems('meal').length,
-    plannedWorkoutCount: items.filter((item) => item.type === 'workout').length + pickedUpCount,
+    plannedWorkoutCount: items.filter((item) => item.type === 'workout').length + countPickedUpWorkouts(day),
     plannedWorkoutDoneCount: listDoneItems('workout').length,
     styles: listUnique(workoutLogs.flatMap((log) => log.style ?? [])).sort(),
     habitIds: listDoneItems('habit')

@@ -37,6 +37,12 @@ export interface WorkoutLog {
   source: 'app' | 'watch';
   origin: 'player' | 'tick' | 'manual' | 'import';
   mergedRecordIds: string[];
+  /** The schedule item that a played log names. */
+  itemId?: string | null;
+  /** The workout's length in the catalogue. Absent in format version 1, whose logs complete an item at any length. */
+  listedMinutes?: number;
+  /** False if a played log can duplicate another. Absent in format version 1, whose played logs all count. */
+  isRepeat?: boolean;
   /** Set on a watch log that may duplicate the app log `logId`. Until she answers, only `extraMinutes` count. */
   pendingMatch?: { logId: string; extraMinutes: number };
 }
@@ -45,6 +51,8 @@ export interface MeditationLog {
   id: string;
   meditationId: string;
   completedAt: number;
+  /** True for a tick's log, which a played log of the meditation replaces. Absent in format version 1. */
+  isReplaceable?: boolean;
 }
 
 export interface WatchRecord {
@@ -106,7 +114,9 @@ export interface Day {
   date: DateKey;
   items: ScheduleItem[];
   facts: DayFacts;
-  /** Missed workouts that she moved to a later week. They still count as planned in this date's week. */
+  /** Missed workouts that she moved to, or did in, a later week. They still count as planned in this date's week. */
+  pickedUpIds?: string[];
+  /** Further such workouts, which format version 1 counted without their ids. */
   pickedUpCount?: number;
   // Recomputed from `facts`.
   workoutLogs: WorkoutLog[];
@@ -182,6 +192,8 @@ export interface Summary {
   profile: Profile;
   profileStamps: Partial<Record<keyof Profile, Stamp>>;
   enrollment: Enrollment;
+  /** The recent dates on which each workout item was ticked or played, so that the server can load those days. */
+  attemptDates?: { id: string; date: DateKey }[];
   /** Programs of earlier enrollments that she finished. */
   finishedProgramIds: string[];
   /** On while the program is paused. */

@@ -1,33 +1,23 @@
+import { listAttempts } from '../../activity/attempts';
 import { saveDay, updateFacts } from '../../activity/saveDay';
 import { createActivityLog, createWorkoutLog, saveDayWithLogs } from '../../activity/workoutLogs';
 import { findById, listUnique, upsertById } from '../../collections';
 import { addDays, MINUTE_MS, type DateKey } from '../../dates';
 import { isUnloadedDay } from '../../member/history';
-import type { Correction, Day, Member, ScheduleItem, WorkoutLog } from '../../member/types';
+import type { Correction, Day, DayFacts, Member, WorkoutLog } from '../../member/types';
 import { getDay } from '../../schedule/dayPlan';
 import { MAX_DATE_REWIND_DAYS } from '../../schedule/horizon';
-import { createWorkoutItem, restoreItem } from '../../schedule/items';
-import { removeMovedCopies } from '../../schedule/movedCopies';
+import { listAttemptedItemIds, placeWorkoutItem } from '../../schedule/itemPlacement';
 import type { ActionContext, ActionHandler } from '../context';
 import { assertElapsedDate, assertLoggableDate, assertStartMatchesDate } from '../dateRules';
 import { refuseUnless } from '../refusal';
 import { isNewerStamp } from '../stamp';
 
-function addWorkoutLog(
-  member: Member,
-  date: DateKey,
-  log: WorkoutLog,
-  context: ActionContext,
-  item?: ScheduleItem,
-): Member {
+function addWorkoutLog(member: Member, date: DateKey, log: WorkoutLog, context: ActionContext): Member {
   assertLoggableDate(member.summary, date, context.today);
   const day = getDay(member, date, context.catalog);
   if (findById(day.facts.workoutLogs, log.id)) return member;
-  const items = item ? restoreItem(day.items, item) : day.items;
-  return saveDayWithLogs(
-    member,
-    updateFacts({ ...day, items }, { workoutLogs: [...day.facts.workoutLogs, log] }),
-  );
+  return saveDayWithLogs(member, updateFacts(day, { workoutLogs: [...day.facts.workoutLogs, log] }));
 }
 
 /** The day of a log that is being changed. After a flight west, its date can lie ahead of today. */
@@ -43,17 +33,34 @@ function addCorrection(corrections: Correction[], correction: Correction): Corre
   return isNewer ? upsertById(corrections, correction) : corrections;
 }
 
+/** Saves the `changes` that correct or remove log `logId`, which can complete or reopen a workout item. */
+function saveLogChange(
+  member: Member,
+  day: Day,
+  logId: string,
+  changes: Partial<DayFacts>,
+  { catalog }: ActionContext,
+): Member {
+  const itemIds = findById(listAttempts(day), logId) ? listAttemptedItemIds(member.summary, day.date) : [];
+  return itemIds.reduce(
+    (updated, itemId) => placeWorkoutItem(updated, itemId, day.date, catalog),
+    saveDayWithLogs(member, updateFacts(day, changes)),
+  );
+}
+
 export const finishWorkout: ActionHandler<'finishWorkout'> = (member, action, context) => {
-  const workout = context.catalog.workouts.find(action.workoutId);
+  const { catalog, today } = context;
+  const workout = catalog.workouts.find(action.workoutId);
   refuseUnless(workout, 'unknownContent');
   const minutes = Math.min(action.minutes, workout.minutes);
-  const log = createWorkoutLog(
-    { id: action.logId, origin: 'player', startedAt: action.at, minutes },
-    workout,
-  );
-  const item = action.itemId ? createWorkoutItem(action.itemId, workout, 'member') : undefined;
-  const updated = addWorkoutLog(member, context.today, log, context, item);
-  return item ? removeMovedCopies(updated, item.id) : updated;
+  const itemId = workout.isMasterClass ? null : (action.itemId ?? null);
+  const log = {
+    ...createWorkoutLog({ id: action.logId, origin: 'player', startedAt: action.at, minutes }, workout),
+    itemId,
+    isRepeat: action.isRepeat ?? itemId === null,
+  };
+  const updated = addWorkoutLog(member, today, log, context);
+  return itemId ? placeWorkoutItem(updated, itemId, today, catalog) : updated;
 };
 
 export const logActivity: ActionHandler<'logActivity'> = (member, action, context) => {
@@ -82,7 +89,7 @@ export const correctLogMinutes: ActionHandler<'correctLogMinutes'> = (member, ac
   const day = getLogDay(member, action.date, context);
   const correction = { id: action.logId, stamp: context.stamp, value: action.minutes };
   const minuteCorrections = addCorrection(day.facts.minuteCorrections, correction);
-  return saveDayWithLogs(member, updateFacts(day, { minuteCorrections }));
+  return saveLogChange(member, day, action.logId, { minuteCorrections }, context);
 };
 
 export const rateEffort: ActionHandler<'rateEffort'> = (member, action, context) => {
@@ -98,5 +105,5 @@ export const rateEffort: ActionHandler<'rateEffort'> = (member, action, context)
 export const removeLog: ActionHandler<'removeLog'> = (member, action, context) => {
   const day = getLogDay(member, action.date, context);
   const removedLogIds = listUnique([...day.facts.removedLogIds, action.logId]);
-  return saveDayWithLogs(member, updateFacts(day, { removedLogIds }));
+  return saveLogChange(member, day, action.logId, { removedLogIds }, context);
 };

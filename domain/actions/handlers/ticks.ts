@@ -5,6 +5,7 @@ import { MINUTE_MS, type DateKey } from '../../dates';
 import { getHabitTitle } from '../../habits/memberHabits';
 import type { Day, Member, ScheduleItem, Tick } from '../../member/types';
 import { getDay } from '../../schedule/dayPlan';
+import { placeWorkoutItem } from '../../schedule/itemPlacement';
 import {
   createExtraMealItem,
   createHabitItem,
@@ -14,7 +15,6 @@ import {
   isExtraMeal,
   restoreItem,
 } from '../../schedule/items';
-import { removeMovedCopies } from '../../schedule/movedCopies';
 import type { ActionContext, ActionHandler } from '../context';
 import { assertLoggableDate } from '../dateRules';
 import { refuseUnless } from '../refusal';
@@ -77,7 +77,12 @@ export const tickMeal: ActionHandler<'tickMeal'> = (member, action, context) => 
 export const tickMeditation: ActionHandler<'tickMeditation'> = (member, action, context) => {
   const meditation = context.catalog.meditations.find(action.meditationId);
   refuseUnless(meditation, 'unknownContent');
-  const meditationLog = { id: action.id, meditationId: meditation.id, completedAt: action.at };
+  const meditationLog = {
+    id: action.id,
+    meditationId: meditation.id,
+    completedAt: action.at,
+    isReplaceable: true,
+  };
   return saveDay(
     member,
     applyTick(member, action, context, createMeditationItem(meditation), { meditationLog }),
@@ -100,5 +105,6 @@ export const tickWorkout: ActionHandler<'tickWorkout'> = (member, action, contex
         ),
       };
   const item = createWorkoutItem(action.itemId, workout, 'member');
-  return removeMovedCopies(saveDayWithLogs(member, applyTick(member, action, context, item, logs)), item.id);
+  const ticked = saveDayWithLogs(member, applyTick(member, action, context, item, logs));
+  return placeWorkoutItem(ticked, item.id, action.date, context.catalog);
 };

@@ -4,6 +4,7 @@ import { getWeekStart, type DateKey } from '../../dates';
 import type { Member, ScheduleItem } from '../../member/types';
 import { getDay } from '../../schedule/dayPlan';
 import { getProgramDayIndex, isEnrollmentItem, isPausedOn } from '../../schedule/enrollment';
+import { markPickedUp } from '../../schedule/itemPlacement';
 import { createWorkoutItem, sortItems } from '../../schedule/items';
 import { isWorkoutSafe } from '../../schedule/suitability';
 import type { ActionContext, ActionHandler } from '../context';
@@ -78,6 +79,7 @@ export const moveWorkout: ActionHandler<'moveWorkout'> = (member, { date, itemId
   const { today } = context;
   if (isSuperseded(member, itemId, context)) return member;
   refuseUnless(isEnrollmentItem(summary.enrollment, itemId), 'itemNotFound');
+  refuseUnless(!findById(summary.enrollment.completedWorkouts, itemId), 'itemAlreadyDone');
   refuseUnless(
     isLoggableDate(summary, date, today) || isPlannableDate(summary, date, today),
     'dateNotPlannable',
@@ -88,10 +90,10 @@ export const moveWorkout: ActionHandler<'moveWorkout'> = (member, { date, itemId
   const storedItem = getUnfinishedWorkout(fromDay.items, itemId);
   const item = createChosenItem(member, itemId, storedItem.refId, context);
   const plannedBy = storedItem.plannedBy === 'coach' ? 'coach' : item.plannedBy;
-  const withoutItem = saveDay(member, {
-    ...fromDay,
-    items: removeById(fromDay.items, itemId),
-    ...(date < getWeekStart(today) && { pickedUpCount: (fromDay.pickedUpCount ?? 0) + 1 }),
-  });
+  const sourceDay = { ...fromDay, items: removeById(fromDay.items, itemId) };
+  const withoutItem = saveDay(
+    member,
+    date < getWeekStart(today) ? markPickedUp(sourceDay, itemId) : sourceDay,
+  );
   return scheduleItem(withoutItem, { ...item, plannedBy }, toDate, context);
 };
