@@ -42,13 +42,15 @@ export function useReminders(): void {
   const isForeground = useDeviceStore((device) => device.isForeground);
   const permission = useRemindersStore((state) => state.permission);
   const isEnabled = profile.classRemindersOn || profile.habitRemindersOn;
+  const shouldCheckPermission = isEnabled || permission === 'denied';
 
   useEffect(() => {
     // She can change the permission in the system's settings whenever the app is in the background.
-    if (isEnabled && isForeground) void registerForReminders();
-  }, [isEnabled, isForeground]);
+    if (shouldCheckPermission && isForeground) void registerForReminders();
+  }, [shouldCheckPermission, isForeground]);
 
   useEffect(() => {
+    if (permission === 'denied') replaceReminders([]);
     if (isEnabled && permission !== 'granted') return;
     const now = getDeviceMoment(Date.now(), deferredMember.summary.profile.timezone);
     replaceReminders(planReminders(deferredMember, now, catalog).map(toScheduledReminder));

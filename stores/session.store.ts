@@ -15,6 +15,8 @@ import { replaceReminders } from './reminders.store';
 import { useToastStore } from './toast.store';
 
 const SESSION_KEY = 'session';
+/** Key prefixes of what the server cannot restore at her next sign-in. */
+const DEVICE_ONLY_PREFIXES = ['unsent/', 'health'];
 
 interface SessionState {
   user: SessionUser | null;
@@ -26,7 +28,7 @@ export const useSessionStore = create<SessionState>(() => ({ user: null, isConne
 
 let unsubscribers: (() => void)[] = [];
 
-/** Removes her data from this device. Her `unsent/` records stay for her next sign-in if `keepsUnsent` is set. */
+/** Removes her data from this device. Records under `DEVICE_ONLY_PREFIXES` stay if `keepsUnsent` is set. */
 async function endSession({ keepsUnsent }: { keepsUnsent: boolean }): Promise<void> {
   const { user } = useSessionStore.getState();
   if (!user) return;
@@ -37,10 +39,9 @@ async function endSession({ keepsUnsent }: { keepsUnsent: boolean }): Promise<vo
   replaceReminders([]);
   useToastStore.setState({ queue: [] });
   const userKeys = await listKeys(getUserKey(user.id, ''));
-  await removeRecords([
-    SESSION_KEY,
-    ...userKeys.filter((key) => !keepsUnsent || !key.startsWith(getUserKey(user.id, 'unsent/'))),
-  ]);
+  const isDeviceOnly = (key: string) =>
+    DEVICE_ONLY_PREFIXES.some((prefix) => key.startsWith(getUserKey(user.id, prefix)));
+  await removeRecords([SESSION_KEY, ...userKeys.filter((key) => !keepsUnsent || !isDeviceOnly(key))]);
   if (!keepsUnsent) await removeFiles(openUnsentPhotoStore(user.id));
 }
 
