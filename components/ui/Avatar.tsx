@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Accent } from '@/constants/colors';
 
+import { getAvatarInitial } from './avatarInitial';
 import { Text } from './Text';
 import { useColors } from './Theme';
 
@@ -10,7 +11,6 @@ const ACCENTS: Accent[] = ['primary', 'done', 'streak', 'calm'];
 
 export function Avatar({ name, photoUrl, size = 40 }: { name: string; photoUrl?: string; size?: number }) {
   const colors = useColors();
-  const [initial = ''] = name;
   const accent = ACCENTS[(name.codePointAt(0) ?? 0) % ACCENTS.length] ?? 'primary';
   return (
     <View
@@ -19,7 +19,7 @@ export function Avatar({ name, photoUrl, size = 40 }: { name: string; photoUrl?:
       style={{ width: size, height: size, backgroundColor: colors[`${accent}Tint`] }}
     >
       <Text variant={size > 56 ? 'title' : 'strong'} color={accent} allowFontScaling={false}>
-        {initial.toUpperCase()}
+        {getAvatarInitial(name)}
       </Text>
       {photoUrl ? (
         <Image source={photoUrl} accessibilityLabel="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
