@@ -2,7 +2,6 @@ import { expect } from '@playwright/test';
 
 import { NOW, toInstant } from '@/test/support/members';
 import { submitSignIn } from '@/test/support/signInForm';
-import { setNextTapInterval } from '@/test/support/tapClock';
 
 export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: typeof name === 'string' });
@@ -27,19 +26,6 @@ export function getSheet(page) {
 
 export async function openTab(page, name) {
   await page.getByRole('tab', { name }).click();
-}
-
-/** Taps the centre of `control`, and returns a function that taps that point again after `intervalMs`. */
-export async function startDoubleTap(control) {
-  const page = control.page();
-  await control.tap({ trial: true });
-  const { x, y, width, height } = await control.boundingBox();
-  await control.tap();
-
-  return async function repeatTap(intervalMs = 800) {
-    await setNextTapInterval(page, intervalMs);
-    await page.touchscreen.tap(x + width / 2, y + height / 2);
-  };
 }
 
 /** Sets the device's clock to the local time `now`, from where it keeps running, and signs in. */
