@@ -117,6 +117,11 @@ it('counts video playback as time trained, and a seek as none', () => {
   expect(session).toMatchObject({ positionMs: 5_000, trainedMs: 3_000 });
 });
 
+it('adds no trained time for a seek in a paused video', () => {
+  const pausedSession = setStatus(playFor(0), 'paused', 0);
+  expect(advanceToVideoPosition(pausedSession, 60_000, 90_000).trainedMs).toBe(0);
+});
+
 it.each([
   ['later the same day', '08:00', '2027-01-04T22:00Z', true],
   ['just after midnight', '23:50', '2027-01-05T00:20Z', true],

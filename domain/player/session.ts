@@ -99,13 +99,22 @@ export function advanceToTime(session: PlayerSession, timeline: Segment[], now: 
   return addElapsedTime({ ...updated, trainedMs: session.trainedMs + elapsedMs }, timeline, elapsedMs);
 }
 
-/** Follows the video's own clock. Time trained cannot outrun the wall clock, so a seek adds none. */
+/** The media time played since the last update of `session`. The wall clock bounds it, so a seek adds none. */
+export function getPlayedMs(
+  session: Pick<PlayerSession, 'status' | 'positionMs' | 'updatedAt'>,
+  positionMs: number,
+  now: number,
+): number {
+  if (session.status !== 'playing') return 0;
+  return Math.max(0, Math.min(positionMs - session.positionMs, now - session.updatedAt));
+}
+
 export function advanceToVideoPosition(
   session: PlayerSession,
   positionMs: number,
   now: number,
 ): PlayerSession {
-  const playedMs = Math.max(0, Math.min(positionMs - session.positionMs, now - session.updatedAt));
+  const playedMs = getPlayedMs(session, positionMs, now);
   return { ...session, positionMs, trainedMs: session.trainedMs + playedMs, updatedAt: now };
 }
 
@@ -155,6 +164,6 @@ export function hasSkippedMuch(trainedMinutes: number, loggedMinutes: number): b
 }
 
 /** A workout belongs to the date it began, so one from an earlier day is saved or discarded, not resumed. */
-export function isResumable(session: PlayerSession, now: Moment): boolean {
+export function isResumable(session: Pick<PlayerSession, 'start'>, now: Moment): boolean {
   return getLocalDate(session.start) === getLocalDate(now) || now.at - session.start.at < OVERNIGHT_RESUME_MS;
 }
