@@ -52,7 +52,7 @@ useDeviceStore.subscribe((device, previous) => {
 
 /** False for bookkeeping that the app sends by itself, which she is never told about. */
 function isUserAction({ type }: ActionPayload): boolean {
-  return type !== 'openDay' && type !== 'markBadgesAnnounced' && type !== 'markReview';
+  return !['openDay', 'markBadgesAnnounced', 'markMasterClassWatched', 'markReview'].includes(type);
 }
 
 export function countUnsentActions(view: ReplicaView): number {

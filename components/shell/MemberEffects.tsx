@@ -5,6 +5,7 @@ import { useHealthImport } from '@/hooks/useHealthSync';
 import { useMediaPrefetch } from '@/hooks/useMediaPrefetch';
 import { useReminders } from '@/hooks/useReminders';
 import { useScheduleRefresh } from '@/hooks/useScheduleRefresh';
+import { useWatchedMasterClassBackfill } from '@/hooks/useWatchedMasterClassBackfill';
 
 function DeferredEffects() {
   useScheduleRefresh();
@@ -12,6 +13,7 @@ function DeferredEffects() {
   useMediaPrefetch();
   useReminders();
   useHealthImport();
+  useWatchedMasterClassBackfill();
   return null;
 }
 

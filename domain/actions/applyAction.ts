@@ -21,6 +21,7 @@ import {
   rateEffort,
   removeLog,
 } from './handlers/logs';
+import { markMasterClassWatched } from './handlers/masterClasses';
 import { planMeal } from './handlers/meals';
 import { completeOnboarding, createMember } from './handlers/onboarding';
 import { openDay, updateProfile } from './handlers/profile';
@@ -65,6 +66,7 @@ const HANDLERS: { [Type in ActionType]: ActionHandler<Type> } = {
   setHabitPlan,
   markReview,
   setFavourite,
+  markMasterClassWatched,
   markBadgesAnnounced,
 };
 

@@ -131,6 +131,7 @@ export const actionSchema = z.discriminatedUnion('type', [
     contentId: idSchema,
     isFavourite: z.boolean(),
   }),
+  defineAction('markMasterClassWatched', { workoutId: idSchema }),
   defineAction('markBadgesAnnounced', { badgeIds: idSchema.array().max(100) }),
 ]);
 

@@ -206,6 +206,8 @@ export interface Summary {
   reviewedWeeks: { seen: DateKey | null; accepted: DateKey | null };
   badges: EarnedBadge[];
   favourites: { id: string; stamp: Stamp; isOn: boolean }[];
+  /** Absent until she has watched one. */
+  watchedMasterClassIds?: string[];
   /** When she last answered an offer of an easier or harder week. */
   effortAnsweredAt: number;
   scheduledThrough: DateKey;

@@ -33,6 +33,27 @@ it.each([
   expect(findOffer(createRatedMember(efforts))?.direction).toBe(expected);
 });
 
+describe('master classes that version 1.0 let her rate', () => {
+  function rateTwoMasterClassesEasy(member) {
+    for (const logId of ['class-1', 'class-2']) {
+      member.applyAction({ type: 'finishWorkout', logId, workoutId: 'master-class-squat', minutes: 4 });
+      member.applyAction({ type: 'rateEffort', date: getDate(0), logId, effort: 1 });
+    }
+  }
+
+  it('cause no offer', () => {
+    const member = createRatedMember([]);
+    rateTwoMasterClassesEasy(member);
+    expect(findOffer(member)).toBeNull();
+  });
+
+  it('do not displace the ratings of her workouts', () => {
+    const member = createRatedMember([5, 5]);
+    rateTwoMasterClassesEasy(member);
+    expect(findOffer(member).direction).toBe('easier');
+  });
+});
+
 it('offers the next level beside a harder week', () => {
   expect(findOffer(createRatedMember([2, 2]))).toMatchObject({
     direction: 'harder',

@@ -2,6 +2,7 @@ import type { Catalog } from '../catalog/catalog';
 import { LEVELS, type Level } from '../catalog/vocabulary';
 import { sumBy } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
+import { findLoggedMasterClass } from '../library/masterClasses';
 import { getEnrollmentState } from './enrollment';
 import { getLevelIndex } from './suitability';
 import { getWorkoutLoad } from './workoutChoice';
@@ -26,14 +27,15 @@ export function createIntensityChange(
   return { direction, ratedWorkoutIds, fromDate: today, toDate: addDays(today, 7) };
 }
 
-/** Her last two ratings of library workouts begun since she last answered an offer. */
-function listLatestRatings({ summary, days }: Member, today: DateKey) {
+/** Her last two ratings of library workouts, master classes excepted, begun since she last answered an offer. */
+function listLatestRatings({ summary, days }: Member, today: DateKey, catalog: Catalog) {
   return listDates(addDays(today, -RATING_LOOKBACK_DAYS), today)
     .flatMap((date) =>
       (days[date]?.workoutLogs ?? []).filter(
         (log) => (log.startedAt ?? Date.parse(date)) > summary.effortAnsweredAt,
       ),
     )
+    .filter((log) => !findLoggedMasterClass(log, catalog))
     .flatMap(({ workoutId, effort }) => (workoutId && effort ? [{ workoutId, effort }] : []))
     .slice(-2);
 }
@@ -66,7 +68,7 @@ function canShiftWeek(member: Member, change: IntensityChange, today: DateKey, c
 
 export function findEffortOffer(member: Member, today: DateKey, catalog: Catalog): EffortOffer | null {
   const { profile, enrollment } = member.summary;
-  const ratings = listLatestRatings(member, today);
+  const ratings = listLatestRatings(member, today, catalog);
   if (ratings.length < 2 || getEnrollmentState(member.summary, today) !== 'active') return null;
 
   const ratedWorkoutIds = ratings.map(({ workoutId }) => workoutId);

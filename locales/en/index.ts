@@ -7,6 +7,7 @@ export { community } from './community';
 export { habits } from './habits';
 export { health } from './health';
 export { library } from './library';
+export { masterClass } from './masterClass';
 export { meditation } from './meditation';
 export { messages } from './messages';
 export { nutrition } from './nutrition';
