@@ -10,16 +10,18 @@ import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TimeRow } from '@/components/ui/TimeRow';
 import { listLoggableDates } from '@/domain/actions/dateRules';
-import { MINUTE_MS, type DateKey } from '@/domain/dates';
-import { activityFormSchema } from '@/domain/input/activityForm';
+import type { DateKey } from '@/domain/dates';
+import {
+  activityFormSchema,
+  DEFAULT_ACTIVITY_MINUTES,
+  estimateActivityStart,
+} from '@/domain/input/activityForm';
 import { useHealthSync } from '@/hooks/useHealthSync';
 import { useMember } from '@/hooks/useMember';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useShowToast } from '@/hooks/useToasts';
 import { t } from '@/locales';
 import { formatInstant, formatRelativeDate } from '@/locales/format';
-
-const DEFAULT_MINUTES = 30;
 
 export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKey; onClose: () => void }) {
   const { summary, today, dispatch } = useMember();
@@ -29,18 +31,24 @@ export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKe
   const [logId] = useState(randomUUID);
   const { control, handleSubmit, setValue, formState } = useSchemaForm(activityFormSchema, {
     title: t('activity.kinds.walk'),
-    minutes: String(DEFAULT_MINUTES),
+    minutes: String(DEFAULT_ACTIVITY_MINUTES),
   });
   // With a start time, the log merges with her watch's record of the same activity.
   const isWatchSynced = useHealthSync().status === 'on';
-  const [startTime, setStartTime] = useState(() =>
-    formatInstant(Math.max(parseISO(today).getTime(), Date.now() - DEFAULT_MINUTES * MINUTE_MS), 'time'),
-  );
-  const typedTitle = useWatch({ control, name: 'title' });
+  const [typedTitle, typedMinutes] = useWatch({ control, name: ['title', 'minutes'] });
+  const [openedAt] = useState(Date.now);
+  const [chosenStartTime, setChosenStartTime] = useState<string>();
+  const isStartEstimated = chosenStartTime === undefined;
+  const startTime =
+    chosenStartTime ??
+    formatInstant(estimateActivityStart(typedMinutes, openedAt, parseISO(today).getTime()), 'time');
 
   const submit = handleSubmit(async (values) => {
-    const startedAt = isWatchSynced ? parseISO(`${date}T${startTime}`).getTime() : null;
-    if (!(await dispatch({ type: 'logActivity', date, logId, startedAt, ...values }))) return;
+    // The estimate assumes that she has just finished, which cannot hold for an earlier date.
+    const hasStart = isWatchSynced && (!isStartEstimated || date === today);
+    const startedAt = hasStart ? parseISO(`${date}T${startTime}`).getTime() : null;
+    if (!(await dispatch({ type: 'logActivity', date, logId, startedAt, isStartEstimated, ...values })))
+      return;
     onClose();
     showToast({ kind: 'success', title: t('activity.saved', values) });
   });
@@ -48,7 +56,7 @@ export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKe
   return (
     <Sheet
       title={t('activity.log')}
-      hasUnsavedInput={formState.isDirty}
+      hasUnsavedInput={formState.isDirty || date !== initialDate || !isStartEstimated}
       onClose={onClose}
       footer={<Button label={t('common.save')} onPress={submit} />}
     >
@@ -59,7 +67,7 @@ export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKe
         options={Object.values(t('activity.kinds', { returnObjects: true }))}
         selection={typedTitle}
         getLabel={String}
-        onPress={(title) => setValue('title', title, { shouldValidate: true })}
+        onPress={(title) => setValue('title', title, { shouldDirty: true, shouldValidate: true })}
       />
       <FormField
         control={control}
@@ -77,7 +85,7 @@ export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKe
       />
       {isWatchSynced && (
         <Card>
-          <TimeRow label={t('activity.startTime')} value={startTime} onChange={setStartTime} />
+          <TimeRow label={t('activity.startTime')} value={startTime} onChange={setChosenStartTime} />
         </Card>
       )}
     </Sheet>

@@ -27,6 +27,7 @@ export function LogRow({ day, log, hasDate, isReadOnly }: LogRowProps) {
     formatMinutes(log.minutes),
     log.effort !== null && t('activity.effort', { effort: log.effort }),
     log.source === 'watch' && t('activity.fromWatch'),
+    log.pendingMatch && t('activity.possibleDuplicate'),
     log.mergedRecordIds.length > 0 && t('activity.mergedWithWatch'),
   );
   return (

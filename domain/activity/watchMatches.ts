@@ -1,14 +1,21 @@
 import { listUnclaimedWatchLogs } from '../actions/payloads';
-import { findById, rankByScore } from '../collections';
+import { compareStrings, findById, rankByScore } from '../collections';
+import type { DateKey } from '../dates';
 import { dropClockSlack } from './watchMerge';
-import type { Day, DayFacts, Tick, WatchRecord, WorkoutLog } from '../member/types';
+import type { Day, DayFacts, Member, Tick, WatchRecord, WorkoutLog } from '../member/types';
 
 // A log without a true start time cannot be matched to a watch record by time alone, so she is asked.
 
 /** A watch log and an app log of one day that may be the same workout. */
-export interface WatchMatch {
+interface WatchMatch {
   watchLog: WorkoutLog;
   appLog: WorkoutLog;
+}
+
+/** A match that waits for her answer. */
+export interface PendingMatch extends WatchMatch {
+  date: DateKey;
+  recordStartedAt: number;
 }
 
 export function getMatchAnswerId(logId: string, recordId: string): string {
@@ -79,10 +86,17 @@ export function markPendingMatches(facts: DayFacts, logs: WorkoutLog[]): Workout
   });
 }
 
-/** The matches of `day` that wait for her answer. */
-export function listPendingMatches({ workoutLogs }: Day): WatchMatch[] {
+export function listPendingMatches({ date, facts, workoutLogs }: Day): PendingMatch[] {
   return workoutLogs.flatMap((watchLog) => {
     const appLog = watchLog.pendingMatch && findById(workoutLogs, watchLog.pendingMatch.logId);
-    return appLog ? [{ watchLog, appLog }] : [];
+    const record = findById(facts.watchRecords, watchLog.id);
+    return appLog && record ? [{ date, recordStartedAt: record.startedAt, watchLog, appLog }] : [];
   });
+}
+
+export function findLatestPendingMatch({ days }: Member): PendingMatch | undefined {
+  return Object.values(days)
+    .flatMap(listPendingMatches)
+    .sort((first, second) => compareStrings(first.date, second.date))
+    .at(-1);
 }

@@ -1,4 +1,4 @@
-import { correctionFormSchema } from './activityForm';
+import { correctionFormSchema, estimateActivityStart } from './activityForm';
 
 it.each([
   ['45', 45],
@@ -24,4 +24,16 @@ it.each([
   ['721', 'minutesRange'],
 ])('rejects %j with %s', (minutes, expectedMessage) => {
   expect(correctionFormSchema.safeParse({ minutes }).error.issues[0].message).toBe(expectedMessage);
+});
+
+it.each([
+  ['45', '12:00', '11:15'],
+  ['1h 30', '12:00', '10:30'],
+  ['', '12:00', '11:30'],
+  ['45', '00:10', '00:00'],
+])('estimates that %j minutes ending at %s start at %s', (minutesText, endTime, expectedTime) => {
+  const toInstant = (time) => Date.parse(`2027-01-04T${time}Z`);
+  expect(estimateActivityStart(minutesText, toInstant(endTime), toInstant('00:00'))).toBe(
+    toInstant(expectedTime),
+  );
 });

@@ -1,8 +1,11 @@
 import { z } from 'zod/v3';
 
+import { MINUTE_MS } from '../dates';
 import { MAX_LOG_MINUTES } from '../limits';
 import { titleSchema } from '../validation';
 import { normalizeNumericText, parseQuantity } from './numbers';
+
+export const DEFAULT_ACTIVITY_MINUTES = 30;
 
 const MINUTE_UNIT = /^(m|mins?|minutes?)?$/;
 const HOUR_UNIT = /^(h|hrs?|hours?)$/;
@@ -23,3 +26,9 @@ const minutesSchema = z
 export const correctionFormSchema = z.object({ minutes: minutesSchema });
 
 export const activityFormSchema = correctionFormSchema.extend({ title: titleSchema });
+
+/** The start of an activity of `minutesText` that ended at `endedAt`, but no earlier than `dayStartedAt`. */
+export function estimateActivityStart(minutesText: string, endedAt: number, dayStartedAt: number): number {
+  const minutes = minutesSchema.safeParse(minutesText).data ?? DEFAULT_ACTIVITY_MINUTES;
+  return Math.max(dayStartedAt, endedAt - minutes * MINUTE_MS);
+}

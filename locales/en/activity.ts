@@ -12,6 +12,15 @@ export const activity = {
   effort: 'Effort\u00a0{{effort}}',
   fromWatch: 'From your watch',
   mergedWithWatch: 'Merged with your watch',
+  possibleDuplicate: 'May be a duplicate',
+  match: {
+    title: 'Was this one workout?',
+    message:
+      'Your watch recorded {{watchTitle}}, {{watchMinutes}} min, at {{time}} on {{date}}. You also logged {{title}}, {{minutes}} min. They count once until you say otherwise.',
+    same: 'Yes, the same one',
+    different: 'No, two workouts',
+  },
+  minutesLocked: '{{minutes}} min. Minutes can only be changed for {{days}} days after a workout.',
   removeLog: 'Remove log',
   removeTitle: 'Remove {{title}}?',
   removeMessage: 'Its points go with it. Badges you’ve earned stay.',

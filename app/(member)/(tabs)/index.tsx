@@ -1,3 +1,4 @@
+import { LatestWatchMatchNotice } from '@/components/activity/WatchMatchNotice';
 import { HabitOfferNotice, WelcomeBackNotice } from '@/components/habits/HabitNotices';
 import { PostnatalCheckNotice } from '@/components/profile/PostnatalCheckNotice';
 import { SafetyAdviceSheet } from '@/components/profile/SafetyAdviceSheet';
@@ -68,6 +69,7 @@ export default function TodayScreen() {
         offers={
           isToday && (
             <>
+              <LatestWatchMatchNotice />
               <EffortOfferNotice />
               <ReviewNotice />
               <HabitOfferNotice />

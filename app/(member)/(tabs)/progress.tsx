@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 
+import { LatestWatchMatchNotice } from '@/components/activity/WatchMatchNotice';
 import { UploadNotice } from '@/components/photos/UploadNotice';
 import { HealthStatusRow } from '@/components/progress/HealthStatusRow';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
@@ -19,6 +20,7 @@ export default function ProgressScreen() {
       <Button icon={Plus} label={t('progress.logEntry')} onPress={() => router.push('/entries/edit')} />
       <UploadNotice />
       <ProgressCharts emptyTitle={t('progress.empty')} />
+      <LatestWatchMatchNotice />
       <RecentWorkouts maxCount={3} />
       <ListGroup>
         <ListRow title={t('progress.history')} onPress={() => router.push('/history')} />
