@@ -1,16 +1,14 @@
-import { Button } from '@/components/ui/Button';
-import { ChipGroup } from '@/components/ui/Chip';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { MINUTE_MS } from '@/domain/dates';
 import { formatInstant } from '@/locales/format';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useDeviceStore } from '@/stores/device.store';
+import { useEffect } from 'react';
 
 import { useControlsStore } from '../standIns/controls';
 import { fireReminder, useRecordedRemindersStore } from '../standIns/push';
+import { WatchSection } from './WatchSection';
 
 const SWITCHES = [
   { field: 'isPushDenied', title: 'Refuse notifications' },
@@ -19,22 +17,20 @@ const SWITCHES = [
   { field: 'hasPurchased', title: 'The store has a purchase' },
 ] as const;
 
+type ControlField = (typeof SWITCHES)[number]['field'];
+
+const PERMISSION_FIELDS: ControlField[] = ['isPushDenied', 'isHealthDenied'];
+
 export function DevPanel({ onClose }: { onClose: () => void }) {
   const controls = useControlsStore();
   const { reminders } = useRecordedRemindersStore();
-  const [minutes, setMinutes] = useState(20);
-  const [endedMinutesAgo, setEndedMinutesAgo] = useState(0);
 
-  function recordWatchWorkout(): void {
-    const endedAt = Date.now() - endedMinutesAgo * MINUTE_MS;
-    const workout = {
-      id: randomUUID(),
-      sourceId: 'dev-watch',
-      title: 'Watch workout',
-      startedAt: endedAt - minutes * MINUTE_MS,
-      endedAt,
-    };
-    useControlsStore.setState({ watchWorkouts: [...controls.watchWorkouts, workout] });
+  useEffect(() => () => useDeviceStore.setState({ isForeground: true }), []);
+
+  function setControl(field: ControlField, isOn: boolean): void {
+    useControlsStore.setState({ [field]: isOn });
+    // On a phone, a permission changes while the app is in the background. Closing the panel resumes the app.
+    if (PERMISSION_FIELDS.includes(field)) useDeviceStore.setState({ isForeground: false });
   }
 
   return (
@@ -45,27 +41,11 @@ export function DevPanel({ onClose }: { onClose: () => void }) {
             key={field}
             title={title}
             isOn={controls[field]}
-            onChange={(isOn) => useControlsStore.setState({ [field]: isOn })}
+            onChange={(isOn) => setControl(field, isOn)}
           />
         ))}
       </ListGroup>
-      <Section title={`Watch workouts: ${controls.watchWorkouts.length}`}>
-        <ChipGroup
-          label="Length"
-          options={[10, 20, 45]}
-          selection={minutes}
-          getLabel={(option) => `${option} min long`}
-          onPress={setMinutes}
-        />
-        <ChipGroup
-          label="Ended"
-          options={[0, 60, 180]}
-          selection={endedMinutesAgo}
-          getLabel={(option) => `${option} min ago`}
-          onPress={setEndedMinutesAgo}
-        />
-        <Button variant="tinted" label="Record a watch workout" onPress={recordWatchWorkout} />
-      </Section>
+      <WatchSection />
       <Section title={`Scheduled reminders: ${reminders.length}`}>
         <ListGroup>
           {reminders.map(({ time, content }, index) => (
