@@ -9,6 +9,7 @@ import { createApp } from '@/App';
 import { DOUBLE_TAP_WINDOW_MS } from '@/components/ui/pressGuard';
 import { closeMember } from '@/stores/member.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
+import { useSessionStore } from '@/stores/session.store';
 import { useToastStore } from '@/stores/toast.store';
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
@@ -36,6 +37,14 @@ export async function launchApp() {
   const App = createApp(services);
   await renderAsync(<App />);
   await advanceTime(0);
+}
+
+/** Discards the user's in-memory state, as the end of the process does, and launches from AsyncStorage. */
+export async function restartApp() {
+  await screen.unmountAsync();
+  closeMember();
+  useSessionStore.setState(useSessionStore.getInitialState());
+  await launchApp();
 }
 
 export async function launchBeforeOnboarding() {
