@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 
 import { createApp } from '@/App';
 import { DOUBLE_TAP_WINDOW_MS } from '@/components/ui/pressGuard';
+import { useDeviceStore } from '@/stores/device.store';
 import { closeMember } from '@/stores/member.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import { useSessionStore } from '@/stores/session.store';
@@ -23,6 +24,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(`${getDate(0)}T21:00`) });
   registerStyles();
   closeMember();
+  useDeviceStore.setState({ isOnline: true, isForeground: true });
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   useToastStore.setState(useToastStore.getInitialState());
   await AsyncStorage.clear();
