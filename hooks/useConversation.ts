@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { findById } from '@/domain/collections';
+import { appendPrefill } from '@/domain/community/drafts';
 import type { Message, ReadMarker, Thread } from '@/domain/community/threads';
 import { getBackend } from '@/lib/services';
 import { useDeviceStore } from '@/stores/device.store';
@@ -108,15 +110,17 @@ export function useLastActive(staffId: string | null): number | null | undefined
   ).data;
 }
 
-/** The text that she is writing, kept when she leaves the thread. `prefill` stands in until she edits it. */
+/**
+ * The text that she is writing, kept when she leaves the thread. The route's `prefill` parameter is appended to
+ * it until the first edit or send, which removes the parameter so that a reload does not apply it again.
+ */
 export function useDraft(threadId: string, prefill: string) {
   const drafts = draftsStore.useStore((state) => state.value);
-  const [hasEdited, setHasEdited] = useState(false);
 
   function setText(text: string): void {
-    setHasEdited(true);
+    if (prefill) router.setParams({ prefill: undefined });
     void draftsStore.setValue({ ...draftsStore.getValue(), [threadId]: text });
   }
 
-  return { text: drafts[threadId] || (hasEdited ? '' : prefill), setText, sendMessage };
+  return { text: appendPrefill(drafts[threadId] ?? '', prefill), setText, sendMessage };
 }
