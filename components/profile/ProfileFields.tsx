@@ -6,25 +6,17 @@ import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Scale from 'lucide-react-native/icons/scale';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Wind from 'lucide-react-native/icons/wind';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ChipGroup } from '@/components/ui/Chip';
 import { ListGroup } from '@/components/ui/List';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import {
-  DIETS,
-  EQUIPMENT,
-  GOALS,
-  LEVELS,
-  PLACES,
-  PREGNANCY_STATUSES,
-  type Place,
-} from '@/domain/catalog/vocabulary';
+import { DIETS, EQUIPMENT, GOALS, LEVELS, PLACES, PREGNANCY_STATUSES } from '@/domain/catalog/vocabulary';
 import { toggleValue } from '@/domain/collections';
 import { MINUTES_PER_DAY_OPTIONS } from '@/domain/limits';
 import type { OnboardingAnswers } from '@/domain/member/profile';
+import { toggleEquipment, togglePlace } from '@/domain/member/routine';
 import { t } from '@/locales';
 
 const GOAL_STYLES = {
@@ -80,15 +72,6 @@ export function LevelFields({ answers, onChange }: ProfileFieldsProps) {
 }
 
 export function RoutineFields({ answers, onChange }: ProfileFieldsProps) {
-  const [equipmentWithoutGym, setEquipmentWithoutGym] = useState<typeof answers.equipment>([]);
-
-  function togglePlace(place: Place): void {
-    const places = toggleValue(answers.places, place);
-    if (place !== 'gym') return onChange({ places });
-    setEquipmentWithoutGym(answers.equipment);
-    onChange({ places, equipment: places.includes('gym') ? [...EQUIPMENT] : equipmentWithoutGym });
-  }
-
   return (
     <View className="gap-6">
       <ChipGroup
@@ -96,7 +79,7 @@ export function RoutineFields({ answers, onChange }: ProfileFieldsProps) {
         options={PLACES}
         selection={answers.places}
         getLabel={(place) => t(`terms.place.${place}`)}
-        onPress={togglePlace}
+        onPress={(place) => onChange(togglePlace(answers, place))}
       />
       <ChipGroup
         label={t('onboarding.minutes')}
@@ -110,7 +93,7 @@ export function RoutineFields({ answers, onChange }: ProfileFieldsProps) {
         options={EQUIPMENT}
         selection={answers.equipment}
         getLabel={(equipment) => t(`terms.equipment.${equipment}`)}
-        onPress={(equipment) => onChange({ equipment: toggleValue(answers.equipment, equipment) })}
+        onPress={(equipment) => onChange(toggleEquipment(answers, equipment))}
       />
     </View>
   );

@@ -16,6 +16,8 @@ export const onboardingAnswersSchema = z
     level: z.enum(LEVELS),
     places: z.enum(PLACES).array().min(1, 'placeRequired').max(PLACES.length),
     equipment: z.enum(EQUIPMENT).array().max(EQUIPMENT.length),
+    /** The part of `equipment` that selecting the gym added, and that deselecting it removes. */
+    gymEquipment: z.enum(EQUIPMENT).array().max(EQUIPMENT.length).optional(),
     minutesPerDay: z.number().int().min(MIN_MINUTES_PER_DAY).max(MAX_MINUTES_PER_DAY),
     diet: z.enum(DIETS),
     pregnancyStatus: z.enum(PREGNANCY_STATUSES),
