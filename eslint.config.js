@@ -47,7 +47,7 @@ const FIREBASE_CLIENT_IMPORTS = {
 
 const NON_DOMAIN_PACKAGES = {
   regex: '^(?!\\.|@/|zod/v3$|date-fns/)',
-  message: 'domain may import no package but zod/v3 and date-fns.',
+  message: 'domain may import no package but zod/v3, date-fns, minisearch and porter2.',
 };
 
 const UNGUARDED_CONTROLS = {
