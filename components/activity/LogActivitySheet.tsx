@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -10,7 +11,7 @@ import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TimeRow } from '@/components/ui/TimeRow';
 import { listLoggableDates } from '@/domain/actions/dateRules';
-import type { DateKey } from '@/domain/dates';
+import { getEarlierDate, type DateKey } from '@/domain/dates';
 import {
   activityFormSchema,
   DEFAULT_ACTIVITY_MINUTES,
@@ -37,16 +38,20 @@ export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKe
   const isWatchSynced = useHealthSync().status === 'on';
   const [typedTitle, typedMinutes] = useWatch({ control, name: ['title', 'minutes'] });
   const [openedAt] = useState(Date.now);
+  // A start time is on the device's clock, whose date is behind `today` after a flight west.
+  const deviceDate = format(openedAt, 'yyyy-MM-dd');
   const [chosenStartTime, setChosenStartTime] = useState<string>();
   const isStartEstimated = chosenStartTime === undefined;
   const startTime =
     chosenStartTime ??
-    formatInstant(estimateActivityStart(typedMinutes, openedAt, parseISO(today).getTime()), 'time');
+    formatInstant(estimateActivityStart(typedMinutes, openedAt, parseISO(deviceDate).getTime()), 'time');
 
   const submit = handleSubmit(async (values) => {
     // The estimate assumes that she has just finished, which cannot hold for an earlier date.
     const hasStart = isWatchSynced && (!isStartEstimated || date === today);
-    const startedAt = hasStart ? parseISO(`${date}T${startTime}`).getTime() : null;
+    const startedAt = hasStart
+      ? parseISO(`${getEarlierDate(date, deviceDate)}T${startTime}`).getTime()
+      : null;
     if (!(await dispatch({ type: 'logActivity', date, logId, startedAt, isStartEstimated, ...values })))
       return;
     onClose();

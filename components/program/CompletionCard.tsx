@@ -3,29 +3,40 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Celebration } from '@/components/ui/Celebration';
 import { StatGrid, StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
+import type { Program } from '@/domain/catalog/schema';
 import {
   canRestartProgram,
   findNextProgram,
   getProgramAchievements,
 } from '@/domain/schedule/programOverview';
+import { listSwitchLosses } from '@/domain/schedule/programSwitch';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
 import { describeProgram } from './programText';
+import { StartProgramSheet } from './StartProgramSheet';
 
 export function CompletionCard() {
-  const { summary, catalog, dispatch } = useMember();
+  const { summary, catalog, today, dispatch } = useMember();
+  const [programToConfirm, setProgramToConfirm] = useState<Program>();
   const { programId, plannedWorkoutCount } = summary.enrollment;
   const achievements = getProgramAchievements(summary);
   const nextProgram = findNextProgram(summary, catalog);
-  const title = catalog.programs.find(programId)?.title ?? t('program.title');
+  const endedProgram = catalog.programs.find(programId);
+  const title = endedProgram?.title ?? t('program.title');
   const canRestart = canRestartProgram(summary, catalog) && programId !== nextProgram?.id;
+
+  function startProgram(program: Program): void {
+    if (listSwitchLosses(summary, today, 'member').length > 0) setProgramToConfirm(program);
+    else void dispatch({ type: 'startProgram', programId: program.id });
+  }
 
   return (
     <View className="gap-3">
@@ -66,18 +77,18 @@ export function CompletionCard() {
                 ? t('program.startAgain')
                 : t('program.startNext', { title: nextProgram.title })
             }
-            onPress={() => dispatch({ type: 'startProgram', programId: nextProgram.id })}
+            onPress={() => startProgram(nextProgram)}
           />
           <Text variant="small" color="muted" className="text-center">
             {describeProgram(nextProgram)}
           </Text>
         </>
       )}
-      {canRestart && (
+      {canRestart && endedProgram && (
         <Button
           variant="neutral"
           label={t('program.startAgain')}
-          onPress={() => dispatch({ type: 'startProgram', programId })}
+          onPress={() => startProgram(endedProgram)}
         />
       )}
       <Button
@@ -86,6 +97,9 @@ export function CompletionCard() {
         label={t('program.seeOthers')}
         onPress={() => router.push('/program/choose')}
       />
+      {programToConfirm && (
+        <StartProgramSheet program={programToConfirm} onClose={() => setProgramToConfirm(undefined)} />
+      )}
     </View>
   );
 }

@@ -6,13 +6,15 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import type { Level } from '@/domain/catalog/vocabulary';
 import { findEffortOffer } from '@/domain/schedule/effortOffer';
-import { findReplacementProgram } from '@/domain/schedule/reassignment';
+import { previewReplacement } from '@/domain/schedule/reassignment';
 import { useMember } from '@/hooks/useMember';
 import { useShowToast } from '@/hooks/useToasts';
 import { t } from '@/locales';
 
+import { ReplacementSheet } from './ReplacementSheet';
+
 export function EffortOfferNotice() {
-  const { member, summary, profile, catalog, today, dispatch } = useMember();
+  const { member, summary, catalog, today, dispatch } = useMember();
   const showToast = useShowToast();
   const [pendingLevel, setPendingLevel] = useState<Level>();
   const offer = findEffortOffer(member, today, catalog);
@@ -24,19 +26,14 @@ export function EffortOfferNotice() {
     isSaved && showToast({ kind: 'success', title: t('program.effort.changed') });
   const shiftWeek = () =>
     dispatch({ type: 'answerEffortOffer', answer: direction, ratedWorkoutIds }).then(confirmChange);
-  function moveUpTo(level: Level): void {
+  function moveUpTo(level: Level, choice: { keepsProgram: boolean }): void {
     void keepPlan();
-    void dispatch({ type: 'updateProfile', changes: { level } }).then(confirmChange);
+    void dispatch({ type: 'updateProfile', changes: { level }, ...choice }).then(confirmChange);
   }
 
   const getMoveUpLabel = (level: Level) =>
     t('program.effort.nextLevel', { level: t(`terms.level.${level}`) });
-  function describeMoveUp(level: Level): string {
-    const program = findReplacementProgram(profile, { ...summary, profile: { ...profile, level } }, catalog);
-    return program
-      ? t('program.effort.newProgram', { title: program.title })
-      : t('program.effort.sameProgram');
-  }
+  const replacement = pendingLevel && previewReplacement(summary, { level: pendingLevel }, catalog);
 
   const changeActions = [
     ...(canShiftWeek ? [{ label: t(`program.effort.${direction}`), onPress: shiftWeek }] : []),
@@ -55,12 +52,19 @@ export function EffortOfferNotice() {
         message={`${t(`program.effort.${direction}Reason`)} ${offerText}`}
         actions={[...changeActions, { label: t('program.effort.keep'), onPress: keepPlan }]}
       />
-      {pendingLevel && (
+      {replacement && (
+        <ReplacementSheet
+          replacement={replacement}
+          onSave={(choice) => moveUpTo(pendingLevel, choice)}
+          onClose={() => setPendingLevel(undefined)}
+        />
+      )}
+      {pendingLevel && !replacement && (
         <ConfirmSheet
           title={getMoveUpLabel(pendingLevel)}
-          message={describeMoveUp(pendingLevel)}
+          message={t('program.effort.sameProgram')}
           confirmLabel={t('program.effort.moveUp')}
-          onConfirm={() => moveUpTo(pendingLevel)}
+          onConfirm={() => moveUpTo(pendingLevel, { keepsProgram: true })}
           onClose={() => setPendingLevel(undefined)}
         />
       )}

@@ -5,6 +5,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconSquare } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
+import { getCurrentStreak } from '@/domain/rewards/streak';
 import { useMember } from '@/hooks/useMember';
 import { useShowToast } from '@/hooks/useToasts';
 import { t } from '@/locales';
@@ -41,7 +42,8 @@ export function PauseRow() {
 }
 
 export function PausedNotice({ canResume = true }: { canResume?: boolean }) {
-  const { dispatch } = useMember();
+  const { summary, today, dispatch } = useMember();
+  const isKeepingStreak = canResume && getCurrentStreak(summary, today) > 0;
   const resumeAction = {
     label: t('program.resume'),
     onPress: () => dispatch({ type: 'setPaused', isPaused: false }),
@@ -51,7 +53,7 @@ export function PausedNotice({ canResume = true }: { canResume?: boolean }) {
       icon={CirclePause}
       accent="calm"
       title={t(canResume ? 'program.pausedTitle' : 'program.paused')}
-      message={t('program.pausedMessage')}
+      message={t(isKeepingStreak ? 'program.pausedWithStreakMessage' : 'program.pausedMessage')}
       actions={canResume ? [resumeAction] : []}
     />
   );

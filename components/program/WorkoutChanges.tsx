@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import type { SwapTarget } from '@/domain/schedule/alternatives';
+import { listMoveDates, type SwapTarget } from '@/domain/schedule/alternatives';
+import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
 import { RescheduleSheet } from './RescheduleSheet';
@@ -10,6 +11,8 @@ import { SwapSheet } from './SwapSheet';
 
 /** Buttons that swap or move an unfinished workout of today or later. */
 export function WorkoutChanges(target: SwapTarget) {
+  const { summary, today } = useMember();
+  const canMove = listMoveDates(summary, target.date, today).length > 0;
   const [openSheet, setOpenSheet] = useState<'short' | 'swap' | 'move'>();
   const closeSheet = () => setOpenSheet(undefined);
 
@@ -29,14 +32,15 @@ export function WorkoutChanges(target: SwapTarget) {
         label={t('program.swap')}
         onPress={() => setOpenSheet('swap')}
       />
-
-      <Button
-        variant="neutral"
-        size="compact"
-        className="grow"
-        label={t('program.move')}
-        onPress={() => setOpenSheet('move')}
-      />
+      {canMove && (
+        <Button
+          variant="neutral"
+          size="compact"
+          className="grow"
+          label={t('program.move')}
+          onPress={() => setOpenSheet('move')}
+        />
+      )}
       {openSheet === 'move' && (
         <RescheduleSheet date={target.date} itemId={target.itemId} onClose={closeSheet} />
       )}

@@ -37,3 +37,20 @@ export function findReplacementProgram(
     hasChanged(before, profile, 'goals') && !profile.goals.some((goal) => goal === current.goals[0]);
   return isWrongLevel || isWrongGoal ? best : undefined;
 }
+
+export interface Replacement {
+  program: Program;
+  /** True if she may keep her current program instead. */
+  isOptional: boolean;
+}
+
+/** The replacement that saving `changes` to her profile would cause, if any. */
+export function previewReplacement(
+  summary: Summary,
+  changes: Partial<Profile>,
+  catalog: Catalog,
+): Replacement | undefined {
+  const changed = { ...summary, profile: { ...summary.profile, ...changes } };
+  const program = findReplacementProgram(summary.profile, changed, catalog);
+  return program && { program, isOptional: canKeepProgram(changed, catalog) };
+}

@@ -11,7 +11,6 @@ export const settings = {
   },
   planHelp: 'Your plan updates from today. What you’ve already done stays.',
   weightLossOnHold: 'Lose weight (on hold for now)',
-  newProgram: 'Saving starts a new program today: {{title}}. Your streak, points and habits carry on.',
   watch: 'Watch',
   privacy: 'Privacy',
   units: 'Units',

@@ -6,6 +6,7 @@ import { CompletionCard } from '@/components/program/CompletionCard';
 import { PausedNotice, PauseRow } from '@/components/program/PauseControls';
 import { ProgramProgress } from '@/components/program/ProgramProgress';
 import { ProgramWeek } from '@/components/program/ProgramWeek';
+import { WorkoutLevelNotice } from '@/components/program/WorkoutLevelNotice';
 import { IconSquare } from '@/components/ui/Icon';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { PageIntro } from '@/components/ui/PageIntro';
@@ -16,7 +17,7 @@ import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
 export default function ProgramScreen() {
-  const { summary, catalog, today } = useMember();
+  const { summary, profile, catalog, today } = useMember();
   const { enrollment } = summary;
   const program = catalog.programs.find(enrollment.programId);
   const state = getEnrollmentState(summary, today);
@@ -31,6 +32,7 @@ export default function ProgramScreen() {
       )}
       {enrollment.adjustedByCoach && <Tag accent="calm" label={t('program.adjustedByCoach')} />}
       <ProgramProgress />
+      {state !== 'completed' && program && <WorkoutLevelNotice program={program} profile={profile} />}
       {state === 'paused' && <PausedNotice />}
       {Array.from({ length: enrollment.weeks }, (_, index) => (
         <ProgramWeek

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { ReplacementSheet } from '@/components/program/ReplacementSheet';
 import { PLAN_TOPICS } from '@/components/settings/planTopics';
 import { DiscardSheet } from '@/components/shell/DiscardSheet';
 import { Button } from '@/components/ui/Button';
@@ -10,28 +11,35 @@ import { Text } from '@/components/ui/Text';
 import { FieldError } from '@/components/ui/TextField';
 import { findById } from '@/domain/collections';
 import { onboardingAnswersSchema, type OnboardingAnswers } from '@/domain/member/profile';
-import { findReplacementProgram } from '@/domain/schedule/reassignment';
+import { previewReplacement } from '@/domain/schedule/reassignment';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMember } from '@/hooks/useMember';
+import { useNavigateWhenFocused } from '@/hooks/useNavigateWhenFocused';
 import { t, translateValidation } from '@/locales';
 
 export default function PlanSettingsScreen() {
   const topic = findById(PLAN_TOPICS, useLocalSearchParams<{ topic: string }>().topic);
-  const { summary, profile, catalog, updateProfile } = useMember();
+  const { summary, profile, catalog, dispatch } = useMember();
+  const navigateWhenFocused = useNavigateWhenFocused();
   const [changes, setChanges] = useState<Partial<OnboardingAnswers>>({});
+  const [isConfirming, setIsConfirming] = useState(false);
   const guard = useLeaveGuard(Object.keys(changes).length > 0);
   if (!topic) return <NotFoundScreen />;
 
-  const newProfile = { ...profile, ...changes };
-  const newProgram = findReplacementProgram(profile, { ...summary, profile: newProfile }, catalog);
+  const replacement = previewReplacement(summary, changes, catalog);
   const errorMessage = translateValidation(
     onboardingAnswersSchema.partial().safeParse(changes).error?.issues[0]?.message,
   );
 
-  async function saveChanges(): Promise<void> {
-    if (!(await updateProfile(changes))) return;
+  async function saveChanges(choice: { keepsProgram: boolean }): Promise<void> {
+    if (!(await dispatch({ type: 'updateProfile', changes, ...choice }))) return;
     guard.allowLeaving();
-    goBack();
+    navigateWhenFocused(goBack);
+  }
+
+  function handleSave(): void {
+    if (replacement) setIsConfirming(true);
+    else void saveChanges({ keepsProgram: true });
   }
 
   return (
@@ -42,17 +50,24 @@ export default function PlanSettingsScreen() {
           <FieldError message={errorMessage} />
           {!errorMessage && (
             <Text variant="small" color="muted">
-              {newProgram ? t('settings.newProgram', { title: newProgram.title }) : t('settings.planHelp')}
+              {t('settings.planHelp')}
             </Text>
           )}
-          <Button label={t('common.save')} isDisabled={errorMessage !== undefined} onPress={saveChanges} />
+          <Button label={t('common.save')} isDisabled={errorMessage !== undefined} onPress={handleSave} />
         </>
       }
     >
       <topic.Fields
-        answers={newProfile}
+        answers={{ ...profile, ...changes }}
         onChange={(newChanges) => setChanges({ ...changes, ...newChanges })}
       />
+      {isConfirming && replacement && (
+        <ReplacementSheet
+          replacement={replacement}
+          onSave={saveChanges}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
       <DiscardSheet guard={guard} />
     </Screen>
   );
