@@ -7,26 +7,39 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { isLoggableDate } from '@/domain/actions/dateRules';
 import { listCorrectionActions, listRemovalActions } from '@/domain/actions/payloads';
+import { listPendingMatches } from '@/domain/activity/watchMatches';
 import { correctionFormSchema } from '@/domain/input/activityForm';
+import { MAX_BACKDATE_DAYS } from '@/domain/limits';
 import type { Day, WorkoutLog } from '@/domain/member/types';
 import { useMember } from '@/hooks/useMember';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/locales';
 
+import { WatchMatchNotice } from './WatchMatchNotice';
+
 export function LogSheet({ day, log, onClose }: { day: Day; log: WorkoutLog; onClose: () => void }) {
-  const { summary, today, dispatch } = useMember();
+  const { summary, catalog, today, dispatch } = useMember();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const {
     control,
     handleSubmit,
     formState: { isDirty },
   } = useSchemaForm(correctionFormSchema, { minutes: String(log.minutes) });
-  const target = { date: day.date, logId: log.id };
+  const [chosenEffort, setChosenEffort] = useState<number>();
+  const isEffortChanged = chosenEffort !== undefined && chosenEffort !== log.effort;
+  const isMasterClass = log.workoutId !== null && catalog.workouts.find(log.workoutId)?.isMasterClass;
+  const canCorrectMinutes = isLoggableDate(summary, day.date, today);
+  const pendingMatch = listPendingMatches(day).find(({ watchLog }) => watchLog.id === log.id);
 
-  const submit = handleSubmit(async ({ minutes }) => {
+  async function saveChanges({ minutes }: { minutes: number }): Promise<void> {
     const payloads = minutes === log.minutes ? [] : listCorrectionActions(day, log.id, minutes);
+    if (isEffortChanged)
+      payloads.push({ type: 'rateEffort', date: day.date, logId: log.id, effort: chosenEffort });
     if ((await Promise.all(payloads.map((payload) => dispatch(payload)))).every(Boolean)) onClose();
-  });
+  }
+
+  // Untouched minutes are not validated, since a watch log can be longer than the form's maximum.
+  const submit = isDirty ? handleSubmit(saveChanges) : () => saveChanges(log);
 
   function removeLog(): void {
     onClose();
@@ -47,11 +60,12 @@ export function LogSheet({ day, log, onClose }: { day: Day; log: WorkoutLog; onC
   return (
     <Sheet
       title={log.title}
-      hasUnsavedInput={isDirty}
+      hasUnsavedInput={isDirty || isEffortChanged}
       onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={submit} />}
+      footer={(canCorrectMinutes || !isMasterClass) && <Button label={t('common.save')} onPress={submit} />}
     >
-      {isLoggableDate(summary, day.date, today) && (
+      {pendingMatch && <WatchMatchNotice match={pendingMatch} />}
+      {canCorrectMinutes ? (
         <FormField
           control={control}
           name="minutes"
@@ -59,12 +73,17 @@ export function LogSheet({ day, log, onClose }: { day: Day; log: WorkoutLog; onC
           inputMode="numeric"
           selectTextOnFocus
         />
+      ) : (
+        <Text color="muted">
+          {t('activity.minutesLocked', { minutes: log.minutes, days: MAX_BACKDATE_DAYS })}
+        </Text>
       )}
-      <Text variant="label">{t('player.summary.effortTitle')}</Text>
-      <EffortScale
-        value={log.effort}
-        onChange={(effort) => dispatch({ type: 'rateEffort', ...target, effort })}
-      />
+      {!isMasterClass && (
+        <>
+          <Text variant="label">{t('player.summary.effortTitle')}</Text>
+          <EffortScale value={chosenEffort ?? log.effort} onChange={setChosenEffort} />
+        </>
+      )}
       <Button
         label={t('activity.removeLog')}
         variant="plain"
