@@ -185,7 +185,12 @@ describe('a 60-minute record that is absent from a later read', () => {
     expect([readWorkoutItem().done, member.readDay(0).points]).toEqual([true, 30]);
   });
 
-  it('leaves a tick done that is past the backdate limit', () => {
+  it('stays if a tick past the backdate limit uses it and it has no replacement', () => {
+    tickWithRecord();
+    expect(importRecords(member, [watchWalk], { previousIds, day: 8 }).logIds).toEqual(['walk', 'run']);
+  });
+
+  it('leaves a tick past the backdate limit done when it is replaced', () => {
     tickWithRecord();
     importRecords(member, [replacement], { previousIds, day: 8 });
     expect([readWorkoutItem().done, member.readDay(0).points]).toEqual([true, 30]);

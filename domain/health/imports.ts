@@ -124,11 +124,11 @@ export function listImportActions(
     .filter((stored) => !stored.isRetracted && isCoveredByRead(stored, read) && !findById(records, stored.id))
     .flatMap(({ day, ...stored }) => {
       const replacement = records.find((record) => measureOverlapMs(stored, record) > 0);
-      const canRetick = isLoggableDate(member.summary, day.date, today);
-      return [
-        { ...createImportAction(day.date, stored), isRetracted: true },
-        ...(canRetick ? listRetickActions(day, stored.id, replacement?.id ?? null) : []),
-      ];
+      const retraction = { ...createImportAction(day.date, stored), isRetracted: true };
+      const reticks = listRetickActions(day, stored.id, replacement?.id ?? null);
+      if (isLoggableDate(member.summary, day.date, today)) return [retraction, ...reticks];
+      // A tick past the backdate limit cannot get a log of its own, so it keeps a record that has no replacement.
+      return reticks.length > 0 && !replacement ? [] : [retraction];
     });
   const imports = records.flatMap((record) => {
     const date = getDate(record.startedAt);
