@@ -3,11 +3,11 @@ import { addDays, getLocalDate, type DateKey } from '../../dates';
 import type { Profile } from '../../member/profile';
 import type { Summary } from '../../member/types';
 import { replanExceptWorkouts, replanWith } from '../../schedule/dayPlan';
-import type { ActionHandler } from '../context';
-import { getStampInstant, isNewerStamp, type Stamp } from '../stamp';
 import { releaseUnsuitableOverrides } from '../../schedule/overrides';
 import { getProgramSwitchChanges } from '../../schedule/programSwitch';
 import { canKeepProgram, findReplacementProgram, listChangedPlanFields } from '../../schedule/reassignment';
+import type { ActionHandler } from '../context';
+import { getStampInstant, isNewerStamp, type Stamp } from '../stamp';
 
 /** A forward jump of the UTC offset by more than this means that she crossed the date line westwards. */
 const DATE_LINE_OFFSET_JUMP_MINUTES = 12 * 60;
