@@ -5,7 +5,7 @@ import { ErrorNotice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { TextList } from '@/components/ui/TextList';
 import { signInSchema } from '@/domain/credentials';
-import { useAsyncTask } from '@/hooks/useAsyncTask';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/locales';
 import { deleteAccount } from '@/stores/session.store';
@@ -13,19 +13,25 @@ import { deleteAccount } from '@/stores/session.store';
 const passwordSchema = signInSchema.pick({ password: true });
 
 export default function DeleteAccountScreen() {
-  const { control, handleSubmit } = useSchemaForm(passwordSchema, { password: '' });
-  const task = useAsyncTask(deleteAccount);
-  const submit = handleSubmit(({ password }) => task.run(password));
+  const form = useSchemaForm(passwordSchema, { password: '' });
+  const { isRunning, errorMessage, submit } = useFormSubmission(form, ({ password }) =>
+    deleteAccount(password),
+  );
 
   return (
     <Screen
       header={<ScreenHeader title={t('settings.deletion.title')} />}
-      footer={<Button label={t('settings.deletion.confirm')} isLoading={task.isRunning} onPress={submit} />}
+      footer={<Button label={t('settings.deletion.confirm')} isLoading={isRunning} onPress={submit} />}
     >
       <Text variant="strong">{t('settings.deletion.warning')}</Text>
       <TextList items={t('settings.deletion.effects', { returnObjects: true })} />
-      <PasswordField control={control} name="password" autoComplete="current-password" returnKeyType="done" />
-      <ErrorNotice message={task.errorMessage} />
+      <PasswordField
+        control={form.control}
+        name="password"
+        autoComplete="current-password"
+        returnKeyType="done"
+      />
+      <ErrorNotice message={errorMessage} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { getErrorMessage } from '@/lib/errors';
 
@@ -20,5 +20,10 @@ export function useAsyncTask<Args extends unknown[]>(task: (...args: Args) => Pr
     isRunningRef.current = false;
   }
 
-  return { ...state, run };
+  const clearError = useCallback(
+    () => setState((current) => (current.errorMessage ? { isRunning: false } : current)),
+    [],
+  );
+
+  return { ...state, run, clearError };
 }

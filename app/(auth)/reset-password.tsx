@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState } from 'react';
 
@@ -5,35 +6,34 @@ import { AuthScreen } from '@/components/auth/AuthScreen';
 import { EmailField } from '@/components/auth/EmailField';
 import { Notice } from '@/components/ui/Notice';
 import { passwordResetSchema } from '@/domain/credentials';
-import { useAsyncTask } from '@/hooks/useAsyncTask';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/locales';
 import { sendPasswordReset } from '@/stores/session.store';
 
 export default function ResetPasswordScreen() {
-  const { control, handleSubmit } = useSchemaForm(passwordResetSchema, { email: '' });
+  const params = useLocalSearchParams<{ email?: string }>();
+  const form = useSchemaForm(passwordResetSchema, { email: params.email ?? '' });
   const [recipientEmail, setRecipientEmail] = useState<string>();
-  const task = useAsyncTask(async ({ email }: { email: string }) => {
+  const submission = useFormSubmission(form, async ({ email }) => {
     setRecipientEmail(undefined);
     await sendPasswordReset(email);
     setRecipientEmail(email);
   });
-  const submit = handleSubmit(task.run);
 
   return (
     <AuthScreen
       title={t('auth.resetTitle')}
       message={t('auth.resetMessage')}
       submitLabel={t('auth.sendReset')}
-      task={task}
-      onSubmit={submit}
+      submission={submission}
     >
       <EmailField
-        control={control}
+        control={form.control}
         name="email"
         autoFocus
         returnKeyType="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submission.submit}
       />
       {recipientEmail ? (
         <Notice

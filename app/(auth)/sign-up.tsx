@@ -3,27 +3,22 @@ import { EmailField } from '@/components/auth/EmailField';
 import { FormField } from '@/components/ui/FormField';
 import { PasswordField } from '@/components/ui/PasswordField';
 import { signUpSchema } from '@/domain/credentials';
-import { useAsyncTask } from '@/hooks/useAsyncTask';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/locales';
 import { signUp } from '@/stores/session.store';
 
 export default function SignUpScreen() {
-  const { control, handleSubmit, setFocus } = useSchemaForm(signUpSchema, {
-    displayName: '',
-    email: '',
-    password: '',
-  });
-  const task = useAsyncTask(signUp);
-  const submit = handleSubmit(task.run);
+  const form = useSchemaForm(signUpSchema, { displayName: '', email: '', password: '' });
+  const { control, setFocus } = form;
+  const submission = useFormSubmission(form, signUp);
 
   return (
     <AuthScreen
       title={t('auth.signUpTitle')}
       message={t('auth.signUpMessage')}
       submitLabel={t('auth.signUp')}
-      task={task}
-      onSubmit={submit}
+      submission={submission}
     >
       <FormField
         control={control}
@@ -41,7 +36,7 @@ export default function SignUpScreen() {
         name="password"
         autoComplete="new-password"
         hint={t('auth.passwordHint')}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submission.submit}
       />
     </AuthScreen>
   );

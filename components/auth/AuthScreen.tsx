@@ -4,24 +4,24 @@ import { Button } from '@/components/ui/Button';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { ErrorNotice } from '@/components/ui/States';
+import type { FormSubmission } from '@/hooks/useFormSubmission';
 
 interface AuthScreenProps {
   title: string;
   message: string;
   submitLabel: string;
-  task: { isRunning: boolean; errorMessage?: string };
-  onSubmit: () => void;
+  submission: FormSubmission;
   children: ReactNode;
 }
 
-export function AuthScreen({ title, message, submitLabel, task, onSubmit, children }: AuthScreenProps) {
+export function AuthScreen({ title, message, submitLabel, submission, children }: AuthScreenProps) {
   return (
     <Screen
       header={<ScreenHeader />}
-      footer={<Button label={submitLabel} isLoading={task.isRunning} onPress={onSubmit} />}
+      footer={<Button label={submitLabel} isLoading={submission.isRunning} onPress={submission.submit} />}
     >
       <PageIntro title={title} message={message} />
-      <ErrorNotice message={task.errorMessage} />
+      <ErrorNotice message={submission.errorMessage} />
       {children}
     </Screen>
   );
