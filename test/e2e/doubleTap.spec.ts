@@ -77,7 +77,7 @@ test('a double tap on Connect does not withdraw the request', async ({ page }) =
 
 test('a double tap on Save in a sheet does not open the tab beneath it', async ({ page }) => {
   await signIn(page, await createMember());
-  await getButton(page, 'Log an activity').click();
+  await getButton(page, /^Log an activity/).click();
   const repeatTap = await startDoubleTap(getButton(page, 'Save'));
   await expect(getSheet(page)).toBeHidden();
   await repeatTap();

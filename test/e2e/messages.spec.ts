@@ -159,3 +159,43 @@ test('a coach swaps a member’s workout and meal, and the member sees it at onc
   await getButton(getSheet(page), /Vegan/).first().click();
   await expect(getText(secondPage, title)).toBeHidden();
 });
+
+test('the plan request is appended to her draft, and does not return after a send and a restart', async ({
+  page,
+}) => {
+  const member = await createMember();
+  const { threadId } = await createStaffFor(member);
+  await signIn(page, member);
+  await page.goto(`/messages/${threadId}`);
+  await getField(page, 'Message').fill('My knee hurts.');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Program/).click();
+  await getButton(page, 'Ask my coach to adjust').click();
+  await getField(page, 'Message').press('Control+End');
+  await page.keyboard.type('no jumps');
+  await expect(getField(page, 'Message')).toHaveValue(/^My knee hurts\.\n\nHi, could you .*: no jumps$/);
+
+  await getButton(page, 'Send').click();
+  await expect(getText(page, /· Sent$/)).toBeVisible();
+  await page.reload();
+  await expect(getText(page, /· Sent$/)).toBeVisible();
+  await expect(getField(page, 'Message')).toHaveValue('');
+});
+
+test('a slow program change does not close the chat that the coach has since opened', async ({ page }) => {
+  const member = await createMember({ displayName: createUniqueName() });
+  await signIn(page, await createStaffFor(member));
+  await page.goto(`/coach/members/${member.userId}`);
+  const heldRoutes = [];
+  await page.route('**/adjustPlan', (route) => void heldRoutes.push(route));
+  await getButton(page, 'Assign a program').click();
+  await getButton(page, /weeks/).last().click();
+  await getButton(page, 'Start this program').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Message').click();
+  await expect.poll(() => heldRoutes).toHaveLength(1);
+  await Promise.all([page.waitForResponse('**/adjustPlan'), heldRoutes[0].continue()]);
+  await writeMessage(page, 'I have changed your program.');
+
+  await expect(getText(page, /· Sent$/)).toBeVisible();
+});
