@@ -12,6 +12,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('expo-file-system', () => jest.requireActual('@/test/native/support/fakeFileSystem'));
 
+const EMPTY_MIRROR = { account: null, summary: null, days: [], progress: [] };
+
 let server;
 let mediaStorage;
 let device;
@@ -97,6 +99,17 @@ describe('an entry whose upload fails', () => {
     await device.syncWithServer();
 
     expect(listServerEntries()).toMatchObject([{ weightKg: 65, photoIds: ['media-front'] }]);
+  });
+
+  it('is uploaded after a sign-in, although the mirror arrives after the first run', async () => {
+    await restartDevice();
+    await device.replica.setMirror(EMPTY_MIRROR);
+    setFailingUploads();
+    await device.uploads.flush();
+    await device.replica.setMirror(server.createMirror());
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    expect(listStoredIds()).toEqual(['media-front']);
   });
 
   it('is retried automatically', async () => {
@@ -262,7 +275,7 @@ it('deletes the local copy of a photo whose save was interrupted', async () => {
 it('deletes no photo when the mirror loses its summary', async () => {
   await saveEntryWithPhoto('front');
   await device.syncWithServer();
-  await device.replica.setMirror({ account: null, summary: null, days: [], progress: [] });
+  await device.replica.setMirror(EMPTY_MIRROR);
   await device.syncWithServer();
 
   expect(listStoredIds()).toEqual(['media-front']);

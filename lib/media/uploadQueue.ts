@@ -92,9 +92,11 @@ export function openUploadQueue(
 
   const uploadTask = createRetryingTask(async () => {
     await initialLoad;
-    const member = replica.getMember();
     const localIds = listOutboxLocalIds();
-    if (!member || localIds.length === 0) return;
+    if (localIds.length === 0) return;
+    const member = replica.getMember();
+    // After a sign-in, the task is retried until the mirror has been fetched.
+    if (!member) throw new Error(`The mirror of user ${userId} is not loaded`);
 
     const currentIds = listMemberPhotoIds(member.summary.profile.photoId, Object.values(member.progress));
     await uploadPhotos(localIds.filter((id) => currentIds.includes(id)));

@@ -71,6 +71,7 @@ export async function launchPhotoDevice(server, mediaStorage) {
 
   return {
     replica,
+    uploads,
     onPhotoLost,
 
     /** Returns the photo's local id. The picker's own file is deleted afterwards, as the system may do. */
