@@ -7,6 +7,7 @@ import { appendPrefill } from '@/domain/community/drafts';
 import type { Message, ReadMarker, Thread } from '@/domain/community/threads';
 import { getBackend } from '@/lib/services';
 import { useDeviceStore } from '@/stores/device.store';
+import { discardMessage, removeDiscardedPhotos } from '@/stores/discardedMessages.store';
 import {
   draftsStore,
   relinkUnsentPhotos,
@@ -68,13 +69,14 @@ export function useOutgoingMessages(threadId: string, messages: Message[] = []) 
 
   useEffect(() => {
     void relinkUnsentPhotos();
+    void removeDiscardedPhotos();
   }, []);
 
   const outgoing = unsentMessages
     .filter((message) => message.threadId === threadId && !findById(messages, message.id))
     .map((message): OutgoingMessage => ({ ...message, ...(sendStates[message.id] ?? { state: 'failed' }) }))
     .reverse();
-  return { outgoing, retryMessage, discardMessage: (messageId: string) => removeUnsentMessages([messageId]) };
+  return { outgoing, retryMessage, discardMessage };
 }
 
 /** Marks the thread read up to `shownSequence` while it is in view, and returns how far the other side has read. */

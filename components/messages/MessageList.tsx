@@ -48,7 +48,7 @@ export function MessageList({ threadId, thread }: { threadId: string; thread: Th
       <MessageBubble
         isOwn
         body={message.body}
-        photo={message.imageId ?? message.file}
+        photo={message.file}
         caption={t(`messages.state.${message.state}`)}
       >
         {message.state === 'failed' && (

@@ -1,6 +1,7 @@
 import {
   collection,
   doc,
+  getDocFromServer,
   getDocsFromServer,
   getFirestore,
   limit,
@@ -68,6 +69,10 @@ export async function fetchMessagesBetween(
     query(queryMessagesAfter(threadId, afterSequence), where('sequence', '<=', lastSequence)),
   );
   return snapshot.docs.map((document) => document.data() as Message);
+}
+
+export async function hasMessage(threadId: string, messageId: string): Promise<boolean> {
+  return (await getDocFromServer(doc(getCollection(`threads/${threadId}/messages`), messageId))).exists();
 }
 
 /** Her markers for `threadIds`, of which there may be 1 to 30, or for all threads. */
