@@ -46,7 +46,7 @@ const FIREBASE_CLIENT_IMPORTS = {
 };
 
 const NON_DOMAIN_PACKAGES = {
-  regex: '^(?!\\.|@/|zod/v3$|date-fns/)',
+  regex: '^(?!\\.|@/|zod/v3$|date-fns/|minisearch(/|$)|porter2$)',
   message: 'domain may import no package but zod/v3, date-fns, minisearch and porter2.',
 };
 

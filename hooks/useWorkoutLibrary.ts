@@ -1,9 +1,8 @@
 import { useMemo, useState } from 'react';
 
-import type { Workout } from '@/domain/catalog/schema';
 import { rankByScore } from '@/domain/collections';
-import { isFavourite } from '@/domain/library/favourites';
-import { createSearch } from '@/domain/library/search';
+import { filterFavourites } from '@/domain/library/favourites';
+import { createWorkoutSearch } from '@/domain/library/search/workoutSearch';
 import { filterWorkouts, type WorkoutFilter } from '@/domain/library/workoutFilters';
 import { isWorkoutSafe } from '@/domain/schedule/suitability';
 import { t } from '@/locales';
@@ -12,40 +11,33 @@ import { useMember } from './useMember';
 
 const NO_CRITERIA = { query: '', filters: [] as WorkoutFilter[], isFavouritesOnly: false };
 
-const terms = t('terms', { returnObjects: true });
-
-const searchWorkouts = createSearch<Workout>((workout) => [
-  workout.title,
-  workout.style,
-  terms.style[workout.style],
-  terms.level[workout.level],
-  terms.format[workout.format],
-  `${workout.minutes} ${terms.minutes}`,
-  ...workout.bodyAreas.map((area) => terms.bodyArea[area]),
-  ...workout.places.map((place) => terms.place[place]),
-  workout.equipment.map((item) => terms.equipment[item]).join(' ') || terms.equipment.none,
-]);
-
 export function useWorkoutLibrary() {
-  const { summary, catalog } = useMember();
+  const { summary, profile, catalog } = useMember();
+  const { favourites } = summary;
   const [criteria, setCriteria] = useState(NO_CRITERIA);
   const { query, filters, isFavouritesOnly } = criteria;
+  const search = useMemo(() => createWorkoutSearch(catalog, t('terms', { returnObjects: true })), [catalog]);
 
-  const filtered = useMemo(() => {
-    const workouts = catalog.workouts
-      .list()
-      .filter(({ id, isMasterClass }) =>
-        isFavouritesOnly ? isFavourite(summary.favourites, 'workout', id) : !isMasterClass,
-      );
-    return rankByScore(filterWorkouts(workouts, filters), (workout) =>
-      Number(isWorkoutSafe(workout, summary.profile)),
-    );
-  }, [catalog, summary.favourites, summary.profile, filters, isFavouritesOnly]);
+  const results = useMemo(() => {
+    const matches = filterWorkouts(search.findEntries(query), filters);
+    const hasQuery = query.trim() !== '';
+    const listed = isFavouritesOnly
+      ? filterFavourites(matches, favourites, 'workout')
+      : matches.filter(({ isMasterClass }) => hasQuery || !isMasterClass);
+    return rankByScore(listed, (workout) => Number(isWorkoutSafe(workout, profile)));
+  }, [search, query, filters, isFavouritesOnly, favourites, profile]);
+
+  const hasFavourites = useMemo(
+    () => filterFavourites(catalog.workouts.list(), favourites, 'workout').length > 0,
+    [catalog, favourites],
+  );
 
   return {
     ...criteria,
-    results: useMemo(() => searchWorkouts(filtered, query), [filtered, query]),
+    results,
+    hasFavourites,
     isNarrowed: query !== '' || filters.length > 0 || isFavouritesOnly,
+    prepareIndex: search.prepareIndex,
     update: (changes: Partial<typeof criteria>) => setCriteria((current) => ({ ...current, ...changes })),
     clear: () => setCriteria(NO_CRITERIA),
   };

@@ -1,3 +1,4 @@
+import Heart from 'lucide-react-native/icons/heart';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, type ReactNode } from 'react';
 import { FlatList, View, type ListRenderItem } from 'react-native';
@@ -18,7 +19,25 @@ interface ResultListProps<Item> {
   columnCount?: number;
   renderItem: ListRenderItem<Item>;
   header: ReactNode;
-  emptyMessage: string;
+  isFavouritesOnly: boolean;
+  /** Whether she has a favourite of this kind, whatever the query and filters. */
+  hasFavourites: boolean;
+}
+
+function NoResults({
+  isFavouritesOnly,
+  hasFavourites,
+}: {
+  isFavouritesOnly: boolean;
+  hasFavourites: boolean;
+}) {
+  if (isFavouritesOnly && !hasFavourites) {
+    return (
+      <EmptyState icon={Heart} title={t('library.noFavouritesTitle')} message={t('library.noFavourites')} />
+    );
+  }
+  const title = t(isFavouritesOnly ? 'library.noMatchingFavouritesTitle' : 'library.noResultsTitle');
+  return <EmptyState icon={SearchX} title={title} message={t('library.noResults')} />;
 }
 
 /** A virtualised list of library results that fills a tab. */
@@ -27,7 +46,8 @@ export function ResultList<Item>({
   columnCount = 1,
   renderItem,
   header,
-  emptyMessage,
+  isFavouritesOnly,
+  hasFavourites,
 }: ResultListProps<Item>) {
   const contentPadding = useContentPadding(true);
   const renderCell = useCallback<ListRenderItem<Item>>(
@@ -47,9 +67,7 @@ export function ResultList<Item>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ ...contentPadding, paddingHorizontal: GUTTER - ITEM_MARGIN }}
       ListHeaderComponent={<View className="mx-1.5 gap-3">{header}</View>}
-      ListEmptyComponent={
-        <EmptyState icon={SearchX} title={t('library.nothingFound')} message={emptyMessage} />
-      }
+      ListEmptyComponent={<NoResults isFavouritesOnly={isFavouritesOnly} hasFavourites={hasFavourites} />}
     />
   );
 }

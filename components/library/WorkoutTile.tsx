@@ -13,6 +13,7 @@ import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
 
 export const WorkoutTile = memo(function WorkoutTile({ workout }: { workout: Workout }) {
+  const kind = t(workout.isMasterClass ? 'library.masterClass' : `terms.style.${workout.style}`);
   return (
     <Pressable
       role="button"
@@ -23,7 +24,7 @@ export const WorkoutTile = memo(function WorkoutTile({ workout }: { workout: Wor
       <View className="gap-0.5 p-3">
         <Text variant="label">{workout.title}</Text>
         <Text variant="caption" color="muted">
-          {joinDetails(formatMinutes(workout.minutes), t(`terms.style.${workout.style}`))}
+          {joinDetails(formatMinutes(workout.minutes), kind)}
         </Text>
         <Text variant="caption" color="muted">
           {joinDetails(t(`terms.level.${workout.level}`), t(`terms.format.${workout.format}`))}

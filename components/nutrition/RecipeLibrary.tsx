@@ -15,8 +15,9 @@ import {
   type RecipeDiet,
 } from '@/domain/catalog/vocabulary';
 import { toggleValue } from '@/domain/collections';
-import { isFavourite } from '@/domain/library/favourites';
-import { filterRecipes, searchRecipes } from '@/domain/library/recipeFilters';
+import { filterFavourites } from '@/domain/library/favourites';
+import { filterRecipes } from '@/domain/library/recipeFilters';
+import { createRecipeSearch } from '@/domain/library/search/recipeSearch';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
@@ -84,15 +85,17 @@ export function RecipeLibrary() {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const { diets, category, isFavouritesOnly } = filters;
+  const { favourites } = summary;
+  const search = useMemo(() => createRecipeSearch(catalog, t('terms', { returnObjects: true })), [catalog]);
 
-  const filtered = useMemo(
-    () =>
-      filterRecipes(catalog.recipes.list(), diets, category).filter(
-        ({ id }) => !isFavouritesOnly || isFavourite(summary.favourites, 'recipe', id),
-      ),
-    [catalog, diets, category, isFavouritesOnly, summary.favourites],
+  const results = useMemo(() => {
+    const matches = filterRecipes(search.findEntries(query), diets, category);
+    return isFavouritesOnly ? filterFavourites(matches, favourites, 'recipe') : matches;
+  }, [search, query, diets, category, isFavouritesOnly, favourites]);
+  const hasFavourites = useMemo(
+    () => filterFavourites(catalog.recipes.list(), favourites, 'recipe').length > 0,
+    [catalog, favourites],
   );
-  const results = useMemo(() => searchRecipes(filtered, query), [filtered, query]);
   const isNarrowed = query !== '' || diets.length > 0 || category !== null || isFavouritesOnly;
 
   function clearAll(): void {
@@ -104,10 +107,16 @@ export function RecipeLibrary() {
     <ResultList
       items={results}
       renderItem={renderRecipe}
-      emptyMessage={t(isFavouritesOnly ? 'library.noFavourites' : 'library.noResults')}
+      isFavouritesOnly={isFavouritesOnly}
+      hasFavourites={hasFavourites}
       header={
         <>
-          <SearchField label={t('nutrition.search')} value={query} onChange={setQuery} />
+          <SearchField
+            label={t('nutrition.search')}
+            value={query}
+            onChange={setQuery}
+            onFocus={search.prepareIndex}
+          />
           <FilterChips filters={filters} onChange={setFilters} />
           <ResultCount
             text={t('nutrition.recipeCount', { count: results.length })}

@@ -7,15 +7,14 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
-export function SearchField({
-  label,
-  value,
-  onChange,
-}: {
+interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (query: string) => void;
-}) {
+  onFocus: () => void;
+}
+
+export function SearchField({ label, value, onChange, onFocus }: SearchFieldProps) {
   return (
     <TextField
       isLabelHidden
@@ -23,6 +22,7 @@ export function SearchField({
       placeholder={label}
       value={value}
       onChangeText={onChange}
+      onFocus={onFocus}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

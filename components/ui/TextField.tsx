@@ -37,6 +37,7 @@ export function TextField({
   hint,
   leading,
   trailing,
+  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -59,7 +60,10 @@ export function TextField({
           placeholderTextColor={colors.muted}
           selectionColor={colors.primary}
           maxFontSizeMultiplier={2}
-          onFocus={() => setIsFocused(true)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);

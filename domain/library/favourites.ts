@@ -14,3 +14,11 @@ export function isFavourite(
 ): boolean {
   return findById(favourites, getFavouriteId(kind, contentId))?.isOn ?? false;
 }
+
+export function filterFavourites<Entry extends { id: string }>(
+  entries: Entry[],
+  favourites: Summary['favourites'],
+  kind: FavouriteKind,
+): Entry[] {
+  return entries.filter(({ id }) => isFavourite(favourites, kind, id));
+}

@@ -1,11 +1,5 @@
-import { createSearch } from './search';
 import type { Recipe } from '../catalog/schema';
 import type { RecipeCategory, RecipeDiet } from '../catalog/vocabulary';
-
-export const searchRecipes = createSearch<Recipe>((recipe) => [
-  recipe.title,
-  ...recipe.ingredients.map(({ name }) => name),
-]);
 
 /** A recipe must suit every diet in `diets`. */
 export function filterRecipes(

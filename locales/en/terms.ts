@@ -33,7 +33,6 @@ export const terms = {
     stretching: 'Stretching',
   },
   duration: { upTo10: '10 or less', upTo20: '11 to 20', upTo30: '21 to 30', over30: 'Over 30' },
-  minutes: 'minutes',
   format: { video: 'Video', gif: 'GIF' },
   pregnancyStatus: { none: 'Neither', pregnant: 'Pregnant', postnatal: 'Postnatal' },
   diet: {

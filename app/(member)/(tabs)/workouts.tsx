@@ -21,7 +21,17 @@ const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 const renderWorkout = ({ item }: { item: Workout }) => <WorkoutTile workout={item} />;
 
 export default function WorkoutsScreen() {
-  const { query, filters, isFavouritesOnly, results, isNarrowed, update, clear } = useWorkoutLibrary();
+  const {
+    query,
+    filters,
+    isFavouritesOnly,
+    results,
+    hasFavourites,
+    isNarrowed,
+    prepareIndex,
+    update,
+    clear,
+  } = useWorkoutLibrary();
   const [isFiltering, setIsFiltering] = useState(false);
   const { fontScale } = useWindowDimensions();
 
@@ -31,13 +41,15 @@ export default function WorkoutsScreen() {
         items={results}
         columnCount={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
         renderItem={renderWorkout}
-        emptyMessage={t(isFavouritesOnly ? 'library.noFavourites' : 'library.noResults')}
+        isFavouritesOnly={isFavouritesOnly}
+        hasFavourites={hasFavourites}
         header={
           <>
             <SearchField
               label={t('library.searchWorkouts')}
               value={query}
               onChange={(text) => update({ query: text })}
+              onFocus={prepareIndex}
             />
             <View className="flex-row flex-wrap gap-2">
               <Button
