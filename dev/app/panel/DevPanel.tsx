@@ -6,9 +6,9 @@ import { formatInstant } from '@/locales/format';
 import { useDeviceStore } from '@/stores/device.store';
 import { useEffect } from 'react';
 
+import { WatchSection } from './WatchSection';
 import { useControlsStore } from '../standIns/controls';
 import { fireReminder, useRecordedRemindersStore } from '../standIns/push';
-import { WatchSection } from './WatchSection';
 
 const SWITCHES = [
   { field: 'isPushDenied', title: 'Refuse notifications' },

@@ -1,8 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-import Replace from 'lucide-react-native/icons/replace';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
-
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,6 +7,10 @@ import { removeById } from '@/domain/collections';
 import { MINUTE_MS } from '@/domain/dates';
 import type { HealthWorkout } from '@/domain/health/imports';
 import { formatInstant, joinDetails } from '@/locales/format';
+import { randomUUID } from 'expo-crypto';
+import Replace from 'lucide-react-native/icons/replace';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
 
 import { useControlsStore } from '../standIns/controls';
 
