@@ -1,21 +1,31 @@
 import { randomUUID } from 'expo-crypto';
 
+import type { Catalog } from '@/domain/catalog/catalog';
 import type { Workout } from '@/domain/catalog/schema';
-import { getLocalDate } from '@/domain/dates';
+import type { Member } from '@/domain/member/types';
+import { createSession, isResumable, setStatus, type PlayerSession } from '@/domain/player/session';
 import {
-  createSession,
-  getLoggedMinutes,
-  isResumable,
-  setStatus,
-  type PlayerSession,
-} from '@/domain/player/session';
+  createFinishAction,
+  getSessionLog,
+  isSessionCovered,
+  recordPriorAttempts,
+  type LogReference,
+  type SessionAnswers,
+} from '@/domain/player/sessionLog';
 import { dispatchAction, getMemberMoment, useMemberStore } from '@/stores/member.store';
 import { playerStore } from '@/stores/player.store';
 
 import { useMember } from './useMember';
 
+const getMember = () => useMemberStore.getState().member;
+
 const sessionControls = {
-  start: (workout: Workout) => playerStore.setValue(createSession(randomUUID(), workout, getMemberMoment())),
+  /** Returns the new session's `logId`. */
+  start(workout: Workout, member: Member): string {
+    const session = recordPriorAttempts(createSession(randomUUID(), workout, getMemberMoment()), member);
+    void playerStore.setValue(session);
+    return session.logId;
+  },
 
   update(transition: (session: PlayerSession) => PlayerSession): void {
     const session = playerStore.getValue();
@@ -33,17 +43,18 @@ const sessionControls = {
 
   discard: () => playerStore.setValue(null),
 
-  /** Logs the session, and ends it only if the log was stored. */
-  async save(session: PlayerSession, workout: Workout): Promise<boolean> {
-    const minutes = getLoggedMinutes(session, workout);
-    const day = useMemberStore.getState().member?.days[getLocalDate(session.start)];
-    const itemId = day?.items.find(({ type, refId }) => type === 'workout' && refId === workout.id)?.id;
-    const isSaved = await dispatchAction(
-      { type: 'finishWorkout', logId: session.logId, workoutId: workout.id, minutes, itemId },
-      session.start,
-    );
-    if (isSaved) await playerStore.setValue(null);
-    return isSaved;
+  /** Logs and ends the session. Resolves to the log that stands for it, or to null if it could not be stored. */
+  async save(
+    session: PlayerSession,
+    answers: SessionAnswers,
+    catalog: Catalog,
+  ): Promise<LogReference | null> {
+    const member = getMember();
+    if (!member) return null;
+    const payload = createFinishAction(member, session, answers, catalog);
+    if (payload && !(await dispatchAction(payload, session.start))) return null;
+    await playerStore.setValue(null);
+    return getSessionLog(getMember() ?? member, session, catalog);
   },
 };
 
@@ -57,13 +68,16 @@ export function useWorkoutSession() {
   return { session, isLoaded };
 }
 
-/** The workout that she began and has not ended. It does not re-render as the player's clock advances. */
+/**
+ * The workout that she began and has not ended, ticked or logged on any device. It does not re-render as the
+ * player's clock advances.
+ */
 export function useUnfinishedWorkout() {
-  const { catalog } = useMember();
+  const { member, catalog } = useMember();
   playerStore.useStore(({ value }) => `${value?.logId}/${value?.status}`);
   const session = playerStore.getValue();
   const workout = session && catalog.workouts.find(session.workoutId);
-  return session && workout
+  return session && workout && !isSessionCovered(member, session, workout)
     ? { session, workout, isResumable: isResumable(session, getMemberMoment()) }
     : null;
 }

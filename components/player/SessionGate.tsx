@@ -1,47 +1,85 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { goBack, Screen, ScreenHeader } from '@/components/ui/Screen';
 import type { Workout } from '@/domain/catalog/schema';
-import { getLoggedMinutes } from '@/domain/player/session';
+import { getLoggedMinutes, isResumable, type PlayerSession } from '@/domain/player/session';
+import { useMember } from '@/hooks/useMember';
+import { useNavigateWhenFocused } from '@/hooks/useNavigateWhenFocused';
 import { useSessionControls, useUnfinishedWorkout, useWorkoutSession } from '@/hooks/useWorkoutSession';
+import { getMemberMoment } from '@/stores/member.store';
 
 import { UnfinishedWorkoutNotice } from './UnfinishedWorkoutNotice';
+import { showSummary } from './useSessionSave';
 import { WorkoutPlayer } from './WorkoutPlayer';
+
+/** Replaces a player that stayed open beyond the time in which its session can be resumed. */
+function ExpiredSession({ session, workout }: { session: PlayerSession; workout: Workout }) {
+  const navigateWhenFocused = useNavigateWhenFocused();
+  const isFocused = useIsFocused();
+  const isEmpty = getLoggedMinutes(session, workout) === 0;
+
+  useEffect(() => {
+    if (isEmpty && isFocused) goBack();
+  }, [isEmpty, isFocused]);
+
+  return (
+    <Screen header={<ScreenHeader />}>
+      <UnfinishedWorkoutNotice
+        session={session}
+        workout={workout}
+        onSaved={(log) => navigateWhenFocused(() => showSummary(workout, log))}
+        onDiscarded={goBack}
+      />
+    </Screen>
+  );
+}
 
 /** Resumes or starts the session of `workout`, after she has saved or discarded the minutes of any other. */
 export function SessionGate({ workout }: { workout: Workout }) {
+  const { member } = useMember();
   const { session, isLoaded } = useWorkoutSession();
   const unfinished = useUnfinishedWorkout();
   const controls = useSessionControls();
-  const hasOpenedRef = useRef(false);
+  const [openedLogId, setOpenedLogId] = useState<string>();
   const wasCoveredRef = useRef(false);
 
+  const openedSession = session?.logId === openedLogId ? session : null;
   const isResuming = unfinished?.workout.id === workout.id && unfinished.isResumable;
   const isBlocked =
     unfinished !== null && !isResuming && getLoggedMinutes(unfinished.session, unfinished.workout) > 0;
 
-  useEffect(() => {
-    if (!isLoaded || isBlocked || hasOpenedRef.current) return;
-    hasOpenedRef.current = true;
+  const openSession = useEffectEvent(() => {
     if (isResuming) controls.setStatus('playing');
-    else void controls.start(workout);
-  }, [isLoaded, isBlocked, isResuming, controls, workout]);
+    setOpenedLogId(isResuming ? unfinished.session.logId : controls.start(workout, member));
+  });
+  const shouldOpen = isLoaded && !isBlocked && openedLogId === undefined;
+  useEffect(() => {
+    if (shouldOpen) openSession();
+  }, [shouldOpen]);
 
-  // A master class opened from this player can end its session, which leaves nothing to return to.
+  // A screen that a reminder opens over this player can end its session, which leaves nothing to return to.
   const isFocused = useIsFocused();
   const leaveIfEnded = useEffectEvent(() => {
-    if (wasCoveredRef.current && !isResuming) goBack();
+    if (wasCoveredRef.current && !openedSession) goBack();
   });
   useEffect(() => {
     if (isFocused) leaveIfEnded();
     else wasCoveredRef.current = true;
   }, [isFocused]);
 
-  if (session && isResuming) return <WorkoutPlayer workout={workout} session={session} />;
-  return (
-    <Screen header={<ScreenHeader />}>
-      {isBlocked ? <UnfinishedWorkoutNotice {...unfinished} /> : null}
-    </Screen>
+  if (!openedSession) {
+    return (
+      <Screen header={<ScreenHeader />}>
+        {isBlocked ? (
+          <UnfinishedWorkoutNotice session={unfinished.session} workout={unfinished.workout} />
+        ) : null}
+      </Screen>
+    );
+  }
+  return isResumable(openedSession, getMemberMoment()) ? (
+    <WorkoutPlayer workout={workout} session={openedSession} />
+  ) : (
+    <ExpiredSession workout={workout} session={openedSession} />
   );
 }

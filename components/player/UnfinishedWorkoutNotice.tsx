@@ -1,35 +1,68 @@
 import Timer from 'lucide-react-native/icons/timer';
+import { useState } from 'react';
 
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import type { Workout } from '@/domain/catalog/schema';
-import { getLoggedMinutes, type PlayerSession } from '@/domain/player/session';
-import { useSessionControls } from '@/hooks/useWorkoutSession';
+import {
+  getLoggedMinutes,
+  getTrainedMinutes,
+  needsMinutesAnswer,
+  type PlayerSession,
+} from '@/domain/player/session';
 import { t } from '@/locales';
 
-interface UnfinishedWorkoutNoticeProps {
+import { SaveQuestionSheet } from './SaveQuestion';
+import { useSessionSave, type SaveCallbacks } from './useSessionSave';
+
+interface UnfinishedWorkoutNoticeProps extends SaveCallbacks {
   session: PlayerSession;
   workout: Workout;
   onResume?: () => void;
 }
 
-export function UnfinishedWorkoutNotice({ session, workout, onResume }: UnfinishedWorkoutNoticeProps) {
-  const controls = useSessionControls();
+export function UnfinishedWorkoutNotice({
+  session,
+  workout,
+  onResume,
+  ...callbacks
+}: UnfinishedWorkoutNoticeProps) {
+  const { question, startSave, cancelSave, discardSession } = useSessionSave(session, workout, callbacks);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const minutes = getLoggedMinutes(session, workout);
+  const needsAnswer = needsMinutesAnswer(session, workout);
   if (minutes === 0 && !onResume) return null;
 
+  const saveLabel = needsAnswer ? t('player.answerMinutes') : t('player.saveMinutes', { minutes });
   return (
-    <Notice
-      icon={Timer}
-      accent="primary"
-      title={t('player.unfinishedTitle', { title: workout.title })}
-      message={t('player.unfinishedMessage', { count: minutes })}
-      actions={[
-        ...(onResume ? [{ label: t('today.resume'), onPress: onResume }] : []),
-        ...(minutes > 0
-          ? [{ label: t('player.saveMinutes', { minutes }), onPress: () => controls.save(session, workout) }]
-          : []),
-        { label: t('player.discardUnfinished'), onPress: controls.discard },
-      ]}
-    />
+    <>
+      <Notice
+        icon={Timer}
+        accent="primary"
+        title={t('player.unfinishedTitle', { title: workout.title })}
+        message={
+          needsAnswer ? t('player.unansweredMessage') : t('player.unfinishedMessage', { count: minutes })
+        }
+        actions={[
+          ...(onResume ? [{ label: t('today.resume'), onPress: onResume }] : []),
+          ...(minutes > 0 ? [{ label: saveLabel, onPress: startSave }] : []),
+          {
+            label: t('player.discardUnfinished'),
+            onPress: minutes > 0 ? () => setIsConfirmingDiscard(true) : discardSession,
+          },
+        ]}
+      />
+      {question && <SaveQuestionSheet question={question} onClose={cancelSave} />}
+      {isConfirmingDiscard && (
+        <ConfirmSheet
+          title={t('player.discardTitle')}
+          message={t('player.discardMessage', { count: getTrainedMinutes(session, workout) })}
+          confirmLabel={t('player.discardWorkout')}
+          cancelLabel={t('today.keep')}
+          onConfirm={discardSession}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </>
   );
 }

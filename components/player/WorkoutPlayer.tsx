@@ -1,21 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { goBack } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { listExercises } from '@/domain/catalog/catalog';
 import type { Workout } from '@/domain/catalog/schema';
-import { getLocalDate } from '@/domain/dates';
-import { getTrainedMinutes, type PlayerSession } from '@/domain/player/session';
+import { getTrainedMinutes, needsMinutesAnswer, type PlayerSession } from '@/domain/player/session';
 import { buildTimeline } from '@/domain/player/timeline';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMember } from '@/hooks/useMember';
+import { useNavigateWhenFocused } from '@/hooks/useNavigateWhenFocused';
 import { useSessionControls } from '@/hooks/useWorkoutSession';
 import { t } from '@/locales';
 
 import { GifPlayer } from './GifPlayer';
+import { SaveQuestionScreen } from './SaveQuestion';
+import { showSummary, useSessionSave } from './useSessionSave';
 import { VideoPlayer } from './VideoPlayer';
 
 /** What both players share: the screen kept on, the question before leaving, and the log and summary. */
@@ -30,21 +32,18 @@ export function WorkoutPlayer({ workout, session }: { workout: Workout; session:
   const trainedMinutes = getTrainedMinutes(session, workout);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  async function saveAndShowSummary(): Promise<void> {
-    if (!(await controls.save(session, workout))) return;
-    guard.allowLeaving();
-    const params = {
-      id: workout.id,
-      date: getLocalDate(session.start),
-      logId: session.logId,
-      trainedMinutes,
-    };
-    router.replace({ pathname: '/workouts/[id]/summary', params });
-  }
+  const navigateWhenFocused = useNavigateWhenFocused();
+  const { question, startSave, cancelSave } = useSessionSave(session, workout, {
+    onSaved(log) {
+      guard.allowLeaving();
+      navigateWhenFocused(() => showSummary(workout, log));
+    },
+    onDiscarded: goBack,
+  });
 
-  const handleFinish = useEffectEvent(saveAndShowSummary);
+  const handleFinish = useEffectEvent(startSave);
   useEffect(() => {
-    if (isFinished && isFocused) void handleFinish();
+    if (isFinished && isFocused) handleFinish();
   }, [isFinished, isFocused]);
 
   // A reminder can open another screen over this one, and time there must not count as training.
@@ -54,7 +53,13 @@ export function WorkoutPlayer({ workout, session }: { workout: Workout; session:
 
   function handleKeepGoing(): void {
     guard.cancel();
+    cancelSave();
     controls.setStatus('playing');
+  }
+
+  function handleEndAndSave(): void {
+    guard.cancel();
+    startSave();
   }
 
   function handleDiscard(): void {
@@ -64,7 +69,10 @@ export function WorkoutPlayer({ workout, session }: { workout: Workout; session:
 
   return (
     <>
-      {isFocused && <Player workout={workout} session={session} timeline={timeline} />}
+      {question && <SaveQuestionScreen question={question} workout={workout} />}
+      {isFocused && !question && !needsMinutesAnswer(session, workout) && (
+        <Player workout={workout} session={session} timeline={timeline} />
+      )}
       {guard.isConfirming && (
         <Sheet title={t('player.exitTitle')} onClose={guard.cancel}>
           <Button label={t('player.keepGoing')} onPress={handleKeepGoing} />
@@ -72,7 +80,7 @@ export function WorkoutPlayer({ workout, session }: { workout: Workout; session:
             <Button
               variant="neutral"
               label={t('player.endAndSave', { minutes: trainedMinutes })}
-              onPress={saveAndShowSummary}
+              onPress={handleEndAndSave}
             />
           )}
           <Button variant="neutral" label={t('player.finishLater')} onPress={guard.confirm} />

@@ -5,16 +5,19 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { PartialMinutesTag } from '@/components/today/PartialMinutesTag';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/List';
 import { Pressable } from '@/components/ui/Pressable';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
+import { describeMinutes } from '@/components/workouts/workoutText';
+import { getCompletedMinutes } from '@/domain/schedule/itemProgress';
 import { listWeekWorkouts } from '@/domain/schedule/programOverview';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
-import { formatMinutes, formatRelativeDate, joinDetails } from '@/locales/format';
+import { formatRelativeDate, joinDetails } from '@/locales/format';
 
 export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: boolean }) {
   const { member, profile, catalog, today } = useMember();
@@ -47,23 +50,25 @@ export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: bool
         plannedWorkouts.map(({ itemId, workoutId, date, isDone }) => {
           const workout = catalog.workouts.find(workoutId);
           const dateText = date ? formatRelativeDate(date, today) : t('program.afterResume');
+          if (!workout) return null;
+          const minutes =
+            isDone && date ? getCompletedMinutes(member.days[date], itemId, workout) : workout.minutes;
           return (
-            workout && (
-              <WorkoutRow
-                key={itemId}
-                workout={workout}
-                subtitle={joinDetails(dateText, formatMinutes(workout.minutes))}
-                onPress={() => router.push(`/workouts/${workoutId}`)}
-              >
-                {profile.pregnancyStatus === 'pregnant' && workout.pregnancySafe && (
-                  <Tag accent="calm" label={t('workouts.pregnancySafe')} />
-                )}
-                {isDone && <Tag icon={Check} accent="done" label={t('today.workoutDone')} />}
-                {!isDone && date !== null && date < today && (
-                  <Tag accent="streak" label={t('program.notDone')} />
-                )}
-              </WorkoutRow>
-            )
+            <WorkoutRow
+              key={itemId}
+              workout={workout}
+              subtitle={joinDetails(dateText, describeMinutes(workout, minutes))}
+              onPress={() => router.push(`/workouts/${workoutId}`)}
+            >
+              {profile.pregnancyStatus === 'pregnant' && workout.pregnancySafe && (
+                <Tag accent="calm" label={t('workouts.pregnancySafe')} />
+              )}
+              {isDone && <Tag icon={Check} accent="done" label={t('today.workoutDone')} />}
+              {!isDone && <PartialMinutesTag itemId={itemId} workout={workout} />}
+              {!isDone && date !== null && date < today && (
+                <Tag accent="streak" label={t('program.notDone')} />
+              )}
+            </WorkoutRow>
           );
         })}
     </ListGroup>

@@ -1,13 +1,16 @@
 import BedDouble from 'lucide-react-native/icons/bed-double';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { CompletionCard } from '@/components/program/CompletionCard';
 import { PausedNotice } from '@/components/program/PauseControls';
 import { Notice } from '@/components/ui/Notice';
 import { isReturningFromAbsence } from '@/domain/habits/recovery';
+import { countPickedUpWorkouts } from '@/domain/member/history';
 import type { Day } from '@/domain/member/types';
 import { findLatestMissedWorkout } from '@/domain/schedule/alternatives';
 import { getEnrollmentState, isPausedOn } from '@/domain/schedule/enrollment';
+import { findOtherCompletionDate } from '@/domain/schedule/itemProgress';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
@@ -35,13 +38,32 @@ function MissedWorkoutNotice() {
   );
 }
 
+/** Why a day of her active program has no workout. */
+function NoWorkoutNotice({ day }: { day: Day }) {
+  const completionDate = findOtherCompletionDate(useMember().summary, day.date);
+  if (completionDate) {
+    const message = t('today.doneOnOtherDate', { date: formatDate(completionDate, 'long') });
+    return <Notice icon={CalendarCheck} accent="done" message={message} />;
+  }
+  if (countPickedUpWorkouts(day) > 0)
+    return <Notice icon={Undo2} accent="calm" message={t('program.pickedUp')} />;
+  return (
+    <Notice
+      icon={BedDouble}
+      accent="calm"
+      title={t('today.restDayTitle')}
+      message={t('today.restDayMessage')}
+    />
+  );
+}
+
 /** The day's workouts, or the reason that it has none. */
 export function DayWorkouts({ day, onPickUp }: { day: Day; onPickUp: () => void }) {
   const { summary, today } = useMember();
   const workoutItems = day.items.filter((item) => item.type === 'workout');
   const isToday = day.date === today;
   const state = getEnrollmentState(summary, day.date);
-  const isRestDay = workoutItems.length === 0 && state === 'active' && !day.pickedUpCount;
+  const isRestDay = workoutItems.length === 0 && state === 'active';
 
   return (
     <>
@@ -49,15 +71,7 @@ export function DayWorkouts({ day, onPickUp }: { day: Day; onPickUp: () => void 
       {workoutItems.map((item) => (
         <WorkoutCard key={item.id} day={day} item={item} onPickUp={onPickUp} />
       ))}
-      {day.pickedUpCount ? <Notice icon={Undo2} accent="calm" message={t('program.pickedUp')} /> : null}
-      {isRestDay && (
-        <Notice
-          icon={BedDouble}
-          accent="calm"
-          title={t('today.restDayTitle')}
-          message={t('today.restDayMessage')}
-        />
-      )}
+      {isRestDay && <NoWorkoutNotice day={day} />}
       {isRestDay && isToday && !isReturningFromAbsence(summary, today) && <MissedWorkoutNotice />}
       {state === 'completed' && isToday && <CompletionCard />}
     </>

@@ -12,7 +12,8 @@ export function ResumeNotice({ day }: { day: Day }) {
   const unfinished = useUnfinishedWorkout();
   if (!unfinished) return null;
 
-  const { session, workout, isResumable } = unfinished;
+  const { session, workout } = unfinished;
+  const isResumable = unfinished.isResumable && session.status !== 'finished';
   if (isResumable && day.items.some((item) => item.refId === workout.id && !item.done)) return null;
   // The detail screen has the warning for a workout that is unsafe for her.
   const path = `/workouts/${workout.id}${isWorkoutSafe(workout, profile) ? '/play' : ''}`;

@@ -14,16 +14,18 @@ import { Illustration } from '@/components/workouts/Illustration';
 import { SafetyWarning } from '@/components/workouts/SafetyWarning';
 import { StartButton } from '@/components/workouts/StartButton';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
-import { describeWorkoutNeeds } from '@/components/workouts/workoutText';
+import { describeWorkout, describeWorkoutNeeds } from '@/components/workouts/workoutText';
 import { isPlannableDate } from '@/domain/actions/dateRules';
 import type { Workout } from '@/domain/catalog/schema';
 import { isReturningFromAbsence } from '@/domain/habits/recovery';
 import { canPickUpWorkout } from '@/domain/schedule/alternatives';
+import { getCompletedMinutes } from '@/domain/schedule/itemProgress';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
 import type { ItemProps } from './ItemRow';
 import { ItemTick } from './ItemTick';
+import { PartialMinutesTag } from './PartialMinutesTag';
 
 /** In a shorter safe area, or below the welcome-back notice, a full-width poster would push Start under the tab bar. */
 const MIN_HEIGHT_FOR_POSTER = 755;
@@ -81,7 +83,12 @@ export function WorkoutCard({ day, item, onPickUp }: ItemProps & { onPickUp: () 
   if (item.done) {
     return (
       <Card>
-        <WorkoutRow workout={workout} trailing={tick} onPress={openDetail}>
+        <WorkoutRow
+          workout={workout}
+          subtitle={describeWorkout(workout, getCompletedMinutes(day, item.id, workout))}
+          trailing={tick}
+          onPress={openDetail}
+        >
           <Tag icon={Check} accent="done" label={t('today.workoutDone')} />
         </WorkoutRow>
       </Card>
@@ -101,6 +108,7 @@ export function WorkoutCard({ day, item, onPickUp }: ItemProps & { onPickUp: () 
         />
       )}
       <View className="gap-3 px-4 pb-4">
+        <PartialMinutesTag itemId={item.id} workout={workout} />
         {item.plannedBy === 'coach' && <Tag accent="calm" label={t('today.chosenByCoach')} />}
         {hasRoomForPoster && <SafetyWarning workout={workout} />}
         {day.date === today && <StartButton workout={workout} />}

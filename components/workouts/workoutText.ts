@@ -10,9 +10,16 @@ export function describeEquipment({
   return items.map((item) => t(`terms.equipment.${item}`)).join(', ') || t('terms.equipment.none');
 }
 
-export function describeWorkout(workout: Workout): string {
+/** The minutes that she did of `workout`, beside its listed minutes if they are fewer. */
+export function describeMinutes(workout: Workout, minutes: number): string {
+  return minutes < workout.minutes
+    ? t('today.minutesOfListed', { minutes, listed: workout.minutes })
+    : formatMinutes(minutes);
+}
+
+export function describeWorkout(workout: Workout, minutes = workout.minutes): string {
   return joinDetails(
-    formatMinutes(workout.minutes),
+    describeMinutes(workout, minutes),
     t(`terms.style.${workout.style}`),
     t(`terms.level.${workout.level}`),
   );

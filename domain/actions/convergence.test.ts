@@ -15,6 +15,7 @@ import { getCurrentStreak, getLongestStreak } from '../rewards/streak';
 const PROPERTY_OPTIONS = { seed: 20270104, numRuns: 60 };
 const ENVIRONMENT = { catalog, actor: 'member' };
 const LAST_DAY = 4;
+const SWAPPED_WORKOUT_ID = 'five-minute-wake-up';
 
 const joinedMember = createLocalMember();
 const dayArbitrary = fc.integer({ min: 0, max: LAST_DAY });
@@ -38,6 +39,26 @@ const logArbitrary = fc
     };
   });
 
+const workoutTickArbitrary = fc
+  .tuple(workoutItemArbitrary, fc.boolean())
+  .map(([{ date, item }, done]) => createTickAction(date, item, done));
+
+const planChangeArbitrary = fc.oneof(
+  fc.boolean().map((isPaused) => ({ type: 'setPaused', isPaused })),
+  workoutItemArbitrary.map(({ date, item }) => ({
+    type: 'swapWorkout',
+    date,
+    itemId: item.id,
+    workoutId: SWAPPED_WORKOUT_ID,
+  })),
+  fc
+    .tuple(workoutItemArbitrary, dayArbitrary)
+    .map(([{ date, item }, day]) => ({ type: 'moveWorkout', date, itemId: item.id, toDate: getDate(day) })),
+  fc
+    .constantFrom({ diet: 'vegan' }, { level: 'advanced' }, { pregnancyStatus: 'pregnant' })
+    .map((changes) => ({ type: 'updateProfile', changes })),
+);
+
 const payloadArbitrary = fc.oneof(
   {
     weight: 4,
@@ -47,9 +68,7 @@ const payloadArbitrary = fc.oneof(
   },
   {
     weight: 2,
-    arbitrary: fc
-      .tuple(workoutItemArbitrary, fc.boolean())
-      .map(([{ date, item }, done]) => createTickAction(date, item, done)),
+    arbitrary: workoutTickArbitrary,
   },
   {
     weight: 2,
@@ -85,25 +104,13 @@ const payloadArbitrary = fc.oneof(
     .uuid()
     .map((logId) => ({ type: 'finishWorkout', logId, workoutId: 'full-body-foundations', minutes: 20 })),
   fc.uuid().map((logId) => ({ type: 'finishMeditation', logId, meditationId: 'three-minute-reset' })),
-  fc.boolean().map((isPaused) => ({ type: 'setPaused', isPaused })),
-  workoutItemArbitrary.map(({ date, item }) => ({
-    type: 'swapWorkout',
-    date,
-    itemId: item.id,
-    workoutId: 'five-minute-wake-up',
-  })),
-  fc
-    .tuple(workoutItemArbitrary, dayArbitrary)
-    .map(([{ date, item }, day]) => ({ type: 'moveWorkout', date, itemId: item.id, toDate: getDate(day) })),
-  fc
-    .constantFrom({ diet: 'vegan' }, { level: 'advanced' }, { pregnancyStatus: 'pregnant' })
-    .map((changes) => ({ type: 'updateProfile', changes })),
+  { weight: 4, arbitrary: planChangeArbitrary },
   fc
     .constantFrom('adoptHabit', 'dropHabit')
     .map((type) => ({ type, habitId: joinedMember.summary.habits[0].id })),
 );
 
-const actionsArbitrary = fc
+const mixedActionsArbitrary = fc
   .array(
     fc.tuple(
       payloadArbitrary,
@@ -120,6 +127,54 @@ const actionsArbitrary = fc
     })),
   );
 
+/** A tick or a played log of one item on any date, as two devices that disagree on its date and workout make. */
+function createAttemptArbitrary(item) {
+  return fc
+    .record({
+      day: fc.integer({ min: 1, max: 3 }),
+      workoutId: fc.constantFrom(item.refId, item.refId, SWAPPED_WORKOUT_ID),
+      kind: fc.constantFrom('tick', 'tick', 'untick', 'named', 'named', 'unnamed', 'repeat'),
+      minutes: fc.constantFrom(2, 10, 20),
+      change: fc.constantFrom(
+        null,
+        null,
+        { type: 'removeLog' },
+        { type: 'correctLogMinutes', minutes: 3 },
+        { type: 'correctLogMinutes', minutes: 15 },
+      ),
+      logId: fc.noBias(fc.uuid()),
+    })
+    .map(({ day, workoutId, kind, minutes, change, logId }) => {
+      const date = getDate(day);
+      const itemId = kind === 'unnamed' ? undefined : item.id;
+      const payload = kind.endsWith('tick')
+        ? { type: 'tickWorkout', date, done: kind === 'tick', itemId, workoutId }
+        : { type: 'finishWorkout', logId, workoutId, minutes, itemId, isRepeat: kind === 'repeat' };
+      // A tick's log takes the id of its action.
+      const attempt = { ...createLocalAction(payload, { day }), id: logId };
+      if (!change) return [attempt];
+      return [
+        attempt,
+        { ...createLocalAction({ ...change, date, logId }, { day: 3 }), id: `change-${logId}` },
+      ];
+    });
+}
+
+const attemptActionsArbitrary = workoutItemArbitrary
+  .chain(({ item }) =>
+    fc.tuple(
+      fc.array(createAttemptArbitrary(item), { minLength: 2, maxLength: 6 }),
+      fc.array(fc.tuple(planChangeArbitrary, dayArbitrary), { maxLength: 3 }),
+    ),
+  )
+  .map(([attempts, planChanges]) => [
+    ...attempts.flat(),
+    ...planChanges.map(([payload, day], index) => ({
+      ...createLocalAction(payload, { day }),
+      id: `plan-${index}`,
+    })),
+  ]);
+
 function shuffle(items) {
   return fc.shuffledSubarray(items, { minLength: items.length });
 }
@@ -131,6 +186,7 @@ function applyAll(actions, member = joinedMember.state) {
 function readRewards({ summary }) {
   return {
     dayPoints: summary.history.slice(0, LAST_DAY + 1).map(getDayPoints),
+    workoutCounts: summary.history.slice(0, LAST_DAY + 1).map((digest) => digest.workoutCount),
     streak: getCurrentStreak(summary, getDate(LAST_DAY)),
     longestStreak: getLongestStreak(summary),
   };
@@ -146,47 +202,64 @@ function applyOnServer(member, actions) {
   return { ...member, summary: updated.summary, days: { ...member.days, ...updated.days } };
 }
 
-it('gives the same points and streak in any order, with any duplication', () => {
-  const deliveries = actionsArbitrary.chain((actions) =>
-    fc
-      .subarray(actions)
-      .chain((duplicates) => fc.tuple(fc.constant(actions), shuffle([...actions, ...duplicates]))),
-  );
-  fc.assert(
-    fc.property(deliveries, ([actions, delivered]) => {
-      expect(readRewards(applyAll(delivered))).toEqual(readRewards(applyAll(actions)));
-    }),
-    PROPERTY_OPTIONS,
-  );
+describe.each([
+  ['actions of every kind', mixedActionsArbitrary],
+  ['attempts at one workout item', attemptActionsArbitrary],
+])('a history of %s', (_name, actionsArbitrary) => {
+  it('gives the same points and streak in any order, with any duplication', () => {
+    const deliveries = actionsArbitrary.chain((actions) =>
+      fc
+        .subarray(actions)
+        .chain((duplicates) => fc.tuple(fc.constant(actions), shuffle([...actions, ...duplicates]))),
+    );
+    fc.assert(
+      fc.property(deliveries, ([actions, delivered]) => {
+        expect(readRewards(applyAll(delivered))).toEqual(readRewards(applyAll(actions)));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it('gives the same points and streak for any split across two devices', () => {
+    const splits = actionsArbitrary.chain((actions) => fc.tuple(fc.constant(actions), fc.subarray(actions)));
+    fc.assert(
+      fc.property(splits, ([actions, firstOutbox]) => {
+        const secondOutbox = actions.filter((action) => !firstOutbox.includes(action));
+        const onServer = [secondOutbox, firstOutbox].reduce(applyOnServer, joinedMember.state);
+        expect(readRewards(onServer)).toEqual(readRewards(applyAll(actions)));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it('gives the phone exactly the state that the server reaches action by action', () => {
+    fc.assert(
+      fc.property(actionsArbitrary, (actions) => {
+        const onServer = actions.map((action) => [action]).reduce(applyOnServer, joinedMember.state);
+        expect(applyAll(actions)).toEqual(onServer);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it('shows the same points and streak while the outbox still holds mirrored actions', () => {
+    fc.assert(
+      fc.property(actionsArbitrary, (actions) => {
+        const mirror = applyOnServer(joinedMember.state, actions);
+        expect(readRewards(applyAll(actions, mirror))).toEqual(readRewards(mirror));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
 });
 
-it('gives the same points and streak for any split across two devices', () => {
-  const splits = actionsArbitrary.chain((actions) => fc.tuple(fc.constant(actions), fc.subarray(actions)));
+it('completes an item on at most one date, in any order of its attempts', () => {
   fc.assert(
-    fc.property(splits, ([actions, firstOutbox]) => {
-      const secondOutbox = actions.filter((action) => !firstOutbox.includes(action));
-      const onServer = [secondOutbox, firstOutbox].reduce(applyOnServer, joinedMember.state);
-      expect(readRewards(onServer)).toEqual(readRewards(applyAll(actions)));
-    }),
-    PROPERTY_OPTIONS,
-  );
-});
-
-it('gives the phone exactly the state that the server reaches action by action', () => {
-  fc.assert(
-    fc.property(actionsArbitrary, (actions) => {
-      const onServer = actions.map((action) => [action]).reduce(applyOnServer, joinedMember.state);
-      expect(applyAll(actions)).toEqual(onServer);
-    }),
-    PROPERTY_OPTIONS,
-  );
-});
-
-it('shows the same points and streak while the outbox still holds mirrored actions', () => {
-  fc.assert(
-    fc.property(actionsArbitrary, (actions) => {
-      const mirror = applyOnServer(joinedMember.state, actions);
-      expect(readRewards(applyAll(actions, mirror))).toEqual(readRewards(mirror));
+    fc.property(attemptActionsArbitrary.chain(shuffle), (actions) => {
+      const doneIds = Object.values(applyAll(actions).days).flatMap((day) =>
+        day.items.filter((item) => item.done).map((item) => item.id),
+      );
+      expect(doneIds).toEqual([...new Set(doneIds)]);
     }),
     PROPERTY_OPTIONS,
   );

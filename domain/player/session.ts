@@ -8,7 +8,7 @@ export const REST_EXTENSION_SECONDS = 15;
 /** A longer gap between two clock readings means that she was away from the player. */
 const AWAY_THRESHOLD_MS = 3 * SECOND_MS;
 
-/** Below this share of the listed minutes, the summary offers the minutes really trained. */
+/** Below this share of the listed minutes, she is asked how much she did. */
 const MIN_TRAINED_RATIO = 0.75;
 
 /** A workout that began before midnight can be resumed for this long. */
@@ -30,6 +30,8 @@ export interface PlayerSession {
   /** The instant up to which elapsed time has been applied. */
   updatedAt: number;
   easierMoveIds: string[];
+  /** The attempts at this workout that existed when the session began. Absent in format version 1. */
+  priorAttemptIds?: string[];
 }
 
 export function createSession(logId: string, workout: Workout, start: Moment): PlayerSession {
@@ -161,6 +163,11 @@ export function getLoggedMinutes(session: PlayerSession, workout: Workout): numb
 
 export function hasSkippedMuch(trainedMinutes: number, loggedMinutes: number): boolean {
   return trainedMinutes < loggedMinutes * MIN_TRAINED_RATIO;
+}
+
+/** True if she reached the end but trained too little of it for the listed minutes to be logged unasked. */
+export function needsMinutesAnswer(session: PlayerSession, workout: Workout): boolean {
+  return session.status === 'finished' && hasSkippedMuch(session.trainedMs / MINUTE_MS, workout.minutes);
 }
 
 /** A workout belongs to the date it began, so one from an earlier day is saved or discarded, not resumed. */

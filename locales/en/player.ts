@@ -33,6 +33,32 @@ export const player = {
   unfinishedMessage_other: 'You trained for {{count}} minutes, and that still counts.',
   saveMinutes: 'Save {{minutes}} min',
   discardUnfinished: 'Discard',
+  discardWorkout: 'Discard workout',
+  discardTitle: 'Discard this workout?',
+  discardMessage_zero: 'It won’t be added to your log.',
+  discardMessage_one: 'The minute you trained won’t be added to your log.',
+  discardMessage_other: 'The {{count}} minutes you trained won’t be added to your log.',
+  unansweredMessage: 'You reached the end, and it isn’t in your log yet.',
+  answerMinutes: 'Log it',
+  minutesQuestion: {
+    title: 'How much did you do?',
+    message_zero:
+      'You skipped nearly all of {{title}}. If you did it at your own pace, all {{listed}} minutes count.',
+    message_one:
+      'You played a minute of {{title}}. If you did the rest at your own pace, all {{listed}} minutes count.',
+    message_other:
+      'You played {{count}} minutes of {{title}}. If you did the rest at your own pace, all {{listed}} count.',
+    all: 'I did it all',
+    trained: 'Log {{minutes}} min',
+    nothing: 'Don’t log it',
+  },
+  repeatQuestion: {
+    title: 'Once or twice?',
+    message: '{{title}} is already in your log. If this was the same workout, the longer time is kept.',
+    earlierMessage: 'You’ve already ticked {{title}} for {{date}}. Was this the same workout?',
+    once: 'Count it once',
+    twice: 'I did it twice',
+  },
   summary: {
     title: 'Well done',
     minutes_one: 'minute',
@@ -41,10 +67,6 @@ export const player = {
     points_other: 'points',
     dayPoints: 'day’s total',
     capReached: 'You’ve reached the day’s limit of {{cap}} points. Every minute is still in your log.',
-    skippedMessage: 'You skipped a fair part of this one. Would you rather log only the time you trained?',
-    allSkippedMessage: 'You skipped nearly all of this one. Would you rather leave it out of your log?',
-    logTrained: 'Log {{minutes}} min instead',
-    logNothing: 'Don’t log it',
     effortTitle: 'How did that feel?',
     effort: { level1: 'Very easy', level2: 'Easy', level3: 'Just right', level4: 'Hard', level5: 'Too hard' },
   },

@@ -147,8 +147,8 @@ test('offline, she logs a walk, corrects it and removes it', async ({ page }) =>
 
 test('unticking a played workout asks before removing its log', async ({ page }) => {
   const member = await createMember();
-  const { id, title } = await readWorkout(member);
-  await member.sendAction({ type: 'finishWorkout', logId: 'log', workoutId: id, minutes: 5 });
+  const { id, title, minutes } = await readWorkout(member);
+  await member.sendAction({ type: 'finishWorkout', logId: 'log', workoutId: id, minutes });
   await signIn(page, member);
   await getTick(page, title).click();
   await expect(getSheet(page)).toContainText('Unticking removes that log');

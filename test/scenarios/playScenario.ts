@@ -1,6 +1,6 @@
 import { buildAction, parseZonedTime } from '@/dev/backend/buildAction';
 import { buildOnboardingAnswers } from '@/dev/backend/onboardingAnswers';
-import { applyActions } from '@/domain/actions/applyAction';
+import { applyAction, applyActions } from '@/domain/actions/applyAction';
 import { actionSchema } from '@/domain/actions/schema';
 import { listUnique, sumBy } from '@/domain/collections';
 import { getLocalDate, getWeekStart, MINUTE_MS } from '@/domain/dates';
@@ -19,7 +19,14 @@ function getLocalDateOf(instant, zone) {
   return getLocalDate(buildAction({}, { at: Date.parse(instant), zone }));
 }
 
-function toPayload(step, scenario) {
+/** The workout that her program plans for `date` when she joins. */
+function getPlannedWorkout(joinedMember, date) {
+  const item = joinedMember.days[date]?.items.find(({ type }) => type === 'workout');
+  if (!item) throw new Error(`step.planned has no workout in the first 15 days: ${date}`);
+  return { itemId: item.id, workoutId: item.refId };
+}
+
+function toPayload(step, scenario, joinedMember) {
   const getStepDate = ({ at, zone }) => getLocalDateOf(at, zone ?? scenario.zone);
   const date = step.date ?? getStepDate(step);
   const startedAt = Date.parse(step.at);
@@ -33,6 +40,14 @@ function toPayload(step, scenario) {
         title: 'Workout',
         minutes: step.minutes,
         startedAt,
+      };
+    case 'play':
+      return {
+        type: 'finishWorkout',
+        logId: step.id,
+        minutes: step.minutes,
+        isRepeat: step.twice ?? false,
+        ...getPlannedWorkout(joinedMember, step.planned),
       };
     case 'watch': {
       const endedAt = startedAt + Math.round(step.minutes * MINUTE_MS);
@@ -61,6 +76,10 @@ function toPayload(step, scenario) {
     }
     case 'tick':
     case 'untick':
+      if (step.planned) {
+        const workout = getPlannedWorkout(joinedMember, step.planned);
+        return { type: 'tickWorkout', date: step.planned, done: step.do === 'tick', ...workout };
+      }
       return step.habit
         ? { type: 'tickHabit', date, done: step.do === 'tick', habitId: step.habit }
         : {
@@ -78,23 +97,30 @@ function toPayload(step, scenario) {
   }
 }
 
+function formatActionId(index) {
+  return String(index).padStart(6, '0');
+}
+
 function toActions(scenario, habitIds) {
   const { zone, joined, now, steps } = scenario;
   const joining = { at: parseZonedTime(`${joined}T00:00`, zone), zone };
+  const onboarding = {
+    ...buildAction({ type: 'completeOnboarding', answers: buildOnboardingAnswers() }, joining),
+    id: formatActionId(0),
+  };
+  const joinedMember = applyAction(null, onboarding, { catalog, actor: 'member' });
   const actions = [
-    buildAction({ type: 'completeOnboarding', answers: buildOnboardingAnswers() }, joining),
+    onboarding,
     ...habitIds.map((habitId) => buildAction({ type: 'adoptHabit', habitId, customTitle: habitId }, joining)),
     // A watch step's `at` is the record's start. The phone imports the record when she next opens the app.
     ...steps.map((step) =>
-      buildAction(toPayload(step, scenario), {
+      buildAction(toPayload(step, scenario, joinedMember), {
         at: Date.parse(step.do === 'watch' ? now : step.at),
         zone: step.zone ?? zone,
       }),
     ),
   ];
-  return actions.map((action, index) =>
-    actionSchema.parse({ ...action, id: String(index).padStart(6, '0') }),
-  );
+  return actions.map((action, index) => actionSchema.parse({ ...action, id: formatActionId(index) }));
 }
 
 function omitZeros(entries) {

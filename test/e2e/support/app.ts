@@ -47,6 +47,7 @@ export async function expectStreak(page, dayCount) {
   ).toBeVisible();
 }
 
+/** Skips every move, and says that she did the whole workout. */
 export async function skipToSummary(page) {
   const progressText = await getText(page, /Move \d+ of \d+/).textContent();
   const moveCount = Number(/of (\d+)/.exec(progressText)[1]);
@@ -54,6 +55,7 @@ export async function skipToSummary(page) {
   const lastMove = getText(page, `Move ${moveCount} of ${moveCount}`);
   while (!(await lastMove.isVisible())) await getButton(page, 'Next move').click();
   await getButton(page, 'Next move').click();
+  await getButton(page, 'I did it all').click();
   await expect(page.getByRole('heading', { name: 'Well done' })).toBeVisible();
 }
 

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
-import FastForward from 'lucide-react-native/icons/fast-forward';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 
@@ -15,45 +14,24 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { NotFoundScreen } from '@/components/ui/States';
 import { StatGrid, StatTile } from '@/components/ui/StatTile';
-import { listRemovalActions } from '@/domain/actions/payloads';
 import { findById } from '@/domain/collections';
 import { getDigest } from '@/domain/member/history';
-import { hasSkippedMuch } from '@/domain/player/session';
 import { findNearestBadge } from '@/domain/rewards/badges';
 import { DAILY_POINTS_CAP, getDayPoints, getPointsFromLog } from '@/domain/rewards/points';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
 export default function WorkoutSummaryScreen() {
-  const { date, logId, ...params } = useLocalSearchParams<{
-    date: string;
-    logId: string;
-    trainedMinutes: string;
-  }>();
+  const { date, logId } = useLocalSearchParams<{ date: string; logId: string }>();
   const { member, summary, catalog, today, dispatch } = useMember();
   const day = member.days[date];
   const log = day && findById(day.workoutLogs, logId);
   if (!log) return <NotFoundScreen />;
 
-  const trainedMinutes = Number(params.trainedMinutes);
   const digest = getDigest(summary, date);
   const earnedPoints = getPointsFromLog(digest, log.minutes);
   const nearestBadge = findNearestBadge(summary, today, catalog);
   const close = () => router.dismissTo('/');
-
-  const trainedAction =
-    trainedMinutes > 0
-      ? {
-          label: t('player.summary.logTrained', { minutes: trainedMinutes }),
-          onPress: () => dispatch({ type: 'correctLogMinutes', date, logId, minutes: trainedMinutes }),
-        }
-      : {
-          label: t('player.summary.logNothing'),
-          onPress() {
-            close();
-            listRemovalActions(day, logId).forEach((payload) => dispatch(payload));
-          },
-        };
 
   return (
     <Screen footer={<Button label={t('common.done')} onPress={close} />}>
@@ -84,16 +62,6 @@ export default function WorkoutSummaryScreen() {
           icon={Sparkles}
           accent="streak"
           message={t('player.summary.capReached', { cap: DAILY_POINTS_CAP })}
-        />
-      )}
-      {hasSkippedMuch(trainedMinutes, log.minutes) && log.mergedRecordIds.length === 0 && (
-        <Notice
-          icon={FastForward}
-          accent="calm"
-          message={t(
-            trainedMinutes > 0 ? 'player.summary.skippedMessage' : 'player.summary.allSkippedMessage',
-          )}
-          actions={[trainedAction]}
         />
       )}
       <Section title={t('player.summary.effortTitle')}>
