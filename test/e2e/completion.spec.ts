@@ -9,6 +9,7 @@ import {
   getText,
   getTick,
   signIn,
+  skipAllMoves,
   skipToSummary,
 } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -66,6 +67,33 @@ test(
     await expect.poll(async () => (await member.readDay()).points).toBe(200);
   },
 );
+
+test('a missed workout played from Program counts today, also after a restart before she answers', async ({
+  page,
+}) => {
+  const member = await createMember({ joinedAt: '2027-01-05T08:00' });
+  const { id: itemId } = findItem(await member.readDay('2027-01-05'), 'workout');
+  await member.sendAction(
+    { type: 'swapWorkout', date: '2027-01-05', itemId, workoutId: 'five-minute-wake-up' },
+    '2027-01-05T09:00',
+  );
+  await signIn(page, member);
+  await getButton(page, /^Program/).click();
+  await getButton(page, /Yesterday/).click();
+  await getButton(page, 'Start workout').click();
+  await skipAllMoves(page);
+  await expect(getButton(page, 'I did it all')).toBeVisible();
+  await page.goto('/');
+  await expectPointsToday(page, 0);
+  await getButton(page, 'Log it').click();
+  await getButton(page, 'I did it all').click();
+
+  await expectPointsToday(page, 5);
+  await expect(getButton(page, 'Do it today')).toBeHidden();
+  await expect
+    .poll(async () => (await member.readSummary()).enrollment.completedWorkouts)
+    .toEqual([{ id: itemId, date: TODAY }]);
+});
 
 test('a returning member starts today’s workout with one tap', async ({ page }) => {
   await signIn(page, await createMember());

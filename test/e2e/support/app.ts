@@ -47,14 +47,18 @@ export async function expectStreak(page, dayCount) {
   ).toBeVisible();
 }
 
-/** Skips every move, and says that she did the whole workout. */
-export async function skipToSummary(page) {
+export async function skipAllMoves(page) {
   const progressText = await getText(page, /Move \d+ of \d+/).textContent();
   const moveCount = Number(/of (\d+)/.exec(progressText)[1]);
   await getButton(page, 'Pause').click();
   const lastMove = getText(page, `Move ${moveCount} of ${moveCount}`);
   while (!(await lastMove.isVisible())) await getButton(page, 'Next move').click();
   await getButton(page, 'Next move').click();
+}
+
+/** Skips every move, and says that she did the whole workout. */
+export async function skipToSummary(page) {
+  await skipAllMoves(page);
   await getButton(page, 'I did it all').click();
   await expect(page.getByRole('heading', { name: 'Well done' })).toBeVisible();
 }
