@@ -84,16 +84,32 @@ const payloadArbitrary = fc.oneof(
   {
     weight: 2,
     arbitrary: fc
-      .tuple(logArbitrary, fc.integer({ min: 5, max: 120 }))
-      .map(([{ date, recordId, startedAt }, minutes]) => ({
+      .tuple(logArbitrary, fc.integer({ min: 5, max: 120 }), fc.boolean())
+      .map(([{ date, recordId, startedAt }, minutes, isRetracted]) => ({
         type: 'importWatchRecord',
         date,
         recordId,
         title: 'Run',
         startedAt,
         endedAt: startedAt + minutes * MINUTE_MS,
+        isRetracted,
       })),
   },
+  logArbitrary.map(({ date, logId, minutes }) => ({
+    type: 'logActivity',
+    date,
+    logId: `untimed-${logId}`,
+    title: 'Run',
+    minutes,
+    startedAt: null,
+  })),
+  fc.tuple(logArbitrary, fc.boolean()).map(([{ date, logId, recordId }, isSame]) => ({
+    type: 'answerWatchMatch',
+    date,
+    logId: `untimed-${logId}`,
+    recordId,
+    isSame,
+  })),
   fc
     .tuple(logArbitrary, fc.constantFrom('logId', 'recordId'))
     .map(([log, idField]) => ({ type: 'removeLog', date: log.date, logId: log[idField] })),
