@@ -159,3 +159,17 @@ test('an entry whose upload fails survives a restart, and then reaches the serve
     .poll(() => readEntries(member))
     .toMatchObject([{ weightKg: 64, photoIds: [expect.any(String)] }]);
 });
+
+test('a dot on a chart’s x-axis is not clipped', async ({ page }) => {
+  const member = await createMember({ joinedAt: '2027-01-05T06:00' });
+  for (const [date, weightKg] of Object.entries({ '2027-01-05': 66, [TODAY]: 65 })) {
+    const entry = { id: date, date, weightKg, waistCm: null, hipsCm: null, note: '', photoIds: [] };
+    await member.sendAction({ type: 'saveProgressEntry', entry });
+  }
+  await signIn(page, member);
+  await openTab(page, 'Progress');
+  const chart = page.getByRole('img', { name: 'Weight: from 66 to 65' });
+  await chart.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+
+  await expect(chart.locator('circle').last()).toBeInViewport({ ratio: 1 });
+});
