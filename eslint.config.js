@@ -92,7 +92,6 @@ module.exports = defineConfig([
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       ...restrictPackages(FIREBASE_CLIENT_IMPORTS, UNGUARDED_CONTROLS),
-      'no-restricted-syntax': ['error', NAVIGATION_AFTER_AWAIT],
       'import/order': [
         'error',
         {
@@ -110,6 +109,10 @@ module.exports = defineConfig([
   {
     files: ['components/ui/Pressable.tsx', 'components/ui/SwitchRow.tsx'],
     rules: restrictPackages(FIREBASE_CLIENT_IMPORTS),
+  },
+  {
+    files: ['app/**', 'components/**', 'hooks/**', 'stores/**'],
+    rules: { 'no-restricted-syntax': ['error', NAVIGATION_AFTER_AWAIT] },
   },
   { files: ['domain/**'], rules: restrictPackages(NON_DOMAIN_PACKAGES) },
   {

@@ -34,7 +34,7 @@ export function usePressGuard(isRepeatable = false) {
  * Guards a native control such as `Switch`, whose change event has no point or timestamp. `wrapperProps` go on a
  * view around the control, to capture them from the touch.
  */
-export function useNativeControlGuard(isRepeatable = false) {
+export function useNativeControlGuard({ isRepeatable = false } = {}) {
   const acceptPress = usePressGuard(isRepeatable);
   const touchRef = useRef<PressInput>(undefined);
 
