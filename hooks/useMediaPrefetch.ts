@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
-import { listComingWeekWorkoutIds, listWorkoutPictureUrls } from '@/domain/library/offlineMedia';
+import { listItemMediaUrls, listPrefetchItems } from '@/domain/library/offlineMedia';
 import { createRetryingTask } from '@/lib/sync/retryingTask';
 import { cacheMedia, pruneMediaCache, restoreMediaCache } from '@/stores/mediaCache.store';
 import { useSessionStore } from '@/stores/session.store';
@@ -8,12 +8,14 @@ import { useSessionStore } from '@/stores/session.store';
 import { useIsOnline } from './useIsOnline';
 import { useMember } from './useMember';
 
-/** Keeps the GIFs of the coming week's workouts on this device. */
+/** Keeps the GIFs of the coming week's workouts, and the audio of her next meditations, on this device. */
 export function useMediaPrefetch(): void {
   const { member, catalog, today } = useMember();
   const isConnected = useSessionStore((session) => session.isConnected);
   const isOnline = useIsOnline();
-  const joinedWorkoutIds = listComingWeekWorkoutIds(member, today).join();
+  const items = listPrefetchItems(member, today);
+  const joinedContentIds = items.map((item) => item.refId).join();
+  const listUrls = useEffectEvent(() => items.flatMap((item) => listItemMediaUrls(catalog, item)));
 
   useEffect(() => {
     void restoreMediaCache();
@@ -23,10 +25,7 @@ export function useMediaPrefetch(): void {
     if (!isConnected || !isOnline) return;
     const abortController = new AbortController();
     const task = createRetryingTask(async () => {
-      const urls = joinedWorkoutIds
-        .split(',')
-        .flatMap((workoutId) => listWorkoutPictureUrls(catalog, workoutId));
-      await cacheMedia(urls, abortController.signal);
+      await cacheMedia(listUrls(), abortController.signal);
       if (!abortController.signal.aborted) await pruneMediaCache(catalog.media.list().map(({ url }) => url));
     });
     task.trigger();
@@ -34,5 +33,5 @@ export function useMediaPrefetch(): void {
       abortController.abort();
       task.stop();
     };
-  }, [catalog, joinedWorkoutIds, isConnected, isOnline]);
+  }, [catalog, joinedContentIds, isConnected, isOnline]);
 }

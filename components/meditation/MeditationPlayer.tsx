@@ -1,22 +1,23 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FastForward from 'lucide-react-native/icons/fast-forward';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { SeekBar } from '@/components/player/SeekBar';
 import { TransportControls } from '@/components/player/TransportControls';
 import { Button } from '@/components/ui/Button';
 import { Celebration } from '@/components/ui/Celebration';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { goBack, Screen, ScreenHeader } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { Meditation } from '@/domain/catalog/schema';
-import { useHasLasted } from '@/hooks/useHasLasted';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsMediaOverdue, useMediaReachableEffect } from '@/hooks/useMediaLoading';
 import { useMeditationPlayback } from '@/hooks/useMeditationPlayback';
 import { useSpeech } from '@/hooks/useSpeech';
 import { t } from '@/locales';
@@ -25,23 +26,24 @@ import { formatClock, formatMinutes, joinDetails } from '@/locales/format';
 import { THEME_ICONS } from './themeIcons';
 
 const SPEECH_RATE = 0.85;
-const LOAD_TIMEOUT_MS = 15_000;
 
 export function MeditationPlayer({ meditation, onRetry }: { meditation: Meditation; onRetry: () => void }) {
-  const { isLoaded, isPlaying, isFinished, positionSeconds, play, pause, restart } =
+  const { isWaiting, isPlaying, outcome, positionSeconds, durationSeconds, play, pause, seekTo } =
     useMeditationPlayback(meditation);
   const [isVoiceMuted, setIsVoiceMuted] = useState(false);
   const isOnline = useIsOnline();
-  const isOverdue = useHasLasted(!isLoaded, LOAD_TIMEOUT_MS);
+  const isOverdue = useIsMediaOverdue(isWaiting);
+  useMediaReachableEffect(meditation.audioId, () => {
+    if (isWaiting) onRetry();
+  });
 
-  const totalSeconds = meditation.minutes * 60;
   const hasStarted = isPlaying || positionSeconds > 0;
   const guidance = hasStarted
     ? meditation.guidance.findLast(({ atSeconds }) => atSeconds <= positionSeconds)
     : undefined;
-  useSpeech(guidance && isPlaying && !isVoiceMuted ? guidance.text : null, SPEECH_RATE);
+  useSpeech(guidance && isPlaying && !isWaiting && !isVoiceMuted ? guidance.text : null, SPEECH_RATE);
 
-  if (isFinished) {
+  if (outcome === 'logged') {
     return (
       <Screen footer={<Button label={t('common.done')} onPress={goBack} />}>
         <View className="grow justify-center">
@@ -62,7 +64,7 @@ export function MeditationPlayer({ meditation, onRetry }: { meditation: Meditati
       footer={
         <TransportControls
           isPlaying={isPlaying}
-          isDisabled={!isLoaded}
+          isDisabled={isWaiting && !isPlaying}
           onTogglePlay={isPlaying ? pause : play}
           leading={
             <IconButton
@@ -70,8 +72,8 @@ export function MeditationPlayer({ meditation, onRetry }: { meditation: Meditati
               isRepeatable
               icon={RotateCcw}
               label={t('meditation.restart')}
-              isDisabled={!hasStarted}
-              onPress={restart}
+              isDisabled={isWaiting || !hasStarted}
+              onPress={() => seekTo(0)}
             />
           }
           trailing={
@@ -85,7 +87,10 @@ export function MeditationPlayer({ meditation, onRetry }: { meditation: Meditati
         />
       }
     >
-      {!isLoaded && (isOverdue || !isOnline) && (
+      {outcome === 'skipped' && (
+        <Notice isAlert icon={FastForward} accent="calm" message={t('meditation.skipped')} />
+      )}
+      {isOverdue && (
         <Notice
           isAlert
           icon={CloudOff}
@@ -104,10 +109,19 @@ export function MeditationPlayer({ meditation, onRetry }: { meditation: Meditati
           {guidance?.text ?? meditation.description}
         </Text>
       </View>
-      <ProgressBar label={t('meditation.progress')} accent="calm" ratio={positionSeconds / totalSeconds} />
-      <Text role="timer" variant="label" color="muted" className="text-center">
-        {t('player.timeLeft', { time: formatClock(totalSeconds - positionSeconds) })}
-      </Text>
+      <View>
+        <SeekBar
+          label={t('meditation.seek')}
+          accent="calm"
+          positionSeconds={positionSeconds}
+          durationSeconds={durationSeconds}
+          isDisabled={isWaiting}
+          onSeek={seekTo}
+        />
+        <Text role="timer" variant="label" color="muted" className="text-center">
+          {t('player.timeLeft', { time: formatClock(durationSeconds - positionSeconds) })}
+        </Text>
+      </View>
     </Screen>
   );
 }

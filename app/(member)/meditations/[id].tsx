@@ -2,13 +2,23 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { MeditationPlayer } from '@/components/meditation/MeditationPlayer';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { NotFoundScreen } from '@/components/ui/States';
 import { useMember } from '@/hooks/useMember';
+import { meditationStore } from '@/stores/playback.store';
 
 export default function MeditationScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const meditation = useMember().catalog.meditations.find(id);
+  const isStoreLoaded = meditationStore.useIsLoaded();
   const [attempt, setAttempt] = useState(0);
   if (!meditation) return <NotFoundScreen />;
-  return <MeditationPlayer key={attempt} meditation={meditation} onRetry={() => setAttempt(attempt + 1)} />;
+  if (!isStoreLoaded) return <Screen header={<ScreenHeader title={meditation.title} />} />;
+  return (
+    <MeditationPlayer
+      key={`${id}/${attempt}`}
+      meditation={meditation}
+      onRetry={() => setAttempt(attempt + 1)}
+    />
+  );
 }

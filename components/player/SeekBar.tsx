@@ -1,0 +1,54 @@
+import Slider from '@react-native-community/slider';
+import { useState } from 'react';
+
+import { useColors } from '@/components/ui/Theme';
+import type { Accent } from '@/constants/colors';
+import { SECOND_MS } from '@/domain/dates';
+
+interface SeekBarProps {
+  label: string;
+  accent: Accent;
+  positionSeconds: number;
+  durationSeconds: number;
+  isDisabled: boolean;
+  onSeek: (positionMs: number) => void;
+}
+
+export function SeekBar({
+  label,
+  accent,
+  positionSeconds,
+  durationSeconds,
+  isDisabled,
+  onSeek,
+}: SeekBarProps) {
+  const colors = useColors();
+  // `value` is constant during a drag, since a change of it would move the thumb.
+  const [dragStartSeconds, setDragStartSeconds] = useState<number>();
+  const wholeSeconds = Math.floor(positionSeconds);
+
+  function handleSlidingComplete(seconds: number): void {
+    onSeek(seconds * SECOND_MS);
+    setDragStartSeconds(undefined);
+  }
+
+  return (
+    <Slider
+      aria-label={label}
+      accessibilityLabel={label}
+      aria-valuemin={0}
+      aria-valuemax={Math.round(durationSeconds)}
+      aria-valuenow={wholeSeconds}
+      tapToSeek
+      disabled={isDisabled}
+      maximumValue={durationSeconds}
+      value={dragStartSeconds ?? wholeSeconds}
+      onSlidingStart={() => setDragStartSeconds(wholeSeconds)}
+      onSlidingComplete={handleSlidingComplete}
+      minimumTrackTintColor={colors[accent]}
+      maximumTrackTintColor={colors.outline}
+      thumbTintColor={colors[accent]}
+      style={{ height: 44 }}
+    />
+  );
+}
