@@ -3,14 +3,12 @@ import { useEffect } from 'react';
 import { advanceToTime } from '@/domain/player/session';
 import type { Segment } from '@/domain/player/timeline';
 import { useDeviceStore } from '@/stores/device.store';
-
-import { useSessionControls } from './useWorkoutSession';
+import type { PlaybackControls } from '@/types/playback';
 
 const READING_INTERVAL_MS = 250;
 
 /** Feeds the wall clock to the session while she is in the app. The gap while she is not counts as time away. */
-export function usePlayerClock(timeline: Segment[], isPlaying: boolean): void {
-  const controls = useSessionControls();
+export function usePlayerClock(controls: PlaybackControls, timeline: Segment[], isPlaying: boolean): void {
   const isForeground = useDeviceStore((device) => device.isForeground);
 
   useEffect(() => {

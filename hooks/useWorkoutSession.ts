@@ -77,7 +77,7 @@ export function useUnfinishedWorkout() {
   playerStore.useStore(({ value }) => `${value?.logId}/${value?.status}`);
   const session = playerStore.getValue();
   const workout = session && catalog.workouts.find(session.workoutId);
-  return session && workout && !isSessionCovered(member, session, workout)
-    ? { session, workout, isResumable: isResumable(session, getMemberMoment()) }
-    : null;
+  if (!session || !workout || isSessionCovered(member, session, workout)) return null;
+  // Version 1.0 stores a master class's session here too. She can save or discard that one.
+  return { session, workout, isResumable: !workout.isMasterClass && isResumable(session, getMemberMoment()) };
 }

@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { WatchedTag } from '@/components/workouts/WatchedTag';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
@@ -19,10 +20,9 @@ export default function MasterClassesScreen() {
           masterClass && (
             <Section key={id} title={name}>
               <Card>
-                <WorkoutRow
-                  workout={masterClass}
-                  onPress={() => router.push(`/workouts/${masterClass.id}`)}
-                />
+                <WorkoutRow workout={masterClass} onPress={() => router.push(`/workouts/${masterClass.id}`)}>
+                  <WatchedTag masterClassId={masterClass.id} />
+                </WorkoutRow>
               </Card>
             </Section>
           )

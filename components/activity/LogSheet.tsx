@@ -9,6 +9,7 @@ import { isLoggableDate } from '@/domain/actions/dateRules';
 import { listCorrectionActions, listRemovalActions } from '@/domain/actions/payloads';
 import { listPendingMatches } from '@/domain/activity/watchMatches';
 import { correctionFormSchema } from '@/domain/input/activityForm';
+import { findLoggedMasterClass } from '@/domain/library/masterClasses';
 import { MAX_BACKDATE_DAYS } from '@/domain/limits';
 import type { Day, WorkoutLog } from '@/domain/member/types';
 import { useMember } from '@/hooks/useMember';
@@ -27,7 +28,7 @@ export function LogSheet({ day, log, onClose }: { day: Day; log: WorkoutLog; onC
   } = useSchemaForm(correctionFormSchema, { minutes: String(log.minutes) });
   const [chosenEffort, setChosenEffort] = useState<number>();
   const isEffortChanged = chosenEffort !== undefined && chosenEffort !== log.effort;
-  const isMasterClass = log.workoutId !== null && catalog.workouts.find(log.workoutId)?.isMasterClass;
+  const isMasterClass = findLoggedMasterClass(log, catalog) !== undefined;
   const canCorrectMinutes = isLoggableDate(summary, day.date, today);
   const pendingMatch = listPendingMatches(day).find(({ watchLog }) => watchLog.id === log.id);
 

@@ -8,6 +8,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { Illustration } from '@/components/workouts/Illustration';
 import { SafetyWarning } from '@/components/workouts/SafetyWarning';
+import { WatchedTag } from '@/components/workouts/WatchedTag';
 import type { Workout } from '@/domain/catalog/schema';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
@@ -30,6 +31,7 @@ export const WorkoutTile = memo(function WorkoutTile({ workout }: { workout: Wor
           {joinDetails(t(`terms.level.${workout.level}`), t(`terms.format.${workout.format}`))}
         </Text>
         <SafetyWarning isCompact workout={workout} />
+        {workout.isMasterClass && <WatchedTag masterClassId={workout.id} />}
       </View>
     </Pressable>
   );

@@ -23,9 +23,10 @@ interface ChapterPanelProps {
   timeline: Segment[];
   segment: Segment;
   onSeek: (positionMs: number) => void;
+  onPause: () => void;
 }
 
-export function ChapterPanel({ session, timeline, segment, onSeek }: ChapterPanelProps) {
+export function ChapterPanel({ session, timeline, segment, onSeek, onPause }: ChapterPanelProps) {
   const move = useMember().catalog.moves.find(segment.exercise.moveId);
   const [isListOpen, setIsListOpen] = useState(false);
 
@@ -50,7 +51,7 @@ export function ChapterPanel({ session, timeline, segment, onSeek }: ChapterPane
           label={t('player.chapters')}
           onPress={() => setIsListOpen(true)}
         />
-        <HowToButton exercise={segment.exercise} />
+        <HowToButton exercise={segment.exercise} onOpen={onPause} />
       </View>
       {isListOpen && (
         <Sheet title={t('player.chapters')} onClose={() => setIsListOpen(false)}>

@@ -2,30 +2,37 @@ import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { useSessionControls } from '@/hooks/useWorkoutSession';
+import type { Workout } from '@/domain/catalog/schema';
 import { t } from '@/locales';
 
 import { TransportControls } from './TransportControls';
 
 interface ExerciseControlsProps {
+  workout: Workout;
   isPlaying: boolean;
+  onStatusChange: (status: 'playing' | 'paused') => void;
   onPrevious?: () => void;
   onNext?: () => void;
 }
 
-export function ExerciseControls({ isPlaying, onPrevious, onNext }: ExerciseControlsProps) {
-  const controls = useSessionControls();
+export function ExerciseControls({
+  workout,
+  isPlaying,
+  onStatusChange,
+  onPrevious,
+  onNext,
+}: ExerciseControlsProps) {
   return (
     <TransportControls
       isPlaying={isPlaying}
-      onTogglePlay={() => controls.setStatus(isPlaying ? 'paused' : 'playing')}
+      onTogglePlay={() => onStatusChange(isPlaying ? 'paused' : 'playing')}
       leading={
         onPrevious && (
           <IconButton
             variant="surface"
             isFilled
             icon={SkipBack}
-            label={t('player.previous')}
+            label={t(workout.isMasterClass ? 'masterClass.previous' : 'player.previous')}
             isRepeatable
             onPress={onPrevious}
           />
@@ -37,7 +44,7 @@ export function ExerciseControls({ isPlaying, onPrevious, onNext }: ExerciseCont
             variant="surface"
             isFilled
             icon={SkipForward}
-            label={t('player.next')}
+            label={t(workout.isMasterClass ? 'masterClass.next' : 'player.next')}
             isRepeatable
             onPress={onNext}
           />

@@ -26,8 +26,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMember } from '@/hooks/useMember';
 import { useOfflineWorkout } from '@/hooks/useOfflineWorkout';
 import { usePlayerClock } from '@/hooks/usePlayerClock';
-import { useSessionControls } from '@/hooks/useWorkoutSession';
 import { t } from '@/locales';
+import type { PlaybackControls } from '@/types/playback';
 
 import { ExerciseControls } from './ExerciseControls';
 import { HowToButton } from './HowToButton';
@@ -44,11 +44,11 @@ export interface PlayerProps {
   workout: Workout;
   session: PlayerSession;
   timeline: Segment[];
+  controls: PlaybackControls;
 }
 
-export function GifPlayer({ workout, session, timeline }: PlayerProps) {
+export function GifPlayer({ workout, session, timeline, controls }: PlayerProps) {
   const { catalog } = useMember();
-  const controls = useSessionControls();
   const maxPictureWidth = useWindowDimensions().height * PICTURE_WIDTH_PER_WINDOW_HEIGHT;
   const isOnline = useIsOnline();
   const { isSaved } = useOfflineWorkout(workout.id);
@@ -58,7 +58,7 @@ export function GifPlayer({ workout, session, timeline }: PlayerProps) {
   const isEasier = segment !== undefined && session.easierMoveIds.includes(segment.exercise.moveId);
   const exercise = segment && (isEasier ? toEasierExercise(segment.exercise, catalog) : segment.exercise);
   const remainingSeconds = segment ? getRemainingSeconds(session, segment) : 0;
-  usePlayerClock(timeline, isPlaying && segment !== undefined);
+  usePlayerClock(controls, timeline, isPlaying && segment !== undefined);
   useCues(isPlaying && segment && exercise ? { kind: segment.kind, exercise } : null, remainingSeconds);
   if (!segment || !exercise) return <NotFoundScreen />;
 
@@ -80,7 +80,9 @@ export function GifPlayer({ workout, session, timeline }: PlayerProps) {
       }
       footer={
         <ExerciseControls
+          workout={workout}
           isPlaying={isPlaying}
+          onStatusChange={controls.setStatus}
           onPrevious={() => controls.update((current) => skipToPreviousExercise(current, timeline))}
           onNext={skipToNext}
         />
@@ -123,7 +125,7 @@ export function GifPlayer({ workout, session, timeline }: PlayerProps) {
           isSelected={isEasier}
           onPress={() => controls.update((current) => toggleEasierOption(current, segment.exercise.moveId))}
         />
-        <HowToButton exercise={exercise} />
+        <HowToButton exercise={exercise} onOpen={() => controls.setStatus('paused')} />
       </View>
       {!isOnline && !isSaved && <Notice icon={CloudOff} accent="streak" message={t('player.gifsMissing')} />}
     </Screen>

@@ -4,15 +4,13 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { MoveSheet } from '@/components/workouts/MoveSheet';
 import type { Exercise } from '@/domain/catalog/schema';
-import { useSessionControls } from '@/hooks/useWorkoutSession';
 import { t } from '@/locales';
 
-export function HowToButton({ exercise }: { exercise: Exercise }) {
-  const controls = useSessionControls();
+export function HowToButton({ exercise, onOpen }: { exercise: Exercise; onOpen: () => void }) {
   const [isOpen, setIsOpen] = useState(false);
 
   function openHowTo(): void {
-    controls.setStatus('paused');
+    onOpen();
     setIsOpen(true);
   }
 

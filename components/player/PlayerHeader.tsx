@@ -16,8 +16,9 @@ interface PlayerHeaderProps {
 export function PlayerHeader({ workout, timeline, segment, secondsLeft }: PlayerHeaderProps) {
   const workSegments = timeline.filter(({ kind }) => kind === 'work');
   const current = workSegments.findIndex(({ exercise }) => exercise === segment?.exercise) + 1;
+  const positionKey = workout.isMasterClass ? 'masterClass.position' : 'player.position';
   const subtitle = joinDetails(
-    segment && t('player.position', { current, total: workSegments.length }),
+    segment && t(positionKey, { current, total: workSegments.length }),
     t('player.timeLeft', { time: formatClock(secondsLeft) }),
   );
   return <ScreenHeader title={workout.title} subtitle={subtitle} actions={<MuteButton />} />;

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOfflineWorkout } from '@/hooks/useOfflineWorkout';
-import { useSessionControls } from '@/hooks/useWorkoutSession';
 import { t } from '@/locales';
 
 import type { PlayerProps } from './GifPlayer';
@@ -12,10 +11,11 @@ import { VideoScreen } from './VideoScreen';
 
 /** Plays the video, and offers a retry or the GIF player when it cannot. */
 export function VideoPlayer(props: PlayerProps) {
-  const controls = useSessionControls();
+  const { workout, controls } = props;
   const isOnline = useIsOnline();
-  const { hasGifs, isSaved } = useOfflineWorkout(props.workout.id);
+  const { hasGifs, isSaved } = useOfflineWorkout(workout.id);
   const [attempt, setAttempt] = useState(0);
+  const retryLoading = () => setAttempt(attempt + 1);
 
   function switchToGifs(): void {
     controls.update((session) => ({ ...session, format: 'gif' }));
@@ -37,9 +37,11 @@ export function VideoPlayer(props: PlayerProps) {
               },
             ]
           : []),
-        { label: t('common.retry'), onPress: () => setAttempt(attempt + 1) },
+        { label: t('common.retry'), onPress: retryLoading },
       ]}
     />
   );
-  return <VideoScreen key={attempt} {...props} unavailableNotice={unavailableNotice} />;
+  return (
+    <VideoScreen key={attempt} {...props} unavailableNotice={unavailableNotice} onRetry={retryLoading} />
+  );
 }

@@ -1,14 +1,13 @@
-import Slider from '@react-native-community/slider';
+import { useEventListener } from 'expo';
 import { VideoView } from 'expo-video';
 import Maximize from 'lucide-react-native/icons/maximize';
-import { useRef, useState, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { LoadingState } from '@/components/ui/States';
-import { useColors } from '@/components/ui/Theme';
 import { ILLUSTRATION_BACKGROUND } from '@/constants/colors';
 import { ILLUSTRATION_ASPECT_RATIO } from '@/constants/layout';
 import { SECOND_MS } from '@/domain/dates';
@@ -18,16 +17,17 @@ import {
   skipToNextExercise,
   skipToPreviousExercise,
 } from '@/domain/player/session';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsMediaOverdue, useMediaReachableEffect } from '@/hooks/useMediaLoading';
 import { useVideoPlayback } from '@/hooks/useVideoPlayback';
-import { useSessionControls } from '@/hooks/useWorkoutSession';
 import { t } from '@/locales';
 
 import { ChapterPanel } from './ChapterPanel';
 import { ExerciseControls } from './ExerciseControls';
 import type { PlayerProps } from './GifPlayer';
 import { PlayerHeader } from './PlayerHeader';
+import { SeekBar } from './SeekBar';
 import { useCues } from './useCues';
+import { useFullScreen } from './useFullScreen';
 import { VideoOverlay } from './VideoOverlay';
 
 const VIDEO_STYLE = {
@@ -36,32 +36,35 @@ const VIDEO_STYLE = {
   backgroundColor: ILLUSTRATION_BACKGROUND,
 } as const;
 
-// iOS allows only the orientations that the app declares, which is portrait.
-const FULL_SCREEN_OPTIONS = {
-  enable: true,
-  orientation: Platform.OS === 'ios' ? 'default' : 'landscape',
-} as const;
+interface VideoScreenProps extends PlayerProps {
+  unavailableNotice: ReactNode;
+  onRetry: () => void;
+}
 
 export function VideoScreen({
   workout,
   session,
   timeline,
+  controls,
   unavailableNotice,
-}: PlayerProps & { unavailableNotice: ReactNode }) {
-  const colors = useColors();
-  const controls = useSessionControls();
-  const isOnline = useIsOnline();
-  const viewRef = useRef<VideoView>(null);
-  const [isFullScreen, setIsFullScreen] = useState(false);
-  const [dragStartSeconds, setDragStartSeconds] = useState<number>();
-  const { player, seekTo, hasLoaded, hasFailed, isWaiting, durationSeconds } = useVideoPlayback(
+  onRetry,
+}: VideoScreenProps) {
+  const { isFullScreen, enterFullScreen, requestFullScreenExit, viewProps } = useFullScreen();
+  const { player, seekTo, hasLoaded, hasFailed, isWaiting, durationSeconds } = useVideoPlayback({
     workout,
     session,
+    controls,
     isFullScreen,
-  );
+  });
+  useEventListener(player, 'playToEnd', requestFullScreenExit);
+
+  const isUnavailable = useIsMediaOverdue(isWaiting) || hasFailed;
+  useMediaReachableEffect(workout.mediaIds[0], () => {
+    // A retry releases the player, which the full-screen view uses until it has closed.
+    if ((hasFailed || isWaiting) && !isFullScreen) onRetry();
+  });
 
   const isPlaying = session.status === 'playing';
-  const isUnavailable = hasFailed || (isWaiting && !isOnline);
   const positionSeconds = session.positionMs / SECOND_MS;
   // Undefined for a filmed video with no chapters.
   const segment = timeline[getSegmentIndex(session, timeline)];
@@ -74,21 +77,6 @@ export function VideoScreen({
     const next = skipToNextExercise(session, timeline);
     if (next.status === 'finished') controls.setStatus('finished');
     else seekTo(next.positionMs);
-  }
-
-  function enterFullScreen(): void {
-    setIsFullScreen(true);
-    void viewRef.current?.enterFullscreen();
-  }
-
-  function handleFullScreenExit(): void {
-    controls.setStatus(player.playing ? 'playing' : 'paused');
-    setIsFullScreen(false);
-  }
-
-  function handleSlidingComplete(seconds: number): void {
-    seekTo(seconds * SECOND_MS);
-    setDragStartSeconds(undefined);
   }
 
   return (
@@ -104,7 +92,9 @@ export function VideoScreen({
       footer={
         !isUnavailable && (
           <ExerciseControls
+            workout={workout}
             isPlaying={isPlaying}
+            onStatusChange={controls.setStatus}
             onPrevious={segment && (() => seekTo(skipToPreviousExercise(session, timeline).positionMs))}
             onNext={segment && skipToNext}
           />
@@ -113,15 +103,7 @@ export function VideoScreen({
     >
       {isUnavailable && unavailableNotice}
       <Card>
-        <VideoView
-          ref={viewRef}
-          player={player}
-          playsInline
-          nativeControls={isFullScreen}
-          fullscreenOptions={FULL_SCREEN_OPTIONS}
-          onFullscreenExit={handleFullScreenExit}
-          style={VIDEO_STYLE}
-        />
+        <VideoView player={player} playsInline style={VIDEO_STYLE} {...viewProps} />
         {isWaiting && !isUnavailable && (
           <View className="absolute inset-0">
             <LoadingState />
@@ -130,32 +112,31 @@ export function VideoScreen({
         {segment && !isUnavailable && <VideoOverlay session={session} segment={segment} />}
       </Card>
       <View className="-my-2 flex-row items-center gap-2">
-        <Slider
-          aria-label={t('player.seek')}
-          accessibilityLabel={t('player.seek')}
-          aria-valuemin={0}
-          aria-valuemax={Math.round(durationSeconds)}
-          aria-valuenow={Math.floor(positionSeconds)}
-          tapToSeek
-          disabled={!hasLoaded}
-          maximumValue={durationSeconds}
-          value={dragStartSeconds ?? Math.floor(positionSeconds)}
-          onSlidingStart={() => setDragStartSeconds(Math.floor(positionSeconds))}
-          onSlidingComplete={handleSlidingComplete}
-          minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.outline}
-          thumbTintColor={colors.primary}
-          style={{ flex: 1, height: 44 }}
-        />
+        <View className="flex-1">
+          <SeekBar
+            label={t('player.seek')}
+            accent="primary"
+            positionSeconds={positionSeconds}
+            durationSeconds={durationSeconds}
+            isDisabled={!hasLoaded || isUnavailable}
+            onSeek={seekTo}
+          />
+        </View>
         <IconButton
           icon={Maximize}
           label={t('player.fullScreen')}
-          isDisabled={!hasLoaded}
+          isDisabled={!hasLoaded || isUnavailable}
           onPress={enterFullScreen}
         />
       </View>
       {segment && !isUnavailable && (
-        <ChapterPanel session={session} timeline={timeline} segment={segment} onSeek={seekTo} />
+        <ChapterPanel
+          session={session}
+          timeline={timeline}
+          segment={segment}
+          onSeek={seekTo}
+          onPause={() => controls.setStatus('paused')}
+        />
       )}
     </Screen>
   );

@@ -1,36 +1,27 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { goBack } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
-import { listExercises } from '@/domain/catalog/catalog';
 import type { Workout } from '@/domain/catalog/schema';
 import { getTrainedMinutes, needsMinutesAnswer, type PlayerSession } from '@/domain/player/session';
-import { buildTimeline } from '@/domain/player/timeline';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useMember } from '@/hooks/useMember';
 import { useNavigateWhenFocused } from '@/hooks/useNavigateWhenFocused';
 import { useSessionControls } from '@/hooks/useWorkoutSession';
 import { t } from '@/locales';
 
-import { GifPlayer } from './GifPlayer';
 import { SaveQuestionScreen } from './SaveQuestion';
+import { SessionPlayer } from './SessionPlayer';
 import { showSummary, useSessionSave } from './useSessionSave';
-import { VideoPlayer } from './VideoPlayer';
 
-/** What both players share: the screen kept on, the question before leaving, and the log and summary. */
+/** Plays `workout`, asks before she leaves, and at its end logs it and opens the summary. */
 export function WorkoutPlayer({ workout, session }: { workout: Workout; session: PlayerSession }) {
-  const { catalog } = useMember();
   const controls = useSessionControls();
-  const timeline = useMemo(() => buildTimeline(listExercises(catalog, workout.id)), [catalog, workout.id]);
-  const Player = session.format === 'video' ? VideoPlayer : GifPlayer;
   const isFinished = session.status === 'finished';
   const isFocused = useIsFocused();
   const guard = useLeaveGuard(!isFinished, () => controls.setStatus('paused'));
   const trainedMinutes = getTrainedMinutes(session, workout);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const navigateWhenFocused = useNavigateWhenFocused();
   const { question, startSave, cancelSave } = useSessionSave(session, workout, {
@@ -70,8 +61,8 @@ export function WorkoutPlayer({ workout, session }: { workout: Workout; session:
   return (
     <>
       {question && <SaveQuestionScreen question={question} workout={workout} />}
-      {isFocused && !question && !needsMinutesAnswer(session, workout) && (
-        <Player workout={workout} session={session} timeline={timeline} />
+      {!question && !needsMinutesAnswer(session, workout) && (
+        <SessionPlayer workout={workout} session={session} controls={controls} />
       )}
       {guard.isConfirming && (
         <Sheet title={t('player.exitTitle')} onClose={guard.cancel}>

@@ -9,21 +9,28 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextList } from '@/components/ui/TextList';
-import type { Exercise } from '@/domain/catalog/schema';
+import type { Exercise, Workout } from '@/domain/catalog/schema';
+import { isWorkoutSafe } from '@/domain/schedule/suitability';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/locales';
 
 import { Illustration } from './Illustration';
 
 export function MoveSheet({ exercise, onClose }: { exercise: Exercise; onClose: () => void }) {
-  const move = useMember().catalog.moves.find(exercise.moveId);
+  const { catalog, profile } = useMember();
+  const move = catalog.moves.find(exercise.moveId);
   if (!move) return null;
 
-  function openMasterClass(): void {
+  const masterClass = move.masterClassId ? catalog.workouts.find(move.masterClassId) : undefined;
+  const hasOtherClass = masterClass !== undefined && masterClass.id !== exercise.workoutId;
+
+  function openMasterClass(workout: Workout): void {
     onClose();
-    router.push(`/workouts/${move?.masterClassId}`);
+    // The detail screen has the warning for a master class that is unsafe for her.
+    router.push(
+      isWorkoutSafe(workout, profile) ? `/workouts/${workout.id}/watch` : `/workouts/${workout.id}`,
+    );
   }
-  const hasOtherClass = move.masterClassId !== undefined && move.masterClassId !== exercise.workoutId;
 
   return (
     <Sheet
@@ -35,7 +42,7 @@ export function MoveSheet({ exercise, onClose }: { exercise: Exercise; onClose: 
             variant="tinted"
             icon={GraduationCap}
             label={t('library.watchMasterClass')}
-            onPress={openMasterClass}
+            onPress={() => openMasterClass(masterClass)}
           />
         )
       }

@@ -43,6 +43,14 @@ it.each([
   expect(readSuggestion(member)).toMatchObject(expected);
 });
 
+it('suggests shorter workouts after a week of master classes only', () => {
+  const member = createLocalMember({ minutesPerDay: 30 });
+  for (const logId of ['class-1', 'class-2']) {
+    member.applyAction({ type: 'finishWorkout', logId, workoutId: 'master-class-squat', minutes: 4 });
+  }
+  expect(readSuggestion(member).kind).toBe('shorterWorkouts');
+});
+
 describe('accepting a workout length, for every level and goal,', () => {
   /** The change in the second week's planned minutes, for each profile that is offered `kind`. */
   function listMinuteChanges(kind, minutesPerDay) {

@@ -1,11 +1,13 @@
 import type { ActionPayload } from '../actions/schema';
+import { listLogsBetween } from '../activity/workoutLogs';
 import type { Catalog } from '../catalog/catalog';
 import { rankByScore } from '../collections';
-import type { DateKey } from '../dates';
+import { addDays, type DateKey } from '../dates';
 import { WEEKLY_MINUTES_GUIDELINE, type WeeklyReview } from './weeklyReview';
 import { findLongerMinutes, findShorterMinutes } from './workoutLength';
 import { listUntriedHabits } from '../habits/insights';
 import { getHabitTitle, STARTING_HABIT_COUNT } from '../habits/memberHabits';
+import { findLoggedMasterClass } from '../library/masterClasses';
 import { isToggledOn } from '../member/toggles';
 import type { Member, Summary } from '../member/types';
 import { getEnrollmentState, isPausedOn } from '../schedule/enrollment';
@@ -47,8 +49,11 @@ function suggestWorkoutLength(
       ? { kind, subject: minutesPerDay, actions: [{ type: 'updateProfile', changes: { minutesPerDay } }] }
       : undefined;
 
-  // Unplanned workouts count too, since they show that she had the time.
-  const hasDoneUnderHalf = Math.max(review.plannedDoneCount, review.workoutCount) * 2 < review.plannedCount;
+  // Unplanned workouts count too, since they show that she had the time. Master classes do not.
+  const weekLogs = listLogsBetween(member, review.weekStart, addDays(review.weekStart, 6));
+  const workoutCount =
+    review.workoutCount - weekLogs.filter(({ log }) => findLoggedMasterClass(log, catalog)).length;
+  const hasDoneUnderHalf = Math.max(review.plannedDoneCount, workoutCount) * 2 < review.plannedCount;
   if (hasDoneUnderHalf)
     return createSuggestion('shorterWorkouts', findShorterMinutes(member, today, catalog));
 

@@ -1,6 +1,5 @@
 export const masterClass = {
   watch: 'Watch',
-  watchAgain: 'Watch again',
   watched: 'Watched',
   watchedTitle: 'Master class watched',
   minutesLogged_one: 'A minute is in your log.',

@@ -53,7 +53,6 @@ test('a move’s "How to" leads to its master class', async ({ page }) => {
   await getButton(page, /^Squat /).click();
   await getButton(page, 'Watch the master class').click();
   await expect(page).toHaveURL(/master-class-squat/);
-  await getButton(page, 'Start workout').click();
   await getButton(page, 'Chapters').click();
 
   await expect(getButton(page, /^Common mistakes/)).toBeVisible();

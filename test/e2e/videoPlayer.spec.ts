@@ -31,6 +31,7 @@ test('a video plays, seeks and finishes on its own clock', async ({ page }) => {
   await page.getByRole('slider').click();
   await expect.poll(() => readVideoSeconds(page)).toBeGreaterThan(workout.minutes * 60 * 0.4);
   await page.locator('video').evaluate((video) => (video.currentTime = video.duration - 2));
+  await getButton(page, 'I did it all').click();
   await getButton(page, 'Done').click();
   await expectPointsToday(page, workout.minutes);
 });
@@ -93,6 +94,17 @@ test('a video that fails to load offers a retry', async ({ page }) => {
   await expectVideoToAdvance(page);
 });
 
+test('a video request that hangs offers a retry', async ({ page }) => {
+  await openWorkout(page);
+  await page.route('**/videos/**', () => {}, { times: 1 });
+  await getButton(page, 'Start workout').click();
+  await expect(getButton(page, 'Chapters')).toBeVisible();
+  await page.clock.fastForward(15_000);
+  await getButton(page, 'Try again').click();
+
+  await expectVideoToAdvance(page);
+});
+
 test('a video with no chapters plays and finishes', async ({ page }) => {
   await openWorkout(page);
   // Detaches the workout's exercises in the cached catalogue, keeping each chunk's length.
@@ -112,5 +124,6 @@ test('a video with no chapters plays and finishes', async ({ page }) => {
   await expect(getButton(page, 'Chapters')).toBeHidden();
 
   await page.locator('video').evaluate((video) => (video.currentTime = video.duration - 1));
+  await getButton(page, 'I did it all').click();
   await expect(page.getByRole('heading', { name: 'Well done' })).toBeVisible();
 });

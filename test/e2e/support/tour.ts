@@ -43,7 +43,7 @@ export function listMemberStops({ lastRating }, coach) {
     { path: '/workouts', button: 'Filters' },
     { path: '/master-classes' },
     { path: '/workouts/full-body-foundations' },
-    { path: '/workouts/master-class-squat', button: 'Start workout' },
+    { path: '/workouts/master-class-squat', button: 'Watch' },
     { path: '/workouts/full-body-foundations', button: 'Start workout' },
     { path: `/workouts/any/summary?date=${lastRating?.date}&logId=${lastRating?.logId}&trainedMinutes=3` },
     { path: '/meditations' },

@@ -14,6 +14,8 @@ import { Illustration } from '@/components/workouts/Illustration';
 import { OfflineControl } from '@/components/workouts/OfflineControl';
 import { SafetyWarning } from '@/components/workouts/SafetyWarning';
 import { StartButton } from '@/components/workouts/StartButton';
+import { WatchButton } from '@/components/workouts/WatchButton';
+import { WatchedTag } from '@/components/workouts/WatchedTag';
 import { describeEquipment } from '@/components/workouts/workoutText';
 import { listExercises } from '@/domain/catalog/catalog';
 import { useMember } from '@/hooks/useMember';
@@ -29,7 +31,9 @@ export default function WorkoutDetailScreen() {
   return (
     <Screen
       header={<ScreenHeader actions={<FavouriteButton kind="workout" contentId={workout.id} />} />}
-      footer={<StartButton workout={workout} />}
+      footer={
+        workout.isMasterClass ? <WatchButton masterClass={workout} /> : <StartButton workout={workout} />
+      }
     >
       <Card>
         <Illustration mediaId={workout.posterId} />
@@ -37,6 +41,7 @@ export default function WorkoutDetailScreen() {
       <PageIntro title={workout.title} message={workout.description} />
       <SafetyWarning workout={workout} />
       <View className="flex-row flex-wrap gap-2">
+        {workout.isMasterClass && <WatchedTag masterClassId={workout.id} />}
         <Tag icon={Clock} accent="primary" label={formatMinutes(workout.minutes)} />
         <Tag icon={Dumbbell} label={describeEquipment(workout)} />
         <Tag label={t(`terms.style.${workout.style}`)} />

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { SessionGate } from '@/components/player/SessionGate';
 import { NotFoundScreen } from '@/components/ui/States';
@@ -7,5 +7,7 @@ import { useMember } from '@/hooks/useMember';
 export default function PlayWorkoutScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const workout = useMember().catalog.workouts.find(id);
-  return workout ? <SessionGate key={workout.id} workout={workout} /> : <NotFoundScreen />;
+  if (!workout) return <NotFoundScreen />;
+  if (workout.isMasterClass) return <Redirect href={`/workouts/${workout.id}/watch`} />;
+  return <SessionGate key={workout.id} workout={workout} />;
 }

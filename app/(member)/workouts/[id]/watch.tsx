@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { MasterClassPlayer } from '@/components/player/MasterClassPlayer';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { NotFoundScreen } from '@/components/ui/States';
+import { useMember } from '@/hooks/useMember';
+import { masterClassStore } from '@/stores/playback.store';
+
+export default function WatchMasterClassScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const workout = useMember().catalog.workouts.find(id);
+  const isStoreLoaded = masterClassStore.useIsLoaded();
+  if (!workout?.isMasterClass) return <NotFoundScreen />;
+  if (!isStoreLoaded) return <Screen header={<ScreenHeader title={workout.title} />} />;
+  return <MasterClassPlayer key={workout.id} masterClass={workout} />;
+}

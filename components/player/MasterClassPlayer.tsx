@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+
+import { goBack, Screen, ScreenHeader } from '@/components/ui/Screen';
+import type { Workout } from '@/domain/catalog/schema';
+import { useMasterClassSession } from '@/hooks/useMasterClassSession';
+
+import { SessionPlayer } from './SessionPlayer';
+
+/** Plays `masterClass`, and at its end returns to the previous screen. */
+export function MasterClassPlayer({ masterClass }: { masterClass: Workout }) {
+  const { session, controls } = useMasterClassSession(masterClass);
+  const isFinished = session?.status === 'finished';
+
+  useEffect(() => {
+    if (isFinished) goBack();
+  }, [isFinished]);
+
+  if (!session) return <Screen header={<ScreenHeader title={masterClass.title} />} />;
+  return <SessionPlayer key={session.logId} workout={masterClass} session={session} controls={controls} />;
+}
