@@ -9,9 +9,11 @@ import {
   launchBeforeOnboarding,
   openRoute,
   pressControl,
+  startTouch,
   startWorkout,
   toggleSwitch,
 } from './support/app';
+import { dragSeekBar, loadVideo } from './support/players';
 
 const SECOND_TAP = { intervalMs: 200 };
 
@@ -63,6 +65,15 @@ describe('a double tap', () => {
     await toggleSwitch('Show me on the leaderboard', SECOND_TAP);
 
     expect(screen.getByRole('switch', { name: 'Show me on the leaderboard' })).toBeChecked();
+  });
+
+  test('that starts a video does not seek on the bar that appears at its point', async () => {
+    await launchAsMember();
+    const player = await loadVideo(await startWorkout('video'));
+    await startTouch(screen.getByLabelText(/^Position in the/), SECOND_TAP);
+    await dragSeekBar(120);
+
+    expect(player.positionSeconds).toBeLessThan(5);
   });
 });
 

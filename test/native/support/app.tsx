@@ -84,9 +84,14 @@ export function pressControl(role, name, touchOptions) {
   return pressElement(screen.getByRole(role, { name }), touchOptions);
 }
 
+/** The touch that precedes the change event of a native control. */
+export function startTouch(element, touchOptions) {
+  return fireEventAsync(element, 'startShouldSetResponderCapture', createTouchEvent(touchOptions));
+}
+
 export async function toggleSwitch(name, touchOptions) {
   const element = screen.getByRole('switch', { name });
-  await fireEventAsync(element, 'startShouldSetResponderCapture', createTouchEvent(touchOptions));
+  await startTouch(element, touchOptions);
   // The host component's prop is `value` on iOS and `on` on Android.
   await fireEventAsync(element, 'valueChange', !(element.props.value ?? element.props.on));
   await advanceTime(0);
