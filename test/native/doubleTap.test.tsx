@@ -5,6 +5,7 @@ import { catalog } from '@/test/support/catalog';
 
 import {
   advanceTime,
+  isSwitchOn,
   launchAsMember,
   launchBeforeOnboarding,
   openRoute,
@@ -56,7 +57,7 @@ describe('a double tap', () => {
     await toggleSwitch('Show me on the leaderboard');
     await toggleSwitch('Show me on the leaderboard', SECOND_TAP);
 
-    expect(screen.getByRole('switch', { name: 'Show me on the leaderboard' })).not.toBeChecked();
+    expect(isSwitchOn('Show me on the leaderboard')).toBe(false);
   });
 
   test('that opens Settings does not toggle the switch that appears at its point', async () => {
@@ -64,7 +65,7 @@ describe('a double tap', () => {
     await pressControl('button', 'Settings');
     await toggleSwitch('Show me on the leaderboard', SECOND_TAP);
 
-    expect(screen.getByRole('switch', { name: 'Show me on the leaderboard' })).toBeChecked();
+    expect(isSwitchOn('Show me on the leaderboard')).toBe(true);
   });
 
   test('that starts a video does not seek on the bar that appears at its point', async () => {

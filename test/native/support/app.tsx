@@ -89,11 +89,16 @@ export function startTouch(element, touchOptions) {
   return fireEventAsync(element, 'startShouldSetResponderCapture', createTouchEvent(touchOptions));
 }
 
+/** Testing Library's role query and `toBeChecked` do not support Android's switch, whose value prop is `on`. */
+export function isSwitchOn(name) {
+  const { value, on } = screen.getByLabelText(name).props;
+  return value ?? on;
+}
+
 export async function toggleSwitch(name, touchOptions) {
-  const element = screen.getByRole('switch', { name });
+  const element = screen.getByLabelText(name);
   await startTouch(element, touchOptions);
-  // The host component's prop is `value` on iOS and `on` on Android.
-  await fireEventAsync(element, 'valueChange', !(element.props.value ?? element.props.on));
+  await fireEventAsync(element, 'valueChange', !isSwitchOn(name));
   await advanceTime(0);
 }
 
