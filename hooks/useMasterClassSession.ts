@@ -3,12 +3,13 @@ import { randomUUID } from 'expo-crypto';
 import { useCallback, useEffect, useMemo } from 'react';
 
 import type { Workout } from '@/domain/catalog/schema';
-import { getMasterClassResult, listMasterClassActions } from '@/domain/library/masterClasses';
+import { getMasterClassResult } from '@/domain/library/masterClasses';
 import { createSession, isResumable, setStatus, type PlayerSession } from '@/domain/player/session';
 import { t } from '@/locales';
-import { dispatchAction, getMemberMoment } from '@/stores/member.store';
+import { getMemberMoment } from '@/stores/member.store';
 import { masterClassStore } from '@/stores/playback.store';
 import { showToast } from '@/stores/toast.store';
+import { saveMasterClassSession } from '@/stores/unsavedMasterClasses.store';
 import type { PlaybackControls } from '@/types/playback';
 
 function createControls(masterClassId: string): PlaybackControls {
@@ -19,11 +20,6 @@ function createControls(masterClassId: string): PlaybackControls {
   return { update, setStatus: (status) => update((session) => setStatus(session, status, Date.now())) };
 }
 
-async function saveSession(session: PlayerSession, masterClass: Workout): Promise<boolean> {
-  const actions = listMasterClassActions(session, masterClass);
-  return (await Promise.all(actions.map((action) => dispatchAction(action, session.start)))).every(Boolean);
-}
-
 /** Resumes the stored session, or starts one. A stored session that is too old to resume is saved. */
 function openSession(masterClass: Workout): void {
   const now = getMemberMoment();
@@ -32,7 +28,7 @@ function openSession(masterClass: Workout): void {
     masterClassStore.setSession(masterClass.id, setStatus(storedSession, 'playing', now.at));
     return;
   }
-  if (storedSession) void saveSession(storedSession, masterClass);
+  if (storedSession) void saveMasterClassSession(storedSession, masterClass);
   masterClassStore.setSession(masterClass.id, createSession(randomUUID(), masterClass, now));
 }
 
@@ -43,7 +39,7 @@ async function closeSession(masterClass: Workout): Promise<void> {
   const { minutes, isWatched } = getMasterClassResult(session, masterClass);
   if (minutes === 0 && !isWatched) return;
 
-  if (await saveSession(session, masterClass)) {
+  if (await saveMasterClassSession(session, masterClass)) {
     showToast({
       kind: 'success',
       title: isWatched ? t('masterClass.watchedTitle') : masterClass.title,

@@ -18,7 +18,7 @@ const WEEKLY_CHARTS = [
 
 export function ProgressCharts({ emptyTitle }: { emptyTitle: string }) {
   const { member, summary, profile, today } = useMember();
-  const hasWorkouts = summary.history.some((digest) => digest.workoutCount > 0);
+  const hasWorkouts = summary.history.some((digest) => digest.workoutCount + digest.workoutMinutes > 0);
   const weeks = listRecentWeeks(summary, today);
 
   return (

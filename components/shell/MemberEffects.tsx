@@ -2,6 +2,7 @@ import { START_UP_DELAY_MS } from '@/constants/timing';
 import { useBadgeAnnouncements } from '@/hooks/useBadgeAnnouncements';
 import { useHasLasted } from '@/hooks/useHasLasted';
 import { useHealthImport } from '@/hooks/useHealthSync';
+import { useMasterClassSaveRetry } from '@/hooks/useMasterClassSaveRetry';
 import { useMediaPrefetch } from '@/hooks/useMediaPrefetch';
 import { useReminders } from '@/hooks/useReminders';
 import { useScheduleRefresh } from '@/hooks/useScheduleRefresh';
@@ -13,6 +14,7 @@ function DeferredEffects() {
   useMediaPrefetch();
   useReminders();
   useHealthImport();
+  useMasterClassSaveRetry();
   useWatchedMasterClassBackfill();
   return null;
 }

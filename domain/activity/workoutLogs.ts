@@ -24,6 +24,7 @@ export function createWorkoutLog(fields: LogFields, workout: Workout): WorkoutLo
     workoutId: workout.id,
     style: workout.style,
     listedMinutes: workout.minutes,
+    ...(workout.isMasterClass && { isMasterClass: true }),
   };
 }
 

@@ -1,6 +1,7 @@
 import { catalog } from '@/test/support/catalog';
-import { createLocalMember } from '@/test/support/localMember';
+import { createLocalMember, getDate } from '@/test/support/localMember';
 
+import { getCurrentStreak } from '../rewards/streak';
 import { getMasterClassResult, listUnmarkedMasterClassIds, listWatchedMasterClassIds } from './masterClasses';
 
 const masterClass = catalog.workouts.find('master-class-squat');
@@ -49,4 +50,28 @@ it('omits a marked master class from the unmarked ids', () => {
   member.applyAction({ type: 'markMasterClassWatched', workoutId: masterClass.id });
 
   expect(listUnmarkedMasterClassIds(member.state, catalog)).toEqual([]);
+});
+
+describe('a logged master class', () => {
+  const member = createMemberWithLog(masterClass.id, masterClass.minutes);
+
+  it('adds minutes to the digest, but no workout or style', () => {
+    expect(member.summary.history[0]).toMatchObject({
+      workoutCount: 0,
+      workoutMinutes: masterClass.minutes,
+      styles: [],
+    });
+  });
+
+  it('earns a point a minute', () => {
+    expect(member.readDay(0).points).toBe(masterClass.minutes);
+  });
+
+  it('earns no badge', () => {
+    expect(member.summary.badges).toEqual([]);
+  });
+
+  it('adds its day to the streak', () => {
+    expect(getCurrentStreak(member.summary, getDate(0))).toBe(1);
+  });
 });

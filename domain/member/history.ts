@@ -21,14 +21,15 @@ export function countPickedUpWorkouts({ pickedUpIds = [], pickedUpCount = 0 }: D
 export function createDigest(day: Day): DayDigest {
   const { items, workoutLogs, meditationLogs } = day;
   const listDoneItems = (type: ItemType) => items.filter((item) => item.type === type && item.done);
+  const trainingLogs = workoutLogs.filter((log) => !log.isMasterClass);
   return {
-    workoutCount: workoutLogs.filter((log) => !log.pendingMatch).length,
+    workoutCount: trainingLogs.filter((log) => !log.pendingMatch).length,
     workoutMinutes: sumBy(workoutLogs, (log) => log.pendingMatch?.extraMinutes ?? log.minutes),
     meditationCount: meditationLogs.length,
     mealCount: listDoneItems('meal').length,
     plannedWorkoutCount: items.filter((item) => item.type === 'workout').length + countPickedUpWorkouts(day),
     plannedWorkoutDoneCount: listDoneItems('workout').length,
-    styles: listUnique(workoutLogs.flatMap((log) => log.style ?? [])).sort(),
+    styles: listUnique(trainingLogs.flatMap((log) => log.style ?? [])).sort(),
     habitIds: listDoneItems('habit')
       .map((item) => item.refId)
       .sort(),
@@ -52,7 +53,8 @@ export function setDigest(summary: Summary, date: DateKey, digest: DayDigest): S
 }
 
 export function isActiveDay(digest: DayDigest): boolean {
-  return digest.workoutCount + digest.meditationCount + digest.mealCount + digest.habitIds.length > 0;
+  const { workoutCount, workoutMinutes, meditationCount, mealCount, habitIds } = digest;
+  return workoutCount + workoutMinutes + meditationCount + mealCount + habitIds.length > 0;
 }
 
 /** True if `date` has a stored day that `member` does not hold, as on a phone for a date before its mirror. */

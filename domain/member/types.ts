@@ -43,6 +43,8 @@ export interface WorkoutLog {
   listedMinutes?: number;
   /** False if a played log can duplicate another. Absent in format version 1, whose played logs all count. */
   isRepeat?: boolean;
+  /** Set on a master class's log. Absent in format version 1, whose master classes count as workouts. */
+  isMasterClass?: true;
   /** Set on a watch log that may duplicate the app log `logId`. Until she answers, only `extraMinutes` count. */
   pendingMatch?: { logId: string; extraMinutes: number };
 }

@@ -49,10 +49,12 @@ function suggestWorkoutLength(
       ? { kind, subject: minutesPerDay, actions: [{ type: 'updateProfile', changes: { minutesPerDay } }] }
       : undefined;
 
-  // Unplanned workouts count too, since they show that she had the time. Master classes do not.
+  // Unplanned workouts count too, since they show that she had the time. Master classes do not, and
+  // `review.workoutCount` includes those stored in format version 1.
   const weekLogs = listLogsBetween(member, review.weekStart, addDays(review.weekStart, 6));
   const workoutCount =
-    review.workoutCount - weekLogs.filter(({ log }) => findLoggedMasterClass(log, catalog)).length;
+    review.workoutCount -
+    weekLogs.filter(({ log }) => !log.isMasterClass && findLoggedMasterClass(log, catalog)).length;
   const hasDoneUnderHalf = Math.max(review.plannedDoneCount, workoutCount) * 2 < review.plannedCount;
   if (hasDoneUnderHalf)
     return createSuggestion('shorterWorkouts', findShorterMinutes(member, today, catalog));
