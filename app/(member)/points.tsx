@@ -32,13 +32,13 @@ export default function PointsScreen() {
           icon={CalendarRange}
           accent="primary"
           value={getWeekPoints(summary, today)}
-          label={t('points.weekPoints')}
+          label={t('points.weekPoints', { count: getWeekPoints(summary, today) })}
         />
         <StatTile
           icon={Sparkles}
           accent="primary"
           value={getAllTimePoints(summary)}
-          label={t('points.allTimePoints')}
+          label={t('points.allTimePoints', { count: getAllTimePoints(summary) })}
         />
       </StatGrid>
       <Section title={t('points.todayTitle')}>

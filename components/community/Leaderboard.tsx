@@ -98,7 +98,7 @@ export function Leaderboard({ onOpen }: { onOpen: OpenPerson }) {
                   title={row.id === userId ? t('community.you', { name: row.displayName }) : row.displayName}
                   hasChevron={false}
                   titleColor={row.id === userId ? 'primary' : 'text'}
-                  value={t('community.points', { points: row.points })}
+                  value={t('community.points', { count: row.points })}
                   onPress={row.id === userId ? () => router.push('/points') : () => onOpen(row)}
                 />
               ))}

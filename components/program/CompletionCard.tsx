@@ -53,19 +53,19 @@ export function CompletionCard() {
             icon={Clock}
             accent="calm"
             value={achievements.minutes}
-            label={t('program.achievements.minutes')}
+            label={t('program.achievements.minutes', { count: achievements.minutes })}
           />
           <StatTile
             icon={CalendarCheck}
             accent="done"
             value={achievements.activeDayCount}
-            label={t('program.achievements.activeDays')}
+            label={t('program.achievements.activeDays', { count: achievements.activeDayCount })}
           />
           <StatTile
             icon={Sparkles}
             accent="streak"
             value={achievements.points}
-            label={t('program.achievements.points')}
+            label={t('program.achievements.points', { count: achievements.points })}
           />
         </StatGrid>
       )}

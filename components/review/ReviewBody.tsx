@@ -64,7 +64,12 @@ export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
       )}
       <StatGrid>
         <StatTile icon={Dumbbell} accent="primary" {...describeWorkouts(review)} />
-        <StatTile icon={Sparkles} accent="primary" value={review.points} label={t('review.points')} />
+        <StatTile
+          icon={Sparkles}
+          accent="primary"
+          value={review.points}
+          label={t('review.points', { count: review.points })}
+        />
       </StatGrid>
       <Card className="gap-2 p-4">
         <Text variant="subheading">{minutesText}</Text>

@@ -27,7 +27,7 @@ export function PastDay({ date }: { date: DateKey }) {
           icon={Sparkles}
           accent="primary"
           value={getDayPoints(getDigest(summary, date))}
-          label={t('points.dayPoints')}
+          label={t('points.dayPoints', { count: getDayPoints(getDigest(summary, date)) })}
         />
       </StatGrid>
       {day && <DayPlan day={day} onPickUp={() => navigateWhenFocused(() => router.dismissTo('/'))} />}

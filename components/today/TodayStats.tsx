@@ -37,7 +37,7 @@ export function TodayStats() {
         icon={Sparkles}
         accent="primary"
         value={getDayPoints(getDigest(summary, today))}
-        label={t('today.points')}
+        label={t('today.points', { count: getDayPoints(getDigest(summary, today)) })}
         onPress={openPoints}
       />
     </StatGrid>

@@ -21,8 +21,10 @@ export const review = {
   workouts_one: 'workout',
   workouts_other: 'workouts',
   workoutRatio: '{{done}} of {{planned}}',
-  points: 'points',
-  pointCount: '{{points}} points',
+  points_one: 'point',
+  points_other: 'points',
+  pointCount_one: '{{count}} point',
+  pointCount_other: '{{count}} points',
   minutes: '{{minutes}} of {{guideline}} minutes',
   guideline:
     'The World Health Organization suggests at least {{guideline}} minutes of moderate activity a week. Any amount helps.',

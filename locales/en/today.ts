@@ -1,7 +1,8 @@
 export const today = {
   greeting: 'Hello, {{name}}',
   streak: 'day streak',
-  points: 'points today',
+  points_one: 'point today',
+  points_other: 'points today',
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
   backToToday: 'Back to today',

@@ -20,7 +20,7 @@ export default function ReviewsScreen() {
     return (
       <ListRow
         title={formatWeekRange(weekStart)}
-        subtitle={joinDetails(formatMinutes(minutes), t('review.pointCount', { points }))}
+        subtitle={joinDetails(formatMinutes(minutes), t('review.pointCount', { count: points }))}
         onPress={() => router.push(`/reviews/${weekStart}`)}
       />
     );
