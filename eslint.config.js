@@ -107,7 +107,7 @@ module.exports = defineConfig([
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['lib/**', 'dev/**', 'test/**', 'bench/**'], rules: restrictPackages() },
   {
-    files: ['components/ui/Pressable.tsx', 'components/ui/SwitchRow.tsx'],
+    files: ['components/ui/controls/Pressable.tsx', 'components/ui/controls/SwitchRow.tsx'],
     rules: restrictPackages(FIREBASE_CLIENT_IMPORTS),
   },
   {

@@ -1,6 +1,6 @@
 /// <reference types="expo/types/metro-require" />
 
-import { createLazyComponent } from './components/ui/createLazyComponent';
+import { createLazyComponent } from './components/ui/layout/createLazyComponent';
 
 // The layouts and Today are in the entry chunk, and every other screen has its own. The router's
 // `asyncRoutes` would load each nested layout in turn, with a Suspense delay of 300 ms for each.

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/ui/States';
+export { NotFoundScreen as default } from '@/components/ui/feedback/States';

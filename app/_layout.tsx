@@ -1,13 +1,13 @@
 import { Stack } from 'expo-router';
 
 import { AppFrame } from '@/components/shell/AppFrame';
-import { preloadLazyComponents } from '@/components/ui/createLazyComponent';
-import { useDeferredConnection } from '@/hooks/useDeferredConnection';
-import { useHomePath } from '@/hooks/useHomePath';
+import { preloadLazyComponents } from '@/components/ui/layout/createLazyComponent';
+import { useDeferredConnection } from '@/hooks/data/useDeferredConnection';
+import { useHomePath } from '@/hooks/account/useHomePath';
 
 // Inline requires would register these two for preloading only at their first render.
-import '@/components/ui/Chart';
-import '@/components/ui/MonthCalendar';
+import '@/components/ui/charts/Chart';
+import '@/components/ui/calendar/MonthCalendar';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 

@@ -1,12 +1,12 @@
-import { Button } from '@/components/ui/Button';
-import { PasswordField } from '@/components/ui/PasswordField';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { ErrorNotice } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
-import { TextList } from '@/components/ui/TextList';
+import { Button } from '@/components/ui/controls/Button';
+import { PasswordField } from '@/components/ui/fields/PasswordField';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { ErrorNotice } from '@/components/ui/feedback/States';
+import { Text } from '@/components/ui/display/Text';
+import { TextList } from '@/components/ui/display/TextList';
 import { signInSchema } from '@/domain/credentials';
-import { useFormSubmission } from '@/hooks/useFormSubmission';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useFormSubmission } from '@/hooks/forms/useFormSubmission';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { t } from '@/locales';
 import { deleteAccount } from '@/stores/session.store';
 

@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 
-import { useHomePath } from '@/hooks/useHomePath';
+import { useHomePath } from '@/hooks/account/useHomePath';
 
 /** Leads to the first screen of whoever is signed in. */
 export default function HomeScreen() {

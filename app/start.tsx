@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { WaitingState } from '@/components/shell/WaitingState';
-import { Button } from '@/components/ui/Button';
-import { PageIntro } from '@/components/ui/PageIntro';
-import { Screen } from '@/components/ui/Screen';
-import { EmptyState } from '@/components/ui/States';
-import { useCanOnboard } from '@/hooks/useCanOnboard';
-import { useOnboardingDraft } from '@/hooks/useOnboardingDraft';
+import { Button } from '@/components/ui/controls/Button';
+import { PageIntro } from '@/components/ui/layout/PageIntro';
+import { Screen } from '@/components/ui/layout/Screen';
+import { EmptyState } from '@/components/ui/feedback/States';
+import { useCanOnboard } from '@/hooks/account/useCanOnboard';
+import { useOnboardingDraft } from '@/hooks/account/useOnboardingDraft';
 import { t } from '@/locales';
 
 /** Today for a signed-in user with no program, or whose program has not arrived yet. */

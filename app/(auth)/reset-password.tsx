@@ -4,10 +4,10 @@ import { useState } from 'react';
 
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { EmailField } from '@/components/auth/EmailField';
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { passwordResetSchema } from '@/domain/credentials';
-import { useFormSubmission } from '@/hooks/useFormSubmission';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useFormSubmission } from '@/hooks/forms/useFormSubmission';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { t } from '@/locales';
 import { sendPasswordReset } from '@/stores/session.store';
 

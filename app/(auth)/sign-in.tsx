@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { EmailField } from '@/components/auth/EmailField';
-import { Button } from '@/components/ui/Button';
-import { PasswordField } from '@/components/ui/PasswordField';
+import { Button } from '@/components/ui/controls/Button';
+import { PasswordField } from '@/components/ui/fields/PasswordField';
 import { signInSchema } from '@/domain/credentials';
-import { useFormSubmission } from '@/hooks/useFormSubmission';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useFormSubmission } from '@/hooks/forms/useFormSubmission';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { t } from '@/locales';
 import { signIn } from '@/stores/session.store';
 

@@ -1,10 +1,10 @@
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { EmailField } from '@/components/auth/EmailField';
-import { FormField } from '@/components/ui/FormField';
-import { PasswordField } from '@/components/ui/PasswordField';
+import { FormField } from '@/components/ui/fields/FormField';
+import { PasswordField } from '@/components/ui/fields/PasswordField';
 import { signUpSchema } from '@/domain/credentials';
-import { useFormSubmission } from '@/hooks/useFormSubmission';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useFormSubmission } from '@/hooks/forms/useFormSubmission';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { t } from '@/locales';
 import { signUp } from '@/stores/session.store';
 

@@ -4,11 +4,11 @@ import Sun from 'lucide-react-native/icons/sun';
 import Timer from 'lucide-react-native/icons/timer';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { IconSquare } from '@/components/ui/Icon';
-import { Logo } from '@/components/ui/Logo';
-import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { IconSquare } from '@/components/ui/display/Icon';
+import { Logo } from '@/components/ui/display/Logo';
+import { Screen } from '@/components/ui/layout/Screen';
+import { Text } from '@/components/ui/display/Text';
 import { t } from '@/locales';
 
 const FEATURE_HIGHLIGHTS = [

@@ -2,9 +2,9 @@ import { Stack } from 'expo-router';
 import { useMemo } from 'react';
 
 import { MemberEffects } from '@/components/shell/MemberEffects';
-import { AfterFirstDraw } from '@/components/ui/FirstDraw';
+import { AfterFirstDraw } from '@/components/ui/layout/FirstDraw';
 import { getToday } from '@/domain/member/today';
-import { MemberContext } from '@/hooks/useMember';
+import { MemberContext } from '@/hooks/member/useMember';
 import { useCatalogStore } from '@/stores/catalog.store';
 import { useDeviceStore } from '@/stores/device.store';
 import { dispatchAction, useMemberStore } from '@/stores/member.store';

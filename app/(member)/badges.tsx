@@ -1,10 +1,10 @@
 import { EarnedBadgeRow, LockedBadgeRow } from '@/components/badges/BadgeRow';
-import { ListGroup } from '@/components/ui/List';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
+import { ListGroup } from '@/components/ui/layout/List';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Section } from '@/components/ui/layout/Section';
 import { rankByScore } from '@/domain/collections';
 import { listBadgeProgress } from '@/domain/rewards/badges';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function BadgesScreen() {

@@ -2,13 +2,13 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useState } from 'react';
 
 import { LogRow } from '@/components/activity/LogRow';
-import { ListGroup } from '@/components/ui/List';
-import { MonthStepper } from '@/components/ui/MonthStepper';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { EmptyState, LoadingState, UnreachableState } from '@/components/ui/States';
+import { ListGroup } from '@/components/ui/layout/List';
+import { MonthStepper } from '@/components/ui/calendar/MonthStepper';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { EmptyState, LoadingState, UnreachableState } from '@/components/ui/feedback/States';
 import { listLogsBetween } from '@/domain/activity/workoutLogs';
-import { useMember } from '@/hooks/useMember';
-import { useStoredDays } from '@/hooks/useStoredDays';
+import { useMember } from '@/hooks/member/useMember';
+import { useStoredDays } from '@/hooks/data/useStoredDays';
 import { t } from '@/locales';
 
 export default function HistoryScreen() {

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
-import { Card } from '@/components/ui/Card';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/layout/Card';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Section } from '@/components/ui/layout/Section';
+import { Text } from '@/components/ui/display/Text';
 import { WatchedTag } from '@/components/workouts/WatchedTag';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function MasterClassesScreen() {

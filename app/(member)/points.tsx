@@ -5,15 +5,15 @@ import Trophy from 'lucide-react-native/icons/trophy';
 
 import { PointsBreakdown } from '@/components/points/PointsBreakdown';
 import { StreakTile } from '@/components/points/StreakTile';
-import { MonthCalendar } from '@/components/ui/MonthCalendar';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { StatGrid, StatTile } from '@/components/ui/StatTile';
-import { Text } from '@/components/ui/Text';
+import { MonthCalendar } from '@/components/ui/calendar/MonthCalendar';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Section } from '@/components/ui/layout/Section';
+import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
+import { Text } from '@/components/ui/display/Text';
 import { getDigest } from '@/domain/member/history';
 import { getAllTimePoints, getWeekPoints } from '@/domain/rewards/points';
 import { getDayStatus, getLongestStreak } from '@/domain/rewards/streak';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function PointsScreen() {

@@ -2,14 +2,14 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 
 import { ThreadRow } from '@/components/messages/ThreadRow';
 import { LiveContent } from '@/components/shell/LiveContent';
-import { IconSquare } from '@/components/ui/Icon';
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { Tag } from '@/components/ui/Tag';
-import { Text } from '@/components/ui/Text';
+import { IconSquare } from '@/components/ui/display/Icon';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Section } from '@/components/ui/layout/Section';
+import { Tag } from '@/components/ui/display/Tag';
+import { Text } from '@/components/ui/display/Text';
 import { SPECIALTIES, type Specialty } from '@/domain/member/account';
-import { useThreads, type ListedThread } from '@/hooks/useThreads';
+import { useThreads, type ListedThread } from '@/hooks/community/useThreads';
 import { t } from '@/locales';
 
 function TeamRow({ specialty, thread }: { specialty: Specialty; thread: ListedThread | undefined }) {

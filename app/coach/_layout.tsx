@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 
-import { usePresence } from '@/hooks/useCoaching';
+import { usePresence } from '@/hooks/coach/useCoaching';
 
 export default function CoachLayout() {
   usePresence();

@@ -5,13 +5,13 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { Composer } from '@/components/messages/Composer';
 import { MessageList } from '@/components/messages/MessageList';
 import { getPartner } from '@/components/messages/threadText';
-import { IconButton } from '@/components/ui/IconButton';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { EmptyState } from '@/components/ui/States';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { EmptyState } from '@/components/ui/feedback/States';
 import { findOtherPerson } from '@/domain/community/connections';
 import type { Thread } from '@/domain/community/threads';
-import { useLastActive, useThread } from '@/hooks/useConversation';
-import { useSession, useUserId } from '@/hooks/useSession';
+import { useLastActive, useThread } from '@/hooks/community/useConversation';
+import { useSession, useUserId } from '@/hooks/account/useSession';
 import { t } from '@/locales';
 import { formatInstant, joinDetails } from '@/locales/format';
 

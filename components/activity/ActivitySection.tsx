@@ -3,15 +3,15 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import Wind from 'lucide-react-native/icons/wind';
 import { useState } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { IconSquare } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { Section } from '@/components/ui/Section';
+import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
+import { IconSquare } from '@/components/ui/display/Icon';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { Section } from '@/components/ui/layout/Section';
 import { isLoggableDate } from '@/domain/actions/dateRules';
 import { listRemovalActions } from '@/domain/actions/payloads';
 import type { Day, MeditationLog } from '@/domain/member/types';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import { LogActivitySheet } from './LogActivitySheet';

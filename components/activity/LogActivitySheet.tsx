@@ -4,12 +4,12 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { ChipGroup } from '@/components/ui/Chip';
-import { FormField } from '@/components/ui/FormField';
-import { Sheet } from '@/components/ui/Sheet';
-import { TimeRow } from '@/components/ui/TimeRow';
+import { Button } from '@/components/ui/controls/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { ChipGroup } from '@/components/ui/controls/Chip';
+import { FormField } from '@/components/ui/fields/FormField';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { TimeRow } from '@/components/ui/fields/TimeRow';
 import { listLoggableDates } from '@/domain/actions/dateRules';
 import { getEarlierDate, type DateKey } from '@/domain/dates';
 import {
@@ -17,10 +17,10 @@ import {
   DEFAULT_ACTIVITY_MINUTES,
   estimateActivityStart,
 } from '@/domain/input/activityForm';
-import { useHealthSync } from '@/hooks/useHealthSync';
-import { useMember } from '@/hooks/useMember';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useShowToast } from '@/hooks/useToasts';
+import { useHealthSync } from '@/hooks/device/useHealthSync';
+import { useMember } from '@/hooks/member/useMember';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { useShowToast } from '@/hooks/device/useToasts';
 import { t } from '@/locales';
 import { formatInstant, formatRelativeDate } from '@/locales/format';
 

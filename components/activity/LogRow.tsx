@@ -3,8 +3,8 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Watch from 'lucide-react-native/icons/watch';
 import { useState } from 'react';
 
-import { IconSquare } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/List';
+import { IconSquare } from '@/components/ui/display/Icon';
+import { ListRow } from '@/components/ui/layout/List';
 import type { Day, WorkoutLog } from '@/domain/member/types';
 import { t } from '@/locales';
 import { formatDate, formatMinutes, joinDetails } from '@/locales/format';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { EffortScale } from '@/components/player/EffortScale';
-import { Button } from '@/components/ui/Button';
-import { FormField } from '@/components/ui/FormField';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { FormField } from '@/components/ui/fields/FormField';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { Text } from '@/components/ui/display/Text';
 import { isLoggableDate } from '@/domain/actions/dateRules';
 import { listCorrectionActions, listRemovalActions } from '@/domain/actions/payloads';
 import { listPendingMatches } from '@/domain/activity/watchMatches';
@@ -12,8 +12,8 @@ import { correctionFormSchema } from '@/domain/input/activityForm';
 import { findLoggedMasterClass } from '@/domain/library/masterClasses';
 import { MAX_BACKDATE_DAYS } from '@/domain/limits';
 import type { Day, WorkoutLog } from '@/domain/member/types';
-import { useMember } from '@/hooks/useMember';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useMember } from '@/hooks/member/useMember';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { t } from '@/locales';
 
 import { WatchMatchNotice } from './WatchMatchNotice';

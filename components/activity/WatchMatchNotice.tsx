@@ -1,8 +1,8 @@
 import Watch from 'lucide-react-native/icons/watch';
 
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { findLatestPendingMatch, type PendingMatch } from '@/domain/activity/watchMatches';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatDate, formatInstant } from '@/locales/format';
 

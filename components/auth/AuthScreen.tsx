@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { PageIntro } from '@/components/ui/PageIntro';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { ErrorNotice } from '@/components/ui/States';
-import type { FormSubmission } from '@/hooks/useFormSubmission';
+import { Button } from '@/components/ui/controls/Button';
+import { PageIntro } from '@/components/ui/layout/PageIntro';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { ErrorNotice } from '@/components/ui/feedback/States';
+import type { FormSubmission } from '@/hooks/forms/useFormSubmission';
 
 interface AuthScreenProps {
   title: string;

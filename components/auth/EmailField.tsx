@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 
-import { FormField, type FormFieldProps } from '@/components/ui/FormField';
+import { FormField, type FormFieldProps } from '@/components/ui/fields/FormField';
 import { t } from '@/locales';
 
 export function EmailField<Input extends FieldValues, Output>(

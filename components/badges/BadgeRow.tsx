@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-import { ListRow } from '@/components/ui/List';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
+import { ListRow } from '@/components/ui/layout/List';
+import { ProgressBar } from '@/components/ui/display/ProgressBar';
+import { Text } from '@/components/ui/display/Text';
 import type { Badge } from '@/domain/catalog/schema';
 import { t } from '@/locales';
 import { formatInstant } from '@/locales/format';

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { LiveContent } from '@/components/shell/LiveContent';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { useCoachedMember } from '@/hooks/useCoaching';
-import { MemberContext } from '@/hooks/useMember';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { useCoachedMember } from '@/hooks/coach/useCoaching';
+import { MemberContext } from '@/hooks/member/useMember';
 
 /** Loads the member in the route's `id`, and provides her to `children`. */
 export function CoachedMember({ children }: { children: ReactNode }) {

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { describeProgramPosition } from '@/components/program/programText';
-import { ListRow } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/layout/List';
 import type { Person } from '@/domain/community/publicRows';
 import { getCurrentStreak } from '@/domain/rewards/streak';
 import { getAdherencePercent } from '@/domain/schedule/programOverview';
-import { useCoachedSummary } from '@/hooks/useCoaching';
+import { useCoachedSummary } from '@/hooks/coach/useCoaching';
 import { t } from '@/locales';
 import { joinDetails } from '@/locales/format';
 

@@ -1,4 +1,4 @@
-import { Tag } from '@/components/ui/Tag';
+import { Tag } from '@/components/ui/display/Tag';
 import type { Profile } from '@/domain/member/profile';
 import { t } from '@/locales';
 

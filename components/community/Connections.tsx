@@ -1,8 +1,8 @@
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
-import type { Contact } from '@/hooks/useCommunity';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { Section } from '@/components/ui/layout/Section';
+import { Text } from '@/components/ui/display/Text';
+import type { Contact } from '@/hooks/community/useCommunity';
 import { t } from '@/locales';
 
 import type { OpenPerson } from './Leaderboard';

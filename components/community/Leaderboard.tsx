@@ -6,16 +6,16 @@ import { View } from 'react-native';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { LiveContent } from '@/components/shell/LiveContent';
-import { ChipGroup } from '@/components/ui/Chip';
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { EmptyState } from '@/components/ui/States';
-import { StatGrid, StatTile } from '@/components/ui/StatTile';
-import { Text } from '@/components/ui/Text';
+import { ChipGroup } from '@/components/ui/controls/Chip';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { EmptyState } from '@/components/ui/feedback/States';
+import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
+import { Text } from '@/components/ui/display/Text';
 import type { Person } from '@/domain/community/publicRows';
 import { getWeekStart } from '@/domain/dates';
-import { useLeaderboard } from '@/hooks/useCommunity';
-import { useMember } from '@/hooks/useMember';
-import { useUserId } from '@/hooks/useSession';
+import { useLeaderboard } from '@/hooks/community/useCommunity';
+import { useMember } from '@/hooks/member/useMember';
+import { useUserId } from '@/hooks/account/useSession';
 import { t } from '@/locales';
 
 import { VisibilityNotice } from './VisibilityNotice';

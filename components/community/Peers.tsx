@@ -3,13 +3,13 @@ import Users from 'lucide-react-native/icons/users';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { LiveContent } from '@/components/shell/LiveContent';
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { EmptyState } from '@/components/ui/States';
-import { Tag } from '@/components/ui/Tag';
-import { Text } from '@/components/ui/Text';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { EmptyState } from '@/components/ui/feedback/States';
+import { Tag } from '@/components/ui/display/Tag';
+import { Text } from '@/components/ui/display/Text';
 import { hasTrainedToday } from '@/domain/community/publicRows';
-import { usePeers } from '@/hooks/useCommunity';
-import { useMember } from '@/hooks/useMember';
+import { usePeers } from '@/hooks/community/useCommunity';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import type { OpenPerson } from './Leaderboard';

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
-import { ErrorNotice } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { ErrorNotice } from '@/components/ui/feedback/States';
+import { Text } from '@/components/ui/display/Text';
 import { getPairId, type ConnectionOperation, type ConnectionStatus } from '@/domain/community/connections';
-import { useConnectionChange, type Contact } from '@/hooks/useCommunity';
-import { useUserId } from '@/hooks/useSession';
+import { useConnectionChange, type Contact } from '@/hooks/community/useCommunity';
+import { useUserId } from '@/hooks/account/useSession';
 import { t } from '@/locales';
 
 const OPERATIONS_BY_STATUS: Record<ConnectionStatus, ConnectionOperation[]> = {

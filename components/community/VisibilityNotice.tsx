@@ -1,8 +1,8 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { isVisibleToPeers } from '@/domain/community/publicRows';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 /** Says so when others cannot see her in the list on screen, and lets her change that. */

@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { FormField } from '@/components/ui/FormField';
-import { Sheet } from '@/components/ui/Sheet';
+import { Button } from '@/components/ui/controls/Button';
+import { FormField } from '@/components/ui/fields/FormField';
+import { Sheet } from '@/components/ui/feedback/Sheet';
 import { customHabitSchema } from '@/domain/habits/plan';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { t } from '@/locales';
 
 interface CustomHabitSheetProps {

@@ -3,12 +3,12 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Trophy from 'lucide-react-native/icons/trophy';
 
 import { TrendChart } from '@/components/progress/TrendChart';
-import { Card } from '@/components/ui/Card';
-import { MonthCalendar } from '@/components/ui/MonthCalendar';
-import { Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
-import { StatGrid, StatTile } from '@/components/ui/StatTile';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/layout/Card';
+import { MonthCalendar } from '@/components/ui/calendar/MonthCalendar';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Section } from '@/components/ui/layout/Section';
+import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
+import { Text } from '@/components/ui/display/Text';
 import { isLoggableDate } from '@/domain/actions/dateRules';
 import type { DateKey } from '@/domain/dates';
 import {
@@ -19,8 +19,8 @@ import {
 } from '@/domain/habits/insights';
 import { getHabitPercent } from '@/domain/habits/strength';
 import type { MemberHabit } from '@/domain/member/types';
-import { useHasLasted } from '@/hooks/useHasLasted';
-import { useMember } from '@/hooks/useMember';
+import { useHasLasted } from '@/hooks/device/useHasLasted';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import { describeStrength } from './habitText';

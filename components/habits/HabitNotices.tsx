@@ -1,10 +1,10 @@
 import Sprout from 'lucide-react-native/icons/sprout';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { findHabitOffer } from '@/domain/habits/insights';
 import { findStrongestHabit, isReturningFromAbsence } from '@/domain/habits/recovery';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import { getTwoMinuteVersion } from './habitText';

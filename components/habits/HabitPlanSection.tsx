@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { FormField } from '@/components/ui/FormField';
-import { Section } from '@/components/ui/Section';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { FormField } from '@/components/ui/fields/FormField';
+import { Section } from '@/components/ui/layout/Section';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { Text } from '@/components/ui/display/Text';
 import { habitPlanSchema, type HabitPlan } from '@/domain/habits/plan';
 import type { MemberHabit } from '@/domain/member/types';
-import { useMember } from '@/hooks/useMember';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useMember } from '@/hooks/member/useMember';
+import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { t } from '@/locales';
 
 function HabitPlanSheet({

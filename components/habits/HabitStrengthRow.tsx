@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { IconSquare } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/List';
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { IconSquare } from '@/components/ui/display/Icon';
+import { ListRow } from '@/components/ui/layout/List';
+import { ProgressBar } from '@/components/ui/display/ProgressBar';
 import { getHabitTitle } from '@/domain/habits/memberHabits';
 import { getHabitPercent } from '@/domain/habits/strength';
 import type { MemberHabit } from '@/domain/member/types';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 
 import { getHabitIcon } from './habitIcons';
 import { describeStrength } from './habitText';

@@ -1,8 +1,8 @@
 import Heart from 'lucide-react-native/icons/heart';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/controls/IconButton';
 import { isFavourite, type FavouriteKind } from '@/domain/library/favourites';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export function FavouriteButton({ kind, contentId }: { kind: FavouriteKind; contentId: string }) {

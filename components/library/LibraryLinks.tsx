@@ -1,7 +1,7 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Wind from 'lucide-react-native/icons/wind';
 
-import { ShortcutRow } from '@/components/ui/ShortcutRow';
+import { ShortcutRow } from '@/components/ui/controls/ShortcutRow';
 import { t } from '@/locales';
 
 export function LibraryLinks() {

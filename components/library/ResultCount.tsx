@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { Text } from '@/components/ui/display/Text';
 import { t } from '@/locales';
 
 /** `onClear` is undefined while nothing narrows the list. */

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ChipGroup } from '@/components/ui/Chip';
-import { Sheet } from '@/components/ui/Sheet';
+import { Button } from '@/components/ui/controls/Button';
+import { ChipGroup } from '@/components/ui/controls/Chip';
+import { Sheet } from '@/components/ui/feedback/Sheet';
 import { toggleValue } from '@/domain/collections';
 import { listFilterOptions, WORKOUT_FILTER_NAMES, type WorkoutFilter } from '@/domain/library/workoutFilters';
 import { t } from '@/locales';

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { CARD_CLASSES } from '@/components/ui/Card';
-import { Pressable } from '@/components/ui/Pressable';
-import { Text } from '@/components/ui/Text';
+import { CARD_CLASSES } from '@/components/ui/layout/Card';
+import { Pressable } from '@/components/ui/controls/Pressable';
+import { Text } from '@/components/ui/display/Text';
 import { Illustration } from '@/components/workouts/Illustration';
 import { SafetyWarning } from '@/components/workouts/SafetyWarning';
 import { WatchedTag } from '@/components/workouts/WatchedTag';

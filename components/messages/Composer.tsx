@@ -6,13 +6,13 @@ import { View } from 'react-native';
 
 import { Photo } from '@/components/photos/Photo';
 import { PhotoButtons } from '@/components/photos/PhotoButtons';
-import { IconButton } from '@/components/ui/IconButton';
-import { ErrorNotice } from '@/components/ui/States';
-import { TextField } from '@/components/ui/TextField';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { ErrorNotice } from '@/components/ui/feedback/States';
+import { TextField } from '@/components/ui/fields/TextField';
 import { messageBodySchema } from '@/domain/community/requests';
-import { useDraft } from '@/hooks/useConversation';
-import { usePhotoPicker } from '@/hooks/usePhotoPicker';
-import { useHasMediaStorage } from '@/hooks/usePhotos';
+import { useDraft } from '@/hooks/community/useConversation';
+import { usePhotoPicker } from '@/hooks/media/usePhotoPicker';
+import { useHasMediaStorage } from '@/hooks/media/usePhotos';
 import { t, translateValidation } from '@/locales';
 import type { MediaFile } from '@/types/mediaStorage';
 

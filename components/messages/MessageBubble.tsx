@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Photo } from '@/components/photos/Photo';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/display/Text';
 import type { MediaFile } from '@/types/mediaStorage';
 
 interface MessageBubbleProps {

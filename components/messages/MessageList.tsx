@@ -3,9 +3,9 @@ import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { WaitingState } from '@/components/shell/WaitingState';
-import { Button } from '@/components/ui/Button';
-import { EmptyState, ErrorNotice } from '@/components/ui/States';
-import { FieldError } from '@/components/ui/TextField';
+import { Button } from '@/components/ui/controls/Button';
+import { EmptyState, ErrorNotice } from '@/components/ui/feedback/States';
+import { FieldError } from '@/components/ui/fields/TextField';
 import { GUTTER } from '@/constants/layout';
 import type { Message, Thread } from '@/domain/community/threads';
 import {
@@ -13,8 +13,8 @@ import {
   useOutgoingMessages,
   useReadState,
   type OutgoingMessage,
-} from '@/hooks/useConversation';
-import { useUserId } from '@/hooks/useSession';
+} from '@/hooks/community/useConversation';
+import { useUserId } from '@/hooks/account/useSession';
 import { t } from '@/locales';
 import { formatInstant, joinDetails } from '@/locales/format';
 

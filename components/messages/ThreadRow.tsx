@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
-import { ListRow } from '@/components/ui/List';
-import { Tag } from '@/components/ui/Tag';
-import { Text } from '@/components/ui/Text';
-import { useUserId } from '@/hooks/useSession';
-import type { ListedThread } from '@/hooks/useThreads';
+import { ListRow } from '@/components/ui/layout/List';
+import { Tag } from '@/components/ui/display/Tag';
+import { Text } from '@/components/ui/display/Text';
+import { useUserId } from '@/hooks/account/useSession';
+import type { ListedThread } from '@/hooks/community/useThreads';
 import { t } from '@/locales';
 
 import { describeLastMessage, getPartner } from './threadText';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { ChipGroup } from '@/components/ui/Chip';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { ChipGroup } from '@/components/ui/controls/Chip';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { Text } from '@/components/ui/display/Text';
 import type { Recipe } from '@/domain/catalog/schema';
 import { MEAL_SLOTS } from '@/domain/catalog/vocabulary';
 import { findById } from '@/domain/collections';
@@ -12,8 +12,8 @@ import { getDay } from '@/domain/schedule/dayPlan';
 import { getMealItemId } from '@/domain/schedule/items';
 import { SLOT_BY_CATEGORY } from '@/domain/schedule/mealPlan';
 import { isRecipeSuitable } from '@/domain/schedule/suitability';
-import { useMember } from '@/hooks/useMember';
-import { useShowToast } from '@/hooks/useToasts';
+import { useMember } from '@/hooks/member/useMember';
+import { useShowToast } from '@/hooks/device/useToasts';
 import { t } from '@/locales';
 import { formatRelativeDate } from '@/locales/format';
 

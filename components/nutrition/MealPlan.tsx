@@ -1,14 +1,14 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 
 import { MealList } from '@/components/today/MealList';
-import { Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Section } from '@/components/ui/layout/Section';
+import { Text } from '@/components/ui/display/Text';
 import { addDays, listDates } from '@/domain/dates';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { pickForDate } from '@/domain/schedule/rotation';
 import { listPortions } from '@/domain/schedule/servings';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatRelativeDate } from '@/locales/format';
 

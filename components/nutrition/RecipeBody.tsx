@@ -4,16 +4,16 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { ListGroup } from '@/components/ui/List';
-import { Notice } from '@/components/ui/Notice';
-import { PageIntro } from '@/components/ui/PageIntro';
-import { Section } from '@/components/ui/Section';
-import { Tag } from '@/components/ui/Tag';
-import { Text } from '@/components/ui/Text';
-import { TextList } from '@/components/ui/TextList';
+import { Card } from '@/components/ui/layout/Card';
+import { ListGroup } from '@/components/ui/layout/List';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { PageIntro } from '@/components/ui/layout/PageIntro';
+import { Section } from '@/components/ui/layout/Section';
+import { Tag } from '@/components/ui/display/Tag';
+import { Text } from '@/components/ui/display/Text';
+import { TextList } from '@/components/ui/display/TextList';
 import type { Recipe } from '@/domain/catalog/schema';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatMinutes, formatQuantity } from '@/locales/format';
 

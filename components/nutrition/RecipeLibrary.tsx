@@ -4,9 +4,9 @@ import { ScrollView } from 'react-native';
 
 import { ResultCount } from '@/components/library/ResultCount';
 import { ResultList } from '@/components/library/ResultList';
-import { Card } from '@/components/ui/Card';
-import { Chip, ChipGroup } from '@/components/ui/Chip';
-import { SearchField } from '@/components/ui/SearchField';
+import { Card } from '@/components/ui/layout/Card';
+import { Chip, ChipGroup } from '@/components/ui/controls/Chip';
+import { SearchField } from '@/components/ui/fields/SearchField';
 import type { Recipe } from '@/domain/catalog/schema';
 import {
   RECIPE_CATEGORIES,
@@ -18,7 +18,7 @@ import { toggleValue } from '@/domain/collections';
 import { filterFavourites } from '@/domain/library/favourites';
 import { filterRecipes } from '@/domain/library/recipeFilters';
 import { createRecipeSearch } from '@/domain/library/search/recipeSearch';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import { RecipeRow } from './RecipeRow';

@@ -6,9 +6,9 @@ import {
   PregnancyFields,
   type ProfileFieldsProps,
 } from '@/components/profile/ProfileFields';
-import { ListGroup } from '@/components/ui/List';
-import { TimeRow } from '@/components/ui/TimeRow';
-import { useReminderPermission } from '@/hooks/useReminders';
+import { ListGroup } from '@/components/ui/layout/List';
+import { TimeRow } from '@/components/ui/fields/TimeRow';
+import { useReminderPermission } from '@/hooks/device/useReminders';
 import { t } from '@/locales';
 
 export function LifestyleFields(props: ProfileFieldsProps) {

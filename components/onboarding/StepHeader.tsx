@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ScreenHeader } from '@/components/ui/Screen';
+import { Button } from '@/components/ui/controls/Button';
+import { ScreenHeader } from '@/components/ui/layout/Screen';
 import { t } from '@/locales';
 
 interface StepHeaderProps {

@@ -1,5 +1,5 @@
-import { Avatar } from '@/components/ui/Avatar';
-import { usePhotoUrl } from '@/hooks/usePhotos';
+import { Avatar } from '@/components/ui/display/Avatar';
+import { usePhotoUrl } from '@/hooks/media/usePhotos';
 
 export function PersonAvatar({
   person,

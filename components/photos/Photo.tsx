@@ -3,10 +3,10 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Pressable } from '@/components/ui/Pressable';
-import { Sheet } from '@/components/ui/Sheet';
-import { usePhotoUrl } from '@/hooks/usePhotos';
+import { Icon } from '@/components/ui/display/Icon';
+import { Pressable } from '@/components/ui/controls/Pressable';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { usePhotoUrl } from '@/hooks/media/usePhotos';
 import { t } from '@/locales';
 import type { MediaFile } from '@/types/mediaStorage';
 

@@ -2,8 +2,8 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import type { PhotoPicker } from '@/hooks/usePhotoPicker';
+import { Button } from '@/components/ui/controls/Button';
+import type { PhotoPicker } from '@/hooks/media/usePhotoPicker';
 import { t } from '@/locales';
 
 /** The screen shows `picker.errorMessage` in its footer, where it is in view at any scroll position. */

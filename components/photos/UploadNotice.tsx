@@ -1,8 +1,8 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 
-import { Notice } from '@/components/ui/Notice';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useFailedUploads } from '@/hooks/usePhotos';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useFailedUploads } from '@/hooks/media/usePhotos';
 import { t } from '@/locales';
 
 /** Shown while the upload queue holds a photo whose latest upload failed. */

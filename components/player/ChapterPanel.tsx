@@ -2,15 +2,15 @@ import ListIcon from 'lucide-react-native/icons/list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { Text } from '@/components/ui/display/Text';
 import { describeSide } from '@/components/workouts/workoutText';
 import { SECOND_MS } from '@/domain/dates';
 import type { PlayerSession } from '@/domain/player/session';
 import type { Segment } from '@/domain/player/timeline';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatClock } from '@/locales/format';
 

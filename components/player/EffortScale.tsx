@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import { Pressable } from '@/components/ui/Pressable';
-import { Text } from '@/components/ui/Text';
+import { Pressable } from '@/components/ui/controls/Pressable';
+import { Text } from '@/components/ui/display/Text';
 import { t } from '@/locales';
 
 const EFFORTS = [1, 2, 3, 4, 5] as const;

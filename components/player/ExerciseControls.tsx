@@ -1,7 +1,7 @@
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/controls/IconButton';
 import type { Workout } from '@/domain/catalog/schema';
 import { t } from '@/locales';
 

@@ -1,13 +1,13 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
-import { Notice } from '@/components/ui/Notice';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Screen } from '@/components/ui/Screen';
-import { NotFoundScreen } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/layout/Card';
+import { Chip } from '@/components/ui/controls/Chip';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { ProgressBar } from '@/components/ui/display/ProgressBar';
+import { Screen } from '@/components/ui/layout/Screen';
+import { NotFoundScreen } from '@/components/ui/feedback/States';
+import { Text } from '@/components/ui/display/Text';
 import { Illustration } from '@/components/workouts/Illustration';
 import type { Workout } from '@/domain/catalog/schema';
 import { SECOND_MS } from '@/domain/dates';
@@ -22,10 +22,10 @@ import {
   type PlayerSession,
 } from '@/domain/player/session';
 import { getTimelineSeconds, type Segment } from '@/domain/player/timeline';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useMember } from '@/hooks/useMember';
-import { useOfflineWorkout } from '@/hooks/useOfflineWorkout';
-import { usePlayerClock } from '@/hooks/usePlayerClock';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useMember } from '@/hooks/member/useMember';
+import { useOfflineWorkout } from '@/hooks/media/useOfflineWorkout';
+import { usePlayerClock } from '@/hooks/player/usePlayerClock';
 import { t } from '@/locales';
 import type { PlaybackControls } from '@/types/playback';
 

@@ -1,7 +1,7 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/controls/Button';
 import { MoveSheet } from '@/components/workouts/MoveSheet';
 import type { Exercise } from '@/domain/catalog/schema';
 import { t } from '@/locales';

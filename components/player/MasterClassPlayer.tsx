@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import { goBack, Screen, ScreenHeader } from '@/components/ui/Screen';
+import { goBack, Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import type { Workout } from '@/domain/catalog/schema';
-import { useMasterClassSession } from '@/hooks/useMasterClassSession';
+import { useMasterClassSession } from '@/hooks/player/useMasterClassSession';
 
 import { SessionPlayer } from './SessionPlayer';
 

@@ -1,8 +1,8 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { usePreferences } from '@/hooks/usePreferences';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { usePreferences } from '@/hooks/device/usePreferences';
 import { t } from '@/locales';
 
 export function MuteButton() {

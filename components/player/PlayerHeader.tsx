@@ -1,4 +1,4 @@
-import { ScreenHeader } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/layout/Screen';
 import type { Workout } from '@/domain/catalog/schema';
 import type { Segment } from '@/domain/player/timeline';
 import { t } from '@/locales';

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { CountdownCircleTimer, type ColorFormat } from 'react-native-countdown-circle-timer';
 
-import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
-import { useColors } from '@/components/ui/Theme';
+import { Button } from '@/components/ui/controls/Button';
+import { Text } from '@/components/ui/display/Text';
+import { useColors } from '@/components/ui/display/Theme';
 import { REST_EXTENSION_SECONDS } from '@/domain/player/session';
 import { t } from '@/locales';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/display/Text';
 import { describeRepsOrDuration, describeSide } from '@/components/workouts/workoutText';
 import type { Segment } from '@/domain/player/timeline';
 import { t } from '@/locales';

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { goBack, Screen, ScreenHeader } from '@/components/ui/Screen';
+import { goBack, Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import type { Workout } from '@/domain/catalog/schema';
 import { getLoggedMinutes, isResumable, type PlayerSession } from '@/domain/player/session';
-import { useMember } from '@/hooks/useMember';
-import { useNavigateWhenFocused } from '@/hooks/useNavigateWhenFocused';
-import { useSessionControls, useUnfinishedWorkout, useWorkoutSession } from '@/hooks/useWorkoutSession';
+import { useMember } from '@/hooks/member/useMember';
+import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
+import { useSessionControls, useUnfinishedWorkout, useWorkoutSession } from '@/hooks/player/useWorkoutSession';
 import { getMemberMoment } from '@/stores/member.store';
 
 import { UnfinishedWorkoutNotice } from './UnfinishedWorkoutNotice';

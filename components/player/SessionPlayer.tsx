@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 
 import { listExercises } from '@/domain/catalog/catalog';
 import { buildTimeline } from '@/domain/player/timeline';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 
 import { GifPlayer, type PlayerProps } from './GifPlayer';
 import { VideoPlayer } from './VideoPlayer';

@@ -1,8 +1,8 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Notice } from '@/components/ui/Notice';
+import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
+import { Notice } from '@/components/ui/feedback/Notice';
 import type { Workout } from '@/domain/catalog/schema';
 import {
   getLoggedMinutes,

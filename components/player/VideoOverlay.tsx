@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/display/Text';
 import { getRemainingSeconds, type PlayerSession } from '@/domain/player/session';
 import type { Segment } from '@/domain/player/timeline';
 import { t } from '@/locales';

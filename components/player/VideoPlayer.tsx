@@ -1,9 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 
-import { Notice } from '@/components/ui/Notice';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useOfflineWorkout } from '@/hooks/useOfflineWorkout';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useOfflineWorkout } from '@/hooks/media/useOfflineWorkout';
 import { t } from '@/locales';
 
 import type { PlayerProps } from './GifPlayer';

@@ -4,10 +4,10 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
-import { LoadingState } from '@/components/ui/States';
+import { Card } from '@/components/ui/layout/Card';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Screen } from '@/components/ui/layout/Screen';
+import { LoadingState } from '@/components/ui/feedback/States';
 import { ILLUSTRATION_BACKGROUND } from '@/constants/colors';
 import { ILLUSTRATION_ASPECT_RATIO } from '@/constants/layout';
 import { SECOND_MS } from '@/domain/dates';
@@ -17,8 +17,8 @@ import {
   skipToNextExercise,
   skipToPreviousExercise,
 } from '@/domain/player/session';
-import { useIsMediaOverdue, useMediaReachableEffect } from '@/hooks/useMediaLoading';
-import { useVideoPlayback } from '@/hooks/useVideoPlayback';
+import { useIsMediaOverdue, useMediaReachableEffect } from '@/hooks/media/useMediaLoading';
+import { useVideoPlayback } from '@/hooks/player/useVideoPlayback';
 import { t } from '@/locales';
 
 import { ChapterPanel } from './ChapterPanel';

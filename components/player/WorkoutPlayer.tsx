@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { goBack } from '@/components/ui/Screen';
-import { Sheet } from '@/components/ui/Sheet';
+import { Button } from '@/components/ui/controls/Button';
+import { goBack } from '@/components/ui/layout/Screen';
+import { Sheet } from '@/components/ui/feedback/Sheet';
 import type { Workout } from '@/domain/catalog/schema';
 import { getTrainedMinutes, needsMinutesAnswer, type PlayerSession } from '@/domain/player/session';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useNavigateWhenFocused } from '@/hooks/useNavigateWhenFocused';
-import { useSessionControls } from '@/hooks/useWorkoutSession';
+import { useLeaveGuard } from '@/hooks/navigation/useLeaveGuard';
+import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
+import { useSessionControls } from '@/hooks/player/useWorkoutSession';
 import { t } from '@/locales';
 
 import { SaveQuestionScreen } from './SaveQuestion';

@@ -5,9 +5,9 @@ import { useEffect, useEffectEvent } from 'react';
 import { describeSide } from '@/components/workouts/workoutText';
 import type { Exercise } from '@/domain/catalog/schema';
 import type { Segment } from '@/domain/player/timeline';
-import { useMember } from '@/hooks/useMember';
-import { usePreferences } from '@/hooks/usePreferences';
-import { useSpeech } from '@/hooks/useSpeech';
+import { useMember } from '@/hooks/member/useMember';
+import { usePreferences } from '@/hooks/device/usePreferences';
+import { useSpeech } from '@/hooks/player/useSpeech';
 import { t } from '@/locales';
 
 const COUNTDOWN_SECONDS = 3;

@@ -10,8 +10,8 @@ import {
   type PlayerSession,
 } from '@/domain/player/session';
 import { findPossibleDuplicate, type DatedAttempt, type LogReference } from '@/domain/player/sessionLog';
-import { useMember } from '@/hooks/useMember';
-import { useSessionControls } from '@/hooks/useWorkoutSession';
+import { useMember } from '@/hooks/member/useMember';
+import { useSessionControls } from '@/hooks/player/useWorkoutSession';
 import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
 

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { ProgressBar } from '@/components/ui/display/ProgressBar';
+import { Text } from '@/components/ui/display/Text';
 import type { DayDigest } from '@/domain/member/types';
 import {
   DAILY_POINTS_CAP,

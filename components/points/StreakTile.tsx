@@ -1,8 +1,8 @@
 import Flame from 'lucide-react-native/icons/flame';
 
-import { StatTile } from '@/components/ui/StatTile';
+import { StatTile } from '@/components/ui/display/StatTile';
 import { getCurrentStreak } from '@/domain/rewards/streak';
-import { useLatestMember } from '@/hooks/useMember';
+import { useLatestMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export function StreakTile({ onPress }: { onPress?: () => void }) {

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { shouldAskAboutPostnatalCheck } from '@/domain/member/postnatalCheck';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export function PostnatalCheckNotice() {

@@ -8,10 +8,10 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Wind from 'lucide-react-native/icons/wind';
 import { View } from 'react-native';
 
-import { ChipGroup } from '@/components/ui/Chip';
-import { ListGroup } from '@/components/ui/List';
-import { OptionCard } from '@/components/ui/OptionCard';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { ChipGroup } from '@/components/ui/controls/Chip';
+import { ListGroup } from '@/components/ui/layout/List';
+import { OptionCard } from '@/components/ui/controls/OptionCard';
+import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { DIETS, EQUIPMENT, GOALS, LEVELS, PLACES, PREGNANCY_STATUSES } from '@/domain/catalog/vocabulary';
 import { toggleValue } from '@/domain/collections';
 import { MINUTES_PER_DAY_OPTIONS } from '@/domain/limits';

@@ -1,12 +1,12 @@
 import Phone from 'lucide-react-native/icons/phone';
 
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { TextList } from '@/components/ui/TextList';
-import { useMember } from '@/hooks/useMember';
+import { Button } from '@/components/ui/controls/Button';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Section } from '@/components/ui/layout/Section';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { Text } from '@/components/ui/display/Text';
+import { TextList } from '@/components/ui/display/TextList';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 /** Renders nothing unless she is pregnant or postnatal. */

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 
-import { IconSquare } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/List';
+import { IconSquare } from '@/components/ui/display/Icon';
+import { ListRow } from '@/components/ui/layout/List';
 import { getCoachThreadId } from '@/domain/community/threads';
-import { useSession, useUserId } from '@/hooks/useSession';
+import { useSession, useUserId } from '@/hooks/account/useSession';
 import { t } from '@/locales';
 
 export function AskCoachRow({ title, week }: { title: string; week: number }) {

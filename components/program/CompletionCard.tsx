@@ -6,10 +6,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Celebration } from '@/components/ui/Celebration';
-import { StatGrid, StatTile } from '@/components/ui/StatTile';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { Celebration } from '@/components/ui/display/Celebration';
+import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
+import { Text } from '@/components/ui/display/Text';
 import type { Program } from '@/domain/catalog/schema';
 import {
   canRestartProgram,
@@ -17,7 +17,7 @@ import {
   getProgramAchievements,
 } from '@/domain/schedule/programOverview';
 import { listSwitchLosses } from '@/domain/schedule/programSwitch';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import { describeProgram } from './programText';

@@ -2,13 +2,13 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Notice } from '@/components/ui/Notice';
+import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
+import { Notice } from '@/components/ui/feedback/Notice';
 import type { Level } from '@/domain/catalog/vocabulary';
 import { findEffortOffer } from '@/domain/schedule/effortOffer';
 import { previewReplacement } from '@/domain/schedule/reassignment';
-import { useMember } from '@/hooks/useMember';
-import { useShowToast } from '@/hooks/useToasts';
+import { useMember } from '@/hooks/member/useMember';
+import { useShowToast } from '@/hooks/device/useToasts';
 import { t } from '@/locales';
 
 import { ReplacementSheet } from './ReplacementSheet';

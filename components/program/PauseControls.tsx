@@ -1,13 +1,13 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useState } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { IconSquare } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/List';
-import { Notice } from '@/components/ui/Notice';
+import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
+import { IconSquare } from '@/components/ui/display/Icon';
+import { ListRow } from '@/components/ui/layout/List';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { getCurrentStreak } from '@/domain/rewards/streak';
-import { useMember } from '@/hooks/useMember';
-import { useShowToast } from '@/hooks/useToasts';
+import { useMember } from '@/hooks/member/useMember';
+import { useShowToast } from '@/hooks/device/useToasts';
 import { t } from '@/locales';
 
 export function PauseRow() {

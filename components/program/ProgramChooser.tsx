@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { goBack, Screen, ScreenHeader } from '@/components/ui/Screen';
-import { Tag } from '@/components/ui/Tag';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { goBack, Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Tag } from '@/components/ui/display/Tag';
 import type { Program } from '@/domain/catalog/schema';
 import { rankPrograms } from '@/domain/schedule/programRanking';
-import { useMember } from '@/hooks/useMember';
-import { useNavigateWhenFocused } from '@/hooks/useNavigateWhenFocused';
+import { useMember } from '@/hooks/member/useMember';
+import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
 import { t } from '@/locales';
 
 import { describeProgram } from './programText';

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/layout/Card';
+import { ProgressBar } from '@/components/ui/display/ProgressBar';
+import { Text } from '@/components/ui/display/Text';
 import { countCompletedWorkouts, getPercentComplete } from '@/domain/schedule/enrollment';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import { describeProgramPosition } from './programText';

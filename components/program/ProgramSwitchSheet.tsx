@@ -1,17 +1,17 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { Text } from '@/components/ui/display/Text';
 import type { Program } from '@/domain/catalog/schema';
 import type { DateKey } from '@/domain/dates';
 import type { Summary } from '@/domain/member/types';
 import { isPausedOn } from '@/domain/schedule/enrollment';
 import { getNewProgramStartDate, listSwitchLosses } from '@/domain/schedule/programSwitch';
-import { useActor } from '@/hooks/useActor';
-import { useMember } from '@/hooks/useMember';
+import { useActor } from '@/hooks/member/useActor';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 function describeStart(summary: Summary, today: DateKey, endsPause: boolean): string {

@@ -6,16 +6,16 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { PartialMinutesTag } from '@/components/today/PartialMinutesTag';
-import { Icon } from '@/components/ui/Icon';
-import { ListGroup } from '@/components/ui/List';
-import { Pressable } from '@/components/ui/Pressable';
-import { Tag } from '@/components/ui/Tag';
-import { Text } from '@/components/ui/Text';
+import { Icon } from '@/components/ui/display/Icon';
+import { ListGroup } from '@/components/ui/layout/List';
+import { Pressable } from '@/components/ui/controls/Pressable';
+import { Tag } from '@/components/ui/display/Tag';
+import { Text } from '@/components/ui/display/Text';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { describeMinutes } from '@/components/workouts/workoutText';
 import { getCompletedMinutes } from '@/domain/schedule/itemProgress';
 import { listWeekWorkouts } from '@/domain/schedule/programOverview';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatRelativeDate, joinDetails } from '@/locales/format';
 

@@ -1,4 +1,4 @@
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/display/Text';
 import type { Replacement } from '@/domain/schedule/reassignment';
 import { t } from '@/locales';
 

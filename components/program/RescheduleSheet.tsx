@@ -1,10 +1,10 @@
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { Sheet } from '@/components/ui/Sheet';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { Sheet } from '@/components/ui/feedback/Sheet';
 import type { DateKey } from '@/domain/dates';
 import { getDigest } from '@/domain/member/history';
 import { listMoveDates } from '@/domain/schedule/alternatives';
-import { useMember } from '@/hooks/useMember';
-import { useShowToast } from '@/hooks/useToasts';
+import { useMember } from '@/hooks/member/useMember';
+import { useShowToast } from '@/hooks/device/useToasts';
 import { t } from '@/locales';
 import { formatDate, formatRelativeDate } from '@/locales/format';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/layout/Card';
+import { SwitchRow } from '@/components/ui/controls/SwitchRow';
+import { Text } from '@/components/ui/display/Text';
 import type { Program } from '@/domain/catalog/schema';
-import { useActor } from '@/hooks/useActor';
-import { useMember } from '@/hooks/useMember';
+import { useActor } from '@/hooks/member/useActor';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import { ProgramSwitchSheet } from './ProgramSwitchSheet';

@@ -1,18 +1,18 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 
-import { ChipGroup } from '@/components/ui/Chip';
-import { ListGroup } from '@/components/ui/List';
-import { Sheet } from '@/components/ui/Sheet';
-import { EmptyState } from '@/components/ui/States';
-import { Tag } from '@/components/ui/Tag';
+import { ChipGroup } from '@/components/ui/controls/Chip';
+import { ListGroup } from '@/components/ui/layout/List';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { EmptyState } from '@/components/ui/feedback/States';
+import { Tag } from '@/components/ui/display/Tag';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { describeWorkoutNeeds } from '@/components/workouts/workoutText';
 import { PLACES, type Place } from '@/domain/catalog/vocabulary';
 import { listSwapOptions, type SwapTarget } from '@/domain/schedule/alternatives';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useMember } from '@/hooks/useMember';
-import { useOfflineWorkout } from '@/hooks/useOfflineWorkout';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useMember } from '@/hooks/member/useMember';
+import { useOfflineWorkout } from '@/hooks/media/useOfflineWorkout';
 import { t } from '@/locales';
 
 function ReadyOfflineTag({ workoutId }: { workoutId: string }) {

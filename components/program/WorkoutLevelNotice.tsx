@@ -1,10 +1,10 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import type { Program } from '@/domain/catalog/schema';
 import type { Profile } from '@/domain/member/profile';
 import { findLevelMismatch } from '@/domain/schedule/programLevel';
-import { useActor } from '@/hooks/useActor';
+import { useActor } from '@/hooks/member/useActor';
 import { t } from '@/locales';
 
 /** Renders nothing unless `profile` gives `program` workouts of another level than the program's. */

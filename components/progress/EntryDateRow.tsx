@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/List';
-import { MonthCalendar } from '@/components/ui/MonthCalendar';
-import { Sheet } from '@/components/ui/Sheet';
+import { Card } from '@/components/ui/layout/Card';
+import { ListRow } from '@/components/ui/layout/List';
+import { MonthCalendar } from '@/components/ui/calendar/MonthCalendar';
+import { Sheet } from '@/components/ui/feedback/Sheet';
 import type { DateKey } from '@/domain/dates';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
 

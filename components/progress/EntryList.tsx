@@ -4,15 +4,15 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Photo } from '@/components/photos/Photo';
-import { CardList } from '@/components/ui/CardList';
-import { ListRow } from '@/components/ui/List';
-import { EmptyState } from '@/components/ui/States';
-import { Tag } from '@/components/ui/Tag';
-import { Text } from '@/components/ui/Text';
+import { CardList } from '@/components/ui/layout/CardList';
+import { ListRow } from '@/components/ui/layout/List';
+import { EmptyState } from '@/components/ui/feedback/States';
+import { Tag } from '@/components/ui/display/Tag';
+import { Text } from '@/components/ui/display/Text';
 import { isLocalPhotoId } from '@/domain/photos/localIds';
 import { listProgressEntries } from '@/domain/progress/entries';
 import type { ProgressEntry } from '@/domain/progress/schema';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
 

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 import { Photo } from '@/components/photos/Photo';
 import { PhotoButtons } from '@/components/photos/PhotoButtons';
-import { IconButton } from '@/components/ui/IconButton';
-import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Section } from '@/components/ui/layout/Section';
+import { Text } from '@/components/ui/display/Text';
 import { MAX_PHOTOS_PER_ENTRY } from '@/domain/limits';
-import type { PhotoPicker } from '@/hooks/usePhotoPicker';
-import { useHasMediaStorage } from '@/hooks/usePhotos';
-import type { DraftPhoto } from '@/hooks/useProgressEntryEditor';
+import type { PhotoPicker } from '@/hooks/media/usePhotoPicker';
+import { useHasMediaStorage } from '@/hooks/media/usePhotos';
+import type { DraftPhoto } from '@/hooks/member/useProgressEntryEditor';
 import { t } from '@/locales';
 
 interface EntryPhotosProps {

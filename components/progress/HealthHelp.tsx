@@ -1,8 +1,8 @@
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { Platform } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
-import { useHealthSync } from '@/hooks/useHealthSync';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { useHealthSync } from '@/hooks/device/useHealthSync';
 import { t } from '@/locales';
 
 function getHelpText({

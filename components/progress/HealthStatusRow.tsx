@@ -3,11 +3,11 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Watch from 'lucide-react-native/icons/watch';
 import { useCallback } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { IconSquare } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/List';
-import { useHealthSync } from '@/hooks/useHealthSync';
+import { Card } from '@/components/ui/layout/Card';
+import { IconSquare } from '@/components/ui/display/Icon';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { ListRow } from '@/components/ui/layout/List';
+import { useHealthSync } from '@/hooks/device/useHealthSync';
 import { t } from '@/locales';
 import { formatInstant } from '@/locales/format';
 

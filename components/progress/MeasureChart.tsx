@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 
-import { Segmented } from '@/components/ui/Segmented';
+import { Segmented } from '@/components/ui/controls/Segmented';
 import type { Member } from '@/domain/member/types';
 import { listMeasureTrend, listProgressEntries } from '@/domain/progress/entries';
 import { DIMENSIONS, MEASURES, type Measure, type Units } from '@/domain/progress/measures';

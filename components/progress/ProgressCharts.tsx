@@ -1,10 +1,10 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 
-import { Card } from '@/components/ui/Card';
-import { Chart } from '@/components/ui/Chart';
-import { EmptyState } from '@/components/ui/States';
+import { Card } from '@/components/ui/layout/Card';
+import { Chart } from '@/components/ui/charts/Chart';
+import { EmptyState } from '@/components/ui/feedback/States';
 import { listRecentWeeks } from '@/domain/progress/entries';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
 

@@ -2,7 +2,7 @@ import Award from 'lucide-react-native/icons/award';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Sprout from 'lucide-react-native/icons/sprout';
 
-import { ShortcutRow } from '@/components/ui/ShortcutRow';
+import { ShortcutRow } from '@/components/ui/controls/ShortcutRow';
 import { t } from '@/locales';
 
 export function ProgressLinks() {

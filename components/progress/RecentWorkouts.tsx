@@ -1,9 +1,9 @@
 import { LogRow } from '@/components/activity/LogRow';
-import { ListGroup } from '@/components/ui/List';
-import { Section } from '@/components/ui/Section';
+import { ListGroup } from '@/components/ui/layout/List';
+import { Section } from '@/components/ui/layout/Section';
 import { listLogsBetween } from '@/domain/activity/workoutLogs';
 import { addDays } from '@/domain/dates';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 const RECENT_DAY_COUNT = 28;

@@ -1,4 +1,4 @@
-import { Chart } from '@/components/ui/Chart';
+import { Chart } from '@/components/ui/charts/Chart';
 import type { Accent } from '@/constants/colors';
 import { fromEpochDay } from '@/domain/dates';
 import { downsampleTrend, type TrendPoint } from '@/domain/trend';

@@ -4,13 +4,13 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useEffect } from 'react';
 
 import { describeStrength } from '@/components/habits/habitText';
-import { Card } from '@/components/ui/Card';
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { Notice } from '@/components/ui/Notice';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Section } from '@/components/ui/Section';
-import { StatGrid, StatTile } from '@/components/ui/StatTile';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/layout/Card';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { ProgressBar } from '@/components/ui/display/ProgressBar';
+import { Section } from '@/components/ui/layout/Section';
+import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
+import { Text } from '@/components/ui/display/Text';
 import { findById } from '@/domain/collections';
 import type { DateKey } from '@/domain/dates';
 import { getHabitTitle } from '@/domain/habits/memberHabits';
@@ -22,7 +22,7 @@ import {
   WEEKLY_MINUTES_GUIDELINE,
   type WeeklyReview,
 } from '@/domain/review/weeklyReview';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatChange, joinDetails } from '@/locales/format';
 

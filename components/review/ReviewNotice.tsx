@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { getLastWeekStart, hasReview, isReviewSeen } from '@/domain/review/weeklyReview';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 /** Offers last week's review from Monday until she has opened it. */

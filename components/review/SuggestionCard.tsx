@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Text } from '@/components/ui/display/Text';
 import { getSuggestion } from '@/domain/review/suggestion';
 import type { WeeklyReview } from '@/domain/review/weeklyReview';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export function SuggestionCard({ review }: { review: WeeklyReview }) {

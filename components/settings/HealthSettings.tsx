@@ -2,12 +2,12 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { HealthHelp } from '@/components/progress/HealthHelp';
-import { Card } from '@/components/ui/Card';
-import { Section } from '@/components/ui/Section';
-import { ErrorNotice } from '@/components/ui/States';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useAsyncTask } from '@/hooks/useAsyncTask';
-import { useHealthSync } from '@/hooks/useHealthSync';
+import { Card } from '@/components/ui/layout/Card';
+import { Section } from '@/components/ui/layout/Section';
+import { ErrorNotice } from '@/components/ui/feedback/States';
+import { SwitchRow } from '@/components/ui/controls/SwitchRow';
+import { useAsyncTask } from '@/hooks/data/useAsyncTask';
+import { useHealthSync } from '@/hooks/device/useHealthSync';
 import { t } from '@/locales';
 
 export function HealthSettings() {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/List';
-import { Sheet } from '@/components/ui/Sheet';
-import { ErrorNotice } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
-import { useMembership } from '@/hooks/useMembership';
+import { Button } from '@/components/ui/controls/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { ListRow } from '@/components/ui/layout/List';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { ErrorNotice } from '@/components/ui/feedback/States';
+import { Text } from '@/components/ui/display/Text';
+import { useMembership } from '@/hooks/account/useMembership';
 import { t } from '@/locales';
 
 export function MembershipRow() {

@@ -1,7 +1,7 @@
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { Linking, Platform } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { t } from '@/locales';
 
 export function PermissionNotice({ message }: { message: string }) {

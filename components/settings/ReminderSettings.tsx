@@ -1,10 +1,10 @@
-import { ListGroup } from '@/components/ui/List';
-import { Section } from '@/components/ui/Section';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { Text } from '@/components/ui/Text';
-import { TimeRow } from '@/components/ui/TimeRow';
-import { useMember } from '@/hooks/useMember';
-import { useReminderPermission } from '@/hooks/useReminders';
+import { ListGroup } from '@/components/ui/layout/List';
+import { Section } from '@/components/ui/layout/Section';
+import { SwitchRow } from '@/components/ui/controls/SwitchRow';
+import { Text } from '@/components/ui/display/Text';
+import { TimeRow } from '@/components/ui/fields/TimeRow';
+import { useMember } from '@/hooks/member/useMember';
+import { useReminderPermission } from '@/hooks/device/useReminders';
 import { t } from '@/locales';
 
 import { PermissionNotice } from './PermissionNotice';

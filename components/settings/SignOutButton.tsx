@@ -1,11 +1,11 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { ErrorNotice } from '@/components/ui/States';
-import { useAsyncTask } from '@/hooks/useAsyncTask';
-import { useSession, useUnsentActionCount } from '@/hooks/useSession';
+import { Button } from '@/components/ui/controls/Button';
+import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
+import { ErrorNotice } from '@/components/ui/feedback/States';
+import { useAsyncTask } from '@/hooks/data/useAsyncTask';
+import { useSession, useUnsentActionCount } from '@/hooks/account/useSession';
 import { t } from '@/locales';
 
 export function SignOutButton() {

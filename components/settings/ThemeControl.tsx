@@ -1,5 +1,5 @@
-import { Segmented } from '@/components/ui/Segmented';
-import { usePreferences } from '@/hooks/usePreferences';
+import { Segmented } from '@/components/ui/controls/Segmented';
+import { usePreferences } from '@/hooks/device/usePreferences';
 import { t } from '@/locales';
 
 const THEMES = ['system', 'light', 'dark'] as const;

@@ -3,10 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme, View } from 'react-native';
 
-import { FirstDrawProvider } from '@/components/ui/FirstDraw';
-import { ColorSchemeContext, ThemeScope } from '@/components/ui/Theme';
+import { FirstDrawProvider } from '@/components/ui/layout/FirstDraw';
+import { ColorSchemeContext, ThemeScope } from '@/components/ui/display/Theme';
 import { PALETTES } from '@/constants/colors';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreferences } from '@/hooks/device/usePreferences';
 
 import { ToastHost } from './ToastHost';
 

@@ -1,8 +1,8 @@
 import { Tabs } from 'expo-router';
 
-import { AfterFirstDraw } from '@/components/ui/FirstDraw';
-import type { IconComponent } from '@/components/ui/Icon';
-import { TabBar } from '@/components/ui/TabBar';
+import { AfterFirstDraw } from '@/components/ui/layout/FirstDraw';
+import type { IconComponent } from '@/components/ui/display/Icon';
+import { TabBar } from '@/components/ui/layout/TabBar';
 
 export function AppTabs({ tabs }: { tabs: { name: string; title: string; icon: IconComponent }[] }) {
   const iconsByRoute = Object.fromEntries(tabs.map(({ name, icon }) => [name, icon]));

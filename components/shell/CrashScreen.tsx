@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components/ui/States';
+import { EmptyState } from '@/components/ui/feedback/States';
 import { t } from '@/locales';
 
 import { AppFrame } from './AppFrame';

@@ -1,5 +1,5 @@
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import type { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
+import type { useLeaveGuard } from '@/hooks/navigation/useLeaveGuard';
 import { t } from '@/locales';
 
 /** Asks before she leaves a form with unsaved input. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { UnreachableState } from '@/components/ui/States';
-import type { LiveData } from '@/hooks/useLiveData';
+import { UnreachableState } from '@/components/ui/feedback/States';
+import type { LiveData } from '@/hooks/data/useLiveData';
 
 import { WaitingState } from './WaitingState';
 

@@ -1,12 +1,12 @@
 import { START_UP_DELAY_MS } from '@/constants/timing';
-import { useBadgeAnnouncements } from '@/hooks/useBadgeAnnouncements';
-import { useHasLasted } from '@/hooks/useHasLasted';
-import { useHealthImport } from '@/hooks/useHealthSync';
+import { useBadgeAnnouncements } from '@/hooks/member/useBadgeAnnouncements';
+import { useHasLasted } from '@/hooks/device/useHasLasted';
+import { useHealthImport } from '@/hooks/device/useHealthSync';
 import { useMasterClassSaveRetry } from '@/hooks/useMasterClassSaveRetry';
-import { useMediaPrefetch } from '@/hooks/useMediaPrefetch';
-import { useReminders } from '@/hooks/useReminders';
-import { useScheduleRefresh } from '@/hooks/useScheduleRefresh';
-import { useWatchedMasterClassBackfill } from '@/hooks/useWatchedMasterClassBackfill';
+import { useMediaPrefetch } from '@/hooks/media/useMediaPrefetch';
+import { useReminders } from '@/hooks/device/useReminders';
+import { useScheduleRefresh } from '@/hooks/member/useScheduleRefresh';
+import { useWatchedMasterClassBackfill } from '@/hooks/library/useWatchedMasterClassBackfill';
 
 function DeferredEffects() {
   useScheduleRefresh();

@@ -4,13 +4,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
-import { CountBadge } from '@/components/ui/CountBadge';
-import { AfterFirstDraw } from '@/components/ui/FirstDraw';
-import { IconButton } from '@/components/ui/IconButton';
-import { LargeHeader } from '@/components/ui/LargeHeader';
-import { Pressable } from '@/components/ui/Pressable';
-import { useMember } from '@/hooks/useMember';
-import { useRecentUnreadCount } from '@/hooks/useThreads';
+import { CountBadge } from '@/components/ui/display/CountBadge';
+import { AfterFirstDraw } from '@/components/ui/layout/FirstDraw';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { LargeHeader } from '@/components/ui/layout/LargeHeader';
+import { Pressable } from '@/components/ui/controls/Pressable';
+import { useMember } from '@/hooks/member/useMember';
+import { useRecentUnreadCount } from '@/hooks/community/useThreads';
 import { t } from '@/locales';
 
 const MessagesButton = memo(function MessagesButton() {

@@ -8,13 +8,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SvgXml } from 'react-native-svg';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { AfterFirstDraw } from '@/components/ui/FirstDraw';
-import { IconSquare } from '@/components/ui/Icon';
-import { Pressable } from '@/components/ui/Pressable';
-import { ErrorToastContext } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { useCurrentToast } from '@/hooks/useToasts';
+import { AfterFirstDraw } from '@/components/ui/layout/FirstDraw';
+import { IconSquare } from '@/components/ui/display/Icon';
+import { Pressable } from '@/components/ui/controls/Pressable';
+import { ErrorToastContext } from '@/components/ui/feedback/Sheet';
+import { Text } from '@/components/ui/display/Text';
+import { useReducedMotion } from '@/hooks/device/useReducedMotion';
+import { useCurrentToast } from '@/hooks/device/useToasts';
 import type { ToastMessage } from '@/types/toast';
 
 const STYLES = {

@@ -1,6 +1,6 @@
-import { LoadingState, UnreachableState } from '@/components/ui/States';
-import { useHasLasted } from '@/hooks/useHasLasted';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { LoadingState, UnreachableState } from '@/components/ui/feedback/States';
+import { useHasLasted } from '@/hooks/device/useHasLasted';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 
 const UNREACHABLE_AFTER_MS = 10_000;
 

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ActivitySection } from '@/components/activity/ActivitySection';
-import { AfterFirstDraw } from '@/components/ui/FirstDraw';
-import { ListGroup } from '@/components/ui/List';
-import { Section } from '@/components/ui/Section';
+import { AfterFirstDraw } from '@/components/ui/layout/FirstDraw';
+import { ListGroup } from '@/components/ui/layout/List';
+import { Section } from '@/components/ui/layout/Section';
 import type { Day, ItemType } from '@/domain/member/types';
 import { t } from '@/locales';
 

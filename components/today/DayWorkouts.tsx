@@ -4,14 +4,14 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { CompletionCard } from '@/components/program/CompletionCard';
 import { PausedNotice } from '@/components/program/PauseControls';
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { isReturningFromAbsence } from '@/domain/habits/recovery';
 import { countPickedUpWorkouts } from '@/domain/member/history';
 import type { Day } from '@/domain/member/types';
 import { findLatestMissedWorkout } from '@/domain/schedule/alternatives';
 import { getEnrollmentState, isPausedOn } from '@/domain/schedule/enrollment';
 import { findOtherCompletionDate } from '@/domain/schedule/itemProgress';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
 

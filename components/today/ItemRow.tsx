@@ -5,7 +5,7 @@ import { findById } from '@/domain/collections';
 import { hasMissedYesterday } from '@/domain/habits/recovery';
 import { getHabitPercent } from '@/domain/habits/strength';
 import type { Day, ScheduleItem } from '@/domain/member/types';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
 

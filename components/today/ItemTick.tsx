@@ -2,18 +2,18 @@ import { clsx } from 'clsx';
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { CheckMark } from '@/components/ui/CheckMark';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Pressable } from '@/components/ui/Pressable';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { CheckMark } from '@/components/ui/display/CheckMark';
+import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
+import { Pressable } from '@/components/ui/controls/Pressable';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { Text } from '@/components/ui/display/Text';
 import { isLoggableDate } from '@/domain/actions/dateRules';
 import { createTickAction, listRemovalActions, listUnclaimedWatchLogs } from '@/domain/actions/payloads';
 import { listPlayedLogs } from '@/domain/activity/saveDay';
 import { findById } from '@/domain/collections';
 import type { Day, ScheduleItem } from '@/domain/member/types';
-import { useLatestMember } from '@/hooks/useMember';
+import { useLatestMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 /** An item's checkbox, with the two questions that a tick or an untick can raise. */

@@ -1,9 +1,9 @@
 import { CATEGORY_ICONS } from '@/components/nutrition/categoryIcons';
-import { ListGroup } from '@/components/ui/List';
+import { ListGroup } from '@/components/ui/layout/List';
 import { findById } from '@/domain/collections';
 import type { Day, ScheduleItem } from '@/domain/member/types';
 import { listPortions, type Portion } from '@/domain/schedule/servings';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { StatGrid } from '@/components/ui/StatTile';
+import { Card } from '@/components/ui/layout/Card';
+import { StatGrid } from '@/components/ui/display/StatTile';
 
 /** Has the size of `WeekNavigator` and `TodayStats` at the default text size. */
 export function OverviewPlaceholder() {

@@ -1,9 +1,9 @@
 import Timer from 'lucide-react-native/icons/timer';
 
-import { Tag } from '@/components/ui/Tag';
+import { Tag } from '@/components/ui/display/Tag';
 import type { Workout } from '@/domain/catalog/schema';
 import { getPartialMinutes } from '@/domain/schedule/itemProgress';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 /** The minutes that she has logged of the open item `itemId`, if any. */

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
-import { EmptyState, LoadingState, UnreachableState } from '@/components/ui/States';
-import { StatGrid, StatTile } from '@/components/ui/StatTile';
+import { EmptyState, LoadingState, UnreachableState } from '@/components/ui/feedback/States';
+import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
 import type { DateKey } from '@/domain/dates';
 import { getDigest } from '@/domain/member/history';
 import { getDayPoints } from '@/domain/rewards/points';
-import { useMember } from '@/hooks/useMember';
-import { useNavigateWhenFocused } from '@/hooks/useNavigateWhenFocused';
-import { useStoredDays } from '@/hooks/useStoredDays';
+import { useMember } from '@/hooks/member/useMember';
+import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
+import { useStoredDays } from '@/hooks/data/useStoredDays';
 import { t } from '@/locales';
 
 import { DayPlan } from './DayPlan';

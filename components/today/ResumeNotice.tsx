@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { UnfinishedWorkoutNotice } from '@/components/player/UnfinishedWorkoutNotice';
 import type { Day } from '@/domain/member/types';
 import { isWorkoutSafe } from '@/domain/schedule/suitability';
-import { useMember } from '@/hooks/useMember';
-import { useUnfinishedWorkout } from '@/hooks/useWorkoutSession';
+import { useMember } from '@/hooks/member/useMember';
+import { useUnfinishedWorkout } from '@/hooks/player/useWorkoutSession';
 
 /** Offers an unfinished workout, unless today's workout card already has its Resume button. */
 export function ResumeNotice({ day }: { day: Day }) {

@@ -1,11 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { useHasLasted } from '@/hooks/useHasLasted';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useUnsentActionCount } from '@/hooks/useSession';
+import { Icon } from '@/components/ui/display/Icon';
+import { Text } from '@/components/ui/display/Text';
+import { useHasLasted } from '@/hooks/device/useHasLasted';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useUnsentActionCount } from '@/hooks/account/useSession';
 import { t } from '@/locales';
 
 /** Longer than a healthy flush, so that the line does not flash after every tick. */

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { IconSquare, type IconComponent } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/List';
-import { Text } from '@/components/ui/Text';
+import { IconSquare, type IconComponent } from '@/components/ui/display/Icon';
+import { ListRow } from '@/components/ui/layout/List';
+import { Text } from '@/components/ui/display/Text';
 import type { Accent } from '@/constants/colors';
 import type { Day, ScheduleItem } from '@/domain/member/types';
 

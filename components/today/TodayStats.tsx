@@ -3,11 +3,11 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sprout from 'lucide-react-native/icons/sprout';
 
 import { StreakTile } from '@/components/points/StreakTile';
-import { StatGrid, StatTile } from '@/components/ui/StatTile';
+import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
 import { findStrongestHabit, isReturningFromAbsence } from '@/domain/habits/recovery';
 import { getDigest } from '@/domain/member/history';
 import { getDayPoints } from '@/domain/rewards/points';
-import { useLatestMember } from '@/hooks/useMember';
+import { useLatestMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 const openPoints = () => router.push('/points');

@@ -6,10 +6,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { View } from 'react-native';
 
 import { describeProgramPosition } from '@/components/program/programText';
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/controls/Button';
+import { IconButton } from '@/components/ui/controls/IconButton';
 import { addDays, getWeekStart, type DateKey } from '@/domain/dates';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { joinDetails } from '@/locales/format';
 

@@ -2,13 +2,13 @@ import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { DayCircle, describeDay, type DayStatus } from '@/components/ui/DayCircle';
-import { Pressable } from '@/components/ui/Pressable';
-import { Text } from '@/components/ui/Text';
+import { DayCircle, describeDay, type DayStatus } from '@/components/ui/calendar/DayCircle';
+import { Pressable } from '@/components/ui/controls/Pressable';
+import { Text } from '@/components/ui/display/Text';
 import { listWeekDates, type DateKey } from '@/domain/dates';
 import { getDigest } from '@/domain/member/history';
 import { getDayStatus } from '@/domain/rewards/streak';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
 

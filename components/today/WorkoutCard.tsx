@@ -5,11 +5,11 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WorkoutChanges } from '@/components/program/WorkoutChanges';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Pressable } from '@/components/ui/Pressable';
-import { Tag } from '@/components/ui/Tag';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { Pressable } from '@/components/ui/controls/Pressable';
+import { Tag } from '@/components/ui/display/Tag';
+import { Text } from '@/components/ui/display/Text';
 import { Illustration } from '@/components/workouts/Illustration';
 import { SafetyWarning } from '@/components/workouts/SafetyWarning';
 import { StartButton } from '@/components/workouts/StartButton';
@@ -20,7 +20,7 @@ import type { Workout } from '@/domain/catalog/schema';
 import { isReturningFromAbsence } from '@/domain/habits/recovery';
 import { canPickUpWorkout } from '@/domain/schedule/alternatives';
 import { getCompletedMinutes } from '@/domain/schedule/itemProgress';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import type { ItemProps } from './ItemRow';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { Section } from '@/components/ui/Section';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { Section } from '@/components/ui/layout/Section';
 import type { Exercise } from '@/domain/catalog/schema';
 import { listUnique } from '@/domain/collections';
 import { t } from '@/locales';

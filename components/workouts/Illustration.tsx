@@ -3,11 +3,11 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 
-import { useIsFirstDraw } from '@/components/ui/FirstDraw';
+import { useIsFirstDraw } from '@/components/ui/layout/FirstDraw';
 import { ILLUSTRATION_BACKGROUND, PALETTES } from '@/constants/colors';
 import { ILLUSTRATION_ASPECT_RATIO } from '@/constants/layout';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useMediaUrl } from '@/hooks/useMediaUrl';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useMediaUrl } from '@/hooks/media/useMediaUrl';
 
 interface IllustrationProps {
   mediaId: string;

@@ -3,15 +3,15 @@ import Feather from 'lucide-react-native/icons/feather';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
-import { Sheet } from '@/components/ui/Sheet';
-import { TextList } from '@/components/ui/TextList';
+import { Button } from '@/components/ui/controls/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Section } from '@/components/ui/layout/Section';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { TextList } from '@/components/ui/display/TextList';
 import type { Exercise, Workout } from '@/domain/catalog/schema';
 import { isWorkoutSafe } from '@/domain/schedule/suitability';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import { Illustration } from './Illustration';

@@ -1,12 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 
-import { Button } from '@/components/ui/Button';
-import { ErrorNotice } from '@/components/ui/States';
-import { Tag } from '@/components/ui/Tag';
+import { Button } from '@/components/ui/controls/Button';
+import { ErrorNotice } from '@/components/ui/feedback/States';
+import { Tag } from '@/components/ui/display/Tag';
 import type { Workout } from '@/domain/catalog/schema';
-import { useAsyncTask } from '@/hooks/useAsyncTask';
-import { useOfflineWorkout } from '@/hooks/useOfflineWorkout';
+import { useAsyncTask } from '@/hooks/data/useAsyncTask';
+import { useOfflineWorkout } from '@/hooks/media/useOfflineWorkout';
 import { t } from '@/locales';
 
 export function OfflineControl({ workout }: { workout: Workout }) {

@@ -1,10 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { Notice } from '@/components/ui/Notice';
-import { Tag } from '@/components/ui/Tag';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Tag } from '@/components/ui/display/Tag';
 import type { Workout } from '@/domain/catalog/schema';
 import { isWorkoutSafe } from '@/domain/schedule/suitability';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 /** Warns a pregnant or postnatal member about a workout that her program would leave out. */

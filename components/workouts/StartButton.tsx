@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/controls/Button';
 import type { Workout } from '@/domain/catalog/schema';
-import { useUnfinishedWorkout } from '@/hooks/useWorkoutSession';
+import { useUnfinishedWorkout } from '@/hooks/player/useWorkoutSession';
 import { t } from '@/locales';
 
 export function StartButton({ workout }: { workout: Workout }) {

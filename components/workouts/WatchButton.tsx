@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/controls/Button';
 import type { Workout } from '@/domain/catalog/schema';
 import { t } from '@/locales';
 

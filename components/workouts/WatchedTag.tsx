@@ -1,8 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
-import { Tag } from '@/components/ui/Tag';
+import { Tag } from '@/components/ui/display/Tag';
 import { listWatchedMasterClassIds } from '@/domain/library/masterClasses';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 /** Renders nothing until she has watched the master class. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListRow } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/layout/List';
 import type { Workout } from '@/domain/catalog/schema';
 
 import { Illustration } from './Illustration';

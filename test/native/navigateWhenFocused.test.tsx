@@ -1,7 +1,7 @@
 import { router, Stack } from 'expo-router';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 
-import { useNavigateWhenFocused } from '@/hooks/useNavigateWhenFocused';
+import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
 
 /** Pushes `/form`, and returns a function that goes back from it, as its save does after an `await`. */
 function openForm() {

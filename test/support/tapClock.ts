@@ -1,6 +1,6 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
-import { DOUBLE_TAP_WINDOW_MS } from '@/components/ui/pressGuard';
+import { DOUBLE_TAP_WINDOW_MS } from '@/components/ui/controls/pressGuard';
 
 declare global {
   interface Window {

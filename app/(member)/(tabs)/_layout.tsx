@@ -6,8 +6,8 @@ import Users from 'lucide-react-native/icons/users';
 import { use } from 'react';
 
 import { AppTabs } from '@/components/shell/AppTabs';
-import { useValueAfterFrame } from '@/components/ui/useValueAfterFrame';
-import { DeferredMemberContext, MemberContext } from '@/hooks/useMember';
+import { useValueAfterFrame } from '@/components/ui/layout/useValueAfterFrame';
+import { DeferredMemberContext, MemberContext } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 const TABS = [

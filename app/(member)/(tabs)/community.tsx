@@ -9,12 +9,12 @@ import { PersonSheet } from '@/components/community/PersonSheet';
 import { VisibilityNotice } from '@/components/community/VisibilityNotice';
 import { LiveContent } from '@/components/shell/LiveContent';
 import { TabHeader } from '@/components/shell/TabHeader';
-import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { Segmented } from '@/components/ui/Segmented';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Screen } from '@/components/ui/layout/Screen';
+import { Segmented } from '@/components/ui/controls/Segmented';
 import { findById } from '@/domain/collections';
 import type { Person } from '@/domain/community/publicRows';
-import { useContacts } from '@/hooks/useCommunity';
+import { useContacts } from '@/hooks/community/useCommunity';
 import { t } from '@/locales';
 
 const VIEWS = ['leaderboard', 'peers', 'connections'] as const;

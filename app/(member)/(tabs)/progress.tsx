@@ -8,9 +8,9 @@ import { ProgressCharts } from '@/components/progress/ProgressCharts';
 import { ProgressLinks } from '@/components/progress/ProgressLinks';
 import { RecentWorkouts } from '@/components/progress/RecentWorkouts';
 import { TabHeader } from '@/components/shell/TabHeader';
-import { Button } from '@/components/ui/Button';
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { Screen } from '@/components/ui/Screen';
+import { Button } from '@/components/ui/controls/Button';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { Screen } from '@/components/ui/layout/Screen';
 import { t } from '@/locales';
 
 export default function ProgressScreen() {

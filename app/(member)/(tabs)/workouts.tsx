@@ -8,12 +8,12 @@ import { ResultList } from '@/components/library/ResultList';
 import { WorkoutFilterSheet } from '@/components/library/WorkoutFilterSheet';
 import { WorkoutTile } from '@/components/library/WorkoutTile';
 import { TabHeader } from '@/components/shell/TabHeader';
-import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import { Screen } from '@/components/ui/Screen';
-import { SearchField } from '@/components/ui/SearchField';
+import { Button } from '@/components/ui/controls/Button';
+import { Chip } from '@/components/ui/controls/Chip';
+import { Screen } from '@/components/ui/layout/Screen';
+import { SearchField } from '@/components/ui/fields/SearchField';
 import type { Workout } from '@/domain/catalog/schema';
-import { useWorkoutLibrary } from '@/hooks/useWorkoutLibrary';
+import { useWorkoutLibrary } from '@/hooks/library/useWorkoutLibrary';
 import { t } from '@/locales';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.4;

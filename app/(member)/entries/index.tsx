@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 
 import { UploadNotice } from '@/components/photos/UploadNotice';
 import { EntryList } from '@/components/progress/EntryList';
-import { Button } from '@/components/ui/Button';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { Button } from '@/components/ui/controls/Button';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { t } from '@/locales';
 
 export default function EntriesScreen() {

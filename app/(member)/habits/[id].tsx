@@ -6,19 +6,19 @@ import { HabitHistory } from '@/components/habits/HabitHistory';
 import { HabitPlanSection } from '@/components/habits/HabitPlanSection';
 import { getTwoMinuteVersion } from '@/components/habits/habitText';
 import { ItemTick } from '@/components/today/ItemTick';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { ListRow } from '@/components/ui/List';
-import { Notice } from '@/components/ui/Notice';
-import { PageIntro } from '@/components/ui/PageIntro';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { NotFoundScreen } from '@/components/ui/States';
+import { Button } from '@/components/ui/controls/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
+import { ListRow } from '@/components/ui/layout/List';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { PageIntro } from '@/components/ui/layout/PageIntro';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { NotFoundScreen } from '@/components/ui/feedback/States';
 import { findById } from '@/domain/collections';
 import { getHabitTitle } from '@/domain/habits/memberHabits';
 import { isToggledOn } from '@/domain/member/toggles';
 import { getDay } from '@/domain/schedule/dayPlan';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function HabitScreen() {

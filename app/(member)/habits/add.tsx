@@ -5,18 +5,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { CustomHabitSheet } from '@/components/habits/CustomHabitSheet';
-import { Button } from '@/components/ui/Button';
-import { ChipGroup } from '@/components/ui/Chip';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { Notice } from '@/components/ui/Notice';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { Button } from '@/components/ui/controls/Button';
+import { ChipGroup } from '@/components/ui/controls/Chip';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { HABIT_CATEGORIES, type HabitCategory } from '@/domain/catalog/vocabulary';
 import { findById } from '@/domain/collections';
 import { listActiveHabits } from '@/domain/habits/memberHabits';
 import { MAX_ACTIVE_HABITS } from '@/domain/limits';
-import { useMember } from '@/hooks/useMember';
-import { useNavigateWhenFocused } from '@/hooks/useNavigateWhenFocused';
+import { useMember } from '@/hooks/member/useMember';
+import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
 import { t } from '@/locales';
 
 export default function AddHabitScreen() {

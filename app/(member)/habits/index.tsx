@@ -3,14 +3,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sprout from 'lucide-react-native/icons/sprout';
 
 import { HabitStrengthRow } from '@/components/habits/HabitStrengthRow';
-import { Button } from '@/components/ui/Button';
-import { ListGroup } from '@/components/ui/List';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { EmptyState } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { ListGroup } from '@/components/ui/layout/List';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Section } from '@/components/ui/layout/Section';
+import { EmptyState } from '@/components/ui/feedback/States';
+import { Text } from '@/components/ui/display/Text';
 import { listActiveHabits } from '@/domain/habits/memberHabits';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function HabitsScreen() {

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { MeditationPlayer } from '@/components/meditation/MeditationPlayer';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { NotFoundScreen } from '@/components/ui/States';
-import { useMember } from '@/hooks/useMember';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { NotFoundScreen } from '@/components/ui/feedback/States';
+import { useMember } from '@/hooks/member/useMember';
 import { meditationStore } from '@/stores/playback.store';
 
 export default function MeditationScreen() {

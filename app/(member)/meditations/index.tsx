@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
 import { THEME_ICONS } from '@/components/meditation/themeIcons';
-import { IconSquare } from '@/components/ui/Icon';
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
+import { IconSquare } from '@/components/ui/display/Icon';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Section } from '@/components/ui/layout/Section';
 import { MEDITATION_THEMES } from '@/domain/catalog/vocabulary';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatMinutes } from '@/locales/format';
 

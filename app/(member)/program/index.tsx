@@ -7,13 +7,13 @@ import { PausedNotice, PauseRow } from '@/components/program/PauseControls';
 import { ProgramProgress } from '@/components/program/ProgramProgress';
 import { ProgramWeek } from '@/components/program/ProgramWeek';
 import { WorkoutLevelNotice } from '@/components/program/WorkoutLevelNotice';
-import { IconSquare } from '@/components/ui/Icon';
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { PageIntro } from '@/components/ui/PageIntro';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { Tag } from '@/components/ui/Tag';
+import { IconSquare } from '@/components/ui/display/Icon';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { PageIntro } from '@/components/ui/layout/PageIntro';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Tag } from '@/components/ui/display/Tag';
 import { getEnrollmentState, getProgramDay } from '@/domain/schedule/enrollment';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function ProgramScreen() {

@@ -6,13 +6,13 @@ import { View } from 'react-native';
 import { FavouriteButton } from '@/components/library/FavouriteButton';
 import { AddToPlanSheet } from '@/components/nutrition/AddToPlanSheet';
 import { RecipeBody } from '@/components/nutrition/RecipeBody';
-import { Button } from '@/components/ui/Button';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { NotFoundScreen } from '@/components/ui/States';
+import { Button } from '@/components/ui/controls/Button';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { NotFoundScreen } from '@/components/ui/feedback/States';
 import { createTickAction } from '@/domain/actions/payloads';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { getMealItemFor } from '@/domain/schedule/mealPlan';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function RecipeScreen() {

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { ReviewBody } from '@/components/review/ReviewBody';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { NotFoundScreen } from '@/components/ui/States';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { NotFoundScreen } from '@/components/ui/feedback/States';
 import { hasReview } from '@/domain/review/weeklyReview';
 import { dateKeySchema } from '@/domain/validation';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatWeekRange } from '@/locales/format';
 

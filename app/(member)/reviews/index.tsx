@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 
-import { CardList } from '@/components/ui/CardList';
-import { ListRow } from '@/components/ui/List';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { EmptyState } from '@/components/ui/States';
+import { CardList } from '@/components/ui/layout/CardList';
+import { ListRow } from '@/components/ui/layout/List';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { EmptyState } from '@/components/ui/feedback/States';
 import { addDays, type DateKey } from '@/domain/dates';
 import { getFirstReviewWeekStart, getWeekTotals, listReviewWeekStarts } from '@/domain/review/weeklyReview';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatDate, formatMinutes, formatWeekRange, joinDetails } from '@/locales/format';
 

@@ -4,17 +4,17 @@ import { useState } from 'react';
 import { ReplacementSheet } from '@/components/program/ReplacementSheet';
 import { PLAN_TOPICS } from '@/components/settings/planTopics';
 import { DiscardSheet } from '@/components/shell/DiscardSheet';
-import { Button } from '@/components/ui/Button';
-import { goBack, Screen, ScreenHeader } from '@/components/ui/Screen';
-import { NotFoundScreen } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
-import { FieldError } from '@/components/ui/TextField';
+import { Button } from '@/components/ui/controls/Button';
+import { goBack, Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { NotFoundScreen } from '@/components/ui/feedback/States';
+import { Text } from '@/components/ui/display/Text';
+import { FieldError } from '@/components/ui/fields/TextField';
 import { findById } from '@/domain/collections';
 import { onboardingAnswersSchema, type OnboardingAnswers } from '@/domain/member/profile';
 import { previewReplacement } from '@/domain/schedule/reassignment';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useMember } from '@/hooks/useMember';
-import { useNavigateWhenFocused } from '@/hooks/useNavigateWhenFocused';
+import { useLeaveGuard } from '@/hooks/navigation/useLeaveGuard';
+import { useMember } from '@/hooks/member/useMember';
+import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
 import { t, translateValidation } from '@/locales';
 
 export default function PlanSettingsScreen() {

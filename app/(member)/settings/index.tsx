@@ -11,15 +11,15 @@ import { PLAN_TOPICS } from '@/components/settings/planTopics';
 import { ReminderSettings } from '@/components/settings/ReminderSettings';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { ThemeControl } from '@/components/settings/ThemeControl';
-import { Button } from '@/components/ui/Button';
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { Segmented } from '@/components/ui/Segmented';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Button } from '@/components/ui/controls/Button';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Section } from '@/components/ui/layout/Section';
+import { Segmented } from '@/components/ui/controls/Segmented';
+import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { UNITS } from '@/domain/progress/measures';
-import { useMember } from '@/hooks/useMember';
-import { useSession } from '@/hooks/useSession';
+import { useMember } from '@/hooks/member/useMember';
+import { useSession } from '@/hooks/account/useSession';
 import { t } from '@/locales';
 
 export default function SettingsScreen() {

@@ -5,14 +5,14 @@ import Inbox from 'lucide-react-native/icons/inbox';
 
 import { ThreadRow } from '@/components/messages/ThreadRow';
 import { LiveContent } from '@/components/shell/LiveContent';
-import { CardList } from '@/components/ui/CardList';
-import { LargeHeader } from '@/components/ui/LargeHeader';
-import { Screen } from '@/components/ui/Screen';
-import { EmptyState } from '@/components/ui/States';
-import { Tag } from '@/components/ui/Tag';
+import { CardList } from '@/components/ui/layout/CardList';
+import { LargeHeader } from '@/components/ui/layout/LargeHeader';
+import { Screen } from '@/components/ui/layout/Screen';
+import { EmptyState } from '@/components/ui/feedback/States';
+import { Tag } from '@/components/ui/display/Tag';
 import { findById } from '@/domain/collections';
 import { sortInbox, type Thread } from '@/domain/community/threads';
-import { useFlaggedThreads, useThreads, type ListedThread } from '@/hooks/useThreads';
+import { useFlaggedThreads, useThreads, type ListedThread } from '@/hooks/community/useThreads';
 import { t } from '@/locales';
 
 function WaitTag({ thread: { waitingSince, isFlagged } }: { thread: Thread }) {

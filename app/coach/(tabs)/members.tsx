@@ -3,13 +3,13 @@ import Users from 'lucide-react-native/icons/users';
 import { MemberRow } from '@/components/coach/MemberRow';
 import { getPartner } from '@/components/messages/threadText';
 import { LiveContent } from '@/components/shell/LiveContent';
-import { CardList } from '@/components/ui/CardList';
-import { LargeHeader } from '@/components/ui/LargeHeader';
-import { Screen } from '@/components/ui/Screen';
-import { EmptyState } from '@/components/ui/States';
+import { CardList } from '@/components/ui/layout/CardList';
+import { LargeHeader } from '@/components/ui/layout/LargeHeader';
+import { Screen } from '@/components/ui/layout/Screen';
+import { EmptyState } from '@/components/ui/feedback/States';
 import type { Thread } from '@/domain/community/threads';
-import { useUserId } from '@/hooks/useSession';
-import { useThreads } from '@/hooks/useThreads';
+import { useUserId } from '@/hooks/account/useSession';
+import { useThreads } from '@/hooks/community/useThreads';
 import { t } from '@/locales';
 
 /** She has one coach thread with each member who is assigned to her. */

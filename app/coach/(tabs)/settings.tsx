@@ -1,12 +1,12 @@
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { ThemeControl } from '@/components/settings/ThemeControl';
-import { Avatar } from '@/components/ui/Avatar';
-import { Card } from '@/components/ui/Card';
-import { LargeHeader } from '@/components/ui/LargeHeader';
-import { ListRow } from '@/components/ui/List';
-import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { useSession } from '@/hooks/useSession';
+import { Avatar } from '@/components/ui/display/Avatar';
+import { Card } from '@/components/ui/layout/Card';
+import { LargeHeader } from '@/components/ui/layout/LargeHeader';
+import { ListRow } from '@/components/ui/layout/List';
+import { Screen } from '@/components/ui/layout/Screen';
+import { Section } from '@/components/ui/layout/Section';
+import { useSession } from '@/hooks/account/useSession';
 import { t } from '@/locales';
 
 export default function CoachSettingsScreen() {

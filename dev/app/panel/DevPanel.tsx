@@ -1,7 +1,7 @@
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { Section } from '@/components/ui/Section';
-import { Sheet } from '@/components/ui/Sheet';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { Section } from '@/components/ui/layout/Section';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { formatInstant } from '@/locales/format';
 import { useDeviceStore } from '@/stores/device.store';
 import { useEffect } from 'react';

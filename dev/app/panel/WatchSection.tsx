@@ -1,8 +1,8 @@
-import { Button } from '@/components/ui/Button';
-import { ChipGroup } from '@/components/ui/Chip';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { Section } from '@/components/ui/Section';
+import { Button } from '@/components/ui/controls/Button';
+import { ChipGroup } from '@/components/ui/controls/Chip';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { Section } from '@/components/ui/layout/Section';
 import { removeById } from '@/domain/collections';
 import { MINUTE_MS } from '@/domain/dates';
 import type { HealthWorkout } from '@/domain/health/imports';

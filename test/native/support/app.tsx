@@ -6,7 +6,7 @@ import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react
 import { router } from 'expo-router';
 
 import { createApp } from '@/App';
-import { DOUBLE_TAP_WINDOW_MS } from '@/components/ui/pressGuard';
+import { DOUBLE_TAP_WINDOW_MS } from '@/components/ui/controls/pressGuard';
 import { useDeviceStore } from '@/stores/device.store';
 import { closeMember } from '@/stores/member.store';
 import { usePreferencesStore } from '@/stores/preferences.store';

@@ -4,11 +4,11 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { View } from 'react-native';
 
 import { FavouriteButton } from '@/components/library/FavouriteButton';
-import { Card } from '@/components/ui/Card';
-import { PageIntro } from '@/components/ui/PageIntro';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { NotFoundScreen } from '@/components/ui/States';
-import { Tag } from '@/components/ui/Tag';
+import { Card } from '@/components/ui/layout/Card';
+import { PageIntro } from '@/components/ui/layout/PageIntro';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { NotFoundScreen } from '@/components/ui/feedback/States';
+import { Tag } from '@/components/ui/display/Tag';
 import { ExerciseList } from '@/components/workouts/ExerciseList';
 import { Illustration } from '@/components/workouts/Illustration';
 import { OfflineControl } from '@/components/workouts/OfflineControl';
@@ -18,7 +18,7 @@ import { WatchButton } from '@/components/workouts/WatchButton';
 import { WatchedTag } from '@/components/workouts/WatchedTag';
 import { describeEquipment } from '@/components/workouts/workoutText';
 import { listExercises } from '@/domain/catalog/catalog';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatMinutes } from '@/locales/format';
 

@@ -1,8 +1,8 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { SessionGate } from '@/components/player/SessionGate';
-import { NotFoundScreen } from '@/components/ui/States';
-import { useMember } from '@/hooks/useMember';
+import { NotFoundScreen } from '@/components/ui/feedback/States';
+import { useMember } from '@/hooks/member/useMember';
 
 export default function PlayWorkoutScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -6,19 +6,19 @@ import Sun from 'lucide-react-native/icons/sun';
 import { LockedBadgeRow } from '@/components/badges/BadgeRow';
 import { EffortScale } from '@/components/player/EffortScale';
 import { StreakTile } from '@/components/points/StreakTile';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Celebration } from '@/components/ui/Celebration';
-import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { NotFoundScreen } from '@/components/ui/States';
-import { StatGrid, StatTile } from '@/components/ui/StatTile';
+import { Button } from '@/components/ui/controls/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { Celebration } from '@/components/ui/display/Celebration';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Screen } from '@/components/ui/layout/Screen';
+import { Section } from '@/components/ui/layout/Section';
+import { NotFoundScreen } from '@/components/ui/feedback/States';
+import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
 import { findById } from '@/domain/collections';
 import { getDigest } from '@/domain/member/history';
 import { findNearestBadge } from '@/domain/rewards/badges';
 import { DAILY_POINTS_CAP, getDayPoints, getPointsFromLog } from '@/domain/rewards/points';
-import { useMember } from '@/hooks/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function WorkoutSummaryScreen() {

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { MasterClassPlayer } from '@/components/player/MasterClassPlayer';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { NotFoundScreen } from '@/components/ui/States';
-import { useMember } from '@/hooks/useMember';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { NotFoundScreen } from '@/components/ui/feedback/States';
+import { useMember } from '@/hooks/member/useMember';
 import { masterClassStore } from '@/stores/playback.store';
 
 export default function WatchMasterClassScreen() {

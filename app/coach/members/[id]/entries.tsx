@@ -1,7 +1,7 @@
 import { CoachedMember } from '@/components/coach/CoachedMember';
 import { EntryList } from '@/components/progress/EntryList';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { useSession } from '@/hooks/useSession';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { useSession } from '@/hooks/account/useSession';
 import { t } from '@/locales';
 
 export default function CoachedEntriesScreen() {

@@ -1,3 +1,0 @@
-import { createLazyComponent } from './createLazyComponent';
-
-export const Chart = createLazyComponent(() => import('./ChartView'));

@@ -1,3 +1,0 @@
-import { createLazyComponent } from './createLazyComponent';
-
-export const MonthCalendar = createLazyComponent(() => import('./CalendarView'));

@@ -1,0 +1,35 @@
+import { t } from '@/locales';
+
+import { Button } from '../controls/Button';
+import { Sheet } from './Sheet';
+import { Text } from '../display/Text';
+
+interface ConfirmSheetProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = t('common.cancel'),
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps) {
+  const handleConfirm = () => {
+    onClose();
+    onConfirm();
+  };
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text color="muted">{message}</Text>
+      <Button label={confirmLabel} onPress={handleConfirm} />
+      <Button label={cancelLabel} variant="neutral" onPress={onClose} />
+    </Sheet>
+  );
+}

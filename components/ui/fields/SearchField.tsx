@@ -1,0 +1,37 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+
+import { t } from '@/locales';
+
+import { Icon } from '../display/Icon';
+import { IconButton } from '../controls/IconButton';
+import { TextField } from './TextField';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (query: string) => void;
+  onFocus: () => void;
+}
+
+export function SearchField({ label, value, onChange, onFocus }: SearchFieldProps) {
+  return (
+    <TextField
+      isLabelHidden
+      label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChange}
+      onFocus={onFocus}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      leading={<Icon icon={Search} color="muted" />}
+      trailing={
+        value ? (
+          <IconButton icon={X} color="muted" label={t('library.clearSearch')} onPress={() => onChange('')} />
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { parseISO } from 'date-fns/parseISO';
+import { router } from 'expo-router';
+import { useDeferredValue, useEffect } from 'react';
+
+import { planReminders, type PlannedReminder } from '@/domain/reminders';
+import { getDeviceMoment } from '@/lib/deviceClock';
+import { getServices } from '@/lib/services';
+import { t } from '@/locales';
+import { useDeviceStore } from '@/stores/device.store';
+import {
+  registerForReminders,
+  replaceReminders,
+  useRemindersStore,
+  type ScheduledReminder,
+} from '@/stores/reminders.store';
+import { showToast } from '@/stores/toast.store';
+
+import { useMember } from '../member/useMember';
+
+function toScheduledReminder({ kind, date, time, items }: PlannedReminder): ScheduledReminder {
+  const onlyItem = items.length === 1 ? items[0] : undefined;
+  return {
+    at: parseISO(`${date}T${time}`).getTime(),
+    title: t(`reminders.${kind}Title`),
+    body: items.map((item) => item.title).join(', '),
+    path: onlyItem ? `/${kind}s/${onlyItem.refId}` : '/',
+  };
+}
+
+/** Returns to Today instead of opening a second one over the current screen. */
+function openPath(path: string): void {
+  if (path === '/' && router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
+}
+
+/** Keeps this device's reminders in step with her plan, and opens the ones that arrive. */
+export function useReminders(): void {
+  const { member, profile, catalog, today } = useMember();
+  // Deferred, so that a tick is drawn before her reminders are planned again.
+  const deferredMember = useDeferredValue(member);
+  const utcOffsetMinutes = useDeviceStore((device) => device.utcOffsetMinutes);
+  const isForeground = useDeviceStore((device) => device.isForeground);
+  const permission = useRemindersStore((state) => state.permission);
+  const isEnabled = profile.classRemindersOn || profile.habitRemindersOn;
+  const shouldCheckPermission = isEnabled || permission === 'denied';
+
+  useEffect(() => {
+    // She can change the permission in the system's settings whenever the app is in the background.
+    if (shouldCheckPermission && isForeground) void registerForReminders();
+  }, [shouldCheckPermission, isForeground]);
+
+  useEffect(() => {
+    if (permission === 'denied') replaceReminders([]);
+    if (isEnabled && permission !== 'granted') return;
+    const now = getDeviceMoment(Date.now(), deferredMember.summary.profile.timezone);
+    replaceReminders(planReminders(deferredMember, now, catalog).map(toScheduledReminder));
+  }, [deferredMember, catalog, today, utcOffsetMinutes, isEnabled, permission]);
+
+  useEffect(
+    () =>
+      getServices().push?.onReceive(({ title, body, path }, wasOpened) => {
+        if (wasOpened) openPath(path);
+        else showToast({ kind: 'reminder', title, body, onPress: () => openPath(path) });
+      }),
+    [],
+  );
+}
+
+export function useReminderPermission() {
+  const permission = useRemindersStore((state) => state.permission);
+  return {
+    isAvailable: getServices().push !== undefined,
+    isDenied: permission === 'denied',
+    request: registerForReminders,
+  };
+}

@@ -1,0 +1,44 @@
+import { useMemo, useState } from 'react';
+
+import { rankByScore } from '@/domain/collections';
+import { filterFavourites } from '@/domain/library/favourites';
+import { createWorkoutSearch } from '@/domain/library/search/workoutSearch';
+import { filterWorkouts, type WorkoutFilter } from '@/domain/library/workoutFilters';
+import { isWorkoutSafe } from '@/domain/schedule/suitability';
+import { t } from '@/locales';
+
+import { useMember } from '../member/useMember';
+
+const NO_CRITERIA = { query: '', filters: [] as WorkoutFilter[], isFavouritesOnly: false };
+
+export function useWorkoutLibrary() {
+  const { summary, profile, catalog } = useMember();
+  const { favourites } = summary;
+  const [criteria, setCriteria] = useState(NO_CRITERIA);
+  const { query, filters, isFavouritesOnly } = criteria;
+  const search = useMemo(() => createWorkoutSearch(catalog, t('terms', { returnObjects: true })), [catalog]);
+
+  const results = useMemo(() => {
+    const matches = filterWorkouts(search.findEntries(query), filters);
+    const hasQuery = query.trim() !== '';
+    const listed = isFavouritesOnly
+      ? filterFavourites(matches, favourites, 'workout')
+      : matches.filter(({ isMasterClass }) => hasQuery || !isMasterClass);
+    return rankByScore(listed, (workout) => Number(isWorkoutSafe(workout, profile)));
+  }, [search, query, filters, isFavouritesOnly, favourites, profile]);
+
+  const hasFavourites = useMemo(
+    () => filterFavourites(catalog.workouts.list(), favourites, 'workout').length > 0,
+    [catalog, favourites],
+  );
+
+  return {
+    ...criteria,
+    results,
+    hasFavourites,
+    isNarrowed: query !== '' || filters.length > 0 || isFavouritesOnly,
+    prepareIndex: search.prepareIndex,
+    update: (changes: Partial<typeof criteria>) => setCriteria((current) => ({ ...current, ...changes })),
+    clear: () => setCriteria(NO_CRITERIA),
+  };
+}
