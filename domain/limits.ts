@@ -1,5 +1,5 @@
-/** Version of everything that is stored: Firestore documents, the outbox and the mirror. */
-export const FORMAT_VERSION = 1;
+/** Version of everything that is stored. domain/format/ migrates from the earlier ones. */
+export const FORMAT_VERSION = 2;
 
 export const MAX_ACTIONS_PER_BATCH = 100;
 export const SCHEDULE_HORIZON_DAYS = 14;

@@ -1,16 +1,36 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { isNewerFormat, migrateDeviceRecord } from '@/domain/format/migrate';
 import { hashString } from '@/domain/hash';
 import { FORMAT_VERSION } from '@/domain/limits';
 
+import { newerDataStore } from './newerData';
+
 // A record is `{format version}:{checksum}:{JSON}`. The checksum detects damage without a schema check.
 const HEADER_PATTERN = /^(\d+):(\d+):/;
+const USER_PREFIX_PATTERN = /^user\/[^/]+\//;
 
-function decodeRecord<Value>(text: string | null): Value | null {
+/** For a record whose key contains an id, which a step's `deviceRecords` cannot name. */
+type RecordMigration<Value> = (value: Value, formatVersion: number) => Value;
+
+function decodeRecord<Value>(
+  key: string,
+  text: string | null,
+  migrateValue?: RecordMigration<Value>,
+): Value | null {
   const header = text && HEADER_PATTERN.exec(text);
   if (!header) return null;
   const json = text.slice(header[0].length);
-  return Number(header[2]) === hashString(json) ? JSON.parse(json) : null;
+  if (Number(header[2]) !== hashString(json)) return null;
+
+  const formatVersion = Number(header[1]);
+  if (isNewerFormat(formatVersion)) newerDataStore.setState({ isOnDevice: true });
+  const value = migrateDeviceRecord<Value>(
+    key.replace(USER_PREFIX_PATTERN, ''),
+    JSON.parse(json),
+    formatVersion,
+  );
+  return migrateValue ? migrateValue(value, formatVersion) : value;
 }
 
 /** Every key of a user has this prefix, so that signing out can remove all of hers. */
@@ -18,9 +38,12 @@ export function getUserKey(userId: string, name: string): string {
   return `user/${userId}/${name}`;
 }
 
-/** Null when the record is missing or damaged. */
-export async function readRecord<Value>(key: string): Promise<Value | null> {
-  return decodeRecord(await AsyncStorage.getItem(key));
+/** The record in the current format, or null if it is missing or damaged. Throws `NewerFormatError` for a newer one. */
+export async function readRecord<Value>(
+  key: string,
+  migrateValue?: RecordMigration<Value>,
+): Promise<Value | null> {
+  return decodeRecord(key, await AsyncStorage.getItem(key), migrateValue);
 }
 
 export function writeRecord(key: string, value: unknown): Promise<void> {
@@ -33,9 +56,12 @@ export async function listKeys(prefix: string): Promise<string[]> {
 }
 
 /** The intact records whose keys start with `prefix`, in no particular order. */
-export async function readRecords<Value>(prefix: string): Promise<Value[]> {
+export async function readRecords<Value>(
+  prefix: string,
+  migrateValue?: RecordMigration<Value>,
+): Promise<Value[]> {
   const pairs = await AsyncStorage.multiGet(await listKeys(prefix));
-  return pairs.flatMap(([, text]) => decodeRecord<Value>(text) ?? []);
+  return pairs.flatMap(([key, text]) => decodeRecord(key, text, migrateValue) ?? []);
 }
 
 export async function removeRecords(keys: string[]): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
-import { MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
+import { FORMAT_VERSION, MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
 
 import { DEV_PROJECT_ID } from '../ports';
 import type { Session } from './authClient';
@@ -29,6 +29,7 @@ export function createFunctionsClient(functionsPort: number) {
   async function sendActions(session: Session, actions: Action[]): Promise<SyncResponse> {
     const batchResult = await callFunction<SyncResponse>(session, 'syncActions', {
       actions: actions.slice(0, MAX_ACTIONS_PER_BATCH),
+      formatVersion: FORMAT_VERSION,
     });
     if (actions.length <= MAX_ACTIONS_PER_BATCH) return batchResult;
 

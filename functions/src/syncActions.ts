@@ -1,6 +1,8 @@
 import type { Refusal } from '@/domain/actions/refusal';
 import { actionSchema, type Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
+import { migrateAction } from '@/domain/format/migrate';
+import { adaptSyncResponse } from '@/domain/format/syncResponse';
 import { MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
 import { idSchema } from '@/domain/validation';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -14,7 +16,11 @@ import { loadCatalog } from './store/catalog';
 
 /** Actions are validated one by one afterwards, so that a malformed one blocks no other. */
 export const syncRequestSchema = z
-  .object({ actions: z.object({ id: idSchema }).passthrough().array().max(MAX_ACTIONS_PER_BATCH) })
+  .object({
+    actions: z.object({ id: idSchema }).passthrough().array().max(MAX_ACTIONS_PER_BATCH),
+    /** The format of `actions`. A version 1 app omits it. */
+    formatVersion: z.number().int().min(1).default(1),
+  })
   .strict();
 
 function parseActions(inputs: { id: string }[]): { actions: Action[]; refusals: Refusal[] } {
@@ -33,7 +39,9 @@ export async function syncActions(
   request: z.infer<typeof syncRequestSchema>,
   { caller, now }: CallContext,
 ): Promise<SyncResponse> {
-  const { actions, refusals: invalidActions } = parseActions(request.actions);
+  const { actions, refusals: invalidActions } = parseActions(
+    request.actions.map((action) => migrateAction(action, request.formatVersion)),
+  );
   const catalog = await loadCatalog();
 
   const { revision, refusals, isNewMember } = await getFirestore().runTransaction(async (transaction) => {
@@ -55,5 +63,5 @@ export async function syncActions(
   });
 
   if (isNewMember) await assignNewMember(caller.id);
-  return { revision, refusals: [...invalidActions, ...refusals] };
+  return adaptSyncResponse({ revision, refusals: [...invalidActions, ...refusals] }, request.formatVersion);
 }

@@ -3,6 +3,7 @@ import { getFunctions, httpsCallable } from 'firebase/functions';
 import type { Action, ActionPayload } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
 import type { ConnectionRequest, MessageRequest } from '@/domain/community/requests';
+import { FORMAT_VERSION } from '@/domain/limits';
 
 const CALL_TIMEOUT_MS = 30_000;
 
@@ -14,7 +15,14 @@ function defineCallable<Request, Response>(name: string) {
   };
 }
 
-export const syncActions = defineCallable<{ actions: Action[] }, SyncResponse>('syncActions');
+const callSyncActions = defineCallable<{ actions: Action[]; formatVersion: number }, SyncResponse>(
+  'syncActions',
+);
+
+export function syncActions(request: { actions: Action[] }): Promise<SyncResponse> {
+  return callSyncActions({ ...request, formatVersion: FORMAT_VERSION });
+}
+
 export const deleteAccount = defineCallable<Record<string, never>, null>('deleteAccount');
 export const changeConnection = defineCallable<ConnectionRequest, null>('changeConnection');
 export const sendMessage = defineCallable<MessageRequest, null>('sendMessage');

@@ -2,13 +2,19 @@ import { doc, getFirestore, onSnapshot, type Query } from 'firebase/firestore';
 
 import type { Observer } from '@/types/observer';
 
-/** Reports only what the server confirmed. Offline, Firestore's cache would report a missing document. */
+import { decodeSnapshot, detectNewerDocument } from './snapshots';
+
+/**
+ * Reports only what the server confirmed, since offline Firestore's cache would report a missing document. A
+ * document in a newer format is not reported.
+ */
 export function watchDocument<Data>(path: string, observer: Observer<Data | null>): () => void {
   return onSnapshot(
     doc(getFirestore(), path),
     { includeMetadataChanges: true },
     (snapshot) => {
-      if (!snapshot.metadata.fromCache) observer.next((snapshot.data() as Data | undefined) ?? null);
+      if (snapshot.metadata.fromCache || detectNewerDocument(snapshot)) return;
+      observer.next(snapshot.exists() ? decodeSnapshot<Data>(snapshot) : null);
     },
     observer.error,
   );
@@ -20,8 +26,10 @@ export function watchQuery<Data>(query: Query, observer: Observer<(Data & { id: 
     query,
     { includeMetadataChanges: true },
     (snapshot) => {
-      if (!snapshot.metadata.fromCache)
-        observer.next(snapshot.docs.map((document) => ({ ...(document.data() as Data), id: document.id })));
+      if (snapshot.metadata.fromCache || snapshot.docs.some(detectNewerDocument)) return;
+      observer.next(
+        snapshot.docs.map((document) => ({ ...decodeSnapshot<Data>(document), id: document.id })),
+      );
     },
     observer.error,
   );

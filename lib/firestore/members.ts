@@ -2,6 +2,7 @@ import {
   collection,
   getDocsFromServer,
   getFirestore,
+  limit,
   query,
   where,
   type QueryConstraint,
@@ -13,6 +14,10 @@ import type { StoredDay, StoredProgressYear, StoredSummary } from '@/domain/memb
 import type { Observer } from '@/types/observer';
 
 import { watchDocument } from './listeners';
+import { decodeSnapshot } from './snapshots';
+
+/** Above any member's document count. firestore.rules requires this limit, which a version 1 app does not send. */
+const MAX_QUERY_RESULTS = 10_000;
 
 export function watchAccount(userId: string, observer: Observer<Account | null>): () => void {
   return watchDocument(`users/${userId}`, observer);
@@ -23,8 +28,10 @@ export function watchSummary(userId: string, observer: Observer<StoredSummary | 
 }
 
 async function fetchDocuments<Data>(path: string, ...constraints: QueryConstraint[]): Promise<Data[]> {
-  const snapshot = await getDocsFromServer(query(collection(getFirestore(), path), ...constraints));
-  return snapshot.docs.map((document) => document.data() as Data);
+  const snapshot = await getDocsFromServer(
+    query(collection(getFirestore(), path), ...constraints, limit(MAX_QUERY_RESULTS)),
+  );
+  return snapshot.docs.map((document) => decodeSnapshot<Data>(document));
 }
 
 export function fetchDaysChangedSince(userId: string, revision: number): Promise<StoredDay[]> {

@@ -17,6 +17,7 @@ import type { Message, ReadMarker, Thread } from '@/domain/community/threads';
 import type { Observer } from '@/types/observer';
 
 import { watchDocument, watchQuery } from './listeners';
+import { decodeSnapshot } from './snapshots';
 
 function getCollection(path: string) {
   return collection(getFirestore(), path);
@@ -68,7 +69,7 @@ export async function fetchMessagesBetween(
   const snapshot = await getDocsFromServer(
     query(queryMessagesAfter(threadId, afterSequence), where('sequence', '<=', lastSequence)),
   );
-  return snapshot.docs.map((document) => document.data() as Message);
+  return snapshot.docs.map((document) => decodeSnapshot<Message>(document));
 }
 
 export async function hasMessage(threadId: string, messageId: string): Promise<boolean> {

@@ -1,4 +1,5 @@
 import { addDays, getEarlierDate, getLaterDate, type DateKey } from '@/domain/dates';
+import { migrateDocument } from '@/domain/format/migrate';
 import type { Account } from '@/domain/member/account';
 import type { StoredDay, StoredProgressYear, StoredSummary } from '@/domain/member/storedFormat';
 import { getLatestOpenedDate } from '@/domain/schedule/horizon';
@@ -48,6 +49,15 @@ export function mergeIntoMirror(
   };
 }
 
+function migrateMirror({ account, summary, days, progress }: Mirror): Mirror {
+  return {
+    account: account && migrateDocument('users', account),
+    summary: summary && migrateDocument('members', summary),
+    days: days.map((day) => migrateDocument('days', day)),
+    progress: progress.map((year) => migrateDocument('progress', year)),
+  };
+}
+
 export async function readMirror(userId: string): Promise<Mirror | null> {
   const record = await readRecord<MirrorRecord>(getUserKey(userId, 'mirror'));
   if (!record) return null;
@@ -55,7 +65,7 @@ export async function readMirror(userId: string): Promise<Mirror | null> {
   const progress = await Promise.all(
     progressYears.map((year) => readRecord<StoredProgressYear>(getUserKey(userId, `progress/${year}`))),
   );
-  return progress.every((year) => year !== null) ? { ...fields, progress } : null;
+  return progress.every((year) => year !== null) ? migrateMirror({ ...fields, progress }) : null;
 }
 
 /** Skips the progress years that `storedMirror` holds already. */

@@ -1,4 +1,5 @@
 import type { Action } from '@/domain/actions/schema';
+import { migrateAction } from '@/domain/format/migrate';
 
 import { getUserKey, readRecords, removeRecords, writeRecord } from '../storage';
 
@@ -14,7 +15,10 @@ export function getOutboxPrefix(userId: string): string {
 }
 
 export async function readOutbox(userId: string): Promise<OutboxEntry[]> {
-  const entries = await readRecords<OutboxEntry>(getOutboxPrefix(userId));
+  const entries = await readRecords<OutboxEntry>(getOutboxPrefix(userId), (entry, formatVersion) => ({
+    ...entry,
+    action: migrateAction(entry.action, formatVersion),
+  }));
   return entries.sort((first, second) => first.sequence - second.sequence);
 }
 

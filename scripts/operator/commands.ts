@@ -5,6 +5,7 @@ import { displayNameSchema } from '@/domain/member/profile';
 import { assignStaff } from '@/functions/src/staff/assignment';
 import { setRole } from '@/functions/src/staff/roles';
 import { getAccountRef } from '@/functions/src/store/accounts';
+import { decodeSnapshot } from '@/functions/src/store/snapshots';
 
 import { ScriptError } from '../support/runScript';
 
@@ -17,7 +18,7 @@ async function findAccount(email: string): Promise<Account & { id: string }> {
   const [snapshot] = accounts.docs;
   if (!snapshot)
     throw new ScriptError(`No account has the email ${email}. Its owner must sign up in the app first.`);
-  return { ...(snapshot.data() as Account), id: snapshot.id };
+  return { ...decodeSnapshot<Account>(snapshot), id: snapshot.id };
 }
 
 async function findUserId(email: string): Promise<string> {

@@ -10,6 +10,7 @@ import type { CallContext } from '../callable';
 import { createRefusal } from '../refusal';
 import { getAccountRef, readAccount, readCallerAccount } from '../store/accounts';
 import { readSummary } from '../store/members';
+import { decodeSnapshot } from '../store/snapshots';
 import { getThreadRef, readThread } from '../store/threads';
 
 async function readMemberProfile(transaction: Transaction, userId: string): Promise<Profile> {
@@ -42,7 +43,7 @@ export function changeConnection(
     const otherProfile = await readMemberProfile(transaction, otherId);
     const pairId = getPairId(caller.id, otherId);
     const connectionRef = getFirestore().doc(`connections/${pairId}`);
-    const stored = ((await transaction.get(connectionRef)).data() as Connection | undefined) ?? null;
+    const stored = decodeSnapshot<Connection>(await transaction.get(connectionRef)) ?? null;
     const thread = await readThread(transaction, pairId);
 
     const relation = changeRelation(stored, operation, caller.id, otherId);

@@ -3,6 +3,7 @@ import type { Account } from '@/domain/member/account';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import { createRefusal } from '../refusal';
+import { decodeSnapshot } from './snapshots';
 
 export function getAccountRef(userId: string) {
   return getFirestore().doc(`users/${userId}`);
@@ -25,7 +26,7 @@ export function createAccount(email: string, createdAt: number): Account {
 }
 
 export async function readAccount(transaction: Transaction, userId: string): Promise<Account | undefined> {
-  return (await transaction.get(getAccountRef(userId))).data() as Account | undefined;
+  return decodeSnapshot<Account>(await transaction.get(getAccountRef(userId)));
 }
 
 /** Undefined before the caller's first call. Throws for a deleted account, whose token is valid for an hour more. */

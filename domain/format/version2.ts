@@ -1,0 +1,31 @@
+import { addDefaults, type MigrationStep } from './step';
+import type { StoredDay, StoredSummary } from '../member/storedFormat';
+import type { PlayerSession } from '../player/session';
+
+function migrateSummary(summary: StoredSummary): StoredSummary {
+  return {
+    ...addDefaults(summary, {
+      attemptDates: [],
+      watchedMasterClassIds: [],
+      openedUtcOffsetMinutes: summary.profile.utcOffsetMinutes,
+    }),
+    profile: addDefaults(summary.profile, { gymEquipment: [] }),
+  };
+}
+
+function migrateDay(day: StoredDay): StoredDay {
+  return {
+    ...addDefaults(day, { pickedUpIds: [] }),
+    facts: addDefaults(day.facts, { matchAnswers: [] }),
+  };
+}
+
+/** From release 1.0 to 1.1. To add a stored field, make it required in its type and give its default here. */
+export const STEP_TO_VERSION_2: MigrationStep = {
+  documents: { members: migrateSummary, days: migrateDay },
+  actions: {},
+  deviceRecords: {
+    player: (session: PlayerSession | null) => session && addDefaults(session, { priorAttemptIds: [] }),
+  },
+  catalogEntries: {},
+};
