@@ -43,7 +43,7 @@ service cloud.firestore {
       return isReader(thread) || (isCoach() && thread.isFlagged == true);
     }
 
-    match /catalog/manifest {
+    match /catalog/{manifestId} {
       allow get: if isSignedIn();
     }
 
@@ -56,10 +56,18 @@ service cloud.firestore {
     }
 
     match /members/{memberId} {
+      // A version 1 app would misread a later format. It keeps its mirror for as long as its query of days
+      // fails, and only later apps give that query a limit. This is for compatibility, not access control.
+      function canQueryFormat() {
+        return request.query.limit <= 10000
+          || get(/databases/$(database)/documents/members/$(memberId)).data.formatVersion == 1;
+      }
+
       allow get: if isOwner(memberId) || isAssignedStaff(memberId);
 
       match /days/{date} {
-        allow read: if isOwner(memberId) || isAssignedStaff(memberId);
+        allow get: if isOwner(memberId) || isAssignedStaff(memberId);
+        allow list: if (isOwner(memberId) || isAssignedStaff(memberId)) && canQueryFormat();
       }
 
       match /progress/{year} {

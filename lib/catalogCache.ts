@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
-import { createCatalogFromChunks, type Catalog } from '@/domain/catalog/catalog';
+import type { Catalog } from '@/domain/catalog/catalog';
+import { createCatalogFromChunks } from '@/domain/catalog/chunks';
 import type { CatalogChunk, CatalogManifest, CatalogSection } from '@/domain/catalog/published';
 import { findById } from '@/domain/collections';
 
@@ -9,25 +11,32 @@ import { listKeys, readRecord, removeRecords, writeRecord } from './storage';
 const INDEX_KEY = 'catalog/index';
 const CHUNK_KEY_PREFIX = 'catalog/chunk/';
 
-/** Chunks are stored as raw JSON and checked by length, since hashing them would slow every launch. */
-interface CacheIndex {
-  version: string;
-  chunks: { id: string; section: CatalogSection; length: number }[];
+interface CacheIndex extends Omit<CatalogManifest, 'chunkIds'> {
+  chunks: { id: string; section: CatalogSection }[];
 }
 
 type CachedChunk = CatalogChunk & { id: string };
 
+/** Checks `json` against the content hash in `id`. Unlike a record's checksum, the digest runs off the JS thread. */
+async function isChunkIntact({ id, section, json }: CachedChunk): Promise<boolean> {
+  const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, json);
+  return `${section}-${digest}`.startsWith(id);
+}
+
 async function readIntactChunks(index: CacheIndex | null): Promise<CachedChunk[]> {
   const chunks = await Promise.all(
-    (index?.chunks ?? []).map(async ({ id, section, length }) => {
-      const json = await AsyncStorage.getItem(CHUNK_KEY_PREFIX + id);
-      return json?.length === length ? [{ id, section, json }] : [];
+    (index?.chunks ?? []).map(async ({ id, section }) => {
+      const chunk = { id, section, json: (await AsyncStorage.getItem(CHUNK_KEY_PREFIX + id)) ?? '' };
+      return (await isChunkIntact(chunk)) ? [chunk] : [];
     }),
   );
   return chunks.flat();
 }
 
-async function writeChunks(version: string, chunks: CachedChunk[]): Promise<void> {
+async function writeChunks(
+  { version, chunkFormatVersion }: CatalogManifest,
+  chunks: CachedChunk[],
+): Promise<void> {
   const entries = chunks.map(({ id, json }): [string, string] => [CHUNK_KEY_PREFIX + id, json]);
   const staleKeys = (await listKeys(CHUNK_KEY_PREFIX)).filter(
     (key) => !entries.some(([newKey]) => newKey === key),
@@ -36,20 +45,22 @@ async function writeChunks(version: string, chunks: CachedChunk[]): Promise<void
   await AsyncStorage.multiSet(entries);
   const index: CacheIndex = {
     version,
-    chunks: chunks.map(({ id, section, json }) => ({ id, section, length: json.length })),
+    chunkFormatVersion,
+    chunks: chunks.map(({ id, section }) => ({ id, section })),
   };
   await writeRecord(INDEX_KEY, index);
   // The old version stays whole until the index refers to the new one.
   await removeRecords(staleKeys);
 }
 
+/** Null if any chunk is missing or damaged. */
 export async function readCachedCatalog(): Promise<Catalog | null> {
   const index = await readRecord<CacheIndex>(INDEX_KEY);
   const chunks = await readIntactChunks(index);
-  return index?.chunks.length === chunks.length ? createCatalogFromChunks(index.version, chunks) : null;
+  return index?.chunks.length === chunks.length ? createCatalogFromChunks(index, chunks) : null;
 }
 
-/** Fetches only the chunks that are not cached already. */
+/** Fetches only the chunks that are not cached intact. Returns the catalogue even if it cannot be stored. */
 export async function downloadCatalog(
   manifest: CatalogManifest,
   fetchChunk: (chunkId: string) => Promise<CatalogChunk>,
@@ -58,6 +69,7 @@ export async function downloadCatalog(
   const chunks = await Promise.all(
     manifest.chunkIds.map(async (id) => findById(cachedChunks, id) ?? { ...(await fetchChunk(id)), id }),
   );
-  await writeChunks(manifest.version, chunks);
-  return createCatalogFromChunks(manifest.version, chunks);
+  const catalog = createCatalogFromChunks(manifest, chunks);
+  await writeChunks(manifest, chunks).catch(console.warn);
+  return catalog;
 }

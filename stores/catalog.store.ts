@@ -2,8 +2,10 @@ import { create } from 'zustand';
 
 import type { Catalog } from '@/domain/catalog/catalog';
 import type { CatalogManifest } from '@/domain/catalog/published';
+import { isNewerFormat } from '@/domain/format/migrate';
 import { downloadCatalog, readCachedCatalog } from '@/lib/catalogCache';
 import type { Backend } from '@/lib/firebase/backend';
+import { newerDataStore } from '@/lib/newerData';
 import { createRetryingTask } from '@/lib/sync/retryingTask';
 import { keepSubscribed } from '@/lib/sync/subscription';
 
@@ -22,6 +24,10 @@ export function watchCatalog(backend: Backend): () => void {
     useCatalogStore.setState({ catalog: await downloadCatalog(manifest, backend.catalog.fetchChunk) });
   });
   const unsubscribe = keepSubscribed<CatalogManifest | null>(backend.catalog.watchManifest, (newManifest) => {
+    if (isNewerFormat(newManifest?.chunkFormatVersion)) {
+      newerDataStore.setState({ isOnServer: true });
+      return;
+    }
     manifest = newManifest;
     downloadTask.trigger();
   });

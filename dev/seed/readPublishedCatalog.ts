@@ -1,13 +1,16 @@
-import { createCatalogFromChunks, type Catalog } from '@/domain/catalog/catalog';
-import type { CatalogChunk, CatalogManifest } from '@/domain/catalog/published';
+import type { Catalog } from '@/domain/catalog/catalog';
+import { createCatalogFromChunks } from '@/domain/catalog/chunks';
+import { MANIFEST_PATH, type CatalogChunk, type CatalogManifest } from '@/domain/catalog/published';
 import type { Firestore } from 'firebase-admin/firestore';
 
 /** Reads the catalogue that the server plans from, so that a local simulation gets the same plans. */
 export async function readPublishedCatalog(firestore: Firestore): Promise<Catalog> {
-  const { version, chunkIds } = (await firestore.doc('catalog/manifest').get()).data() as CatalogManifest;
-  const snapshots = await firestore.getAll(...chunkIds.map((id) => firestore.doc(`catalogChunks/${id}`)));
+  const manifest = (await firestore.doc(MANIFEST_PATH).get()).data() as CatalogManifest;
+  const snapshots = await firestore.getAll(
+    ...manifest.chunkIds.map((id) => firestore.doc(`catalogChunks/${id}`)),
+  );
   return createCatalogFromChunks(
-    version,
+    manifest,
     snapshots.map((snapshot) => snapshot.data() as CatalogChunk),
   );
 }

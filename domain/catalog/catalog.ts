@@ -1,4 +1,4 @@
-import type { CatalogChunk, CatalogSection, PublishedContent } from './published';
+import type { CatalogSection, PublishedContent } from './published';
 import type { Badge, Exercise, Habit, Meditation, Move, Program, Recipe, Tip, Workout } from './schema';
 
 type Retirable<Entry> = Entry & { isRetired?: boolean };
@@ -54,12 +54,6 @@ export function createCatalog(
     badges: createTable(() => loadSection('badges')),
     media: createTable(() => loadSection('media')),
   };
-}
-
-export function createCatalogFromChunks(version: string, chunks: CatalogChunk[]): Catalog {
-  return createCatalog(version, (section) =>
-    chunks.filter((chunk) => chunk.section === section).flatMap((chunk) => JSON.parse(chunk.json)),
-  );
 }
 
 export function listExercises(catalog: Catalog, workoutId: string): Exercise[] {

@@ -10,9 +10,16 @@ export type CatalogSection = keyof PublishedContent;
 /** Keeps a chunk below Firestore's 1 MiB document limit and Android's 2 MB storage entry limit. */
 export const MAX_CHUNK_BYTES = 500_000;
 
-/** Stored at `catalog/manifest`, and written after all of its chunks. */
+export const MANIFEST_PATH = 'catalog/current';
+
+/** Never written again: a version 1 app downloads what it names, and throws on an entry that it does not know. */
+export const VERSION_1_MANIFEST_PATH = 'catalog/manifest';
+
+/** Stored at `MANIFEST_PATH`, and written after all of its chunks. */
 export interface CatalogManifest {
   version: string;
+  /** The format version of the chunks' entries. */
+  chunkFormatVersion: number;
   chunkIds: string[];
 }
 

@@ -25,6 +25,7 @@ export const STEP_TO_VERSION_2: MigrationStep = {
   documents: { members: migrateSummary, days: migrateDay },
   actions: {},
   deviceRecords: {
+    'catalog/index': (index: object) => ({ ...index, chunkFormatVersion: 1 }),
     player: (session: PlayerSession | null) => session && addDefaults(session, { priorAttemptIds: [] }),
   },
   catalogEntries: {},

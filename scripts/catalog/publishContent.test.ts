@@ -5,6 +5,7 @@ function createMemoryStore() {
   let storedManifest;
   return {
     readManifest: async () => storedManifest,
+    readVersion1Manifest: async () => undefined,
     writeManifest: jest.fn(async (manifest) => (storedManifest = manifest)),
     listChunkIds: async () => [...chunksById.keys()],
     writeChunk: jest.fn(async (chunkId, chunk) => chunksById.set(chunkId, chunk)),
@@ -45,6 +46,16 @@ it('writes only the chunks that changed', async () => {
   store.writeChunk.mockClear();
   await publishContent(buildContent('second'), store);
   expect(store.writeChunk.mock.calls.map(([, chunk]) => chunk.section)).toEqual(['tips']);
+});
+
+it('keeps the chunks of the version 1 manifest', async () => {
+  const store = {
+    ...createMemoryStore(),
+    readVersion1Manifest: async () => ({ chunkIds: ['tips-version1'] }),
+  };
+  await store.writeChunk('tips-version1', { section: 'tips', json: '[]' });
+  await publishContent(buildContent('first'), store);
+  expect(await store.listChunkIds()).toContain('tips-version1');
 });
 
 it('keeps only the chunks of the current and previous manifests', async () => {

@@ -1,12 +1,14 @@
 import { getContentHash } from '@/content/join/contentHash';
 import type { CatalogManifest, PublishedContent } from '@/domain/catalog/published';
+import { FORMAT_VERSION } from '@/domain/limits';
 
 import { buildChunks } from './buildChunks';
 import type { CatalogStore } from './catalogStore';
 
 /**
  * Writes the chunks before the manifest, so that a manifest never names a missing chunk. The previous
- * manifest's chunks are kept for clients that are still downloading them. Unchanged content is a no-op.
+ * manifest's chunks are kept for clients that are still downloading them, and the version 1 manifest's for
+ * version 1 apps. Unchanged content is a no-op.
  */
 export async function publishContent(
   content: PublishedContent,
@@ -14,7 +16,7 @@ export async function publishContent(
 ): Promise<CatalogManifest> {
   const chunksById = buildChunks(content);
   const chunkIds = [...chunksById.keys()];
-  const manifest = { version: getContentHash(chunkIds.join()), chunkIds };
+  const manifest = { version: getContentHash(chunkIds.join()), chunkFormatVersion: FORMAT_VERSION, chunkIds };
 
   const previousManifest = await store.readManifest();
   if (previousManifest?.version === manifest.version) return manifest;
@@ -25,7 +27,8 @@ export async function publishContent(
   }
   await store.writeManifest(manifest);
 
-  const retainedChunkIds = new Set([...chunkIds, ...(previousManifest?.chunkIds ?? [])]);
+  const retainedManifests = [manifest, previousManifest, await store.readVersion1Manifest()];
+  const retainedChunkIds = new Set(retainedManifests.flatMap((retained) => retained?.chunkIds ?? []));
   for (const chunkId of storedChunkIds) {
     if (!retainedChunkIds.has(chunkId)) await store.deleteChunk(chunkId);
   }

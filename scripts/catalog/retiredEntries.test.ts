@@ -1,14 +1,17 @@
 import { catalogContent } from '@/content';
+import { FORMAT_VERSION } from '@/domain/limits';
 import { createTestCatalog } from '@/test/support/catalog';
 import { createLocalMember } from '@/test/support/localMember';
 
 import { buildChunks } from './buildChunks';
 import { addRetiredEntries } from './retiredEntries';
 
-async function publishWithout(section, removedId) {
+async function publishWithout(section, removedId, publishedFormatVersion = FORMAT_VERSION) {
   const chunksById = buildChunks(catalogContent);
+  const manifest = { chunkFormatVersion: publishedFormatVersion, chunkIds: [...chunksById.keys()] };
   const store = {
-    readManifest: async () => ({ chunkIds: [...chunksById.keys()] }),
+    readManifest: async () => (publishedFormatVersion > 1 ? manifest : undefined),
+    readVersion1Manifest: async () => (publishedFormatVersion === 1 ? manifest : undefined),
     readChunk: async (id) => chunksById.get(id),
   };
   const content = {
@@ -21,6 +24,11 @@ async function publishWithout(section, removedId) {
 it('no longer lists a removed workout', async () => {
   const catalog = await publishWithout('workouts', 'five-minute-wake-up');
   expect(catalog.workouts.list()).toHaveLength(catalogContent.workouts.length - 1);
+});
+
+it('retires a workout that only the version 1 manifest has', async () => {
+  const catalog = await publishWithout('workouts', 'five-minute-wake-up', 1);
+  expect(catalog.workouts.find('five-minute-wake-up').isRetired).toBe(true);
 });
 
 it('still counts a removed workout that she finished offline', async () => {

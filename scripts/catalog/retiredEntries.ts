@@ -1,3 +1,4 @@
+import { parseSection } from '@/domain/catalog/chunks';
 import type { CatalogSection, PublishedContent } from '@/domain/catalog/published';
 
 import type { CatalogStore } from './catalogStore';
@@ -20,15 +21,13 @@ export async function addRetiredEntries(
   content: PublishedContent,
   store: CatalogStore,
 ): Promise<PublishedContent> {
-  const chunkIds = (await store.readManifest())?.chunkIds ?? [];
-  const chunks = await Promise.all(chunkIds.map(store.readChunk));
+  const manifest = (await store.readManifest()) ?? (await store.readVersion1Manifest());
+  if (!manifest) return content;
+  const chunks = await Promise.all(manifest.chunkIds.map(store.readChunk));
 
   const sections = REFERENCED_SECTIONS.map((section) => {
     const currentIds = new Set(content[section].map(({ id }) => id));
-    const published: { id: string }[] = chunks
-      .filter((chunk) => chunk.section === section)
-      .flatMap((chunk) => JSON.parse(chunk.json));
-    const retired = published
+    const retired = parseSection(chunks, section, manifest.chunkFormatVersion)
       .filter(({ id }) => !currentIds.has(id))
       .map((entry) => ({ ...entry, isRetired: true }));
     return [section, [...content[section], ...retired]];

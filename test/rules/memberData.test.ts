@@ -2,8 +2,10 @@ import { ACTIVE_USERS, setUpRules } from './support';
 
 const DOCUMENTS = {
   'catalog/manifest': { version: 'v1' },
+  'catalog/current': { version: 'v1' },
   'catalogChunks/workouts-1': { json: '[]' },
-  'members/owner': { revision: 1 },
+  'members/owner': { formatVersion: 2, revision: 1 },
+  'members/otherMember': { formatVersion: 1, revision: 1 },
   'members/owner/days/2027-01-06': { date: '2027-01-06', revision: 1, points: 2 },
   'members/owner/progress/2027': { year: '2027', revision: 1 },
   'members/deletedMember': { revision: 1 },
@@ -15,6 +17,7 @@ const { listAllowedCallers } = setUpRules(DOCUMENTS);
 
 it.each([
   ['catalog/manifest', ACTIVE_USERS],
+  ['catalog/current', ACTIVE_USERS],
   ['catalogChunks/workouts-1', ACTIVE_USERS],
   ['users/owner', ['owner']],
   ['members/owner', OWNER_AND_STAFF],
@@ -33,7 +36,22 @@ it.each([
   ['users', []],
   ['catalogChunks', []],
 ])('allows a list of %s only for %j', async (path, expectedCallers) => {
-  expect(await listAllowedCallers((firestore) => firestore.collection(path).get())).toEqual(expectedCallers);
+  expect(await listAllowedCallers((firestore) => firestore.collection(path).limit(10_000).get())).toEqual(
+    expectedCallers,
+  );
+});
+
+describe("a version 1 app's query of days", () => {
+  const queryDays = (memberId) => (firestore) =>
+    firestore.collection(`members/${memberId}/days`).where('revision', '>', 0).get();
+
+  it('is allowed for a member stored in format version 1', async () => {
+    expect(await listAllowedCallers(queryDays('otherMember'))).toEqual(['otherMember']);
+  });
+
+  it('is denied for a member stored in a later format', async () => {
+    expect(await listAllowedCallers(queryDays('owner'))).toEqual([]);
+  });
 });
 
 it.each([
@@ -44,7 +62,7 @@ it.each([
   ['the history that a streak is counted from', 'members/owner', { history: '[]' }],
   ['a badge', 'members/owner', { badges: [{ id: 'workouts-30' }] }],
   ['a progress entry', 'members/owner/progress/2027', { versions: [] }],
-  ['the catalogue', 'catalog/manifest', { version: 'v2' }],
+  ['the catalogue', 'catalog/current', { version: 'v2' }],
 ])('lets no client write %s', async (_name, path, changes) => {
   expect(await listAllowedCallers((firestore) => firestore.doc(path).update(changes))).toEqual([]);
 });

@@ -13,7 +13,7 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-audio', () => jest.requireActual('./fakeAudio'));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => jest.requireActual('@/test/support/fakeCrypto'));
 jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 jest.mock('expo-video', () => jest.requireActual('./fakeVideo'));
