@@ -46,7 +46,14 @@ export async function readRecord<Value>(
   return decodeRecord(key, await AsyncStorage.getItem(key), migrateValue);
 }
 
-export function writeRecord(key: string, value: unknown): Promise<void> {
+/** Storage is read-only once a newer record is found, so that the updated app finds it unchanged. */
+function assertWritableStorage(): void {
+  if (newerDataStore.getState().isOnDevice)
+    throw new Error(`Storage is read-only: it has a record newer than FORMAT_VERSION ${FORMAT_VERSION}`);
+}
+
+export async function writeRecord(key: string, value: unknown): Promise<void> {
+  assertWritableStorage();
   const json = JSON.stringify(value);
   return AsyncStorage.setItem(key, `${FORMAT_VERSION}:${hashString(json)}:${json}`);
 }
@@ -65,6 +72,7 @@ export async function readRecords<Value>(
 }
 
 export async function removeRecords(keys: string[]): Promise<void> {
+  assertWritableStorage();
   // Android rejects an empty list of keys.
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }

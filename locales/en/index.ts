@@ -24,6 +24,7 @@ export { settings } from './settings';
 export { sync } from './sync';
 export { terms } from './terms';
 export { today } from './today';
+export { update } from './update';
 export { validation } from './validation';
 export { watchActivities } from './watchActivities';
 export { workouts } from './workouts';

@@ -1,0 +1,4 @@
+/** A reload fetches the deployed web build. */
+export async function openAppUpdate(): Promise<void> {
+  window.location.reload();
+}
