@@ -10,6 +10,9 @@ export const idSchema = z.string().regex(/^[A-Za-z0-9][\w.:-]{0,127}$/);
 
 export const dateKeySchema = z.string().date();
 
+/** Epoch milliseconds. */
+export const instantSchema = z.number().int().min(0).max(Date.UTC(2200, 0));
+
 /** One line of typed text, normalised before its length is checked. */
 export function createLineSchema(minLength: number, maxLength: number, messageKey: string) {
   return z

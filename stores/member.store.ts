@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import { ActionRefusedError, type RefusalReason } from '@/domain/actions/refusal';
+import { findActionDefinition } from '@/domain/actions/registry';
 import type { Action, ActionPayload } from '@/domain/actions/schema';
 import { SECOND_MS, type DateKey, type Moment } from '@/domain/dates';
 import { holdOpenedDate } from '@/domain/member/today';
@@ -52,7 +53,7 @@ useDeviceStore.subscribe((device, previous) => {
 
 /** False for bookkeeping that the app sends by itself, which she is never told about. */
 function isUserAction({ type }: ActionPayload): boolean {
-  return !['openDay', 'markBadgesAnnounced', 'markMasterClassWatched', 'markReview'].includes(type);
+  return !findActionDefinition(type)?.isBookkeeping;
 }
 
 export function countUnsentActions(view: ReplicaView): number {

@@ -1,7 +1,7 @@
 import type { Catalog } from '../catalog/catalog';
 import { sumBy } from '../collections';
 import { DAY_MS, getLocalDate } from '../dates';
-import type { ActionHandler, Actor } from './context';
+import type { Actor } from './context';
 import { MAX_TOGGLE_EVENTS } from '../limits';
 import { assertValidHeldDate } from './dateRules';
 import { recordOpenedUtcOffset } from '../member/today';
@@ -10,65 +10,10 @@ import { awardBadges } from '../rewards/badges';
 import { extendSchedule, replanIfDisallowed } from '../schedule/dayPlan';
 import { getEnrollmentState } from '../schedule/enrollment';
 import { getLatestOpenedDate } from '../schedule/horizon';
-import { markBadgesAnnounced } from './handlers/badges';
-import { setFavourite } from './handlers/favourites';
-import { adoptHabit, declineHabit, dropHabit, setHabitPlan } from './handlers/habits';
-import {
-  correctLogMinutes,
-  finishMeditation,
-  finishWorkout,
-  logActivity,
-  rateEffort,
-  removeLog,
-} from './handlers/logs';
-import { markMasterClassWatched } from './handlers/masterClasses';
-import { planMeal } from './handlers/meals';
-import { completeOnboarding, createMember } from './handlers/onboarding';
-import { openDay, updateProfile } from './handlers/profile';
-import { answerEffortOffer, setPaused, startProgram } from './handlers/program';
-import { removeProgressEntry, saveProgressEntry } from './handlers/progress';
-import { markReview } from './handlers/reviews';
-import { tickHabit, tickMeal, tickMeditation, tickWorkout } from './handlers/ticks';
-import { answerWatchMatch, importWatchRecord } from './handlers/watch';
-import { moveWorkout, swapWorkout } from './handlers/workoutChanges';
 import { ActionRefusedError, refuseUnless, type Refusal } from './refusal';
-import { canReopenItems } from './requiredDates';
-import type { Action, ActionType } from './schema';
+import { findActionDefinition } from './registry';
+import type { Action } from './schema';
 import { createStamp } from './stamp';
-
-const HANDLERS: { [Type in ActionType]: ActionHandler<Type> } = {
-  completeOnboarding,
-  updateProfile,
-  openDay,
-  tickHabit,
-  tickMeditation,
-  tickMeal,
-  tickWorkout,
-  finishWorkout,
-  finishMeditation,
-  logActivity,
-  importWatchRecord,
-  answerWatchMatch,
-  correctLogMinutes,
-  rateEffort,
-  removeLog,
-  startProgram,
-  setPaused,
-  swapWorkout,
-  moveWorkout,
-  planMeal,
-  saveProgressEntry,
-  removeProgressEntry,
-  answerEffortOffer,
-  adoptHabit,
-  dropHabit,
-  declineHabit,
-  setHabitPlan,
-  markReview,
-  setFavourite,
-  markMasterClassWatched,
-  markBadgesAnnounced,
-};
 
 export interface ActionEnvironment {
   catalog: Catalog;
@@ -84,20 +29,20 @@ function countToggleEvents({ pauseEvents, habits }: Summary): number {
 /** Applies one action, on the phone and on the server alike. Throws `ActionRefusedError` if it is refused. */
 export function applyAction(member: Member | null, action: Action, environment: ActionEnvironment): Member {
   const { catalog, actor, serverTimes } = environment;
+  const definition = findActionDefinition(action.type);
+  refuseUnless(definition, 'invalidAction');
   if (serverTimes) {
     refuseUnless(action.at <= serverTimes.now + DAY_MS, 'clockAhead');
     refuseUnless(action.at >= serverTimes.accountCreatedAt - DAY_MS, 'beforeJoining');
   }
   assertValidHeldDate(action);
   const context = { catalog, actor, today: getLocalDate(action), stamp: createStamp(action) };
-  const current = member ?? (action.type === 'completeOnboarding' ? createMember(action, context) : null);
+  const current = member ?? definition.createMember?.(action, context);
   refuseUnless(current, 'notOnboarded');
   const opened = { ...current, summary: recordOpenedUtcOffset(current.summary, action) };
 
-  // TypeScript cannot correlate `action` with the handler that its `type` selects.
-  const handleAction = HANDLERS[action.type] as ActionHandler<ActionType>;
-  const handled = handleAction(extendSchedule(opened, context.today, catalog), action, context);
-  const updated = canReopenItems(action, current.summary)
+  const handled = definition.handleAction(extendSchedule(opened, context.today, catalog), action, context);
+  const updated = definition.canReopenItems?.(action, current.summary)
     ? replanIfDisallowed(handled, context.today, catalog)
     : handled;
   refuseUnless(countToggleEvents(updated.summary) <= MAX_TOGGLE_EVENTS, 'limitReached');

@@ -1,8 +1,6 @@
 import type { Catalog } from '../catalog/catalog';
 import type { DateKey } from '../dates';
-import type { ActionOf, ActionType } from './schema';
 import type { Stamp } from './stamp';
-import type { Member } from '../member/types';
 
 export type Actor = 'member' | 'coach';
 
@@ -13,9 +11,3 @@ export interface ActionContext {
   today: DateKey;
   stamp: Stamp;
 }
-
-export type ActionHandler<Type extends ActionType> = (
-  member: Member,
-  action: ActionOf<Type>,
-  context: ActionContext,
-) => Member;

@@ -6,8 +6,8 @@ import { createLocalAction, createLocalMember, getDate } from '@/test/support/lo
 
 import { getLocalDate, MINUTE_MS } from '../dates';
 import { applyActions } from './applyAction';
+import { listRequiredDates } from './documentLoading';
 import { createTickAction } from './payloads';
-import { listRequiredDates } from './requiredDates';
 import { decodeMember, decodeSummary, encodeDocument, encodeSummary } from '../member/storedFormat';
 import { getDayPoints } from '../rewards/points';
 import { getCurrentStreak, getLongestStreak } from '../rewards/streak';

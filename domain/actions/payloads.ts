@@ -3,7 +3,7 @@ import { listReplacedMeditationLogIds } from '../activity/meditationLogs';
 import { findById } from '../collections';
 import type { DateKey } from '../dates';
 import type { ActionPayload } from './schema';
-import type { Day, ScheduleItem, WorkoutLog } from '../member/types';
+import type { Day, ScheduleItem } from '../member/types';
 import { isExtraMeal } from '../schedule/items';
 
 export function createTickAction(
@@ -51,11 +51,4 @@ export function listCorrectionActions(day: Day, logId: string, minutes: number):
     ...listMergedRemovalActions(day, logId),
     { type: 'correctLogMinutes', date: day.date, logId, minutes },
   ];
-}
-
-/** The day's watch logs that match no app log and that no tick refers to. */
-export function listUnclaimedWatchLogs(day: Pick<Day, 'facts' | 'workoutLogs'>): WorkoutLog[] {
-  return day.workoutLogs.filter(
-    (log) => log.source === 'watch' && !day.facts.ticks.some((tick) => tick.watchRecordId === log.id),
-  );
 }

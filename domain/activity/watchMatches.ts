@@ -1,4 +1,3 @@
-import { listUnclaimedWatchLogs } from '../actions/payloads';
 import { compareStrings, findById, rankByScore } from '../collections';
 import type { DateKey } from '../dates';
 import { dropClockSlack } from './watchMerge';
@@ -57,6 +56,13 @@ function isPossibleMatch(facts: DayFacts, { watchLog, appLog }: WatchMatch): boo
   if (!record || isDeclinedMatch(facts, appLog.id, record)) return false;
   // She logs a workout after doing it, so a record that starts later is another workout.
   return record.startedAt < (findLogTick(facts, appLog.id)?.at ?? appLog.startedAt ?? Infinity);
+}
+
+/** The day's watch logs that match no app log and that no tick refers to. */
+export function listUnclaimedWatchLogs(day: Pick<Day, 'facts' | 'workoutLogs'>): WorkoutLog[] {
+  return day.workoutLogs.filter(
+    (log) => log.source === 'watch' && !day.facts.ticks.some((tick) => tick.watchRecordId === log.id),
+  );
 }
 
 /** Pairs each log at most once, closest in length first. */

@@ -9,7 +9,7 @@ import { listMerges } from './watchMerge';
 import type { Day, DayFacts, Member, WatchRecord, WorkoutLog } from '../member/types';
 
 /** A merge can cross midnight, so a change reaches the adjacent dates, which depend on theirs in turn. */
-export const MERGE_RADIUS_DAYS = 2;
+const MERGE_RADIUS_DAYS = 2;
 
 type LogFields = Pick<WorkoutLog, 'id' | 'origin' | 'startedAt' | 'minutes'>;
 
@@ -92,6 +92,11 @@ function computeWorkoutLogs({ facts }: Day, nearbyDays: Day[]): WorkoutLog[] {
       (first, second) =>
         (first.startedAt ?? 0) - (second.startedAt ?? 0) || compareStrings(first.id, second.id),
     );
+}
+
+/** The dates that `saveDayWithLogs` reads for the day of `date`. */
+export function listMergeReadDates(date: DateKey): DateKey[] {
+  return listDatesAround(date, MERGE_RADIUS_DAYS);
 }
 
 /** Saves `day`, then recomputes the workout logs of it and of its stored adjacent days. */

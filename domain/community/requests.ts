@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { findActionDefinition } from '../actions/registry';
 import { MAX_MESSAGE_LENGTH } from '../limits';
 import { createParagraphSchema, idSchema } from '../validation';
 import { CONNECTION_OPERATIONS } from './connections';
@@ -15,13 +16,18 @@ export const messageRequestSchema = z
   .strict()
   .refine(({ body, imageId }) => body !== '' || imageId !== null, 'Expected a body or an imageId');
 
+const coachActionTypeSchema = z
+  .string()
+  .refine(
+    (type) => findActionDefinition(type)?.isAllowedForCoach,
+    'Expected an action type that a coach may send',
+  );
+
 /** The server adds the moment, in the member's own zone, and then validates the whole action. */
 export const adjustmentRequestSchema = z
   .object({
     memberId: idSchema,
-    action: z
-      .object({ id: idSchema, type: z.enum(['startProgram', 'swapWorkout', 'moveWorkout', 'planMeal']) })
-      .passthrough(),
+    action: z.object({ id: idSchema, type: coachActionTypeSchema }).passthrough(),
   })
   .strict();
 

@@ -2,7 +2,7 @@ import type { WorkoutStyle } from '../catalog/vocabulary';
 import { listUnique } from '../collections';
 import { FORMAT_VERSION } from '../limits';
 import type { Day, DayDigest, Member, Summary } from './types';
-import type { ProgressYear } from '../progress/entries';
+import type { ProgressYear } from '../progress/types';
 
 /** `revision` grows with each server write for a member, so a device can ask for what changed since its own. */
 interface StoredFields {

@@ -4,7 +4,7 @@ import type { DateKey } from '../dates';
 import type { Profile } from './profile';
 import type { ToggleEvent } from './toggles';
 import type { HabitPlan } from '../habits/plan';
-import type { ProgressYear } from '../progress/entries';
+import type { ProgressYear } from '../progress/types';
 
 export type Planner = 'program' | 'member' | 'coach';
 export type ItemType = 'workout' | 'meal' | 'meditation' | 'habit';

@@ -1,4 +1,4 @@
-import { listActionPhotoIds } from './references';
+import { findActionDefinition } from '../actions/registry';
 import type { ActionPayload } from '../actions/schema';
 
 /** Media storage assigns a photo's id on upload. Until then, actions refer to the photo by a local id. */
@@ -13,8 +13,8 @@ export function isLocalPhotoId(photoId: string): boolean {
 
 /** The local ids of the photos that `action` adds, keeps or removes. */
 export function listLocalPhotoIds(action: ActionPayload): string[] {
-  const removedIds = 'removedPhotoIds' in action ? (action.removedPhotoIds ?? []) : [];
-  return [...listActionPhotoIds(action), ...removedIds].filter(isLocalPhotoId);
+  const photos = findActionDefinition(action.type)?.listPhotoIds?.(action);
+  return photos ? [...photos.keptIds, ...photos.removedIds].filter(isLocalPhotoId) : [];
 }
 
 /** Returns `photoId` itself if `resolvedIds` has no entry for it. */
@@ -29,21 +29,5 @@ export function resolveActionPhotoIds<Payload extends ActionPayload>(
   resolvedIds: ResolvedPhotoIds,
 ): Payload {
   const resolveIds = (photoIds: string[]) => photoIds.flatMap((id) => resolvePhotoId(id, resolvedIds) ?? []);
-
-  switch (action.type) {
-    case 'saveProgressEntry':
-      return {
-        ...action,
-        entry: { ...action.entry, photoIds: resolveIds(action.entry.photoIds) },
-        removedPhotoIds: action.removedPhotoIds && resolveIds(action.removedPhotoIds),
-      };
-    case 'removeProgressEntry':
-      return { ...action, removedPhotoIds: action.removedPhotoIds && resolveIds(action.removedPhotoIds) };
-    case 'updateProfile':
-      if (!action.changes.photoId) return action;
-      // An undefined `photoId` keeps her current photo, which null would remove.
-      return { ...action, changes: { ...action.changes, photoId: resolveIds([action.changes.photoId])[0] } };
-    default:
-      return action;
-  }
+  return { ...action, ...findActionDefinition(action.type)?.mapPhotoIds?.(action, resolveIds) };
 }

@@ -1,5 +1,7 @@
+import { findActionDefinition } from '../actions/registry';
 import type { ActionPayload } from '../actions/schema';
-import { mergeProgressYears, type ProgressYear } from '../progress/entries';
+import { mergeProgressYears } from '../progress/entries';
+import type { ProgressYear } from '../progress/types';
 
 /** The ids of her profile photo and of her entries' photos. */
 export function listMemberPhotoIds(profilePhotoId: string | null, progressYears: ProgressYear[]): string[] {
@@ -9,6 +11,5 @@ export function listMemberPhotoIds(profilePhotoId: string | null, progressYears:
 
 /** The ids of the photos that `action` adds or keeps. */
 export function listActionPhotoIds(action: ActionPayload): string[] {
-  if (action.type === 'saveProgressEntry') return action.entry.photoIds;
-  return action.type === 'updateProfile' && action.changes.photoId ? [action.changes.photoId] : [];
+  return findActionDefinition(action.type)?.listPhotoIds?.(action).keptIds ?? [];
 }

@@ -1,4 +1,3 @@
-import type { Stamp } from '../actions/stamp';
 import { compareStrings, listUnique } from '../collections';
 import { addDays, getWeekStart, toEpochDay, type DateKey } from '../dates';
 import type { Member, Summary } from '../member/types';
@@ -7,24 +6,9 @@ import type { TrendPoint } from '../trend';
 import { toDisplayValue, type Measure, type Units } from './measures';
 import { mergePhotoHistories, type PhotoHistory } from './photoHistory';
 import type { ProgressEntry } from './schema';
+import type { EntryVersion, ProgressYear } from './types';
 
 const CHARTED_WEEK_COUNT = 12;
-
-/** The latest state of an entry within one year. */
-export interface EntryVersion {
-  id: string;
-  stamp: Stamp;
-  /** As its latest save sent it. Null once the entry is removed, or has moved to another year. */
-  entry: ProgressEntry | null;
-  /** The photos of every save. Absent while only format version 1 actions have written the entry. */
-  photoHistory?: PhotoHistory;
-}
-
-/** Stored at `members/{userId}/progress/{year}`, so that years of entries take a few reads. */
-export interface ProgressYear {
-  year: string;
-  versions: EntryVersion[];
-}
 
 export function getYear(date: DateKey): string {
   return date.slice(0, 4);

@@ -3,11 +3,11 @@ import { buildOnboardingAnswers } from '@/dev/backend/onboardingAnswers';
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember } from '@/test/support/localMember';
 
-import { createMember } from '../actions/handlers/onboarding';
 import { DIETS, EQUIPMENT, GOALS, LEVELS, PLACES, PREGNANCY_STATUSES } from '../catalog/vocabulary';
 import { MINUTES_PER_DAY_OPTIONS } from '../limits';
 import { listWeekWorkouts } from './programOverview';
 import { rankPrograms } from './programRanking';
+import { createMember } from '../member/createMember';
 
 function listSubsets(values) {
   return values.reduce(

@@ -41,10 +41,10 @@ function findFixedItem(
   slot: WorkoutSlot,
   catalog: Catalog,
 ): ScheduleItem | undefined {
-  if (slot.date) {
+  const isPast = slot.date !== null && slot.date < getLatestOpenedDate(summary);
+  if (slot.date && (isPast || findById(summary.enrollment.completedWorkouts, slot.itemId))) {
     const storedItem = findById(days[slot.date]?.items ?? [], slot.itemId);
     const storedWorkout = storedItem && catalog.workouts.find(storedItem.refId);
-    const isPast = slot.date < getLatestOpenedDate(summary);
     // After a flight west, a past date is today again, so it too must stay suitable.
     const isSuitable = storedWorkout && isWorkoutSuitable(storedWorkout, summary.profile);
     if (storedItem?.done || (isPast && isSuitable)) return storedItem;

@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { listUnique } from '@/domain/collections';
 import { isLocalPhotoId } from '@/domain/photos/localIds';
 import { listActionPhotoIds, listMemberPhotoIds } from '@/domain/photos/references';
-import type { ProgressYear } from '@/domain/progress/entries';
+import type { ProgressYear } from '@/domain/progress/types';
 import type { MediaStorage } from '@/types/mediaStorage';
 
 import { getUserKey, readRecord, writeRecord } from '../storage';

@@ -1,6 +1,7 @@
 import { findById, listUnique, removeById } from '@/domain/collections';
 import { listLocalPhotoIds, resolveActionPhotoIds, type ResolvedPhotoIds } from '@/domain/photos/localIds';
 import { listMemberPhotoIds } from '@/domain/photos/references';
+import { idSchema } from '@/domain/validation';
 import type { MediaStorage } from '@/types/mediaStorage';
 
 import {
@@ -32,6 +33,14 @@ interface UploadQueueListeners {
 }
 
 export type UploadQueue = ReturnType<typeof openUploadQueue>;
+
+/** Returns the media id. An id that the server would refuse fails the upload, which keeps its action queued. */
+async function uploadFile(mediaStorage: MediaStorage, { file, audience }: QueuedPhoto): Promise<string> {
+  const mediaId = await mediaStorage.upload(file, audience);
+  if (idSchema.safeParse(mediaId).success) return mediaId;
+  await mediaStorage.remove(mediaId);
+  throw new Error(`MediaStorage.upload returned an id that does not match idSchema: "${mediaId}"`);
+}
 
 /** Uploads the photos that the outbox of `replica` refers to by local id, and writes their media ids into it. */
 export function openUploadQueue(
@@ -77,7 +86,7 @@ export function openUploadQueue(
     if (isClosed) return;
     const photo = findById(state.photos, localId);
     if (!photo) onPhotoLost();
-    await resolvePhoto(localId, photo ? await mediaStorage.upload(photo.file, photo.audience) : null);
+    await resolvePhoto(localId, photo ? await uploadFile(mediaStorage, photo) : null);
   }
 
   /** A failed upload blocks no other. Rejects if any failed. */

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import { applyAction, applyActions } from '@/domain/actions/applyAction';
 import { refuseUnless } from '@/domain/actions/refusal';
-import type { Action } from '@/domain/actions/schema';
+import { parseAction, type Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
 import type { Catalog } from '@/domain/catalog/catalog';
 import type { Account } from '@/domain/member/account';
@@ -89,8 +89,9 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
       recomputeMember();
     },
 
-    /** Shows the result at once. Rejects, leaving no trace, if the action is refused or cannot be stored. */
-    async addAction(action: Action): Promise<void> {
+    /** Shows the result at once. Rejects, leaving no trace, if `input` is invalid, refused or cannot be stored. */
+    async addAction(input: Action): Promise<void> {
+      const action = parseAction(input);
       refuseUnless(catalog, 'unknownContent');
       member = applyAction(member, action, { catalog, actor: 'member' });
       const entry: OutboxEntry = { sequence: (outbox.at(-1)?.sequence ?? 0) + 1, action };

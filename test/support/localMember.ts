@@ -1,11 +1,11 @@
 import { buildAction, parseZonedTime } from '@/dev/backend/buildAction';
 import { buildOnboardingAnswers } from '@/dev/backend/onboardingAnswers';
-import { applyActions } from '@/domain/actions/applyAction';
 import { createTickAction } from '@/domain/actions/payloads';
 import { addDays } from '@/domain/dates';
 import { getDay } from '@/domain/schedule/dayPlan';
 
 import { catalog as starterCatalog } from './catalog';
+import { applyWithDeclaredReads } from './declaredReads';
 
 /** A Monday. */
 const JOINED_DATE = '2027-01-04';
@@ -32,7 +32,7 @@ export function createLocalMember(answers = {}) {
       ...createLocalAction(payload, moment),
       id: `action-${String(actionCount).padStart(6, '0')}`,
     };
-    const { member, refusals } = applyActions(state, [action], { catalog, actor });
+    const { member, refusals } = applyWithDeclaredReads(state, [action], { catalog, actor });
     state = member;
     return refusals[0]?.reason;
   }

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { listRequiredDates, listRequiredYears } from '@/domain/actions/requiredDates';
+import { listRequiredDates, listRequiredYears } from '@/domain/actions/documentLoading';
 import type { Action } from '@/domain/actions/schema';
 import {
   decodeMember,

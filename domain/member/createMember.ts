@@ -1,16 +1,19 @@
-import { addDays } from '../../dates';
-import { STARTING_HABIT_COUNT } from '../../habits/memberHabits';
-import type { Profile } from '../../member/profile';
-import type { Member } from '../../member/types';
-import { createEnrollment } from '../../schedule/enrollment';
-import { rankPrograms } from '../../schedule/programRanking';
-import type { ActionContext, ActionHandler } from '../context';
-import { refuseUnless } from '../refusal';
-import type { ActionOf } from '../schema';
-import { updateProfile } from './profile';
+import type { OnboardingAnswers, Profile } from './profile';
+import type { Member } from './types';
+import type { ActionContext } from '../actions/context';
+import { refuseUnless } from '../actions/refusal';
+import { addDays, type Moment } from '../dates';
+import { STARTING_HABIT_COUNT } from '../habits/memberHabits';
+import { createEnrollment } from '../schedule/enrollment';
+import { rankPrograms } from '../schedule/programRanking';
+
+interface OnboardingAction extends Moment {
+  id: string;
+  answers: OnboardingAnswers;
+}
 
 /** A member with her best program and its first habits, and no schedule yet. */
-export function createMember(action: ActionOf<'completeOnboarding'>, context: ActionContext): Member {
+export function createMember(action: OnboardingAction, context: ActionContext): Member {
   const { catalog, stamp, today } = context;
   const [program] = rankPrograms(catalog, action.answers);
   refuseUnless(program, 'unknownContent');
@@ -55,10 +58,3 @@ export function createMember(action: ActionOf<'completeOnboarding'>, context: Ac
     },
   };
 }
-
-/** For a member who already exists, such as after onboarding on two devices, the later answers win. */
-export const completeOnboarding: ActionHandler<'completeOnboarding'> = (
-  member,
-  { answers, ...action },
-  context,
-) => updateProfile(member, { ...action, type: 'updateProfile', changes: answers }, context);

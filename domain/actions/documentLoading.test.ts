@@ -1,7 +1,7 @@
 import { catalog } from '@/test/support/catalog';
 import { createLocalAction, createLocalMember, getDate } from '@/test/support/localMember';
 
-import { listRequiredDates } from './requiredDates';
+import { listRequiredDates } from './documentLoading';
 
 function listDatesLoadedFor(member, payload, day) {
   return listRequiredDates(member.summary, [createLocalAction(payload, { day })], catalog.version);

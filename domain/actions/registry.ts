@@ -1,0 +1,28 @@
+import * as activityActions from '../activity/actions';
+import * as habitActions from '../habits/actions';
+import * as healthActions from '../health/actions';
+import * as libraryActions from '../library/actions';
+import * as memberActions from '../member/actions';
+import * as progressActions from '../progress/actions';
+import * as reviewActions from '../review/actions';
+import * as rewardActions from '../rewards/actions';
+import * as scheduleActions from '../schedule/actions';
+import type { ActionBehaviour } from './definition';
+
+/** Every export of a feature's `actions.ts` is an action definition. */
+export const ACTION_DEFINITIONS = [
+  ...Object.values(activityActions),
+  ...Object.values(habitActions),
+  ...Object.values(healthActions),
+  ...Object.values(libraryActions),
+  ...Object.values(memberActions),
+  ...Object.values(progressActions),
+  ...Object.values(reviewActions),
+  ...Object.values(rewardActions),
+  ...Object.values(scheduleActions),
+];
+
+/** Undefined for a `type` that this release does not define. */
+export function findActionDefinition(type: string): ActionBehaviour<object> | undefined {
+  return ACTION_DEFINITIONS.find((definition) => definition.type === type);
+}

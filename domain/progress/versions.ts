@@ -1,0 +1,45 @@
+import { getPhotoHistory, getYear } from './entries';
+import { mergePhotoHistories } from './photoHistory';
+import type { EntryVersion } from './types';
+import { assertOpenedDate } from '../actions/dateRules';
+import { refuseUnless } from '../actions/refusal';
+import { isNewerStamp } from '../actions/stamp';
+import { findById, sumBy, upsertById } from '../collections';
+import type { DateKey } from '../dates';
+import { MAX_PHOTO_IDS_PER_YEAR, MAX_PROGRESS_ENTRIES_PER_YEAR } from '../limits';
+import type { Member } from '../member/types';
+
+/** The later stamp wins the entry's values, and both versions contribute their photos. */
+function mergeVersions(stored: EntryVersion, incoming: EntryVersion): EntryVersion {
+  const latest = isNewerStamp(incoming.stamp, stored.stamp) ? incoming : stored;
+  // Format version 1 removes a photo by omitting it, so between two such versions the later list stands.
+  if (!stored.photoHistory && !incoming.photoHistory) return latest;
+  return { ...latest, photoHistory: mergePhotoHistories([stored, incoming].map(getPhotoHistory)) };
+}
+
+function countPhotoIds(version: EntryVersion): number {
+  const { keptIds, removedIds } = getPhotoHistory(version);
+  return keptIds.length + removedIds.length;
+}
+
+export function createVersion(version: EntryVersion, removedPhotoIds: string[] | undefined): EntryVersion {
+  if (!removedPhotoIds) return version;
+  const photoHistory = mergePhotoHistories([
+    { keptIds: version.entry?.photoIds ?? [], removedIds: removedPhotoIds },
+  ]);
+  return { ...version, photoHistory };
+}
+
+export function saveVersion(member: Member, date: DateKey, version: EntryVersion, today: DateKey): Member {
+  assertOpenedDate(member.summary, date, today);
+  const year = getYear(date);
+  const storedVersions = member.progress[year]?.versions ?? [];
+  const storedVersion = findById(storedVersions, version.id);
+  const versions = upsertById(
+    storedVersions,
+    storedVersion ? mergeVersions(storedVersion, version) : version,
+  );
+  refuseUnless(versions.length <= MAX_PROGRESS_ENTRIES_PER_YEAR, 'limitReached');
+  refuseUnless(sumBy(versions, countPhotoIds) <= MAX_PHOTO_IDS_PER_YEAR, 'limitReached');
+  return { ...member, progress: { ...member.progress, [year]: { year, versions } } };
+}

@@ -1,0 +1,19 @@
+import { z } from 'zod/v3';
+
+import { defineAction } from '../actions/definition';
+import { getLaterDate } from '../dates';
+import { dateKeySchema } from '../validation';
+
+export const markReview = defineAction({
+  type: 'markReview',
+  fields: { weekStart: dateKeySchema, state: z.enum(['seen', 'accepted']) },
+  isBookkeeping: true,
+  handleAction(member, { weekStart, state }) {
+    const { reviewedWeeks } = member.summary;
+    const latestWeek = getLaterDate(reviewedWeeks[state] ?? weekStart, weekStart);
+    return {
+      ...member,
+      summary: { ...member.summary, reviewedWeeks: { ...reviewedWeeks, [state]: latestWeek } },
+    };
+  },
+});
