@@ -66,7 +66,10 @@ export function isUnloadedDay({ summary, days }: Member, date: DateKey): boolean
 /** Returns a predicate on history indexes: true for a paused or skipped date, which is never a miss. */
 export function createExcusedDayPredicate(summary: Summary): (historyIndex: number) => boolean {
   const joinedDay = toEpochDay(summary.joinedDate);
-  const skippedRanges = summary.skippedDates.map(toEpochDay).map((start) => ({ start, end: start + 1 }));
-  const ranges = [...listOnRanges(summary.pauseEvents), ...skippedRanges];
-  return (historyIndex) => isInRanges(ranges, joinedDay + historyIndex);
+  const skippedDays = new Set(summary.skippedDates.map(toEpochDay));
+  const pausedRanges = listOnRanges(summary.pauseEvents);
+  return (historyIndex) => {
+    const epochDay = joinedDay + historyIndex;
+    return skippedDays.has(epochDay) || isInRanges(pausedRanges, epochDay);
+  };
 }

@@ -22,22 +22,33 @@ export function addToggleEvent(events: ToggleEvent[], newEvent: ToggleEvent): To
   );
 }
 
+/** The ranges are disjoint and in ascending order. */
 export function listOnRanges(events: ToggleEvent[]): DayRange[] {
-  let ranges: DayRange[] = [];
+  const ranges: DayRange[] = [];
   for (const event of events) {
     const eventDay = toEpochDay(event.date);
-    ranges = ranges
-      .filter((range) => range.start < eventDay)
-      .map((range) => ({ start: range.start, end: Math.min(range.end, eventDay) }));
+    ranges.splice(ranges.findLastIndex((range) => range.start < eventDay) + 1);
+    const lastRange = ranges.at(-1);
+    if (lastRange) lastRange.end = Math.min(lastRange.end, eventDay);
     if (event.isOn) ranges.push({ start: eventDay, end: Infinity });
   }
   return ranges;
 }
 
+/** A binary search, so `ranges` must be disjoint and in ascending order. */
 export function isInRanges(ranges: DayRange[], epochDay: number): boolean {
-  return ranges.some((range) => range.start <= epochDay && epochDay < range.end);
+  let low = 0;
+  let high = ranges.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const { start, end } = ranges[middle] as DayRange;
+    if (epochDay < start) high = middle;
+    else if (epochDay >= end) low = middle + 1;
+    else return true;
+  }
+  return false;
 }
 
 export function isToggledOn(events: ToggleEvent[], date: DateKey): boolean {
-  return isInRanges(listOnRanges(events), toEpochDay(date));
+  return events.findLast((event) => event.date <= date)?.isOn ?? false;
 }

@@ -29,21 +29,21 @@ export function getWeekTotals(summary: Summary, weekStart: DateKey) {
 function listHabitChanges(summary: Summary, weekStart: DateKey) {
   const dates = listWeekDates(weekStart);
   const startIndex = getHistoryIndex(summary, weekStart);
-  return summary.habits
-    .map((habit) => {
-      const strengths = listHabitStrengths(summary, habit.id, addDays(weekStart, 7));
-      const percent = toPercent(strengths[startIndex + 6] ?? 0);
-      const isTicked = (date: DateKey) => getDigest(summary, date).habitIds.includes(habit.id);
-      const isDue = (date: DateKey) => isToggledOn(habit.events, date) && !isPausedOn(summary, date);
-      return {
-        habit,
-        tickCount: dates.filter(isTicked).length,
-        dayCount: dates.filter((date) => isTicked(date) || isDue(date)).length,
-        percent,
-        change: percent - toPercent(strengths[startIndex - 1] ?? 0),
-      };
-    })
-    .filter(({ dayCount }) => dayCount > 0);
+  return summary.habits.flatMap((habit) => {
+    const isTicked = (date: DateKey) => getDigest(summary, date).habitIds.includes(habit.id);
+    const isDue = (date: DateKey) => isToggledOn(habit.events, date) && !isPausedOn(summary, date);
+    const dayCount = dates.filter((date) => isTicked(date) || isDue(date)).length;
+    if (dayCount === 0) return [];
+    const strengths = listHabitStrengths(summary, habit.id, addDays(weekStart, 7));
+    const percent = toPercent(strengths[startIndex + 6] ?? 0);
+    return {
+      habit,
+      tickCount: dates.filter(isTicked).length,
+      dayCount,
+      percent,
+      change: percent - toPercent(strengths[startIndex - 1] ?? 0),
+    };
+  });
 }
 
 export function getWeeklyReview(summary: Summary, weekStart: DateKey) {

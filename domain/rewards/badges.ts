@@ -3,7 +3,7 @@ import type { Catalog } from '../catalog/catalog';
 import type { BadgeRule } from '../catalog/vocabulary';
 import { findById, listUnique, rankByScore, sumBy } from '../collections';
 import type { DateKey } from '../dates';
-import { getHabitPercent, listHabitStrengths, toPercent } from '../habits/strength';
+import { getHighestStrengths, toPercent } from '../habits/strength';
 import { createExcusedDayPredicate, isActiveDay } from '../member/history';
 import type { Summary } from '../member/types';
 import { isProgramFinished } from '../schedule/enrollment';
@@ -27,22 +27,12 @@ function countComebacks(summary: Summary): number {
   return comebackCount;
 }
 
-function getPeakHabitPercent(summary: Summary): number {
-  const peaks = summary.habits.map((habit) =>
-    listHabitStrengths(summary, habit.id, summary.scheduledThrough).reduce(
-      (peak, strength) => Math.max(peak, strength),
-      0,
-    ),
-  );
-  return toPercent(Math.max(0, ...peaks));
-}
-
 const BADGE_MEASURES: Record<BadgeRule, (summary: Summary) => number> = {
   workouts: ({ history }) => sumBy(history, (digest) => digest.workoutCount),
   streak: getLongestStreak,
   minutes: ({ history }) => sumBy(history, (digest) => digest.workoutMinutes),
   variety: ({ history }) => listUnique(history.flatMap((digest) => digest.styles)).length,
-  habitStrength: getPeakHabitPercent,
+  habitStrength: (summary) => toPercent(getHighestStrengths(summary, summary.scheduledThrough).peak),
   meditations: ({ history }) => sumBy(history, (digest) => digest.meditationCount),
   meals: ({ history }) => sumBy(history, (digest) => digest.mealCount),
   programs: (summary) => summary.finishedProgramIds.length + Number(isProgramFinished(summary.enrollment)),
@@ -69,7 +59,7 @@ export function awardBadges(summary: Summary, catalog: Catalog, earnedAt: number
 export function listBadgeProgress(summary: Summary, today: DateKey, catalog: Catalog) {
   const currentValues: Partial<Record<BadgeRule, number>> = {
     streak: getCurrentStreak(summary, today),
-    habitStrength: Math.max(0, ...summary.habits.map((habit) => getHabitPercent(summary, habit.id, today))),
+    habitStrength: toPercent(getHighestStrengths(summary, today).current),
   };
   return listLockedBadges(summary, catalog).map(({ badge, value }) => ({
     badge,
