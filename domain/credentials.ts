@@ -2,11 +2,13 @@ import { z } from 'zod/v3';
 
 import { displayNameSchema } from './member/profile';
 import { normalizeLine } from './text';
+import { createRawTextSchema } from './validation';
 
-const emailSchema = z
-  .string()
+const MAX_EMAIL_LENGTH = 254;
+
+const emailSchema = createRawTextSchema(MAX_EMAIL_LENGTH, 'emailInvalid')
   .transform((text) => normalizeLine(text.normalize('NFKC')).toLowerCase())
-  .pipe(z.string().max(254, 'emailInvalid').email('emailInvalid'));
+  .pipe(z.string().max(MAX_EMAIL_LENGTH, 'emailInvalid').email('emailInvalid'));
 
 export const passwordResetSchema = z.object({ email: emailSchema });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { MAX_TITLE_LENGTH } from './limits';
-import { countCharacters, normalizeLine, removeLoneSurrogates } from './text';
+import { clearInvisibleText, countCharacters, normalizeLine, removeLoneSurrogates } from './text';
 
 // A schema's custom messages are keys of the `validation` translations, so that a form and the server
 // share one schema.
@@ -13,11 +13,22 @@ export const dateKeySchema = z.string().date();
 /** Epoch milliseconds. */
 export const instantSchema = z.number().int().min(0).max(Date.UTC(2200, 0));
 
-/** One line of typed text, normalised before its length is checked. */
-export function createLineSchema(minLength: number, maxLength: number, messageKey: string) {
+/** Leaves room for what normalisation removes, such as decomposed accents and repeated spaces. */
+const MAX_CODE_UNITS_PER_CHARACTER = 8;
+
+/** Bounds text before it is normalised, which takes quadratic time on a run of combining marks. */
+export function createRawTextSchema(maxLength: number, messageKey: string) {
   return z
     .string()
+    .trim()
+    .max(maxLength * MAX_CODE_UNITS_PER_CHARACTER, messageKey);
+}
+
+/** One line of typed text. `minLength` and `maxLength` apply to its normalised form. */
+export function createLineSchema(minLength: number, maxLength: number, messageKey: string) {
+  return createRawTextSchema(maxLength, messageKey)
     .transform(normalizeLine)
+    .transform(clearInvisibleText)
     .refine((text) => countCharacters(text) >= minLength && countCharacters(text) <= maxLength, messageKey);
 }
 
@@ -25,9 +36,8 @@ export const titleSchema = createLineSchema(1, MAX_TITLE_LENGTH, 'titleLength');
 
 /** Typed text that keeps its line breaks. */
 export function createParagraphSchema(maxLength: number, messageKey: string) {
-  return z
-    .string()
-    .trim()
+  return createRawTextSchema(maxLength, messageKey)
     .transform(removeLoneSurrogates)
+    .transform(clearInvisibleText)
     .refine((text) => countCharacters(text) <= maxLength, messageKey);
 }

@@ -2,8 +2,8 @@ import { z } from 'zod/v3';
 
 import { MINUTE_MS } from '../dates';
 import { MAX_LOG_MINUTES } from '../limits';
-import { titleSchema } from '../validation';
-import { normalizeNumericText, parseQuantity } from './numbers';
+import { createRawTextSchema, titleSchema } from '../validation';
+import { MAX_QUANTITY_LENGTH, normalizeNumericText, parseQuantity } from './numbers';
 
 export const DEFAULT_ACTIVITY_MINUTES = 30;
 
@@ -18,8 +18,7 @@ function parseMinutes(text: string): number {
   return quantity && !hours && HOUR_UNIT.test(quantity.unit) ? quantity.value * 60 : NaN;
 }
 
-const minutesSchema = z
-  .string()
+const minutesSchema = createRawTextSchema(MAX_QUANTITY_LENGTH, 'minutesInvalid')
   .transform((text) => Math.round(parseMinutes(text)))
   .pipe(z.number({ message: 'minutesInvalid' }).min(1, 'minutesRange').max(MAX_LOG_MINUTES, 'minutesRange'));
 

@@ -1,3 +1,6 @@
+/** The most characters in a typed number with its unit. */
+export const MAX_QUANTITY_LENGTH = 24;
+
 const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966];
 
 /** Lower-cases, trims, and maps full-width, Arabic, Persian and Devanagari digits to ASCII. */

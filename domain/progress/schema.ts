@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 
-import { parseQuantity } from '../input/numbers';
+import { MAX_QUANTITY_LENGTH, parseQuantity } from '../input/numbers';
 import { MAX_NOTE_LENGTH, MAX_PHOTOS_PER_ENTRY } from '../limits';
-import { createParagraphSchema, dateKeySchema, idSchema } from '../validation';
+import { createParagraphSchema, createRawTextSchema, dateKeySchema, idSchema } from '../validation';
 import { DIMENSIONS, MEASURES, UNITS, type Measure, type Units } from './measures';
 
 function createStoredValueSchema(measure: Measure) {
@@ -38,8 +38,7 @@ export function isBlankEntryForm(texts: Partial<Record<Measure | 'note', string>
 /** Reads a typed value into the stored unit. A unit that she typed overrides `defaultUnits`. */
 function createTypedValueSchema(measure: Measure, defaultUnits: Units) {
   const dimension = DIMENSIONS[measure];
-  return z
-    .string()
+  return createRawTextSchema(MAX_QUANTITY_LENGTH, `${dimension.name}Invalid`)
     .transform((text, context) => {
       if (text.trim() === '') return null;
       const quantity = parseQuantity(text);
