@@ -162,6 +162,8 @@ export interface Enrollment {
   stamp: Stamp;
   programId: string;
   weeks: number;
+  /** The program days that have a workout for her. A format version 1 enrollment gets them at its next replan. */
+  workoutDayIndexes?: number[];
   plannedWorkoutCount: number;
   startDate: DateKey;
   /** As of the member's latest action. Use `getEnrollmentState` for any given date. */

@@ -6,6 +6,7 @@ import { listReplannableDates, listUnscheduledDates } from './horizon';
 import { createHabitItem, sortItems } from './items';
 import { planMeals } from './mealPlan';
 import { planMeditations } from './meditationPlan';
+import { alignEnrollmentWithProgram } from './programRevision';
 import { isRecipeSuitable, isWorkoutSafe, isWorkoutSuitable } from './suitability';
 import { createWorkoutPlanner, listWorkoutSlots } from './workoutPlan';
 import { getHabitTitle, listActiveHabits } from '../habits/memberHabits';
@@ -88,7 +89,8 @@ export function replanWith(
   today: DateKey,
   catalog: Catalog,
 ): Member {
-  const summary = { ...member.summary, ...changes, catalogVersion: catalog.version };
+  const changed = { ...member.summary, ...changes, catalogVersion: catalog.version };
+  const summary = { ...changed, enrollment: alignEnrollmentWithProgram(changed, catalog) };
   return planDates({ ...member, summary }, listReplannableDates(summary, today), catalog);
 }
 

@@ -20,12 +20,14 @@ export function listProgramWorkouts(program: Program): ProgramWorkout[] {
 }
 
 export function createEnrollment(id: string, program: Program, context: ActionContext): Enrollment {
+  const workoutDayIndexes = listProgramWorkouts(program).map(({ dayIndex }) => dayIndex);
   return {
     id,
     stamp: context.stamp,
     programId: program.id,
     weeks: program.weeks,
-    plannedWorkoutCount: listProgramWorkouts(program).length,
+    workoutDayIndexes,
+    plannedWorkoutCount: workoutDayIndexes.length,
     startDate: context.today,
     state: 'active',
     assignedByCoach: context.actor === 'coach',
@@ -101,8 +103,15 @@ export function getEnrollmentState(summary: Summary, date: DateKey): Enrollment[
   return isPausedOn(summary, date) ? 'paused' : 'active';
 }
 
+export function isWorkoutCompleted(enrollment: Enrollment, dayIndex: number): boolean {
+  return findById(enrollment.completedWorkouts, getWorkoutItemId(enrollment, dayIndex)) !== undefined;
+}
+
+/** Leaves out an item that her program does not plan, which a phone with another catalogue version can tick. */
 export function countCompletedWorkouts(enrollment: Enrollment): number {
-  return listUnique(enrollment.completedWorkouts.map((workout) => workout.id)).length;
+  const dayIndexes = enrollment.workoutDayIndexes ?? [...Array(enrollment.weeks * 7).keys()];
+  const completedIndexes = dayIndexes.filter((dayIndex) => isWorkoutCompleted(enrollment, dayIndex));
+  return Math.min(completedIndexes.length, enrollment.plannedWorkoutCount);
 }
 
 export function getPercentComplete(enrollment: Enrollment): number {

@@ -2,7 +2,12 @@ import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
 import { findById, sumBy } from '../collections';
 import type { DateKey } from '../dates';
-import { countCompletedWorkouts, getProgramDayDate, isProgramFinished } from './enrollment';
+import {
+  countCompletedWorkouts,
+  getProgramDayDate,
+  isProgramFinished,
+  isWorkoutCompleted,
+} from './enrollment';
 import { rankPrograms } from './programRanking';
 import { listWorkoutSlots, resolveWeek } from './workoutPlan';
 import { getHistoryIndex, isActiveDay } from '../member/history';
@@ -54,13 +59,13 @@ export function findNextProgram(summary: Summary, catalog: Catalog): Program | u
 
 /** The share, in percent, of the workouts due before today that she has done. Null while none was due. */
 export function getAdherencePercent(summary: Summary, today: DateKey, catalog: Catalog): number | null {
-  const dueSlots = listWorkoutSlots(summary, catalog).filter(
-    ({ itemId, date }) =>
-      (date !== null && date < today) || findById(summary.enrollment.completedWorkouts, itemId),
+  const doneCount = countCompletedWorkouts(summary.enrollment);
+  const missedSlots = listWorkoutSlots(summary, catalog).filter(
+    ({ dayIndex, date }) =>
+      date !== null && date < today && !isWorkoutCompleted(summary.enrollment, dayIndex),
   );
-  return dueSlots.length > 0
-    ? Math.round((100 * countCompletedWorkouts(summary.enrollment)) / dueSlots.length)
-    : null;
+  const dueCount = doneCount + missedSlots.length;
+  return dueCount > 0 ? Math.round((100 * doneCount) / dueCount) : null;
 }
 
 /** True if she ended her program with under half of it done, and it is still on offer. */

@@ -27,7 +27,10 @@ export interface WorkoutSlot extends ProgramWorkout {
 export function listWorkoutSlots(summary: Summary, catalog: Catalog): WorkoutSlot[] {
   const { enrollment } = summary;
   const program = catalog.programs.find(enrollment.programId);
-  return (program ? listProgramWorkouts(program) : []).map((programWorkout) => {
+  const programWorkouts = (program ? listProgramWorkouts(program) : []).filter(
+    ({ dayIndex }) => enrollment.workoutDayIndexes?.includes(dayIndex) ?? true,
+  );
+  return programWorkouts.map((programWorkout) => {
     const itemId = getWorkoutItemId(enrollment, programWorkout.dayIndex);
     const override = findById(enrollment.overrides, itemId);
     const date = getWorkoutSlotDate(summary, programWorkout.dayIndex);
