@@ -30,8 +30,8 @@ export interface PlayerSession {
   /** The instant up to which elapsed time has been applied. */
   updatedAt: number;
   easierMoveIds: string[];
-  /** The attempts at this workout that existed when the session began. Absent in format version 1. */
-  priorAttemptIds?: string[];
+  /** The attempts at this workout that existed when the session began. */
+  priorAttemptIds: string[];
 }
 
 export function createSession(logId: string, workout: Workout, start: Moment): PlayerSession {
@@ -46,6 +46,7 @@ export function createSession(logId: string, workout: Workout, start: Moment): P
     trainedMs: 0,
     updatedAt: start.at,
     easierMoveIds: [],
+    priorAttemptIds: [],
   };
 }
 

@@ -134,6 +134,6 @@ export function isSessionCovered(member: Member, session: PlayerSession, workout
   if (isUnloadedDay(member, date)) return true;
   return listNearbyAttempts(member, workout.id, date).some(
     ({ id, minutes }) =>
-      !session.priorAttemptIds?.includes(id) && minutes >= getTrainedMinutes(session, workout),
+      !session.priorAttemptIds.includes(id) && minutes >= getTrainedMinutes(session, workout),
   );
 }

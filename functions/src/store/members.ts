@@ -14,6 +14,8 @@ import {
 import type { Member, Summary } from '@/domain/member/types';
 import { getFirestore, type CollectionReference, type Transaction } from 'firebase-admin/firestore';
 
+import { decodeSnapshot } from './snapshots';
+
 export interface LoadedMember {
   /** Null before onboarding. */
   member: Member | null;
@@ -31,7 +33,7 @@ async function readDocuments<Data>(
   ids: string[],
 ): Promise<Data[]> {
   const snapshots = ids.length > 0 ? await transaction.getAll(...ids.map((id) => collection.doc(id))) : [];
-  return snapshots.filter((snapshot) => snapshot.exists).map((snapshot) => snapshot.data() as Data);
+  return snapshots.flatMap((snapshot) => decodeSnapshot<Data>(snapshot) ?? []);
 }
 
 /** Reads the summary, and only the days and progress years that `actions` can touch. */
@@ -42,7 +44,7 @@ export async function readMember(
   catalogVersion: string,
 ): Promise<LoadedMember> {
   const summaryRef = getSummaryRef(userId);
-  const stored = (await transaction.get(summaryRef)).data() as StoredSummary | undefined;
+  const stored = decodeSnapshot<StoredSummary>(await transaction.get(summaryRef));
   if (!stored) return { member: null, revision: 0, progressRevision: 0 };
 
   const summary = decodeSummary(stored);
