@@ -7,7 +7,7 @@ export interface RetryingTask {
   stop(): void;
 }
 
-/** Keeps at most one run of `runTask` in flight, and retries a failed one with exponential back-off. */
+/** Keeps at most one run of `runTask` in flight, and logs and retries a failed one with exponential back-off. */
 export function createRetryingTask(runTask: () => Promise<void>): RetryingTask {
   let isRunning = false;
   let isRerunRequested = false;
@@ -23,12 +23,11 @@ export function createRetryingTask(runTask: () => Promise<void>): RetryingTask {
     try {
       await runTask();
       failureCount = 0;
-    } catch {
-      retryTimer = setTimeout(
-        trigger,
-        Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** failureCount),
-      );
+    } catch (error) {
+      const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** failureCount);
       failureCount += 1;
+      console.warn(`Attempt ${failureCount} of a retrying task failed`, error);
+      if (!isStopped) retryTimer = setTimeout(trigger, delayMs);
     }
     isRunning = false;
     if (isRerunRequested) await trigger();
