@@ -4,6 +4,7 @@ import './global.css';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
@@ -15,16 +16,29 @@ import { setServices, type Services } from './lib/services';
 import { routeContext } from './routes';
 import { watchDevice } from './stores/device.store';
 import { restorePreferences } from './stores/preferences.store';
-import { restoreSession } from './stores/session.store';
+import { restoreAuthUser } from './stores/auth.store';
+import { restoreMediaCache } from './stores/mediaCache.store';
+import { playerStore } from './stores/player.store';
+import { queryClient } from './stores/queryClient';
+
+/** Reads all that the first screen shows from this device's storage. */
+async function restoreDeviceData(): Promise<void> {
+  await Promise.all([restorePreferences(), restoreAuthUser(), restoreMediaCache().catch(console.error)]);
+  await playerStore.waitUntilLoaded();
+}
 
 /** Builds the root component around the services that an entry point hands in. */
 export function createApp(services: Services) {
   setServices(services);
   void SplashScreen.preventAutoHideAsync();
-  const restoration = Promise.all([restorePreferences(), restoreSession()]);
+  const restoration = restoreDeviceData();
 
   // Re-rendering `ExpoRoot` rebuilds its route tree and loses a tap in progress, so it is created once.
-  const routes = <ExpoRoot context={routeContext} />;
+  const routes = (
+    <QueryClientProvider client={queryClient}>
+      <ExpoRoot context={routeContext} />
+    </QueryClientProvider>
+  );
 
   return function App() {
     const [isRestored, setIsRestored] = useState(false);

@@ -24,7 +24,7 @@ module.exports = ({ projectRoot }) => {
     android: {
       package: APP_ID,
       adaptiveIcon: { foregroundImage: getAssetPath('adaptive-icon.png'), backgroundColor: LIGHT_BACKGROUND },
-      // A backup would copy her session token and health data off the phone.
+      // A backup would copy her auth token and health data off the phone.
       allowBackup: false,
       permissions: ['android.permission.health.READ_EXERCISE'],
       // Declared by Expo's template or by a library, and unused by the app.

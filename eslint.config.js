@@ -7,8 +7,8 @@ const SHARED_LAYERS = ['constants', 'locales', 'assets', 'types'];
 const ALLOWED_IMPORTS = {
   'index.ts': ['App.tsx', 'lib', ...SHARED_LAYERS],
   'App.tsx': ['global.css', 'routes.ts', 'routes.web.ts', 'stores', 'lib', ...SHARED_LAYERS],
-  app: ['components', 'hooks', 'stores', 'domain', ...SHARED_LAYERS],
-  components: ['hooks', 'domain', ...SHARED_LAYERS],
+  app: ['components', 'hooks', 'stores', 'lib/services.ts', 'domain', ...SHARED_LAYERS],
+  components: ['hooks', 'stores', 'lib/services.ts', 'domain', ...SHARED_LAYERS],
   'components/ui': SHARED_LAYERS,
   hooks: ['stores', 'lib', 'domain', ...SHARED_LAYERS],
   stores: ['lib', 'domain', ...SHARED_LAYERS],
@@ -59,7 +59,7 @@ const UNGUARDED_CONTROLS = {
 
 const ASYNC_SCOPE =
   ':matches(:function[async=true], CallExpression[callee.property.name=/^(then|catch|finally)$/])';
-const NAVIGATION = ":matches(MemberExpression[object.name='router'], Identifier[name='goBack'])";
+const NAVIGATION = "MemberExpression[object.name='router']";
 const NAVIGATION_AFTER_AWAIT = {
   selector: `${ASYNC_SCOPE} ${NAVIGATION}:not(CallExpression[callee.name='navigateWhenFocused'] *)`,
   message: 'Another screen can be focused after an await. Navigate through useNavigateWhenFocused.',

@@ -4,17 +4,6 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-const EAGER_MODULES = [
-  // Metro's own defaults, which this list replaces.
-  'react',
-  'react/jsx-dev-runtime',
-  'react/jsx-runtime',
-  'react-native',
-  // Evaluated when their components are preloaded, instead of on the tap that first shows them.
-  'react-native-calendars',
-  'react-native-gifted-charts',
-];
-
 /** The Metro config of the Expo project in `projectRoot`, which shares this directory's node_modules. */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
@@ -29,7 +18,7 @@ function createMetroConfig(projectRoot) {
   );
   // Inline requires evaluate a module on first use, which keeps forms and players out of start-up.
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true, nonInlinedRequires: EAGER_MODULES },
+    transform: { experimentalImportSupport: true, inlineRequires: true },
   });
 
   return withNativeWind(config, {

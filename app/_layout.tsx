@@ -1,40 +1,53 @@
 import { Stack } from 'expo-router';
+import { useEffect } from 'react';
 
 import { AppFrame } from '@/components/shell/AppFrame';
 import { preloadLazyComponents } from '@/components/ui/layout/createLazyComponent';
-import { useDeferredConnection } from '@/hooks/data/useDeferredConnection';
-import { useHomePath } from '@/hooks/account/useHomePath';
-
-// Inline requires would register these two for preloading only at their first render.
-import '@/components/ui/charts/Chart';
-import '@/components/ui/calendar/MonthCalendar';
+import { startBackendSync, useAuthStore } from '@/stores/auth.store';
+import { useMemberStore } from '@/stores/member.store';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
+export const unstable_settings = { anchor: '(member)' };
+
+/** The one part of the app that is open to the current user. */
+function useAppArea(): 'auth' | 'coach' | 'onboarding' | 'member' {
+  const isSignedIn = useAuthStore((auth) => auth.user !== null);
+  const isCoach = useMemberStore((view) => view.account?.role === 'coach');
+  const isOnboarded = useMemberStore((view) => view.member !== null);
+  if (!isSignedIn) return 'auth';
+  if (isCoach) return 'coach';
+  return isOnboarded ? 'member' : 'onboarding';
+}
+
 export default function RootLayout() {
-  const homePath = useHomePath();
-  useDeferredConnection(preloadLazyComponents);
+  const area = useAppArea();
+
+  useEffect(() => {
+    // A phone's bundle has no lazy components.
+    void startBackendSync().then(preloadLazyComponents);
+  }, []);
 
   return (
     <AppFrame>
       <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={homePath === '/'}>
+        <Stack.Protected guard={area === 'member'}>
           <Stack.Screen name="(member)" />
         </Stack.Protected>
-        <Stack.Protected guard={homePath === '/coach'}>
+        <Stack.Protected guard={area === 'coach'}>
           <Stack.Screen name="coach" />
         </Stack.Protected>
-        <Stack.Protected guard={homePath === '/start'}>
+        <Stack.Protected guard={area === 'onboarding'}>
           <Stack.Screen name="start" />
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
-        <Stack.Protected guard={homePath !== '/welcome'}>
+        <Stack.Protected guard={area !== 'auth'}>
           <Stack.Screen name="messages/[threadId]" />
         </Stack.Protected>
-        <Stack.Protected guard={homePath === '/' || homePath === '/start'}>
+        <Stack.Protected guard={area === 'member' || area === 'onboarding'}>
           <Stack.Screen name="delete-account" />
         </Stack.Protected>
-        <Stack.Protected guard={homePath === '/welcome'}>
+        <Stack.Protected guard={area === 'auth'}>
           <Stack.Screen name="(auth)" />
         </Stack.Protected>
       </Stack>

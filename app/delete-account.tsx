@@ -8,7 +8,7 @@ import { signInSchema } from '@/domain/credentials';
 import { useFormSubmission } from '@/hooks/forms/useFormSubmission';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { t } from '@/locales';
-import { deleteAccount } from '@/stores/session.store';
+import { deleteAccount } from '@/stores/auth.store';
 
 const passwordSchema = signInSchema.pick({ password: true });
 

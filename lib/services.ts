@@ -28,6 +28,10 @@ export function getServices(): Services {
   return services;
 }
 
+export function hasService(name: keyof Services): boolean {
+  return getServices()[name] !== undefined;
+}
+
 export function getBackend(): Promise<Backend> {
   backend ??= getServices()
     .loadBackend()

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { getUserKey, readRecord, writeRecord } from '@/lib/storage';
 
-import { useSessionStore } from './session.store';
+import { useAuthStore } from './auth.store';
 
 /**
  * A store that is saved on this device for the signed-in user. It loads when she signs in and resets when she
@@ -14,7 +14,7 @@ export function createUserStore<Value>(
   shouldSave: (value: Value, previousValue: Value) => boolean = () => true,
 ) {
   const useStore = create(() => ({ value: initialValue, isLoaded: false }));
-  const getUserId = () => useSessionStore.getState().user?.id;
+  const getUserId = () => useAuthStore.getState().user?.id;
 
   async function loadValue(): Promise<void> {
     const userId = getUserId();
@@ -33,7 +33,7 @@ export function createUserStore<Value>(
   }
 
   let loading = loadValue();
-  useSessionStore.subscribe(({ user }, previous) => {
+  useAuthStore.subscribe(({ user }, previous) => {
     if (user?.id !== previous.user?.id) loading = loadValue();
   });
 

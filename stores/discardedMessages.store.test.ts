@@ -1,5 +1,6 @@
 import { setServices } from '@/lib/services';
 
+import { useAuthStore } from './auth.store';
 import { discardMessage } from './discardedMessages.store';
 import { unsentMessagesStore } from './messages.store';
 
@@ -8,8 +9,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-file-system', () => jest.requireActual('@/test/native/support/fakeFileSystem'));
-jest.mock('./session.store', () => ({
-  useSessionStore: jest.requireActual('zustand').create(() => ({ user: { id: 'member' } })),
+jest.mock('./auth.store', () => ({
+  useAuthStore: jest.requireActual('zustand').create(() => ({ user: { id: 'member' } })),
 }));
 
 const hasMessage = jest.fn();

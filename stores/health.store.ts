@@ -8,11 +8,11 @@ import type { HealthPermission, HealthSource } from '@/types/health';
 
 import { createUserStore } from './createUserStore';
 import { dispatchAction, getMemberMoment, useMemberStore } from './member.store';
-import { useSessionStore } from './session.store';
+import { useAuthStore } from './auth.store';
 
 type SyncStatus = 'off' | 'on' | 'denied' | 'unavailable';
 
-interface HealthSyncState {
+export interface HealthSyncState {
   status: SyncStatus;
   lastSyncAt: number | null;
   hasFailed: boolean;
@@ -67,12 +67,11 @@ async function importWorkouts(
 export async function syncHealth(): Promise<void> {
   const { health } = getServices();
   const { status } = healthStore.getValue();
-  const { user } = useSessionStore.getState();
+  const { user } = useAuthStore.getState();
   const joinedDate = useMemberStore.getState().member?.summary.joinedDate;
   if (!health || status === 'off' || !joinedDate) return;
 
-  const isCancelled = () =>
-    useSessionStore.getState().user !== user || healthStore.getValue().status !== status;
+  const isCancelled = () => useAuthStore.getState().user !== user || healthStore.getValue().status !== status;
   let changes: Partial<HealthSyncState>;
   try {
     const newStatus = applyPermission(status, await health.getPermission());

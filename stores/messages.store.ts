@@ -11,7 +11,7 @@ import { getBackend, getServices } from '@/lib/services';
 import type { MediaFile } from '@/types/mediaStorage';
 
 import { createUserStore } from './createUserStore';
-import { useSessionStore } from './session.store';
+import { useAuthStore } from './auth.store';
 
 export interface UnsentMessage extends MessageRequest {
   file: MediaFile | null;
@@ -35,7 +35,7 @@ export const draftsStore = createUserStore<Record<string, string>>('drafts', {})
 let sendQueue = Promise.resolve();
 
 function openPhotoStore() {
-  return openUnsentPhotoStore(useSessionStore.getState().user?.id ?? '');
+  return openUnsentPhotoStore(useAuthStore.getState().user?.id ?? '');
 }
 
 /** Points each unsent photo at its stored copy, whose URI can differ from one launch to the next. */

@@ -1,12 +1,13 @@
 import { createSession } from '@/domain/player/session';
 import { catalog } from '@/test/support/catalog';
 
+import { useAuthStore } from './auth.store';
 import { dispatchAction } from './member.store';
 import { retryMasterClassSaves, saveMasterClassSession } from './unsavedMasterClasses.store';
 
 jest.mock('./member.store', () => ({ dispatchAction: jest.fn() }));
-jest.mock('./session.store', () => ({
-  useSessionStore: { getState: () => ({ user: { id: 'user' } }), subscribe: jest.fn() },
+jest.mock('./auth.store', () => ({
+  useAuthStore: { getState: () => ({ user: { id: 'user' } }), subscribe: jest.fn() },
 }));
 jest.mock('@/lib/storage', () => ({ getUserKey: jest.fn(), readRecord: jest.fn(), writeRecord: jest.fn() }));
 

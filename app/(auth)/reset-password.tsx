@@ -9,7 +9,7 @@ import { passwordResetSchema } from '@/domain/credentials';
 import { useFormSubmission } from '@/hooks/forms/useFormSubmission';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { t } from '@/locales';
-import { sendPasswordReset } from '@/stores/session.store';
+import { sendPasswordReset } from '@/stores/auth.store';
 
 export default function ResetPasswordScreen() {
   const params = useLocalSearchParams<{ email?: string }>();

@@ -8,7 +8,7 @@ import { signInSchema } from '@/domain/credentials';
 import { useFormSubmission } from '@/hooks/forms/useFormSubmission';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { t } from '@/locales';
-import { signIn } from '@/stores/session.store';
+import { signIn } from '@/stores/auth.store';
 
 export default function SignInScreen() {
   const form = useSchemaForm(signInSchema, { email: '', password: '' });

@@ -6,7 +6,7 @@ import { signUpSchema } from '@/domain/credentials';
 import { useFormSubmission } from '@/hooks/forms/useFormSubmission';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { t } from '@/locales';
-import { signUp } from '@/stores/session.store';
+import { signUp } from '@/stores/auth.store';
 
 export default function SignUpScreen() {
   const form = useSchemaForm(signUpSchema, { displayName: '', email: '', password: '' });

@@ -8,7 +8,9 @@ import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function BadgesScreen() {
-  const { summary, catalog, today } = useMember();
+  const summary = useMember((state) => state.summary);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
   const locked = rankByScore(
     listBadgeProgress(summary, today, catalog),
     ({ badge, value }) => value / badge.threshold,

@@ -2,21 +2,24 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useState } from 'react';
 
 import { LogRow } from '@/components/activity/LogRow';
+import { RemoteContent } from '@/components/shell/RemoteContent';
 import { ListGroup } from '@/components/ui/layout/List';
 import { MonthStepper } from '@/components/ui/calendar/MonthStepper';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
-import { EmptyState, LoadingState, UnreachableState } from '@/components/ui/feedback/States';
+import { EmptyState } from '@/components/ui/feedback/States';
 import { listLogsBetween } from '@/domain/activity/workoutLogs';
 import { useMember } from '@/hooks/member/useMember';
 import { useStoredDays } from '@/hooks/data/useStoredDays';
 import { t } from '@/locales';
 
 export default function HistoryScreen() {
-  const { member, summary, today } = useMember();
+  const member = useMember((state) => state.member);
+  const summary = useMember((state) => state.summary);
+  const today = useMember((state) => state.today);
   const [month, setMonth] = useState(today.slice(0, 7));
   // These are bounds for string comparison, so the 31st need not exist.
   const [from, to] = [`${month}-01`, `${month}-31`];
-  const { isReady, hasFailed, retry } = useStoredDays(from, to);
+  const storedDays = useStoredDays(from, to);
   const logs = listLogsBetween(member, from, to);
 
   return (
@@ -27,8 +30,9 @@ export default function HistoryScreen() {
           <LogRow key={`${day.date}/${log.id}`} hasDate day={day} log={log} />
         ))}
       </ListGroup>
-      {isReady && logs.length === 0 && <EmptyState icon={Dumbbell} title={t('progress.noHistory')} />}
-      {!isReady && (hasFailed ? <UnreachableState onRetry={retry} /> : <LoadingState />)}
+      <RemoteContent remote={storedDays}>
+        {() => logs.length === 0 && <EmptyState icon={Dumbbell} title={t('progress.noHistory')} />}
+      </RemoteContent>
     </Screen>
   );
 }

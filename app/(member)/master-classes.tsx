@@ -10,7 +10,7 @@ import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function MasterClassesScreen() {
-  const { catalog } = useMember();
+  const catalog = useMember((state) => state.catalog);
   return (
     <Screen header={<ScreenHeader title={t('library.masterClasses')} />}>
       <Text color="muted">{t('library.masterClassesIntro')}</Text>

@@ -17,7 +17,8 @@ import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function PointsScreen() {
-  const { summary, today } = useMember();
+  const summary = useMember((state) => state.summary);
+  const today = useMember((state) => state.today);
   return (
     <Screen header={<ScreenHeader title={t('points.title')} />}>
       <StatGrid>

@@ -1,7 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 
 import { ThreadRow } from '@/components/messages/ThreadRow';
-import { LiveContent } from '@/components/shell/LiveContent';
+import { RemoteContent } from '@/components/shell/RemoteContent';
 import { IconSquare } from '@/components/ui/display/Icon';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
@@ -33,7 +33,7 @@ function TeamRow({ specialty, thread }: { specialty: Specialty; thread: ListedTh
 export default function ThreadsScreen() {
   return (
     <Screen header={<ScreenHeader title={t('messages.title')} />}>
-      <LiveContent live={useThreads()}>
+      <RemoteContent remote={useThreads()}>
         {(threads) => (
           <>
             <Section title={t('messages.team')}>
@@ -61,7 +61,7 @@ export default function ThreadsScreen() {
             </Section>
           </>
         )}
-      </LiveContent>
+      </RemoteContent>
     </Screen>
   );
 }

@@ -11,12 +11,13 @@ import { EmptyState } from '@/components/ui/feedback/States';
 import { findOtherPerson } from '@/domain/community/connections';
 import type { Thread } from '@/domain/community/threads';
 import { useLastActive, useThread } from '@/hooks/community/useConversation';
-import { useSession, useUserId } from '@/hooks/account/useSession';
 import { t } from '@/locales';
 import { formatInstant, joinDetails } from '@/locales/format';
+import { selectUserId, useAuthStore } from '@/stores/auth.store';
+import { useMemberStore } from '@/stores/member.store';
 
 function ThreadHeader({ thread }: { thread: Thread }) {
-  const userId = useUserId();
+  const userId = useAuthStore(selectUserId);
   const { coaching } = thread;
   const isCoached = coaching?.memberId === userId;
   const lastActiveAt = useLastActive(isCoached ? (findOtherPerson(thread, userId)?.id ?? null) : null);
@@ -44,10 +45,10 @@ function ThreadHeader({ thread }: { thread: Thread }) {
 
 export default function ThreadScreen() {
   const { threadId, prefill = '' } = useLocalSearchParams<{ threadId: string; prefill?: string }>();
-  const { data: thread, hasFailed, retry } = useThread(threadId);
-  const isCoach = useSession().account?.role === 'coach';
+  const { data: thread, error, retry } = useThread(threadId);
+  const isCoach = useMemberStore(({ account }) => account?.role === 'coach');
 
-  if (hasFailed) {
+  if (error) {
     return (
       <Screen header={<ScreenHeader />}>
         {isCoach ? (

@@ -10,7 +10,9 @@ import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Section } from '@/components/ui/layout/Section';
 import { isLoggableDate } from '@/domain/actions/dateRules';
 import { listRemovalActions } from '@/domain/actions/payloads';
+import type { DateKey } from '@/domain/dates';
 import type { Day, MeditationLog } from '@/domain/member/types';
+import { getDay } from '@/domain/schedule/dayPlan';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
@@ -18,7 +20,8 @@ import { LogActivitySheet } from './LogActivitySheet';
 import { LogRow } from './LogRow';
 
 function MeditationLogRow({ day, log }: { day: Day; log: MeditationLog }) {
-  const { catalog, dispatch } = useMember();
+  const catalog = useMember((state) => state.catalog);
+  const dispatch = useMember((state) => state.dispatch);
   const [isConfirming, setIsConfirming] = useState(false);
   const title = catalog.meditations.find(log.meditationId)?.title ?? t('today.meditation');
   const question = t('activity.removeTitle', { title });
@@ -45,10 +48,10 @@ function MeditationLogRow({ day, log }: { day: Day; log: MeditationLog }) {
   );
 }
 
-export function ActivitySection({ day }: { day: Day }) {
-  const { summary, today } = useMember();
+export function ActivitySection({ date }: { date: DateKey }) {
+  const day = useMember(({ member, catalog }) => getDay(member, date, catalog));
+  const canLog = useMember(({ summary, today }) => isLoggableDate(summary, date, today));
   const [isLogging, setIsLogging] = useState(false);
-  const canLog = isLoggableDate(summary, day.date, today);
   if (!canLog && day.workoutLogs.length + day.meditationLogs.length === 0) return null;
 
   return (
@@ -69,7 +72,7 @@ export function ActivitySection({ day }: { day: Day }) {
           />
         )}
       </ListGroup>
-      {isLogging && <LogActivitySheet initialDate={day.date} onClose={() => setIsLogging(false)} />}
+      {isLogging && <LogActivitySheet initialDate={date} onClose={() => setIsLogging(false)} />}
     </Section>
   );
 }

@@ -17,16 +17,17 @@ import {
   DEFAULT_ACTIVITY_MINUTES,
   estimateActivityStart,
 } from '@/domain/input/activityForm';
-import { useHealthSync } from '@/hooks/device/useHealthSync';
 import { useMember } from '@/hooks/member/useMember';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
-import { useShowToast } from '@/hooks/device/useToasts';
 import { t } from '@/locales';
 import { formatInstant, formatRelativeDate } from '@/locales/format';
+import { healthStore } from '@/stores/health.store';
+import { showToast } from '@/stores/toast.store';
 
 export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKey; onClose: () => void }) {
-  const { summary, today, dispatch } = useMember();
-  const showToast = useShowToast();
+  const summary = useMember((state) => state.summary);
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
   const [date, setDate] = useState(initialDate);
   // One id per form, so that a double tap on Save makes one log.
   const [logId] = useState(randomUUID);
@@ -35,7 +36,7 @@ export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKe
     minutes: String(DEFAULT_ACTIVITY_MINUTES),
   });
   // With a start time, the log merges with her watch's record of the same activity.
-  const isWatchSynced = useHealthSync().status === 'on';
+  const isWatchSynced = healthStore.useStore(({ value }) => value.status === 'on');
   const [typedTitle, typedMinutes] = useWatch({ control, name: ['title', 'minutes'] });
   const [openedAt] = useState(Date.now);
   // A start time is on the device's clock, whose date is behind `today` after a flight west.

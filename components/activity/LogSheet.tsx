@@ -19,7 +19,10 @@ import { t } from '@/locales';
 import { WatchMatchNotice } from './WatchMatchNotice';
 
 export function LogSheet({ day, log, onClose }: { day: Day; log: WorkoutLog; onClose: () => void }) {
-  const { summary, catalog, today, dispatch } = useMember();
+  const summary = useMember((state) => state.summary);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const {
     control,

@@ -9,7 +9,7 @@ import { formatDate, formatInstant } from '@/locales/format';
 /** Asks whether a watch log and an app log are the same workout. */
 export function WatchMatchNotice({ match }: { match: PendingMatch }) {
   const { date, recordStartedAt, watchLog, appLog } = match;
-  const { dispatch } = useMember();
+  const dispatch = useMember((state) => state.dispatch);
   const answerMatch = (isSame: boolean) =>
     dispatch({ type: 'answerWatchMatch', date, logId: appLog.id, recordId: watchLog.id, isSame });
 
@@ -35,6 +35,6 @@ export function WatchMatchNotice({ match }: { match: PendingMatch }) {
 }
 
 export function LatestWatchMatchNotice() {
-  const match = findLatestPendingMatch(useMember().member);
+  const match = useMember(({ member }) => findLatestPendingMatch(member));
   return match && <WatchMatchNotice key={`${match.appLog.id}/${match.watchLog.id}`} match={match} />;
 }

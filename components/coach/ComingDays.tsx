@@ -23,7 +23,7 @@ import { t } from '@/locales';
 import { formatRelativeDate } from '@/locales/format';
 
 function PlannedWorkout({ date, item }: { date: DateKey; item: ScheduleItem }) {
-  const workout = useMember().catalog.workouts.find(item.refId);
+  const workout = useMember(({ catalog }) => catalog.workouts.find(item.refId));
   if (!workout) return null;
   return (
     <Card>
@@ -40,7 +40,9 @@ function PlannedWorkout({ date, item }: { date: DateKey; item: ScheduleItem }) {
 }
 
 function PlannedMeal({ date, item, slot }: { date: DateKey; item: ScheduleItem; slot: MealSlot }) {
-  const { profile, catalog, dispatch } = useMember();
+  const profile = useMember((state) => state.profile);
+  const catalog = useMember((state) => state.catalog);
+  const dispatch = useMember((state) => state.dispatch);
   const [isSwapping, setIsSwapping] = useState(false);
   const meal = t(`terms.meal.${slot}`);
 
@@ -73,7 +75,9 @@ function PlannedMeal({ date, item, slot }: { date: DateKey; item: ScheduleItem; 
 }
 
 export function ComingDays() {
-  const { member, catalog, today } = useMember();
+  const member = useMember((state) => state.member);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
   const [date, selectDate] = useSelectedDate();
   const { items } = getDay(member, date, catalog);
   const workoutItems = items.filter(({ type }) => type === 'workout');

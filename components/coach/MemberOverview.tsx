@@ -19,17 +19,21 @@ import { getCoachThreadId } from '@/domain/community/threads';
 import { listActiveHabits } from '@/domain/habits/memberHabits';
 import { getAdherencePercent } from '@/domain/schedule/programOverview';
 import { useMember } from '@/hooks/member/useMember';
-import { useSession } from '@/hooks/account/useSession';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
+import { useMemberStore } from '@/stores/member.store';
 
 import { ComingDays } from './ComingDays';
 import { PregnancyStatusTag } from './PregnancyStatusTag';
 
 export function MemberOverview() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { summary, profile, catalog, today } = useMember();
-  const threadId = getCoachThreadId(id, useSession().account?.staff?.specialty ?? 'trainer');
+  const summary = useMember((state) => state.summary);
+  const profile = useMember((state) => state.profile);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
+  const specialty = useMemberStore(({ account }) => account?.staff?.specialty ?? 'trainer');
+  const threadId = getCoachThreadId(id, specialty);
   const percent = getAdherencePercent(summary, today, catalog);
   const habits = listActiveHabits(summary, today);
   const programText = joinDetails(

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
-import { LiveContent } from '@/components/shell/LiveContent';
+import { RemoteContent } from '@/components/shell/RemoteContent';
 import { ChipGroup } from '@/components/ui/controls/Chip';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { EmptyState } from '@/components/ui/feedback/States';
@@ -15,8 +15,8 @@ import type { Person } from '@/domain/community/publicRows';
 import { getWeekStart } from '@/domain/dates';
 import { useLeaderboard } from '@/hooks/community/useCommunity';
 import { useMember } from '@/hooks/member/useMember';
-import { useUserId } from '@/hooks/account/useSession';
 import { t } from '@/locales';
+import { selectUserId, useAuthStore } from '@/stores/auth.store';
 
 import { VisibilityNotice } from './VisibilityNotice';
 
@@ -26,12 +26,13 @@ const SCOPES = ['global', 'program'] as const;
 export type OpenPerson = (person: Person & { id: string }) => void;
 
 export function Leaderboard({ onOpen }: { onOpen: OpenPerson }) {
-  const { summary, today } = useMember();
-  const userId = useUserId();
+  const today = useMember((state) => state.today);
+  const programId = useMember(({ summary }) => summary.enrollment.programId);
+  const userId = useAuthStore(selectUserId);
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('week');
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('global');
   const board = useLeaderboard({
-    programId: scope === 'program' ? summary.enrollment.programId : null,
+    programId: scope === 'program' ? programId : null,
     weekStart: period === 'week' ? getWeekStart(today) : null,
   });
 
@@ -70,7 +71,7 @@ export function Leaderboard({ onOpen }: { onOpen: OpenPerson }) {
         />
       </StatGrid>
       <VisibilityNotice isProgramList={scope === 'program'} />
-      <LiveContent live={board}>
+      <RemoteContent remote={board}>
         {(rows) =>
           rows.length === 0 ? (
             <EmptyState
@@ -105,7 +106,7 @@ export function Leaderboard({ onOpen }: { onOpen: OpenPerson }) {
             </ListGroup>
           )
         }
-      </LiveContent>
+      </RemoteContent>
     </>
   );
 }

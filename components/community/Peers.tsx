@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Users from 'lucide-react-native/icons/users';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
-import { LiveContent } from '@/components/shell/LiveContent';
+import { RemoteContent } from '@/components/shell/RemoteContent';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { EmptyState } from '@/components/ui/feedback/States';
 import { Tag } from '@/components/ui/display/Tag';
@@ -15,11 +15,14 @@ import { t } from '@/locales';
 import type { OpenPerson } from './Leaderboard';
 
 export function Peers({ maxCount, onOpen }: { maxCount?: number; onOpen: OpenPerson }) {
-  const { summary, catalog, today } = useMember();
-  const title = catalog.programs.find(summary.enrollment.programId)?.title ?? t('program.title');
+  const today = useMember((state) => state.today);
+  const title = useMember(
+    ({ summary, catalog }) =>
+      catalog.programs.find(summary.enrollment.programId)?.title ?? t('program.title'),
+  );
 
   return (
-    <LiveContent live={usePeers()}>
+    <RemoteContent remote={usePeers()}>
       {(peers) =>
         peers.length === 0 ? (
           <EmptyState icon={Users} title={t('community.noPeers')} message={t('community.noPeersMessage')} />
@@ -43,6 +46,6 @@ export function Peers({ maxCount, onOpen }: { maxCount?: number; onOpen: OpenPer
           </>
         )
       }
-    </LiveContent>
+    </RemoteContent>
   );
 }

@@ -8,8 +8,8 @@ import { ErrorNotice } from '@/components/ui/feedback/States';
 import { Text } from '@/components/ui/display/Text';
 import { getPairId, type ConnectionOperation, type ConnectionStatus } from '@/domain/community/connections';
 import { useConnectionChange, type Contact } from '@/hooks/community/useCommunity';
-import { useUserId } from '@/hooks/account/useSession';
 import { t } from '@/locales';
+import { selectUserId, useAuthStore } from '@/stores/auth.store';
 
 const OPERATIONS_BY_STATUS: Record<ConnectionStatus, ConnectionOperation[]> = {
   none: ['request', 'block'],
@@ -21,7 +21,7 @@ const OPERATIONS_BY_STATUS: Record<ConnectionStatus, ConnectionOperation[]> = {
 };
 
 export function PersonSheet({ contact, onClose }: { contact: Contact; onClose: () => void }) {
-  const userId = useUserId();
+  const userId = useAuthStore(selectUserId);
   const { id, displayName, status } = contact;
   const task = useConnectionChange(
     id,

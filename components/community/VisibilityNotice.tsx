@@ -4,15 +4,19 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { isVisibleToPeers } from '@/domain/community/publicRows';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
+import { updateOwnProfile } from '@/stores/memberState.store';
 
 /** Says so when others cannot see her in the list on screen, and lets her change that. */
 export function VisibilityNotice({ isProgramList }: { isProgramList: boolean }) {
-  const { summary, profile, updateProfile } = useMember();
-  if (isProgramList ? isVisibleToPeers(summary) : profile.leaderboardVisible) return null;
+  const profile = useMember((state) => state.profile);
+  const isVisible = useMember(({ summary }) =>
+    isProgramList ? isVisibleToPeers(summary) : profile.leaderboardVisible,
+  );
+  if (isVisible) return null;
 
   const isHiddenEverywhere = !profile.leaderboardVisible;
   const enableVisibility = () =>
-    updateProfile(isHiddenEverywhere ? { leaderboardVisible: true } : { isVisibleToPregnancyPeers: true });
+    updateOwnProfile(isHiddenEverywhere ? { leaderboardVisible: true } : { isVisibleToPregnancyPeers: true });
   return (
     <Notice
       icon={EyeOff}

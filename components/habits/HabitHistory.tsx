@@ -19,18 +19,15 @@ import {
 } from '@/domain/habits/insights';
 import { getHabitPercent } from '@/domain/habits/strength';
 import type { MemberHabit } from '@/domain/member/types';
-import { useHasLasted } from '@/hooks/device/useHasLasted';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import { describeStrength } from './habitText';
 
-/** The calendar is below the fold, so it waits until the chart has had its first frames. */
-const CALENDAR_DELAY_MS = 100;
-
 export function HabitHistory({ habit, isActive }: { habit: MemberHabit; isActive: boolean }) {
-  const { summary, today, dispatch } = useMember();
-  const isCalendarDrawn = useHasLasted(true, CALENDAR_DELAY_MS);
+  const summary = useMember((state) => state.summary);
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
   const trend = listStrengthTrend(summary, habit.id, today);
   const runs = getHabitRuns(summary, habit.id, today);
   const weekdayNames = t('habits.weekdays', { returnObjects: true });
@@ -60,18 +57,16 @@ export function HabitHistory({ habit, isActive }: { habit: MemberHabit; isActive
             {t('habits.calendarHelp')}
           </Text>
         )}
-        {isCalendarDrawn && (
-          <MonthCalendar
-            today={today}
-            minDate={summary.joinedDate}
-            maxDate={today}
-            getStatus={getStatus}
-            isSelectable={(date) => isActive && isLoggableDate(summary, date, today)}
-            onSelect={(date) =>
-              dispatch({ type: 'tickHabit', date, habitId: habit.id, done: getStatus(date) !== 'active' })
-            }
-          />
-        )}
+        <MonthCalendar
+          today={today}
+          minDate={summary.joinedDate}
+          maxDate={today}
+          getStatus={getStatus}
+          isSelectable={(date) => isActive && isLoggableDate(summary, date, today)}
+          onSelect={(date) =>
+            dispatch({ type: 'tickHabit', date, habitId: habit.id, done: getStatus(date) !== 'active' })
+          }
+        />
       </Section>
       <Notice
         icon={Lightbulb}

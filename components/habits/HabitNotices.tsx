@@ -10,8 +10,8 @@ import { t } from '@/locales';
 import { getTwoMinuteVersion } from './habitText';
 
 export function HabitOfferNotice() {
-  const { summary, catalog, today, dispatch } = useMember();
-  const habit = findHabitOffer(summary, today, catalog);
+  const dispatch = useMember((state) => state.dispatch);
+  const habit = useMember(({ summary, today, catalog }) => findHabitOffer(summary, today, catalog));
   if (!habit) return null;
   return (
     <Notice
@@ -34,9 +34,12 @@ export function HabitOfferNotice() {
 }
 
 export function WelcomeBackNotice() {
-  const { summary, catalog, today, dispatch } = useMember();
-  if (!isReturningFromAbsence(summary, today)) return null;
-  const habitId = findStrongestHabit(summary, today)?.habit.id;
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
+  const isReturning = useMember(({ summary }) => isReturningFromAbsence(summary, today));
+  const habitId = useMember(({ summary }) => isReturning && findStrongestHabit(summary, today)?.habit.id);
+  if (!isReturning) return null;
   return (
     <Notice
       icon={Sunrise}

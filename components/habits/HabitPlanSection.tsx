@@ -21,7 +21,8 @@ function HabitPlanSheet({
   plan: HabitPlan;
   onClose: () => void;
 }) {
-  const { catalog, dispatch } = useMember();
+  const catalog = useMember((state) => state.catalog);
+  const dispatch = useMember((state) => state.dispatch);
   const examples = catalog.habits.find(habitId);
   const { control, handleSubmit, formState } = useSchemaForm(habitPlanSchema, plan);
   const submit = handleSubmit(async (newPlan) => {

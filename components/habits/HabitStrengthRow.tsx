@@ -13,8 +13,8 @@ import { getHabitIcon } from './habitIcons';
 import { describeStrength } from './habitText';
 
 export function HabitStrengthRow({ habit, isReadOnly }: { habit: MemberHabit; isReadOnly?: boolean }) {
-  const { summary, catalog, today } = useMember();
-  const percent = getHabitPercent(summary, habit.id, today);
+  const catalog = useMember((state) => state.catalog);
+  const percent = useMember(({ summary, today }) => getHabitPercent(summary, habit.id, today));
   return (
     <ListRow
       leading={<IconSquare icon={getHabitIcon(catalog.habits.find(habit.id))} accent="done" />}

@@ -6,8 +6,8 @@ import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export function FavouriteButton({ kind, contentId }: { kind: FavouriteKind; contentId: string }) {
-  const { summary, dispatch } = useMember();
-  const isOn = isFavourite(summary.favourites, kind, contentId);
+  const dispatch = useMember((state) => state.dispatch);
+  const isOn = useMember(({ summary }) => isFavourite(summary.favourites, kind, contentId));
   return (
     <IconButton
       icon={Heart}

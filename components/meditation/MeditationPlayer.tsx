@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FastForward from 'lucide-react-native/icons/fast-forward';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -13,15 +14,15 @@ import { Celebration } from '@/components/ui/display/Celebration';
 import { Icon } from '@/components/ui/display/Icon';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Notice } from '@/components/ui/feedback/Notice';
-import { goBack, Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { Text } from '@/components/ui/display/Text';
 import type { Meditation } from '@/domain/catalog/schema';
-import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useIsMediaOverdue, useMediaReachableEffect } from '@/hooks/media/useMediaLoading';
 import { useMeditationPlayback } from '@/hooks/player/useMeditationPlayback';
 import { useSpeech } from '@/hooks/player/useSpeech';
 import { t } from '@/locales';
 import { formatClock, formatMinutes, joinDetails } from '@/locales/format';
+import { useDeviceStore } from '@/stores/device.store';
 
 import { THEME_ICONS } from './themeIcons';
 
@@ -31,7 +32,7 @@ export function MeditationPlayer({ meditation, onRetry }: { meditation: Meditati
   const { isWaiting, isPlaying, outcome, positionSeconds, durationSeconds, play, pause, seekTo } =
     useMeditationPlayback(meditation);
   const [isVoiceMuted, setIsVoiceMuted] = useState(false);
-  const isOnline = useIsOnline();
+  const isOnline = useDeviceStore((device) => device.isOnline);
   const isOverdue = useIsMediaOverdue(isWaiting);
   useMediaReachableEffect(meditation.audioId, () => {
     if (isWaiting) onRetry();
@@ -45,7 +46,7 @@ export function MeditationPlayer({ meditation, onRetry }: { meditation: Meditati
 
   if (outcome === 'logged') {
     return (
-      <Screen footer={<Button label={t('common.done')} onPress={goBack} />}>
+      <Screen footer={<Button label={t('common.done')} onPress={router.back} />}>
         <View className="grow justify-center">
           <Celebration title={t('meditation.finishedTitle')} message={t('meditation.finishedMessage')} />
         </View>

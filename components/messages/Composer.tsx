@@ -12,13 +12,14 @@ import { TextField } from '@/components/ui/fields/TextField';
 import { messageBodySchema } from '@/domain/community/requests';
 import { useDraft } from '@/hooks/community/useConversation';
 import { usePhotoPicker } from '@/hooks/media/usePhotoPicker';
-import { useHasMediaStorage } from '@/hooks/media/usePhotos';
+import { hasService } from '@/lib/services';
 import { t, translateValidation } from '@/locales';
+import { sendMessage } from '@/stores/messages.store';
 import type { MediaFile } from '@/types/mediaStorage';
 
 export function Composer({ threadId, prefill }: { threadId: string; prefill: string }) {
-  const { text, setText, sendMessage } = useDraft(threadId, prefill);
-  const hasMediaStorage = useHasMediaStorage();
+  const { text, setText } = useDraft(threadId, prefill);
+  const hasMediaStorage = hasService('mediaStorage');
   const [attachment, setAttachment] = useState<MediaFile | 'choosing' | null>(null);
   const picker = usePhotoPicker(setAttachment);
   const file = attachment === 'choosing' ? null : attachment;

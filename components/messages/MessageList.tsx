@@ -14,9 +14,11 @@ import {
   useReadState,
   type OutgoingMessage,
 } from '@/hooks/community/useConversation';
-import { useUserId } from '@/hooks/account/useSession';
 import { t } from '@/locales';
 import { formatInstant, joinDetails } from '@/locales/format';
+import { selectUserId, useAuthStore } from '@/stores/auth.store';
+import { discardMessage } from '@/stores/discardedMessages.store';
+import { retryMessage } from '@/stores/messages.store';
 
 import { MessageBubble } from './MessageBubble';
 
@@ -38,9 +40,9 @@ const DeliveredMessage = memo(function DeliveredMessage({
 });
 
 export function MessageList({ threadId, thread }: { threadId: string; thread: Thread | null | undefined }) {
-  const userId = useUserId();
-  const { messages, olderPageTask } = useMessages(threadId, thread);
-  const { outgoing, retryMessage, discardMessage } = useOutgoingMessages(threadId, messages);
+  const userId = useAuthStore(selectUserId);
+  const { messages, loadOlderMessages, olderErrorMessage } = useMessages(threadId, thread);
+  const outgoing = useOutgoingMessages(threadId, messages);
   const readSequence = useReadState(thread, messages?.[0]?.sequence ?? 0);
 
   function renderOutgoing(message: OutgoingMessage) {
@@ -93,11 +95,11 @@ export function MessageList({ threadId, thread }: { threadId: string; thread: Th
       tabIndex={0}
       data={items}
       renderItem={({ item }) => ('state' in item ? renderOutgoing(item) : renderDelivered(item))}
-      onEndReached={() => olderPageTask.run()}
+      onEndReached={loadOlderMessages}
       onEndReachedThreshold={0.5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ padding: GUTTER }}
-      ListFooterComponent={messages ? <ErrorNotice message={olderPageTask.errorMessage} /> : <WaitingState />}
+      ListFooterComponent={messages ? <ErrorNotice message={olderErrorMessage} /> : <WaitingState />}
     />
   );
 }

@@ -6,14 +6,14 @@ import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { ListRow } from '@/components/ui/layout/List';
 import { Tag } from '@/components/ui/display/Tag';
 import { Text } from '@/components/ui/display/Text';
-import { useUserId } from '@/hooks/account/useSession';
 import type { ListedThread } from '@/hooks/community/useThreads';
 import { t } from '@/locales';
+import { selectUserId, useAuthStore } from '@/stores/auth.store';
 
 import { describeLastMessage, getPartner } from './threadText';
 
 export function ThreadRow({ thread, tag }: { thread: ListedThread; tag?: ReactNode }) {
-  const userId = useUserId();
+  const userId = useAuthStore(selectUserId);
   const partner = getPartner(thread, userId);
   const { unreadCount } = thread;
   return (

@@ -13,13 +13,16 @@ import { getMealItemId } from '@/domain/schedule/items';
 import { SLOT_BY_CATEGORY } from '@/domain/schedule/mealPlan';
 import { isRecipeSuitable } from '@/domain/schedule/suitability';
 import { useMember } from '@/hooks/member/useMember';
-import { useShowToast } from '@/hooks/device/useToasts';
 import { t } from '@/locales';
 import { formatRelativeDate } from '@/locales/format';
+import { showToast } from '@/stores/toast.store';
 
 export function AddToPlanSheet({ recipe, onClose }: { recipe: Recipe; onClose: () => void }) {
-  const { member, profile, catalog, today, dispatch } = useMember();
-  const showToast = useShowToast();
+  const member = useMember((state) => state.member);
+  const profile = useMember((state) => state.profile);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
   const [date, setDate] = useState(today);
   const [slot, setSlot] = useState(SLOT_BY_CATEGORY[recipe.category]);
   const replacedItem = findById(getDay(member, date, catalog).items, getMealItemId(slot));

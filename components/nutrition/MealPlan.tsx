@@ -5,9 +5,8 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { Section } from '@/components/ui/layout/Section';
 import { Text } from '@/components/ui/display/Text';
 import { addDays, listDates } from '@/domain/dates';
-import { getDay } from '@/domain/schedule/dayPlan';
 import { pickForDate } from '@/domain/schedule/rotation';
-import { listPortions } from '@/domain/schedule/servings';
+import { useDayPortions } from '@/hooks/member/useDayItems';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatRelativeDate } from '@/locales/format';
@@ -15,21 +14,21 @@ import { formatRelativeDate } from '@/locales/format';
 import { MacroCard } from './MacroCard';
 
 export function MealPlan({ dayCount }: { dayCount: number }) {
-  const { member, summary, catalog, today } = useMember();
-  const tip = pickForDate(catalog.tips.list(), today, summary.joinedDate);
+  const today = useMember((state) => state.today);
+  const tip = useMember(({ summary, catalog }) =>
+    pickForDate(catalog.tips.list(), today, summary.joinedDate),
+  );
+  const todayPortions = useDayPortions(today);
 
   return (
     <>
       {tip && <Notice icon={Lightbulb} accent="streak" title={t('nutrition.tip')} message={tip.text} />}
-      {listDates(today, addDays(today, dayCount - 1)).map((date) => {
-        const day = getDay(member, date, catalog);
-        return (
-          <Section key={date} title={formatRelativeDate(date, today)}>
-            <MealList day={day} />
-            {dayCount === 1 && <MacroCard portions={listPortions(day, summary.profile, catalog)} />}
-          </Section>
-        );
-      })}
+      {listDates(today, addDays(today, dayCount - 1)).map((date) => (
+        <Section key={date} title={formatRelativeDate(date, today)}>
+          <MealList date={date} />
+          {dayCount === 1 && <MacroCard portions={todayPortions} />}
+        </Section>
+      ))}
       <Text variant="small" color="muted">
         {t('nutrition.portionNote')}
       </Text>

@@ -20,7 +20,7 @@ import { formatMinutes, formatQuantity } from '@/locales/format';
 import { MacroCard } from './MacroCard';
 
 export function RecipeBody({ recipe }: { recipe: Recipe }) {
-  const { profile } = useMember();
+  const profile = useMember((state) => state.profile);
   const allergens = recipe.allergens.map((allergen) => t(`terms.allergen.${allergen}`)).join(', ');
 
   return (

@@ -81,11 +81,11 @@ const renderRecipe = ({ item }: { item: Recipe }) => (
 );
 
 export function RecipeLibrary() {
-  const { summary, catalog } = useMember();
+  const catalog = useMember((state) => state.catalog);
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const { diets, category, isFavouritesOnly } = filters;
-  const { favourites } = summary;
+  const favourites = useMember(({ summary }) => summary.favourites);
   const search = useMemo(() => createRecipeSearch(catalog, t('terms', { returnObjects: true })), [catalog]);
 
   const results = useMemo(() => {

@@ -8,17 +8,16 @@ import {
 } from '@/components/profile/ProfileFields';
 import { ListGroup } from '@/components/ui/layout/List';
 import { TimeRow } from '@/components/ui/fields/TimeRow';
-import { useReminderPermission } from '@/hooks/device/useReminders';
+import { hasService } from '@/lib/services';
 import { t } from '@/locales';
 
 export function LifestyleFields(props: ProfileFieldsProps) {
-  const { isAvailable } = useReminderPermission();
   return (
     <View className="gap-6">
       <DietFields {...props} />
       <PregnancyFields {...props} />
       <ListGroup>
-        {isAvailable && (
+        {hasService('push') && (
           <TimeRow
             label={t('onboarding.reminderTime')}
             value={props.answers.reminderTime}

@@ -27,7 +27,7 @@ interface ChapterPanelProps {
 }
 
 export function ChapterPanel({ session, timeline, segment, onSeek, onPause }: ChapterPanelProps) {
-  const move = useMember().catalog.moves.find(segment.exercise.moveId);
+  const move = useMember(({ catalog }) => catalog.moves.find(segment.exercise.moveId));
   const [isListOpen, setIsListOpen] = useState(false);
 
   function openChapter(chapter: Segment): void {

@@ -22,11 +22,11 @@ import {
   type PlayerSession,
 } from '@/domain/player/session';
 import { getTimelineSeconds, type Segment } from '@/domain/player/timeline';
-import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useMember } from '@/hooks/member/useMember';
 import { useOfflineWorkout } from '@/hooks/media/useOfflineWorkout';
 import { usePlayerClock } from '@/hooks/player/usePlayerClock';
 import { t } from '@/locales';
+import { useDeviceStore } from '@/stores/device.store';
 import type { PlaybackControls } from '@/types/playback';
 
 import { ExerciseControls } from './ExerciseControls';
@@ -48,9 +48,9 @@ export interface PlayerProps {
 }
 
 export function GifPlayer({ workout, session, timeline, controls }: PlayerProps) {
-  const { catalog } = useMember();
+  const catalog = useMember((state) => state.catalog);
   const maxPictureWidth = useWindowDimensions().height * PICTURE_WIDTH_PER_WINDOW_HEIGHT;
-  const isOnline = useIsOnline();
+  const isOnline = useDeviceStore((device) => device.isOnline);
   const { isSaved } = useOfflineWorkout(workout.id);
 
   const isPlaying = session.status === 'playing';

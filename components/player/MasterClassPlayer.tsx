@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { goBack, Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import type { Workout } from '@/domain/catalog/schema';
 import { useMasterClassSession } from '@/hooks/player/useMasterClassSession';
 
@@ -12,7 +13,7 @@ export function MasterClassPlayer({ masterClass }: { masterClass: Workout }) {
   const isFinished = session?.status === 'finished';
 
   useEffect(() => {
-    if (isFinished) goBack();
+    if (isFinished) router.back();
   }, [isFinished]);
 
   if (!session) return <Screen header={<ScreenHeader title={masterClass.title} />} />;

@@ -2,11 +2,11 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 
 import { IconButton } from '@/components/ui/controls/IconButton';
-import { usePreferences } from '@/hooks/device/usePreferences';
 import { t } from '@/locales';
+import { updatePreferences, usePreferencesStore } from '@/stores/preferences.store';
 
 export function MuteButton() {
-  const { isMuted, updatePreferences } = usePreferences();
+  const isMuted = usePreferencesStore((preferences) => preferences.isMuted);
   return (
     <IconButton
       icon={isMuted ? VolumeX : Volume2}

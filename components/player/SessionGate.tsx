@@ -1,13 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
+import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { goBack, Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import type { Workout } from '@/domain/catalog/schema';
 import { getLoggedMinutes, isResumable, type PlayerSession } from '@/domain/player/session';
 import { useMember } from '@/hooks/member/useMember';
 import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
-import { useSessionControls, useUnfinishedWorkout, useWorkoutSession } from '@/hooks/player/useWorkoutSession';
+import { useUnfinishedWorkout } from '@/hooks/player/useUnfinishedWorkout';
 import { getMemberMoment } from '@/stores/member.store';
+import { playerStore } from '@/stores/player.store';
+import { workoutControls } from '@/stores/workoutControls';
 
 import { UnfinishedWorkoutNotice } from './UnfinishedWorkoutNotice';
 import { showSummary } from './useSessionSave';
@@ -20,7 +23,7 @@ function ExpiredSession({ session, workout }: { session: PlayerSession; workout:
   const isEmpty = getLoggedMinutes(session, workout) === 0;
 
   useEffect(() => {
-    if (isEmpty && isFocused) goBack();
+    if (isEmpty && isFocused) router.back();
   }, [isEmpty, isFocused]);
 
   return (
@@ -29,7 +32,7 @@ function ExpiredSession({ session, workout }: { session: PlayerSession; workout:
         session={session}
         workout={workout}
         onSaved={(log) => navigateWhenFocused(() => showSummary(workout, log))}
-        onDiscarded={goBack}
+        onDiscarded={router.back}
       />
     </Screen>
   );
@@ -37,10 +40,9 @@ function ExpiredSession({ session, workout }: { session: PlayerSession; workout:
 
 /** Resumes or starts the session of `workout`, after she has saved or discarded the minutes of any other. */
 export function SessionGate({ workout }: { workout: Workout }) {
-  const { member } = useMember();
-  const { session, isLoaded } = useWorkoutSession();
+  const member = useMember((state) => state.member);
+  const { value: session, isLoaded } = playerStore.useStore();
   const unfinished = useUnfinishedWorkout();
-  const controls = useSessionControls();
   const [openedLogId, setOpenedLogId] = useState<string>();
   const wasCoveredRef = useRef(false);
 
@@ -50,8 +52,8 @@ export function SessionGate({ workout }: { workout: Workout }) {
     unfinished !== null && !isResuming && getLoggedMinutes(unfinished.session, unfinished.workout) > 0;
 
   const openSession = useEffectEvent(() => {
-    if (isResuming) controls.setStatus('playing');
-    setOpenedLogId(isResuming ? unfinished.session.logId : controls.start(workout, member));
+    if (isResuming) workoutControls.setStatus('playing');
+    setOpenedLogId(isResuming ? unfinished.session.logId : workoutControls.start(workout, member));
   });
   const shouldOpen = isLoaded && !isBlocked && openedLogId === undefined;
   useEffect(() => {
@@ -61,7 +63,7 @@ export function SessionGate({ workout }: { workout: Workout }) {
   // A screen that a reminder opens over this player can end its session, which leaves nothing to return to.
   const isFocused = useIsFocused();
   const leaveIfEnded = useEffectEvent(() => {
-    if (wasCoveredRef.current && !openedSession) goBack();
+    if (wasCoveredRef.current && !openedSession) router.back();
   });
   useEffect(() => {
     if (isFocused) leaveIfEnded();

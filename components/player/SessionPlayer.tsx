@@ -11,7 +11,7 @@ import { VideoPlayer } from './VideoPlayer';
 
 /** Plays `session` in its format. The player is unmounted while another screen is focused, to release its media. */
 export function SessionPlayer({ workout, session, controls }: Omit<PlayerProps, 'timeline'>) {
-  const { catalog } = useMember();
+  const catalog = useMember((state) => state.catalog);
   const timeline = useMemo(() => buildTimeline(listExercises(catalog, workout.id)), [catalog, workout.id]);
   const isFocused = useIsFocused();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });

@@ -2,9 +2,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 
 import { Notice } from '@/components/ui/feedback/Notice';
-import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useOfflineWorkout } from '@/hooks/media/useOfflineWorkout';
 import { t } from '@/locales';
+import { useDeviceStore } from '@/stores/device.store';
 
 import type { PlayerProps } from './GifPlayer';
 import { VideoScreen } from './VideoScreen';
@@ -12,7 +12,7 @@ import { VideoScreen } from './VideoScreen';
 /** Plays the video, and offers a retry or the GIF player when it cannot. */
 export function VideoPlayer(props: PlayerProps) {
   const { workout, controls } = props;
-  const isOnline = useIsOnline();
+  const isOnline = useDeviceStore((device) => device.isOnline);
   const { hasGifs, isSaved } = useOfflineWorkout(workout.id);
   const [attempt, setAttempt] = useState(0);
   const retryLoading = () => setAttempt(attempt + 1);

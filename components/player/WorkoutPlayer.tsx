@@ -1,15 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
+import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { Button } from '@/components/ui/controls/Button';
-import { goBack } from '@/components/ui/layout/Screen';
 import { Sheet } from '@/components/ui/feedback/Sheet';
 import type { Workout } from '@/domain/catalog/schema';
 import { getTrainedMinutes, needsMinutesAnswer, type PlayerSession } from '@/domain/player/session';
 import { useLeaveGuard } from '@/hooks/navigation/useLeaveGuard';
 import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
-import { useSessionControls } from '@/hooks/player/useWorkoutSession';
 import { t } from '@/locales';
+import { workoutControls } from '@/stores/workoutControls';
 
 import { SaveQuestionScreen } from './SaveQuestion';
 import { SessionPlayer } from './SessionPlayer';
@@ -17,10 +17,9 @@ import { showSummary, useSessionSave } from './useSessionSave';
 
 /** Plays `workout`, asks before she leaves, and at its end logs it and opens the summary. */
 export function WorkoutPlayer({ workout, session }: { workout: Workout; session: PlayerSession }) {
-  const controls = useSessionControls();
   const isFinished = session.status === 'finished';
   const isFocused = useIsFocused();
-  const guard = useLeaveGuard(!isFinished, () => controls.setStatus('paused'));
+  const guard = useLeaveGuard(!isFinished, () => workoutControls.setStatus('paused'));
   const trainedMinutes = getTrainedMinutes(session, workout);
 
   const navigateWhenFocused = useNavigateWhenFocused();
@@ -29,7 +28,7 @@ export function WorkoutPlayer({ workout, session }: { workout: Workout; session:
       guard.allowLeaving();
       navigateWhenFocused(() => showSummary(workout, log));
     },
-    onDiscarded: goBack,
+    onDiscarded: router.back,
   });
 
   const handleFinish = useEffectEvent(startSave);
@@ -39,13 +38,13 @@ export function WorkoutPlayer({ workout, session }: { workout: Workout; session:
 
   // A reminder can open another screen over this one, and time there must not count as training.
   useEffect(() => {
-    if (!isFocused) controls.pauseSession(session.logId);
-  }, [controls, isFocused, session.logId]);
+    if (!isFocused) workoutControls.pauseSession(session.logId);
+  }, [isFocused, session.logId]);
 
   function handleKeepGoing(): void {
     guard.cancel();
     cancelSave();
-    controls.setStatus('playing');
+    workoutControls.setStatus('playing');
   }
 
   function handleEndAndSave(): void {
@@ -55,14 +54,14 @@ export function WorkoutPlayer({ workout, session }: { workout: Workout; session:
 
   function handleDiscard(): void {
     guard.confirm();
-    void controls.discard();
+    void workoutControls.discard();
   }
 
   return (
     <>
       {question && <SaveQuestionScreen question={question} workout={workout} />}
       {!question && !needsMinutesAnswer(session, workout) && (
-        <SessionPlayer workout={workout} session={session} controls={controls} />
+        <SessionPlayer workout={workout} session={session} controls={workoutControls} />
       )}
       {guard.isConfirming && (
         <Sheet title={t('player.exitTitle')} onClose={guard.cancel}>

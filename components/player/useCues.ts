@@ -6,9 +6,9 @@ import { describeSide } from '@/components/workouts/workoutText';
 import type { Exercise } from '@/domain/catalog/schema';
 import type { Segment } from '@/domain/player/timeline';
 import { useMember } from '@/hooks/member/useMember';
-import { usePreferences } from '@/hooks/device/usePreferences';
 import { useSpeech } from '@/hooks/player/useSpeech';
 import { t } from '@/locales';
+import { usePreferencesStore } from '@/stores/preferences.store';
 
 const COUNTDOWN_SECONDS = 3;
 
@@ -30,8 +30,8 @@ function getSpokenText(kind: Segment['kind'], exercise: Exercise, moveCues: stri
 
 /** The voice, beeps and haptics that let her follow a workout without looking. Pass null while it is paused. */
 export function useCues(segment: Pick<Segment, 'kind' | 'exercise'> | null, remainingSeconds: number): void {
-  const { catalog } = useMember();
-  const { isMuted } = usePreferences();
+  const catalog = useMember((state) => state.catalog);
+  const isMuted = usePreferencesStore((preferences) => preferences.isMuted);
   const countdownBeep = useAudioPlayer(require('@/assets/sounds/countdown.wav'), BEEP_OPTIONS);
   const startBeep = useAudioPlayer(require('@/assets/sounds/start.wav'), BEEP_OPTIONS);
 

@@ -11,9 +11,9 @@ import {
 } from '@/domain/player/session';
 import { findPossibleDuplicate, type DatedAttempt, type LogReference } from '@/domain/player/sessionLog';
 import { useMember } from '@/hooks/member/useMember';
-import { useSessionControls } from '@/hooks/player/useWorkoutSession';
 import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
+import { workoutControls } from '@/stores/workoutControls';
 
 import type { SaveQuestion } from './SaveQuestion';
 
@@ -34,12 +34,12 @@ export function useSessionSave(
   workout: Workout,
   { onSaved, onDiscarded }: SaveCallbacks,
 ) {
-  const { member, catalog } = useMember();
-  const controls = useSessionControls();
+  const member = useMember((state) => state.member);
+  const catalog = useMember((state) => state.catalog);
   const [step, setStep] = useState<SaveStep>();
 
   async function saveLog(minutes: number, isRepeat: boolean): Promise<void> {
-    const log = await controls.save(session, { minutes, isRepeat }, catalog);
+    const log = await workoutControls.save(session, { minutes, isRepeat }, catalog);
     if (log) onSaved?.(log);
   }
 
@@ -55,7 +55,7 @@ export function useSessionSave(
   }
 
   function discardSession(): void {
-    void controls.discard();
+    void workoutControls.discard();
     onDiscarded?.();
   }
 

@@ -7,8 +7,8 @@ import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export function PostnatalCheckNotice() {
-  const { summary, today } = useMember();
-  if (!shouldAskAboutPostnatalCheck(summary, today)) return null;
+  const shouldAsk = useMember(({ summary, today }) => shouldAskAboutPostnatalCheck(summary, today));
+  if (!shouldAsk) return null;
   return (
     <Notice
       icon={Stethoscope}

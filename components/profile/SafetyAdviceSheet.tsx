@@ -11,7 +11,7 @@ import { t } from '@/locales';
 
 /** Renders nothing unless she is pregnant or postnatal. */
 export function SafetyAdviceSheet({ onClose }: { onClose: () => void }) {
-  const status = useMember().profile.pregnancyStatus;
+  const status = useMember(({ profile }) => profile.pregnancyStatus);
   if (status === 'none') return null;
 
   const signs = [

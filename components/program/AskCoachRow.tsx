@@ -4,13 +4,15 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { IconSquare } from '@/components/ui/display/Icon';
 import { ListRow } from '@/components/ui/layout/List';
 import { getCoachThreadId } from '@/domain/community/threads';
-import { useSession, useUserId } from '@/hooks/account/useSession';
 import { t } from '@/locales';
+import { selectUserId, useAuthStore } from '@/stores/auth.store';
+import { useMemberStore } from '@/stores/member.store';
 
 export function AskCoachRow({ title, week }: { title: string; week: number }) {
-  const hasCoach = Boolean(useSession().account?.coachId);
+  const hasCoach = useMemberStore(({ account }) => Boolean(account?.coachId));
+  const userId = useAuthStore(selectUserId);
   const params = {
-    threadId: getCoachThreadId(useUserId(), 'trainer'),
+    threadId: getCoachThreadId(userId, 'trainer'),
     prefill: t('messages.adjustmentRequest', { title, week }),
   };
   return (

@@ -24,7 +24,10 @@ import { describeProgram } from './programText';
 import { StartProgramSheet } from './StartProgramSheet';
 
 export function CompletionCard() {
-  const { summary, catalog, today, dispatch } = useMember();
+  const summary = useMember((state) => state.summary);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
   const [programToConfirm, setProgramToConfirm] = useState<Program>();
   const { programId, plannedWorkoutCount } = summary.enrollment;
   const achievements = getProgramAchievements(summary);

@@ -8,16 +8,18 @@ import type { Level } from '@/domain/catalog/vocabulary';
 import { findEffortOffer } from '@/domain/schedule/effortOffer';
 import { previewReplacement } from '@/domain/schedule/reassignment';
 import { useMember } from '@/hooks/member/useMember';
-import { useShowToast } from '@/hooks/device/useToasts';
 import { t } from '@/locales';
+import { showToast } from '@/stores/toast.store';
 
 import { ReplacementSheet } from './ReplacementSheet';
 
 export function EffortOfferNotice() {
-  const { member, summary, catalog, today, dispatch } = useMember();
-  const showToast = useShowToast();
+  const dispatch = useMember((state) => state.dispatch);
   const [pendingLevel, setPendingLevel] = useState<Level>();
-  const offer = findEffortOffer(member, today, catalog);
+  const offer = useMember(({ member, today, catalog }) => findEffortOffer(member, today, catalog));
+  const replacement = useMember(
+    ({ summary, catalog }) => pendingLevel && previewReplacement(summary, { level: pendingLevel }, catalog),
+  );
   if (!offer) return null;
 
   const { direction, ratedWorkoutIds, canShiftWeek, nextLevel } = offer;
@@ -33,7 +35,6 @@ export function EffortOfferNotice() {
 
   const getMoveUpLabel = (level: Level) =>
     t('program.effort.nextLevel', { level: t(`terms.level.${level}`) });
-  const replacement = pendingLevel && previewReplacement(summary, { level: pendingLevel }, catalog);
 
   const changeActions = [
     ...(canShiftWeek ? [{ label: t(`program.effort.${direction}`), onPress: shiftWeek }] : []),
@@ -52,7 +53,7 @@ export function EffortOfferNotice() {
         message={`${t(`program.effort.${direction}Reason`)} ${offerText}`}
         actions={[...changeActions, { label: t('program.effort.keep'), onPress: keepPlan }]}
       />
-      {replacement && (
+      {pendingLevel && replacement && (
         <ReplacementSheet
           replacement={replacement}
           onSave={(choice) => moveUpTo(pendingLevel, choice)}

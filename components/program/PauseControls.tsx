@@ -7,12 +7,11 @@ import { ListRow } from '@/components/ui/layout/List';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { getCurrentStreak } from '@/domain/rewards/streak';
 import { useMember } from '@/hooks/member/useMember';
-import { useShowToast } from '@/hooks/device/useToasts';
 import { t } from '@/locales';
+import { showToast } from '@/stores/toast.store';
 
 export function PauseRow() {
-  const { dispatch } = useMember();
-  const showToast = useShowToast();
+  const dispatch = useMember((state) => state.dispatch);
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function pausePlan(): Promise<void> {
@@ -42,8 +41,10 @@ export function PauseRow() {
 }
 
 export function PausedNotice({ canResume = true }: { canResume?: boolean }) {
-  const { summary, today, dispatch } = useMember();
-  const isKeepingStreak = canResume && getCurrentStreak(summary, today) > 0;
+  const dispatch = useMember((state) => state.dispatch);
+  const isKeepingStreak = useMember(
+    ({ summary, today }) => canResume && getCurrentStreak(summary, today) > 0,
+  );
   const resumeAction = {
     label: t('program.resume'),
     onPress: () => dispatch({ type: 'setPaused', isPaused: false }),

@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
-import { goBack, Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { Tag } from '@/components/ui/display/Tag';
 import type { Program } from '@/domain/catalog/schema';
 import { rankPrograms } from '@/domain/schedule/programRanking';
@@ -13,7 +14,9 @@ import { describeProgram } from './programText';
 import { StartProgramSheet } from './StartProgramSheet';
 
 export function ProgramChooser() {
-  const { summary, profile, catalog } = useMember();
+  const summary = useMember((state) => state.summary);
+  const profile = useMember((state) => state.profile);
+  const catalog = useMember((state) => state.catalog);
   const navigateWhenFocused = useNavigateWhenFocused();
   const [chosenProgram, setChosenProgram] = useState<Program>();
 
@@ -42,7 +45,7 @@ export function ProgramChooser() {
       {chosenProgram && (
         <StartProgramSheet
           program={chosenProgram}
-          onStarted={() => navigateWhenFocused(goBack)}
+          onStarted={() => navigateWhenFocused(router.back)}
           onClose={() => setChosenProgram(undefined)}
         />
       )}

@@ -10,7 +10,8 @@ import { t } from '@/locales';
 import { describeProgramPosition } from './programText';
 
 export function ProgramProgress() {
-  const { summary, today } = useMember();
+  const summary = useMember((state) => state.summary);
+  const today = useMember((state) => state.today);
   const { enrollment } = summary;
   const percent = getPercentComplete(enrollment);
   const percentText = t('program.percentComplete', { percent });

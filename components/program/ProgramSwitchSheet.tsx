@@ -10,7 +10,6 @@ import type { DateKey } from '@/domain/dates';
 import type { Summary } from '@/domain/member/types';
 import { isPausedOn } from '@/domain/schedule/enrollment';
 import { getNewProgramStartDate, listSwitchLosses } from '@/domain/schedule/programSwitch';
-import { useActor } from '@/hooks/member/useActor';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
@@ -42,11 +41,14 @@ export function ProgramSwitchSheet({
   onClose,
   children,
 }: ProgramSwitchSheetProps) {
-  const { summary, catalog, today } = useMember();
+  const summary = useMember((state) => state.summary);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
+  const actor = useMember((state) => state.actor);
   const { programId } = summary.enrollment;
   const isRestart = program.id === programId;
   const currentTitle = catalog.programs.find(programId)?.title ?? t('program.title');
-  const lossTexts = listSwitchLosses(summary, today, useActor()).map((loss) =>
+  const lossTexts = listSwitchLosses(summary, today, actor).map((loss) =>
     t(`program.switch.${loss.kind}Loss`, { ...loss, title: currentTitle }),
   );
 

@@ -20,7 +20,10 @@ import { t } from '@/locales';
 import { formatRelativeDate, joinDetails } from '@/locales/format';
 
 export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: boolean }) {
-  const { member, profile, catalog, today } = useMember();
+  const member = useMember((state) => state.member);
+  const profile = useMember((state) => state.profile);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
   const [isExpanded, setIsExpanded] = useState(isCurrent);
   const plannedWorkouts = listWeekWorkouts(member, week, catalog);
   const doneCount = plannedWorkouts.filter((planned) => planned.isDone).length;

@@ -4,9 +4,9 @@ import type { DateKey } from '@/domain/dates';
 import { getDigest } from '@/domain/member/history';
 import { listMoveDates } from '@/domain/schedule/alternatives';
 import { useMember } from '@/hooks/member/useMember';
-import { useShowToast } from '@/hooks/device/useToasts';
 import { t } from '@/locales';
 import { formatDate, formatRelativeDate } from '@/locales/format';
+import { showToast } from '@/stores/toast.store';
 
 export function RescheduleSheet({
   date,
@@ -17,8 +17,9 @@ export function RescheduleSheet({
   itemId: string;
   onClose: () => void;
 }) {
-  const { summary, today, dispatch } = useMember();
-  const showToast = useShowToast();
+  const summary = useMember((state) => state.summary);
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
 
   async function moveTo(toDate: DateKey): Promise<void> {
     onClose();

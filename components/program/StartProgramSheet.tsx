@@ -4,7 +4,6 @@ import { Card } from '@/components/ui/layout/Card';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { Text } from '@/components/ui/display/Text';
 import type { Program } from '@/domain/catalog/schema';
-import { useActor } from '@/hooks/member/useActor';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
@@ -19,8 +18,9 @@ interface StartProgramSheetProps {
 
 /** Asks before starting a program that she or her coach chose. She can take the program's level with it. */
 export function StartProgramSheet({ program, onStarted, onClose }: StartProgramSheetProps) {
-  const { profile, dispatch } = useMember();
-  const isMember = useActor() === 'member';
+  const profile = useMember((state) => state.profile);
+  const dispatch = useMember((state) => state.dispatch);
+  const isMember = useMember(({ actor }) => actor === 'member');
   const [level, setLevel] = useState(profile.level);
   const canChangeLevel = isMember && profile.pregnancyStatus === 'none' && profile.level !== program.level;
 

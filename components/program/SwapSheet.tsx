@@ -10,10 +10,10 @@ import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { describeWorkoutNeeds } from '@/components/workouts/workoutText';
 import { PLACES, type Place } from '@/domain/catalog/vocabulary';
 import { listSwapOptions, type SwapTarget } from '@/domain/schedule/alternatives';
-import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useMember } from '@/hooks/member/useMember';
 import { useOfflineWorkout } from '@/hooks/media/useOfflineWorkout';
 import { t } from '@/locales';
+import { useDeviceStore } from '@/stores/device.store';
 
 function ReadyOfflineTag({ workoutId }: { workoutId: string }) {
   return useOfflineWorkout(workoutId).isSaved && <Tag accent="done" label={t('library.savedOffline')} />;
@@ -26,10 +26,12 @@ interface SwapSheetProps {
 }
 
 export function SwapSheet({ target, isShort, onClose }: SwapSheetProps) {
-  const { member, catalog, dispatch } = useMember();
+  const member = useMember((state) => state.member);
+  const catalog = useMember((state) => state.catalog);
+  const dispatch = useMember((state) => state.dispatch);
   const [place, setPlace] = useState<Place | null>(null);
   const options = listSwapOptions(member, target, { isShort, place }, catalog);
-  const isOnline = useIsOnline();
+  const isOnline = useDeviceStore((device) => device.isOnline);
 
   function swapTo(workoutId: string): void {
     onClose();

@@ -11,8 +11,7 @@ import { SwapSheet } from './SwapSheet';
 
 /** Buttons that swap or move an unfinished workout of today or later. */
 export function WorkoutChanges(target: SwapTarget) {
-  const { summary, today } = useMember();
-  const canMove = listMoveDates(summary, target.date, today).length > 0;
+  const canMove = useMember(({ summary, today }) => listMoveDates(summary, target.date, today).length > 0);
   const [openSheet, setOpenSheet] = useState<'short' | 'swap' | 'move'>();
   const closeSheet = () => setOpenSheet(undefined);
 

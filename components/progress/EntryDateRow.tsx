@@ -10,7 +10,8 @@ import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
 
 export function EntryDateRow({ date, onChange }: { date: DateKey; onChange: (date: DateKey) => void }) {
-  const { summary, today } = useMember();
+  const summary = useMember((state) => state.summary);
+  const today = useMember((state) => state.today);
   const [isOpen, setIsOpen] = useState(false);
 
   function selectDate(newDate: DateKey): void {

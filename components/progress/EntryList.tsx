@@ -19,7 +19,8 @@ import { formatDate } from '@/locales/format';
 import { describeMeasures } from './progressText';
 
 export function EntryList({ hasPhotos, onOpen }: { hasPhotos: boolean; onOpen?: (entryId: string) => void }) {
-  const { member, profile } = useMember();
+  const member = useMember((state) => state.member);
+  const profile = useMember((state) => state.profile);
   const entries = useMemo(() => listProgressEntries(member.progress).reverse(), [member.progress]);
 
   const renderEntry = (entry: ProgressEntry) => (

@@ -8,8 +8,8 @@ import { Section } from '@/components/ui/layout/Section';
 import { Text } from '@/components/ui/display/Text';
 import { MAX_PHOTOS_PER_ENTRY } from '@/domain/limits';
 import type { PhotoPicker } from '@/hooks/media/usePhotoPicker';
-import { useHasMediaStorage } from '@/hooks/media/usePhotos';
 import type { DraftPhoto } from '@/hooks/member/useProgressEntryEditor';
+import { hasService } from '@/lib/services';
 import { t } from '@/locales';
 
 interface EntryPhotosProps {
@@ -19,7 +19,7 @@ interface EntryPhotosProps {
 }
 
 export function EntryPhotos({ photos, picker, onRemove }: EntryPhotosProps) {
-  if (!useHasMediaStorage()) return null;
+  if (!hasService('mediaStorage')) return null;
   return (
     <Section title={t('progress.photos')}>
       <Text variant="small" color="muted">

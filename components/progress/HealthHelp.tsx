@@ -2,14 +2,10 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { Platform } from 'react-native';
 
 import { Notice } from '@/components/ui/feedback/Notice';
-import { useHealthSync } from '@/hooks/device/useHealthSync';
 import { t } from '@/locales';
+import { healthStore, type HealthSyncState } from '@/stores/health.store';
 
-function getHelpText({
-  status,
-  hasFailed,
-  hasReceivedWorkouts,
-}: ReturnType<typeof useHealthSync>): string | null {
+function getHelpText({ status, hasFailed, hasReceivedWorkouts }: HealthSyncState): string | null {
   const path = t(Platform.OS === 'ios' ? 'health.path.ios' : 'health.path.android');
   if (status === 'off') return null;
   if (status === 'unavailable') return t('health.unavailable');
@@ -19,6 +15,6 @@ function getHelpText({
 }
 
 export function HealthHelp() {
-  const message = getHelpText(useHealthSync());
+  const message = healthStore.useStore(({ value }) => getHelpText(value));
   return message ? <Notice icon={ShieldOff} accent="streak" message={message} /> : null;
 }

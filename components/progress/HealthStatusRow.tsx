@@ -7,16 +7,17 @@ import { Card } from '@/components/ui/layout/Card';
 import { IconSquare } from '@/components/ui/display/Icon';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { ListRow } from '@/components/ui/layout/List';
-import { useHealthSync } from '@/hooks/device/useHealthSync';
+import { hasService } from '@/lib/services';
 import { t } from '@/locales';
 import { formatInstant } from '@/locales/format';
+import { healthStore, syncHealth } from '@/stores/health.store';
 
 import { HealthHelp } from './HealthHelp';
 
 export function HealthStatusRow() {
-  const { isAvailable, status, lastSyncAt, hasFailed, syncHealth } = useHealthSync();
-  useFocusEffect(useCallback(() => void syncHealth(), [syncHealth]));
-  if (!isAvailable) return null;
+  const { status, lastSyncAt, hasFailed } = healthStore.useStore((state) => state.value);
+  useFocusEffect(useCallback(() => void syncHealth(), []));
+  if (!hasService('health')) return null;
   if (status === 'denied' || status === 'unavailable') return <HealthHelp />;
 
   const rowProps = { leading: <IconSquare icon={Watch} accent="done" size={32} />, title: t('health.title') };

@@ -1,22 +1,18 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 
 import { Segmented } from '@/components/ui/controls/Segmented';
-import type { Member } from '@/domain/member/types';
 import { listMeasureTrend, listProgressEntries } from '@/domain/progress/entries';
-import { DIMENSIONS, MEASURES, type Measure, type Units } from '@/domain/progress/measures';
+import { DIMENSIONS, MEASURES, type Measure } from '@/domain/progress/measures';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import { ChartCard } from './ChartCard';
 import { TrendChart } from './TrendChart';
 
 /** Charts the one that she picks of the body measures that she has recorded. */
-export const MeasureChart = memo(function MeasureChart({
-  progress,
-  units,
-}: {
-  progress: Member['progress'];
-  units: Units;
-}) {
+export function MeasureChart() {
+  const progress = useMember(({ member }) => member.progress);
+  const units = useMember(({ profile }) => profile.units);
   const [pickedMeasure, setPickedMeasure] = useState<Measure>();
   const entries = listProgressEntries(progress);
   const measures = MEASURES.filter((option) => entries.some((entry) => entry[option] !== null));
@@ -39,4 +35,4 @@ export const MeasureChart = memo(function MeasureChart({
       )}
     </ChartCard>
   );
-});
+}

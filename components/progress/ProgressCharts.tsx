@@ -17,9 +17,17 @@ const WEEKLY_CHARTS = [
 ] as const;
 
 export function ProgressCharts({ emptyTitle }: { emptyTitle: string }) {
-  const { member, summary, profile, today } = useMember();
-  const hasWorkouts = summary.history.some((digest) => digest.workoutCount + digest.workoutMinutes > 0);
-  const weeks = listRecentWeeks(summary, today);
+  const today = useMember((state) => state.today);
+  const hasWorkouts = useMember(({ summary }) =>
+    summary.history.some((digest) => digest.workoutCount + digest.workoutMinutes > 0),
+  );
+  const weeks = useMember(({ summary }) =>
+    listRecentWeeks(summary, today).map(({ weekStart, workoutCount, minutes }) => ({
+      weekStart,
+      workoutCount,
+      minutes,
+    })),
+  );
 
   return (
     <>
@@ -45,7 +53,7 @@ export function ProgressCharts({ emptyTitle }: { emptyTitle: string }) {
             />
           </ChartCard>
         ))}
-      <MeasureChart progress={member.progress} units={profile.units} />
+      <MeasureChart />
     </>
   );
 }

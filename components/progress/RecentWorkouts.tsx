@@ -9,10 +9,8 @@ import { t } from '@/locales';
 const RECENT_DAY_COUNT = 28;
 
 export function RecentWorkouts({ maxCount, isReadOnly }: { maxCount: number; isReadOnly?: boolean }) {
-  const { member, summary, today } = useMember();
-  const logs = listLogsBetween(member, addDays(today, -RECENT_DAY_COUNT), summary.scheduledThrough).slice(
-    0,
-    maxCount,
+  const logs = useMember(({ member, summary, today }) =>
+    listLogsBetween(member, addDays(today, -RECENT_DAY_COUNT), summary.scheduledThrough).slice(0, maxCount),
   );
   if (logs.length === 0) return null;
   return (

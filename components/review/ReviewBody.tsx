@@ -39,7 +39,10 @@ function describeWorkouts({ plannedCount, plannedDoneCount, workoutCount }: Week
 }
 
 export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
-  const { summary, catalog, today, dispatch } = useMember();
+  const summary = useMember((state) => state.summary);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
   const review = getWeeklyReview(summary, weekStart);
   const win = findWeeklyWin(review);
   const winHabit = win.kind === 'habit' ? findById(summary.habits, win.habitId) : undefined;

@@ -8,9 +8,12 @@ import { t } from '@/locales';
 
 /** Offers last week's review from Monday until she has opened it. */
 export function ReviewNotice() {
-  const { summary, today } = useMember();
+  const today = useMember((state) => state.today);
   const weekStart = getLastWeekStart(today);
-  if (!hasReview(summary, weekStart, today) || isReviewSeen(summary, weekStart)) return null;
+  const isOffered = useMember(
+    ({ summary }) => hasReview(summary, weekStart, today) && !isReviewSeen(summary, weekStart),
+  );
+  if (!isOffered) return null;
   return (
     <Notice
       icon={NotebookText}

@@ -11,7 +11,11 @@ import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export function SuggestionCard({ review }: { review: WeeklyReview }) {
-  const { member, summary, catalog, today, dispatch } = useMember();
+  const member = useMember((state) => state.member);
+  const summary = useMember((state) => state.summary);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
   const { weekStart, minutes, plannedDoneCount, plannedCount } = review;
   if (summary.reviewedWeeks.accepted === weekStart)
     return <Notice isAlert icon={CircleCheck} accent="done" message={t('review.accepted')} />;

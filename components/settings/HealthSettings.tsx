@@ -7,14 +7,15 @@ import { Section } from '@/components/ui/layout/Section';
 import { ErrorNotice } from '@/components/ui/feedback/States';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { useAsyncTask } from '@/hooks/data/useAsyncTask';
-import { useHealthSync } from '@/hooks/device/useHealthSync';
+import { hasService } from '@/lib/services';
 import { t } from '@/locales';
+import { healthStore, setHealthSync, syncHealth } from '@/stores/health.store';
 
 export function HealthSettings() {
-  const { isAvailable, status, setHealthSync, syncHealth } = useHealthSync();
-  useFocusEffect(useCallback(() => void syncHealth(), [syncHealth]));
+  const status = healthStore.useStore(({ value }) => value.status);
+  useFocusEffect(useCallback(() => void syncHealth(), []));
   const task = useAsyncTask(setHealthSync);
-  if (!isAvailable) return null;
+  if (!hasService('health')) return null;
   return (
     <Section title={t('settings.watch')}>
       <Card>

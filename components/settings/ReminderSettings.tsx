@@ -4,21 +4,23 @@ import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { Text } from '@/components/ui/display/Text';
 import { TimeRow } from '@/components/ui/fields/TimeRow';
 import { useMember } from '@/hooks/member/useMember';
-import { useReminderPermission } from '@/hooks/device/useReminders';
+import { hasService } from '@/lib/services';
 import { t } from '@/locales';
+import { updateOwnProfile } from '@/stores/memberState.store';
+import { registerForReminders, useRemindersStore } from '@/stores/reminders.store';
 
 import { PermissionNotice } from './PermissionNotice';
 
 export function ReminderSettings() {
-  const { profile, updateProfile } = useMember();
-  const { isAvailable, isDenied, request } = useReminderPermission();
-  if (!isAvailable) return null;
+  const profile = useMember((state) => state.profile);
+  const isDenied = useRemindersStore(({ permission }) => permission === 'denied');
+  if (!hasService('push')) return null;
 
   const isClassOn = profile.classRemindersOn && !isDenied;
   const isHabitOn = profile.habitRemindersOn && !isDenied;
 
   async function setReminders(field: 'classRemindersOn' | 'habitRemindersOn', isOn: boolean): Promise<void> {
-    if (!isOn || (await request()) === 'granted') await updateProfile({ [field]: isOn });
+    if (!isOn || (await registerForReminders()) === 'granted') await updateOwnProfile({ [field]: isOn });
   }
 
   return (
@@ -33,7 +35,7 @@ export function ReminderSettings() {
           <TimeRow
             label={t('reminders.classTime')}
             value={profile.reminderTime}
-            onChange={(reminderTime) => updateProfile({ reminderTime })}
+            onChange={(reminderTime) => updateOwnProfile({ reminderTime })}
           />
         )}
         <SwitchRow
@@ -45,7 +47,7 @@ export function ReminderSettings() {
           <TimeRow
             label={t('reminders.habitTime')}
             value={profile.habitReminderTime}
-            onChange={(habitReminderTime) => updateProfile({ habitReminderTime })}
+            onChange={(habitReminderTime) => updateOwnProfile({ habitReminderTime })}
           />
         )}
       </ListGroup>

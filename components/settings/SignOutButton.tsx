@@ -5,12 +5,13 @@ import { Button } from '@/components/ui/controls/Button';
 import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
 import { ErrorNotice } from '@/components/ui/feedback/States';
 import { useAsyncTask } from '@/hooks/data/useAsyncTask';
-import { useSession, useUnsentActionCount } from '@/hooks/account/useSession';
 import { t } from '@/locales';
+import { signOut } from '@/stores/auth.store';
+import { countUnsentActions, useMemberStore } from '@/stores/member.store';
 
 export function SignOutButton() {
-  const task = useAsyncTask(useSession().signOut);
-  const unsentCount = useUnsentActionCount();
+  const task = useAsyncTask(signOut);
+  const unsentCount = useMemberStore(countUnsentActions);
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (

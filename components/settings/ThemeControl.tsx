@@ -1,11 +1,11 @@
 import { Segmented } from '@/components/ui/controls/Segmented';
-import { usePreferences } from '@/hooks/device/usePreferences';
 import { t } from '@/locales';
+import { updatePreferences, usePreferencesStore } from '@/stores/preferences.store';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
 export function ThemeControl() {
-  const { theme, updatePreferences } = usePreferences();
+  const theme = usePreferencesStore((preferences) => preferences.theme);
   return (
     <Segmented
       label={t('settings.theme')}

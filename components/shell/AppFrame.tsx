@@ -3,16 +3,15 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme, View } from 'react-native';
 
-import { FirstDrawProvider } from '@/components/ui/layout/FirstDraw';
 import { ColorSchemeContext, ThemeScope } from '@/components/ui/display/Theme';
 import { PALETTES } from '@/constants/colors';
-import { usePreferences } from '@/hooks/device/usePreferences';
+import { usePreferencesStore } from '@/stores/preferences.store';
 
 import { ToastHost } from './ToastHost';
 
 /** Applies the theme, centres the app in a wide window, and hosts toasts. */
 export function AppFrame({ children }: { children: ReactNode }) {
-  const { theme } = usePreferences();
+  const theme = usePreferencesStore((preferences) => preferences.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   const navigationTheme = useMemo(
@@ -35,9 +34,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <ThemeScope className="flex-1 items-center bg-surface">
           <View className="w-full max-w-content flex-1 overflow-hidden bg-background">
-            <FirstDrawProvider>
-              <ToastHost>{children}</ToastHost>
-            </FirstDrawProvider>
+            <ToastHost>{children}</ToastHost>
           </View>
         </ThemeScope>
       </ThemeProvider>

@@ -1,6 +1,5 @@
 import { Tabs } from 'expo-router';
 
-import { AfterFirstDraw } from '@/components/ui/layout/FirstDraw';
 import type { IconComponent } from '@/components/ui/display/Icon';
 import { TabBar } from '@/components/ui/layout/TabBar';
 
@@ -8,12 +7,8 @@ export function AppTabs({ tabs }: { tabs: { name: string; title: string; icon: I
   const iconsByRoute = Object.fromEntries(tabs.map(({ name, icon }) => [name, icon]));
   return (
     <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => (
-        <AfterFirstDraw>
-          <TabBar {...props} iconsByRoute={iconsByRoute} />
-        </AfterFirstDraw>
-      )}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      tabBar={(props) => <TabBar {...props} iconsByRoute={iconsByRoute} />}
     >
       {tabs.map(({ name, title }) => (
         <Tabs.Screen key={name} name={name} options={{ title }} />

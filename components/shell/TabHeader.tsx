@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { CountBadge } from '@/components/ui/display/CountBadge';
-import { AfterFirstDraw } from '@/components/ui/layout/FirstDraw';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { LargeHeader } from '@/components/ui/layout/LargeHeader';
 import { Pressable } from '@/components/ui/controls/Pressable';
@@ -13,7 +11,7 @@ import { useMember } from '@/hooks/member/useMember';
 import { useRecentUnreadCount } from '@/hooks/community/useThreads';
 import { t } from '@/locales';
 
-const MessagesButton = memo(function MessagesButton() {
+function MessagesButton() {
   const unreadCount = useRecentUnreadCount();
   return (
     <View>
@@ -27,23 +25,21 @@ const MessagesButton = memo(function MessagesButton() {
       </View>
     </View>
   );
-});
+}
 
 export function TabHeader(props: { title: string; subtitle?: string }) {
-  const { profile } = useMember();
+  const profile = useMember((state) => state.profile);
   return (
     <LargeHeader {...props}>
-      <AfterFirstDraw>
-        <MessagesButton />
-        <Pressable
-          role="button"
-          aria-label={t('settings.title')}
-          onPress={() => router.push('/settings')}
-          className="active:opacity-60"
-        >
-          <PersonAvatar person={profile} size={44} />
-        </Pressable>
-      </AfterFirstDraw>
+      <MessagesButton />
+      <Pressable
+        role="button"
+        aria-label={t('settings.title')}
+        onPress={() => router.push('/settings')}
+        className="active:opacity-60"
+      >
+        <PersonAvatar person={profile} size={44} />
+      </Pressable>
     </LargeHeader>
   );
 }

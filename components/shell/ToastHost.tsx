@@ -8,13 +8,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SvgXml } from 'react-native-svg';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { AfterFirstDraw } from '@/components/ui/layout/FirstDraw';
 import { IconSquare } from '@/components/ui/display/Icon';
 import { Pressable } from '@/components/ui/controls/Pressable';
 import { ErrorToastContext } from '@/components/ui/feedback/Sheet';
 import { Text } from '@/components/ui/display/Text';
 import { useReducedMotion } from '@/hooks/device/useReducedMotion';
-import { useCurrentToast } from '@/hooks/device/useToasts';
+import { removeCurrentToast, useToastStore } from '@/stores/toast.store';
 import type { ToastMessage } from '@/types/toast';
 
 const STYLES = {
@@ -65,7 +64,7 @@ const TOAST_CONFIG: ToastConfig = {
 function ToastQueue() {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const { message, removeCurrentToast } = useCurrentToast();
+  const message = useToastStore(({ queue }) => queue[0]);
 
   useEffect(() => {
     if (!message) return Toast.hide();
@@ -77,7 +76,7 @@ function ToastQueue() {
     });
     AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.body ?? ''}`);
     if (message.kind === 'badge') void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-  }, [message, removeCurrentToast]);
+  }, [message]);
 
   return (
     <Toast
@@ -89,13 +88,11 @@ function ToastQueue() {
 }
 
 export function ToastHost({ children }: { children: ReactNode }) {
-  const { message } = useCurrentToast();
+  const message = useToastStore(({ queue }) => queue[0]);
   return (
     <ErrorToastContext value={message?.kind === 'error' ? (message.body ?? message.title) : undefined}>
       {children}
-      <AfterFirstDraw>
-        <ToastQueue />
-      </AfterFirstDraw>
+      <ToastQueue />
     </ErrorToastContext>
   );
 }

@@ -5,12 +5,14 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { CompletionCard } from '@/components/program/CompletionCard';
 import { PausedNotice } from '@/components/program/PauseControls';
 import { Notice } from '@/components/ui/feedback/Notice';
+import type { DateKey } from '@/domain/dates';
 import { isReturningFromAbsence } from '@/domain/habits/recovery';
 import { countPickedUpWorkouts } from '@/domain/member/history';
-import type { Day } from '@/domain/member/types';
 import { findLatestMissedWorkout } from '@/domain/schedule/alternatives';
+import { getDay } from '@/domain/schedule/dayPlan';
 import { getEnrollmentState, isPausedOn } from '@/domain/schedule/enrollment';
 import { findOtherCompletionDate } from '@/domain/schedule/itemProgress';
+import { useDayItems } from '@/hooks/member/useDayItems';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
@@ -18,8 +20,9 @@ import { formatDate } from '@/locales/format';
 import { WorkoutCard } from './WorkoutCard';
 
 function MissedWorkoutNotice() {
-  const { member, catalog, today, dispatch } = useMember();
-  const missed = findLatestMissedWorkout(member, today, catalog);
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
+  const missed = useMember(({ member, catalog }) => findLatestMissedWorkout(member, today, catalog));
   if (!missed) return null;
   const { day, item } = missed;
   return (
@@ -39,14 +42,16 @@ function MissedWorkoutNotice() {
 }
 
 /** Why a day of her active program has no workout. */
-function NoWorkoutNotice({ day }: { day: Day }) {
-  const completionDate = findOtherCompletionDate(useMember().summary, day.date);
+function NoWorkoutNotice({ date }: { date: DateKey }) {
+  const completionDate = useMember(({ summary }) => findOtherCompletionDate(summary, date));
+  const pickedUpCount = useMember(({ member, catalog }) =>
+    countPickedUpWorkouts(getDay(member, date, catalog)),
+  );
   if (completionDate) {
     const message = t('today.doneOnOtherDate', { date: formatDate(completionDate, 'long') });
     return <Notice icon={CalendarCheck} accent="done" message={message} />;
   }
-  if (countPickedUpWorkouts(day) > 0)
-    return <Notice icon={Undo2} accent="calm" message={t('program.pickedUp')} />;
+  if (pickedUpCount > 0) return <Notice icon={Undo2} accent="calm" message={t('program.pickedUp')} />;
   return (
     <Notice
       icon={BedDouble}
@@ -58,21 +63,23 @@ function NoWorkoutNotice({ day }: { day: Day }) {
 }
 
 /** The day's workouts, or the reason that it has none. */
-export function DayWorkouts({ day, onPickUp }: { day: Day; onPickUp: () => void }) {
-  const { summary, today } = useMember();
-  const workoutItems = day.items.filter((item) => item.type === 'workout');
-  const isToday = day.date === today;
-  const state = getEnrollmentState(summary, day.date);
+export function DayWorkouts({ date, onPickUp }: { date: DateKey; onPickUp: () => void }) {
+  const workoutItems = useDayItems(date, 'workout');
+  const isToday = useMember(({ today }) => date === today);
+  const state = useMember(({ summary }) => getEnrollmentState(summary, date));
+  const isPaused = useMember(({ summary }) => isPausedOn(summary, date));
+  const isPausedToday = useMember(({ summary, today }) => isPausedOn(summary, today));
+  const isReturning = useMember(({ summary, today }) => isReturningFromAbsence(summary, today));
   const isRestDay = workoutItems.length === 0 && state === 'active';
 
   return (
     <>
-      {isPausedOn(summary, day.date) && <PausedNotice canResume={isPausedOn(summary, today)} />}
+      {isPaused && <PausedNotice canResume={isPausedToday} />}
       {workoutItems.map((item) => (
-        <WorkoutCard key={item.id} day={day} item={item} onPickUp={onPickUp} />
+        <WorkoutCard key={item.id} date={date} item={item} onPickUp={onPickUp} />
       ))}
-      {isRestDay && <NoWorkoutNotice day={day} />}
-      {isRestDay && isToday && !isReturningFromAbsence(summary, today) && <MissedWorkoutNotice />}
+      {isRestDay && <NoWorkoutNotice date={date} />}
+      {isRestDay && isToday && !isReturning && <MissedWorkoutNotice />}
       {state === 'completed' && isToday && <CompletionCard />}
     </>
   );

@@ -1,10 +1,13 @@
+import { memo } from 'react';
+
 import { getHabitIcon } from '@/components/habits/habitIcons';
 import { describeStrength, getTwoMinuteVersion } from '@/components/habits/habitText';
 import { THEME_ICONS } from '@/components/meditation/themeIcons';
 import { findById } from '@/domain/collections';
+import type { DateKey } from '@/domain/dates';
 import { hasMissedYesterday } from '@/domain/habits/recovery';
 import { getHabitPercent } from '@/domain/habits/strength';
-import type { Day, ScheduleItem } from '@/domain/member/types';
+import type { ScheduleItem } from '@/domain/member/types';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
@@ -12,15 +15,15 @@ import { formatMinutes, joinDetails } from '@/locales/format';
 import { TickableRow } from './TickableRow';
 
 export interface ItemProps {
-  day: Day;
+  date: DateKey;
   item: ScheduleItem;
 }
 
-export function MeditationRow({ day, item }: ItemProps) {
-  const meditation = useMember().catalog.meditations.find(item.refId);
+export function MeditationRow({ date, item }: ItemProps) {
+  const meditation = useMember(({ catalog }) => catalog.meditations.find(item.refId));
   return (
     <TickableRow
-      day={day}
+      date={date}
       item={item}
       icon={THEME_ICONS[meditation?.theme ?? 'calm']}
       accent="calm"
@@ -32,20 +35,22 @@ export function MeditationRow({ day, item }: ItemProps) {
   );
 }
 
-export function HabitRow({ day, item }: ItemProps) {
-  const { summary, catalog, today } = useMember();
-  const habit = findById(summary.habits, item.refId);
+export const HabitRow = memo(function HabitRow({ date, item }: ItemProps) {
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
+  const habit = useMember(({ summary }) => findById(summary.habits, item.refId));
+  const percent = useMember(({ summary }) => getHabitPercent(summary, item.refId, today));
+  const isRecovering = useMember(
+    ({ summary }) => habit && date === today && !item.done && hasMissedYesterday(summary, habit, today),
+  );
   const cue = habit?.plan?.cue;
-  const isRecovering = habit && day.date === today && !item.done && hasMissedYesterday(summary, habit, today);
   return (
     <TickableRow
-      day={day}
+      date={date}
       item={item}
       icon={getHabitIcon(catalog.habits.find(item.refId))}
       accent="done"
-      subtitle={
-        cue ? t('habits.plan.cue', { cue }) : describeStrength(getHabitPercent(summary, item.refId, today))
-      }
+      subtitle={cue ? t('habits.plan.cue', { cue }) : describeStrength(percent)}
       path={`/habits/${item.refId}`}
       note={
         isRecovering
@@ -54,4 +59,4 @@ export function HabitRow({ day, item }: ItemProps) {
       }
     />
   );
-}
+});

@@ -12,37 +12,40 @@ import { isLoggableDate } from '@/domain/actions/dateRules';
 import { createTickAction, listRemovalActions } from '@/domain/actions/payloads';
 import { listPlayedLogs } from '@/domain/activity/saveDay';
 import { listUnclaimedWatchLogs } from '@/domain/activity/watchMatches';
-import { findById } from '@/domain/collections';
-import type { Day, ScheduleItem } from '@/domain/member/types';
-import { useLatestMember } from '@/hooks/member/useMember';
+import type { DateKey } from '@/domain/dates';
+import type { ScheduleItem } from '@/domain/member/types';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 /** An item's checkbox, with the two questions that a tick or an untick can raise. */
-export function ItemTick(props: { day: Day; item: ScheduleItem }) {
-  const { member, summary, today, dispatch } = useLatestMember();
-  const day = member.days[props.day.date] ?? props.day;
-  const item = findById(day.items, props.item.id) ?? props.item;
+export function ItemTick({ date, item }: { date: DateKey; item: ScheduleItem }) {
+  const dispatch = useMember((state) => state.dispatch);
+  const isEnabled = useMember(({ summary, today }) => isLoggableDate(summary, date, today));
+  const playedLogRemovals = useMember(({ member }) => {
+    const day = member.days[date];
+    return day ? listPlayedLogs(day, item).flatMap((log) => listRemovalActions(day, log.id)) : [];
+  });
+  const unclaimedWatchLogs = useMember(({ member }) => {
+    const day = member.days[date];
+    return day && item.type === 'workout' ? listUnclaimedWatchLogs(day) : [];
+  });
   const [question, setQuestion] = useState<'useWatchRecord' | 'removePlayedLog'>();
-  const isEnabled = isLoggableDate(summary, day.date, today);
   const closeQuestion = () => setQuestion(undefined);
 
   function setDone(done: boolean, watchRecordId?: string | null): void {
     closeQuestion();
-    void dispatch(createTickAction(day.date, item, done, watchRecordId));
+    void dispatch(createTickAction(date, item, done, watchRecordId));
     if (done) void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
   }
 
   function removePlayedLogs(): void {
-    listPlayedLogs(day, item)
-      .flatMap((log) => listRemovalActions(day, log.id))
-      .forEach((payload) => dispatch(payload));
+    playedLogRemovals.forEach((payload) => dispatch(payload));
     setDone(false);
   }
 
   function handlePress(): void {
-    if (item.done && listPlayedLogs(day, item).length > 0) setQuestion('removePlayedLog');
-    else if (!item.done && item.type === 'workout' && listUnclaimedWatchLogs(day).length > 0)
-      setQuestion('useWatchRecord');
+    if (item.done && playedLogRemovals.length > 0) setQuestion('removePlayedLog');
+    else if (!item.done && unclaimedWatchLogs.length > 0) setQuestion('useWatchRecord');
     else setDone(!item.done);
   }
 
@@ -74,7 +77,7 @@ export function ItemTick(props: { day: Day; item: ScheduleItem }) {
       {question === 'useWatchRecord' && (
         <Sheet title={t('today.watchTitle')} onClose={closeQuestion}>
           <Text color="muted">{t('today.watchMessage', { title: item.title })}</Text>
-          {listUnclaimedWatchLogs(day).map(({ id, title, minutes }) => (
+          {unclaimedWatchLogs.map(({ id, title, minutes }) => (
             <Button
               key={id}
               label={t('today.useWatchRecord', { title, minutes })}

@@ -1,20 +1,23 @@
+import { memo } from 'react';
+
 import { CATEGORY_ICONS } from '@/components/nutrition/categoryIcons';
 import { ListGroup } from '@/components/ui/layout/List';
 import { findById } from '@/domain/collections';
-import type { Day, ScheduleItem } from '@/domain/member/types';
-import { listPortions, type Portion } from '@/domain/schedule/servings';
+import type { DateKey } from '@/domain/dates';
+import { useDayItems, useDayPortions } from '@/hooks/member/useDayItems';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
 
+import type { ItemProps } from './ItemRow';
 import { TickableRow } from './TickableRow';
 
-function MealRow({ day, item, portion }: { day: Day; item: ScheduleItem; portion?: Portion }) {
-  const { recipe, servings = 1 } = portion ?? {};
+const MealRow = memo(function MealRow({ date, item, servings = 1 }: ItemProps & { servings?: number }) {
+  const recipe = useMember(({ catalog }) => catalog.recipes.find(item.refId));
   const slot = item.slot ?? 'snack';
   return (
     <TickableRow
-      day={day}
+      date={date}
       item={item}
       icon={CATEGORY_ICONS[slot]}
       accent="streak"
@@ -26,18 +29,16 @@ function MealRow({ day, item, portion }: { day: Day; item: ScheduleItem; portion
       path={`/recipes/${item.refId}`}
     />
   );
-}
+});
 
-export function MealList({ day }: { day: Day }) {
-  const { profile, catalog } = useMember();
-  const portions = listPortions(day, profile, catalog);
+export function MealList({ date }: { date: DateKey }) {
+  const items = useDayItems(date, 'meal');
+  const portions = useDayPortions(date);
   return (
     <ListGroup>
-      {day.items
-        .filter((item) => item.type === 'meal')
-        .map((item) => (
-          <MealRow key={item.id} day={day} item={item} portion={findById(portions, item.id)} />
-        ))}
+      {items.map((item) => (
+        <MealRow key={item.id} date={date} item={item} servings={findById(portions, item.id)?.servings} />
+      ))}
     </ListGroup>
   );
 }

@@ -8,7 +8,7 @@ import { t } from '@/locales';
 
 /** The minutes that she has logged of the open item `itemId`, if any. */
 export function PartialMinutesTag({ itemId, workout }: { itemId: string; workout: Workout }) {
-  const minutes = getPartialMinutes(useMember().member, itemId, workout);
+  const minutes = useMember(({ member }) => getPartialMinutes(member, itemId, workout));
   if (minutes === 0) return null;
   return (
     <Tag icon={Timer} accent="calm" label={t('today.partialMinutes', { minutes, listed: workout.minutes })} />

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
-import { EmptyState, LoadingState, UnreachableState } from '@/components/ui/feedback/States';
+import { RemoteContent } from '@/components/shell/RemoteContent';
+import { EmptyState } from '@/components/ui/feedback/States';
 import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
 import type { DateKey } from '@/domain/dates';
 import { getDigest } from '@/domain/member/history';
@@ -15,10 +16,10 @@ import { t } from '@/locales';
 import { DayPlan } from './DayPlan';
 
 export function PastDay({ date }: { date: DateKey }) {
-  const { member, summary } = useMember();
-  const { isReady, hasFailed, retry } = useStoredDays(date, date);
+  const isDayLoaded = useMember(({ member }) => date in member.days);
+  const points = useMember(({ summary }) => getDayPoints(getDigest(summary, date)));
+  const storedDays = useStoredDays(date, date);
   const navigateWhenFocused = useNavigateWhenFocused();
-  const day = member.days[date];
 
   return (
     <>
@@ -26,13 +27,17 @@ export function PastDay({ date }: { date: DateKey }) {
         <StatTile
           icon={Sparkles}
           accent="primary"
-          value={getDayPoints(getDigest(summary, date))}
-          label={t('points.dayPoints', { count: getDayPoints(getDigest(summary, date)) })}
+          value={points}
+          label={t('points.dayPoints', { count: points })}
         />
       </StatGrid>
-      {day && <DayPlan day={day} onPickUp={() => navigateWhenFocused(() => router.dismissTo('/'))} />}
-      {!day && isReady && <EmptyState icon={CalendarOff} title={t('activity.nothingLogged')} />}
-      {!day && !isReady && (hasFailed ? <UnreachableState onRetry={retry} /> : <LoadingState />)}
+      {isDayLoaded ? (
+        <DayPlan date={date} onPickUp={() => navigateWhenFocused(() => router.dismissTo('/'))} />
+      ) : (
+        <RemoteContent remote={storedDays}>
+          {() => <EmptyState icon={CalendarOff} title={t('activity.nothingLogged')} />}
+        </RemoteContent>
+      )}
     </>
   );
 }

@@ -1,20 +1,22 @@
 import { router } from 'expo-router';
 
 import { UnfinishedWorkoutNotice } from '@/components/player/UnfinishedWorkoutNotice';
-import type { Day } from '@/domain/member/types';
 import { isWorkoutSafe } from '@/domain/schedule/suitability';
+import { useDayItems } from '@/hooks/member/useDayItems';
 import { useMember } from '@/hooks/member/useMember';
-import { useUnfinishedWorkout } from '@/hooks/player/useWorkoutSession';
+import { useUnfinishedWorkout } from '@/hooks/player/useUnfinishedWorkout';
 
 /** Offers an unfinished workout, unless today's workout card already has its Resume button. */
-export function ResumeNotice({ day }: { day: Day }) {
-  const { profile } = useMember();
+export function ResumeNotice() {
+  const profile = useMember((state) => state.profile);
+  const today = useMember((state) => state.today);
+  const workoutItems = useDayItems(today, 'workout');
   const unfinished = useUnfinishedWorkout();
   if (!unfinished) return null;
 
   const { session, workout } = unfinished;
   const isResumable = unfinished.isResumable && session.status !== 'finished';
-  if (isResumable && day.items.some((item) => item.refId === workout.id && !item.done)) return null;
+  if (isResumable && workoutItems.some((item) => item.refId === workout.id && !item.done)) return null;
   // The detail screen has the warning for a workout that is unsafe for her.
   const path = `/workouts/${workout.id}${isWorkoutSafe(workout, profile) ? '/play' : ''}`;
   return (

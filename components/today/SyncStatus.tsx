@@ -4,16 +4,16 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/display/Icon';
 import { Text } from '@/components/ui/display/Text';
 import { useHasLasted } from '@/hooks/device/useHasLasted';
-import { useIsOnline } from '@/hooks/device/useIsOnline';
-import { useUnsentActionCount } from '@/hooks/account/useSession';
 import { t } from '@/locales';
+import { useDeviceStore } from '@/stores/device.store';
+import { countUnsentActions, useMemberStore } from '@/stores/member.store';
 
 /** Longer than a healthy flush, so that the line does not flash after every tick. */
 const WAITING_NOTICE_DELAY_MS = 3_000;
 
 export function SyncStatus() {
-  const isOnline = useIsOnline();
-  const unsentCount = useUnsentActionCount();
+  const isOnline = useDeviceStore((device) => device.isOnline);
+  const unsentCount = useMemberStore(countUnsentActions);
   const isWaiting = useHasLasted(unsentCount > 0, WAITING_NOTICE_DELAY_MS);
   if (isOnline && !isWaiting) return null;
 

@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
-import { View } from 'react-native';
 
 import { IconSquare, type IconComponent } from '@/components/ui/display/Icon';
 import { ListRow } from '@/components/ui/layout/List';
 import { Text } from '@/components/ui/display/Text';
 import type { Accent } from '@/constants/colors';
-import type { Day, ScheduleItem } from '@/domain/member/types';
+import type { DateKey } from '@/domain/dates';
+import type { ScheduleItem } from '@/domain/member/types';
 
 import { ItemTick } from './ItemTick';
 
-interface RowContent {
+interface TickableRowProps {
+  date: DateKey;
+  item: ScheduleItem;
   icon: IconComponent;
   accent: Accent;
   subtitle?: string;
@@ -19,21 +20,13 @@ interface RowContent {
   path: string;
 }
 
-// Memoised on plain values, so that a tick re-renders only the checkboxes.
-const RowLink = memo(function RowLink({
-  icon,
-  accent,
-  title,
-  subtitle,
-  note,
-  path,
-}: RowContent & { title: string }) {
+export function TickableRow({ date, item, icon, accent, subtitle, note, path }: TickableRowProps) {
   return (
     <ListRow
       leading={<IconSquare icon={icon} accent={accent} />}
-      title={title}
+      title={item.title}
       subtitle={subtitle}
-      hasChevron={false}
+      trailing={<ItemTick date={date} item={item} />}
       onPress={() => router.push(path)}
     >
       {note ? (
@@ -42,16 +35,5 @@ const RowLink = memo(function RowLink({
         </Text>
       ) : null}
     </ListRow>
-  );
-});
-
-export function TickableRow({ day, item, ...content }: RowContent & { day: Day; item: ScheduleItem }) {
-  return (
-    <View className="flex-row items-center pr-2">
-      <View className="flex-1">
-        <RowLink title={item.title} {...content} />
-      </View>
-      <ItemTick day={day} item={item} />
-    </View>
   );
 }

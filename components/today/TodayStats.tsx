@@ -7,18 +7,18 @@ import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
 import { findStrongestHabit, isReturningFromAbsence } from '@/domain/habits/recovery';
 import { getDigest } from '@/domain/member/history';
 import { getDayPoints } from '@/domain/rewards/points';
-import { useLatestMember } from '@/hooks/member/useMember';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 const openPoints = () => router.push('/points');
 
 export function TodayStats() {
-  const { summary, today } = useLatestMember();
+  const points = useMember(({ summary, today }) => getDayPoints(getDigest(summary, today)));
 
   // After a break, she sees the strength that she kept instead of a streak of zero.
-  const keptPercent = isReturningFromAbsence(summary, today)
-    ? (findStrongestHabit(summary, today)?.percent ?? 0)
-    : 0;
+  const keptPercent = useMember(({ summary, today }) =>
+    isReturningFromAbsence(summary, today) ? (findStrongestHabit(summary, today)?.percent ?? 0) : 0,
+  );
 
   return (
     <StatGrid>
@@ -36,8 +36,8 @@ export function TodayStats() {
       <StatTile
         icon={Sparkles}
         accent="primary"
-        value={getDayPoints(getDigest(summary, today))}
-        label={t('today.points', { count: getDayPoints(getDigest(summary, today)) })}
+        value={points}
+        label={t('today.points', { count: points })}
         onPress={openPoints}
       />
     </StatGrid>

@@ -17,7 +17,8 @@ import { WeekStrip, type DateSelection } from './WeekStrip';
 
 export function WeekNavigator(selection: DateSelection) {
   const { selectedDate, minDate, maxDate, onSelect } = selection;
-  const { summary, today } = useMember();
+  const today = useMember((state) => state.today);
+  const programPosition = useMember(({ summary }) => describeProgramPosition(summary, today));
   const previousSunday = addDays(getWeekStart(selectedDate), -1);
   const nextMonday = addDays(getWeekStart(selectedDate), 7);
   const selectWeekOf = (date: DateKey) => onSelect(getWeekStart(date) === getWeekStart(today) ? today : date);
@@ -26,7 +27,7 @@ export function WeekNavigator(selection: DateSelection) {
     selectedDate === today
       ? {
           icon: CalendarRange,
-          label: joinDetails(t('program.title'), describeProgramPosition(summary, today)),
+          label: joinDetails(t('program.title'), programPosition),
           onPress: () => router.push('/program'),
         }
       : { icon: Undo2, label: t('today.backToToday'), onPress: () => onSelect(today) };

@@ -1,8 +1,7 @@
 import { clsx } from 'clsx';
-import { memo } from 'react';
 import { View } from 'react-native';
 
-import { DayCircle, describeDay, type DayStatus } from '@/components/ui/calendar/DayCircle';
+import { DayCircle, describeDay } from '@/components/ui/calendar/DayCircle';
 import { Pressable } from '@/components/ui/controls/Pressable';
 import { Text } from '@/components/ui/display/Text';
 import { listWeekDates, type DateKey } from '@/domain/dates';
@@ -14,23 +13,19 @@ import { formatDate } from '@/locales/format';
 
 interface DayCellProps {
   date: DateKey;
-  status: DayStatus;
-  hasOpenWorkout: boolean;
-  isToday: boolean;
   isSelected: boolean;
   isEnabled: boolean;
   onSelect: (date: DateKey) => void;
 }
 
-const DayCell = memo(function DayCell({
-  date,
-  status,
-  hasOpenWorkout,
-  isToday,
-  isSelected,
-  isEnabled,
-  onSelect,
-}: DayCellProps) {
+function DayCell({ date, isSelected, isEnabled, onSelect }: DayCellProps) {
+  const isToday = useMember(({ today }) => date === today);
+  const status = useMember(({ summary }) => getDayStatus(summary, date));
+  const hasOpenWorkout = useMember(({ summary }) => {
+    const digest = getDigest(summary, date);
+    return digest.plannedWorkoutCount > digest.plannedWorkoutDoneCount;
+  });
+
   return (
     <Pressable
       role="radio"
@@ -51,7 +46,7 @@ const DayCell = memo(function DayCell({
       <View className={clsx('h-1.5 w-1.5 rounded-full', hasOpenWorkout ? 'bg-primary' : 'bg-transparent')} />
     </Pressable>
   );
-});
+}
 
 export interface DateSelection {
   selectedDate: DateKey;
@@ -61,24 +56,17 @@ export interface DateSelection {
 }
 
 export function WeekStrip({ selectedDate, minDate, maxDate, onSelect }: DateSelection) {
-  const { summary, today } = useMember();
   return (
     <View role="radiogroup" aria-label={t('today.chooseDay')} className="flex-row">
-      {listWeekDates(selectedDate).map((date) => {
-        const digest = getDigest(summary, date);
-        return (
-          <DayCell
-            key={date}
-            date={date}
-            status={getDayStatus(summary, date)}
-            hasOpenWorkout={digest.plannedWorkoutCount > digest.plannedWorkoutDoneCount}
-            isToday={date === today}
-            isSelected={date === selectedDate}
-            isEnabled={date >= minDate && date <= maxDate}
-            onSelect={onSelect}
-          />
-        );
-      })}
+      {listWeekDates(selectedDate).map((date) => (
+        <DayCell
+          key={date}
+          date={date}
+          isSelected={date === selectedDate}
+          isEnabled={date >= minDate && date <= maxDate}
+          onSelect={onSelect}
+        />
+      ))}
     </View>
   );
 }

@@ -19,6 +19,7 @@ import { isPlannableDate } from '@/domain/actions/dateRules';
 import type { Workout } from '@/domain/catalog/schema';
 import { isReturningFromAbsence } from '@/domain/habits/recovery';
 import { canPickUpWorkout } from '@/domain/schedule/alternatives';
+import { getDay } from '@/domain/schedule/dayPlan';
 import { getCompletedMinutes } from '@/domain/schedule/itemProgress';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
@@ -64,28 +65,36 @@ function PosterHeader({
   );
 }
 
-export function WorkoutCard({ day, item, onPickUp }: ItemProps & { onPickUp: () => void }) {
-  const { summary, catalog, today, dispatch } = useMember();
+export function WorkoutCard({ date, item, onPickUp }: ItemProps & { onPickUp: () => void }) {
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
+  const workout = useMember(({ catalog }) => catalog.workouts.find(item.refId));
+  const completedMinutes = useMember(
+    ({ member }) => workout && getCompletedMinutes(member.days[date], item.id, workout),
+  );
+  const isReturning = useMember(({ summary }) => isReturningFromAbsence(summary, today));
+  const isPlannable = useMember(({ summary }) => isPlannableDate(summary, date, today));
+  const canPickUp = useMember(({ member, summary, catalog }) =>
+    canPickUpWorkout(summary, getDay(member, date, catalog), item, today, catalog),
+  );
   const { height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const hasRoomForPoster =
-    height - insets.top - insets.bottom >= MIN_HEIGHT_FOR_POSTER * fontScale &&
-    !isReturningFromAbsence(summary, today);
-  const workout = catalog.workouts.find(item.refId);
+    height - insets.top - insets.bottom >= MIN_HEIGHT_FOR_POSTER * fontScale && !isReturning;
   if (!workout) return null;
 
   async function pickUp(): Promise<void> {
-    if (await dispatch({ type: 'moveWorkout', date: day.date, itemId: item.id, toDate: today })) onPickUp();
+    if (await dispatch({ type: 'moveWorkout', date, itemId: item.id, toDate: today })) onPickUp();
   }
 
-  const tick = <ItemTick day={day} item={item} />;
+  const tick = <ItemTick date={date} item={item} />;
   const openDetail = () => router.push(`/workouts/${workout.id}`);
   if (item.done) {
     return (
       <Card>
         <WorkoutRow
           workout={workout}
-          subtitle={describeWorkout(workout, getCompletedMinutes(day, item.id, workout))}
+          subtitle={describeWorkout(workout, completedMinutes)}
           trailing={tick}
           onPress={openDetail}
         >
@@ -112,12 +121,8 @@ export function WorkoutCard({ day, item, onPickUp }: ItemProps & { onPickUp: () 
         {item.plannedBy === 'coach' && <Tag accent="calm" label={t('today.chosenByCoach')} />}
         {hasRoomForPoster && <SafetyWarning workout={workout} />}
         {day.date === today && <StartButton workout={workout} />}
-        {isPlannableDate(summary, day.date, today) && (
-          <WorkoutChanges date={day.date} itemId={item.id} workout={workout} />
-        )}
-        {canPickUpWorkout(summary, day, item, today, catalog) && (
-          <Button variant="tinted" label={t('program.doToday')} onPress={pickUp} />
-        )}
+        {isPlannable && <WorkoutChanges date={date} itemId={item.id} workout={workout} />}
+        {canPickUp && <Button variant="tinted" label={t('program.doToday')} onPress={pickUp} />}
       </View>
     </Card>
   );

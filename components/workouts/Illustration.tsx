@@ -3,11 +3,10 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 
-import { useIsFirstDraw } from '@/components/ui/layout/FirstDraw';
 import { ILLUSTRATION_BACKGROUND, PALETTES } from '@/constants/colors';
 import { ILLUSTRATION_ASPECT_RATIO } from '@/constants/layout';
-import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useMediaUrl } from '@/hooks/media/useMediaUrl';
+import { useDeviceStore } from '@/stores/device.store';
 
 interface IllustrationProps {
   mediaId: string;
@@ -25,8 +24,7 @@ export const Illustration = memo(function Illustration({
   isMirrored,
 }: IllustrationProps) {
   const url = useMediaUrl(mediaId);
-  const isFirstDraw = useIsFirstDraw();
-  const isOnline = useIsOnline();
+  const isOnline = useDeviceStore((device) => device.isOnline);
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const style = {
     width: width ?? '100%',
@@ -36,8 +34,7 @@ export const Illustration = memo(function Illustration({
     transform: [{ scaleX: isMirrored ? -1 : 1 }],
   } as const;
 
-  if (isFirstDraw) return <View style={style} />;
-  // The image mounts again, and so reloads, when the connection returns.
+  // The image mounts again, and so reloads, when the network returns.
   if (failedUrl === url && !isOnline) {
     return (
       <View className="items-center justify-center" style={style}>

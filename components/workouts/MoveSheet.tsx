@@ -17,7 +17,8 @@ import { t } from '@/locales';
 import { Illustration } from './Illustration';
 
 export function MoveSheet({ exercise, onClose }: { exercise: Exercise; onClose: () => void }) {
-  const { catalog, profile } = useMember();
+  const catalog = useMember((state) => state.catalog);
+  const profile = useMember((state) => state.profile);
   const move = catalog.moves.find(exercise.moveId);
   if (!move) return null;
 

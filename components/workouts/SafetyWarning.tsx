@@ -9,7 +9,7 @@ import { t } from '@/locales';
 
 /** Warns a pregnant or postnatal member about a workout that her program would leave out. */
 export function SafetyWarning({ workout, isCompact }: { workout: Workout; isCompact?: boolean }) {
-  const { profile } = useMember();
+  const profile = useMember((state) => state.profile);
   const status = profile.pregnancyStatus;
   if (status === 'none' || isWorkoutSafe(workout, profile)) return null;
 

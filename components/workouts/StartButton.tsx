@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 
 import { Button } from '@/components/ui/controls/Button';
 import type { Workout } from '@/domain/catalog/schema';
-import { useUnfinishedWorkout } from '@/hooks/player/useWorkoutSession';
+import { useUnfinishedWorkout } from '@/hooks/player/useUnfinishedWorkout';
 import { t } from '@/locales';
 
 export function StartButton({ workout }: { workout: Workout }) {

@@ -7,7 +7,8 @@ import { t } from '@/locales';
 
 /** Renders nothing until she has watched the master class. */
 export function WatchedTag({ masterClassId }: { masterClassId: string }) {
-  const { member, catalog } = useMember();
-  const isWatched = listWatchedMasterClassIds(member, catalog).includes(masterClassId);
+  const isWatched = useMember(({ member, catalog }) =>
+    listWatchedMasterClassIds(member, catalog).includes(masterClassId),
+  );
   return isWatched && <Tag icon={CircleCheck} accent="done" label={t('masterClass.watched')} />;
 }

@@ -10,20 +10,20 @@ export interface AccountDetails {
   password: string;
 }
 
-export interface Session {
+export interface Credentials {
   userId: string;
   idToken: string;
 }
 
-export type Account = AccountDetails & Session;
+export type Account = AccountDetails & Credentials;
 
 export function createAuthClient(authPort: number) {
   const origin = `http://${LOOPBACK_HOST}:${authPort}`;
 
-  async function requestSession(
+  async function requestCredentials(
     endpoint: 'signUp' | 'signInWithPassword',
     request: { email: string; password: string; displayName?: string },
-  ): Promise<Session> {
+  ): Promise<Credentials> {
     const { localId, idToken } = await requestJson<{ localId: string; idToken: string }>(
       `${origin}/identitytoolkit.googleapis.com/v1/accounts:${endpoint}?key=emulator`,
       { method: 'POST', body: { ...request, returnSecureToken: true } },
@@ -37,12 +37,12 @@ export function createAuthClient(authPort: number) {
     email = `member-${randomUUID()}@example.com`,
     password = randomUUID(),
   }: Partial<AccountDetails> = {}): Promise<Account> {
-    const session = await requestSession('signUp', { email, password, displayName: name });
-    return { name, email, password, ...session };
+    const credentials = await requestCredentials('signUp', { email, password, displayName: name });
+    return { name, email, password, ...credentials };
   }
 
-  function signIn({ email, password }: Omit<AccountDetails, 'name'>): Promise<Session> {
-    return requestSession('signInWithPassword', { email, password });
+  function signIn({ email, password }: Omit<AccountDetails, 'name'>): Promise<Credentials> {
+    return requestCredentials('signInWithPassword', { email, password });
   }
 
   /** Production projects have this on by default, and it changes the error codes of sign-in. */

@@ -3,7 +3,7 @@ import type { SyncResponse } from '@/domain/actions/sync';
 import { FORMAT_VERSION, MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
 
 import { DEV_PROJECT_ID } from '../ports';
-import type { Session } from './authClient';
+import type { Credentials } from './authClient';
 import { LOOPBACK_HOST } from './environment';
 import { requestJson } from './requestJson';
 
@@ -12,12 +12,16 @@ const FUNCTIONS_REGION = 'us-central1';
 export function createFunctionsClient(functionsPort: number) {
   const baseUrl = `http://${LOOPBACK_HOST}:${functionsPort}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`;
 
-  /** Calls the callable `name` as `session`, or signed out if `session` is null. */
-  async function callFunction<Result>(session: Session | null, name: string, data: unknown): Promise<Result> {
+  /** Calls the callable `name` with `credentials`, or signed out if `credentials` is null. */
+  async function callFunction<Result>(
+    credentials: Credentials | null,
+    name: string,
+    data: unknown,
+  ): Promise<Result> {
     const { result } = await requestJson<{ result: Result }>(`${baseUrl}/${name}`, {
       method: 'POST',
       body: { data },
-      bearerToken: session?.idToken,
+      bearerToken: credentials?.idToken,
     });
     return result;
   }
@@ -26,14 +30,14 @@ export function createFunctionsClient(functionsPort: number) {
    * Sends `actions` in order, in as many batches as they need, and returns the last revision with the
    * refusals of all batches. An empty list is sent as one empty batch.
    */
-  async function sendActions(session: Session, actions: Action[]): Promise<SyncResponse> {
-    const batchResult = await callFunction<SyncResponse>(session, 'syncActions', {
+  async function sendActions(credentials: Credentials, actions: Action[]): Promise<SyncResponse> {
+    const batchResult = await callFunction<SyncResponse>(credentials, 'syncActions', {
       actions: actions.slice(0, MAX_ACTIONS_PER_BATCH),
       formatVersion: FORMAT_VERSION,
     });
     if (actions.length <= MAX_ACTIONS_PER_BATCH) return batchResult;
 
-    const { revision, refusals } = await sendActions(session, actions.slice(MAX_ACTIONS_PER_BATCH));
+    const { revision, refusals } = await sendActions(credentials, actions.slice(MAX_ACTIONS_PER_BATCH));
     return { revision, refusals: [...batchResult.refusals, ...refusals] };
   }
 

@@ -2,7 +2,7 @@ import { getPairId } from '@/domain/community/connections';
 import { getCoachThreadId } from '@/domain/community/threads';
 
 import { SAMPLE_ACCOUNTS } from './sampleAccounts';
-import type { Session } from '../backend/authClient';
+import type { Credentials } from '../backend/authClient';
 import type { Backend } from '../backend/createBackend';
 
 /** Connects the two sample members, and starts a thread between them and one with the coach. */
@@ -14,7 +14,7 @@ export async function seedConversations(backend: Backend): Promise<void> {
   await backend.callFunction(peer, 'changeConnection', { otherId: member.userId, operation: 'accept' });
 
   const coachThreadId = getCoachThreadId(member.userId, 'trainer');
-  const messages: [Session, string, string][] = [
+  const messages: [Credentials, string, string][] = [
     [member, coachThreadId, 'Lunges bother my left knee a little. Is there something I can do instead?'],
     [
       coach,

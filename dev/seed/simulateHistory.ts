@@ -8,7 +8,7 @@ import type { Member } from '@/domain/member/types';
 import { createActionRecorder } from './actionRecorder';
 import { createSeededRandom } from './seededRandom';
 import { logProgressEntry, simulateDay } from './simulateDay';
-import type { Session } from '../backend/authClient';
+import type { Credentials } from '../backend/authClient';
 import type { Backend } from '../backend/createBackend';
 
 const SATURDAY_INDEX = 5;
@@ -79,14 +79,20 @@ export function simulateHistory(options: HistoryOptions): History {
 
 /**
  * Sends `actions` through `syncActions` with the caller's server clock at the time of each batch, then resets
- * that clock. `session` must not have called the server before. Throws if an action is refused.
+ * that clock. The user must not have called the server before. Throws if an action is refused.
  */
-export async function sendHistory(backend: Backend, session: Session, actions: Action[]): Promise<void> {
+export async function sendHistory(
+  backend: Backend,
+  credentials: Credentials,
+  actions: Action[],
+): Promise<void> {
   async function sendBatch(batch: Action[]): Promise<void> {
-    await backend.setServerClock(session.userId, Math.max(...batch.map((action) => action.at)));
-    const { refusals } = await backend.sendActions(session, batch);
+    await backend.setServerClock(credentials.userId, Math.max(...batch.map((action) => action.at)));
+    const { refusals } = await backend.sendActions(credentials, batch);
     if (refusals.length > 0) {
-      throw new Error(`syncActions refused the history of ${session.userId}: ${JSON.stringify(refusals)}`);
+      throw new Error(
+        `syncActions refused the history of ${credentials.userId}: ${JSON.stringify(refusals)}`,
+      );
     }
   }
 
@@ -97,6 +103,6 @@ export async function sendHistory(backend: Backend, session: Session, actions: A
       await sendBatch(actions.slice(index, index + MAX_ACTIONS_PER_BATCH));
     }
   } finally {
-    await backend.resetServerClock(session.userId);
+    await backend.resetServerClock(credentials.userId);
   }
 }

@@ -1,6 +1,6 @@
 import type { OnboardingAnswers } from '@/domain/member/profile';
 import { onboardingStore, type OnboardingDraft } from '@/stores/onboarding.store';
-import { useSessionStore } from '@/stores/session.store';
+import { useAuthStore } from '@/stores/auth.store';
 
 const DEFAULT_ANSWERS: Omit<OnboardingAnswers, 'displayName'> = {
   goals: [],
@@ -25,7 +25,7 @@ function updateAnswers(changes: Partial<OnboardingAnswers>): void {
 
 export function useOnboardingDraft() {
   const { value: draft, isLoaded } = onboardingStore.useStore();
-  const displayName = useSessionStore((session) => session.user?.displayName ?? '');
+  const displayName = useAuthStore((auth) => auth.user?.displayName ?? '');
   const answers: OnboardingAnswers = { ...DEFAULT_ANSWERS, displayName, ...draft.answers };
   return { ...draft, answers, isLoaded, hasAccountName: displayName !== '', updateDraft, updateAnswers };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { ActionPayload } from '@/domain/actions/schema';
 import { MINUTE_MS, type DateKey } from '@/domain/dates';
@@ -13,21 +13,21 @@ import type { Mirror } from '@/lib/sync/mirror';
 import { t } from '@/locales';
 import { useCatalogStore } from '@/stores/catalog.store';
 import { useDeviceStore } from '@/stores/device.store';
-import { useSessionStore } from '@/stores/session.store';
+import { useAuthStore } from '@/stores/auth.store';
+import { createMemberState, type MemberState } from '@/stores/memberState.store';
 import { showToast } from '@/stores/toast.store';
 
-import { useLiveData, type LiveData } from '../data/useLiveData';
-import type { MemberContextValue } from '../member/useMember';
+import { useRemoteSubscription, type RemoteData } from '../data/useRemoteData';
 
 const PRESENCE_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** Records the time while a coach has the app open, for her members to see. */
 export function usePresence(): void {
-  const { user, isConnected } = useSessionStore();
+  const { user, isBackendReady } = useAuthStore();
   const isForeground = useDeviceStore((device) => device.isForeground);
 
   useEffect(() => {
-    if (!user || !isConnected || !isForeground) return;
+    if (!user || !isBackendReady || !isForeground) return;
     const writePresence = () =>
       getBackend()
         .then(({ messages }) => messages.writePresence(user.id))
@@ -35,7 +35,7 @@ export function usePresence(): void {
     void writePresence();
     const timer = setInterval(writePresence, PRESENCE_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [user, isConnected, isForeground]);
+  }, [user, isBackendReady, isForeground]);
 }
 
 function getMemberToday(summary: Summary): DateKey {
@@ -44,11 +44,13 @@ function getMemberToday(summary: Summary): DateKey {
 
 export function useCoachedSummary(memberId: string) {
   const catalog = useCatalogStore((state) => state.catalog);
-  const { data: summary } = useLiveData<Summary | null>(memberId, ({ members }, observer) =>
-    members.watchSummary(memberId, {
-      ...observer,
-      next: (stored) => observer.next(stored && decodeSummary(stored)),
-    }),
+  const { data: summary } = useRemoteSubscription<Summary | null>(
+    ['coachedSummary', memberId],
+    ({ members }, observer) =>
+      members.watchSummary(memberId, {
+        ...observer,
+        next: (stored) => observer.next(stored && decodeSummary(stored)),
+      }),
   );
   return summary && catalog ? { summary, catalog, today: getMemberToday(summary) } : undefined;
 }
@@ -61,13 +63,13 @@ async function adjustPlan(memberId: string, payload: ActionPayload): Promise<boo
   return !problem;
 }
 
-/** A member context for one of the coach's members, so that the member's own components serve her coach too. */
-export function useCoachedMember(memberId: string): LiveData<MemberContextValue> {
+/** The `MemberState` of one of the coach's members, so that the member's own components serve her coach too. */
+export function useCoachedMember(memberId: string): RemoteData<MemberState> {
   const catalog = useCatalogStore((state) => state.catalog);
-  const live = useLiveData<Member>(memberId, ({ members }, observer) => {
+  const remote = useRemoteSubscription<Member>(['coachedMember', memberId], ({ members }, observer) => {
     let mirror: Mirror | null = null;
     let fetching = Promise.resolve();
-    return members.watchSummary(memberId, {
+    const unsubscribe = members.watchSummary(memberId, {
       ...observer,
       next(stored) {
         fetching = fetching
@@ -75,16 +77,25 @@ export function useCoachedMember(memberId: string): LiveData<MemberContextValue>
             mirror = await fetchMirror(members, memberId, stored, () => mirror);
             if (stored) observer.next(decodeMember(decodeSummary(stored), mirror.days, mirror.progress));
           })
-          .catch(observer.error);
+          .catch((error: Error) => {
+            unsubscribe();
+            observer.error(error);
+          });
       },
     });
+    return unsubscribe;
   });
 
-  const member = live.data;
-  const dispatch = (payload: ActionPayload) => adjustPlan(memberId, payload);
-  return {
-    ...live,
-    data:
-      member && catalog ? { member, catalog, today: getMemberToday(member.summary), dispatch } : undefined,
-  };
+  const member = remote.data;
+  const state = useMemo(() => {
+    if (!member || !catalog) return undefined;
+    return createMemberState({
+      member,
+      catalog,
+      today: getMemberToday(member.summary),
+      actor: 'coach',
+      dispatch: (payload) => adjustPlan(memberId, payload),
+    });
+  }, [memberId, member, catalog]);
+  return { ...remote, data: state };
 }

@@ -5,61 +5,64 @@ import { useEffect, useState } from 'react';
 import { findById } from '@/domain/collections';
 import { appendPrefill } from '@/domain/community/drafts';
 import type { Message, ReadMarker, Thread } from '@/domain/community/threads';
+import { getErrorMessage } from '@/lib/errors';
 import { getBackend } from '@/lib/services';
+import { selectUserId, useAuthStore } from '@/stores/auth.store';
 import { useDeviceStore } from '@/stores/device.store';
-import { discardMessage, removeDiscardedPhotos } from '@/stores/discardedMessages.store';
+import { removeDiscardedPhotos } from '@/stores/discardedMessages.store';
 import {
   draftsStore,
   relinkUnsentPhotos,
   removeUnsentMessages,
-  retryMessage,
-  sendMessage,
   unsentMessagesStore,
   useSendStatesStore,
   type SendState,
   type UnsentMessage,
 } from '@/stores/messages.store';
 
-import { useAsyncTask } from '../data/useAsyncTask';
-import { useLiveData } from '../data/useLiveData';
-import { useUserId } from '../account/useSession';
+import { useRemotePages, useRemoteSubscription } from '../data/useRemoteData';
 
 const PAGE_SIZE = 30;
 
 export type OutgoingMessage = UnsentMessage & SendState;
 
 export function useThread(threadId: string) {
-  return useLiveData<Thread | null>(threadId, ({ messages }, observer) =>
+  return useRemoteSubscription<Thread | null>(['thread', threadId], ({ messages }, observer) =>
     messages.watchThread(threadId, observer),
   );
+}
+
+/** The messages up to `lastSequence`, latest first. No page is read before the first `loadMore`. */
+function useOlderMessages(threadId: string, lastSequence: number) {
+  const [isRequested, setIsRequested] = useState(false);
+  const key = isRequested ? ['olderMessages', threadId, lastSequence] : null;
+  const pages = useRemotePages(key, lastSequence, async ({ messages }, sequence) => ({
+    items: await messages.fetchMessagesBetween(threadId, sequence - PAGE_SIZE, sequence),
+    nextCursor: sequence > PAGE_SIZE ? sequence - PAGE_SIZE : null,
+  }));
+  return { ...pages, loadMore: isRequested ? pages.loadMore : () => setIsRequested(lastSequence > 0) };
 }
 
 /** The latest page and everything after it, live, and older pages on request. Latest first. */
 export function useMessages(threadId: string, thread: Thread | null | undefined) {
   const [liveStart, setLiveStart] = useState<number>();
-  const [older, setOlder] = useState<{ messages: Message[]; pageCount: number }>({
-    messages: [],
-    pageCount: 0,
-  });
   if (thread && liveStart === undefined) setLiveStart(Math.max(0, thread.messageCount - PAGE_SIZE));
 
-  const live = useLiveData<Message[]>(liveStart === undefined ? null : threadId, ({ messages }, observer) =>
-    messages.watchMessagesAfter(threadId, liveStart ?? 0, observer),
+  const live = useRemoteSubscription<Message[]>(
+    liveStart === undefined ? null : ['messages', threadId, liveStart],
+    ({ messages }, observer) => messages.watchMessagesAfter(threadId, liveStart ?? 0, observer),
   );
-  const lastUnloadedSequence = (liveStart ?? 0) - older.pageCount * PAGE_SIZE;
-  const olderPageTask = useAsyncTask(async () => {
-    if (lastUnloadedSequence <= 0) return;
-    const page = await (
-      await getBackend()
-    ).messages.fetchMessagesBetween(threadId, lastUnloadedSequence - PAGE_SIZE, lastUnloadedSequence);
-    setOlder({ messages: [...older.messages, ...page], pageCount: older.pageCount + 1 });
-  });
+  const older = useOlderMessages(threadId, liveStart ?? 0);
 
   useEffect(() => {
     if (live.data) void removeUnsentMessages(live.data.map(({ id }) => id));
   }, [live.data]);
 
-  return { messages: live.data && [...live.data, ...older.messages], olderPageTask };
+  return {
+    messages: live.data && [...live.data, ...(older.data ?? [])],
+    loadOlderMessages: older.loadMore,
+    olderErrorMessage: older.error ? getErrorMessage(older.error) : undefined,
+  };
 }
 
 /** Her messages that are not in `messages` yet, latest first. */
@@ -72,22 +75,22 @@ export function useOutgoingMessages(threadId: string, messages: Message[] = []) 
     void removeDiscardedPhotos();
   }, []);
 
-  const outgoing = unsentMessages
+  return unsentMessages
     .filter((message) => message.threadId === threadId && !findById(messages, message.id))
     .map((message): OutgoingMessage => ({ ...message, ...(sendStates[message.id] ?? { state: 'failed' }) }))
     .reverse();
-  return { outgoing, retryMessage, discardMessage };
 }
 
 /** Marks the thread read up to `shownSequence` while it is in view, and returns how far the other side has read. */
 export function useReadState(thread: Thread | null | undefined, shownSequence: number): number {
-  const userId = useUserId();
+  const userId = useAuthStore(selectUserId);
   const isFocused = useIsFocused();
   const isForeground = useDeviceStore((device) => device.isForeground);
   // A coach who covers a flagged thread keeps no marker in it.
   const threadId = thread?.readerIds.includes(userId) ? thread.id : null;
-  const { data: markers } = useLiveData<ReadMarker[]>(threadId, ({ messages }, observer) =>
-    messages.watchThreadMarkers(threadId ?? '', observer),
+  const { data: markers } = useRemoteSubscription<ReadMarker[]>(
+    threadId ? ['threadMarkers', threadId] : null,
+    ({ messages }, observer) => messages.watchThreadMarkers(threadId ?? '', observer),
   );
   const isBehind =
     markers !== undefined &&
@@ -107,8 +110,9 @@ export function useReadState(thread: Thread | null | undefined, shownSequence: n
 }
 
 export function useLastActive(staffId: string | null): number | null | undefined {
-  return useLiveData<number | null>(staffId, ({ messages }, observer) =>
-    messages.watchLastActive(staffId ?? '', observer),
+  return useRemoteSubscription<number | null>(
+    staffId ? ['lastActive', staffId] : null,
+    ({ messages }, observer) => messages.watchLastActive(staffId ?? '', observer),
   ).data;
 }
 
@@ -124,5 +128,5 @@ export function useDraft(threadId: string, prefill: string) {
     void draftsStore.setValue({ ...draftsStore.getValue(), [threadId]: text });
   }
 
-  return { text: appendPrefill(drafts[threadId] ?? '', prefill), setText, sendMessage };
+  return { text: appendPrefill(drafts[threadId] ?? '', prefill), setText };
 }

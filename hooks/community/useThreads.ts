@@ -7,10 +7,10 @@ import {
   type ReadMarker,
   type Thread,
 } from '@/domain/community/threads';
+import { selectUserId, useAuthStore } from '@/stores/auth.store';
 import { cachedThreadsStore } from '@/stores/messages.store';
 
-import { useLiveData } from '../data/useLiveData';
-import { useUserId } from '../account/useSession';
+import { useRemoteSubscription } from '../data/useRemoteData';
 
 /** The header counts only her latest threads, so that the reads of a launch do not grow with her connections. */
 const HEADER_THREAD_COUNT = 6;
@@ -18,12 +18,13 @@ const HEADER_THREAD_COUNT = 6;
 export type ListedThread = Thread & { unreadCount: number };
 
 export function useThreads() {
-  const userId = useUserId();
-  const threads = useLiveData<Thread[]>(userId, ({ messages }, observer) =>
+  const userId = useAuthStore(selectUserId);
+  const threads = useRemoteSubscription<Thread[]>(['threads', userId], ({ messages }, observer) =>
     messages.watchThreads(userId, undefined, observer),
   );
-  const { data: markers } = useLiveData<ReadMarker[]>(userId, ({ messages }, observer) =>
-    messages.watchOwnMarkers(userId, 'all', observer),
+  const { data: markers } = useRemoteSubscription<ReadMarker[]>(
+    ['ownMarkers', userId, 'all'],
+    ({ messages }, observer) => messages.watchOwnMarkers(userId, 'all', observer),
   );
   const cachedThreads = cachedThreadsStore.useStore((state) => state.value);
 
@@ -40,22 +41,25 @@ export function useThreads() {
 
 export function useFlaggedThreads(): Thread[] {
   return (
-    useLiveData<Thread[]>('flagged', ({ messages }, observer) => messages.watchFlaggedThreads(observer))
-      .data ?? []
+    useRemoteSubscription<Thread[]>(['flaggedThreads'], ({ messages }, observer) =>
+      messages.watchFlaggedThreads(observer),
+    ).data ?? []
   );
 }
 
 export function useRecentUnreadCount(): number {
-  const userId = useUserId();
-  const { data: threads = [] } = useLiveData<Thread[]>(userId, ({ messages }, observer) =>
-    messages.watchThreads(userId, HEADER_THREAD_COUNT, observer),
+  const userId = useAuthStore(selectUserId);
+  const { data: threads = [] } = useRemoteSubscription<Thread[]>(
+    ['recentThreads', userId],
+    ({ messages }, observer) => messages.watchThreads(userId, HEADER_THREAD_COUNT, observer),
   );
   const threadIds = threads
     .filter((thread) => hasIncomingLastMessage(thread, userId))
     .map(({ id }) => id)
     .sort();
-  const { data: markers } = useLiveData<ReadMarker[]>(threadIds.join() || null, ({ messages }, observer) =>
-    messages.watchOwnMarkers(userId, threadIds, observer),
+  const { data: markers } = useRemoteSubscription<ReadMarker[]>(
+    threadIds.length > 0 ? ['ownMarkers', userId, threadIds] : null,
+    ({ messages }, observer) => messages.watchOwnMarkers(userId, threadIds, observer),
   );
   return markers ? sumBy(threads, (thread) => countUnread(thread, userId, markers)) : 0;
 }

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import { planReminders, type PlannedReminder } from '@/domain/reminders';
 import { getDeviceMoment } from '@/lib/deviceClock';
@@ -35,9 +35,10 @@ function openPath(path: string): void {
 
 /** Keeps this device's reminders in step with her plan, and opens the ones that arrive. */
 export function useReminders(): void {
-  const { member, profile, catalog, today } = useMember();
-  // Deferred, so that a tick is drawn before her reminders are planned again.
-  const deferredMember = useDeferredValue(member);
+  const member = useMember((state) => state.member);
+  const profile = useMember((state) => state.profile);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
   const utcOffsetMinutes = useDeviceStore((device) => device.utcOffsetMinutes);
   const isForeground = useDeviceStore((device) => device.isForeground);
   const permission = useRemindersStore((state) => state.permission);
@@ -52,9 +53,9 @@ export function useReminders(): void {
   useEffect(() => {
     if (permission === 'denied') replaceReminders([]);
     if (isEnabled && permission !== 'granted') return;
-    const now = getDeviceMoment(Date.now(), deferredMember.summary.profile.timezone);
-    replaceReminders(planReminders(deferredMember, now, catalog).map(toScheduledReminder));
-  }, [deferredMember, catalog, today, utcOffsetMinutes, isEnabled, permission]);
+    const now = getDeviceMoment(Date.now(), member.summary.profile.timezone);
+    replaceReminders(planReminders(member, now, catalog).map(toScheduledReminder));
+  }, [member, catalog, today, utcOffsetMinutes, isEnabled, permission]);
 
   useEffect(
     () =>
@@ -64,13 +65,4 @@ export function useReminders(): void {
       }),
     [],
   );
-}
-
-export function useReminderPermission() {
-  const permission = useRemindersStore((state) => state.permission);
-  return {
-    isAvailable: getServices().push !== undefined,
-    isDenied: permission === 'denied',
-    request: registerForReminders,
-  };
 }

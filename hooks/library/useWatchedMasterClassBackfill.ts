@@ -6,7 +6,9 @@ import { useMember } from '../member/useMember';
 
 /** Once per launch, marks the master classes that only her logs show, before those logs leave the mirror. */
 export function useWatchedMasterClassBackfill(): void {
-  const { member, catalog, dispatch } = useMember();
+  const member = useMember((state) => state.member);
+  const catalog = useMember((state) => state.catalog);
+  const dispatch = useMember((state) => state.dispatch);
 
   const markLoggedMasterClasses = useEffectEvent(() => {
     for (const workoutId of listUnmarkedMasterClassIds(member, catalog)) {

@@ -12,8 +12,9 @@ import { useMember } from '../member/useMember';
 const NO_CRITERIA = { query: '', filters: [] as WorkoutFilter[], isFavouritesOnly: false };
 
 export function useWorkoutLibrary() {
-  const { summary, profile, catalog } = useMember();
-  const { favourites } = summary;
+  const profile = useMember((state) => state.profile);
+  const catalog = useMember((state) => state.catalog);
+  const favourites = useMember(({ summary }) => summary.favourites);
   const [criteria, setCriteria] = useState(NO_CRITERIA);
   const { query, filters, isFavouritesOnly } = criteria;
   const search = useMemo(() => createWorkoutSearch(catalog, t('terms', { returnObjects: true })), [catalog]);

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { useDeviceStore } from '@/stores/device.store';
+
 import { useHasLasted } from '../device/useHasLasted';
-import { useIsOnline } from '../device/useIsOnline';
 import { useMediaLocations } from './useMediaUrl';
 
 const ONLINE_TIMEOUT_MS = 15_000;
@@ -11,13 +12,15 @@ const OFFLINE_TIMEOUT_MS = 1_000;
 
 /** True once a player has waited for data for longer than the timeout. A request that hangs emits no error. */
 export function useIsMediaOverdue(isWaiting: boolean): boolean {
-  return useHasLasted(isWaiting, useIsOnline() ? ONLINE_TIMEOUT_MS : OFFLINE_TIMEOUT_MS);
+  const isOnline = useDeviceStore((device) => device.isOnline);
+  return useHasLasted(isWaiting, isOnline ? ONLINE_TIMEOUT_MS : OFFLINE_TIMEOUT_MS);
 }
 
 /** Calls `onReachable` when `mediaId` stops being unreachable: the device reconnects, or a cached file is found. */
 export function useMediaReachableEffect(mediaId: string | undefined, onReachable: () => void): void {
   const { cachedUri } = useMediaLocations(mediaId);
-  const isReachable = useIsOnline() || cachedUri !== undefined;
+  const isOnline = useDeviceStore((device) => device.isOnline);
+  const isReachable = isOnline || cachedUri !== undefined;
   const wasReachableRef = useRef(isReachable);
   const handleReachable = useEffectEvent(onReachable);
 

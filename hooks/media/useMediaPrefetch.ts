@@ -1,31 +1,27 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import { listItemMediaUrls, listPrefetchItems } from '@/domain/library/offlineMedia';
 import { createRetryingTask } from '@/lib/sync/retryingTask';
-import { cacheMedia, pruneMediaCache, restoreMediaCache } from '@/stores/mediaCache.store';
-import { useSessionStore } from '@/stores/session.store';
+import { cacheMedia, pruneMediaCache } from '@/stores/mediaCache.store';
+import { useAuthStore } from '@/stores/auth.store';
+import { useDeviceStore } from '@/stores/device.store';
 
-import { useIsOnline } from '../device/useIsOnline';
 import { useMember } from '../member/useMember';
 
 /** Keeps the GIFs of the coming week's workouts, and the audio of her next meditations, on this device. */
 export function useMediaPrefetch(): void {
-  const { member, catalog, today } = useMember();
-  const isConnected = useSessionStore((session) => session.isConnected);
-  const isOnline = useIsOnline();
-  const items = listPrefetchItems(member, today);
-  const joinedContentIds = items.map((item) => item.refId).join();
-  const listUrls = useEffectEvent(() => items.flatMap((item) => listItemMediaUrls(catalog, item)));
+  const catalog = useMember((state) => state.catalog);
+  const urls = useMember(({ member, today }) =>
+    listPrefetchItems(member, today).flatMap((item) => listItemMediaUrls(catalog, item)),
+  );
+  const isBackendReady = useAuthStore((auth) => auth.isBackendReady);
+  const isOnline = useDeviceStore((device) => device.isOnline);
 
   useEffect(() => {
-    void restoreMediaCache();
-  }, []);
-
-  useEffect(() => {
-    if (!isConnected || !isOnline) return;
+    if (!isBackendReady || !isOnline) return;
     const abortController = new AbortController();
     const task = createRetryingTask(async () => {
-      await cacheMedia(listUrls(), abortController.signal);
+      await cacheMedia(urls, abortController.signal);
       if (!abortController.signal.aborted) await pruneMediaCache(catalog.media.list().map(({ url }) => url));
     });
     task.trigger();
@@ -33,5 +29,5 @@ export function useMediaPrefetch(): void {
       abortController.abort();
       task.stop();
     };
-  }, [catalog, joinedContentIds, isConnected, isOnline]);
+  }, [catalog, urls, isBackendReady, isOnline]);
 }

@@ -7,7 +7,7 @@ import { cacheMedia, useMediaCacheStore } from '@/stores/mediaCache.store';
 import { useMember } from '../member/useMember';
 
 export function useOfflineWorkout(workoutId: string) {
-  const { catalog } = useMember();
+  const catalog = useMember((state) => state.catalog);
   const urls = useMemo(() => listWorkoutPictureUrls(catalog, workoutId), [catalog, workoutId]);
   const cacheKeys = useMemo(() => urls.map(getCacheKey), [urls]);
   const hasGifs = urls.length > 0;

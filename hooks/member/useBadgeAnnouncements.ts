@@ -7,10 +7,12 @@ import { useMember } from './useMember';
 
 /** Shows each new badge once. The mark syncs with the action that earned it, so no other device repeats it. */
 export function useBadgeAnnouncements(): void {
-  const { summary, catalog, dispatch } = useMember();
+  const earnedBadges = useMember(({ summary }) => summary.badges);
+  const catalog = useMember((state) => state.catalog);
+  const dispatch = useMember((state) => state.dispatch);
 
   useEffect(() => {
-    const newBadges = summary.badges
+    const newBadges = earnedBadges
       .filter((badge) => !badge.isAnnounced)
       .flatMap(({ id }) => catalog.badges.find(id) ?? []);
     if (newBadges.length === 0) return;
@@ -23,5 +25,5 @@ export function useBadgeAnnouncements(): void {
         artworkSvg,
       });
     }
-  }, [summary.badges, catalog, dispatch]);
+  }, [earnedBadges, catalog, dispatch]);
 }

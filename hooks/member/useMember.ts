@@ -1,37 +1,20 @@
+import isEqual from 'fast-deep-equal/es6';
 import { createContext, use } from 'react';
+import { useStoreWithEqualityFn } from 'zustand/traditional';
 
-import type { Catalog } from '@/domain/catalog/catalog';
-import type { DateKey } from '@/domain/dates';
-import type { EditableProfile } from '@/domain/member/profile';
-import type { Member } from '@/domain/member/types';
-import type { dispatchAction } from '@/stores/member.store';
+import { ownMemberStateStore, type MemberState } from '@/stores/memberState.store';
 
-export interface MemberContextValue {
-  member: Member;
-  catalog: Catalog;
-  today: DateKey;
-  dispatch: typeof dispatchAction;
-}
+/** The store that `useMember` reads. A coach's screens provide that of the member whom they show. */
+export const MemberStoreContext = createContext(ownMemberStateStore);
 
-export const MemberContext = createContext<MemberContextValue | null>(null);
-
-/** Where this is provided, `useMember` returns its value, which follows `MemberContext` by one frame. */
-export const DeferredMemberContext = createContext<MemberContextValue | null>(null);
-
-function toMemberView(value: MemberContextValue | null) {
-  if (!value) throw new Error('A member hook was called outside MemberContext');
-  const { summary } = value.member;
-  const updateProfile = (changes: Partial<EditableProfile>) =>
-    value.dispatch({ type: 'updateProfile', changes });
-  return { ...value, summary, profile: summary.profile, updateProfile };
-}
-
-/** The onboarded member whose screens these are. */
-export function useMember() {
-  return toMemberView(use(DeferredMemberContext) ?? use(MemberContext));
-}
-
-/** Like `useMember`, but never deferred. It is for what must change in the same frame as her tap. */
-export function useLatestMember() {
-  return toMemberView(use(MemberContext));
+/** Re-renders only when the result of `selector` changes. Results are compared deeply, so it can build objects. */
+export function useMember<Value>(selector: (state: MemberState) => Value): Value {
+  return useStoreWithEqualityFn(
+    use(MemberStoreContext),
+    (state) => {
+      if (!state) throw new Error('useMember was called while MemberStoreContext holds no member');
+      return selector(state);
+    },
+    isEqual,
+  );
 }

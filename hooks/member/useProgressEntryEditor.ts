@@ -15,7 +15,7 @@ export type DraftPhoto = string | MediaFile;
 
 /** Saves and removes one progress entry with its photos. Without `initialEntry`, it makes a new one. */
 export function useProgressEntryEditor(initialEntry: ProgressEntry | undefined) {
-  const { member } = useMember();
+  const member = useMember((state) => state.member);
   const initialPhotoIds = initialEntry?.photoIds ?? [];
   const [entryId] = useState(() => initialEntry?.id ?? randomUUID());
   const [photos, setPhotos] = useState<DraftPhoto[]>(initialPhotoIds);

@@ -12,7 +12,11 @@ import { useMember } from './useMember';
  * only, so two devices in different zones do not keep overwriting each other.
  */
 export function useScheduleRefresh(): void {
-  const { summary, profile, catalog, today, dispatch } = useMember();
+  const summary = useMember((state) => state.summary);
+  const profile = useMember((state) => state.profile);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
   const utcOffsetMinutes = useDeviceStore((device) => device.utcOffsetMinutes);
   const isForeground = useDeviceStore((device) => device.isForeground);
 

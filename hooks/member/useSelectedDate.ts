@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import type { DateKey } from '@/domain/dates';
 
@@ -6,8 +6,8 @@ import { useMember } from './useMember';
 
 /** A date that she picks, which returns to today when the day turns over. */
 export function useSelectedDate(): [DateKey, (date: DateKey) => void] {
-  const { today } = useMember();
+  const today = useMember((state) => state.today);
   const [selection, setSelection] = useState({ date: today, selectedOn: today });
-  const selectDate = useCallback((date: DateKey) => setSelection({ date, selectedOn: today }), [today]);
+  const selectDate = (date: DateKey) => setSelection({ date, selectedOn: today });
   return [selection.selectedOn === today ? selection.date : today, selectDate];
 }

@@ -12,21 +12,21 @@ import {
 } from 'firebase/auth';
 
 import type { SignInValues, SignUpValues } from '@/domain/credentials';
-import type { SessionUser } from '@/types/session';
+import type { AuthUser } from '@/types/auth';
 
-function toSessionUser(user: User): SessionUser {
+function toAuthUser(user: User): AuthUser {
   return { id: user.uid, email: user.email ?? '', displayName: user.displayName ?? '' };
 }
 
-export async function signUp({ displayName, email, password }: SignUpValues): Promise<SessionUser> {
+export async function signUp({ displayName, email, password }: SignUpValues): Promise<AuthUser> {
   const { user } = await createUserWithEmailAndPassword(getAuth(), email, password);
   // The account exists even if this fails. The name only prefills onboarding on another device.
   updateProfile(user, { displayName }).catch(console.warn);
-  return { ...toSessionUser(user), displayName };
+  return { ...toAuthUser(user), displayName };
 }
 
-export async function signIn({ email, password }: SignInValues): Promise<SessionUser> {
-  return toSessionUser((await signInWithEmailAndPassword(getAuth(), email, password)).user);
+export async function signIn({ email, password }: SignInValues): Promise<AuthUser> {
+  return toAuthUser((await signInWithEmailAndPassword(getAuth(), email, password)).user);
 }
 
 export async function confirmPassword(password: string): Promise<void> {

@@ -2,11 +2,11 @@ import { connectMembers, createStaffFor } from '@/test/support/community';
 import { createMember } from '@/test/support/members';
 import { TEST_PORTS } from '@/test/support/testStack';
 
-function requestUploads(session, method, path, body = undefined) {
+function requestUploads(credentials, method, path, body = undefined) {
   return fetch(`http://127.0.0.1:${TEST_PORTS.media}/uploads${path}`, {
     method,
     body,
-    headers: { Authorization: `Bearer ${session?.idToken}` },
+    headers: { Authorization: `Bearer ${credentials?.idToken}` },
   });
 }
 
@@ -27,8 +27,8 @@ async function uploadPhoto(query) {
 
 async function listAllowedViewers(uploadId) {
   const names = await Promise.all(
-    Object.entries(viewers).map(async ([name, session]) =>
-      (await requestUploads(session, 'POST', `/${uploadId}/tickets`)).ok ? [name] : [],
+    Object.entries(viewers).map(async ([name, credentials]) =>
+      (await requestUploads(credentials, 'POST', `/${uploadId}/tickets`)).ok ? [name] : [],
     ),
   );
   return names.flat();

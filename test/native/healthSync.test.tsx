@@ -1,11 +1,10 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
-import { START_UP_DELAY_MS } from '@/constants/timing';
 import { MINUTE_MS } from '@/domain/dates';
 import { useDeviceStore } from '@/stores/device.store';
 import { healthStore } from '@/stores/health.store';
 import { useMemberStore } from '@/stores/member.store';
-import { signIn, signOut, useSessionStore } from '@/stores/session.store';
+import { signIn, signOut, useAuthStore } from '@/stores/auth.store';
 import { getDate } from '@/test/support/localMember';
 
 import { advanceTime, launchAsMember, openRoute, pressControl, toggleSwitch } from './support/app';
@@ -23,7 +22,6 @@ beforeEach(async () => {
     readWorkouts: jest.fn(async () => records),
   };
   await launchAsMember();
-  await advanceTime(START_UP_DELAY_MS);
   await openRoute('/settings');
   await toggleSwitch('Health sync');
 });
@@ -72,7 +70,7 @@ test('the help text disappears and sync stays off when the permission is granted
 });
 
 test('sync stays on across a sign-out', async () => {
-  const { user } = useSessionStore.getState();
+  const { user } = useAuthStore.getState();
   Object.assign(backend.auth, { signOut: async () => {}, signIn: async () => user });
   await act(signOut);
   await act(() => signIn({}));

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { START_UP_DELAY_MS } from '@/constants/timing';
 import { listExercises } from '@/domain/catalog/catalog';
 import { useMemberStore } from '@/stores/member.store';
 import { playerStore } from '@/stores/player.store';
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember } from '@/test/support/localMember';
 
-import { advanceTime, launchAsMember, openRoute, restartApp } from './support/app';
+import { launchAsMember, openRoute, restartApp } from './support/app';
 import { dragSeekBar, fastForward, loadVideo, playToEnd, pressButton, readDay } from './support/players';
 
 const masterClass = catalog.workouts.find('master-class-squat');
@@ -98,8 +97,6 @@ test('a master class logged by version 1.0 is marked in her summary at launch', 
     minutes: masterClass.minutes,
   });
   await launchAsMember(member);
-  await advanceTime(START_UP_DELAY_MS);
-  await advanceTime(START_UP_DELAY_MS);
 
   expect(readWatchedIds()).toEqual([masterClass.id]);
 });

@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/dates';
 import { getUserKey, readRecord } from '@/lib/storage';
 import { useMemberStore } from '@/stores/member.store';
 import { playerStore } from '@/stores/player.store';
-import { useSessionStore } from '@/stores/session.store';
+import { useAuthStore } from '@/stores/auth.store';
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 import { swapWorkout } from '@/test/support/planActions';
@@ -47,7 +47,7 @@ describe('reaching the end after 4 of 20 minutes', () => {
   });
 
   it('stores the finished session and no log until she answers', async () => {
-    const storedSession = await readRecord(getUserKey(useSessionStore.getState().user.id, 'player'));
+    const storedSession = await readRecord(getUserKey(useAuthStore.getState().user.id, 'player'));
     expect([storedSession, listLoggedMinutes()]).toMatchObject([
       { status: 'finished', trainedMs: 4 * MINUTE_MS },
       [],

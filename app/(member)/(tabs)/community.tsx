@@ -7,7 +7,7 @@ import { Leaderboard } from '@/components/community/Leaderboard';
 import { Peers } from '@/components/community/Peers';
 import { PersonSheet } from '@/components/community/PersonSheet';
 import { VisibilityNotice } from '@/components/community/VisibilityNotice';
-import { LiveContent } from '@/components/shell/LiveContent';
+import { RemoteContent } from '@/components/shell/RemoteContent';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { Screen } from '@/components/ui/layout/Screen';
@@ -64,9 +64,9 @@ export default function CommunityScreen() {
         </>
       )}
       {view === 'connections' && (
-        <LiveContent live={contacts}>
+        <RemoteContent remote={contacts}>
           {(data) => <Connections contacts={data} onOpen={setOpenPerson} />}
-        </LiveContent>
+        </RemoteContent>
       )}
       {openPerson && (
         <PersonSheet

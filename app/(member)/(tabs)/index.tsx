@@ -7,28 +7,28 @@ import { PauseRow } from '@/components/program/PauseControls';
 import { ReviewNotice } from '@/components/review/ReviewNotice';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { DayPlan } from '@/components/today/DayPlan';
-import { OverviewPlaceholder } from '@/components/today/OverviewPlaceholder';
 import { ResumeNotice } from '@/components/today/ResumeNotice';
 import { SyncStatus } from '@/components/today/SyncStatus';
 import { TodayStats } from '@/components/today/TodayStats';
 import { WeekNavigator } from '@/components/today/WeekNavigator';
 import { Card } from '@/components/ui/layout/Card';
-import { AfterFirstDraw } from '@/components/ui/layout/FirstDraw';
 import { Screen } from '@/components/ui/layout/Screen';
 import { listLoggableDates } from '@/domain/actions/dateRules';
 import { addDays } from '@/domain/dates';
 import { SCHEDULE_HORIZON_DAYS } from '@/domain/limits';
-import { getDay } from '@/domain/schedule/dayPlan';
 import { isPausedOn } from '@/domain/schedule/enrollment';
 import { useMember } from '@/hooks/member/useMember';
 import { useSelectedDate } from '@/hooks/member/useSelectedDate';
 import { t } from '@/locales';
 import { formatRelativeDate } from '@/locales/format';
+import { updateOwnProfile } from '@/stores/memberState.store';
 
 export default function TodayScreen() {
-  const { member, summary, profile, catalog, today, updateProfile } = useMember();
+  const profile = useMember((state) => state.profile);
+  const today = useMember((state) => state.today);
+  const minDate = useMember(({ summary }) => listLoggableDates(summary, today)[0] ?? today);
+  const isPaused = useMember(({ summary }) => isPausedOn(summary, today));
   const [date, selectDate] = useSelectedDate();
-  const day = getDay(member, date, catalog);
   const isToday = date === today;
 
   return (
@@ -44,22 +44,20 @@ export default function TodayScreen() {
         </>
       }
     >
-      <AfterFirstDraw placeholder={<OverviewPlaceholder />}>
-        <WeekNavigator
-          selectedDate={date}
-          minDate={listLoggableDates(summary, today)[0] ?? today}
-          maxDate={addDays(today, SCHEDULE_HORIZON_DAYS)}
-          onSelect={selectDate}
-        />
-        <TodayStats />
-      </AfterFirstDraw>
+      <WeekNavigator
+        selectedDate={date}
+        minDate={minDate}
+        maxDate={addDays(today, SCHEDULE_HORIZON_DAYS)}
+        onSelect={selectDate}
+      />
+      <TodayStats />
       {isToday && <WelcomeBackNotice />}
-      {isToday && <ResumeNotice day={day} />}
+      {isToday && <ResumeNotice />}
       <DayPlan
-        day={day}
+        date={date}
         footer={
           isToday &&
-          !isPausedOn(summary, today) && (
+          !isPaused && (
             <Card>
               <PauseRow />
             </Card>
@@ -80,7 +78,7 @@ export default function TodayScreen() {
       />
 
       {!profile.hasSeenSafetyAdvice && (
-        <SafetyAdviceSheet onClose={() => updateProfile({ hasSeenSafetyAdvice: true })} />
+        <SafetyAdviceSheet onClose={() => updateOwnProfile({ hasSeenSafetyAdvice: true })} />
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
@@ -8,7 +8,7 @@ import { DiscardSheet } from '@/components/shell/DiscardSheet';
 import { Button } from '@/components/ui/controls/Button';
 import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
 import { FormField } from '@/components/ui/fields/FormField';
-import { goBack, Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { ErrorNotice } from '@/components/ui/feedback/States';
 import { findById } from '@/domain/collections';
 import { listProgressEntries } from '@/domain/progress/entries';
@@ -24,11 +24,9 @@ import { t } from '@/locales';
 
 export default function EditEntryScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  const {
-    member,
-    profile: { units },
-    today,
-  } = useMember();
+  const member = useMember((state) => state.member);
+  const today = useMember((state) => state.today);
+  const units = useMember(({ profile }) => profile.units);
   const [entry] = useState(() => findById(listProgressEntries(member.progress), id));
   const editor = useProgressEntryEditor(entry);
   const picker = usePhotoPicker(editor.addPhoto);
@@ -51,7 +49,7 @@ export default function EditEntryScreen() {
 
   function closeScreen(): void {
     guard.allowLeaving();
-    navigateWhenFocused(goBack);
+    navigateWhenFocused(router.back);
   }
 
   const submit = handleSubmit(async (values) => {

@@ -17,21 +17,22 @@ import { NotFoundScreen } from '@/components/ui/feedback/States';
 import { findById } from '@/domain/collections';
 import { getHabitTitle } from '@/domain/habits/memberHabits';
 import { isToggledOn } from '@/domain/member/toggles';
-import { getDay } from '@/domain/schedule/dayPlan';
+import { useDayItems } from '@/hooks/member/useDayItems';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function HabitScreen() {
   const { id: habitId } = useLocalSearchParams<{ id: string }>();
-  const { member, summary, catalog, today, dispatch } = useMember();
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
+  const habit = useMember(({ summary }) => findById(summary.habits, habitId));
+  const item = useDayItems(today, 'habit').find(({ refId }) => refId === habitId);
   const [isConfirmingDrop, setIsConfirmingDrop] = useState(false);
-  const habit = findById(summary.habits, habitId);
   if (!habit) return <NotFoundScreen />;
 
   const title = getHabitTitle(habit, catalog);
   const isActive = isToggledOn(habit.events, today);
-  const day = getDay(member, today, catalog);
-  const item = day.items.find(({ type, refId }) => type === 'habit' && refId === habitId);
 
   return (
     <Screen
@@ -45,7 +46,7 @@ export default function HabitScreen() {
       <PageIntro title={title} message={catalog.habits.find(habitId)?.reason} />
       {item && (
         <Card>
-          <ListRow title={t('habits.doneToday')} trailing={<ItemTick day={day} item={item} />} />
+          <ListRow title={t('habits.doneToday')} trailing={<ItemTick date={today} item={item} />} />
         </Card>
       )}
       <Notice

@@ -20,7 +20,10 @@ import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocuse
 import { t } from '@/locales';
 
 export default function AddHabitScreen() {
-  const { summary, catalog, today, dispatch } = useMember();
+  const summary = useMember((state) => state.summary);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
   const navigateWhenFocused = useNavigateWhenFocused();
   const [category, setCategory] = useState<HabitCategory>('movement');
   const [isWriting, setIsWriting] = useState(false);

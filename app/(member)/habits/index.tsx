@@ -14,7 +14,8 @@ import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function HabitsScreen() {
-  const { summary, today } = useMember();
+  const summary = useMember((state) => state.summary);
+  const today = useMember((state) => state.today);
   const activeHabits = listActiveHabits(summary, today);
   const droppedHabits = summary.habits.filter((habit) => !activeHabits.includes(habit));
 

@@ -9,7 +9,7 @@ import { meditationStore } from '@/stores/playback.store';
 
 export default function MeditationScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const meditation = useMember().catalog.meditations.find(id);
+  const meditation = useMember(({ catalog }) => catalog.meditations.find(id));
   const isStoreLoaded = meditationStore.useIsLoaded();
   const [attempt, setAttempt] = useState(0);
   if (!meditation) return <NotFoundScreen />;

@@ -11,7 +11,7 @@ import { t } from '@/locales';
 import { formatMinutes } from '@/locales/format';
 
 export default function MeditationsScreen() {
-  const meditations = useMember().catalog.meditations.list();
+  const meditations = useMember(({ catalog }) => catalog.meditations.list());
   return (
     <Screen header={<ScreenHeader title={t('meditation.listTitle')} />}>
       {MEDITATION_THEMES.map((theme) => (

@@ -17,7 +17,10 @@ import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function ProgramScreen() {
-  const { summary, profile, catalog, today } = useMember();
+  const summary = useMember((state) => state.summary);
+  const profile = useMember((state) => state.profile);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
   const { enrollment } = summary;
   const program = catalog.programs.find(enrollment.programId);
   const state = getEnrollmentState(summary, today);

@@ -17,7 +17,10 @@ import { t } from '@/locales';
 
 export default function RecipeScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { member, catalog, today, dispatch } = useMember();
+  const member = useMember((state) => state.member);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
   const [isPlanning, setIsPlanning] = useState(false);
   const recipe = catalog.recipes.find(id);
   if (!recipe) return <NotFoundScreen />;

@@ -11,7 +11,8 @@ import { formatWeekRange } from '@/locales/format';
 
 export default function ReviewScreen() {
   const { data: weekStart } = dateKeySchema.safeParse(useLocalSearchParams().weekStart);
-  const { summary, today } = useMember();
+  const summary = useMember((state) => state.summary);
+  const today = useMember((state) => state.today);
   if (!weekStart || !hasReview(summary, weekStart, today)) return <NotFoundScreen />;
   return (
     <Screen header={<ScreenHeader title={t('review.title')} subtitle={formatWeekRange(weekStart)} />}>

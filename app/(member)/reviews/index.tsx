@@ -12,7 +12,8 @@ import { t } from '@/locales';
 import { formatDate, formatMinutes, formatWeekRange, joinDetails } from '@/locales/format';
 
 export default function ReviewsScreen() {
-  const { summary, today } = useMember();
+  const summary = useMember((state) => state.summary);
+  const today = useMember((state) => state.today);
   const firstReviewDate = addDays(getFirstReviewWeekStart(summary), 7);
 
   function renderWeek(weekStart: DateKey) {

@@ -1,11 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { ReplacementSheet } from '@/components/program/ReplacementSheet';
 import { PLAN_TOPICS } from '@/components/settings/planTopics';
 import { DiscardSheet } from '@/components/shell/DiscardSheet';
 import { Button } from '@/components/ui/controls/Button';
-import { goBack, Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { NotFoundScreen } from '@/components/ui/feedback/States';
 import { Text } from '@/components/ui/display/Text';
 import { FieldError } from '@/components/ui/fields/TextField';
@@ -19,7 +19,10 @@ import { t, translateValidation } from '@/locales';
 
 export default function PlanSettingsScreen() {
   const topic = findById(PLAN_TOPICS, useLocalSearchParams<{ topic: string }>().topic);
-  const { summary, profile, catalog, dispatch } = useMember();
+  const summary = useMember((state) => state.summary);
+  const profile = useMember((state) => state.profile);
+  const catalog = useMember((state) => state.catalog);
+  const dispatch = useMember((state) => state.dispatch);
   const navigateWhenFocused = useNavigateWhenFocused();
   const [changes, setChanges] = useState<Partial<OnboardingAnswers>>({});
   const [isConfirming, setIsConfirming] = useState(false);
@@ -34,7 +37,7 @@ export default function PlanSettingsScreen() {
   async function saveChanges(choice: { keepsProgram: boolean }): Promise<void> {
     if (!(await dispatch({ type: 'updateProfile', changes, ...choice }))) return;
     guard.allowLeaving();
-    navigateWhenFocused(goBack);
+    navigateWhenFocused(router.back);
   }
 
   function handleSave(): void {

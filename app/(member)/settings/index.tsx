@@ -19,12 +19,13 @@ import { Segmented } from '@/components/ui/controls/Segmented';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { UNITS } from '@/domain/progress/measures';
 import { useMember } from '@/hooks/member/useMember';
-import { useSession } from '@/hooks/account/useSession';
 import { t } from '@/locales';
+import { useAuthStore } from '@/stores/auth.store';
+import { updateOwnProfile } from '@/stores/memberState.store';
 
 export default function SettingsScreen() {
-  const { profile, updateProfile } = useMember();
-  const { user } = useSession();
+  const profile = useMember((state) => state.profile);
+  const user = useAuthStore((auth) => auth.user);
   const [isAdviceOpen, setIsAdviceOpen] = useState(false);
 
   return (
@@ -57,13 +58,13 @@ export default function SettingsScreen() {
       <HealthSettings />
       <Section title={t('settings.privacy')}>
         <ListGroup>
-          <LeaderboardSwitch answers={profile} onChange={updateProfile} />
+          <LeaderboardSwitch answers={profile} onChange={updateOwnProfile} />
           {profile.pregnancyStatus !== 'none' && profile.leaderboardVisible && (
             <SwitchRow
               title={t('community.pregnancyPeers')}
               subtitle={t('community.pregnancyPeersHelp')}
               isOn={profile.isVisibleToPregnancyPeers}
-              onChange={(isOn) => updateProfile({ isVisibleToPregnancyPeers: isOn })}
+              onChange={(isOn) => updateOwnProfile({ isVisibleToPregnancyPeers: isOn })}
             />
           )}
         </ListGroup>
@@ -74,7 +75,7 @@ export default function SettingsScreen() {
           options={UNITS}
           value={profile.units}
           getLabel={(units) => t(`settings.unitNames.${units}`)}
-          onChange={(units) => updateProfile({ units })}
+          onChange={(units) => updateOwnProfile({ units })}
         />
       </Section>
       <Section title={t('settings.theme')}>

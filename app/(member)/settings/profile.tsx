@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -7,15 +8,15 @@ import { DiscardSheet } from '@/components/shell/DiscardSheet';
 import { Avatar } from '@/components/ui/display/Avatar';
 import { Button } from '@/components/ui/controls/Button';
 import { FormField } from '@/components/ui/fields/FormField';
-import { goBack, Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { ErrorNotice } from '@/components/ui/feedback/States';
 import { onboardingAnswersSchema } from '@/domain/member/profile';
 import { useLeaveGuard } from '@/hooks/navigation/useLeaveGuard';
 import { useMember } from '@/hooks/member/useMember';
 import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
 import { usePhotoPicker } from '@/hooks/media/usePhotoPicker';
-import { useHasMediaStorage } from '@/hooks/media/usePhotos';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { hasService } from '@/lib/services';
 import { t } from '@/locales';
 import { dispatchWithPhotos } from '@/stores/member.store';
 import type { MediaFile } from '@/types/mediaStorage';
@@ -25,8 +26,8 @@ const AVATAR_SIZE = 104;
 const nameSchema = onboardingAnswersSchema.pick({ displayName: true });
 
 export default function ProfileSettingsScreen() {
-  const { profile } = useMember();
-  const hasMediaStorage = useHasMediaStorage();
+  const profile = useMember((state) => state.profile);
+  const hasMediaStorage = hasService('mediaStorage');
   const navigateWhenFocused = useNavigateWhenFocused();
   // Undefined keeps her current photo, and null removes it.
   const [newPhoto, setNewPhoto] = useState<MediaFile | null>();
@@ -49,7 +50,7 @@ export default function ProfileSettingsScreen() {
     );
     if (!isSaved) return;
     guard.allowLeaving();
-    navigateWhenFocused(goBack);
+    navigateWhenFocused(router.back);
   });
 
   return (

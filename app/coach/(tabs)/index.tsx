@@ -4,7 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Inbox from 'lucide-react-native/icons/inbox';
 
 import { ThreadRow } from '@/components/messages/ThreadRow';
-import { LiveContent } from '@/components/shell/LiveContent';
+import { RemoteContent } from '@/components/shell/RemoteContent';
 import { CardList } from '@/components/ui/layout/CardList';
 import { LargeHeader } from '@/components/ui/layout/LargeHeader';
 import { Screen } from '@/components/ui/layout/Screen';
@@ -37,7 +37,7 @@ export default function InboxScreen() {
 
   return (
     <Screen isScrollable={false} header={<LargeHeader title={t('coach.inbox')} />}>
-      <LiveContent live={useThreads()}>
+      <RemoteContent remote={useThreads()}>
         {(threads) => (
           <CardList
             hasTabBar
@@ -49,7 +49,7 @@ export default function InboxScreen() {
             }
           />
         )}
-      </LiveContent>
+      </RemoteContent>
     </Screen>
   );
 }

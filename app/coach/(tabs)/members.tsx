@@ -2,15 +2,15 @@ import Users from 'lucide-react-native/icons/users';
 
 import { MemberRow } from '@/components/coach/MemberRow';
 import { getPartner } from '@/components/messages/threadText';
-import { LiveContent } from '@/components/shell/LiveContent';
+import { RemoteContent } from '@/components/shell/RemoteContent';
 import { CardList } from '@/components/ui/layout/CardList';
 import { LargeHeader } from '@/components/ui/layout/LargeHeader';
 import { Screen } from '@/components/ui/layout/Screen';
 import { EmptyState } from '@/components/ui/feedback/States';
 import type { Thread } from '@/domain/community/threads';
-import { useUserId } from '@/hooks/account/useSession';
 import { useThreads } from '@/hooks/community/useThreads';
 import { t } from '@/locales';
+import { selectUserId, useAuthStore } from '@/stores/auth.store';
 
 /** She has one coach thread with each member who is assigned to her. */
 function listMembers(threads: Thread[], coachId: string) {
@@ -24,10 +24,10 @@ function listMembers(threads: Thread[], coachId: string) {
 }
 
 export default function MembersScreen() {
-  const userId = useUserId();
+  const userId = useAuthStore(selectUserId);
   return (
     <Screen isScrollable={false} header={<LargeHeader title={t('coach.members')} />}>
-      <LiveContent live={useThreads()}>
+      <RemoteContent remote={useThreads()}>
         {(threads) => (
           <CardList
             hasTabBar
@@ -39,7 +39,7 @@ export default function MembersScreen() {
             }
           />
         )}
-      </LiveContent>
+      </RemoteContent>
     </Screen>
   );
 }

@@ -6,11 +6,11 @@ import { LargeHeader } from '@/components/ui/layout/LargeHeader';
 import { ListRow } from '@/components/ui/layout/List';
 import { Screen } from '@/components/ui/layout/Screen';
 import { Section } from '@/components/ui/layout/Section';
-import { useSession } from '@/hooks/account/useSession';
 import { t } from '@/locales';
+import { useMemberStore } from '@/stores/member.store';
 
 export default function CoachSettingsScreen() {
-  const { account } = useSession();
+  const account = useMemberStore((view) => view.account);
   const name = account?.staff?.displayName ?? '';
   return (
     <Screen hasTabBar header={<LargeHeader title={t('settings.title')} />}>

@@ -1,3 +1,1 @@
-import { createLazyComponent } from '../layout/createLazyComponent';
-
-export const MonthCalendar = createLazyComponent(() => import('./CalendarView'));
+export { default as MonthCalendar } from './CalendarView';

@@ -1,3 +1,1 @@
-import { createLazyComponent } from '../layout/createLazyComponent';
-
-export const Chart = createLazyComponent(() => import('./ChartView'));
+export { default as Chart } from './ChartView';

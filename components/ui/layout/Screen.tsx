@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -10,12 +10,6 @@ import { t } from '@/locales';
 import { IconButton } from '../controls/IconButton';
 import { KeyboardFrame } from './KeyboardFrame';
 import { Text } from '../display/Text';
-
-/** A screen that a link launched has no history, so it goes to the user's first screen. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/home');
-}
 
 /** Padding for scrolling content that keeps its end clear of the home bar and the tab bar. */
 export function useContentPadding(hasTabBar = false) {
@@ -35,10 +29,19 @@ interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, onBack = goBack, actions }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderProps) {
+  const navigation = useNavigation();
+
+  // The root stack's anchor is open to members only, so a link can leave any other user with no history.
+  function goBack(): void {
+    const firstRouteName = navigation.getState()?.routeNames[0];
+    if (navigation.canGoBack()) navigation.goBack();
+    else if (firstRouteName) navigation.dispatch(StackActions.replace(firstRouteName));
+  }
+
   return (
     <View className="min-h-14 flex-row items-center gap-1 py-1 pl-1 pr-2">
-      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
+      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack ?? goBack} />
       <View className="flex-1">
         {title ? (
           <Text role="heading" variant="subheading" numberOfLines={2}>

@@ -11,8 +11,8 @@ export async function preloadLazyComponents(): Promise<void> {
 }
 
 /**
- * Defers a module until it is needed. Unlike `React.lazy`, a preloaded one renders without suspending. It also
- * keeps a large library out of the web's start-up chunk, which takes every module that two screens import.
+ * For the web build only: loads a module from its own chunk. Unlike `React.lazy`, a preloaded one renders without
+ * suspending. It also keeps a large library out of the entry chunk, which takes every module that two screens import.
  */
 export function createLazyComponent<Props extends object>(
   importModule: () => Promise<{ default: ComponentType<Props> }>,

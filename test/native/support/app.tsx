@@ -10,14 +10,14 @@ import { DOUBLE_TAP_WINDOW_MS } from '@/components/ui/controls/pressGuard';
 import { useDeviceStore } from '@/stores/device.store';
 import { closeMember } from '@/stores/member.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
-import { useSessionStore } from '@/stores/session.store';
+import { useAuthStore } from '@/stores/auth.store';
 import { useToastStore } from '@/stores/toast.store';
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 
 import { registerStyles } from './registerStyles';
 import { services } from './services';
-import { storeSession } from './storedData';
+import { storeSignedInUser } from './storedData';
 
 beforeEach(async () => {
   // In every time zone, 21:00 local time is later than her onboarding at midnight in New York.
@@ -45,19 +45,19 @@ export async function launchApp() {
 export async function restartApp() {
   await screen.unmountAsync();
   closeMember();
-  useSessionStore.setState(useSessionStore.getInitialState());
+  useAuthStore.setState(useAuthStore.getInitialState());
   await launchApp();
 }
 
 export async function launchBeforeOnboarding() {
-  await storeSession(null);
+  await storeSignedInUser(null);
   await launchApp();
 }
 
 /** Opens Today on the day that `member` joined. */
 export async function launchAsMember(member = createLocalMember()) {
   member.applyAction({ type: 'updateProfile', changes: { hasSeenSafetyAdvice: true } }, { time: '00:00' });
-  await storeSession(member.state);
+  await storeSignedInUser(member.state);
   await launchApp();
   return member;
 }

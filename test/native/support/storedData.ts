@@ -15,7 +15,7 @@ const media = listMediaIds(catalogContent).map((id) => ({ id, url: `https://medi
 const chunksById = buildChunks({ ...catalogContent, media });
 
 /** Writes what an earlier sign-in leaves in AsyncStorage. `member` is null before onboarding. */
-export async function storeSession(member) {
+export async function storeSignedInUser(member) {
   const user = { id: randomUUID(), email: 'member@example.test', displayName: 'Test Member' };
   const mirror = {
     account: {

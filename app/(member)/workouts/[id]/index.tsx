@@ -24,7 +24,7 @@ import { formatMinutes } from '@/locales/format';
 
 export default function WorkoutDetailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { catalog } = useMember();
+  const catalog = useMember((state) => state.catalog);
   const workout = catalog.workouts.find(id);
   if (!workout) return <NotFoundScreen />;
 

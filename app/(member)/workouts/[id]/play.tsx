@@ -6,7 +6,7 @@ import { useMember } from '@/hooks/member/useMember';
 
 export default function PlayWorkoutScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const workout = useMember().catalog.workouts.find(id);
+  const workout = useMember(({ catalog }) => catalog.workouts.find(id));
   if (!workout) return <NotFoundScreen />;
   if (workout.isMasterClass) return <Redirect href={`/workouts/${workout.id}/watch`} />;
   return <SessionGate key={workout.id} workout={workout} />;

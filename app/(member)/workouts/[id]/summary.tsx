@@ -23,7 +23,11 @@ import { t } from '@/locales';
 
 export default function WorkoutSummaryScreen() {
   const { date, logId } = useLocalSearchParams<{ date: string; logId: string }>();
-  const { member, summary, catalog, today, dispatch } = useMember();
+  const member = useMember((state) => state.member);
+  const summary = useMember((state) => state.summary);
+  const catalog = useMember((state) => state.catalog);
+  const today = useMember((state) => state.today);
+  const dispatch = useMember((state) => state.dispatch);
   const day = member.days[date];
   const log = day && findById(day.workoutLogs, logId);
   if (!log) return <NotFoundScreen />;

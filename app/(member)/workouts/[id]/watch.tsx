@@ -8,7 +8,7 @@ import { masterClassStore } from '@/stores/playback.store';
 
 export default function WatchMasterClassScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const workout = useMember().catalog.workouts.find(id);
+  const workout = useMember(({ catalog }) => catalog.workouts.find(id));
   const isStoreLoaded = masterClassStore.useIsLoaded();
   if (!workout?.isMasterClass) return <NotFoundScreen />;
   if (!isStoreLoaded) return <Screen header={<ScreenHeader title={workout.title} />} />;

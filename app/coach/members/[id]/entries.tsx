@@ -1,11 +1,11 @@
 import { CoachedMember } from '@/components/coach/CoachedMember';
 import { EntryList } from '@/components/progress/EntryList';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
-import { useSession } from '@/hooks/account/useSession';
 import { t } from '@/locales';
+import { useMemberStore } from '@/stores/member.store';
 
 export default function CoachedEntriesScreen() {
-  const isTrainer = useSession().account?.staff?.specialty === 'trainer';
+  const isTrainer = useMemberStore(({ account }) => account?.staff?.specialty === 'trainer');
   return (
     <CoachedMember>
       <Screen isScrollable={false} header={<ScreenHeader title={t('progress.entries')} />}>

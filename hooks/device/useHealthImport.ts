@@ -1,17 +1,7 @@
 import { useEffect } from 'react';
 
-import { getServices } from '@/lib/services';
 import { useDeviceStore } from '@/stores/device.store';
-import { healthStore, setHealthSync, syncHealth } from '@/stores/health.store';
-
-export function useHealthSync() {
-  return {
-    ...healthStore.useStore().value,
-    isAvailable: getServices().health !== undefined,
-    setHealthSync,
-    syncHealth,
-  };
-}
+import { healthStore, syncHealth } from '@/stores/health.store';
 
 /** Imports from the health store each time the app comes to the foreground. */
 export function useHealthImport(): void {

@@ -3,23 +3,21 @@ import { randomUUID } from 'expo-crypto';
 import type { Catalog } from '@/domain/catalog/catalog';
 import type { Workout } from '@/domain/catalog/schema';
 import type { Member } from '@/domain/member/types';
-import { createSession, isResumable, setStatus, type PlayerSession } from '@/domain/player/session';
+import { createSession, setStatus, type PlayerSession } from '@/domain/player/session';
 import {
   createFinishAction,
   getSessionLog,
-  isSessionCovered,
   recordPriorAttempts,
   type LogReference,
   type SessionAnswers,
 } from '@/domain/player/sessionLog';
-import { dispatchAction, getMemberMoment, useMemberStore } from '@/stores/member.store';
-import { playerStore } from '@/stores/player.store';
 
-import { useMember } from '../member/useMember';
+import { dispatchAction, getMemberMoment, useMemberStore } from './member.store';
+import { playerStore } from './player.store';
 
 const getMember = () => useMemberStore.getState().member;
 
-const sessionControls = {
+export const workoutControls = {
   /** Returns the new session's `logId`. */
   start(workout: Workout, member: Member): string {
     const session = recordPriorAttempts(createSession(randomUUID(), workout, getMemberMoment()), member);
@@ -33,12 +31,12 @@ const sessionControls = {
   },
 
   setStatus(status: PlayerSession['status']): void {
-    sessionControls.update((session) => setStatus(session, status, Date.now()));
+    workoutControls.update((session) => setStatus(session, status, Date.now()));
   },
 
   /** Does nothing if another session has replaced that of `logId`. */
   pauseSession(logId: string): void {
-    if (playerStore.getValue()?.logId === logId) sessionControls.setStatus('paused');
+    if (playerStore.getValue()?.logId === logId) workoutControls.setStatus('paused');
   },
 
   discard: () => playerStore.setValue(null),
@@ -57,27 +55,3 @@ const sessionControls = {
     return getSessionLog(getMember() ?? member, session, catalog);
   },
 };
-
-export function useSessionControls() {
-  return sessionControls;
-}
-
-/** The stored session as it changes, several times a second while playing. */
-export function useWorkoutSession() {
-  const { value: session, isLoaded } = playerStore.useStore();
-  return { session, isLoaded };
-}
-
-/**
- * The workout that she began and has not ended, ticked or logged on any device. It does not re-render as the
- * player's clock advances.
- */
-export function useUnfinishedWorkout() {
-  const { member, catalog } = useMember();
-  playerStore.useStore(({ value }) => `${value?.logId}/${value?.status}`);
-  const session = playerStore.getValue();
-  const workout = session && catalog.workouts.find(session.workoutId);
-  if (!session || !workout || isSessionCovered(member, session, workout)) return null;
-  // Version 1.0 stores a master class's session here too. She can save or discard that one.
-  return { session, workout, isResumable: !workout.isMasterClass && isResumable(session, getMemberMoment()) };
-}

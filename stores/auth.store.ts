@@ -7,92 +7,98 @@ import { openUnsentPhotoStore } from '@/lib/media/unsentPhotos';
 import { getBackend, getServices } from '@/lib/services';
 import { getUserKey, listKeys, readRecord, removeRecords, writeRecord } from '@/lib/storage';
 import { createRetryingTask } from '@/lib/sync/retryingTask';
-import type { SessionUser } from '@/types/session';
+import type { AuthUser } from '@/types/auth';
 
 import { restoreCatalog, watchCatalog } from './catalog.store';
 import { closeMember, connectMember, openMember } from './member.store';
 import { replaceReminders } from './reminders.store';
 import { useToastStore } from './toast.store';
 
-const SESSION_KEY = 'session';
+/** The storage key of the signed-in user, as format version 1 named it. */
+const AUTH_USER_KEY = 'session';
 /** Key prefixes of what the server cannot restore at her next sign-in. */
 const DEVICE_ONLY_PREFIXES = ['unsent/', 'health'];
 
-interface SessionState {
-  user: SessionUser | null;
+interface AuthState {
+  user: AuthUser | null;
   /** True once Firebase has loaded and confirmed that `user` is signed in. */
-  isConnected: boolean;
+  isBackendReady: boolean;
 }
 
-export const useSessionStore = create<SessionState>(() => ({ user: null, isConnected: false }));
+export const useAuthStore = create<AuthState>(() => ({ user: null, isBackendReady: false }));
+
+/** Empty only between a sign-out and the unmounting of her screens. */
+export function selectUserId({ user }: AuthState): string {
+  return user?.id ?? '';
+}
 
 let unsubscribers: (() => void)[] = [];
 
 /** Removes her data from this device. Records under `DEVICE_ONLY_PREFIXES` stay if `keepsUnsent` is set. */
-async function endSession({ keepsUnsent }: { keepsUnsent: boolean }): Promise<void> {
-  const { user } = useSessionStore.getState();
+async function closeUser({ keepsUnsent }: { keepsUnsent: boolean }): Promise<void> {
+  const { user } = useAuthStore.getState();
   if (!user) return;
   unsubscribers.forEach((unsubscribe) => unsubscribe());
   unsubscribers = [];
-  useSessionStore.setState({ user: null, isConnected: false });
+  useAuthStore.setState({ user: null, isBackendReady: false });
   closeMember();
   replaceReminders([]);
   useToastStore.setState({ queue: [] });
   const userKeys = await listKeys(getUserKey(user.id, ''));
   const isDeviceOnly = (key: string) =>
     DEVICE_ONLY_PREFIXES.some((prefix) => key.startsWith(getUserKey(user.id, prefix)));
-  await removeRecords([SESSION_KEY, ...userKeys.filter((key) => !keepsUnsent || !isDeviceOnly(key))]);
+  await removeRecords([AUTH_USER_KEY, ...userKeys.filter((key) => !keepsUnsent || !isDeviceOnly(key))]);
   if (!keepsUnsent) await removeFiles(openUnsentPhotoStore(user.id));
 }
 
 /** Leaves nothing of the deleted account `userId` on this device. */
-async function endDeletedSession(userId: string | undefined): Promise<void> {
-  if (userId !== useSessionStore.getState().user?.id) return;
-  await endSession({ keepsUnsent: false });
+async function closeDeletedUser(userId: string | undefined): Promise<void> {
+  if (userId !== useAuthStore.getState().user?.id) return;
+  await closeUser({ keepsUnsent: false });
   await (await getBackend()).auth.signOut();
 }
 
-const connectTask = createRetryingTask(async () => {
+const startSyncTask = createRetryingTask(async () => {
   const backend = await getBackend();
-  const { user } = useSessionStore.getState();
+  const { user } = useAuthStore.getState();
   if (!user || unsubscribers.length > 0) return;
 
   const stopWatchingUser = backend.auth.watchUserId((userId) => {
     if (userId !== user.id) {
-      // Firebase revoked the session, for example after a password reset.
-      void endSession({ keepsUnsent: true });
+      // Firebase revoked her token, for example after a password reset.
+      void closeUser({ keepsUnsent: true });
       return;
     }
-    connectMember(backend, () => void endDeletedSession(user.id));
+    connectMember(backend, () => void closeDeletedUser(user.id));
     unsubscribers.push(watchCatalog(backend));
-    useSessionStore.setState({ isConnected: true });
+    useAuthStore.setState({ isBackendReady: true });
   });
   unsubscribers.push(stopWatchingUser);
 });
 
 /** Loads Firebase and starts syncing the signed-in user. Calling it again changes nothing. */
-export const connectSession = connectTask.trigger;
+export const startBackendSync = startSyncTask.trigger;
 
-/** Opens the stored session from this device's storage alone. */
-export async function restoreSession(): Promise<void> {
-  const user = await readRecord<SessionUser>(SESSION_KEY);
+/** Restores the signed-in user and her data from this device's storage alone. */
+export async function restoreAuthUser(): Promise<void> {
+  const user = await readRecord<AuthUser>(AUTH_USER_KEY);
   await Promise.all([restoreCatalog(), user && openMember(user.id)]);
-  useSessionStore.setState({ user });
+  useAuthStore.setState({ user });
 }
 
-async function startSession(user: SessionUser): Promise<void> {
-  await writeRecord(SESSION_KEY, user);
+async function openUser(user: AuthUser): Promise<void> {
+  await writeRecord(AUTH_USER_KEY, user);
   await openMember(user.id);
-  useSessionStore.setState({ user });
-  connectSession();
+  useAuthStore.setState({ user });
+  startBackendSync();
 }
 
 export async function signUp(values: SignUpValues): Promise<void> {
-  await startSession(await (await getBackend()).auth.signUp(values));
+  await openUser(await (await getBackend()).auth.signUp(values));
 }
 
 export async function signIn(values: SignInValues): Promise<void> {
-  await startSession(await (await getBackend()).auth.signIn(values));
+  await openUser(await (await getBackend()).auth.signIn(values));
 }
 
 export async function sendPasswordReset(email: string): Promise<void> {
@@ -106,12 +112,12 @@ export async function sendPasswordReset(email: string): Promise<void> {
 
 export async function signOut(): Promise<void> {
   const backend = await getBackend();
-  await endSession({ keepsUnsent: true });
+  await closeUser({ keepsUnsent: true });
   await backend.auth.signOut();
 }
 
 export async function deleteAccount(password: string): Promise<void> {
-  const { user } = useSessionStore.getState();
+  const { user } = useAuthStore.getState();
   const backend = await getBackend();
   try {
     await backend.auth.confirmPassword(password);
@@ -122,5 +128,5 @@ export async function deleteAccount(password: string): Promise<void> {
     // An earlier attempt deleted the account, and its reply was lost.
     if (getErrorCode(error) !== 'auth/user-disabled') throw error;
   }
-  await endDeletedSession(user?.id);
+  await closeDeletedUser(user?.id);
 }

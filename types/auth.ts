@@ -1,4 +1,4 @@
-export interface SessionUser {
+export interface AuthUser {
   id: string;
   email: string;
   /** The name given at sign-up. After onboarding, the profile holds her name. */

@@ -1,0 +1,3 @@
+import { createLazyComponent } from '../layout/createLazyComponent';
+
+export const MonthCalendar = createLazyComponent(() => import('./CalendarView'));

@@ -1,0 +1,3 @@
+import { createLazyComponent } from '../layout/createLazyComponent';
+
+export const Chart = createLazyComponent(() => import('./ChartView'));
