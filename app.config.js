@@ -7,6 +7,7 @@ const withLegacyCameraStorage = require('./plugins/withLegacyCameraStorage');
 const LIGHT_BACKGROUND = '#FFFAF6';
 const DARK_BACKGROUND = '#17141B';
 const APP_ID = process.env.DAYLILY_APP_ID ?? 'app.daylily';
+const APP_STORE_URL = process.env.DAYLILY_APP_STORE_URL ?? 'itms-apps://apps.apple.com';
 
 module.exports = ({ projectRoot }) => {
   const getAssetPath = (fileName, baseDirectory = projectRoot) =>
@@ -20,9 +21,10 @@ module.exports = ({ projectRoot }) => {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: getAssetPath('icon.png'),
-    ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+    ios: { bundleIdentifier: APP_ID, appStoreUrl: APP_STORE_URL, config: { usesNonExemptEncryption: false } },
     android: {
       package: APP_ID,
+      playStoreUrl: `https://play.google.com/store/apps/details?id=${APP_ID}`,
       adaptiveIcon: { foregroundImage: getAssetPath('adaptive-icon.png'), backgroundColor: LIGHT_BACKGROUND },
       // A backup would copy her auth token and health data off the phone.
       allowBackup: false,

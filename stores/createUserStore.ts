@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { ignoreNewerFormatError } from '@/lib/newerData';
 import { getUserKey, readRecord, writeRecord } from '@/lib/storage';
 
 import { useAuthStore } from './auth.store';
@@ -32,9 +33,9 @@ export function createUserStore<Value>(
     if (shouldSave(value, previousValue)) await writeRecord(getUserKey(userId, name), value);
   }
 
-  let loading = loadValue();
+  let loading = loadValue().catch(ignoreNewerFormatError);
   useAuthStore.subscribe(({ user }, previous) => {
-    if (user?.id !== previous.user?.id) loading = loadValue();
+    if (user?.id !== previous.user?.id) loading = loadValue().catch(ignoreNewerFormatError);
   });
 
   return { useStore, setValue, waitUntilLoaded: () => loading, getValue: () => useStore.getState().value };

@@ -12,6 +12,7 @@ export const EMPTY_FACTS: DayFacts = {
   ticks: [],
   workoutLogs: [],
   watchRecords: [],
+  matchAnswers: [],
   meditationLogs: [],
   minuteCorrections: [],
   effortRatings: [],

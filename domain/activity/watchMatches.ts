@@ -22,7 +22,7 @@ export function getMatchAnswerId(logId: string, recordId: string): string {
 }
 
 function findAnswer(facts: DayFacts, logId: string, recordId: string) {
-  return findById(facts.matchAnswers ?? [], getMatchAnswerId(logId, recordId));
+  return findById(facts.matchAnswers, getMatchAnswerId(logId, recordId));
 }
 
 function findLogTick(facts: DayFacts, logId: string): Tick | undefined {

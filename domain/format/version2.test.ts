@@ -31,6 +31,10 @@ it.each([
   expect(listMissingFields(selectValue(migrated), selectValue(current))).toEqual([]);
 });
 
+it('takes the offset of her opened date from her profile', () => {
+  expect(migrated.summary.openedUtcOffsetMinutes).toBe(-300);
+});
+
 it('gives a version 1 workout in progress every field of a new one', () => {
   const start = { at: 0, zone: 'UTC', utcOffsetMinutes: 0 };
   const storedSession = {

@@ -84,7 +84,7 @@ export const answerWatchMatch = defineAction({
   listReadDates: ({ action }) => listMergeReadDates(action.date),
   handleAction(member, action, context) {
     const day = getLogDay(member, action.date, context);
-    const { matchAnswers = [] } = day.facts;
+    const { matchAnswers } = day.facts;
     const id = getMatchAnswerId(action.logId, action.recordId);
     if (!isNewerStamp(context.stamp, findById(matchAnswers, id)?.stamp)) return member;
     const answer = { id, stamp: context.stamp, isSame: action.isSame };

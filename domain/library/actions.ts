@@ -26,10 +26,7 @@ export const markMasterClassWatched = defineAction({
   handleAction(member, { workoutId }, { catalog }) {
     refuseUnless(catalog.workouts.find(workoutId)?.isMasterClass, 'unknownContent');
     // Sorted, so that the result does not depend on the order of arrival.
-    const watchedMasterClassIds = listUnique([
-      ...(member.summary.watchedMasterClassIds ?? []),
-      workoutId,
-    ]).sort();
+    const watchedMasterClassIds = listUnique([...member.summary.watchedMasterClassIds, workoutId]).sort();
     return { ...member, summary: { ...member.summary, watchedMasterClassIds } };
   },
 });

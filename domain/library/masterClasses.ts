@@ -19,11 +19,11 @@ export function listUnmarkedMasterClassIds({ summary, days }: Member, catalog: C
       const masterClass = findLoggedMasterClass(log, catalog);
       return masterClass && !hasSkippedMuch(log.minutes, masterClass.minutes) ? [masterClass.id] : [];
     });
-  return listUnique(loggedIds).filter((id) => !summary.watchedMasterClassIds?.includes(id));
+  return listUnique(loggedIds).filter((id) => !summary.watchedMasterClassIds.includes(id));
 }
 
 export function listWatchedMasterClassIds(member: Member, catalog: Catalog): string[] {
-  return [...(member.summary.watchedMasterClassIds ?? []), ...listUnmarkedMasterClassIds(member, catalog)];
+  return [...member.summary.watchedMasterClassIds, ...listUnmarkedMasterClassIds(member, catalog)];
 }
 
 /** The minutes that `session` played, and whether it reached the end or played most of `masterClass`. */

@@ -14,7 +14,7 @@ export const EMPTY_DIGEST: DayDigest = {
   habitIds: [],
 };
 
-export function countPickedUpWorkouts({ pickedUpIds = [], pickedUpCount = 0 }: Day): number {
+export function countPickedUpWorkouts({ pickedUpIds, pickedUpCount = 0 }: Day): number {
   return pickedUpIds.length + pickedUpCount;
 }
 

@@ -2,17 +2,13 @@ import { getEarlierDate, getLaterDate, getLocalDate, type DateKey, type Moment }
 import type { Summary } from './types';
 import { getLatestOpenedDate } from '../schedule/horizon';
 
-function getOpenedUtcOffsetMinutes(summary: Summary): number {
-  return summary.openedUtcOffsetMinutes ?? summary.profile.utcOffsetMinutes;
-}
-
 /**
  * Her current date, for every screen and rule. It is the device's date, except that a zone change never takes
  * it below her latest opened date. Correcting a fast clock does, since that date has then not begun in the zone
  * where she opened it.
  */
 export function getToday(summary: Summary, now: Omit<Moment, 'zone'>): DateKey {
-  const dateInOpenedZone = getLocalDate({ at: now.at, utcOffsetMinutes: getOpenedUtcOffsetMinutes(summary) });
+  const dateInOpenedZone = getLocalDate({ at: now.at, utcOffsetMinutes: summary.openedUtcOffsetMinutes });
   return getLaterDate(getLocalDate(now), getEarlierDate(getLatestOpenedDate(summary), dateInOpenedZone));
 }
 
@@ -30,6 +26,6 @@ export function recordOpenedUtcOffset(summary: Summary, moment: Moment): Summary
   const openedUtcOffsetMinutes =
     date > openedDate
       ? moment.utcOffsetMinutes
-      : Math.max(moment.utcOffsetMinutes, getOpenedUtcOffsetMinutes(summary));
+      : Math.max(moment.utcOffsetMinutes, summary.openedUtcOffsetMinutes);
   return { ...summary, openedUtcOffsetMinutes };
 }

@@ -102,7 +102,7 @@ export interface DayFacts {
   ticks: Tick[];
   workoutLogs: WorkoutLog[];
   watchRecords: WatchRecord[];
-  matchAnswers?: MatchAnswer[];
+  matchAnswers: MatchAnswer[];
   meditationLogs: MeditationLog[];
   minuteCorrections: Correction[];
   effortRatings: Correction[];
@@ -117,7 +117,7 @@ export interface Day {
   items: ScheduleItem[];
   facts: DayFacts;
   /** Missed workouts that she moved to, or did in, a later week. They still count as planned in this date's week. */
-  pickedUpIds?: string[];
+  pickedUpIds: string[];
   /** Further such workouts, which format version 1 counted without their ids. */
   pickedUpCount?: number;
   // Recomputed from `facts`.
@@ -197,7 +197,7 @@ export interface Summary {
   profileStamps: Partial<Record<keyof Profile, Stamp>>;
   enrollment: Enrollment;
   /** The recent dates on which each workout item was ticked or played, so that the server can load those days. */
-  attemptDates?: { id: string; date: DateKey }[];
+  attemptDates: { id: string; date: DateKey }[];
   /** Programs of earlier enrollments that she finished. */
   finishedProgramIds: string[];
   /** On while the program is paused. */
@@ -210,13 +210,12 @@ export interface Summary {
   reviewedWeeks: { seen: DateKey | null; accepted: DateKey | null };
   badges: EarnedBadge[];
   favourites: { id: string; stamp: Stamp; isOn: boolean }[];
-  /** Absent until she has watched one. */
-  watchedMasterClassIds?: string[];
+  watchedMasterClassIds: string[];
   /** When she last answered an offer of an easier or harder week. */
   effortAnsweredAt: number;
   scheduledThrough: DateKey;
-  /** The highest UTC offset among the actions of her latest opened date. Absent in format version 1. */
-  openedUtcOffsetMinutes?: number;
+  /** The highest UTC offset among the actions of her latest opened date. */
+  openedUtcOffsetMinutes: number;
   /** The catalogue version that the upcoming days were planned from. */
   catalogVersion: string;
   /** One digest per date, starting at `joinedDate`. */

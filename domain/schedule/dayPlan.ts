@@ -32,6 +32,7 @@ function createDayPlanner(member: Member, catalog: Catalog): (date: DateKey) => 
       date,
       items: [],
       facts: EMPTY_FACTS,
+      pickedUpIds: [],
       workoutLogs: [],
       meditationLogs: [],
       points: 0,

@@ -23,7 +23,7 @@ interface Placement {
   isPickUp: boolean;
 }
 
-function listIndexEntries({ attemptDates = [], enrollment }: Summary) {
+function listIndexEntries({ attemptDates, enrollment }: Summary) {
   return [...attemptDates, ...enrollment.completedWorkouts];
 }
 
@@ -45,7 +45,7 @@ export function listItemDays({ summary, days }: Member, itemId: string): Day[] {
 
 function recordAttemptDate(summary: Summary, itemId: string, date: DateKey): Summary {
   const firstDate = addDays(getLatestOpenedDate(summary), -ATTEMPT_INDEX_DAYS);
-  const otherEntries = (summary.attemptDates ?? []).filter((entry) =>
+  const otherEntries = summary.attemptDates.filter((entry) =>
     entry.id === itemId ? entry.date !== date : entry.date >= firstDate,
   );
   return { ...summary, attemptDates: [...otherEntries, { id: itemId, date }] };
@@ -92,7 +92,7 @@ function findPlacement(member: Member, itemId: string, catalog: Catalog): Placem
     const item =
       copies.find((copy) => copy.refId === workoutId) ??
       (workout ? createWorkoutItem(itemId, workout, 'member') : copies[0]);
-    const isPickUp = !days.some((day) => day.pickedUpIds?.includes(itemId));
+    const isPickUp = !days.some((day) => day.pickedUpIds.includes(itemId));
     return item ? { item, date: completion.date, isPickUp } : null;
   }
   // A log that names no item can have completed a copy, and an earlier program's item has no planned date.
@@ -105,7 +105,7 @@ function findPlacement(member: Member, itemId: string, catalog: Catalog): Placem
 /** Keeps a workout that is done in a later week among the planned ones of `day`, so that its review is unchanged. */
 function updatePickedUpIds(day: Day, { item, date, isPickUp }: Placement): Day {
   if (date === null) return day;
-  const { pickedUpIds = [] } = day;
+  const { pickedUpIds } = day;
   if (day.date >= getWeekStart(date)) {
     return pickedUpIds.includes(item.id)
       ? { ...day, pickedUpIds: pickedUpIds.filter((id) => id !== item.id) }
@@ -115,7 +115,7 @@ function updatePickedUpIds(day: Day, { item, date, isPickUp }: Placement): Day {
 }
 
 export function markPickedUp(day: Day, itemId: string): Day {
-  return { ...day, pickedUpIds: listUnique([...(day.pickedUpIds ?? []), itemId]) };
+  return { ...day, pickedUpIds: listUnique([...day.pickedUpIds, itemId]) };
 }
 
 function applyPlacement(member: Member, day: Day, placement: Placement): Member {

@@ -35,8 +35,9 @@ export async function storeSignedInUser(member) {
     days: Object.values(member?.days ?? {}).map((day) => encodeDocument(day, REVISION)),
     progress: [],
   };
-  await downloadCatalog({ version: 'test', chunkIds: [...chunksById.keys()] }, async (id) =>
-    chunksById.get(id),
+  await downloadCatalog(
+    { version: 'test', chunkFormatVersion: FORMAT_VERSION, chunkIds: [...chunksById.keys()] },
+    async (id) => chunksById.get(id),
   );
   await writeMirror(user.id, mirror, null);
   await writeRecord('session', user);
