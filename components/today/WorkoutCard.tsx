@@ -120,7 +120,7 @@ export function WorkoutCard({ date, item, onPickUp }: ItemProps & { onPickUp: ()
         <PartialMinutesTag itemId={item.id} workout={workout} />
         {item.plannedBy === 'coach' && <Tag accent="calm" label={t('today.chosenByCoach')} />}
         {hasRoomForPoster && <SafetyWarning workout={workout} />}
-        {day.date === today && <StartButton workout={workout} />}
+        {date === today && <StartButton workout={workout} />}
         {isPlannable && <WorkoutChanges date={date} itemId={item.id} workout={workout} />}
         {canPickUp && <Button variant="tinted" label={t('program.doToday')} onPress={pickUp} />}
       </View>
