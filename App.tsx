@@ -11,6 +11,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { ignoreNewerFormatError } from './lib/newerData';
 import { reloadOnZoneChange } from './lib/reloadOnZoneChange';
 import { setServices, type Services } from './lib/services';
 import { routeContext } from './routes';
@@ -31,7 +32,7 @@ async function restoreDeviceData(): Promise<void> {
 export function createApp(services: Services) {
   setServices(services);
   void SplashScreen.preventAutoHideAsync();
-  const restoration = restoreDeviceData();
+  const restoration = restoreDeviceData().catch(ignoreNewerFormatError);
 
   // Re-rendering `ExpoRoot` rebuilds its route tree and loses a tap in progress, so it is created once.
   const routes = (

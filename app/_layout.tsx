@@ -2,7 +2,9 @@ import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 
 import { AppFrame } from '@/components/shell/AppFrame';
+import { UpdateScreen } from '@/components/shell/UpdateScreen';
 import { preloadLazyComponents } from '@/components/ui/layout/createLazyComponent';
+import { useIsUpdatePromptShown } from '@/hooks/device/useUpdatePrompt';
 import { startBackendSync, useAuthStore } from '@/stores/auth.store';
 import { useMemberStore } from '@/stores/member.store';
 
@@ -22,12 +24,14 @@ function useAppArea(): 'auth' | 'coach' | 'onboarding' | 'member' {
 
 export default function RootLayout() {
   const area = useAppArea();
+  const isUpdatePromptShown = useIsUpdatePromptShown();
 
   useEffect(() => {
     // A phone's bundle has no lazy components.
     void startBackendSync().then(preloadLazyComponents);
   }, []);
 
+  if (isUpdatePromptShown) return <UpdateScreen />;
   return (
     <AppFrame>
       <Stack screenOptions={{ headerShown: false }}>

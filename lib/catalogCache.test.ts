@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { NewerFormatError } from '@/domain/format/migrate';
+import { hashString } from '@/domain/hash';
 import { FORMAT_VERSION } from '@/domain/limits';
 import { buildChunks } from '@/scripts/catalog/buildChunks';
 
@@ -39,6 +40,16 @@ it('removes the chunks of the old version once the new one is stored', async () 
   await downloadVersion('new');
   expect(await listKeys('catalog/chunk/tips')).toHaveLength(1);
   expect(listTipIds(await readCachedCatalog())).toEqual(['new']);
+});
+
+it('reads the cache of a version 1 app', async () => {
+  const [[id, { section, json }]] = buildChunks({ tips: [{ id: 'tip' }] });
+  const index = JSON.stringify({ version: 'first', chunks: [{ id, section, length: json.length }] });
+  await AsyncStorage.multiSet([
+    ['catalog/index', `1:${hashString(index)}:${index}`],
+    [`catalog/chunk/${id}`, json],
+  ]);
+  expect(listTipIds(await readCachedCatalog())).toEqual(['tip']);
 });
 
 it('keeps the cached version when the published format is newer', async () => {

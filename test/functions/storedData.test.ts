@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { FORMAT_VERSION } from '@/domain/limits';
 import { decodeSummary } from '@/domain/member/storedFormat';
 import { listProgressEntries } from '@/domain/progress/entries';
 import { getAllTimePoints } from '@/domain/rewards/points';
@@ -71,7 +72,30 @@ describe('version 1 on the server', () => {
     await Promise.all(entries.map(([ref, data]) => ref.set(data)));
   });
 
-  it('applies her whole outbox to her stored documents', async () => {
+  /** The request of a version 1 app: its outbox as stored, with no `formatVersion`. */
+  function sendAsVersion1(extraActions = []) {
+    const actions = Object.entries(sample.device)
+      .filter(([key]) => key.includes('/outbox/'))
+      .map(([, text]) => JSON.parse(text.slice(text.indexOf('{'))))
+      .sort((first, second) => first.sequence - second.sequence)
+      .map(({ action }) => action);
+    return backend.callFunction(account, 'syncActions', { actions: [...actions, ...extraActions] });
+  }
+
+  it('applies the whole outbox of a version 1 app', async () => {
+    await sendAsVersion1();
+    const summary = await readDocument(`members/${userId}`);
+    expect(summary.formatVersion).toBe(FORMAT_VERSION);
+    expect(getTotals(decodeSummary(summary))).toEqual(EXPECTED_TOTALS);
+  });
+
+  it('gives a version 1 app no reason to delete an action', async () => {
+    const at = toInstant('2027-02-01T12:00');
+    const futureAction = { type: 'openDay', id: 'future', at, zone: 'UTC', utcOffsetMinutes: 0 };
+    expect(await sendAsVersion1([futureAction])).toEqual({ revision: Number.MAX_SAFE_INTEGER, refusals: [] });
+  });
+
+  it('accepts that outbox from the updated app, and counts it once', async () => {
     const actions = (await readOutbox(userId)).map(({ action }) => action);
     expect((await backend.sendActions(account, actions)).refusals).toEqual([]);
     expect(getTotals(decodeSummary(await readDocument(`members/${userId}`)))).toEqual(EXPECTED_TOTALS);
@@ -84,5 +108,12 @@ describe('version 1 on the server', () => {
       sequence: 3,
       body: 'Thanks, I will.',
     });
+  });
+
+  it('fails the call for a member stored in a newer format', async () => {
+    await backend.firestore.doc(`members/${userId}`).update({ formatVersion: FORMAT_VERSION + 1 });
+    const error = await sendAsVersion1().catch((rejection) => rejection);
+    await backend.firestore.doc(`members/${userId}`).update({ formatVersion: FORMAT_VERSION });
+    expect(error).toBeInstanceOf(Error);
   });
 });
