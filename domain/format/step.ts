@@ -1,4 +1,4 @@
-import type { ActionOf, ActionType } from '../actions/schema';
+import type { Action, ActionType } from '../actions/schema';
 import type { CatalogSection, PublishedContent } from '../catalog/published';
 import type { Connection } from '../community/connections';
 import type { LeaderboardRow } from '../community/publicRows';
@@ -27,7 +27,7 @@ export interface MigrationStep {
   /** By Firestore collection id. These also migrate the documents in the phone's mirror. */
   documents: Migrations<DocumentsByCollection>;
   /** By action type. On the server they run before validation, so any field can be missing. */
-  actions: Migrations<{ [Type in ActionType]: ActionOf<Type> }>;
+  actions: Migrations<{ [Type in ActionType]: Extract<Action, { type: Type }> }>;
   /** By AsyncStorage key, without its `user/{id}/` prefix. */
   deviceRecords: Record<string, (value: never) => unknown>;
   /** By catalogue section. */
