@@ -6,16 +6,7 @@ const nodeProject = {
   sandboxInjectedGlobals: ['Math', 'Number', 'Array', 'Object'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/.dev-data/', '<rootDir>/dev/functions/lib/'],
-  transform: {
-    '\\.ts$': [
-      'babel-jest',
-      {
-        configFile: false,
-        presets: ['@babel/preset-typescript'],
-        plugins: ['@babel/plugin-transform-modules-commonjs'],
-      },
-    ],
-  },
+  transform: { '\\.ts$': '@swc/jest' },
 };
 
 const emulatorProject = {
@@ -33,23 +24,50 @@ const UNTRANSPILED_PACKAGES = [
   'gifted-charts',
 ];
 
-function createNativeProject(platform) {
-  const babelTransform = [
-    'babel-jest',
-    {
-      caller: { name: 'metro', bundler: 'metro', platform },
-      plugins: [require.resolve('./test/native/support/transformDynamicImport')],
-    },
+const TS_PARSER = { syntax: 'typescript' };
+const TSX_PARSER = { syntax: 'typescript', tsx: true };
+const FLOW_PARSER = { syntax: 'flow', jsx: true, components: true, enums: true };
+
+// React Native's component mocks read `prototype`, which an arrow function lacks. The two class transforms are
+// prerequisites of the arrow function transform.
+const REACT_NATIVE_ENV = {
+  targets: { node: '20' },
+  include: ['transform-arrow-functions', 'transform-class-properties', 'transform-class-static-block'],
+};
+
+/** The SWC equivalent of babel.config.js and Metro's inline requires. The first matching pattern applies. */
+function createNativeTransforms(platform) {
+  const transform = {
+    useDefineForClassFields: false,
+    react: { runtime: 'automatic', importSource: 'nativewind' },
+    optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
+  };
+  const createTransformer = (parser, options) => [
+    '@swc/jest',
+    { jsc: { parser, transform }, module: { lazy: { patterns: ['.'] } }, ...options },
   ];
+  return {
+    // The harness registers Jest hooks when it is imported, so its imports cannot be lazy.
+    '/test/native/.*\\.tsx?$': createTransformer(TSX_PARSER, { module: { lazy: false } }),
+    '/node_modules/react-native/.*\\.js$': createTransformer(FLOW_PARSER, { env: REACT_NATIVE_ENV }),
+    '\\.(js|jsx|mjs)$': createTransformer(FLOW_PARSER),
+    '\\.ts$': createTransformer(TS_PARSER),
+    // This is the preset's own pattern, so the entry replaces its Babel transformer.
+    '\\.[jt]sx?$': createTransformer(TSX_PARSER),
+  };
+}
+
+function createNativeProject(platform, fileGlob) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     clearMocks: true,
-    testMatch: ['<rootDir>/test/native/*.test.tsx'],
+    testMatch: [`<rootDir>/test/native/${fileGlob}.test.tsx`],
     moduleNameMapper: nodeProject.moduleNameMapper,
     modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
-    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transform: createNativeTransforms(platform),
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    globalSetup: '<rootDir>/test/native/support/compileStyles.ts',
     setupFilesAfterEnv: ['<rootDir>/test/native/support/setUpNativeTests.ts'],
   };
 }
@@ -67,7 +85,8 @@ module.exports = {
     { ...nodeProject, displayName: 'scenarios', testMatch: ['<rootDir>/test/scenarios/*.test.ts'] },
     { ...emulatorProject, displayName: 'rules', testMatch: ['<rootDir>/test/rules/*.test.ts'] },
     { ...emulatorProject, displayName: 'functions', testMatch: ['<rootDir>/test/functions/*.test.ts'] },
-    createNativeProject('ios'),
-    createNativeProject('android'),
+    createNativeProject('ios', '*'),
+    // The screens' smoke tests, and the subjects whose code or native module differs by platform.
+    createNativeProject('android', '{screens,device,doubleTap,meditationPlayer,videoPlayer}'),
   ],
 };

@@ -1,5 +1,8 @@
 import { format } from 'node:util';
 
+// `TZDate` must extend the real `Date`, so it is loaded before the fake timers are installed.
+import '@date-fns/tz';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -30,6 +33,19 @@ jest.mock('@/routes', () => ({
 
 // The catalogue's index also imports the media joiner, whose library needs Node's export conditions.
 jest.mock('@/content/join/joinMedia', () => ({}));
+
+// Each export of react-native is a getter that calls `require`, which is slow in Jest, so its result is memoised.
+jest.mock('react-native', () => {
+  const exportsByName = {};
+  return new Proxy(jest.requireActual('react-native'), {
+    get: (actualModule, name) => (exportsByName[name] ??= actualModule[name]),
+  });
+});
+
+// React captures a stack trace for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+// The preset wraps this function in a mock, which records each of the scheduler's calls.
+performance.now = Date.now;
 
 // With an empty Jest cache, the first render also transforms the modules that load lazily.
 jest.setTimeout(120_000);
