@@ -5,4 +5,5 @@ export type CallRefusal =
   | 'threadUnavailable'
   | 'tooManyPendingRequests'
   | 'tooManyMessages'
+  | 'tooManyRequests'
   | 'notYourMember';

@@ -1,5 +1,6 @@
 export type RefusalReason =
   | 'invalidAction'
+  | 'internalError'
   | 'clockAhead'
   | 'notOnboarded'
   | 'futureDate'

@@ -1,7 +1,9 @@
+import type { CallableName } from '@/domain/rateLimits';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import type { z } from 'zod/v3';
 
 import type { Clock } from './clock';
+import { enforceRateLimit } from './store/rateLimits';
 
 export interface Caller {
   id: string;
@@ -22,22 +24,26 @@ export function parseInput<Schema extends z.ZodTypeAny>(schema: Schema, input: u
   throw new HttpsError('invalid-argument', problems.slice(0, 5).join('; '));
 }
 
-/** Wraps `handleCall` in a callable that requires a signed-in caller and input that matches `schema`. */
+/** Wraps `handleCall` in a rate-limited callable that requires a signed-in caller and input that matches `schema`. */
 export function createCallable<Schema extends z.ZodTypeAny, Response>(
   clock: Clock,
+  name: CallableName,
   schema: Schema,
   handleCall: (input: z.output<Schema>, context: CallContext) => Promise<Response>,
 ) {
   return onCall(async ({ auth, data }) => {
     if (!auth?.token.email)
       throw new HttpsError('unauthenticated', 'The request has no email account token.');
-    return handleCall(parseInput(schema, data), {
+    const input = parseInput(schema, data);
+    const now = await clock(auth.uid);
+    await enforceRateLimit(auth.uid, name, now);
+    return handleCall(input, {
       caller: {
         id: auth.uid,
         email: auth.token.email,
         signInAgeMs: Date.now() - auth.token.auth_time * 1_000,
       },
-      now: await clock(auth.uid),
+      now,
     });
   });
 }

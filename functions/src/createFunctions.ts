@@ -1,3 +1,4 @@
+import { syncRequestSchema } from '@/domain/actions/syncRequest';
 import {
   adjustmentRequestSchema,
   connectionRequestSchema,
@@ -15,7 +16,7 @@ import { flagUnansweredThreads, sendMessage } from './community/messages';
 import { clearPastTrainingDates } from './community/publicCopies';
 import { adjustPlan } from './staff/adjustPlan';
 import { assignWaitingMembers } from './staff/assignment';
-import { syncActions, syncRequestSchema } from './syncActions';
+import { syncActions } from './syncActions';
 
 export function createFunctions(clock: Clock) {
   initializeApp();
@@ -25,11 +26,11 @@ export function createFunctions(clock: Clock) {
   }
 
   return {
-    syncActions: createCallable(clock, syncRequestSchema, syncActions),
-    changeConnection: createCallable(clock, connectionRequestSchema, changeConnection),
-    sendMessage: createCallable(clock, messageRequestSchema, sendMessage),
-    adjustPlan: createCallable(clock, adjustmentRequestSchema, adjustPlan),
-    deleteAccount: createCallable(clock, z.object({}).strict(), deleteAccount),
+    syncActions: createCallable(clock, 'syncActions', syncRequestSchema, syncActions),
+    changeConnection: createCallable(clock, 'changeConnection', connectionRequestSchema, changeConnection),
+    sendMessage: createCallable(clock, 'sendMessage', messageRequestSchema, sendMessage),
+    adjustPlan: createCallable(clock, 'adjustPlan', adjustmentRequestSchema, adjustPlan),
+    deleteAccount: createCallable(clock, 'deleteAccount', z.object({}).strict(), deleteAccount),
 
     flagUnansweredThreads: createSweep('every 10 minutes', flagUnansweredThreads),
     // Catches a member whose assignment failed, or raced with the first grant of a role.

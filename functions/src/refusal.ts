@@ -8,6 +8,7 @@ const ERROR_CODES: Record<CallRefusal, FunctionsErrorCode> = {
   notYourMember: 'permission-denied',
   tooManyPendingRequests: 'resource-exhausted',
   tooManyMessages: 'resource-exhausted',
+  tooManyRequests: 'resource-exhausted',
 };
 
 export function createRefusal(reason: CallRefusal): HttpsError {

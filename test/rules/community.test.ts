@@ -22,7 +22,7 @@ const SERVER_DOCUMENTS = {
     messageCount: 1,
   },
   'threads/blocked/messages/1': { senderId: 'owner' },
-  'rateLimits/owner': { sendTimes: [] },
+  'rateLimits/owner/windows/sendMessage': { startedAt: 0, callCount: 1 },
 };
 
 const { listAllowedCallers } = setUpRules({
@@ -47,7 +47,7 @@ it.each([
   ['threads/blocked/messages/1', []],
   ['readMarkers/coach_owner', ['owner', 'assignedCoach']],
   ['presence/assignedCoach', ['owner']],
-  ['rateLimits/owner', []],
+  ['rateLimits/owner/windows/sendMessage', []],
 ])('allows a get of %s only for %j', async (path, expectedCallers) => {
   expect(await listAllowedCallers((firestore) => firestore.doc(path).get())).toEqual(expectedCallers);
 });

@@ -1,8 +1,8 @@
 import { FieldValue, getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
 
-import { getRateLimitRef } from './messages';
 import { queryShared, writePublicRows } from './publicCopies';
 import { readSummary } from '../store/members';
+import { getRateLimitsRef } from '../store/rateLimits';
 
 /** Removes her rows, and closes her connections and threads to every reader. It reads before it writes. */
 export async function hideFromCommunity(transaction: Transaction, userId: string): Promise<void> {
@@ -37,7 +37,7 @@ export async function purgeFromCommunity(userId: string): Promise<void> {
   await updateMatches(firestore.collection('users').where('hiddenUserIds', 'array-contains', userId), {
     hiddenUserIds: FieldValue.arrayRemove(userId),
   });
-  await getRateLimitRef(userId).delete();
+  await firestore.recursiveDelete(getRateLimitsRef(userId));
 
   // A former coach also leaves these, in her former members' threads.
   await deleteMatches(firestore.collectionGroup('messages').where('senderId', '==', userId));

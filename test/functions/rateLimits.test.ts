@@ -1,0 +1,40 @@
+import { MAX_CALLS_PER_MINUTE } from '@/domain/rateLimits';
+import { backend } from '@/test/support/backend';
+import { NOW, toInstant } from '@/test/support/members';
+
+const REQUESTS = {
+  syncActions: { actions: [] },
+  changeConnection: { otherId: 'unknown', operation: 'request' },
+  adjustPlan: { memberId: 'unknown', action: { id: 'action', type: 'startProgram' } },
+  sendMessage: { id: 'message', threadId: 'unknown', body: 'Hello', imageId: null },
+  deleteAccount: {},
+};
+
+async function createCaller(name, remainingCallCount) {
+  const account = await backend.createAccount();
+  await backend.firestore
+    .doc(`rateLimits/${account.userId}/windows/${name}`)
+    .set({ startedAt: toInstant(NOW), callCount: MAX_CALLS_PER_MINUTE[name] - remainingCallCount });
+  await backend.setServerClock(account.userId, toInstant(NOW));
+  return account;
+}
+
+function callFunction(caller, name) {
+  return backend.callFunction(caller, name, REQUESTS[name]);
+}
+
+it.each(Object.keys(MAX_CALLS_PER_MINUTE))('refuses a call of %s above its limit', async (name) => {
+  const caller = await createCaller(name, 0);
+  await expect(callFunction(caller, name)).rejects.toMatchObject({ status: 'RESOURCE_EXHAUSTED' });
+});
+
+it('counts a call that is refused for another reason', async () => {
+  const caller = await createCaller('sendMessage', 1);
+  await expect(callFunction(caller, 'sendMessage')).rejects.toThrow('threadUnavailable');
+  await expect(callFunction(caller, 'sendMessage')).rejects.toThrow('tooManyMessages');
+});
+
+it('limits each callable separately', async () => {
+  const caller = await createCaller('sendMessage', 0);
+  await expect(backend.sendActions(caller, [])).resolves.toMatchObject({ refusals: [] });
+});
