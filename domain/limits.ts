@@ -4,6 +4,7 @@ export const FORMAT_VERSION = 2;
 export const MAX_ACTIONS_PER_BATCH = 100;
 export const SCHEDULE_HORIZON_DAYS = 14;
 export const MAX_BACKDATE_DAYS = 7;
+export const MAX_PROGRAM_WEEKS = 12;
 
 export const MIN_NAME_LENGTH = 2;
 export const MAX_NAME_LENGTH = 30;
@@ -25,8 +26,11 @@ export const MAX_PENDING_REQUESTS = 50;
 
 // These bound the size of a member's documents, far above real use.
 export const MAX_FACTS_PER_DAY = 400;
+export const MAX_ATTEMPTED_ITEMS_PER_DAY = 30;
 export const MAX_TOGGLE_EVENTS = 2_000;
 export const MAX_STORED_HABITS = 200;
 export const MAX_PROGRESS_ENTRIES_PER_YEAR = 500;
+/** Counts removed entries too. */
+export const MAX_ENTRY_VERSIONS_PER_YEAR = 1_000;
 /** Counts removed photos too. */
 export const MAX_PHOTO_IDS_PER_YEAR = 3_000;

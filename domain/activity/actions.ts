@@ -16,13 +16,13 @@ import {
   createWorkoutItem,
 } from '../schedule/items';
 import { listPlacementReadDates } from '../schedule/readDates';
+import { workoutItemIdSchema } from '../schedule/workoutItemId';
 import { dateKeySchema, idSchema, instantSchema, titleSchema } from '../validation';
 import { addCorrection, addWorkoutLog, getLogDay, listLogChangeReadDates, saveLogChange } from './logChanges';
 import { saveDay, updateFacts } from './saveDay';
 import { applyTick } from './ticks';
 import { createActivityLog, createWorkoutLog, listMergeReadDates, saveDayWithLogs } from './workoutLogs';
 
-const workoutItemIdSchema = idSchema.startsWith('workout:');
 const logMinutesSchema = z.number().min(0.5).max(MAX_LOG_MINUTES);
 
 export const tickMeal = defineAction({

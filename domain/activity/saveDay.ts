@@ -1,10 +1,11 @@
 import { refuseUnless } from '../actions/refusal';
-import { findById, sumBy } from '../collections';
-import { MAX_FACTS_PER_DAY } from '../limits';
+import { findById, listUnique, sumBy } from '../collections';
+import { MAX_ATTEMPTED_ITEMS_PER_DAY, MAX_FACTS_PER_DAY } from '../limits';
 import { createDigest, setDigest } from '../member/history';
 import type { Day, DayFacts, Enrollment, Member, ScheduleItem } from '../member/types';
 import { getDayPoints } from '../rewards/points';
 import { isEnrollmentItem } from '../schedule/enrollment';
+import { isWorkoutItemId } from '../schedule/workoutItemId';
 import { listItemAttempts } from './attempts';
 import { computeMeditationLogs, listPlayedMeditationLogs } from './meditationLogs';
 
@@ -20,9 +21,15 @@ export const EMPTY_FACTS: DayFacts = {
   mealChoices: [],
 };
 
+function countAttemptedItems({ ticks, workoutLogs }: DayFacts): number {
+  const itemIds = [...ticks.map((tick) => tick.id), ...workoutLogs.flatMap((log) => log.itemId ?? [])];
+  return listUnique(itemIds).filter(isWorkoutItemId).length;
+}
+
 export function updateFacts(day: Day, changes: Partial<DayFacts>): Day {
   const facts = { ...day.facts, ...changes };
   refuseUnless(sumBy(Object.values(facts), (list) => list.length) <= MAX_FACTS_PER_DAY, 'limitReached');
+  refuseUnless(countAttemptedItems(facts) <= MAX_ATTEMPTED_ITEMS_PER_DAY, 'limitReached');
   return { ...day, facts };
 }
 

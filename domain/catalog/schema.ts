@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { MAX_PROGRAM_WEEKS } from '../limits';
 import {
   ALLERGENS,
   BADGE_RULES,
@@ -112,7 +113,7 @@ export const programSchema = z.object({
   id,
   title: text,
   description: text,
-  weeks: z.number().int().min(4).max(12),
+  weeks: z.number().int().min(4).max(MAX_PROGRAM_WEEKS),
   level: z.enum(LEVELS),
   goals: z.enum(GOALS).array().min(1),
   pregnancyStatus: z.enum(PREGNANCY_STATUSES),

@@ -4,9 +4,13 @@ import type { EntryVersion } from './types';
 import { assertOpenedDate } from '../actions/dateRules';
 import { refuseUnless } from '../actions/refusal';
 import { isNewerStamp } from '../actions/stamp';
-import { findById, sumBy, upsertById } from '../collections';
+import { compareStrings, findById, removeById, sumBy, upsertById } from '../collections';
 import type { DateKey } from '../dates';
-import { MAX_PHOTO_IDS_PER_YEAR, MAX_PROGRESS_ENTRIES_PER_YEAR } from '../limits';
+import {
+  MAX_ENTRY_VERSIONS_PER_YEAR,
+  MAX_PHOTO_IDS_PER_YEAR,
+  MAX_PROGRESS_ENTRIES_PER_YEAR,
+} from '../limits';
 import type { Member } from '../member/types';
 
 /** The later stamp wins the entry's values, and both versions contribute their photos. */
@@ -22,6 +26,25 @@ function countPhotoIds(version: EntryVersion): number {
   return keptIds.length + removedIds.length;
 }
 
+function fitsInYear(versions: EntryVersion[]): boolean {
+  return (
+    versions.length <= MAX_ENTRY_VERSIONS_PER_YEAR && sumBy(versions, countPhotoIds) <= MAX_PHOTO_IDS_PER_YEAR
+  );
+}
+
+/** A removed entry's tombstone outranks a late save of it. The oldest are dropped only to make room. */
+function pruneTombstones(versions: EntryVersion[]): EntryVersion[] {
+  const tombstones = versions
+    .filter((version) => !version.entry)
+    .sort((first, second) => compareStrings(first.stamp, second.stamp));
+  let keptVersions = versions;
+  for (const { id } of tombstones) {
+    if (fitsInYear(keptVersions)) break;
+    keptVersions = removeById(keptVersions, id);
+  }
+  return keptVersions;
+}
+
 export function createVersion(version: EntryVersion, removedPhotoIds: string[] | undefined): EntryVersion {
   if (!removedPhotoIds) return version;
   const photoHistory = mergePhotoHistories([
@@ -35,11 +58,9 @@ export function saveVersion(member: Member, date: DateKey, version: EntryVersion
   const year = getYear(date);
   const storedVersions = member.progress[year]?.versions ?? [];
   const storedVersion = findById(storedVersions, version.id);
-  const versions = upsertById(
-    storedVersions,
-    storedVersion ? mergeVersions(storedVersion, version) : version,
-  );
-  refuseUnless(versions.length <= MAX_PROGRESS_ENTRIES_PER_YEAR, 'limitReached');
-  refuseUnless(sumBy(versions, countPhotoIds) <= MAX_PHOTO_IDS_PER_YEAR, 'limitReached');
+  const mergedVersion = storedVersion ? mergeVersions(storedVersion, version) : version;
+  const versions = pruneTombstones(upsertById(storedVersions, mergedVersion));
+  const entryCount = versions.filter(({ entry }) => entry).length;
+  refuseUnless(entryCount <= MAX_PROGRESS_ENTRIES_PER_YEAR && fitsInYear(versions), 'limitReached');
   return { ...member, progress: { ...member.progress, [year]: { year, versions } } };
 }
