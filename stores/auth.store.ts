@@ -10,7 +10,7 @@ import { createRetryingTask } from '@/lib/sync/retryingTask';
 import type { AuthUser } from '@/types/auth';
 
 import { restoreCatalog, watchCatalog } from './catalog.store';
-import { closeMember, connectMember, openMember } from './member.store';
+import { closeMember, startMemberSync, openMember } from './member.store';
 import { replaceReminders } from './reminders.store';
 import { useToastStore } from './toast.store';
 
@@ -69,7 +69,7 @@ const startSyncTask = createRetryingTask(async () => {
       void closeUser({ keepsUnsent: true });
       return;
     }
-    connectMember(backend, () => void closeDeletedUser(user.id));
+    startMemberSync(backend, () => void closeDeletedUser(user.id));
     unsubscribers.push(watchCatalog(backend));
     useAuthStore.setState({ isBackendReady: true });
   });

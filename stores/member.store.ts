@@ -10,9 +10,10 @@ import { resolveActionPhotoIds } from '@/domain/photos/localIds';
 import { getDeviceMoment } from '@/lib/deviceClock';
 import type { Backend } from '@/lib/firebase/backend';
 import { getBackend } from '@/lib/services';
-import { connectReplica, type Connection } from '@/lib/sync/connection';
+import { isUserAction } from '@/lib/sync/deferral';
 import { mergeIntoMirror } from '@/lib/sync/mirror';
-import { openReplica, type Replica, type ReplicaView } from '@/lib/sync/replica';
+import { EMPTY_VIEW, openReplica, type Replica, type ReplicaView } from '@/lib/sync/replica';
+import { startReplicaSync, type ReplicaSync } from '@/lib/sync/replicaSync';
 import { t } from '@/locales';
 import type { MediaAudience, MediaFile } from '@/types/mediaStorage';
 
@@ -31,30 +32,24 @@ import { showToast } from './toast.store';
 /** Lets actions that belong together, such as a run of ticks or a workout and its badge, share a batch. */
 const FLUSH_DELAY_MS = 1_000;
 
-const EMPTY_VIEW: ReplicaView = { account: null, member: null, unsentActions: [] };
-
 export const useMemberStore = create<ReplicaView>(() => EMPTY_VIEW);
 
 let replica: Replica | undefined;
-let connection: Connection | undefined;
+let replicaSync: ReplicaSync | undefined;
 let lastActionAt = 0;
 let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
 useMemberStore.subscribe(removeUnreferencedPhotos);
 useCatalogStore.subscribe(({ catalog }) => replica?.setCatalog(catalog));
 useDeviceStore.subscribe((device, previous) => {
-  if ((device.isOnline && !previous.isOnline) || (device.isForeground && !previous.isForeground)) {
-    connection?.sync();
-    flushPhotoQueues();
-  }
+  const isNetworkRestored = device.isOnline && !previous.isOnline;
+  const isResumed = device.isForeground && !previous.isForeground;
+  if (isNetworkRestored) replicaSync?.handleNetworkRestored();
+  if (isResumed) replicaSync?.syncReplica();
+  if (isNetworkRestored || isResumed) flushPhotoQueues();
   // A phone suspends timers in the background.
-  if (!device.isForeground && previous.isForeground) connection?.flush();
+  if (!device.isForeground && previous.isForeground) replicaSync?.flushOutbox();
 });
-
-/** False for bookkeeping that the app sends by itself, which she is never told about. */
-function isUserAction({ type }: ActionPayload): boolean {
-  return !findActionDefinition(type)?.isBookkeeping;
-}
 
 export function countUnsentActions(view: ReplicaView): number {
   return view.unsentActions.filter(isUserAction).length;
@@ -74,29 +69,37 @@ export async function openMember(userId: string): Promise<void> {
   openPhotoQueues(replica, scheduleFlush);
 }
 
-export function connectMember(backend: Backend, onAccountDeleted: () => void): void {
-  connection =
+export function startMemberSync(backend: Backend, onAccountDeleted: () => void): void {
+  replicaSync =
     replica &&
-    connectReplica(replica, backend, {
-      onRefusal: (action, { reason }) => reportFailure(action, reason),
+    startReplicaSync(replica, backend, {
+      onRefusal: ({ action, reason }) => reportFailure(action, reason),
       onAccountDeleted,
     });
   flushPhotoQueues();
 }
 
 export function closeMember(): void {
-  connection?.close();
+  replicaSync?.stop();
   replica?.close();
   closePhotoQueues();
-  connection = undefined;
+  replicaSync = undefined;
   replica = undefined;
   useMemberStore.setState(EMPTY_VIEW);
+}
+
+export async function discardDeferredActions(): Promise<void> {
+  await replica?.discardDeferredActions();
+}
+
+export async function removeDamagedRecords(): Promise<void> {
+  await replica?.removeDamagedRecords();
 }
 
 function scheduleFlush(): void {
   flushTimer ??= setTimeout(() => {
     flushTimer = undefined;
-    connection?.flush();
+    replicaSync?.flushOutbox();
   }, FLUSH_DELAY_MS);
 }
 

@@ -24,9 +24,10 @@ async function listPublishedMembers(changeOnServer) {
   const replica = await openReplica('member', (view) => members.push(view.member));
   replica.setCatalog(catalog);
   await replica.setMirror(toMirror(serverMember.state, 1));
+  const memberBefore = members.at(-1);
   changeOnServer(serverMember);
   await replica.setMirror(toMirror(serverMember.state, 2));
-  return members.slice(-2);
+  return [memberBefore, members.at(-1)];
 }
 
 it('keeps the member object when a new revision changes nothing', async () => {

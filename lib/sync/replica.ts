@@ -1,7 +1,8 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
 
-import { applyAction, applyActions } from '@/domain/actions/applyAction';
-import { refuseUnless } from '@/domain/actions/refusal';
+import { applyAction } from '@/domain/actions/applyAction';
+import { ActionRefusedError, refuseUnless, type RefusalReason } from '@/domain/actions/refusal';
 import { parseAction, type Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
 import type { Catalog } from '@/domain/catalog/catalog';
@@ -10,78 +11,153 @@ import { decodeMember, decodeSummary } from '@/domain/member/storedFormat';
 import type { Member } from '@/domain/member/types';
 import { listLocalPhotoIds } from '@/domain/photos/localIds';
 
+import { findDeferralReason, isDeferredUserAction, isFutureDated } from './deferral';
 import { readMirror, writeMirror, type Mirror } from './mirror';
-import { addToOutbox, readOutbox, removeFromOutbox, type OutboxEntry } from './outbox';
+import { addToOutbox, listDamagedActionIds, readOutbox, removeFromOutbox, type OutboxEntry } from './outbox';
+import { createRetryingTask } from './retryingTask';
 
 /** What the screens show: the mirror with the outbox's actions applied. */
 export interface ReplicaView {
   account: Account | null;
   member: Member | null;
   unsentActions: Action[];
+  /** Her own unsent actions that the server has refused for a temporary reason. */
+  deferredEntries: Required<OutboxEntry>[];
+  damagedRecordCount: number;
+  /** True while the mirror is only in memory, because its last write failed. */
+  isStorageFull: boolean;
+}
+
+export const EMPTY_VIEW: ReplicaView = {
+  account: null,
+  member: null,
+  unsentActions: [],
+  deferredEntries: [],
+  damagedRecordCount: 0,
+  isStorageFull: false,
+};
+
+export interface RefusedAction {
+  action: Action;
+  reason: RefusalReason;
 }
 
 export type Replica = Awaited<ReturnType<typeof openReplica>>;
 
+function logActionError({ type, id }: Action, error: unknown): void {
+  console.error(`applyAction threw for ${type} action ${id}`, error);
+}
+
+/** Skips an action that is refused or throws. It is still sent, since the server has the last word. */
 function applyOutbox(mirror: Mirror, outbox: OutboxEntry[], catalog: Catalog): Member | null {
-  const confirmed =
-    mirror.summary && decodeMember(decodeSummary(mirror.summary), mirror.days, mirror.progress);
-  const actions = outbox.map((entry) => entry.action);
-  return applyActions(confirmed, actions, { catalog, actor: 'member' }).member;
+  let member = mirror.summary && decodeMember(decodeSummary(mirror.summary), mirror.days, mirror.progress);
+  for (const { action } of outbox) {
+    try {
+      member = applyAction(member, action, { catalog, actor: 'member' });
+    } catch (error) {
+      if (!(error instanceof ActionRefusedError)) logActionError(action, error);
+    }
+  }
+  return member;
 }
 
 /** One user's mirror and outbox on this device. It does no networking. */
 export async function openReplica(userId: string, onChange: (view: ReplicaView) => void) {
   let [mirror, outbox] = await Promise.all([readMirror(userId), readOutbox(userId)]);
+  let damagedActionIds = await listDamagedActionIds(userId, outbox);
   let catalog: Catalog | null = null;
   let member: Member | null = null;
   let storedMirror = mirror;
+  let isStorageFull = false;
   let isClosed = false;
   /** Not stored: after a restart these actions are sent again, which changes nothing. */
   const acceptedRevisions = new Map<string, number>();
+  /** Deferred actions that stay out of every batch until `requeueDeferredActions` or a restart. */
+  const awaitingRetryIds = new Set<string>();
 
-  const getStoredRevision = () => storedMirror?.summary?.revision ?? 0;
+  damagedActionIds.forEach((id) => console.error(`The outbox record of action ${id} is damaged`));
+
+  function isMirrored({ action }: OutboxEntry, checkedMirror: Mirror | null): boolean {
+    return (acceptedRevisions.get(action.id) ?? Infinity) <= (checkedMirror?.summary?.revision ?? 0);
+  }
 
   function listOutboxActions(): Action[] {
     return outbox.map((entry) => entry.action);
   }
 
-  function listUnsentActions(): Action[] {
-    return listOutboxActions().filter((action) => !acceptedRevisions.has(action.id));
+  function listUnsentEntries(): OutboxEntry[] {
+    return outbox.filter(({ action }) => !acceptedRevisions.has(action.id));
   }
 
   function publishView(): void {
     if (isClosed) return;
-    onChange({ account: mirror?.account ?? null, member, unsentActions: listUnsentActions() });
+    onChange({
+      account: mirror?.account ?? null,
+      member,
+      unsentActions: listUnsentEntries().map((entry) => entry.action),
+      deferredEntries: outbox.filter(isDeferredUserAction),
+      damagedRecordCount: damagedActionIds.length,
+      isStorageFull,
+    });
+  }
+
+  /** Keeps the identity of each unchanged part, so that only the components that show a change render. */
+  function setMember(newMember: Member | null): void {
+    member = replaceEqualDeep(member, newMember);
   }
 
   function recomputeMember(): void {
-    const recomputed = mirror && catalog && applyOutbox(mirror, outbox, catalog);
-    // The server usually confirms what is on screen already, and keeping that object saves a render.
-    if (!isEqual(recomputed, member)) member = recomputed;
+    const pendingEntries = outbox.filter((entry) => !isMirrored(entry, mirror) && !isFutureDated(entry));
+    setMember(mirror && catalog && applyOutbox(mirror, pendingEntries, catalog));
     publishView();
   }
 
-  async function removeEntries(isRemoved: (actionId: string) => boolean): Promise<void> {
-    const removedEntries = outbox.filter((entry) => isRemoved(entry.action.id));
-    outbox = outbox.filter((entry) => !isRemoved(entry.action.id));
-    removedEntries.forEach((entry) => acceptedRevisions.delete(entry.action.id));
-    await removeFromOutbox(userId, removedEntries);
+  /** A record that cannot be removed is sent again after a restart, and gets the same answer. */
+  async function removeEntries(isRemoved: (entry: OutboxEntry) => boolean): Promise<void> {
+    const removedIds = outbox.filter(isRemoved).map(({ action }) => action.id);
+    outbox = outbox.filter((entry) => !isRemoved(entry));
+    removedIds.forEach((id) => acceptedRevisions.delete(id));
+    await removeFromOutbox(userId, removedIds).catch(console.warn);
   }
 
-  /** An action leaves the outbox only when the stored mirror holds its result. */
+  /** An accepted action leaves the outbox only when the stored mirror holds its result. */
   function removeMirroredEntries(): Promise<void> {
-    return removeEntries((actionId) => (acceptedRevisions.get(actionId) ?? Infinity) <= getStoredRevision());
+    return removeEntries((entry) => isMirrored(entry, storedMirror));
   }
+
+  function setDeferralReason(entry: OutboxEntry, deferralReason: OutboxEntry['deferralReason']): void {
+    if (entry.deferralReason === deferralReason) return;
+    const updatedEntry = { ...entry, deferralReason };
+    outbox = outbox.map((other) => (other === entry ? updatedEntry : other));
+    addToOutbox(userId, updatedEntry).catch(console.warn);
+  }
+
+  const mirrorWriteTask = createRetryingTask(async () => {
+    const newMirror = mirror;
+    if (!newMirror) return;
+    try {
+      await writeMirror(userId, newMirror, storedMirror);
+      storedMirror = newMirror;
+      await removeMirroredEntries();
+    } finally {
+      isStorageFull = storedMirror !== newMirror;
+      publishView();
+    }
+  });
 
   return {
     userId,
     getMirror: () => mirror,
     getMember: () => member,
     listOutboxActions,
+    requeueDeferredActions: () => awaitingRetryIds.clear(),
 
     /** An action is held back until its photos are uploaded, so that the server stores both or neither. */
     listSendableActions(): Action[] {
-      return listUnsentActions().filter((action) => listLocalPhotoIds(action).length === 0);
+      return listUnsentEntries()
+        .filter((entry) => !awaitingRetryIds.has(entry.action.id) && !isFutureDated(entry))
+        .map((entry) => entry.action)
+        .filter((action) => listLocalPhotoIds(action).length === 0);
     },
 
     setCatalog(newCatalog: Catalog | null): void {
@@ -89,18 +165,26 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
       recomputeMember();
     },
 
-    /** Shows the result at once. Rejects, leaving no trace, if `input` is invalid, refused or cannot be stored. */
+    /**
+     * Shows the result at once. Rejects, leaving no trace, if `input` is invalid, refused or cannot be stored.
+     * An action that throws is queued all the same, for the server or a later release to apply.
+     */
     async addAction(input: Action): Promise<void> {
       const action = parseAction(input);
       refuseUnless(catalog, 'unknownContent');
-      member = applyAction(member, action, { catalog, actor: 'member' });
+      try {
+        setMember(applyAction(member, action, { catalog, actor: 'member' }));
+      } catch (error) {
+        if (error instanceof ActionRefusedError) throw error;
+        logActionError(action, error);
+      }
       const entry: OutboxEntry = { sequence: (outbox.at(-1)?.sequence ?? 0) + 1, action };
       outbox = [...outbox, entry];
       publishView();
       try {
         await addToOutbox(userId, entry);
       } catch (error) {
-        outbox = outbox.filter((other) => other !== entry);
+        outbox = outbox.filter((other) => other.action.id !== action.id);
         recomputeMember();
         throw error;
       }
@@ -115,25 +199,52 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
       await Promise.all(changedEntries.map((entry) => addToOutbox(userId, entry)));
     },
 
-    async recordResponse(sentActions: Action[], { revision, refusals }: SyncResponse): Promise<void> {
-      sentActions.forEach((action) => acceptedRevisions.set(action.id, revision));
-      await removeEntries((actionId) => refusals.some((refusal) => refusal.actionId === actionId));
+    /** Accepts, defers or removes each of `sentActions`, and returns those that it removed. */
+    async recordResponse(
+      sentActions: Action[],
+      { revision, refusals }: SyncResponse,
+    ): Promise<RefusedAction[]> {
+      if (isClosed) return [];
+      const sentIds = new Set(sentActions.map(({ id }) => id));
+      const refusedActions: RefusedAction[] = [];
+      for (const entry of outbox.filter(({ action }) => sentIds.has(action.id))) {
+        const { action } = entry;
+        const reason = refusals.find(({ actionId }) => actionId === action.id)?.reason;
+        const deferralReason = reason && findDeferralReason(outbox, entry, reason);
+        setDeferralReason(entry, deferralReason);
+        if (deferralReason) awaitingRetryIds.add(action.id);
+        else if (reason) refusedActions.push({ action, reason });
+        else acceptedRevisions.set(action.id, revision);
+      }
+
+      await removeEntries((entry) => refusedActions.some(({ action }) => action === entry.action));
       await removeMirroredEntries();
-      if (refusals.length > 0 || revision <= getStoredRevision()) recomputeMember();
+      if (refusals.length > 0 || revision <= (mirror?.summary?.revision ?? 0)) recomputeMember();
       else publishView();
+      return refusedActions;
     },
 
-    async setMirror(newMirror: Mirror): Promise<void> {
-      if (isClosed) return;
-      mirror = newMirror;
-      await writeMirror(userId, newMirror, storedMirror);
-      storedMirror = newMirror;
-      await removeMirroredEntries();
+    async discardDeferredActions(): Promise<void> {
+      await removeEntries((entry) => entry.deferralReason !== undefined);
       recomputeMember();
+    },
+
+    async removeDamagedRecords(): Promise<void> {
+      await removeFromOutbox(userId, damagedActionIds).catch(console.warn);
+      damagedActionIds = [];
+      publishView();
+    },
+
+    /** Shows `newMirror` at once. A failed write is retried. */
+    async setMirror(newMirror: Mirror): Promise<void> {
+      mirror = newMirror;
+      recomputeMember();
+      await mirrorWriteTask.trigger();
     },
 
     close(): void {
       isClosed = true;
+      mirrorWriteTask.stop();
     },
   };
 }

@@ -2,9 +2,42 @@ export const sync = {
   waiting_one: '{{count}} change is saved on this phone, waiting to sync',
   waiting_other: '{{count}} changes are saved on this phone, waiting to sync',
   offline: 'You’re offline. Anything you tick will sync later.',
+  seeWhy: 'See why',
+  problemsTitle: 'Your changes',
+  deferred: {
+    title_one: '{{count}} change can’t sync yet',
+    title_other: '{{count}} changes can’t sync yet',
+    clockAhead:
+      'Your phone’s date was set ahead, so please check it. What you did is safe here, and will sync from {{syncDate}}. To have it count today, correct the date, discard it and do it again.',
+    invalidAction:
+      'Your app may be newer than our service, which can’t read this yet. What you did is safe on this phone, and we’ll keep trying.',
+    internalError:
+      'Something went wrong on our side. What you did is safe on this phone, and we’ll keep trying.',
+    limitReached:
+      'You’ve reached the limit on how many of these can be stored. What you did is safe on this phone, and will sync once you’ve removed some others.',
+    more: 'and {{count}} more',
+    subjects: { profile: 'Your profile', progress: 'Progress entry', log: 'Workout log', plan: 'Your plan' },
+    keep: 'Keep waiting',
+    discardTitle_one: 'Discard this change? It can’t be brought back.',
+    discardTitle_other: 'Discard these {{count}} changes? They can’t be brought back.',
+    confirmDiscard: 'Yes, discard',
+  },
+  damaged: {
+    title_one: '{{count}} change couldn’t be read',
+    title_other: '{{count}} changes couldn’t be read',
+    message:
+      'Something was damaged in your phone’s storage before it could sync. Check your last few days and add anything that’s missing.',
+    dismiss: 'Got it',
+  },
+  storageFull: {
+    title: 'Your phone’s storage is full',
+    message:
+      'Everything that has synced is safe. Free up some space, so that Daylily can save what you do next.',
+  },
   notSaved: 'That wasn’t saved',
   reasons: {
     invalidAction: 'Daylily couldn’t read that change. Update the app and try again.',
+    internalError: 'Something went wrong on our side. Please try again later.',
     clockAhead: 'Your phone’s date is set ahead. Correct it and try again.',
     notOnboarded: 'Finish setting up your plan first.',
     futureDate: 'That day hasn’t come yet.',

@@ -38,7 +38,7 @@ export function createFakeServer() {
 
     syncActions(actions) {
       if (server.isRefusing)
-        return { revision, refusals: actions.map(({ id }) => ({ actionId: id, reason: 'clockAhead' })) };
+        return { revision, refusals: actions.map(({ id }) => ({ actionId: id, reason: 'beforeJoining' })) };
       const parsedActions = actions.map((action) => actionSchema.parse(action));
       const { member, refusals } = applyActions(server.member, parsedActions, { catalog, actor: 'member' });
       server.member = member;

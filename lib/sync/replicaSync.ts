@@ -1,34 +1,38 @@
-import type { Refusal } from '@/domain/actions/refusal';
-import type { Action } from '@/domain/actions/schema';
+import { MINUTE_MS } from '@/domain/dates';
 import { MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
 import type { Account } from '@/domain/member/account';
 import type { StoredSummary } from '@/domain/member/storedFormat';
 
 import { fetchMirror } from './fetchMirror';
-import type { Replica } from './replica';
+import type { RefusedAction, Replica } from './replica';
 import { createRetryingTask } from './retryingTask';
 import { keepSubscribed } from './subscription';
 import { getRefusalReason } from '../errors';
 import type { Backend } from '../firebase/backend';
 
-export interface Connection {
-  flush(): void;
-  /** Sends the outbox and catches the mirror up, without waiting for a retry timer. */
-  sync(): void;
-  close(): void;
+const DEFERRED_RETRY_DELAY_MS = 5 * MINUTE_MS;
+
+export interface ReplicaSync {
+  flushOutbox(): void;
+  /** Sends the outbox, deferred actions included, and updates the mirror, without waiting for a retry timer. */
+  syncReplica(): void;
+  /** Call it when the device comes back online. */
+  handleNetworkRestored(): void;
+  stop(): void;
 }
 
-interface ConnectionListeners {
-  onRefusal(action: Action, refusal: Refusal): void;
+interface SyncListeners {
+  /** Called for an action that has left the outbox because its refusal is final. */
+  onRefusal(refusedAction: RefusedAction): void;
   onAccountDeleted(): void;
 }
 
 /** Keeps `replica` in step with the server: flushes its outbox, and fills its mirror from snapshots. */
-export function connectReplica(
+export function startReplicaSync(
   replica: Replica,
-  { callables, members }: Pick<Backend, 'callables' | 'members'>,
-  { onRefusal, onAccountDeleted }: ConnectionListeners,
-): Connection {
+  { callables, members, network }: Pick<Backend, 'callables' | 'members' | 'network'>,
+  { onRefusal, onAccountDeleted }: SyncListeners,
+): ReplicaSync {
   const { userId } = replica;
   // Each is undefined until its first server snapshot.
   let latestAccount: Account | null | undefined;
@@ -43,11 +47,7 @@ export function connectReplica(
       if (getRefusalReason(error) === 'accountDeleted') onAccountDeleted();
       throw error;
     });
-    await replica.recordResponse(actions, response);
-    for (const action of actions) {
-      const refusal = response.refusals.find(({ actionId }) => actionId === action.id);
-      if (refusal) onRefusal(action, refusal);
-    }
+    for (const refusedAction of await replica.recordResponse(actions, response)) onRefusal(refusedAction);
     if (replica.listSendableActions().length > 0) flushTask.trigger();
   });
 
@@ -57,8 +57,13 @@ export function connectReplica(
     await replica.setMirror({ ...(await fetchMirror(members, userId, summary, replica.getMirror)), account });
   });
 
-  function sync(): void {
+  function retryDeferredActions(): void {
+    replica.requeueDeferredActions();
     flushTask.trigger();
+  }
+
+  function syncReplica(): void {
+    retryDeferredActions();
     mirrorTask.trigger();
   }
 
@@ -68,7 +73,7 @@ export function connectReplica(
       (account) => {
         latestAccount = account;
         isAccountUnreadable = false;
-        sync();
+        syncReplica();
       },
       () => {
         isAccountUnreadable = true;
@@ -85,9 +90,20 @@ export function connectReplica(
   ];
   flushTask.trigger();
 
+  const deferredRetryTimer = setInterval(retryDeferredActions, DEFERRED_RETRY_DELAY_MS);
+
   return {
-    flush: flushTask.trigger,
-    sync,
-    close: () => [...unsubscribers, flushTask.stop, mirrorTask.stop].forEach((stop) => stop()),
+    flushOutbox: flushTask.trigger,
+    syncReplica,
+
+    handleNetworkRestored() {
+      network.restartNetwork().catch(console.warn);
+      syncReplica();
+    },
+
+    stop() {
+      clearInterval(deferredRetryTimer);
+      [...unsubscribers, flushTask.stop, mirrorTask.stop].forEach((stop) => stop());
+    },
   };
 }
