@@ -9,7 +9,7 @@ import { getMediaUrl, writeMediaDirectory } from './catalog/publishMedia';
 import { parsePublishOptions } from './catalog/publishOptions';
 import { addRetiredEntries } from './catalog/retiredEntries';
 import { validateCatalog } from './catalog/validateCatalog';
-import { connectFirebase } from './support/firebaseTarget';
+import { initializeAdminApp } from './support/firebaseTarget';
 import { runScript } from './support/runScript';
 
 runScript(async () => {
@@ -22,7 +22,7 @@ runScript(async () => {
   if (!target) return;
 
   const media = mediaIds.map((id) => ({ id, url: getMediaUrl(id, target.mediaBaseUrl, mediaLibrary) }));
-  connectFirebase(target);
+  initializeAdminApp(target);
   const store = createCatalogStore(getFirestore());
   const manifest = await publishContent(await addRetiredEntries({ ...content, media }, store), store);
   console.log(`Published catalogue ${manifest.version} to ${target.projectId}.`);

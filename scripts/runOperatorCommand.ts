@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { COMMANDS } from './operator/commands';
-import { connectFirebase } from './support/firebaseTarget';
+import { initializeAdminApp } from './support/firebaseTarget';
 import { runScript, ScriptError } from './support/runScript';
 
 const USAGE = [
@@ -18,7 +18,7 @@ runScript(async () => {
   const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
   if (!values.project || command?.parameters.length !== commandValues.length) throw new ScriptError(USAGE);
 
-  connectFirebase({ projectId: values.project, emulatorHost: values.emulator });
+  initializeAdminApp({ projectId: values.project, emulatorHost: values.emulator });
   await command.run(...commandValues);
   console.log(`Done: ${positionals.join(' ')}`);
 });

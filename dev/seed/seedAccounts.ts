@@ -1,7 +1,7 @@
 import type { Specialty } from '@/domain/member/account';
 import type { OnboardingAnswers } from '@/domain/member/profile';
 import { setRole } from '@/functions/src/staff/roles';
-import { connectFirebase } from '@/scripts/support/firebaseTarget';
+import { initializeAdminApp } from '@/scripts/support/firebaseTarget';
 import { format } from 'date-fns/format';
 
 import { readPublishedCatalog } from './readPublishedCatalog';
@@ -58,7 +58,7 @@ function createStaffSeed(specialty: Specialty): SeedData {
 }
 
 export async function seedAccounts(backend: Backend): Promise<void> {
-  connectFirebase({ projectId: DEV_PROJECT_ID });
+  initializeAdminApp({ projectId: DEV_PROJECT_ID });
   await seedAccount(backend, SAMPLE_ACCOUNTS.coach, createStaffSeed('trainer'));
   await seedAccount(backend, SAMPLE_ACCOUNTS.nutritionist, createStaffSeed('nutritionist'));
   await seedAccount(backend, SAMPLE_ACCOUNTS.newMember, seedNewMember);

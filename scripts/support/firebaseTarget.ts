@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 
 /** Starts the Admin SDK's default app. A real project is reached with Application Default Credentials. */
-export function connectFirebase({
+export function initializeAdminApp({
   projectId,
   emulatorHost,
 }: {

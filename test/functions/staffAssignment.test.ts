@@ -8,12 +8,12 @@ import { buildOnboardingAnswers } from '@/dev/backend/onboardingAnswers';
 import { publishDevCatalog } from '@/dev/stack/publishDevCatalog';
 import { syncActions } from '@/functions/src/syncActions';
 import { COMMANDS } from '@/scripts/operator/commands';
-import { connectFirebase } from '@/scripts/support/firebaseTarget';
+import { initializeAdminApp } from '@/scripts/support/firebaseTarget';
 import { TEST_PORTS } from '@/test/support/testStack';
 
 // Assignment depends on every account in the project, so these tests have a project to themselves.
 beforeAll(() => {
-  connectFirebase({
+  initializeAdminApp({
     projectId: `demo-staff-${randomUUID().slice(0, 8)}`,
     emulatorHost: `127.0.0.1:${TEST_PORTS.firestore}`,
   });
