@@ -22,8 +22,7 @@ export function addToggleEvent(events: ToggleEvent[], newEvent: ToggleEvent): To
   );
 }
 
-/** The ranges are disjoint and in ascending order. */
-export function listOnRanges(events: ToggleEvent[]): DayRange[] {
+function computeOnRanges(events: ToggleEvent[]): DayRange[] {
   const ranges: DayRange[] = [];
   for (const event of events) {
     const eventDay = toEpochDay(event.date);
@@ -35,8 +34,18 @@ export function listOnRanges(events: ToggleEvent[]): DayRange[] {
   return ranges;
 }
 
+/** Dating a program's workouts asks for the same ranges once per workout. An events array is never mutated. */
+const rangesByEvents = new WeakMap<ToggleEvent[], readonly DayRange[]>();
+
+/** The ranges are disjoint and in ascending order. */
+export function listOnRanges(events: ToggleEvent[]): readonly DayRange[] {
+  const ranges = rangesByEvents.get(events) ?? computeOnRanges(events);
+  rangesByEvents.set(events, ranges);
+  return ranges;
+}
+
 /** A binary search, so `ranges` must be disjoint and in ascending order. */
-export function isInRanges(ranges: DayRange[], epochDay: number): boolean {
+export function isInRanges(ranges: readonly DayRange[], epochDay: number): boolean {
   let low = 0;
   let high = ranges.length;
   while (low < high) {

@@ -289,3 +289,17 @@ it('completes a removal that format version 1 queued', async () => {
 
   expect(listStoredIds()).toEqual([]);
 });
+
+it('does not queue an entry whose photo id the server would refuse', async () => {
+  await expect(saveEntry({ photoIds: ['folder/front'] })).rejects.toThrow('invalidAction');
+  expect(device.replica.listOutboxActions()).toEqual([]);
+});
+
+it('repeats an upload that returned an id which the server would refuse', async () => {
+  mediaStorage.upload.mockResolvedValueOnce('folder/front');
+  await saveEntryWithPhoto('front');
+  await device.syncWithServer();
+  await device.syncWithServer();
+
+  expect(listServerEntries()).toMatchObject([{ weightKg: 65, photoIds: ['media-front'] }]);
+});
