@@ -1,4 +1,3 @@
-import type { ActionPayload } from '../actions/schema';
 import type { Catalog } from '../catalog/catalog';
 import type { Workout } from '../catalog/schema';
 import { listUnique } from '../collections';
@@ -33,14 +32,4 @@ export function getMasterClassResult(session: PlayerSession, masterClass: Workou
     minutes,
     isWatched: session.status === 'finished' || !hasSkippedMuch(minutes, masterClass.minutes),
   };
-}
-
-/** The actions that store the result of `session`. */
-export function listMasterClassActions(session: PlayerSession, masterClass: Workout): ActionPayload[] {
-  const { logId, workoutId } = session;
-  const { minutes, isWatched } = getMasterClassResult(session, masterClass);
-  const actions: ActionPayload[] = [];
-  if (minutes > 0) actions.push({ type: 'finishWorkout', logId, workoutId, minutes });
-  if (isWatched) actions.push({ type: 'markMasterClassWatched', workoutId });
-  return actions;
 }
