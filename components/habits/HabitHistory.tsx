@@ -17,6 +17,7 @@ import {
   listOftenMissedWeekdays,
   listStrengthTrend,
 } from '@/domain/habits/insights';
+import { isBeforeAdoption } from '@/domain/habits/memberHabits';
 import { getHabitPercent } from '@/domain/habits/strength';
 import type { MemberHabit } from '@/domain/member/types';
 import { useMember } from '@/hooks/member/useMember';
@@ -35,6 +36,8 @@ export function HabitHistory({ habit, isActive }: { habit: MemberHabit; isActive
     .map((weekday) => weekdayNames[weekday])
     .join(', ');
   const getStatus = (date: DateKey) => getHabitDayStatus(summary, habit.id, date);
+  const isSelectable = (date: DateKey) =>
+    isActive && isLoggableDate(summary, date, today) && !isBeforeAdoption(habit, date);
 
   return (
     <>
@@ -62,7 +65,7 @@ export function HabitHistory({ habit, isActive }: { habit: MemberHabit; isActive
           minDate={summary.joinedDate}
           maxDate={today}
           getStatus={getStatus}
-          isSelectable={(date) => isActive && isLoggableDate(summary, date, today)}
+          isSelectable={isSelectable}
           onSelect={(date) =>
             dispatch({ type: 'tickHabit', date, habitId: habit.id, done: getStatus(date) !== 'active' })
           }
