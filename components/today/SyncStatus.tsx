@@ -1,6 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { View } from 'react-native';
 
+import { SyncProblems } from '@/components/sync/SyncProblems';
 import { Icon } from '@/components/ui/display/Icon';
 import { Text } from '@/components/ui/display/Text';
 import { useHasLasted } from '@/hooks/device/useHasLasted';
@@ -15,6 +16,13 @@ export function SyncStatus() {
   const isOnline = useDeviceStore((device) => device.isOnline);
   const unsentCount = useMemberStore(countUnsentActions);
   const isWaiting = useHasLasted(unsentCount > 0, WAITING_NOTICE_DELAY_MS);
+  const problemTitle = useMemberStore(({ isStorageFull, damagedRecordCount, deferredEntries }) => {
+    if (isStorageFull) return t('sync.storageFull.title');
+    if (damagedRecordCount > 0) return t('sync.damaged.title', { count: damagedRecordCount });
+    return deferredEntries.length > 0 ? t('sync.deferred.title', { count: deferredEntries.length }) : null;
+  });
+
+  if (problemTitle) return <SyncProblems title={problemTitle} />;
   if (isOnline && !isWaiting) return null;
 
   return (

@@ -1,0 +1,22 @@
+import type { ActionPayload } from '@/domain/actions/schema';
+import type { Catalog } from '@/domain/catalog/catalog';
+import { findById } from '@/domain/collections';
+import type { Summary } from '@/domain/member/types';
+import { t } from '@/locales';
+
+function findSubject(action: ActionPayload, summary: Summary, catalog: Catalog): string | undefined {
+  if ('title' in action) return action.title;
+  if ('workoutId' in action && action.workoutId) return catalog.workouts.find(action.workoutId)?.title;
+  if ('recipeId' in action) return catalog.recipes.find(action.recipeId)?.title;
+  if ('meditationId' in action) return catalog.meditations.find(action.meditationId)?.title;
+  if ('habitId' in action) return findById(summary.habits, action.habitId)?.title;
+  if ('logId' in action) return t('sync.deferred.subjects.log');
+  if ('entry' in action || 'entryId' in action) return t('sync.deferred.subjects.progress');
+  if ('changes' in action || 'answers' in action) return t('sync.deferred.subjects.profile');
+  return undefined;
+}
+
+/** Names what `action` changes. It goes by the action's fields, so a new action type needs no entry. */
+export function formatActionSubject(action: ActionPayload, summary: Summary, catalog: Catalog): string {
+  return findSubject(action, summary, catalog) ?? t('sync.deferred.subjects.plan');
+}
