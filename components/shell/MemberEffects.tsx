@@ -1,6 +1,6 @@
 import { useHealthImport } from '@/hooks/device/useHealthImport';
 import { useBadgeAnnouncements } from '@/hooks/member/useBadgeAnnouncements';
-import { useMasterClassSaveRetry } from '@/hooks/useMasterClassSaveRetry';
+import { useMasterClassSaveRetry } from '@/hooks/player/useMasterClassSaveRetry';
 import { useMediaPrefetch } from '@/hooks/media/useMediaPrefetch';
 import { useReminders } from '@/hooks/device/useReminders';
 import { useScheduleRefresh } from '@/hooks/member/useScheduleRefresh';

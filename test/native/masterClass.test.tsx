@@ -51,7 +51,7 @@ test('leaving early logs the minutes played and marks nothing', async () => {
   await pressButton('Back');
 
   expect(readDay().workoutLogs).toMatchObject([{ workoutId: masterClass.id, minutes: 2 }]);
-  expect(readWatchedIds()).toBeUndefined();
+  expect(readWatchedIds()).toEqual([]);
 });
 
 test('a seek to the end logs no minutes', async () => {

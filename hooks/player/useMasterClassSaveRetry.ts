@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDeviceStore } from '@/stores/device.store';
 import { retryMasterClassSaves } from '@/stores/unsavedMasterClasses.store';
 
-import { useMember } from './member/useMember';
+import { useMember } from '../member/useMember';
 
 /** Retries the failed saves of master classes at launch, and on each return to the foreground. */
 export function useMasterClassSaveRetry(): void {
