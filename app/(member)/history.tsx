@@ -13,18 +13,17 @@ import { useStoredDays } from '@/hooks/data/useStoredDays';
 import { t } from '@/locales';
 
 export default function HistoryScreen() {
-  const member = useMember((state) => state.member);
-  const summary = useMember((state) => state.summary);
+  const joinedDate = useMember(({ summary }) => summary.joinedDate);
   const today = useMember((state) => state.today);
   const [month, setMonth] = useState(today.slice(0, 7));
   // These are bounds for string comparison, so the 31st need not exist.
   const [from, to] = [`${month}-01`, `${month}-31`];
   const storedDays = useStoredDays(from, to);
-  const logs = listLogsBetween(member, from, to);
+  const logs = useMember(({ member }) => listLogsBetween(member, from, to));
 
   return (
     <Screen header={<ScreenHeader title={t('progress.history')} />}>
-      <MonthStepper month={month} minDate={summary.joinedDate} maxDate={today} onChange={setMonth} />
+      <MonthStepper month={month} minDate={joinedDate} maxDate={today} onChange={setMonth} />
       <ListGroup>
         {logs.map(({ day, log }) => (
           <LogRow key={`${day.date}/${log.id}`} hasDate day={day} log={log} />

@@ -25,7 +25,7 @@ import { healthStore } from '@/stores/health.store';
 import { showToast } from '@/stores/toast.store';
 
 export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKey; onClose: () => void }) {
-  const summary = useMember((state) => state.summary);
+  const loggableDates = useMember((state) => listLoggableDates(state.summary, state.today).reverse());
   const today = useMember((state) => state.today);
   const dispatch = useMember((state) => state.dispatch);
   const [date, setDate] = useState(initialDate);
@@ -84,7 +84,7 @@ export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKe
       />
       <ChipGroup
         label={t('activity.day')}
-        options={listLoggableDates(summary, today).reverse()}
+        options={loggableDates}
         selection={date}
         getLabel={(option) => formatRelativeDate(option, today)}
         onPress={setDate}

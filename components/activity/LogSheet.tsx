@@ -19,7 +19,6 @@ import { t } from '@/locales';
 import { WatchMatchNotice } from './WatchMatchNotice';
 
 export function LogSheet({ day, log, onClose }: { day: Day; log: WorkoutLog; onClose: () => void }) {
-  const summary = useMember((state) => state.summary);
   const catalog = useMember((state) => state.catalog);
   const today = useMember((state) => state.today);
   const dispatch = useMember((state) => state.dispatch);
@@ -32,7 +31,7 @@ export function LogSheet({ day, log, onClose }: { day: Day; log: WorkoutLog; onC
   const [chosenEffort, setChosenEffort] = useState<number>();
   const isEffortChanged = chosenEffort !== undefined && chosenEffort !== log.effort;
   const isMasterClass = findLoggedMasterClass(log, catalog) !== undefined;
-  const canCorrectMinutes = isLoggableDate(summary, day.date, today);
+  const canCorrectMinutes = useMember(({ summary }) => isLoggableDate(summary, day.date, today));
   const pendingMatch = listPendingMatches(day).find(({ watchLog }) => watchLog.id === log.id);
 
   async function saveChanges({ minutes }: { minutes: number }): Promise<void> {

@@ -75,11 +75,10 @@ function PlannedMeal({ date, item, slot }: { date: DateKey; item: ScheduleItem; 
 }
 
 export function ComingDays() {
-  const member = useMember((state) => state.member);
   const catalog = useMember((state) => state.catalog);
   const today = useMember((state) => state.today);
   const [date, selectDate] = useSelectedDate();
-  const { items } = getDay(member, date, catalog);
+  const { items } = useMember(({ member }) => getDay(member, date, catalog));
   const workoutItems = items.filter(({ type }) => type === 'workout');
 
   return (

@@ -18,14 +18,15 @@ import { formatRelativeDate } from '@/locales/format';
 import { showToast } from '@/stores/toast.store';
 
 export function AddToPlanSheet({ recipe, onClose }: { recipe: Recipe; onClose: () => void }) {
-  const member = useMember((state) => state.member);
   const profile = useMember((state) => state.profile);
   const catalog = useMember((state) => state.catalog);
   const today = useMember((state) => state.today);
   const dispatch = useMember((state) => state.dispatch);
   const [date, setDate] = useState(today);
   const [slot, setSlot] = useState(SLOT_BY_CATEGORY[recipe.category]);
-  const replacedItem = findById(getDay(member, date, catalog).items, getMealItemId(slot));
+  const replacedItem = useMember(({ member }) =>
+    findById(getDay(member, date, catalog).items, getMealItemId(slot)),
+  );
 
   async function addToPlan(): Promise<void> {
     onClose();

@@ -14,7 +14,7 @@ import { describeProgram } from './programText';
 import { StartProgramSheet } from './StartProgramSheet';
 
 export function ProgramChooser() {
-  const summary = useMember((state) => state.summary);
+  const currentProgramId = useMember(({ summary }) => summary.enrollment.programId);
   const profile = useMember((state) => state.profile);
   const catalog = useMember((state) => state.catalog);
   const navigateWhenFocused = useNavigateWhenFocused();
@@ -24,7 +24,7 @@ export function ProgramChooser() {
     <Screen header={<ScreenHeader title={t('program.chooseTitle')} />}>
       <ListGroup>
         {rankPrograms(catalog, profile).map((program, rank) => {
-          const isCurrent = program.id === summary.enrollment.programId;
+          const isCurrent = program.id === currentProgramId;
           return (
             <ListRow
               key={program.id}

@@ -26,11 +26,10 @@ interface SwapSheetProps {
 }
 
 export function SwapSheet({ target, isShort, onClose }: SwapSheetProps) {
-  const member = useMember((state) => state.member);
   const catalog = useMember((state) => state.catalog);
   const dispatch = useMember((state) => state.dispatch);
   const [place, setPlace] = useState<Place | null>(null);
-  const options = listSwapOptions(member, target, { isShort, place }, catalog);
+  const options = useMember(({ member }) => listSwapOptions(member, target, { isShort, place }, catalog));
   const isOnline = useDeviceStore((device) => device.isOnline);
 
   function swapTo(workoutId: string): void {

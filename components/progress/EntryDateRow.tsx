@@ -10,7 +10,7 @@ import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
 
 export function EntryDateRow({ date, onChange }: { date: DateKey; onChange: (date: DateKey) => void }) {
-  const summary = useMember((state) => state.summary);
+  const joinedDate = useMember(({ summary }) => summary.joinedDate);
   const today = useMember((state) => state.today);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -31,7 +31,7 @@ export function EntryDateRow({ date, onChange }: { date: DateKey; onChange: (dat
           <MonthCalendar
             today={today}
             initialDate={date}
-            minDate={summary.joinedDate}
+            minDate={joinedDate}
             maxDate={today}
             getStatus={(option) => (option === date ? 'selected' : 'plain')}
             onSelect={selectDate}

@@ -19,9 +19,9 @@ import { formatDate } from '@/locales/format';
 import { describeMeasures } from './progressText';
 
 export function EntryList({ hasPhotos, onOpen }: { hasPhotos: boolean; onOpen?: (entryId: string) => void }) {
-  const member = useMember((state) => state.member);
+  const progress = useMember(({ member }) => member.progress);
   const profile = useMember((state) => state.profile);
-  const entries = useMemo(() => listProgressEntries(member.progress).reverse(), [member.progress]);
+  const entries = useMemo(() => listProgressEntries(progress).reverse(), [progress]);
 
   const renderEntry = (entry: ProgressEntry) => (
     <>

@@ -24,10 +24,10 @@ import { t } from '@/locales';
 
 export default function EditEntryScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  const member = useMember((state) => state.member);
+  const progress = useMember(({ member }) => member.progress);
   const today = useMember((state) => state.today);
   const units = useMember(({ profile }) => profile.units);
-  const [entry] = useState(() => findById(listProgressEntries(member.progress), id));
+  const [entry] = useState(() => findById(listProgressEntries(progress), id));
   const editor = useProgressEntryEditor(entry);
   const picker = usePhotoPicker(editor.addPhoto);
   const navigateWhenFocused = useNavigateWhenFocused();

@@ -20,14 +20,13 @@ import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocuse
 import { t } from '@/locales';
 
 export default function AddHabitScreen() {
-  const summary = useMember((state) => state.summary);
   const catalog = useMember((state) => state.catalog);
   const today = useMember((state) => state.today);
   const dispatch = useMember((state) => state.dispatch);
   const navigateWhenFocused = useNavigateWhenFocused();
   const [category, setCategory] = useState<HabitCategory>('movement');
   const [isWriting, setIsWriting] = useState(false);
-  const activeHabits = listActiveHabits(summary, today);
+  const activeHabits = useMember(({ summary }) => listActiveHabits(summary, today));
   const isFull = activeHabits.length >= MAX_ACTIVE_HABITS;
   const options = catalog.habits
     .list()
