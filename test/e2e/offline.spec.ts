@@ -97,13 +97,17 @@ test('signing out with unsent actions warns her, and the next account sees none 
   await expect.poll(async () => (await nextMember.readDay()).points).toBe(5);
 });
 
-test('an action that the server refuses is undone and explained', async ({ page }) => {
+test('a tick made with the date two days fast is kept, explained, and synced later', async ({ page }) => {
   const { member, habitTitle } = await signInWithHabit(page);
   await member.setServerTime('2027-01-04T12:00');
   await getTick(page, habitTitle).click();
 
-  await expect(getText(page, 'Your phone’s date is set ahead')).toBeVisible();
-  await expect(getTick(page, habitTitle)).not.toBeChecked();
+  await getButton(page, /1 change can’t sync yet/).click();
+  await expect(getSheet(page)).toContainText('Your phone’s date was set ahead');
+
+  await member.setServerTime('2027-01-06T12:00');
+  await page.reload();
+  await expect.poll(async () => (await member.readDay()).points).toBe(2);
 });
 
 test('with storage full, a form stays open and says why it was not saved', async ({

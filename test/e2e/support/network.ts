@@ -19,7 +19,7 @@ export async function goOnline(page) {
   await page.context().setOffline(false);
 }
 
-/** The device has a connection, but no new request reaches the backend. */
+/** The device is online, but no new request reaches the backend. */
 export async function blockBackend(page) {
   await page.context().route(isBackendUrl, (route) => route.abort());
 }
