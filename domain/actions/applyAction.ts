@@ -4,6 +4,7 @@ import { DAY_MS, getLocalDate } from '../dates';
 import type { Actor } from './context';
 import { MAX_TOGGLE_EVENTS } from '../limits';
 import { assertValidHeldDate } from './dateRules';
+import { getEarliestSyncInstant } from './deferral';
 import { recordOpenedUtcOffset } from '../member/today';
 import type { Member, Summary } from '../member/types';
 import { awardBadges } from '../rewards/badges';
@@ -32,7 +33,7 @@ export function applyAction(member: Member | null, action: Action, environment: 
   const definition = findActionDefinition(action.type);
   refuseUnless(definition, 'invalidAction');
   if (serverTimes) {
-    refuseUnless(action.at <= serverTimes.now + DAY_MS, 'clockAhead');
+    refuseUnless(serverTimes.now >= getEarliestSyncInstant(action), 'clockAhead');
     refuseUnless(action.at >= serverTimes.accountCreatedAt - DAY_MS, 'beforeJoining');
   }
   assertValidHeldDate(action);
