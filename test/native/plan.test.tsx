@@ -3,14 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { useMemberStore } from '@/stores/member.store';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 
-import { launchAsMember, openRoute, pressControl, toggleSwitch } from './support/app';
+import { launchOnDay, openRoute, pressControl, toggleSwitch } from './support/app';
 
 const readSummary = () => useMemberStore.getState().member.summary;
-
-function launchOnDay(member, day) {
-  jest.setSystemTime(new Date(`${getDate(day)}T23:30`));
-  return launchAsMember(member);
-}
 
 async function launchInWeekThree() {
   const member = createLocalMember();

@@ -5,11 +5,17 @@ import { PALETTES } from '@/constants/colors';
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember } from '@/test/support/localMember';
 
-import { launchApp, launchAsMember, launchBeforeOnboarding, openRoute, pressControl } from './support/app';
+import {
+  fillField,
+  launchApp,
+  launchAsMember,
+  launchBeforeOnboarding,
+  openRoute,
+  pressControl,
+} from './support/app';
 import { backend } from './support/services';
 
 const getHeading = (name) => screen.getByRole('heading', { name });
-const fillField = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
 
 describe('before she has a plan', () => {
   test('a first launch opens Welcome', async () => {

@@ -62,6 +62,24 @@ export async function launchAsMember(member = createLocalMember()) {
   return member;
 }
 
+/** Opens Today `day` days after `member` joined, at a local `time`. */
+export function launchOnDay(member, day, time = '23:30') {
+  jest.setSystemTime(new Date(`${getDate(day)}T${time}`));
+  return launchAsMember(member);
+}
+
+export function fillField(label, text) {
+  return fireEventAsync.changeText(screen.getByLabelText(label), text);
+}
+
+export function expectPointsToday(points) {
+  expect(screen.getByLabelText(`${points} points today`)).toBeVisible();
+}
+
+export function expectStreak(dayCount) {
+  expect(screen.getByLabelText(`${dayCount} day streak`)).toBeVisible();
+}
+
 export async function openRoute(path) {
   await act(async () => router.push(path));
   await advanceTime(0);
