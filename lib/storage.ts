@@ -52,10 +52,14 @@ function assertWritableStorage(): void {
     throw new Error(`Storage is read-only: it has a record newer than FORMAT_VERSION ${FORMAT_VERSION}`);
 }
 
+export function encodeRecord(value: unknown): string {
+  const json = JSON.stringify(value);
+  return `${FORMAT_VERSION}:${hashString(json)}:${json}`;
+}
+
 export async function writeRecord(key: string, value: unknown): Promise<void> {
   assertWritableStorage();
-  const json = JSON.stringify(value);
-  return AsyncStorage.setItem(key, `${FORMAT_VERSION}:${hashString(json)}:${json}`);
+  return AsyncStorage.setItem(key, encodeRecord(value));
 }
 
 export async function listKeys(prefix: string): Promise<string[]> {

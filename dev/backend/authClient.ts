@@ -13,6 +13,7 @@ export interface AccountDetails {
 export interface Credentials {
   userId: string;
   idToken: string;
+  refreshToken: string;
 }
 
 export type Account = AccountDetails & Credentials;
@@ -24,11 +25,15 @@ export function createAuthClient(authPort: number) {
     endpoint: 'signUp' | 'signInWithPassword',
     request: { email: string; password: string; displayName?: string },
   ): Promise<Credentials> {
-    const { localId, idToken } = await requestJson<{ localId: string; idToken: string }>(
-      `${origin}/identitytoolkit.googleapis.com/v1/accounts:${endpoint}?key=emulator`,
-      { method: 'POST', body: { ...request, returnSecureToken: true } },
-    );
-    return { userId: localId, idToken };
+    const { localId, idToken, refreshToken } = await requestJson<{
+      localId: string;
+      idToken: string;
+      refreshToken: string;
+    }>(`${origin}/identitytoolkit.googleapis.com/v1/accounts:${endpoint}?key=emulator`, {
+      method: 'POST',
+      body: { ...request, returnSecureToken: true },
+    });
+    return { userId: localId, idToken, refreshToken };
   }
 
   /** Creates only the Auth user, signed in. Her first `syncActions` call creates her account document. */
