@@ -3,11 +3,12 @@ import type { RefusalReason } from './refusal';
 
 /**
  * The server's refusals whose cause can pass. The phone defers such an action: it keeps it and sends it again.
- * The phone validates an action before it queues it, so `invalidAction` means that the two releases differ.
+ * The phone runs the same checks first, so `invalidAction` and `unknownContent` mean that the releases differ.
  */
 export const DEFERRAL_REASONS = [
   'clockAhead',
   'invalidAction',
+  'unknownContent',
   'internalError',
   'limitReached',
 ] as const satisfies RefusalReason[];

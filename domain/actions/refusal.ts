@@ -8,6 +8,7 @@ export type RefusalReason =
   | 'beforeJoining'
   | 'dateNotPlannable'
   | 'unknownContent'
+  | 'retiredContent'
   | 'itemNotFound'
   | 'itemAlreadyDone'
   | 'unsafeWorkout'

@@ -33,7 +33,8 @@ export function createChosenItem(
   context: ActionContext,
 ): ScheduleItem {
   const workout = context.catalog.workouts.find(workoutId);
-  refuseUnless(workout && !workout.isRetired, 'unknownContent');
+  refuseUnless(workout, 'unknownContent');
+  refuseUnless(!workout.isRetired, 'retiredContent');
   refuseUnless(isWorkoutSafe(workout, member.summary.profile), 'unsafeWorkout');
   return createWorkoutItem(itemId, workout, context.actor);
 }

@@ -65,10 +65,7 @@ it('removes and reports an action whose refusal is final', async () => {
     .list()
     .find(({ category, diets }) => category === 'dinner' && !diets.includes('vegan'));
   await device.queueAction({ type: 'planMeal', date: getDate(1), slot: 'dinner', recipeId: recipe.id });
-  server.backend.callables.syncActions.mockImplementationOnce(async ({ actions }) => ({
-    revision: 1,
-    refusals: [{ actionId: actions[0].id, reason: 'unsuitableRecipe' }],
-  }));
+  await sendFromOtherDevice({ type: 'updateProfile', changes: { diet: 'vegan' } });
   device.replicaSync.flushOutbox();
   await settlePromises();
 
@@ -125,6 +122,15 @@ it('keeps the action of a newer app until the server is updated', async () => {
 
   await jest.advanceTimersByTimeAsync(DEFERRED_RETRY_DELAY_MS);
   expect(getServerPoints()).toBe(10);
+});
+
+it('keeps the log of a meditation that only a newer app can read', async () => {
+  const [meditation] = catalog.meditations.list();
+  const find = (id) => catalog.meditations.find(id) ?? { ...meditation, id };
+  device.replica.setCatalog({ ...catalog, meditations: { ...catalog.meditations, find } });
+  await device.sendAction({ type: 'finishMeditation', logId: 'log', meditationId: 'newer-meditation' });
+
+  expect([getShownPoints(), listDeferralReasons()]).toEqual([5, ['unknownContent']]);
 });
 
 describe('an action that throws on the server', () => {

@@ -1,3 +1,6 @@
+const NEWER_APP_MESSAGE =
+  'Your app may be newer than our service, which can’t read this yet. What you did is safe on this phone, and we’ll keep trying.';
+
 export const sync = {
   waiting_one: '{{count}} change is saved on this phone, waiting to sync',
   waiting_other: '{{count}} changes are saved on this phone, waiting to sync',
@@ -9,8 +12,8 @@ export const sync = {
     title_other: '{{count}} changes can’t sync yet',
     clockAhead:
       'Your phone’s date was set ahead, so please check it. What you did is safe here, and will sync from {{syncDate}}. To have it count today, correct the date, discard it and do it again.',
-    invalidAction:
-      'Your app may be newer than our service, which can’t read this yet. What you did is safe on this phone, and we’ll keep trying.',
+    invalidAction: NEWER_APP_MESSAGE,
+    unknownContent: NEWER_APP_MESSAGE,
     internalError:
       'Something went wrong on our side. What you did is safe on this phone, and we’ll keep trying.',
     limitReached:
@@ -44,7 +47,8 @@ export const sync = {
     dateTooOld: 'You can tick or log up to 7 days back.',
     beforeJoining: 'That date is before you joined. Check your phone’s date.',
     dateNotPlannable: 'Choose a day in the next two weeks when you aren’t paused.',
-    unknownContent: 'It’s no longer in the library.',
+    unknownContent: 'We can’t find that in the library.',
+    retiredContent: 'It’s no longer in the library.',
     itemNotFound: 'Your plan has changed since, and it’s no longer on that day.',
     itemAlreadyDone: 'It’s already done, so it stays as it is.',
     unsafeWorkout: 'That workout isn’t suitable in pregnancy or after birth.',
