@@ -83,6 +83,8 @@ export function closeMember(): void {
   replicaSync?.stop();
   replica?.close();
   closePhotoQueues();
+  clearTimeout(flushTimer);
+  flushTimer = undefined;
   replicaSync = undefined;
   replica = undefined;
   useMemberStore.setState(EMPTY_VIEW);
