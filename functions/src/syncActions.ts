@@ -2,6 +2,7 @@ import type { Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
 import { processSyncRequest, type SyncRequest } from '@/domain/actions/syncRequest';
 import type { Catalog } from '@/domain/catalog/catalog';
+import { NewerFormatError } from '@/domain/format/migrate';
 import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
@@ -22,7 +23,7 @@ const TRANSIENT_ERROR_CODES: unknown[] = [
 ];
 
 function isRequestError(error: unknown): boolean {
-  if (error instanceof HttpsError) return true;
+  if (error instanceof HttpsError || error instanceof NewerFormatError) return true;
   return error instanceof Error && 'code' in error && TRANSIENT_ERROR_CODES.includes(error.code);
 }
 
