@@ -1,9 +1,14 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { launchApp, openRoute, pressControl } from './support/app';
+import {
+  fillField,
+  launchApp,
+  launchBeforeOnboarding,
+  openRoute,
+  pressControl,
+  restartApp,
+} from './support/app';
 import { backend } from './support/services';
-
-const fillField = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
 
 async function submitRefusedSignUp() {
   backend.auth.signUp.mockRejectedValueOnce(
@@ -39,4 +44,44 @@ test('the password reset form starts with the email typed in the sign-in form', 
 
   expect(screen.getByRole('button', { name: 'Send reset link' })).toBeVisible();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('ana+gym@example.test');
+});
+
+test('sign-up shows an error for each invalid field', async () => {
+  await launchApp();
+  await openRoute('/sign-up');
+  await fillField('Your name', 'Z');
+  await fillField('Email', 'zoe@');
+  await fillField('Password', 'short');
+  await pressControl('button', 'Create account');
+
+  const [nameError, emailError, passwordError] = screen.getAllByRole('alert');
+  expect(nameError).toHaveTextContent(/2 to 30 characters/);
+  expect(emailError).toHaveTextContent(/email address like/);
+  expect(passwordError).toHaveTextContent(/8 to 128/);
+});
+
+describe('onboarding', () => {
+  beforeEach(launchBeforeOnboarding);
+
+  test('asks for a goal before it continues', async () => {
+    await pressControl('button', 'Continue');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one goal.');
+  });
+
+  test('keeps its draft across a restart', async () => {
+    await pressControl('checkbox', /Endurance/);
+    await pressControl('button', 'Continue');
+    await pressControl('radio', /Advanced/);
+    await restartApp();
+
+    expect(screen.getByRole('radio', { name: /Advanced/ })).toBeChecked();
+  });
+
+  test('can be deferred and reopened', async () => {
+    await pressControl('button', 'Finish later');
+    await pressControl('button', 'Finish setting up');
+
+    expect(screen.getByText('Step 1 of 4')).toBeVisible();
+  });
 });

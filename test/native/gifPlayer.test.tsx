@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
 
 import { listExercises } from '@/domain/catalog/catalog';
@@ -7,7 +7,14 @@ import { buildTimeline } from '@/domain/player/timeline';
 import { playerStore } from '@/stores/player.store';
 import { catalog } from '@/test/support/catalog';
 
-import { advanceTime, launchAsMember, openRoute, pressElement } from './support/app';
+import {
+  advanceTime,
+  expectPointsToday,
+  launchAsMember,
+  openRoute,
+  pressElement,
+  restartApp,
+} from './support/app';
 import { onAudioPlay } from './support/fakeAudio';
 import { advanceTimeInSteps, pressButton } from './support/players';
 
@@ -84,6 +91,34 @@ test('Easier shows the GIF of the easier move', async () => {
   await pressElement(screen.getByText('Easier'));
 
   expect(getImage(easierExercise).props.source[0].uri).toContain(easierExercise.gifId);
+});
+
+test('after a restart, Today offers to resume at the same move', async () => {
+  await playWorkout();
+  await skipToExercise(2);
+  await restartApp();
+  await pressButton('Resume workout');
+
+  expect(screen.getByText(/Move 3 of/)).toBeVisible();
+});
+
+test('going back asks first, and offers the minutes that she trained', async () => {
+  await playWorkout();
+  await act(() => playerStore.setValue({ ...playerStore.getValue(), trainedMs: 105_000 }));
+  await pressButton('Back');
+  await pressButton('End and save 2 min');
+  await pressButton('Done');
+
+  expectPointsToday(2);
+});
+
+test('the player pauses at its position if timers were suspended for 30 minutes', async () => {
+  await playWorkout();
+  jest.setSystemTime(Date.now() + 30 * 60_000);
+  await advanceTime(1_000);
+
+  expect(screen.getByRole('button', { name: 'Play' })).toBeVisible();
+  expect(screen.getByText(/Move 1 of/)).toBeVisible();
 });
 
 describe('cues', () => {

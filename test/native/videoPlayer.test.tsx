@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { listExercises } from '@/domain/catalog/catalog';
 import { buildTimeline } from '@/domain/player/timeline';
-import { catalog } from '@/test/support/catalog';
+import { useCatalogStore } from '@/stores/catalog.store';
+import { catalog, createTestCatalog } from '@/test/support/catalog';
 
 import { advanceTime, launchAsMember, openRoute, pressElement, restartApp } from './support/app';
 import { emitAppState, emitConnectivity } from './support/deviceEvents';
@@ -17,6 +18,7 @@ import {
   readDay,
   runNative,
 } from './support/players';
+import { media } from './support/storedData';
 
 const workout = catalog.workouts.find('dance-break');
 const chapterStarts = buildTimeline(listExercises(catalog, workout.id))
@@ -119,6 +121,18 @@ describe('controls', () => {
 
     expect((await loadVideo(workout)).currentTime).toBeCloseTo(90, 0);
   });
+});
+
+test('a video with no chapters plays and finishes', async () => {
+  await launchAsMember();
+  const exercises = catalog.exercises.list().filter(({ workoutId }) => workoutId !== workout.id);
+  await act(async () => useCatalogStore.setState({ catalog: createTestCatalog({ exercises, media }) }));
+  await openRoute(`/workouts/${workout.id}/play`);
+  const player = await loadVideo(workout);
+  expect(screen.queryByRole('button', { name: 'Chapters' })).toBeNull();
+  await playToEnd(player);
+
+  expect(screen.getByText('Well done')).toBeVisible();
 });
 
 describe('system events', () => {

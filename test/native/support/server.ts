@@ -5,7 +5,9 @@ import { useMemberStore } from '@/stores/member.store';
 import { createMemoryServer } from '@/test/support/memoryServer';
 
 import { advanceTime, launchAsMember } from './app';
+import { responsesByUrl } from './fakeFileSystem';
 import { backend } from './services';
+import { media } from './storedData';
 
 /** Longer than the outbox's batching delay. */
 const FLUSH_TIMEOUT_MS = 1_100;
@@ -16,6 +18,9 @@ function watchEmptyQuery(...args) {
   args.at(-1).next([]);
   return () => {};
 }
+
+// A connected app prefetches the coming days' media.
+beforeEach(() => media.forEach(({ id, url }) => responsesByUrl.set(url, id)));
 
 // Signing out closes the app's subscriptions, so that the next launch opens its own.
 afterEach(async () => {

@@ -11,7 +11,7 @@ import { listMediaIds } from '@/scripts/catalog/mediaReferences';
 
 const REVISION = 1;
 
-const media = listMediaIds(catalogContent).map((id) => ({ id, url: `https://media.test/${id}` }));
+export const media = listMediaIds(catalogContent).map((id) => ({ id, url: `https://media.test/${id}` }));
 const chunksById = buildChunks({ ...catalogContent, media });
 
 /** Writes what an earlier sign-in leaves in AsyncStorage. `member` is null before onboarding. */
