@@ -4,6 +4,8 @@ export const FORMAT_VERSION = 2;
 export const MAX_ACTIONS_PER_BATCH = 100;
 export const SCHEDULE_HORIZON_DAYS = 14;
 export const MAX_BACKDATE_DAYS = 7;
+/** How far back a late action still replans. Every phone's mirror holds at least this many past days. */
+export const MAX_REPLAN_DAYS = 28;
 export const MAX_PROGRAM_WEEKS = 12;
 
 export const MIN_NAME_LENGTH = 2;
@@ -28,6 +30,7 @@ export const MAX_PENDING_REQUESTS = 50;
 export const MAX_FACTS_PER_DAY = 400;
 export const MAX_ATTEMPTED_ITEMS_PER_DAY = 30;
 export const MAX_TOGGLE_EVENTS = 2_000;
+export const MAX_PLAN_EVENTS = 50;
 export const MAX_STORED_HABITS = 200;
 export const MAX_PROGRESS_ENTRIES_PER_YEAR = 500;
 /** Counts removed entries too. */

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { ActionRefusedError, type RefusalReason } from '@/domain/actions/refusal';
 import { findActionDefinition } from '@/domain/actions/registry';
 import type { Action, ActionPayload } from '@/domain/actions/schema';
-import { SECOND_MS, type DateKey, type Moment } from '@/domain/dates';
+import type { DateKey, Moment } from '@/domain/dates';
 import { holdOpenedDate } from '@/domain/member/today';
 import { resolveActionPhotoIds } from '@/domain/photos/localIds';
 import { getDeviceMoment } from '@/lib/deviceClock';
@@ -36,7 +36,6 @@ export const useMemberStore = create<ReplicaView>(() => EMPTY_VIEW);
 
 let replica: Replica | undefined;
 let replicaSync: ReplicaSync | undefined;
-let lastActionAt = 0;
 let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
 useMemberStore.subscribe(removeUnreferencedPhotos);
@@ -111,14 +110,10 @@ export function getMemberMoment(deviceMoment: Moment = getDeviceMoment()): Momen
   return member ? holdOpenedDate(member.summary, deviceMoment) : deviceMoment;
 }
 
-/** Two actions within one millisecond must keep their order, since the later one wins. */
 function getNextActionMoment(): Moment {
-  const now = Date.now();
-  const isTied = now <= lastActionAt && lastActionAt - now < SECOND_MS;
-  lastActionAt = isTied ? lastActionAt + 1 : now;
   // Her profile's zone follows the device, and reading it from there is free.
   const zone = useMemberStore.getState().member?.summary.profile.timezone;
-  return getMemberMoment(getDeviceMoment(lastActionAt, zone));
+  return getMemberMoment(getDeviceMoment(Date.now(), zone));
 }
 
 /**

@@ -9,13 +9,13 @@ import type { Program } from '@/domain/catalog/schema';
 import type { DateKey } from '@/domain/dates';
 import type { Summary } from '@/domain/member/types';
 import { isPausedOn } from '@/domain/schedule/enrollment';
-import { getNewProgramStartDate, listSwitchLosses } from '@/domain/schedule/programSwitch';
+import { isTodaysWorkoutDone, listSwitchLosses } from '@/domain/schedule/programSwitch';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 function describeStart(summary: Summary, today: DateKey, endsPause: boolean): string {
   const startText = t(
-    getNewProgramStartDate(summary, today) === today ? 'program.switch.today' : 'program.switch.tomorrow',
+    isTodaysWorkoutDone(summary, today) ? 'program.switch.tomorrow' : 'program.switch.today',
   );
   if (!isPausedOn(summary, today)) return startText;
   return endsPause ? `${startText} ${t('program.switch.endsPause')}` : t('program.switch.afterPause');

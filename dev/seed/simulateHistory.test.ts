@@ -1,3 +1,4 @@
+import { listOnRanges } from '@/domain/member/toggles';
 import { actionSchema } from '@/domain/actions/schema';
 import { getLocalDate } from '@/domain/dates';
 import { isActiveDay } from '@/domain/member/history';
@@ -39,7 +40,8 @@ it('has nine empty days in the human pattern', () => {
 });
 
 it('pauses and resumes once in the human pattern', () => {
-  expect(humanHistory.member.summary.pauseEvents.map((event) => event.isOn)).toEqual([true, false]);
+  const pauses = listOnRanges(humanHistory.member.summary.pauseEvents);
+  expect(pauses.map(({ end }) => Number.isFinite(end))).toEqual([true]);
 });
 
 it('starts the next program after finishing one', () => {

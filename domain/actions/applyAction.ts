@@ -1,20 +1,18 @@
 import type { Catalog } from '../catalog/catalog';
-import { sumBy } from '../collections';
-import { DAY_MS, getLocalDate } from '../dates';
-import type { Actor } from './context';
-import { MAX_TOGGLE_EVENTS } from '../limits';
+import { DAY_MS } from '../dates';
+import { createActionContext, type ActionContext, type Actor } from './context';
 import { assertValidHeldDate } from './dateRules';
 import { getEarliestSyncInstant } from './deferral';
-import { recordOpenedUtcOffset } from '../member/today';
-import type { Member, Summary } from '../member/types';
-import { awardBadges } from '../rewards/badges';
-import { extendSchedule, replanIfDisallowed } from '../schedule/dayPlan';
-import { getEnrollmentState } from '../schedule/enrollment';
-import { getLatestOpenedDate } from '../schedule/horizon';
 import { ActionRefusedError, refuseUnless, type Refusal } from './refusal';
 import { findActionDefinition } from './registry';
 import type { Action } from './schema';
-import { createStamp } from './stamp';
+import { getStampLogicalTime, isNewerStamp } from './stamp';
+import { recordOpenedUtcOffset } from '../member/today';
+import { assertToggleLimit } from '../member/toggleLimit';
+import type { Member, Summary } from '../member/types';
+import { awardBadges } from '../rewards/badges';
+import { extendSchedule } from '../schedule/dayPlan';
+import { compactPlanHistory, deriveEnrollments } from '../schedule/planHistory';
 
 export interface ActionEnvironment {
   catalog: Catalog;
@@ -23,13 +21,18 @@ export interface ActionEnvironment {
   serverTimes?: { now: number; accountCreatedAt: number };
 }
 
-function countToggleEvents({ pauseEvents, habits }: Summary): number {
-  return pauseEvents.length + sumBy(habits, (habit) => habit.events.length);
+function recordStamp(summary: Summary, { actor, stamp }: ActionContext): Summary {
+  const { logicalTime, latestCoachStamp } = summary;
+  return {
+    ...summary,
+    logicalTime: Math.max(logicalTime, getStampLogicalTime(stamp)),
+    latestCoachStamp: actor === 'coach' && isNewerStamp(stamp, latestCoachStamp) ? stamp : latestCoachStamp,
+  };
 }
 
 /** Applies one action, on the phone and on the server alike. Throws `ActionRefusedError` if it is refused. */
 export function applyAction(member: Member | null, action: Action, environment: ActionEnvironment): Member {
-  const { catalog, actor, serverTimes } = environment;
+  const { catalog, serverTimes } = environment;
   const definition = findActionDefinition(action.type);
   refuseUnless(definition, 'invalidAction');
   if (serverTimes) {
@@ -37,23 +40,24 @@ export function applyAction(member: Member | null, action: Action, environment: 
     refuseUnless(action.at >= serverTimes.accountCreatedAt - DAY_MS, 'beforeJoining');
   }
   assertValidHeldDate(action);
-  const context = { catalog, actor, today: getLocalDate(action), stamp: createStamp(action) };
+  const context = createActionContext(action, environment);
   const current = member ?? definition.createMember?.(action, context);
   refuseUnless(current, 'notOnboarded');
-  const opened = { ...current, summary: recordOpenedUtcOffset(current.summary, action) };
+  const decisions =
+    'resolved' in action && action.resolved ? {} : definition.resolveDecisions?.(current, action, context);
 
-  const handled = definition.handleAction(extendSchedule(opened, context.today, catalog), action, context);
-  const updated = definition.canReopenItems?.(action, current.summary)
-    ? replanIfDisallowed(handled, context.today, catalog)
-    : handled;
-  refuseUnless(countToggleEvents(updated.summary) <= MAX_TOGGLE_EVENTS, 'limitReached');
-
-  const state = getEnrollmentState(updated.summary, getLatestOpenedDate(updated.summary));
-  const adjustedByCoach = updated.summary.enrollment.adjustedByCoach || actor === 'coach';
-  const summary = {
-    ...updated.summary,
-    enrollment: { ...updated.summary.enrollment, state, adjustedByCoach },
+  const opened = {
+    ...current,
+    summary: recordStamp(recordOpenedUtcOffset(current.summary, action), context),
   };
+  const updated = definition.handleAction(
+    extendSchedule(opened, context.today, catalog),
+    { ...action, ...decisions },
+    context,
+  );
+  assertToggleLimit(current.summary, updated.summary);
+
+  const summary = compactPlanHistory(deriveEnrollments(updated.summary, catalog), catalog);
   return { ...updated, summary: awardBadges(summary, catalog, action.at) };
 }
 
@@ -62,12 +66,13 @@ export function applyActions(
   initialMember: Member | null,
   actions: Action[],
   environment: ActionEnvironment,
+  applyEachAction = applyAction,
 ): { member: Member | null; refusals: Refusal[] } {
   let member = initialMember;
   const refusals: Refusal[] = [];
   for (const action of actions) {
     try {
-      member = applyAction(member, action, environment);
+      member = applyEachAction(member, action, environment);
     } catch (error) {
       if (!(error instanceof ActionRefusedError)) throw error;
       refusals.push({ actionId: action.id, reason: error.reason });

@@ -1,6 +1,6 @@
 import type { Catalog } from '../catalog/catalog';
-import type { DateKey } from '../dates';
-import type { Stamp } from './stamp';
+import { getLocalDate, type DateKey, type Moment } from '../dates';
+import { createStamp, type Stamp, type StampedAction } from './stamp';
 
 export type Actor = 'member' | 'coach';
 
@@ -10,4 +10,11 @@ export interface ActionContext {
   /** The local date on which the action was made. */
   today: DateKey;
   stamp: Stamp;
+}
+
+export function createActionContext(
+  action: StampedAction & Moment,
+  { catalog, actor }: Pick<ActionContext, 'catalog' | 'actor'>,
+): ActionContext {
+  return { catalog, actor, today: getLocalDate(action), stamp: createStamp(action) };
 }

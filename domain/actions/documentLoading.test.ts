@@ -1,31 +1,25 @@
 import { catalog } from '@/test/support/catalog';
 import { createLocalAction, createLocalMember, getDate } from '@/test/support/localMember';
 
+import { listDates } from '../dates';
 import { listRequiredDates } from './documentLoading';
 
 function listDatesLoadedFor(member, payload, day) {
   return listRequiredDates(member.summary, [createLocalAction(payload, { day })], catalog.version);
 }
 
-it('loads the days of her program week from before a long pause when she resumes', () => {
+it('loads the days from its own date for a plan change that is delivered late', () => {
   const member = createLocalMember();
-  member.applyAction({ type: 'setPaused', isPaused: true }, { day: 1 });
-  member.applyAction({ type: 'openDay' }, { day: 30 });
-  expect(listDatesLoadedFor(member, { type: 'setPaused', isPaused: false }, 30)).toContain(getDate(0));
+  member.applyAction({ type: 'openDay' }, { day: 10 });
+  expect(listDatesLoadedFor(member, { type: 'setPaused', isPaused: true }, 3)).toEqual(
+    listDates(getDate(3), getDate(24)),
+  );
 });
 
-it('loads the day on which she trained and then paused when she resumes', () => {
+it('loads no day over 28 days old for a plan change that is delivered later still', () => {
   const member = createLocalMember();
-  member.tickItem(0, 'workout');
-  member.applyAction({ type: 'setPaused', isPaused: true });
-  member.applyAction({ type: 'openDay' }, { day: 30 });
-  expect(listDatesLoadedFor(member, { type: 'setPaused', isPaused: false }, 30)).toContain(getDate(0));
-});
-
-it('loads the passed days of a partly scheduled week when she returns from an absence', () => {
-  const member = createLocalMember();
-  member.applyAction({ type: 'openDay' }, { day: 2 });
-  expect(listDatesLoadedFor(member, { type: 'openDay' }, 18)).toEqual([14, 15, 16].map(getDate));
+  member.applyAction({ type: 'openDay' }, { day: 100 });
+  expect(listDatesLoadedFor(member, { type: 'setPaused', isPaused: true }, 3)[0]).toBe(getDate(72));
 });
 
 it('loads no day when she opens the app on the next day', () => {

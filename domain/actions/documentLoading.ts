@@ -1,24 +1,14 @@
 import { listUnique } from '../collections';
-import { getLocalDate, type DateKey } from '../dates';
+import type { DateKey } from '../dates';
 import { findActionDefinition } from './registry';
 import type { Action } from './schema';
 import type { Summary } from '../member/types';
-import { listExtensionReadDates, listReplanReadDates } from '../schedule/readDates';
-
-/** The dates that the handler of `action` declares, and those that `applyAction` reads before and after it. */
-function listActionReadDates(action: Action, summary: Summary, catalogVersion: string): DateKey[] {
-  const definition = findActionDefinition(action.type);
-  const today = getLocalDate(action);
-  return [
-    ...listExtensionReadDates(summary, today),
-    ...(definition?.listReadDates?.({ action, summary, catalogVersion }) ?? []),
-    ...(definition?.canReopenItems?.(action, summary) ? [today, ...listReplanReadDates(summary)] : []),
-  ];
-}
 
 /** The dates whose stored days the server must load before it applies `actions`. */
 export function listRequiredDates(summary: Summary, actions: Action[], catalogVersion: string): DateKey[] {
-  const dates = actions.flatMap((action) => listActionReadDates(action, summary, catalogVersion));
+  const dates = actions.flatMap(
+    (action) => findActionDefinition(action.type)?.listReadDates?.({ action, summary, catalogVersion }) ?? [],
+  );
   // No day is stored before she joined or beyond the schedule's end.
   return listUnique(dates).filter((date) => date >= summary.joinedDate && date <= summary.scheduledThrough);
 }

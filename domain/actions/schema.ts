@@ -13,9 +13,12 @@ export const actionSchema = z.discriminatedUnion(
 export type Action = z.infer<typeof actionSchema>;
 export type ActionType = Action['type'];
 
-/** An action without the id and moment that are added when it is dispatched. */
+/** An action without the fields that are added when it is dispatched. */
 export type ActionPayload = {
-  [Type in ActionType]: Omit<Extract<Action, { type: Type }>, 'id' | 'at' | 'zone' | 'utcOffsetMinutes'>;
+  [Type in ActionType]: Omit<
+    Extract<Action, { type: Type }>,
+    'id' | 'at' | 'zone' | 'utcOffsetMinutes' | 'logicalTime' | 'resolved'
+  >;
 }[ActionType];
 
 /** Validates `input` and normalises its texts. Throws `ActionRefusedError` if it does not match `actionSchema`. */

@@ -4,23 +4,22 @@ import { assertLoggableDate, assertStartMatchesDate } from '../actions/dateRules
 import { defineAction } from '../actions/definition';
 import { refuseUnless } from '../actions/refusal';
 import { MEAL_SLOTS } from '../catalog/vocabulary';
-import { listUnique, upsertById } from '../collections';
+import { findById, listUnique } from '../collections';
 import { getLocalDate, MINUTE_MS } from '../dates';
 import { MAX_LOG_MINUTES } from '../limits';
-import { getDay } from '../schedule/dayPlan';
-import { placeWorkoutItem } from '../schedule/itemPlacement';
+import { getDay, replanDates } from '../schedule/dayPlan';
+import { listPlacementReadDates, placeWorkoutItem } from '../schedule/itemPlacement';
 import {
   createExtraMealItem,
   createMealItem,
   createMeditationItem,
   createWorkoutItem,
 } from '../schedule/items';
-import { listPlacementReadDates } from '../schedule/readDates';
 import { workoutItemIdSchema } from '../schedule/workoutItemId';
 import { dateKeySchema, idSchema, instantSchema, titleSchema } from '../validation';
 import { addCorrection, addWorkoutLog, getLogDay, listLogChangeReadDates, saveLogChange } from './logChanges';
 import { saveDay, updateFacts } from './saveDay';
-import { applyTick } from './ticks';
+import { applyTick, saveTick } from './ticks';
 import { createActivityLog, createWorkoutLog, listMergeReadDates, saveDayWithLogs } from './workoutLogs';
 
 const logMinutesSchema = z.number().min(0.5).max(MAX_LOG_MINUTES);
@@ -36,14 +35,13 @@ export const tickMeal = defineAction({
     isExtra: z.boolean().optional(),
   },
   listReadDates: ({ action }) => [action.date],
-  canReopenItems: ({ done }) => !done,
   handleAction(member, action, context) {
     const recipe = context.catalog.recipes.find(action.recipeId);
     refuseUnless(recipe, 'unknownContent');
     const item = action.isExtra
       ? createExtraMealItem(action.slot, recipe)
       : createMealItem(action.slot, recipe, 'member');
-    return saveDay(member, applyTick(member, action, context, item));
+    return saveTick(member, action, context, item);
   },
 });
 
@@ -60,10 +58,7 @@ export const tickMeditation = defineAction({
       completedAt: action.at,
       isReplaceable: true,
     };
-    return saveDay(
-      member,
-      applyTick(member, action, context, createMeditationItem(meditation), { meditationLog }),
-    );
+    return saveTick(member, action, context, createMeditationItem(meditation), { meditationLog });
   },
 });
 
@@ -81,7 +76,6 @@ export const tickWorkout = defineAction({
     ...listMergeReadDates(action.date),
     ...listPlacementReadDates(summary, action.itemId),
   ],
-  canReopenItems: ({ done }) => !done,
   handleAction(member, action, context) {
     const workout = context.catalog.workouts.find(action.workoutId);
     refuseUnless(workout, 'unknownContent');
@@ -89,7 +83,7 @@ export const tickWorkout = defineAction({
     const canMerge = action.date === context.today && action.watchRecordId !== null;
     const startedAt = canMerge ? action.at - workout.minutes * MINUTE_MS : null;
     const logs = action.watchRecordId
-      ? { watchRecordId: action.watchRecordId }
+      ? { watchRecordId: action.watchRecordId, watchWorkoutId: workout.id }
       : {
           declinesWatchRecords: action.watchRecordId === null,
           workoutLog: createWorkoutLog(
@@ -138,19 +132,30 @@ export const finishWorkout = defineAction({
 /** Its `at` is the instant she started, which decides the date. */
 export const finishMeditation = defineAction({
   type: 'finishMeditation',
-  fields: { logId: idSchema, meditationId: idSchema },
+  fields: {
+    logId: idSchema,
+    meditationId: idSchema,
+    resolved: z.object({ isScheduled: z.boolean() }).strict().optional(),
+  },
   listReadDates: ({ action }) => [getLocalDate(action)],
+  resolveDecisions(member, { meditationId }, { catalog, today }) {
+    const item = getDay(member, today, catalog).items.find(({ type }) => type === 'meditation');
+    return { resolved: { isScheduled: item?.refId === meditationId } };
+  },
   handleAction(member, action, { catalog, today }) {
     const meditation = catalog.meditations.find(action.meditationId);
     refuseUnless(meditation, 'unknownContent');
     assertLoggableDate(member.summary, today, today);
     const day = getDay(member, today, catalog);
+    if (findById(day.facts.meditationLogs, action.logId)) return member;
     const log = {
       id: action.logId,
       meditationId: meditation.id,
       completedAt: action.at + meditation.minutes * MINUTE_MS,
+      isScheduled: action.resolved.isScheduled,
     };
-    return saveDay(member, updateFacts(day, { meditationLogs: upsertById(day.facts.meditationLogs, log) }));
+    const logged = saveDay(member, updateFacts(day, { meditationLogs: [...day.facts.meditationLogs, log] }));
+    return replanDates(logged, [today], catalog, ['meditation']);
   },
 });
 
@@ -178,7 +183,6 @@ export const correctLogMinutes = defineAction({
   type: 'correctLogMinutes',
   fields: { date: dateKeySchema, logId: idSchema, minutes: logMinutesSchema },
   listReadDates: ({ action, summary }) => listLogChangeReadDates(summary, action.date),
-  canReopenItems: () => true,
   handleAction(member, action, context) {
     // A correction can add points, so it has the same limit as a new log.
     if (action.date <= context.today) assertLoggableDate(member.summary, action.date, context.today);
@@ -208,10 +212,12 @@ export const removeLog = defineAction({
   type: 'removeLog',
   fields: { date: dateKeySchema, logId: idSchema },
   listReadDates: ({ action, summary }) => listLogChangeReadDates(summary, action.date),
-  canReopenItems: () => true,
   handleAction(member, action, context) {
     const day = getLogDay(member, action.date, context);
     const removedLogIds = listUnique([...day.facts.removedLogIds, action.logId]);
-    return saveLogChange(member, day, action.logId, { removedLogIds }, context);
+    const removed = saveLogChange(member, day, action.logId, { removedLogIds }, context);
+    return day.meditationLogs.length > 0
+      ? replanDates(removed, [day.date], context.catalog, ['meditation'])
+      : removed;
   },
 });

@@ -42,7 +42,7 @@ function createTickAttempt({ facts, items }: Day, tick: Tick): Attempt | null {
     ...tickFields,
     id: tick.watchRecordId,
     origin: 'import',
-    workoutId: findById(items, tick.id)?.refId ?? null,
+    workoutId: tick.watchWorkoutId ?? findById(items, tick.id)?.refId ?? null,
     minutes: Infinity,
     isComplete: true,
   };

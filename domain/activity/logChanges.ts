@@ -11,8 +11,7 @@ import { isUnloadedDay } from '../member/history';
 import type { Correction, Day, DayFacts, Member, Summary, WorkoutLog } from '../member/types';
 import { getDay } from '../schedule/dayPlan';
 import { MAX_DATE_REWIND_DAYS } from '../schedule/horizon';
-import { listAttemptedItemIds, placeWorkoutItem } from '../schedule/itemPlacement';
-import { listPlacementReadDates } from '../schedule/readDates';
+import { listAttemptedItemIds, listPlacementReadDates, placeWorkoutItem } from '../schedule/itemPlacement';
 
 export function addWorkoutLog(
   member: Member,

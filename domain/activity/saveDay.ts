@@ -4,7 +4,7 @@ import { MAX_ATTEMPTED_ITEMS_PER_DAY, MAX_FACTS_PER_DAY } from '../limits';
 import { createDigest, setDigest } from '../member/history';
 import type { Day, DayFacts, Enrollment, Member, ScheduleItem } from '../member/types';
 import { getDayPoints } from '../rewards/points';
-import { isEnrollmentItem } from '../schedule/enrollment';
+import { isEnrollmentItem, mapEnrollments } from '../schedule/enrollment';
 import { isWorkoutItemId } from '../schedule/workoutItemId';
 import { listItemAttempts } from './attempts';
 import { computeMeditationLogs, listPlayedMeditationLogs } from './meditationLogs';
@@ -56,7 +56,7 @@ function recordCompletedWorkouts(enrollment: Enrollment, { date, items }: Day): 
     ...enrollment.completedWorkouts.filter((workout) => workout.date < date),
     ...items
       .filter((item) => item.done && isEnrollmentItem(enrollment, item.id))
-      .map(({ id }) => ({ id, date })),
+      .map(({ id, refId }) => ({ id, date, workoutId: refId })),
     ...enrollment.completedWorkouts.filter((workout) => workout.date > date),
   ];
   return { ...enrollment, completedWorkouts };
@@ -75,7 +75,7 @@ export function saveDay(member: Member, changedDay: Day): Member {
   const summary = setDigest(member.summary, day.date, digest);
   return {
     ...member,
-    summary: { ...summary, enrollment: recordCompletedWorkouts(summary.enrollment, day) },
+    summary: mapEnrollments(summary, (enrollment) => recordCompletedWorkouts(enrollment, day)),
     days: { ...member.days, [day.date]: day },
   };
 }

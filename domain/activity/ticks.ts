@@ -1,12 +1,12 @@
-import { updateFacts } from './saveDay';
+import { saveDay, updateFacts } from './saveDay';
 import type { ActionContext } from '../actions/context';
 import { assertLoggableDate } from '../actions/dateRules';
 import { isNewerStamp } from '../actions/stamp';
-import { findById, removeById, upsertById } from '../collections';
+import { findById, upsertById } from '../collections';
 import type { DateKey } from '../dates';
 import type { Day, Member, ScheduleItem, Tick } from '../member/types';
-import { getDay } from '../schedule/dayPlan';
-import { isExtraMeal, restoreItem } from '../schedule/items';
+import { getDay, replanDates } from '../schedule/dayPlan';
+import { restoreItem } from '../schedule/items';
 
 interface TickAction {
   at: number;
@@ -14,10 +14,7 @@ interface TickAction {
   done: boolean;
 }
 
-function updateTickedItems(items: ScheduleItem[], item: ScheduleItem, done: boolean): ScheduleItem[] {
-  if (done) return restoreItem(items, item);
-  return isExtraMeal(item) ? removeById(items, item.id) : items;
-}
+type TickLogs = Partial<Omit<Tick, 'id' | 'stamp' | 'at' | 'done'>>;
 
 /** The day of the action with the tick of `item` recorded, unless a later tick of it is. */
 export function applyTick(
@@ -25,7 +22,7 @@ export function applyTick(
   { at, date, done }: TickAction,
   { catalog, stamp, today }: ActionContext,
   item: ScheduleItem,
-  logs: Partial<Pick<Tick, 'workoutLog' | 'meditationLog' | 'watchRecordId' | 'declinesWatchRecords'>> = {},
+  logs: TickLogs = {},
 ): Day {
   assertLoggableDate(member.summary, date, today);
   const day = getDay(member, date, catalog);
@@ -43,6 +40,20 @@ export function applyTick(
   const tick = done ? { ...untick, ...logs, done } : untick;
   return {
     ...updateFacts(day, { ticks: upsertById(day.facts.ticks, tick) }),
-    items: updateTickedItems(day.items, item, done),
+    items: done ? restoreItem(day.items, item) : day.items,
   };
+}
+
+/** Saves the tick of a meal, meditation or habit. An unticked item returns to what her plan has in its place. */
+export function saveTick(
+  member: Member,
+  action: TickAction,
+  context: ActionContext,
+  item: ScheduleItem,
+  logs?: TickLogs,
+): Member {
+  const { date, done } = action;
+  const ticked = saveDay(member, applyTick(member, action, context, item, logs));
+  const isPlannedItem = findById(member.days[date]?.items ?? [], item.id)?.refId === item.refId;
+  return done && isPlannedItem ? ticked : replanDates(ticked, [date], context.catalog, [item.type]);
 }

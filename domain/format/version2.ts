@@ -1,10 +1,11 @@
 import { addDefaults, type MigrationStep } from './step';
+import { addDayPlanFacts, addSummaryPlanFacts } from './version2Plan';
 import type { StoredDay, StoredSummary } from '../member/storedFormat';
 import type { PlayerSession } from '../player/session';
 
 function migrateSummary(summary: StoredSummary): StoredSummary {
   return {
-    ...addDefaults(summary, {
+    ...addDefaults(addSummaryPlanFacts(summary), {
       attemptDates: [],
       watchedMasterClassIds: [],
       openedUtcOffsetMinutes: summary.profile.utcOffsetMinutes,
@@ -16,7 +17,7 @@ function migrateSummary(summary: StoredSummary): StoredSummary {
 function migrateDay(day: StoredDay): StoredDay {
   return {
     ...addDefaults(day, { pickedUpIds: [] }),
-    facts: addDefaults(day.facts, { matchAnswers: [] }),
+    facts: addDefaults(addDayPlanFacts(day).facts, { matchAnswers: [] }),
   };
 }
 

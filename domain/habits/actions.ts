@@ -4,47 +4,45 @@ import type { ActionContext } from '../actions/context';
 import { defineAction } from '../actions/definition';
 import { refuseUnless } from '../actions/refusal';
 import { isNewerStamp } from '../actions/stamp';
-import { saveDay } from '../activity/saveDay';
-import { applyTick } from '../activity/ticks';
-import { findById, listUnique, upsertById } from '../collections';
+import { saveTick } from '../activity/ticks';
+import { findById, listUnique, removeById, upsertById } from '../collections';
 import { MAX_ACTIVE_HABITS, MAX_STORED_HABITS } from '../limits';
-import { addToggleEvent } from '../member/toggles';
-import type { Member, MemberHabit } from '../member/types';
-import { replanExceptWorkouts } from '../schedule/dayPlan';
+import type { Member } from '../member/types';
+import { replanDates } from '../schedule/dayPlan';
 import { createHabitItem } from '../schedule/items';
-import { listReplanReadDates } from '../schedule/readDates';
+import { listAffectedDates, listReplanReadDates } from '../schedule/planEvents';
 import { dateKeySchema, idSchema, titleSchema } from '../validation';
-import { getHabitTitle, listActiveHabits } from './memberHabits';
+import { addHabitEvent, getHabitTitle, isBeforeAdoption, listActiveHabits } from './memberHabits';
 import { habitPlanSchema } from './plan';
 
-function toggleHabit(member: Member, habit: MemberHabit, isOn: boolean, context: ActionContext): Member {
-  const events = addToggleEvent(habit.events, { stamp: context.stamp, date: context.today, isOn });
-  const habits = upsertById(member.summary.habits, { ...habit, events });
-  return replanExceptWorkouts(member, { habits }, context.today, context.catalog);
+function toggleHabit(
+  member: Member,
+  habit: { id: string; title: string },
+  isOn: boolean,
+  context: ActionContext,
+): Member {
+  const { catalog, stamp, today } = context;
+  const habits = addHabitEvent(member.summary.habits, habit, { stamp, date: today, isOn });
+  const summary = { ...member.summary, habits };
+  return replanDates({ ...member, summary }, listAffectedDates(summary, context), catalog, ['habit']);
 }
 
 export const adoptHabit = defineAction({
   type: 'adoptHabit',
   fields: { habitId: idSchema, customTitle: titleSchema.optional() },
-  listReadDates: ({ summary }) => listReplanReadDates(summary),
+  listReadDates: listReplanReadDates,
+  // Two devices can each adopt the last habit that fits, and she then keeps both.
+  assertPreconditions({ summary }, { habitId }) {
+    const otherHabits = removeById(listActiveHabits(summary, summary.scheduledThrough), habitId);
+    refuseUnless(otherHabits.length < MAX_ACTIVE_HABITS, 'tooManyHabits');
+  },
   handleAction(member, { habitId, customTitle }, context) {
     const storedHabit = findById(member.summary.habits, habitId);
     const title = storedHabit?.title ?? context.catalog.habits.find(habitId)?.title ?? customTitle;
     refuseUnless(title, 'unknownContent');
 
-    const updated = toggleHabit(
-      member,
-      storedHabit ?? { id: habitId, title, plan: null, events: [] },
-      true,
-      context,
-    );
-    const { summary } = updated;
-    refuseUnless(
-      listActiveHabits(summary, summary.scheduledThrough).length <= MAX_ACTIVE_HABITS,
-      'tooManyHabits',
-    );
-
-    refuseUnless(summary.habits.length <= MAX_STORED_HABITS, 'limitReached');
+    const updated = toggleHabit(member, { id: habitId, title }, true, context);
+    refuseUnless(updated.summary.habits.length <= MAX_STORED_HABITS, 'limitReached');
     return updated;
   },
 });
@@ -52,7 +50,7 @@ export const adoptHabit = defineAction({
 export const dropHabit = defineAction({
   type: 'dropHabit',
   fields: { habitId: idSchema },
-  listReadDates: ({ summary }) => listReplanReadDates(summary),
+  listReadDates: listReplanReadDates,
   handleAction(member, action, context) {
     const habit = findById(member.summary.habits, action.habitId);
     refuseUnless(habit, 'itemNotFound');
@@ -89,7 +87,8 @@ export const tickHabit = defineAction({
   handleAction(member, action, context) {
     const habit = findById(member.summary.habits, action.habitId);
     refuseUnless(habit, 'itemNotFound');
+    refuseUnless(!action.done || !isBeforeAdoption(habit, action.date), 'itemNotFound');
     const item = createHabitItem({ id: habit.id, title: getHabitTitle(habit, context.catalog) });
-    return saveDay(member, applyTick(member, action, context, item));
+    return saveTick(member, action, context, item);
   },
 });

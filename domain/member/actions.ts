@@ -1,28 +1,32 @@
 import { z } from 'zod/v3';
 
 import { defineAction } from '../actions/definition';
-import { getStampInstant } from '../actions/stamp';
 import { listUnique } from '../collections';
 import { addDays, getLocalDate, type DateKey } from '../dates';
-import { createMember } from './createMember';
+import { applyOnboarding, createMember } from './createMember';
+import { extendHistoryBack } from './history';
 import { editableProfileSchema, onboardingAnswersSchema } from './profile';
-import { applyProfileChanges, mergeProfile } from './profileChanges';
+import {
+  applyProfileChanges,
+  hasPlanField,
+  mergeProfile,
+  profileDecisionsSchema,
+  resolveProfileDecisions,
+} from './profileChanges';
 import type { Summary } from './types';
 import { replanWith } from '../schedule/dayPlan';
-import { listReplanReadDates } from '../schedule/readDates';
-import { PLAN_FIELDS } from '../schedule/suitability';
+import { getLatestOpenedDate } from '../schedule/horizon';
+import { addPlanEvent, isDateRewound, listReplanReadDates } from '../schedule/planEvents';
 
 /** A forward jump of the UTC offset by more than this means that she crossed the date line westwards. */
 const DATE_LINE_OFFSET_JUMP_MINUTES = 12 * 60;
 
-/** For a member who already exists, such as after onboarding on two devices, the later answers win. */
 export const completeOnboarding = defineAction({
   type: 'completeOnboarding',
   fields: { answers: onboardingAnswersSchema },
-  listReadDates: ({ summary }) => listReplanReadDates(summary),
+  listReadDates: listReplanReadDates,
   createMember,
-  handleAction: (member, { id, answers }, context) =>
-    applyProfileChanges(member, { id, changes: answers }, context),
+  handleAction: applyOnboarding,
 });
 
 export const updateProfile = defineAction({
@@ -31,43 +35,56 @@ export const updateProfile = defineAction({
     changes: editableProfileSchema.partial(),
     /** True keeps her program where another matches `changes` better. An unsafe one is always replaced. */
     keepsProgram: z.boolean().optional(),
+    resolved: profileDecisionsSchema.optional(),
   },
-  listReadDates: ({ action, summary }) =>
-    PLAN_FIELDS.some((field) => field in action.changes) ? listReplanReadDates(summary) : [],
+  listReadDates: (input) => (hasPlanField(input.action.changes) ? listReplanReadDates(input) : []),
   listPhotoIds: ({ changes }) => ({ keptIds: changes.photoId ? [changes.photoId] : [], removedIds: [] }),
   // An undefined `photoId` keeps her current photo, which null would remove.
   mapPhotoIds: ({ changes }, mapIds) =>
     changes.photoId ? { changes: { ...changes, photoId: mapIds([changes.photoId])[0] } } : {},
+  resolveDecisions: ({ summary }, action, context) => ({
+    resolved: resolveProfileDecisions(summary, action, context),
+  }),
   handleAction: applyProfileChanges,
 });
 
 /** True if she has crossed the date line westwards, which cost her all or most of yesterday. */
-function hasSkippedYesterday(
-  { profile, profileStamps }: Summary,
-  newOffsetMinutes: number,
-  today: DateKey,
-): boolean {
-  const { utcOffsetMinutes } = profile;
-  if (!profileStamps.utcOffsetMinutes || newOffsetMinutes - utcOffsetMinutes <= DATE_LINE_OFFSET_JUMP_MINUTES)
-    return false;
-  const lastOpenedAt = getStampInstant(profileStamps.utcOffsetMinutes);
-  return getLocalDate({ at: lastOpenedAt, utcOffsetMinutes }) < today;
+function hasSkippedYesterday(summary: Summary, newOffsetMinutes: number, today: DateKey): boolean {
+  const jumpMinutes = newOffsetMinutes - summary.profile.utcOffsetMinutes;
+  return jumpMinutes > DATE_LINE_OFFSET_JUMP_MINUTES && getLatestOpenedDate(summary) < today;
 }
 
 /** Sent when the date, the zone or the catalogue has changed since her last action. */
 export const openDay = defineAction({
   type: 'openDay',
-  fields: {},
+  fields: {
+    resolved: z.object({ skipsYesterday: z.boolean(), rewindsDate: z.boolean() }).strict().optional(),
+  },
   isBookkeeping: true,
-  listReadDates: ({ summary, catalogVersion }) =>
-    summary.catalogVersion === catalogVersion ? [] : listReplanReadDates(summary),
-  canReopenItems: ({ utcOffsetMinutes }, { profile }) => utcOffsetMinutes !== profile.utcOffsetMinutes,
-  handleAction(member, { zone, utcOffsetMinutes }, { catalog, stamp, today }) {
+  listReadDates({ action, summary, catalogVersion }) {
+    const canRewindDate = action.resolved?.rewindsDate ?? isDateRewound(summary, getLocalDate(action));
+    const isReplanned = canRewindDate || summary.catalogVersion !== catalogVersion;
+    return isReplanned ? listReplanReadDates({ action, summary }) : [];
+  },
+  resolveDecisions: ({ summary }, { logicalTime, utcOffsetMinutes }, { today }) => ({
+    resolved: {
+      skipsYesterday: hasSkippedYesterday(summary, utcOffsetMinutes, today),
+      // A format version 1 action is resolved in mid-batch, after the server has chosen the days to load.
+      rewindsDate: logicalTime !== undefined && isDateRewound(summary, today),
+    },
+  }),
+  handleAction(member, { zone, utcOffsetMinutes, resolved }, context) {
+    const { catalog, stamp, today } = context;
     const merged = mergeProfile(member.summary, { timezone: zone, utcOffsetMinutes }, stamp);
-    const skippedDates = hasSkippedYesterday(member.summary, merged.profile.utcOffsetMinutes, today)
+    const skippedDates = resolved.skipsYesterday
       ? listUnique([...merged.skippedDates, addDays(today, -1)])
       : merged.skippedDates;
-    const updated = { ...member, summary: { ...merged, skippedDates } };
-    return merged.catalogVersion === catalog.version ? updated : replanWith(updated, {}, today, catalog);
+    const summary = { ...merged, skippedDates };
+    // An empty plan event brings the earlier ones forward to today.
+    if (resolved.rewindsDate)
+      return replanWith(member, addPlanEvent(extendHistoryBack(summary, today), {}, context), context);
+    return summary.catalogVersion === catalog.version
+      ? { ...member, summary }
+      : replanWith(member, summary, context);
   },
 });

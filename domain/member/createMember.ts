@@ -1,53 +1,63 @@
+import { extendHistoryBack } from './history';
 import type { OnboardingAnswers, Profile } from './profile';
+import { mergeProfile, pickPlanFields, STATUS_RESETS } from './profileChanges';
 import type { Member } from './types';
 import type { ActionContext } from '../actions/context';
 import { refuseUnless } from '../actions/refusal';
+import type { Catalog } from '../catalog/catalog';
+import type { Program } from '../catalog/schema';
 import { addDays, type Moment } from '../dates';
-import { STARTING_HABIT_COUNT } from '../habits/memberHabits';
+import { addHabitEvent, STARTING_HABIT_COUNT } from '../habits/memberHabits';
+import { replanWith } from '../schedule/dayPlan';
 import { createEnrollment } from '../schedule/enrollment';
+import { addPlanEvent } from '../schedule/planEvents';
 import { rankPrograms } from '../schedule/programRanking';
+import { addEnrollment } from '../schedule/programSwitch';
 
 interface OnboardingAction extends Moment {
   id: string;
   answers: OnboardingAnswers;
 }
 
-/** A member with her best program and its first habits, and no schedule yet. */
-export function createMember(action: OnboardingAction, context: ActionContext): Member {
-  const { catalog, stamp, today } = context;
-  const [program] = rankPrograms(catalog, action.answers);
+function getBestProgram(answers: OnboardingAnswers, catalog: Catalog): Program {
+  const [program] = rankPrograms(catalog, answers);
   refuseUnless(program, 'unknownContent');
+  return program;
+}
 
+function getAnsweredFields({ answers, zone, utcOffsetMinutes }: OnboardingAction) {
+  return { ...STATUS_RESETS, ...answers, timezone: zone, utcOffsetMinutes };
+}
+
+/** A member with her best program and no schedule yet, for `applyOnboarding` to complete. */
+export function createMember(action: OnboardingAction, context: ActionContext): Member {
+  const { catalog, today } = context;
   const profile: Profile = {
-    ...action.answers,
-    timezone: action.zone,
-    utcOffsetMinutes: action.utcOffsetMinutes,
-    hasSeenSafetyAdvice: false,
+    ...getAnsweredFields(action),
     classRemindersOn: true,
     habitRemindersOn: true,
     habitReminderTime: '19:00',
-    isVisibleToPregnancyPeers: false,
     units: 'metric',
     photoId: null,
   };
-  const habits = program.habitIds
-    .flatMap((habitId) => catalog.habits.find(habitId) ?? [])
-    .slice(0, STARTING_HABIT_COUNT)
-    .map(({ id, title }) => ({ id, title, plan: null, events: [{ stamp, date: today, isOn: true }] }));
 
   return {
     days: {},
     progress: {},
     summary: {
       joinedDate: today,
+      logicalTime: 0,
       profile,
-      profileStamps: Object.fromEntries(Object.keys(profile).map((field) => [field, stamp])),
-      enrollment: createEnrollment(action.id, program, context),
+      profileStamps: {},
+      planEvents: [],
+      enrollment: createEnrollment(action.id, getBestProgram(action.answers, catalog), context),
+      otherEnrollments: [],
+      latestCoachStamp: null,
       attemptDates: [],
       finishedProgramIds: [],
       pauseEvents: [],
       skippedDates: [],
-      habits,
+      habits: [],
       declinedHabitIds: [],
       reviewedWeeks: { seen: null, accepted: null },
       badges: [],
@@ -60,4 +70,26 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
       history: [],
     },
   };
+}
+
+/** Of two devices' onboardings, the earlier date, the later answers and program, and the habits of both apply. */
+export function applyOnboarding(member: Member, action: OnboardingAction, context: ActionContext): Member {
+  const { catalog, stamp, today } = context;
+  const program = getBestProgram(action.answers, catalog);
+  const habits = program.habitIds
+    .flatMap((habitId) => catalog.habits.find(habitId) ?? [])
+    .slice(0, STARTING_HABIT_COUNT)
+    .reduce(
+      (adopted, habit) => addHabitEvent(adopted, habit, { stamp, date: today, isOn: true }),
+      member.summary.habits,
+    );
+
+  const merged = mergeProfile(extendHistoryBack(member.summary, today), getAnsweredFields(action), stamp);
+  const recorded = addPlanEvent(merged, pickPlanFields(action.answers), context);
+  const enrolled = addEnrollment(
+    recorded,
+    { id: action.id, programId: program.id, startsTomorrow: false },
+    context,
+  );
+  return replanWith(member, { ...enrolled, habits }, context);
 }

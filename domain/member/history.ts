@@ -52,6 +52,13 @@ export function setDigest(summary: Summary, date: DateKey, digest: DayDigest): S
   return { ...summary, history };
 }
 
+/** Makes `date` her `joinedDate` if it is earlier. */
+export function extendHistoryBack(summary: Summary, date: DateKey): Summary {
+  if (date >= summary.joinedDate) return summary;
+  const addedDigests = Array<DayDigest>(countDaysBetween(date, summary.joinedDate)).fill(EMPTY_DIGEST);
+  return { ...summary, joinedDate: date, history: [...addedDigests, ...summary.history] };
+}
+
 export function isActiveDay(digest: DayDigest): boolean {
   const { workoutCount, workoutMinutes, meditationCount, mealCount, habitIds } = digest;
   return workoutCount + workoutMinutes + meditationCount + mealCount + habitIds.length > 0;

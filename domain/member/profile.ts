@@ -44,3 +44,17 @@ export interface Profile extends EditableProfile {
   timezone: string;
   utcOffsetMinutes: number;
 }
+
+/** The profile fields that decide a member's plan. */
+export const PLAN_FIELDS = [
+  'goals',
+  'level',
+  'places',
+  'equipment',
+  'minutesPerDay',
+  'diet',
+  'pregnancyStatus',
+  'hasHadPostnatalCheck',
+] as const;
+
+export type PlanProfile = Pick<OnboardingAnswers, (typeof PLAN_FIELDS)[number]>;

@@ -1,11 +1,30 @@
-import type { EditableProfile, Profile } from './profile';
+import { z } from 'zod/v3';
+
+import { PLAN_FIELDS, type EditableProfile, type PlanProfile, type Profile } from './profile';
 import type { Member, Summary } from './types';
 import type { ActionContext } from '../actions/context';
 import { isNewerStamp, type Stamp } from '../actions/stamp';
-import { replanExceptWorkouts, replanWith } from '../schedule/dayPlan';
-import { releaseUnsuitableOverrides } from '../schedule/overrides';
-import { getProgramSwitchChanges } from '../schedule/programSwitch';
+import { replanWith } from '../schedule/dayPlan';
+import { addPlanEvent } from '../schedule/planEvents';
+import { addEnrollment, isTodaysWorkoutDone } from '../schedule/programSwitch';
 import { canKeepProgram, findReplacementProgram, listChangedPlanFields } from '../schedule/reassignment';
+import { idSchema } from '../validation';
+
+/** Answers given for one pregnancy status do not carry over to another. */
+export const STATUS_RESETS = {
+  hasHadPostnatalCheck: false,
+  hasSeenSafetyAdvice: false,
+  isVisibleToPregnancyPeers: false,
+};
+
+export const profileDecisionsSchema = z
+  .object({
+    isNewStatus: z.boolean(),
+    replacement: z.object({ programId: idSchema, startsTomorrow: z.boolean() }).strict().nullable(),
+  })
+  .strict();
+
+type ProfileDecisions = z.infer<typeof profileDecisionsSchema>;
 
 interface ProfileAction {
   id: string;
@@ -25,24 +44,50 @@ export function mergeProfile(summary: Summary, changes: Partial<Profile>, stamp:
   };
 }
 
+export function pickPlanFields(changes: Partial<Profile>): Partial<PlanProfile> {
+  const fields = PLAN_FIELDS.filter((field) => changes[field] !== undefined);
+  return Object.fromEntries(fields.map((field) => [field, changes[field]]));
+}
+
+export function hasPlanField(changes: Partial<Profile>): boolean {
+  return Object.keys(pickPlanFields(changes)).length > 0;
+}
+
+/** Whether the changes give her a new pregnancy status, and which program replaces hers. */
+export function resolveProfileDecisions(
+  before: Summary,
+  { changes, keepsProgram }: ProfileAction,
+  { catalog, stamp, today }: ActionContext,
+): ProfileDecisions {
+  const summary = mergeProfile(before, changes, stamp);
+  const affectsWorkouts = listChangedPlanFields(before.profile, summary.profile).some(
+    (field) => field !== 'diet',
+  );
+  const isProgramKept = !affectsWorkouts || (keepsProgram && canKeepProgram(summary, catalog));
+  const program = isProgramKept ? undefined : findReplacementProgram(before.profile, summary, catalog);
+  return {
+    isNewStatus: summary.profile.pregnancyStatus !== before.profile.pregnancyStatus,
+    replacement: program
+      ? { programId: program.id, startsTomorrow: isTodaysWorkoutDone(summary, today) }
+      : null,
+  };
+}
+
 /** Merges the changes into her profile, and replans or replaces her program if they affect it. */
-export function applyProfileChanges(member: Member, action: ProfileAction, context: ActionContext): Member {
-  const before = member.summary.profile;
-  const isNewStatus = (action.changes.pregnancyStatus ?? before.pregnancyStatus) !== before.pregnancyStatus;
-  // Answers given for one pregnancy status do not carry over to another.
-  const resets = isNewStatus
-    ? { hasHadPostnatalCheck: false, hasSeenSafetyAdvice: false, isVisibleToPregnancyPeers: false }
-    : {};
-  const summary = mergeProfile(member.summary, { ...resets, ...action.changes }, context.stamp);
-  const changedFields = listChangedPlanFields(before, summary.profile);
-  if (changedFields.length === 0) return { ...member, summary };
+export function applyProfileChanges(
+  member: Member,
+  action: ProfileAction & { resolved: ProfileDecisions },
+  context: ActionContext,
+): Member {
+  const { isNewStatus, replacement } = action.resolved;
+  const changes =
+    isNewStatus && action.changes.pregnancyStatus ? { ...STATUS_RESETS, ...action.changes } : action.changes;
+  const merged = mergeProfile(member.summary, changes, context.stamp);
+  if (!hasPlanField(changes)) return { ...member, summary: merged };
 
-  if (changedFields.every((field) => field === 'diet'))
-    return replanExceptWorkouts(member, summary, context.today, context.catalog);
-
-  const isProgramKept = action.keepsProgram && canKeepProgram(summary, context.catalog);
-  const program = isProgramKept ? undefined : findReplacementProgram(before, summary, context.catalog);
-  const enrollment = releaseUnsuitableOverrides(summary, context.catalog);
-  const changes = program ? getProgramSwitchChanges(summary, action.id, program, context) : { enrollment };
-  return replanWith({ ...member, summary }, changes, context.today, context.catalog);
+  const recorded = addPlanEvent(merged, pickPlanFields(changes), context);
+  const summary = replacement
+    ? addEnrollment(recorded, { id: action.id, ...replacement }, context)
+    : recorded;
+  return replanWith(member, summary, context);
 }

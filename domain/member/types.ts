@@ -1,7 +1,7 @@
 import type { Stamp } from '../actions/stamp';
 import type { MealSlot, WorkoutStyle } from '../catalog/vocabulary';
 import type { DateKey } from '../dates';
-import type { Profile } from './profile';
+import type { PlanProfile, Profile } from './profile';
 import type { ToggleEvent } from './toggles';
 import type { HabitPlan } from '../habits/plan';
 import type { ProgressYear } from '../progress/types';
@@ -55,6 +55,8 @@ export interface MeditationLog {
   completedAt: number;
   /** True for a tick's log, which a played log of the meditation replaces. Absent in format version 1. */
   isReplaceable?: boolean;
+  /** True for a played log of the meditation that her device had scheduled for that day. */
+  isScheduled?: boolean;
 }
 
 export interface WatchRecord {
@@ -86,6 +88,8 @@ export interface Tick {
   meditationLog: MeditationLog | null;
   /** The watch record that stands for the workout instead of a new log. */
   watchRecordId: string | null;
+  /** The workout that `watchRecordId` stands for. Absent in format version 1. */
+  watchWorkoutId?: string;
   /** True if she said that none of the records imported before this tick is the workout. */
   declinesWatchRecords?: boolean;
 }
@@ -95,6 +99,15 @@ export interface Correction {
   id: string;
   stamp: Stamp;
   value: number;
+}
+
+/** The latest recipe that she or her coach chose for the meal item with this `id`. */
+export interface MealChoice {
+  id: string;
+  stamp: Stamp;
+  slot: MealSlot;
+  recipeId: string;
+  plannedBy: Planner;
 }
 
 /** What she did on a date. The same actions give the same facts in any order. */
@@ -107,8 +120,7 @@ export interface DayFacts {
   minuteCorrections: Correction[];
   effortRatings: Correction[];
   removedLogIds: string[];
-  /** When the recipe of each meal item was last chosen. */
-  mealChoices: { id: string; stamp: Stamp }[];
+  mealChoices: MealChoice[];
 }
 
 /** Stored at `members/{userId}/days/{date}`. */
@@ -138,10 +150,25 @@ export interface DayDigest {
   habitIds: string[];
 }
 
-/** A swap or move of the program's workout with this item `id`. */
-export interface WorkoutOverride {
+/** A workout that she or her coach chose for the program's item with this `id`. */
+export interface WorkoutChoice {
   id: string;
   stamp: Stamp;
+  /** Null leaves the choice to the planner. */
+  workoutId: string | null;
+  plannedBy: Planner;
+}
+
+/** A move of the item with this `id` to program day `dayIndex`. `workoutId` is the workout that its author saw. */
+export interface WorkoutMove extends WorkoutChoice {
+  /** The date on which the move was made. */
+  date: DateKey;
+  dayIndex: number;
+}
+
+/** The combined result of the swaps and moves of the program's item with this `id`. */
+export interface WorkoutOverride {
+  id: string;
   /** Null once the planner is free to choose again. */
   workoutId: string | null;
   /** The program day that it is on. Unlike a date, this shifts with a pause. */
@@ -157,6 +184,13 @@ export interface IntensityChange {
   toDate: DateKey;
 }
 
+/** A change of the settings that her plan is built from, made on `date`. */
+export interface PlanEvent {
+  stamp: Stamp;
+  date: DateKey;
+  changes: Partial<PlanProfile & { intensityChange: IntensityChange }>;
+}
+
 export interface Enrollment {
   id: string;
   stamp: Stamp;
@@ -165,13 +199,24 @@ export interface Enrollment {
   /** The program days that have a workout for her. A format version 1 enrollment gets them at its next replan. */
   workoutDayIndexes?: number[];
   plannedWorkoutCount: number;
+  createdDate: DateKey;
+  /** `createdDate`, or the day after. */
   startDate: DateKey;
+  assignedByCoach: boolean;
+  /** The latest swap of each item. */
+  swaps: WorkoutChoice[];
+  /** Each item's latest move of each calendar week, by her and by her coach. Sorted by stamp. */
+  moves: WorkoutMove[];
+  /** `workoutId` is null for one completed in format version 1. */
+  completedWorkouts: { id: string; date: DateKey; workoutId: string | null }[];
+
+  // Recomputed by `deriveEnrollments`.
   /** As of the member's latest action. Use `getEnrollmentState` for any given date. */
   state: 'active' | 'paused' | 'completed';
-  assignedByCoach: boolean;
   adjustedByCoach: boolean;
+  /** Her coach's workouts from the previous enrollment. */
+  carriedMoves: WorkoutMove[];
   overrides: WorkoutOverride[];
-  completedWorkouts: { id: string; date: DateKey }[];
   intensityChange: IntensityChange | null;
 }
 
@@ -193,12 +238,19 @@ export interface EarnedBadge {
 /** Stored at `members/{userId}`, with `history` encoded. */
 export interface Summary {
   joinedDate: DateKey;
+  /** The highest logical time among her actions. The next action's is higher. */
+  logicalTime: number;
   profile: Profile;
   profileStamps: Partial<Record<keyof Profile, Stamp>>;
+  /** Sorted by stamp. `compactPlanHistory` bounds these and `otherEnrollments`. */
+  planEvents: PlanEvent[];
   enrollment: Enrollment;
+  /** Recently replaced enrollments, which a late action can still change or make current. Sorted by stamp. */
+  otherEnrollments: Enrollment[];
+  latestCoachStamp: Stamp | null;
   /** The recent dates on which each workout item was ticked or played, so that the server can load those days. */
   attemptDates: { id: string; date: DateKey }[];
-  /** Programs of earlier enrollments that she finished. */
+  /** The finished programs of dropped enrollments. `listFinishedProgramIds` adds those of `otherEnrollments`. */
   finishedProgramIds: string[];
   /** On while the program is paused. */
   pauseEvents: ToggleEvent[];

@@ -46,8 +46,8 @@ export function mergeProgressYears(years: ProgressYear[]): ProgressEntry[] {
 
 /** Oldest first. */
 export function listProgressEntries(progress: Member['progress']): ProgressEntry[] {
-  return mergeProgressYears(Object.values(progress)).sort((first, second) =>
-    compareStrings(first.date, second.date),
+  return mergeProgressYears(Object.values(progress)).sort(
+    (first, second) => compareStrings(first.date, second.date) || compareStrings(first.id, second.id),
   );
 }
 

@@ -4,7 +4,7 @@ import { listWeekDates, type DateKey } from '../dates';
 import { MINUTES_PER_DAY_OPTIONS } from '../limits';
 import type { Member, ScheduleItem } from '../member/types';
 import { getDay } from '../schedule/dayPlan';
-import { releaseUnsuitableOverrides } from '../schedule/overrides';
+import { isChoiceKeptForProfile, listOverrides } from '../schedule/overrides';
 import { createWorkoutPlanner } from '../schedule/workoutPlan';
 
 const MAX_SUGGESTED_MINUTES_PER_DAY = 30;
@@ -33,13 +33,11 @@ function measureMinuteChange(
   today: DateKey,
   catalog: Catalog,
 ): number {
-  const changed = { ...member.summary, profile: { ...member.summary.profile, minutesPerDay } };
-  const summary = { ...changed, enrollment: releaseUnsuitableOverrides(changed, catalog) };
-  const replanned = listRemainingWorkouts(
-    today,
-    createWorkoutPlanner({ ...member, summary }, catalog),
-    catalog,
-  );
+  const { enrollment } = member.summary;
+  const profile = { ...member.summary.profile, minutesPerDay };
+  const overrides = listOverrides(enrollment, (choice) => isChoiceKeptForProfile(choice, profile, catalog));
+  const summary = { ...member.summary, profile, enrollment: { ...enrollment, overrides } };
+  const replanned = listRemainingWorkouts(today, createWorkoutPlanner(summary, catalog), catalog);
   const scheduled = listScheduledWorkouts(member, today, catalog);
   return sumBy(replanned, ({ minutes }) => minutes) - sumBy(scheduled, ({ minutes }) => minutes);
 }

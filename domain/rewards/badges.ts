@@ -6,7 +6,7 @@ import type { DateKey } from '../dates';
 import { getHighestStrengths, toPercent } from '../habits/strength';
 import { createExcusedDayPredicate, isActiveDay } from '../member/history';
 import type { Summary } from '../member/types';
-import { isProgramFinished } from '../schedule/enrollment';
+import { isProgramFinished, listFinishedProgramIds } from '../schedule/enrollment';
 
 /** Missed days in a row after which an active day is a comeback. */
 export const COMEBACK_GAP_DAYS = 3;
@@ -35,7 +35,8 @@ const BADGE_MEASURES: Record<BadgeRule, (summary: Summary) => number> = {
   habitStrength: (summary) => toPercent(getHighestStrengths(summary, summary.scheduledThrough).peak),
   meditations: ({ history }) => sumBy(history, (digest) => digest.meditationCount),
   meals: ({ history }) => sumBy(history, (digest) => digest.mealCount),
-  programs: (summary) => summary.finishedProgramIds.length + Number(isProgramFinished(summary.enrollment)),
+  programs: (summary) =>
+    listFinishedProgramIds(summary).length + Number(isProgramFinished(summary.enrollment)),
   comebacks: countComebacks,
 };
 

@@ -3,59 +3,68 @@ import { z } from 'zod/v3';
 import { isLoggableDate, isPlannableDate } from '../actions/dateRules';
 import { defineAction } from '../actions/definition';
 import { refuseUnless } from '../actions/refusal';
-import { createStamp, isNewerStamp } from '../actions/stamp';
+import { isNewerStamp } from '../actions/stamp';
 import { saveDay, updateFacts } from '../activity/saveDay';
 import { MEAL_SLOTS } from '../catalog/vocabulary';
-import { findById, removeById, upsertById } from '../collections';
-import { getLocalDate, getWeekStart } from '../dates';
+import { findById, upsertById } from '../collections';
 import { addToggleEvent } from '../member/toggles';
 import { dateKeySchema, idSchema } from '../validation';
-import { getDay, replanWith } from './dayPlan';
+import { getDay, replanDates, replanWith } from './dayPlan';
 import { createIntensityChange } from './effortOffer';
 import { isEnrollmentItem, isPausedOn } from './enrollment';
-import { markPickedUp } from './itemPlacement';
-import { createMealItem, sortItems } from './items';
-import { getProgramSwitchChanges } from './programSwitch';
-import { listReplanReadDates } from './readDates';
+import { getMealItemId } from './items';
+import { addPlanEvent, listReplanReadDates } from './planEvents';
+import { addEnrollment, isTodaysWorkoutDone } from './programSwitch';
 import { isProgramSafe, isRecipeSuitable } from './suitability';
-import { createChosenItem, getUnfinishedWorkout, isSuperseded, scheduleItem } from './workoutChanges';
+import {
+  assertSafeWorkout,
+  getMoveDayIndex,
+  getOpenWorkoutItem,
+  listWorkoutChangeDates,
+  saveMove,
+  saveSwap,
+} from './workoutChanges';
+import { workoutItemIdSchema } from './workoutItemId';
+
+/** Bounds the program day of a move, which can lie before the program's start or after its end. */
+const MAX_DAY_INDEX = 1_000;
 
 export const startProgram = defineAction({
   type: 'startProgram',
-  fields: { programId: idSchema },
+  fields: { programId: idSchema, resolved: z.object({ startsTomorrow: z.boolean() }).strict().optional() },
   isAllowedForCoach: true,
-  listReadDates: ({ summary }) => listReplanReadDates(summary),
-  handleAction(member, action, context) {
-    const { summary } = member;
+  listReadDates: listReplanReadDates,
+  assertPreconditions({ summary }, { programId }, { catalog }) {
+    const program = catalog.programs.find(programId);
+    refuseUnless(!program || isProgramSafe(program, summary.profile), 'unsuitableProgram');
+  },
+  resolveDecisions: ({ summary }, _action, { today }) => ({
+    resolved: { startsTomorrow: isTodaysWorkoutDone(summary, today) },
+  }),
+  handleAction(member, { id, programId, resolved }, context) {
     const { actor, catalog, stamp, today } = context;
-    if (!isNewerStamp(stamp, summary.enrollment.stamp)) return member;
-    const program = catalog.programs.find(action.programId);
-    refuseUnless(program, 'unknownContent');
-    refuseUnless(isProgramSafe(program, summary.profile), 'unsuitableProgram');
-    // Choosing a program herself ends a pause. A coach's assignment waits until she resumes.
+    const summary = addEnrollment(
+      addPlanEvent(member.summary, {}, context),
+      { id, programId, ...resolved },
+      context,
+    );
+    // Choosing a program herself ends a pause, even one yet to arrive. A coach's assignment waits until she resumes.
     const pauseEvents =
-      actor === 'member' && isPausedOn(summary, today)
+      actor === 'member'
         ? addToggleEvent(summary.pauseEvents, { stamp, date: today, isOn: false })
         : summary.pauseEvents;
-    return replanWith(
-      member,
-      { ...getProgramSwitchChanges(summary, action.id, program, context), pauseEvents },
-      today,
-      catalog,
-    );
+    return replanWith(member, { ...summary, pauseEvents }, context);
   },
 });
 
 export const setPaused = defineAction({
   type: 'setPaused',
   fields: { isPaused: z.boolean() },
-  listReadDates({ action, summary }) {
-    const event = { stamp: createStamp(action), date: getLocalDate(action), isOn: action.isPaused };
-    return listReplanReadDates({ ...summary, pauseEvents: addToggleEvent(summary.pauseEvents, event) });
-  },
-  handleAction(member, { isPaused }, { catalog, stamp, today }) {
+  listReadDates: listReplanReadDates,
+  handleAction(member, { isPaused }, context) {
+    const { stamp, today } = context;
     const pauseEvents = addToggleEvent(member.summary.pauseEvents, { stamp, date: today, isOn: isPaused });
-    return replanWith(member, { pauseEvents }, today, catalog);
+    return replanWith(member, { pauseEvents }, context);
   },
 });
 
@@ -65,65 +74,78 @@ export const answerEffortOffer = defineAction({
     answer: z.enum(['easier', 'harder', 'keep']),
     ratedWorkoutIds: z.array(idSchema).max(2).optional(),
   },
-  listReadDates: ({ summary }) => listReplanReadDates(summary),
-  handleAction(member, { answer, ratedWorkoutIds = [], at }, { catalog, today }) {
-    const { enrollment, profile, effortAnsweredAt } = member.summary;
-    if (at <= effortAnsweredAt) return member;
-    refuseUnless(answer !== 'harder' || profile.pregnancyStatus === 'none', 'unsafeWorkout');
-    const intensityChange =
-      answer === 'keep' || enrollment.assignedByCoach
-        ? enrollment.intensityChange
-        : createIntensityChange(answer, ratedWorkoutIds, today);
-    return replanWith(
-      member,
-      { effortAnsweredAt: at, enrollment: { ...enrollment, intensityChange } },
-      today,
-      catalog,
-    );
+  listReadDates: listReplanReadDates,
+  assertPreconditions({ summary }, { answer }) {
+    refuseUnless(answer !== 'harder' || summary.profile.pregnancyStatus === 'none', 'unsafeWorkout');
+  },
+  handleAction(member, { answer, ratedWorkoutIds = [], at }, context) {
+    const summary = { ...member.summary, effortAnsweredAt: Math.max(member.summary.effortAnsweredAt, at) };
+    if (answer === 'keep') return { ...member, summary };
+    const intensityChange = createIntensityChange(answer, ratedWorkoutIds, context.today);
+    return replanWith(member, addPlanEvent(summary, { intensityChange }, context), context);
   },
 });
 
 export const swapWorkout = defineAction({
   type: 'swapWorkout',
-  fields: { date: dateKeySchema, itemId: idSchema, workoutId: idSchema },
+  fields: { date: dateKeySchema, itemId: workoutItemIdSchema, workoutId: idSchema },
   isAllowedForCoach: true,
-  listReadDates: ({ action }) => [action.date],
-  handleAction(member, { date, itemId, workoutId }, context) {
-    if (isSuperseded(member, itemId, context)) return member;
-    refuseUnless(isPlannableDate(member.summary, date, context.today), 'dateNotPlannable');
-    const { id } = getUnfinishedWorkout(getDay(member, date, context.catalog).items, itemId);
-
-    return scheduleItem(member, createChosenItem(member, id, workoutId, context), date, context);
+  listReadDates: ({ action, summary }) => [action.date, ...listWorkoutChangeDates(summary, action.itemId)],
+  assertPreconditions(member, { date, itemId, workoutId }, { catalog }) {
+    getOpenWorkoutItem(member, date, itemId, catalog);
+    assertSafeWorkout(member.summary, workoutId, catalog);
+  },
+  handleAction(member, { date, itemId, workoutId }, { actor, catalog, stamp, today }) {
+    refuseUnless(catalog.workouts.find(workoutId), 'unknownContent');
+    refuseUnless(isPlannableDate(member.summary, date, today), 'dateNotPlannable');
+    return saveSwap(member, { id: itemId, stamp, workoutId, plannedBy: actor }, catalog);
   },
 });
 
 export const moveWorkout = defineAction({
   type: 'moveWorkout',
-  fields: { date: dateKeySchema, itemId: idSchema, toDate: dateKeySchema },
+  fields: {
+    date: dateKeySchema,
+    itemId: workoutItemIdSchema,
+    toDate: dateKeySchema,
+    resolved: z
+      .object({
+        dayIndex: z.number().int().min(-MAX_DAY_INDEX).max(MAX_DAY_INDEX),
+        workoutId: idSchema.nullable(),
+      })
+      .strict()
+      .optional(),
+  },
   isAllowedForCoach: true,
-  listReadDates: ({ action }) => [action.date, action.toDate],
-  handleAction(member, { date, itemId, toDate }, context) {
+  listReadDates: ({ action: { date, itemId, toDate, resolved }, summary }) => [
+    date,
+    toDate,
+    ...listWorkoutChangeDates(
+      summary,
+      itemId,
+      resolved?.dayIndex ?? getMoveDayIndex(summary, itemId, toDate),
+    ),
+  ],
+  assertPreconditions(member, { date, itemId, toDate }, { catalog }) {
     const { summary } = member;
-    const { today } = context;
-    if (isSuperseded(member, itemId, context)) return member;
     refuseUnless(isEnrollmentItem(summary.enrollment, itemId), 'itemNotFound');
-    refuseUnless(!findById(summary.enrollment.completedWorkouts, itemId), 'itemAlreadyDone');
+    refuseUnless(!isPausedOn(summary, toDate), 'dateNotPlannable');
+    assertSafeWorkout(summary, getOpenWorkoutItem(member, date, itemId, catalog).refId, catalog);
+  },
+  resolveDecisions: (member, { date, itemId, toDate }, { catalog }) => ({
+    resolved: {
+      dayIndex: getMoveDayIndex(member.summary, itemId, toDate),
+      workoutId: findById(getDay(member, date, catalog).items, itemId)?.refId ?? null,
+    },
+  }),
+  handleAction(member, { date, itemId, toDate, resolved }, { actor, catalog, stamp, today }) {
+    const { summary } = member;
     refuseUnless(
       isLoggableDate(summary, date, today) || isPlannableDate(summary, date, today),
       'dateNotPlannable',
     );
-    refuseUnless(isPlannableDate(summary, toDate, today) && !isPausedOn(summary, toDate), 'dateNotPlannable');
-
-    const fromDay = getDay(member, date, context.catalog);
-    const storedItem = getUnfinishedWorkout(fromDay.items, itemId);
-    const item = createChosenItem(member, itemId, storedItem.refId, context);
-    const plannedBy = storedItem.plannedBy === 'coach' ? 'coach' : item.plannedBy;
-    const sourceDay = { ...fromDay, items: removeById(fromDay.items, itemId) };
-    const withoutItem = saveDay(
-      member,
-      date < getWeekStart(today) ? markPickedUp(sourceDay, itemId) : sourceDay,
-    );
-    return scheduleItem(withoutItem, { ...item, plannedBy }, toDate, context);
+    refuseUnless(isPlannableDate(summary, toDate, today), 'dateNotPlannable');
+    return saveMove(member, { id: itemId, stamp, date: today, plannedBy: actor, ...resolved }, catalog);
   },
 });
 
@@ -132,21 +154,25 @@ export const planMeal = defineAction({
   fields: { date: dateKeySchema, slot: z.enum(MEAL_SLOTS), recipeId: idSchema },
   isAllowedForCoach: true,
   listReadDates: ({ action }) => [action.date],
-  handleAction(member, { date, slot, recipeId }, { actor, catalog, stamp, today }) {
+  assertPreconditions(member, { date, slot, recipeId }, { catalog }) {
     const recipe = catalog.recipes.find(recipeId);
-    refuseUnless(recipe, 'unknownContent');
+    refuseUnless(!recipe || isRecipeSuitable(recipe, member.summary.profile), 'unsuitableRecipe');
+    refuseUnless(
+      !findById(getDay(member, date, catalog).items, getMealItemId(slot))?.done,
+      'itemAlreadyDone',
+    );
+  },
+  handleAction(member, { date, slot, recipeId }, { actor, catalog, stamp, today }) {
+    refuseUnless(catalog.recipes.find(recipeId), 'unknownContent');
     refuseUnless(isPlannableDate(member.summary, date, today), 'dateNotPlannable');
 
     const day = getDay(member, date, catalog);
-    const item = createMealItem(slot, recipe, actor);
-    if (!isNewerStamp(stamp, findById(day.facts.mealChoices, item.id)?.stamp)) return member;
-    refuseUnless(isRecipeSuitable(recipe, member.summary.profile), 'unsuitableRecipe');
-    refuseUnless(!findById(day.items, item.id)?.done, 'itemAlreadyDone');
-
-    const mealChoices = upsertById(day.facts.mealChoices, { id: item.id, stamp });
-    return saveDay(member, {
-      ...updateFacts(day, { mealChoices }),
-      items: sortItems(upsertById(day.items, item)),
-    });
+    const choice = { id: getMealItemId(slot), stamp, slot, recipeId, plannedBy: actor };
+    if (!isNewerStamp(stamp, findById(day.facts.mealChoices, choice.id)?.stamp)) return member;
+    const chosen = saveDay(
+      member,
+      updateFacts(day, { mealChoices: upsertById(day.facts.mealChoices, choice) }),
+    );
+    return replanDates(chosen, [date], catalog, ['meal']);
   },
 });

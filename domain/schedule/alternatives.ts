@@ -6,7 +6,8 @@ import { findById, rankByScore } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
 import { SCHEDULE_HORIZON_DAYS } from '../limits';
 import { getEnrollmentState, isEnrollmentItem, isPausedOn } from './enrollment';
-import { isWorkoutSafe, isWorkoutSuitable, type PlanProfile } from './suitability';
+import { isWorkoutSafe, isWorkoutSuitable } from './suitability';
+import type { PlanProfile } from '../member/profile';
 import { rankWorkouts } from './workoutChoice';
 import { createWorkoutPlanner } from './workoutPlan';
 import type { Day, Member, ScheduleItem, Summary } from '../member/types';
@@ -37,7 +38,7 @@ function findProgramWorkout(
   const { enrollment } = member.summary;
   const overrides = enrollment.overrides.map((override) => ({ ...override, workoutId: null }));
   const summary = { ...member.summary, enrollment: { ...enrollment, overrides } };
-  const item = findById(createWorkoutPlanner({ ...member, summary }, catalog)(date), itemId);
+  const item = findById(createWorkoutPlanner(summary, catalog)(date), itemId);
   return (item && catalog.workouts.find(item.refId)) ?? workout;
 }
 

@@ -1,66 +1,82 @@
+import type { ActionContext } from '../actions/context';
 import { EMPTY_FACTS, saveDay } from '../activity/saveDay';
 import type { Catalog } from '../catalog/catalog';
-import { findById, listUnique } from '../collections';
+import { listUnique } from '../collections';
 import type { DateKey } from '../dates';
-import { listReplannableDates, listUnscheduledDates } from './horizon';
-import { createHabitItem, sortItems } from './items';
-import { planMeals } from './mealPlan';
-import { planMeditations } from './meditationPlan';
+import {
+  listHabitItems,
+  listMealItems,
+  listMeditationItems,
+  listPickedUpIds,
+  listWorkoutItems,
+} from './dayItems';
+import { getFirstReplannableDate, listUnscheduledDates } from './horizon';
+import { ITEM_TYPES, sortItems } from './items';
+import { countEffectiveEvents, listAffectedDates } from './planEvents';
+import { deriveEnrollments, getSummaryAfterEvents } from './planHistory';
 import { alignEnrollmentWithProgram } from './programRevision';
-import { isRecipeSuitable, isWorkoutSafe, isWorkoutSuitable } from './suitability';
 import { createWorkoutPlanner, listWorkoutSlots } from './workoutPlan';
-import { getHabitTitle, listActiveHabits } from '../habits/memberHabits';
-import type { Day, Member, ScheduleItem, Summary } from '../member/types';
+import type { Day, ItemType, Member, ScheduleItem, Summary } from '../member/types';
 
-function isAllowedItem({ type, refId }: ScheduleItem, { profile }: Summary, catalog: Catalog): boolean {
-  const workout = type === 'workout' ? catalog.workouts.find(refId) : undefined;
-  const recipe = type === 'meal' ? catalog.recipes.find(refId) : undefined;
-  return (!workout || isWorkoutSafe(workout, profile)) && (!recipe || isRecipeSuitable(recipe, profile));
-}
+type DayPlanner = (day: Day) => Day;
 
-function isChosenMeal(item: ScheduleItem, summary: Summary, catalog: Catalog): boolean {
-  return item.type === 'meal' && item.plannedBy !== 'program' && isAllowedItem(item, summary, catalog);
-}
-
-/** Returns a function that plans a date afresh, keeping the stored items that a replan must not touch. */
-function createDayPlanner(member: Member, catalog: Catalog): (date: DateKey) => Day {
-  const { summary } = member;
-  const planWorkouts = createWorkoutPlanner(member, catalog);
-
-  return (date) => {
-    const day = member.days[date] ?? {
-      date,
-      items: [],
-      facts: EMPTY_FACTS,
-      pickedUpIds: [],
-      workoutLogs: [],
-      meditationLogs: [],
-      points: 0,
-    };
-    const keptItems = day.items.filter((item) => item.done || isChosenMeal(item, summary, catalog));
-    const plannedItems = [
-      ...planWorkouts(date),
-      ...planMeals(summary, date, catalog),
-      ...planMeditations(summary, date, catalog),
-      ...listActiveHabits(summary, date).map((habit) =>
-        createHabitItem({ id: habit.id, title: getHabitTitle(habit, catalog) }),
-      ),
-    ];
-    const items = [
-      ...keptItems.filter((item) => !findById(plannedItems, item.id)),
-      ...plannedItems.map((item) => findById(keptItems, item.id) ?? item),
-    ];
-    return { ...day, items: sortItems(items) };
+function createEmptyDay(date: DateKey): Day {
+  return {
+    date,
+    items: [],
+    facts: EMPTY_FACTS,
+    pickedUpIds: [],
+    workoutLogs: [],
+    meditationLogs: [],
+    points: 0,
   };
 }
 
-function planDates(member: Member, dates: DateKey[], catalog: Catalog): Member {
-  return dates.map(createDayPlanner(member, catalog)).reduce(saveDay, member);
+function replaceItems(day: Day, type: ItemType, items: ScheduleItem[]): Day {
+  return { ...day, items: sortItems([...day.items.filter((item) => item.type !== type), ...items]) };
+}
+
+/** Returns a function that rebuilds a day's items of `type` from `summary`. */
+function createItemPlanner(type: ItemType, summary: Summary, catalog: Catalog): DayPlanner {
+  if (type !== 'workout') {
+    const listItems = { meal: listMealItems, meditation: listMeditationItems, habit: listHabitItems }[type];
+    return (day) => replaceItems(day, type, listItems(day, summary, catalog));
+  }
+  const slots = listWorkoutSlots(summary, catalog);
+  const planWorkouts = createWorkoutPlanner(summary, catalog, slots);
+  return (day) => ({
+    ...replaceItems(day, type, listWorkoutItems(day, summary, planWorkouts(day.date))),
+    pickedUpIds: listPickedUpIds(day, summary, slots),
+  });
+}
+
+/** Returns a function that rebuilds a day's items of `types`, from the profile and program in effect on its date. */
+function createDayPlanner(summary: Summary, catalog: Catalog, types = ITEM_TYPES): DayPlanner {
+  const plannersByEventCount = new Map<number, DayPlanner[]>();
+
+  function createItemPlanners(eventCount: number): DayPlanner[] {
+    const effectiveSummary = getSummaryAfterEvents(summary, eventCount, catalog);
+    return types.map((type) => createItemPlanner(type, effectiveSummary, catalog));
+  }
+
+  return (day) => {
+    const eventCount = countEffectiveEvents(summary.planEvents, day.date);
+    const planners = plannersByEventCount.get(eventCount) ?? createItemPlanners(eventCount);
+    plannersByEventCount.set(eventCount, planners);
+    return planners.reduce((planned, planItems) => planItems(planned), day);
+  };
+}
+
+function planDates(member: Member, dates: DateKey[], catalog: Catalog, types?: ItemType[]): Member {
+  return listUnique(dates)
+    .map((date) => member.days[date] ?? createEmptyDay(date))
+    .map(createDayPlanner(member.summary, catalog, types))
+    .reduce(saveDay, member);
 }
 
 /** The stored day, or its plan if none is stored yet. */
 export function getDay(member: Member, date: DateKey, catalog: Catalog): Day {
-  return member.days[date] ?? createDayPlanner(member, catalog)(date);
+  return member.days[date] ?? createDayPlanner(member.summary, catalog)(createEmptyDay(date));
 }
 
 /** The program's workout dates that lie after the schedule's end and before `today`. */
@@ -76,63 +92,28 @@ export function extendSchedule(member: Member, today: DateKey, catalog: Catalog)
   const scheduledThrough = unscheduledDates.at(-1);
   if (!scheduledThrough) return member;
   // However long an absence was, its workout dates are stored, since weekly totals count them as planned.
-  const dates = listUnique([
-    ...listAbsentWorkoutDates(member.summary, today, catalog),
-    ...unscheduledDates,
-  ]).sort();
+  const dates = [...listAbsentWorkoutDates(member.summary, today, catalog), ...unscheduledDates].sort();
   return planDates({ ...member, summary: { ...member.summary, scheduledThrough } }, dates, catalog);
 }
 
-/** Applies `changes` to the summary, then rebuilds the unfinished items of `today` and later. */
-export function replanWith(
-  member: Member,
-  changes: Partial<Summary>,
-  today: DateKey,
-  catalog: Catalog,
-): Member {
-  const changed = { ...member.summary, ...changes, catalogVersion: catalog.version };
+/** Rebuilds the open items of `types` on those of `dates` that the schedule covers. Their days must be loaded. */
+export function replanDates(member: Member, dates: DateKey[], catalog: Catalog, types?: ItemType[]): Member {
+  const { summary, days } = member;
+  const firstDate = getFirstReplannableDate(summary);
+  const storedDates = dates.filter((date) => date in days);
+  const unstoredDates = dates.filter(
+    (date) => !(date in days) && date >= firstDate && date <= summary.scheduledThrough,
+  );
+  return planDates(planDates(member, storedDates, catalog, types), unstoredDates, catalog);
+}
+
+/** Applies `changes` to the summary, then rebuilds the open items of `listAffectedDates`. */
+export function replanWith(member: Member, changes: Partial<Summary>, context: ActionContext): Member {
+  const { catalog } = context;
+  const changed = deriveEnrollments(
+    { ...member.summary, ...changes, catalogVersion: catalog.version },
+    catalog,
+  );
   const summary = { ...changed, enrollment: alignEnrollmentWithProgram(changed, catalog) };
-  return planDates({ ...member, summary }, listReplannableDates(summary, today), catalog);
-}
-
-/** Like `replanWith`, but keeps the stored workouts, which a replan can reorder after a swap. */
-export function replanExceptWorkouts(
-  member: Member,
-  changes: Partial<Summary>,
-  today: DateKey,
-  catalog: Catalog,
-): Member {
-  const updated = { ...member, summary: { ...member.summary, ...changes } };
-  const keepStoredWorkouts = (planned: Day): Day => ({
-    ...planned,
-    items: [
-      ...(member.days[planned.date] ?? planned).items.filter((item) => item.type === 'workout'),
-      ...planned.items.filter((item) => item.type !== 'workout'),
-    ],
-  });
-  return listReplannableDates(updated.summary, today)
-    .map(createDayPlanner(updated, catalog))
-    .map(keepStoredWorkouts)
-    .reduce(saveDay, updated);
-}
-
-/** True for a workout that her program no longer has on `date`, or would no longer choose for her. */
-function isOutdatedWorkout(item: ScheduleItem, date: DateKey, summary: Summary, catalog: Catalog): boolean {
-  const workout = item.type === 'workout' ? catalog.workouts.find(item.refId) : undefined;
-  if (!workout) return false;
-  const hasSlot = listWorkoutSlots(summary, catalog).some(
-    (slot) => slot.itemId === item.id && slot.date === date,
-  );
-  return !hasSlot || (item.plannedBy === 'program' && !isWorkoutSuitable(workout, summary.profile));
-}
-
-/** Replans if today has an unfinished item that is unsafe, off her diet or outdated, such as one just unticked. */
-export function replanIfDisallowed(member: Member, today: DateKey, catalog: Catalog): Member {
-  const { summary } = member;
-  const hasDisallowedItem = member.days[today]?.items.some(
-    (item) =>
-      !item.done &&
-      (!isAllowedItem(item, summary, catalog) || isOutdatedWorkout(item, today, summary, catalog)),
-  );
-  return hasDisallowedItem ? replanWith(member, {}, today, catalog) : member;
+  return planDates({ ...member, summary }, listAffectedDates(summary, context), catalog);
 }

@@ -47,9 +47,7 @@ function measureWeekLoad(
   catalog: Catalog,
 ): number {
   const summary = { ...member.summary, enrollment: { ...member.summary.enrollment, intensityChange } };
-  const items = listDates(today, addDays(today, 7)).flatMap(
-    createWorkoutPlanner({ ...member, summary }, catalog),
-  );
+  const items = listDates(today, addDays(today, 7)).flatMap(createWorkoutPlanner(summary, catalog));
   return sumBy(
     items.flatMap((item) => catalog.workouts.find(item.refId) ?? []),
     getWorkoutLoad,

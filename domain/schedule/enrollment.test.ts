@@ -2,7 +2,7 @@ import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 import { getWorkoutItem } from '@/test/support/planActions';
 
-import { getPercentComplete } from './enrollment';
+import { getPercentComplete, listFinishedProgramIds } from './enrollment';
 import { findNextProgram } from './programOverview';
 
 describe('a program', () => {
@@ -56,5 +56,5 @@ it('records a finished program when her coach assigns the next before she opens 
   const days = Array.from({ length: (weeks - 1) * 7 }, (_, day) => day);
   days.filter((day) => getWorkoutItem(member, day)).forEach((day) => member.tickItem(day, 'workout'));
   member.applyAction({ type: 'startProgram', programId }, { actor: 'coach', day: weeks * 7 });
-  expect(member.summary.finishedProgramIds).toEqual([programId]);
+  expect(listFinishedProgramIds(member.summary)).toEqual([programId]);
 });

@@ -1,4 +1,5 @@
 import type { ActionContext } from '../actions/context';
+import { sortByStamp } from '../actions/stamp';
 import type { Program, WorkoutTemplate } from '../catalog/schema';
 import { findById, listUnique, sumBy } from '../collections';
 import { fromEpochDay, toEpochDay, type DateKey } from '../dates';
@@ -28,12 +29,16 @@ export function createEnrollment(id: string, program: Program, context: ActionCo
     weeks: program.weeks,
     workoutDayIndexes,
     plannedWorkoutCount: workoutDayIndexes.length,
+    createdDate: context.today,
     startDate: context.today,
-    state: 'active',
     assignedByCoach: context.actor === 'coach',
-    adjustedByCoach: false,
-    overrides: [],
+    swaps: [],
+    moves: [],
     completedWorkouts: [],
+    state: 'active',
+    adjustedByCoach: false,
+    carriedMoves: [],
+    overrides: [],
     intensityChange: null,
   };
 }
@@ -44,6 +49,35 @@ export function getWorkoutItemId(enrollment: Enrollment, dayIndex: number): stri
 
 export function isEnrollmentItem(enrollment: Enrollment, itemId: string): boolean {
   return itemId.startsWith(`workout:${enrollment.id}:`);
+}
+
+export function parseItemDayIndex(itemId: string): number {
+  return Number(itemId.slice(itemId.lastIndexOf(':') + 1));
+}
+
+/** Her current and other enrollments, oldest first. */
+export function listEnrollments({ enrollment, otherEnrollments }: Summary): Enrollment[] {
+  return sortByStamp([...otherEnrollments, enrollment]);
+}
+
+export function findItemEnrollment(summary: Summary, itemId: string): Enrollment | undefined {
+  return listEnrollments(summary).find((enrollment) => isEnrollmentItem(enrollment, itemId));
+}
+
+export function mapEnrollments(
+  summary: Summary,
+  mapEnrollment: (enrollment: Enrollment) => Enrollment,
+): Summary {
+  const { enrollment, otherEnrollments } = summary;
+  return {
+    ...summary,
+    enrollment: mapEnrollment(enrollment),
+    otherEnrollments: otherEnrollments.map(mapEnrollment),
+  };
+}
+
+export function replaceEnrollment(summary: Summary, updated: Enrollment): Summary {
+  return mapEnrollments(summary, (enrollment) => (enrollment.id === updated.id ? updated : enrollment));
 }
 
 export function isPausedOn(summary: Summary, date: DateKey): boolean {
@@ -84,13 +118,10 @@ export function getWorkoutSlotDate(summary: Summary, dayIndex: number): DateKey 
   );
 }
 
-/** The date that workout `itemId` is planned for, after moves and pauses. Null if it has none. */
+/** The date that workout `itemId` of her enrollment is planned for, after moves and pauses. Null during an open pause. */
 export function findWorkoutItemDate(summary: Summary, itemId: string): DateKey | null {
-  const { enrollment } = summary;
-  const dayIndex =
-    findById(enrollment.overrides, itemId)?.dayIndex ??
-    [...Array(enrollment.weeks * 7).keys()].find((index) => getWorkoutItemId(enrollment, index) === itemId);
-  return dayIndex === undefined ? null : getProgramDayDate(summary, dayIndex);
+  const override = findById(summary.enrollment.overrides, itemId);
+  return getProgramDayDate(summary, override?.dayIndex ?? parseItemDayIndex(itemId));
 }
 
 export function getProgramDay(summary: Summary, date: DateKey): { week: number; day: number } {
@@ -122,4 +153,12 @@ export function getPercentComplete(enrollment: Enrollment): number {
 export function isProgramFinished(enrollment: Enrollment): boolean {
   const requiredShare = enrollment.state === 'completed' ? 0.5 : 1;
   return countCompletedWorkouts(enrollment) >= requiredShare * enrollment.plannedWorkoutCount;
+}
+
+/** The programs that she finished before her current one. */
+export function listFinishedProgramIds({ finishedProgramIds, otherEnrollments }: Summary): string[] {
+  return [
+    ...finishedProgramIds,
+    ...otherEnrollments.filter(isProgramFinished).map(({ programId }) => programId),
+  ];
 }

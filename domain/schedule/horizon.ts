@@ -1,5 +1,5 @@
 import { addDays, getLaterDate, listDates, type DateKey } from '../dates';
-import { SCHEDULE_HORIZON_DAYS } from '../limits';
+import { MAX_REPLAN_DAYS, SCHEDULE_HORIZON_DAYS } from '../limits';
 import type { Summary } from '../member/types';
 
 /** Time zones span 26 hours, so her date can step back by up to two days. */
@@ -16,10 +16,11 @@ export function listUnscheduledDates(scheduledThrough: DateKey, today: DateKey):
   return listDates(firstDate, addDays(today, SCHEDULE_HORIZON_DAYS));
 }
 
-/** Dates that an action on `today` may replan. One that is delivered late leaves days since passed alone. */
-export function listReplannableDates(summary: Summary, today: DateKey): DateKey[] {
-  const earliestDate = addDays(getLatestOpenedDate(summary), -MAX_DATE_REWIND_DAYS);
-  return listDates(getLaterDate(today, earliestDate), summary.scheduledThrough).filter(
-    (date) => date >= summary.joinedDate,
-  );
+export function getFirstReplannableDate(summary: Summary): DateKey {
+  return getLaterDate(summary.joinedDate, addDays(getLatestOpenedDate(summary), -MAX_REPLAN_DAYS));
+}
+
+/** Dates that an action made on `fromDate` replans. One that is delivered late also replans the days since. */
+export function listReplannableDates(summary: Summary, fromDate: DateKey): DateKey[] {
+  return listDates(getLaterDate(fromDate, getFirstReplannableDate(summary)), summary.scheduledThrough);
 }

@@ -37,7 +37,9 @@ const removeLog = (day, logId) =>
 describe('Friday’s workout played on Saturday', () => {
   it('is completed on Saturday', () => {
     playWorkout(member, workout, { day: SATURDAY });
-    expect(member.summary.enrollment.completedWorkouts).toEqual([{ id: item.id, date: getDate(SATURDAY) }]);
+    expect(member.summary.enrollment.completedWorkouts).toMatchObject([
+      { id: item.id, date: getDate(SATURDAY) },
+    ]);
   });
 
   it('is not offered as a catch-up', () => {

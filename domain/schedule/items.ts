@@ -1,9 +1,10 @@
 import type { Meditation, Recipe, Workout } from '../catalog/schema';
 import { MEAL_SLOTS, type MealSlot } from '../catalog/vocabulary';
-import { findById, rankByScore, upsertById } from '../collections';
+import { compareStrings, findById, upsertById } from '../collections';
 import type { ItemType, Planner, ScheduleItem } from '../member/types';
 
-const ITEM_TYPE_ORDER: ItemType[] = ['workout', 'meal', 'meditation', 'habit'];
+/** In the order in which a day lists them. */
+export const ITEM_TYPES: ItemType[] = ['workout', 'meal', 'meditation', 'habit'];
 
 function createItem(
   id: string,
@@ -51,10 +52,20 @@ export function createHabitItem(habit: { id: string; title: string }): ScheduleI
   return createItem(`habit:${habit.id}`, 'habit', habit, 'program');
 }
 
+function getItemPosition({ type, slot }: ScheduleItem): number {
+  return ITEM_TYPES.indexOf(type) * MEAL_SLOTS.length + (slot ? MEAL_SLOTS.indexOf(slot) : 0);
+}
+
+/** Habits keep their order. Comparing lengths first puts the workouts of one enrollment in program order. */
+function compareTiedItems(first: ScheduleItem, second: ScheduleItem): number {
+  if (first.type === 'habit') return 0;
+  return first.id.length - second.id.length || compareStrings(first.id, second.id);
+}
+
 export function sortItems(items: ScheduleItem[]): ScheduleItem[] {
-  const getPosition = ({ type, slot }: ScheduleItem) =>
-    ITEM_TYPE_ORDER.indexOf(type) * MEAL_SLOTS.length + (slot ? MEAL_SLOTS.indexOf(slot) : 0);
-  return rankByScore(items, (item) => -getPosition(item));
+  return [...items].sort(
+    (first, second) => getItemPosition(first) - getItemPosition(second) || compareTiedItems(first, second),
+  );
 }
 
 /**

@@ -1,6 +1,7 @@
 import { createExtraMealItem, createMealItem } from './items';
 import { pickForDate } from './rotation';
-import { isRecipeSuitable, type PlanProfile } from './suitability';
+import { isRecipeSuitable } from './suitability';
+import type { PlanProfile } from '../member/profile';
 import type { Catalog } from '../catalog/catalog';
 import type { Recipe } from '../catalog/schema';
 import { MEAL_SLOTS, type MealSlot, type RecipeCategory } from '../catalog/vocabulary';

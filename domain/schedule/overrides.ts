@@ -1,10 +1,87 @@
 import type { Catalog } from '../catalog/catalog';
-import type { Program } from '../catalog/schema';
-import { findById } from '../collections';
+import { findById, listUnique } from '../collections';
 import type { DateKey } from '../dates';
-import { getProgramDayIndex, getWorkoutItemId, listProgramWorkouts } from './enrollment';
-import { isWorkoutSuitable } from './suitability';
-import type { Enrollment, Summary, WorkoutOverride } from '../member/types';
+import {
+  getProgramDayIndex,
+  getWorkoutItemId,
+  listEnrollments,
+  listProgramWorkouts,
+  parseItemDayIndex,
+  replaceEnrollment,
+} from './enrollment';
+import { isWorkoutSafe, isWorkoutSuitable } from './suitability';
+import { PLAN_FIELDS, type PlanProfile } from '../member/profile';
+import type {
+  Enrollment,
+  Planner,
+  Summary,
+  WorkoutChoice,
+  WorkoutMove,
+  WorkoutOverride,
+} from '../member/types';
+
+const WORKOUT_FIELDS = PLAN_FIELDS.filter((field) => field !== 'diet');
+
+/** The moves of workout `itemId`, of which the last one applies. */
+export function listItemMoves({ carriedMoves, moves }: Enrollment, itemId: string): WorkoutMove[] {
+  return [...carriedMoves, ...moves].filter(({ id }) => id === itemId);
+}
+
+/** In ascending priority. A swap outranks every move, which only keeps the workout that its author saw. */
+function listItemChoices(enrollment: Enrollment, itemId: string): WorkoutChoice[] {
+  return [...listItemMoves(enrollment, itemId), ...enrollment.swaps.filter(({ id }) => id === itemId)];
+}
+
+/** Who chose `workoutId` for item `itemId`. */
+export function getWorkoutPlanner(enrollment: Enrollment, itemId: string, workoutId: string | null): Planner {
+  const choices = listItemChoices(enrollment, itemId).filter((choice) => choice.workoutId === workoutId);
+  if (workoutId === null || choices.length === 0) return 'program';
+  return choices.some(({ plannedBy }) => plannedBy === 'coach') ? 'coach' : 'member';
+}
+
+/** Merges the swaps and moves of each item. A choice that fails `isUsable` does not set the workout. */
+export function listOverrides(
+  enrollment: Enrollment,
+  isUsable: (choice: WorkoutChoice) => boolean,
+): WorkoutOverride[] {
+  const { carriedMoves, moves, swaps } = enrollment;
+  const itemIds = listUnique([...carriedMoves, ...moves, ...swaps].map(({ id }) => id)).sort();
+  return itemIds.map((id) => {
+    const workoutId = listItemChoices(enrollment, id).findLast(isUsable)?.workoutId ?? null;
+    const dayIndex = listItemMoves(enrollment, id).at(-1)?.dayIndex ?? parseItemDayIndex(id);
+    return { id, workoutId, dayIndex, plannedBy: getWorkoutPlanner(enrollment, id, workoutId) };
+  });
+}
+
+function findSafeWorkout({ workoutId }: WorkoutChoice, profile: PlanProfile, catalog: Catalog) {
+  const workout = workoutId ? catalog.workouts.find(workoutId) : undefined;
+  return workout && !workout.isRetired && isWorkoutSafe(workout, profile) ? workout : undefined;
+}
+
+/** Her coach's choice outlasts a change to `profile` if it is safe. Her own must also suit that profile. */
+export function isChoiceKeptForProfile(
+  choice: WorkoutChoice,
+  profile: PlanProfile,
+  catalog: Catalog,
+): boolean {
+  const workout = findSafeWorkout(choice, profile, catalog);
+  return workout !== undefined && (choice.plannedBy === 'coach' || isWorkoutSuitable(workout, profile));
+}
+
+export function deriveOverrides(
+  { profile, planEvents }: Summary,
+  enrollment: Enrollment,
+  catalog: Catalog,
+): WorkoutOverride[] {
+  const profileChange = planEvents.findLast(({ changes }) =>
+    WORKOUT_FIELDS.some((field) => field in changes),
+  );
+  return listOverrides(enrollment, (choice) =>
+    profileChange && profileChange.stamp > choice.stamp
+      ? isChoiceKeptForProfile(choice, profile, catalog)
+      : findSafeWorkout(choice, profile, catalog) !== undefined,
+  );
+}
 
 /** The swaps and moves of unfinished workouts on `today` or later. */
 export function listUpcomingOverrides(summary: Summary, today: DateKey): WorkoutOverride[] {
@@ -13,33 +90,50 @@ export function listUpcomingOverrides(summary: Summary, today: DateKey): Workout
   return overrides.filter(({ id, dayIndex }) => dayIndex >= todayIndex && !findById(completedWorkouts, id));
 }
 
-/** Her coach's coming workouts as overrides of `newEnrollment`. Each keeps its date and takes the next slot. */
-export function carryCoachOverrides(
+/** Her coach's workouts in `previous` from the start of `next`. Each keeps its date and takes the next slot. */
+function listCarriedMoves(
   summary: Summary,
-  newEnrollment: Enrollment,
-  newProgram: Program,
-  today: DateKey,
-): WorkoutOverride[] {
-  const carried: WorkoutOverride[] = [];
-  for (const override of listUpcomingOverrides(summary, today).filter(
-    ({ plannedBy }) => plannedBy === 'coach',
-  )) {
-    const dayIndex = override.dayIndex - getProgramDayIndex(summary, newEnrollment.startDate);
-    const id = listProgramWorkouts(newProgram)
+  previous: Enrollment,
+  next: Enrollment,
+  catalog: Catalog,
+): WorkoutMove[] {
+  const program = catalog.programs.find(next.programId);
+  if (!program || next.assignedByCoach) return [];
+  const startIndex = getProgramDayIndex({ ...summary, enrollment: previous }, next.startDate);
+  const overrides = listOverrides(previous, () => true)
+    .filter(({ plannedBy, dayIndex }) => plannedBy === 'coach' && dayIndex >= startIndex)
+    .sort((first, second) => first.dayIndex - second.dayIndex);
+
+  const carried: WorkoutMove[] = [];
+  for (const { workoutId, dayIndex: previousIndex } of overrides) {
+    const dayIndex = previousIndex - startIndex;
+    const id = listProgramWorkouts(program)
       .filter((workout) => workout.dayIndex >= dayIndex)
-      .map((workout) => getWorkoutItemId(newEnrollment, workout.dayIndex))
+      .map((workout) => getWorkoutItemId(next, workout.dayIndex))
       .find((itemId) => !findById(carried, itemId));
-    if (id) carried.push({ ...override, id, dayIndex });
+    if (id)
+      carried.push({
+        id,
+        stamp: next.stamp,
+        date: next.createdDate,
+        workoutId,
+        dayIndex,
+        plannedBy: 'coach',
+      });
   }
   return carried;
 }
 
-/** Hands her own choices that no longer suit her profile back to the planner. A moved workout keeps its day. */
-export function releaseUnsuitableOverrides({ enrollment, profile }: Summary, catalog: Catalog): Enrollment {
-  const overrides = enrollment.overrides.map((override) => {
-    const workout = override.workoutId ? catalog.workouts.find(override.workoutId) : undefined;
-    const isKept = override.plannedBy === 'coach' || (workout && isWorkoutSuitable(workout, profile));
-    return isKept ? override : { ...override, workoutId: null };
-  });
-  return { ...enrollment, overrides };
+/** Recomputes `carriedMoves` of each enrollment from the one before it. The oldest keeps its own. */
+export function carryCoachOverrides(summary: Summary, catalog: Catalog): Summary {
+  const updated: Enrollment[] = [];
+  for (const enrollment of listEnrollments(summary)) {
+    const previous = updated.at(-1);
+    updated.push(
+      previous
+        ? { ...enrollment, carriedMoves: listCarriedMoves(summary, previous, enrollment, catalog) }
+        : enrollment,
+    );
+  }
+  return updated.reduce(replaceEnrollment, summary);
 }

@@ -7,6 +7,7 @@ import {
   getProgramDayDate,
   isProgramFinished,
   isWorkoutCompleted,
+  listFinishedProgramIds,
 } from './enrollment';
 import { rankPrograms } from './programRanking';
 import { listWorkoutSlots, resolveWeek } from './workoutPlan';
@@ -25,7 +26,7 @@ export interface PlannedWorkout {
 /** The workouts of program week `week`: as scheduled where a day is stored, and as they will be beyond that. */
 export function listWeekWorkouts(member: Member, week: number, catalog: Catalog): PlannedWorkout[] {
   const slots = listWorkoutSlots(member.summary, catalog).filter((slot) => slot.week === week);
-  const resolvedItems = resolveWeek(member, slots, catalog);
+  const resolvedItems = resolveWeek(member.summary, slots, catalog);
   return slots.flatMap(({ itemId, date }) => {
     const storedItems = (date ? member.days[date]?.items : undefined) ?? [];
     const item = findById(storedItems, itemId) ?? findById(resolvedItems, itemId);
@@ -52,7 +53,7 @@ export function getProgramAchievements(summary: Summary) {
 
 export function findNextProgram(summary: Summary, catalog: Catalog): Program | undefined {
   return rankPrograms(catalog, summary.profile, [
-    ...summary.finishedProgramIds,
+    ...listFinishedProgramIds(summary),
     summary.enrollment.programId,
   ])[0];
 }

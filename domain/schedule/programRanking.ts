@@ -1,4 +1,5 @@
-import { getLevelIndex, isProgramSafe, isWithinLevel, type PlanProfile } from './suitability';
+import { getLevelIndex, isProgramSafe, isWithinLevel } from './suitability';
+import type { PlanProfile } from '../member/profile';
 import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
 

@@ -1,44 +1,35 @@
 import type { ActionContext, Actor } from '../actions/context';
-import type { Program } from '../catalog/schema';
+import { refuseUnless } from '../actions/refusal';
+import { findById } from '../collections';
 import { addDays, type DateKey } from '../dates';
 import {
   countCompletedWorkouts,
   createEnrollment,
   getEnrollmentState,
   getProgramDay,
-  isProgramFinished,
+  listEnrollments,
 } from './enrollment';
-import { carryCoachOverrides, listUpcomingOverrides } from './overrides';
+import { listUpcomingOverrides } from './overrides';
 import { getDigest } from '../member/history';
 import type { Summary } from '../member/types';
 
 /** Day 1 always has a workout, so a program starts tomorrow if today's planned workout is done. */
-export function getNewProgramStartDate(summary: Summary, today: DateKey): DateKey {
-  return getDigest(summary, today).plannedWorkoutDoneCount > 0 ? addDays(today, 1) : today;
+export function isTodaysWorkoutDone(summary: Summary, today: DateKey): boolean {
+  return getDigest(summary, today).plannedWorkoutDoneCount > 0;
 }
 
-/** The summary fields that change when `program` replaces her current one. */
-export function getProgramSwitchChanges(
+/** Adds enrollment `id` unless she has it already. `deriveEnrollments` then decides which one is current. */
+export function addEnrollment(
   summary: Summary,
-  enrollmentId: string,
-  program: Program,
+  { id, programId, startsTomorrow }: { id: string; programId: string; startsTomorrow: boolean },
   context: ActionContext,
-): Partial<Summary> {
-  const { today, actor } = context;
-  const enrollment = {
-    ...createEnrollment(enrollmentId, program, context),
-    startDate: getNewProgramStartDate(summary, today),
-  };
-  const overrides = actor === 'member' ? carryCoachOverrides(summary, enrollment, program, today) : [];
-  // Switching on the program's last day counts as reaching its end.
-  const ended = { ...summary.enrollment, state: getEnrollmentState(summary, addDays(today, 1)) };
-  return {
-    enrollment: { ...enrollment, overrides, adjustedByCoach: overrides.length > 0 },
-    finishedProgramIds: [
-      ...summary.finishedProgramIds,
-      ...(isProgramFinished(ended) ? [ended.programId] : []),
-    ],
-  };
+): Summary {
+  if (findById(listEnrollments(summary), id)) return summary;
+  const program = context.catalog.programs.find(programId);
+  refuseUnless(program, 'unknownContent');
+  const startDate = startsTomorrow ? addDays(context.today, 1) : context.today;
+  const enrollment = { ...createEnrollment(id, program, context), startDate };
+  return { ...summary, otherEnrollments: [...summary.otherEnrollments, enrollment] };
 }
 
 export type SwitchLoss =

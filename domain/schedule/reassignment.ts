@@ -1,8 +1,8 @@
 import { rankPrograms } from './programRanking';
-import { isProgramSafe, PLAN_FIELDS } from './suitability';
+import { isProgramSafe } from './suitability';
+import { PLAN_FIELDS, type Profile } from '../member/profile';
 import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
-import type { Profile } from '../member/profile';
 import type { Summary } from '../member/types';
 
 function hasChanged(before: Profile, after: Profile, field: keyof Profile): boolean {

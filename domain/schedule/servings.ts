@@ -1,5 +1,5 @@
 import { isExtraMeal } from './items';
-import type { PlanProfile } from './suitability';
+import type { PlanProfile } from '../member/profile';
 import type { Catalog } from '../catalog/catalog';
 import type { Recipe } from '../catalog/schema';
 import { sumBy } from '../collections';

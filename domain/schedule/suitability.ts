@@ -1,20 +1,6 @@
 import type { Program, Recipe, Workout } from '../catalog/schema';
 import { LEVELS, type Level, type PregnancyStatus } from '../catalog/vocabulary';
-import type { OnboardingAnswers } from '../member/profile';
-
-/** The profile fields that decide a member's plan. */
-export const PLAN_FIELDS = [
-  'goals',
-  'level',
-  'places',
-  'equipment',
-  'minutesPerDay',
-  'diet',
-  'pregnancyStatus',
-  'hasHadPostnatalCheck',
-] as const;
-
-export type PlanProfile = Pick<OnboardingAnswers, (typeof PLAN_FIELDS)[number]>;
+import type { PlanProfile } from '../member/profile';
 
 export function getLevelIndex(level: Level): number {
   return LEVELS.indexOf(level);

@@ -1,66 +1,93 @@
-import { getDay } from './dayPlan';
-import { getProgramDayIndex } from './enrollment';
-import { createWorkoutItem, sortItems } from './items';
+import { getDay, replanDates } from './dayPlan';
+import {
+  findItemEnrollment,
+  getProgramDayDate,
+  getProgramDayIndex,
+  listEnrollments,
+  replaceEnrollment,
+} from './enrollment';
+import { listReplannableDates } from './horizon';
+import { listDependentDates } from './itemPlacement';
+import { deriveEnrollments } from './planHistory';
 import { isWorkoutSafe } from './suitability';
-import type { ActionContext } from '../actions/context';
 import { refuseUnless } from '../actions/refusal';
-import { isNewerStamp } from '../actions/stamp';
-import { saveDay } from '../activity/saveDay';
+import { isNewerStamp, sortByStamp } from '../actions/stamp';
+import type { Catalog } from '../catalog/catalog';
 import { findById, upsertById } from '../collections';
-import type { DateKey } from '../dates';
-import type { Member, ScheduleItem } from '../member/types';
+import { getWeekStart, type DateKey } from '../dates';
+import type { Enrollment, Member, ScheduleItem, Summary, WorkoutChoice, WorkoutMove } from '../member/types';
 
-/** True if a later change to this workout, or a later change of program, has been applied. */
-export function isSuperseded(
-  { summary: { enrollment } }: Member,
+export function getOpenWorkoutItem(
+  member: Member,
+  date: DateKey,
   itemId: string,
-  { stamp }: ActionContext,
-): boolean {
-  return !isNewerStamp(stamp, (findById(enrollment.overrides, itemId) ?? enrollment).stamp);
-}
-
-export function getUnfinishedWorkout(items: ScheduleItem[], itemId: string): ScheduleItem {
-  const item = findById(items, itemId);
+  catalog: Catalog,
+): ScheduleItem {
+  refuseUnless(!findById(member.summary.enrollment.completedWorkouts, itemId), 'itemAlreadyDone');
+  const item = findById(getDay(member, date, catalog).items, itemId);
   refuseUnless(item?.type === 'workout', 'itemNotFound');
   refuseUnless(!item.done, 'itemAlreadyDone');
   return item;
 }
 
-export function createChosenItem(
-  member: Member,
-  itemId: string,
-  workoutId: string,
-  context: ActionContext,
-): ScheduleItem {
-  const workout = context.catalog.workouts.find(workoutId);
+export function assertSafeWorkout({ profile }: Summary, workoutId: string, catalog: Catalog): void {
+  const workout = catalog.workouts.find(workoutId);
   refuseUnless(workout, 'unknownContent');
   refuseUnless(!workout.isRetired, 'retiredContent');
-  refuseUnless(isWorkoutSafe(workout, member.summary.profile), 'unsafeWorkout');
-  return createWorkoutItem(itemId, workout, context.actor);
+  refuseUnless(isWorkoutSafe(workout, profile), 'unsafeWorkout');
 }
 
-/** Puts `item` on `date` and records the override that keeps it there through later replans. */
-export function scheduleItem(
+/** The program day that `toDate` is in the enrollment of `itemId`. */
+export function getMoveDayIndex(summary: Summary, itemId: string, toDate: DateKey): number {
+  const enrollment = findItemEnrollment(summary, itemId) ?? summary.enrollment;
+  return getProgramDayIndex({ ...summary, enrollment }, toDate);
+}
+
+/** The dates whose workouts can change when `itemId` is swapped, or is moved to program day `toDayIndex`. */
+export function listWorkoutChangeDates(summary: Summary, itemId: string, toDayIndex?: number): DateKey[] {
+  const enrollment = findItemEnrollment(summary, itemId);
+  if (!enrollment) return [];
+  const toDate = toDayIndex === undefined ? null : getProgramDayDate({ ...summary, enrollment }, toDayIndex);
+  // A later enrollment can carry the item over.
+  const carriedDates = listEnrollments(summary)
+    .filter(({ stamp }) => stamp > enrollment.stamp)
+    .flatMap(({ createdDate }) => listReplannableDates(summary, createdDate));
+  return [...listDependentDates(summary, itemId), ...(toDate ? [toDate] : []), ...carriedDates];
+}
+
+/** Does nothing if `compactPlanHistory` has dropped the enrollment of `itemId`. */
+function saveWorkoutChange(
   member: Member,
-  item: ScheduleItem,
-  date: DateKey,
-  { catalog, stamp }: ActionContext,
+  itemId: string,
+  updateEnrollment: (enrollment: Enrollment) => Enrollment,
+  catalog: Catalog,
 ): Member {
-  const day = getDay(member, date, catalog);
-  const { enrollment } = member.summary;
-  const override = {
-    id: item.id,
-    stamp,
-    workoutId: item.refId,
-    dayIndex: getProgramDayIndex(member.summary, date),
-    plannedBy: item.plannedBy,
+  const enrollment = findItemEnrollment(member.summary, itemId);
+  if (!enrollment) return member;
+  const summary = deriveEnrollments(replaceEnrollment(member.summary, updateEnrollment(enrollment)), catalog);
+  const dates = [member.summary, summary].flatMap((version) => listWorkoutChangeDates(version, itemId));
+  return replanDates({ ...member, summary }, dates, catalog, ['workout']);
+}
+
+function addSwap(enrollment: Enrollment, swap: WorkoutChoice): Enrollment {
+  if (!isNewerStamp(swap.stamp, findById(enrollment.swaps, swap.id)?.stamp)) return enrollment;
+  return { ...enrollment, swaps: upsertById(enrollment.swaps, swap) };
+}
+
+function addMove(enrollment: Enrollment, move: WorkoutMove): Enrollment {
+  const getKey = ({ id, plannedBy, date }: WorkoutMove) => `${id}/${plannedBy}/${getWeekStart(date)}`;
+  const storedMove = enrollment.moves.find((other) => getKey(other) === getKey(move));
+  if (!isNewerStamp(move.stamp, storedMove?.stamp)) return enrollment;
+  return {
+    ...enrollment,
+    moves: sortByStamp([...enrollment.moves.filter((other) => other !== storedMove), move]),
   };
-  const summary = {
-    ...member.summary,
-    enrollment: {
-      ...enrollment,
-      overrides: upsertById(enrollment.overrides, override),
-    },
-  };
-  return saveDay({ ...member, summary }, { ...day, items: sortItems(upsertById(day.items, item)) });
+}
+
+export function saveSwap(member: Member, swap: WorkoutChoice, catalog: Catalog): Member {
+  return saveWorkoutChange(member, swap.id, (enrollment) => addSwap(enrollment, swap), catalog);
+}
+
+export function saveMove(member: Member, move: WorkoutMove, catalog: Catalog): Member {
+  return saveWorkoutChange(member, move.id, (enrollment) => addMove(enrollment, move), catalog);
 }

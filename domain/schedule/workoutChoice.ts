@@ -4,7 +4,8 @@ import type { BodyArea, WorkoutStyle } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
 import { hashString } from '../hash';
 import { MIN_MINUTES_PER_DAY } from '../limits';
-import { getLevelIndex, getWorkoutAudience, type PlanProfile } from './suitability';
+import { getLevelIndex, getWorkoutAudience } from './suitability';
+import type { PlanProfile } from '../member/profile';
 import type { IntensityChange } from '../member/types';
 
 /** Relative effort per minute, used only to tell an easier workout from a harder one. */

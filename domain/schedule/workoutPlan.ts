@@ -2,19 +2,18 @@ import type { Catalog } from '../catalog/catalog';
 import { findById } from '../collections';
 import { countDaysBetween, type DateKey } from '../dates';
 import {
+  getProgramDay,
   getProgramDayIndex,
   getWorkoutItemId,
   getWorkoutSlotDate,
   listProgramWorkouts,
   type ProgramWorkout,
 } from './enrollment';
-import { getLatestOpenedDate } from './horizon';
 import { createWorkoutItem } from './items';
-import { isWorkoutSafe, isWorkoutSuitable } from './suitability';
+import { isWorkoutSuitable } from './suitability';
 import { findLoadedArea, rankWorkouts, shiftIntensity } from './workoutChoice';
 import type { Workout } from '../catalog/schema';
-import type { BodyArea } from '../catalog/vocabulary';
-import type { IntensityChange, Member, ScheduleItem, Summary, WorkoutOverride } from '../member/types';
+import type { IntensityChange, ScheduleItem, Summary, WorkoutOverride } from '../member/types';
 
 /** One workout of the enrollment, before it is resolved to a catalogue workout. */
 export interface WorkoutSlot extends ProgramWorkout {
@@ -38,29 +37,16 @@ export function listWorkoutSlots(summary: Summary, catalog: Catalog): WorkoutSlo
   });
 }
 
-/** The slot's item if the planner must not choose it: it is done, past, or chosen by her or her coach. */
-function findFixedItem(
-  { summary, days }: Member,
-  slot: WorkoutSlot,
-  catalog: Catalog,
-): ScheduleItem | undefined {
-  const isPast = slot.date !== null && slot.date < getLatestOpenedDate(summary);
-  if (slot.date && (isPast || findById(summary.enrollment.completedWorkouts, slot.itemId))) {
-    const storedItem = findById(days[slot.date]?.items ?? [], slot.itemId);
-    const storedWorkout = storedItem && catalog.workouts.find(storedItem.refId);
-    // After a flight west, a past date is today again, so it too must stay suitable.
-    const isSuitable = storedWorkout && isWorkoutSuitable(storedWorkout, summary.profile);
-    if (storedItem?.done || (isPast && isSuitable)) return storedItem;
-  }
-  if (!slot.override?.workoutId) return undefined;
-  const workout = catalog.workouts.find(slot.override.workoutId);
-  const isUsable = workout && !workout.isRetired && isWorkoutSafe(workout, summary.profile);
-  return isUsable ? createWorkoutItem(slot.itemId, workout, slot.override.plannedBy) : undefined;
+/** True if her settings changed during program week `week`, so that its done workouts can differ from its plan. */
+export function hasPlanChangeInWeek(summary: Summary, week: number): boolean {
+  return summary.planEvents.some(
+    ({ stamp, date }) => stamp > summary.enrollment.stamp && getProgramDay(summary, date).week === week,
+  );
 }
 
 /** Counts in program days, so that a pause does not use up an easier or harder week. */
 function isWithinChange(summary: Summary, slot: WorkoutSlot, { fromDate, toDate }: IntensityChange): boolean {
-  const dayOffset = (slot.override ?? slot).dayIndex - getProgramDayIndex(summary, fromDate);
+  const dayOffset = slot.dayIndex - getProgramDayIndex(summary, fromDate);
   return dayOffset >= 0 && dayOffset <= countDaysBetween(fromDate, toDate);
 }
 
@@ -70,46 +56,71 @@ function preferWorkouts(workouts: Workout[], isPreferred: (workout: Workout) => 
   return preferred.length > 0 ? preferred : workouts;
 }
 
-/** Resolves a program week's slots together, so that no workout repeats and no area is loaded two days running. */
-export function resolveWeek(member: Member, weekSlots: WorkoutSlot[], catalog: Catalog): ScheduleItem[] {
-  const { profile, enrollment } = member.summary;
-  const candidates = catalog.workouts.list().filter((workout) => isWorkoutSuitable(workout, profile));
-  const items = weekSlots.flatMap((slot) => findFixedItem(member, slot, catalog) ?? []);
+/** A workout that a later slot of the week must not repeat. */
+interface UsedWorkout {
+  dayIndex: number;
+  workout: Workout;
+}
 
-  function findAreaLoadedOn(dayIndex: number): BodyArea | undefined {
-    const slot = weekSlots.find((candidate) => candidate.dayIndex === dayIndex);
-    const item = slot && findById(items, slot.itemId);
-    const workout = item && catalog.workouts.find(item.refId);
-    return workout && findLoadedArea(workout);
-  }
+function chooseWorkout(
+  summary: Summary,
+  slot: WorkoutSlot,
+  candidates: Workout[],
+  used: UsedWorkout[],
+  catalog: Catalog,
+): Workout | undefined {
+  const previousAreas = used
+    .filter(({ dayIndex }) => dayIndex === slot.dayIndex - 1)
+    .flatMap(({ workout }) => findLoadedArea(workout) ?? []);
+  const unused = preferWorkouts(candidates, ({ id }) => !used.some(({ workout }) => workout.id === id));
+  const rested = preferWorkouts(unused, (workout) =>
+    previousAreas.every((area) => area !== findLoadedArea(workout)),
+  );
+  const ranked = rankWorkouts(rested, slot.template, summary.profile, slot.itemId);
+  const [bestMatch] = ranked;
+  const change = summary.enrollment.intensityChange;
+  const isShifted = bestMatch && change && isWithinChange(summary, slot, change);
+  return isShifted ? shiftIntensity(bestMatch, ranked, change, catalog) : bestMatch;
+}
 
-  for (const slot of weekSlots.filter(({ itemId }) => !findById(items, itemId))) {
-    const previousArea = findAreaLoadedOn(slot.dayIndex - 1);
-    const unused = preferWorkouts(candidates, ({ id }) => !items.some((item) => item.refId === id));
-    const rested = previousArea
-      ? preferWorkouts(unused, (workout) => findLoadedArea(workout) !== previousArea)
-      : unused;
-    const ranked = rankWorkouts(rested, slot.template, profile, slot.itemId);
-    const [bestMatch] = ranked;
-    if (!bestMatch) continue;
-    const change = enrollment.intensityChange;
-    const isShifted = change && isWithinChange(member.summary, slot, change);
-    const workout = isShifted ? shiftIntensity(bestMatch, ranked, change, catalog) : bestMatch;
-    items.push(createWorkoutItem(slot.itemId, workout, 'program'));
+/**
+ * Resolves a program week's slots in order, so that no workout repeats and no area is loaded two days running. The
+ * program chooses for a swapped or done slot too, so that a swap or a tick does not reorder the rest of the week.
+ */
+export function resolveWeek(summary: Summary, weekSlots: WorkoutSlot[], catalog: Catalog): ScheduleItem[] {
+  const candidates = catalog.workouts.list().filter((workout) => isWorkoutSuitable(workout, summary.profile));
+  const findWorkout = (workoutId?: string | null) =>
+    workoutId ? catalog.workouts.find(workoutId) : undefined;
+  const used: UsedWorkout[] = [];
+  const items: ScheduleItem[] = [];
+
+  for (const slot of weekSlots) {
+    const { itemId, dayIndex, override, week } = slot;
+    const planned = chooseWorkout(summary, slot, candidates, used, catalog);
+    const chosen = findWorkout(override?.workoutId);
+    const done = findWorkout(findById(summary.enrollment.completedWorkouts, itemId)?.workoutId);
+    if (planned) used.push({ dayIndex, workout: planned });
+    if (done && done !== chosen && hasPlanChangeInWeek(summary, week)) used.push({ dayIndex, workout: done });
+
+    const workout = done ?? chosen ?? planned;
+    if (workout) items.push(createWorkoutItem(itemId, workout, override?.plannedBy ?? 'program'));
   }
   return items;
 }
 
 /** Returns a function from a date to its planned workout items. Each program week is resolved once. */
-export function createWorkoutPlanner(member: Member, catalog: Catalog): (date: DateKey) => ScheduleItem[] {
-  const slots = listWorkoutSlots(member.summary, catalog);
+export function createWorkoutPlanner(
+  summary: Summary,
+  catalog: Catalog,
+  slots = listWorkoutSlots(summary, catalog),
+): (date: DateKey) => ScheduleItem[] {
   const itemsByWeek = new Map<number, ScheduleItem[]>();
 
   const getWeekItems = (week: number) => {
     const items =
       itemsByWeek.get(week) ??
       resolveWeek(
-        member,
+        summary,
         slots.filter((slot) => slot.week === week),
         catalog,
       );

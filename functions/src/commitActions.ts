@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { applyActions, type ActionEnvironment } from '@/domain/actions/applyAction';
+import { applyAction, applyActions, type ActionEnvironment } from '@/domain/actions/applyAction';
+import { applyDraftAction } from '@/domain/actions/prepareAction';
 import type { Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
 import { toPerson } from '@/domain/community/publicRows';
@@ -24,7 +25,14 @@ export async function commitActions(
 ): Promise<SyncResponse> {
   const loaded = await readMember(transaction, userId, actions, catalog.version);
   const serverTimes = { now, accountCreatedAt: account.createdAt };
-  const { member, refusals } = applyActions(loaded.member, actions, { catalog, actor, serverTimes });
+  // A member's actions were prepared on her phone.
+  const applyEachAction = actor === 'coach' ? applyDraftAction : applyAction;
+  const { member, refusals } = applyActions(
+    loaded.member,
+    actions,
+    { catalog, actor, serverTimes },
+    applyEachAction,
+  );
   if (!member) return { revision: loaded.revision, refusals };
 
   if (account.role !== 'coach') {

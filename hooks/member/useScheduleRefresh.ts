@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { getLatestOpenedDate } from '@/domain/schedule/horizon';
+import { isDateRewound } from '@/domain/schedule/planEvents';
 import { getDeviceZone } from '@/lib/deviceClock';
 import { useDeviceStore } from '@/stores/device.store';
 import { getMemberMoment } from '@/stores/member.store';
@@ -23,7 +24,8 @@ export function useScheduleRefresh(): void {
   const refreshSchedule = useEffectEvent(() => {
     const isZoneChanged =
       profile.timezone !== getDeviceZone() || profile.utcOffsetMinutes !== utcOffsetMinutes;
-    if (today > getLatestOpenedDate(summary) || isZoneChanged || summary.catalogVersion !== catalog.version) {
+    const isDateChanged = today > getLatestOpenedDate(summary) || isDateRewound(summary, today);
+    if (isDateChanged || isZoneChanged || summary.catalogVersion !== catalog.version) {
       void dispatch({ type: 'openDay' }, getMemberMoment());
     }
   });

@@ -2,6 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
 
 import { applyAction } from '@/domain/actions/applyAction';
+import { prepareAction } from '@/domain/actions/prepareAction';
 import { ActionRefusedError, refuseUnless, type RefusalReason } from '@/domain/actions/refusal';
 import { parseAction, type Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
@@ -170,8 +171,9 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
      * An action that throws is queued all the same, for the server or a later release to apply.
      */
     async addAction(input: Action): Promise<void> {
-      const action = parseAction(input);
+      const draft = parseAction(input);
       refuseUnless(catalog, 'unknownContent');
+      const action = prepareAction(member, draft, { catalog, actor: 'member' }, listOutboxActions());
       try {
         setMember(applyAction(member, action, { catalog, actor: 'member' }));
       } catch (error) {

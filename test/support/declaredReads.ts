@@ -28,15 +28,15 @@ function unwrapDocuments(documents) {
 }
 
 /** Like `applyActions`, but throws on reading a stored day or progress year that the server would not load. */
-export function applyWithDeclaredReads(member, actions, environment) {
-  if (!member) return applyActions(null, actions, environment);
+export function applyWithDeclaredReads(member, actions, environment, applyEachAction) {
+  if (!member) return applyActions(null, actions, environment, applyEachAction);
   const dates = listRequiredDates(member.summary, actions, environment.catalog.version);
   const guardedMember = {
     ...member,
     days: guardDocuments(member.days, dates, actions),
     progress: guardDocuments(member.progress, listRequiredYears(actions), actions),
   };
-  const result = applyActions(guardedMember, actions, environment);
+  const result = applyActions(guardedMember, actions, environment, applyEachAction);
   const { summary, days, progress } = result.member;
   return { ...result, member: { summary, days: unwrapDocuments(days), progress: unwrapDocuments(progress) } };
 }

@@ -1,6 +1,8 @@
 import { buildAction, parseZonedTime } from '@/dev/backend/buildAction';
 import { buildOnboardingAnswers } from '@/dev/backend/onboardingAnswers';
+import { applyAction as applyPreparedAction } from '@/domain/actions/applyAction';
 import { createTickAction } from '@/domain/actions/payloads';
+import { prepareAction } from '@/domain/actions/prepareAction';
 import { addDays } from '@/domain/dates';
 import { getDay } from '@/domain/schedule/dayPlan';
 
@@ -20,6 +22,12 @@ export function createLocalAction(payload, { day = 0, time = '09:00', zone = 'Am
   return buildAction(payload, { at: parseZonedTime(`${getDate(day)}T${time}`, zone), zone });
 }
 
+/** Orders `draft` by its `at` alone, so that a test can deliver an earlier action late. */
+function applyAtWallTime(member, draft, environment) {
+  const action = { ...prepareAction(member, draft, environment), logicalTime: draft.at };
+  return applyPreparedAction(member, action, environment);
+}
+
 /** A member who exists only in memory, driven through the domain's own actions. */
 export function createLocalMember(answers = {}) {
   let state = null;
@@ -32,7 +40,7 @@ export function createLocalMember(answers = {}) {
       ...createLocalAction(payload, moment),
       id: `action-${String(actionCount).padStart(6, '0')}`,
     };
-    const { member, refusals } = applyWithDeclaredReads(state, [action], { catalog, actor });
+    const { member, refusals } = applyWithDeclaredReads(state, [action], { catalog, actor }, applyAtWallTime);
     state = member;
     return refusals[0]?.reason;
   }

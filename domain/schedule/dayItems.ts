@@ -1,0 +1,79 @@
+import { findScheduledMeditationId } from '../activity/meditationLogs';
+import type { Catalog } from '../catalog/catalog';
+import { findById, upsertById } from '../collections';
+import { addDays, getWeekStart } from '../dates';
+import { findItemEnrollment, getProgramDayIndex, isPausedOn, listEnrollments } from './enrollment';
+import { createHabitItem, createMealItem, createMeditationItem, isExtraMeal } from './items';
+import { planMeals } from './mealPlan';
+import { planMeditations } from './meditationPlan';
+import { getWorkoutPlanner, listItemMoves } from './overrides';
+import { isRecipeSuitable } from './suitability';
+import type { WorkoutSlot } from './workoutPlan';
+import { getHabitTitle } from '../habits/memberHabits';
+import { isToggledOn } from '../member/toggles';
+import type { Day, ScheduleItem, Summary } from '../member/types';
+
+// Each function combines what she did on a day with its plan, given the `summary` in effect on that day. None
+// depends on the open items that an earlier plan stored, so the result is the same after any sequence of replans.
+
+export function listWorkoutItems(day: Day, summary: Summary, plannedItems: ScheduleItem[]): ScheduleItem[] {
+  // The items of an enrollment that `compactPlanHistory` has dropped cannot be planned again.
+  const isBeforePlanHistory = listEnrollments(summary).every(({ createdDate }) => day.date < createdDate);
+  const keptItems = day.items
+    .filter(({ type }) => type === 'workout')
+    .flatMap((item) => {
+      const enrollment = findItemEnrollment(summary, item.id);
+      if (!enrollment) return item.done || isBeforePlanHistory ? item : [];
+      return item.done ? { ...item, plannedBy: getWorkoutPlanner(enrollment, item.id, item.refId) } : [];
+    });
+  return keptItems.reduce(upsertById, plannedItems);
+}
+
+/** The workouts that were open on `day` when its week ended, and that she then moved to, or did in, a later week. */
+export function listPickedUpIds(day: Day, summary: Summary, slots: WorkoutSlot[]): string[] {
+  const weekEnd = addDays(getWeekStart(day.date), 6);
+  const dayIndex = isPausedOn(summary, day.date) ? null : getProgramDayIndex(summary, day.date);
+  const pickedUpSlots = slots.filter((slot) => {
+    const move = listItemMoves(summary.enrollment, slot.itemId).findLast(({ date }) => date <= weekEnd);
+    return (move ?? slot).dayIndex === dayIndex && (slot.date === null || slot.date > weekEnd);
+  });
+  return [
+    ...day.pickedUpIds.filter((itemId) => !findItemEnrollment(summary, itemId)),
+    ...pickedUpSlots.map(({ itemId }) => itemId),
+  ];
+}
+
+export function listMealItems(
+  { date, items, facts }: Day,
+  summary: Summary,
+  catalog: Catalog,
+): ScheduleItem[] {
+  const chosenItems = facts.mealChoices.flatMap(({ slot, recipeId, plannedBy }) => {
+    const recipe = catalog.recipes.find(recipeId);
+    return recipe && isRecipeSuitable(recipe, summary.profile) ? createMealItem(slot, recipe, plannedBy) : [];
+  });
+  const doneItems = items
+    .filter(({ type, done }) => type === 'meal' && done)
+    .map((item): ScheduleItem => {
+      if (isExtraMeal(item)) return item;
+      const choice = findById(facts.mealChoices, item.id);
+      return { ...item, plannedBy: choice?.recipeId === item.refId ? choice.plannedBy : 'program' };
+    });
+  return [...chosenItems, ...doneItems].reduce(upsertById, planMeals(summary, date, catalog));
+}
+
+export function listMeditationItems(day: Day, summary: Summary, catalog: Catalog): ScheduleItem[] {
+  const doneId = findScheduledMeditationId(day.facts);
+  if (!doneId) return planMeditations(summary, day.date, catalog);
+  const meditation = catalog.meditations.find(doneId);
+  return meditation
+    ? [createMeditationItem(meditation)]
+    : day.items.filter(({ type }) => type === 'meditation');
+}
+
+export function listHabitItems({ date, items }: Day, summary: Summary, catalog: Catalog): ScheduleItem[] {
+  const doneIds = items.filter(({ type, done }) => type === 'habit' && done).map(({ refId }) => refId);
+  return summary.habits
+    .filter((habit) => doneIds.includes(habit.id) || isToggledOn(habit.events, date))
+    .map((habit) => createHabitItem({ id: habit.id, title: getHabitTitle(habit, catalog) }));
+}

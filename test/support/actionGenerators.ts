@@ -1,0 +1,187 @@
+import { buildOnboardingAnswers } from '@/dev/backend/onboardingAnswers';
+import { listLoggableDates } from '@/domain/actions/dateRules';
+import { createTickAction } from '@/domain/actions/payloads';
+import { listPendingMatches, listUnclaimedWatchLogs } from '@/domain/activity/watchMatches';
+import { addDays, DAY_MS, getWeekStart, listDates, MINUTE_MS, toEpochDay } from '@/domain/dates';
+import { findOpenItemId } from '@/domain/player/sessionLog';
+import { listProgressEntries } from '@/domain/progress/entries';
+import { listMoveDates } from '@/domain/schedule/alternatives';
+import { getDay } from '@/domain/schedule/dayPlan';
+import { getMealItemFor, listSlotRecipes } from '@/domain/schedule/mealPlan';
+import { rankPrograms } from '@/domain/schedule/programRanking';
+
+import { catalog } from './catalog';
+
+const PROFILE_CHANGES = [
+  { level: 'advanced' },
+  { level: 'beginner' },
+  { goals: ['stress'] },
+  { minutesPerDay: 10 },
+  { minutesPerDay: 45, equipment: ['dumbbells'] },
+  { diet: 'vegan' },
+  { diet: 'highProtein' },
+  { pregnancyStatus: 'pregnant' },
+  { pregnancyStatus: 'postnatal' },
+  { pregnancyStatus: 'none' },
+  { hasHadPostnatalCheck: true },
+  { leaderboardVisible: false, displayName: 'Renamed' },
+];
+const MOSTLY_TRUE = [true, true, false];
+
+const workouts = catalog.workouts.list().filter((workout) => !workout.isMasterClass);
+const masterClasses = catalog.workouts.list().filter((workout) => workout.isMasterClass);
+
+const listRecentDates = ({ member, today }) => listLoggableDates(member.summary, today).slice(-3);
+const listComingDates = ({ today }) => listDates(today, addDays(today, 3));
+const listDays = ({ member }, dates) => dates.map((date) => getDay(member, date, catalog));
+
+/** Picks one of the entries that `listEntries` returns for the days of `dates`, with its day. */
+function pickFromDays(view, dates, listEntries) {
+  return view.pick(listDays(view, dates).flatMap((day) => listEntries(day).map((entry) => [entry, day])));
+}
+
+function pickItem(view, type, dates) {
+  return pickFromDays(view, dates, (day) => day.items.filter((item) => item.type === type));
+}
+
+function pickLog(view, listLogs = (day) => day.workoutLogs) {
+  const [log, { date }] = pickFromDays(view, listRecentDates(view), listLogs);
+  return { date, logId: log.id };
+}
+
+/** Start times cluster around midnight, so that logs and watch records often merge across dates. */
+function pickStart(view) {
+  const date = view.pick(listRecentDates(view));
+  const minuteOfDay = view.pick([5, 25, 1_400, 1_425]);
+  return { date, startedAt: toEpochDay(date) * DAY_MS + (minuteOfDay - view.utcOffsetMinutes) * MINUTE_MS };
+}
+
+function generateTick(view, type) {
+  const [item, day] = pickItem(view, type, listRecentDates(view));
+  const watchRecordId = view.pick([
+    undefined,
+    ...listUnclaimedWatchLogs(day).flatMap(({ id }) => [id, null]),
+  ]);
+  return createTickAction(day.date, item, !item.done, watchRecordId);
+}
+
+/**
+ * For each action type, a function from a device's view to the fields of an action that its screens could send.
+ * The view is `{ member, today, utcOffsetMinutes, actionId, pick }`. Pools are small, so that devices collide.
+ */
+export const ACTION_GENERATORS = {
+  completeOnboarding: ({ pick }) => ({ answers: buildOnboardingAnswers(pick(PROFILE_CHANGES)) }),
+  updateProfile: ({ pick }) => ({ changes: pick(PROFILE_CHANGES), keepsProgram: !pick(MOSTLY_TRUE) }),
+  openDay: () => ({}),
+
+  tickHabit: (view) => generateTick(view, 'habit'),
+  tickMeditation: (view) => generateTick(view, 'meditation'),
+  tickWorkout: (view) => generateTick(view, 'workout'),
+  tickMeal(view) {
+    if (view.pick(MOSTLY_TRUE)) return generateTick(view, 'meal');
+    const [day] = listDays(view, [view.today]);
+    return createTickAction(
+      day.date,
+      getMealItemFor(day, view.pick(catalog.recipes.list().slice(0, 3))),
+      true,
+    );
+  },
+
+  finishWorkout(view) {
+    const { member, today, actionId, pick } = view;
+    const workoutId = pick(MOSTLY_TRUE)
+      ? pickItem(view, 'workout', [...listRecentDates(view), ...listComingDates(view)])[0].refId
+      : pick(catalog.workouts.list()).id;
+    const itemId = findOpenItemId(member, workoutId, today, catalog);
+    return { logId: actionId, workoutId, itemId, minutes: pick([60, 60, 2]), isRepeat: !pick(MOSTLY_TRUE) };
+  },
+  finishMeditation: (view) => ({
+    logId: view.actionId,
+    meditationId: pickItem(view, 'meditation', [view.today, addDays(view.today, 1)])[0].refId,
+  }),
+  logActivity(view) {
+    const { date, startedAt } = pickStart(view);
+    const { actionId: logId, pick } = view;
+    return { date, logId, title: 'Run', minutes: pick([10, 45]), startedAt: pick([startedAt, null]) };
+  },
+  importWatchRecord(view) {
+    const { date, startedAt } = pickStart(view);
+    const endedAt = startedAt + view.pick([12, 50]) * MINUTE_MS;
+    const isRetracted = !view.pick(MOSTLY_TRUE);
+    return { date, recordId: `record-${date}-${startedAt}`, title: 'Run', startedAt, endedAt, isRetracted };
+  },
+  answerWatchMatch(view) {
+    const dates = listLoggableDates(view.member.summary, view.today);
+    const [{ date, appLog, watchLog }] = pickFromDays(view, dates, listPendingMatches);
+    return { date, logId: appLog.id, recordId: watchLog.id, isSame: view.pick(MOSTLY_TRUE) };
+  },
+  correctLogMinutes: (view) => ({ ...pickLog(view), minutes: view.pick([2, 30]) }),
+  rateEffort: (view) => ({ ...pickLog(view), effort: view.pick([1, 5]) }),
+  removeLog: (view) => pickLog(view, (day) => [...day.workoutLogs, ...day.meditationLogs]),
+
+  startProgram: ({ member, pick }) => ({ programId: pick(rankPrograms(catalog, member.summary.profile)).id }),
+  setPaused: ({ pick }) => ({ isPaused: pick([true, false]) }),
+  swapWorkout(view) {
+    const [item, { date }] = pickItem(view, 'workout', listComingDates(view));
+    return { date, itemId: item.id, workoutId: view.pick(workouts).id };
+  },
+  moveWorkout(view) {
+    const [item, { date }] = pickItem(view, 'workout', [...listRecentDates(view), ...listComingDates(view)]);
+    return { date, itemId: item.id, toDate: view.pick(listMoveDates(view.member.summary, date, view.today)) };
+  },
+  planMeal({ member, today, pick }) {
+    const slot = pick(['lunch', 'dinner']);
+    const recipe = pick(listSlotRecipes(catalog, member.summary.profile, slot));
+    return { date: pick([today, addDays(today, 1)]), slot, recipeId: recipe.id };
+  },
+  answerEffortOffer: ({ pick }) => ({
+    answer: pick(['easier', 'harder', 'keep']),
+    ratedWorkoutIds: [pick(workouts).id],
+  }),
+
+  adoptHabit: ({ pick }) =>
+    pick([
+      { habitId: 'custom', customTitle: 'Stretch' },
+      ...catalog.habits
+        .list()
+        .slice(0, 5)
+        .map(({ id }) => ({ habitId: id })),
+    ]),
+  dropHabit: ({ member, pick }) => ({ habitId: pick(member.summary.habits).id }),
+  declineHabit: ({ pick }) => ({ habitId: pick(catalog.habits.list()).id }),
+  setHabitPlan: ({ member, actionId, pick }) => ({
+    habitId: pick(member.summary.habits).id,
+    plan: { cue: actionId, routine: '', fallback: '' },
+  }),
+
+  saveProgressEntry(view) {
+    const { member, actionId, pick } = view;
+    const edited = pick([undefined, ...listProgressEntries(member.progress)]);
+    const entry = {
+      id: edited?.id ?? actionId,
+      date: pick(listRecentDates(view)),
+      weightKg: pick([60, 70]),
+      waistCm: null,
+      hipsCm: null,
+      photoIds: [`photo-${actionId}`],
+      note: '',
+    };
+    return { entry, previousDate: edited?.date, removedPhotoIds: edited?.photoIds ?? [] };
+  },
+  removeProgressEntry({ member, pick }) {
+    const { id, date, photoIds } = pick(listProgressEntries(member.progress));
+    return { entryId: id, date, removedPhotoIds: photoIds };
+  },
+
+  markReview: ({ today, pick }) => ({
+    weekStart: addDays(getWeekStart(today), -7),
+    state: pick(['seen', 'accepted']),
+  }),
+  setFavourite: ({ pick }) => ({
+    kind: 'workout',
+    contentId: pick(workouts.slice(0, 2)).id,
+    isFavourite: pick(MOSTLY_TRUE),
+  }),
+  markMasterClassWatched: ({ pick }) => ({ workoutId: pick(masterClasses).id }),
+  markBadgesAnnounced: ({ member }) => ({ badgeIds: member.summary.badges.map(({ id }) => id) }),
+};
