@@ -1,12 +1,12 @@
 import { doc, getDocFromServer, getFirestore } from 'firebase/firestore';
 
-import type { CatalogChunk, CatalogManifest } from '@/domain/catalog/published';
+import { MANIFEST_PATH, type CatalogChunk, type CatalogManifest } from '@/domain/catalog/published';
 import type { Observer } from '@/types/observer';
 
 import { watchDocument } from './listeners';
 
 export function watchManifest(observer: Observer<CatalogManifest | null>): () => void {
-  return watchDocument('catalog/manifest', observer);
+  return watchDocument(MANIFEST_PATH, observer);
 }
 
 export async function fetchChunk(chunkId: string): Promise<CatalogChunk> {
