@@ -38,7 +38,7 @@ describe('version 1 on the phone', () => {
   });
 
   it('reads every record', async () => {
-    expect(await Promise.all(Object.keys(sample.device).map(readRecord))).not.toContain(null);
+    expect(await Promise.all(Object.keys(sample.device).map((key) => readRecord(key)))).not.toContain(null);
   });
 
   it('shows the mirror with the outbox applied', () => {
