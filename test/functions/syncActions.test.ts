@@ -84,6 +84,30 @@ describe('a batch', () => {
     expect((await member.readDay()).points).toBe(20);
   });
 
+  it('applies the actions around one with a malformed id', async () => {
+    const member = await createMember();
+    await backend.sendActions(member, [
+      createWalk('first'),
+      { ...createWalk('walk'), id: 'a/b' },
+      createWalk('last'),
+    ]);
+    expect((await member.readDay()).points).toBe(20);
+  });
+
+  it('applies the actions around one whose write fails', async () => {
+    const member = await createMember();
+    // Opening the next day extends the schedule with `create`, which fails if this document exists.
+    await backend.firestore.doc(`members/${member.userId}/days/2027-01-21`).set({});
+    const actions = [
+      createWalk('first'),
+      createAction({ type: 'openDay' }, '2027-01-07T08:00'),
+      createWalk('last'),
+    ];
+
+    expect(await listReasons(member, actions)).toEqual(['internalError']);
+    expect((await member.readDay()).points).toBe(20);
+  });
+
   it('logs no more than a workout’s listed minutes', async () => {
     const member = await createMember();
     await member.sendAction({
