@@ -171,10 +171,10 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
      * An action that throws is queued all the same, for the server or a later release to apply.
      */
     async addAction(input: Action): Promise<void> {
-      const draft = parseAction(input);
+      let action = parseAction(input);
       refuseUnless(catalog, 'unknownContent');
-      const action = prepareAction(member, draft, { catalog, actor: 'member' }, listOutboxActions());
       try {
+        action = prepareAction(member, action, { catalog, actor: 'member' }, listOutboxActions());
         setMember(applyAction(member, action, { catalog, actor: 'member' }));
       } catch (error) {
         if (error instanceof ActionRefusedError) throw error;
