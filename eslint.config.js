@@ -87,6 +87,8 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [...layerZones, devZone] }],
       // It rejects the documented usage of fast-check and i18next, such as `fc.assert`.
       'import/no-named-as-default-member': 'off',
+      // It parses every imported module, and tsc reports the same errors.
+      'import/namespace': 'off',
       // package.json overrides this plugin with a version that understands useEffectEvent. Expo's config
       // finds no rules in that version's preset, so they are enabled here.
       'react-hooks/rules-of-hooks': 'error',

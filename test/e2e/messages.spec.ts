@@ -23,9 +23,32 @@ import {
 import { expect, test } from './support/fixtures';
 import { blockBackend, unblockBackend } from './support/network';
 
+/**
+ * The emulator can drop a message that is created while the thread's listener is being added. See "Emulator
+ * faults" in docs/development.md.
+ */
+async function waitForMessageListener(page) {
+  await expect(
+    getText(page, /^Say hello|\d:\d\d( · (Sent|Read))?$/)
+      .filter({ hasNotText: 'Last active' })
+      .first(),
+  ).toBeVisible();
+}
+
 async function writeMessage(page, text) {
+  await expect(getField(page, 'Message')).toBeVisible();
+  await waitForMessageListener(page);
   await getField(page, 'Message').fill(text);
   await getButton(page, 'Send').click();
+}
+
+/** A failed message hides the empty state, so the listener has answered once the list's waiting state is gone. */
+async function retryMessage(page) {
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(
+    page.getByLabel('Loading').or(page.getByText('We can’t reach Daylily')).filter({ visible: true }),
+  ).toHaveCount(0);
+  await getButton(page, 'Retry').click();
 }
 
 test(
@@ -55,6 +78,7 @@ test('an image that she sends shows on the other device', async ({ page, secondP
   const threadId = await connectMembers(member, friend);
   await Promise.all([signIn(page, member), signIn(secondPage, friend)]);
   await Promise.all([page, secondPage].map((device) => device.goto(`/messages/${threadId}`)));
+  await waitForMessageListener(secondPage);
   await getButton(page, 'Attach a photo').click();
   await choosePhoto(page);
   await getButton(page, 'Send').click();
@@ -69,13 +93,14 @@ test('a failed message survives a restart, and its retry sends it once', async (
   await getButton(page, /^Program/).click();
   await getButton(page, 'Ask my coach to adjust').click();
   await expect(getField(page, 'Message')).toHaveValue(/^Hi, could you adjust my plan\? I’m in week 1/);
+  await waitForMessageListener(page);
   await blockBackend(page);
   await writeMessage(page, 'Shorter, please');
   await expect(getText(page, 'Not sent')).toBeVisible();
 
   await unblockBackend(page);
   await page.reload();
-  await getButton(page, 'Retry').click();
+  await retryMessage(page);
   await expect(getText(page, /· Sent$/)).toBeVisible();
   expect((await readDocument(`threads/${threadId}`)).messageCount).toBe(1);
 });
@@ -94,7 +119,7 @@ test('the photo of a failed message survives a restart, and its retry uploads it
   await unblockBackend(page);
   await page.reload();
   await expectPhoto(page);
-  await getButton(page, 'Retry').click();
+  await retryMessage(page);
   await expect(getText(page, /· Sent$/)).toBeVisible();
   await page.reload();
   await expectPhoto(page);
@@ -175,6 +200,7 @@ test('the plan request is appended to her draft, and does not return after a sen
   await page.keyboard.type('no jumps');
   await expect(getField(page, 'Message')).toHaveValue(/^My knee hurts\.\n\nHi, could you .*: no jumps$/);
 
+  await waitForMessageListener(page);
   await getButton(page, 'Send').click();
   await expect(getText(page, /· Sent$/)).toBeVisible();
   await page.reload();

@@ -23,12 +23,15 @@ const DISABLED_FEATURES = [
   'ThirdPartyStoragePartitioning',
 ];
 
+/** The headless shell comes first, since it needs less CPU for each page. */
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium'];
+
 export function findChromium(): string {
-  const command = process.env.CHROMIUM_PATH ?? 'chromium';
-  const executablePath = which.sync(command, { nothrow: true });
+  const commands = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_COMMANDS;
+  const executablePath = commands.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
   if (!executablePath) {
     throw new ScriptError(
-      `"${command}" was not found. Put Chromium on PATH, or set CHROMIUM_PATH to it or to Chrome.`,
+      `${commands.join(' or ')} was not found. Put Chromium on PATH, or set CHROMIUM_PATH to it or to Chrome.`,
     );
   }
   return executablePath;

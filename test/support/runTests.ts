@@ -23,7 +23,9 @@ async function runPlaywright(args: string[]): Promise<void> {
   try {
     if (!USES_DEV_STACK) {
       webServers.push(await startWebServer(await exportWeb(TEST_PORTS.web, signal), TEST_PORTS.web));
-      webServers.push(await startWebServer(await exportReleaseWeb(TEST_PORTS.web, signal), RELEASE_WEB_PORT));
+      const releaseDirectory =
+        process.env.RELEASE_WEB_DIRECTORY ?? (await exportReleaseWeb(TEST_PORTS.web, signal));
+      webServers.push(await startWebServer(releaseDirectory, RELEASE_WEB_PORT));
     }
     await runCommand('playwright', ['test', ...args], { env, signal });
   } finally {

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { NOW, toInstant } from '@/test/support/members';
-import { submitSignIn } from '@/test/support/signInForm';
+
+import { captureCatalogCache, seedSignedInUser } from './seedStorage';
 
 export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: typeof name === 'string' });
@@ -28,13 +29,14 @@ export async function openTab(page, name) {
   await page.getByRole('tab', { name }).click();
 }
 
-/** Sets the device's clock to the local time `now`, from where it keeps running, and signs in. */
+/** Sets the device's clock to the local time `now`, from where it keeps running, and launches signed in. */
 export async function signIn(page, account, now = NOW) {
   await account.markBadgesAnnounced?.();
+  await seedSignedInUser(page, account);
   await page.clock.install({ time: toInstant(now) });
-  await page.goto('/sign-in');
-  await submitSignIn(page, account);
+  await page.goto('/');
   await expect(page.getByRole('tablist')).toBeAttached();
+  await captureCatalogCache(page);
 }
 
 export async function expectPointsToday(page, points) {
