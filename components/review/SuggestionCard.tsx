@@ -31,7 +31,7 @@ export function SuggestionCard({ review }: { review: WeeklyReview }) {
       <Text>
         {t(`review.suggestions.${kind}.message`, {
           subject,
-          minutes,
+          count: minutes,
           done: plannedDoneCount,
           planned: plannedCount,
         })}

@@ -25,6 +25,8 @@ export const review = {
   points_other: 'points',
   pointCount_one: '{{count}} point',
   pointCount_other: '{{count}} points',
+  minuteCount_one: '{{count}} minute',
+  minuteCount_other: '{{count}} minutes',
   minutes: '{{minutes}} of {{guideline}} minutes',
   guideline:
     'The World Health Organization suggests at least {{guideline}} minutes of moderate activity a week. Any amount helps.',
@@ -40,7 +42,7 @@ export const review = {
     },
     longerWorkouts: {
       message:
-        'You did every workout, for {{minutes}} minutes in all. A little longer would take you closer to 150.',
+        'You did every workout, for $t(review.minuteCount) in all. A little longer would take you closer to 150.',
       action: 'Plan for {{subject}} minutes a day',
     },
     dropHabit: {
@@ -48,7 +50,7 @@ export const review = {
       action: 'Set it aside',
     },
     movementHabit: {
-      message: 'You logged {{minutes}} minutes. “{{subject}}” adds movement without another workout.',
+      message: 'You logged $t(review.minuteCount). “{{subject}}” adds movement without another workout.',
       action: 'Add this habit',
     },
     stressHabit: {
@@ -56,7 +58,7 @@ export const review = {
       action: 'Add this habit',
     },
     nextHabit: {
-      message: 'You logged {{minutes}} minutes. “{{subject}}” could be your next small step.',
+      message: 'You logged $t(review.minuteCount). “{{subject}}” could be your next small step.',
       action: 'Add this habit',
     },
     nextProgram: {
