@@ -7,6 +7,8 @@ import { catalog } from '@/test/support/catalog';
 import { createStaffFor, sendMessage } from '@/test/support/community';
 import { NOW, TEST_ZONE, TODAY, toInstant } from '@/test/support/members';
 
+import { getButton, getSheet, getText } from './app';
+
 const LONGEST_NAME = 'Wilhelmina Featherstonehaughes';
 
 /** A member with a 30-character name, a coach, and `dayCount` days of history. */
@@ -29,64 +31,107 @@ export async function createTourMember(dayCount) {
   return { member: { ...account, lastRating: actions.findLast(({ type }) => type === 'rateEffort') }, coach };
 }
 
-/** A stop is a route, and optionally a button or radio to press on it. */
+/**
+ * A stop is a route, optionally a `button` or `radio` to press on it, and the `heading` or `text` that shows
+ * which screen is drawn.
+ */
 export function listMemberStops({ lastRating }, coach) {
+  const recipe = catalog.recipes.list()[0];
+  // These routes lead to "Not found" for a member with no history.
+  const historyStops = lastRating
+    ? [
+        {
+          path: `/workouts/any/summary?date=${lastRating.date}&logId=${lastRating.logId}`,
+          heading: 'Well done',
+        },
+        { path: '/reviews/2026-12-28', heading: 'One idea for this week' },
+      ]
+    : [];
   return [
-    { path: '/' },
-    { path: '/', button: 'Swap' },
-    { path: '/', button: 'Log an activity' },
-    { path: '/program' },
-    { path: '/program/choose' },
-    { path: '/points' },
-    { path: '/days/2027-01-04' },
-    { path: '/workouts' },
-    { path: '/workouts', button: 'Filters' },
-    { path: '/master-classes' },
-    { path: '/workouts/full-body-foundations' },
-    { path: '/workouts/master-class-squat', button: 'Watch' },
-    { path: '/workouts/full-body-foundations', button: 'Start workout' },
-    { path: `/workouts/any/summary?date=${lastRating?.date}&logId=${lastRating?.logId}&trainedMinutes=3` },
-    { path: '/meditations' },
-    { path: '/meditations/three-minute-reset' },
-    { path: '/nutrition' },
-    { path: '/nutrition', radio: 'Recipes' },
-    { path: `/recipes/${catalog.recipes.list()[0].id}` },
-    { path: '/progress' },
-    { path: '/history' },
-    { path: '/entries' },
-    { path: '/entries/edit' },
-    { path: '/habits' },
-    { path: '/habits/add' },
-    { path: '/habits/morning-water' },
-    { path: '/badges' },
-    { path: '/reviews' },
-    { path: '/reviews/2026-12-28' },
-    { path: '/community' },
-    { path: '/community', radio: 'Connections' },
-    { path: '/threads' },
-    { path: `/messages/${coach.threadId}` },
-    { path: '/settings' },
-    { path: '/settings/profile' },
-    { path: '/settings/routine' },
-    { path: '/delete-account' },
+    { path: '/', heading: 'Today', text: `Hello, ${LONGEST_NAME}` },
+    { path: '/', button: 'Swap', text: /^Travel$/ },
+    { path: '/', button: 'Log an activity', heading: 'Log an activity' },
+    { path: '/program', heading: 'Program', text: 'Ask my coach to adjust' },
+    { path: '/program/choose', heading: 'Choose a program', text: 'Steady start' },
+    { path: '/points', heading: 'Your days' },
+    { path: '/days/2027-01-04', heading: 'Monday 4 January' },
+    { path: '/workouts', heading: 'Workouts', text: 'Five-minute wake-up' },
+    { path: '/workouts', button: 'Filters', text: /^Show \d+ workouts$/ },
+    { path: '/master-classes', heading: 'Master classes', text: 'How to squat' },
+    { path: '/workouts/full-body-foundations', heading: 'Warm-up' },
+    { path: '/meditations', heading: 'Meditations', text: 'A kinder voice' },
+    { path: '/meditations/three-minute-reset', heading: 'Three-minute reset', text: '3:00 left' },
+    { path: '/nutrition', heading: 'Nutrition', text: 'Today’s tip' },
+    { path: '/nutrition', radio: 'Recipes', text: /^\d+ recipes$/ },
+    { path: `/recipes/${recipe.id}`, heading: recipe.title, text: recipe.steps[0] },
+    { path: '/progress', heading: 'Progress', text: 'Log entry' },
+    { path: '/history', heading: 'Workout history' },
+    { path: '/entries', heading: 'Entries and photos' },
+    { path: '/entries/edit', heading: 'Log entry', text: 'Weight (kg)' },
+    { path: '/habits', text: /^Strength grows each day/ },
+    { path: '/habits/add', heading: 'Add a habit', text: 'Stretch at your desk' },
+    { path: '/habits/morning-water', heading: 'Drink a glass of water first thing' },
+    { path: '/badges', heading: 'Still to come' },
+    { path: '/reviews', heading: 'Weekly reviews' },
+    ...historyStops,
+    { path: '/community', heading: 'Community', text: 'This week' },
+    { path: '/community', radio: 'Connections', text: /^You have no connections yet/ },
+    { path: '/threads', heading: 'Messages', text: coach.name },
+    { path: `/messages/${coach.threadId}`, heading: coach.name },
+    { path: '/settings', heading: 'Reminders' },
+    { path: '/settings/profile', heading: 'Profile', text: 'Your name' },
+    { path: '/settings/routine', text: 'Where do you train?' },
+    { path: '/delete-account', heading: 'Delete account', text: 'This can’t be undone.' },
+    // The players come last, since the workout player asks before she leaves it.
+    { path: '/workouts/master-class-squat', button: 'Watch', heading: 'How to squat', text: 'Chapters' },
+    { path: '/workouts/full-body-foundations', button: 'Start workout', text: /Move 1 of/ },
   ];
 }
 
 export function listCoachStops({ userId }) {
-  const memberPaths = ['', '/program', '/entries'].map((suffix) => `/members/${userId}${suffix}`);
-  return ['', '/members', '/settings', ...memberPaths].map((suffix) => ({ path: `/coach${suffix}` }));
+  const memberPath = `/coach/members/${userId}`;
+  return [
+    { path: '/coach', heading: 'Inbox' },
+    { path: '/coach/members', heading: 'Members', text: LONGEST_NAME },
+    { path: '/coach/settings', heading: 'Theme' },
+    { path: memberPath, heading: LONGEST_NAME, text: 'Assign a program' },
+    { path: `${memberPath}/program`, text: 'Steady start' },
+    { path: `${memberPath}/entries`, heading: 'Entries and photos' },
+  ];
 }
 
-async function waitUntilDrawn(page) {
-  await expect(page.locator('[role="main"]:visible').last()).toBeVisible();
-  await expect(page.locator('[aria-label="Loading"]:visible')).toHaveCount(0);
+/** Navigates as the browser's history buttons do, which does not reload the page. */
+function navigateTo(page, path) {
+  return page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
 }
 
-export async function visitStop(page, { path, button, radio }) {
-  await page.goto(path);
+/** Describes each text or control that crosses a side of the viewport, outside a horizontal scroll view. */
+export function listOverflowingElements(page) {
+  return page.evaluate(() => {
+    const isInHorizontalScrollView = ({ parentElement: parent }) =>
+      parent !== null &&
+      (['auto', 'scroll'].includes(getComputedStyle(parent).overflowX) || isInHorizontalScrollView(parent));
+    const crossesViewport = (element) => {
+      const { left, right } = element.getBoundingClientRect();
+      return Math.round(left) < 0 || Math.round(right) > document.documentElement.clientWidth;
+    };
+    return [...document.querySelectorAll('[dir="auto"], [role], input, textarea')]
+      .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
+      .filter((element) => crossesViewport(element) && !isInHorizontalScrollView(element))
+      .map((element) => element.ariaLabel ?? element.textContent);
+  });
+}
+
+export async function visitStop(page, { path, button, radio, heading, text }) {
+  if (await getSheet(page).isVisible()) await getButton(getSheet(page), 'Close').click();
+  await navigateTo(page, path);
   if (button || radio) await page.getByRole(button ? 'button' : 'radio', { name: button ?? radio }).click();
-  if (button === 'Start workout') await expect(page.getByRole('timer')).toBeVisible();
-  await waitUntilDrawn(page);
+  if (heading) await expect(page.getByRole('heading', { name: heading, exact: true })).toBeVisible();
+  if (text) await expect(getText(page, text).first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   // axe would measure the contrast of a sheet that is still fading in.
   await page.evaluate(() =>
     Promise.allSettled(
