@@ -14,9 +14,13 @@ import { getVisibleState } from '@/test/support/visibleState';
 
 import { ACTION_DEFINITIONS } from './registry';
 
-const SEED = 20270104;
-const RUN_COUNT = Number(process.env.CONVERGENCE_RUNS ?? 30);
+const SAMPLE_OPTIONS = { seed: 20270104, numRuns: Number(process.env.CONVERGENCE_RUNS ?? 30) };
 const ACTION_TYPES = new Set(ACTION_DEFINITIONS.map(({ type }) => type));
+
+const histories = fc
+  .sample(stepsArbitrary, SAMPLE_OPTIONS)
+  .map(simulateHistory)
+  .filter((history) => history.length > 0);
 
 /** Consecutive deliveries from one author share a batch. */
 function splitIntoBatches(deliveries) {
@@ -42,18 +46,13 @@ it('has a generator for every action type', () => {
 });
 
 it('generates an accepted action of every type', () => {
-  const deliveries = fc.sample(stepsArbitrary, { seed: SEED, numRuns: RUN_COUNT }).flatMap(simulateHistory);
-  expect(new Set(deliveries.map(({ action }) => action.type))).toEqual(ACTION_TYPES);
+  expect(new Set(histories.flat().map(({ action }) => action.type))).toEqual(ACTION_TYPES);
 });
 
-it('gives the same visible state in any causal order, with duplicates and wrong clocks', () => {
-  fc.assert(
-    fc.property(stepsArbitrary, (steps) => {
-      const history = simulateHistory(steps);
-      fc.pre(history.length > 0);
-      const redelivered = addDuplicateDeliveries(reorderDeliveries(history));
-      expect(getVisibleState(applyInBatches(redelivered))).toEqual(getVisibleState(applyDeliveries(history)));
-    }),
-    { seed: SEED, numRuns: RUN_COUNT },
-  );
-});
+it.each(histories.map((history) => [history]))(
+  'gives history %# the same visible state in another causal order, with duplicates',
+  (history) => {
+    const redelivered = addDuplicateDeliveries(reorderDeliveries(history));
+    expect(getVisibleState(applyInBatches(redelivered))).toEqual(getVisibleState(applyDeliveries(history)));
+  },
+);

@@ -4,7 +4,6 @@ import { findById, upsertById } from '../collections';
 import { addDays, getWeekStart } from '../dates';
 import { findItemEnrollment, getProgramDayIndex, isPausedOn, listEnrollments } from './enrollment';
 import { createHabitItem, createMealItem, createMeditationItem, isExtraMeal } from './items';
-import { planMeals } from './mealPlan';
 import { planMeditations } from './meditationPlan';
 import { getWorkoutPlanner, listItemMoves } from './overrides';
 import { isRecipeSuitable } from './suitability';
@@ -44,8 +43,9 @@ export function listPickedUpIds(day: Day, summary: Summary, slots: WorkoutSlot[]
 }
 
 export function listMealItems(
-  { date, items, facts }: Day,
+  { items, facts }: Day,
   summary: Summary,
+  plannedItems: ScheduleItem[],
   catalog: Catalog,
 ): ScheduleItem[] {
   const chosenItems = facts.mealChoices.flatMap(({ slot, recipeId, plannedBy }) => {
@@ -59,7 +59,7 @@ export function listMealItems(
       const choice = findById(facts.mealChoices, item.id);
       return { ...item, plannedBy: choice?.recipeId === item.refId ? choice.plannedBy : 'program' };
     });
-  return [...chosenItems, ...doneItems].reduce(upsertById, planMeals(summary, date, catalog));
+  return [...chosenItems, ...doneItems].reduce(upsertById, plannedItems);
 }
 
 export function listMeditationItems(day: Day, summary: Summary, catalog: Catalog): ScheduleItem[] {

@@ -12,6 +12,7 @@ import {
 } from './dayItems';
 import { getFirstReplannableDate, listUnscheduledDates } from './horizon';
 import { ITEM_TYPES, sortItems } from './items';
+import { createMealPlanner } from './mealPlan';
 import { countEffectiveEvents, listAffectedDates } from './planEvents';
 import { deriveEnrollments, getSummaryAfterEvents } from './planHistory';
 import { alignEnrollmentWithProgram } from './programRevision';
@@ -36,19 +37,24 @@ function replaceItems(day: Day, type: ItemType, items: ScheduleItem[]): Day {
   return { ...day, items: sortItems([...day.items.filter((item) => item.type !== type), ...items]) };
 }
 
-/** Returns a function that rebuilds a day's items of `type` from `summary`. */
-function createItemPlanner(type: ItemType, summary: Summary, catalog: Catalog): DayPlanner {
-  if (type !== 'workout') {
-    const listItems = { meal: listMealItems, meditation: listMeditationItems, habit: listHabitItems }[type];
-    return (day) => replaceItems(day, type, listItems(day, summary, catalog));
-  }
-  const slots = listWorkoutSlots(summary, catalog);
-  const planWorkouts = createWorkoutPlanner(summary, catalog, slots);
-  return (day) => ({
-    ...replaceItems(day, type, listWorkoutItems(day, summary, planWorkouts(day.date))),
-    pickedUpIds: listPickedUpIds(day, summary, slots),
-  });
-}
+/** Each returns a function that rebuilds a day's items of its type from `summary`. */
+const PLANNER_FACTORIES: Record<ItemType, (summary: Summary, catalog: Catalog) => DayPlanner> = {
+  workout(summary, catalog) {
+    const slots = listWorkoutSlots(summary, catalog);
+    const planWorkouts = createWorkoutPlanner(summary, catalog, slots);
+    return (day) => ({
+      ...replaceItems(day, 'workout', listWorkoutItems(day, summary, planWorkouts(day.date))),
+      pickedUpIds: listPickedUpIds(day, summary, slots),
+    });
+  },
+  meal(summary, catalog) {
+    const planMeals = createMealPlanner(summary, catalog);
+    return (day) => replaceItems(day, 'meal', listMealItems(day, summary, planMeals(day.date), catalog));
+  },
+  meditation: (summary, catalog) => (day) =>
+    replaceItems(day, 'meditation', listMeditationItems(day, summary, catalog)),
+  habit: (summary, catalog) => (day) => replaceItems(day, 'habit', listHabitItems(day, summary, catalog)),
+};
 
 /** Returns a function that rebuilds a day's items of `types`, from the profile and program in effect on its date. */
 function createDayPlanner(summary: Summary, catalog: Catalog, types = ITEM_TYPES): DayPlanner {
@@ -56,7 +62,7 @@ function createDayPlanner(summary: Summary, catalog: Catalog, types = ITEM_TYPES
 
   function createItemPlanners(eventCount: number): DayPlanner[] {
     const effectiveSummary = getSummaryAfterEvents(summary, eventCount, catalog);
-    return types.map((type) => createItemPlanner(type, effectiveSummary, catalog));
+    return types.map((type) => PLANNER_FACTORIES[type](effectiveSummary, catalog));
   }
 
   return (day) => {

@@ -42,15 +42,17 @@ function listPlannableRecipes(catalog: Catalog, profile: PlanProfile, slot: Meal
   return recipes.filter((recipe) => recipe.prepMinutes <= minutesLimit);
 }
 
-export function planMeals(summary: Summary, date: DateKey, catalog: Catalog): ScheduleItem[] {
-  return MEAL_SLOTS.flatMap((slot) => {
-    const recipe = pickForDate(
-      listPlannableRecipes(catalog, summary.profile, slot),
-      date,
-      `${summary.joinedDate}/${slot}`,
-    );
-    return recipe ? [createMealItem(slot, recipe, 'program')] : [];
-  });
+/** Returns a function from a date to its planned meal items. */
+export function createMealPlanner(summary: Summary, catalog: Catalog): (date: DateKey) => ScheduleItem[] {
+  const pools = MEAL_SLOTS.map((slot) => ({
+    slot,
+    recipes: listPlannableRecipes(catalog, summary.profile, slot),
+  }));
+  return (date) =>
+    pools.flatMap(({ slot, recipes }) => {
+      const recipe = pickForDate(recipes, date, `${summary.joinedDate}/${slot}`);
+      return recipe ? [createMealItem(slot, recipe, 'program')] : [];
+    });
 }
 
 /** The item that "Log as eaten" ticks: the day's own if `recipe` is on it, or else an extra one. */

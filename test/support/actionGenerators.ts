@@ -1,7 +1,7 @@
 import { buildOnboardingAnswers } from '@/dev/backend/onboardingAnswers';
 import { listLoggableDates } from '@/domain/actions/dateRules';
 import { createTickAction } from '@/domain/actions/payloads';
-import { listPendingMatches, listUnclaimedWatchLogs } from '@/domain/activity/watchMatches';
+import { listUnclaimedWatchLogs } from '@/domain/activity/watchMatches';
 import { addDays, DAY_MS, getWeekStart, listDates, MINUTE_MS, toEpochDay } from '@/domain/dates';
 import { findOpenItemId } from '@/domain/player/sessionLog';
 import { listProgressEntries } from '@/domain/progress/entries';
@@ -31,6 +31,7 @@ const MOSTLY_TRUE = [true, true, false];
 const workouts = catalog.workouts.list().filter((workout) => !workout.isMasterClass);
 const masterClasses = catalog.workouts.list().filter((workout) => workout.isMasterClass);
 
+const getRecordId = (startedAt) => `record-${startedAt}`;
 const listRecentDates = ({ member, today }) => listLoggableDates(member.summary, today).slice(-3);
 const listComingDates = ({ today }) => listDates(today, addDays(today, 3));
 const listDays = ({ member }, dates) => dates.map((date) => getDay(member, date, catalog));
@@ -50,8 +51,7 @@ function pickLog(view, listLogs = (day) => day.workoutLogs) {
 }
 
 /** Start times cluster around midnight, so that logs and watch records often merge across dates. */
-function pickStart(view) {
-  const date = view.pick(listRecentDates(view));
+function pickStart(view, date = view.pick(listRecentDates(view))) {
   const minuteOfDay = view.pick([5, 25, 1_400, 1_425]);
   return { date, startedAt: toEpochDay(date) * DAY_MS + (minuteOfDay - view.utcOffsetMinutes) * MINUTE_MS };
 }
@@ -108,12 +108,12 @@ export const ACTION_GENERATORS = {
     const { date, startedAt } = pickStart(view);
     const endedAt = startedAt + view.pick([12, 50]) * MINUTE_MS;
     const isRetracted = !view.pick(MOSTLY_TRUE);
-    return { date, recordId: `record-${date}-${startedAt}`, title: 'Run', startedAt, endedAt, isRetracted };
+    return { date, recordId: getRecordId(startedAt), title: 'Run', startedAt, endedAt, isRetracted };
   },
   answerWatchMatch(view) {
-    const dates = listLoggableDates(view.member.summary, view.today);
-    const [{ date, appLog, watchLog }] = pickFromDays(view, dates, listPendingMatches);
-    return { date, logId: appLog.id, recordId: watchLog.id, isSame: view.pick(MOSTLY_TRUE) };
+    const log = pickLog(view);
+    const recordId = getRecordId(pickStart(view, log.date).startedAt);
+    return { ...log, recordId, isSame: view.pick(MOSTLY_TRUE) };
   },
   correctLogMinutes: (view) => ({ ...pickLog(view), minutes: view.pick([2, 30]) }),
   rateEffort: (view) => ({ ...pickLog(view), effort: view.pick([1, 5]) }),
