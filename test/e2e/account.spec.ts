@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { recipes } from '@/content/recipes';
 import { DEV_PROJECT_ID } from '@/dev/ports';
 import { backend } from '@/test/support/backend';
-import { createMember } from '@/test/support/members';
+import { createMember, NOW, toInstant } from '@/test/support/members';
 import { submitSignIn } from '@/test/support/signInForm';
 import { TEST_PORTS } from '@/test/support/testStack';
 
@@ -73,6 +73,7 @@ test('a wrong password shows an inline error', async ({ page }) => {
 
 test('an email with capitals and outer spaces signs in', async ({ page }) => {
   const member = await createMember();
+  await page.clock.install({ time: toInstant(NOW) });
   await page.goto('/sign-in');
   await submitSignIn(page, { ...member, email: `  ${member.email.toUpperCase()} ` });
 
@@ -109,6 +110,7 @@ test('a password reset sends a link to her address', async ({ page, request }) =
 });
 
 test('sign-in persists across a restart', async ({ page }) => {
+  await page.clock.install({ time: toInstant(NOW) });
   await page.goto('/sign-in');
   await submitSignIn(page, await createMember());
   await expect(getButton(page, 'Start workout')).toBeVisible();
