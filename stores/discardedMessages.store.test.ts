@@ -1,6 +1,5 @@
 import { setServices } from '@/lib/services';
 
-import { useAuthStore } from './auth.store';
 import { discardMessage } from './discardedMessages.store';
 import { unsentMessagesStore } from './messages.store';
 

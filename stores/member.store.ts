@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import { ActionRefusedError, type RefusalReason } from '@/domain/actions/refusal';
-import { findActionDefinition } from '@/domain/actions/registry';
 import type { Action, ActionPayload } from '@/domain/actions/schema';
 import type { DateKey, Moment } from '@/domain/dates';
 import { holdOpenedDate } from '@/domain/member/today';

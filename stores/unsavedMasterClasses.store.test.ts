@@ -1,7 +1,6 @@
 import { createSession } from '@/domain/player/session';
 import { catalog } from '@/test/support/catalog';
 
-import { useAuthStore } from './auth.store';
 import { dispatchAction } from './member.store';
 import { retryMasterClassSaves, saveMasterClassSession } from './unsavedMasterClasses.store';
 

@@ -42,7 +42,7 @@ export const startProgram = defineAction({
     resolved: { startsTomorrow: isTodaysWorkoutDone(summary, today) },
   }),
   handleAction(member, { id, programId, resolved }, context) {
-    const { actor, catalog, stamp, today } = context;
+    const { actor, stamp, today } = context;
     const summary = addEnrollment(
       addPlanEvent(member.summary, {}, context),
       { id, programId, ...resolved },

@@ -1,7 +1,7 @@
 import type { ActionContext } from '../actions/context';
 import { sortByStamp } from '../actions/stamp';
 import type { Program, WorkoutTemplate } from '../catalog/schema';
-import { findById, listUnique, sumBy } from '../collections';
+import { findById, sumBy } from '../collections';
 import { fromEpochDay, toEpochDay, type DateKey } from '../dates';
 import { isToggledOn, listOnRanges } from '../member/toggles';
 import type { Enrollment, Summary } from '../member/types';

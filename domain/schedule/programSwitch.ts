@@ -2,13 +2,7 @@ import type { ActionContext, Actor } from '../actions/context';
 import { refuseUnless } from '../actions/refusal';
 import { findById } from '../collections';
 import { addDays, type DateKey } from '../dates';
-import {
-  countCompletedWorkouts,
-  createEnrollment,
-  getEnrollmentState,
-  getProgramDay,
-  listEnrollments,
-} from './enrollment';
+import { countCompletedWorkouts, createEnrollment, getProgramDay, listEnrollments } from './enrollment';
 import { listUpcomingOverrides } from './overrides';
 import { getDigest } from '../member/history';
 import type { Summary } from '../member/types';

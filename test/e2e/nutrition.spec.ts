@@ -4,8 +4,6 @@ import { createMember } from '@/test/support/members';
 import { getButton, getTick, openTab, signIn } from './support/app';
 import { expect, test } from './support/fixtures';
 
-const dessert = recipes.find((recipe) => recipe.category === 'dessert');
-
 async function openRecipes(page) {
   await openTab(page, 'Nutrition');
   await page.getByRole('radio', { name: 'Recipes' }).click();
