@@ -4,4 +4,4 @@ import { createFunctions } from '@/functions/src/createFunctions';
 
 import { readDevClock } from './devClock';
 
-module.exports = createFunctions(readDevClock);
+module.exports = createFunctions({ clock: readDevClock });

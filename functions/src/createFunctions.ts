@@ -10,15 +10,16 @@ import { z } from 'zod/v3';
 
 import { deleteAccount, purgeDeletedAccounts } from './accountDeletion';
 import { createCallable } from './callable';
-import type { Clock } from './clock';
 import { changeConnection } from './community/changeConnection';
 import { flagUnansweredThreads, sendMessage } from './community/messages';
 import { clearPastTrainingDates } from './community/publicCopies';
+import type { ServerServices } from './services';
 import { adjustPlan } from './staff/adjustPlan';
 import { assignWaitingMembers } from './staff/assignment';
 import { syncActions } from './syncActions';
 
-export function createFunctions(clock: Clock) {
+export function createFunctions(services: ServerServices) {
+  const { clock } = services;
   initializeApp();
 
   function createSweep(schedule: string, runSweep: (now: number) => Promise<void>) {

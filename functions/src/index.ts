@@ -1,3 +1,3 @@
 import { createFunctions } from './createFunctions';
 
-module.exports = createFunctions(async () => Date.now());
+module.exports = createFunctions({ clock: async () => Date.now() });
