@@ -49,6 +49,7 @@ async function closeUser({ keepsUnsent }: { keepsUnsent: boolean }): Promise<voi
     DEVICE_ONLY_PREFIXES.some((prefix) => key.startsWith(getUserKey(user.id, prefix)));
   await removeRecords([AUTH_USER_KEY, ...userKeys.filter((key) => !keepsUnsent || !isDeviceOnly(key))]);
   if (!keepsUnsent) await removeFiles(openUnsentPhotoStore(user.id));
+  await getServices().mediaStorage?.clearCache?.(user.id).catch(console.warn);
 }
 
 /** Leaves nothing of the deleted account `userId` on this device. */
@@ -121,8 +122,6 @@ export async function deleteAccount(password: string): Promise<void> {
   const backend = await getBackend();
   try {
     await backend.auth.confirmPassword(password);
-    // Her photos go first, while media storage still accepts her token.
-    await getServices().mediaStorage?.removeAll();
     await backend.callables.deleteAccount({});
   } catch (error) {
     // An earlier attempt deleted the account, and its reply was lost.

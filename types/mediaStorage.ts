@@ -14,6 +14,6 @@ export interface MediaStorage {
   getUrl(id: string): Promise<string>;
   /** Succeeds if the file is gone already. */
   remove(id: string): Promise<void>;
-  /** Removes every file that she has uploaded. */
-  removeAll(): Promise<void>;
+  /** Removes any copies of `userId`'s files from this device, without the network. Called when she signs out. */
+  clearCache?(userId: string): Promise<void>;
 }

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { MINUTE_MS } from '@/domain/dates';
 import { MAX_PHOTO_BYTES } from '@/domain/limits';
@@ -9,6 +7,7 @@ import { raw, Router } from 'express';
 import { z } from 'zod/v3';
 
 import { canSeeUpload, verifyCaller, type Upload } from './uploadAccess';
+import { openUploadStore } from './uploadStore';
 import type { Backend } from '../backend/createBackend';
 
 const TICKET_LIFETIME_MS = 10 * MINUTE_MS;
@@ -22,31 +21,15 @@ const uploadQuerySchema = z
 
 /** The server side of the media storage stand-in. An image tag sends no token, so it loads a short-lived ticket. */
 export function createUploadsRouter(backend: Backend, directory: string): Router {
-  mkdirSync(directory, { recursive: true });
+  const { addUpload, readContent, readUpload, removeUpload } = openUploadStore(directory);
   const tickets = new Map<string, { uploadId: string; expiresAt: number }>();
-  const getPath = (uploadId: string, extension: 'json' | 'bin') =>
-    path.join(directory, `${path.basename(uploadId)}.${extension}`);
-  const readUpload = (uploadId: string): Upload | null =>
-    existsSync(getPath(uploadId, 'json'))
-      ? JSON.parse(readFileSync(getPath(uploadId, 'json'), 'utf8'))
-      : null;
-
-  function removeIfOwned(uploadId: string, callerId: string): void {
-    if (readUpload(uploadId)?.ownerId !== callerId) return;
-    rmSync(getPath(uploadId, 'bin'));
-    rmSync(getPath(uploadId, 'json'));
-  }
-
   const router = Router();
 
   router.get('/tickets/:ticket', (request, response) => {
     const ticket = tickets.get(request.params.ticket);
     const upload = ticket && ticket.expiresAt > Date.now() && readUpload(ticket.uploadId);
     if (!upload) return response.sendStatus(404);
-    return response
-      .type(upload.mimeType)
-      .set('Cache-Control', 'no-store')
-      .send(readFileSync(getPath(ticket.uploadId, 'bin')));
+    return response.type(upload.mimeType).set('Cache-Control', 'no-store').send(readContent(ticket.uploadId));
   });
 
   router.use(async (request, response, next) => {
@@ -58,11 +41,8 @@ export function createUploadsRouter(backend: Backend, directory: string): Router
     const query = uploadQuerySchema.safeParse(request.query);
     if (!query.success) return response.sendStatus(400);
     const { mimeType, ...audience } = query.data;
-    const uploadId = randomUUID();
     const upload: Upload = { ownerId: response.locals.callerId, mimeType, audience };
-    writeFileSync(getPath(uploadId, 'bin'), request.body);
-    writeFileSync(getPath(uploadId, 'json'), JSON.stringify(upload));
-    return response.send(uploadId);
+    return response.send(addUpload(upload, request.body));
   });
 
   router.post('/:uploadId/tickets', async ({ params: { uploadId } }, response) => {
@@ -74,11 +54,8 @@ export function createUploadsRouter(backend: Backend, directory: string): Router
     return response.send(ticket);
   });
 
-  router.delete('/{:uploadId}', ({ params: { uploadId } }, response) => {
-    const uploadIds = uploadId
-      ? [uploadId]
-      : readdirSync(directory).map((fileName) => path.parse(fileName).name);
-    uploadIds.forEach((id) => removeIfOwned(id, response.locals.callerId));
+  router.delete('/:uploadId', ({ params: { uploadId } }, response) => {
+    if (readUpload(uploadId)?.ownerId === response.locals.callerId) removeUpload(uploadId);
     return response.sendStatus(204);
   });
 

@@ -12,7 +12,7 @@ import { ScriptError } from '@/scripts/support/runScript';
 import { DEV_PROJECT_ID, type Ports } from '../ports';
 import { prepareCliEnvironment, writeEmulatorConfig } from './emulatorConfig';
 import type { Service } from './httpServer';
-import { getStackDirectory } from './paths';
+import { getStackDirectory, getUploadsDirectory } from './paths';
 
 /** Allows for the CLI downloading the Firestore emulator on its first run. */
 const STARTUP_TIMEOUT_MS = 300_000;
@@ -53,7 +53,11 @@ export async function startEmulators(
   if (persistData) args.push('--import', 'data', '--export-on-exit');
   const cli = spawn('firebase', args, {
     cwd: stackDirectory,
-    env: { ...process.env, ...(await prepareCliEnvironment(tempDirectory)) },
+    env: {
+      ...process.env,
+      ...(await prepareCliEnvironment(tempDirectory)),
+      UPLOADS_DIRECTORY: getUploadsDirectory(ports.web),
+    },
     stdio: ['ignore', 'pipe', 'pipe'],
     // In its own process group the CLI receives exactly one signal, from `stop`. A second signal would
     // make it skip the export and leave Java running.

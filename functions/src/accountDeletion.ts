@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@/domain/dates';
+import { PURGE_DELAY_HOURS } from '@/domain/member/deletion';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
@@ -6,13 +7,11 @@ import * as logger from 'firebase-functions/logger';
 
 import type { CallContext } from './callable';
 import { hideFromCommunity, purgeFromCommunity } from './community/removal';
+import type { ServerMediaStorage } from './mediaStorage';
 import { createAccount, getAccountRef, readAccount } from './store/accounts';
 import { getSummaryRef } from './store/members';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
-
-/** The account document blocks her tokens, so it must outlive the last of them, which is valid for an hour. */
-const PURGE_DELAY_MS = 2 * HOUR_MS;
 
 /** Blocks sign-in and existing tokens, and hides her, at once. A repeated call completes one that failed part-way. */
 export async function deleteAccount(_request: unknown, { caller, now }: CallContext): Promise<null> {
@@ -38,24 +37,45 @@ export async function deleteAccount(_request: unknown, { caller, now }: CallCont
   return null;
 }
 
-/** Removes the account document last, so that the next run resumes a purge that was interrupted. */
-async function purgeAccount(userId: string): Promise<void> {
+async function purgeDocumentsAndAuthUser(userId: string): Promise<void> {
   await purgeFromCommunity(userId);
   await getFirestore().recursiveDelete(getSummaryRef(userId));
   // Unlike `deleteUser`, this succeeds for a user that is gone already.
   const { errors } = await getAuth().deleteUsers([userId]);
   if (errors[0]) throw errors[0].error;
-  await getAccountRef(userId).delete();
 }
 
-export async function purgeDeletedAccounts(now: number): Promise<void> {
+/** Runs `purgeStep` for each of `userIds`, logs each failure, and returns the ids for which it succeeded. */
+async function runPurgeStep(
+  userIds: string[],
+  purgeStep: (userId: string) => Promise<void>,
+): Promise<string[]> {
+  const succeededIds: string[] = [];
+  for (const userId of userIds) {
+    try {
+      await purgeStep(userId);
+      succeededIds.push(userId);
+    } catch (error) {
+      logger.error(`purgeDeletedAccounts failed for user ${userId}`, error);
+    }
+  }
+  return succeededIds;
+}
+
+/**
+ * Photos go after every account's documents, so that an outage of `mediaStorage` delays nothing else. The account
+ * document goes last, so that the next run resumes a purge that failed.
+ */
+export async function purgeDeletedAccounts(now: number, mediaStorage?: ServerMediaStorage): Promise<void> {
   const accounts = await getFirestore()
     .collection('users')
-    .where('deletedAt', '<=', now - PURGE_DELAY_MS)
+    .where('deletedAt', '<=', now - PURGE_DELAY_HOURS * HOUR_MS)
     .get();
-  for (const { id } of accounts.docs) {
-    await purgeAccount(id).catch((error: unknown) =>
-      logger.error(`purgeAccount failed for user ${id}`, error),
-    );
-  }
+  const userIds = accounts.docs.map(({ id }) => id);
+
+  const purgedIds = await runPurgeStep(userIds, purgeDocumentsAndAuthUser);
+  await runPurgeStep(purgedIds, async (userId) => {
+    await mediaStorage?.removePhotos(userId);
+    await getAccountRef(userId).delete();
+  });
 }

@@ -4,6 +4,7 @@ import {
   connectionRequestSchema,
   messageRequestSchema,
 } from '@/domain/community/requests';
+import { PURGE_INTERVAL_HOURS } from '@/domain/member/deletion';
 import { initializeApp } from 'firebase-admin/app';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod/v3';
@@ -37,6 +38,8 @@ export function createFunctions(services: ServerServices) {
     // Catches a member whose assignment failed, or raced with the first grant of a role.
     assignWaitingMembers: createSweep('every 60 minutes', assignWaitingMembers),
     clearPastTrainingDates: createSweep('every 10 minutes', clearPastTrainingDates),
-    purgeDeletedAccounts: createSweep('every 6 hours', purgeDeletedAccounts),
+    purgeDeletedAccounts: createSweep(`every ${PURGE_INTERVAL_HOURS} hours`, (now) =>
+      purgeDeletedAccounts(now, services.mediaStorage),
+    ),
   };
 }

@@ -1,6 +1,9 @@
 import type { Clock } from './clock';
+import type { ServerMediaStorage } from './mediaStorage';
 
 /** What an entry point hands to `createFunctions`. */
 export interface ServerServices {
   clock: Clock;
+  /** Required if the app is built with a media storage provider. */
+  mediaStorage?: ServerMediaStorage;
 }

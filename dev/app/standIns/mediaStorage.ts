@@ -23,8 +23,12 @@ async function requestUploads(method: string, path: string, body?: Blob): Promis
   return response.text();
 }
 
+function openUserFiles(userId: string) {
+  return createFileStore(`uploads-${userId}`);
+}
+
 async function getOwnFiles() {
-  return createFileStore(`uploads-${(await getSignedInUser()).uid}`);
+  return openUserFiles((await getSignedInUser()).uid);
 }
 
 async function getRemoteUrl(id: string): Promise<string> {
@@ -49,8 +53,5 @@ export const mediaStorageStandIn: MediaStorage = {
     await removeFiles(await getOwnFiles(), (fileId) => fileId === id);
   },
 
-  async removeAll() {
-    await requestUploads('DELETE', '');
-    await removeFiles(await getOwnFiles());
-  },
+  clearCache: (userId) => removeFiles(openUserFiles(userId)),
 };
