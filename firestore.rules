@@ -79,13 +79,17 @@ service cloud.firestore {
       allow read: if isSignedIn();
     }
 
-    // A program can reveal a pregnancy, so only its own members can read its rows.
+    // A program can reveal a pregnancy, so its rows are read only by those who are on it or are listed in it.
     match /programs/{programId}/peers/{userId} {
-      allow read: if isSignedIn()
-        && get(/databases/$(database)/documents/members/$(request.auth.uid)).data.enrollment.programId == programId;
+      function isPeer() {
+        let member = get(/databases/$(database)/documents/members/$(request.auth.uid)).data;
+        return member.enrollment.programId == programId || member.ordinaryEnrollment.programId == programId;
+      }
+
+      allow read: if isSignedIn() && isPeer();
     }
 
-    match /connections/{pairId} {
+    match /connections/{connectionId} {
       allow read: if isReader(resource.data);
     }
 

@@ -21,6 +21,12 @@ export function listUnique<Item>(items: readonly Item[]): Item[] {
   return [...new Set(items)];
 }
 
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
 /** Sorts a copy by descending score. Ties keep their order. */
 export function rankByScore<Item>(items: readonly Item[], getScore: (item: Item) => number): Item[] {
   return items

@@ -33,6 +33,11 @@ export function getLocalDate({ at, utcOffsetMinutes, heldDate }: Omit<Moment, 'z
   return heldDate ?? fromEpochDay(Math.floor((at + utcOffsetMinutes * MINUTE_MS) / DAY_MS));
 }
 
+/** The instant at which `date` ends in a zone with `utcOffsetMinutes`. */
+export function getDateEndInstant(date: DateKey, utcOffsetMinutes: number): number {
+  return (toEpochDay(date) + 1) * DAY_MS - utcOffsetMinutes * MINUTE_MS;
+}
+
 export function addDays(date: DateKey, dayCount: number): DateKey {
   return fromEpochDay(toEpochDay(date) + dayCount);
 }

@@ -8,7 +8,7 @@ import { t } from '@/locales';
 import type { OpenPerson } from './Leaderboard';
 import { Peers } from './Peers';
 
-const LISTED_STATUSES = ['received', 'connected', 'sent', 'blocked'] as const;
+const LISTED_STATUSES = ['received', 'connected', 'sent', 'withdrawn', 'blocked'] as const;
 const SUGGESTION_COUNT = 5;
 
 export function Connections({ contacts, onOpen }: { contacts: Contact[]; onOpen: OpenPerson }) {

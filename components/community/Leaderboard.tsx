@@ -13,7 +13,8 @@ import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
 import { Text } from '@/components/ui/display/Text';
 import type { Person } from '@/domain/community/publicRows';
 import { getWeekStart } from '@/domain/dates';
-import { useLeaderboard } from '@/hooks/community/useCommunity';
+import { useLeaderboard } from '@/hooks/community/useLeaderboard';
+import { usePeerProgramId } from '@/hooks/community/useVisibility';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
@@ -27,7 +28,7 @@ export type OpenPerson = (person: Person & { id: string }) => void;
 
 export function Leaderboard({ onOpen }: { onOpen: OpenPerson }) {
   const today = useMember((state) => state.today);
-  const programId = useMember(({ summary }) => summary.enrollment.programId);
+  const programId = usePeerProgramId();
   const userId = useAuthStore(selectUserId);
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('week');
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('global');

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
@@ -16,13 +17,15 @@ const OPERATIONS_BY_STATUS: Record<ConnectionStatus, ConnectionOperation[]> = {
   sent: ['withdraw', 'block'],
   received: ['accept', 'decline', 'block'],
   connected: ['block'],
-  closed: ['block'],
+  declined: ['block'],
+  withdrawn: ['request', 'dismiss', 'block'],
   blocked: ['unblock'],
 };
 
 export function PersonSheet({ contact, onClose }: { contact: Contact; onClose: () => void }) {
   const userId = useAuthStore(selectUserId);
   const { id, displayName, status } = contact;
+  const [isConfirmingBlock, setIsConfirmingBlock] = useState(false);
   const task = useConnectionChange(
     id,
     (operation) => operation !== 'request' && operation !== 'accept' && onClose(),
@@ -31,6 +34,32 @@ export function PersonSheet({ contact, onClose }: { contact: Contact; onClose: (
   function openThread(): void {
     onClose();
     router.push(`/messages/${getPairId(userId, id)}`);
+  }
+
+  function toggleBlockConfirmation(): void {
+    task.clearError();
+    setIsConfirmingBlock(!isConfirmingBlock);
+  }
+
+  // Unlike `ConfirmSheet`, this stays open until the server has answered, and shows a failure.
+  if (isConfirmingBlock) {
+    return (
+      <Sheet title={t('community.blockTitle', { name: displayName })} onClose={onClose}>
+        <Text color="muted">{t('community.blockMessage')}</Text>
+        <ErrorNotice message={task.errorMessage} />
+        <Button
+          label={t('community.operations.block')}
+          isLoading={task.isRunning}
+          onPress={() => task.run('block')}
+        />
+        <Button
+          label={t('common.cancel')}
+          variant="neutral"
+          isDisabled={task.isRunning}
+          onPress={toggleBlockConfirmation}
+        />
+      </Sheet>
+    );
   }
 
   return (
@@ -51,12 +80,9 @@ export function PersonSheet({ contact, onClose }: { contact: Contact; onClose: (
           variant={operation === 'request' || operation === 'accept' ? 'filled' : 'neutral'}
           label={t(`community.operations.${operation}`)}
           isDisabled={task.isRunning}
-          onPress={() => task.run(operation)}
+          onPress={operation === 'block' ? toggleBlockConfirmation : () => task.run(operation)}
         />
       ))}
-      <Text variant="caption" color="muted" className="text-center">
-        {t('community.blockHelp')}
-      </Text>
     </Sheet>
   );
 }

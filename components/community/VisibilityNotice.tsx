@@ -1,31 +1,45 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 
 import { Notice } from '@/components/ui/feedback/Notice';
-import { isVisibleToPeers } from '@/domain/community/publicRows';
+import { useIsHidingPending, usePeerChoiceHelp } from '@/hooks/community/useVisibility';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { updateOwnProfile } from '@/stores/memberState.store';
 
-/** Says so when others cannot see her in the list on screen, and lets her change that. */
+import { HidingPendingNotice } from './HidingPendingNotice';
+
+/** Says so when she is hidden, or is listed with another program than her own, and lets her change that. */
 export function VisibilityNotice({ isProgramList }: { isProgramList: boolean }) {
   const profile = useMember((state) => state.profile);
-  const isVisible = useMember(({ summary }) =>
-    isProgramList ? isVisibleToPeers(summary) : profile.leaderboardVisible,
-  );
-  if (isVisible) return null;
+  const isHidingPending = useIsHidingPending();
+  const peerChoiceHelp = usePeerChoiceHelp();
 
-  const isHiddenEverywhere = !profile.leaderboardVisible;
-  const enableVisibility = () =>
-    updateOwnProfile(isHiddenEverywhere ? { leaderboardVisible: true } : { isVisibleToPregnancyPeers: true });
+  if (isHidingPending) return <HidingPendingNotice />;
+  if (!profile.leaderboardVisible) {
+    return (
+      <Notice
+        icon={EyeOff}
+        accent="calm"
+        message={t('community.hidden')}
+        actions={[
+          {
+            label: t('onboarding.leaderboard'),
+            onPress: () => updateOwnProfile({ leaderboardVisible: true }),
+          },
+        ]}
+      />
+    );
+  }
+  if (!isProgramList || !peerChoiceHelp || profile.isVisibleToPregnancyPeers) return null;
   return (
     <Notice
       icon={EyeOff}
       accent="calm"
-      message={t(isHiddenEverywhere ? 'community.hidden' : 'community.pregnancyPeersHelp')}
+      message={peerChoiceHelp}
       actions={[
         {
-          label: t(isHiddenEverywhere ? 'onboarding.leaderboard' : 'community.pregnancyPeers'),
-          onPress: enableVisibility,
+          label: t('community.pregnancyPeers'),
+          onPress: () => updateOwnProfile({ isVisibleToPregnancyPeers: true }),
         },
       ]}
     />

@@ -12,6 +12,7 @@ import { assertToggleLimit } from '../member/toggleLimit';
 import type { Member, Summary } from '../member/types';
 import { awardBadges } from '../rewards/badges';
 import { extendSchedule } from '../schedule/dayPlan';
+import { addMissingOrdinaryEnrollment } from '../schedule/ordinaryEnrollment';
 import { compactPlanHistory, deriveEnrollments } from '../schedule/planHistory';
 
 export interface ActionEnvironment {
@@ -46,9 +47,10 @@ export function applyAction(member: Member | null, action: Action, environment: 
   const decisions =
     'resolved' in action && action.resolved ? {} : definition.resolveDecisions?.(current, action, context);
 
+  const migratedSummary = addMissingOrdinaryEnrollment(current.summary, catalog);
   const opened = {
     ...current,
-    summary: recordStamp(recordOpenedUtcOffset(current.summary, action), context),
+    summary: recordStamp(recordOpenedUtcOffset(migratedSummary, action), context),
   };
   const updated = definition.handleAction(
     extendSchedule(opened, context.today, catalog),

@@ -1,4 +1,3 @@
-import { listUnique } from '../collections';
 import type { Person } from './publicRows';
 
 export const CONNECTION_OPERATIONS = [
@@ -6,24 +5,25 @@ export const CONNECTION_OPERATIONS = [
   'accept',
   'decline',
   'withdraw',
+  'dismiss',
   'block',
   'unblock',
 ] as const;
 export type ConnectionOperation = (typeof CONNECTION_OPERATIONS)[number];
 
-export interface Relation {
+/**
+ * A request and its answer, stored at `connections/{pair id}`. Each block is a further document, at
+ * `connections/{block id}`, so that it neither overwrites the request nor reveals the other member's block.
+ */
+export interface Connection {
   fromId: string;
   toId: string;
   state: 'pending' | 'accepted' | 'declined' | 'blocked';
-  /** Both members, or only those who blocked, which keeps a block private. */
-  readerIds: string[];
-  /** True while blocked if the request had been declined, which unblocking must not undo. */
-  wasDeclined?: boolean;
-}
-
-/** Stored at `connections/{pair id}`. */
-export interface Connection extends Relation {
+  /** True if the sender closed the request. Its state is then `declined`, since a version 1 app fails on a new one. */
+  isWithdrawn: boolean;
   memberIds: string[];
+  readerIds: string[];
+  /** A block holds only the blocked member, and only if the blocker could see her. */
   people: Record<string, Person>;
 }
 
@@ -32,70 +32,27 @@ export function getPairId(firstId: string, secondId: string): string {
   return [firstId, secondId].sort().join('_');
 }
 
-function addBlock(relation: Relation, blockerId: string): Relation {
-  if (relation.state === 'blocked')
-    return { ...relation, readerIds: listUnique([...relation.readerIds, blockerId]) };
-  return {
-    ...relation,
-    state: 'blocked',
-    readerIds: [blockerId],
-    wasDeclined: relation.state === 'declined',
-  };
+export function getBlockId(blockerId: string, blockedId: string): string {
+  return `${getPairId(blockerId, blockedId)}_${blockerId}`;
 }
 
-function removeBlock(relation: Relation, blockerId: string): Relation | null {
-  const readerIds = relation.readerIds.filter((id) => id !== blockerId);
-  if (readerIds.length > 0) return { ...relation, readerIds };
-  return relation.wasDeclined
-    ? { ...relation, state: 'declined', readerIds: [relation.fromId, relation.toId] }
-    : null;
+/** Only an open connection receives its members' later names and photos. */
+export function isOpenConnection({ state }: Connection): boolean {
+  return state === 'pending' || state === 'accepted';
 }
 
-/** The relation after `actorId` applies `operation`: null if there is none, `refused` if she may not. */
-export function changeRelation(
-  relation: Relation | null,
-  operation: ConnectionOperation,
-  actorId: string,
-  otherId: string,
-): Relation | null | 'refused' {
-  const request: Relation = {
-    fromId: actorId,
-    toId: otherId,
-    state: 'pending',
-    readerIds: [actorId, otherId],
-  };
+export type ConnectionStatus =
+  'none' | 'sent' | 'received' | 'connected' | 'declined' | 'withdrawn' | 'blocked';
 
-  if (operation === 'block') return addBlock(relation ?? request, actorId);
-  if (relation?.state === 'blocked')
-    return operation === 'unblock' ? removeBlock(relation, actorId) : 'refused';
-
-  const isRecipient = relation?.toId === actorId;
-  switch (operation) {
-    case 'request':
-      return isRecipient ? { ...relation, state: 'accepted' } : (relation ?? request);
-    case 'accept':
-      return isRecipient ? { ...relation, state: 'accepted' } : 'refused';
-    case 'decline':
-      return isRecipient && relation.state !== 'accepted' ? { ...relation, state: 'declined' } : 'refused';
-    case 'withdraw':
-      // A declined request stays, so that it cannot be withdrawn and sent again.
-      return !isRecipient && relation?.state === 'pending' ? null : relation;
-    case 'unblock':
-      return relation;
-  }
-}
-
-export type ConnectionStatus = 'none' | 'sent' | 'received' | 'connected' | 'blocked' | 'closed';
-
-export function getConnectionStatus(relation: Relation | undefined, userId: string): ConnectionStatus {
-  const isSender = relation?.fromId === userId;
-  switch (relation?.state) {
-    case undefined:
-      return 'none';
+/** `userId` must be one of the connection's readers. */
+export function getConnectionStatus(connection: Connection, userId: string): ConnectionStatus {
+  if (connection.isWithdrawn) return 'withdrawn';
+  const isSender = connection.fromId === userId;
+  switch (connection.state) {
     case 'pending':
       return isSender ? 'sent' : 'received';
     case 'declined':
-      return isSender ? 'closed' : 'none';
+      return isSender ? 'declined' : 'none';
     case 'accepted':
       return 'connected';
     case 'blocked':

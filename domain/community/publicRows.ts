@@ -1,10 +1,13 @@
-import { addDays, getWeekStart, type DateKey } from '../dates';
+import { addDays, getDateEndInstant, getWeekStart, MINUTE_MS, type DateKey } from '../dates';
 import { getDigest } from '../member/history';
 import type { Summary } from '../member/types';
 import { getAllTimePoints, getWeekPoints } from '../rewards/points';
 import { getLatestOpenedDate } from '../schedule/horizon';
 
 export const LEADERBOARD_SIZE = 50;
+
+/** Firestore has no listener for a count, so a rank or a number of peers on screen is counted again this often. */
+export const RECOUNT_INTERVAL_MS = MINUTE_MS;
 
 export interface Person {
   displayName: string;
@@ -16,8 +19,14 @@ export interface LeaderboardRow extends Person {
   allTimePoints: number;
   /** By week start. It has two weeks, since it is still Sunday for some members when it is Monday for her. */
   weekPoints: Record<DateKey, number>;
-  /** Only on the copy at `programs/{programId}/peers/{userId}`, and only until that date has passed. */
-  lastTrainedDate?: DateKey | null;
+}
+
+/** Stored at `programs/{programId}/peers/{userId}`. Both fields are null unless she has trained on her own today. */
+export interface PeerRow extends LeaderboardRow {
+  /** Orders the list, in a version 1 app too. */
+  lastTrainedDate: DateKey | null;
+  /** The instant at which `lastTrainedDate` ends in her zone. */
+  trainedUntil: number | null;
 }
 
 /** `programId` is null for the global board, and `weekStart` for all time. */
@@ -34,14 +43,24 @@ export function toPerson({ displayName, photoId }: Person): Person {
   return { displayName, photoId };
 }
 
-export function isVisibleToPeers({ profile }: Summary): boolean {
-  return (
-    profile.leaderboardVisible && (profile.pregnancyStatus === 'none' || profile.isVisibleToPregnancyPeers)
-  );
+/** The program whose peer list holds her row: her ordinary one, until she chooses to show her own. */
+export function findPeerProgramId({ profile, enrollment, ordinaryEnrollment }: Summary): string | undefined {
+  return profile.isVisibleToPregnancyPeers ? enrollment.programId : ordinaryEnrollment?.programId;
+}
+
+function toPeerRow(row: LeaderboardRow, summary: Summary): PeerRow {
+  const date = getLatestOpenedDate(summary);
+  if (getDigest(summary, date).workoutCount === 0)
+    return { ...row, lastTrainedDate: null, trainedUntil: null };
+  return {
+    ...row,
+    lastTrainedDate: date,
+    trainedUntil: getDateEndInstant(date, summary.profile.utcOffsetMinutes),
+  };
 }
 
 /** Her rows by the path of their collection. Empty for a hidden member. */
-export function getPublicRows(summary: Summary): Record<string, LeaderboardRow> {
+export function getPublicRows(summary: Summary): Record<string, LeaderboardRow | PeerRow> {
   if (!summary.profile.leaderboardVisible) return {};
   const latestWeekStart = getWeekStart(getLatestOpenedDate(summary));
   const weeks = [addDays(latestWeekStart, -7), latestWeekStart].map(
@@ -52,29 +71,25 @@ export function getPublicRows(summary: Summary): Record<string, LeaderboardRow> 
     allTimePoints: getAllTimePoints(summary),
     weekPoints: Object.fromEntries(weeks.filter(([, points]) => points > 0)),
   };
-  if (!isVisibleToPeers(summary)) return { [getBoardPath(null)]: row };
+  const peerProgramId = findPeerProgramId(summary);
+  if (!peerProgramId) return { [getBoardPath(null)]: row };
+  return { [getBoardPath(null)]: row, [getBoardPath(peerProgramId)]: toPeerRow(row, summary) };
+}
 
-  const latestDate = getLatestOpenedDate(summary);
-  const lastTrainedDate = getDigest(summary, latestDate).workoutCount > 0 ? latestDate : null;
-  return {
-    [getBoardPath(null)]: row,
-    [getBoardPath(summary.enrollment.programId)]: { ...row, lastTrainedDate },
-  };
+export function getRowPoints(row: LeaderboardRow, weekStart: DateKey | null): number {
+  return weekStart ? (row.weekPoints[weekStart] ?? 0) : row.allTimePoints;
 }
 
 /** Adds points and ranks to `rows`. Ties share a rank, and the next rank skips past them. */
 export function rankRows<Row extends LeaderboardRow>(rows: Row[], weekStart: DateKey | null) {
-  const scored = rows.map((row) => ({
-    ...row,
-    points: weekStart ? (row.weekPoints[weekStart] ?? 0) : row.allTimePoints,
-  }));
+  const scored = rows.map((row) => ({ ...row, points: getRowPoints(row, weekStart) }));
   return scored.map((row) => ({
     ...row,
     rank: 1 + scored.filter((other) => other.points > row.points).length,
   }));
 }
 
-/** A peer east of the viewer can be a date ahead. */
-export function hasTrainedToday(row: LeaderboardRow, today: DateKey): boolean {
-  return (row.lastTrainedDate ?? '') >= today;
+/** Goes by the peer's own day, wherever the viewer is. */
+export function hasTrainedToday({ trainedUntil }: PeerRow, now: number): boolean {
+  return trainedUntil !== null && trainedUntil > now;
 }

@@ -1,7 +1,7 @@
 import type { Action, ActionType } from '../actions/schema';
 import type { CatalogSection, PublishedContent } from '../catalog/published';
 import type { Connection } from '../community/connections';
-import type { LeaderboardRow } from '../community/publicRows';
+import type { LeaderboardRow, PeerRow } from '../community/publicRows';
 import type { Message, Thread } from '../community/threads';
 import type { Account } from '../member/account';
 import type { StoredDay, StoredProgressYear, StoredSummary } from '../member/storedFormat';
@@ -13,7 +13,7 @@ interface DocumentsByCollection {
   progress: StoredProgressYear;
   // These have no `formatVersion`, so every step runs on each read of one and may only add defaults.
   leaderboard: LeaderboardRow;
-  peers: LeaderboardRow;
+  peers: PeerRow;
   connections: Connection;
   threads: Thread;
   messages: Message;

@@ -1,12 +1,20 @@
 import { addDefaults, type MigrationStep } from './step';
 import { addDayPlanFacts, addSummaryPlanFacts } from './version2Plan';
 import type { StoredDay, StoredSummary } from '../member/storedFormat';
+import type { OrdinaryEnrollment } from '../member/types';
 import type { PlayerSession } from '../player/session';
+
+/** Version 1 kept no record of the program that a pregnant or postnatal member was on before. */
+function findOrdinaryEnrollment({ profile, enrollment }: StoredSummary): OrdinaryEnrollment | null {
+  const { stamp, programId, startDate, assignedByCoach } = enrollment;
+  return profile.pregnancyStatus === 'none' ? { stamp, programId, startDate, assignedByCoach } : null;
+}
 
 function migrateSummary(summary: StoredSummary): StoredSummary {
   return {
     ...addDefaults(addSummaryPlanFacts(summary), {
       attemptDates: [],
+      ordinaryEnrollment: findOrdinaryEnrollment(summary),
       watchedMasterClassIds: [],
       openedUtcOffsetMinutes: summary.profile.utcOffsetMinutes,
     }),
@@ -23,7 +31,12 @@ function migrateDay(day: StoredDay): StoredDay {
 
 /** From release 1.0 to 1.1. To add a stored field, make it required in its type and give its default here. */
 export const STEP_TO_VERSION_2: MigrationStep = {
-  documents: { members: migrateSummary, days: migrateDay },
+  documents: {
+    members: migrateSummary,
+    days: migrateDay,
+    peers: (row) => addDefaults(row, { trainedUntil: null }),
+    connections: (connection) => addDefaults(connection, { isWithdrawn: false }),
+  },
   actions: {},
   deviceRecords: {
     'catalog/index': (index: object) => ({ ...index, chunkFormatVersion: 1 }),

@@ -10,6 +10,7 @@ import { addDays, type Moment } from '../dates';
 import { addHabitEvent, STARTING_HABIT_COUNT } from '../habits/memberHabits';
 import { replanWith } from '../schedule/dayPlan';
 import { createEnrollment } from '../schedule/enrollment';
+import { ORDINARY_STATUS, recordOrdinaryEnrollment } from '../schedule/ordinaryEnrollment';
 import { addPlanEvent } from '../schedule/planEvents';
 import { rankPrograms } from '../schedule/programRanking';
 import { addEnrollment } from '../schedule/programSwitch';
@@ -52,6 +53,7 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
       planEvents: [],
       enrollment: createEnrollment(action.id, getBestProgram(action.answers, catalog), context),
       otherEnrollments: [],
+      ordinaryEnrollment: null,
       latestCoachStamp: null,
       attemptDates: [],
       finishedProgramIds: [],
@@ -91,5 +93,11 @@ export function applyOnboarding(member: Member, action: OnboardingAction, contex
     { id: action.id, programId: program.id, startsTomorrow: false },
     context,
   );
-  return replanWith(member, { ...enrolled, habits }, context);
+  const ordinaryProgram = getBestProgram({ ...action.answers, ...ORDINARY_STATUS }, catalog);
+  const summary = recordOrdinaryEnrollment(
+    enrolled,
+    { programId: ordinaryProgram.id, startsTomorrow: false },
+    context,
+  );
+  return replanWith(member, { ...summary, habits }, context);
 }

@@ -5,6 +5,12 @@ import type { Member, Summary } from './types';
 import type { ActionContext } from '../actions/context';
 import { isNewerStamp, type Stamp } from '../actions/stamp';
 import { replanWith } from '../schedule/dayPlan';
+import {
+  ORDINARY_STATUS,
+  recordOrdinaryEnrollment,
+  toOrdinarySummary,
+  type ProgramStart,
+} from '../schedule/ordinaryEnrollment';
 import { addPlanEvent } from '../schedule/planEvents';
 import { addEnrollment, isTodaysWorkoutDone } from '../schedule/programSwitch';
 import { canKeepProgram, findReplacementProgram, listChangedPlanFields } from '../schedule/reassignment';
@@ -17,10 +23,14 @@ export const STATUS_RESETS = {
   isVisibleToPregnancyPeers: false,
 };
 
+const programStartSchema = z.object({ programId: idSchema, startsTomorrow: z.boolean() }).strict();
+
 export const profileDecisionsSchema = z
   .object({
     isNewStatus: z.boolean(),
-    replacement: z.object({ programId: idSchema, startsTomorrow: z.boolean() }).strict().nullable(),
+    replacement: programStartSchema.nullable(),
+    /** The replacement that the same changes would cause with no pregnancy status. */
+    ordinaryReplacement: programStartSchema.nullable(),
   })
   .strict();
 
@@ -53,23 +63,32 @@ export function hasPlanField(changes: Partial<Profile>): boolean {
   return Object.keys(pickPlanFields(changes)).length > 0;
 }
 
-/** Whether the changes give her a new pregnancy status, and which program replaces hers. */
-export function resolveProfileDecisions(
+function findReplacement(
   before: Summary,
   { changes, keepsProgram }: ProfileAction,
   { catalog, stamp, today }: ActionContext,
-): ProfileDecisions {
+): ProgramStart | null {
   const summary = mergeProfile(before, changes, stamp);
   const affectsWorkouts = listChangedPlanFields(before.profile, summary.profile).some(
     (field) => field !== 'diet',
   );
   const isProgramKept = !affectsWorkouts || (keepsProgram && canKeepProgram(summary, catalog));
   const program = isProgramKept ? undefined : findReplacementProgram(before.profile, summary, catalog);
+  return program ? { programId: program.id, startsTomorrow: isTodaysWorkoutDone(summary, today) } : null;
+}
+
+/** Whether the changes give her a new pregnancy status, and which programs replace her own and her ordinary one. */
+export function resolveProfileDecisions(
+  before: Summary,
+  action: ProfileAction,
+  context: ActionContext,
+): ProfileDecisions {
+  const { profile } = mergeProfile(before, action.changes, context.stamp);
+  const ordinaryAction = { ...action, changes: { ...action.changes, ...ORDINARY_STATUS } };
   return {
-    isNewStatus: summary.profile.pregnancyStatus !== before.profile.pregnancyStatus,
-    replacement: program
-      ? { programId: program.id, startsTomorrow: isTodaysWorkoutDone(summary, today) }
-      : null,
+    isNewStatus: profile.pregnancyStatus !== before.profile.pregnancyStatus,
+    replacement: findReplacement(before, action, context),
+    ordinaryReplacement: findReplacement(toOrdinarySummary(before, context.catalog), ordinaryAction, context),
   };
 }
 
@@ -79,15 +98,18 @@ export function applyProfileChanges(
   action: ProfileAction & { resolved: ProfileDecisions },
   context: ActionContext,
 ): Member {
-  const { isNewStatus, replacement } = action.resolved;
+  const { isNewStatus, replacement, ordinaryReplacement } = action.resolved;
   const changes =
     isNewStatus && action.changes.pregnancyStatus ? { ...STATUS_RESETS, ...action.changes } : action.changes;
   const merged = mergeProfile(member.summary, changes, context.stamp);
   if (!hasPlanField(changes)) return { ...member, summary: merged };
 
   const recorded = addPlanEvent(merged, pickPlanFields(changes), context);
-  const summary = replacement
+  const enrolled = replacement
     ? addEnrollment(recorded, { id: action.id, ...replacement }, context)
     : recorded;
+  const summary = ordinaryReplacement
+    ? recordOrdinaryEnrollment(enrolled, ordinaryReplacement, context)
+    : enrolled;
   return replanWith(member, summary, context);
 }

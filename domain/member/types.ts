@@ -220,6 +220,9 @@ export interface Enrollment {
   intensityChange: IntensityChange | null;
 }
 
+/** What is kept of the enrollment that she would have with no pregnancy status. */
+export type OrdinaryEnrollment = Pick<Enrollment, 'stamp' | 'programId' | 'startDate' | 'assignedByCoach'>;
+
 export interface MemberHabit {
   id: string;
   /** Her own wording, or that of the catalogue when she adopted the habit. */
@@ -247,6 +250,8 @@ export interface Summary {
   enrollment: Enrollment;
   /** Recently replaced enrollments, which a late action can still change or make current. Sorted by stamp. */
   otherEnrollments: Enrollment[];
+  /** Decides her public peer list. Null until `addMissingOrdinaryEnrollment` has run. */
+  ordinaryEnrollment: OrdinaryEnrollment | null;
   latestCoachStamp: Stamp | null;
   /** The recent dates on which each workout item was ticked or played, so that the server can load those days. */
   attemptDates: { id: string; date: DateKey }[];

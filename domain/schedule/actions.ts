@@ -13,6 +13,7 @@ import { getDay, replanDates, replanWith } from './dayPlan';
 import { createIntensityChange } from './effortOffer';
 import { isEnrollmentItem, isPausedOn } from './enrollment';
 import { getMealItemId } from './items';
+import { recordOrdinaryEnrollment } from './ordinaryEnrollment';
 import { addPlanEvent, listReplanReadDates } from './planEvents';
 import { addEnrollment, isTodaysWorkoutDone } from './programSwitch';
 import { isProgramSafe, isRecipeSuitable } from './suitability';
@@ -43,11 +44,12 @@ export const startProgram = defineAction({
   }),
   handleAction(member, { id, programId, resolved }, context) {
     const { actor, stamp, today } = context;
-    const summary = addEnrollment(
+    const enrolled = addEnrollment(
       addPlanEvent(member.summary, {}, context),
       { id, programId, ...resolved },
       context,
     );
+    const summary = recordOrdinaryEnrollment(enrolled, { programId, ...resolved }, context);
     // Choosing a program herself ends a pause, even one yet to arrive. A coach's assignment waits until she resumes.
     const pauseEvents =
       actor === 'member'

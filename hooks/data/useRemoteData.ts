@@ -6,6 +6,7 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
 
 import type { Backend } from '@/lib/firebase/backend';
 import { getBackend } from '@/lib/services';
@@ -22,6 +23,11 @@ export interface RemoteData<Value> {
 /** A name and every parameter of the request. Hooks with equal keys share one request, and null makes none. */
 type RemoteKey = QueryKey | null;
 
+interface ReloadOptions {
+  /** Further inputs of the request. A change reloads it, and unlike a change of key keeps its data meanwhile. */
+  reloadKey?: QueryKey;
+}
+
 interface RemotePage<Item, Cursor> {
   items: Item[];
   /** Null on the last page. */
@@ -30,6 +36,15 @@ interface RemotePage<Item, Cursor> {
 
 function useCanRequest(key: RemoteKey): boolean {
   return useAuthStore((auth) => key !== null && auth.isBackendReady);
+}
+
+function createKeyOptions<Value>(kind: string, key: RemoteKey, reloadKey: QueryKey = []) {
+  const queryKey: QueryKey = [kind, key, ...reloadKey];
+  return {
+    queryKey,
+    placeholderData: (previousData: Value | undefined, previousQuery?: { queryKey: QueryKey }) =>
+      isEqual(previousQuery?.queryKey[1], key) ? previousData : undefined,
+  };
 }
 
 function toRemoteData<Value>(
@@ -43,13 +58,15 @@ function toRemoteData<Value>(
   };
 }
 
-/** Fetches a value on mount, and again when the device comes back online. */
+/** Fetches a value on mount, when the device comes back online, and every `refetchIntervalMs` if that is given. */
 export function useRemoteValue<Value>(
   key: RemoteKey,
   fetchValue: (backend: Backend) => Promise<Value>,
+  { reloadKey, refetchIntervalMs }: ReloadOptions & { refetchIntervalMs?: number } = {},
 ): RemoteData<Value> {
   const query = useQuery({
-    queryKey: ['value', key],
+    ...createKeyOptions('value', key, reloadKey),
+    refetchInterval: refetchIntervalMs,
     queryFn: useCanRequest(key) ? async () => fetchValue(await getBackend()) : skipToken,
   });
   return toRemoteData(query, query.data);
@@ -59,6 +76,7 @@ export function useRemoteValue<Value>(
 export function useRemoteSubscription<Value>(
   key: RemoteKey,
   subscribe: (backend: Backend, observer: Observer<Value>) => () => void,
+  { reloadKey }: ReloadOptions = {},
 ): RemoteData<Value> {
   // The promise stays pending while the listener is open. The library aborts `signal` at the last unmount.
   async function streamValues({ client, queryKey, signal }: QueryFunctionContext): Promise<Value> {
@@ -75,7 +93,7 @@ export function useRemoteSubscription<Value>(
   }
 
   const query = useQuery({
-    queryKey: ['subscription', key],
+    ...createKeyOptions('subscription', key, reloadKey),
     queryFn: useCanRequest(key) ? streamValues : skipToken,
   });
   return toRemoteData(query, query.isError ? undefined : query.data);

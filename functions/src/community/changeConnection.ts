@@ -1,26 +1,38 @@
-import { changeRelation, getPairId, type Connection } from '@/domain/community/connections';
+import { getPairId, type Connection } from '@/domain/community/connections';
 import { toPerson } from '@/domain/community/publicRows';
+import { changeRelation, requiresAvailableMember, type Participant } from '@/domain/community/relation';
 import type { ConnectionRequest } from '@/domain/community/requests';
 import { NO_MESSAGES, type Thread } from '@/domain/community/threads';
+import { splitVersion1Block } from '@/domain/format/version2Blocks';
 import { MAX_PENDING_REQUESTS } from '@/domain/limits';
-import type { Profile } from '@/domain/member/profile';
+import type { Account } from '@/domain/member/account';
 import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import type { CallContext } from '../callable';
 import { createRefusal } from '../refusal';
 import { getAccountRef, readAccount, readCallerAccount } from '../store/accounts';
 import { readSummary } from '../store/members';
-import { decodeSnapshot } from '../store/snapshots';
+import { readRelation, writeRelation } from '../store/relations';
 import { getThreadRef, readThread } from '../store/threads';
 
-async function readMemberProfile(transaction: Transaction, userId: string): Promise<Profile> {
-  const [account, summary] = await Promise.all([
-    readAccount(transaction, userId),
-    readSummary(transaction, userId),
-  ]);
-  if (!summary || !account || account.deletedAt || account.role === 'coach')
-    throw createRefusal('memberUnavailable');
-  return summary.profile;
+function canConnect(account: Account): boolean {
+  return account.role !== 'coach';
+}
+
+/** Undefined for a user who is unknown, deleted or not onboarded. */
+async function readParticipant(
+  transaction: Transaction,
+  id: string,
+  account: Account | undefined,
+): Promise<Participant | undefined> {
+  const summary = await readSummary(transaction, id);
+  if (!summary || !account || account.deletedAt) return undefined;
+  return {
+    id,
+    person: toPerson(summary.profile),
+    canConnect: canConnect(account),
+    isVisible: canConnect(account) && summary.profile.leaderboardVisible,
+  };
 }
 
 async function assertBelowRequestLimit(transaction: Transaction, callerId: string): Promise<void> {
@@ -32,48 +44,70 @@ async function assertBelowRequestLimit(transaction: Transaction, callerId: strin
     throw createRefusal('tooManyPendingRequests');
 }
 
-/** A hidden, deleted, unknown or blocking member gives the same refusal, so it does not reveal a block. */
+/** The thread has the readers of its accepted `connection`, so a block closes it and an unblock reopens it. */
+function writePeerThread(
+  transaction: Transaction,
+  connection: Connection,
+  storedThread: Thread | undefined,
+): void {
+  const { fromId, toId, memberIds, readerIds, people } = connection;
+  const id = getPairId(fromId, toId);
+  transaction.set(getThreadRef(id), {
+    id,
+    kind: 'peer',
+    coaching: null,
+    ...NO_MESSAGES,
+    ...storedThread,
+    memberIds,
+    readerIds,
+    people,
+  } satisfies Thread);
+}
+
+function writeHiddenUserIds(
+  transaction: Transaction,
+  firstId: string,
+  secondId: string,
+  isBlocked: boolean,
+): void {
+  const changeHiddenIds = isBlocked ? FieldValue.arrayUnion : FieldValue.arrayRemove;
+  transaction.update(getAccountRef(firstId), { hiddenUserIds: changeHiddenIds(secondId) });
+  transaction.update(getAccountRef(secondId), { hiddenUserIds: changeHiddenIds(firstId) });
+}
+
+/** A hidden, deleted, unknown or blocking member gives the same answer to every operation, so none reveals a block. */
 export function changeConnection(
   { otherId, operation }: ConnectionRequest,
   { caller }: CallContext,
 ): Promise<null> {
   return getFirestore().runTransaction(async (transaction) => {
-    await readCallerAccount(transaction, caller.id);
-    const callerProfile = await readMemberProfile(transaction, caller.id);
-    const otherProfile = await readMemberProfile(transaction, otherId);
-    const pairId = getPairId(caller.id, otherId);
-    const connectionRef = getFirestore().doc(`connections/${pairId}`);
-    const stored = decodeSnapshot<Connection>(await transaction.get(connectionRef)) ?? null;
-    const thread = await readThread(transaction, pairId);
-
-    const relation = changeRelation(stored, operation, caller.id, otherId);
-    const isReachable = otherId !== caller.id && (stored !== null || otherProfile.leaderboardVisible);
-    if (relation === 'refused' || !isReachable) throw createRefusal('memberUnavailable');
-    if (!stored && operation === 'request') await assertBelowRequestLimit(transaction, caller.id);
-
-    const memberIds = [caller.id, otherId];
-    const people = { [caller.id]: toPerson(callerProfile), [otherId]: toPerson(otherProfile) };
-    if (relation) transaction.set(connectionRef, { ...relation, memberIds, people } satisfies Connection);
-    else transaction.delete(connectionRef);
-
-    const isConnected = relation?.state === 'accepted';
-    if (thread || isConnected) {
-      const readerIds = isConnected ? memberIds : [];
-      transaction.set(getThreadRef(pairId), {
-        id: pairId,
-        kind: 'peer',
-        coaching: null,
-        ...NO_MESSAGES,
-        ...thread,
-        memberIds,
-        readerIds,
-        people,
-      } satisfies Thread);
+    const actor = await readParticipant(
+      transaction,
+      caller.id,
+      await readCallerAccount(transaction, caller.id),
+    );
+    if (!actor || otherId === caller.id) throw createRefusal('memberUnavailable');
+    const other = await readParticipant(transaction, otherId, await readAccount(transaction, otherId));
+    if (!other) {
+      if (requiresAvailableMember(operation)) throw createRefusal('memberUnavailable');
+      return null;
     }
 
-    const changeHiddenIds = relation?.state === 'blocked' ? FieldValue.arrayUnion : FieldValue.arrayRemove;
-    transaction.update(getAccountRef(caller.id), { hiddenUserIds: changeHiddenIds(otherId) });
-    transaction.update(getAccountRef(otherId), { hiddenUserIds: changeHiddenIds(caller.id) });
+    const stored = await readRelation(transaction, caller.id, otherId);
+    const thread = await readThread(transaction, getPairId(caller.id, otherId));
+    const before =
+      stored.connection?.state === 'blocked'
+        ? splitVersion1Block(stored.connection, thread !== undefined)
+        : stored;
+    const after = changeRelation(before, operation, actor, other);
+    if (after === 'refused') throw createRefusal('memberUnavailable');
+    const isNewRequest = after.connection?.state === 'pending' && before.connection?.state !== 'pending';
+    if (isNewRequest) await assertBelowRequestLimit(transaction, caller.id);
+
+    writeRelation(transaction, stored, after);
+    if (after.connection?.state === 'accepted') writePeerThread(transaction, after.connection, thread);
+    if (after.blocks.length !== before.blocks.length)
+      writeHiddenUserIds(transaction, caller.id, otherId, after.blocks.length > 0);
     return null;
   });
 }
