@@ -1,4 +1,5 @@
 import type { CallRefusal } from '@/domain/callRefusal';
+import { MAX_HOURS_UNTIL_PURGE } from '@/domain/member/deletion';
 import { t } from '@/locales';
 import type { common } from '@/locales/en/common';
 
@@ -31,7 +32,6 @@ export function getRefusalReason(error: unknown): CallRefusal | undefined {
 
 /** The text that she sees for `error`. A raw error is never shown. */
 export function getErrorMessage(error: unknown): string {
-  return t(
-    `common.errors.${getRefusalReason(error) ?? MESSAGE_KEY_BY_CODE[getErrorCode(error)] ?? 'unknown'}`,
-  );
+  const messageKey = getRefusalReason(error) ?? MESSAGE_KEY_BY_CODE[getErrorCode(error)] ?? 'unknown';
+  return t(`common.errors.${messageKey}`, { purgeHours: MAX_HOURS_UNTIL_PURGE });
 }

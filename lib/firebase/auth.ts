@@ -1,3 +1,4 @@
+import { FirebaseError } from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
   EmailAuthProvider,
@@ -13,6 +14,8 @@ import {
 
 import type { SignInValues, SignUpValues } from '@/domain/credentials';
 import type { AuthUser } from '@/types/auth';
+
+import { getErrorCode } from '../errors';
 
 function toAuthUser(user: User): AuthUser {
   return { id: user.uid, email: user.email ?? '', displayName: user.displayName ?? '' };
@@ -33,7 +36,13 @@ export async function confirmPassword(password: string): Promise<void> {
   await getAuth().authStateReady();
   const user = getAuth().currentUser;
   if (!user?.email) throw new Error('confirmPassword was called while signed out');
-  await reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password));
+  try {
+    await reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password));
+  } catch (error) {
+    if (getErrorCode(error) !== 'auth/invalid-credential') throw error;
+    // That code also covers an unknown email, but this one is the signed-in user's.
+    throw new FirebaseError('auth/wrong-password', 'password does not match the signed-in user');
+  }
 }
 
 export function sendPasswordReset(email: string): Promise<void> {

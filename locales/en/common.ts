@@ -35,7 +35,8 @@ export const common = {
     community: 'Community',
   },
   errors: {
-    emailInUse: 'There’s already an account with this email. Try signing in.',
+    emailInUse:
+      'There’s already an account with this email. If you’ve just deleted it, the address is free again within about {{purgeHours}} hours. Otherwise, try signing in.',
     emailInvalid: 'That email address doesn’t look right.',
     weakPassword: 'Choose a longer password that’s harder to guess.',
     accountNotFound: 'Account not found.',

@@ -88,7 +88,7 @@ test('a wrong password deletes nothing', async ({ page }) => {
   const { userId } = await openSettings(page);
   await submitDeletion(page, 'not her password');
 
-  await expect(page.getByRole('alert')).toContainText('password is wrong');
+  await expect(page.getByRole('alert')).toHaveText('That password is wrong.');
   expect((await backend.auth.getUser(userId)).disabled).toBe(false);
 });
 

@@ -22,6 +22,12 @@ async function submitRefusedSignUp() {
   await pressControl('button', 'Create account');
 }
 
+test('sign-up with an email in use says when a deleted account’s address is free', async () => {
+  await submitRefusedSignUp();
+
+  expect(screen.getByText(/free again within about 3 hours/)).toBeVisible();
+});
+
 test('a submission error stays when a field loses focus', async () => {
   await submitRefusedSignUp();
   await fireEventAsync(screen.getByLabelText('Password'), 'blur');
