@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { ActionRefusedError, type RefusalReason } from '@/domain/actions/refusal';
 import type { Action, ActionPayload } from '@/domain/actions/schema';
 import type { DateKey, Moment } from '@/domain/dates';
+import { createConsent } from '@/domain/member/consent';
 import { holdOpenedDate } from '@/domain/member/today';
 import { resolveActionPhotoIds } from '@/domain/photos/localIds';
 import { getDeviceMoment } from '@/lib/deviceClock';
@@ -86,6 +87,12 @@ export function closeMember(): void {
   replicaSync = undefined;
   replica = undefined;
   useMemberStore.setState(EMPTY_VIEW);
+}
+
+/** Takes effect on this device at once, and reaches her account with the next batch. */
+export async function recordConsent(): Promise<void> {
+  await replica?.setUnsentConsent(createConsent(Date.now()));
+  replicaSync?.flushOutbox();
 }
 
 export async function discardDeferredActions(): Promise<void> {

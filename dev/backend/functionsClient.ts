@@ -1,6 +1,7 @@
 import type { Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
 import { FORMAT_VERSION, MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
+import { createConsent } from '@/domain/member/consent';
 
 import { DEV_PROJECT_ID } from '../ports';
 import type { Credentials } from './authClient';
@@ -28,12 +29,13 @@ export function createFunctionsClient(functionsPort: number) {
 
   /**
    * Sends `actions` in order, in as many batches as they need, and returns the last revision with the
-   * refusals of all batches. An empty list is sent as one empty batch.
+   * refusals of all batches. An empty list is sent as one empty batch. Each batch carries her consent.
    */
   async function sendActions(credentials: Credentials, actions: Action[]): Promise<SyncResponse> {
     const batchResult = await callFunction<SyncResponse>(credentials, 'syncActions', {
       actions: actions.slice(0, MAX_ACTIONS_PER_BATCH),
       formatVersion: FORMAT_VERSION,
+      consent: createConsent(Date.now()),
     });
     if (actions.length <= MAX_ACTIONS_PER_BATCH) return batchResult;
 

@@ -6,6 +6,7 @@ import { MAX_ACTIONS_PER_BATCH } from '../limits';
 import type { Refusal } from './refusal';
 import { actionSchema, type Action } from './schema';
 import type { SyncResponse } from './sync';
+import { consentSchema } from '../member/consent';
 
 /** Actions are validated one by one afterwards, so that a malformed one blocks no other. */
 export const syncRequestSchema = z
@@ -13,6 +14,8 @@ export const syncRequestSchema = z
     actions: z.unknown().array().max(MAX_ACTIONS_PER_BATCH),
     /** The format of `actions`. A version 1 app omits it. */
     formatVersion: z.number().int().min(1).default(1),
+    /** Sent with every batch until her account holds it. */
+    consent: consentSchema.nullable().default(null),
   })
   .strict();
 

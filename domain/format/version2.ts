@@ -32,6 +32,7 @@ function migrateDay(day: StoredDay): StoredDay {
 /** From release 1.0 to 1.1. To add a stored field, make it required in its type and give its default here. */
 export const STEP_TO_VERSION_2: MigrationStep = {
   documents: {
+    users: (account) => addDefaults(account, { consent: null }),
     members: migrateSummary,
     days: migrateDay,
     peers: (row) => addDefaults(row, { trainedUntil: null }),

@@ -1,3 +1,5 @@
+import type { Consent } from './consent';
+
 export const SPECIALTIES = ['trainer', 'nutritionist'] as const;
 export type Specialty = (typeof SPECIALTIES)[number];
 
@@ -12,6 +14,7 @@ export interface Account {
   role: 'member' | 'coach' | 'admin';
   /** Set for the `coach` role. */
   staff: { specialty: Specialty; displayName: string } | null;
+  consent: Consent | null;
   isOnboarded: boolean;
   coachId: string | null;
   nutritionistId: string | null;

@@ -3,6 +3,7 @@ import type { SyncResponse } from '@/domain/actions/sync';
 import { processSyncRequest, type SyncRequest } from '@/domain/actions/syncRequest';
 import type { Catalog } from '@/domain/catalog/catalog';
 import { NewerFormatError } from '@/domain/format/migrate';
+import { mergeConsent, type Consent } from '@/domain/member/consent';
 import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
@@ -30,6 +31,7 @@ function isRequestError(error: unknown): boolean {
 /** Applies `actions` in one transaction. Her first batch creates her account. */
 async function commitBatch(
   actions: Action[],
+  sentConsent: Consent | null,
   catalog: Catalog,
   { caller, now }: CallContext,
 ): Promise<SyncResponse> {
@@ -46,8 +48,9 @@ async function commitBatch(
     });
 
     const isOnboarded = response.revision > 0;
-    if (isOnboarded !== storedAccount?.isOnboarded)
-      transaction.set(getAccountRef(caller.id), { ...account, isOnboarded });
+    const consent = mergeConsent(account.consent, sentConsent, now);
+    if (isOnboarded !== storedAccount?.isOnboarded || consent !== account.consent)
+      transaction.set(getAccountRef(caller.id), { ...account, isOnboarded, consent });
     return { response, isNewMember: isOnboarded && !account.isOnboarded && !account.staff };
   });
 
@@ -63,7 +66,7 @@ async function commitBatch(
 export async function syncActions(request: SyncRequest, context: CallContext): Promise<SyncResponse> {
   const catalog = await loadCatalog();
   return processSyncRequest(request, {
-    commitBatch: (actions) => commitBatch(actions, catalog, context),
+    commitBatch: (actions) => commitBatch(actions, request.consent, catalog, context),
     isRequestError,
     logActionError: ({ type, id }, error) =>
       logger.error(`commitBatch threw for ${type} action ${id} of user ${context.caller.id}`, error),

@@ -4,6 +4,7 @@ import type { Action, ActionPayload } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
 import type { ConnectionRequest, MessageRequest } from '@/domain/community/requests';
 import { FORMAT_VERSION } from '@/domain/limits';
+import type { Consent } from '@/domain/member/consent';
 
 const CALL_TIMEOUT_MS = 30_000;
 
@@ -15,11 +16,14 @@ function defineCallable<Request, Response>(name: string) {
   };
 }
 
-const callSyncActions = defineCallable<{ actions: Action[]; formatVersion: number }, SyncResponse>(
-  'syncActions',
-);
+interface SyncBatch {
+  actions: Action[];
+  consent: Consent | null;
+}
 
-export function syncActions(request: { actions: Action[] }): Promise<SyncResponse> {
+const callSyncActions = defineCallable<SyncBatch & { formatVersion: number }, SyncResponse>('syncActions');
+
+export function syncActions(request: SyncBatch): Promise<SyncResponse> {
   return callSyncActions({ ...request, formatVersion: FORMAT_VERSION });
 }
 

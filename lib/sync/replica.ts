@@ -8,6 +8,7 @@ import { parseAction, type Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
 import type { Catalog } from '@/domain/catalog/catalog';
 import type { Account } from '@/domain/member/account';
+import { isCurrentConsent, type Consent } from '@/domain/member/consent';
 import { decodeMember, decodeSummary } from '@/domain/member/storedFormat';
 import type { Member } from '@/domain/member/types';
 import { listLocalPhotoIds } from '@/domain/photos/localIds';
@@ -16,10 +17,13 @@ import { findDeferralReason, isDeferredUserAction, isFutureDated } from './defer
 import { readMirror, writeMirror, type Mirror } from './mirror';
 import { addToOutbox, listDamagedActionIds, readOutbox, removeFromOutbox, type OutboxEntry } from './outbox';
 import { createRetryingTask } from './retryingTask';
+import { readUnsentConsent, writeUnsentConsent } from './unsentConsent';
 
 /** What the screens show: the mirror with the outbox's actions applied. */
 export interface ReplicaView {
   account: Account | null;
+  /** True if her account or this device holds her consent to the current version. */
+  hasConsented: boolean;
   member: Member | null;
   unsentActions: Action[];
   /** Her own unsent actions that the server has refused for a temporary reason. */
@@ -31,6 +35,7 @@ export interface ReplicaView {
 
 export const EMPTY_VIEW: ReplicaView = {
   account: null,
+  hasConsented: false,
   member: null,
   unsentActions: [],
   deferredEntries: [],
@@ -64,7 +69,11 @@ function applyOutbox(mirror: Mirror, outbox: OutboxEntry[], catalog: Catalog): M
 
 /** One user's mirror and outbox on this device. It does no networking. */
 export async function openReplica(userId: string, onChange: (view: ReplicaView) => void) {
-  let [mirror, outbox] = await Promise.all([readMirror(userId), readOutbox(userId)]);
+  let [mirror, outbox, unsentConsent] = await Promise.all([
+    readMirror(userId),
+    readOutbox(userId),
+    readUnsentConsent(userId),
+  ]);
   let damagedActionIds = await listDamagedActionIds(userId, outbox);
   let catalog: Catalog | null = null;
   let member: Member | null = null;
@@ -94,6 +103,7 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
     if (isClosed) return;
     onChange({
       account: mirror?.account ?? null,
+      hasConsented: isCurrentConsent(mirror?.account?.consent) || isCurrentConsent(unsentConsent),
       member,
       unsentActions: listUnsentEntries().map((entry) => entry.action),
       deferredEntries: outbox.filter(isDeferredUserAction),
@@ -133,6 +143,13 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
     addToOutbox(userId, updatedEntry).catch(console.warn);
   }
 
+  /** A failed write must not lock her out of the app. The consent is still sent from memory. */
+  async function setUnsentConsent(consent: Consent | null): Promise<void> {
+    unsentConsent = consent;
+    await writeUnsentConsent(userId, consent).catch(console.warn);
+    publishView();
+  }
+
   const mirrorWriteTask = createRetryingTask(async () => {
     const newMirror = mirror;
     if (!newMirror) return;
@@ -140,6 +157,7 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
       await writeMirror(userId, newMirror, storedMirror);
       storedMirror = newMirror;
       await removeMirroredEntries();
+      if (unsentConsent && isCurrentConsent(newMirror.account?.consent)) await setUnsentConsent(null);
     } finally {
       isStorageFull = storedMirror !== newMirror;
       publishView();
@@ -150,6 +168,8 @@ export async function openReplica(userId: string, onChange: (view: ReplicaView) 
     userId,
     getMirror: () => mirror,
     getMember: () => member,
+    getUnsentConsent: () => unsentConsent,
+    setUnsentConsent,
     listOutboxActions,
     requeueDeferredActions: () => awaitingRetryIds.clear(),
 

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@/domain/dates';
 import { MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
 import type { Account } from '@/domain/member/account';
+import { isCurrentConsent } from '@/domain/member/consent';
 import type { StoredSummary } from '@/domain/member/storedFormat';
 
 import { fetchMirror } from './fetchMirror';
@@ -41,9 +42,10 @@ export function startReplicaSync(
 
   const flushTask = createRetryingTask(async () => {
     const actions = replica.listSendableActions().slice(0, MAX_ACTIONS_PER_BATCH);
+    const consent = isCurrentConsent(latestAccount?.consent) ? null : replica.getUnsentConsent();
     // An empty batch creates a missing account, and finds out whether an unreadable one was deleted.
-    if (actions.length === 0 && latestAccount !== null && !isAccountUnreadable) return;
-    const response = await callables.syncActions({ actions }).catch((error: unknown) => {
+    if (actions.length === 0 && !consent && latestAccount !== null && !isAccountUnreadable) return;
+    const response = await callables.syncActions({ actions, consent }).catch((error: unknown) => {
       if (getRefusalReason(error) === 'accountDeleted') onAccountDeleted();
       throw error;
     });

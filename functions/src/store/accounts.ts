@@ -16,6 +16,7 @@ export function createAccount(email: string, createdAt: number): Account {
     createdAt,
     role: 'member',
     staff: null,
+    consent: null,
     isOnboarded: false,
     coachId: null,
     nutritionistId: null,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { catalogContent } from '@/content';
 import { FORMAT_VERSION } from '@/domain/limits';
+import { createConsent } from '@/domain/member/consent';
 import { encodeDocument, encodeSummary } from '@/domain/member/storedFormat';
 import { downloadCatalog } from '@/lib/catalogCache';
 import { writeRecord } from '@/lib/storage';
@@ -15,7 +16,7 @@ export const media = listMediaIds(catalogContent).map((id) => ({ id, url: `https
 const chunksById = buildChunks({ ...catalogContent, media });
 
 /** Writes what an earlier sign-in leaves in AsyncStorage. `member` is null before onboarding. */
-export async function storeSignedInUser(member) {
+export async function storeSignedInUser(member, accountChanges = {}) {
   const user = { id: randomUUID(), email: 'member@example.test', displayName: 'Test Member' };
   const mirror = {
     account: {
@@ -24,12 +25,14 @@ export async function storeSignedInUser(member) {
       createdAt: 0,
       role: 'member',
       staff: null,
+      consent: createConsent(0),
       isOnboarded: member !== null,
       coachId: null,
       nutritionistId: null,
       entitlements: [],
       hiddenUserIds: [],
       deletedAt: null,
+      ...accountChanges,
     },
     summary: member && encodeSummary(member.summary, REVISION, 0),
     days: Object.values(member?.days ?? {}).map((day) => encodeDocument(day, REVISION)),
