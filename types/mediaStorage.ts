@@ -1,7 +1,6 @@
 export interface MediaFile {
   uri: string;
   mimeType: string;
-  byteCount: number;
 }
 
 /** Who may see a file besides its owner: her current coach, the readers of a thread, or every member. */

@@ -6,7 +6,7 @@ import type { MediaFile } from '@/types/mediaStorage';
 
 export type PhotoPicker = ReturnType<typeof usePhotoPicker>;
 
-/** `isPicking` lasts until the photo is decoded. A form must not submit before then, or it would omit the photo. */
+/** `isPicking` lasts until the photo is re-encoded. A form must not submit before then, or it would omit the photo. */
 export function usePhotoPicker(onPick: (file: MediaFile) => void) {
   const [isPicking, setIsPicking] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();

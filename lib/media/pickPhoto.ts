@@ -1,8 +1,9 @@
-import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { MAX_PHOTO_BYTES } from '@/domain/limits';
 import type { MediaFile } from '@/types/mediaStorage';
+
+import { reencodePhoto } from './reencodePhoto';
 
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
   mediaTypes: ['images'],
@@ -13,16 +14,7 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
 
 export type PhotoSource = 'camera' | 'gallery';
 
-async function assertDecodableImage(uri: string): Promise<void> {
-  const context = ImageManipulator.manipulate(uri);
-  try {
-    (await context.renderAsync()).release();
-  } finally {
-    context.release();
-  }
-}
-
-/** Rejects if the picked file is not an image, or is corrupt. */
+/** Returns a copy without metadata. Rejects if the picked file is not an image, or is corrupt. */
 export async function pickPhotoFile(
   source: PhotoSource,
 ): Promise<MediaFile | 'cancelled' | 'cameraDenied' | 'tooLarge'> {
@@ -32,9 +24,6 @@ export async function pickPhotoFile(
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   const asset = (await launchPicker(PICKER_OPTIONS)).assets?.[0];
   if (!asset) return 'cancelled';
-
-  const { uri, mimeType = 'image/jpeg', fileSize: byteCount = 0 } = asset;
-  if (byteCount > MAX_PHOTO_BYTES) return 'tooLarge';
-  await assertDecodableImage(uri);
-  return { uri, mimeType, byteCount };
+  if ((asset.fileSize ?? 0) > MAX_PHOTO_BYTES) return 'tooLarge';
+  return reencodePhoto(asset.uri);
 }

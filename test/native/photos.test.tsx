@@ -1,12 +1,12 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
+import { MAX_PHOTO_BYTES } from '@/domain/limits';
 import { listProgressEntries } from '@/domain/progress/entries';
 import { useMemberStore } from '@/stores/member.store';
 
 import { advanceTime, launchAsMember, openRoute, pressControl } from './support/app';
 import { contentsByUri, resetFileSystem } from './support/fakeFileSystem';
-import { JPEG_CONTENT } from './support/fakeImageManipulator';
 import { services } from './support/services';
 
 jest.mock('expo-image-manipulator', () => jest.requireActual('./support/fakeImageManipulator'));
@@ -16,6 +16,8 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 const PICKED_URI = 'file:///cache/ImagePicker/photo.jpg';
+/** Android's picker copies the original's EXIF tags to the file that it returns. */
+const CAMERA_PHOTO = { format: 'jpeg', width: 4000, height: 3000, exif: { GPSLatitude: 51.5 } };
 const EMPTY_ENTRY_MESSAGE = 'Add a number, a note or a photo first.';
 
 let completeUpload;
@@ -29,12 +31,20 @@ beforeEach(async () => {
   await launchAsMember();
 });
 
-async function choosePhoto(content = JPEG_CONTENT) {
+async function choosePhoto(content = CAMERA_PHOTO, fileSize = MAX_PHOTO_BYTES) {
   contentsByUri.set(PICKED_URI, content);
   launchImageLibraryAsync.mockResolvedValue({
-    assets: [{ uri: PICKED_URI, mimeType: 'image/jpeg', fileSize: 4 }],
+    assets: [{ uri: PICKED_URI, mimeType: 'image/jpeg', fileSize }],
   });
   await pressControl('button', 'Choose a photo');
+}
+
+/** Saves an entry with a photo of `content`, and returns the content of the file that is uploaded. */
+async function uploadEntryPhoto(content) {
+  await choosePhoto(content);
+  await pressControl('button', 'Save');
+  const [file] = services.mediaStorage.upload.mock.lastCall;
+  return contentsByUri.get(file.uri);
 }
 
 function listEntries() {
@@ -67,7 +77,7 @@ describe('the entry form', () => {
     console.error.mockImplementation(() => {});
     await fireEventAsync.changeText(screen.getByLabelText('Weight (kg)'), '64');
     await choosePhoto();
-    contentsByUri.delete(PICKED_URI);
+    contentsByUri.clear();
     await pressControl('button', 'Save');
 
     expect(listEntries()).toEqual([]);
@@ -86,6 +96,28 @@ describe('the entry form', () => {
     await pressControl('button', 'Save');
 
     expect(listEntries()).toMatchObject([{ weightKg: 64, photoIds: [] }]);
+  });
+
+  it('uploads a photo without its EXIF data', async () => {
+    expect(await uploadEntryPhoto(CAMERA_PHOTO)).not.toHaveProperty('exif');
+  });
+
+  it.each([
+    [4000, 3000, 1600, 1200],
+    [3000, 4000, 1200, 1600],
+    [640, 480, 640, 480],
+  ])('uploads a PNG of %i by %i as a JPEG of %i by %i', async (width, height, newWidth, newHeight) => {
+    expect(await uploadEntryPhoto({ ...CAMERA_PHOTO, format: 'png', width, height })).toEqual({
+      format: 'jpeg',
+      width: newWidth,
+      height: newHeight,
+    });
+  });
+
+  it('refuses a photo over 10 MB', async () => {
+    await choosePhoto(CAMERA_PHOTO, MAX_PHOTO_BYTES + 1);
+
+    expect(screen.getByText(/over 10 MB/)).toBeOnTheScreen();
   });
 
   it('refuses a corrupt picture', async () => {

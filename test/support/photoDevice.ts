@@ -77,7 +77,7 @@ export async function launchPhotoDevice(server, mediaStorage) {
     /** Returns the photo's local id. The picker's own file is deleted afterwards, as the system may do. */
     async storePhoto(name) {
       const id = LOCAL_PHOTO_ID_PREFIX + name;
-      const file = { uri: `file:///cache/ImagePicker/${name}.jpg`, mimeType: 'image/jpeg', byteCount: 1 };
+      const file = { uri: `file:///cache/ImagePicker/${name}.jpg`, mimeType: 'image/jpeg' };
       contentsByUri.set(file.uri, name);
       await uploads.storePhotos([{ id, file, audience: { kind: 'coach' } }]);
       contentsByUri.delete(file.uri);
