@@ -4,6 +4,9 @@ const { version } = require('./package.json');
 const withAsyncStorageSize = require('./plugins/withAsyncStorageSize');
 const withLegacyCameraStorage = require('./plugins/withLegacyCameraStorage');
 
+/** Raise it for each upload to either store. Release 1.0.0 is build 1. */
+const BUILD_NUMBER = 2;
+
 const LIGHT_BACKGROUND = '#FFFAF6';
 const DARK_BACKGROUND = '#17141B';
 const APP_ID = process.env.DAYLILY_APP_ID ?? 'app.daylily';
@@ -21,9 +24,15 @@ module.exports = ({ projectRoot }) => {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: getAssetPath('icon.png'),
-    ios: { bundleIdentifier: APP_ID, appStoreUrl: APP_STORE_URL, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: APP_ID,
+      buildNumber: String(BUILD_NUMBER),
+      appStoreUrl: APP_STORE_URL,
+      config: { usesNonExemptEncryption: false },
+    },
     android: {
       package: APP_ID,
+      versionCode: BUILD_NUMBER,
       playStoreUrl: `https://play.google.com/store/apps/details?id=${APP_ID}`,
       adaptiveIcon: { foregroundImage: getAssetPath('adaptive-icon.png'), backgroundColor: LIGHT_BACKGROUND },
       // A backup would copy her auth token and health data off the phone.

@@ -46,8 +46,8 @@ const FIREBASE_CLIENT_IMPORTS = {
 };
 
 const NON_DOMAIN_PACKAGES = {
-  regex: '^(?!\\.|@/|zod/v3$|date-fns/|minisearch(/|$)|porter2$)',
-  message: 'domain may import no package but zod/v3, date-fns, minisearch and porter2.',
+  regex: '^(?!\\.|@/|zod/v3$|date-fns/|minisearch(/|$)|obscenity$|porter2$)',
+  message: 'domain may import no package but zod/v3, date-fns, minisearch, obscenity and porter2.',
 };
 
 const UNGUARDED_CONTROLS = {

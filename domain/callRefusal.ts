@@ -2,6 +2,7 @@
 export type CallRefusal =
   | 'accountDeleted'
   | 'memberUnavailable'
+  | 'messageUnavailable'
   | 'threadUnavailable'
   | 'tooManyPendingRequests'
   | 'tooManyMessages'

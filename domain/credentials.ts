@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { displayNameSchema } from './member/profile';
+import { publicNameSchema } from './moderation/publicName';
 import { normalizeLine } from './text';
 import { createRawTextSchema } from './validation';
 
@@ -15,7 +15,7 @@ export const passwordResetSchema = z.object({ email: emailSchema });
 export const signInSchema = z.object({ email: emailSchema, password: z.string().min(1, 'passwordRequired') });
 
 export const signUpSchema = z.object({
-  displayName: displayNameSchema,
+  displayName: publicNameSchema,
   email: emailSchema,
   password: z.string().min(8, 'passwordLength').max(128, 'passwordLength'),
 });

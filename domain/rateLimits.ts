@@ -6,6 +6,7 @@ export const MAX_CALLS_PER_MINUTE = {
   changeConnection: 120,
   adjustPlan: 120,
   sendMessage: 60,
+  submitReport: 10,
   deleteAccount: 10,
 };
 

@@ -68,6 +68,7 @@ export function Composer({ threadId, prefill }: { threadId: string; prefill: str
           <TextField
             isLabelHidden
             multiline
+            scrollEnabled
             label={t('messages.field')}
             placeholder={t('messages.field')}
             value={text}

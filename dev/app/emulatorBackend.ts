@@ -1,8 +1,9 @@
 import { createBackend, type Backend } from '@/lib/firebase/backend';
+import { getRegionalFunctions } from '@/lib/firebase/callables';
 import { useCatalogStore } from '@/stores/catalog.store';
 import { connectAuthEmulator, getAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
-import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { DEV_PROJECT_ID } from '../ports';
 import { devHost, devPorts } from './devServer';
@@ -22,7 +23,7 @@ export function createEmulatorBackend(): Backend {
   const backend = createBackend({ projectId: DEV_PROJECT_ID, apiKey: 'emulator' });
   connectAuthEmulator(getAuth(), `http://${devHost}:${devPorts.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(getFirestore(), devHost, devPorts.firestore);
-  connectFunctionsEmulator(getFunctions(), devHost, devPorts.functions);
+  connectFunctionsEmulator(getRegionalFunctions(), devHost, devPorts.functions);
 
   // Her account must not be created during the catalogue's download. See "Emulator faults" in docs/development.md.
   const syncActions: Backend['callables']['syncActions'] = async (request) => {

@@ -21,5 +21,7 @@ export interface Account {
   entitlements: string[];
   /** Members whose rows the app leaves out for her, without saying which of the two blocked the other. */
   hiddenUserIds: string[];
+  /** Set while an operator has barred her from public rows, new connections and sending messages. */
+  suspendedAt: number | null;
   deletedAt: number | null;
 }

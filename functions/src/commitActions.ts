@@ -6,6 +6,7 @@ import type { Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
 import { toPerson } from '@/domain/community/publicRows';
 import type { Account } from '@/domain/member/account';
+import { replaceOffensiveName } from '@/domain/moderation/publicName';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { writePersonCopies, writePublicRows } from './community/publicCopies';
@@ -27,13 +28,14 @@ export async function commitActions(
   const serverTimes = { now, accountCreatedAt: account.createdAt };
   // A member's actions were prepared on her phone.
   const applyEachAction = actor === 'coach' ? applyDraftAction : applyAction;
-  const { member, refusals } = applyActions(
+  const { member: appliedMember, refusals } = applyActions(
     loaded.member,
     actions,
     { catalog, actor, serverTimes },
     applyEachAction,
   );
-  if (!member) return { revision: loaded.revision, refusals };
+  if (!appliedMember) return { revision: loaded.revision, refusals };
+  const member = replaceOffensiveName(appliedMember, loaded.member?.summary.profile.displayName);
 
   if (account.role !== 'coach') {
     const before = loaded.member?.summary;

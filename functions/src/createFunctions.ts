@@ -4,8 +4,11 @@ import {
   connectionRequestSchema,
   messageRequestSchema,
 } from '@/domain/community/requests';
+import { FUNCTIONS_REGION } from '@/domain/functionsRegion';
+import { reportRequestSchema } from '@/domain/moderation/reports';
 import { PURGE_INTERVAL_HOURS } from '@/domain/member/deletion';
 import { initializeApp } from 'firebase-admin/app';
+import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod/v3';
 
@@ -15,6 +18,7 @@ import { changeConnection } from './community/changeConnection';
 import { flagUnansweredThreads, sendMessage } from './community/messages';
 import { clearPastTrainingDates } from './community/publicCopies';
 import type { ServerServices } from './services';
+import { submitReport } from './moderation/reports';
 import { adjustPlan } from './staff/adjustPlan';
 import { assignWaitingMembers } from './staff/assignment';
 import { syncActions } from './syncActions';
@@ -22,6 +26,7 @@ import { syncActions } from './syncActions';
 export function createFunctions(services: ServerServices) {
   const { clock } = services;
   initializeApp();
+  setGlobalOptions({ region: FUNCTIONS_REGION });
 
   function createSweep(schedule: string, runSweep: (now: number) => Promise<void>) {
     return onSchedule({ schedule, timeoutSeconds: 540 }, async () => runSweep(await clock(null)));
@@ -32,6 +37,7 @@ export function createFunctions(services: ServerServices) {
     changeConnection: createCallable(clock, 'changeConnection', connectionRequestSchema, changeConnection),
     sendMessage: createCallable(clock, 'sendMessage', messageRequestSchema, sendMessage),
     adjustPlan: createCallable(clock, 'adjustPlan', adjustmentRequestSchema, adjustPlan),
+    submitReport: createCallable(clock, 'submitReport', reportRequestSchema, submitReport),
     deleteAccount: createCallable(clock, 'deleteAccount', z.object({}).strict(), deleteAccount),
 
     flagUnansweredThreads: createSweep('every 10 minutes', flagUnansweredThreads),

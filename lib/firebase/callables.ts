@@ -1,16 +1,23 @@
+import { getApp } from 'firebase/app';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 
 import type { Action, ActionPayload } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
 import type { ConnectionRequest, MessageRequest } from '@/domain/community/requests';
+import { FUNCTIONS_REGION } from '@/domain/functionsRegion';
 import { FORMAT_VERSION } from '@/domain/limits';
+import type { ReportRequest } from '@/domain/moderation/reports';
 import type { Consent } from '@/domain/member/consent';
 
 const CALL_TIMEOUT_MS = 30_000;
 
+export function getRegionalFunctions() {
+  return getFunctions(getApp(), FUNCTIONS_REGION);
+}
+
 function defineCallable<Request, Response>(name: string) {
   return async (request: Request): Promise<Response> => {
-    const call = httpsCallable<Request, Response>(getFunctions(), name, { timeout: CALL_TIMEOUT_MS });
+    const call = httpsCallable<Request, Response>(getRegionalFunctions(), name, { timeout: CALL_TIMEOUT_MS });
     // The SDK would send an undefined field as null, which an optional field's schema rejects.
     return (await call(JSON.parse(JSON.stringify(request)))).data;
   };
@@ -30,6 +37,7 @@ export function syncActions(request: SyncBatch): Promise<SyncResponse> {
 export const deleteAccount = defineCallable<Record<string, never>, null>('deleteAccount');
 export const changeConnection = defineCallable<ConnectionRequest, null>('changeConnection');
 export const sendMessage = defineCallable<MessageRequest, null>('sendMessage');
+export const submitReport = defineCallable<ReportRequest, null>('submitReport');
 export const adjustPlan = defineCallable<
   { memberId: string; action: ActionPayload & { id: string } },
   SyncResponse

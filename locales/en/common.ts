@@ -46,6 +46,7 @@ export const common = {
     offline: 'We can’t reach Daylily. Check your connection and try again.',
     accountDeleted: 'This account has been deleted.',
     memberUnavailable: 'This member isn’t available.',
+    messageUnavailable: 'This message isn’t available.',
     threadUnavailable: 'You can no longer send messages in this conversation.',
     tooManyPendingRequests: 'You have 50 requests waiting, which is the limit. Withdraw one to send another.',
     tooManyMessages: 'You can send up to 60 messages a minute. Wait a moment, then retry.',

@@ -10,6 +10,7 @@ export { library } from './library';
 export { masterClass } from './masterClass';
 export { meditation } from './meditation';
 export { messages } from './messages';
+export { moderation } from './moderation';
 export { nutrition } from './nutrition';
 export { onboarding } from './onboarding';
 export { photos } from './photos';

@@ -10,6 +10,12 @@ export function getFunctionsBuildOptions(entryPath: string, outputPath: string):
     outfile: outputPath,
     bundle: true,
     external: ['firebase-admin', 'firebase-functions'],
+    // The app's .env is not deployed, so the region is inlined.
+    define: {
+      'process.env.EXPO_PUBLIC_FUNCTIONS_REGION': JSON.stringify(
+        process.env.EXPO_PUBLIC_FUNCTIONS_REGION ?? '',
+      ),
+    },
     platform: 'node',
     target: 'node20',
     sourcemap: true,

@@ -7,6 +7,7 @@ const REQUESTS = {
   changeConnection: { otherId: 'unknown', operation: 'request' },
   adjustPlan: { memberId: 'unknown', action: { id: 'action', type: 'startProgram' } },
   sendMessage: { id: 'message', threadId: 'unknown', body: 'Hello', imageId: null },
+  submitReport: { target: { kind: 'member', memberId: 'unknown' }, reason: 'spam', note: '' },
   deleteAccount: {},
 };
 

@@ -22,6 +22,7 @@ export function createAccount(email: string, createdAt: number): Account {
     nutritionistId: null,
     entitlements: [],
     hiddenUserIds: [],
+    suspendedAt: null,
     deletedAt: null,
   };
 }

@@ -1,0 +1,20 @@
+import { isOffensiveName } from './nameFilter';
+import { displayNameSchema } from '../member/profile';
+import type { Member } from '../member/types';
+
+/** Replaces a name that the filter rejects or that an operator resets. */
+export const PLACEHOLDER_NAME = 'Member';
+
+/** For forms. An action's schema has no filter, since rejecting an action would lose its other fields. */
+export const publicNameSchema = displayNameSchema.refine((name) => !isOffensiveName(name), 'nameOffensive');
+
+/**
+ * Replaces an offensive name with `previousName`, or with the placeholder if that is absent or offensive too. The
+ * name's stamp is kept, so a repeated delivery of its action does not restore it.
+ */
+export function replaceOffensiveName(member: Member, previousName = PLACEHOLDER_NAME): Member {
+  const { summary } = member;
+  if (!isOffensiveName(summary.profile.displayName)) return member;
+  const displayName = isOffensiveName(previousName) ? PLACEHOLDER_NAME : previousName;
+  return { ...member, summary: { ...summary, profile: { ...summary.profile, displayName } } };
+}

@@ -1,0 +1,25 @@
+export const moderation = {
+  report: 'Report',
+  reportMember: 'Report {{name}}',
+  reportMessage: 'Report this message',
+  chooseTarget: 'Choose a message below, or report the person.',
+  reason: 'What’s wrong?',
+  reasons: {
+    harassment: 'Bullying or harassment',
+    offensive: 'Offensive or sexual content',
+    spam: 'Spam or a scam',
+    unsafe: 'Someone may be at risk',
+    other: 'Something else',
+  },
+  note: 'Anything to add? (optional)',
+  privacy: 'Only Daylily’s moderators see your report. The person you report isn’t told who sent it.',
+  send: 'Send report',
+  sentTitle: 'Report sent',
+  sentMessage: 'Thank you for telling us. We’ll look into it.',
+  suspendedTitle: 'Community and messages are suspended',
+  suspendedMessage:
+    'A moderator has taken you off the leaderboards, and you can’t connect or send messages. Your plan and progress carry on as usual.',
+  contactSupport: 'Contact support',
+  nameReplaced: 'We couldn’t show your name to others, so you appear as “{{name}}”.',
+  chooseName: 'Choose a name',
+};
