@@ -4,6 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { View } from 'react-native';
 
 import { HabitStrengthRow } from '@/components/habits/HabitStrengthRow';
+import { getPhotoContext } from '@/components/photos/photoText';
 import { StreakTile } from '@/components/points/StreakTile';
 import { describeProgramPosition } from '@/components/program/programText';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
@@ -82,7 +83,10 @@ export function MemberOverview() {
           title={t('coach.assignProgram')}
           onPress={() => router.push(`/coach/members/${id}/program`)}
         />
-        <ListRow title={t('progress.entries')} onPress={() => router.push(`/coach/members/${id}/entries`)} />
+        <ListRow
+          title={t('progress.entries', getPhotoContext())}
+          onPress={() => router.push(`/coach/members/${id}/entries`)}
+        />
       </ListGroup>
       <ComingDays />
       {habits.length > 0 && (

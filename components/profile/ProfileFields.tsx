@@ -8,6 +8,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Wind from 'lucide-react-native/icons/wind';
 import { View } from 'react-native';
 
+import { getPhotoContext } from '@/components/photos/photoText';
 import { ChipGroup } from '@/components/ui/controls/Chip';
 import { ListGroup } from '@/components/ui/layout/List';
 import { OptionCard } from '@/components/ui/controls/OptionCard';
@@ -142,7 +143,7 @@ export function LeaderboardSwitch({ answers, onChange }: ProfileFieldsProps) {
   return (
     <SwitchRow
       title={t('onboarding.leaderboard')}
-      subtitle={t('onboarding.leaderboardHelp')}
+      subtitle={t('onboarding.leaderboardHelp', getPhotoContext())}
       isOn={answers.leaderboardVisible}
       onChange={(leaderboardVisible) => onChange({ leaderboardVisible })}
     />

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Photo } from '@/components/photos/Photo';
+import { getPhotoContext } from '@/components/photos/photoText';
 import { CardList } from '@/components/ui/layout/CardList';
 import { ListRow } from '@/components/ui/layout/List';
 import { EmptyState } from '@/components/ui/feedback/States';
@@ -56,7 +57,7 @@ export function EntryList({ hasPhotos, onOpen }: { hasPhotos: boolean; onOpen?: 
         <EmptyState
           icon={Ruler}
           title={t('progress.noEntries')}
-          message={onOpen && t('progress.noEntriesMessage')}
+          message={onOpen && t('progress.noEntriesMessage', getPhotoContext())}
         />
       }
     />

@@ -5,10 +5,12 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { t } from '@/locales';
 import { healthStore, type HealthSyncState } from '@/stores/health.store';
 
+import { getHealthStoreText } from './healthText';
+
 function getHelpText({ status, hasFailed, hasReceivedWorkouts }: HealthSyncState): string | null {
-  const path = t(Platform.OS === 'ios' ? 'health.path.ios' : 'health.path.android');
+  const { store, path } = getHealthStoreText();
   if (status === 'off') return null;
-  if (status === 'unavailable') return t('health.unavailable');
+  if (status === 'unavailable') return t('health.unavailable', { store, context: Platform.OS });
   if (status === 'denied') return `${t('health.denied')} ${path}`;
   if (hasFailed) return `${t('health.failed')} ${path}`;
   return hasReceivedWorkouts ? null : `${t('health.nothingYet')} ${path}`;

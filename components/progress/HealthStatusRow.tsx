@@ -13,6 +13,7 @@ import { formatInstant } from '@/locales/format';
 import { healthStore, syncHealth } from '@/stores/health.store';
 
 import { HealthHelp } from './HealthHelp';
+import { getHealthStoreText } from './healthText';
 
 export function HealthStatusRow() {
   const { status, lastSyncAt, hasFailed } = healthStore.useStore((state) => state.value);
@@ -20,7 +21,10 @@ export function HealthStatusRow() {
   if (!hasService('health')) return null;
   if (status === 'denied' || status === 'unavailable') return <HealthHelp />;
 
-  const rowProps = { leading: <IconSquare icon={Watch} accent="done" size={32} />, title: t('health.title') };
+  const rowProps = {
+    leading: <IconSquare icon={Watch} accent="done" size={32} />,
+    title: t('health.title', getHealthStoreText()),
+  };
   const syncText =
     lastSyncAt === null ? undefined : t('health.lastSync', { time: formatInstant(lastSyncAt, 'dateTime') });
   return (

@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { HealthHelp } from '@/components/progress/HealthHelp';
+import { getHealthStoreText } from '@/components/progress/healthText';
 import { Card } from '@/components/ui/layout/Card';
 import { Section } from '@/components/ui/layout/Section';
 import { ErrorNotice } from '@/components/ui/feedback/States';
@@ -20,8 +21,8 @@ export function HealthSettings() {
     <Section title={t('settings.watch')}>
       <Card>
         <SwitchRow
-          title={t('health.title')}
-          subtitle={t('health.toggleHelp')}
+          title={t('health.title', getHealthStoreText())}
+          subtitle={t('health.toggleHelp', getHealthStoreText())}
           isOn={status === 'on'}
           onChange={task.run}
         />

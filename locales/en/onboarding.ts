@@ -34,6 +34,8 @@ export const onboarding = {
   reminderTime: 'Reminder time',
   leaderboard: 'Show me on the leaderboard',
   leaderboardHelp:
+    'Other members see your name and points. Women on your program also see whether you trained today.',
+  leaderboardHelp_withPhotos:
     'Other members see your name, photo and points. Women on your program also see whether you trained today.',
   promptTitle: 'Your plan is four questions away',
   promptMessage: 'Finish setting up, and today’s workout, meals and habits will be waiting here.',

@@ -38,7 +38,7 @@ test(
     );
     await signIn(page, member);
     await getButton(page, 'Settings').click();
-    await getSwitch(page, 'Health sync').click();
+    await getSwitch(page, 'Health Connect sync').click();
     await getButton(page, 'Back').click();
     await openDevPanel(page);
     await getButton(page, 'Record a watch workout').click();

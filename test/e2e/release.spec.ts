@@ -55,7 +55,7 @@ test('the release build signs up and finishes a workout with no stand-in', async
   for (const label of ['Continue', 'Continue', 'Continue', 'Build my plan', 'Settings'])
     await getButton(page, label).click();
   await expect(getButton(page, 'Sign out')).toBeVisible();
-  await expect(getText(page, /Reminders|Health sync|Membership/)).toHaveCount(0);
+  await expect(getText(page, /Reminders|Health Connect|Membership|photo/)).toHaveCount(0);
 
   await page.goto('/workouts/five-minute-wake-up');
   await getButton(page, 'Start workout').click();

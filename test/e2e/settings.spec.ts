@@ -36,10 +36,10 @@ test(
   async ({ page }) => {
     await openSettings(page);
     await toggleStandIn(page, 'Refuse health permission');
-    await getSwitch(page, 'Health sync').click();
+    await getSwitch(page, 'Health Connect sync').click();
 
     await expect(getText(page, /isn’t allowed to read your workouts. To allow it, open/)).toBeVisible();
-    await expect(getSwitch(page, 'Health sync')).not.toBeChecked();
+    await expect(getSwitch(page, 'Health Connect sync')).not.toBeChecked();
   },
 );
 

@@ -21,7 +21,7 @@ test('a run logged with sync off counts once with its watch record, and the serv
   await getButton(page, 'Record a watch workout').click();
   await getButton(page, 'Close').click();
   await getButton(page, 'Settings').click();
-  await getSwitch(page, 'Health sync').click();
+  await getSwitch(page, 'Health Connect sync').click();
   await getButton(page, 'Back').click();
   await expect(getText(page, 'Was this one workout?')).toBeVisible();
   await expectPointsToday(page, 45);

@@ -23,7 +23,7 @@ beforeEach(async () => {
   };
   await launchAsMember();
   await openRoute('/settings');
-  await toggleSwitch('Health sync');
+  await toggleSwitch('Apple Health sync');
 });
 
 function createRecord(id, time, minutes) {
@@ -117,4 +117,8 @@ test('reminders are cleared when their permission is withdrawn', async () => {
 
   expect(push.clearReminders).toHaveBeenCalled();
   expect(push.scheduleReminder).not.toHaveBeenCalled();
+});
+
+test('the switch says that workouts are uploaded and that her coach sees them', () => {
+  expect(screen.getByText(/from Apple Health.*uploaded.*your coach/)).toBeVisible();
 });

@@ -24,7 +24,7 @@ test('an entry can be logged, edited and deleted', async () => {
   await pressButton('Save');
   expect(screen.getByRole('img', { name: 'Weight: from 65.5 to 65.5' })).toBeVisible();
 
-  await pressButton('Entries and photos');
+  await pressButton('Entries');
   await pressButton(/Weight 65.5 kg/);
   await fillField('Waist (cm)', '80');
   await pressButton('Save');

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { LatestWatchMatchNotice } from '@/components/activity/WatchMatchNotice';
+import { getPhotoContext } from '@/components/photos/photoText';
 import { UploadNotice } from '@/components/photos/UploadNotice';
 import { HealthStatusRow } from '@/components/progress/HealthStatusRow';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
@@ -24,7 +25,7 @@ export default function ProgressScreen() {
       <RecentWorkouts maxCount={3} />
       <ListGroup>
         <ListRow title={t('progress.history')} onPress={() => router.push('/history')} />
-        <ListRow title={t('progress.entries')} onPress={() => router.push('/entries')} />
+        <ListRow title={t('progress.entries', getPhotoContext())} onPress={() => router.push('/entries')} />
       </ListGroup>
       <HealthStatusRow />
     </Screen>

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
+import { getPhotoContext } from '@/components/photos/photoText';
 import { EntryDateRow } from '@/components/progress/EntryDateRow';
 import { EntryPhotos } from '@/components/progress/EntryPhotos';
 import { DiscardSheet } from '@/components/shell/DiscardSheet';
@@ -61,7 +62,8 @@ export default function EditEntryScreen() {
     if (await editor.removeEntry()) closeScreen();
   }
 
-  const emptyMessage = formState.isSubmitted && isEmpty ? t('progress.emptyEntry') : undefined;
+  const emptyMessage =
+    formState.isSubmitted && isEmpty ? t('progress.emptyEntry', getPhotoContext()) : undefined;
 
   return (
     <Screen
@@ -103,7 +105,7 @@ export default function EditEntryScreen() {
       {isConfirmingDelete && (
         <ConfirmSheet
           title={t('progress.deleteTitle')}
-          message={t('progress.deleteMessage')}
+          message={t('progress.deleteMessage', getPhotoContext())}
           confirmLabel={t('progress.deleteConfirm')}
           onConfirm={deleteEntry}
           onClose={() => setIsConfirmingDelete(false)}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 
+import { getPhotoContext } from '@/components/photos/photoText';
 import { UploadNotice } from '@/components/photos/UploadNotice';
 import { EntryList } from '@/components/progress/EntryList';
 import { Button } from '@/components/ui/controls/Button';
@@ -11,7 +12,7 @@ export default function EntriesScreen() {
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={t('progress.entries')} />}
+      header={<ScreenHeader title={t('progress.entries', getPhotoContext())} />}
       footer={
         <>
           <UploadNotice />
