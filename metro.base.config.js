@@ -13,7 +13,7 @@ function createMetroConfig(projectRoot) {
   // These settings are inlined into cached modules, so a build must not reuse those of other settings.
   config.cacheVersion = JSON.stringify(
     Object.entries(process.env)
-      .filter(([name]) => name.startsWith('EXPO_PUBLIC_FIREBASE_'))
+      .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
       .sort(),
   );
   // Inline requires evaluate a module on first use, which keeps forms and players out of start-up.

@@ -1,3 +1,4 @@
+import { getPhotoContext } from '@/components/photos/photoText';
 import { Button } from '@/components/ui/controls/Button';
 import { PasswordField } from '@/components/ui/fields/PasswordField';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
@@ -5,12 +6,22 @@ import { ErrorNotice } from '@/components/ui/feedback/States';
 import { Text } from '@/components/ui/display/Text';
 import { TextList } from '@/components/ui/display/TextList';
 import { signInSchema } from '@/domain/credentials';
+import { MAX_HOURS_UNTIL_PURGE } from '@/domain/member/deletion';
 import { useFormSubmission } from '@/hooks/forms/useFormSubmission';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { t } from '@/locales';
 import { deleteAccount } from '@/stores/auth.store';
 
 const passwordSchema = signInSchema.pick({ password: true });
+
+function listEffectTexts(): string[] {
+  return [
+    t('settings.deletion.effects.access'),
+    t('settings.deletion.effects.device'),
+    t('settings.deletion.effects.server', getPhotoContext()),
+    t('settings.deletion.effects.email', { purgeHours: MAX_HOURS_UNTIL_PURGE }),
+  ];
+}
 
 export default function DeleteAccountScreen() {
   const form = useSchemaForm(passwordSchema, { password: '' });
@@ -24,7 +35,7 @@ export default function DeleteAccountScreen() {
       footer={<Button label={t('settings.deletion.confirm')} isLoading={isRunning} onPress={submit} />}
     >
       <Text variant="strong">{t('settings.deletion.warning')}</Text>
-      <TextList items={t('settings.deletion.effects', { returnObjects: true })} />
+      <TextList items={listEffectTexts()} />
       <PasswordField
         control={form.control}
         name="password"

@@ -9,6 +9,11 @@ import { subscriptionsStandIn } from './app/standIns/subscriptions';
 
 const App = createApp({
   loadBackend: async () => (await import('./app/emulatorBackend')).createEmulatorBackend(),
+  addresses: {
+    privacyPolicyUrl: 'https://daylily.example/privacy',
+    termsUrl: 'https://daylily.example/terms',
+    supportEmail: 'support@daylily.example',
+  },
   health: healthStandIn,
   mediaStorage: mediaStorageStandIn,
   push: pushStandIn,

@@ -1,3 +1,4 @@
+import type { Addresses } from '@/types/addresses';
 import type { HealthSource } from '@/types/health';
 import type { MediaStorage } from '@/types/mediaStorage';
 import type { PushService } from '@/types/push';
@@ -9,6 +10,7 @@ import type { Backend } from './firebase/backend';
 export interface Services {
   /** Imports and starts Firebase. Today is drawn before this is called. */
   loadBackend(): Promise<Backend>;
+  addresses: Addresses;
   // Where one of these is absent, so are its controls.
   health?: HealthSource;
   mediaStorage?: MediaStorage;

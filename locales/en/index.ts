@@ -16,6 +16,7 @@ export { onboarding } from './onboarding';
 export { photos } from './photos';
 export { player } from './player';
 export { points } from './points';
+export { privacy } from './privacy';
 export { program } from './program';
 export { progress } from './progress';
 export { reminders } from './reminders';

@@ -36,11 +36,13 @@ export const settings = {
   deletion: {
     title: 'Delete account',
     warning: 'This can’t be undone.',
-    effects: [
-      'You’re signed out everywhere, and you leave the leaderboard at once.',
-      'Your photos, and the copy of your data on this phone, are removed now.',
-      'Your profile, logs, messages and points are erased within 30 days.',
-    ],
+    effects: {
+      access: 'You’re signed out everywhere, and you leave the leaderboard at once.',
+      device: 'The copy of your data on this phone is removed now.',
+      server: 'Your profile, logs, messages and points are erased within 30 days.',
+      server_withPhotos: 'Your profile, logs, photos, messages and points are erased within 30 days.',
+      email: 'Your email address is free for a new account within about {{purgeHours}} hours.',
+    },
     confirm: 'Delete my account',
   },
   signOut: 'Sign out',

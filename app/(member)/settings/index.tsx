@@ -10,6 +10,7 @@ import { MembershipRow } from '@/components/settings/MembershipRow';
 import { PLAN_TOPICS } from '@/components/settings/planTopics';
 import { ReminderSettings } from '@/components/settings/ReminderSettings';
 import { SignOutButton } from '@/components/settings/SignOutButton';
+import { SupportSection } from '@/components/settings/SupportSection';
 import { ThemeControl } from '@/components/settings/ThemeControl';
 import { Button } from '@/components/ui/controls/Button';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
@@ -81,6 +82,7 @@ export default function SettingsScreen() {
       <Section title={t('settings.theme')}>
         <ThemeControl />
       </Section>
+      <SupportSection />
       <Section title={t('settings.account')}>
         <MembershipRow />
         <SignOutButton />

@@ -1,4 +1,5 @@
 import { SignOutButton } from '@/components/settings/SignOutButton';
+import { SupportSection } from '@/components/settings/SupportSection';
 import { ThemeControl } from '@/components/settings/ThemeControl';
 import { Avatar } from '@/components/ui/display/Avatar';
 import { Card } from '@/components/ui/layout/Card';
@@ -20,6 +21,7 @@ export default function CoachSettingsScreen() {
       <Section title={t('settings.theme')}>
         <ThemeControl />
       </Section>
+      <SupportSection />
       <Section title={t('settings.account')}>
         <SignOutButton />
       </Section>

@@ -81,6 +81,7 @@ export function listMemberStops({ lastRating }, coach) {
     { path: '/settings', heading: 'Reminders' },
     { path: '/settings/profile', heading: 'Profile', text: 'Your name' },
     { path: '/settings/routine', text: 'Where do you train?' },
+    { path: '/your-data', heading: 'Who sees it' },
     { path: '/delete-account', heading: 'Delete account', text: 'This can’t be undone.' },
     // The players come last, since the workout player asks before she leaves it.
     { path: '/workouts/master-class-squat', button: 'Watch', heading: 'How to squat', text: 'Chapters' },

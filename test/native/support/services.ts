@@ -10,6 +10,11 @@ export const backend = {
 
 export const services = {
   loadBackend: async () => backend,
+  addresses: {
+    privacyPolicyUrl: 'https://daylily.test/privacy',
+    termsUrl: 'https://daylily.test/terms',
+    supportEmail: 'support@daylily.test',
+  },
   // Settings shows reminder times only when there is a push service.
   push: {
     registerDevice: async () => 'granted',

@@ -1,0 +1,6 @@
+/** The operator's published addresses. Where one is absent, so is its link. */
+export interface Addresses {
+  privacyPolicyUrl?: string;
+  termsUrl?: string;
+  supportEmail?: string;
+}
