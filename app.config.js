@@ -2,6 +2,7 @@ const path = require('node:path');
 
 const { version } = require('./package.json');
 const withAsyncStorageSize = require('./plugins/withAsyncStorageSize');
+const withHealthConnectRationale = require('./plugins/withHealthConnectRationale');
 const withLegacyCameraStorage = require('./plugins/withLegacyCameraStorage');
 
 /** Raise it for each upload to either store. Release 1.0.0 is build 1. */
@@ -10,6 +11,7 @@ const BUILD_NUMBER = 2;
 const LIGHT_BACKGROUND = '#FFFAF6';
 const DARK_BACKGROUND = '#17141B';
 const APP_ID = process.env.DAYLILY_APP_ID ?? 'app.daylily';
+const PRIVACY_POLICY_URL = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL || 'daylily://your-data';
 const APP_STORE_URL = process.env.DAYLILY_APP_STORE_URL ?? 'itms-apps://apps.apple.com';
 
 module.exports = ({ projectRoot }) => {
@@ -76,13 +78,13 @@ module.exports = ({ projectRoot }) => {
         'react-native-health',
         {
           healthSharePermission:
-            'Daylily reads your workouts so that the ones from your watch count in your progress.',
+            'Daylily reads your workouts from Apple Health so that they count in your progress. They are uploaded to your account, where your coach and nutritionist see them.',
           // Never displayed. App Store validation requires it because the library links HealthKit's write API.
           healthUpdatePermission:
             'Daylily only reads your workouts. It never adds to or changes your health data.',
         },
       ],
-      'react-native-health-connect',
+      [withHealthConnectRationale, { url: PRIVACY_POLICY_URL }],
       // Health Connect's client library requires API 26.
       ['expo-build-properties', { android: { minSdkVersion: 26 } }],
       [withAsyncStorageSize, { sizeInMb: 50 }],
