@@ -13,12 +13,14 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 export const unstable_settings = { anchor: '(member)' };
 
 /** The one part of the app that is open to the current user. */
-function useAppArea(): 'auth' | 'coach' | 'onboarding' | 'member' {
+function useAppArea(): 'auth' | 'coach' | 'consent' | 'onboarding' | 'member' {
   const isSignedIn = useAuthStore((auth) => auth.user !== null);
   const isCoach = useMemberStore((view) => view.account?.role === 'coach');
+  const needsConsent = useMemberStore((view) => view.account !== null && !view.hasConsented);
   const isOnboarded = useMemberStore((view) => view.member !== null);
   if (!isSignedIn) return 'auth';
   if (isCoach) return 'coach';
+  if (needsConsent) return 'consent';
   return isOnboarded ? 'member' : 'onboarding';
 }
 
@@ -41,14 +43,17 @@ export default function RootLayout() {
         <Stack.Protected guard={area === 'coach'}>
           <Stack.Screen name="coach" />
         </Stack.Protected>
+        <Stack.Protected guard={area === 'consent'}>
+          <Stack.Screen name="consent" />
+        </Stack.Protected>
         <Stack.Protected guard={area === 'onboarding'}>
           <Stack.Screen name="start" />
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
-        <Stack.Protected guard={area !== 'auth'}>
+        <Stack.Protected guard={area !== 'auth' && area !== 'consent'}>
           <Stack.Screen name="messages/[threadId]" />
         </Stack.Protected>
-        <Stack.Protected guard={area === 'member' || area === 'onboarding'}>
+        <Stack.Protected guard={area !== 'auth' && area !== 'coach'}>
           <Stack.Screen name="delete-account" />
         </Stack.Protected>
         <Stack.Protected guard={area === 'auth'}>

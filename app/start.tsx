@@ -1,10 +1,10 @@
-import { Redirect, router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { View } from 'react-native';
 
+import { DeleteAccountButton } from '@/components/settings/DeleteAccountButton';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { WaitingState } from '@/components/shell/WaitingState';
-import { Button } from '@/components/ui/controls/Button';
 import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { Screen } from '@/components/ui/layout/Screen';
 import { EmptyState } from '@/components/ui/feedback/States';
@@ -40,14 +40,7 @@ export default function StartScreen() {
         )}
       </View>
       <SignOutButton />
-      {canOnboard && (
-        <Button
-          variant="plain"
-          size="compact"
-          label={t('settings.deletion.title')}
-          onPress={() => router.push('/delete-account')}
-        />
-      )}
+      {canOnboard && <DeleteAccountButton />}
     </Screen>
   );
 }

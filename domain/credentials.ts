@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { consentFormSchema } from './member/consent';
 import { publicNameSchema } from './moderation/publicName';
 import { normalizeLine } from './text';
 import { createRawTextSchema } from './validation';
@@ -20,5 +21,8 @@ export const signUpSchema = z.object({
   password: z.string().min(8, 'passwordLength').max(128, 'passwordLength'),
 });
 
+export const signUpFormSchema = signUpSchema.merge(consentFormSchema);
+
 export type SignInValues = z.infer<typeof signInSchema>;
 export type SignUpValues = z.infer<typeof signUpSchema>;
+export type SignUpFormValues = z.infer<typeof signUpFormSchema>;

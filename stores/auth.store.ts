@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { SignInValues, SignUpValues } from '@/domain/credentials';
+import type { SignInValues, SignUpFormValues } from '@/domain/credentials';
 import { getErrorCode } from '@/lib/errors';
 import { removeFiles } from '@/lib/media/removeFiles';
 import { openUnsentPhotoStore } from '@/lib/media/unsentPhotos';
@@ -10,7 +10,7 @@ import { createRetryingTask } from '@/lib/sync/retryingTask';
 import type { AuthUser } from '@/types/auth';
 
 import { restoreCatalog, watchCatalog } from './catalog.store';
-import { closeMember, startMemberSync, openMember } from './member.store';
+import { closeMember, startMemberSync, openMember, recordConsent } from './member.store';
 import { replaceReminders } from './reminders.store';
 import { useToastStore } from './toast.store';
 
@@ -87,15 +87,16 @@ export async function restoreAuthUser(): Promise<void> {
   useAuthStore.setState({ user });
 }
 
-async function openUser(user: AuthUser): Promise<void> {
+async function openUser(user: AuthUser, { hasConsented = false } = {}): Promise<void> {
   await writeRecord(AUTH_USER_KEY, user);
   await openMember(user.id);
+  if (hasConsented) await recordConsent();
   useAuthStore.setState({ user });
   startBackendSync();
 }
 
-export async function signUp(values: SignUpValues): Promise<void> {
-  await openUser(await (await getBackend()).auth.signUp(values));
+export async function signUp({ hasConsented, ...values }: SignUpFormValues): Promise<void> {
+  await openUser(await (await getBackend()).auth.signUp(values), { hasConsented });
 }
 
 export async function signIn(values: SignInValues): Promise<void> {

@@ -1,15 +1,21 @@
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { EmailField } from '@/components/auth/EmailField';
+import { ConsentField } from '@/components/privacy/ConsentField';
 import { FormField } from '@/components/ui/fields/FormField';
 import { PasswordField } from '@/components/ui/fields/PasswordField';
-import { signUpSchema } from '@/domain/credentials';
+import { signUpFormSchema } from '@/domain/credentials';
 import { useFormSubmission } from '@/hooks/forms/useFormSubmission';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { t } from '@/locales';
 import { signUp } from '@/stores/auth.store';
 
 export default function SignUpScreen() {
-  const form = useSchemaForm(signUpSchema, { displayName: '', email: '', password: '' });
+  const form = useSchemaForm(signUpFormSchema, {
+    displayName: '',
+    email: '',
+    password: '',
+    hasConsented: false,
+  });
   const { control, setFocus } = form;
   const submission = useFormSubmission(form, signUp);
 
@@ -36,8 +42,9 @@ export default function SignUpScreen() {
         name="password"
         autoComplete="new-password"
         hint={t('auth.passwordHint')}
-        onSubmitEditing={submission.submit}
+        returnKeyType="done"
       />
+      <ConsentField control={control} name="hasConsented" />
     </AuthScreen>
   );
 }

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { recipes } from '@/content/recipes';
 import { DEV_PROJECT_ID } from '@/dev/ports';
 import { backend } from '@/test/support/backend';
-import { createMember, NOW, toInstant } from '@/test/support/members';
-import { submitSignIn } from '@/test/support/signInForm';
+import { createMember, createSignedUpAccount, NOW, toInstant } from '@/test/support/members';
+import { getConsentCheckbox, submitSignIn } from '@/test/support/signInForm';
 import { TEST_PORTS } from '@/test/support/testStack';
 
 import { getButton, getField, getText, signIn } from './support/app';
@@ -29,6 +29,7 @@ test(
     await page.keyboard.insertText(`${randomUUID()}@example.com`);
     await tap(getField(page, 'Password'));
     await page.keyboard.insertText(randomUUID());
+    await tap(getConsentCheckbox(page));
     await tap(getButton(page, 'Create account'));
     await tap(page.getByRole('checkbox', { name: /Build muscle/ }));
     await tap(getButton(page, 'Continue'));
@@ -58,6 +59,7 @@ test('sign-up says when the email already has an account', async ({ page }) => {
   await getField(page, 'Your name').fill('Zoë');
   await getField(page, 'Email').fill(email);
   await getField(page, 'Password').fill(randomUUID());
+  await getConsentCheckbox(page).click();
   await getButton(page, 'Create account').click();
 
   await expect(page.getByRole('alert')).toContainText('already an account');
@@ -81,7 +83,7 @@ test('an email with capitals and outer spaces signs in', async ({ page }) => {
 });
 
 test('offline, sign-in shows a retry notice and works once she is back online', async ({ page }) => {
-  const account = await backend.createAccount();
+  const account = await createSignedUpAccount();
   await page.goto('/sign-in');
   await goOffline(page);
   await submitSignIn(page, account);

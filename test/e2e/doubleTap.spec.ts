@@ -1,6 +1,5 @@
 import { recipes } from '@/content/recipes';
-import { backend } from '@/test/support/backend';
-import { createMember } from '@/test/support/members';
+import { createMember, createSignedUpAccount } from '@/test/support/members';
 import { submitSignIn } from '@/test/support/signInForm';
 import { setNextTapInterval } from '@/test/support/tapClock';
 
@@ -28,7 +27,7 @@ async function startDoubleTap(control) {
 
 test('a double tap on Continue at onboarding step 3 stops at step 4', async ({ page }) => {
   await page.goto('/sign-in');
-  await submitSignIn(page, await backend.createAccount());
+  await submitSignIn(page, await createSignedUpAccount());
   await page.getByRole('checkbox', { name: /Build muscle/ }).click();
   await getButton(page, 'Continue').click();
   await getButton(page, 'Continue').click();

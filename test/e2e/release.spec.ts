@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { backend } from '@/test/support/backend';
+import { getConsentCheckbox } from '@/test/support/signInForm';
 import { RELEASE_WEB_PORT, TEST_PORTS, USES_DEV_STACK } from '@/test/support/testStack';
 
 import { getButton, getField, getText, skipToSummary } from './support/app';
@@ -50,6 +51,7 @@ test('the release build signs up and finishes a workout with no stand-in', async
   await getField(page, 'Your name').fill('Zoë');
   await getField(page, 'Email').fill(email);
   await getField(page, 'Password').fill(randomUUID());
+  await getConsentCheckbox(page).click();
   await getButton(page, 'Create account').click();
   await page.getByRole('checkbox', { name: /Endurance/ }).click();
   for (const label of ['Continue', 'Continue', 'Continue', 'Build my plan', 'Settings'])

@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
-import { backend } from '@/test/support/backend';
+import { createSignedUpAccount } from '@/test/support/members';
 import { submitSignIn } from '@/test/support/signInForm';
 
 import { getButton, getText, signIn } from './support/app';
@@ -72,7 +72,7 @@ for (const { colorScheme, width, historyDayCount } of APPEARANCES) {
         { path: '/reset-password', heading: 'Reset your password' },
         { path: '/sign-in', heading: 'Welcome back' },
       ]);
-      await submitSignIn(page, await backend.createAccount());
+      await submitSignIn(page, await createSignedUpAccount());
       await page.getByRole('checkbox', { name: /Endurance/ }).click();
       for (const step of [1, 2, 3, 4]) {
         await expect(getText(page, `Step ${step} of 4`)).toBeVisible();

@@ -19,6 +19,7 @@ async function submitRefusedSignUp() {
   await fillField('Your name', 'Ana');
   await fillField('Email', 'ana@example.test');
   await fillField('Password', 'a long password');
+  await pressControl('checkbox', /18 or over/);
   await pressControl('button', 'Create account');
 }
 

@@ -30,6 +30,7 @@ describe('before she has a plan', () => {
     await fillField('Your name', 'Ana');
     await fillField('Email', 'ana@example.test');
     await fillField('Password', 'a long password');
+    await pressControl('checkbox', /18 or over/);
     await pressControl('button', 'Create account');
 
     expect(backend.auth.signUp).toHaveBeenCalledWith({

@@ -18,6 +18,13 @@ export function createAction(payload, localTime = NOW) {
   return buildAction(payload, { at: toInstant(localTime), zone: TEST_ZONE });
 }
 
+/** Creates an account that has consented and not onboarded, as sign-up leaves it. */
+export async function createSignedUpAccount() {
+  const account = await backend.createAccount();
+  await backend.sendActions(account, []);
+  return account;
+}
+
 /** Creates an account and onboards it through the real callable. */
 export async function createMember({ joinedAt = `${TODAY}T06:00`, now = NOW, ...answers } = {}) {
   const account = await backend.createAccount({ name: answers.displayName });

@@ -5,6 +5,7 @@ import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { UploadNotice } from '@/components/photos/UploadNotice';
 import { LeaderboardSwitch } from '@/components/profile/ProfileFields';
 import { SafetyAdviceSheet } from '@/components/profile/SafetyAdviceSheet';
+import { DeleteAccountButton } from '@/components/settings/DeleteAccountButton';
 import { HealthSettings } from '@/components/settings/HealthSettings';
 import { MembershipRow } from '@/components/settings/MembershipRow';
 import { PLAN_TOPICS } from '@/components/settings/planTopics';
@@ -12,7 +13,6 @@ import { ReminderSettings } from '@/components/settings/ReminderSettings';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { SupportSection } from '@/components/settings/SupportSection';
 import { ThemeControl } from '@/components/settings/ThemeControl';
-import { Button } from '@/components/ui/controls/Button';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { Section } from '@/components/ui/layout/Section';
@@ -86,11 +86,7 @@ export default function SettingsScreen() {
       <Section title={t('settings.account')}>
         <MembershipRow />
         <SignOutButton />
-        <Button
-          variant="plain"
-          label={t('settings.deletion.title')}
-          onPress={() => router.push('/delete-account')}
-        />
+        <DeleteAccountButton />
       </Section>
       {isAdviceOpen && <SafetyAdviceSheet onClose={() => setIsAdviceOpen(false)} />}
     </Screen>
