@@ -9,6 +9,7 @@ import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { Screen } from '@/components/ui/layout/Screen';
 import { FieldError, TextField } from '@/components/ui/fields/TextField';
 import { onboardingAnswersSchema } from '@/domain/member/profile';
+import { publicNameSchema } from '@/domain/moderation/publicName';
 import { useHardwareBack } from '@/hooks/navigation/useHardwareBack';
 import { useOnboardingDraft } from '@/hooks/account/useOnboardingDraft';
 import { t, translateValidation } from '@/locales';
@@ -18,7 +19,9 @@ const STEPS = [
   {
     key: 'goals',
     Fields: GoalFields,
-    schema: onboardingAnswersSchema.pick({ displayName: true, goals: true }),
+    schema: onboardingAnswersSchema
+      .pick({ displayName: true, goals: true })
+      .extend({ displayName: publicNameSchema }),
   },
   { key: 'level', Fields: LevelFields, schema: onboardingAnswersSchema.pick({ level: true }) },
   { key: 'routine', Fields: RoutineFields, schema: onboardingAnswersSchema.pick({ places: true }) },

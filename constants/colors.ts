@@ -15,6 +15,7 @@ const light = {
   doneTint: '#E4F4F0',
   streakTint: '#FDF0DA',
   calmTint: '#EFECFB',
+  selection: '#B8324B4D',
   scrim: '#241B2B80',
   frosted: '#FFFFFFEB',
 };
@@ -36,6 +37,7 @@ const dark: typeof light = {
   doneTint: '#1F3638',
   streakTint: '#3B3027',
   calmTint: '#322D4A',
+  selection: '#FF8A9A4D',
   scrim: '#000000A6',
   frosted: '#211D27EB',
 };

@@ -1,5 +1,6 @@
 import type { Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
+import { FUNCTIONS_REGION } from '@/domain/functionsRegion';
 import { FORMAT_VERSION, MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
 import { createConsent } from '@/domain/member/consent';
 
@@ -7,8 +8,6 @@ import { DEV_PROJECT_ID } from '../ports';
 import type { Credentials } from './authClient';
 import { LOOPBACK_HOST } from './environment';
 import { requestJson } from './requestJson';
-
-const FUNCTIONS_REGION = 'us-central1';
 
 export function createFunctionsClient(functionsPort: number) {
   const baseUrl = `http://${LOOPBACK_HOST}:${functionsPort}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`;

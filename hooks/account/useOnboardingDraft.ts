@@ -1,4 +1,5 @@
 import type { OnboardingAnswers } from '@/domain/member/profile';
+import { publicNameSchema } from '@/domain/moderation/publicName';
 import { onboardingStore, type OnboardingDraft } from '@/stores/onboarding.store';
 import { useAuthStore } from '@/stores/auth.store';
 
@@ -27,5 +28,6 @@ export function useOnboardingDraft() {
   const { value: draft, isLoaded } = onboardingStore.useStore();
   const displayName = useAuthStore((auth) => auth.user?.displayName ?? '');
   const answers: OnboardingAnswers = { ...DEFAULT_ANSWERS, displayName, ...draft.answers };
-  return { ...draft, answers, isLoaded, hasAccountName: displayName !== '', updateDraft, updateAnswers };
+  const hasAccountName = publicNameSchema.safeParse(displayName).success;
+  return { ...draft, answers, isLoaded, hasAccountName, updateDraft, updateAnswers };
 }

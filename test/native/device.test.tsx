@@ -1,5 +1,7 @@
+import { TZDate } from '@date-fns/tz';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { format } from 'date-fns/format';
 import { DeviceEventEmitter, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 
 import { PALETTES } from '@/constants/colors';
@@ -11,6 +13,7 @@ import {
   launchApp,
   launchAsMember,
   launchBeforeOnboarding,
+  openRoute,
   pressControl,
   startWorkout,
 } from './support/app';
@@ -65,24 +68,68 @@ test('colour variables resolve inside the Modal of a sheet', async () => {
 });
 
 describe('the time picker', () => {
-  const pickReminderTime = Platform.select({
-    async ios(time) {
-      const nativeEvent = { timestamp: time.getTime() };
-      await fireEventAsync(screen.getByLabelText('Class reminder time'), 'change', { nativeEvent });
+  // Its standard offset changed in 2024. The native picker uses the device's zone unless given `timeZoneName`.
+  const DEVICE_ZONE = 'Asia/Almaty';
+
+  const openNativePicker = Platform.select({
+    async ios() {
+      const picker = screen.getByLabelText('Class reminder time');
+      return {
+        date: new TZDate(picker.props.date, picker.props.timeZoneName ?? DEVICE_ZONE),
+        emitChange: (timestamp) => fireEventAsync(picker, 'change', { nativeEvent: { timestamp } }),
+      };
     },
-    async android(time) {
-      DateTimePickerAndroid.open.mockImplementationOnce(({ onChange }) => onChange({ type: 'set' }, time));
+    async android() {
       await pressControl('button', /^Class reminder time/);
+      const [{ value, timeZoneName, onChange }] = DateTimePickerAndroid.open.mock.lastCall;
+      return {
+        date: new TZDate(value.getTime(), timeZoneName ?? DEVICE_ZONE),
+        emitChange: (timestamp) => act(async () => onChange({ type: 'set' }, new Date(timestamp))),
+      };
     },
+  });
+
+  async function openReminderPicker() {
+    await launchAsMember();
+    await pressControl('button', 'Settings');
+    return openNativePicker();
+  }
+
+  const getReminderTime = () => useMemberStore.getState().member.summary.profile.reminderTime;
+
+  test('it shows her reminder time when the native UTC offset differs from the JavaScript one', async () => {
+    const { date } = await openReminderPicker();
+
+    expect(format(date, 'HH:mm')).toBe(getReminderTime());
   });
 
   test('a time picked in Settings becomes her reminder time', async () => {
-    await launchAsMember();
-    await pressControl('button', 'Settings');
-    await pickReminderTime(new Date('2020-01-01T18:45'));
+    const { date, emitChange } = await openReminderPicker();
+    await emitChange(date.setHours(18, 45));
 
-    expect(useMemberStore.getState().member.summary.profile.reminderTime).toBe('18:45');
+    expect(getReminderTime()).toBe('18:45');
   });
+});
+
+describe('the note field', () => {
+  async function openNoteField() {
+    await launchAsMember();
+    await openRoute('/entries/edit');
+    return screen.getByLabelText(/^Note/);
+  }
+
+  if (Platform.OS === 'ios') {
+    test('it does not scroll, so that UIKit scrolls the screen to reveal it', async () => {
+      expect(await openNoteField()).toHaveProp('scrollEnabled', false);
+    });
+  } else {
+    test('it has a translucent selection and an opaque cursor', async () => {
+      expect((await openNoteField()).props).toMatchObject({
+        selectionColor: `${PALETTES.light.primary}4D`,
+        cursorColor: PALETTES.light.primary,
+      });
+    });
+  }
 });
 
 test('a switch has a name for the screen reader', async () => {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { z } from 'zod/v3';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { PhotoButtons } from '@/components/photos/PhotoButtons';
@@ -10,7 +11,7 @@ import { Button } from '@/components/ui/controls/Button';
 import { FormField } from '@/components/ui/fields/FormField';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { ErrorNotice } from '@/components/ui/feedback/States';
-import { onboardingAnswersSchema } from '@/domain/member/profile';
+import { publicNameSchema } from '@/domain/moderation/publicName';
 import { useLeaveGuard } from '@/hooks/navigation/useLeaveGuard';
 import { useMember } from '@/hooks/member/useMember';
 import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
@@ -23,7 +24,7 @@ import type { MediaFile } from '@/types/mediaStorage';
 
 const AVATAR_SIZE = 104;
 
-const nameSchema = onboardingAnswersSchema.pick({ displayName: true });
+const nameSchema = z.object({ displayName: publicNameSchema });
 
 export default function ProfileSettingsScreen() {
   const profile = useMember((state) => state.profile);

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { useEffect, useState, type ReactNode, type Ref } from 'react';
-import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
+import { AccessibilityInfo, Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { TEXT_STYLES } from '@/constants/typography';
 
@@ -58,7 +58,12 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.muted}
-          selectionColor={colors.primary}
+          // Android draws the highlight in exactly this colour. iOS uses it for the caret and derives the highlight.
+          selectionColor={Platform.OS === 'android' ? colors.selection : colors.primary}
+          selectionHandleColor={colors.primary}
+          cursorColor={colors.primary}
+          // iOS reveals a focused input by scrolling the innermost scroll view, which must not be the input itself.
+          scrollEnabled={!inputProps.multiline}
           maxFontSizeMultiplier={2}
           onFocus={(event) => {
             setIsFocused(true);

@@ -2,8 +2,6 @@ import DateTimePicker, {
   DateTimePickerAndroid,
   type DateTimePickerEvent,
 } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { use } from 'react';
 import { Platform } from 'react-native';
 
@@ -17,13 +15,23 @@ export interface TimeFieldProps {
   onChange: (value: string) => void;
 }
 
+function parseUtcTime(time: string): Date {
+  return new Date(`2000-01-01T${time}:00Z`);
+}
+
+function formatUtcTime(date: Date): string {
+  return [date.getUTCHours(), date.getUTCMinutes()].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
 export function TimeField({ label, value, onChange }: TimeFieldProps) {
   const colorScheme = use(ColorSchemeContext);
   const pickerProps = {
     mode: 'time' as const,
-    value: parseISO(`2020-01-01T${value}`),
+    // Hermes and the native picker can disagree on a local date's UTC offset, so neither uses the local zone.
+    timeZoneName: 'UTC',
+    value: parseUtcTime(value),
     onChange: (event: DateTimePickerEvent, time?: Date) => {
-      if (event.type === 'set' && time) onChange(format(time, 'HH:mm'));
+      if (event.type === 'set' && time) onChange(formatUtcTime(time));
     },
   };
 
