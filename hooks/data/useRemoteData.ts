@@ -38,11 +38,11 @@ function useCanRequest(key: RemoteKey): boolean {
   return useAuthStore((auth) => key !== null && auth.isBackendReady);
 }
 
-function createKeyOptions<Value>(kind: string, key: RemoteKey, reloadKey: QueryKey = []) {
+function createKeyOptions(kind: string, key: RemoteKey, reloadKey: QueryKey = []) {
   const queryKey: QueryKey = [kind, key, ...reloadKey];
   return {
     queryKey,
-    placeholderData: (previousData: Value | undefined, previousQuery?: { queryKey: QueryKey }) =>
+    placeholderData: <Data>(previousData: Data | undefined, previousQuery?: { queryKey: QueryKey }) =>
       isEqual(previousQuery?.queryKey[1], key) ? previousData : undefined,
   };
 }

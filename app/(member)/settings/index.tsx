@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { UploadNotice } from '@/components/photos/UploadNotice';
-import { LeaderboardSwitch } from '@/components/profile/ProfileFields';
 import { SafetyAdviceSheet } from '@/components/profile/SafetyAdviceSheet';
 import { DeleteAccountButton } from '@/components/settings/DeleteAccountButton';
 import { HealthSettings } from '@/components/settings/HealthSettings';
@@ -17,7 +16,6 @@ import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { Section } from '@/components/ui/layout/Section';
 import { Segmented } from '@/components/ui/controls/Segmented';
-import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { UNITS } from '@/domain/progress/measures';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
@@ -58,17 +56,7 @@ export default function SettingsScreen() {
       <ReminderSettings />
       <HealthSettings />
       <Section title={t('settings.privacy')}>
-        <ListGroup>
-          <LeaderboardSwitch answers={profile} onChange={updateOwnProfile} />
-          {profile.pregnancyStatus !== 'none' && profile.leaderboardVisible && (
-            <SwitchRow
-              title={t('community.pregnancyPeers')}
-              subtitle={t('community.pregnancyPeersHelp')}
-              isOn={profile.isVisibleToPregnancyPeers}
-              onChange={(isOn) => updateOwnProfile({ isVisibleToPregnancyPeers: isOn })}
-            />
-          )}
-        </ListGroup>
+        <VisibilitySettings />
       </Section>
       <Section title={t('settings.units')}>
         <Segmented
