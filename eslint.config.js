@@ -17,7 +17,7 @@ const ALLOWED_IMPORTS = {
   domain: [],
   constants: [],
   locales: [],
-  functions: ['domain'],
+  functions: ['domain', 'locales/en/notifications.ts'],
   content: ['domain'],
   scripts: ['domain', 'content', 'functions/src'],
 };

@@ -39,8 +39,9 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/threads/$(threadId)).data;
     }
 
-    function canReadThread(thread) {
-      return isReader(thread) || (isCoach() && thread.isFlagged == true);
+    // The server removes an expired grant, at the latest when it stores the next message.
+    function isCoveringStaff(thread) {
+      return isCoach() && request.auth.uid in thread.coverGrant.staffIds;
     }
 
     match /catalog/{manifestId} {
@@ -94,14 +95,20 @@ service cloud.firestore {
     }
 
     match /threads/{threadId} {
-      allow read: if canReadThread(resource.data);
+      allow read: if isReader(resource.data) || isCoveringStaff(resource.data);
 
       match /messages/{messageId} {
-        allow read: if canReadThread(getThread(threadId));
+        allow read: if isReader(getThread(threadId));
+        // The bound is exclusive so that it matches the app's `sequence >` queries.
+        allow read: if isCoveringStaff(getThread(threadId))
+          && resource.data.sequence > getThread(threadId).coverGrant.firstSequence - 1;
+        // The app checks that a failed message is absent before it deletes that message's photo.
+        allow get: if isCoveringStaff(getThread(threadId)) && resource == null;
       }
     }
 
     // The two kinds of document that a client writes, each only by its owner.
+    // Only a version 1 app writes its markers directly. Later ones call markThreadRead.
     match /readMarkers/{markerId} {
       function isValidMarker(marker) {
         let thread = getThread(marker.threadId);

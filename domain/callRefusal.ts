@@ -4,6 +4,7 @@ export type CallRefusal =
   | 'memberUnavailable'
   | 'messageUnavailable'
   | 'threadUnavailable'
+  | 'newerMessage'
   | 'tooManyPendingRequests'
   | 'tooManyMessages'
   | 'tooManyRequests'

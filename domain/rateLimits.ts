@@ -5,7 +5,11 @@ export const MAX_CALLS_PER_MINUTE = {
   syncActions: 300,
   changeConnection: 120,
   adjustPlan: 120,
+  markThreadRead: 120,
+  markNoReplyNeeded: 120,
+  getThreadClosureReason: 120,
   sendMessage: 60,
+  backfillUnreadCounts: 10,
   submitReport: 10,
   deleteAccount: 10,
 };

@@ -11,7 +11,7 @@ import type { AuthUser } from '@/types/auth';
 
 import { restoreCatalog, watchCatalog } from './catalog.store';
 import { closeMember, startMemberSync, openMember, recordConsent } from './member.store';
-import { replaceReminders } from './reminders.store';
+import { stopNotifications } from './reminders.store';
 import { useToastStore } from './toast.store';
 
 /** The storage key of the signed-in user, as format version 1 named it. */
@@ -42,7 +42,7 @@ async function closeUser({ keepsUnsent }: { keepsUnsent: boolean }): Promise<voi
   unsubscribers = [];
   useAuthStore.setState({ user: null, isBackendReady: false });
   closeMember();
-  replaceReminders([]);
+  stopNotifications();
   useToastStore.setState({ queue: [] });
   const userKeys = await listKeys(getUserKey(user.id, ''));
   const isDeviceOnly = (key: string) =>

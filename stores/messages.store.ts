@@ -3,30 +3,28 @@ import { create } from 'zustand';
 
 import { findById, upsertById } from '@/domain/collections';
 import type { MessageRequest } from '@/domain/community/requests';
-import type { Thread } from '@/domain/community/threads';
 import { getErrorMessage } from '@/lib/errors';
 import { removeFiles } from '@/lib/media/removeFiles';
 import { openUnsentPhotoStore } from '@/lib/media/unsentPhotos';
 import { getBackend, getServices } from '@/lib/services';
 import type { MediaFile } from '@/types/mediaStorage';
 
+import { cacheSentMessage } from './conversations.store';
 import { createUserStore } from './createUserStore';
 import { useAuthStore } from './auth.store';
+import { ensurePushRegistration } from './reminders.store';
 
 export interface UnsentMessage extends MessageRequest {
   file: MediaFile | null;
 }
 
-export type SendState = { state: 'sending' | 'sent' } | { state: 'failed'; errorMessage?: string };
+export type SendState = { state: 'sending' } | { state: 'failed'; errorMessage?: string };
 
-/** Messages stay here from before their first attempt until the thread shows them. */
+/** Messages stay here from before their first attempt until the server is known to have them. */
 export const unsentMessagesStore = createUserStore<UnsentMessage[]>('unsent/messages', []);
 
 /** Not stored, so a message that was on its way when the app was killed comes back as failed. */
 export const useSendStatesStore = create<Record<string, SendState | undefined>>(() => ({}));
-
-/** Her thread list as last seen, so that she can open a thread and write while offline. */
-export const cachedThreadsStore = createUserStore<Thread[] | null>('threads', null);
 
 /** What she has typed and not sent, by thread id. */
 export const draftsStore = createUserStore<Record<string, string>>('drafts', {});
@@ -63,7 +61,11 @@ async function deliverMessage(messageId: string): Promise<void> {
   // She may have signed out during the upload.
   if (!findById(unsentMessagesStore.getValue(), id)) return;
   if (imageId !== message.imageId) await saveUnsentMessage({ ...message, imageId });
-  await (await getBackend()).callables.sendMessage({ id, threadId, body, imageId });
+  const sentMessage = await (await getBackend()).callables.sendMessage({ id, threadId, body, imageId });
+  // The thread's listener may have reported it first, or she may have signed out.
+  if (!findById(unsentMessagesStore.getValue(), id)) return;
+  await cacheSentMessage(sentMessage).catch(console.warn);
+  await removeUnsentMessages([id]);
 }
 
 function enqueueDelivery(messageId: string, storing: Promise<unknown>): void {
@@ -71,10 +73,7 @@ function enqueueDelivery(messageId: string, storing: Promise<unknown>): void {
   setSendState({ state: 'sending' });
   sendQueue = Promise.all([sendQueue, storing])
     .then(() => deliverMessage(messageId))
-    .then(
-      () => setSendState({ state: 'sent' }),
-      (error: unknown) => setSendState({ state: 'failed', errorMessage: getErrorMessage(error) }),
-    );
+    .catch((error: unknown) => setSendState({ state: 'failed', errorMessage: getErrorMessage(error) }));
 }
 
 export function sendMessage(threadId: string, body: string, file: MediaFile | null): void {
@@ -84,6 +83,8 @@ export function sendMessage(threadId: string, body: string, file: MediaFile | nu
     file && openPhotoStore().copy(file.uri, id),
   ]);
   enqueueDelivery(id, storing);
+  // With her reminders off, the device is not registered yet for the reply's notification.
+  ensurePushRegistration();
 }
 
 export function retryMessage(messageId: string): void {

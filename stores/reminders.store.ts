@@ -3,9 +3,9 @@ import { create } from 'zustand';
 import { getServices } from '@/lib/services';
 import { createRetryingTask } from '@/lib/sync/retryingTask';
 import type { PermissionStatus } from '@/types/permission';
-import type { ReminderContent } from '@/types/push';
+import type { NotificationContent } from '@/types/push';
 
-export interface ScheduledReminder extends ReminderContent {
+export interface ScheduledReminder extends NotificationContent {
   at: number;
 }
 
@@ -32,4 +32,16 @@ export async function registerForReminders(): Promise<PermissionStatus | null> {
   const permission = (await getServices().push?.registerDevice()) ?? null;
   useRemindersStore.setState({ permission });
   return permission;
+}
+
+/** Registers this device for the server's notifications, unless it has tried since this launch or sign-in. */
+export function ensurePushRegistration(): void {
+  if (useRemindersStore.getState().permission === null) registerForReminders().catch(console.warn);
+}
+
+/** Stops her reminders and the server's notifications from reaching whoever uses this device next. */
+export function stopNotifications(): void {
+  replaceReminders([]);
+  useRemindersStore.setState({ permission: null });
+  getServices().push?.unregisterDevice().catch(console.warn);
 }

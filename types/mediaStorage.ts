@@ -3,7 +3,7 @@ export interface MediaFile {
   mimeType: string;
 }
 
-/** Who may see a file besides its owner: her current coach, the readers of a thread, or every member. */
+/** Who may see a file besides its owner: her current coach, whoever can read its message, or every member. */
 export type MediaAudience = { kind: 'coach' } | { kind: 'thread'; threadId: string } | { kind: 'members' };
 
 /** Stores the signed-in user's own photos. Each method rejects if it is refused or times out. */

@@ -1,6 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 
 import { ThreadRow } from '@/components/messages/ThreadRow';
+import { UndeliverableNotice } from '@/components/messages/UndeliverableNotice';
 import { RemoteContent } from '@/components/shell/RemoteContent';
 import { IconSquare } from '@/components/ui/display/Icon';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
@@ -8,11 +9,12 @@ import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { Section } from '@/components/ui/layout/Section';
 import { Tag } from '@/components/ui/display/Tag';
 import { Text } from '@/components/ui/display/Text';
+import type { Thread } from '@/domain/community/threads';
 import { SPECIALTIES, type Specialty } from '@/domain/member/account';
-import { useThreads, type ListedThread } from '@/hooks/community/useThreads';
+import { useThreads } from '@/hooks/community/useThreads';
 import { t } from '@/locales';
 
-function TeamRow({ specialty, thread }: { specialty: Specialty; thread: ListedThread | undefined }) {
+function TeamRow({ specialty, thread }: { specialty: Specialty; thread: Thread | undefined }) {
   const role = t(`messages.specialty.${specialty}`);
   if (!thread)
     return (
@@ -36,6 +38,7 @@ export default function ThreadsScreen() {
       <RemoteContent remote={useThreads()}>
         {(threads) => (
           <>
+            <UndeliverableNotice threads={threads} />
             <Section title={t('messages.team')}>
               <ListGroup>
                 {SPECIALTIES.map((specialty) => (

@@ -1,14 +1,16 @@
 import { Stack } from 'expo-router';
 
-import { usePresence } from '@/hooks/coach/useCoaching';
+import { CoachEffects } from '@/components/shell/CoachEffects';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function CoachLayout() {
-  usePresence();
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="(tabs)" />
-    </Stack>
+    <>
+      <CoachEffects />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </>
   );
 }

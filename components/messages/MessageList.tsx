@@ -1,26 +1,23 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 
+import { NoReplyNeededButton } from '@/components/coach/NoReplyNeededButton';
 import { WaitingState } from '@/components/shell/WaitingState';
-import { Button } from '@/components/ui/controls/Button';
+import { Text } from '@/components/ui/display/Text';
 import { EmptyState, ErrorNotice } from '@/components/ui/feedback/States';
-import { FieldError } from '@/components/ui/fields/TextField';
 import { GUTTER } from '@/constants/layout';
+import { getFirstReadableSequence } from '@/domain/community/threadAccess';
 import type { Message, Thread } from '@/domain/community/threads';
-import {
-  useMessages,
-  useOutgoingMessages,
-  useReadState,
-  type OutgoingMessage,
-} from '@/hooks/community/useConversation';
+import { useMessages, useReadMarking, useRecipientReadSequence } from '@/hooks/community/useConversation';
+import { useOutgoingMessages } from '@/hooks/community/useUnsentMessages';
 import { t } from '@/locales';
 import { formatInstant, joinDetails } from '@/locales/format';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
-import { discardMessage } from '@/stores/discardedMessages.store';
-import { retryMessage } from '@/stores/messages.store';
+import { useDeviceStore } from '@/stores/device.store';
 
 import { MessageBubble } from './MessageBubble';
+import { OutgoingMessageBubble } from './OutgoingMessageBubble';
 
 // Memoised on plain values, so that a new message or read marker re-renders only the bubbles that it changes.
 const DeliveredMessage = memo(function DeliveredMessage({
@@ -39,42 +36,27 @@ const DeliveredMessage = memo(function DeliveredMessage({
   return <MessageBubble isOwn={isOwn} body={body} photo={imageId} caption={caption} />;
 });
 
+function ListCaption({ text }: { text: string }) {
+  return (
+    <Text variant="caption" color="muted" className="py-2 text-center">
+      {text}
+    </Text>
+  );
+}
+
 export function MessageList({ threadId, thread }: { threadId: string; thread: Thread | null | undefined }) {
   const userId = useAuthStore(selectUserId);
-  const { messages, loadOlderMessages, olderErrorMessage } = useMessages(threadId, thread);
+  const isOnline = useDeviceStore((device) => device.isOnline);
+  const { messages, isLive, lastLiveSequence, loadOlderMessages, olderErrorMessage } = useMessages(
+    threadId,
+    thread,
+  );
   const outgoing = useOutgoingMessages(threadId, messages);
-  const readSequence = useReadState(thread, messages?.[0]?.sequence ?? 0);
+  const readSequence = useRecipientReadSequence(thread);
+  useReadMarking(thread, lastLiveSequence);
 
-  function renderOutgoing(message: OutgoingMessage) {
-    return (
-      <MessageBubble
-        isOwn
-        body={message.body}
-        photo={message.file}
-        caption={t(`messages.state.${message.state}`)}
-      >
-        {message.state === 'failed' && (
-          <>
-            <FieldError message={message.errorMessage} />
-            <View className="flex-row gap-2">
-              <Button
-                variant="plain"
-                size="compact"
-                label={t('messages.discard')}
-                onPress={() => discardMessage(message.id)}
-              />
-              <Button
-                variant="tinted"
-                size="compact"
-                label={t('messages.retry')}
-                onPress={() => retryMessage(message.id)}
-              />
-            </View>
-          </>
-        )}
-      </MessageBubble>
-    );
-  }
+  const isAwaitingOwnReply = thread && thread.waitingSince !== null && thread.coaching?.memberId !== userId;
+  const hasPrivateHistory = thread && getFirstReadableSequence(thread, userId) > 1;
 
   function renderDelivered(message: Message) {
     return (
@@ -86,20 +68,37 @@ export function MessageList({ threadId, thread }: { threadId: string; thread: Th
     );
   }
 
-  const items = [...outgoing, ...(messages ?? [])];
+  const items = [...outgoing, ...messages];
   if (items.length === 0)
-    return messages ? <EmptyState icon={MessageCircle} title={t('messages.sayHello')} /> : <WaitingState />;
+    return isLive ? <EmptyState icon={MessageCircle} title={t('messages.sayHello')} /> : <WaitingState />;
+  // The list is inverted, so its header is below the latest message and its footer above the oldest.
   return (
     <FlatList
       inverted
       tabIndex={0}
       data={items}
-      renderItem={({ item }) => ('state' in item ? renderOutgoing(item) : renderDelivered(item))}
+      renderItem={({ item }) =>
+        'state' in item ? <OutgoingMessageBubble canRetry message={item} /> : renderDelivered(item)
+      }
       onEndReached={loadOlderMessages}
       onEndReachedThreshold={0.5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ padding: GUTTER }}
-      ListFooterComponent={messages ? <ErrorNotice message={olderErrorMessage} /> : <WaitingState />}
+      ListHeaderComponent={
+        <>
+          {isAwaitingOwnReply && lastLiveSequence !== undefined && (
+            <NoReplyNeededButton thread={thread} sequence={lastLiveSequence} />
+          )}
+          {!isOnline && <ListCaption text={t('messages.offline')} />}
+        </>
+      }
+      ListFooterComponent={
+        <>
+          {!isLive && isOnline && <WaitingState />}
+          {hasPrivateHistory && <ListCaption text={t('coach.privateHistory')} />}
+          <ErrorNotice message={olderErrorMessage} />
+        </>
+      }
     />
   );
 }

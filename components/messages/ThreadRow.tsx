@@ -1,21 +1,25 @@
 import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
-import { ListRow } from '@/components/ui/layout/List';
 import { Tag } from '@/components/ui/display/Tag';
 import { Text } from '@/components/ui/display/Text';
-import type { ListedThread } from '@/hooks/community/useThreads';
+import { ListRow } from '@/components/ui/layout/List';
+import type { Thread } from '@/domain/community/threads';
+import { useUnreadCount } from '@/hooks/community/useUnreadCounts';
+import { useFailedMessages } from '@/hooks/community/useUnsentMessages';
 import { t } from '@/locales';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
 
 import { describeLastMessage, getPartner } from './threadText';
 
-export function ThreadRow({ thread, tag }: { thread: ListedThread; tag?: ReactNode }) {
+export function ThreadRow({ thread, tag }: { thread: Thread; tag?: ReactNode }) {
   const userId = useAuthStore(selectUserId);
   const partner = getPartner(thread, userId);
-  const { unreadCount } = thread;
+  const unreadCount = useUnreadCount([thread]);
+  const failedCount = useFailedMessages().filter(({ threadId }) => threadId === thread.id).length;
   return (
     <ListRow
       leading={<PersonAvatar person={partner} size={44} />}
@@ -32,6 +36,9 @@ export function ThreadRow({ thread, tag }: { thread: ListedThread; tag?: ReactNo
       <View className="flex-row flex-wrap gap-1">
         {tag}
         {unreadCount > 0 && <Tag accent="primary" label={t('messages.unread', { unreadCount })} />}
+        {failedCount > 0 && (
+          <Tag icon={CircleAlert} accent="primary" label={t('messages.failed', { failedCount })} />
+        )}
       </View>
     </ListRow>
   );

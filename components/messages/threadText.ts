@@ -2,6 +2,7 @@ import { findOtherPerson } from '@/domain/community/connections';
 import type { Person } from '@/domain/community/publicRows';
 import type { Thread } from '@/domain/community/threads';
 import { t } from '@/locales';
+import { formatInstant } from '@/locales/format';
 
 /** Whom `userId` is talking to. For any staff in a coach thread, that is the member. */
 export function getPartner(thread: Thread, userId: string): Person {
@@ -11,6 +12,14 @@ export function getPartner(thread: Thread, userId: string): Person {
   return (
     partner ?? { displayName: t(`messages.specialty.${coaching?.specialty ?? 'trainer'}`), photoId: null }
   );
+}
+
+/** Null unless `userId` is covering the thread. */
+export function describeCoverGrant({ coverGrant }: Thread, userId: string): string | null {
+  if (!coverGrant?.staffIds.includes(userId)) return null;
+  return coverGrant.expiresAt === null
+    ? t('coach.covering')
+    : t('coach.coveringUntil', { time: formatInstant(coverGrant.expiresAt, 'dateTime') });
 }
 
 export function describeLastMessage({ lastMessage }: Thread, userId: string): string {

@@ -4,14 +4,28 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/controls/Button';
 import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
 import { ErrorNotice } from '@/components/ui/feedback/States';
+import { useUnsentMessages } from '@/hooks/community/useUnsentMessages';
 import { useAsyncTask } from '@/hooks/data/useAsyncTask';
 import { t } from '@/locales';
 import { signOut } from '@/stores/auth.store';
 import { countUnsentActions, useMemberStore } from '@/stores/member.store';
 
+/** Both counts can reach 0 while the sheet is open. */
+function describeUnsentData(actionCount: number, messageCount: number): { title: string; message: string } {
+  const actionText = t('settings.unsentMessage', { count: actionCount });
+  const messageText = t('settings.unsentChatMessage', { count: messageCount });
+  if (messageCount === 0)
+    return { title: t(actionCount > 0 ? 'settings.unsentTitle' : 'settings.signOut'), message: actionText };
+  if (actionCount === 0)
+    return { title: t('settings.unsentChatTitle', { count: messageCount }), message: messageText };
+  return { title: t('settings.unsentTitle'), message: `${actionText}\n\n${messageText}` };
+}
+
 export function SignOutButton() {
   const task = useAsyncTask(signOut);
-  const unsentCount = useMemberStore(countUnsentActions);
+  const actionCount = useMemberStore(countUnsentActions);
+  const messageCount = useUnsentMessages().length;
+  const hasUnsentData = actionCount + messageCount > 0;
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -22,13 +36,12 @@ export function SignOutButton() {
         icon={LogOut}
         variant="neutral"
         isLoading={task.isRunning}
-        onPress={unsentCount > 0 ? () => setIsConfirming(true) : task.run}
+        onPress={hasUnsentData ? () => setIsConfirming(true) : task.run}
       />
       {isConfirming && (
         <ConfirmSheet
-          title={t(unsentCount > 0 ? 'settings.unsentTitle' : 'settings.signOut')}
-          message={t('settings.unsentMessage', { count: unsentCount })}
-          confirmLabel={t(unsentCount > 0 ? 'settings.signOutAnyway' : 'settings.signOut')}
+          {...describeUnsentData(actionCount, messageCount)}
+          confirmLabel={t(hasUnsentData ? 'settings.signOutAnyway' : 'settings.signOut')}
           cancelLabel={t('settings.staySignedIn')}
           onConfirm={task.run}
           onClose={() => setIsConfirming(false)}

@@ -1,4 +1,6 @@
+import { useUnreadCountSync } from '@/hooks/community/useUnreadCounts';
 import { useHealthImport } from '@/hooks/device/useHealthImport';
+import { useNotifications } from '@/hooks/device/useNotifications';
 import { useBadgeAnnouncements } from '@/hooks/member/useBadgeAnnouncements';
 import { useMasterClassSaveRetry } from '@/hooks/player/useMasterClassSaveRetry';
 import { useMediaPrefetch } from '@/hooks/media/useMediaPrefetch';
@@ -12,6 +14,8 @@ export function MemberEffects() {
   useBadgeAnnouncements();
   useMediaPrefetch();
   useReminders();
+  useNotifications();
+  useUnreadCountSync();
   useHealthImport();
   useMasterClassSaveRetry();
   useWatchedMasterClassBackfill();

@@ -1,5 +1,7 @@
-import { canUseThread, type Thread } from '@/domain/community/threads';
+import { canReadMessage } from '@/domain/community/threadAccess';
+import type { Message, Thread } from '@/domain/community/threads';
 import type { Account } from '@/domain/member/account';
+import { decodeSnapshot } from '@/functions/src/store/snapshots';
 import type { MediaAudience } from '@/types/mediaStorage';
 
 import type { Backend } from '../backend/createBackend';
@@ -19,6 +21,7 @@ export async function verifyCaller({ auth }: Backend, authorization = ''): Promi
 export async function canSeeUpload(
   { firestore }: Backend,
   callerId: string,
+  uploadId: string,
   { ownerId, audience }: Upload,
 ): Promise<boolean> {
   const readAccount = async (userId: string) =>
@@ -28,8 +31,15 @@ export async function canSeeUpload(
   if (callerId === ownerId || audience.kind === 'members') return true;
   if (audience.kind === 'coach') return callerId === owner.coachId;
 
-  const thread = (await firestore.doc(`threads/${audience.threadId}`).get()).data() as Thread | undefined;
-  return (
-    thread !== undefined && canUseThread(thread, callerId, (await readAccount(callerId))?.role === 'coach')
-  );
+  const threadRef = firestore.doc(`threads/${audience.threadId}`);
+  const thread = decodeSnapshot<Thread>(await threadRef.get());
+  if (!thread) return false;
+  if (thread.readerIds.includes(callerId)) return true;
+
+  // A covering coach sees a photo only if its owner sent it in a message that she can read.
+  const caller = { id: callerId, isCoach: (await readAccount(callerId))?.role === 'coach' };
+  const { docs } = await threadRef.collection('messages').where('imageId', '==', uploadId).get();
+  return docs
+    .map((snapshot) => decodeSnapshot<Message>(snapshot))
+    .some(({ senderId, sequence }) => senderId === ownerId && canReadMessage(thread, caller, sequence));
 }

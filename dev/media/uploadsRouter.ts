@@ -47,7 +47,7 @@ export function createUploadsRouter(backend: Backend, directory: string): Router
 
   router.post('/:uploadId/tickets', async ({ params: { uploadId } }, response) => {
     const upload = readUpload(uploadId);
-    if (!upload || !(await canSeeUpload(backend, response.locals.callerId, upload)))
+    if (!upload || !(await canSeeUpload(backend, response.locals.callerId, uploadId, upload)))
       return response.sendStatus(403);
     const ticket = randomUUID();
     tickets.set(ticket, { uploadId, expiresAt: Date.now() + TICKET_LIFETIME_MS });

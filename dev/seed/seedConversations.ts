@@ -36,4 +36,5 @@ export async function seedConversations(backend: Backend): Promise<void> {
       imageId: null,
     });
   }
+  await backend.callFunction(coach, 'markThreadRead', { threadId: coachThreadId, sequence: 1 });
 }

@@ -16,6 +16,10 @@ export const messageRequestSchema = z
   .strict()
   .refine(({ body, imageId }) => body !== '' || imageId !== null, 'Expected a body or an imageId');
 
+export const threadRequestSchema = z.object({ threadId: idSchema }).strict();
+
+export const threadPositionSchema = threadRequestSchema.extend({ sequence: z.number().int().nonnegative() });
+
 const coachActionTypeSchema = z
   .string()
   .refine(
@@ -33,4 +37,6 @@ export const adjustmentRequestSchema = z
 
 export type ConnectionRequest = z.infer<typeof connectionRequestSchema>;
 export type MessageRequest = z.infer<typeof messageRequestSchema>;
+export type ThreadRequest = z.infer<typeof threadRequestSchema>;
+export type ThreadPosition = z.infer<typeof threadPositionSchema>;
 export type AdjustmentRequest = z.infer<typeof adjustmentRequestSchema>;

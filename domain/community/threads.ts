@@ -1,11 +1,22 @@
 import { rankByScore } from '../collections';
 import { DAY_MS } from '../dates';
 import type { Person } from './publicRows';
-import type { Specialty } from '../member/account';
+import { SPECIALTIES, type Specialty } from '../member/account';
 
 export const REPLY_DEADLINE_MS = DAY_MS;
 
+const COVER_GRANT_DURATION_MS = DAY_MS;
 const PREVIEW_LENGTH = 100;
+
+/** Access to the end of a coach thread for staff who are not assigned to it. */
+export interface CoverGrant {
+  /** All eligible staff while the thread is flagged, and then only the one who replied. */
+  staffIds: string[];
+  /** The sequence of the first message that was unanswered when the thread was flagged. */
+  firstSequence: number;
+  /** Null while the thread is flagged. */
+  expiresAt: number | null;
+}
 
 /** Stored at `threads/{id}`. */
 export interface Thread {
@@ -20,9 +31,16 @@ export interface Thread {
   messageCount: number;
   lastMessage: { senderId: string; preview: string } | null;
   lastMessageAt: number;
-  /** When the member sent her oldest message that staff have not answered. */
+  /** By user id, the number of messages from others after that user's read marker. */
+  unreadCounts: Record<string, number>;
+  /** `unreadCounts` as booleans, since a range filter on a count would need a composite index for each user. */
+  hasUnread: Record<string, boolean>;
+  /** The `sentAt` of the member's oldest message that staff have not answered. */
   waitingSince: number | null;
   isFlagged: boolean;
+  coverGrant: CoverGrant | null;
+  /** Her former staff of either specialty. Null in a version 1 thread until they are derived from its history. */
+  formerStaffIds: string[] | null;
 }
 
 /** Stored at `threads/{threadId}/messages/{id}`. */
@@ -39,7 +57,7 @@ export interface Message {
   sentAt: number;
 }
 
-/** Stored at `readMarkers/{threadId}_{userId}`, and written by that user herself. */
+/** Stored at `readMarkers/{threadId}_{userId}`. */
 export interface ReadMarker {
   threadId: string;
   userId: string;
@@ -50,38 +68,78 @@ export const NO_MESSAGES = {
   messageCount: 0,
   lastMessage: null,
   lastMessageAt: 0,
+  unreadCounts: {},
+  hasUnread: {},
   waitingSince: null,
   isFlagged: false,
-};
+  coverGrant: null,
+  formerStaffIds: [],
+} satisfies Partial<Thread>;
+
+/** The update that closes a thread to its readers and to covering staff. */
+export const CLOSED_THREAD_FIELDS = {
+  readerIds: [],
+  waitingSince: null,
+  isFlagged: false,
+  coverGrant: null,
+} satisfies Partial<Thread>;
 
 /** The thread stays with the member when her coach changes, so the new coach sees its history. */
 export function getCoachThreadId(memberId: string, specialty: Specialty): string {
   return `${memberId}_${specialty}`;
 }
 
-export function canUseThread(thread: Thread, userId: string, isCoach: boolean): boolean {
-  return thread.readerIds.includes(userId) || (isCoach && thread.isFlagged);
+export function isCoachThreadId(threadId: string): boolean {
+  return SPECIALTIES.some((specialty) => threadId.endsWith(`_${specialty}`));
 }
 
-export function addMessage(thread: Thread, { sequence, senderId, body, sentAt }: Message): Thread {
-  const isWaiting = thread.coaching?.memberId === senderId;
+export function getUnreadCount(thread: Thread, userId: string): number {
+  return thread.unreadCounts[userId] ?? 0;
+}
+
+/** Replaces `unreadCounts` and `hasUnread` with one entry for each of `memberIds`. */
+export function setUnreadCounts(thread: Thread, getCount: (userId: string) => number): Thread {
   return {
     ...thread,
-    messageCount: sequence,
-    lastMessage: { senderId, preview: [...body].slice(0, PREVIEW_LENGTH).join('') },
-    lastMessageAt: sentAt,
-    waitingSince: isWaiting ? (thread.waitingSince ?? sentAt) : null,
-    isFlagged: isWaiting && thread.isFlagged,
+    unreadCounts: Object.fromEntries(thread.memberIds.map((id) => [id, getCount(id)])),
+    hasUnread: Object.fromEntries(thread.memberIds.map((id) => [id, getCount(id) > 0])),
   };
 }
 
-export function hasIncomingLastMessage(thread: Thread, userId: string): boolean {
-  return thread.lastMessage !== null && thread.lastMessage.senderId !== userId;
+export function setUnreadCount(thread: Thread, userId: string, count: number): Thread {
+  return setUnreadCounts(thread, (id) => (id === userId ? count : getUnreadCount(thread, id)));
 }
 
-export function countUnread(thread: Thread, userId: string, ownMarkers: ReadMarker[]): number {
-  const readSequence = ownMarkers.find((marker) => marker.threadId === thread.id)?.sequence ?? 0;
-  return hasIncomingLastMessage(thread, userId) ? Math.max(0, thread.messageCount - readSequence) : 0;
+export function removeExpiredCoverGrant(thread: Thread, now: number): Thread {
+  return (thread.coverGrant?.expiresAt ?? Infinity) <= now ? { ...thread, coverGrant: null } : thread;
+}
+
+/** Ends the member's wait. A covering coach who has already replied keeps her grant. */
+export function clearWaitingState(thread: Thread): Thread {
+  const coverGrant = thread.isFlagged ? null : thread.coverGrant;
+  return { ...thread, waitingSince: null, isFlagged: false, coverGrant };
+}
+
+/** Only a reply to a waiting message renews a grant, so a covering coach cannot extend it unilaterally. */
+function updateWaitingState(thread: Thread, { senderId, sentAt }: Message): Thread {
+  const { coaching, coverGrant, waitingSince } = thread;
+  if (senderId === coaching?.memberId) return { ...thread, waitingSince: waitingSince ?? sentAt };
+  if (waitingSince === null || !coverGrant?.staffIds.includes(senderId)) return clearWaitingState(thread);
+  return {
+    ...clearWaitingState(thread),
+    coverGrant: { ...coverGrant, staffIds: [senderId], expiresAt: sentAt + COVER_GRANT_DURATION_MS },
+  };
+}
+
+export function addMessage(thread: Thread, message: Message): Thread {
+  const { sequence, senderId, body, sentAt } = message;
+  const updatedThread = {
+    ...updateWaitingState(thread, message),
+    messageCount: sequence,
+    lastMessage: { senderId, preview: [...body].slice(0, PREVIEW_LENGTH).join('') },
+    lastMessageAt: sentAt,
+  };
+  return setUnreadCounts(updatedThread, (id) => getUnreadCount(thread, id) + (id === senderId ? 0 : 1));
 }
 
 /** The longest wait first, then answered threads from the latest. */

@@ -1,5 +1,6 @@
 import { addDefaults, type MigrationStep } from './step';
 import { addDayPlanFacts, addSummaryPlanFacts } from './version2Plan';
+import type { Thread } from '../community/threads';
 import type { StoredDay, StoredSummary } from '../member/storedFormat';
 import type { OrdinaryEnrollment } from '../member/types';
 import type { PlayerSession } from '../player/session';
@@ -29,18 +30,25 @@ function migrateDay(day: StoredDay): StoredDay {
   };
 }
 
+/** A thread that version 1 flagged has no cover grant, and so no covering staff, until the next sweep. */
+function migrateThread(thread: Thread): Thread {
+  return addDefaults(thread, { unreadCounts: {}, hasUnread: {}, coverGrant: null, formerStaffIds: null });
+}
+
 /** From release 1.0 to 1.1. To add a stored field, make it required in its type and give its default here. */
 export const STEP_TO_VERSION_2: MigrationStep = {
   documents: {
-    users: (account) => addDefaults(account, { consent: null }),
+    users: (account) => addDefaults(account, { hasUnreadCounts: false, consent: null }),
     members: migrateSummary,
     days: migrateDay,
+    threads: migrateThread,
     peers: (row) => addDefaults(row, { trainedUntil: null }),
     connections: (connection) => addDefaults(connection, { isWithdrawn: false }),
   },
   actions: {},
   deviceRecords: {
     'catalog/index': (index: object) => ({ ...index, chunkFormatVersion: 1 }),
+    threads: (threads: Thread[] | null) => threads && threads.map(migrateThread),
     player: (session: PlayerSession | null) => session && addDefaults(session, { priorAttemptIds: [] }),
   },
   catalogEntries: {},

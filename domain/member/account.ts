@@ -19,6 +19,8 @@ export interface Account {
   coachId: string | null;
   nutritionistId: string | null;
   entitlements: string[];
+  /** False for a version 1 account until `backfillUnreadCounts` has run for it. */
+  hasUnreadCounts: boolean;
   /** Members whose rows the app leaves out for her, without saying which of the two blocked the other. */
   hiddenUserIds: string[];
   /** Set while an operator has barred her from public rows, new connections and sending messages. */

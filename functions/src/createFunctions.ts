@@ -3,6 +3,8 @@ import {
   adjustmentRequestSchema,
   connectionRequestSchema,
   messageRequestSchema,
+  threadPositionSchema,
+  threadRequestSchema,
 } from '@/domain/community/requests';
 import { FUNCTIONS_REGION } from '@/domain/functionsRegion';
 import { reportRequestSchema } from '@/domain/moderation/reports';
@@ -15,12 +17,16 @@ import { z } from 'zod/v3';
 import { deleteAccount, purgeDeletedAccounts } from './accountDeletion';
 import { createCallable } from './callable';
 import { changeConnection } from './community/changeConnection';
-import { flagUnansweredThreads, sendMessage } from './community/messages';
+import { sendMessage } from './community/messages';
 import { clearPastTrainingDates } from './community/publicCopies';
+import { backfillUnreadCounts, markThreadRead } from './community/unreadCounts';
 import type { ServerServices } from './services';
 import { submitReport } from './moderation/reports';
 import { adjustPlan } from './staff/adjustPlan';
 import { assignWaitingMembers } from './staff/assignment';
+import { flagUnansweredThreads } from './staff/flagThreads';
+import { getThreadClosureReason } from './staff/getThreadClosureReason';
+import { markNoReplyNeeded } from './staff/markNoReplyNeeded';
 import { syncActions } from './syncActions';
 
 export function createFunctions(services: ServerServices) {
@@ -35,7 +41,23 @@ export function createFunctions(services: ServerServices) {
   return {
     syncActions: createCallable(clock, 'syncActions', syncRequestSchema, syncActions),
     changeConnection: createCallable(clock, 'changeConnection', connectionRequestSchema, changeConnection),
-    sendMessage: createCallable(clock, 'sendMessage', messageRequestSchema, sendMessage),
+    sendMessage: createCallable(clock, 'sendMessage', messageRequestSchema, (request, context) =>
+      sendMessage(request, context, services),
+    ),
+    markThreadRead: createCallable(clock, 'markThreadRead', threadPositionSchema, markThreadRead),
+    backfillUnreadCounts: createCallable(
+      clock,
+      'backfillUnreadCounts',
+      z.object({}).strict(),
+      backfillUnreadCounts,
+    ),
+    markNoReplyNeeded: createCallable(clock, 'markNoReplyNeeded', threadPositionSchema, markNoReplyNeeded),
+    getThreadClosureReason: createCallable(
+      clock,
+      'getThreadClosureReason',
+      threadRequestSchema,
+      getThreadClosureReason,
+    ),
     adjustPlan: createCallable(clock, 'adjustPlan', adjustmentRequestSchema, adjustPlan),
     submitReport: createCallable(clock, 'submitReport', reportRequestSchema, submitReport),
     deleteAccount: createCallable(clock, 'deleteAccount', z.object({}).strict(), deleteAccount),

@@ -5,6 +5,7 @@ const ERROR_CODES: Record<CallRefusal, FunctionsErrorCode> = {
   accountDeleted: 'permission-denied',
   memberUnavailable: 'failed-precondition',
   threadUnavailable: 'permission-denied',
+  newerMessage: 'failed-precondition',
   notYourMember: 'permission-denied',
   tooManyPendingRequests: 'resource-exhausted',
   tooManyMessages: 'resource-exhausted',

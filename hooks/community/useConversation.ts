@@ -1,111 +1,125 @@
 import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { findById } from '@/domain/collections';
 import { appendPrefill } from '@/domain/community/drafts';
-import type { Message, ReadMarker, Thread } from '@/domain/community/threads';
-import { getErrorMessage } from '@/lib/errors';
-import { getBackend } from '@/lib/services';
+import { getFirstReadableSequence } from '@/domain/community/threadAccess';
+import { getUnreadCount, type Message, type ReadMarker, type Thread } from '@/domain/community/threads';
+import { getErrorCode, getErrorMessage } from '@/lib/errors';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
-import { useDeviceStore } from '@/stores/device.store';
-import { removeDiscardedPhotos } from '@/stores/discardedMessages.store';
 import {
-  draftsStore,
-  relinkUnsentPhotos,
-  removeUnsentMessages,
-  unsentMessagesStore,
-  useSendStatesStore,
-  type SendState,
-  type UnsentMessage,
-} from '@/stores/messages.store';
+  cacheConversation,
+  cachedThreadsStore,
+  getConversationStore,
+  mergeMessages,
+  removeCachedConversation,
+} from '@/stores/conversations.store';
+import { useDeviceStore } from '@/stores/device.store';
+import { draftsStore, removeUnsentMessages } from '@/stores/messages.store';
+import { markThreadRead } from '@/stores/readMarkers.store';
 
 import { useRemotePages, useRemoteSubscription } from '../data/useRemoteData';
 
 const PAGE_SIZE = 30;
 
-export type OutgoingMessage = UnsentMessage & SendState;
+function useCachedConversation(threadId: string) {
+  return useStore(getConversationStore(threadId).useStore, (state) => state.value);
+}
 
+/** `cachedThread` is this device's copy, for the header to show until the server answers. */
 export function useThread(threadId: string) {
-  return useRemoteSubscription<Thread | null>(['thread', threadId], ({ messages }, observer) =>
+  const remote = useRemoteSubscription<Thread | null>(['thread', threadId], ({ messages }, observer) =>
     messages.watchThread(threadId, observer),
   );
+  const conversation = useCachedConversation(threadId);
+  const listedThread = cachedThreadsStore.useStore(({ value }) => findById(value ?? [], threadId));
+  const isAccessDenied = getErrorCode(remote.error) === 'permission-denied';
+
+  useEffect(() => {
+    if (isAccessDenied) removeCachedConversation(threadId).catch(console.warn);
+  }, [threadId, isAccessDenied]);
+
+  return { ...remote, isAccessDenied, cachedThread: conversation.thread ?? listedThread };
 }
 
-/** The messages up to `lastSequence`, latest first. No page is read before the first `loadMore`. */
-function useOlderMessages(threadId: string, lastSequence: number) {
+/** The messages after `afterSequence` up to `lastSequence`, latest first. No page is read before `loadMore`. */
+function useOlderMessages(threadId: string, afterSequence: number, lastSequence: number) {
   const [isRequested, setIsRequested] = useState(false);
-  const key = isRequested ? ['olderMessages', threadId, lastSequence] : null;
-  const pages = useRemotePages(key, lastSequence, async ({ messages }, sequence) => ({
-    items: await messages.fetchMessagesBetween(threadId, sequence - PAGE_SIZE, sequence),
-    nextCursor: sequence > PAGE_SIZE ? sequence - PAGE_SIZE : null,
-  }));
-  return { ...pages, loadMore: isRequested ? pages.loadMore : () => setIsRequested(lastSequence > 0) };
+  const key = isRequested ? ['olderMessages', threadId, afterSequence, lastSequence] : null;
+  const pages = useRemotePages(key, lastSequence, async ({ messages }, pageEnd) => {
+    const pageStart = Math.max(afterSequence, pageEnd - PAGE_SIZE);
+    return {
+      items: await messages.fetchMessagesBetween(threadId, pageStart, pageEnd),
+      nextCursor: pageStart > afterSequence ? pageStart : null,
+    };
+  });
+  const requestFirstPage = () => setIsRequested(lastSequence > afterSequence);
+  return { ...pages, loadMore: isRequested ? pages.loadMore : requestFirstPage };
 }
 
-/** The latest page and everything after it, live, and older pages on request. Latest first. */
+/**
+ * The latest page and everything after it, live, and older pages on request, latest first. While `isLive` is
+ * false, the messages are this device's copy.
+ */
 export function useMessages(threadId: string, thread: Thread | null | undefined) {
-  const [liveStart, setLiveStart] = useState<number>();
-  if (thread && liveStart === undefined) setLiveStart(Math.max(0, thread.messageCount - PAGE_SIZE));
+  const userId = useAuthStore(selectUserId);
+  const [initialMessageCount, setInitialMessageCount] = useState<number>();
+  if (thread && initialMessageCount === undefined) setInitialMessageCount(thread.messageCount);
+  const readableStart = thread ? getFirstReadableSequence(thread, userId) - 1 : 0;
+  const liveStart = Math.max(readableStart, (initialMessageCount ?? 0) - PAGE_SIZE);
 
   const live = useRemoteSubscription<Message[]>(
-    liveStart === undefined ? null : ['messages', threadId, liveStart],
-    ({ messages }, observer) => messages.watchMessagesAfter(threadId, liveStart ?? 0, observer),
+    thread ? ['messages', threadId, liveStart] : null,
+    ({ messages }, observer) => messages.watchMessagesAfter(threadId, liveStart, observer),
   );
-  const older = useOlderMessages(threadId, liveStart ?? 0);
+  const older = useOlderMessages(threadId, readableStart, liveStart);
+  const { messages: cachedMessages } = useCachedConversation(threadId);
 
   useEffect(() => {
     if (live.data) void removeUnsentMessages(live.data.map(({ id }) => id));
   }, [live.data]);
 
+  useEffect(() => {
+    if (thread && live.data) cacheConversation(thread, live.data).catch(console.warn);
+  }, [thread, live.data]);
+
   return {
-    messages: live.data && [...live.data, ...(older.data ?? [])],
+    isLive: live.data !== undefined,
+    messages: live.data
+      ? [...mergeMessages(live.data, cachedMessages, userId), ...(older.data ?? [])]
+      : cachedMessages,
+    lastLiveSequence: live.data && (live.data[0]?.sequence ?? 0),
     loadOlderMessages: older.loadMore,
     olderErrorMessage: older.error ? getErrorMessage(older.error) : undefined,
   };
 }
 
-/** Her messages that are not in `messages` yet, latest first. */
-export function useOutgoingMessages(threadId: string, messages: Message[] = []) {
-  const unsentMessages = unsentMessagesStore.useStore((state) => state.value);
-  const sendStates = useSendStatesStore();
-
-  useEffect(() => {
-    void relinkUnsentPhotos();
-    void removeDiscardedPhotos();
-  }, []);
-
-  return unsentMessages
-    .filter((message) => message.threadId === threadId && !findById(messages, message.id))
-    .map((message): OutgoingMessage => ({ ...message, ...(sendStates[message.id] ?? { state: 'failed' }) }))
-    .reverse();
-}
-
-/** Marks the thread read up to `shownSequence` while it is in view, and returns how far the other side has read. */
-export function useReadState(thread: Thread | null | undefined, shownSequence: number): number {
+/** Marks the thread read up to `shownSequence` while it is in view. A covering coach has no unread count. */
+export function useReadMarking(thread: Thread | null | undefined, shownSequence: number | undefined): void {
   const userId = useAuthStore(selectUserId);
   const isFocused = useIsFocused();
   const isForeground = useDeviceStore((device) => device.isForeground);
-  // A coach who covers a flagged thread keeps no marker in it.
+  const threadId = thread && getUnreadCount(thread, userId) > 0 ? thread.id : null;
+
+  useEffect(() => {
+    if (threadId && shownSequence !== undefined && isFocused && isForeground)
+      markThreadRead({ threadId, sequence: shownSequence }).catch(console.warn);
+  }, [threadId, shownSequence, isFocused, isForeground]);
+}
+
+/** How far the other side has read. The rules deny the markers to a covering coach. */
+export function useRecipientReadSequence(thread: Thread | null | undefined): number {
+  const userId = useAuthStore(selectUserId);
   const threadId = thread?.readerIds.includes(userId) ? thread.id : null;
-  const { data: markers } = useRemoteSubscription<ReadMarker[]>(
+  const { data: markers = [] } = useRemoteSubscription<ReadMarker[]>(
     threadId ? ['threadMarkers', threadId] : null,
     ({ messages }, observer) => messages.watchThreadMarkers(threadId ?? '', observer),
   );
-  const isBehind =
-    markers !== undefined &&
-    (markers.find((marker) => marker.userId === userId)?.sequence ?? 0) < shownSequence;
-
-  useEffect(() => {
-    if (!threadId || !isBehind || !isFocused || !isForeground) return;
-    getBackend()
-      .then(({ messages }) => messages.writeMarker({ threadId, userId, sequence: shownSequence }))
-      .catch(console.warn);
-  }, [threadId, userId, shownSequence, isBehind, isFocused, isForeground]);
-
   return Math.max(
     0,
-    ...(markers ?? []).filter((marker) => marker.userId !== userId).map((marker) => marker.sequence),
+    ...markers.filter((marker) => marker.userId !== userId).map((marker) => marker.sequence),
   );
 }
 

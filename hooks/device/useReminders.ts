@@ -1,10 +1,8 @@
 import { parseISO } from 'date-fns/parseISO';
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { planReminders, type PlannedReminder } from '@/domain/reminders';
 import { getDeviceMoment } from '@/lib/deviceClock';
-import { getServices } from '@/lib/services';
 import { t } from '@/locales';
 import { useDeviceStore } from '@/stores/device.store';
 import {
@@ -13,7 +11,6 @@ import {
   useRemindersStore,
   type ScheduledReminder,
 } from '@/stores/reminders.store';
-import { showToast } from '@/stores/toast.store';
 
 import { useMember } from '../member/useMember';
 
@@ -27,13 +24,7 @@ function toScheduledReminder({ kind, date, time, items }: PlannedReminder): Sche
   };
 }
 
-/** Returns to Today instead of opening a second one over the current screen. */
-function openPath(path: string): void {
-  if (path === '/' && router.canDismiss()) router.dismissTo(path);
-  else router.navigate(path);
-}
-
-/** Keeps this device's reminders in step with her plan, and opens the ones that arrive. */
+/** Keeps this device's reminders in step with her plan. */
 export function useReminders(): void {
   const member = useMember((state) => state.member);
   const profile = useMember((state) => state.profile);
@@ -56,13 +47,4 @@ export function useReminders(): void {
     const now = getDeviceMoment(Date.now(), member.summary.profile.timezone);
     replaceReminders(planReminders(member, now, catalog).map(toScheduledReminder));
   }, [member, catalog, today, utcOffsetMinutes, isEnabled, permission]);
-
-  useEffect(
-    () =>
-      getServices().push?.onReceive(({ title, body, path }, wasOpened) => {
-        if (wasOpened) openPath(path);
-        else showToast({ kind: 'reminder', title, body, onPress: () => openPath(path) });
-      }),
-    [],
-  );
 }

@@ -3,7 +3,14 @@ import { getFunctions, httpsCallable } from 'firebase/functions';
 
 import type { Action, ActionPayload } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
-import type { ConnectionRequest, MessageRequest } from '@/domain/community/requests';
+import type {
+  ConnectionRequest,
+  MessageRequest,
+  ThreadPosition,
+  ThreadRequest,
+} from '@/domain/community/requests';
+import type { ThreadClosureReason } from '@/domain/community/threadAccess';
+import type { Message } from '@/domain/community/threads';
 import { FUNCTIONS_REGION } from '@/domain/functionsRegion';
 import { FORMAT_VERSION } from '@/domain/limits';
 import type { ReportRequest } from '@/domain/moderation/reports';
@@ -36,7 +43,13 @@ export function syncActions(request: SyncBatch): Promise<SyncResponse> {
 
 export const deleteAccount = defineCallable<Record<string, never>, null>('deleteAccount');
 export const changeConnection = defineCallable<ConnectionRequest, null>('changeConnection');
-export const sendMessage = defineCallable<MessageRequest, null>('sendMessage');
+export const sendMessage = defineCallable<MessageRequest, Message>('sendMessage');
+export const markThreadRead = defineCallable<ThreadPosition, null>('markThreadRead');
+export const backfillUnreadCounts = defineCallable<Record<string, never>, null>('backfillUnreadCounts');
+export const markNoReplyNeeded = defineCallable<ThreadPosition, null>('markNoReplyNeeded');
+export const getThreadClosureReason = defineCallable<ThreadRequest, ThreadClosureReason>(
+  'getThreadClosureReason',
+);
 export const submitReport = defineCallable<ReportRequest, null>('submitReport');
 export const adjustPlan = defineCallable<
   { memberId: string; action: ActionPayload & { id: string } },

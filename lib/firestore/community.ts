@@ -100,6 +100,18 @@ export async function fetchPeerCounts(programId: string, excludedIds: string[], 
   };
 }
 
+/** At most one pending request to `userId`, so that the reads of a launch do not grow with her requests. */
+export function watchFirstReceivedRequest(userId: string, observer: Observer<Connection[]>): () => void {
+  const requests = query(
+    collection(getFirestore(), 'connections'),
+    where('readerIds', 'array-contains', userId),
+    where('toId', '==', userId),
+    where('state', '==', 'pending'),
+    limit(1),
+  );
+  return watchQuery<Connection>(requests, observer);
+}
+
 export function watchConnections(userId: string, observer: Observer<Connection[]>): () => void {
   return watchQuery<Connection>(
     query(collection(getFirestore(), 'connections'), where('readerIds', 'array-contains', userId)),

@@ -1,6 +1,7 @@
 import {
   collection,
   doc,
+  FieldPath,
   getDocFromServer,
   getDocsFromServer,
   getFirestore,
@@ -24,21 +25,35 @@ function getCollection(path: string) {
 }
 
 /** Latest first. */
-export function watchThreads(
-  userId: string,
-  maxCount: number | undefined,
-  observer: Observer<Thread[]>,
-): () => void {
+export function watchThreads(userId: string, observer: Observer<Thread[]>): () => void {
   const threads = query(
     getCollection('threads'),
     where('readerIds', 'array-contains', userId),
     orderBy('lastMessageAt', 'desc'),
   );
-  return watchQuery<Thread>(maxCount ? query(threads, limit(maxCount)) : threads, observer);
+  return watchQuery<Thread>(threads, observer);
 }
 
-export function watchFlaggedThreads(observer: Observer<Thread[]>): () => void {
-  return watchQuery<Thread>(query(getCollection('threads'), where('isFlagged', '==', true)), observer);
+/** Firestore serves this by merging single-field indexes, which requires that the query has no `orderBy`. */
+export function watchUnreadThreads(
+  userId: string,
+  maxCount: number,
+  observer: Observer<Thread[]>,
+): () => void {
+  const threads = query(
+    getCollection('threads'),
+    where('readerIds', 'array-contains', userId),
+    where(new FieldPath('hasUnread', userId), '==', true),
+    limit(maxCount),
+  );
+  return watchQuery<Thread>(threads, observer);
+}
+
+export function watchCoveredThreads(staffId: string, observer: Observer<Thread[]>): () => void {
+  return watchQuery<Thread>(
+    query(getCollection('threads'), where('coverGrant.staffIds', 'array-contains', staffId)),
+    observer,
+  );
 }
 
 export function watchThread(threadId: string, observer: Observer<Thread | null>): () => void {
@@ -76,28 +91,11 @@ export async function hasMessage(threadId: string, messageId: string): Promise<b
   return (await getDocFromServer(doc(getCollection(`threads/${threadId}/messages`), messageId))).exists();
 }
 
-/** Her markers for `threadIds`, of which there may be 1 to 30, or for all threads. */
-export function watchOwnMarkers(
-  userId: string,
-  threadIds: string[] | 'all',
-  observer: Observer<ReadMarker[]>,
-): () => void {
-  const markers = query(getCollection('readMarkers'), where('userId', '==', userId));
-  return watchQuery<ReadMarker>(
-    threadIds === 'all' ? markers : query(markers, where('threadId', 'in', threadIds)),
-    observer,
-  );
-}
-
 export function watchThreadMarkers(threadId: string, observer: Observer<ReadMarker[]>): () => void {
   return watchQuery<ReadMarker>(
     query(getCollection('readMarkers'), where('threadId', '==', threadId)),
     observer,
   );
-}
-
-export function writeMarker(marker: ReadMarker): Promise<void> {
-  return setDoc(doc(getCollection('readMarkers'), `${marker.threadId}_${marker.userId}`), marker);
 }
 
 export function writePresence(staffId: string): Promise<void> {

@@ -5,6 +5,31 @@ export const coach = {
   emptyInboxMessage: 'Your members’ messages appear here, with the longest wait first.',
   waiting: 'Waiting {{duration}}',
   flagged: 'Flagged: waiting {{duration}}',
+  covering: 'Covering for her team',
+  coveringUntil: 'Covering until {{time}}',
+  privateHistory: 'Earlier messages are private to her and her own team.',
+  noReplyNeeded: {
+    label: 'No reply needed',
+    confirmTitle: 'Leave this without a reply?',
+    confirmMessage: 'The thread goes back to her own team, and you won’t be able to open it.',
+    confirm: 'Yes, no reply needed',
+    done: 'Marked as needing no reply',
+  },
+  closureReasons: {
+    coverEnded: {
+      title: 'This thread is back with her own team',
+      message: 'It was answered, or needed no reply.',
+    },
+    reassigned: { title: 'This member has been reassigned', message: 'Her messages have moved with her.' },
+    accountDeleted: {
+      title: 'This member has deleted her account',
+      message: 'Her messages are no longer available.',
+    },
+    unavailable: {
+      title: 'This conversation isn’t available',
+      message: 'Your inbox has every thread that you can open.',
+    },
+  },
   noMembers: 'No members yet',
   noMembersMessage: 'New members are assigned to you as they join.',
   streak: '{{days}} day streak',

@@ -50,6 +50,7 @@ export const common = {
     threadUnavailable: 'You can no longer send messages in this conversation.',
     tooManyPendingRequests: 'You have 50 requests waiting, which is the limit. Withdraw one to send another.',
     tooManyMessages: 'You can send up to 60 messages a minute. Wait a moment, then retry.',
+    newerMessage: 'She has just sent another message. Read it first.',
     notYourMember: 'This member is no longer assigned to you.',
     unknown: 'That didn’t work. Please try again.',
   },

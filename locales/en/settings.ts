@@ -52,6 +52,12 @@ export const settings = {
     '{{count}} change is only on this phone. If you sign out now, it won’t reach your account until you sign in here again.',
   unsentMessage_other:
     '{{count}} changes are only on this phone. If you sign out now, they won’t reach your account until you sign in here again.',
+  unsentChatTitle_one: 'A message hasn’t been sent',
+  unsentChatTitle_other: 'Some messages haven’t been sent',
+  unsentChatMessage_one:
+    '{{count}} message hasn’t been sent. It stays on this phone, and you can retry it when you sign in here again.',
+  unsentChatMessage_other:
+    '{{count}} messages haven’t been sent. They stay on this phone, and you can retry them when you sign in here again.',
   signOutAnyway: 'Sign out anyway',
   staySignedIn: 'Stay signed in',
 };

@@ -5,6 +5,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
 
 import { AppTabs } from '@/components/shell/AppTabs';
+import { useHasConnectionRequest } from '@/hooks/community/useHasConnectionRequest';
 import { t } from '@/locales';
 
 const TABS = [
@@ -16,5 +17,6 @@ const TABS = [
 ];
 
 export default function MemberTabsLayout() {
-  return <AppTabs tabs={TABS} />;
+  const badge = useHasConnectionRequest() ? t('messages.tabBadges.connectionRequest') : undefined;
+  return <AppTabs tabs={TABS} badgesByRoute={{ community: badge }} />;
 }

@@ -3,6 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 
 import { AppTabs } from '@/components/shell/AppTabs';
+import { useFailedMessages } from '@/hooks/community/useUnsentMessages';
 import { t } from '@/locales';
 
 const TABS = [
@@ -12,5 +13,6 @@ const TABS = [
 ];
 
 export default function CoachTabsLayout() {
-  return <AppTabs tabs={TABS} />;
+  const badge = useFailedMessages().length > 0 ? t('messages.tabBadges.failedMessage') : undefined;
+  return <AppTabs tabs={TABS} badgesByRoute={{ index: badge }} />;
 }

@@ -9,11 +9,19 @@ interface CardListProps<Item> {
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
   emptyState: ReactElement;
+  header?: ReactElement;
   hasTabBar?: boolean;
 }
 
 /** A virtualised list with a card for each row, for lists that grow without bound. */
-export function CardList<Item>({ items, getKey, renderRow, emptyState, hasTabBar }: CardListProps<Item>) {
+export function CardList<Item>({
+  items,
+  getKey,
+  renderRow,
+  emptyState,
+  header,
+  hasTabBar,
+}: CardListProps<Item>) {
   return (
     <FlatList
       tabIndex={0}
@@ -22,6 +30,7 @@ export function CardList<Item>({ items, getKey, renderRow, emptyState, hasTabBar
       keyExtractor={getKey}
       renderItem={({ item }) => <Card className="mb-2">{renderRow(item)}</Card>}
       contentContainerStyle={useContentPadding(hasTabBar)}
+      ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
     />
   );

@@ -37,11 +37,13 @@ export function TabBar({ state, descriptors, navigation, insets, iconsByRoute }:
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const icon = iconsByRoute[route.name];
+        const { title, tabBarBadge } = descriptors[route.key]?.options ?? {};
         const color = isSelected ? 'primary' : 'muted';
         return (
           <Pressable
             key={route.key}
             role="tab"
+            aria-label={tabBarBadge ? `${title}, ${tabBarBadge}` : undefined}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name)}
             className={clsx(
@@ -49,7 +51,12 @@ export function TabBar({ state, descriptors, navigation, insets, iconsByRoute }:
               isSelected ? 'bg-primaryTint' : 'bg-transparent',
             )}
           >
-            {icon && <Icon icon={icon} color={color} size={22} />}
+            <View>
+              {icon && <Icon icon={icon} color={color} size={22} />}
+              {tabBarBadge ? (
+                <View className="absolute -right-2 -top-1 h-2.5 w-2.5 rounded-full bg-primary" />
+              ) : null}
+            </View>
             <Text
               variant="tag"
               color={color}
@@ -57,7 +64,7 @@ export function TabBar({ state, descriptors, navigation, insets, iconsByRoute }:
               allowFontScaling={false}
               style={{ fontSize: labelSize }}
             >
-              {descriptors[route.key]?.options.title}
+              {title}
             </Text>
           </Pressable>
         );

@@ -1,11 +1,11 @@
-import type { PushService, ReminderContent } from '@/types/push';
+import type { PushService, NotificationContent } from '@/types/push';
 import { create } from 'zustand';
 
 import { readControls } from './controls';
 
 interface RecordedReminder {
   time: Date;
-  content: ReminderContent;
+  content: NotificationContent;
   timer: ReturnType<typeof setTimeout>;
 }
 
@@ -13,13 +13,15 @@ export const useRecordedRemindersStore = create<{ reminders: RecordedReminder[] 
 
 const receivers = new Set<Parameters<PushService['onReceive']>[0]>();
 
-export function fireReminder(content: ReminderContent): void {
+export function fireReminder(content: NotificationContent): void {
   receivers.forEach((receive) => receive(content, false));
 }
 
 /** Records reminders, and delivers each one at its time while the app is open. */
 export const pushStandIn: PushService = {
   registerDevice: async () => ((await readControls()).isPushDenied ? 'denied' : 'granted'),
+
+  unregisterDevice: async () => {},
 
   async scheduleReminder(time, content) {
     const timer = setTimeout(() => fireReminder(content), time.getTime() - Date.now());

@@ -1,56 +1,55 @@
 import type { MessageRequest } from '@/domain/community/requests';
-import { addMessage, canUseThread, REPLY_DEADLINE_MS, type Message } from '@/domain/community/threads';
-import { getFirestore } from 'firebase-admin/firestore';
+import { listRecipientIds } from '@/domain/community/threadAccess';
+import { addMessage, type Message } from '@/domain/community/threads';
+import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import type { CallContext } from '../callable';
+import { announceMessage } from '../notifications';
 import { createRefusal } from '../refusal';
+import { requireThreadAccess } from './requireThreadAccess';
+import type { ServerServices } from '../services';
 import { readCallerAccount } from '../store/accounts';
-import { getThreadRef, readThread } from '../store/threads';
+import { decodeSnapshot } from '../store/snapshots';
+import { getMessagesRef, getThreadRef, readThread } from '../store/threads';
 
-/** The phone chooses the message's id, so a retry of one that did arrive changes nothing. */
-export function sendMessage(request: MessageRequest, { caller, now }: CallContext): Promise<null> {
-  const messageRef = getThreadRef(request.threadId).collection('messages').doc(request.id);
-  return getFirestore().runTransaction(async (transaction) => {
-    const [account, thread, storedMessage] = await Promise.all([
-      readCallerAccount(transaction, caller.id),
-      readThread(transaction, request.threadId),
-      transaction.get(messageRef),
-    ]);
-    if (storedMessage.get('senderId') === caller.id) return null;
-    if (
-      !account ||
-      !thread ||
-      storedMessage.exists ||
-      !canUseThread(thread, caller.id, account.role === 'coach')
-    )
-      throw createRefusal('threadUnavailable');
+async function storeMessage(
+  transaction: Transaction,
+  request: MessageRequest,
+  context: CallContext,
+): Promise<{ message: Message; recipientIds: string[] }> {
+  const { caller, now } = context;
+  const messageRef = getMessagesRef(request.threadId).doc(request.id);
+  const [account, storedThread, messageSnapshot] = await Promise.all([
+    readCallerAccount(transaction, caller.id),
+    readThread(transaction, request.threadId),
+    transaction.get(messageRef),
+  ]);
+  const storedMessage = decodeSnapshot<Message>(messageSnapshot);
+  if (storedMessage?.senderId === caller.id) return { message: storedMessage, recipientIds: [] };
+  if (storedMessage) throw createRefusal('threadUnavailable');
+  const thread = requireThreadAccess(storedThread, account, context);
 
-    const message: Message = {
-      ...request,
-      sequence: thread.messageCount + 1,
-      senderId: caller.id,
-      senderName: account.staff?.displayName ?? null,
-      sentAt: now,
-    };
-    transaction.create(messageRef, message);
-    transaction.set(getThreadRef(thread.id), addMessage(thread, message));
-    return null;
-  });
+  const message: Message = {
+    ...request,
+    sequence: thread.messageCount + 1,
+    senderId: caller.id,
+    senderName: account?.staff?.displayName ?? null,
+    sentAt: now,
+  };
+  transaction.create(messageRef, message);
+  transaction.set(getThreadRef(thread.id), addMessage(thread, message));
+  return { message, recipientIds: listRecipientIds(thread, caller.id) };
 }
 
-/** Flags each thread whose oldest unanswered message is 24 hours old. */
-export async function flagUnansweredThreads(now: number): Promise<void> {
-  const deadline = now - REPLY_DEADLINE_MS;
-  const overdue = await getFirestore()
-    .collection('threads')
-    .where('isFlagged', '==', false)
-    .where('waitingSince', '<=', deadline)
-    .get();
-  for (const { id } of overdue.docs) {
-    await getFirestore().runTransaction(async (transaction) => {
-      // A reply can arrive between the query and this write.
-      const waitingSince = (await readThread(transaction, id))?.waitingSince ?? Infinity;
-      if (waitingSince <= deadline) transaction.update(getThreadRef(id), { isFlagged: true });
-    });
-  }
+/** The phone chooses the message's id, so a retry of one that did arrive changes nothing and notifies nobody. */
+export async function sendMessage(
+  request: MessageRequest,
+  context: CallContext,
+  services: ServerServices,
+): Promise<Message> {
+  const { message, recipientIds } = await getFirestore().runTransaction((transaction) =>
+    storeMessage(transaction, request, context),
+  );
+  await announceMessage(services, recipientIds, message.threadId);
+  return message;
 }

@@ -1,3 +1,4 @@
+import { CLOSED_THREAD_FIELDS } from '@/domain/community/threads';
 import { FieldValue, getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
 
 import { queryShared, writePublicRows } from './publicCopies';
@@ -13,9 +14,7 @@ export async function hideFromCommunity(transaction: Transaction, userId: string
   ]);
   writePublicRows(transaction, userId, summary, undefined);
   connections.forEach(({ ref }) => transaction.delete(ref));
-  threads.forEach(({ ref }) =>
-    transaction.update(ref, { readerIds: [], waitingSince: null, isFlagged: false }),
-  );
+  threads.forEach(({ ref }) => transaction.update(ref, CLOSED_THREAD_FIELDS));
 }
 
 async function deleteMatches(query: Query): Promise<void> {
@@ -42,6 +41,11 @@ export async function purgeFromCommunity(userId: string): Promise<void> {
   // A former coach also leaves these, in her former members' threads.
   await deleteMatches(firestore.collectionGroup('messages').where('senderId', '==', userId));
   await deleteMatches(firestore.collection('readMarkers').where('userId', '==', userId));
+  for (const field of ['formerStaffIds', 'coverGrant.staffIds']) {
+    await updateMatches(firestore.collection('threads').where(field, 'array-contains', userId), {
+      [field]: FieldValue.arrayRemove(userId),
+    });
+  }
   await updateMatches(firestore.collection('threads').where('lastMessage.senderId', '==', userId), {
     lastMessage: null,
   });

@@ -1,12 +1,25 @@
-import { rankByScore } from '@/domain/collections';
+import { findById, listUnique, rankByScore, upsertById } from '@/domain/collections';
 import { toPerson } from '@/domain/community/publicRows';
-import { getCoachThreadId, NO_MESSAGES, type Thread } from '@/domain/community/threads';
+import { setFormerStaffIds } from '@/domain/community/threadAccess';
+import {
+  getCoachThreadId,
+  NO_MESSAGES,
+  setUnreadCounts,
+  getUnreadCount,
+  type Thread,
+} from '@/domain/community/threads';
 import { SPECIALTIES, STAFF_ID_FIELDS, type Specialty } from '@/domain/member/account';
-import { getFirestore } from 'firebase-admin/firestore';
+import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import { getAccountRef, readAccount } from '../store/accounts';
 import { readSummary } from '../store/members';
-import { getThreadRef, readThread } from '../store/threads';
+import {
+  countUnreadMessages,
+  getThreadRef,
+  readCoachThreads,
+  readFormerStaffIds,
+  readMarkerSequence,
+} from '../store/threads';
 
 /** The onboarded members whose staff of `specialty` is `staffId`, or nobody if that is null. */
 export function queryMembersOf(specialty: Specialty, staffId: string | null) {
@@ -18,14 +31,19 @@ export function queryMembersOf(specialty: Specialty, staffId: string | null) {
     .where('deletedAt', '==', null);
 }
 
+async function readUnreadCount(transaction: Transaction, threadId: string, userId: string): Promise<number> {
+  const sequence = await readMarkerSequence(transaction, threadId, userId);
+  return countUnreadMessages(transaction, { threadId, userId, sequence });
+}
+
 /** Moves a member and her thread to `staffId`. She is left unassigned if that is null or lacks `specialty`. */
 export function assignStaff(memberId: string, specialty: Specialty, staffId: string | null): Promise<void> {
   const threadId = getCoachThreadId(memberId, specialty);
   return getFirestore().runTransaction(async (transaction) => {
-    const [account, summary, thread, staffAccount] = await Promise.all([
+    const [account, summary, coachThreads, staffAccount] = await Promise.all([
       readAccount(transaction, memberId),
       readSummary(transaction, memberId),
-      readThread(transaction, threadId),
+      readCoachThreads(transaction, memberId),
       staffId ? readAccount(transaction, staffId) : undefined,
     ]);
     if (!summary || !account || account.deletedAt) return;
@@ -35,18 +53,33 @@ export function assignStaff(memberId: string, specialty: Specialty, staffId: str
     if (staffId && staff) people[staffId] = { displayName: staff.displayName, photoId: null };
     const memberIds = Object.keys(people);
 
-    transaction.update(getAccountRef(memberId), { [STAFF_ID_FIELDS[specialty]]: staff && staffId });
-    if (!thread && !staff) return;
-    transaction.set(getThreadRef(threadId), {
+    const newStaffId = staff && staffId;
+    const storedThread = findById(coachThreads, threadId);
+    const formerStaffIds = listUnique([
+      ...(await readFormerStaffIds(transaction, coachThreads)),
+      ...(storedThread?.memberIds ?? []),
+    ]).filter((id) => !memberIds.includes(id));
+    const staffUnreadCount =
+      storedThread && newStaffId ? await readUnreadCount(transaction, threadId, newStaffId) : 0;
+
+    transaction.update(getAccountRef(memberId), { [STAFF_ID_FIELDS[specialty]]: newStaffId });
+    if (!storedThread && !staff) return;
+    const thread: Thread = {
       id: threadId,
       kind: 'coach',
       coaching: { memberId, specialty },
       ...NO_MESSAGES,
-      ...thread,
+      ...storedThread,
       memberIds,
       readerIds: memberIds,
       people,
-    } satisfies Thread);
+    };
+    const reassignedThread = setUnreadCounts(thread, (id) =>
+      id === newStaffId ? staffUnreadCount : getUnreadCount(thread, id),
+    );
+    for (const coachThread of upsertById(coachThreads, reassignedThread)) {
+      transaction.set(getThreadRef(coachThread.id), setFormerStaffIds(coachThread, formerStaffIds));
+    }
   });
 }
 

@@ -21,6 +21,7 @@ export function createAccount(email: string, createdAt: number): Account {
     coachId: null,
     nutritionistId: null,
     entitlements: [],
+    hasUnreadCounts: true,
     hiddenUserIds: [],
     suspendedAt: null,
     deletedAt: null,

@@ -42,8 +42,8 @@ export async function connectServer(member, accountChanges = {}) {
   Object.assign(backend, server.backend, {
     members: { ...server.backend.members, watchAccount },
     catalog: { watchManifest: createSilentSubscription },
-    community: { watchConnections: watchEmptyQuery },
-    messages: { watchThreads: watchEmptyQuery, watchOwnMarkers: watchEmptyQuery },
+    community: { watchFirstReceivedRequest: watchEmptyQuery, watchConnections: watchEmptyQuery },
+    messages: { watchThreads: watchEmptyQuery, watchUnreadThreads: watchEmptyQuery },
   });
 
   const [reportUserId] = backend.auth.watchUserId.mock.lastCall;

@@ -18,6 +18,7 @@ export const services = {
   // Settings shows reminder times only when there is a push service.
   push: {
     registerDevice: async () => 'granted',
+    unregisterDevice: jest.fn(async () => {}),
     scheduleReminder: async () => {},
     clearReminders: async () => {},
     onReceive: createSilentSubscription(),

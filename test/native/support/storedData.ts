@@ -30,6 +30,7 @@ export async function storeSignedInUser(member, accountChanges = {}) {
       coachId: null,
       nutritionistId: null,
       entitlements: [],
+      hasUnreadCounts: true,
       hiddenUserIds: [],
       deletedAt: null,
       ...accountChanges,

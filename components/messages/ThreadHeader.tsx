@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import UserRound from 'lucide-react-native/icons/user-round';
+
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { ScreenHeader } from '@/components/ui/layout/Screen';
+import { findOtherPerson } from '@/domain/community/connections';
+import type { Thread } from '@/domain/community/threads';
+import { useLastActive } from '@/hooks/community/useConversation';
+import { t } from '@/locales';
+import { formatInstant, joinDetails } from '@/locales/format';
+import { selectUserId, useAuthStore } from '@/stores/auth.store';
+
+import { describeCoverGrant, getPartner } from './threadText';
+
+export function ThreadHeader({ thread }: { thread: Thread }) {
+  const userId = useAuthStore(selectUserId);
+  const { coaching } = thread;
+  const isCoached = coaching?.memberId === userId;
+  const lastActiveAt = useLastActive(isCoached ? (findOtherPerson(thread, userId)?.id ?? null) : null);
+  const isAssignedStaff = coaching !== null && !isCoached && thread.readerIds.includes(userId);
+
+  return (
+    <ScreenHeader
+      title={getPartner(thread, userId).displayName}
+      subtitle={joinDetails(
+        isCoached && t(`messages.specialty.${coaching.specialty}`),
+        lastActiveAt ? t('messages.lastActive', { time: formatInstant(lastActiveAt, 'dateTime') }) : null,
+        describeCoverGrant(thread, userId),
+      )}
+      actions={
+        isAssignedStaff && (
+          <IconButton
+            icon={UserRound}
+            label={t('coach.openMember')}
+            onPress={() => router.push(`/coach/members/${coaching.memberId}`)}
+          />
+        )
+      }
+    />
+  );
+}

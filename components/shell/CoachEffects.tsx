@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+
+import { usePresence } from '@/hooks/coach/useCoaching';
+import { useUnreadCountSync } from '@/hooks/community/useUnreadCounts';
+import { useNotifications } from '@/hooks/device/useNotifications';
+import { ensurePushRegistration } from '@/stores/reminders.store';
+
+/** The background work that runs for as long as a coach has the app open. */
+export function CoachEffects() {
+  usePresence();
+  useNotifications();
+  useUnreadCountSync();
+  useEffect(ensurePushRegistration, []);
+  return null;
+}
