@@ -40,7 +40,9 @@ export function createFunctions(services: ServerServices) {
 
   return {
     syncActions: createCallable(clock, 'syncActions', syncRequestSchema, syncActions),
-    changeConnection: createCallable(clock, 'changeConnection', connectionRequestSchema, changeConnection),
+    changeConnection: createCallable(clock, 'changeConnection', connectionRequestSchema, (request, context) =>
+      changeConnection(request, context, services),
+    ),
     sendMessage: createCallable(clock, 'sendMessage', messageRequestSchema, (request, context) =>
       sendMessage(request, context, services),
     ),

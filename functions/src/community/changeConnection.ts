@@ -9,7 +9,9 @@ import type { Account } from '@/domain/member/account';
 import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import type { CallContext } from '../callable';
+import { announceConnectionRequest } from '../notifications';
 import { createRefusal } from '../refusal';
+import type { ServerServices } from '../services';
 import { getAccountRef, readAccount, readCallerAccount } from '../store/accounts';
 import { readSummary } from '../store/members';
 import { readRelation, writeRelation } from '../store/relations';
@@ -75,39 +77,50 @@ function writeHiddenUserIds(
   transaction.update(getAccountRef(secondId), { hiddenUserIds: changeHiddenIds(firstId) });
 }
 
-/** A hidden, deleted, unknown or blocking member gives the same answer to every operation, so none reveals a block. */
-export function changeConnection(
+async function applyConnectionChange(
+  transaction: Transaction,
   { otherId, operation }: ConnectionRequest,
   { caller }: CallContext,
+): Promise<{ isNewRequest: boolean }> {
+  const actor = await readParticipant(
+    transaction,
+    caller.id,
+    await readCallerAccount(transaction, caller.id),
+  );
+  if (!actor || otherId === caller.id) throw createRefusal('memberUnavailable');
+  const other = await readParticipant(transaction, otherId, await readAccount(transaction, otherId));
+  if (!other) {
+    if (requiresAvailableMember(operation)) throw createRefusal('memberUnavailable');
+    return { isNewRequest: false };
+  }
+
+  const stored = await readRelation(transaction, caller.id, otherId);
+  const thread = await readThread(transaction, getPairId(caller.id, otherId));
+  const before =
+    stored.connection?.state === 'blocked'
+      ? splitVersion1Block(stored.connection, thread !== undefined)
+      : stored;
+  const after = changeRelation(before, operation, actor, other);
+  if (after === 'refused') throw createRefusal('memberUnavailable');
+  const isNewRequest = after.connection?.state === 'pending' && before.connection?.state !== 'pending';
+  if (isNewRequest) await assertBelowRequestLimit(transaction, caller.id);
+
+  writeRelation(transaction, stored, after);
+  if (after.connection?.state === 'accepted') writePeerThread(transaction, after.connection, thread);
+  if (after.blocks.length !== before.blocks.length)
+    writeHiddenUserIds(transaction, caller.id, otherId, after.blocks.length > 0);
+  return { isNewRequest };
+}
+
+/** A hidden, deleted, unknown or blocking member gives the same answer to every operation, so none reveals a block. */
+export async function changeConnection(
+  request: ConnectionRequest,
+  context: CallContext,
+  services: ServerServices,
 ): Promise<null> {
-  return getFirestore().runTransaction(async (transaction) => {
-    const actor = await readParticipant(
-      transaction,
-      caller.id,
-      await readCallerAccount(transaction, caller.id),
-    );
-    if (!actor || otherId === caller.id) throw createRefusal('memberUnavailable');
-    const other = await readParticipant(transaction, otherId, await readAccount(transaction, otherId));
-    if (!other) {
-      if (requiresAvailableMember(operation)) throw createRefusal('memberUnavailable');
-      return null;
-    }
-
-    const stored = await readRelation(transaction, caller.id, otherId);
-    const thread = await readThread(transaction, getPairId(caller.id, otherId));
-    const before =
-      stored.connection?.state === 'blocked'
-        ? splitVersion1Block(stored.connection, thread !== undefined)
-        : stored;
-    const after = changeRelation(before, operation, actor, other);
-    if (after === 'refused') throw createRefusal('memberUnavailable');
-    const isNewRequest = after.connection?.state === 'pending' && before.connection?.state !== 'pending';
-    if (isNewRequest) await assertBelowRequestLimit(transaction, caller.id);
-
-    writeRelation(transaction, stored, after);
-    if (after.connection?.state === 'accepted') writePeerThread(transaction, after.connection, thread);
-    if (after.blocks.length !== before.blocks.length)
-      writeHiddenUserIds(transaction, caller.id, otherId, after.blocks.length > 0);
-    return null;
-  });
+  const { isNewRequest } = await getFirestore().runTransaction((transaction) =>
+    applyConnectionChange(transaction, request, context),
+  );
+  if (isNewRequest) await announceConnectionRequest(services, request.otherId);
+  return null;
 }
