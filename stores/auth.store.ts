@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { SignInValues, SignUpFormValues } from '@/domain/credentials';
 import { getErrorCode } from '@/lib/errors';
+import { removeExportFile } from '@/lib/exportFile';
 import { removeFiles } from '@/lib/media/removeFiles';
 import { openUnsentPhotoStore } from '@/lib/media/unsentPhotos';
 import { getBackend, getServices } from '@/lib/services';
@@ -49,6 +50,7 @@ async function closeUser({ keepsUnsent }: { keepsUnsent: boolean }): Promise<voi
     DEVICE_ONLY_PREFIXES.some((prefix) => key.startsWith(getUserKey(user.id, prefix)));
   await removeRecords([AUTH_USER_KEY, ...userKeys.filter((key) => !keepsUnsent || !isDeviceOnly(key))]);
   if (!keepsUnsent) await removeFiles(openUnsentPhotoStore(user.id));
+  removeExportFile();
   await getServices().mediaStorage?.clearCache?.(user.id).catch(console.warn);
 }
 

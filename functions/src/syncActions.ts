@@ -49,8 +49,10 @@ async function commitBatch(
 
     const isOnboarded = response.revision > 0;
     const consent = mergeConsent(account.consent, sentConsent, now);
-    if (isOnboarded !== storedAccount?.isOnboarded || consent !== account.consent)
-      transaction.set(getAccountRef(caller.id), { ...account, isOnboarded, consent });
+    const accountRef = getAccountRef(caller.id);
+    if (!storedAccount) transaction.create(accountRef, { ...account, isOnboarded, consent });
+    else if (isOnboarded !== account.isOnboarded || consent !== account.consent)
+      transaction.update(accountRef, { isOnboarded, consent });
     return { response, isNewMember: isOnboarded && !account.isOnboarded && !account.staff };
   });
 

@@ -25,7 +25,7 @@ export const privacy = {
     },
     cover: {
       title: 'The coaching team',
-      text: 'If your message waits 24 hours, a colleague can answer it. She sees that conversation from your first unanswered message on, and nothing else.',
+      text: 'If a message to your coach or nutritionist waits 24 hours, others on the team can answer it. They see only that message and what follows. A former coach or nutritionist of yours never does.',
     },
     members: {
       title: 'Other members',

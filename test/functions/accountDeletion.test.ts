@@ -1,39 +1,10 @@
-import { requestJson } from '@/dev/backend/requestJson';
-import { DEV_PROJECT_ID } from '@/dev/ports';
+import { createMemberWithAllData, findPathsContaining } from '@/test/support/accountData';
 import { backend } from '@/test/support/backend';
-import { changeConnection, connectMembers, createStaffFor, sendMessage } from '@/test/support/community';
-import { runSweep } from '@/test/support/functions';
-import { createMember, TODAY, toInstant } from '@/test/support/members';
-import { TEST_PORTS } from '@/test/support/testStack';
+import { mediaStorage, runSweep } from '@/test/support/functions';
+import { createMember, NOW, toInstant } from '@/test/support/members';
+import { uploadProgressPhoto } from '@/test/support/uploads';
 
 const deleteAccount = (member) => backend.callFunction(member, 'deleteAccount', {});
-
-/** A query that names no collection returns every document, so this also covers collections added later. */
-async function findPathsContaining(texts) {
-  const results = await requestJson(
-    `http://127.0.0.1:${TEST_PORTS.firestore}/v1/projects/${DEV_PROJECT_ID}/databases/(default)/documents:runQuery`,
-    {
-      method: 'POST',
-      body: { structuredQuery: { from: [{ allDescendants: true }] } },
-      bearerToken: 'owner',
-    },
-  );
-  return results
-    .filter(({ document }) => texts.some((text) => JSON.stringify(document).includes(text)))
-    .map(({ document }) => document.name);
-}
-
-async function populateCommunity(member) {
-  const [friend, blocked] = await Promise.all([createMember(), createMember()]);
-  const threadId = await connectMembers(member, friend);
-  await sendMessage(member, threadId);
-  await sendMessage(friend, threadId);
-  await backend.firestore
-    .doc(`readMarkers/${threadId}_${friend.userId}`)
-    .set({ threadId, userId: friend.userId, sequence: 1 });
-  await changeConnection(member, 'block', blocked);
-  await sendMessage(member, (await createStaffFor(member)).threadId);
-}
 
 it('removes her public rows at once', async () => {
   const member = await createMember();
@@ -63,24 +34,8 @@ it('keeps the account document until her last token has expired', async () => {
 });
 
 it('leaves no trace of her anywhere in the database after the purge, even when it runs twice', async () => {
-  const member = await createMember({ displayName: `Leaver ${Date.now()}` });
-  const entry = {
-    id: 'entry',
-    date: TODAY,
-    weightKg: 65,
-    waistCm: null,
-    hipsCm: null,
-    photoIds: [],
-    note: '',
-  };
-  await member.sendAction({ type: 'saveProgressEntry', entry });
-  await member.sendAction({
-    type: 'finishWorkout',
-    logId: 'log',
-    workoutId: 'five-minute-wake-up',
-    minutes: 5,
-  });
-  await populateCommunity(member);
+  const { member } = await createMemberWithAllData();
+  await member.setServerTime(NOW);
   await deleteAccount(member);
   await backend.resetServerClock(member.userId);
   expect(await findPathsContaining([member.userId])).toContainEqual(
@@ -91,4 +46,39 @@ it('leaves no trace of her anywhere in the database after the purge, even when i
   await runSweep('purgeDeletedAccounts', toInstant('2027-01-07T18:00'));
   expect(await findPathsContaining([member.userId, member.email, member.name])).toEqual([]);
   await expect(backend.auth.getUser(member.userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+});
+
+describe('with a photo in media storage', () => {
+  const runPurge = () => runSweep('purgeDeletedAccounts', toInstant('2027-01-07T12:00'));
+  let member;
+
+  async function runPurgeDuringOutage() {
+    const removePhotos = jest.spyOn(mediaStorage, 'removePhotos');
+    removePhotos.mockRejectedValue(new Error('removePhotos timed out'));
+    await runPurge();
+    removePhotos.mockRestore();
+  }
+
+  beforeEach(async () => {
+    member = await createMember();
+    await uploadProgressPhoto(member);
+    await deleteAccount(member);
+  });
+
+  it('removes the photo in the purge', async () => {
+    expect(await mediaStorage.listPhotos(member.userId)).toHaveLength(1);
+    await runPurge();
+    expect(await mediaStorage.listPhotos(member.userId)).toEqual([]);
+  });
+
+  it('frees her email address while media storage is down', async () => {
+    await runPurgeDuringOutage();
+    await expect(backend.createAccount({ email: member.email })).resolves.toHaveProperty('userId');
+  });
+
+  it('removes the photo in the first purge after an outage', async () => {
+    await runPurgeDuringOutage();
+    await runPurge();
+    expect(await mediaStorage.listPhotos(member.userId)).toEqual([]);
+  });
 });

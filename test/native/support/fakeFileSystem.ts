@@ -32,6 +32,10 @@ export class File extends Entry {
     return contentsByUri.has(this.uri);
   }
 
+  write(content) {
+    contentsByUri.set(this.uri, content);
+  }
+
   copy(destination) {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     contentsByUri.set(destination.uri, contentsByUri.get(this.uri));
