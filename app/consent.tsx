@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { ConsentField } from '@/components/privacy/ConsentField';
+import { ExportButton } from '@/components/privacy/ExportButton';
 import { DeleteAccountButton } from '@/components/settings/DeleteAccountButton';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { Button } from '@/components/ui/controls/Button';
@@ -25,6 +26,7 @@ export default function ConsentScreen() {
       </View>
       <ConsentField control={form.control} name="hasConsented" />
       <Section title={t('privacy.consent.alternativesTitle')}>
+        <ExportButton />
         <SignOutButton />
         <DeleteAccountButton />
       </Section>

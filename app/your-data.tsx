@@ -1,4 +1,5 @@
 import { getPhotoContext } from '@/components/photos/photoText';
+import { ExportButton } from '@/components/privacy/ExportButton';
 import { listLegalDocuments } from '@/components/privacy/legalDocuments';
 import { openAddress } from '@/components/privacy/openAddress';
 import { getHealthStoreText } from '@/components/progress/healthText';
@@ -9,6 +10,7 @@ import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { Section } from '@/components/ui/layout/Section';
 import { hasService } from '@/lib/services';
 import { t } from '@/locales';
+import { useAuthStore } from '@/stores/auth.store';
 
 const STORED_DATA_KEYS = ['account', 'answers', 'activity', 'progress', 'community'] as const;
 const READER_KEYS = ['staff', 'cover', 'members', 'operator'] as const;
@@ -19,8 +21,9 @@ function listStoredDataTexts(): string[] {
 }
 
 export default function YourDataScreen() {
+  const isSignedIn = useAuthStore((auth) => auth.user !== null);
   return (
-    <Screen header={<ScreenHeader title={t('privacy.title')} />}>
+    <Screen header={<ScreenHeader title={t('privacy.title')} />} footer={isSignedIn && <ExportButton />}>
       <Text>{t('privacy.intro')}</Text>
       <Section title={t('privacy.stored.title')}>
         <TextList items={listStoredDataTexts()} />

@@ -12,6 +12,7 @@ export const MAX_CALLS_PER_MINUTE = {
   backfillUnreadCounts: 10,
   submitReport: 10,
   deleteAccount: 10,
+  exportData: 3,
 };
 
 export type CallableName = keyof typeof MAX_CALLS_PER_MINUTE;

@@ -19,6 +19,7 @@ import { createCallable } from './callable';
 import { changeConnection } from './community/changeConnection';
 import { sendMessage } from './community/messages';
 import { clearPastTrainingDates } from './community/publicCopies';
+import { exportData } from './dataExport';
 import { backfillUnreadCounts, markThreadRead } from './community/unreadCounts';
 import type { ServerServices } from './services';
 import { submitReport } from './moderation/reports';
@@ -62,6 +63,9 @@ export function createFunctions(services: ServerServices) {
     ),
     adjustPlan: createCallable(clock, 'adjustPlan', adjustmentRequestSchema, adjustPlan),
     submitReport: createCallable(clock, 'submitReport', reportRequestSchema, submitReport),
+    exportData: createCallable(clock, 'exportData', z.object({}).strict(), (_request, context) =>
+      exportData(context, services.mediaStorage),
+    ),
     deleteAccount: createCallable(clock, 'deleteAccount', z.object({}).strict(), deleteAccount),
 
     flagUnansweredThreads: createSweep('every 10 minutes', flagUnansweredThreads),

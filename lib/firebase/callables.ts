@@ -15,16 +15,19 @@ import { FUNCTIONS_REGION } from '@/domain/functionsRegion';
 import { FORMAT_VERSION } from '@/domain/limits';
 import type { ReportRequest } from '@/domain/moderation/reports';
 import type { Consent } from '@/domain/member/consent';
+import type { DataExport } from '@/domain/member/dataExport';
 
 const CALL_TIMEOUT_MS = 30_000;
+/** Years of history take several megabytes. */
+const EXPORT_TIMEOUT_MS = 120_000;
 
 export function getRegionalFunctions() {
   return getFunctions(getApp(), FUNCTIONS_REGION);
 }
 
-function defineCallable<Request, Response>(name: string) {
+function defineCallable<Request, Response>(name: string, timeout = CALL_TIMEOUT_MS) {
   return async (request: Request): Promise<Response> => {
-    const call = httpsCallable<Request, Response>(getRegionalFunctions(), name, { timeout: CALL_TIMEOUT_MS });
+    const call = httpsCallable<Request, Response>(getRegionalFunctions(), name, { timeout });
     // The SDK would send an undefined field as null, which an optional field's schema rejects.
     return (await call(JSON.parse(JSON.stringify(request)))).data;
   };
@@ -41,6 +44,7 @@ export function syncActions(request: SyncBatch): Promise<SyncResponse> {
   return callSyncActions({ ...request, formatVersion: FORMAT_VERSION });
 }
 
+export const exportData = defineCallable<Record<string, never>, DataExport>('exportData', EXPORT_TIMEOUT_MS);
 export const deleteAccount = defineCallable<Record<string, never>, null>('deleteAccount');
 export const changeConnection = defineCallable<ConnectionRequest, null>('changeConnection');
 export const sendMessage = defineCallable<MessageRequest, Message>('sendMessage');
