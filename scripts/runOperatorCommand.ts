@@ -19,6 +19,6 @@ runScript(async () => {
   if (!values.project || command?.parameters.length !== commandValues.length) throw new ScriptError(USAGE);
 
   initializeAdminApp({ projectId: values.project, emulatorHost: values.emulator });
-  await command.run(...commandValues);
-  console.log(`Done: ${positionals.join(' ')}`);
+  const result = await command.run(...commandValues);
+  console.log(typeof result === 'string' ? result : `Done: ${positionals.join(' ')}`);
 });

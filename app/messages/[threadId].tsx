@@ -1,17 +1,23 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { ClosedThread } from '@/components/messages/ClosedThread';
 import { Composer } from '@/components/messages/Composer';
 import { MessageList } from '@/components/messages/MessageList';
 import { ThreadHeader } from '@/components/messages/ThreadHeader';
+import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
+import { ThreadReportPanel, type ThreadReportStep } from '@/components/moderation/ThreadReportPanel';
 import { UnreachableState } from '@/components/ui/feedback/States';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { useThread } from '@/hooks/community/useConversation';
+import { useIsSuspended } from '@/hooks/community/useModeration';
 import { t } from '@/locales';
 
 export default function ThreadScreen() {
   const { threadId, prefill = '' } = useLocalSearchParams<{ threadId: string; prefill?: string }>();
   const { data: thread, cachedThread, error, isAccessDenied, retry } = useThread(threadId);
+  const isSuspended = useIsSuspended();
+  const [reportStep, setReportStep] = useState<ThreadReportStep | null>(null);
   const headerThread = thread ?? cachedThread;
 
   if (error) {
@@ -29,11 +35,27 @@ export default function ThreadScreen() {
     <Screen
       isScrollable={false}
       header={
-        headerThread ? <ThreadHeader thread={headerThread} /> : <ScreenHeader title={t('messages.title')} />
+        headerThread ? (
+          <ThreadHeader thread={headerThread} onReport={() => setReportStep({ kind: 'selecting' })} />
+        ) : (
+          <ScreenHeader title={t('messages.title')} />
+        )
       }
-      footer={<Composer threadId={threadId} prefill={prefill} />}
+      footer={isSuspended ? <SuspensionNotice /> : <Composer threadId={threadId} prefill={prefill} />}
     >
-      <MessageList key={threadId} threadId={threadId} thread={thread} />
+      {headerThread && reportStep && (
+        <ThreadReportPanel thread={headerThread} step={reportStep} onStepChange={setReportStep} />
+      )}
+      <MessageList
+        key={threadId}
+        threadId={threadId}
+        thread={thread}
+        onReport={
+          reportStep?.kind === 'selecting'
+            ? (message) => setReportStep({ kind: 'message', message })
+            : undefined
+        }
+      />
     </Screen>
   );
 }

@@ -2,13 +2,16 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { ReportMemberButton } from '@/components/moderation/ReportMemberButton';
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { Button } from '@/components/ui/controls/Button';
 import { Sheet } from '@/components/ui/feedback/Sheet';
 import { ErrorNotice } from '@/components/ui/feedback/States';
 import { Text } from '@/components/ui/display/Text';
 import { getPairId, type ConnectionOperation, type ConnectionStatus } from '@/domain/community/connections';
+import { requiresAvailableMember } from '@/domain/community/relation';
 import { useConnectionChange, type Contact } from '@/hooks/community/useCommunity';
+import { useIsSuspended } from '@/hooks/community/useModeration';
 import { t } from '@/locales';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
 
@@ -29,6 +32,10 @@ export function PersonSheet({ contact, onClose }: { contact: Contact; onClose: (
   const task = useConnectionChange(
     id,
     (operation) => operation !== 'request' && operation !== 'accept' && onClose(),
+  );
+  const isSuspended = useIsSuspended();
+  const operations = OPERATIONS_BY_STATUS[status].filter(
+    (operation) => !(isSuspended && requiresAvailableMember(operation)),
   );
 
   function openThread(): void {
@@ -74,7 +81,7 @@ export function PersonSheet({ contact, onClose }: { contact: Contact; onClose: (
       </View>
       <ErrorNotice message={task.errorMessage} />
       {status === 'connected' && <Button label={t('community.message')} onPress={openThread} />}
-      {OPERATIONS_BY_STATUS[status].map((operation) => (
+      {operations.map((operation) => (
         <Button
           key={operation}
           variant={operation === 'request' || operation === 'accept' ? 'filled' : 'neutral'}
@@ -83,6 +90,7 @@ export function PersonSheet({ contact, onClose }: { contact: Contact; onClose: (
           onPress={operation === 'block' ? toggleBlockConfirmation : () => task.run(operation)}
         />
       ))}
+      <ReportMemberButton person={contact} />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { FlatList } from 'react-native';
 
 import { NoReplyNeededButton } from '@/components/coach/NoReplyNeededButton';
 import { WaitingState } from '@/components/shell/WaitingState';
+import { Button } from '@/components/ui/controls/Button';
 import { Text } from '@/components/ui/display/Text';
 import { EmptyState, ErrorNotice } from '@/components/ui/feedback/States';
 import { GUTTER } from '@/constants/layout';
@@ -27,13 +28,20 @@ const DeliveredMessage = memo(function DeliveredMessage({
   sentAt,
   isOwn,
   isRead,
-}: Message & { isOwn: boolean; isRead: boolean }) {
+  onReport,
+}: Message & { isOwn: boolean; isRead: boolean; onReport?: () => void }) {
   const caption = joinDetails(
     !isOwn && senderName,
     formatInstant(sentAt, 'dateTime'),
     isOwn && t(isRead ? 'messages.state.read' : 'messages.state.sent'),
   );
-  return <MessageBubble isOwn={isOwn} body={body} photo={imageId} caption={caption} />;
+  return (
+    <MessageBubble isOwn={isOwn} body={body} photo={imageId} caption={caption}>
+      {onReport && !isOwn && (
+        <Button variant="tinted" size="compact" label={t('moderation.reportMessage')} onPress={onReport} />
+      )}
+    </MessageBubble>
+  );
 });
 
 function ListCaption({ text }: { text: string }) {
@@ -44,7 +52,14 @@ function ListCaption({ text }: { text: string }) {
   );
 }
 
-export function MessageList({ threadId, thread }: { threadId: string; thread: Thread | null | undefined }) {
+interface MessageListProps {
+  threadId: string;
+  thread: Thread | null | undefined;
+  /** While set, each incoming message has a report button. */
+  onReport?: (message: Message) => void;
+}
+
+export function MessageList({ threadId, thread, onReport }: MessageListProps) {
   const userId = useAuthStore(selectUserId);
   const isOnline = useDeviceStore((device) => device.isOnline);
   const { messages, isLive, lastLiveSequence, loadOlderMessages, olderErrorMessage } = useMessages(
@@ -64,6 +79,7 @@ export function MessageList({ threadId, thread }: { threadId: string; thread: Th
         {...message}
         isOwn={message.senderId === userId}
         isRead={message.sequence <= readSequence}
+        onReport={onReport && (() => onReport(message))}
       />
     );
   }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
 import UserRound from 'lucide-react-native/icons/user-round';
 
 import { IconButton } from '@/components/ui/controls/IconButton';
@@ -12,7 +13,7 @@ import { selectUserId, useAuthStore } from '@/stores/auth.store';
 
 import { describeCoverGrant, getPartner } from './threadText';
 
-export function ThreadHeader({ thread }: { thread: Thread }) {
+export function ThreadHeader({ thread, onReport }: { thread: Thread; onReport: () => void }) {
   const userId = useAuthStore(selectUserId);
   const { coaching } = thread;
   const isCoached = coaching?.memberId === userId;
@@ -28,13 +29,16 @@ export function ThreadHeader({ thread }: { thread: Thread }) {
         describeCoverGrant(thread, userId),
       )}
       actions={
-        isAssignedStaff && (
-          <IconButton
-            icon={UserRound}
-            label={t('coach.openMember')}
-            onPress={() => router.push(`/coach/members/${coaching.memberId}`)}
-          />
-        )
+        <>
+          {isAssignedStaff && (
+            <IconButton
+              icon={UserRound}
+              label={t('coach.openMember')}
+              onPress={() => router.push(`/coach/members/${coaching.memberId}`)}
+            />
+          )}
+          <IconButton icon={Flag} color="muted" label={t('moderation.report')} onPress={onReport} />
+        </>
       }
     />
   );

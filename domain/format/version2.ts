@@ -38,7 +38,7 @@ function migrateThread(thread: Thread): Thread {
 /** From release 1.0 to 1.1. To add a stored field, make it required in its type and give its default here. */
 export const STEP_TO_VERSION_2: MigrationStep = {
   documents: {
-    users: (account) => addDefaults(account, { hasUnreadCounts: false, consent: null }),
+    users: (account) => addDefaults(account, { hasUnreadCounts: false, consent: null, suspendedAt: null }),
     members: migrateSummary,
     days: migrateDay,
     threads: migrateThread,

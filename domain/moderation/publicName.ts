@@ -1,6 +1,6 @@
 import { isOffensiveName } from './nameFilter';
 import { displayNameSchema } from '../member/profile';
-import type { Member } from '../member/types';
+import type { Summary } from '../member/types';
 
 /** Replaces a name that the filter rejects or that an operator resets. */
 export const PLACEHOLDER_NAME = 'Member';
@@ -12,9 +12,8 @@ export const publicNameSchema = displayNameSchema.refine((name) => !isOffensiveN
  * Replaces an offensive name with `previousName`, or with the placeholder if that is absent or offensive too. The
  * name's stamp is kept, so a repeated delivery of its action does not restore it.
  */
-export function replaceOffensiveName(member: Member, previousName = PLACEHOLDER_NAME): Member {
-  const { summary } = member;
-  if (!isOffensiveName(summary.profile.displayName)) return member;
+export function replaceOffensiveName(summary: Summary, previousName = PLACEHOLDER_NAME): Summary {
+  if (!isOffensiveName(summary.profile.displayName)) return summary;
   const displayName = isOffensiveName(previousName) ? PLACEHOLDER_NAME : previousName;
-  return { ...member, summary: { ...summary, profile: { ...summary.profile, displayName } } };
+  return { ...summary, profile: { ...summary.profile, displayName } };
 }

@@ -4,6 +4,7 @@ import { applyAction, applyActions, type ActionEnvironment } from '@/domain/acti
 import { applyDraftAction } from '@/domain/actions/prepareAction';
 import type { Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
+import { isCommunityMember } from '@/domain/community/membership';
 import { toPerson } from '@/domain/community/publicRows';
 import type { Account } from '@/domain/member/account';
 import { replaceOffensiveName } from '@/domain/moderation/publicName';
@@ -35,9 +36,10 @@ export async function commitActions(
     applyEachAction,
   );
   if (!appliedMember) return { revision: loaded.revision, refusals };
-  const member = replaceOffensiveName(appliedMember, loaded.member?.summary.profile.displayName);
+  const previousName = loaded.member?.summary.profile.displayName;
+  const member = { ...appliedMember, summary: replaceOffensiveName(appliedMember.summary, previousName) };
 
-  if (account.role !== 'coach') {
+  if (isCommunityMember(account)) {
     const before = loaded.member?.summary;
     const person = toPerson(member.summary.profile);
     if (before && !isDeepStrictEqual(person, toPerson(before.profile)))

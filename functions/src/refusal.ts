@@ -4,6 +4,7 @@ import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
 const ERROR_CODES: Record<CallRefusal, FunctionsErrorCode> = {
   accountDeleted: 'permission-denied',
   memberUnavailable: 'failed-precondition',
+  messageUnavailable: 'permission-denied',
   threadUnavailable: 'permission-denied',
   newerMessage: 'failed-precondition',
   notYourMember: 'permission-denied',

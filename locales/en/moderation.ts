@@ -2,7 +2,7 @@ export const moderation = {
   report: 'Report',
   reportMember: 'Report {{name}}',
   reportMessage: 'Report this message',
-  chooseTarget: 'Choose a message below, or report the person.',
+  chooseMessage: 'To report a message, choose it below.',
   reason: 'What’s wrong?',
   reasons: {
     harassment: 'Bullying or harassment',

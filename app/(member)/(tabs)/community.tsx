@@ -7,6 +7,7 @@ import { Leaderboard } from '@/components/community/Leaderboard';
 import { Peers } from '@/components/community/Peers';
 import { PersonSheet } from '@/components/community/PersonSheet';
 import { VisibilityNotice } from '@/components/community/VisibilityNotice';
+import { ModerationNotice } from '@/components/moderation/ModerationNotice';
 import { RemoteContent } from '@/components/shell/RemoteContent';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { Notice } from '@/components/ui/feedback/Notice';
@@ -48,6 +49,7 @@ export default function CommunityScreen() {
         </>
       }
     >
+      <ModerationNotice />
       {requestCount > 0 && view !== 'connections' && (
         <Notice
           icon={UserPlus}

@@ -1,4 +1,5 @@
 import { getPairId, type Connection } from '@/domain/community/connections';
+import { isCommunityMember } from '@/domain/community/membership';
 import { toPerson } from '@/domain/community/publicRows';
 import { changeRelation, requiresAvailableMember, type Participant } from '@/domain/community/relation';
 import type { ConnectionRequest } from '@/domain/community/requests';
@@ -14,12 +15,8 @@ import { createRefusal } from '../refusal';
 import type { ServerServices } from '../services';
 import { getAccountRef, readAccount, readCallerAccount } from '../store/accounts';
 import { readSummary } from '../store/members';
-import { readRelation, writeRelation } from '../store/relations';
+import { querySentRequests, readRelation, writeRelation } from '../store/relations';
 import { getThreadRef, readThread } from '../store/threads';
-
-function canConnect(account: Account): boolean {
-  return account.role !== 'coach';
-}
 
 /** Undefined for a user who is unknown, deleted or not onboarded. */
 async function readParticipant(
@@ -32,16 +29,13 @@ async function readParticipant(
   return {
     id,
     person: toPerson(summary.profile),
-    canConnect: canConnect(account),
-    isVisible: canConnect(account) && summary.profile.leaderboardVisible,
+    canConnect: isCommunityMember(account),
+    isVisible: isCommunityMember(account) && summary.profile.leaderboardVisible,
   };
 }
 
 async function assertBelowRequestLimit(transaction: Transaction, callerId: string): Promise<void> {
-  const pending = getFirestore()
-    .collection('connections')
-    .where('fromId', '==', callerId)
-    .where('state', '==', 'pending');
+  const pending = querySentRequests(callerId);
   if ((await transaction.get(pending.count())).data().count >= MAX_PENDING_REQUESTS)
     throw createRefusal('tooManyPendingRequests');
 }

@@ -26,7 +26,7 @@ async function storeMessage(
   ]);
   const storedMessage = decodeSnapshot<Message>(messageSnapshot);
   if (storedMessage?.senderId === caller.id) return { message: storedMessage, recipientIds: [] };
-  if (storedMessage) throw createRefusal('threadUnavailable');
+  if (storedMessage || account?.suspendedAt) throw createRefusal('threadUnavailable');
   const thread = requireThreadAccess(storedThread, account, context);
 
   const message: Message = {

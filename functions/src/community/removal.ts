@@ -2,6 +2,7 @@ import { CLOSED_THREAD_FIELDS } from '@/domain/community/threads';
 import { FieldValue, getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
 
 import { queryShared, writePublicRows } from './publicCopies';
+import { getReportsRef } from '../moderation/reports';
 import { readSummary } from '../store/members';
 import { getRateLimitsRef } from '../store/rateLimits';
 
@@ -36,6 +37,8 @@ export async function purgeFromCommunity(userId: string): Promise<void> {
   await updateMatches(firestore.collection('users').where('hiddenUserIds', 'array-contains', userId), {
     hiddenUserIds: FieldValue.arrayRemove(userId),
   });
+  await deleteMatches(getReportsRef().where('reporterId', '==', userId));
+  await deleteMatches(getReportsRef().where('reportedId', '==', userId));
   await firestore.recursiveDelete(getRateLimitsRef(userId));
 
   // A former coach also leaves these, in her former members' threads.

@@ -3,15 +3,16 @@ import { createHash } from 'node:crypto';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import { toPerson, type Person } from '@/domain/community/publicRows';
+import { canReadMessage, type ThreadUser } from '@/domain/community/threadAccess';
 import type { Message } from '@/domain/community/threads';
 import type { Report, ReportRequest, ReportTarget } from '@/domain/moderation/reports';
 
 import type { CallContext } from '../callable';
 import { createRefusal } from '../refusal';
 import { readAccount, readCallerAccount } from '../store/accounts';
-import { readSummary } from '../store/members';
+import { readMember } from '../store/members';
 import { decodeSnapshot } from '../store/snapshots';
-import { getThreadRef, readThread } from '../store/threads';
+import { getMessagesRef, readThread } from '../store/threads';
 
 const REPORT_ID_LENGTH = 16;
 
@@ -27,18 +28,19 @@ function getReportId(reporterId: string, request: ReportRequest): string {
     .slice(0, REPORT_ID_LENGTH);
 }
 
-/** Throws for a message unless `reporterId` is a party to its thread. */
+/** Throws for a message that `reporter` cannot read. */
 async function resolveTarget(
   transaction: Transaction,
   target: ReportTarget,
-  reporterId: string,
+  reporter: ThreadUser,
 ): Promise<Pick<Report, 'reportedId' | 'message'>> {
   if (target.kind === 'member') return { reportedId: target.memberId, message: null };
 
-  const messageRef = getThreadRef(target.threadId).collection('messages').doc(target.messageId);
+  const messageRef = getMessagesRef(target.threadId).doc(target.messageId);
   const thread = await readThread(transaction, target.threadId);
   const message = decodeSnapshot<Message>(await transaction.get(messageRef));
-  if (!message || !thread?.memberIds.includes(reporterId)) throw createRefusal('messageUnavailable');
+  if (!message || !thread || !canReadMessage(thread, reporter, message.sequence))
+    throw createRefusal('messageUnavailable');
   const { senderId, body, imageId, sentAt } = message;
   return { reportedId: senderId, message: { body, imageId, sentAt } };
 }
@@ -48,8 +50,8 @@ async function readPerson(transaction: Transaction, userId: string): Promise<Per
   const account = await readAccount(transaction, userId);
   if (!account || account.deletedAt) return undefined;
   if (account.staff) return { displayName: account.staff.displayName, photoId: null };
-  const summary = await readSummary(transaction, userId);
-  return summary && toPerson(summary.profile);
+  const { member } = await readMember(transaction, userId, [], '');
+  return member ? toPerson(member.summary.profile) : undefined;
 }
 
 /** A report of an unknown or deleted user succeeds without a write, so the response reveals nothing about an id. */
@@ -58,7 +60,8 @@ export function submitReport(request: ReportRequest, { caller, now }: CallContex
   const reportRef = getReportsRef().doc(getReportId(caller.id, request));
   return getFirestore().runTransaction(async (transaction) => {
     const callerAccount = await readCallerAccount(transaction, caller.id);
-    const { reportedId, message } = await resolveTarget(transaction, target, caller.id);
+    const reporter = { id: caller.id, isCoach: callerAccount?.role === 'coach' };
+    const { reportedId, message } = await resolveTarget(transaction, target, reporter);
     if (!callerAccount || reportedId === caller.id) throw createRefusal('memberUnavailable');
 
     const reportedPerson = await readPerson(transaction, reportedId);

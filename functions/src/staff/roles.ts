@@ -1,9 +1,10 @@
+import { isCommunityMember } from '@/domain/community/membership';
 import { SPECIALTIES, type Account } from '@/domain/member/account';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { assignStaff, assignWaitingMembers, queryMembersOf } from './assignment';
 import { writePublicRows } from '../community/publicCopies';
-import { getAccountRef } from '../store/accounts';
+import { getAccountRef, readAccount } from '../store/accounts';
 import { readSummary } from '../store/members';
 
 /** Sets a role, and moves members to or from the user as it requires. Running it again completes a failed run. */
@@ -12,11 +13,11 @@ export async function setRole(
   { role, staff }: Pick<Account, 'role' | 'staff'>,
 ): Promise<void> {
   await getFirestore().runTransaction(async (transaction) => {
+    const suspendedAt = (await readAccount(transaction, userId))?.suspendedAt ?? null;
     const summary = await readSummary(transaction, userId);
     transaction.update(getAccountRef(userId), { role, staff });
-    // Staff are on no leaderboard.
-    if (staff) writePublicRows(transaction, userId, summary, undefined);
-    else writePublicRows(transaction, userId, undefined, summary);
+    if (isCommunityMember({ role, suspendedAt })) writePublicRows(transaction, userId, undefined, summary);
+    else writePublicRows(transaction, userId, summary, undefined);
   });
 
   for (const specialty of SPECIALTIES) {

@@ -12,6 +12,7 @@ import {
   type StoredSummary,
 } from '@/domain/member/storedFormat';
 import type { Member, Summary } from '@/domain/member/types';
+import { replaceOffensiveName } from '@/domain/moderation/publicName';
 import { getFirestore, type CollectionReference, type Transaction } from 'firebase-admin/firestore';
 
 import { decodeSnapshot } from './snapshots';
@@ -67,8 +68,10 @@ export async function readMember(
   };
 }
 
+/** Replaces an offensive name, which release 1.0 could store, so that no caller publishes it. */
 export async function readSummary(transaction: Transaction, userId: string): Promise<Summary | undefined> {
-  return (await readMember(transaction, userId, [], '')).member?.summary;
+  const { member } = await readMember(transaction, userId, [], '');
+  return member ? replaceOffensiveName(member.summary) : undefined;
 }
 
 function listChangedDocuments(collection: 'days' | 'progress', before: Member | null, after: Member) {

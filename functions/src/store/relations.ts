@@ -30,3 +30,10 @@ function getDocumentsById({ connection, blocks }: Relation): Record<string, Conn
 export function writeRelation(transaction: Transaction, before: Relation, after: Relation): void {
   writeChangedDocuments(transaction, getConnectionRef, getDocumentsById(before), getDocumentsById(after));
 }
+
+export function querySentRequests(senderId: string) {
+  return getFirestore()
+    .collection('connections')
+    .where('fromId', '==', senderId)
+    .where('state', '==', 'pending');
+}

@@ -32,6 +32,7 @@ export async function storeSignedInUser(member, accountChanges = {}) {
       entitlements: [],
       hasUnreadCounts: true,
       hiddenUserIds: [],
+      suspendedAt: null,
       deletedAt: null,
       ...accountChanges,
     },

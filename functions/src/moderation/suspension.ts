@@ -1,0 +1,30 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { isCommunityMember } from '@/domain/community/membership';
+
+import { writePublicRows } from '../community/publicCopies';
+import { getAccountRef, readAccount } from '../store/accounts';
+import { readSummary } from '../store/members';
+import { querySentRequests } from '../store/relations';
+
+/** Removes her public rows and the pending requests that she sent. Her connections and messages are kept. */
+export function suspendMember(userId: string, now: number): Promise<void> {
+  return getFirestore().runTransaction(async (transaction) => {
+    const summary = await readSummary(transaction, userId);
+    const sentRequests = await transaction.get(querySentRequests(userId));
+    transaction.update(getAccountRef(userId), { suspendedAt: now });
+    writePublicRows(transaction, userId, summary, undefined);
+    sentRequests.forEach(({ ref }) => transaction.delete(ref));
+  });
+}
+
+export function reinstateMember(userId: string): Promise<void> {
+  return getFirestore().runTransaction(async (transaction) => {
+    const account = await readAccount(transaction, userId);
+    const summary = await readSummary(transaction, userId);
+    if (!account || account.deletedAt) return;
+    transaction.update(getAccountRef(userId), { suspendedAt: null });
+    if (isCommunityMember({ ...account, suspendedAt: null }))
+      writePublicRows(transaction, userId, undefined, summary);
+  });
+}
