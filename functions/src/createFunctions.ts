@@ -18,6 +18,7 @@ import { deleteAccount, purgeDeletedAccounts } from './accountDeletion';
 import { createCallable } from './callable';
 import { changeConnection } from './community/changeConnection';
 import { sendMessage } from './community/messages';
+import { migratePeerRows } from './community/migratePeerRows';
 import { clearPastTrainingDates } from './community/publicCopies';
 import { exportData } from './dataExport';
 import { backfillUnreadCounts, markThreadRead } from './community/unreadCounts';
@@ -72,6 +73,7 @@ export function createFunctions(services: ServerServices) {
     // Catches a member whose assignment failed, or raced with the first grant of a role.
     assignWaitingMembers: createSweep('every 60 minutes', assignWaitingMembers),
     clearPastTrainingDates: createSweep('every 10 minutes', clearPastTrainingDates),
+    migratePeerRows: createSweep('every 10 minutes', migratePeerRows),
     purgeDeletedAccounts: createSweep(`every ${PURGE_INTERVAL_HOURS} hours`, (now) =>
       purgeDeletedAccounts(now, services.mediaStorage),
     ),
