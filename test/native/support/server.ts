@@ -32,7 +32,7 @@ afterEach(async () => {
  * Connects the launched app to an in-memory server that stores `member`, and returns that server. Until this is
  * called, the backend never answers.
  */
-export async function connectServer(member, accountChanges = {}) {
+export async function connectServer(member, accountChanges = {}, backendOverrides = {}) {
   const server = createMemoryServer(member.state);
   const account = { ...useMemberStore.getState().account, ...accountChanges };
   function watchAccount(_userId, observer) {
@@ -44,6 +44,7 @@ export async function connectServer(member, accountChanges = {}) {
     catalog: { watchManifest: createSilentSubscription },
     community: { watchFirstReceivedRequest: watchEmptyQuery, watchConnections: watchEmptyQuery },
     messages: { watchThreads: watchEmptyQuery, watchUnreadThreads: watchEmptyQuery },
+    ...backendOverrides,
   });
 
   const [reportUserId] = backend.auth.watchUserId.mock.lastCall;
