@@ -65,6 +65,8 @@ test('a block hides each from the other’s leaderboard until it is lifted', asy
   await expect(getText(secondPage, member.name)).toBeVisible();
   await getButton(page, new RegExp(other.name)).click();
   await getButton(page, 'Block').click();
+  await expect(getSheet(page)).toContainText(`Block ${other.name}?`);
+  await getButton(page, 'Block').click();
   await expect(getText(secondPage, member.name)).toBeHidden();
   await expect(getText(page, other.name)).toHaveCount(0);
 

@@ -49,9 +49,9 @@ const stepArbitrary = fc.noBias(
 export const stepsArbitrary = fc.noBias(fc.array(stepArbitrary, { maxLength: 70, size: 'max' }));
 
 /** Thrown by `pick` when the device's state offers no target for the action type. */
-class NoOptionError extends Error {}
+export class NoOptionError extends Error {}
 
-function createPicker(choices) {
+export function createPicker(choices) {
   let pickCount = 0;
   return (options) => {
     if (options.length === 0) throw new NoOptionError();
