@@ -8,6 +8,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-file-system', () => jest.requireActual('@/test/native/support/fakeFileSystem'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('@/test/native/support/fakeImageManipulator'));
 jest.mock('./auth.store', () => ({
   useAuthStore: jest.requireActual('zustand').create(() => ({ user: { id: 'member' } })),
 }));

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { findById, upsertById } from '@/domain/collections';
 import type { MessageRequest } from '@/domain/community/requests';
 import { getErrorMessage } from '@/lib/errors';
+import { reencodePhoto } from '@/lib/media/reencodePhoto';
 import { removeFiles } from '@/lib/media/removeFiles';
 import { openUnsentPhotoStore } from '@/lib/media/unsentPhotos';
 import { getBackend, getServices } from '@/lib/services';
@@ -16,6 +17,8 @@ import { ensurePushRegistration } from './reminders.store';
 
 export interface UnsentMessage extends MessageRequest {
   file: MediaFile | null;
+  /** True for a message that format version 1 stored, whose `file` is as the picker returned it. */
+  needsReencoding?: boolean;
 }
 
 export type SendState = { state: 'sending' } | { state: 'failed'; errorMessage?: string };
@@ -50,14 +53,24 @@ function saveUnsentMessage(message: UnsentMessage): Promise<void> {
   return unsentMessagesStore.setValue(upsertById(unsentMessagesStore.getValue(), message));
 }
 
+async function uploadMessagePhoto({
+  file,
+  needsReencoding,
+  threadId,
+}: UnsentMessage): Promise<string | null> {
+  const { mediaStorage } = getServices();
+  if (!file || !mediaStorage) return null;
+  return mediaStorage.upload(needsReencoding ? await reencodePhoto(file.uri) : file, {
+    kind: 'thread',
+    threadId,
+  });
+}
+
 async function deliverMessage(messageId: string): Promise<void> {
   const message = findById(unsentMessagesStore.getValue(), messageId);
   if (!message) return;
-  const { id, threadId, body, file } = message;
-  const imageId =
-    message.imageId ??
-    (file && (await getServices().mediaStorage?.upload(file, { kind: 'thread', threadId }))) ??
-    null;
+  const { id, threadId, body } = message;
+  const imageId = message.imageId ?? (await uploadMessagePhoto(message));
   // She may have signed out during the upload.
   if (!findById(unsentMessagesStore.getValue(), id)) return;
   if (imageId !== message.imageId) await saveUnsentMessage({ ...message, imageId });

@@ -49,6 +49,8 @@ export const STEP_TO_VERSION_2: MigrationStep = {
   deviceRecords: {
     'catalog/index': (index: object) => ({ ...index, chunkFormatVersion: 1 }),
     threads: (threads: Thread[] | null) => threads && threads.map(migrateThread),
+    'unsent/messages': (messages: object[]) =>
+      messages.map((message) => ({ ...message, needsReencoding: true })),
     player: (session: PlayerSession | null) => session && addDefaults(session, { priorAttemptIds: [] }),
   },
   catalogEntries: {},

@@ -1,9 +1,11 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
+import { migrateDeviceRecord } from '@/domain/format/migrate';
 import { MAX_PHOTO_BYTES } from '@/domain/limits';
 import { listProgressEntries } from '@/domain/progress/entries';
 import { useMemberStore } from '@/stores/member.store';
+import { retryMessage, unsentMessagesStore } from '@/stores/messages.store';
 
 import { advanceTime, launchAsMember, openRoute, pressControl } from './support/app';
 import { contentsByUri, resetFileSystem } from './support/fakeFileSystem';
@@ -152,4 +154,15 @@ it('the profile form saves without waiting for the upload, and the photo follows
   await advanceTime(0);
 
   expect(useMemberStore.getState().member.summary.profile.photoId).toBe('media-1');
+});
+
+it('an unsent message from format version 1 uploads its photo without EXIF data', async () => {
+  contentsByUri.set(PICKED_URI, CAMERA_PHOTO);
+  const message = { id: 'message', threadId: 'thread', body: '', imageId: null, file: { uri: PICKED_URI } };
+  await act(() => unsentMessagesStore.setValue(migrateDeviceRecord('unsent/messages', [message], 1)));
+  await act(async () => retryMessage(message.id));
+  await advanceTime(0);
+
+  const [file] = services.mediaStorage.upload.mock.lastCall;
+  expect(contentsByUri.get(file.uri)).not.toHaveProperty('exif');
 });
