@@ -8,6 +8,7 @@ const REQUESTS = {
   adjustPlan: { memberId: 'unknown', action: { id: 'action', type: 'startProgram' } },
   sendMessage: { id: 'message', threadId: 'unknown', body: 'Hello', imageId: null },
   submitReport: { target: { kind: 'member', memberId: 'unknown' }, reason: 'spam', note: '' },
+  exportData: {},
   deleteAccount: {},
 };
 
