@@ -5,7 +5,7 @@ export const validation = {
   emailInvalid: 'Enter an email address like name@example.com.',
   passwordRequired: 'Enter your password.',
   passwordLength: 'Use 8 to 128 characters for your password.',
-  consentRequired: 'Tick the statement to carry on.',
+  consentRequired: 'Tick the statement below to carry on.',
   goalRequired: 'Choose at least one goal.',
   placeRequired: 'Choose at least one place.',
   reasonRequired: 'Choose what’s wrong.',
