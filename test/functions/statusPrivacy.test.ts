@@ -2,32 +2,22 @@ import { randomUUID } from 'node:crypto';
 
 import * as fc from 'fast-check';
 
-import { requestJson } from '@/dev/backend/requestJson';
-import { DEV_PROJECT_ID } from '@/dev/ports';
 import sample from '@/test/storedData/version1.json';
+import { findPathsContaining } from '@/test/support/accountData';
 import { backend } from '@/test/support/backend';
 import { readDocument } from '@/test/support/community';
 import { runSweep } from '@/test/support/functions';
 import { createMember } from '@/test/support/members';
 import { HISTORY_START, pairedHistoryArbitrary, simulatePairedHistory } from '@/test/support/pairedHistory';
-import { TEST_PORTS } from '@/test/support/testStack';
 
 /** What only she, her staff or the server can read. Every other path counts as public, one added later included. */
-const PRIVATE_PATH_PATTERN =
-  /\/documents\/((users|members|rateLimits|devClocks)\/|threads\/\w+_(trainer|nutritionist))/;
+const PRIVATE_PATH_PATTERN = /^((users|members|rateLimits|devClocks)\/|threads\/\w+_(trainer|nutritionist))/;
 
-/** For each of `userIds`, the public documents that mention it, with that id masked. */
-async function listPublicDocuments(userIds) {
-  const results = await requestJson(
-    `http://127.0.0.1:${TEST_PORTS.firestore}/v1/projects/${DEV_PROJECT_ID}/databases/(default)/documents:runQuery`,
-    { method: 'POST', body: { structuredQuery: { from: [{ allDescendants: true }] } }, bearerToken: 'owner' },
-  );
-  const texts = results
-    .filter(({ document }) => !PRIVATE_PATH_PATTERN.test(document.name))
-    .map(({ document: { name, fields } }) => JSON.stringify({ name, fields }));
-  return userIds.map((userId) =>
-    texts.filter((text) => text.includes(userId)).map((text) => JSON.parse(text.replaceAll(userId, 'USER'))),
-  );
+/** The public documents that mention `userId`, with that id masked. */
+async function listPublicDocuments(userId) {
+  const paths = (await findPathsContaining([userId])).filter((path) => !PRIVATE_PATH_PATTERN.test(path));
+  const documents = await Promise.all(paths.map(async (path) => ({ path, data: await readDocument(path) })));
+  return JSON.parse(JSON.stringify(documents).replaceAll(userId, 'USER'));
 }
 
 /** Sends `actions` from a new account, and returns its id. */
@@ -62,7 +52,7 @@ it.each([
         sendHistory(results.flatMap((result) => result[role].action ?? [])),
       ),
     );
-    const [subjectDocuments, controlDocuments] = await listPublicDocuments(userIds);
+    const [subjectDocuments, controlDocuments] = await Promise.all(userIds.map(listPublicDocuments));
     expect(controlDocuments).not.toEqual([]);
     expect(subjectDocuments).toEqual(controlDocuments);
   },
