@@ -1,50 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
-import { deleteApp, getApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { buildAction } from '@/dev/backend/buildAction';
-import { buildOnboardingAnswers } from '@/dev/backend/onboardingAnswers';
-import { publishDevCatalog } from '@/dev/stack/publishDevCatalog';
-import { syncActions } from '@/functions/src/syncActions';
 import { COMMANDS } from '@/scripts/operator/commands';
-import { initializeAdminApp } from '@/scripts/support/firebaseTarget';
-import { TEST_PORTS } from '@/test/support/testStack';
+import {
+  addMembers,
+  addStaff,
+  getEmail,
+  readField,
+  setUpIsolatedProject,
+} from '@/test/support/isolatedProject';
 
-// Assignment depends on every account in the project, so these tests have a project to themselves.
-beforeAll(() => {
-  initializeAdminApp({
-    projectId: `demo-staff-${randomUUID().slice(0, 8)}`,
-    emulatorHost: `127.0.0.1:${TEST_PORTS.firestore}`,
-  });
-  return publishDevCatalog(getFirestore(), 'http://localhost');
-});
-beforeEach(() =>
-  Promise.all(
-    ['users', 'members', 'threads', 'leaderboard'].map((path) =>
-      getFirestore().recursiveDelete(getFirestore().collection(path)),
-    ),
-  ),
-);
-afterAll(() => deleteApp(getApp()));
+setUpIsolatedProject();
 
-const getEmail = (userId) => `${userId}@example.com`;
-const syncAs = (id, actions) =>
-  syncActions({ actions }, { caller: { id, email: getEmail(id) }, now: Date.now() });
-const readField = async (path, field) => (await getFirestore().doc(path).get()).get(field);
 const readCoachIds = (memberIds) => Promise.all(memberIds.map((id) => readField(`users/${id}`, 'coachId')));
-
-async function addMembers(...memberIds) {
-  for (const id of memberIds)
-    await syncAs(id, [buildAction({ type: 'completeOnboarding', answers: buildOnboardingAnswers() })]);
-}
-
-async function addStaff(command, ...staffIds) {
-  for (const id of staffIds) {
-    await syncAs(id, []);
-    await COMMANDS[command].run(` ${getEmail(id).toUpperCase()}`, 'Test Coach');
-  }
-}
 
 it('gives a new member the least-loaded coach', async () => {
   await addStaff('grant-coach', 'busy');
