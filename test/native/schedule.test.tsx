@@ -139,7 +139,7 @@ test('a missed workout played from Program counts today, also after a restart be
   expectPointsToday(5);
   expect(screen.queryByText('Do it today')).toBeNull();
   expect(server.member.summary.enrollment.completedWorkouts).toEqual([
-    { id: getWorkoutItem(member, 0).id, date: getDate(1) },
+    { id: getWorkoutItem(member, 0).id, date: getDate(1), workoutId: 'five-minute-wake-up' },
   ]);
 });
 
