@@ -5,7 +5,6 @@ import { resolveFromRoot } from '@/scripts/support/paths';
 import { createMemberWithAllData, findPathsContaining } from '@/test/support/accountData';
 import { backend } from '@/test/support/backend';
 import { changeConnection, connectMembers, sendMessage } from '@/test/support/community';
-import { runCallable } from '@/test/support/functions';
 import { createMember } from '@/test/support/members';
 import { uploadProgressPhoto } from '@/test/support/uploads';
 
@@ -80,7 +79,7 @@ it('has her own messages from a thread that she cannot read', async () => {
 it('links each of her photos', async () => {
   const member = await createMember();
   const id = await uploadProgressPhoto(member);
-  const { photos } = await runCallable('exportData', member, {});
+  const { photos } = await exportData(member);
   expect(photos).toEqual([{ id, url: `data:image/jpeg;base64,${btoa('photo')}` }]);
 });
 
