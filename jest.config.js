@@ -75,6 +75,8 @@ function createNativeProject(platform, fileGlob) {
 module.exports = {
   // Jest's default is a single worker on two cores.
   maxWorkers: Math.min(availableParallelism(), 8),
+  // The default of 5 s fails CPU-bound tests on a busy machine.
+  testTimeout: 60_000,
   projects: [
     {
       ...nodeProject,

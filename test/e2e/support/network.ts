@@ -1,7 +1,16 @@
+import { expect } from '@playwright/test';
+
 import { TEST_PORTS } from '@/test/support/testStack';
 
 const isAppUrl = (url) => Number(url.port) === TEST_PORTS.web;
 const isBackendUrl = (url) => url.protocol === 'http:' && !isAppUrl(url);
+
+/** NetInfo listens for this event, which Chromium's network emulation does not always dispatch. */
+async function setOffline(page, isOffline) {
+  await page.context().setOffline(isOffline);
+  await expect.poll(() => page.evaluate(() => navigator.onLine)).toBe(!isOffline);
+  await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+}
 
 /** Airplane mode. The app's own files still load, as they do from a phone's bundle. */
 export async function goOffline(page) {
@@ -12,11 +21,11 @@ export async function goOffline(page) {
   });
   // Chromium treats a page served by the route above as remote, and asks before it may reach the emulators.
   await page.context().grantPermissions(['local-network-access']);
-  await page.context().setOffline(true);
+  await setOffline(page, true);
 }
 
 export async function goOnline(page) {
-  await page.context().setOffline(false);
+  await setOffline(page, false);
 }
 
 /** The device is online, but no new request reaches the backend. */
