@@ -33,6 +33,8 @@ export interface MoveAnimation {
   isCloseUp?: boolean;
   /** The world axis of the long side of the mat. The default lies across the view. */
   matAxis?: 'x' | 'z';
+  /** An outdoor move has no mat. */
+  isOutdoors?: boolean;
   isBarefoot?: boolean;
   equipment?: Equipment;
   /** A chair or a wall replaces the mat. */

@@ -9,6 +9,7 @@ import { mobilityMoves } from './mobilityMoves';
 import { stretchMoves } from './stretchMoves';
 import type { MoveDefinitions } from './types';
 import { upperBodyMoves } from './upperBodyMoves';
+import { walkingMoves } from './walkingMoves';
 import { yogaMoves } from './yogaMoves';
 
 export const moveDefinitions: MoveDefinitions = {
@@ -23,4 +24,5 @@ export const moveDefinitions: MoveDefinitions = {
   ...equipmentMoves,
   ...yogaMoves,
   ...stretchMoves,
+  ...walkingMoves,
 };

@@ -29,6 +29,8 @@ export const MOVE_IDS = [
   // Stretching and breath
   'hamstring-stretch', 'quad-stretch', 'calf-stretch', 'chest-opener', 'knees-to-chest', 'butterfly',
   'seated-side-bend', 'neck-stretch', 'seated-breathing', 'sun-breath',
+  // Walking
+  'walk',
 ] as const;
 
 export type MoveId = (typeof MOVE_IDS)[number];
@@ -55,7 +57,7 @@ export const PREGNANT_FIGURE_MOVE_IDS: readonly MoveId[] = [
   'march', 'shoulder-rolls', 'hip-circles', 'standing-side-reach', 'sit-to-stand', 'sumo-squat', 'calf-raise',
   'clamshell', 'wall-push-up', 'standing-w-pull', 'bird-dog', 'standing-pelvic-tilt', 'step-touch', 'heel-dig',
   'standing-side-leg-lift', 'biceps-curl', 'lateral-raise', 'cat-cow', 'warrior-two', 'calf-stretch',
-  'chest-opener', 'butterfly', 'seated-side-bend', 'seated-breathing',
+  'chest-opener', 'butterfly', 'seated-side-bend', 'seated-breathing', 'walk',
 ];
 
 /** Also drawn at half speed from two camera angles. */

@@ -83,10 +83,10 @@ describe('every workout', () => {
     expect(getFailingIds(library, isValid)).toEqual([]);
   });
 
-  it('has a different poster from the previous workout', () => {
-    expect(
-      getFailingIds(library, (workout, index) => workout.posterId !== library[index - 1]?.posterId),
-    ).toEqual([]);
+  it('has a different poster from the previous workout, unless it is a walk', () => {
+    const isValid = ({ style, posterId }, index) =>
+      style === 'walking' || posterId !== library[index - 1]?.posterId;
+    expect(getFailingIds(library, isValid)).toEqual([]);
   });
 });
 

@@ -39,7 +39,7 @@ function getMatEdges(coordinates: number[], minHalfSize: number): number[] {
 
 /** Returns a mat that lies across the primary view, under her body and under hands that touch the floor. */
 function fitMat(animation: MoveAnimation, landmarks: Landmark[]): Vector[] {
-  if (animation.chair || animation.wallX !== undefined) return [];
+  if (animation.isOutdoors || animation.chair || animation.wallX !== undefined) return [];
   const contacts = landmarks.filter(
     ({ name, position }) => !ARM_LANDMARK_NAMES.includes(name) || position[1] < MAX_CONTACT_HEIGHT,
   );

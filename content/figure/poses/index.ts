@@ -11,6 +11,7 @@ import { mobilityAnimations } from './mobility';
 import { squatsAnimations } from './squats';
 import { stretchingAnimations } from './stretching';
 import { upperBodyAnimations } from './upperBody';
+import { walkingAnimations } from './walking';
 import { yogaAnimations } from './yoga';
 
 export const MOVE_ANIMATIONS: Record<MoveId, MoveAnimation> = {
@@ -25,5 +26,6 @@ export const MOVE_ANIMATIONS: Record<MoveId, MoveAnimation> = {
   ...squatsAnimations,
   ...stretchingAnimations,
   ...upperBodyAnimations,
+  ...walkingAnimations,
   ...yogaAnimations,
 };

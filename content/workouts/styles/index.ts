@@ -12,6 +12,7 @@ import { strengthWorkouts } from './strength';
 import { stretchingWorkouts } from './stretching';
 import { tabataWorkouts } from './tabata';
 import { toningWorkouts } from './toning';
+import { walkingWorkouts } from './walking';
 import { yogaWorkouts } from './yoga';
 
 export const workoutDefinitions: WorkoutDefinition[] = [
@@ -29,4 +30,5 @@ export const workoutDefinitions: WorkoutDefinition[] = [
   ...meditationWorkouts,
   ...pregnancyWorkouts,
   ...postnatalWorkouts,
+  ...walkingWorkouts,
 ];
