@@ -16,7 +16,7 @@ export interface Moment {
   at: number;
   zone: string;
   utcOffsetMinutes: number;
-  /** Her date, while a zone change has put the device's date behind it. Set by `holdOpenedDate`. */
+  /** Replaces the device's date. `holdOpenedDate` sets a later one, and `getSessionStart` an earlier one. */
   heldDate?: DateKey;
 }
 
@@ -31,6 +31,14 @@ export function fromEpochDay(epochDay: number): DateKey {
 
 export function getLocalDate({ at, utcOffsetMinutes, heldDate }: Omit<Moment, 'zone'>): DateKey {
   return heldDate ?? fromEpochDay(Math.floor((at + utcOffsetMinutes * MINUTE_MS) / DAY_MS));
+}
+
+/** A date can still be finished for this long after its midnight. */
+const GRACE_PERIOD_MS = 3 * HOUR_MS;
+
+/** The device's previous date during the grace period, and otherwise its current date. */
+export function getGraceDate({ at, utcOffsetMinutes }: Omit<Moment, 'zone'>): DateKey {
+  return getLocalDate({ at: at - GRACE_PERIOD_MS, utcOffsetMinutes });
 }
 
 /** The instant at which `date` ends in a zone with `utcOffsetMinutes`. */

@@ -3,9 +3,9 @@ import { shallow } from 'zustand/shallow';
 
 import type { Actor } from '@/domain/actions/context';
 import type { Catalog } from '@/domain/catalog/catalog';
-import type { DateKey } from '@/domain/dates';
+import type { DateKey, Moment } from '@/domain/dates';
 import type { EditableProfile, Profile } from '@/domain/member/profile';
-import { getToday } from '@/domain/member/today';
+import { getFirstOpenDate, getToday } from '@/domain/member/today';
 import type { Member, Summary } from '@/domain/member/types';
 
 import { useCatalogStore } from './catalog.store';
@@ -19,22 +19,35 @@ export interface MemberState {
   profile: Profile;
   catalog: Catalog;
   today: DateKey;
+  /** Yesterday until 03:00, and then today. Streaks and habit strength are read as of this date. */
+  firstOpenDate: DateKey;
   /** Who `dispatch` acts as: she herself, or her coach. */
   actor: Actor;
   dispatch: typeof dispatchAction;
 }
 
-export function createMemberState(fields: Omit<MemberState, 'summary' | 'profile'>): MemberState {
+export function createMemberState(
+  fields: Pick<MemberState, 'member' | 'catalog' | 'actor' | 'dispatch'>,
+  now: Omit<Moment, 'zone'>,
+): MemberState {
   const { summary } = fields.member;
-  return { ...fields, summary, profile: summary.profile };
+  return {
+    ...fields,
+    summary,
+    profile: summary.profile,
+    today: getToday(summary, now),
+    firstOpenDate: getFirstOpenDate(summary, now),
+  };
 }
 
 function deriveOwnMemberState(): MemberState | null {
   const { member } = useMemberStore.getState();
   const { catalog } = useCatalogStore.getState();
   if (!member || !catalog) return null;
-  const today = getToday(member.summary, useDeviceStore.getState());
-  return createMemberState({ member, catalog, today, actor: 'member', dispatch: dispatchAction });
+  return createMemberState(
+    { member, catalog, actor: 'member', dispatch: dispatchAction },
+    useDeviceStore.getState(),
+  );
 }
 
 /** Derived from the member, catalogue and device stores. Null unless an onboarded member is signed in. */

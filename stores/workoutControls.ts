@@ -12,15 +12,19 @@ import {
   type SessionAnswers,
 } from '@/domain/player/sessionLog';
 
-import { dispatchAction, getMemberMoment, useMemberStore } from './member.store';
+import { dispatchAction, useMemberStore } from './member.store';
 import { playerStore } from './player.store';
+import { getSessionStartMoment } from './sessionStart';
 
 const getMember = () => useMemberStore.getState().member;
 
 export const workoutControls = {
   /** Returns the new session's `logId`. */
   start(workout: Workout, member: Member): string {
-    const session = recordPriorAttempts(createSession(randomUUID(), workout, getMemberMoment()), member);
+    const session = recordPriorAttempts(
+      createSession(randomUUID(), workout, getSessionStartMoment(workout.id)),
+      member,
+    );
     void playerStore.setValue(session);
     return session.logId;
   },

@@ -15,11 +15,12 @@ import { PregnancyStatusTag } from './PregnancyStatusTag';
 function describeMemberStats({
   summary,
   today,
+  firstOpenDate,
   catalog,
 }: NonNullable<ReturnType<typeof useCoachedSummary>>): string {
-  const percent = getAdherencePercent(summary, today, catalog);
+  const percent = getAdherencePercent(summary, firstOpenDate, catalog);
   return joinDetails(
-    t('coach.streak', { days: getCurrentStreak(summary, today) }),
+    t('coach.streak', { days: getCurrentStreak(summary, firstOpenDate) }),
     percent !== null && t('coach.adherenceValue', { percent }),
     describeProgramPosition(summary, today),
   );

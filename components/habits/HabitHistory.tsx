@@ -28,11 +28,12 @@ import { describeStrength } from './habitText';
 export function HabitHistory({ habit, isActive }: { habit: MemberHabit; isActive: boolean }) {
   const summary = useMember((state) => state.summary);
   const today = useMember((state) => state.today);
+  const firstOpenDate = useMember((state) => state.firstOpenDate);
   const dispatch = useMember((state) => state.dispatch);
-  const trend = listStrengthTrend(summary, habit.id, today);
-  const runs = getHabitRuns(summary, habit.id, today);
+  const trend = listStrengthTrend(summary, habit.id, firstOpenDate);
+  const runs = getHabitRuns(summary, habit.id, firstOpenDate);
   const weekdayNames = t('habits.weekdays', { returnObjects: true });
-  const weekdays = listOftenMissedWeekdays(summary, habit, today)
+  const weekdays = listOftenMissedWeekdays(summary, habit, firstOpenDate)
     .map((weekday) => weekdayNames[weekday])
     .join(', ');
   const getStatus = (date: DateKey) => getHabitDayStatus(summary, habit.id, date);
@@ -44,7 +45,7 @@ export function HabitHistory({ habit, isActive }: { habit: MemberHabit; isActive
       <Section title={t('habits.trendTitle')}>
         <Card className="gap-2 p-4">
           <Text variant="subheading" color="done">
-            {describeStrength(getHabitPercent(summary, habit.id, today))}
+            {describeStrength(getHabitPercent(summary, habit.id, firstOpenDate))}
           </Text>
           <TrendChart title={t('habits.trendTitle')} accent="done" points={trend} />
           {trend.length === 0 && <Text color="muted">{t('habits.trendEmpty')}</Text>}

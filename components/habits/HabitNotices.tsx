@@ -37,7 +37,9 @@ export function WelcomeBackNotice() {
   const catalog = useMember((state) => state.catalog);
   const today = useMember((state) => state.today);
   const dispatch = useMember((state) => state.dispatch);
-  const isReturning = useMember(({ summary }) => isReturningFromAbsence(summary, today));
+  const isReturning = useMember(({ summary, firstOpenDate }) =>
+    isReturningFromAbsence(summary, firstOpenDate),
+  );
   const habitId = useMember(({ summary }) => isReturning && findStrongestHabit(summary, today)?.habit.id);
   if (!isReturning) return null;
   return (

@@ -14,7 +14,9 @@ import { describeStrength } from './habitText';
 
 export function HabitStrengthRow({ habit, isReadOnly }: { habit: MemberHabit; isReadOnly?: boolean }) {
   const catalog = useMember((state) => state.catalog);
-  const percent = useMember(({ summary, today }) => getHabitPercent(summary, habit.id, today));
+  const percent = useMember(({ summary, firstOpenDate }) =>
+    getHabitPercent(summary, habit.id, firstOpenDate),
+  );
   return (
     <ListRow
       leading={<IconSquare icon={getHabitIcon(catalog.habits.find(habit.id))} accent="done" />}

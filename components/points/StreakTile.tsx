@@ -6,6 +6,6 @@ import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export function StreakTile({ onPress }: { onPress?: () => void }) {
-  const streak = useMember(({ summary, today }) => getCurrentStreak(summary, today));
+  const streak = useMember(({ summary, firstOpenDate }) => getCurrentStreak(summary, firstOpenDate));
   return <StatTile icon={Flame} accent="streak" value={streak} label={t('today.streak')} onPress={onPress} />;
 }

@@ -6,12 +6,12 @@ import { getLastWeekStart, hasReview, isReviewSeen } from '@/domain/review/weekl
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
-/** Offers last week's review from Monday until she has opened it. */
+/** Offers last week's review from 03:00 on Monday until she has opened it. */
 export function ReviewNotice() {
-  const today = useMember((state) => state.today);
-  const weekStart = getLastWeekStart(today);
+  const firstOpenDate = useMember((state) => state.firstOpenDate);
+  const weekStart = getLastWeekStart(firstOpenDate);
   const isOffered = useMember(
-    ({ summary }) => hasReview(summary, weekStart, today) && !isReviewSeen(summary, weekStart),
+    ({ summary }) => hasReview(summary, weekStart, firstOpenDate) && !isReviewSeen(summary, weekStart),
   );
   if (!isOffered) return null;
   return (

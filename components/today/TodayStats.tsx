@@ -16,8 +16,10 @@ export function TodayStats() {
   const points = useMember(({ summary, today }) => getDayPoints(getDigest(summary, today)));
 
   // After a break, she sees the strength that she kept instead of a streak of zero.
-  const keptPercent = useMember(({ summary, today }) =>
-    isReturningFromAbsence(summary, today) ? (findStrongestHabit(summary, today)?.percent ?? 0) : 0,
+  const keptPercent = useMember(({ summary, firstOpenDate }) =>
+    isReturningFromAbsence(summary, firstOpenDate)
+      ? (findStrongestHabit(summary, firstOpenDate)?.percent ?? 0)
+      : 0,
   );
 
   return (

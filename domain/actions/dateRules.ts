@@ -1,6 +1,7 @@
 import {
   addDays,
   countDaysBetween,
+  getGraceDate,
   getLaterDate,
   getLocalDate,
   listDates,
@@ -40,10 +41,10 @@ export function assertLoggableDate(summary: Summary, date: DateKey, today: DateK
   refuseUnless(isWithinBackdateLimit(date, today), 'dateTooOld');
 }
 
-/** Refuses a `heldDate` that is before the device's date, or that has not begun in any time zone. */
+/** Refuses a `heldDate` that is before the device's grace date, or that has not begun in any time zone. */
 export function assertValidHeldDate({ at, utcOffsetMinutes, heldDate }: Moment): void {
   if (heldDate === undefined) return;
-  refuseUnless(heldDate >= getLocalDate({ at, utcOffsetMinutes }), 'invalidAction');
+  refuseUnless(heldDate >= getGraceDate({ at, utcOffsetMinutes }), 'invalidAction');
   refuseUnless(heldDate <= getLocalDate({ at, utcOffsetMinutes: MAX_UTC_OFFSET_MINUTES }), 'futureDate');
 }
 

@@ -5,7 +5,7 @@ import { defineAction } from '../actions/definition';
 import { refuseUnless } from '../actions/refusal';
 import { MEAL_SLOTS } from '../catalog/vocabulary';
 import { findById, listUnique } from '../collections';
-import { getLocalDate, MINUTE_MS } from '../dates';
+import { getGraceDate, getLocalDate, MINUTE_MS } from '../dates';
 import { MAX_LOG_MINUTES } from '../limits';
 import { getDay, replanDates } from '../schedule/dayPlan';
 import { listPlacementReadDates, placeWorkoutItem } from '../schedule/itemPlacement';
@@ -79,8 +79,10 @@ export const tickWorkout = defineAction({
   handleAction(member, action, context) {
     const workout = context.catalog.workouts.find(action.workoutId);
     refuseUnless(workout, 'unknownContent');
-    // She ticks after training, so a tick on the same date marks the workout's end.
-    const canMerge = action.date === context.today && action.watchRecordId !== null;
+    // She ticks after training, so a tick of a date that is still open marks the workout's end.
+    const isDateOpen =
+      action.date === context.today || (!action.heldDate && action.date === getGraceDate(action));
+    const canMerge = isDateOpen && action.watchRecordId !== null;
     const startedAt = canMerge ? action.at - workout.minutes * MINUTE_MS : null;
     const logs = action.watchRecordId
       ? { watchRecordId: action.watchRecordId, watchWorkoutId: workout.id }

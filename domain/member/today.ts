@@ -1,4 +1,12 @@
-import { getEarlierDate, getLaterDate, getLocalDate, type DateKey, type Moment } from '../dates';
+import {
+  addDays,
+  getEarlierDate,
+  getGraceDate,
+  getLaterDate,
+  getLocalDate,
+  type DateKey,
+  type Moment,
+} from '../dates';
 import type { Summary } from './types';
 import { getLatestOpenedDate } from '../schedule/horizon';
 
@@ -10,6 +18,12 @@ import { getLatestOpenedDate } from '../schedule/horizon';
 export function getToday(summary: Summary, now: Omit<Moment, 'zone'>): DateKey {
   const dateInOpenedZone = getLocalDate({ at: now.at, utcOffsetMinutes: summary.openedUtcOffsetMinutes });
   return getLaterDate(getLocalDate(now), getEarlierDate(getLatestOpenedDate(summary), dateInOpenedZone));
+}
+
+/** The earliest date that cannot yet count as missed: yesterday during the grace period, and otherwise today. */
+export function getFirstOpenDate(summary: Summary, now: Omit<Moment, 'zone'>): DateKey {
+  const today = getToday(summary, now);
+  return getGraceDate(now) < today && today > summary.joinedDate ? addDays(today, -1) : today;
 }
 
 /** Sets `heldDate` if `getToday` is ahead of the device, so that an action's date is independent of its delivery. */

@@ -11,20 +11,20 @@ import type { DayDigest, Summary } from '../member/types';
 type DayPredicate = (digest: DayDigest) => boolean;
 
 /**
- * The run of counted days that reaches `today`. Today is not a miss while it is open, and neither is a
- * later date, which she can have lived already before flying west.
+ * The run of counted days that reaches `firstOpenDate`. That date and later ones add to it if they are counted,
+ * and are never a miss.
  */
 export function getCurrentStreak(
   summary: Summary,
-  today: DateKey,
+  firstOpenDate: DateKey,
   isCounted: DayPredicate = isActiveDay,
 ): number {
   const isExcused = createExcusedDayPredicate(summary);
-  const todayIndex = getHistoryIndex(summary, today);
+  const firstOpenIndex = getHistoryIndex(summary, firstOpenDate);
   let streak = 0;
-  for (let index = Math.max(todayIndex, summary.history.length - 1); index >= 0; index -= 1) {
+  for (let index = Math.max(firstOpenIndex, summary.history.length - 1); index >= 0; index -= 1) {
     if (isCounted(summary.history[index] ?? EMPTY_DIGEST)) streak += 1;
-    else if (index < todayIndex && !isExcused(index)) break;
+    else if (index < firstOpenIndex && !isExcused(index)) break;
   }
   return streak;
 }

@@ -2,9 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo } from 'react';
 
 import type { ActionPayload } from '@/domain/actions/schema';
-import { MINUTE_MS, type DateKey } from '@/domain/dates';
+import { MINUTE_MS } from '@/domain/dates';
 import { decodeMember, decodeSummary } from '@/domain/member/storedFormat';
-import { getToday } from '@/domain/member/today';
+import { getFirstOpenDate, getToday } from '@/domain/member/today';
 import type { Member, Summary } from '@/domain/member/types';
 import { getErrorMessage } from '@/lib/errors';
 import { getBackend } from '@/lib/services';
@@ -38,11 +38,8 @@ export function usePresence(): void {
   }, [user, isBackendReady, isForeground]);
 }
 
-function getMemberToday(summary: Summary): DateKey {
-  return getToday(summary, { at: Date.now(), utcOffsetMinutes: summary.profile.utcOffsetMinutes });
-}
-
 export function useCoachedSummary(memberId: string) {
+  const at = useDeviceStore((device) => device.at);
   const catalog = useCatalogStore((state) => state.catalog);
   const { data: summary } = useRemoteSubscription<Summary | null>(
     ['coachedSummary', memberId],
@@ -52,7 +49,9 @@ export function useCoachedSummary(memberId: string) {
         next: (stored) => observer.next(stored && decodeSummary(stored)),
       }),
   );
-  return summary && catalog ? { summary, catalog, today: getMemberToday(summary) } : undefined;
+  if (!summary || !catalog) return undefined;
+  const now = { at, utcOffsetMinutes: summary.profile.utcOffsetMinutes };
+  return { summary, catalog, today: getToday(summary, now), firstOpenDate: getFirstOpenDate(summary, now) };
 }
 
 async function adjustPlan(memberId: string, payload: ActionPayload): Promise<boolean> {
@@ -65,6 +64,7 @@ async function adjustPlan(memberId: string, payload: ActionPayload): Promise<boo
 
 /** The `MemberState` of one of the coach's members, so that the member's own components serve her coach too. */
 export function useCoachedMember(memberId: string): RemoteData<MemberState> {
+  const at = useDeviceStore((device) => device.at);
   const catalog = useCatalogStore((state) => state.catalog);
   const remote = useRemoteSubscription<Member>(['coachedMember', memberId], ({ members }, observer) => {
     let mirror: Mirror | null = null;
@@ -89,13 +89,15 @@ export function useCoachedMember(memberId: string): RemoteData<MemberState> {
   const member = remote.data;
   const state = useMemo(() => {
     if (!member || !catalog) return undefined;
-    return createMemberState({
-      member,
-      catalog,
-      today: getMemberToday(member.summary),
-      actor: 'coach',
-      dispatch: (payload) => adjustPlan(memberId, payload),
-    });
-  }, [memberId, member, catalog]);
+    return createMemberState(
+      {
+        member,
+        catalog,
+        actor: 'coach',
+        dispatch: (payload) => adjustPlan(memberId, payload),
+      },
+      { at, utcOffsetMinutes: member.summary.profile.utcOffsetMinutes },
+    );
+  }, [memberId, member, catalog, at]);
   return { ...remote, data: state };
 }

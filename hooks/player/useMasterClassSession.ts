@@ -8,6 +8,7 @@ import { createSession, isResumable, setStatus, type PlayerSession } from '@/dom
 import { t } from '@/locales';
 import { getMemberMoment } from '@/stores/member.store';
 import { masterClassStore } from '@/stores/playback.store';
+import { getSessionStartMoment } from '@/stores/sessionStart';
 import { showToast } from '@/stores/toast.store';
 import { saveMasterClassSession } from '@/stores/unsavedMasterClasses.store';
 import type { PlaybackControls } from '@/types/playback';
@@ -29,7 +30,10 @@ function openSession(masterClass: Workout): void {
     return;
   }
   if (storedSession) void saveMasterClassSession(storedSession, masterClass);
-  masterClassStore.setSession(masterClass.id, createSession(randomUUID(), masterClass, now));
+  masterClassStore.setSession(
+    masterClass.id,
+    createSession(randomUUID(), masterClass, getSessionStartMoment(masterClass.id)),
+  );
 }
 
 async function closeSession(masterClass: Workout): Promise<void> {

@@ -16,6 +16,7 @@ import {
 import { t } from '@/locales';
 import { dispatchAction, getMemberMoment } from '@/stores/member.store';
 import { meditationStore } from '@/stores/playback.store';
+import { getSessionStartMoment } from '@/stores/sessionStart';
 
 import { useMediaUrl } from '../media/useMediaUrl';
 
@@ -23,7 +24,10 @@ import { useMediaUrl } from '../media/useMediaUrl';
 const SEEK_TOLERANCE_MS = 0;
 
 function getOrCreateSession(meditationId: string): MeditationSession {
-  return meditationStore.getSession(meditationId) ?? createMeditationSession(randomUUID(), getMemberMoment());
+  return (
+    meditationStore.getSession(meditationId) ??
+    createMeditationSession(randomUUID(), getSessionStartMoment(meditationId))
+  );
 }
 
 function storeProgress(meditationId: string, { playing, currentTime }: AudioStatus): void {

@@ -10,6 +10,11 @@ export const today = {
   programWeek: 'Week {{week}} of {{weeks}}',
   programComplete: 'Complete',
   dayStatus: { active: 'done', selected: 'selected', paused: 'paused', workout: 'workout planned' },
+  yesterday: {
+    offer: 'Still up? Yesterday stays open until 03:00.',
+    finish: 'Finish yesterday',
+    finishing: 'Until 03:00, what you tick here or play now counts for yesterday.',
+  },
   start: 'Start workout',
   resume: 'Resume workout',
   workoutDone: 'Done',

@@ -26,7 +26,7 @@ export default function WorkoutSummaryScreen() {
   const member = useMember((state) => state.member);
   const summary = useMember((state) => state.summary);
   const catalog = useMember((state) => state.catalog);
-  const today = useMember((state) => state.today);
+  const firstOpenDate = useMember((state) => state.firstOpenDate);
   const dispatch = useMember((state) => state.dispatch);
   const day = member.days[date];
   const log = day && findById(day.workoutLogs, logId);
@@ -34,7 +34,7 @@ export default function WorkoutSummaryScreen() {
 
   const digest = getDigest(summary, date);
   const earnedPoints = getPointsFromLog(digest, log.minutes);
-  const nearestBadge = findNearestBadge(summary, today, catalog);
+  const nearestBadge = findNearestBadge(summary, firstOpenDate, catalog);
   const close = () => router.dismissTo('/');
 
   return (
