@@ -7,6 +7,9 @@ export const MAX_BACKDATE_DAYS = 7;
 /** How far back a late action still replans. Every phone's mirror holds at least this many past days. */
 export const MAX_REPLAN_DAYS = 28;
 export const MAX_PROGRAM_WEEKS = 12;
+/** An enrollment can outlast its program's weeks, to cover a whole pregnancy. */
+export const MAX_ENROLLMENT_WEEKS = 44;
+export const MAX_WORKOUTS_PER_DAY = 3;
 
 export const MIN_NAME_LENGTH = 2;
 export const MAX_NAME_LENGTH = 30;

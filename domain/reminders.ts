@@ -3,7 +3,7 @@ import { addDays, getLocalDate, listDates, MINUTE_MS, type DateKey, type Moment 
 import { getToday } from './member/today';
 import type { Member, ScheduleItem } from './member/types';
 import { getDay } from './schedule/dayPlan';
-import { isPausedOn } from './schedule/enrollment';
+import { isPausedOn } from './schedule/pauses';
 
 const REMINDER_HORIZON_DAYS = 7;
 

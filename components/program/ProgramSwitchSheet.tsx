@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/display/Text';
 import type { Program } from '@/domain/catalog/schema';
 import type { DateKey } from '@/domain/dates';
 import type { Summary } from '@/domain/member/types';
-import { isPausedOn } from '@/domain/schedule/enrollment';
+import { isPausedOn } from '@/domain/schedule/pauses';
 import { isTodaysWorkoutDone, listSwitchLosses } from '@/domain/schedule/programSwitch';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';

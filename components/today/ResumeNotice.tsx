@@ -3,12 +3,14 @@ import { router } from 'expo-router';
 import { UnfinishedWorkoutNotice } from '@/components/player/UnfinishedWorkoutNotice';
 import { isWorkoutSafe } from '@/domain/schedule/suitability';
 import { useDayItems } from '@/hooks/member/useDayItems';
+import { useDayProfile } from '@/hooks/member/useDayProfile';
 import { useMember } from '@/hooks/member/useMember';
 import { useUnfinishedWorkout } from '@/hooks/player/useUnfinishedWorkout';
 
 /** Offers an unfinished workout, unless today's workout card already has its Resume button. */
 export function ResumeNotice() {
-  const profile = useMember((state) => state.profile);
+  const profile = useDayProfile();
+  const catalog = useMember((state) => state.catalog);
   const today = useMember((state) => state.today);
   const workoutItems = useDayItems(today, 'workout');
   const unfinished = useUnfinishedWorkout();
@@ -18,7 +20,7 @@ export function ResumeNotice() {
   const isResumable = unfinished.isResumable && session.status !== 'finished';
   if (isResumable && workoutItems.some((item) => item.refId === workout.id && !item.done)) return null;
   // The detail screen has the warning for a workout that is unsafe for her.
-  const path = `/workouts/${workout.id}${isWorkoutSafe(workout, profile) ? '/play' : ''}`;
+  const path = `/workouts/${workout.id}${isWorkoutSafe(workout, profile, catalog) ? '/play' : ''}`;
   return (
     <UnfinishedWorkoutNotice
       session={session}

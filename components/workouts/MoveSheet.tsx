@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/feedback/Sheet';
 import { TextList } from '@/components/ui/display/TextList';
 import type { Exercise, Workout } from '@/domain/catalog/schema';
 import { isWorkoutSafe } from '@/domain/schedule/suitability';
+import { useDayProfile } from '@/hooks/member/useDayProfile';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
@@ -18,7 +19,7 @@ import { Illustration } from './Illustration';
 
 export function MoveSheet({ exercise, onClose }: { exercise: Exercise; onClose: () => void }) {
   const catalog = useMember((state) => state.catalog);
-  const profile = useMember((state) => state.profile);
+  const profile = useDayProfile();
   const move = catalog.moves.find(exercise.moveId);
   if (!move) return null;
 
@@ -29,7 +30,7 @@ export function MoveSheet({ exercise, onClose }: { exercise: Exercise; onClose: 
     onClose();
     // The detail screen has the warning for a master class that is unsafe for her.
     router.push(
-      isWorkoutSafe(workout, profile) ? `/workouts/${workout.id}/watch` : `/workouts/${workout.id}`,
+      isWorkoutSafe(workout, profile, catalog) ? `/workouts/${workout.id}/watch` : `/workouts/${workout.id}`,
     );
   }
 

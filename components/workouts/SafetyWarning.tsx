@@ -4,14 +4,16 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { Tag } from '@/components/ui/display/Tag';
 import type { Workout } from '@/domain/catalog/schema';
 import { isWorkoutSafe } from '@/domain/schedule/suitability';
+import { useDayProfile } from '@/hooks/member/useDayProfile';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 /** Warns a pregnant or postnatal member about a workout that her program would leave out. */
 export function SafetyWarning({ workout, isCompact }: { workout: Workout; isCompact?: boolean }) {
-  const profile = useMember((state) => state.profile);
+  const profile = useDayProfile();
+  const catalog = useMember((state) => state.catalog);
   const status = profile.pregnancyStatus;
-  if (status === 'none' || isWorkoutSafe(workout, profile)) return null;
+  if (status === 'none' || isWorkoutSafe(workout, profile, catalog)) return null;
 
   const title = t(`safety.warningTag.${status}`);
   return isCompact ? (

@@ -14,6 +14,8 @@ function buildMove(moveId: MoveId): Move {
     bodyAreas: definition.bodyAreas,
     equipment: definition.equipment,
     safetyTags: definition.safetyTags,
+    pattern: 'other',
+    loadTags: [],
     setupSteps: definition.setupSteps,
     cues: definition.cues,
     commonMistake: definition.commonMistake,

@@ -2,7 +2,7 @@ import type { Move } from '@/domain/catalog/schema';
 
 import type { MoveId } from './moveIds';
 
-type DerivedField = 'id' | 'gifId' | 'posterId' | 'loopId' | 'masterClassId';
+type DerivedField = 'id' | 'gifId' | 'posterId' | 'loopId' | 'masterClassId' | 'pattern' | 'loadTags';
 
 export interface MoveDefinition extends Omit<Move, DerivedField> {
   easierOption: { text: string; moveId?: MoveId };

@@ -4,6 +4,7 @@ import { buildTimeline, getTimelineSeconds } from '@/domain/player/timeline';
 import { getGifId, getLessonLoopId, getLoopId, getPosterId, getVideoId, type LessonAngle } from '../mediaIds';
 import { STARTER_PUBLISHED_AT } from './publishedAt';
 import { deriveSuitability } from './suitability';
+import { deriveTrainingEffect } from './trainingEffect';
 import type { BuiltWorkout, ExerciseClip, MasterClassDefinition } from './types';
 import { getMasterClassId } from '../moves/masterClassId';
 import { moveDefinitions } from '../moves/moveDefinitions';
@@ -73,6 +74,8 @@ export function buildMasterClass(definition: MasterClassDefinition): BuiltWorkou
       bodyAreas,
       minutes,
       ...deriveSuitability({ style, level, minutes }, moveIds),
+      ...deriveTrainingEffect({ style, level, bodyAreas }, moveIds),
+      moveIds: [...new Set(moveIds)],
       format: 'video',
       mediaIds: [getVideoId(workoutId)],
       posterId: getPosterId(moveId, 'standard'),

@@ -2,8 +2,10 @@ import type { Exercise } from '@/domain/catalog/schema';
 
 import { getGifId, getLoopId, getPosterId, getVideoId } from '../mediaIds';
 import { expandBlock } from './expandBlock';
+import { deriveExtraRound } from './extraRound';
 import { STARTER_PUBLISHED_AT } from './publishedAt';
 import { deriveSuitability } from './suitability';
+import { deriveTrainingEffect } from './trainingEffect';
 import type { Block, BuiltWorkout, ExerciseClip, WorkoutDefinition } from './types';
 import { moveDefinitions } from '../moves/moveDefinitions';
 
@@ -15,12 +17,20 @@ function expandSection(section: Exercise['section'], blocks: Block[]) {
   return blocks.flatMap(expandBlock).map((set) => ({ ...set, section }));
 }
 
+/** Marks the first round of `block` as the one that an extra round repeats. */
+function expandMainBlock(block: Block, blockIndex: number) {
+  const sets = expandSection('main', [block]);
+  const setsPerRound = sets.length / block.rounds;
+  return sets.map((set, index) => (index < setsPerRound ? { ...set, roundGroup: blockIndex + 1 } : set));
+}
+
 export function buildWorkout(definition: WorkoutDefinition): BuiltWorkout {
   const { posterMoveId, warmUp, main, coolDown, ...publishedFields } = definition;
   const variant = definition.style === 'pregnancy' ? 'pregnant' : 'standard';
+  const mainSets = main.flatMap(expandMainBlock);
   const sets = [
     ...expandSection('warmUp', [{ rounds: 1, restSeconds: WARM_UP_REST_SECONDS, sets: warmUp }]),
-    ...expandSection('main', main),
+    ...mainSets,
     ...expandSection('coolDown', [
       { rounds: 1, restSeconds: COOL_DOWN_REST_SECONDS, finalRestSeconds: 0, sets: coolDown },
     ]),
@@ -43,6 +53,15 @@ export function buildWorkout(definition: WorkoutDefinition): BuiltWorkout {
     workout: {
       ...publishedFields,
       ...deriveSuitability(definition, moveIds),
+      ...deriveTrainingEffect(
+        definition,
+        mainSets.map((set) => set.moveId),
+      ),
+      ...deriveExtraRound(
+        definition,
+        clips.map((clip) => clip.exercise),
+      ),
+      moveIds,
       mediaIds: definition.format === 'video' ? [getVideoId(definition.id)] : gifIds,
       posterId: getPosterId(posterMoveId, variant),
       isMasterClass: false,

@@ -13,6 +13,7 @@ const MUSIC_TRACK_BY_STYLE: Record<WorkoutStyle, MusicTrack> = {
   strength: 'steady',
   dumbbell: 'steady',
   barre: 'steady',
+  walking: 'steady',
   yoga: 'calm',
   stretching: 'calm',
   meditation: 'calm',

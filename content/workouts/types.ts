@@ -18,6 +18,8 @@ export interface Block {
 type AuthoredField = 'id' | 'title' | 'description' | 'style' | 'level' | 'bodyAreas' | 'minutes' | 'format';
 
 export interface WorkoutDefinition extends Pick<Workout, AuthoredField> {
+  /** Defaults to the purpose of its style. */
+  purpose?: Workout['purpose'];
   posterMoveId: MoveId;
   warmUp: SetNotation[];
   main: Block[];

@@ -1,3 +1,5 @@
+import { findById } from '../collections';
+import { addExtraRounds, getBaseWorkoutId, listWorkoutVariants } from './extraRounds';
 import type { CatalogSection, PublishedContent } from './published';
 import type { Badge, Exercise, Habit, Meditation, Move, Program, Recipe, Tip, Workout } from './schema';
 
@@ -36,6 +38,25 @@ function createTable<Entry extends { id: string }>(
   };
 }
 
+/** Its `find` also resolves the id of a variant with extra rounds. */
+function createWorkoutTable(loadEntries: () => Retirable<Workout>[]): CatalogTable<Workout> {
+  const published = createTable(loadEntries);
+  function findVariant(id: string) {
+    const base = published.find(getBaseWorkoutId(id));
+    return base && findById(listWorkoutVariants(base), id);
+  }
+  // A variant keeps its identity between calls, as a published entry does, so that it can key a memo.
+  const variantsById = new Map<string, Workout>();
+  return {
+    list: published.list,
+    find(id) {
+      const workout = published.find(id) ?? variantsById.get(id) ?? findVariant(id);
+      if (workout?.extraRoundCount) variantsById.set(id, workout);
+      return workout;
+    },
+  };
+}
+
 /** Each section is loaded on first use, so a launch pays only for the sections that Today shows. */
 export function createCatalog(
   version: string,
@@ -44,7 +65,7 @@ export function createCatalog(
   return {
     version,
     moves: createTable(() => loadSection('moves')),
-    workouts: createTable(() => loadSection('workouts')),
+    workouts: createWorkoutTable(() => loadSection('workouts')),
     exercises: createTable(() => loadSection('exercises')),
     programs: createTable(() => loadSection('programs')),
     recipes: createTable(() => loadSection('recipes')),
@@ -56,9 +77,13 @@ export function createCatalog(
   };
 }
 
+/** One exercise per set, in order, with the extra rounds of a variant. */
 export function listExercises(catalog: Catalog, workoutId: string): Exercise[] {
-  return catalog.exercises
+  const baseId = getBaseWorkoutId(workoutId);
+  const exercises = catalog.exercises
     .list()
-    .filter((exercise) => exercise.workoutId === workoutId)
+    .filter((exercise) => exercise.workoutId === baseId)
     .sort((first, second) => first.order - second.order);
+  const workout = catalog.workouts.find(workoutId);
+  return workout?.extraRoundCount ? addExtraRounds(exercises, workout) : exercises;
 }

@@ -5,16 +5,20 @@ import {
   ALLERGENS,
   BADGE_RULES,
   BODY_AREAS,
+  BODY_REGIONS,
   EQUIPMENT,
   GOALS,
   HABIT_CATEGORIES,
   LEVELS,
+  LOAD_TAGS,
   MEDITATION_THEMES,
+  MOVEMENT_PATTERNS,
   PLACES,
   PREGNANCY_STATUSES,
   RECIPE_CATEGORIES,
   RECIPE_DIETS,
   SAFETY_TAGS,
+  WORKOUT_PURPOSES,
   WORKOUT_STYLES,
 } from './vocabulary';
 
@@ -33,6 +37,8 @@ export const moveSchema = z.object({
   bodyAreas: z.enum(BODY_AREAS).array().min(1),
   equipment: z.enum(EQUIPMENT).array(),
   safetyTags: z.enum(SAFETY_TAGS).array(),
+  pattern: z.enum(MOVEMENT_PATTERNS),
+  loadTags: z.enum(LOAD_TAGS).array(),
   setupSteps: text.array().min(1),
   cues: text.array().min(1),
   commonMistake: text,
@@ -64,6 +70,15 @@ export const workoutSchema = z.object({
   pregnancySafe: z.boolean(),
   /** Low enough in load for a member who has not had her postnatal check. */
   isGentle: z.boolean(),
+  purpose: z.enum(WORKOUT_PURPOSES),
+  /** The distinct moves of all its sections. Empty if they are unknown, as for a video without chapters. */
+  moveIds: id.array(),
+  /** The regions that need a day to recover from it. Empty for a light workout. */
+  loadedRegions: z.enum(BODY_REGIONS).array(),
+  pushSetCount: z.number().int().nonnegative(),
+  pullSetCount: z.number().int().nonnegative(),
+  /** The length of one more round of every circuit, and how many a plan may add. Absent if it may add none. */
+  extraRound: z.object({ seconds: positiveInteger, maxCount: positiveInteger }).optional(),
   publishedAt: z.string().datetime(),
 });
 
@@ -83,6 +98,8 @@ export const exerciseSchema = z
     secondsPerRep: z.number().positive().optional(),
     seconds: positiveInteger.optional(),
     restSeconds: z.number().int().nonnegative(),
+    /** Shared by the sets of one round of a circuit, which an extra round repeats. */
+    roundGroup: positiveInteger.optional(),
     /** Teaching text for a master class chapter, shown and spoken instead of the move's cues. */
     caption: text.optional(),
   })
@@ -200,7 +217,8 @@ export const catalogContentSchema = z.object({
 });
 
 export type Move = z.infer<typeof moveSchema>;
-export type Workout = z.infer<typeof workoutSchema>;
+/** `extraRoundCount` is set on a variant with extra rounds, which is derived and never published. */
+export type Workout = z.infer<typeof workoutSchema> & { extraRoundCount?: number };
 export type Exercise = z.infer<typeof exerciseSchema>;
 export type WorkoutTemplate = z.infer<typeof workoutTemplateSchema>;
 export type Program = z.infer<typeof programSchema>;

@@ -1,4 +1,5 @@
 export const GOALS = ['loseWeight', 'buildMuscle', 'endurance', 'flexibility', 'stress'] as const;
+export type Goal = (typeof GOALS)[number];
 
 /** Ordered from easiest to hardest. */
 export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
@@ -29,8 +30,63 @@ export const WORKOUT_STYLES = [
   'hiit',
   'tabata',
   'stretching',
+  'walking',
 ] as const;
 export type WorkoutStyle = (typeof WORKOUT_STYLES)[number];
+
+export const WORKOUT_PURPOSES = ['strength', 'cardio', 'mobility', 'recovery'] as const;
+export type WorkoutPurpose = (typeof WORKOUT_PURPOSES)[number];
+
+/** The purpose of a workout that states none. */
+export const PURPOSE_BY_STYLE: Record<WorkoutStyle, WorkoutPurpose> = {
+  toning: 'strength',
+  sculpting: 'strength',
+  barre: 'strength',
+  strength: 'strength',
+  dumbbell: 'strength',
+  danceCardio: 'cardio',
+  kickboxing: 'cardio',
+  hiit: 'cardio',
+  tabata: 'cardio',
+  walking: 'cardio',
+  yoga: 'mobility',
+  stretching: 'mobility',
+  pregnancy: 'mobility',
+  postnatal: 'mobility',
+  meditation: 'recovery',
+};
+
+/** The muscle groups that recover together from a hard workout. */
+export const BODY_REGIONS = ['lower', 'upper', 'core'] as const;
+export type BodyRegion = (typeof BODY_REGIONS)[number];
+
+export const REGIONS_BY_AREA: Record<BodyArea, readonly BodyRegion[]> = {
+  fullBody: BODY_REGIONS,
+  legs: ['lower'],
+  glutes: ['lower'],
+  arms: ['upper'],
+  back: ['upper'],
+  abs: ['core'],
+};
+
+export const BODY_LIMITS = [
+  'knees',
+  'lowerBack',
+  'wrists',
+  'shoulders',
+  'pelvicFloor',
+  'pelvicGirdle',
+  'noJumping',
+] as const;
+export type BodyLimit = (typeof BODY_LIMITS)[number];
+
+/** What a move trains. A replacement has the pattern of the move that it replaces. */
+export const MOVEMENT_PATTERNS = ['push', 'pull', 'other'] as const;
+export type MovementPattern = (typeof MOVEMENT_PATTERNS)[number];
+
+/** The demands of a move that a body limit can rule out. */
+export const LOAD_TAGS = ['impact', 'heavyLift'] as const;
+export type LoadTag = (typeof LOAD_TAGS)[number];
 
 /** A move with any of these tags makes its workout unsafe in pregnancy. */
 export const SAFETY_TAGS = [

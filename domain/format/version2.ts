@@ -1,6 +1,10 @@
 import { addDefaults, type MigrationStep } from './step';
 import { addDayPlanFacts, addSummaryPlanFacts } from './version2Plan';
 import type { Thread } from '../community/threads';
+import type { Move, Workout } from '../catalog/schema';
+import { PURPOSE_BY_STYLE, REGIONS_BY_AREA } from '../catalog/vocabulary';
+import { listUnique } from '../collections';
+import { DEFAULT_OPTIONAL_ANSWERS } from '../member/profile';
 import type { StoredDay, StoredSummary } from '../member/storedFormat';
 import type { OrdinaryEnrollment } from '../member/types';
 import type { PlayerSession } from '../player/session';
@@ -12,15 +16,13 @@ function findOrdinaryEnrollment({ profile, enrollment }: StoredSummary): Ordinar
 }
 
 function migrateSummary(summary: StoredSummary): StoredSummary {
-  return {
-    ...addDefaults(addSummaryPlanFacts(summary), {
-      attemptDates: [],
-      ordinaryEnrollment: findOrdinaryEnrollment(summary),
-      watchedMasterClassIds: [],
-      openedUtcOffsetMinutes: summary.profile.utcOffsetMinutes,
-    }),
-    profile: addDefaults(summary.profile, { gymEquipment: [] }),
-  };
+  const profile = addDefaults(summary.profile, { ...DEFAULT_OPTIONAL_ANSWERS, gymEquipment: [] });
+  return addDefaults(addSummaryPlanFacts({ ...summary, profile }), {
+    attemptDates: [],
+    ordinaryEnrollment: findOrdinaryEnrollment(summary),
+    watchedMasterClassIds: [],
+    openedUtcOffsetMinutes: summary.profile.utcOffsetMinutes,
+  });
 }
 
 function migrateDay(day: StoredDay): StoredDay {
@@ -33,6 +35,22 @@ function migrateDay(day: StoredDay): StoredDay {
 /** A thread that version 1 flagged has no cover grant, and so no covering staff, until the next sweep. */
 function migrateThread(thread: Thread): Thread {
   return addDefaults(thread, { unreadCounts: {}, hasUnread: {}, coverGrant: null, formerStaffIds: null });
+}
+
+function migrateWorkout(workout: Workout): Workout {
+  const purpose = PURPOSE_BY_STYLE[workout.style];
+  const regions = listUnique(workout.bodyAreas.flatMap((area) => REGIONS_BY_AREA[area]));
+  return addDefaults(workout, {
+    purpose,
+    moveIds: [],
+    loadedRegions: purpose === 'strength' ? regions : [],
+    pushSetCount: 0,
+    pullSetCount: 0,
+  });
+}
+
+function migrateMove(move: Move): Move {
+  return addDefaults(move, { pattern: 'other', loadTags: [] });
 }
 
 /** From release 1.0 to 1.1. To add a stored field, make it required in its type and give its default here. */
@@ -53,5 +71,5 @@ export const STEP_TO_VERSION_2: MigrationStep = {
       messages.map((message) => ({ ...message, needsReencoding: true })),
     player: (session: PlayerSession | null) => session && addDefaults(session, { priorAttemptIds: [] }),
   },
-  catalogEntries: {},
+  catalogEntries: { workouts: migrateWorkout, moves: migrateMove },
 };

@@ -1,5 +1,5 @@
 import { extendHistoryBack } from './history';
-import type { OnboardingAnswers, Profile } from './profile';
+import { DEFAULT_OPTIONAL_ANSWERS, type OnboardingAnswers, type PlanProfile, type Profile } from './profile';
 import { mergeProfile, pickPlanFields, STATUS_RESETS } from './profileChanges';
 import type { Member } from './types';
 import type { ActionContext } from '../actions/context';
@@ -20,14 +20,14 @@ interface OnboardingAction extends Moment {
   answers: OnboardingAnswers;
 }
 
-function getBestProgram(answers: OnboardingAnswers, catalog: Catalog): Program {
-  const [program] = rankPrograms(catalog, answers);
+function getBestProgram(profile: PlanProfile, catalog: Catalog): Program {
+  const [program] = rankPrograms(catalog, profile);
   refuseUnless(program, 'unknownContent');
   return program;
 }
 
 function getAnsweredFields({ answers, zone, utcOffsetMinutes }: OnboardingAction) {
-  return { ...STATUS_RESETS, ...answers, timezone: zone, utcOffsetMinutes };
+  return { ...STATUS_RESETS, ...DEFAULT_OPTIONAL_ANSWERS, ...answers, timezone: zone, utcOffsetMinutes };
 }
 
 /** A member with her best program and no schedule yet, for `applyOnboarding` to complete. */
@@ -51,7 +51,7 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
       profile,
       profileStamps: {},
       planEvents: [],
-      enrollment: createEnrollment(action.id, getBestProgram(action.answers, catalog), context),
+      enrollment: createEnrollment(action.id, getBestProgram(profile, catalog), context),
       otherEnrollments: [],
       ordinaryEnrollment: null,
       latestCoachStamp: null,
@@ -77,7 +77,8 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
 /** Of two devices' onboardings, the earlier date, the later answers and program, and the habits of both apply. */
 export function applyOnboarding(member: Member, action: OnboardingAction, context: ActionContext): Member {
   const { catalog, stamp, today } = context;
-  const program = getBestProgram(action.answers, catalog);
+  const answeredFields = getAnsweredFields(action);
+  const program = getBestProgram(answeredFields, catalog);
   const habits = program.habitIds
     .flatMap((habitId) => catalog.habits.find(habitId) ?? [])
     .slice(0, STARTING_HABIT_COUNT)
@@ -86,14 +87,14 @@ export function applyOnboarding(member: Member, action: OnboardingAction, contex
       member.summary.habits,
     );
 
-  const merged = mergeProfile(extendHistoryBack(member.summary, today), getAnsweredFields(action), stamp);
-  const recorded = addPlanEvent(merged, pickPlanFields(action.answers), context);
+  const merged = mergeProfile(extendHistoryBack(member.summary, today), answeredFields, stamp);
+  const recorded = addPlanEvent(merged, pickPlanFields(answeredFields), context);
   const enrolled = addEnrollment(
     recorded,
     { id: action.id, programId: program.id, startsTomorrow: false },
     context,
   );
-  const ordinaryProgram = getBestProgram({ ...action.answers, ...ORDINARY_STATUS }, catalog);
+  const ordinaryProgram = getBestProgram({ ...answeredFields, ...ORDINARY_STATUS }, catalog);
   const summary = recordOrdinaryEnrollment(
     enrolled,
     { programId: ordinaryProgram.id, startsTomorrow: false },

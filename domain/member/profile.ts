@@ -1,13 +1,44 @@
 import { z } from 'zod/v3';
 
-import { DIETS, EQUIPMENT, GOALS, LEVELS, PLACES, PREGNANCY_STATUSES } from '../catalog/vocabulary';
-import { MAX_MINUTES_PER_DAY, MAX_NAME_LENGTH, MIN_MINUTES_PER_DAY, MIN_NAME_LENGTH } from '../limits';
+import {
+  BODY_LIMITS,
+  DIETS,
+  EQUIPMENT,
+  GOALS,
+  LEVELS,
+  PLACES,
+  PREGNANCY_STATUSES,
+} from '../catalog/vocabulary';
+import { MAX_NAME_LENGTH, MIN_NAME_LENGTH } from '../limits';
 import { UNITS } from '../progress/measures';
-import { createLineSchema, idSchema } from '../validation';
+import { createLineSchema, dateKeySchema, idSchema } from '../validation';
+import { dayMinutesSchema, trainingDaysSchema } from './trainingDays';
 
 export const displayNameSchema = createLineSchema(MIN_NAME_LENGTH, MAX_NAME_LENGTH, 'nameLength');
 
 const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'timeInvalid');
+
+const optionalAnswersSchema = z.object({
+  /** Null follows her program's own days. */
+  trainingDays: trainingDaysSchema.nullable(),
+  limits: z.enum(BODY_LIMITS).array().max(BODY_LIMITS.length),
+  dueDate: dateKeySchema.nullable(),
+  birthDate: dateKeySchema.nullable(),
+  hadCaesarean: z.boolean().nullable(),
+  /** Null follows `reminderTime`. */
+  weekendReminderTime: timeOfDaySchema.nullable(),
+});
+
+type OptionalAnswers = z.infer<typeof optionalAnswersSchema>;
+
+export const DEFAULT_OPTIONAL_ANSWERS: OptionalAnswers = {
+  trainingDays: null,
+  limits: [],
+  dueDate: null,
+  birthDate: null,
+  hadCaesarean: null,
+  weekendReminderTime: null,
+};
 
 export const onboardingAnswersSchema = z
   .object({
@@ -18,12 +49,13 @@ export const onboardingAnswersSchema = z
     equipment: z.enum(EQUIPMENT).array().max(EQUIPMENT.length),
     /** The part of `equipment` that selecting the gym added, and that deselecting it removes. */
     gymEquipment: z.enum(EQUIPMENT).array().max(EQUIPMENT.length).optional(),
-    minutesPerDay: z.number().int().min(MIN_MINUTES_PER_DAY).max(MAX_MINUTES_PER_DAY),
+    minutesPerDay: dayMinutesSchema,
     diet: z.enum(DIETS),
     pregnancyStatus: z.enum(PREGNANCY_STATUSES),
     hasHadPostnatalCheck: z.boolean(),
     reminderTime: timeOfDaySchema,
     leaderboardVisible: z.boolean(),
+    ...optionalAnswersSchema.partial().shape,
   })
   .strict();
 
@@ -40,7 +72,7 @@ export const editableProfileSchema = onboardingAnswersSchema.extend({
 export type OnboardingAnswers = z.infer<typeof onboardingAnswersSchema>;
 export type EditableProfile = z.infer<typeof editableProfileSchema>;
 
-export interface Profile extends EditableProfile {
+export interface Profile extends Omit<EditableProfile, keyof OptionalAnswers>, OptionalAnswers {
   timezone: string;
   utcOffsetMinutes: number;
 }
@@ -55,6 +87,11 @@ export const PLAN_FIELDS = [
   'diet',
   'pregnancyStatus',
   'hasHadPostnatalCheck',
+  'trainingDays',
+  'limits',
+  'dueDate',
+  'birthDate',
+  'hadCaesarean',
 ] as const;
 
-export type PlanProfile = Pick<OnboardingAnswers, (typeof PLAN_FIELDS)[number]>;
+export type PlanProfile = Pick<Profile, (typeof PLAN_FIELDS)[number]>;

@@ -18,6 +18,9 @@ import { idSchema } from '../validation';
 
 /** Answers given for one pregnancy status do not carry over to another. */
 export const STATUS_RESETS = {
+  dueDate: null,
+  birthDate: null,
+  hadCaesarean: null,
   hasHadPostnatalCheck: false,
   hasSeenSafetyAdvice: false,
   isVisibleToPregnancyPeers: false,

@@ -7,7 +7,7 @@ import { applyActions } from '../actions/applyAction';
 import { createTickAction } from '../actions/payloads';
 import { planReminders } from '../reminders';
 import { getToday, holdOpenedDate } from './today';
-import { isPausedOn } from '../schedule/enrollment';
+import { isPausedOn } from '../schedule/pauses';
 
 // A local member joins at midnight in New York, when it is 21:00 on the previous date in Los Angeles.
 function createWesternMoment(day, time) {

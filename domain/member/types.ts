@@ -18,6 +18,8 @@ export interface ScheduleItem {
   /** Set for meals only. */
   slot: MealSlot | null;
   plannedBy: Planner;
+  /** Set on a first day's workout that is never counted as missed. */
+  isOptional?: true;
   done: boolean;
   doneAt: number | null;
 }

@@ -11,7 +11,7 @@ export interface Segment {
   durationSeconds: number;
 }
 
-function getWorkSeconds({ seconds, reps = 0, secondsPerRep = 0 }: Exercise): number {
+export function getWorkSeconds({ seconds, reps = 0, secondsPerRep = 0 }: Exercise): number {
   return seconds ?? Math.round(reps * secondsPerRep);
 }
 

@@ -10,7 +10,8 @@ import { getHabitTitle, STARTING_HABIT_COUNT } from '../habits/memberHabits';
 import { findLoggedMasterClass } from '../library/masterClasses';
 import { isToggledOn } from '../member/toggles';
 import type { Member, Summary } from '../member/types';
-import { getEnrollmentState, isPausedOn } from '../schedule/enrollment';
+import { getEnrollmentState } from '../schedule/enrollment';
+import { isPausedOn } from '../schedule/pauses';
 
 const MAX_STRUGGLING_TICK_COUNT = 2;
 /** A week with a longer pause says nothing about her plan. */

@@ -5,7 +5,7 @@ import { getDigest, getHistoryIndex, isActiveDay } from '../member/history';
 import { isToggledOn } from '../member/toggles';
 import type { Summary } from '../member/types';
 import { getWeekPoints } from '../rewards/points';
-import { isPausedOn } from '../schedule/enrollment';
+import { isPausedOn } from '../schedule/pauses';
 
 /** The World Health Organization's guideline for moderate activity. */
 export const WEEKLY_MINUTES_GUIDELINE = 150;

@@ -1,10 +1,12 @@
+import { createStamp } from '../actions/stamp';
 import type { Catalog } from '../catalog/catalog';
 import { sumBy } from '../collections';
 import { listWeekDates, type DateKey } from '../dates';
 import { MINUTES_PER_DAY_OPTIONS } from '../limits';
-import type { Member, ScheduleItem } from '../member/types';
+import type { Member, ScheduleItem, Summary } from '../member/types';
 import { getDay } from '../schedule/dayPlan';
-import { isChoiceKeptForProfile, listOverrides } from '../schedule/overrides';
+import { addPlanEvent } from '../schedule/planEvents';
+import { deriveEnrollments } from '../schedule/planHistory';
 import { createWorkoutPlanner } from '../schedule/workoutPlan';
 
 const MAX_SUGGESTED_MINUTES_PER_DAY = 30;
@@ -26,6 +28,13 @@ function listScheduledWorkouts(member: Member, today: DateKey, catalog: Catalog)
   return listRemainingWorkouts(today, (date) => getDay(member, date, catalog).items, catalog);
 }
 
+/** `summary` as it would be if she saved `minutesPerDay` on `today`. */
+function previewMinutes(summary: Summary, minutesPerDay: number, today: DateKey, catalog: Catalog): Summary {
+  const stamp = createStamp({ id: 'preview', at: summary.logicalTime + 1 });
+  const changed = { ...summary, profile: { ...summary.profile, minutesPerDay } };
+  return deriveEnrollments(addPlanEvent(changed, { minutesPerDay }, { stamp, today }), catalog);
+}
+
 /** How many minutes the rest of this week's workouts would gain if her profile had `minutesPerDay`. */
 function measureMinuteChange(
   member: Member,
@@ -33,10 +42,7 @@ function measureMinuteChange(
   today: DateKey,
   catalog: Catalog,
 ): number {
-  const { enrollment } = member.summary;
-  const profile = { ...member.summary.profile, minutesPerDay };
-  const overrides = listOverrides(enrollment, (choice) => isChoiceKeptForProfile(choice, profile, catalog));
-  const summary = { ...member.summary, profile, enrollment: { ...enrollment, overrides } };
+  const summary = previewMinutes(member.summary, minutesPerDay, today, catalog);
   const replanned = listRemainingWorkouts(today, createWorkoutPlanner(summary, catalog), catalog);
   const scheduled = listScheduledWorkouts(member, today, catalog);
   return sumBy(replanned, ({ minutes }) => minutes) - sumBy(scheduled, ({ minutes }) => minutes);

@@ -11,7 +11,8 @@ import { addToggleEvent } from '../member/toggles';
 import { dateKeySchema, idSchema } from '../validation';
 import { getDay, replanDates, replanWith } from './dayPlan';
 import { createIntensityChange } from './effortOffer';
-import { isEnrollmentItem, isPausedOn } from './enrollment';
+import { isEnrollmentItem } from './enrollment';
+import { isPausedOn } from './pauses';
 import { getMealItemId } from './items';
 import { recordOrdinaryEnrollment } from './ordinaryEnrollment';
 import { addPlanEvent, listReplanReadDates } from './planEvents';
@@ -95,7 +96,7 @@ export const swapWorkout = defineAction({
   listReadDates: ({ action, summary }) => [action.date, ...listWorkoutChangeDates(summary, action.itemId)],
   assertPreconditions(member, { date, itemId, workoutId }, { catalog }) {
     getOpenWorkoutItem(member, date, itemId, catalog);
-    assertSafeWorkout(member.summary, workoutId, catalog);
+    assertSafeWorkout(member.summary, workoutId, date, catalog);
   },
   handleAction(member, { date, itemId, workoutId }, { actor, catalog, stamp, today }) {
     refuseUnless(catalog.workouts.find(workoutId), 'unknownContent');
@@ -132,7 +133,7 @@ export const moveWorkout = defineAction({
     const { summary } = member;
     refuseUnless(isEnrollmentItem(summary.enrollment, itemId), 'itemNotFound');
     refuseUnless(!isPausedOn(summary, toDate), 'dateNotPlannable');
-    assertSafeWorkout(summary, getOpenWorkoutItem(member, date, itemId, catalog).refId, catalog);
+    assertSafeWorkout(summary, getOpenWorkoutItem(member, date, itemId, catalog).refId, toDate, catalog);
   },
   resolveDecisions: (member, { date, itemId, toDate }, { catalog }) => ({
     resolved: {

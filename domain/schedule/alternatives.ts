@@ -5,9 +5,11 @@ import { EQUIPMENT, type Place } from '../catalog/vocabulary';
 import { findById, rankByScore } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
 import { SCHEDULE_HORIZON_DAYS } from '../limits';
-import { getEnrollmentState, isEnrollmentItem, isPausedOn } from './enrollment';
-import { isWorkoutSafe, isWorkoutSuitable } from './suitability';
-import type { PlanProfile } from '../member/profile';
+import { getDayProfile } from './dayProfile';
+import { getEnrollmentState, isEnrollmentItem } from './enrollment';
+import { isPausedOn } from './pauses';
+import { isWorkoutAllowed, isWorkoutSuitable } from './suitability';
+import type { DayProfile } from './types';
 import { rankWorkouts } from './workoutChoice';
 import { createWorkoutPlanner } from './workoutPlan';
 import type { Day, Member, ScheduleItem, Summary } from '../member/types';
@@ -50,8 +52,8 @@ export function listSwapOptions(
   catalog: Catalog,
 ): { workout: Workout; isProgramWorkout: boolean }[] {
   const { date, workout: current } = target;
-  const { profile } = member.summary;
-  const swapProfile: PlanProfile = {
+  const profile = getDayProfile(member.summary, date);
+  const swapProfile: DayProfile = {
     ...profile,
     minutesPerDay: isShort ? SHORT_WORKOUT_MINUTES : profile.minutesPerDay,
     places: place ? [place] : profile.places,
@@ -70,7 +72,7 @@ export function listSwapOptions(
 
   const candidates = catalog.workouts
     .list()
-    .filter((workout) => workout.id !== current.id && isWorkoutSuitable(workout, swapProfile));
+    .filter((workout) => workout.id !== current.id && isWorkoutSuitable(workout, swapProfile, catalog));
   const ranked = rankWorkouts(candidates, template, swapProfile, date);
   const getPriority = ({ id }: Workout) => (id === planned.id ? 2 : Number(!nearbyIds.includes(id)));
   return rankByScore(ranked, getPriority)
@@ -97,12 +99,12 @@ export function canPickUpWorkout(
   today: DateKey,
   catalog: Catalog,
 ): boolean {
-  const { enrollment, profile } = summary;
+  const { enrollment } = summary;
   const workout = isEnrollmentItem(enrollment, item.id) ? catalog.workouts.find(item.refId) : undefined;
   return (
     workout !== undefined &&
     !workout.isRetired &&
-    isWorkoutSafe(workout, profile) &&
+    isWorkoutAllowed(workout, getDayProfile(summary, today), catalog) &&
     !findById(enrollment.completedWorkouts, item.id) &&
     day.date < today &&
     isLoggableDate(summary, day.date, today) &&

@@ -3,8 +3,8 @@ import { sortByStamp } from '../actions/stamp';
 import type { Program, WorkoutTemplate } from '../catalog/schema';
 import { findById, sumBy } from '../collections';
 import { fromEpochDay, toEpochDay, type DateKey } from '../dates';
-import { isToggledOn, listOnRanges } from '../member/toggles';
 import type { Enrollment, Summary } from '../member/types';
+import { isPausedOn, listPausedRanges } from './pauses';
 
 export interface ProgramWorkout {
   /** Zero-based count of unpaused days since the start date. */
@@ -80,15 +80,11 @@ export function replaceEnrollment(summary: Summary, updated: Enrollment): Summar
   return mapEnrollments(summary, (enrollment) => (enrollment.id === updated.id ? updated : enrollment));
 }
 
-export function isPausedOn(summary: Summary, date: DateKey): boolean {
-  return isToggledOn(summary.pauseEvents, date);
-}
-
 /** Unpaused days from the start date up to `date`. During a pause, this is the day that she resumes on. */
 export function getProgramDayIndex(summary: Summary, date: DateKey): number {
   const startDay = toEpochDay(summary.enrollment.startDate);
   const endDay = toEpochDay(date);
-  const pausedDayCount = sumBy(listOnRanges(summary.pauseEvents), (range) =>
+  const pausedDayCount = sumBy(listPausedRanges(summary), (range) =>
     Math.max(0, Math.min(range.end, endDay) - Math.max(range.start, startDay)),
   );
   return endDay - startDay - pausedDayCount;
@@ -100,7 +96,7 @@ export function getProgramDayDate(summary: Summary, dayIndex: number): DateKey |
   let epochDay = startDay + dayIndex;
   // `dayIndex` is negative for a workout that she moved to before the start date.
   const firstDay = Math.min(startDay, epochDay);
-  for (const range of listOnRanges(summary.pauseEvents)) {
+  for (const range of listPausedRanges(summary)) {
     if (range.end > firstDay && range.start <= epochDay) {
       epochDay += range.end - Math.max(range.start, firstDay);
     }

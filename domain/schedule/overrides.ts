@@ -1,7 +1,9 @@
 import type { Catalog } from '../catalog/catalog';
 import { findById, listUnique } from '../collections';
 import type { DateKey } from '../dates';
+import { getDayProfile } from './dayProfile';
 import {
+  getProgramDayDate,
   getProgramDayIndex,
   getWorkoutItemId,
   listEnrollments,
@@ -9,8 +11,9 @@ import {
   parseItemDayIndex,
   replaceEnrollment,
 } from './enrollment';
-import { isWorkoutSafe, isWorkoutSuitable } from './suitability';
-import { PLAN_FIELDS, type PlanProfile } from '../member/profile';
+import { getLatestOpenedDate } from './horizon';
+import { isWorkoutAllowed, isWorkoutSuitable } from './suitability';
+import { PLAN_FIELDS } from '../member/profile';
 import type {
   Enrollment,
   Planner,
@@ -40,47 +43,39 @@ export function getWorkoutPlanner(enrollment: Enrollment, itemId: string, workou
 }
 
 /** Merges the swaps and moves of each item. A choice that fails `isUsable` does not set the workout. */
-export function listOverrides(
+function listOverrides(
   enrollment: Enrollment,
-  isUsable: (choice: WorkoutChoice) => boolean,
+  isUsable: (choice: WorkoutChoice, dayIndex: number) => boolean,
 ): WorkoutOverride[] {
   const { carriedMoves, moves, swaps } = enrollment;
   const itemIds = listUnique([...carriedMoves, ...moves, ...swaps].map(({ id }) => id)).sort();
   return itemIds.map((id) => {
-    const workoutId = listItemChoices(enrollment, id).findLast(isUsable)?.workoutId ?? null;
     const dayIndex = listItemMoves(enrollment, id).at(-1)?.dayIndex ?? parseItemDayIndex(id);
+    const workoutId =
+      listItemChoices(enrollment, id).findLast((choice) => isUsable(choice, dayIndex))?.workoutId ?? null;
     return { id, workoutId, dayIndex, plannedBy: getWorkoutPlanner(enrollment, id, workoutId) };
   });
 }
 
-function findSafeWorkout({ workoutId }: WorkoutChoice, profile: PlanProfile, catalog: Catalog) {
-  const workout = workoutId ? catalog.workouts.find(workoutId) : undefined;
-  return workout && !workout.isRetired && isWorkoutSafe(workout, profile) ? workout : undefined;
-}
-
-/** Her coach's choice outlasts a change to `profile` if it is safe. Her own must also suit that profile. */
-export function isChoiceKeptForProfile(
-  choice: WorkoutChoice,
-  profile: PlanProfile,
-  catalog: Catalog,
-): boolean {
-  const workout = findSafeWorkout(choice, profile, catalog);
-  return workout !== undefined && (choice.plannedBy === 'coach' || isWorkoutSuitable(workout, profile));
-}
-
+/** A choice holds while it is allowed on its date. Her own must also suit any profile that she has saved since. */
 export function deriveOverrides(
-  { profile, planEvents }: Summary,
+  summary: Summary,
   enrollment: Enrollment,
   catalog: Catalog,
 ): WorkoutOverride[] {
-  const profileChange = planEvents.findLast(({ changes }) =>
+  const profileChange = summary.planEvents.findLast(({ changes }) =>
     WORKOUT_FIELDS.some((field) => field in changes),
   );
-  return listOverrides(enrollment, (choice) =>
-    profileChange && profileChange.stamp > choice.stamp
-      ? isChoiceKeptForProfile(choice, profile, catalog)
-      : findSafeWorkout(choice, profile, catalog) !== undefined,
-  );
+  return listOverrides(enrollment, ({ workoutId, plannedBy, stamp }, dayIndex) => {
+    const workout = workoutId ? catalog.workouts.find(workoutId) : undefined;
+    if (!workout || workout.isRetired) return false;
+    const date = getProgramDayDate({ ...summary, enrollment }, dayIndex) ?? getLatestOpenedDate(summary);
+    const profile = getDayProfile(summary, date);
+    const isBeforeProfileChange = profileChange !== undefined && stamp < profileChange.stamp;
+    return isBeforeProfileChange && plannedBy !== 'coach'
+      ? isWorkoutSuitable(workout, profile, catalog)
+      : isWorkoutAllowed(workout, profile, catalog);
+  });
 }
 
 /** The swaps and moves of unfinished workouts on `today` or later. */

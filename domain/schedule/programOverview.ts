@@ -4,14 +4,17 @@ import { findById, sumBy } from '../collections';
 import type { DateKey } from '../dates';
 import {
   countCompletedWorkouts,
+  getProgramDay,
   getProgramDayDate,
   isProgramFinished,
   isWorkoutCompleted,
   listFinishedProgramIds,
 } from './enrollment';
 import { rankPrograms } from './programRanking';
+import { getWorkoutRole, type WorkoutRole } from './workoutItemId';
 import { listWorkoutSlots, resolveWeek } from './workoutPlan';
 import { getHistoryIndex, isActiveDay } from '../member/history';
+import { createTrainingDays, getWeekday, type TrainingDays } from '../member/trainingDays';
 import type { Member, Summary } from '../member/types';
 import { getDayPoints } from '../rewards/points';
 
@@ -21,6 +24,7 @@ export interface PlannedWorkout {
   /** Null during an open pause. */
   date: DateKey | null;
   isDone: boolean;
+  role: WorkoutRole;
 }
 
 /** The workouts of program week `week`: as scheduled where a day is stored, and as they will be beyond that. */
@@ -31,8 +35,15 @@ export function listWeekWorkouts(member: Member, week: number, catalog: Catalog)
     const storedItems = (date ? member.days[date]?.items : undefined) ?? [];
     const item = findById(storedItems, itemId) ?? findById(resolvedItems, itemId);
     const isDone = findById(member.summary.enrollment.completedWorkouts, itemId) !== undefined;
-    return item ? [{ itemId, workoutId: item.refId, date, isDone }] : [];
+    return item ? [{ itemId, workoutId: item.refId, date, isDone, role: getWorkoutRole(item) }] : [];
   });
+}
+
+/** The days that she chose, or else those on which her program has workouts in the week of `today`. */
+export function getCurrentTrainingDays(summary: Summary, today: DateKey, catalog: Catalog): TrainingDays {
+  const week = Math.min(getProgramDay(summary, today).week, summary.enrollment.weeks);
+  const dates = listWorkoutSlots(summary, catalog).flatMap((slot) => (slot.week === week && slot.date) || []);
+  return summary.profile.trainingDays ?? createTrainingDays(dates.map(getWeekday));
 }
 
 /** What she did from the program's first day to its last. */

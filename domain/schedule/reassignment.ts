@@ -5,8 +5,14 @@ import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
 import type { Summary } from '../member/types';
 
+/** A form of `value` that ignores the order of an array's elements and of an object's keys. */
+function toCanonicalString(value: unknown): string {
+  if (value === null || typeof value !== 'object') return String(value);
+  return (Array.isArray(value) ? [...value] : Object.entries(value)).sort().join();
+}
+
 function hasChanged(before: Profile, after: Profile, field: keyof Profile): boolean {
-  return [before[field]].flat().sort().join() !== [after[field]].flat().sort().join();
+  return toCanonicalString(before[field]) !== toCanonicalString(after[field]);
 }
 
 export function listChangedPlanFields(before: Profile, after: Profile) {

@@ -1,6 +1,10 @@
+import { canAdaptWorkout } from '../body/replacement';
+import type { Catalog } from '../catalog/catalog';
 import type { Program, Recipe, Workout } from '../catalog/schema';
 import { LEVELS, type Level, type PregnancyStatus } from '../catalog/vocabulary';
 import type { PlanProfile } from '../member/profile';
+import { isWorkoutAllowedInStage } from '../pregnancy/stageRules';
+import type { DayProfile } from './types';
 
 export function getLevelIndex(level: Level): number {
   return LEVELS.indexOf(level);
@@ -16,30 +20,26 @@ export function getWorkoutAudience(workout: Workout): PregnancyStatus | null {
   return workout.style === 'postnatal' ? 'postnatal' : null;
 }
 
-export function isWorkoutSafe(workout: Workout, profile: PlanProfile): boolean {
-  switch (profile.pregnancyStatus) {
-    case 'none':
-      return true;
-    case 'pregnant':
-      return workout.pregnancySafe;
-    case 'postnatal': {
-      const isAllowedKind = workout.pregnancySafe || getWorkoutAudience(workout) !== null;
-      const isGentleBeginner = workout.isGentle && workout.level === 'beginner';
-      return isAllowedKind && (profile.hasHadPostnatalCheck || isGentleBeginner);
-    }
-  }
+/** True if her pregnancy or postnatal stage, if she has one, permits `workout`. */
+export function isWorkoutSafe(workout: Workout, profile: DayProfile, catalog: Catalog): boolean {
+  return profile.stage === null || isWorkoutAllowedInStage(workout, profile, catalog);
+}
+
+/** True when she or her coach may put `workout` in her plan. */
+export function isWorkoutAllowed(workout: Workout, profile: DayProfile, catalog: Catalog): boolean {
+  return isWorkoutSafe(workout, profile, catalog) && canAdaptWorkout(workout, profile, catalog);
 }
 
 /** True when a program may plan `workout` for her. */
-export function isWorkoutSuitable(workout: Workout, profile: PlanProfile): boolean {
+export function isWorkoutSuitable(workout: Workout, profile: DayProfile, catalog: Catalog): boolean {
   return (
     !workout.isMasterClass &&
     (profile.pregnancyStatus !== 'none' || getWorkoutAudience(workout) === null) &&
-    isWorkoutSafe(workout, profile) &&
     isWithinLevel(workout, profile) &&
     workout.minutes <= profile.minutesPerDay &&
     workout.places.some((place) => profile.places.includes(place)) &&
-    workout.equipment.every((equipment) => profile.equipment.includes(equipment))
+    workout.equipment.every((equipment) => profile.equipment.includes(equipment)) &&
+    isWorkoutAllowed(workout, profile, catalog)
   );
 }
 

@@ -1,4 +1,5 @@
 import { getDay, replanDates } from './dayPlan';
+import { getDayProfile } from './dayProfile';
 import {
   findItemEnrollment,
   getProgramDayDate,
@@ -9,7 +10,7 @@ import {
 import { listReplannableDates } from './horizon';
 import { listDependentDates } from './itemPlacement';
 import { deriveEnrollments } from './planHistory';
-import { isWorkoutSafe } from './suitability';
+import { isWorkoutAllowed } from './suitability';
 import { refuseUnless } from '../actions/refusal';
 import { isNewerStamp, sortByStamp } from '../actions/stamp';
 import type { Catalog } from '../catalog/catalog';
@@ -30,11 +31,16 @@ export function getOpenWorkoutItem(
   return item;
 }
 
-export function assertSafeWorkout({ profile }: Summary, workoutId: string, catalog: Catalog): void {
+export function assertSafeWorkout(
+  summary: Summary,
+  workoutId: string,
+  date: DateKey,
+  catalog: Catalog,
+): void {
   const workout = catalog.workouts.find(workoutId);
   refuseUnless(workout, 'unknownContent');
   refuseUnless(!workout.isRetired, 'retiredContent');
-  refuseUnless(isWorkoutSafe(workout, profile), 'unsafeWorkout');
+  refuseUnless(isWorkoutAllowed(workout, getDayProfile(summary, date), catalog), 'unsafeWorkout');
 }
 
 /** The program day that `toDate` is in the enrollment of `itemId`. */

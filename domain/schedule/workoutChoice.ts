@@ -13,6 +13,7 @@ const STYLE_INTENSITY: Record<WorkoutStyle, number> = {
   meditation: 0.3,
   stretching: 0.4,
   yoga: 0.6,
+  walking: 0.6,
   pregnancy: 0.6,
   postnatal: 0.6,
   barre: 0.9,

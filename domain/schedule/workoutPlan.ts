@@ -9,6 +9,7 @@ import {
   listProgramWorkouts,
   type ProgramWorkout,
 } from './enrollment';
+import { getDayProfile } from './dayProfile';
 import { createWorkoutItem } from './items';
 import { isWorkoutSuitable } from './suitability';
 import { findLoadedArea, rankWorkouts, shiftIntensity } from './workoutChoice';
@@ -88,7 +89,13 @@ function chooseWorkout(
  * program chooses for a swapped or done slot too, so that a swap or a tick does not reorder the rest of the week.
  */
 export function resolveWeek(summary: Summary, weekSlots: WorkoutSlot[], catalog: Catalog): ScheduleItem[] {
-  const candidates = catalog.workouts.list().filter((workout) => isWorkoutSuitable(workout, summary.profile));
+  const profile = {
+    ...getDayProfile(summary, summary.planEvents.at(-1)?.date ?? summary.joinedDate),
+    minutesPerDay: summary.profile.minutesPerDay,
+  };
+  const candidates = catalog.workouts
+    .list()
+    .filter((workout) => isWorkoutSuitable(workout, profile, catalog));
   const findWorkout = (workoutId?: string | null) =>
     workoutId ? catalog.workouts.find(workoutId) : undefined;
   const used: UsedWorkout[] = [];

@@ -7,12 +7,13 @@ import { filterWorkouts, type WorkoutFilter } from '@/domain/library/workoutFilt
 import { isWorkoutSafe } from '@/domain/schedule/suitability';
 import { t } from '@/locales';
 
+import { useDayProfile } from '../member/useDayProfile';
 import { useMember } from '../member/useMember';
 
 const NO_CRITERIA = { query: '', filters: [] as WorkoutFilter[], isFavouritesOnly: false };
 
 export function useWorkoutLibrary() {
-  const profile = useMember((state) => state.profile);
+  const profile = useDayProfile();
   const catalog = useMember((state) => state.catalog);
   const favourites = useMember(({ summary }) => summary.favourites);
   const [criteria, setCriteria] = useState(NO_CRITERIA);
@@ -25,7 +26,7 @@ export function useWorkoutLibrary() {
     const listed = isFavouritesOnly
       ? filterFavourites(matches, favourites, 'workout')
       : matches.filter(({ isMasterClass }) => hasQuery || !isMasterClass);
-    return rankByScore(listed, (workout) => Number(isWorkoutSafe(workout, profile)));
+    return rankByScore(listed, (workout) => Number(isWorkoutSafe(workout, profile, catalog)));
   }, [search, query, filters, isFavouritesOnly, favourites, profile]);
 
   const hasFavourites = useMemo(

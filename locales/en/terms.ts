@@ -31,6 +31,7 @@ export const terms = {
     hiit: 'HIIT',
     tabata: 'Tabata',
     stretching: 'Stretching',
+    walking: 'Walking',
   },
   duration: { upTo10: '10 or less', upTo20: '11 to 20', upTo30: '21 to 30', over30: 'Over 30' },
   format: { video: 'Video', gif: 'GIF' },

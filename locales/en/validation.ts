@@ -7,6 +7,7 @@ export const validation = {
   passwordLength: 'Use 8 to 128 characters for your password.',
   consentRequired: 'Tick the statement below to carry on.',
   goalRequired: 'Choose at least one goal.',
+  dayRequired: 'Choose at least one day.',
   placeRequired: 'Choose at least one place.',
   reasonRequired: 'Choose what’s wrong.',
   timeInvalid: 'Choose a time.',

@@ -16,7 +16,7 @@ import { Screen } from '@/components/ui/layout/Screen';
 import { listLoggableDates } from '@/domain/actions/dateRules';
 import { addDays } from '@/domain/dates';
 import { SCHEDULE_HORIZON_DAYS } from '@/domain/limits';
-import { isPausedOn } from '@/domain/schedule/enrollment';
+import { isPausedOn } from '@/domain/schedule/pauses';
 import { useMember } from '@/hooks/member/useMember';
 import { useSelectedDate } from '@/hooks/member/useSelectedDate';
 import { t } from '@/locales';
