@@ -3,6 +3,8 @@ export const FORMAT_VERSION = 2;
 
 export const MAX_ACTIONS_PER_BATCH = 100;
 export const SCHEDULE_HORIZON_DAYS = 14;
+/** How far ahead a period's dates can lie. */
+export const PERIOD_HORIZON_DAYS = 365;
 export const MAX_BACKDATE_DAYS = 7;
 /** How far back a late action still replans. Every phone's mirror holds at least this many past days. */
 export const MAX_REPLAN_DAYS = 28;

@@ -7,6 +7,7 @@ export type RefusalReason =
   | 'dateTooOld'
   | 'beforeJoining'
   | 'dateNotPlannable'
+  | 'invalidPeriodDates'
   | 'unknownContent'
   | 'retiredContent'
   | 'itemNotFound'

@@ -3,6 +3,7 @@ import * as habitActions from '../habits/actions';
 import * as healthActions from '../health/actions';
 import * as libraryActions from '../library/actions';
 import * as memberActions from '../member/actions';
+import * as periodActions from '../periods/actions';
 import * as progressActions from '../progress/actions';
 import * as reviewActions from '../review/actions';
 import * as rewardActions from '../rewards/actions';
@@ -16,6 +17,7 @@ export const ACTION_DEFINITIONS = [
   ...Object.values(healthActions),
   ...Object.values(libraryActions),
   ...Object.values(memberActions),
+  ...Object.values(periodActions),
   ...Object.values(progressActions),
   ...Object.values(reviewActions),
   ...Object.values(rewardActions),

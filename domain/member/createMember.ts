@@ -58,6 +58,7 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
       attemptDates: [],
       finishedProgramIds: [],
       pauseEvents: [],
+      periodEvents: [],
       skippedDates: [],
       habits: [],
       declinedHabitIds: [],

@@ -47,6 +47,7 @@ export const sync = {
     dateTooOld: 'You can tick or log up to 7 days back.',
     beforeJoining: 'That date is before you joined. Check your phone’s date.',
     dateNotPlannable: 'Choose a day in the next two weeks when you aren’t paused.',
+    invalidPeriodDates: 'Choose a first and a last day between today and a year from now.',
     unknownContent: 'We can’t find that in the library.',
     retiredContent: 'It’s no longer in the library.',
     itemNotFound: 'Your plan has changed since, and it’s no longer on that day.',

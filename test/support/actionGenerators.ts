@@ -3,6 +3,8 @@ import { listLoggableDates } from '@/domain/actions/dateRules';
 import { createTickAction } from '@/domain/actions/payloads';
 import { listUnclaimedWatchLogs } from '@/domain/activity/watchMatches';
 import { addDays, DAY_MS, getWeekStart, listDates, MINUTE_MS, toEpochDay } from '@/domain/dates';
+import { listEditablePeriods } from '@/domain/periods/periods';
+import { PERIOD_KINDS } from '@/domain/periods/types';
 import { findOpenItemId } from '@/domain/player/sessionLog';
 import { listProgressEntries } from '@/domain/progress/entries';
 import { listMoveDates } from '@/domain/schedule/alternatives';
@@ -121,6 +123,16 @@ export const ACTION_GENERATORS = {
 
   startProgram: ({ member, pick }) => ({ programId: pick(rankPrograms(catalog, member.summary.profile)).id }),
   setPaused: ({ pick }) => ({ isPaused: pick([true, false]) }),
+  savePeriod({ member, today, actionId, pick }) {
+    const { id: periodId } = pick([{ id: actionId }, ...listEditablePeriods(member.summary, today)]);
+    const kind = pick(PERIOD_KINDS);
+    const fromDate = addDays(today, pick([0, 0, 1, 3]));
+    const toDate = pick([fromDate, addDays(fromDate, 2), kind === 'pause' ? null : addDays(fromDate, 20)]);
+    return { periodId, settings: { kind, fromDate, toDate } };
+  },
+  cancelPeriod: ({ member, today, pick }) => ({
+    periodId: pick(listEditablePeriods(member.summary, today)).id,
+  }),
   swapWorkout(view) {
     const [item, { date }] = pickItem(view, 'workout', listComingDates(view));
     return { date, itemId: item.id, workoutId: view.pick(workouts).id };

@@ -24,6 +24,7 @@ const MEMBER_TYPES = Object.keys(ACTION_GENERATORS).filter((type) => type !== 'c
 const SCHEDULE_TYPES = [
   'updateProfile',
   'setPaused',
+  'savePeriod',
   'swapWorkout',
   'moveWorkout',
   'tickWorkout',
