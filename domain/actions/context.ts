@@ -1,5 +1,5 @@
 import type { Catalog } from '../catalog/catalog';
-import { getLocalDate, type DateKey, type Moment } from '../dates';
+import { getLocalDate, MINUTE_MS, type DateKey, type Moment } from '../dates';
 import { createStamp, type Stamp, type StampedAction } from './stamp';
 
 export type Actor = 'member' | 'coach';
@@ -9,6 +9,8 @@ export interface ActionContext {
   actor: Actor;
   /** The local date on which the action was made. */
   today: DateKey;
+  /** The hour, from 0 to 23, on her clock when the action was made. */
+  localHour: number;
   stamp: Stamp;
 }
 
@@ -16,5 +18,6 @@ export function createActionContext(
   action: StampedAction & Moment,
   { catalog, actor }: Pick<ActionContext, 'catalog' | 'actor'>,
 ): ActionContext {
-  return { catalog, actor, today: getLocalDate(action), stamp: createStamp(action) };
+  const localHour = new Date(action.at + action.utcOffsetMinutes * MINUTE_MS).getUTCHours();
+  return { catalog, actor, today: getLocalDate(action), localHour, stamp: createStamp(action) };
 }

@@ -10,6 +10,11 @@ export function getBaseWorkoutId(workoutId: string): string {
   return workoutId.split(VARIANT_SEPARATOR)[0] ?? workoutId;
 }
 
+/** True if the two ids name one published workout, whatever their extra rounds. */
+export function isSameBaseWorkout(firstId: string | null, secondId: string): boolean {
+  return firstId !== null && getBaseWorkoutId(firstId) === getBaseWorkoutId(secondId);
+}
+
 /** The variants of the published `workout`, shortest first. */
 export function listWorkoutVariants(workout: Workout): Workout[] {
   const { extraRound } = workout;

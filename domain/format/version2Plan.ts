@@ -1,21 +1,36 @@
 import { getStampLogicalTime, sortByStamp } from '../actions/stamp';
 import { findById } from '../collections';
+import { fromEpochDay, getLaterDate, type DateKey } from '../dates';
 import { PLAN_FIELDS } from '../member/profile';
 import type { StoredDay, StoredSummary } from '../member/storedFormat';
+import { listOnRanges } from '../member/toggles';
 import type { Enrollment, PlanEvent, WorkoutChoice, WorkoutOverride } from '../member/types';
 import { parseItemDayIndex } from '../schedule/enrollment';
+import { getLatestOpenedDate } from '../schedule/horizon';
 
 // Version 1 stores only the outcome of her plan changes. These functions restate it as the facts that version 2
 // derives the same plan from.
 
 type Version1Override = WorkoutOverride & WorkoutChoice;
 
-function migrateEnrollment(enrollment: Enrollment): Enrollment {
+/** The latest date on which version 1 gave her weekdays: her latest opened date, or the start of her open pause. */
+function getWeekdayAnchorDate(summary: StoredSummary): DateKey {
+  const lastPause = listOnRanges(summary.pauseEvents).at(-1);
+  const date = lastPause?.end === Infinity ? fromEpochDay(lastPause.start) : getLatestOpenedDate(summary);
+  return getLaterDate(date, summary.enrollment.startDate);
+}
+
+function migrateEnrollment(summary: StoredSummary): Enrollment {
+  const { enrollment } = summary;
   const overrides = enrollment.overrides as Version1Override[];
   const isMoved = ({ id, dayIndex }: Version1Override) => dayIndex !== parseItemDayIndex(id);
   return {
     ...enrollment,
     createdDate: enrollment.startDate,
+    startsLate: false,
+    weekdayAnchorDate: getWeekdayAnchorDate(summary),
+    revisionDate: enrollment.startDate,
+    unplannedDoneIndexes: [],
     swaps: overrides.filter((override) => !isMoved(override)).map(({ dayIndex, ...swap }) => swap),
     // With the earliest date, a move adds nothing to the `pickedUpCount` that version 1 stored for it.
     moves: sortByStamp(overrides.filter(isMoved)).map((move) => ({ ...move, date: enrollment.startDate })),
@@ -66,7 +81,7 @@ export function addSummaryPlanFacts(summary: StoredSummary): StoredSummary {
     ...summary,
     logicalTime: getLatestLogicalTime(summary),
     planEvents: listPlanEvents(summary),
-    enrollment: migrateEnrollment(enrollment),
+    enrollment: migrateEnrollment(summary),
     otherEnrollments: [],
     latestCoachStamp: enrollment.adjustedByCoach ? enrollment.stamp : null,
   };

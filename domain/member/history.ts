@@ -1,7 +1,8 @@
 import { listUnique, sumBy } from '../collections';
 import { countDaysBetween, toEpochDay, type DateKey } from '../dates';
+import { getWorkoutRole } from '../schedule/workoutItemId';
 import { isInRanges, listOnRanges } from './toggles';
-import type { Day, DayDigest, ItemType, Member, Summary } from './types';
+import type { Day, DayDigest, ItemType, Member, ScheduleItem, Summary } from './types';
 
 export const EMPTY_DIGEST: DayDigest = {
   workoutCount: 0,
@@ -18,6 +19,13 @@ export function countPickedUpWorkouts({ pickedUpIds, pickedUpCount = 0 }: Day): 
   return pickedUpIds.length + pickedUpCount;
 }
 
+/** A main workout counts as planned, and so does an optional one once it is done. */
+function isCountedWorkout(item: ScheduleItem): boolean {
+  if (item.type !== 'workout') return false;
+  const role = getWorkoutRole(item);
+  return role === 'main' || (role === 'optional' && item.done);
+}
+
 export function createDigest(day: Day): DayDigest {
   const { items, workoutLogs, meditationLogs } = day;
   const listDoneItems = (type: ItemType) => items.filter((item) => item.type === type && item.done);
@@ -27,8 +35,8 @@ export function createDigest(day: Day): DayDigest {
     workoutMinutes: sumBy(workoutLogs, (log) => log.pendingMatch?.extraMinutes ?? log.minutes),
     meditationCount: meditationLogs.length,
     mealCount: listDoneItems('meal').length,
-    plannedWorkoutCount: items.filter((item) => item.type === 'workout').length + countPickedUpWorkouts(day),
-    plannedWorkoutDoneCount: listDoneItems('workout').length,
+    plannedWorkoutCount: items.filter(isCountedWorkout).length + countPickedUpWorkouts(day),
+    plannedWorkoutDoneCount: listDoneItems('workout').filter(isCountedWorkout).length,
     styles: listUnique(trainingLogs.flatMap((log) => log.style ?? [])).sort(),
     habitIds: listDoneItems('habit')
       .map((item) => item.refId)

@@ -36,6 +36,11 @@ export function getWeekday(date: DateKey): Weekday {
   return getWeekdayAt(getWeekdayIndex(date));
 }
 
+/** From 0, for the same weekday, to 6. */
+export function countDaysUntil(from: Weekday, to: Weekday): number {
+  return (WEEKDAYS.indexOf(to) - WEEKDAYS.indexOf(from) + WEEKDAYS.length) % WEEKDAYS.length;
+}
+
 export function createTrainingDays(weekdays: Weekday[]): TrainingDays {
   return Object.fromEntries(weekdays.map((weekday) => [weekday, null]));
 }

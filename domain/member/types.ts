@@ -161,7 +161,7 @@ export interface WorkoutChoice {
   plannedBy: Planner;
 }
 
-/** A move of the item with this `id` to program day `dayIndex`. `workoutId` is the workout that its author saw. */
+/** A move of the item with this `id` to day `dayIndex`. `workoutId` is the workout that its author saw. */
 export interface WorkoutMove extends WorkoutChoice {
   /** The date on which the move was made. */
   date: DateKey;
@@ -173,7 +173,7 @@ export interface WorkoutOverride {
   id: string;
   /** Null once the planner is free to choose again. */
   workoutId: string | null;
-  /** The program day that it is on. Unlike a date, this shifts with a pause. */
+  /** The day that it is on, as `workoutDays.ts` counts it. */
   dayIndex: number;
   plannedBy: Planner;
 }
@@ -198,12 +198,18 @@ export interface Enrollment {
   stamp: Stamp;
   programId: string;
   weeks: number;
-  /** The program days that have a workout for her. A format version 1 enrollment gets them at its next replan. */
+  /** The day indexes that have a main workout. A format version 1 enrollment gets them at its next replan. */
   workoutDayIndexes?: number[];
   plannedWorkoutCount: number;
   createdDate: DateKey;
   /** `createdDate`, or the day after. */
   startDate: DateKey;
+  /** True if it was created late in the evening of `startDate`. */
+  startsLate: boolean;
+  /** From this date a pause leaves her workouts on their weekdays. In format version 1 it shifted them. */
+  weekdayAnchorDate: DateKey;
+  /** When she last received a new catalogue. The `workoutDayIndexes` of earlier dates are final. */
+  revisionDate: DateKey;
   assignedByCoach: boolean;
   /** The latest swap of each item. */
   swaps: WorkoutChoice[];
@@ -216,6 +222,8 @@ export interface Enrollment {
   /** As of the member's latest action. Use `getEnrollmentState` for any given date. */
   state: 'active' | 'paused' | 'completed';
   adjustedByCoach: boolean;
+  /** The done workouts outside `workoutDayIndexes` that count: an optional one, or one on a day that she has dropped. */
+  unplannedDoneIndexes: number[];
   /** Her coach's workouts from the previous enrollment. */
   carriedMoves: WorkoutMove[];
   overrides: WorkoutOverride[];

@@ -3,6 +3,7 @@ import type { ActionPayload } from '../actions/schema';
 import { listAttempts, listUncountedLogIds, type Attempt } from '../activity/attempts';
 import { listDaysAround } from '../activity/workoutLogs';
 import type { Catalog } from '../catalog/catalog';
+import { isSameBaseWorkout } from '../catalog/extraRounds';
 import type { Workout } from '../catalog/schema';
 import { findById } from '../collections';
 import { addDays, DAY_MS, getLocalDate, listDates, type DateKey } from '../dates';
@@ -41,7 +42,7 @@ export function findOpenItemId(
   const listOpenItemIds = (dates: DateKey[]) =>
     dates
       .flatMap((itemDate) => member.days[itemDate]?.items ?? [])
-      .filter((item) => item.type === 'workout' && item.refId === workoutId && !item.done)
+      .filter((item) => item.type === 'workout' && isSameBaseWorkout(item.refId, workoutId) && !item.done)
       .map((item) => item.id);
 
   const { week } = getProgramDay(summary, date);
@@ -50,7 +51,8 @@ export function findOpenItemId(
   );
   // These include the workouts that a pause or a move has taken off the week's dates.
   const laterWeekWorkouts = listWeekWorkouts(member, week, catalog).filter(
-    (planned) => planned.workoutId === workoutId && (planned.date === null || planned.date > date),
+    (planned) =>
+      isSameBaseWorkout(planned.workoutId, workoutId) && (planned.date === null || planned.date > date),
   );
   const programItemIds = [
     ...listOpenItemIds(listLoggableDates(summary, date).reverse()),
@@ -80,7 +82,8 @@ export function findPossibleDuplicate(
         .map((attempt) => ({ ...attempt, date: day.date })),
     )
     .filter(
-      ({ id, workoutId, isRepeat }) => workoutId === session.workoutId && id !== session.logId && !isRepeat,
+      ({ id, workoutId, isRepeat }) =>
+        isSameBaseWorkout(workoutId, session.workoutId) && id !== session.logId && !isRepeat,
     );
 
   const sameDateAttempt = attempts.find((attempt) => attempt.date === date);
@@ -116,7 +119,7 @@ export function getSessionLog(member: Member, session: PlayerSession, catalog: C
 function listNearbyAttempts(member: Member, workoutId: string, date: DateKey): Attempt[] {
   return listDaysAround(member, date, MAX_BACKDATE_DAYS)
     .flatMap(listAttempts)
-    .filter((attempt) => attempt.workoutId === workoutId);
+    .filter((attempt) => isSameBaseWorkout(attempt.workoutId, workoutId));
 }
 
 /** Call when `session` begins, so that `isSessionCovered` can tell later attempts apart without comparing clocks. */

@@ -26,7 +26,7 @@ import {
   saveMove,
   saveSwap,
 } from './workoutChanges';
-import { workoutItemIdSchema } from './workoutItemId';
+import { getWorkoutRole, workoutItemIdSchema } from './workoutItemId';
 
 /** Bounds the program day of a move, which can lie before the program's start or after its end. */
 const MAX_DAY_INDEX = 1_000;
@@ -133,7 +133,9 @@ export const moveWorkout = defineAction({
     const { summary } = member;
     refuseUnless(isEnrollmentItem(summary.enrollment, itemId), 'itemNotFound');
     refuseUnless(!isPausedOn(summary, toDate), 'dateNotPlannable');
-    assertSafeWorkout(summary, getOpenWorkoutItem(member, date, itemId, catalog).refId, toDate, catalog);
+    const item = getOpenWorkoutItem(member, date, itemId, catalog);
+    refuseUnless(getWorkoutRole(item) === 'main', 'itemNotFound');
+    assertSafeWorkout(summary, item.refId, toDate, catalog);
   },
   resolveDecisions: (member, { date, itemId, toDate }, { catalog }) => ({
     resolved: {

@@ -1,6 +1,7 @@
 import { isLoggableDate, listLoggableDates } from '../actions/dateRules';
 import type { Catalog } from '../catalog/catalog';
-import type { Workout, WorkoutTemplate } from '../catalog/schema';
+import { getBaseWorkoutId } from '../catalog/extraRounds';
+import type { Workout } from '../catalog/schema';
 import { EQUIPMENT, type Place } from '../catalog/vocabulary';
 import { findById, rankByScore } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
@@ -9,8 +10,9 @@ import { getDayProfile } from './dayProfile';
 import { getEnrollmentState, isEnrollmentItem } from './enrollment';
 import { isPausedOn } from './pauses';
 import { isWorkoutAllowed, isWorkoutSuitable } from './suitability';
-import type { DayProfile } from './types';
+import type { DayProfile, SessionTemplate } from './types';
 import { rankWorkouts } from './workoutChoice';
+import { getWorkoutRole } from './workoutItemId';
 import { createWorkoutPlanner } from './workoutPlan';
 import type { Day, Member, ScheduleItem, Summary } from '../member/types';
 
@@ -60,20 +62,25 @@ export function listSwapOptions(
     equipment: { gym: [...EQUIPMENT], travel: [], home: profile.equipment }[place ?? 'home'],
   };
   const planned = findProgramWorkout(member, target, catalog);
-  const template: WorkoutTemplate = {
-    type: 'workout',
+  const template: SessionTemplate = {
+    purpose: place === 'gym' ? 'strength' : planned.purpose,
     styles: place === 'gym' ? ['dumbbell', 'strength', planned.style] : [planned.style],
     bodyArea: planned.bodyAreas[0] ?? 'fullBody',
-    minutesRatio: Math.min(1, planned.minutes / swapProfile.minutesPerDay),
+    minutes: Math.min(planned.minutes, swapProfile.minutesPerDay),
   };
   const nearbyIds = listDates(addDays(date, -6), addDays(date, 6))
     .flatMap((nearbyDate) => member.days[nearbyDate]?.items ?? [])
-    .map((item) => item.refId);
+    .map((item) => getBaseWorkoutId(item.refId));
 
   const candidates = catalog.workouts
     .list()
+    .map((workout) =>
+      workout.id === getBaseWorkoutId(planned.id) && planned.minutes <= swapProfile.minutesPerDay
+        ? planned
+        : workout,
+    )
     .filter((workout) => workout.id !== current.id && isWorkoutSuitable(workout, swapProfile, catalog));
-  const ranked = rankWorkouts(candidates, template, swapProfile, date);
+  const ranked = rankWorkouts(candidates, template, swapProfile, catalog);
   const getPriority = ({ id }: Workout) => (id === planned.id ? 2 : Number(!nearbyIds.includes(id)));
   return rankByScore(ranked, getPriority)
     .slice(0, MAX_SWAP_OPTIONS)
@@ -103,6 +110,7 @@ export function canPickUpWorkout(
   const workout = isEnrollmentItem(enrollment, item.id) ? catalog.workouts.find(item.refId) : undefined;
   return (
     workout !== undefined &&
+    getWorkoutRole(item) === 'main' &&
     !workout.isRetired &&
     isWorkoutAllowed(workout, getDayProfile(summary, today), catalog) &&
     !findById(enrollment.completedWorkouts, item.id) &&

@@ -1,14 +1,21 @@
 import { findScheduledMeditationId } from '../activity/meditationLogs';
 import type { Catalog } from '../catalog/catalog';
-import { findById, upsertById } from '../collections';
+import { findById, listUnique, upsertById } from '../collections';
 import { addDays, getWeekStart } from '../dates';
-import { findItemEnrollment, getProgramDayIndex, listEnrollments } from './enrollment';
-import { isPausedOn } from './pauses';
+import { hasMainWorkout } from './daySessions';
+import {
+  findItemEnrollment,
+  getProgramDayIndex,
+  getWorkoutItemId,
+  listEnrollments,
+  parseItemDayIndex,
+} from './enrollment';
 import { createHabitItem, createMealItem, createMeditationItem, isExtraMeal } from './items';
 import { planMeditations } from './meditationPlan';
 import { getWorkoutPlanner, listItemMoves } from './overrides';
 import { isRecipeSuitable } from './suitability';
-import type { WorkoutSlot } from './workoutPlan';
+import { findWorkoutItemDate, getIndexWeek, listWorkoutDays } from './workoutDays';
+import { getWorkoutRole } from './workoutItemId';
 import { getHabitTitle } from '../habits/memberHabits';
 import { isToggledOn } from '../member/toggles';
 import type { Day, ScheduleItem, Summary } from '../member/types';
@@ -24,23 +31,44 @@ export function listWorkoutItems(day: Day, summary: Summary, plannedItems: Sched
     .flatMap((item) => {
       const enrollment = findItemEnrollment(summary, item.id);
       if (!enrollment) return item.done || isBeforePlanHistory ? item : [];
-      return item.done ? { ...item, plannedBy: getWorkoutPlanner(enrollment, item.id, item.refId) } : [];
+      if (!item.done) return [];
+      const { isOptional, ...doneItem } = item;
+      return {
+        ...doneItem,
+        ...(findById(plannedItems, item.id)?.isOptional && { isOptional: true as const }),
+        plannedBy: getWorkoutPlanner(enrollment, item.id, item.refId),
+      };
     });
   return keptItems.reduce(upsertById, plannedItems);
 }
 
 /** The workouts that were open on `day` when its week ended, and that she then moved to, or did in, a later week. */
-export function listPickedUpIds(day: Day, summary: Summary, slots: WorkoutSlot[]): string[] {
+export function listPickedUpIds(day: Day, summary: Summary, catalog: Catalog): string[] {
+  const { enrollment } = summary;
+  const settledIds = day.pickedUpIds.filter((itemId) => !findItemEnrollment(summary, itemId));
+  const week = getIndexWeek(getProgramDayIndex(summary, day.date));
+  const workoutDay = listWorkoutDays(summary, week).find(({ date }) => date === day.date);
+  if (!workoutDay) return settledIds;
+
   const weekEnd = addDays(getWeekStart(day.date), 6);
-  const dayIndex = isPausedOn(summary, day.date) ? null : getProgramDayIndex(summary, day.date);
-  const pickedUpSlots = slots.filter((slot) => {
-    const move = listItemMoves(summary.enrollment, slot.itemId).findLast(({ date }) => date <= weekEnd);
-    return (move ?? slot).dayIndex === dayIndex && (slot.date === null || slot.date > weekEnd);
+  const itemIds = listUnique([
+    ...(hasMainWorkout(summary, workoutDay, catalog)
+      ? [getWorkoutItemId(enrollment, workoutDay.dayIndex)]
+      : []),
+    ...enrollment.overrides
+      .filter(
+        (override) =>
+          getWorkoutRole(override) === 'main' && parseItemDayIndex(override.id) !== workoutDay.dayIndex,
+      )
+      .map(({ id }) => id),
+  ]);
+  const pickedUpIds = itemIds.filter((itemId) => {
+    const move = listItemMoves(enrollment, itemId).findLast(({ date }) => date <= weekEnd);
+    if ((move?.dayIndex ?? parseItemDayIndex(itemId)) !== workoutDay.dayIndex) return false;
+    const date = findById(enrollment.completedWorkouts, itemId)?.date ?? findWorkoutItemDate(summary, itemId);
+    return date === null || date > weekEnd;
   });
-  return [
-    ...day.pickedUpIds.filter((itemId) => !findItemEnrollment(summary, itemId)),
-    ...pickedUpSlots.map(({ itemId }) => itemId),
-  ];
+  return [...settledIds, ...pickedUpIds];
 }
 
 export function listMealItems(

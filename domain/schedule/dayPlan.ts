@@ -10,13 +10,15 @@ import {
   listPickedUpIds,
   listWorkoutItems,
 } from './dayItems';
+import { listMainItemIds } from './daySessions';
 import { getFirstReplannableDate, listUnscheduledDates } from './horizon';
 import { ITEM_TYPES, sortItems } from './items';
 import { createMealPlanner } from './mealPlan';
 import { countEffectiveEvents, listAffectedDates } from './planEvents';
 import { deriveEnrollments, getSummaryAfterEvents } from './planHistory';
 import { alignEnrollmentWithProgram } from './programRevision';
-import { createWorkoutPlanner, listWorkoutSlots } from './workoutPlan';
+import { findWorkoutItemDate } from './workoutDays';
+import { createWorkoutPlanner } from './workoutPlan';
 import type { Day, ItemType, Member, ScheduleItem, Summary } from '../member/types';
 
 type DayPlanner = (day: Day) => Day;
@@ -40,11 +42,10 @@ function replaceItems(day: Day, type: ItemType, items: ScheduleItem[]): Day {
 /** Each returns a function that rebuilds a day's items of its type from `summary`. */
 const PLANNER_FACTORIES: Record<ItemType, (summary: Summary, catalog: Catalog) => DayPlanner> = {
   workout(summary, catalog) {
-    const slots = listWorkoutSlots(summary, catalog);
-    const planWorkouts = createWorkoutPlanner(summary, catalog, slots);
+    const planWorkouts = createWorkoutPlanner(summary, catalog);
     return (day) => ({
       ...replaceItems(day, 'workout', listWorkoutItems(day, summary, planWorkouts(day.date))),
-      pickedUpIds: listPickedUpIds(day, summary, slots),
+      pickedUpIds: listPickedUpIds(day, summary, catalog),
     });
   },
   meal(summary, catalog) {
@@ -87,8 +88,9 @@ export function getDay(member: Member, date: DateKey, catalog: Catalog): Day {
 
 /** The program's workout dates that lie after the schedule's end and before `today`. */
 function listAbsentWorkoutDates(summary: Summary, today: DateKey, catalog: Catalog): DateKey[] {
-  return listWorkoutSlots(summary, catalog)
-    .flatMap((slot) => slot.date ?? [])
+  if (today <= summary.scheduledThrough) return [];
+  return listMainItemIds(summary, catalog)
+    .flatMap((itemId) => findWorkoutItemDate(summary, itemId) ?? [])
     .filter((date) => date > summary.scheduledThrough && date < today);
 }
 
@@ -120,6 +122,7 @@ export function replanWith(member: Member, changes: Partial<Summary>, context: A
     { ...member.summary, ...changes, catalogVersion: catalog.version },
     catalog,
   );
-  const summary = { ...changed, enrollment: alignEnrollmentWithProgram(changed, catalog) };
+  const isNewCatalog = member.summary.catalogVersion !== catalog.version;
+  const summary = { ...changed, enrollment: alignEnrollmentWithProgram(changed, isNewCatalog, catalog) };
   return planDates({ ...member, summary }, listAffectedDates(summary, context), catalog);
 }

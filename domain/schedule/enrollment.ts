@@ -6,6 +6,9 @@ import { fromEpochDay, toEpochDay, type DateKey } from '../dates';
 import type { Enrollment, Summary } from '../member/types';
 import { isPausedOn, listPausedRanges } from './pauses';
 
+/** The local hour from which a program starts too late in the day for a full workout. */
+const LATE_START_HOUR = 21;
+
 export interface ProgramWorkout {
   /** Zero-based count of unpaused days since the start date. */
   dayIndex: number;
@@ -20,7 +23,12 @@ export function listProgramWorkouts(program: Program): ProgramWorkout[] {
   });
 }
 
-export function createEnrollment(id: string, program: Program, context: ActionContext): Enrollment {
+export function createEnrollment(
+  id: string,
+  program: Program,
+  context: ActionContext,
+  startDate = context.today,
+): Enrollment {
   const workoutDayIndexes = listProgramWorkouts(program).map(({ dayIndex }) => dayIndex);
   return {
     id,
@@ -30,21 +38,27 @@ export function createEnrollment(id: string, program: Program, context: ActionCo
     workoutDayIndexes,
     plannedWorkoutCount: workoutDayIndexes.length,
     createdDate: context.today,
-    startDate: context.today,
+    startDate,
+    startsLate: startDate === context.today && context.localHour >= LATE_START_HOUR,
+    weekdayAnchorDate: startDate,
+    revisionDate: startDate,
     assignedByCoach: context.actor === 'coach',
     swaps: [],
     moves: [],
     completedWorkouts: [],
     state: 'active',
     adjustedByCoach: false,
+    unplannedDoneIndexes: [],
     carriedMoves: [],
     overrides: [],
     intensityChange: null,
   };
 }
 
-export function getWorkoutItemId(enrollment: Enrollment, dayIndex: number): string {
-  return `workout:${enrollment.id}:${dayIndex}`;
+/** `ordinal` is 1 for a day's main workout, and counts on for its additional ones. */
+export function getWorkoutItemId(enrollment: Enrollment, dayIndex: number, ordinal = 1): string {
+  const mainItemId = `workout:${enrollment.id}:${dayIndex}`;
+  return ordinal === 1 ? mainItemId : `${mainItemId}-${ordinal}`;
 }
 
 export function isEnrollmentItem(enrollment: Enrollment, itemId: string): boolean {
@@ -52,7 +66,7 @@ export function isEnrollmentItem(enrollment: Enrollment, itemId: string): boolea
 }
 
 export function parseItemDayIndex(itemId: string): number {
-  return Number(itemId.slice(itemId.lastIndexOf(':') + 1));
+  return Number.parseInt(itemId.slice(itemId.lastIndexOf(':') + 1), 10);
 }
 
 /** Her current and other enrollments, oldest first. */
@@ -104,22 +118,6 @@ export function getProgramDayDate(summary: Summary, dayIndex: number): DateKey |
   return Number.isFinite(epochDay) ? fromEpochDay(epochDay) : null;
 }
 
-/** The date on which the workout of program day `dayIndex` was done, or else is planned. Null during an open pause. */
-export function getWorkoutSlotDate(summary: Summary, dayIndex: number): DateKey | null {
-  const { enrollment } = summary;
-  const itemId = getWorkoutItemId(enrollment, dayIndex);
-  return (
-    findById(enrollment.completedWorkouts, itemId)?.date ??
-    getProgramDayDate(summary, findById(enrollment.overrides, itemId)?.dayIndex ?? dayIndex)
-  );
-}
-
-/** The date that workout `itemId` of her enrollment is planned for, after moves and pauses. Null during an open pause. */
-export function findWorkoutItemDate(summary: Summary, itemId: string): DateKey | null {
-  const override = findById(summary.enrollment.overrides, itemId);
-  return getProgramDayDate(summary, override?.dayIndex ?? parseItemDayIndex(itemId));
-}
-
 export function getProgramDay(summary: Summary, date: DateKey): { week: number; day: number } {
   const dayIndex = Math.max(0, getProgramDayIndex(summary, date));
   return { week: Math.floor(dayIndex / 7) + 1, day: (dayIndex % 7) + 1 };
@@ -138,7 +136,10 @@ export function isWorkoutCompleted(enrollment: Enrollment, dayIndex: number): bo
 export function countCompletedWorkouts(enrollment: Enrollment): number {
   const dayIndexes = enrollment.workoutDayIndexes ?? [...Array(enrollment.weeks * 7).keys()];
   const completedIndexes = dayIndexes.filter((dayIndex) => isWorkoutCompleted(enrollment, dayIndex));
-  return Math.min(completedIndexes.length, enrollment.plannedWorkoutCount);
+  return Math.min(
+    completedIndexes.length + enrollment.unplannedDoneIndexes.length,
+    enrollment.plannedWorkoutCount,
+  );
 }
 
 export function getPercentComplete(enrollment: Enrollment): number {

@@ -6,10 +6,12 @@ import { findById, listUnique, removeById } from '../collections';
 import type { DateKey } from '../dates';
 import type { Day, Member, ScheduleItem, Summary } from '../member/types';
 import { getDay, replanDates } from './dayPlan';
-import { findItemEnrollment, getProgramDayDate, getWorkoutSlotDate, parseItemDayIndex } from './enrollment';
+import { findItemEnrollment, parseItemDayIndex } from './enrollment';
 import { getFirstReplannableDate } from './horizon';
 import { createWorkoutItem, restoreItem } from './items';
 import { listItemMoves } from './overrides';
+import { getIndexWeek, getWorkoutDayDate, listWorkoutDays } from './workoutDays';
+import { getMainItemId } from './workoutItemId';
 import { hasPlanChangeInWeek } from './workoutPlan';
 
 interface Placement {
@@ -32,9 +34,9 @@ function listPlannedDates(summary: Summary, itemId: string): DateKey[] {
   if (!enrollment) return [];
   const dayIndexes = [
     parseItemDayIndex(itemId),
-    ...listItemMoves(enrollment, itemId).map((move) => move.dayIndex),
+    ...listItemMoves(enrollment, getMainItemId(itemId)).map((move) => move.dayIndex),
   ];
-  return dayIndexes.flatMap((dayIndex) => getProgramDayDate({ ...summary, enrollment }, dayIndex) ?? []);
+  return dayIndexes.flatMap((dayIndex) => getWorkoutDayDate({ ...summary, enrollment }, dayIndex) ?? []);
 }
 
 /** The dates that can hold workout `itemId` or an attempt that names it, in ascending order. */
@@ -47,15 +49,17 @@ export function listItemDays({ summary, days }: Member, itemId: string): Day[] {
   return listItemDates(summary, itemId).flatMap((date) => days[date] ?? []);
 }
 
-/** The dates of the later workouts in the program week of `itemId`, which `resolveWeek` keeps from repeating it. */
+/** The later dates in the program week of `itemId`, which `resolveWeek` keeps from repeating it. */
 function listLaterWeekDates(summary: Summary, itemId: string): DateKey[] {
   const enrollment = findItemEnrollment(summary, itemId);
   if (!enrollment) return [];
   const itemIndex = parseItemDayIndex(itemId);
-  if (!hasPlanChangeInWeek({ ...summary, enrollment }, Math.floor(itemIndex / 7) + 1)) return [];
-  return Array.from({ length: 6 - (itemIndex % 7) }, (_, offset) => itemIndex + offset + 1)
-    .filter((dayIndex) => enrollment.workoutDayIndexes?.includes(dayIndex) ?? true)
-    .flatMap((dayIndex) => getWorkoutSlotDate({ ...summary, enrollment }, dayIndex) ?? []);
+  const week = getIndexWeek(itemIndex);
+  if (!hasPlanChangeInWeek({ ...summary, enrollment }, week)) return [];
+  const days = listWorkoutDays({ ...summary, enrollment }, week);
+  return days
+    .slice(days.findIndex(({ dayIndex }) => dayIndex === itemIndex) + 1)
+    .flatMap(({ date }) => date ?? []);
 }
 
 /** The dates whose workouts can change when `itemId` is swapped, moved, completed or reopened. */

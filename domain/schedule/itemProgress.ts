@@ -3,7 +3,7 @@ import type { Workout } from '../catalog/schema';
 import { findById } from '../collections';
 import type { DateKey } from '../dates';
 import type { Day, Member, Summary } from '../member/types';
-import { findWorkoutItemDate } from './enrollment';
+import { findWorkoutItemDate } from './workoutDays';
 import { listItemDays } from './itemPlacement';
 
 /** The minutes of the log that completes item `itemId` of `day`. The listed minutes if that log is not loaded. */

@@ -1,18 +1,15 @@
 import type { Catalog } from '../catalog/catalog';
+import type { Program } from '../catalog/schema';
 import { findById, listUnique } from '../collections';
 import type { DateKey } from '../dates';
 import { getDayProfile } from './dayProfile';
-import {
-  getProgramDayDate,
-  getProgramDayIndex,
-  getWorkoutItemId,
-  listEnrollments,
-  listProgramWorkouts,
-  parseItemDayIndex,
-  replaceEnrollment,
-} from './enrollment';
+import { getWeekTrainingDays } from './daySessions';
+import { getWorkoutItemId, listEnrollments, parseItemDayIndex, replaceEnrollment } from './enrollment';
 import { getLatestOpenedDate } from './horizon';
+import { mergeEventChanges } from './planEvents';
 import { isWorkoutAllowed, isWorkoutSuitable } from './suitability';
+import { getIndexWeek, getIndexWeekday, getWorkoutDayDate, getWorkoutDayIndex } from './workoutDays';
+import { getMainItemId, getWorkoutRole } from './workoutItemId';
 import { PLAN_FIELDS } from '../member/profile';
 import type {
   Enrollment,
@@ -50,7 +47,7 @@ function listOverrides(
   const { carriedMoves, moves, swaps } = enrollment;
   const itemIds = listUnique([...carriedMoves, ...moves, ...swaps].map(({ id }) => id)).sort();
   return itemIds.map((id) => {
-    const dayIndex = listItemMoves(enrollment, id).at(-1)?.dayIndex ?? parseItemDayIndex(id);
+    const dayIndex = listItemMoves(enrollment, getMainItemId(id)).at(-1)?.dayIndex ?? parseItemDayIndex(id);
     const workoutId =
       listItemChoices(enrollment, id).findLast((choice) => isUsable(choice, dayIndex))?.workoutId ?? null;
     return { id, workoutId, dayIndex, plannedBy: getWorkoutPlanner(enrollment, id, workoutId) };
@@ -69,7 +66,7 @@ export function deriveOverrides(
   return listOverrides(enrollment, ({ workoutId, plannedBy, stamp }, dayIndex) => {
     const workout = workoutId ? catalog.workouts.find(workoutId) : undefined;
     if (!workout || workout.isRetired) return false;
-    const date = getProgramDayDate({ ...summary, enrollment }, dayIndex) ?? getLatestOpenedDate(summary);
+    const date = getWorkoutDayDate({ ...summary, enrollment }, dayIndex) ?? getLatestOpenedDate(summary);
     const profile = getDayProfile(summary, date);
     const isBeforeProfileChange = profileChange !== undefined && stamp < profileChange.stamp;
     return isBeforeProfileChange && plannedBy !== 'coach'
@@ -81,8 +78,21 @@ export function deriveOverrides(
 /** The swaps and moves of unfinished workouts on `today` or later. */
 export function listUpcomingOverrides(summary: Summary, today: DateKey): WorkoutOverride[] {
   const { overrides, completedWorkouts } = summary.enrollment;
-  const todayIndex = getProgramDayIndex(summary, today);
-  return overrides.filter(({ id, dayIndex }) => dayIndex >= todayIndex && !findById(completedWorkouts, id));
+  return overrides.filter(
+    ({ id, dayIndex }) =>
+      !findById(completedWorkouts, id) && (getWorkoutDayDate(summary, dayIndex) ?? today) >= today,
+  );
+}
+
+/** The day indexes of her enrollment that fall on the training days that she had when it was created. */
+function listInitialDayIndexes(summary: Summary, program: Program): number[] {
+  const earlierEvents = summary.planEvents.filter(({ stamp }) => stamp <= summary.enrollment.stamp);
+  const profile = { ...summary.profile, ...mergeEventChanges(earlierEvents) };
+  return [...Array(program.weeks * 7).keys()].filter(
+    (dayIndex) =>
+      getIndexWeekday(summary, dayIndex) in
+      getWeekTrainingDays(summary, program, getIndexWeek(dayIndex), profile),
+  );
 }
 
 /** Her coach's workouts in `previous` from the start of `next`. Each keeps its date and takes the next slot. */
@@ -94,17 +104,22 @@ function listCarriedMoves(
 ): WorkoutMove[] {
   const program = catalog.programs.find(next.programId);
   if (!program || next.assignedByCoach) return [];
-  const startIndex = getProgramDayIndex({ ...summary, enrollment: previous }, next.startDate);
+  const nextSummary = { ...summary, enrollment: next };
   const overrides = listOverrides(previous, () => true)
-    .filter(({ plannedBy, dayIndex }) => plannedBy === 'coach' && dayIndex >= startIndex)
+    .filter((override) => override.plannedBy === 'coach' && getWorkoutRole(override) === 'main')
+    .flatMap(({ workoutId, dayIndex }) => {
+      const date = getWorkoutDayDate({ ...summary, enrollment: previous }, dayIndex);
+      return date && date >= next.startDate
+        ? { workoutId, dayIndex: getWorkoutDayIndex(nextSummary, date) }
+        : [];
+    })
     .sort((first, second) => first.dayIndex - second.dayIndex);
 
   const carried: WorkoutMove[] = [];
-  for (const { workoutId, dayIndex: previousIndex } of overrides) {
-    const dayIndex = previousIndex - startIndex;
-    const id = listProgramWorkouts(program)
-      .filter((workout) => workout.dayIndex >= dayIndex)
-      .map((workout) => getWorkoutItemId(next, workout.dayIndex))
+  for (const { workoutId, dayIndex } of overrides) {
+    const id = listInitialDayIndexes(nextSummary, program)
+      .filter((slotIndex) => slotIndex >= dayIndex)
+      .map((slotIndex) => getWorkoutItemId(next, slotIndex))
       .find((itemId) => !findById(carried, itemId));
     if (id)
       carried.push({

@@ -2,11 +2,12 @@ import { isNewerStamp } from '../actions/stamp';
 import type { Catalog } from '../catalog/catalog';
 import { addDays, type DateKey } from '../dates';
 import { MAX_PLAN_EVENTS, MAX_REPLAN_DAYS } from '../limits';
-import { getEnrollmentState, isProgramFinished, listEnrollments } from './enrollment';
+import { getEnrollmentState, isProgramFinished, listEnrollments, parseItemDayIndex } from './enrollment';
 import { getLatestOpenedDate } from './horizon';
 import { carryCoachOverrides, deriveOverrides } from './overrides';
 import { countEffectiveEvents, dropOverwrittenEvents, mergeEventChanges } from './planEvents';
 import { isProgramSafe } from './suitability';
+import { getWorkoutRole } from './workoutItemId';
 import type { Enrollment, IntensityChange, Summary } from '../member/types';
 
 /** Her latest easier or harder week since `enrollment` began, unless her coach or her status rules it out. */
@@ -70,9 +71,24 @@ function findReplacementDate(
     });
 }
 
+/** Once she chooses her days, a workout that she has done counts whether or not its day is still one of them. */
+function deriveWorkoutCounts({ profile }: Summary, enrollment: Enrollment): Partial<Enrollment> {
+  const { workoutDayIndexes, completedWorkouts, weeks } = enrollment;
+  if (!workoutDayIndexes) return {};
+  const unplannedDoneIndexes = (profile.trainingDays ? completedWorkouts : [])
+    .filter((workout) => getWorkoutRole(workout) === 'main')
+    .map(({ id }) => parseItemDayIndex(id))
+    .filter((dayIndex) => dayIndex < weeks * 7 && !workoutDayIndexes.includes(dayIndex));
+  return {
+    unplannedDoneIndexes,
+    plannedWorkoutCount: workoutDayIndexes.length + unplannedDoneIndexes.length,
+  };
+}
+
 function deriveStatusFields(summary: Summary, enrollment: Enrollment, date: DateKey): Enrollment {
   return {
     ...enrollment,
+    ...deriveWorkoutCounts(summary, enrollment),
     state: getEnrollmentState({ ...summary, enrollment }, date),
     adjustedByCoach:
       enrollment.carriedMoves.length > 0 || !isNewerStamp(enrollment.stamp, summary.latestCoachStamp),

@@ -2,19 +2,20 @@ import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
 import { findById, sumBy } from '../collections';
 import type { DateKey } from '../dates';
+import { getWeekTrainingDays, listMainItemIds } from './daySessions';
 import {
   countCompletedWorkouts,
   getProgramDay,
   getProgramDayDate,
   isProgramFinished,
-  isWorkoutCompleted,
   listFinishedProgramIds,
 } from './enrollment';
 import { rankPrograms } from './programRanking';
+import { findWorkoutItemDate } from './workoutDays';
 import { getWorkoutRole, type WorkoutRole } from './workoutItemId';
-import { listWorkoutSlots, resolveWeek } from './workoutPlan';
+import { resolveWeek } from './workoutPlan';
 import { getHistoryIndex, isActiveDay } from '../member/history';
-import { createTrainingDays, getWeekday, type TrainingDays } from '../member/trainingDays';
+import { getDefaultTrainingDays, type TrainingDays } from '../member/trainingDays';
 import type { Member, Summary } from '../member/types';
 import { getDayPoints } from '../rewards/points';
 
@@ -29,21 +30,20 @@ export interface PlannedWorkout {
 
 /** The workouts of program week `week`: as scheduled where a day is stored, and as they will be beyond that. */
 export function listWeekWorkouts(member: Member, week: number, catalog: Catalog): PlannedWorkout[] {
-  const slots = listWorkoutSlots(member.summary, catalog).filter((slot) => slot.week === week);
-  const resolvedItems = resolveWeek(member.summary, slots, catalog);
-  return slots.flatMap(({ itemId, date }) => {
+  return resolveWeek(member.summary, week, catalog).map(({ item: resolvedItem, date }) => {
     const storedItems = (date ? member.days[date]?.items : undefined) ?? [];
-    const item = findById(storedItems, itemId) ?? findById(resolvedItems, itemId);
-    const isDone = findById(member.summary.enrollment.completedWorkouts, itemId) !== undefined;
-    return item ? [{ itemId, workoutId: item.refId, date, isDone, role: getWorkoutRole(item) }] : [];
+    const item = findById(storedItems, resolvedItem.id) ?? resolvedItem;
+    const isDone = findById(member.summary.enrollment.completedWorkouts, item.id) !== undefined;
+    return { itemId: item.id, workoutId: item.refId, date, isDone, role: getWorkoutRole(item) };
   });
 }
 
 /** The days that she chose, or else those on which her program has workouts in the week of `today`. */
 export function getCurrentTrainingDays(summary: Summary, today: DateKey, catalog: Catalog): TrainingDays {
-  const week = Math.min(getProgramDay(summary, today).week, summary.enrollment.weeks);
-  const dates = listWorkoutSlots(summary, catalog).flatMap((slot) => (slot.week === week && slot.date) || []);
-  return summary.profile.trainingDays ?? createTrainingDays(dates.map(getWeekday));
+  const { profile, enrollment } = summary;
+  const program = catalog.programs.find(enrollment.programId);
+  if (!program) return profile.trainingDays ?? getDefaultTrainingDays(profile.level);
+  return getWeekTrainingDays(summary, program, getProgramDay(summary, today).week, profile);
 }
 
 /** What she did from the program's first day to its last. */
@@ -72,11 +72,10 @@ export function findNextProgram(summary: Summary, catalog: Catalog): Program | u
 /** The share, in percent, of the workouts due before today that she has done. Null while none was due. */
 export function getAdherencePercent(summary: Summary, today: DateKey, catalog: Catalog): number | null {
   const doneCount = countCompletedWorkouts(summary.enrollment);
-  const missedSlots = listWorkoutSlots(summary, catalog).filter(
-    ({ dayIndex, date }) =>
-      date !== null && date < today && !isWorkoutCompleted(summary.enrollment, dayIndex),
-  );
-  const dueCount = doneCount + missedSlots.length;
+  const missedIds = listMainItemIds(summary, catalog)
+    .filter((itemId) => !findById(summary.enrollment.completedWorkouts, itemId))
+    .filter((itemId) => (findWorkoutItemDate(summary, itemId) ?? today) < today);
+  const dueCount = doneCount + missedIds.length;
   return dueCount > 0 ? Math.round((100 * doneCount) / dueCount) : null;
 }
 

@@ -1,3 +1,4 @@
+import { rankGoals } from './goals';
 import { getLevelIndex, isProgramSafe, isWithinLevel } from './suitability';
 import type { PlanProfile } from '../member/profile';
 import type { Catalog } from '../catalog/catalog';
@@ -5,13 +6,14 @@ import type { Program } from '../catalog/schema';
 
 /** Criteria in order of priority. A higher value is better. */
 function getRankingKey(program: Program, profile: PlanProfile, pastProgramIds: string[]): number[] {
-  const mainGoal = program.goals[0];
+  const [leadGoal] = rankGoals(profile.goals);
   return [
     Number(isWithinLevel(program, profile)),
     -Math.abs(getLevelIndex(program.level) - getLevelIndex(profile.level)),
-    Number(!pastProgramIds.includes(program.id)),
+    Number(program.goals.some((goal) => goal === leadGoal)),
+    -pastProgramIds.lastIndexOf(program.id),
     program.goals.filter((goal) => profile.goals.includes(goal)).length,
-    Number(profile.goals.some((goal) => goal === mainGoal)),
+    Number(program.goals[0] === leadGoal),
     Number(program.places.some((place) => profile.places.includes(place))),
     -Math.abs(program.typicalMinutes - profile.minutesPerDay),
   ];
@@ -22,7 +24,7 @@ function compareKeysDescending(first: number[], second: number[]): number {
   return differences.find((difference) => difference !== 0) ?? 0;
 }
 
-/** The programs that are safe for her, best first. Within a level, `pastProgramIds` come last. */
+/** The programs that are safe for her, best first. Among those of her level and goal, `pastProgramIds` come last, in order. */
 export function rankPrograms(
   catalog: Catalog,
   profile: PlanProfile,

@@ -1,39 +1,45 @@
 import type { Catalog } from '../catalog/catalog';
 import { listUnique } from '../collections';
-import {
-  getEnrollmentState,
-  getWorkoutSlotDate,
-  isWorkoutCompleted,
-  listProgramWorkouts,
-} from './enrollment';
-import { getLatestOpenedDate } from './horizon';
+import { getLaterDate } from '../dates';
 import type { Enrollment, Summary } from '../member/types';
+import { getEnrollmentWeeks } from '../pregnancy/stagePlan';
+import { listMainDayIndexes } from './daySessions';
+import { getEnrollmentState } from './enrollment';
+import { getFirstReplannableDate, getLatestOpenedDate } from './horizon';
+import { getWorkoutDayDate } from './workoutDays';
 
 /**
- * Her enrollment with the length and the workout days of its program as `catalog` publishes it. Workouts that
- * are done or past stay as they were planned, and a completed enrollment keeps its length.
+ * Her enrollment with the length and the workout days that her settings and her program in `catalog` give. The days
+ * before a new catalogue stay as they were planned, and a completed enrollment keeps its length.
  */
-export function alignEnrollmentWithProgram(summary: Summary, catalog: Catalog): Enrollment {
-  const { enrollment } = summary;
+export function alignEnrollmentWithProgram(
+  summary: Summary,
+  isNewCatalog: boolean,
+  catalog: Catalog,
+): Enrollment {
+  const { enrollment, profile } = summary;
   const program = catalog.programs.find(enrollment.programId);
   if (!program) return enrollment;
 
-  const openedDate = getLatestOpenedDate(summary);
-  const weeks = getEnrollmentState(summary, openedDate) === 'completed' ? enrollment.weeks : program.weeks;
-  const publishedIndexes = listProgramWorkouts(program)
-    .filter(({ week }) => week <= weeks)
-    .map(({ dayIndex }) => dayIndex);
-  const plannedIndexes = enrollment.workoutDayIndexes ?? publishedIndexes;
+  const revisionDate = isNewCatalog ? getLatestOpenedDate(summary) : enrollment.revisionDate;
+  const weeks =
+    getEnrollmentState(summary, revisionDate) === 'completed'
+      ? enrollment.weeks
+      : getEnrollmentWeeks(program, profile, enrollment.startDate);
+  const derivedIndexes = listMainDayIndexes({ ...summary, enrollment: { ...enrollment, weeks } }, catalog);
+  const storedIndexes = enrollment.workoutDayIndexes ?? derivedIndexes;
+  // `compactPlanHistory` drops the settings of dates that cannot be replanned.
+  const firstOpenDate = getLaterDate(revisionDate, getFirstReplannableDate(summary));
 
   function isKept(dayIndex: number): boolean {
-    if (isWorkoutCompleted(enrollment, dayIndex)) return true;
-    const date = getWorkoutSlotDate(summary, dayIndex);
-    const isPast = date !== null && date < openedDate;
-    return (isPast ? plannedIndexes : publishedIndexes).includes(dayIndex);
+    if (storedIndexes.includes(dayIndex) && derivedIndexes.includes(dayIndex)) return true;
+    const date = getWorkoutDayDate(summary, dayIndex);
+    const isFinal = date !== null && date < firstOpenDate;
+    return (isFinal ? storedIndexes : derivedIndexes).includes(dayIndex);
   }
 
-  const workoutDayIndexes = listUnique([...plannedIndexes, ...publishedIndexes])
+  const workoutDayIndexes = listUnique([...storedIndexes, ...derivedIndexes])
     .filter(isKept)
     .sort((first, second) => first - second);
-  return { ...enrollment, weeks, workoutDayIndexes, plannedWorkoutCount: workoutDayIndexes.length };
+  return { ...enrollment, weeks, revisionDate, workoutDayIndexes };
 }

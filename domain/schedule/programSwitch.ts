@@ -22,7 +22,7 @@ export function addEnrollment(
   const program = context.catalog.programs.find(programId);
   refuseUnless(program, 'unknownContent');
   const startDate = startsTomorrow ? addDays(context.today, 1) : context.today;
-  const enrollment = { ...createEnrollment(id, program, context), startDate };
+  const enrollment = createEnrollment(id, program, context, startDate);
   return { ...summary, otherEnrollments: [...summary.otherEnrollments, enrollment] };
 }
 

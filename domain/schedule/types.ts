@@ -19,13 +19,13 @@ export interface SessionTemplate {
   bodyArea: BodyArea;
   /** The target length. */
   minutes: number;
-  /** If any of these workouts is suitable, the choice is among them. */
+  /** If any of these workouts is suitable, the choice is among them, within `minutes` where possible. */
   workoutIds?: string[];
   /** The regions that the workout must not load. */
   restingRegions?: readonly BodyRegion[];
 }
 
-/** A day's place among her `count` training days of program week `week`. `index` counts from Monday. */
+/** A day's place among her `count` training days of program week `week`. `index` counts from its first weekday. */
 export interface WeekPosition {
   week: number;
   index: number;

@@ -1,16 +1,11 @@
 import { getDay, replanDates } from './dayPlan';
 import { getDayProfile } from './dayProfile';
-import {
-  findItemEnrollment,
-  getProgramDayDate,
-  getProgramDayIndex,
-  listEnrollments,
-  replaceEnrollment,
-} from './enrollment';
+import { findItemEnrollment, listEnrollments, replaceEnrollment } from './enrollment';
 import { listReplannableDates } from './horizon';
 import { listDependentDates } from './itemPlacement';
 import { deriveEnrollments } from './planHistory';
 import { isWorkoutAllowed } from './suitability';
+import { getWorkoutDayDate, getWorkoutDayIndex } from './workoutDays';
 import { refuseUnless } from '../actions/refusal';
 import { isNewerStamp, sortByStamp } from '../actions/stamp';
 import type { Catalog } from '../catalog/catalog';
@@ -43,17 +38,17 @@ export function assertSafeWorkout(
   refuseUnless(isWorkoutAllowed(workout, getDayProfile(summary, date), catalog), 'unsafeWorkout');
 }
 
-/** The program day that `toDate` is in the enrollment of `itemId`. */
+/** The day index of `toDate` in the enrollment of `itemId`. */
 export function getMoveDayIndex(summary: Summary, itemId: string, toDate: DateKey): number {
   const enrollment = findItemEnrollment(summary, itemId) ?? summary.enrollment;
-  return getProgramDayIndex({ ...summary, enrollment }, toDate);
+  return getWorkoutDayIndex({ ...summary, enrollment }, toDate);
 }
 
-/** The dates whose workouts can change when `itemId` is swapped, or is moved to program day `toDayIndex`. */
+/** The dates whose workouts can change when `itemId` is swapped, or is moved to day `toDayIndex`. */
 export function listWorkoutChangeDates(summary: Summary, itemId: string, toDayIndex?: number): DateKey[] {
   const enrollment = findItemEnrollment(summary, itemId);
   if (!enrollment) return [];
-  const toDate = toDayIndex === undefined ? null : getProgramDayDate({ ...summary, enrollment }, toDayIndex);
+  const toDate = toDayIndex === undefined ? null : getWorkoutDayDate({ ...summary, enrollment }, toDayIndex);
   // A later enrollment can carry the item over.
   const carriedDates = listEnrollments(summary)
     .filter(({ stamp }) => stamp > enrollment.stamp)

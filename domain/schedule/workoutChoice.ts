@@ -1,11 +1,10 @@
+import { isMoveWithinLimits } from '../body/limits';
 import type { Catalog } from '../catalog/catalog';
-import type { Workout, WorkoutTemplate } from '../catalog/schema';
-import type { BodyArea, WorkoutStyle } from '../catalog/vocabulary';
+import type { Workout } from '../catalog/schema';
+import { REGIONS_BY_AREA, type WorkoutStyle } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
-import { hashString } from '../hash';
-import { MIN_MINUTES_PER_DAY } from '../limits';
 import { getLevelIndex, getWorkoutAudience } from './suitability';
-import type { PlanProfile } from '../member/profile';
+import type { DayProfile, SessionTemplate } from './types';
 import type { IntensityChange } from '../member/types';
 
 /** Relative effort per minute, used only to tell an easier workout from a harder one. */
@@ -27,53 +26,81 @@ const STYLE_INTENSITY: Record<WorkoutStyle, number> = {
   tabata: 1.5,
 };
 
-const RESISTANCE_STYLES: WorkoutStyle[] = ['barre', 'toning', 'sculpting', 'strength', 'dumbbell'];
-
 const SCORE_WEIGHTS = {
+  purposeMatch: 20,
   styleMatch: 30,
   perStyleRank: -4,
-  bodyAreaMatch: 8,
-  squaredLevelGap: -9,
-  relativeLengthError: -50,
+  mainRegionMatch: 24,
+  squaredLevelGap: -8,
+  relativeLengthError: -70,
   otherAudience: -100,
-  maxVariety: 10,
+  usesEquipment: 30,
+  usesWeightsForMuscle: 50,
+  pushesMoreThanPulls: -20,
+  replacedMoveShare: -40,
 };
 
 export function getWorkoutLoad(workout: Workout): number {
   return workout.minutes * STYLE_INTENSITY[workout.style] * (1 + 0.25 * getLevelIndex(workout.level));
 }
 
-/** The one body area that a resistance workout concentrates on, and that needs a day to recover from it. */
-export function findLoadedArea({ style, bodyAreas: [mainArea] }: Workout): BodyArea | undefined {
-  return RESISTANCE_STYLES.includes(style) && mainArea !== 'fullBody' ? mainArea : undefined;
+function scoreTemplateMatch(workout: Workout, template: SessionTemplate): number {
+  const styleRank = template.styles.indexOf(workout.style);
+  const [mainArea = 'fullBody'] = workout.bodyAreas;
+  const isSameRegion = REGIONS_BY_AREA[mainArea].join() === REGIONS_BY_AREA[template.bodyArea].join();
+  return (
+    (workout.purpose === template.purpose ? SCORE_WEIGHTS.purposeMatch : 0) +
+    (styleRank >= 0 ? SCORE_WEIGHTS.styleMatch + styleRank * SCORE_WEIGHTS.perStyleRank : 0) +
+    (isSameRegion ? SCORE_WEIGHTS.mainRegionMatch : 0) +
+    (Math.abs(workout.minutes - template.minutes) / template.minutes) * SCORE_WEIGHTS.relativeLengthError
+  );
 }
 
-function scoreWorkout(workout: Workout, template: WorkoutTemplate, profile: PlanProfile): number {
-  const styleRank = template.styles.indexOf(workout.style);
-  const targetMinutes = Math.max(MIN_MINUTES_PER_DAY, profile.minutesPerDay * template.minutesRatio);
+/** A stage names its own strength workouts, so it gets no preference for equipment. */
+function scoreEquipmentUse(workout: Workout, { equipment, goals, stage }: DayProfile): number {
+  if (workout.purpose !== 'strength' || equipment.length === 0 || stage !== null) return 0;
+  const usesWeights = workout.equipment.some((item) => item !== 'resistanceBand');
+  return (
+    (workout.equipment.length > 0 ? SCORE_WEIGHTS.usesEquipment : 0) +
+    (usesWeights && goals.includes('buildMuscle') ? SCORE_WEIGHTS.usesWeightsForMuscle : 0) +
+    (workout.pushSetCount > workout.pullSetCount ? SCORE_WEIGHTS.pushesMoreThanPulls : 0)
+  );
+}
+
+/** The share of the moves of `workout` that her limits replace. */
+function getReplacedMoveShare({ moveIds }: Workout, { limits }: DayProfile, catalog: Catalog): number {
+  if (limits.length === 0 || moveIds.length === 0) return 0;
+  const moves = moveIds.flatMap((id) => catalog.moves.find(id) ?? []);
+  return moves.filter((move) => !isMoveWithinLimits(move, limits)).length / moveIds.length;
+}
+
+/** How well `workout` matches `template` and her `profile`. A higher score is better. */
+export function scoreWorkout(
+  workout: Workout,
+  template: SessionTemplate,
+  profile: DayProfile,
+  catalog: Catalog,
+): number {
+  // A walk suits every level, since she sets its pace.
+  const levelGap =
+    workout.style === 'walking' ? 0 : getLevelIndex(profile.level) - getLevelIndex(workout.level);
   const audience = getWorkoutAudience(workout) ?? profile.pregnancyStatus;
   return (
-    (styleRank >= 0 ? SCORE_WEIGHTS.styleMatch + styleRank * SCORE_WEIGHTS.perStyleRank : 0) +
-    (workout.bodyAreas.includes(template.bodyArea) ? SCORE_WEIGHTS.bodyAreaMatch : 0) +
-    (getLevelIndex(profile.level) - getLevelIndex(workout.level)) ** 2 * SCORE_WEIGHTS.squaredLevelGap +
-    (Math.abs(workout.minutes - targetMinutes) / targetMinutes) * SCORE_WEIGHTS.relativeLengthError +
+    scoreTemplateMatch(workout, template) +
+    scoreEquipmentUse(workout, profile) +
+    levelGap ** 2 * SCORE_WEIGHTS.squaredLevelGap +
+    getReplacedMoveShare(workout, profile, catalog) * SCORE_WEIGHTS.replacedMoveShare +
     (audience === profile.pregnancyStatus ? 0 : SCORE_WEIGHTS.otherAudience)
   );
 }
 
-/** Orders `candidates` by their match with `template`. `varietySeed` reorders close matches. */
 export function rankWorkouts(
   candidates: Workout[],
-  template: WorkoutTemplate,
-  profile: PlanProfile,
-  varietySeed: string,
+  template: SessionTemplate,
+  profile: DayProfile,
+  catalog: Catalog,
 ): Workout[] {
-  return rankByScore(
-    candidates,
-    (workout) =>
-      scoreWorkout(workout, template, profile) +
-      (hashString(`${varietySeed}/${workout.id}`) % SCORE_WEIGHTS.maxVariety),
-  );
+  return rankByScore(candidates, (workout) => scoreWorkout(workout, template, profile, catalog));
 }
 
 /**

@@ -1,41 +1,29 @@
 import type { Catalog } from '../catalog/catalog';
-import { findById } from '../collections';
-import { countDaysBetween, type DateKey } from '../dates';
-import {
-  getProgramDay,
-  getProgramDayIndex,
-  getWorkoutItemId,
-  getWorkoutSlotDate,
-  listProgramWorkouts,
-  type ProgramWorkout,
-} from './enrollment';
-import { getDayProfile } from './dayProfile';
+import { findById, listUnique } from '../collections';
+import type { DateKey } from '../dates';
+import { MAX_WORKOUTS_PER_DAY } from '../limits';
+import type { ScheduleItem, Summary } from '../member/types';
+import { planDayWorkouts, type DatedWorkout, type DayWorkouts } from './dayWorkouts';
+import { getProgramDay, getProgramDayIndex, getWorkoutItemId, parseItemDayIndex } from './enrollment';
 import { createWorkoutItem } from './items';
-import { isWorkoutSuitable } from './suitability';
-import { findLoadedArea, rankWorkouts, shiftIntensity } from './workoutChoice';
-import type { Workout } from '../catalog/schema';
-import type { IntensityChange, ScheduleItem, Summary, WorkoutOverride } from '../member/types';
+import {
+  findWorkoutItemDate,
+  getIndexWeek,
+  getIndexWeekday,
+  listWorkoutDays,
+  type WorkoutDay,
+} from './workoutDays';
 
-/** One workout of the enrollment, before it is resolved to a catalogue workout. */
-export interface WorkoutSlot extends ProgramWorkout {
-  itemId: string;
-  /** After moves and pauses. Null during an open pause. */
+export interface DatedItem {
+  item: ScheduleItem;
+  /** The date on which it was done, or else is planned. Null during an open pause. */
   date: DateKey | null;
-  override: WorkoutOverride | undefined;
 }
 
-export function listWorkoutSlots(summary: Summary, catalog: Catalog): WorkoutSlot[] {
-  const { enrollment } = summary;
-  const program = catalog.programs.find(enrollment.programId);
-  const programWorkouts = (program ? listProgramWorkouts(program) : []).filter(
-    ({ dayIndex }) => enrollment.workoutDayIndexes?.includes(dayIndex) ?? true,
-  );
-  return programWorkouts.map((programWorkout) => {
-    const itemId = getWorkoutItemId(enrollment, programWorkout.dayIndex);
-    const override = findById(enrollment.overrides, itemId);
-    const date = getWorkoutSlotDate(summary, programWorkout.dayIndex);
-    return { ...programWorkout, itemId, date, override };
-  });
+/** A day's workouts on the date that its latest move gives them. */
+interface PlacedWorkouts extends DayWorkouts {
+  date: DateKey | null;
+  isMoved: boolean;
 }
 
 /** True if her settings changed during program week `week`, so that its done workouts can differ from its plan. */
@@ -45,98 +33,101 @@ export function hasPlanChangeInWeek(summary: Summary, week: number): boolean {
   );
 }
 
-/** Counts in program days, so that a pause does not use up an easier or harder week. */
-function isWithinChange(summary: Summary, slot: WorkoutSlot, { fromDate, toDate }: IntensityChange): boolean {
-  const dayOffset = slot.dayIndex - getProgramDayIndex(summary, fromDate);
-  return dayOffset >= 0 && dayOffset <= countDaysBetween(fromDate, toDate);
+function findWorkout(workoutId: string | null | undefined, catalog: Catalog) {
+  return workoutId ? catalog.workouts.find(workoutId) : undefined;
 }
 
-/** Keeps the workouts that satisfy `isPreferred`, or all of them if none does. */
-function preferWorkouts(workouts: Workout[], isPreferred: (workout: Workout) => boolean): Workout[] {
-  const preferred = workouts.filter(isPreferred);
-  return preferred.length > 0 ? preferred : workouts;
-}
-
-/** A workout that a later slot of the week must not repeat. */
-interface UsedWorkout {
-  dayIndex: number;
-  workout: Workout;
-}
-
-function chooseWorkout(
+/** A moved day is planned again for its new date, whose minutes and rules can differ. */
+function placeDayWorkouts(
   summary: Summary,
-  slot: WorkoutSlot,
-  candidates: Workout[],
-  used: UsedWorkout[],
+  day: WorkoutDay,
+  planned: DayWorkouts,
   catalog: Catalog,
-): Workout | undefined {
-  const previousAreas = used
-    .filter(({ dayIndex }) => dayIndex === slot.dayIndex - 1)
-    .flatMap(({ workout }) => findLoadedArea(workout) ?? []);
-  const unused = preferWorkouts(candidates, ({ id }) => !used.some(({ workout }) => workout.id === id));
-  const rested = preferWorkouts(unused, (workout) =>
-    previousAreas.every((area) => area !== findLoadedArea(workout)),
-  );
-  const ranked = rankWorkouts(rested, slot.template, summary.profile, slot.itemId);
-  const [bestMatch] = ranked;
-  const change = summary.enrollment.intensityChange;
-  const isShifted = bestMatch && change && isWithinChange(summary, slot, change);
-  return isShifted ? shiftIntensity(bestMatch, ranked, change, catalog) : bestMatch;
+): PlacedWorkouts {
+  const { dayIndex } = day;
+  const override = findById(summary.enrollment.overrides, getWorkoutItemId(summary.enrollment, dayIndex));
+  if (!override || override.dayIndex === dayIndex) return { ...planned, date: day.date, isMoved: false };
+  const date = findWorkoutItemDate(summary, override.id);
+  const movedDay = { dayIndex, weekday: getIndexWeekday(summary, dayIndex), date };
+  return { ...planDayWorkouts(summary, movedDay, [], catalog), date, isMoved: true };
+}
+
+/** Applies her swaps and completions to `placed`. A swap drops the additional workouts that it leaves no time for. */
+function listDayItems(
+  { enrollment }: Summary,
+  dayIndex: number,
+  placed: PlacedWorkouts,
+  catalog: Catalog,
+): DatedItem[] {
+  const datedItems: DatedItem[] = [];
+  let remainingMinutes = placed.availableMinutes;
+
+  for (let ordinal = 1; ordinal <= MAX_WORKOUTS_PER_DAY; ordinal += 1) {
+    const itemId = getWorkoutItemId(enrollment, dayIndex, ordinal);
+    const override = findById(enrollment.overrides, itemId);
+    const completion = findById(enrollment.completedWorkouts, itemId);
+    const planned = placed.workouts[ordinal - 1];
+    const hasSlot = planned !== undefined || (placed.isMoved && ordinal === 1);
+    const chosen = hasSlot ? findWorkout(override?.workoutId, catalog) : undefined;
+    const open = chosen ?? (planned && planned.minutes <= remainingMinutes ? planned : undefined);
+    remainingMinutes -= open?.minutes ?? 0;
+
+    const workout = findWorkout(completion?.workoutId, catalog) ?? open;
+    if (!workout) continue;
+    const item = createWorkoutItem(itemId, workout, override?.plannedBy ?? 'program');
+    datedItems.push({
+      item: placed.isOptional ? { ...item, isOptional: true } : item,
+      date: completion?.date ?? placed.date,
+    });
+  }
+  return datedItems;
 }
 
 /**
- * Resolves a program week's slots in order, so that no workout repeats and no area is loaded two days running. The
- * program chooses for a swapped or done slot too, so that a swap or a tick does not reorder the rest of the week.
+ * Resolves the days of program week `week` in date order. The program chooses for a swapped, moved or done day too,
+ * so that none of those changes the rest of the week.
  */
-export function resolveWeek(summary: Summary, weekSlots: WorkoutSlot[], catalog: Catalog): ScheduleItem[] {
-  const profile = {
-    ...getDayProfile(summary, summary.planEvents.at(-1)?.date ?? summary.joinedDate),
-    minutesPerDay: summary.profile.minutesPerDay,
-  };
-  const candidates = catalog.workouts
-    .list()
-    .filter((workout) => isWorkoutSuitable(workout, profile, catalog));
-  const findWorkout = (workoutId?: string | null) =>
-    workoutId ? catalog.workouts.find(workoutId) : undefined;
-  const used: UsedWorkout[] = [];
-  const items: ScheduleItem[] = [];
+export function resolveWeek(summary: Summary, week: number, catalog: Catalog): DatedItem[] {
+  const { enrollment } = summary;
+  const earlier: DatedWorkout[] = [];
 
-  for (const slot of weekSlots) {
-    const { itemId, dayIndex, override, week } = slot;
-    const planned = chooseWorkout(summary, slot, candidates, used, catalog);
-    const chosen = findWorkout(override?.workoutId);
-    const done = findWorkout(findById(summary.enrollment.completedWorkouts, itemId)?.workoutId);
-    if (planned) used.push({ dayIndex, workout: planned });
-    if (done && done !== chosen && hasPlanChangeInWeek(summary, week)) used.push({ dayIndex, workout: done });
+  return listWorkoutDays(summary, week).flatMap((day) => {
+    const planned = planDayWorkouts(summary, day, earlier, catalog);
+    earlier.push(...planned.workouts.map((workout) => ({ date: day.date, workout })));
 
-    const workout = done ?? chosen ?? planned;
-    if (workout) items.push(createWorkoutItem(itemId, workout, override?.plannedBy ?? 'program'));
-  }
-  return items;
+    const itemId = getWorkoutItemId(enrollment, day.dayIndex);
+    const done = findWorkout(findById(enrollment.completedWorkouts, itemId)?.workoutId, catalog);
+    const isChosen = done?.id === findById(enrollment.overrides, itemId)?.workoutId;
+    if (done && !isChosen && hasPlanChangeInWeek(summary, week))
+      earlier.push({ date: day.date, workout: done });
+
+    return listDayItems(summary, day.dayIndex, placeDayWorkouts(summary, day, planned, catalog), catalog);
+  });
+}
+
+/** The program weeks that can have an item on `date`: its own, and those of items moved to its week or done on it. */
+function listSourceWeeks(summary: Summary, date: DateKey): number[] {
+  const { overrides, completedWorkouts } = summary.enrollment;
+  const week = getIndexWeek(getProgramDayIndex(summary, date));
+  const arrivals = [
+    ...overrides.filter(({ dayIndex }) => getIndexWeek(dayIndex) === week),
+    ...completedWorkouts.filter((completion) => completion.date === date),
+  ];
+  return listUnique([week, ...arrivals.map(({ id }) => getIndexWeek(parseItemDayIndex(id)))]);
 }
 
 /** Returns a function from a date to its planned workout items. Each program week is resolved once. */
-export function createWorkoutPlanner(
-  summary: Summary,
-  catalog: Catalog,
-  slots = listWorkoutSlots(summary, catalog),
-): (date: DateKey) => ScheduleItem[] {
-  const itemsByWeek = new Map<number, ScheduleItem[]>();
+export function createWorkoutPlanner(summary: Summary, catalog: Catalog): (date: DateKey) => ScheduleItem[] {
+  const itemsByWeek = new Map<number, DatedItem[]>();
 
-  const getWeekItems = (week: number) => {
-    const items =
-      itemsByWeek.get(week) ??
-      resolveWeek(
-        summary,
-        slots.filter((slot) => slot.week === week),
-        catalog,
-      );
+  function getWeekItems(week: number): DatedItem[] {
+    const items = itemsByWeek.get(week) ?? resolveWeek(summary, week, catalog);
     itemsByWeek.set(week, items);
     return items;
-  };
+  }
 
   return (date) =>
-    slots
-      .filter((slot) => slot.date === date)
-      .flatMap((slot) => findById(getWeekItems(slot.week), slot.itemId) ?? []);
+    listSourceWeeks(summary, date)
+      .flatMap(getWeekItems)
+      .flatMap((dated) => (dated.date === date ? dated.item : []));
 }
