@@ -4,9 +4,11 @@ export const barreMoves = {
   plie: {
     name: 'Plié',
     level: 'beginner',
+    pattern: 'squat',
     bodyAreas: ['legs', 'glutes'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['loadedKneeFlexion', 'loadedWideStance', 'hipAbduction'],
     setupSteps: [
       'Stand tall and turn your legs out from the hips.',
       'Point your toes the same way as your knees.',
@@ -18,9 +20,11 @@ export const barreMoves = {
   'releve-plie': {
     name: 'Plié in relevé',
     level: 'intermediate',
+    pattern: 'squat',
     bodyAreas: ['legs', 'glutes'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['loadedKneeFlexion', 'loadedWideStance', 'hipAbduction'],
     setupSteps: [
       'Hold the back of a sturdy chair and turn your legs out.',
       'Rise onto the balls of your feet.',
@@ -32,9 +36,11 @@ export const barreMoves = {
   'arabesque-lift': {
     name: 'Arabesque lift',
     level: 'beginner',
+    pattern: 'hinge',
     bodyAreas: ['glutes', 'back'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['spinalExtension', 'singleLeg'],
     setupSteps: ['Hold the back of a sturdy chair and lean forward a little.', 'Point one foot behind you.'],
     cues: ['Lift your long leg from the glute.', 'Keep your hips square.'],
     commonMistake: 'Arching the lower back to lift higher.',
@@ -43,9 +49,11 @@ export const barreMoves = {
   'standing-side-leg-lift': {
     name: 'Standing side leg lift',
     level: 'beginner',
+    pattern: 'hipAbduction',
     bodyAreas: ['glutes', 'legs'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['singleLeg', 'hipAbduction'],
     isLowLoad: true,
     setupSteps: ['Hold the back of a sturdy chair.', 'Shift your weight onto one leg and soften that knee.'],
     cues: ['Lift your free leg out to the side.', 'Stay upright and lower it slowly.'],

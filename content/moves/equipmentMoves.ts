@@ -4,9 +4,11 @@ export const equipmentMoves = {
   'biceps-curl': {
     name: 'Biceps curl',
     level: 'beginner',
+    pattern: 'pull',
     bodyAreas: ['arms'],
     equipment: ['dumbbells'],
     safetyTags: [],
+    loadTags: [],
     setupSteps: ['Stand with a dumbbell in each hand.', 'Turn your palms forward and tuck your elbows in.'],
     cues: ['Breathe out and curl to your shoulders.', 'Lower slowly.'],
     commonMistake: 'Swinging the body to start the lift.',
@@ -15,9 +17,11 @@ export const equipmentMoves = {
   'shoulder-press': {
     name: 'Shoulder press',
     level: 'beginner',
+    pattern: 'push',
     bodyAreas: ['arms'],
     equipment: ['dumbbells'],
     safetyTags: [],
+    loadTags: ['overhead', 'shoulderLoad'],
     setupSteps: [
       'Stand with your feet hip-width apart.',
       'Hold the dumbbells at shoulder height, wrists above elbows.',
@@ -32,9 +36,11 @@ export const equipmentMoves = {
   'lateral-raise': {
     name: 'Lateral raise',
     level: 'beginner',
+    pattern: 'push',
     bodyAreas: ['arms'],
     equipment: ['dumbbells'],
     safetyTags: [],
+    loadTags: ['shoulderLoad'],
     setupSteps: ['Stand with a light dumbbell in each hand.', 'Bend your elbows a little.'],
     cues: ['Lift out to shoulder height.', 'Keep your neck long and lower slowly.'],
     commonMistake: 'Shrugging or swinging the weights up.',
@@ -43,9 +49,11 @@ export const equipmentMoves = {
   'bent-over-row': {
     name: 'Bent-over row',
     level: 'beginner',
+    pattern: 'pull',
     bodyAreas: ['back', 'arms'],
     equipment: ['dumbbells'],
     safetyTags: [],
+    loadTags: ['lumbarLoad'],
     setupSteps: [
       'Hold a dumbbell in each hand and soften your knees.',
       'Push your hips back and lean forward with a long spine.',
@@ -57,23 +65,30 @@ export const equipmentMoves = {
   'triceps-kickback': {
     name: 'Triceps kickback',
     level: 'beginner',
+    pattern: 'push',
     bodyAreas: ['arms'],
     equipment: ['dumbbells'],
     safetyTags: [],
+    loadTags: ['lumbarLoad', 'shoulderExtension'],
     setupSteps: [
       'Hold light dumbbells and lean forward with a long spine.',
       'Lift your elbows beside your ribs.',
     ],
     cues: ['Straighten your arms behind you.', 'Keep your upper arms still.'],
     commonMistake: 'Letting the elbows drop between repetitions.',
-    easierOption: { text: 'Use no weights, or work one arm at a time with a hand on a chair.' },
+    easierOption: {
+      text: 'Use no weights, or work one arm at a time with a hand on a chair.',
+      loadTags: ['wristLoad'],
+    },
   },
   'romanian-deadlift': {
     name: 'Romanian deadlift',
     level: 'beginner',
+    pattern: 'hinge',
     bodyAreas: ['glutes', 'legs', 'back'],
     equipment: ['dumbbells'],
     safetyTags: [],
+    loadTags: ['heavyLift', 'lumbarLoad', 'abdominalPressure'],
     secondsPerRep: 4,
     setupSteps: [
       'Stand with your feet hip-width apart and your knees soft.',
@@ -86,9 +101,11 @@ export const equipmentMoves = {
   'goblet-squat': {
     name: 'Goblet squat',
     level: 'beginner',
+    pattern: 'squat',
     bodyAreas: ['legs', 'glutes'],
     equipment: ['dumbbells'],
     safetyTags: [],
+    loadTags: ['heavyLift', 'loadedKneeFlexion', 'abdominalPressure'],
     setupSteps: [
       'Hold one dumbbell against your chest with both hands.',
       'Stand with your feet shoulder-width apart.',
@@ -100,9 +117,18 @@ export const equipmentMoves = {
   thruster: {
     name: 'Thruster',
     level: 'intermediate',
+    pattern: 'squat',
     bodyAreas: ['fullBody', 'legs', 'arms'],
     equipment: ['dumbbells'],
     safetyTags: [],
+    loadTags: [
+      'heavyLift',
+      'loadedKneeFlexion',
+      'wristLoad',
+      'overhead',
+      'shoulderLoad',
+      'abdominalPressure',
+    ],
     setupSteps: ['Hold a dumbbell at each shoulder.', 'Stand with your feet shoulder-width apart.'],
     cues: ['Squat with your chest up.', 'Stand and press overhead in one movement.'],
     commonMistake: 'Pressing before the legs have finished driving.',
@@ -111,9 +137,12 @@ export const equipmentMoves = {
   'floor-press': {
     name: 'Floor press',
     level: 'beginner',
+    pattern: 'push',
     bodyAreas: ['arms'],
     equipment: ['dumbbells'],
     safetyTags: ['supine'],
+    loadTags: ['shoulderLoad'],
+    isOnFloor: true,
     setupSteps: [
       'Lie on your back with your knees bent.',
       'Hold the dumbbells above your elbows, with your upper arms on the floor.',
@@ -125,9 +154,11 @@ export const equipmentMoves = {
   'band-pull-apart': {
     name: 'Band pull-apart',
     level: 'beginner',
+    pattern: 'pull',
     bodyAreas: ['back', 'arms'],
     equipment: ['resistanceBand'],
     safetyTags: [],
+    loadTags: [],
     setupSteps: [
       'Hold a band in front of your chest, hands shoulder-width apart.',
       'Lengthen your arms without locking your elbows.',
@@ -139,9 +170,11 @@ export const equipmentMoves = {
   'band-side-step': {
     name: 'Band side step',
     level: 'beginner',
+    pattern: 'hipAbduction',
     bodyAreas: ['glutes', 'legs'],
     equipment: ['resistanceBand'],
     safetyTags: [],
+    loadTags: ['hipAbduction'],
     setupSteps: [
       'Put a loop band just above your knees.',
       'Stand with your feet hip-width apart and sit back a little.',
@@ -153,9 +186,11 @@ export const equipmentMoves = {
   'kettlebell-swing': {
     name: 'Kettlebell swing',
     level: 'intermediate',
+    pattern: 'hinge',
     bodyAreas: ['glutes', 'back', 'fullBody'],
     equipment: ['kettlebell'],
     safetyTags: ['fallRisk'],
+    loadTags: ['heavyLift', 'lumbarLoad', 'wristLoad', 'shoulderLoad', 'abdominalPressure'],
     needsOpenSpace: true,
     setupSteps: [
       'Clear the space around you and stand a little wider than your hips.',

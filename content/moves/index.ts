@@ -3,7 +3,15 @@ import type { Move } from '@/domain/catalog/schema';
 import { getGifId, getLoopId, getPosterId } from '../mediaIds';
 import { getMasterClassId } from './masterClassId';
 import { moveDefinitions } from './moveDefinitions';
-import { MASTER_CLASS_MOVE_IDS, MOVE_IDS, type MoveId } from './moveIds';
+import {
+  CHAIR_MOVE_IDS,
+  MASTER_CLASS_MOVE_IDS,
+  MOVE_IDS,
+  ONE_SIDED_MOVE_IDS,
+  PREGNANT_FIGURE_MOVE_IDS,
+  type MoveId,
+} from './moveIds';
+import { getSecondsPerRep } from './tempo';
 
 function buildMove(moveId: MoveId): Move {
   const definition = moveDefinitions[moveId];
@@ -14,8 +22,13 @@ function buildMove(moveId: MoveId): Move {
     bodyAreas: definition.bodyAreas,
     equipment: definition.equipment,
     safetyTags: definition.safetyTags,
-    pattern: 'other',
-    loadTags: [],
+    pattern: definition.pattern,
+    loadTags: definition.loadTags,
+    isOneSided: ONE_SIDED_MOVE_IDS.includes(moveId),
+    isOnFloor: definition.isOnFloor ?? false,
+    isHold: definition.isHold ?? false,
+    needsChair: CHAIR_MOVE_IDS.includes(moveId),
+    secondsPerRep: getSecondsPerRep(moveId),
     setupSteps: definition.setupSteps,
     cues: definition.cues,
     commonMistake: definition.commonMistake,
@@ -23,6 +36,9 @@ function buildMove(moveId: MoveId): Move {
     gifId: getGifId(moveId, 'standard'),
     posterId: getPosterId(moveId, 'standard'),
     loopId: getLoopId(moveId, 'standard'),
+    ...(PREGNANT_FIGURE_MOVE_IDS.includes(moveId) && {
+      pregnantFigure: { gifId: getGifId(moveId, 'pregnant'), posterId: getPosterId(moveId, 'pregnant') },
+    }),
     ...(MASTER_CLASS_MOVE_IDS.includes(moveId) && { masterClassId: getMasterClassId(moveId) }),
   };
 }

@@ -4,9 +4,11 @@ export const kickboxingMoves = {
   'jab-cross': {
     name: 'Jab and cross',
     level: 'beginner',
+    pattern: 'strike',
     bodyAreas: ['arms', 'abs'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['spinalRotation', 'shoulderLoad', 'splitStance'],
     setupSteps: [
       'Stand with one foot ahead and your knees soft.',
       'Hold your fists by your cheeks, thumbs outside.',
@@ -22,9 +24,11 @@ export const kickboxingMoves = {
   hook: {
     name: 'Hook',
     level: 'beginner',
+    pattern: 'strike',
     bodyAreas: ['arms', 'abs'],
     equipment: [],
     safetyTags: ['deepTwist'],
+    loadTags: ['kneeTorque', 'spinalRotation', 'shoulderLoad'],
     setupSteps: [
       'Stand with your feet shoulder-width apart and your knees soft.',
       'Hold your fists by your cheeks.',
@@ -40,9 +44,11 @@ export const kickboxingMoves = {
   uppercut: {
     name: 'Uppercut',
     level: 'beginner',
+    pattern: 'strike',
     bodyAreas: ['arms', 'abs'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['spinalRotation', 'shoulderLoad'],
     setupSteps: [
       'Stand with your feet shoulder-width apart.',
       'Hold your fists by your cheeks and tuck your elbows in.',
@@ -54,9 +60,11 @@ export const kickboxingMoves = {
   'front-kick': {
     name: 'Front kick',
     level: 'beginner',
+    pattern: 'strike',
     bodyAreas: ['legs', 'abs'],
     equipment: [],
     safetyTags: ['fallRisk'],
+    loadTags: ['kneeTorque', 'singleLeg'],
     setupSteps: ['Clear a leg’s length of space in front of you.', 'Hold your fists by your cheeks.'],
     cues: ['Lift your knee, then push your foot forward.', 'Pull it back and change legs.'],
     commonMistake: 'Snapping the knee straight.',
@@ -65,9 +73,11 @@ export const kickboxingMoves = {
   'side-kick': {
     name: 'Side kick',
     level: 'intermediate',
+    pattern: 'strike',
     bodyAreas: ['glutes', 'legs'],
     equipment: [],
     safetyTags: ['fallRisk'],
+    loadTags: ['kneeTorque', 'singleLeg', 'hipAbduction'],
     needsOpenSpace: true,
     setupSteps: [
       'Clear a leg’s length of space beside you.',
@@ -80,9 +90,11 @@ export const kickboxingMoves = {
   'knee-strike': {
     name: 'Knee strike',
     level: 'beginner',
+    pattern: 'strike',
     bodyAreas: ['abs', 'legs'],
     equipment: [],
     safetyTags: ['fallRisk', 'crunch'],
+    loadTags: ['spinalFlexion', 'overhead', 'abdominalPressure', 'singleLeg', 'splitStance'],
     setupSteps: ['Step one foot back and soften your front knee.', 'Reach your hands up in front of you.'],
     cues: ['Drive your knee up as your hands pull down.', 'Tap your foot back lightly.'],
     commonMistake: 'Rounding the back to meet the knee.',

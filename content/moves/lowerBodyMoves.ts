@@ -4,9 +4,11 @@ export const lowerBodyMoves = {
   squat: {
     name: 'Squat',
     level: 'beginner',
+    pattern: 'squat',
     bodyAreas: ['legs', 'glutes'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['loadedKneeFlexion'],
     setupSteps: ['Stand with your feet shoulder-width apart.', 'Turn your toes out a little.'],
     cues: ['Sit your hips back and down.', 'Knees follow your toes.', 'Push the floor away to stand.'],
     commonMistake: 'Letting the knees fall inwards or the heels lift.',
@@ -15,9 +17,11 @@ export const lowerBodyMoves = {
   'sit-to-stand': {
     name: 'Sit to stand',
     level: 'beginner',
+    pattern: 'squat',
     bodyAreas: ['legs', 'glutes'],
     equipment: [],
     safetyTags: [],
+    loadTags: [],
     isLowLoad: true,
     setupSteps: [
       'Put a sturdy chair against a wall.',
@@ -30,9 +34,11 @@ export const lowerBodyMoves = {
   'sumo-squat': {
     name: 'Sumo squat',
     level: 'beginner',
+    pattern: 'squat',
     bodyAreas: ['legs', 'glutes'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['loadedKneeFlexion', 'loadedWideStance', 'hipAbduction'],
     setupSteps: [
       'Step your feet wider than your shoulders.',
       'Turn your toes out as far as your knees can follow.',
@@ -47,9 +53,11 @@ export const lowerBodyMoves = {
   'reverse-lunge': {
     name: 'Reverse lunge',
     level: 'beginner',
+    pattern: 'lunge',
     bodyAreas: ['legs', 'glutes'],
     equipment: [],
     safetyTags: ['fallRisk'],
+    loadTags: ['loadedKneeFlexion', 'loadedWideStance', 'splitStance'],
     secondsPerRep: 4,
     setupSteps: ['Stand with your feet hip-width apart.', 'Check that the floor behind you is clear.'],
     cues: ['Step back and bend both knees.', 'Push through your front heel to stand.'],
@@ -59,9 +67,11 @@ export const lowerBodyMoves = {
   'side-lunge': {
     name: 'Side lunge',
     level: 'intermediate',
+    pattern: 'lunge',
     bodyAreas: ['legs', 'glutes'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['loadedKneeFlexion', 'loadedWideStance', 'hipAbduction'],
     secondsPerRep: 4,
     setupSteps: ['Stand tall with room on both sides.', 'Point your toes forward.'],
     cues: ['Sit back into one hip.', 'Keep the other leg long.', 'Push back and change sides.'],
@@ -71,9 +81,11 @@ export const lowerBodyMoves = {
   'curtsy-lunge': {
     name: 'Curtsy lunge',
     level: 'intermediate',
+    pattern: 'lunge',
     bodyAreas: ['glutes', 'legs'],
     equipment: [],
     safetyTags: ['fallRisk'],
+    loadTags: ['loadedKneeFlexion', 'kneeTorque', 'loadedWideStance', 'splitStance'],
     secondsPerRep: 4,
     setupSteps: ['Stand with your feet hip-width apart.', 'Face your hips and chest forward.'],
     cues: [
@@ -87,9 +99,11 @@ export const lowerBodyMoves = {
   'split-squat': {
     name: 'Split squat',
     level: 'intermediate',
+    pattern: 'lunge',
     bodyAreas: ['legs', 'glutes'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['loadedKneeFlexion', 'loadedWideStance', 'splitStance'],
     secondsPerRep: 4,
     setupSteps: [
       'Take a long step back and stay on the ball of that foot.',
@@ -102,9 +116,11 @@ export const lowerBodyMoves = {
   'good-morning': {
     name: 'Good morning',
     level: 'beginner',
+    pattern: 'hinge',
     bodyAreas: ['glutes', 'back', 'legs'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['lumbarLoad'],
     secondsPerRep: 4,
     setupSteps: ['Stand with your feet hip-width apart.', 'Soften your knees and open your chest.'],
     cues: ['Push your hips back with a long spine.', 'Squeeze your glutes to stand.'],
@@ -114,9 +130,11 @@ export const lowerBodyMoves = {
   'single-leg-deadlift': {
     name: 'Single-leg deadlift',
     level: 'intermediate',
+    pattern: 'hinge',
     bodyAreas: ['glutes', 'legs', 'back'],
     equipment: [],
     safetyTags: ['fallRisk'],
+    loadTags: ['lumbarLoad', 'singleLeg'],
     secondsPerRep: 4,
     setupSteps: ['Stand on one leg with a soft knee.', 'Fix your eyes on the floor a step ahead.'],
     cues: ['Tip forward as your free leg reaches back.', 'Keep your hips level.'],
@@ -126,9 +144,11 @@ export const lowerBodyMoves = {
   'calf-raise': {
     name: 'Calf raise',
     level: 'beginner',
+    pattern: 'legIsolation',
     bodyAreas: ['legs'],
     equipment: [],
     safetyTags: [],
+    loadTags: [],
     isLowLoad: true,
     setupSteps: ['Hold the back of a sturdy chair.', 'Stand with your feet hip-width apart.'],
     cues: ['Rise onto the balls of your feet.', 'Lower your heels slowly.'],
@@ -138,9 +158,12 @@ export const lowerBodyMoves = {
   'wall-sit': {
     name: 'Wall sit',
     level: 'beginner',
+    pattern: 'squat',
     bodyAreas: ['legs', 'glutes'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['loadedKneeFlexion'],
+    isHold: true,
     setupSteps: [
       'Lean your back on a wall and walk your feet out.',
       'Slide down, no lower than thighs level with the floor.',
@@ -152,9 +175,12 @@ export const lowerBodyMoves = {
   'glute-bridge': {
     name: 'Glute bridge',
     level: 'beginner',
+    pattern: 'hinge',
     bodyAreas: ['glutes', 'legs'],
     equipment: [],
     safetyTags: ['supine'],
+    loadTags: [],
+    isOnFloor: true,
     setupSteps: [
       'Lie on your back with your knees bent.',
       'Set your feet flat, hip-width apart, and rest your arms by your sides.',
@@ -166,9 +192,12 @@ export const lowerBodyMoves = {
   'single-leg-bridge': {
     name: 'Single-leg bridge',
     level: 'intermediate',
+    pattern: 'hinge',
     bodyAreas: ['glutes', 'legs'],
     equipment: [],
     safetyTags: ['supine'],
+    loadTags: ['singleLeg'],
+    isOnFloor: true,
     setupSteps: ['Lie on your back with your knees bent.', 'Lift one foot and lengthen that leg.'],
     cues: ['Drive through the heel on the floor.', 'Keep your hips level.'],
     commonMistake: 'Letting the unsupported hip sag.',
@@ -177,9 +206,12 @@ export const lowerBodyMoves = {
   'donkey-kick': {
     name: 'Donkey kick',
     level: 'beginner',
+    pattern: 'hinge',
     bodyAreas: ['glutes'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['kneeling', 'wristLoad', 'shoulderLoad', 'singleLeg'],
+    isOnFloor: true,
     setupSteps: [
       'Come onto your hands and knees.',
       'Set your hands under your shoulders and your knees under your hips.',
@@ -191,9 +223,12 @@ export const lowerBodyMoves = {
   'fire-hydrant': {
     name: 'Fire hydrant',
     level: 'beginner',
+    pattern: 'hipAbduction',
     bodyAreas: ['glutes'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['kneeling', 'wristLoad', 'shoulderLoad', 'singleLeg', 'hipAbduction'],
+    isOnFloor: true,
     setupSteps: ['Come onto your hands and knees.', 'Spread your weight evenly between your hands.'],
     cues: ['Lift your bent knee out to the side.', 'Keep your hips facing the floor.'],
     commonMistake: 'Leaning away from the working leg.',
@@ -202,9 +237,12 @@ export const lowerBodyMoves = {
   clamshell: {
     name: 'Clamshell',
     level: 'beginner',
+    pattern: 'hipAbduction',
     bodyAreas: ['glutes'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['hipAbduction'],
+    isOnFloor: true,
     isLowLoad: true,
     setupSteps: [
       'Lie on your side with your head supported.',
@@ -217,9 +255,12 @@ export const lowerBodyMoves = {
   'side-lying-leg-lift': {
     name: 'Side-lying leg lift',
     level: 'beginner',
+    pattern: 'hipAbduction',
     bodyAreas: ['glutes', 'legs'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['hipAbduction'],
+    isOnFloor: true,
     isLowLoad: true,
     setupSteps: [
       'Lie on your side with your head supported.',

@@ -4,9 +4,12 @@ export const upperBodyMoves = {
   'push-up': {
     name: 'Push-up',
     level: 'intermediate',
+    pattern: 'push',
     bodyAreas: ['arms', 'abs'],
     equipment: [],
     safetyTags: ['fullPlank'],
+    loadTags: ['lumbarLoad', 'wristLoad', 'shoulderLoad', 'abdominalPressure'],
+    isOnFloor: true,
     setupSteps: [
       'Put your hands a little wider than your shoulders.',
       'Step back into one line from head to heels.',
@@ -18,9 +21,12 @@ export const upperBodyMoves = {
   'knee-push-up': {
     name: 'Knee push-up',
     level: 'beginner',
+    pattern: 'push',
     bodyAreas: ['arms', 'abs'],
     equipment: [],
     safetyTags: ['fullPlank'],
+    loadTags: ['kneeling', 'wristLoad', 'shoulderLoad', 'abdominalPressure'],
+    isOnFloor: true,
     setupSteps: [
       'Kneel with your hands a little wider than your shoulders.',
       'Walk your knees back into one line from head to knees.',
@@ -32,9 +38,11 @@ export const upperBodyMoves = {
   'wall-push-up': {
     name: 'Wall push-up',
     level: 'beginner',
+    pattern: 'push',
     bodyAreas: ['arms'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['wristLoad'],
     isLowLoad: true,
     setupSteps: [
       'Face a wall, an arm’s length away.',
@@ -47,9 +55,12 @@ export const upperBodyMoves = {
   'pike-push-up': {
     name: 'Pike push-up',
     level: 'advanced',
+    pattern: 'push',
     bodyAreas: ['arms', 'back'],
     equipment: [],
     safetyTags: ['fullPlank', 'fallRisk'],
+    loadTags: ['wristLoad', 'overhead', 'shoulderLoad', 'abdominalPressure'],
+    isOnFloor: true,
     setupSteps: [
       'Start on your hands and feet, with your hands shoulder-width apart.',
       'Lift your hips high and shift your weight towards your hands.',
@@ -61,9 +72,11 @@ export const upperBodyMoves = {
   'chair-dip': {
     name: 'Chair dip',
     level: 'intermediate',
+    pattern: 'push',
     bodyAreas: ['arms'],
     equipment: [],
     safetyTags: ['fallRisk'],
+    loadTags: ['wristLoad', 'shoulderLoad', 'shoulderExtension', 'abdominalPressure'],
     setupSteps: [
       'Put a sturdy chair against a wall.',
       'Grip its front edge and slide your hips off, with your knees bent and your feet flat.',
@@ -75,9 +88,12 @@ export const upperBodyMoves = {
   superman: {
     name: 'Superman',
     level: 'beginner',
+    pattern: 'core',
     bodyAreas: ['back', 'glutes'],
     equipment: [],
     safetyTags: ['prone'],
+    loadTags: ['spinalExtension', 'overhead'],
+    isOnFloor: true,
     setupSteps: ['Lie on your front with your arms overhead.', 'Look down at the mat.'],
     cues: ['Reach long and lift your arms and legs.', 'Lower with control.'],
     commonMistake: 'Lifting the chin and straining the neck.',
@@ -86,9 +102,11 @@ export const upperBodyMoves = {
   'standing-w-pull': {
     name: 'Standing W pull',
     level: 'beginner',
+    pattern: 'pull',
     bodyAreas: ['back', 'arms'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['overhead'],
     isLowLoad: true,
     setupSteps: ['Stand tall with soft knees.', 'Reach both arms overhead.'],
     cues: ['Draw your elbows down into a W.', 'Squeeze your shoulder blades gently.'],

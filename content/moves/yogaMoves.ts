@@ -4,9 +4,12 @@ export const yogaMoves = {
   'cat-cow': {
     name: 'Cat and cow',
     level: 'beginner',
+    pattern: 'mobility',
     bodyAreas: ['back', 'abs'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['kneeling', 'wristLoad'],
+    isOnFloor: true,
     isLowLoad: true,
     setupSteps: [
       'Come onto your hands and knees.',
@@ -19,9 +22,13 @@ export const yogaMoves = {
   'childs-pose': {
     name: 'Child’s pose',
     level: 'beginner',
+    pattern: 'stretch',
     bodyAreas: ['back', 'glutes'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['deepKneeFlexion', 'kneeling', 'overhead', 'hipAbduction'],
+    isOnFloor: true,
+    isHold: true,
     isLowLoad: true,
     setupSteps: [
       'Kneel with your knees wide enough to leave room for your tummy.',
@@ -34,9 +41,13 @@ export const yogaMoves = {
   'downward-dog': {
     name: 'Downward dog',
     level: 'beginner',
+    pattern: 'stretch',
     bodyAreas: ['fullBody', 'back', 'legs'],
     equipment: [],
     safetyTags: ['fallRisk'],
+    loadTags: ['wristLoad', 'overhead', 'shoulderLoad'],
+    isOnFloor: true,
+    isHold: true,
     setupSteps: [
       'Start on your hands and knees with your fingers spread.',
       'Tuck your toes and lift your hips up and back.',
@@ -48,9 +59,13 @@ export const yogaMoves = {
   cobra: {
     name: 'Cobra',
     level: 'beginner',
+    pattern: 'stretch',
     bodyAreas: ['back'],
     equipment: [],
     safetyTags: ['prone'],
+    loadTags: ['spinalExtension', 'wristLoad', 'shoulderLoad'],
+    isOnFloor: true,
+    isHold: true,
     setupSteps: [
       'Lie on your front with your hands under your shoulders.',
       'Press the tops of your feet into the mat.',
@@ -62,9 +77,12 @@ export const yogaMoves = {
   'warrior-two': {
     name: 'Warrior two',
     level: 'beginner',
+    pattern: 'balance',
     bodyAreas: ['legs', 'arms'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['loadedKneeFlexion', 'shoulderLoad', 'loadedWideStance', 'splitStance', 'hipAbduction'],
+    isHold: true,
     setupSteps: [
       'Step your feet wide and turn one foot out.',
       'Bend that knee and lift your arms to shoulder height.',
@@ -76,9 +94,12 @@ export const yogaMoves = {
   triangle: {
     name: 'Triangle',
     level: 'intermediate',
+    pattern: 'balance',
     bodyAreas: ['legs', 'back', 'abs'],
     equipment: [],
     safetyTags: ['fallRisk', 'deepTwist'],
+    loadTags: ['spinalRotation', 'lumbarLoad', 'overhead', 'hipAbduction'],
+    isHold: true,
     setupSteps: ['Step your feet wide and turn one foot out.', 'Lengthen both legs and reach your arms out.'],
     cues: ['Reach long, then lower your hand to your shin.', 'Open your chest.'],
     commonMistake: 'Collapsing the chest to reach the floor.',
@@ -87,9 +108,12 @@ export const yogaMoves = {
   tree: {
     name: 'Tree',
     level: 'beginner',
+    pattern: 'balance',
     bodyAreas: ['legs', 'abs'],
     equipment: [],
     safetyTags: ['fallRisk'],
+    loadTags: ['deepKneeFlexion', 'singleLeg', 'hipAbduction'],
+    isHold: true,
     setupSteps: [
       'Stand near a wall and shift your weight onto one foot.',
       'Rest your other foot on your calf or thigh, away from the knee.',
@@ -101,9 +125,12 @@ export const yogaMoves = {
   'chair-pose': {
     name: 'Chair pose',
     level: 'beginner',
+    pattern: 'balance',
     bodyAreas: ['legs', 'glutes', 'back'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['loadedKneeFlexion', 'overhead'],
+    isHold: true,
     setupSteps: ['Stand with your feet hip-width apart.', 'Bend your knees, sit back and raise your arms.'],
     cues: ['Keep your weight in your heels.', 'Lengthen your back and keep breathing.'],
     commonMistake: 'Arching the lower back as the arms lift.',
@@ -112,9 +139,13 @@ export const yogaMoves = {
   'low-lunge': {
     name: 'Low lunge',
     level: 'beginner',
+    pattern: 'stretch',
     bodyAreas: ['legs', 'glutes'],
     equipment: [],
     safetyTags: [],
+    loadTags: ['loadedKneeFlexion', 'kneeling', 'splitStance'],
+    isOnFloor: true,
+    isHold: true,
     setupSteps: ['Kneel on a folded mat and step one foot forward.', 'Set your front knee above its ankle.'],
     cues: ['Tuck your tailbone and ease your hips forward.', 'Lift your chest.'],
     commonMistake: 'Arching the back instead of opening the hip.',

@@ -1,10 +1,9 @@
 import type { Exercise } from '@/domain/catalog/schema';
 
 import type { Block, SetNotation } from './types';
-import { moveDefinitions } from '../moves/moveDefinitions';
 import { MOVE_IDS, ONE_SIDED_MOVE_IDS, type MoveId } from '../moves/moveIds';
+import { getSecondsPerRep } from '../moves/tempo';
 
-const DEFAULT_SECONDS_PER_REP = 3;
 const SIDE_SWITCH_SECONDS = 5;
 const SIDE_LYING_SWITCH_SECONDS = 10;
 const SIDE_LYING_MOVE_IDS: readonly MoveId[] = ['clamshell', 'side-lying-leg-lift', 'side-plank'];
@@ -24,8 +23,7 @@ function parseSet(notation: SetNotation): Omit<ExpandedSet, 'side' | 'restSecond
     throw new Error(`Invalid set "${notation}": expected "<moveId> <seconds>s" or "<moveId> x<reps>"`);
   }
   if (seconds) return { moveId, seconds: Number(seconds) };
-  const secondsPerRep = moveDefinitions[moveId].secondsPerRep ?? DEFAULT_SECONDS_PER_REP;
-  return { moveId, reps: Number(reps), secondsPerRep };
+  return { moveId, reps: Number(reps), secondsPerRep: getSecondsPerRep(moveId) };
 }
 
 function expandSet(notation: SetNotation, restSeconds: number): ExpandedSet[] {

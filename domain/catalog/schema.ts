@@ -39,14 +39,27 @@ export const moveSchema = z.object({
   safetyTags: z.enum(SAFETY_TAGS).array(),
   pattern: z.enum(MOVEMENT_PATTERNS),
   loadTags: z.enum(LOAD_TAGS).array(),
+  isOneSided: z.boolean(),
+  isOnFloor: z.boolean(),
+  /** A static position, which is timed and never counted. */
+  isHold: z.boolean(),
+  needsChair: z.boolean(),
+  /** The tempo of a counted set. */
+  secondsPerRep: z.number().positive(),
   setupSteps: text.array().min(1),
   cues: text.array().min(1),
   commonMistake: text,
-  /** `moveId` is set when the easier option is another illustrated move. */
-  easierOption: z.object({ text, moveId: id.optional() }),
+  easierOption: z.object({
+    text,
+    /** Set when the option is another illustrated move. */
+    moveId: id.optional(),
+    /** The demands that an option without a `moveId` adds to the move's own. */
+    loadTags: z.enum(LOAD_TAGS).array().optional(),
+  }),
   gifId: mediaId,
   posterId: mediaId,
   loopId: mediaId,
+  pregnantFigure: z.object({ gifId: mediaId, posterId: mediaId }).optional(),
   masterClassId: id.optional(),
 });
 

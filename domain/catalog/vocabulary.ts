@@ -80,12 +80,50 @@ export const BODY_LIMITS = [
 ] as const;
 export type BodyLimit = (typeof BODY_LIMITS)[number];
 
-/** What a move trains. A replacement has the pattern of the move that it replaces. */
-export const MOVEMENT_PATTERNS = ['push', 'pull', 'other'] as const;
+/** What a move trains. A move of the pattern `other` has no replacement, and is no replacement. */
+export const MOVEMENT_PATTERNS = [
+  'squat',
+  'lunge',
+  'hinge',
+  'hipAbduction',
+  'legIsolation',
+  'push',
+  'pull',
+  'core',
+  'cardio',
+  'strike',
+  'walk',
+  'mobility',
+  'stretch',
+  'balance',
+  'breathing',
+  'pelvicFloor',
+  'other',
+] as const;
 export type MovementPattern = (typeof MOVEMENT_PATTERNS)[number];
 
 /** The demands of a move that a body limit can rule out. */
-export const LOAD_TAGS = ['impact', 'heavyLift'] as const;
+export const LOAD_TAGS = [
+  'impact', // Jumping or running
+  'heavyLift', // A weight that needs a braced trunk
+  'loadedKneeFlexion', // A squat or lunge with no seat
+  'deepKneeFlexion', // End range, as in sitting cross-legged
+  'kneeling',
+  'kneeTorque', // A pivot, a kick or a sideways landing
+  'spinalFlexion', // Under load
+  'spinalExtension', // Under load
+  'spinalRotation',
+  'lumbarLoad', // An unsupported hinge, a front plank or long legs lowered
+  'wristLoad',
+  'overhead', // Elbows at or above shoulder height
+  'shoulderLoad', // Bearing weight, pressing or punching
+  'shoulderExtension', // Arms well behind the trunk
+  'abdominalPressure',
+  'loadedWideStance', // A wide squat or a deep lunge
+  'singleLeg', // One leg bears the load for longer than a step
+  'splitStance',
+  'hipAbduction', // Knees or feet move wide apart
+] as const;
 export type LoadTag = (typeof LOAD_TAGS)[number];
 
 /** A move with any of these tags makes its workout unsafe in pregnancy. */

@@ -21,6 +21,7 @@ function migrateSummary(summary: StoredSummary): StoredSummary {
     attemptDates: [],
     ordinaryEnrollment: findOrdinaryEnrollment(summary),
     watchedMasterClassIds: [],
+    moveReplacements: [],
     openedUtcOffsetMinutes: summary.profile.utcOffsetMinutes,
   });
 }
@@ -50,7 +51,15 @@ function migrateWorkout(workout: Workout): Workout {
 }
 
 function migrateMove(move: Move): Move {
-  return addDefaults(move, { pattern: 'other', loadTags: [] });
+  return addDefaults(move, {
+    pattern: 'other',
+    loadTags: [],
+    isOneSided: false,
+    isOnFloor: false,
+    isHold: false,
+    needsChair: false,
+    secondsPerRep: 3,
+  });
 }
 
 /** From release 1.0 to 1.1. To add a stored field, make it required in its type and give its default here. */
@@ -69,7 +78,8 @@ export const STEP_TO_VERSION_2: MigrationStep = {
     threads: (threads: Thread[] | null) => threads && threads.map(migrateThread),
     'unsent/messages': (messages: object[]) =>
       messages.map((message) => ({ ...message, needsReencoding: true })),
-    player: (session: PlayerSession | null) => session && addDefaults(session, { priorAttemptIds: [] }),
+    player: (session: PlayerSession | null) =>
+      session && addDefaults(session, { priorAttemptIds: [], moveReplacements: {} }),
   },
   catalogEntries: { workouts: migrateWorkout, moves: migrateMove },
 };

@@ -30,6 +30,8 @@ export interface PlayerSession {
   /** The instant up to which elapsed time has been applied. */
   updatedAt: number;
   easierMoveIds: string[];
+  /** The id of the replacement that she chose in this session, by the id of the move that it replaces. */
+  moveReplacements: Record<string, string>;
   /** The attempts at this workout that existed when the session began. */
   priorAttemptIds: string[];
 }
@@ -46,6 +48,7 @@ export function createSession(logId: string, workout: Workout, start: Moment): P
     trainedMs: 0,
     updatedAt: start.at,
     easierMoveIds: [],
+    moveReplacements: {},
     priorAttemptIds: [],
   };
 }
@@ -151,6 +154,20 @@ export function skipToPreviousExercise(session: PlayerSession, timeline: Segment
 
 export function toggleEasierOption(session: PlayerSession, moveId: string): PlayerSession {
   return { ...session, easierMoveIds: toggleValue(session.easierMoveIds, moveId) };
+}
+
+/** Replaces a move for the rest of `session`, and rewinds a set that is in progress. */
+export function replaceSessionMove(
+  session: PlayerSession,
+  timeline: Segment[],
+  { moveId, replacementId }: { moveId: string; replacementId: string },
+): PlayerSession {
+  const segment = timeline[getSegmentIndex(session, timeline)];
+  return {
+    ...session,
+    positionMs: segment?.kind === 'work' ? segment.startSeconds * SECOND_MS : session.positionMs,
+    moveReplacements: { ...session.moveReplacements, [moveId]: replacementId },
+  };
 }
 
 export function getTrainedMinutes(session: PlayerSession, workout: Workout): number {

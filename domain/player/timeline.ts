@@ -11,7 +11,9 @@ export interface Segment {
   durationSeconds: number;
 }
 
-export function getWorkSeconds({ seconds, reps = 0, secondsPerRep = 0 }: Exercise): number {
+export type Dose = Pick<Exercise, 'seconds' | 'reps' | 'secondsPerRep'>;
+
+export function getWorkSeconds({ seconds, reps = 0, secondsPerRep = 0 }: Dose): number {
   return seconds ?? Math.round(reps * secondsPerRep);
 }
 

@@ -1,6 +1,7 @@
 export { activity } from './activity';
 export { auth } from './auth';
 export { badges } from './badges';
+export { body } from './body';
 export { coach } from './coach';
 export { common } from './common';
 export { community } from './community';

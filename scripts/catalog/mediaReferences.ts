@@ -21,8 +21,12 @@ function listSectionReferences<Field extends string>(
 }
 
 function listMediaReferences(content: CatalogContent): MediaReference[] {
+  const pregnantFigures = content.moves.flatMap(({ id, pregnantFigure }) =>
+    pregnantFigure ? [{ id, ...pregnantFigure }] : [],
+  );
   return [
     ...listSectionReferences('moves', content.moves, ['gifId', 'posterId', 'loopId']),
+    ...listSectionReferences('moves', pregnantFigures, ['gifId', 'posterId']),
     ...listSectionReferences('workouts', content.workouts, ['mediaIds', 'posterId']),
     ...listSectionReferences('exercises', content.exercises, ['gifId', 'posterId']),
     ...listSectionReferences('meditations', content.meditations, ['audioId']),

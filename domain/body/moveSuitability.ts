@@ -1,0 +1,19 @@
+import type { Move } from '../catalog/schema';
+import { isWithinLevel } from '../catalog/levels';
+import { isMoveAllowedInStage } from '../pregnancy/stageRules';
+import type { DayProfile } from '../schedule/types';
+import { isMoveWithinLimits } from './limits';
+
+/** True if `move` passes her limits and her pregnancy or postnatal rules. */
+export function isMoveAllowed(move: Move, profile: DayProfile): boolean {
+  return isMoveWithinLimits(move, profile.limits) && isMoveAllowedInStage(move, profile);
+}
+
+/** True if `move` is allowed, and she has the level and the equipment for it. Every replacement must pass this. */
+export function isMoveSuitable(move: Move, profile: DayProfile): boolean {
+  return (
+    isMoveAllowed(move, profile) &&
+    isWithinLevel(move, profile) &&
+    move.equipment.every((item) => profile.equipment.includes(item))
+  );
+}
