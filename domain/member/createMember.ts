@@ -54,6 +54,7 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
       enrollment: createEnrollment(action.id, getBestProgram(profile, catalog), context),
       otherEnrollments: [],
       ordinaryEnrollment: null,
+      hasLeftPerinatalPlan: false,
       latestCoachStamp: null,
       attemptDates: [],
       finishedProgramIds: [],

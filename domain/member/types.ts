@@ -262,6 +262,8 @@ export interface Summary {
   otherEnrollments: Enrollment[];
   /** Decides her public peer list. Null until `addMissingOrdinaryEnrollment` has run. */
   ordinaryEnrollment: OrdinaryEnrollment | null;
+  /** True once she has been on the gentle plan. It never reverts. */
+  hasLeftPerinatalPlan: boolean;
   latestCoachStamp: Stamp | null;
   /** The recent dates on which each workout item was ticked or played, so that the server can load those days. */
   attemptDates: { id: string; date: DateKey }[];
