@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { LifestyleFields } from '@/components/onboarding/LifestyleFields';
+import { RoutineStepFields } from '@/components/onboarding/RoutineStepFields';
 import { StepHeader } from '@/components/onboarding/StepHeader';
-import { GoalFields, LevelFields, RoutineFields } from '@/components/profile/ProfileFields';
+import { GoalFields, LevelFields } from '@/components/profile/ProfileFields';
 import { Button } from '@/components/ui/controls/Button';
 import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { Screen } from '@/components/ui/layout/Screen';
@@ -24,7 +25,11 @@ const STEPS = [
       .extend({ displayName: publicNameSchema }),
   },
   { key: 'level', Fields: LevelFields, schema: onboardingAnswersSchema.pick({ level: true }) },
-  { key: 'routine', Fields: RoutineFields, schema: onboardingAnswersSchema.pick({ places: true }) },
+  {
+    key: 'routine',
+    Fields: RoutineStepFields,
+    schema: onboardingAnswersSchema.pick({ places: true, trainingDays: true }),
+  },
   { key: 'lifestyle', Fields: LifestyleFields, schema: onboardingAnswersSchema },
 ] as const;
 

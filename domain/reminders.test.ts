@@ -49,3 +49,33 @@ it('leaves out a time that has passed in her new zone', () => {
     listTimes(createLocalMember(), 0, { ...MORNING, zone: 'Europe/London', utcOffsetMinutes: 0 }),
   ).toEqual(['habit 19:00']);
 });
+
+describe('with workouts from Friday to Sunday', () => {
+  const trainingDays = { fri: null, sat: null, sun: null };
+
+  it('uses weekendReminderTime for workouts on Saturday and Sunday', () => {
+    const member = createLocalMember({ trainingDays, weekendReminderTime: '10:30' });
+    expect([4, 5, 6].map((day) => listTimes(member, day))).toEqual([
+      ['workout 08:00', 'habit 19:00'],
+      ['workout 10:30', 'habit 19:00'],
+      ['workout 10:30', 'habit 19:00'],
+    ]);
+  });
+
+  it('uses reminderTime on Saturday if weekendReminderTime is null', () => {
+    expect(listTimes(createLocalMember({ trainingDays }), 5)).toContain('workout 08:00');
+  });
+
+  it('has no reminder for the optional workout of day 1', () => {
+    const member = createLocalMember({ trainingDays });
+    expect(member.listItems(0, 'workout')).toHaveLength(1);
+    expect(listTimes(member, 0)).toEqual(['habit 19:00']);
+  });
+});
+
+it('names only the main workout of a day that has additional ones', () => {
+  const member = createLocalMember({ level: 'advanced', minutesPerDay: 90 });
+  const [mainItem, ...additionalItems] = member.listItems(0, 'workout');
+  expect(additionalItems).not.toEqual([]);
+  expect(planReminders(member.state, MORNING, catalog)[0].items).toEqual([mainItem]);
+});

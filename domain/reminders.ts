@@ -1,11 +1,17 @@
 import type { Catalog } from './catalog/catalog';
 import { addDays, getLocalDate, listDates, MINUTE_MS, type DateKey, type Moment } from './dates';
+import type { Profile } from './member/profile';
 import { getToday } from './member/today';
+import { getWeekday, type Weekday } from './member/trainingDays';
 import type { Member, ScheduleItem } from './member/types';
 import { getDay } from './schedule/dayPlan';
 import { isPausedOn } from './schedule/pauses';
+import { getWorkoutRole } from './schedule/workoutItemId';
 
 const REMINDER_HORIZON_DAYS = 7;
+
+/** The days on which `weekendReminderTime` applies. */
+export const WEEKEND_DAYS: Weekday[] = ['sat', 'sun'];
 
 export interface PlannedReminder {
   kind: 'workout' | 'habit';
@@ -16,6 +22,14 @@ export interface PlannedReminder {
   items: ScheduleItem[];
 }
 
+function getWorkoutReminderTime({ reminderTime, weekendReminderTime }: Profile, date: DateKey): string {
+  return WEEKEND_DAYS.includes(getWeekday(date)) ? (weekendReminderTime ?? reminderTime) : reminderTime;
+}
+
+function needsReminder(item: ScheduleItem): boolean {
+  return !item.done && (item.type !== 'workout' || getWorkoutRole(item) === 'main');
+}
+
 /** The reminders still to come. There is none for what is done, and none on a paused day. */
 export function planReminders(member: Member, now: Moment, catalog: Catalog): PlannedReminder[] {
   const { profile } = member.summary;
@@ -23,18 +37,18 @@ export function planReminders(member: Member, now: Moment, catalog: Catalog): Pl
   const deviceDate = getLocalDate(now);
   const localTime = new Date(now.at + now.utcOffsetMinutes * MINUTE_MS).toISOString().slice(11, 16);
   const enabledKinds = [
-    ...(profile.classRemindersOn ? [{ kind: 'workout', time: profile.reminderTime } as const] : []),
-    ...(profile.habitRemindersOn ? [{ kind: 'habit', time: profile.habitReminderTime } as const] : []),
+    ...(profile.classRemindersOn ? ['workout' as const] : []),
+    ...(profile.habitRemindersOn ? ['habit' as const] : []),
   ];
 
   return listDates(today, addDays(today, REMINDER_HORIZON_DAYS))
     .filter((date) => !isPausedOn(member.summary, date))
     .flatMap((date) => {
-      const openItems = getDay(member, date, catalog).items.filter((item) => !item.done);
-      return enabledKinds.map(({ kind, time }) => ({
+      const openItems = getDay(member, date, catalog).items.filter(needsReminder);
+      return enabledKinds.map((kind) => ({
         kind,
         date,
-        time,
+        time: kind === 'workout' ? getWorkoutReminderTime(profile, date) : profile.habitReminderTime,
         items: openItems.filter((item) => item.type === kind),
       }));
     })

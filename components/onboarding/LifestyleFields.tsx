@@ -6,12 +6,15 @@ import {
   PregnancyFields,
   type ProfileFieldsProps,
 } from '@/components/profile/ProfileFields';
+import { WeekendReminderField } from '@/components/profile/WeekendReminderField';
 import { ListGroup } from '@/components/ui/layout/List';
 import { TimeRow } from '@/components/ui/fields/TimeRow';
+import { WEEKEND_DAYS } from '@/domain/reminders';
 import { hasService } from '@/lib/services';
 import { t } from '@/locales';
 
 export function LifestyleFields(props: ProfileFieldsProps) {
+  const trainsAtWeekends = WEEKEND_DAYS.some((weekday) => weekday in props.answers.trainingDays);
   return (
     <View className="gap-6">
       <DietFields {...props} />
@@ -22,6 +25,12 @@ export function LifestyleFields(props: ProfileFieldsProps) {
             label={t('onboarding.reminderTime')}
             value={props.answers.reminderTime}
             onChange={(reminderTime) => props.onChange({ reminderTime })}
+          />
+        )}
+        {hasService('push') && trainsAtWeekends && (
+          <WeekendReminderField
+            value={props.answers.weekendReminderTime}
+            onChange={(weekendReminderTime) => props.onChange({ weekendReminderTime })}
           />
         )}
         <LeaderboardSwitch {...props} />

@@ -13,12 +13,16 @@ import { ChipGroup } from '@/components/ui/controls/Chip';
 import { ListGroup } from '@/components/ui/layout/List';
 import { OptionCard } from '@/components/ui/controls/OptionCard';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
+import { Text } from '@/components/ui/display/Text';
 import { DIETS, EQUIPMENT, GOALS, LEVELS, PLACES, PREGNANCY_STATUSES } from '@/domain/catalog/vocabulary';
 import { toggleValue } from '@/domain/collections';
 import { MINUTES_PER_DAY_OPTIONS } from '@/domain/limits';
+import type { ResolvedAnswers } from '@/domain/member/defaultAnswers';
 import type { OnboardingAnswers } from '@/domain/member/profile';
-import { toggleEquipment, togglePlace } from '@/domain/member/routine';
+import { pickDaysWithOwnMinutes, toggleEquipment, togglePlace } from '@/domain/member/routine';
 import { t } from '@/locales';
+
+import { describeTrainingDays } from './trainingDaysText';
 
 const GOAL_STYLES = {
   loseWeight: { icon: Scale, accent: 'streak' },
@@ -31,7 +35,7 @@ const GOAL_STYLES = {
 const LEVEL_ICONS = { beginner: Sprout, intermediate: Leaf, advanced: Flower2 };
 
 export interface ProfileFieldsProps {
-  answers: OnboardingAnswers;
+  answers: ResolvedAnswers;
   onChange: (changes: Partial<OnboardingAnswers>) => void;
 }
 
@@ -72,6 +76,26 @@ export function LevelFields({ answers, onChange }: ProfileFieldsProps) {
   );
 }
 
+function MinutesField({ answers, onChange }: ProfileFieldsProps) {
+  const trainingDays = pickDaysWithOwnMinutes(answers.trainingDays);
+  return (
+    <View className="gap-2">
+      <ChipGroup
+        label={t('onboarding.minutes')}
+        options={MINUTES_PER_DAY_OPTIONS}
+        selection={answers.minutesPerDay}
+        getLabel={String}
+        onPress={(minutesPerDay) => onChange({ minutesPerDay })}
+      />
+      {Object.keys(trainingDays).length > 0 && (
+        <Text variant="small" color="muted">
+          {t('plan.days.ownMinutes', { days: describeTrainingDays({ ...answers, trainingDays }) })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 export function RoutineFields({ answers, onChange }: ProfileFieldsProps) {
   return (
     <View className="gap-6">
@@ -82,13 +106,7 @@ export function RoutineFields({ answers, onChange }: ProfileFieldsProps) {
         getLabel={(place) => t(`terms.place.${place}`)}
         onPress={(place) => onChange(togglePlace(answers, place))}
       />
-      <ChipGroup
-        label={t('onboarding.minutes')}
-        options={MINUTES_PER_DAY_OPTIONS}
-        selection={answers.minutesPerDay}
-        getLabel={String}
-        onPress={(minutesPerDay) => onChange({ minutesPerDay })}
-      />
+      <MinutesField answers={answers} onChange={onChange} />
       <ChipGroup
         label={t('onboarding.equipment')}
         options={EQUIPMENT}

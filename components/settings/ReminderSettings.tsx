@@ -1,3 +1,4 @@
+import { WeekendReminderField } from '@/components/profile/WeekendReminderField';
 import { ListGroup } from '@/components/ui/layout/List';
 import { Section } from '@/components/ui/layout/Section';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
@@ -36,6 +37,12 @@ export function ReminderSettings() {
             label={t('reminders.classTime')}
             value={profile.reminderTime}
             onChange={(reminderTime) => updateOwnProfile({ reminderTime })}
+          />
+        )}
+        {isClassOn && (
+          <WeekendReminderField
+            value={profile.weekendReminderTime}
+            onChange={(weekendReminderTime) => updateOwnProfile({ weekendReminderTime })}
           />
         )}
         <SwitchRow

@@ -5,6 +5,8 @@ import {
   PregnancyFields,
   RoutineFields,
 } from '@/components/profile/ProfileFields';
+import { TrainingDayFields } from '@/components/profile/TrainingDayFields';
+import { describeTrainingDays } from '@/components/profile/trainingDaysText';
 import { describeEquipment } from '@/components/workouts/workoutText';
 import type { Profile } from '@/domain/member/profile';
 import { t } from '@/locales';
@@ -27,6 +29,7 @@ export const PLAN_TOPICS = [
         .join(', '),
   },
   { id: 'level', Fields: LevelFields, describe: ({ level }: Profile) => t(`terms.level.${level}`) },
+  { id: 'days', Fields: TrainingDayFields, describe: describeTrainingDays },
   {
     id: 'routine',
     Fields: RoutineFields,

@@ -1,6 +1,8 @@
 import { EQUIPMENT, type Equipment, type Place } from '../catalog/vocabulary';
 import { toggleValue } from '../collections';
+import type { ResolvedAnswers } from './defaultAnswers';
 import type { OnboardingAnswers } from './profile';
+import { listTrainingWeekdays, type TrainingDays, type Weekday } from './trainingDays';
 
 type Routine = Pick<OnboardingAnswers, 'places' | 'equipment' | 'gymEquipment'>;
 
@@ -27,4 +29,23 @@ export function toggleEquipment(
     equipment: toggleValue(equipment, item),
     gymEquipment: gymEquipment.filter((other) => other !== item),
   };
+}
+
+export function toggleWeekday(trainingDays: TrainingDays, weekday: Weekday): TrainingDays {
+  const weekdays = toggleValue(listTrainingWeekdays(trainingDays), weekday);
+  return Object.fromEntries(weekdays.map((day) => [day, trainingDays[day] ?? null]));
+}
+
+/** Minutes equal to `minutesPerDay` are stored as null, so that the weekday follows later changes of that field. */
+export function setWeekdayMinutes(
+  { trainingDays, minutesPerDay }: Pick<ResolvedAnswers, 'trainingDays' | 'minutesPerDay'>,
+  weekday: Weekday,
+  minutes: number,
+): TrainingDays {
+  return { ...trainingDays, [weekday]: minutes === minutesPerDay ? null : minutes };
+}
+
+/** The part of `trainingDays` that does not follow `minutesPerDay`. */
+export function pickDaysWithOwnMinutes(trainingDays: TrainingDays): TrainingDays {
+  return Object.fromEntries(Object.entries(trainingDays).filter(([, minutes]) => minutes !== null));
 }

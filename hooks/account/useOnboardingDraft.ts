@@ -1,20 +1,8 @@
+import { applyDefaultAnswers } from '@/domain/member/defaultAnswers';
 import type { OnboardingAnswers } from '@/domain/member/profile';
 import { publicNameSchema } from '@/domain/moderation/publicName';
 import { onboardingStore, type OnboardingDraft } from '@/stores/onboarding.store';
 import { useAuthStore } from '@/stores/auth.store';
-
-const DEFAULT_ANSWERS: Omit<OnboardingAnswers, 'displayName'> = {
-  goals: [],
-  level: 'beginner',
-  places: ['home'],
-  equipment: [],
-  minutesPerDay: 20,
-  diet: 'none',
-  pregnancyStatus: 'none',
-  hasHadPostnatalCheck: false,
-  reminderTime: '07:30',
-  leaderboardVisible: true,
-};
 
 function updateDraft(changes: Partial<OnboardingDraft>): void {
   void onboardingStore.setValue({ ...onboardingStore.getValue(), ...changes });
@@ -27,7 +15,7 @@ function updateAnswers(changes: Partial<OnboardingAnswers>): void {
 export function useOnboardingDraft() {
   const { value: draft, isLoaded } = onboardingStore.useStore();
   const displayName = useAuthStore((auth) => auth.user?.displayName ?? '');
-  const answers: OnboardingAnswers = { ...DEFAULT_ANSWERS, displayName, ...draft.answers };
+  const answers = applyDefaultAnswers({ displayName, ...draft.answers });
   const hasAccountName = publicNameSchema.safeParse(displayName).success;
   return { ...draft, answers, isLoaded, hasAccountName, updateDraft, updateAnswers };
 }

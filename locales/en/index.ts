@@ -15,6 +15,7 @@ export { moderation } from './moderation';
 export { nutrition } from './nutrition';
 export { onboarding } from './onboarding';
 export { photos } from './photos';
+export { plan } from './plan';
 export { player } from './player';
 export { points } from './points';
 export { privacy } from './privacy';

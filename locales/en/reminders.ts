@@ -4,6 +4,8 @@ export const reminders = {
   habitTitle: 'Two minutes still counts',
   classReminders: 'Class reminders',
   classTime: 'Class reminder time',
+  weekendSwitch: 'Different time at weekends',
+  weekendTime: 'Weekend reminder time',
   habitReminders: 'Habit reminders',
   habitTime: 'Habit reminder time',
   help: 'We stay quiet once it’s done, and while you’re paused.',

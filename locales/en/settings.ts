@@ -5,6 +5,7 @@ export const settings = {
   topics: {
     goals: 'Goals',
     level: 'Level',
+    days: 'Your days',
     routine: 'Time, place and equipment',
     diet: 'Diet',
     pregnancy: 'Pregnancy',

@@ -14,13 +14,14 @@ import { onboardingAnswersSchema, type OnboardingAnswers } from '@/domain/member
 import { previewReplacement } from '@/domain/schedule/reassignment';
 import { useLeaveGuard } from '@/hooks/navigation/useLeaveGuard';
 import { useMember } from '@/hooks/member/useMember';
+import { useResolvedProfile } from '@/hooks/member/useResolvedProfile';
 import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
 import { t, translateValidation } from '@/locales';
 
 export default function PlanSettingsScreen() {
   const topic = findById(PLAN_TOPICS, useLocalSearchParams<{ topic: string }>().topic);
   const summary = useMember((state) => state.summary);
-  const profile = useMember((state) => state.profile);
+  const profile = useResolvedProfile();
   const catalog = useMember((state) => state.catalog);
   const dispatch = useMember((state) => state.dispatch);
   const navigateWhenFocused = useNavigateWhenFocused();

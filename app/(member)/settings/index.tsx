@@ -18,13 +18,13 @@ import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { Section } from '@/components/ui/layout/Section';
 import { Segmented } from '@/components/ui/controls/Segmented';
 import { UNITS } from '@/domain/progress/measures';
-import { useMember } from '@/hooks/member/useMember';
+import { useResolvedProfile } from '@/hooks/member/useResolvedProfile';
 import { t } from '@/locales';
 import { useAuthStore } from '@/stores/auth.store';
 import { updateOwnProfile } from '@/stores/memberState.store';
 
 export default function SettingsScreen() {
-  const profile = useMember((state) => state.profile);
+  const profile = useResolvedProfile();
   const user = useAuthStore((auth) => auth.user);
   const [isAdviceOpen, setIsAdviceOpen] = useState(false);
 
