@@ -10,9 +10,9 @@ import { t } from '@/locales';
 export default function BadgesScreen() {
   const summary = useMember((state) => state.summary);
   const catalog = useMember((state) => state.catalog);
-  const today = useMember((state) => state.today);
+  const firstOpenDate = useMember((state) => state.firstOpenDate);
   const locked = rankByScore(
-    listBadgeProgress(summary, today, catalog),
+    listBadgeProgress(summary, firstOpenDate, catalog),
     ({ badge, value }) => value / badge.threshold,
   );
   const earned = rankByScore(summary.badges, ({ earnedAt }) => earnedAt).flatMap(({ id, earnedAt }) => {

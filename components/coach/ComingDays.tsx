@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { RecipeRow } from '@/components/nutrition/RecipeRow';
+import { describePeriodOn } from '@/components/periods/periodText';
 import { WorkoutChanges } from '@/components/program/WorkoutChanges';
 import { Card } from '@/components/ui/layout/Card';
 import { ChipGroup } from '@/components/ui/controls/Chip';
@@ -79,6 +80,7 @@ export function ComingDays() {
   const today = useMember((state) => state.today);
   const [date, selectDate] = useSelectedDate();
   const { items } = useMember(({ member }) => getDay(member, date, catalog));
+  const periodText = useMember(({ summary }) => describePeriodOn(summary, date));
   const workoutItems = items.filter(({ type }) => type === 'workout');
 
   return (
@@ -91,6 +93,7 @@ export function ComingDays() {
         getLabel={(option) => formatRelativeDate(option, today)}
         onPress={selectDate}
       />
+      {periodText !== undefined && <Tag accent="calm" label={periodText} />}
       {workoutItems.map((item) => (
         <PlannedWorkout key={item.id} date={date} item={item} />
       ))}

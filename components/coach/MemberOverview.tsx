@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { HabitStrengthRow } from '@/components/habits/HabitStrengthRow';
 import { getPhotoContext } from '@/components/photos/photoText';
+import { PeriodList } from '@/components/periods/PeriodList';
 import { StreakTile } from '@/components/points/StreakTile';
 import { describeProgramPosition } from '@/components/program/programText';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
@@ -33,9 +34,10 @@ export function MemberOverview() {
   const profile = useMember((state) => state.profile);
   const catalog = useMember((state) => state.catalog);
   const today = useMember((state) => state.today);
+  const firstOpenDate = useMember((state) => state.firstOpenDate);
   const specialty = useMemberStore(({ account }) => account?.staff?.specialty ?? 'trainer');
   const threadId = getCoachThreadId(id, specialty);
-  const percent = getAdherencePercent(summary, today, catalog);
+  const percent = getAdherencePercent(summary, firstOpenDate, catalog);
   const habits = listActiveHabits(summary, today);
   const programText = joinDetails(
     catalog.programs.find(summary.enrollment.programId)?.title,
@@ -88,6 +90,7 @@ export function MemberOverview() {
           onPress={() => router.push(`/coach/members/${id}/entries`)}
         />
       </ListGroup>
+      <PeriodList />
       <ComingDays />
       {habits.length > 0 && (
         <Section title={t('coach.habits')}>

@@ -5,6 +5,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { describePeriodOn } from '@/components/periods/periodText';
 import { PartialMinutesTag } from '@/components/today/PartialMinutesTag';
 import { Icon } from '@/components/ui/display/Icon';
 import { ListGroup } from '@/components/ui/layout/List';
@@ -24,6 +25,7 @@ export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: bool
   const profile = useMember((state) => state.profile);
   const catalog = useMember((state) => state.catalog);
   const today = useMember((state) => state.today);
+  const firstOpenDate = useMember((state) => state.firstOpenDate);
   const [isExpanded, setIsExpanded] = useState(isCurrent);
   const plannedWorkouts = listWeekWorkouts(member, week, catalog);
   const doneCount = plannedWorkouts.filter((planned) => planned.isDone).length;
@@ -60,7 +62,11 @@ export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: bool
             <WorkoutRow
               key={itemId}
               workout={workout}
-              subtitle={joinDetails(dateText, describeMinutes(workout, minutes))}
+              subtitle={joinDetails(
+                dateText,
+                describeMinutes(workout, minutes),
+                date && describePeriodOn(member.summary, date),
+              )}
               onPress={() => router.push(`/workouts/${workoutId}`)}
             >
               {profile.pregnancyStatus === 'pregnant' && workout.pregnancySafe && (
@@ -68,7 +74,7 @@ export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: bool
               )}
               {isDone && <Tag icon={Check} accent="done" label={t('today.workoutDone')} />}
               {!isDone && <PartialMinutesTag itemId={itemId} workout={workout} />}
-              {!isDone && date !== null && date < today && (
+              {!isDone && date !== null && date < firstOpenDate && (
                 <Tag accent="streak" label={t('program.notDone')} />
               )}
             </WorkoutRow>

@@ -1,3 +1,4 @@
+import { describePeriodOn } from '@/components/periods/periodText';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Sheet } from '@/components/ui/feedback/Sheet';
 import type { DateKey } from '@/domain/dates';
@@ -35,6 +36,7 @@ export function RescheduleSheet({
           <ListRow
             key={option}
             title={formatRelativeDate(option, today)}
+            subtitle={describePeriodOn(summary, option)}
             value={t(
               getDigest(summary, option).plannedWorkoutCount > 0 ? 'program.hasWorkout' : 'program.freeDay',
             )}

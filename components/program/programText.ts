@@ -1,3 +1,4 @@
+import { describePeriodOn } from '@/components/periods/periodText';
 import type { Program } from '@/domain/catalog/schema';
 import type { DateKey } from '@/domain/dates';
 import type { Summary } from '@/domain/member/types';
@@ -11,7 +12,7 @@ export function describeProgramPosition(summary: Summary, date: DateKey): string
   const { week } = getProgramDay(summary, date);
   return joinDetails(
     t('today.programWeek', { week, weeks: summary.enrollment.weeks }),
-    state === 'paused' && t('program.paused'),
+    describePeriodOn(summary, date),
   );
 }
 

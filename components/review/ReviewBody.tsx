@@ -38,6 +38,13 @@ function describeWorkouts({ plannedCount, plannedDoneCount, workoutCount }: Week
   };
 }
 
+function describePeriodDays(review: WeeklyReview): string {
+  return (['paused', 'away', 'lowEnergy'] as const)
+    .filter((state) => review[`${state}DayCount`] > 0)
+    .map((state) => t(`review.${state}Days`, { count: review[`${state}DayCount`] }))
+    .join(' ');
+}
+
 export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
   const summary = useMember((state) => state.summary);
   const catalog = useMember((state) => state.catalog);
@@ -48,6 +55,7 @@ export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
   const winHabit = win.kind === 'habit' ? findById(summary.habits, win.habitId) : undefined;
   const winTitle = winHabit && getHabitTitle(winHabit, catalog);
   const minutesText = t('review.minutes', { minutes: review.minutes, guideline: WEEKLY_MINUTES_GUIDELINE });
+  const periodsText = describePeriodDays(review);
   const isUnseen = !isReviewSeen(summary, weekStart);
 
   useEffect(() => {
@@ -62,9 +70,7 @@ export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
         title={t('review.winTitle')}
         message={t(`review.wins.${win.kind}`, { count: win.count, title: winTitle })}
       />
-      {review.pausedDayCount > 0 && (
-        <Text color="muted">{t('review.pausedDays', { count: review.pausedDayCount })}</Text>
-      )}
+      {periodsText !== '' && <Text color="muted">{periodsText}</Text>}
       <StatGrid>
         <StatTile icon={Dumbbell} accent="primary" {...describeWorkouts(review)} />
         <StatTile

@@ -2,16 +2,16 @@ import BedDouble from 'lucide-react-native/icons/bed-double';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
+import { PeriodNotice } from '@/components/periods/PeriodNotice';
 import { CompletionCard } from '@/components/program/CompletionCard';
-import { PausedNotice } from '@/components/program/PauseControls';
 import { Notice } from '@/components/ui/feedback/Notice';
 import type { DateKey } from '@/domain/dates';
 import { isReturningFromAbsence } from '@/domain/habits/recovery';
 import { countPickedUpWorkouts } from '@/domain/member/history';
+import { findPeriodOn } from '@/domain/periods/periods';
 import { findLatestMissedWorkout } from '@/domain/schedule/alternatives';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { getEnrollmentState } from '@/domain/schedule/enrollment';
-import { isPausedOn } from '@/domain/schedule/pauses';
 import { findOtherCompletionDate } from '@/domain/schedule/itemProgress';
 import { useDayItems } from '@/hooks/member/useDayItems';
 import { useMember } from '@/hooks/member/useMember';
@@ -68,19 +68,21 @@ export function DayWorkouts({ date, onPickUp }: { date: DateKey; onPickUp: () =>
   const workoutItems = useDayItems(date, 'workout');
   const isToday = useMember(({ today }) => date === today);
   const state = useMember(({ summary }) => getEnrollmentState(summary, date));
-  const isPaused = useMember(({ summary }) => isPausedOn(summary, date));
-  const isPausedToday = useMember(({ summary, today }) => isPausedOn(summary, today));
-  const isReturning = useMember(({ summary, today }) => isReturningFromAbsence(summary, today));
+  const period = useMember(({ summary }) => findPeriodOn(summary, date));
+  const canOfferCatchUp = useMember(
+    ({ summary, today, firstOpenDate }) =>
+      !period && firstOpenDate === today && !isReturningFromAbsence(summary, today),
+  );
   const isRestDay = workoutItems.length === 0 && state === 'active';
 
   return (
     <>
-      {isPaused && <PausedNotice canResume={isPausedToday} />}
       {workoutItems.map((item) => (
         <WorkoutCard key={item.id} date={date} item={item} onPickUp={onPickUp} />
       ))}
       {isRestDay && <NoWorkoutNotice date={date} />}
-      {isRestDay && isToday && !isReturning && <MissedWorkoutNotice />}
+      {period && <PeriodNotice period={period} />}
+      {isRestDay && isToday && canOfferCatchUp && <MissedWorkoutNotice />}
       {state === 'completed' && isToday && <CompletionCard />}
     </>
   );

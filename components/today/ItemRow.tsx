@@ -5,7 +5,7 @@ import { describeStrength, getTwoMinuteVersion } from '@/components/habits/habit
 import { THEME_ICONS } from '@/components/meditation/themeIcons';
 import { findById } from '@/domain/collections';
 import type { DateKey } from '@/domain/dates';
-import { hasMissedYesterday } from '@/domain/habits/recovery';
+import { shouldOfferTwoMinuteVersion } from '@/domain/habits/recovery';
 import { getHabitPercent } from '@/domain/habits/strength';
 import type { ScheduleItem } from '@/domain/member/types';
 import { useMember } from '@/hooks/member/useMember';
@@ -39,9 +39,15 @@ export const HabitRow = memo(function HabitRow({ date, item }: ItemProps) {
   const catalog = useMember((state) => state.catalog);
   const today = useMember((state) => state.today);
   const habit = useMember(({ summary }) => findById(summary.habits, item.refId));
-  const percent = useMember(({ summary }) => getHabitPercent(summary, item.refId, today));
+  const percent = useMember(({ summary, firstOpenDate }) =>
+    getHabitPercent(summary, item.refId, firstOpenDate),
+  );
   const isRecovering = useMember(
-    ({ summary }) => habit && date === today && !item.done && hasMissedYesterday(summary, habit, today),
+    ({ summary, firstOpenDate }) =>
+      habit &&
+      date === today &&
+      !item.done &&
+      shouldOfferTwoMinuteVersion(summary, habit, today, firstOpenDate),
   );
   const cue = habit?.plan?.cue;
   return (

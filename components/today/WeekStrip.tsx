@@ -1,11 +1,14 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
+import { PERIOD_ICONS } from '@/components/periods/periodIcons';
 import { DayCircle, describeDay } from '@/components/ui/calendar/DayCircle';
 import { Pressable } from '@/components/ui/controls/Pressable';
+import { Icon } from '@/components/ui/display/Icon';
 import { Text } from '@/components/ui/display/Text';
 import { listWeekDates, type DateKey } from '@/domain/dates';
 import { getDigest } from '@/domain/member/history';
+import { findPeriodKind } from '@/domain/periods/periodPlan';
 import { getDayStatus } from '@/domain/rewards/streak';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
@@ -25,11 +28,17 @@ function DayCell({ date, isSelected, isEnabled, onSelect }: DayCellProps) {
     const digest = getDigest(summary, date);
     return digest.plannedWorkoutCount > digest.plannedWorkoutDoneCount;
   });
+  const periodKind = useMember(({ summary }) => findPeriodKind(summary, date));
+  const labelParts = [
+    describeDay(date, status),
+    periodKind && t(`periods.states.${periodKind}`),
+    hasOpenWorkout && t('today.dayStatus.workout'),
+  ];
 
   return (
     <Pressable
       role="radio"
-      aria-label={describeDay(date, status) + (hasOpenWorkout ? `, ${t('today.dayStatus.workout')}` : '')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       aria-checked={isSelected}
       disabled={!isEnabled}
       onPress={() => onSelect(date)}
@@ -43,7 +52,10 @@ function DayCell({ date, isSelected, isEnabled, onSelect }: DayCellProps) {
         {formatDate(date, 'weekdayShort')}
       </Text>
       <DayCircle date={date} status={status} />
-      <View className={clsx('h-1.5 w-1.5 rounded-full', hasOpenWorkout ? 'bg-primary' : 'bg-transparent')} />
+      <View className="h-1.5 flex-row items-center gap-0.5">
+        {periodKind && <Icon icon={PERIOD_ICONS[periodKind]} color="calm" size={12} />}
+        {hasOpenWorkout && <View className="h-1.5 w-1.5 rounded-full bg-primary" />}
+      </View>
     </Pressable>
   );
 }

@@ -28,7 +28,7 @@ import type { ItemProps } from './ItemRow';
 import { ItemTick } from './ItemTick';
 import { PartialMinutesTag } from './PartialMinutesTag';
 
-/** In a shorter safe area, or below the welcome-back notice, a full-width poster would push Start under the tab bar. */
+/** In a shorter safe area, or below the welcome-back or yesterday notice, a full-width poster would push Start under the tab bar. */
 const MIN_HEIGHT_FOR_POSTER = 755;
 
 function PosterHeader({
@@ -67,20 +67,24 @@ function PosterHeader({
 
 export function WorkoutCard({ date, item, onPickUp }: ItemProps & { onPickUp: () => void }) {
   const today = useMember((state) => state.today);
+  const firstOpenDate = useMember((state) => state.firstOpenDate);
   const dispatch = useMember((state) => state.dispatch);
   const workout = useMember(({ catalog }) => catalog.workouts.find(item.refId));
   const completedMinutes = useMember(
     ({ member }) => workout && getCompletedMinutes(member.days[date], item.id, workout),
   );
-  const isReturning = useMember(({ summary }) => isReturningFromAbsence(summary, today));
-  const isPlannable = useMember(({ summary }) => isPlannableDate(summary, date, today));
+  const isReturning = useMember(({ summary }) => isReturningFromAbsence(summary, firstOpenDate));
+  const isOpenDate = date === today || date === firstOpenDate;
+  const isPlannable = useMember(({ summary }) => isOpenDate || isPlannableDate(summary, date, today));
   const canPickUp = useMember(({ member, summary, catalog }) =>
     canPickUpWorkout(summary, getDay(member, date, catalog), item, today, catalog),
   );
   const { height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const hasRoomForPoster =
-    height - insets.top - insets.bottom >= MIN_HEIGHT_FOR_POSTER * fontScale && !isReturning;
+    height - insets.top - insets.bottom >= MIN_HEIGHT_FOR_POSTER * fontScale &&
+    !isReturning &&
+    firstOpenDate === today;
   if (!workout) return null;
 
   async function pickUp(): Promise<void> {
@@ -120,9 +124,11 @@ export function WorkoutCard({ date, item, onPickUp }: ItemProps & { onPickUp: ()
         <PartialMinutesTag itemId={item.id} workout={workout} />
         {item.plannedBy === 'coach' && <Tag accent="calm" label={t('today.chosenByCoach')} />}
         {hasRoomForPoster && <SafetyWarning workout={workout} />}
-        {date === today && <StartButton workout={workout} />}
+        {isOpenDate && <StartButton workout={workout} />}
         {isPlannable && <WorkoutChanges date={date} itemId={item.id} workout={workout} />}
-        {canPickUp && <Button variant="tinted" label={t('program.doToday')} onPress={pickUp} />}
+        {canPickUp && !isOpenDate && (
+          <Button variant="tinted" label={t('program.doToday')} onPress={pickUp} />
+        )}
       </View>
     </Card>
   );

@@ -14,8 +14,8 @@ import { getEnrollmentState } from '../schedule/enrollment';
 import { isPausedOn } from '../schedule/pauses';
 
 const MAX_STRUGGLING_TICK_COUNT = 2;
-/** A week with a longer pause says nothing about her plan. */
-const MAX_PAUSED_DAYS = 3;
+/** A week with more paused, away or low-energy days says nothing about her plan. */
+const MAX_PERIOD_DAYS = 3;
 
 export interface Suggestion {
   kind:
@@ -28,6 +28,7 @@ export interface Suggestion {
     | 'nextProgram'
     | 'resumePlan'
     | 'easeBack'
+    | 'lighterWeek'
     | 'keepPlan';
   /** The new daily minutes, or the habit's title. */
   subject: number | string;
@@ -60,6 +61,8 @@ function suggestWorkoutLength(
   if (hasDoneUnderHalf)
     return createSuggestion('shorterWorkouts', findShorterMinutes(member, today, catalog));
 
+  // Her workouts on those days were short by design.
+  if (review.awayDayCount + review.lowEnergyDayCount > 0) return undefined;
   const hasDoneAll = review.plannedCount > 1 && review.plannedDoneCount === review.plannedCount;
   if (!hasDoneAll || review.minutes >= WEEKLY_MINUTES_GUIDELINE || profile.pregnancyStatus !== 'none')
     return undefined;
@@ -121,11 +124,13 @@ export function getSuggestion(
   const { summary } = member;
   if (getEnrollmentState(summary, today) === 'completed')
     return { kind: 'nextProgram', subject: '', actions: [] };
-  if (review.pausedDayCount > MAX_PAUSED_DAYS) {
+  if (review.pausedDayCount > MAX_PERIOD_DAYS) {
     return isPausedOn(summary, today)
       ? { kind: 'resumePlan', subject: '', actions: [{ type: 'setPaused', isPaused: false }] }
       : { kind: 'easeBack', subject: '', actions: [] };
   }
+  if (review.pausedDayCount + review.awayDayCount + review.lowEnergyDayCount > MAX_PERIOD_DAYS)
+    return { kind: 'lighterWeek', subject: '', actions: [] };
   return (
     suggestWorkoutLength(member, review, today, catalog) ??
     suggestDroppingHabit(review, today, catalog) ??

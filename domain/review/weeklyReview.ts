@@ -4,6 +4,7 @@ import { listHabitStrengths, toPercent } from '../habits/strength';
 import { getDigest, getHistoryIndex, isActiveDay } from '../member/history';
 import { isToggledOn } from '../member/toggles';
 import type { Summary } from '../member/types';
+import { findPeriodKind } from '../periods/periodPlan';
 import { getWeekPoints } from '../rewards/points';
 import { isPausedOn } from '../schedule/pauses';
 
@@ -48,9 +49,12 @@ function listHabitChanges(summary: Summary, weekStart: DateKey) {
 
 export function getWeeklyReview(summary: Summary, weekStart: DateKey) {
   const pausedDayCount = listWeekDates(weekStart).filter((date) => isPausedOn(summary, date)).length;
+  const periodKinds = listWeekDates(weekStart).map((date) => findPeriodKind(summary, date));
   return {
     weekStart,
     pausedDayCount,
+    awayDayCount: periodKinds.filter((kind) => kind === 'away').length,
+    lowEnergyDayCount: periodKinds.filter((kind) => kind === 'lowEnergy').length,
     ...getWeekTotals(summary, weekStart),
     habits: listHabitChanges(summary, weekStart),
   };

@@ -32,6 +32,10 @@ export const review = {
     'The World Health Organization suggests at least {{guideline}} minutes of moderate activity a week. Any amount helps.',
   pausedDays_one: 'Your plan was paused for {{count}} day of this week.',
   pausedDays_other: 'Your plan was paused for {{count}} days of this week.',
+  awayDays_one: 'You were away for {{count}} day of this week.',
+  awayDays_other: 'You were away for {{count}} days of this week.',
+  lowEnergyDays_one: 'You kept {{count}} day gentle.',
+  lowEnergyDays_other: 'You kept {{count}} days gentle.',
   habitDays_one: '{{days}} of {{count}} day',
   habitDays_other: '{{days}} of {{count}} days',
   suggestionTitle: 'One idea for this week',
@@ -71,6 +75,9 @@ export const review = {
     },
     easeBack: {
       message: 'You’re back after a pause. Your plan as it stands is enough for this week.',
+    },
+    lighterWeek: {
+      message: 'That was a lighter week on purpose. Your plan as it stands is enough for this one.',
     },
     keepPlan: {
       message: 'Your days are full enough as they are. Another week the same is a good plan.',

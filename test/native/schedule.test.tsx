@@ -68,8 +68,10 @@ describe('with the server unreachable', () => {
     const member = createLocalMember();
     member.tickItem(0, 'meal');
     await launchAsMember(member);
-    await pressButton(/^Pause my plan/);
-    await pressButton('Pause');
+    await pressButton(/^Adjust my week/);
+    await pressControl('radio', 'Pause');
+    await toggleSwitch('No end date');
+    await pressButton('Save');
     expect(screen.getByText('Your plan is paused')).toBeVisible();
 
     jest.setSystemTime(new Date(`${getDate(4)}T21:00`));

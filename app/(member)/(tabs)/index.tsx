@@ -1,9 +1,9 @@
 import { LatestWatchMatchNotice } from '@/components/activity/WatchMatchNotice';
 import { HabitOfferNotice, WelcomeBackNotice } from '@/components/habits/HabitNotices';
+import { PeriodList } from '@/components/periods/PeriodList';
 import { PostnatalCheckNotice } from '@/components/profile/PostnatalCheckNotice';
 import { SafetyAdviceSheet } from '@/components/profile/SafetyAdviceSheet';
 import { EffortOfferNotice } from '@/components/program/EffortOfferNotice';
-import { PauseRow } from '@/components/program/PauseControls';
 import { ReviewNotice } from '@/components/review/ReviewNotice';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { DayPlan } from '@/components/today/DayPlan';
@@ -11,12 +11,11 @@ import { ResumeNotice } from '@/components/today/ResumeNotice';
 import { SyncStatus } from '@/components/today/SyncStatus';
 import { TodayStats } from '@/components/today/TodayStats';
 import { WeekNavigator } from '@/components/today/WeekNavigator';
-import { Card } from '@/components/ui/layout/Card';
+import { YesterdayNotice } from '@/components/today/YesterdayNotice';
 import { Screen } from '@/components/ui/layout/Screen';
 import { listLoggableDates } from '@/domain/actions/dateRules';
 import { addDays } from '@/domain/dates';
 import { SCHEDULE_HORIZON_DAYS } from '@/domain/limits';
-import { isPausedOn } from '@/domain/schedule/pauses';
 import { useMember } from '@/hooks/member/useMember';
 import { useSelectedDate } from '@/hooks/member/useSelectedDate';
 import { t } from '@/locales';
@@ -27,7 +26,6 @@ export default function TodayScreen() {
   const profile = useMember((state) => state.profile);
   const today = useMember((state) => state.today);
   const minDate = useMember(({ summary }) => listLoggableDates(summary, today)[0] ?? today);
-  const isPaused = useMember(({ summary }) => isPausedOn(summary, today));
   const [date, selectDate] = useSelectedDate();
   const isToday = date === today;
 
@@ -51,18 +49,12 @@ export default function TodayScreen() {
         onSelect={selectDate}
       />
       <TodayStats />
+      <YesterdayNotice selectedDate={date} onSelect={selectDate} />
       {isToday && <WelcomeBackNotice />}
       {isToday && <ResumeNotice />}
       <DayPlan
         date={date}
-        footer={
-          isToday &&
-          !isPaused && (
-            <Card>
-              <PauseRow />
-            </Card>
-          )
-        }
+        footer={date >= today && <PeriodList />}
         onPickUp={() => selectDate(today)}
         offers={
           isToday && (

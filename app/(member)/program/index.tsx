@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 
+import { PeriodList } from '@/components/periods/PeriodList';
+import { PeriodNotice } from '@/components/periods/PeriodNotice';
 import { AskCoachRow } from '@/components/program/AskCoachRow';
 import { CompletionCard } from '@/components/program/CompletionCard';
-import { PausedNotice, PauseRow } from '@/components/program/PauseControls';
 import { ProgramProgress } from '@/components/program/ProgramProgress';
 import { ProgramWeek } from '@/components/program/ProgramWeek';
 import { WorkoutLevelNotice } from '@/components/program/WorkoutLevelNotice';
@@ -12,6 +13,7 @@ import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { Tag } from '@/components/ui/display/Tag';
+import { findPeriodOn } from '@/domain/periods/periods';
 import { getEnrollmentState, getProgramDay } from '@/domain/schedule/enrollment';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
@@ -24,6 +26,7 @@ export default function ProgramScreen() {
   const { enrollment } = summary;
   const program = catalog.programs.find(enrollment.programId);
   const state = getEnrollmentState(summary, today);
+  const period = findPeriodOn(summary, today);
   const currentWeek = getProgramDay(summary, today).week;
 
   return (
@@ -36,7 +39,7 @@ export default function ProgramScreen() {
       {enrollment.adjustedByCoach && <Tag accent="calm" label={t('program.adjustedByCoach')} />}
       <ProgramProgress />
       {state !== 'completed' && program && <WorkoutLevelNotice program={program} profile={profile} />}
-      {state === 'paused' && <PausedNotice />}
+      {period && <PeriodNotice period={period} />}
       {Array.from({ length: enrollment.weeks }, (_, index) => (
         <ProgramWeek
           key={`${enrollment.id}/${index}`}
@@ -44,6 +47,7 @@ export default function ProgramScreen() {
           isCurrent={index + 1 === currentWeek}
         />
       ))}
+      <PeriodList />
       <ListGroup>
         <AskCoachRow
           title={program?.title ?? t('program.title')}
@@ -54,7 +58,6 @@ export default function ProgramScreen() {
           title={t('program.change')}
           onPress={() => router.push('/program/choose')}
         />
-        {state === 'active' && <PauseRow />}
       </ListGroup>
     </Screen>
   );

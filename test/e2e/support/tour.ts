@@ -51,6 +51,7 @@ export function listMemberStops({ lastRating }, coach) {
     { path: '/', heading: 'Today', text: `Hello, ${LONGEST_NAME}` },
     { path: '/', button: 'Swap', text: /^Travel$/ },
     { path: '/', button: 'Log an activity', heading: 'Log an activity' },
+    { path: '/', button: 'Adjust my week', heading: 'Adjust my week', text: 'January 2027' },
     { path: '/program', heading: 'Program', text: 'Ask my coach to adjust' },
     { path: '/program/choose', heading: 'Choose a program', text: 'Steady start' },
     { path: '/points', heading: 'Your days' },
