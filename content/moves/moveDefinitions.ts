@@ -7,6 +7,7 @@ import { kickboxingMoves } from './kickboxingMoves';
 import { lowerBodyMoves } from './lowerBodyMoves';
 import { mobilityMoves } from './mobilityMoves';
 import { stretchMoves } from './stretchMoves';
+import { supportedMoves } from './supportedMoves';
 import type { MoveDefinitions } from './types';
 import { upperBodyMoves } from './upperBodyMoves';
 import { walkingMoves } from './walkingMoves';
@@ -24,5 +25,6 @@ export const moveDefinitions: MoveDefinitions = {
   ...equipmentMoves,
   ...yogaMoves,
   ...stretchMoves,
+  ...supportedMoves,
   ...walkingMoves,
 };

@@ -31,6 +31,9 @@ export const MOVE_IDS = [
   'seated-side-bend', 'neck-stretch', 'seated-breathing', 'sun-breath',
   // Walking
   'walk',
+  // Supported
+  'seated-leg-extension', 'seated-cat-cow', 'seated-hamstring-stretch', 'chair-breathing',
+  'chest-squeeze', 'shoulder-blade-squeeze', 'wall-plank', 'dumbbell-glute-bridge',
 ] as const;
 
 export type MoveId = (typeof MOVE_IDS)[number];
@@ -49,6 +52,7 @@ export const ONE_SIDED_MOVE_IDS: readonly MoveId[] = [
 export const CHAIR_MOVE_IDS: readonly MoveId[] = [
   'leg-swing', 'sit-to-stand', 'calf-raise', 'chair-dip', 'releve-plie', 'arabesque-lift',
   'standing-side-leg-lift', 'quad-stretch',
+  'seated-leg-extension', 'seated-cat-cow', 'seated-hamstring-stretch', 'chair-breathing',
 ];
 
 /** Also drawn with a pregnant figure. Workouts of the `pregnancy` style use only these. */
@@ -58,6 +62,8 @@ export const PREGNANT_FIGURE_MOVE_IDS: readonly MoveId[] = [
   'clamshell', 'wall-push-up', 'standing-w-pull', 'bird-dog', 'standing-pelvic-tilt', 'step-touch', 'heel-dig',
   'standing-side-leg-lift', 'biceps-curl', 'lateral-raise', 'cat-cow', 'warrior-two', 'calf-stretch',
   'chest-opener', 'butterfly', 'seated-side-bend', 'seated-breathing', 'walk',
+  'seated-leg-extension', 'seated-cat-cow', 'seated-hamstring-stretch', 'chair-breathing',
+  'chest-squeeze', 'shoulder-blade-squeeze', 'wall-plank',
 ];
 
 /** Also drawn at half speed from two camera angles. */

@@ -1,4 +1,5 @@
 import * as activityActions from '../activity/actions';
+import * as bodyActions from '../body/actions';
 import * as habitActions from '../habits/actions';
 import * as healthActions from '../health/actions';
 import * as libraryActions from '../library/actions';
@@ -13,6 +14,7 @@ import type { ActionBehaviour } from './definition';
 /** Every export of a feature's `actions.ts` is an action definition. */
 export const ACTION_DEFINITIONS = [
   ...Object.values(activityActions),
+  ...Object.values(bodyActions),
   ...Object.values(habitActions),
   ...Object.values(healthActions),
   ...Object.values(libraryActions),

@@ -280,6 +280,8 @@ export interface Summary {
   badges: EarnedBadge[];
   favourites: { id: string; stamp: Stamp; isOn: boolean }[];
   watchedMasterClassIds: string[];
+  /** Her latest choice for the move with this `id` in all GIF workouts. Null if she restored the move. */
+  moveReplacements: { id: string; stamp: Stamp; replacementId: string | null }[];
   /** When she last answered an offer of an easier or harder week. */
   effortAnsweredAt: number;
   scheduledThrough: DateKey;

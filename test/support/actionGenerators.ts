@@ -194,6 +194,10 @@ export const ACTION_GENERATORS = {
     contentId: pick(workouts.slice(0, 2)).id,
     isFavourite: pick(MOSTLY_TRUE),
   }),
+  setMoveReplacement: ({ pick }) => ({
+    moveId: pick(['squat', 'wall-sit']),
+    replacementId: pick(['sit-to-stand', 'glute-bridge', null]),
+  }),
   markMasterClassWatched: ({ pick }) => ({ workoutId: pick(masterClasses).id }),
   markBadgesAnnounced: ({ member }) => ({ badgeIds: member.summary.badges.map(({ id }) => id) }),
 };

@@ -10,6 +10,7 @@ import { kickboxingAnimations } from './kickboxing';
 import { mobilityAnimations } from './mobility';
 import { squatsAnimations } from './squats';
 import { stretchingAnimations } from './stretching';
+import { supportedAnimations } from './supported';
 import { upperBodyAnimations } from './upperBody';
 import { walkingAnimations } from './walking';
 import { yogaAnimations } from './yoga';
@@ -25,6 +26,7 @@ export const MOVE_ANIMATIONS: Record<MoveId, MoveAnimation> = {
   ...mobilityAnimations,
   ...squatsAnimations,
   ...stretchingAnimations,
+  ...supportedAnimations,
   ...upperBodyAnimations,
   ...walkingAnimations,
   ...yogaAnimations,

@@ -4,6 +4,7 @@ import { danceCardioWorkouts } from './danceCardio';
 import { dumbbellWorkouts } from './dumbbell';
 import { hiitWorkouts } from './hiit';
 import { kickboxingWorkouts } from './kickboxing';
+import { lowLoadWorkouts } from './lowLoad';
 import { meditationWorkouts } from './meditation';
 import { postnatalWorkouts } from './postnatal';
 import { pregnancyWorkouts } from './pregnancy';
@@ -28,6 +29,7 @@ export const workoutDefinitions: WorkoutDefinition[] = [
   ...yogaWorkouts,
   ...stretchingWorkouts,
   ...meditationWorkouts,
+  ...lowLoadWorkouts,
   ...pregnancyWorkouts,
   ...postnatalWorkouts,
   ...walkingWorkouts,
