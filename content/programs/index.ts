@@ -3,6 +3,7 @@ import type { Program } from '@/domain/catalog/schema';
 import { advancedPrograms } from './advancedPrograms';
 import { beginnerPrograms } from './beginnerPrograms';
 import { buildProgram } from './buildProgram';
+import { gentleProgram } from './gentleProgram';
 import { intermediatePrograms } from './intermediatePrograms';
 import { postnatalPrograms } from './postnatalPrograms';
 import { pregnancyPrograms } from './pregnancyPrograms';
@@ -13,4 +14,5 @@ export const programs: Program[] = [
   ...advancedPrograms,
   ...pregnancyPrograms,
   ...postnatalPrograms,
+  gentleProgram,
 ].map(buildProgram);

@@ -5,7 +5,7 @@ export const pregnancyPrograms: ProgramDefinition[] = [
     id: 'moving-with-your-bump',
     title: 'Moving with your bump',
     description:
-      'Gentle strength, easy cardio and breathing for pregnancy. Keep to a pace at which you can talk, and rest whenever you need to.',
+      'Gentle strength, walks and pelvic floor work that follow your trimester. Keep to a pace at which you can talk, and rest whenever you need to.',
     level: 'beginner',
     goals: ['stress', 'flexibility', 'endurance'],
     pregnancyStatus: 'pregnant',
@@ -37,7 +37,7 @@ export const pregnancyPrograms: ProgramDefinition[] = [
     id: 'strong-through-pregnancy',
     title: 'Strong through pregnancy',
     description:
-      'For women who trained before pregnancy and want to keep their strength. There is no jumping and no lying on your back.',
+      'For women who trained before pregnancy and want to keep their strength, with weights if you have them. There is no jumping and no lying on your back.',
     level: 'intermediate',
     goals: ['buildMuscle', 'endurance'],
     pregnancyStatus: 'pregnant',

@@ -14,6 +14,7 @@ import {
   MEDITATION_THEMES,
   MOVEMENT_PATTERNS,
   PLACES,
+  POSTNATAL_STAGE_KINDS,
   PREGNANCY_STATUSES,
   RECIPE_CATEGORIES,
   RECIPE_DIETS,
@@ -46,6 +47,8 @@ export const moveSchema = z.object({
   needsChair: z.boolean(),
   /** The tempo of a counted set. */
   secondsPerRep: z.number().positive(),
+  /** Set on a move that is allowed before the strength stage. */
+  earliestPostnatalStage: z.enum(POSTNATAL_STAGE_KINDS).optional(),
   setupSteps: text.array().min(1),
   cues: text.array().min(1),
   commonMistake: text,

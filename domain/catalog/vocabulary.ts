@@ -140,6 +140,16 @@ export const SAFETY_TAGS = [
 export const PREGNANCY_STATUSES = ['none', 'pregnant', 'postnatal'] as const;
 export type PregnancyStatus = (typeof PREGNANCY_STATUSES)[number];
 
+/** In order. Each stage allows every move that the one before it does. */
+export const POSTNATAL_STAGE_KINDS = [
+  'postnatalRest',
+  'postnatalEarly',
+  'postnatalMobility',
+  'postnatalStrength',
+  'postnatalTransition',
+] as const;
+export type PostnatalStageKind = (typeof POSTNATAL_STAGE_KINDS)[number];
+
 export const RECIPE_DIETS = ['vegetarian', 'vegan', 'highProtein', 'glutenFree'] as const;
 export type RecipeDiet = (typeof RECIPE_DIETS)[number];
 

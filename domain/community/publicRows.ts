@@ -1,6 +1,7 @@
 import { addDays, getDateEndInstant, getWeekStart, MINUTE_MS, type DateKey } from '../dates';
 import { getDigest } from '../member/history';
 import type { Summary } from '../member/types';
+import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
 import { getAllTimePoints, getWeekPoints } from '../rewards/points';
 import { getLatestOpenedDate } from '../schedule/horizon';
 
@@ -43,9 +44,10 @@ export function toPerson({ displayName, photoId }: Person): Person {
   return { displayName, photoId };
 }
 
-/** The program whose peer list holds her row: her ordinary one, until she chooses to show her own. */
+/** The program whose peer list holds her row: her ordinary one, until she chooses to show her own. The gentle plan has no list. */
 export function findPeerProgramId({ profile, enrollment, ordinaryEnrollment }: Summary): string | undefined {
-  return profile.isVisibleToPregnancyPeers ? enrollment.programId : ordinaryEnrollment?.programId;
+  const showsOwnProgram = profile.isVisibleToPregnancyPeers && enrollment.programId !== GENTLE_PROGRAM_ID;
+  return showsOwnProgram ? enrollment.programId : ordinaryEnrollment?.programId;
 }
 
 function toPeerRow(row: LeaderboardRow, summary: Summary): PeerRow {

@@ -18,6 +18,7 @@ function findOrdinaryEnrollment({ profile, enrollment }: StoredSummary): Ordinar
 function migrateSummary(summary: StoredSummary): StoredSummary {
   const profile = addDefaults(summary.profile, { ...DEFAULT_OPTIONAL_ANSWERS, gymEquipment: [] });
   return addDefaults(addSummaryPlanFacts({ ...summary, profile }), {
+    hasLeftPerinatalPlan: false,
     attemptDates: [],
     ordinaryEnrollment: findOrdinaryEnrollment(summary),
     watchedMasterClassIds: [],

@@ -7,14 +7,17 @@ import { isNewerStamp } from '../actions/stamp';
 import { saveDay, updateFacts } from '../activity/saveDay';
 import { MEAL_SLOTS } from '../catalog/vocabulary';
 import { findById, upsertById } from '../collections';
+import { mergeProfile, pickPlanFields, STATUS_RESETS } from '../member/profileChanges';
 import { addToggleEvent } from '../member/toggles';
+import { GENTLE_PROGRAM_ID, isOnGentlePlan } from '../pregnancy/gentlePlan';
+import { isReturnFromRecovery } from '../pregnancy/ordinaryPrograms';
 import { dateKeySchema, idSchema } from '../validation';
 import { getDay, replanDates, replanWith } from './dayPlan';
 import { createIntensityChange } from './effortOffer';
 import { isEnrollmentItem } from './enrollment';
 import { isPausedOn } from './pauses';
 import { getMealItemId } from './items';
-import { recordOrdinaryEnrollment } from './ordinaryEnrollment';
+import { ORDINARY_STATUS, recordOrdinaryEnrollment } from './ordinaryEnrollment';
 import { addPlanEvent, listReplanReadDates } from './planEvents';
 import { addEnrollment, isTodaysWorkoutDone } from './programSwitch';
 import { isProgramSafe, isRecipeSuitable } from './suitability';
@@ -33,20 +36,29 @@ const MAX_DAY_INDEX = 1_000;
 
 export const startProgram = defineAction({
   type: 'startProgram',
-  fields: { programId: idSchema, resolved: z.object({ startsTomorrow: z.boolean() }).strict().optional() },
+  fields: {
+    programId: idSchema,
+    resolved: z.object({ startsTomorrow: z.boolean(), endsPostnatalStatus: z.boolean() }).strict().optional(),
+  },
   isAllowedForCoach: true,
   listReadDates: listReplanReadDates,
-  assertPreconditions({ summary }, { programId }, { catalog }) {
-    const program = catalog.programs.find(programId);
-    refuseUnless(!program || isProgramSafe(program, summary.profile), 'unsuitableProgram');
+  assertPreconditions({ summary }, { programId }, context) {
+    const program = context.catalog.programs.find(programId);
+    const isSafe = !program || isProgramSafe(program, summary.profile);
+    refuseUnless(isSafe || isReturnFromRecovery(summary, programId, context), 'unsuitableProgram');
+    refuseUnless(programId !== GENTLE_PROGRAM_ID || isOnGentlePlan(summary), 'unsuitableProgram');
   },
-  resolveDecisions: ({ summary }, _action, { today }) => ({
-    resolved: { startsTomorrow: isTodaysWorkoutDone(summary, today) },
+  resolveDecisions: ({ summary }, { programId }, context) => ({
+    resolved: {
+      startsTomorrow: isTodaysWorkoutDone(summary, context.today),
+      endsPostnatalStatus: isReturnFromRecovery(summary, programId, context),
+    },
   }),
   handleAction(member, { id, programId, resolved }, context) {
     const { actor, stamp, today } = context;
+    const changes = resolved.endsPostnatalStatus ? { ...STATUS_RESETS, ...ORDINARY_STATUS } : {};
     const enrolled = addEnrollment(
-      addPlanEvent(member.summary, {}, context),
+      addPlanEvent(mergeProfile(member.summary, changes, stamp), pickPlanFields(changes), context),
       { id, programId, ...resolved },
       context,
     );

@@ -7,6 +7,7 @@ import { getLatestOpenedDate } from './horizon';
 import { rankPrograms } from './programRanking';
 import type { PlanProfile } from '../member/profile';
 import type { Summary } from '../member/types';
+import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
 
 // Her ordinary enrollment is the one that the same actions would have given her with no pregnancy status. Her
 // public peer row follows it, so an enrollment that a change of status causes must never be recorded here.
@@ -15,6 +16,9 @@ import type { Summary } from '../member/types';
 export const ORDINARY_STATUS = {
   pregnancyStatus: 'none',
   hasHadPostnatalCheck: false,
+  dueDate: null,
+  birthDate: null,
+  hadCaesarean: null,
 } satisfies Partial<PlanProfile>;
 
 export interface ProgramStart {
@@ -22,13 +26,14 @@ export interface ProgramStart {
   startsTomorrow: boolean;
 }
 
-/** The later stamp wins. A pregnancy or postnatal program is ignored. */
+/** The later stamp wins. A pregnancy, postnatal or gentle program is ignored. */
 export function recordOrdinaryEnrollment(
   summary: Summary,
   { programId, startsTomorrow }: ProgramStart,
   { actor, catalog, stamp, today }: ActionContext,
 ): Summary {
-  const isOrdinaryProgram = catalog.programs.find(programId)?.pregnancyStatus === 'none';
+  const isOrdinaryProgram =
+    programId !== GENTLE_PROGRAM_ID && catalog.programs.find(programId)?.pregnancyStatus === 'none';
   if (!isOrdinaryProgram || !isNewerStamp(stamp, summary.ordinaryEnrollment?.stamp)) return summary;
   const startDate = startsTomorrow ? addDays(today, 1) : today;
   return {

@@ -19,6 +19,7 @@ import type {
   WorkoutMove,
   WorkoutOverride,
 } from '../member/types';
+import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
 
 const WORKOUT_FIELDS = PLAN_FIELDS.filter((field) => field !== 'diet');
 
@@ -104,6 +105,8 @@ function listCarriedMoves(
 ): WorkoutMove[] {
   const program = catalog.programs.find(next.programId);
   if (!program || next.assignedByCoach) return [];
+  // A workout that was chosen for her pregnancy or recovery must not reappear once she has left that plan.
+  if (program.id === GENTLE_PROGRAM_ID) return [];
   const nextSummary = { ...summary, enrollment: next };
   const overrides = listOverrides(previous, () => true)
     .filter((override) => override.plannedBy === 'coach' && getWorkoutRole(override) === 'main')

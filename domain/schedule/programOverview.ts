@@ -1,7 +1,7 @@
 import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
 import { findById, sumBy } from '../collections';
-import type { DateKey } from '../dates';
+import { getLaterDate, type DateKey } from '../dates';
 import { getWeekTrainingDays, listMainItemIds } from './daySessions';
 import {
   countCompletedWorkouts,
@@ -10,6 +10,7 @@ import {
   isProgramFinished,
   listFinishedProgramIds,
 } from './enrollment';
+import { getLatestOpenedDate } from './horizon';
 import { rankPrograms } from './programRanking';
 import { findWorkoutItemDate } from './workoutDays';
 import { getWorkoutRole, type WorkoutRole } from './workoutItemId';
@@ -17,6 +18,7 @@ import { resolveWeek } from './workoutPlan';
 import { getHistoryIndex, isActiveDay } from '../member/history';
 import { getDefaultTrainingDays, type TrainingDays } from '../member/trainingDays';
 import type { Member, Summary } from '../member/types';
+import { listProgramsAfterRecovery } from '../pregnancy/ordinaryPrograms';
 import { getDayPoints } from '../rewards/points';
 
 export interface PlannedWorkout {
@@ -63,6 +65,15 @@ export function getProgramAchievements(summary: Summary) {
 }
 
 export function findNextProgram(summary: Summary, catalog: Catalog): Program | undefined {
+  const openedDate = getLatestOpenedDate(summary);
+  const endDate = getProgramDayDate(summary, summary.enrollment.weeks * 7) ?? openedDate;
+  const [programAfterRecovery] = listProgramsAfterRecovery(
+    summary,
+    getLaterDate(endDate, openedDate),
+    catalog,
+  );
+  if (programAfterRecovery) return programAfterRecovery;
+
   return rankPrograms(catalog, summary.profile, [
     ...listFinishedProgramIds(summary),
     summary.enrollment.programId,

@@ -1,6 +1,7 @@
 import { rankGoals } from './goals';
 import { getLevelIndex, isProgramSafe, isWithinLevel } from './suitability';
 import type { PlanProfile } from '../member/profile';
+import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
 import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
 
@@ -32,7 +33,7 @@ export function rankPrograms(
 ): Program[] {
   return catalog.programs
     .list()
-    .filter((program) => isProgramSafe(program, profile))
+    .filter((program) => program.id !== GENTLE_PROGRAM_ID && isProgramSafe(program, profile))
     .map((program) => ({ program, key: getRankingKey(program, profile, pastProgramIds) }))
     .sort((first, second) => compareKeysDescending(first.key, second.key))
     .map(({ program }) => program);

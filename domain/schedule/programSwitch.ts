@@ -6,6 +6,7 @@ import { countCompletedWorkouts, createEnrollment, getProgramDay, listEnrollment
 import { listUpcomingOverrides } from './overrides';
 import { getDigest } from '../member/history';
 import type { Summary } from '../member/types';
+import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
 
 /** Day 1 always has a workout, so a program starts tomorrow if today's planned workout is done. */
 export function isTodaysWorkoutDone(summary: Summary, today: DateKey): boolean {
@@ -23,7 +24,11 @@ export function addEnrollment(
   refuseUnless(program, 'unknownContent');
   const startDate = startsTomorrow ? addDays(context.today, 1) : context.today;
   const enrollment = createEnrollment(id, program, context, startDate);
-  return { ...summary, otherEnrollments: [...summary.otherEnrollments, enrollment] };
+  return {
+    ...summary,
+    otherEnrollments: [...summary.otherEnrollments, enrollment],
+    hasLeftPerinatalPlan: summary.hasLeftPerinatalPlan || programId === GENTLE_PROGRAM_ID,
+  };
 }
 
 export type SwitchLoss =

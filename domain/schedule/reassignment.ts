@@ -4,6 +4,7 @@ import { PLAN_FIELDS, type Profile } from '../member/profile';
 import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
 import type { Summary } from '../member/types';
+import { GENTLE_PROGRAM_ID, isOnGentlePlan } from '../pregnancy/gentlePlan';
 
 /** A form of `value` that ignores the order of an array's elements and of an object's keys. */
 function toCanonicalString(value: unknown): string {
@@ -34,7 +35,10 @@ export function findReplacementProgram(
   const { profile, enrollment } = summary;
   const current = catalog.programs.find(enrollment.programId);
   const [best] = rankPrograms(catalog, profile);
+  if (before.pregnancyStatus === 'pregnant' && profile.pregnancyStatus === 'none')
+    return catalog.programs.find(GENTLE_PROGRAM_ID) ?? best;
   if (!current || !canKeepProgram(summary, catalog)) return best;
+  if (isOnGentlePlan(summary)) return undefined;
   if (enrollment.assignedByCoach || enrollment.state === 'completed' || best?.id === current.id)
     return undefined;
 

@@ -1,7 +1,7 @@
 import type { BodyArea, BodyRegion, WorkoutPurpose, WorkoutStyle } from '../catalog/vocabulary';
 import type { DateKey } from '../dates';
 import type { PlanProfile } from '../member/profile';
-import type { LifeStage } from '../pregnancy/stage';
+import type { LifeStage } from '../pregnancy/types';
 
 /** Her profile as it applies on `date`. `minutesPerDay` is that date's. */
 export interface DayProfile extends PlanProfile {

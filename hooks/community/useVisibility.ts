@@ -1,4 +1,5 @@
 import { findPeerProgramId } from '@/domain/community/publicRows';
+import { GENTLE_PROGRAM_ID } from '@/domain/pregnancy/gentlePlan';
 import { t } from '@/locales';
 import { useMemberStore } from '@/stores/member.store';
 
@@ -15,6 +16,7 @@ export function usePeerProgramId(): string {
 export function usePeerChoiceHelp(): string | null {
   return useMember(({ summary: { enrollment, ordinaryEnrollment }, profile, catalog }) => {
     if (!ordinaryEnrollment || ordinaryEnrollment.programId === enrollment.programId) return null;
+    if (enrollment.programId === GENTLE_PROGRAM_ID) return null;
     const title = catalog.programs.find(ordinaryEnrollment.programId)?.title ?? t('program.title');
     return t(
       profile.pregnancyStatus === 'none' ? 'community.formerPeersHelp' : 'community.pregnancyPeersHelp',

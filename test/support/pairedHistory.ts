@@ -30,6 +30,9 @@ const ACTION_TYPES = Object.keys(ACTION_GENERATORS).filter((type) => type !== 'c
 const ANSWER_ARBITRARIES = {
   pregnancyStatus: fc.constantFrom(...PREGNANCY_STATUSES),
   hasHadPostnatalCheck: fc.boolean(),
+  dueDate: fc.constantFrom(null, '2028-04-01'),
+  birthDate: fc.constantFrom(null, '2027-09-01', '2028-01-05'),
+  hadCaesarean: fc.constantFrom(null, true, false),
   level: fc.constantFrom(...LEVELS),
   goals: fc.subarray([...GOALS], { minLength: 1, maxLength: 2 }),
   minutesPerDay: fc.constantFrom(...MINUTES_PER_DAY_OPTIONS),

@@ -1,0 +1,28 @@
+import type { DayProfile } from '../schedule/types';
+import { POSTNATAL_CHECK_WEEK } from './stage';
+
+const FULL_TERM_WEEK = 37;
+
+export type StagePrompt = 'recordBirth' | 'recordCheck' | 'addBirthDate' | 'addDueDate' | 'chooseProgram';
+
+/** The steps that would move her plan on from its stage on `profile.date`, the likeliest first. */
+export function listStagePrompts({
+  stage,
+  dueDate,
+  birthDate,
+  hasHadPostnatalCheck,
+}: DayProfile): StagePrompt[] {
+  switch (stage?.kind) {
+    case 'thirdTrimester':
+      if (dueDate === null) return ['addDueDate'];
+      return stage.week >= FULL_TERM_WEEK ? ['recordBirth'] : [];
+    case 'postnatalEarly':
+    case 'postnatalMobility':
+      if (birthDate === null) return ['addBirthDate', 'recordCheck'];
+      return !hasHadPostnatalCheck && stage.week >= POSTNATAL_CHECK_WEEK ? ['recordCheck'] : [];
+    case 'postnatalTransition':
+      return ['chooseProgram'];
+    default:
+      return [];
+  }
+}
