@@ -21,6 +21,7 @@ function migrateSummary(summary: StoredSummary): StoredSummary {
     hasLeftPerinatalPlan: false,
     attemptDates: [],
     ordinaryEnrollment: findOrdinaryEnrollment(summary),
+    periodEvents: [],
     watchedMasterClassIds: [],
     moveReplacements: [],
     openedUtcOffsetMinutes: summary.profile.utcOffsetMinutes,

@@ -4,6 +4,7 @@ import type { DateKey } from '../dates';
 import type { PlanProfile, Profile } from './profile';
 import type { ToggleEvent } from './toggles';
 import type { HabitPlan } from '../habits/plan';
+import type { PeriodEvent } from '../periods/types';
 import type { ProgressYear } from '../progress/types';
 
 export type Planner = 'program' | 'member' | 'coach';
@@ -269,8 +270,10 @@ export interface Summary {
   attemptDates: { id: string; date: DateKey }[];
   /** The finished programs of dropped enrollments. `listFinishedProgramIds` adds those of `otherEnrollments`. */
   finishedProgramIds: string[];
-  /** On while the program is paused. */
+  /** On during a pause made by `setPaused`. An event that is off also ends a running pause of `periodEvents`. */
   pauseEvents: ToggleEvent[];
+  /** Her dates away, of low energy and paused. Sorted by stamp. */
+  periodEvents: PeriodEvent[];
   /** Dates that she lost by crossing the date line westwards. */
   skippedDates: DateKey[];
   habits: MemberHabit[];

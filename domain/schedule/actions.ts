@@ -8,6 +8,7 @@ import { saveDay, updateFacts } from '../activity/saveDay';
 import { MEAL_SLOTS } from '../catalog/vocabulary';
 import { findById, upsertById } from '../collections';
 import { mergeProfile, pickPlanFields, STATUS_RESETS } from '../member/profileChanges';
+import { getGraceDate } from '../dates';
 import { addToggleEvent } from '../member/toggles';
 import { GENTLE_PROGRAM_ID, isOnGentlePlan } from '../pregnancy/gentlePlan';
 import { isReturnFromRecovery } from '../pregnancy/ordinaryPrograms';
@@ -110,9 +111,13 @@ export const swapWorkout = defineAction({
     getOpenWorkoutItem(member, date, itemId, catalog);
     assertSafeWorkout(member.summary, workoutId, date, catalog);
   },
-  handleAction(member, { date, itemId, workoutId }, { actor, catalog, stamp, today }) {
+  handleAction(member, action, { actor, catalog, stamp, today }) {
+    const { date, itemId, workoutId } = action;
     refuseUnless(catalog.workouts.find(workoutId), 'unknownContent');
-    refuseUnless(isPlannableDate(member.summary, date, today), 'dateNotPlannable');
+    refuseUnless(
+      isPlannableDate(member.summary, date, today) || date === getGraceDate(action),
+      'dateNotPlannable',
+    );
     return saveSwap(member, { id: itemId, stamp, workoutId, plannedBy: actor }, catalog);
   },
 });

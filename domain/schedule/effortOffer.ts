@@ -3,6 +3,7 @@ import { LEVELS, type Level } from '../catalog/vocabulary';
 import { sumBy } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
 import { findLoggedMasterClass } from '../library/masterClasses';
+import { findPeriodKind } from '../periods/periodPlan';
 import { getEnrollmentState } from './enrollment';
 import { getLevelIndex } from './suitability';
 import { getWorkoutLoad } from './workoutChoice';
@@ -27,9 +28,10 @@ export function createIntensityChange(
   return { direction, ratedWorkoutIds, fromDate: today, toDate: addDays(today, 7) };
 }
 
-/** Her last two ratings of library workouts, master classes excepted, begun since she last answered an offer. */
+/** Her last two ratings since she last answered an offer. Master classes and away or low-energy days are left out. */
 function listLatestRatings({ summary, days }: Member, today: DateKey, catalog: Catalog) {
   return listDates(addDays(today, -RATING_LOOKBACK_DAYS), today)
+    .filter((date) => findPeriodKind(summary, date) === null)
     .flatMap((date) =>
       (days[date]?.workoutLogs ?? []).filter(
         (log) => (log.startedAt ?? Date.parse(date)) > summary.effortAnsweredAt,
@@ -68,6 +70,8 @@ export function findEffortOffer(member: Member, today: DateKey, catalog: Catalog
   const { profile, enrollment } = member.summary;
   const ratings = listLatestRatings(member, today, catalog);
   if (ratings.length < 2 || getEnrollmentState(member.summary, today) !== 'active') return null;
+
+  if (findPeriodKind(member.summary, today)) return null;
 
   const ratedWorkoutIds = ratings.map(({ workoutId }) => workoutId);
   const createOffer = (direction: EffortOffer['direction'], nextLevel: Level | null): EffortOffer => ({

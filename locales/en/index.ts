@@ -14,6 +14,7 @@ export { messages } from './messages';
 export { moderation } from './moderation';
 export { nutrition } from './nutrition';
 export { onboarding } from './onboarding';
+export { periods } from './periods';
 export { photos } from './photos';
 export { plan } from './plan';
 export { player } from './player';

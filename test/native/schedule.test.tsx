@@ -14,6 +14,7 @@ import {
   pressControl,
   pressElement,
   restartApp,
+  toggleSwitch,
 } from './support/app';
 import { connectServer, flushOutbox } from './support/server';
 
