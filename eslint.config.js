@@ -19,7 +19,7 @@ const ALLOWED_IMPORTS = {
   locales: [],
   functions: ['domain', 'locales/en/notifications.ts'],
   content: ['domain'],
-  scripts: ['domain', 'content', 'functions/src'],
+  scripts: ['domain', 'content', 'functions/src', 'locales/en/validation.ts'],
 };
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedPaths]) => ({

@@ -86,6 +86,12 @@ export function getDay(member: Member, date: DateKey, catalog: Catalog): Day {
   return member.days[date] ?? createDayPlanner(member.summary, catalog)(createEmptyDay(date));
 }
 
+/** `getDay` for each of `dates`, resolving each program week only once. */
+export function listPlannedDays(member: Member, dates: DateKey[], catalog: Catalog): Day[] {
+  const planDay = createDayPlanner(member.summary, catalog);
+  return dates.map((date) => member.days[date] ?? planDay(createEmptyDay(date)));
+}
+
 /** The program's workout dates that lie after the schedule's end and before `today`. */
 function listAbsentWorkoutDates(summary: Summary, today: DateKey, catalog: Catalog): DateKey[] {
   if (today <= summary.scheduledThrough) return [];

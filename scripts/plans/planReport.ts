@@ -1,0 +1,65 @@
+import { applyDraftAction } from '@/domain/actions/prepareAction';
+import type { Action } from '@/domain/actions/schema';
+import { listMemberExercises } from '@/domain/body/memberExercises';
+import type { Catalog } from '@/domain/catalog/catalog';
+import { getBaseWorkoutId } from '@/domain/catalog/extraRounds';
+import { findById } from '@/domain/collections';
+import { addDays, listDates } from '@/domain/dates';
+import type { Day, Member, Summary } from '@/domain/member/types';
+import { listPlannedDays } from '@/domain/schedule/dayPlan';
+import { findNextProgram } from '@/domain/schedule/programOverview';
+import { listPortions } from '@/domain/schedule/servings';
+
+import type { PlanRequest } from './planRequests';
+
+function onboardMember({ joined, answers }: PlanRequest, catalog: Catalog): Member {
+  const action: Action = {
+    type: 'completeOnboarding',
+    id: 'onboarding',
+    at: Date.parse(`${joined}T09:00Z`),
+    zone: 'UTC',
+    utcOffsetMinutes: 0,
+    answers,
+  };
+  return applyDraftAction(null, action, { catalog, actor: 'member' });
+}
+
+function listWorkoutReports({ date, items }: Day, summary: Summary, catalog: Catalog) {
+  return items
+    .filter(({ type }) => type === 'workout')
+    .flatMap(({ refId }) => catalog.workouts.find(refId) ?? [])
+    .map(({ id, minutes }) => ({
+      workoutId: getBaseWorkoutId(id),
+      minutes,
+      exercises: listMemberExercises(summary, { workoutId: id, date }, catalog).map(
+        ({ moveId, section, side = null }) => ({ moveId, section, side }),
+      ),
+    }));
+}
+
+function listMealReports(day: Day, summary: Summary, catalog: Catalog) {
+  return listPortions(day, summary.profile, catalog).map(({ id, recipe, servings }) => ({
+    slot: findById(day.items, id)?.slot,
+    recipeId: recipe.id,
+    servings,
+    // The meal planner plans every meal as freshly made.
+    isLeftover: false,
+  }));
+}
+
+/** Every day of the program that the member of `request` is enrolled in by onboarding. */
+export function buildPlanReport(request: PlanRequest, catalog: Catalog) {
+  const member = onboardMember(request, catalog);
+  const { summary } = member;
+  const { programId, startDate, weeks } = summary.enrollment;
+  const dates = listDates(startDate, addDays(startDate, weeks * 7 - 1));
+  return {
+    programId,
+    nextProgramId: findNextProgram(summary, catalog)?.id ?? null,
+    days: listPlannedDays(member, dates, catalog).map((day) => ({
+      date: day.date,
+      workouts: listWorkoutReports(day, summary, catalog),
+      meals: listMealReports(day, summary, catalog),
+    })),
+  };
+}
