@@ -5,6 +5,7 @@ import { createUserStore } from './createUserStore';
 function hasSavableChange(session: PlayerSession | null, previous: PlayerSession | null): boolean {
   if (!session || !previous || session.status !== previous.status || session.logId !== previous.logId)
     return true;
+  if (session.moveReplacements !== previous.moveReplacements) return true;
   return Math.floor(session.positionMs / 1_000) !== Math.floor(previous.positionMs / 1_000);
 }
 

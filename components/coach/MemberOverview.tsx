@@ -62,6 +62,14 @@ export function MemberOverview() {
     >
       <View className="flex-row flex-wrap gap-2">
         <PregnancyStatusTag profile={profile} />
+        {profile.limits.length > 0 && (
+          <Tag
+            accent="streak"
+            label={t('body.coachLimits', {
+              limits: profile.limits.map((limit) => t(`body.limits.${limit}`)).join(', '),
+            })}
+          />
+        )}
         {profile.diet !== 'none' && <Tag accent="done" label={t(`terms.diet.${profile.diet}`)} />}
         <Tag label={t(`terms.level.${profile.level}`)} />
         <Tag label={formatMinutes(profile.minutesPerDay)} />

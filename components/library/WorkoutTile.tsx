@@ -6,9 +6,10 @@ import { View } from 'react-native';
 import { CARD_CLASSES } from '@/components/ui/layout/Card';
 import { Pressable } from '@/components/ui/controls/Pressable';
 import { Text } from '@/components/ui/display/Text';
-import { Illustration } from '@/components/workouts/Illustration';
+import { WorkoutLimitWarning } from '@/components/workouts/LimitWarning';
 import { SafetyWarning } from '@/components/workouts/SafetyWarning';
 import { WatchedTag } from '@/components/workouts/WatchedTag';
+import { WorkoutPoster } from '@/components/workouts/WorkoutPoster';
 import type { Workout } from '@/domain/catalog/schema';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
@@ -21,7 +22,7 @@ export const WorkoutTile = memo(function WorkoutTile({ workout }: { workout: Wor
       onPress={() => router.push(`/workouts/${workout.id}`)}
       className={clsx(CARD_CLASSES, 'mx-1.5 mb-3 grow active:opacity-70')}
     >
-      <Illustration mediaId={workout.posterId} />
+      <WorkoutPoster workout={workout} />
       <View className="gap-0.5 p-3">
         <Text variant="label">{workout.title}</Text>
         <Text variant="caption" color="muted">
@@ -31,6 +32,7 @@ export const WorkoutTile = memo(function WorkoutTile({ workout }: { workout: Wor
           {joinDetails(t(`terms.level.${workout.level}`), t(`terms.format.${workout.format}`))}
         </Text>
         <SafetyWarning isCompact workout={workout} />
+        <WorkoutLimitWarning isCompact workout={workout} />
         {workout.isMasterClass && <WatchedTag masterClassId={workout.id} />}
       </View>
     </Pressable>

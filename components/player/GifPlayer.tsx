@@ -8,20 +8,26 @@ import { ProgressBar } from '@/components/ui/display/ProgressBar';
 import { Screen } from '@/components/ui/layout/Screen';
 import { NotFoundScreen } from '@/components/ui/feedback/States';
 import { Text } from '@/components/ui/display/Text';
+import { describeEasierOption } from '@/components/workouts/easierOptionText';
 import { Illustration } from '@/components/workouts/Illustration';
+import { MoveLimitWarning } from '@/components/workouts/LimitWarning';
+import type { MemberExercise } from '@/domain/body/memberExercises';
 import type { Workout } from '@/domain/catalog/schema';
+import { findById } from '@/domain/collections';
 import { SECOND_MS } from '@/domain/dates';
 import { toEasierExercise } from '@/domain/player/easierOption';
 import {
   extendRest,
   getRemainingSeconds,
   getSegmentIndex,
+  replaceSessionMove,
   skipToNextExercise,
   skipToPreviousExercise,
   toggleEasierOption,
   type PlayerSession,
 } from '@/domain/player/session';
 import { getTimelineSeconds, type Segment } from '@/domain/player/timeline';
+import type { DayProfile } from '@/domain/schedule/types';
 import { useMember } from '@/hooks/member/useMember';
 import { useOfflineWorkout } from '@/hooks/media/useOfflineWorkout';
 import { usePlayerClock } from '@/hooks/player/usePlayerClock';
@@ -32,6 +38,7 @@ import type { PlaybackControls } from '@/types/playback';
 import { ExerciseControls } from './ExerciseControls';
 import { HowToButton } from './HowToButton';
 import { PlayerHeader } from './PlayerHeader';
+import { ReplaceMoveButton } from './ReplaceMoveButton';
 import { RestPanel } from './RestPanel';
 import { getCounterText, getCurrentCue } from './segmentText';
 import { SegmentTitle } from './SegmentTitle';
@@ -47,7 +54,13 @@ export interface PlayerProps {
   controls: PlaybackControls;
 }
 
-export function GifPlayer({ workout, session, timeline, controls }: PlayerProps) {
+interface GifPlayerProps extends PlayerProps {
+  /** The sets that `timeline` is built from. */
+  exercises: MemberExercise[];
+  profile: DayProfile;
+}
+
+export function GifPlayer({ workout, session, timeline, controls, exercises, profile }: GifPlayerProps) {
   const catalog = useMember((state) => state.catalog);
   const maxPictureWidth = useWindowDimensions().height * PICTURE_WIDTH_PER_WINDOW_HEIGHT;
   const isOnline = useDeviceStore((device) => device.isOnline);
@@ -56,7 +69,8 @@ export function GifPlayer({ workout, session, timeline, controls }: PlayerProps)
   const isPlaying = session.status === 'playing';
   const segment = timeline[getSegmentIndex(session, timeline)];
   const isEasier = segment !== undefined && session.easierMoveIds.includes(segment.exercise.moveId);
-  const exercise = segment && (isEasier ? toEasierExercise(segment.exercise, catalog) : segment.exercise);
+  const exercise =
+    segment && (isEasier ? toEasierExercise(segment.exercise, profile, catalog) : segment.exercise);
   const remainingSeconds = segment ? getRemainingSeconds(session, segment) : 0;
   usePlayerClock(controls, timeline, isPlaying && segment !== undefined);
   useCues(isPlaying && segment && exercise ? { kind: segment.kind, exercise } : null, remainingSeconds);
@@ -65,7 +79,9 @@ export function GifPlayer({ workout, session, timeline, controls }: PlayerProps)
   const totalSeconds = getTimelineSeconds(timeline);
   const positionSeconds = session.positionMs / SECOND_MS;
   const move = catalog.moves.find(segment.exercise.moveId);
+  const replaceableExercise = workout.isMasterClass ? undefined : findById(exercises, segment.exercise.id);
 
+  const pausePlayer = () => controls.setStatus('paused');
   const skipToNext = () => controls.update((current) => skipToNextExercise(current, timeline));
 
   return (
@@ -94,6 +110,7 @@ export function GifPlayer({ workout, session, timeline, controls }: PlayerProps)
       </Card>
       <View className="grow justify-center gap-3">
         <SegmentTitle kind={segment.kind} exercise={exercise} />
+        <MoveLimitWarning moveId={exercise.moveId} isCentred />
         {segment.kind === 'work' ? (
           <>
             <Text
@@ -106,7 +123,9 @@ export function GifPlayer({ workout, session, timeline, controls }: PlayerProps)
               {getCounterText(session, segment)}
             </Text>
             <Text color="muted" className="min-h-12 text-center">
-              {isEasier ? move?.easierOption.text : getCurrentCue(session, segment, move)}
+              {isEasier && move
+                ? describeEasierOption(move, profile, catalog)
+                : getCurrentCue(session, segment, move)}
             </Text>
           </>
         ) : (
@@ -125,7 +144,18 @@ export function GifPlayer({ workout, session, timeline, controls }: PlayerProps)
           isSelected={isEasier}
           onPress={() => controls.update((current) => toggleEasierOption(current, segment.exercise.moveId))}
         />
-        <HowToButton exercise={exercise} onOpen={() => controls.setStatus('paused')} />
+        {replaceableExercise && (
+          <ReplaceMoveButton
+            exercise={replaceableExercise}
+            exercises={exercises}
+            profile={profile}
+            onOpen={pausePlayer}
+            onReplace={(choice) =>
+              controls.update((current) => replaceSessionMove(current, timeline, choice))
+            }
+          />
+        )}
+        <HowToButton exercise={exercise} onOpen={pausePlayer} />
       </View>
       {!isOnline && !isSaved && <Notice icon={CloudOff} accent="streak" message={t('player.gifsMissing')} />}
     </Screen>

@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo } from 'react';
 
-import { listExercises } from '@/domain/catalog/catalog';
+import { listAdaptedExercises } from '@/domain/body/memberExercises';
+import { getMovePreferences } from '@/domain/body/movePreferences';
 import { buildTimeline } from '@/domain/player/timeline';
 import { useMember } from '@/hooks/member/useMember';
 
@@ -12,10 +13,22 @@ import { VideoPlayer } from './VideoPlayer';
 /** Plays `session` in its format. The player is unmounted while another screen is focused, to release its media. */
 export function SessionPlayer({ workout, session, controls }: Omit<PlayerProps, 'timeline'>) {
   const catalog = useMember((state) => state.catalog);
-  const timeline = useMemo(() => buildTimeline(listExercises(catalog, workout.id)), [catalog, workout.id]);
+  const preferences = useMember(({ summary, today }) =>
+    getMovePreferences(summary, today, session.moveReplacements),
+  );
+  const exercises = useMemo(
+    () => listAdaptedExercises({ ...workout, format: session.format }, preferences, catalog),
+    [workout, session.format, preferences, catalog],
+  );
+  const timeline = useMemo(() => buildTimeline(exercises), [exercises]);
   const isFocused = useIsFocused();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  const Player = session.format === 'video' ? VideoPlayer : GifPlayer;
-  return isFocused && <Player workout={workout} session={session} timeline={timeline} controls={controls} />;
+  if (!isFocused) return null;
+  const playerProps = { workout, session, timeline, controls };
+  return session.format === 'video' ? (
+    <VideoPlayer {...playerProps} />
+  ) : (
+    <GifPlayer {...playerProps} exercises={exercises} profile={preferences.profile} />
+  );
 }

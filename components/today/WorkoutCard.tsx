@@ -10,9 +10,9 @@ import { Card } from '@/components/ui/layout/Card';
 import { Pressable } from '@/components/ui/controls/Pressable';
 import { Tag } from '@/components/ui/display/Tag';
 import { Text } from '@/components/ui/display/Text';
-import { Illustration } from '@/components/workouts/Illustration';
 import { SafetyWarning } from '@/components/workouts/SafetyWarning';
 import { StartButton } from '@/components/workouts/StartButton';
+import { WorkoutPoster } from '@/components/workouts/WorkoutPoster';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { describeWorkout, describeWorkoutNeeds } from '@/components/workouts/workoutText';
 import { isPlannableDate } from '@/domain/actions/dateRules';
@@ -48,7 +48,7 @@ function PosterHeader({
         onPress={onPress}
         className="active:opacity-80"
       >
-        <Illustration mediaId={workout.posterId} />
+        <WorkoutPoster workout={workout} />
       </Pressable>
       <View className="flex-row items-center gap-2 py-3 pl-4 pr-2">
         <View className="flex-1">

@@ -10,11 +10,12 @@ import { Section } from '@/components/ui/layout/Section';
 import { Sheet } from '@/components/ui/feedback/Sheet';
 import { TextList } from '@/components/ui/display/TextList';
 import type { Exercise, Workout } from '@/domain/catalog/schema';
-import { isWorkoutSafe } from '@/domain/schedule/suitability';
+import { isWorkoutAllowed } from '@/domain/schedule/suitability';
 import { useDayProfile } from '@/hooks/member/useDayProfile';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
+import { describeEasierOption } from './easierOptionText';
 import { Illustration } from './Illustration';
 
 export function MoveSheet({ exercise, onClose }: { exercise: Exercise; onClose: () => void }) {
@@ -28,9 +29,11 @@ export function MoveSheet({ exercise, onClose }: { exercise: Exercise; onClose: 
 
   function openMasterClass(workout: Workout): void {
     onClose();
-    // The detail screen has the warning for a master class that is unsafe for her.
+    // The detail screen has the warning for a master class that is unsafe for her or against her limits.
     router.push(
-      isWorkoutSafe(workout, profile, catalog) ? `/workouts/${workout.id}/watch` : `/workouts/${workout.id}`,
+      isWorkoutAllowed(workout, profile, catalog)
+        ? `/workouts/${workout.id}/watch`
+        : `/workouts/${workout.id}`,
     );
   }
 
@@ -64,7 +67,12 @@ export function MoveSheet({ exercise, onClose }: { exercise: Exercise; onClose: 
         title={t('workouts.mistake')}
         message={move.commonMistake}
       />
-      <Notice icon={Feather} accent="done" title={t('workouts.easier')} message={move.easierOption.text} />
+      <Notice
+        icon={Feather}
+        accent="done"
+        title={t('workouts.easier')}
+        message={describeEasierOption(move, profile, catalog)}
+      />
     </Sheet>
   );
 }

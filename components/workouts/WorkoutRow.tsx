@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ui/layout/List';
 import type { Workout } from '@/domain/catalog/schema';
 
-import { Illustration } from './Illustration';
+import { WorkoutLimitWarning } from './LimitWarning';
 import { SafetyWarning } from './SafetyWarning';
+import { WorkoutPoster } from './WorkoutPoster';
 import { describeWorkout } from './workoutText';
 
 interface WorkoutRowProps {
@@ -23,12 +24,13 @@ export function WorkoutRow({
 }: WorkoutRowProps) {
   return (
     <ListRow
-      leading={<Illustration mediaId={workout.posterId} width={80} />}
+      leading={<WorkoutPoster workout={workout} width={80} />}
       title={workout.title}
       subtitle={subtitle}
       {...rowProps}
     >
       <SafetyWarning isCompact workout={workout} />
+      <WorkoutLimitWarning isCompact workout={workout} />
       {children}
     </ListRow>
   );

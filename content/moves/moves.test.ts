@@ -43,6 +43,30 @@ describe('moves', () => {
   });
 });
 
+describe('load tags', () => {
+  it.each([
+    ['impact', /\b(jump|leap|jog|run)\b/i],
+    ['kneeling', /\bkneel|hands and knees/i],
+    ['wristLoad', /hands and (knees|feet)|hands under your shoulders/i],
+    ['overhead', /overhead|behind your head/i],
+    ['hipAbduction', /cross-legged/i],
+  ])('include %s wherever the instructions match %s', (tag, pattern) => {
+    const matchingMoves = moves.filter((move) => pattern.test([...move.setupSteps, ...move.cues].join(' ')));
+    expect(matchingMoves).not.toHaveLength(0);
+    expect(getFailingIds(matchingMoves, (move) => move.loadTags.includes(tag))).toEqual([]);
+  });
+
+  it.each([
+    ['impact', 'jump'],
+    ['abdominalPressure', 'crunch'],
+    ['abdominalPressure', 'fullPlank'],
+    ['spinalRotation', 'deepTwist'],
+  ])('include %s on every move with the safety tag %s', (loadTag, safetyTag) => {
+    const taggedMoves = moves.filter((move) => move.safetyTags.includes(safetyTag));
+    expect(getFailingIds(taggedMoves, (move) => move.loadTags.includes(loadTag))).toEqual([]);
+  });
+});
+
 describe('an illustrated easier option', () => {
   const linkedMoves = moves.filter((move) => move.easierOption.moveId);
 

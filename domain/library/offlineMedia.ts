@@ -1,34 +1,74 @@
-import { listExercises, type Catalog } from '../catalog/catalog';
+import { listAdaptedExercises } from '../body/memberExercises';
+import { getMovePreferences, type MovePreferences } from '../body/movePreferences';
+import { getMoveDisplayFields } from '../body/replaceExercise';
+import { listReplacementOptions } from '../body/replacementOptions';
+import type { Catalog } from '../catalog/catalog';
 import { listUnique } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
 import type { Member, ScheduleItem } from '../member/types';
 import { toEasierExercise } from '../player/easierOption';
 
-/** The addresses of every picture that playing a workout as GIFs can show, its easier options included. */
-export function listWorkoutPictureUrls(catalog: Catalog, workoutId: string): string[] {
-  const exercises = listExercises(catalog, workoutId);
-  const mediaIds = [
-    ...exercises.map((exercise) => exercise.gifId),
-    ...exercises.map((exercise) => exercise.posterId),
-    ...exercises.map((exercise) => toEasierExercise(exercise, catalog).gifId),
-  ];
+export interface OfflineMedia {
+  /** The files that playing it offline needs. */
+  requiredUrls: string[];
+  /** The pictures of the moves that the player offers as replacements. */
+  optionalUrls: string[];
+}
+
+interface PrefetchItem extends Pick<ScheduleItem, 'type' | 'refId'> {
+  preferences: MovePreferences;
+}
+
+function listMediaUrls(catalog: Catalog, mediaIds: string[]): string[] {
   return listUnique(mediaIds).flatMap((mediaId) => catalog.media.find(mediaId)?.url ?? []);
 }
 
+/** Every picture that playing a workout as GIFs can show her, its replacements and easier options included. */
+export function getWorkoutMedia(
+  catalog: Catalog,
+  workoutId: string,
+  preferences: MovePreferences,
+): OfflineMedia {
+  const { profile } = preferences;
+  const workout = catalog.workouts.find(workoutId);
+  const exercises = workout ? listAdaptedExercises({ ...workout, format: 'gif' }, preferences, catalog) : [];
+  const options = exercises
+    .flatMap((exercise) => listReplacementOptions(exercise, exercises, profile, catalog))
+    .map((move) => getMoveDisplayFields(move, profile));
+  return {
+    requiredUrls: listMediaUrls(catalog, [
+      ...exercises.map((exercise) => exercise.gifId),
+      ...exercises.map((exercise) => exercise.posterId),
+      ...exercises.map((exercise) => toEasierExercise(exercise, profile, catalog).gifId),
+    ]),
+    optionalUrls: listMediaUrls(
+      catalog,
+      options.flatMap(({ posterId, gifId }) => [posterId, gifId]),
+    ),
+  };
+}
+
 /** The coming week's workouts and the meditations of today and tomorrow, in date order. */
-export function listPrefetchItems(member: Member, today: DateKey): ScheduleItem[] {
+export function listPrefetchItems(member: Member, today: DateKey): PrefetchItem[] {
   const tomorrow = addDays(today, 1);
   return listDates(today, addDays(today, 7)).flatMap((date) =>
-    (member.days[date]?.items ?? []).filter(
-      ({ type }) => type === 'workout' || (type === 'meditation' && date <= tomorrow),
-    ),
+    (member.days[date]?.items ?? [])
+      .filter(({ type }) => type === 'workout' || (type === 'meditation' && date <= tomorrow))
+      .map(({ type, refId }) => ({ type, refId, preferences: getMovePreferences(member.summary, date) })),
   );
 }
 
-/** The addresses of the files that a workout or meditation `item` needs to play offline. */
-export function listItemMediaUrls(catalog: Catalog, item: ScheduleItem): string[] {
-  if (item.type === 'workout') return listWorkoutPictureUrls(catalog, item.refId);
-  const meditation = catalog.meditations.find(item.refId);
-  const audio = meditation && catalog.media.find(meditation.audioId);
-  return audio ? [audio.url] : [];
+function getItemMedia(catalog: Catalog, { type, refId, preferences }: PrefetchItem): OfflineMedia {
+  if (type === 'workout') return getWorkoutMedia(catalog, refId, preferences);
+  const meditation = catalog.meditations.find(refId);
+  return { requiredUrls: meditation ? listMediaUrls(catalog, [meditation.audioId]) : [], optionalUrls: [] };
+}
+
+/** The addresses to download for `items`, with every required file ahead of the optional ones. */
+export function listPrefetchUrls(catalog: Catalog, items: PrefetchItem[]): string[] {
+  const media = items.map((item) => getItemMedia(catalog, item));
+  return listUnique([
+    ...media.flatMap(({ requiredUrls }) => requiredUrls),
+    ...media.flatMap(({ optionalUrls }) => optionalUrls),
+  ]);
 }

@@ -156,11 +156,16 @@ export function toggleEasierOption(session: PlayerSession, moveId: string): Play
   return { ...session, easierMoveIds: toggleValue(session.easierMoveIds, moveId) };
 }
 
+export interface MoveChoice {
+  moveId: string;
+  replacementId: string;
+}
+
 /** Replaces a move for the rest of `session`, and rewinds a set that is in progress. */
 export function replaceSessionMove(
   session: PlayerSession,
   timeline: Segment[],
-  { moveId, replacementId }: { moveId: string; replacementId: string },
+  { moveId, replacementId }: MoveChoice,
 ): PlayerSession {
   const segment = timeline[getSegmentIndex(session, timeline)];
   return {

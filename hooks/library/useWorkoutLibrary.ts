@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { canAdaptWorkout } from '@/domain/body/replacement';
 import { rankByScore } from '@/domain/collections';
 import { filterFavourites } from '@/domain/library/favourites';
 import { createWorkoutSearch } from '@/domain/library/search/workoutSearch';
@@ -26,8 +27,11 @@ export function useWorkoutLibrary() {
     const listed = isFavouritesOnly
       ? filterFavourites(matches, favourites, 'workout')
       : matches.filter(({ isMasterClass }) => hasQuery || !isMasterClass);
-    return rankByScore(listed, (workout) => Number(isWorkoutSafe(workout, profile, catalog)));
-  }, [search, query, filters, isFavouritesOnly, favourites, profile]);
+    const withinLimitsFirst = rankByScore(listed, (workout) =>
+      Number(canAdaptWorkout(workout, profile, catalog)),
+    );
+    return rankByScore(withinLimitsFirst, (workout) => Number(isWorkoutSafe(workout, profile, catalog)));
+  }, [search, query, filters, isFavouritesOnly, favourites, profile, catalog]);
 
   const hasFavourites = useMemo(
     () => filterFavourites(catalog.workouts.list(), favourites, 'workout').length > 0,

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { listItemMediaUrls, listPrefetchItems } from '@/domain/library/offlineMedia';
+import { listPrefetchItems, listPrefetchUrls } from '@/domain/library/offlineMedia';
 import { createRetryingTask } from '@/lib/sync/retryingTask';
 import { cacheMedia, pruneMediaCache } from '@/stores/mediaCache.store';
 import { useAuthStore } from '@/stores/auth.store';
@@ -11,9 +11,7 @@ import { useMember } from '../member/useMember';
 /** Keeps the GIFs of the coming week's workouts, and the audio of her next meditations, on this device. */
 export function useMediaPrefetch(): void {
   const catalog = useMember((state) => state.catalog);
-  const urls = useMember(({ member, today }) =>
-    listPrefetchItems(member, today).flatMap((item) => listItemMediaUrls(catalog, item)),
-  );
+  const items = useMember(({ member, today }) => listPrefetchItems(member, today));
   const isBackendReady = useAuthStore((auth) => auth.isBackendReady);
   const isOnline = useDeviceStore((device) => device.isOnline);
 
@@ -21,7 +19,7 @@ export function useMediaPrefetch(): void {
     if (!isBackendReady || !isOnline) return;
     const abortController = new AbortController();
     const task = createRetryingTask(async () => {
-      await cacheMedia(urls, abortController.signal);
+      await cacheMedia(listPrefetchUrls(catalog, items), abortController.signal);
       if (!abortController.signal.aborted) await pruneMediaCache(catalog.media.list().map(({ url }) => url));
     });
     task.trigger();
@@ -29,5 +27,5 @@ export function useMediaPrefetch(): void {
       abortController.abort();
       task.stop();
     };
-  }, [catalog, urls, isBackendReady, isOnline]);
+  }, [catalog, items, isBackendReady, isOnline]);
 }

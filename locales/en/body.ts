@@ -26,7 +26,6 @@ export const body = {
     unknownMoves: 'We can’t tell which moves this one has, so your plan leaves it out.',
     gif: 'Too much of this workout would need to change, so your plan leaves it out.',
   },
-  adapted: 'Adapted for you',
   insteadOf: 'Instead of {{name}}',
   insteadOfOnHold: 'Instead of {{name}}, but on hold while it doesn’t suit your plan',
   generalEasierOption: 'Slow down, keep the movement small and rest when you need to.',

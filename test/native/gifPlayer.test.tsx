@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
 
 import { listExercises } from '@/domain/catalog/catalog';
-import { toEasierExercise } from '@/domain/player/easierOption';
 import { buildTimeline } from '@/domain/player/timeline';
 import { playerStore } from '@/stores/player.store';
 import { catalog } from '@/test/support/catalog';
@@ -84,13 +83,13 @@ test('"+15 s" extends the countdown', async () => {
 });
 
 test('Easier shows the GIF of the easier move', async () => {
-  const index = workSegments.findIndex(({ exercise }) => toEasierExercise(exercise, catalog) !== exercise);
-  const easierExercise = toEasierExercise(workSegments[index].exercise, catalog);
+  const index = workSegments.findIndex(({ exercise }) => exercise.moveId === 'arm-circles');
+  const easierMove = catalog.moves.find('shoulder-rolls');
   await playWorkout();
   await skipToExercise(index);
   await pressElement(screen.getByText('Easier'));
 
-  expect(getImage(easierExercise).props.source[0].uri).toContain(easierExercise.gifId);
+  expect(getImage(easierMove).props.source[0].uri).toContain(easierMove.gifId);
 });
 
 test('after a restart, Today offers to resume at the same move', async () => {

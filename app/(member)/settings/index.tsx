@@ -9,6 +9,7 @@ import { HealthSettings } from '@/components/settings/HealthSettings';
 import { MembershipRow } from '@/components/settings/MembershipRow';
 import { PLAN_TOPICS } from '@/components/settings/planTopics';
 import { ReminderSettings } from '@/components/settings/ReminderSettings';
+import { ReplacedMoves } from '@/components/settings/ReplacedMoves';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { SupportSection } from '@/components/settings/SupportSection';
 import { ThemeControl } from '@/components/settings/ThemeControl';
@@ -54,6 +55,7 @@ export default function SettingsScreen() {
           )}
         </ListGroup>
       </Section>
+      <ReplacedMoves />
       <ReminderSettings />
       <HealthSettings />
       <Section title={t('settings.privacy')}>
