@@ -31,14 +31,20 @@ export function getHabitDayStatus(summary: Summary, habitId: string, date: DateK
   return getDayStatus(summary, date, createTickPredicate(habitId));
 }
 
-export function getHabitRuns(summary: Summary, habitId: string, today: DateKey) {
+export function getHabitRuns(summary: Summary, habitId: string, firstOpenDate: DateKey) {
   const isTicked = createTickPredicate(habitId);
-  return { current: getCurrentStreak(summary, today, isTicked), best: getLongestStreak(summary, isTicked) };
+  return {
+    current: getCurrentStreak(summary, firstOpenDate, isTicked),
+    best: getLongestStreak(summary, isTicked),
+  };
 }
 
 /** The strength in percent on each date, from the day before her first tick. Empty until she has ticked it. */
-export function listStrengthTrend(summary: Summary, habitId: string, today: DateKey): TrendPoint[] {
-  const strengths = listHabitStrengths(summary, habitId, today).slice(0, getHistoryIndex(summary, today) + 1);
+export function listStrengthTrend(summary: Summary, habitId: string, firstOpenDate: DateKey): TrendPoint[] {
+  const strengths = listHabitStrengths(summary, habitId, firstOpenDate).slice(
+    0,
+    getHistoryIndex(summary, firstOpenDate) + 1,
+  );
   const firstIndex = strengths.findIndex((strength) => strength > 0);
   if (firstIndex < 0) return [];
   const startDay = toEpochDay(summary.joinedDate) + firstIndex - 1;
@@ -49,8 +55,12 @@ export function listStrengthTrend(summary: Summary, habitId: string, today: Date
 }
 
 /** The weekdays of the last 12 weeks, 0 for Monday, on which she missed it repeatedly and clearly more than usual. */
-export function listOftenMissedWeekdays(summary: Summary, habit: MemberHabit, today: DateKey): number[] {
-  const dueDays = listDates(addDays(today, -WEEKDAY_PATTERN_DAYS), addDays(today, -1))
+export function listOftenMissedWeekdays(
+  summary: Summary,
+  habit: MemberHabit,
+  firstOpenDate: DateKey,
+): number[] {
+  const dueDays = listDates(addDays(firstOpenDate, -WEEKDAY_PATTERN_DAYS), addDays(firstOpenDate, -1))
     .filter((date) => isToggledOn(habit.events, date))
     .map((date) => ({ weekday: getWeekdayIndex(date), status: getHabitDayStatus(summary, habit.id, date) }))
     .filter(({ status }) => status !== 'paused');

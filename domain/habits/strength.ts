@@ -13,24 +13,24 @@ function addMisses(strength: number, missCount: number): number {
   return strength * DAILY_RETENTION ** missCount;
 }
 
-/** Returns a predicate on history indexes: true for a date before `today` that is not excused. */
-function createDueDayPredicate(summary: Summary, today: DateKey): (historyIndex: number) => boolean {
+/** Returns a predicate on history indexes: true for a date before `firstOpenDate` that is not excused. */
+function createDueDayPredicate(summary: Summary, firstOpenDate: DateKey): (historyIndex: number) => boolean {
   const isExcused = createExcusedDayPredicate(summary);
-  const todayIndex = getHistoryIndex(summary, today);
-  return (historyIndex) => historyIndex < todayIndex && !isExcused(historyIndex);
+  const firstOpenIndex = getHistoryIndex(summary, firstOpenDate);
+  return (historyIndex) => historyIndex < firstOpenIndex && !isExcused(historyIndex);
 }
 
-function countStrengthDays(summary: Summary, today: DateKey): number {
-  return Math.max(getHistoryIndex(summary, today) + 1, summary.history.length);
+function countStrengthDays(summary: Summary, firstOpenDate: DateKey): number {
+  return Math.max(getHistoryIndex(summary, firstOpenDate) + 1, summary.history.length);
 }
 
 /**
- * The strength, from 0 to 1, at the end of each date since she joined. An excused date, `today` or a later
+ * The strength, from 0 to 1, at the end of each date since she joined. An excused date, `firstOpenDate` or a later
  * date leaves it unchanged unless ticked.
  */
-export function listHabitStrengths(summary: Summary, habitId: string, today: DateKey): number[] {
-  const isDue = createDueDayPredicate(summary, today);
-  const dayCount = countStrengthDays(summary, today);
+export function listHabitStrengths(summary: Summary, habitId: string, firstOpenDate: DateKey): number[] {
+  const isDue = createDueDayPredicate(summary, firstOpenDate);
+  const dayCount = countStrengthDays(summary, firstOpenDate);
   const strengths: number[] = [];
   let strength = 0;
   for (let index = 0; index < dayCount; index += 1) {
@@ -42,12 +42,15 @@ export function listHabitStrengths(summary: Summary, habitId: string, today: Dat
 }
 
 /**
- * The highest strength that any of her habits has on `today`, and that any has ever had. It takes one pass over
+ * The highest strength that any of her habits has on `firstOpenDate`, and that any has ever had. It takes one pass over
  * her history, and applies a habit's misses together at its next tick.
  */
-export function getHighestStrengths(summary: Summary, today: DateKey): { current: number; peak: number } {
-  const isDue = createDueDayPredicate(summary, today);
-  const dayCount = countStrengthDays(summary, today);
+export function getHighestStrengths(
+  summary: Summary,
+  firstOpenDate: DateKey,
+): { current: number; peak: number } {
+  const isDue = createDueDayPredicate(summary, firstOpenDate);
+  const dayCount = countStrengthDays(summary, firstOpenDate);
   const lastTicks = new Map<string, { strength: number; dueDayCount: number }>();
   let dueDayCount = 0;
   let peak = 0;
@@ -69,14 +72,14 @@ export function getHighestStrengths(summary: Summary, today: DateKey): { current
   return { current: Math.max(0, ...[...lastTicks.keys()].map(getStrength)), peak };
 }
 
-export function getHabitStrength(summary: Summary, habitId: string, today: DateKey): number {
-  return listHabitStrengths(summary, habitId, today).at(-1) ?? 0;
+export function getHabitStrength(summary: Summary, habitId: string, firstOpenDate: DateKey): number {
+  return listHabitStrengths(summary, habitId, firstOpenDate).at(-1) ?? 0;
 }
 
 export function toPercent(strength: number): number {
   return Math.round(strength * 100);
 }
 
-export function getHabitPercent(summary: Summary, habitId: string, today: DateKey): number {
-  return toPercent(getHabitStrength(summary, habitId, today));
+export function getHabitPercent(summary: Summary, habitId: string, firstOpenDate: DateKey): number {
+  return toPercent(getHabitStrength(summary, habitId, firstOpenDate));
 }

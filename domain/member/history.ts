@@ -1,7 +1,8 @@
 import { listUnique, sumBy } from '../collections';
 import { countDaysBetween, toEpochDay, type DateKey } from '../dates';
+import { listPausedRanges } from '../schedule/pauses';
 import { getWorkoutRole } from '../schedule/workoutItemId';
-import { isInRanges, listOnRanges } from './toggles';
+import { isInRanges } from './toggles';
 import type { Day, DayDigest, ItemType, Member, ScheduleItem, Summary } from './types';
 
 export const EMPTY_DIGEST: DayDigest = {
@@ -82,7 +83,7 @@ export function isUnloadedDay({ summary, days }: Member, date: DateKey): boolean
 export function createExcusedDayPredicate(summary: Summary): (historyIndex: number) => boolean {
   const joinedDay = toEpochDay(summary.joinedDate);
   const skippedDays = new Set(summary.skippedDates.map(toEpochDay));
-  const pausedRanges = listOnRanges(summary.pauseEvents);
+  const pausedRanges = listPausedRanges(summary);
   return (historyIndex) => {
     const epochDay = joinedDay + historyIndex;
     return skippedDays.has(epochDay) || isInRanges(pausedRanges, epochDay);

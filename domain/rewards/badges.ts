@@ -57,10 +57,10 @@ export function awardBadges(summary: Summary, catalog: Catalog, earnedAt: number
 }
 
 /** Each locked badge with how far she is towards it now. A streak or a habit's strength can have fallen from its best. */
-export function listBadgeProgress(summary: Summary, today: DateKey, catalog: Catalog) {
+export function listBadgeProgress(summary: Summary, firstOpenDate: DateKey, catalog: Catalog) {
   const currentValues: Partial<Record<BadgeRule, number>> = {
-    streak: getCurrentStreak(summary, today),
-    habitStrength: toPercent(getHighestStrengths(summary, today).current),
+    streak: getCurrentStreak(summary, firstOpenDate),
+    habitStrength: toPercent(getHighestStrengths(summary, firstOpenDate).current),
   };
   return listLockedBadges(summary, catalog).map(({ badge, value }) => ({
     badge,
@@ -69,8 +69,8 @@ export function listBadgeProgress(summary: Summary, today: DateKey, catalog: Cat
 }
 
 /** A comeback is never held out as a goal, since it takes days away. */
-export function findNearestBadge(summary: Summary, today: DateKey, catalog: Catalog) {
-  const candidates = listBadgeProgress(summary, today, catalog).filter(
+export function findNearestBadge(summary: Summary, firstOpenDate: DateKey, catalog: Catalog) {
+  const candidates = listBadgeProgress(summary, firstOpenDate, catalog).filter(
     ({ badge }) => badge.rule !== 'comebacks',
   );
   return rankByScore(candidates, ({ badge, value }) => value / badge.threshold)[0];

@@ -77,7 +77,7 @@ export function planDayWorkouts(
   const week = getIndexWeek(day.dayIndex);
   const sessions = listDaySessions(summary, day, profile, catalog).slice(0, MAX_WORKOUTS_PER_DAY);
   const isOptional = isOptionalDay(summary, day, catalog);
-  const intensityChange = findDayIntensityChange(summary, day);
+  const intensityChange = profile.periodKind ? null : findDayIntensityChange(summary, day);
   const budget = getMinuteBudget(profile, week, isOptional);
   const previousDate = day.date && addDays(day.date, -1);
   const recoveringRegions = earlier.flatMap(({ date, workout }) =>

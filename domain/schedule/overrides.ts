@@ -19,6 +19,7 @@ import type {
   WorkoutMove,
   WorkoutOverride,
 } from '../member/types';
+import { isChoiceOlderThanPeriod } from '../periods/periodPlan';
 import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
 
 const WORKOUT_FIELDS = PLAN_FIELDS.filter((field) => field !== 'diet');
@@ -55,7 +56,10 @@ function listOverrides(
   });
 }
 
-/** A choice holds while it is allowed on its date. Her own must also suit any profile that she has saved since. */
+/**
+ * A choice holds while it is allowed on its date. It must also suit a period saved since, and her own must suit any
+ * profile that she has saved since.
+ */
 export function deriveOverrides(
   summary: Summary,
   enrollment: Enrollment,
@@ -70,7 +74,9 @@ export function deriveOverrides(
     const date = getWorkoutDayDate({ ...summary, enrollment }, dayIndex) ?? getLatestOpenedDate(summary);
     const profile = getDayProfile(summary, date);
     const isBeforeProfileChange = profileChange !== undefined && stamp < profileChange.stamp;
-    return isBeforeProfileChange && plannedBy !== 'coach'
+    const mustBeSuitable =
+      (isBeforeProfileChange && plannedBy !== 'coach') || isChoiceOlderThanPeriod(summary, stamp, date);
+    return mustBeSuitable
       ? isWorkoutSuitable(workout, profile, catalog)
       : isWorkoutAllowed(workout, profile, catalog);
   });
