@@ -1,11 +1,11 @@
 import type { Catalog } from './catalog/catalog';
-import { addDays, getLocalDate, listDates, MINUTE_MS, type DateKey, type Moment } from './dates';
+import { getLocalDate, MINUTE_MS, type DateKey, type Moment } from './dates';
 import type { Profile } from './member/profile';
 import { getToday } from './member/today';
 import { getWeekday, type Weekday } from './member/trainingDays';
 import type { Member, ScheduleItem } from './member/types';
 import { getDay } from './schedule/dayPlan';
-import { isPausedOn } from './schedule/pauses';
+import { listUnpausedDates } from './schedule/pauses';
 import { getWorkoutRole } from './schedule/workoutItemId';
 
 const REMINDER_HORIZON_DAYS = 7;
@@ -41,8 +41,7 @@ export function planReminders(member: Member, now: Moment, catalog: Catalog): Pl
     ...(profile.habitRemindersOn ? ['habit' as const] : []),
   ];
 
-  return listDates(today, addDays(today, REMINDER_HORIZON_DAYS))
-    .filter((date) => !isPausedOn(member.summary, date))
+  return listUnpausedDates(member.summary, today, REMINDER_HORIZON_DAYS + 1)
     .flatMap((date) => {
       const openItems = getDay(member, date, catalog).items.filter(needsReminder);
       return enabledKinds.map((kind) => ({

@@ -24,7 +24,17 @@ import { formatInstant, formatRelativeDate } from '@/locales/format';
 import { healthStore } from '@/stores/health.store';
 import { showToast } from '@/stores/toast.store';
 
-export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKey; onClose: () => void }) {
+interface LogActivitySheetProps {
+  initialDate: DateKey;
+  initialMinutes?: number;
+  onClose: () => void;
+}
+
+export function LogActivitySheet({
+  initialDate,
+  initialMinutes = DEFAULT_ACTIVITY_MINUTES,
+  onClose,
+}: LogActivitySheetProps) {
   const loggableDates = useMember((state) => listLoggableDates(state.summary, state.today).reverse());
   const today = useMember((state) => state.today);
   const dispatch = useMember((state) => state.dispatch);
@@ -33,7 +43,7 @@ export function LogActivitySheet({ initialDate, onClose }: { initialDate: DateKe
   const [logId] = useState(randomUUID);
   const { control, handleSubmit, setValue, formState } = useSchemaForm(activityFormSchema, {
     title: t('activity.kinds.walk'),
-    minutes: String(DEFAULT_ACTIVITY_MINUTES),
+    minutes: String(initialMinutes),
   });
   // With a start time, the log merges with her watch's record of the same activity.
   const isWatchSynced = healthStore.useStore(({ value }) => value.status === 'on');

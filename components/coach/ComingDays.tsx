@@ -12,12 +12,14 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { Section } from '@/components/ui/layout/Section';
 import { Sheet } from '@/components/ui/feedback/Sheet';
 import { Tag } from '@/components/ui/display/Tag';
+import { WorkoutRoleTag } from '@/components/workouts/PlanTags';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import type { MealSlot } from '@/domain/catalog/vocabulary';
 import { addDays, listDates, type DateKey } from '@/domain/dates';
 import type { ScheduleItem } from '@/domain/member/types';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { listSlotRecipes } from '@/domain/schedule/mealPlan';
+import { getWorkoutRole } from '@/domain/schedule/workoutItemId';
 import { useMember } from '@/hooks/member/useMember';
 import { useSelectedDate } from '@/hooks/member/useSelectedDate';
 import { t } from '@/locales';
@@ -26,14 +28,16 @@ import { formatRelativeDate } from '@/locales/format';
 function PlannedWorkout({ date, item }: { date: DateKey; item: ScheduleItem }) {
   const workout = useMember(({ catalog }) => catalog.workouts.find(item.refId));
   if (!workout) return null;
+  const workoutRole = getWorkoutRole(item);
   return (
     <Card>
       <WorkoutRow workout={workout}>
+        <WorkoutRoleTag workoutRole={workoutRole} />
         {item.done && <Tag accent="done" label={t('today.workoutDone')} />}
       </WorkoutRow>
       {!item.done && (
         <View className="px-4 pb-4">
-          <WorkoutChanges date={date} itemId={item.id} workout={workout} />
+          <WorkoutChanges date={date} itemId={item.id} workout={workout} workoutRole={workoutRole} />
         </View>
       )}
     </Card>

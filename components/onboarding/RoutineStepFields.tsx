@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { RoutineFields, type ProfileFieldsProps } from '@/components/profile/ProfileFields';
+import { describeLimits } from '@/components/profile/limitsText';
+import { BodyFields, RoutineFields, type ProfileFieldsProps } from '@/components/profile/ProfileFields';
 import { TrainingDayFields } from '@/components/profile/TrainingDayFields';
 import { describeTrainingDays } from '@/components/profile/trainingDaysText';
 import { SheetRow } from '@/components/ui/fields/SheetRow';
@@ -21,6 +22,9 @@ export function RoutineStepFields(props: ProfileFieldsProps) {
           errorMessage={translateValidation(daysErrorKey)}
         >
           <TrainingDayFields {...props} />
+        </SheetRow>
+        <SheetRow title={t('settings.topics.body')} subtitle={describeLimits(answers)}>
+          <BodyFields {...props} />
         </SheetRow>
       </ListGroup>
     </View>

@@ -18,10 +18,10 @@ import { DIETS, EQUIPMENT, GOALS, LEVELS, PLACES, PREGNANCY_STATUSES } from '@/d
 import { toggleValue } from '@/domain/collections';
 import { MINUTES_PER_DAY_OPTIONS } from '@/domain/limits';
 import type { ResolvedAnswers } from '@/domain/member/defaultAnswers';
-import type { OnboardingAnswers } from '@/domain/member/profile';
 import { pickDaysWithOwnMinutes, toggleEquipment, togglePlace } from '@/domain/member/routine';
 import { t } from '@/locales';
 
+import { LimitsField } from './LimitsField';
 import { describeTrainingDays } from './trainingDaysText';
 
 const GOAL_STYLES = {
@@ -36,7 +36,7 @@ const LEVEL_ICONS = { beginner: Sprout, intermediate: Leaf, advanced: Flower2 };
 
 export interface ProfileFieldsProps {
   answers: ResolvedAnswers;
-  onChange: (changes: Partial<OnboardingAnswers>) => void;
+  onChange: (changes: Partial<ResolvedAnswers>) => void;
 }
 
 export function GoalFields({ answers, onChange }: ProfileFieldsProps) {
@@ -116,6 +116,10 @@ export function RoutineFields({ answers, onChange }: ProfileFieldsProps) {
       />
     </View>
   );
+}
+
+export function BodyFields({ answers, onChange }: ProfileFieldsProps) {
+  return <LimitsField value={answers.limits} onChange={(limits) => onChange({ limits })} />;
 }
 
 export function DietFields({ answers, onChange }: ProfileFieldsProps) {

@@ -12,6 +12,7 @@ import { ListGroup } from '@/components/ui/layout/List';
 import { Pressable } from '@/components/ui/controls/Pressable';
 import { Tag } from '@/components/ui/display/Tag';
 import { Text } from '@/components/ui/display/Text';
+import { WorkoutRoleTag } from '@/components/workouts/PlanTags';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { describeMinutes } from '@/components/workouts/workoutText';
 import { getCompletedMinutes } from '@/domain/schedule/itemProgress';
@@ -28,7 +29,10 @@ export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: bool
   const firstOpenDate = useMember((state) => state.firstOpenDate);
   const [isExpanded, setIsExpanded] = useState(isCurrent);
   const plannedWorkouts = listWeekWorkouts(member, week, catalog);
-  const doneCount = plannedWorkouts.filter((planned) => planned.isDone).length;
+  const countedWorkouts = plannedWorkouts.filter(
+    ({ role, isDone }) => role === 'main' || (role === 'optional' && isDone),
+  );
+  const doneCount = countedWorkouts.filter((planned) => planned.isDone).length;
 
   return (
     <ListGroup>
@@ -41,7 +45,7 @@ export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: bool
         <View className="flex-1">
           <Text variant="strong">{t('program.week', { week })}</Text>
           <Text variant="small" color="muted">
-            {t('program.workoutsDone', { done: doneCount, total: plannedWorkouts.length })}
+            {t('program.workoutsDone', { done: doneCount, total: countedWorkouts.length })}
           </Text>
         </View>
         {isCurrent && (
@@ -52,7 +56,7 @@ export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: bool
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="muted" />
       </Pressable>
       {isExpanded &&
-        plannedWorkouts.map(({ itemId, workoutId, date, isDone }) => {
+        plannedWorkouts.map(({ itemId, workoutId, date, isDone, role }) => {
           const workout = catalog.workouts.find(workoutId);
           const dateText = date ? formatRelativeDate(date, today) : t('program.afterResume');
           if (!workout) return null;
@@ -69,12 +73,13 @@ export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: bool
               )}
               onPress={() => router.push(`/workouts/${workoutId}`)}
             >
+              <WorkoutRoleTag workoutRole={role} />
               {profile.pregnancyStatus === 'pregnant' && workout.pregnancySafe && (
                 <Tag accent="calm" label={t('workouts.pregnancySafe')} />
               )}
               {isDone && <Tag icon={Check} accent="done" label={t('today.workoutDone')} />}
               {!isDone && <PartialMinutesTag itemId={itemId} workout={workout} />}
-              {!isDone && date !== null && date < firstOpenDate && (
+              {role === 'main' && !isDone && date !== null && date < firstOpenDate && (
                 <Tag accent="streak" label={t('program.notDone')} />
               )}
             </WorkoutRow>

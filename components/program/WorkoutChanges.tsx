@@ -3,35 +3,40 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/controls/Button';
 import { listMoveDates, type SwapTarget } from '@/domain/schedule/alternatives';
+import type { WorkoutRole } from '@/domain/schedule/workoutItemId';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import { RescheduleSheet } from './RescheduleSheet';
 import { SwapSheet } from './SwapSheet';
 
-/** Buttons that swap or move an unfinished workout of today or later. */
-export function WorkoutChanges(target: SwapTarget) {
+/** Buttons that swap or move an unfinished workout of today or later. Only a main one is shortened or moved. */
+export function WorkoutChanges({ workoutRole, ...target }: SwapTarget & { workoutRole: WorkoutRole }) {
+  const isMain = workoutRole === 'main';
   const canMove = useMember(({ summary, today }) => listMoveDates(summary, target.date, today).length > 0);
   const [openSheet, setOpenSheet] = useState<'short' | 'swap' | 'move'>();
   const closeSheet = () => setOpenSheet(undefined);
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        variant="neutral"
-        size="compact"
-        className="shrink grow"
-        label={t('program.shortOnTime')}
-        onPress={() => setOpenSheet('short')}
-      />
+    <View className="grow flex-row flex-wrap gap-2">
+      {isMain && (
+        <Button
+          variant="neutral"
+          size="compact"
+          className="shrink grow"
+          label={t('program.shortOnTime')}
+          onPress={() => setOpenSheet('short')}
+        />
+      )}
       <Button
         variant="neutral"
         size="compact"
         className="grow"
         label={t('program.swap')}
+        accessibilityLabel={isMain ? undefined : t('plan.swapWorkout', { title: target.workout.title })}
         onPress={() => setOpenSheet('swap')}
       />
-      {canMove && (
+      {isMain && canMove && (
         <Button
           variant="neutral"
           size="compact"

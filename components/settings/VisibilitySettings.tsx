@@ -4,7 +4,7 @@ import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { ListGroup } from '@/components/ui/layout/List';
 import { useIsHidingPending, usePeerChoiceHelp } from '@/hooks/community/useVisibility';
 import { useHasLasted } from '@/hooks/device/useHasLasted';
-import { useMember } from '@/hooks/member/useMember';
+import { useResolvedProfile } from '@/hooks/member/useResolvedProfile';
 import { t } from '@/locales';
 import { useDeviceStore } from '@/stores/device.store';
 import { updateOwnProfile } from '@/stores/memberState.store';
@@ -13,7 +13,7 @@ import { updateOwnProfile } from '@/stores/memberState.store';
 const PENDING_NOTICE_DELAY_MS = 3_000;
 
 export function VisibilitySettings() {
-  const profile = useMember((state) => state.profile);
+  const profile = useResolvedProfile();
   const isOnline = useDeviceStore((device) => device.isOnline);
   const peerChoiceHelp = usePeerChoiceHelp();
   const isHidingPending = useIsHidingPending();

@@ -1,4 +1,6 @@
+import { describeLimits } from '@/components/profile/limitsText';
 import {
+  BodyFields,
   DietFields,
   GoalFields,
   LevelFields,
@@ -40,6 +42,7 @@ export const PLAN_TOPICS = [
         describeEquipment(profile),
       ),
   },
+  { id: 'body', Fields: BodyFields, describe: describeLimits },
   { id: 'diet', Fields: DietFields, describe: ({ diet }: Profile) => t(`terms.diet.${diet}`) },
   {
     id: 'pregnancy',

@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import * as Haptics from 'expo-haptics';
+import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/controls/Button';
+import { Button, type ButtonAppearance } from '@/components/ui/controls/Button';
 import { CheckMark } from '@/components/ui/display/CheckMark';
 import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
 import { Pressable } from '@/components/ui/controls/Pressable';
@@ -17,8 +18,15 @@ import type { ScheduleItem } from '@/domain/member/types';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
+interface ItemTickProps {
+  date: DateKey;
+  item: ScheduleItem;
+  /** Renders a button with these props in place of the checkbox. */
+  button?: ButtonAppearance & { label: string };
+}
+
 /** An item's checkbox, with the two questions that a tick or an untick can raise. */
-export function ItemTick({ date, item }: { date: DateKey; item: ScheduleItem }) {
+export function ItemTick({ date, item, button }: ItemTickProps) {
   const dispatch = useMember((state) => state.dispatch);
   const isEnabled = useMember(({ summary, today }) => isLoggableDate(summary, date, today));
   const playedLogRemovals = useMember(({ member }) => {
@@ -51,19 +59,23 @@ export function ItemTick({ date, item }: { date: DateKey; item: ScheduleItem }) 
 
   return (
     <>
-      <Pressable
-        role="checkbox"
-        aria-label={item.title}
-        aria-checked={item.done}
-        disabled={!isEnabled}
-        onPress={handlePress}
-        className={clsx(
-          'h-12 w-12 items-center justify-center active:opacity-60',
-          !isEnabled && !item.done && 'opacity-30',
-        )}
-      >
-        <CheckMark isChecked={item.done} accent="done" />
-      </Pressable>
+      {button ? (
+        <Button icon={Check} isDisabled={!isEnabled} onPress={handlePress} {...button} />
+      ) : (
+        <Pressable
+          role="checkbox"
+          aria-label={item.title}
+          aria-checked={item.done}
+          disabled={!isEnabled}
+          onPress={handlePress}
+          className={clsx(
+            'h-12 w-12 items-center justify-center active:opacity-60',
+            !isEnabled && !item.done && 'opacity-30',
+          )}
+        >
+          <CheckMark isChecked={item.done} accent="done" />
+        </Pressable>
+      )}
       {question === 'removePlayedLog' && (
         <ConfirmSheet
           title={t('today.untickTitle')}

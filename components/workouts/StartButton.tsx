@@ -1,18 +1,24 @@
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 
-import { Button } from '@/components/ui/controls/Button';
+import { Button, type ButtonAppearance } from '@/components/ui/controls/Button';
 import type { Workout } from '@/domain/catalog/schema';
-import { useUnfinishedWorkout } from '@/hooks/player/useUnfinishedWorkout';
+import { useIsResumable } from '@/hooks/player/useUnfinishedWorkout';
 import { t } from '@/locales';
 
-export function StartButton({ workout }: { workout: Workout }) {
-  const unfinished = useUnfinishedWorkout();
-  const isResuming = unfinished?.isResumable && unfinished.workout.id === workout.id;
+interface StartButtonProps extends ButtonAppearance {
+  workout: Workout;
+  /** The label while there is no session to resume. */
+  startLabel?: string;
+}
+
+export function StartButton({ workout, startLabel = t('today.start'), ...appearance }: StartButtonProps) {
+  const isResumable = useIsResumable(workout);
   return (
     <Button
       icon={Play}
-      label={t(isResuming ? 'today.resume' : 'today.start')}
+      label={isResumable ? t('today.resume') : startLabel}
+      {...appearance}
       onPress={() => router.navigate(`/workouts/${workout.id}/play`)}
     />
   );

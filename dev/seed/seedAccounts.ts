@@ -1,5 +1,7 @@
+import { addDays, type DateKey } from '@/domain/dates';
 import type { Specialty } from '@/domain/member/account';
 import type { OnboardingAnswers } from '@/domain/member/profile';
+import { getWeekday, type TrainingDays } from '@/domain/member/trainingDays';
 import { setRole } from '@/functions/src/staff/roles';
 import { initializeAdminApp } from '@/scripts/support/firebaseTarget';
 import { format } from 'date-fns/format';
@@ -34,14 +36,30 @@ const seedNewMember: SeedData = async (backend, account) => {
   await backend.sendActions(account, []);
 };
 
+/** Four weekdays, one with minutes of its own. They include that of `today`, so that Today opens on a workout. */
+function createSampleTrainingDays(today: DateKey): TrainingDays {
+  return {
+    [getWeekday(today)]: null,
+    [getWeekday(addDays(today, 2))]: null,
+    [getWeekday(addDays(today, 4))]: null,
+    [getWeekday(addDays(today, 5))]: 45,
+  };
+}
+
 function createHistorySeed(dayCount: number, answers: Partial<OnboardingAnswers> = {}): SeedData {
   return async (backend, account) => {
     const zone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+    const today = format(Date.now(), 'yyyy-MM-dd');
     const { actions } = simulateHistory({
       catalog: await readPublishedCatalog(backend.firestore),
-      answers: buildOnboardingAnswers({ displayName: account.name, minutesPerDay: 30, ...answers }),
+      answers: buildOnboardingAnswers({
+        displayName: account.name,
+        minutesPerDay: 30,
+        trainingDays: createSampleTrainingDays(today),
+        ...answers,
+      }),
       dayCount,
-      today: format(Date.now(), 'yyyy-MM-dd'),
+      today,
       zone,
       pattern: 'human',
       seed: dayCount,

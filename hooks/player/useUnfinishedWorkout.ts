@@ -20,3 +20,8 @@ export function useUnfinishedWorkout() {
   // Version 1.0 stores a master class's session here too. She can save or discard that one.
   return { session, workout, isResumable: !workout.isMasterClass && isResumable(session, getMemberMoment()) };
 }
+
+export function useIsResumable({ id }: { id: string }): boolean {
+  const unfinished = useUnfinishedWorkout();
+  return unfinished?.workout.id === id && unfinished.isResumable;
+}

@@ -7,6 +7,7 @@ export const settings = {
     level: 'Level',
     days: 'Your days',
     routine: 'Time, place and equipment',
+    body: 'Your body',
     diet: 'Diet',
     pregnancy: 'Pregnancy',
   },

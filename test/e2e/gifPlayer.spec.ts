@@ -79,8 +79,9 @@ test('an unfinished workout that has become unsafe shows its warning before it r
 });
 
 test('the GIFs of today’s workout are cached without her asking', async ({ page }) => {
-  await signIn(page, await createMember());
-  await getButton(page, /^View /).click();
+  const member = await createMember();
+  await signIn(page, member);
+  await page.getByRole('button', { name: findItem(await member.readDay(), 'workout').title }).click();
 
   await expect(getText(page, /^Ready offline/)).toBeVisible();
 });

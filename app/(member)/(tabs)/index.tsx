@@ -7,6 +7,7 @@ import { EffortOfferNotice } from '@/components/program/EffortOfferNotice';
 import { ReviewNotice } from '@/components/review/ReviewNotice';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { DayPlan } from '@/components/today/DayPlan';
+import { PlanIntro } from '@/components/today/PlanIntro';
 import { ResumeNotice } from '@/components/today/ResumeNotice';
 import { SyncStatus } from '@/components/today/SyncStatus';
 import { TodayStats } from '@/components/today/TodayStats';
@@ -59,6 +60,7 @@ export default function TodayScreen() {
         offers={
           isToday && (
             <>
+              <PlanIntro />
               <LatestWatchMatchNotice />
               <EffortOfferNotice />
               <ReviewNotice />

@@ -10,7 +10,8 @@ import { NotFoundScreen } from '@/components/ui/feedback/States';
 import { Text } from '@/components/ui/display/Text';
 import { FieldError } from '@/components/ui/fields/TextField';
 import { findById } from '@/domain/collections';
-import { onboardingAnswersSchema, type OnboardingAnswers } from '@/domain/member/profile';
+import type { ResolvedAnswers } from '@/domain/member/defaultAnswers';
+import { onboardingAnswersSchema } from '@/domain/member/profile';
 import { previewReplacement } from '@/domain/schedule/reassignment';
 import { useLeaveGuard } from '@/hooks/navigation/useLeaveGuard';
 import { useMember } from '@/hooks/member/useMember';
@@ -25,7 +26,7 @@ export default function PlanSettingsScreen() {
   const catalog = useMember((state) => state.catalog);
   const dispatch = useMember((state) => state.dispatch);
   const navigateWhenFocused = useNavigateWhenFocused();
-  const [changes, setChanges] = useState<Partial<OnboardingAnswers>>({});
+  const [changes, setChanges] = useState<Partial<ResolvedAnswers>>({});
   const [isConfirming, setIsConfirming] = useState(false);
   const guard = useLeaveGuard(Object.keys(changes).length > 0);
   if (!topic) return <NotFoundScreen />;

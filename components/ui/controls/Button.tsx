@@ -33,6 +33,8 @@ export interface ButtonProps {
   className?: string;
 }
 
+export type ButtonAppearance = Pick<ButtonProps, 'variant' | 'size' | 'className'>;
+
 export function Button({
   label,
   onPress,

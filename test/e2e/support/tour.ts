@@ -81,6 +81,8 @@ export function listMemberStops({ lastRating }, coach) {
     { path: `/messages/${coach.threadId}`, heading: coach.name },
     { path: '/settings', heading: 'Reminders' },
     { path: '/settings/profile', heading: 'Profile', text: 'Your name' },
+    { path: '/settings/days', heading: 'Your days', text: 'Wednesday' },
+    { path: '/settings/body', heading: 'Your body', text: 'Pelvic girdle pain' },
     { path: '/settings/routine', text: 'Where do you train?' },
     { path: '/your-data', heading: 'Who sees it' },
     { path: '/delete-account', heading: 'Delete account', text: 'This can’t be undone.' },

@@ -12,15 +12,24 @@ import { Tag } from '@/components/ui/display/Tag';
 import { ExerciseList } from '@/components/workouts/ExerciseList';
 import { Illustration } from '@/components/workouts/Illustration';
 import { OfflineControl } from '@/components/workouts/OfflineControl';
+import { ExtraRoundsTag } from '@/components/workouts/PlanTags';
 import { SafetyWarning } from '@/components/workouts/SafetyWarning';
 import { StartButton } from '@/components/workouts/StartButton';
+import { WalkActions } from '@/components/workouts/WalkActions';
 import { WatchButton } from '@/components/workouts/WatchButton';
 import { WatchedTag } from '@/components/workouts/WatchedTag';
 import { describeEquipment } from '@/components/workouts/workoutText';
 import { listExercises } from '@/domain/catalog/catalog';
+import { getBaseWorkoutId } from '@/domain/catalog/extraRounds';
+import type { Workout } from '@/domain/catalog/schema';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatMinutes } from '@/locales/format';
+
+function WorkoutFooter({ workout }: { workout: Workout }) {
+  if (workout.isMasterClass) return <WatchButton masterClass={workout} />;
+  return workout.style === 'walking' ? <WalkActions walk={workout} /> : <StartButton workout={workout} />;
+}
 
 export default function WorkoutDetailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -30,10 +39,10 @@ export default function WorkoutDetailScreen() {
 
   return (
     <Screen
-      header={<ScreenHeader actions={<FavouriteButton kind="workout" contentId={workout.id} />} />}
-      footer={
-        workout.isMasterClass ? <WatchButton masterClass={workout} /> : <StartButton workout={workout} />
+      header={
+        <ScreenHeader actions={<FavouriteButton kind="workout" contentId={getBaseWorkoutId(workout.id)} />} />
       }
+      footer={<WorkoutFooter workout={workout} />}
     >
       <Card>
         <Illustration mediaId={workout.posterId} />
@@ -43,6 +52,7 @@ export default function WorkoutDetailScreen() {
       <View className="flex-row flex-wrap gap-2">
         {workout.isMasterClass && <WatchedTag masterClassId={workout.id} />}
         <Tag icon={Clock} accent="primary" label={formatMinutes(workout.minutes)} />
+        <ExtraRoundsTag workout={workout} />
         <Tag icon={Dumbbell} label={describeEquipment(workout)} />
         <Tag label={t(`terms.style.${workout.style}`)} />
         <Tag label={t(`terms.level.${workout.level}`)} />
