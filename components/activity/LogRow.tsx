@@ -6,6 +6,8 @@ import { useState } from 'react';
 import { IconSquare } from '@/components/ui/display/Icon';
 import { ListRow } from '@/components/ui/layout/List';
 import type { Day, WorkoutLog } from '@/domain/member/types';
+import { isStyleHidden } from '@/domain/pregnancy/gentlePlan';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatDate, formatMinutes, joinDetails } from '@/locales/format';
 
@@ -22,6 +24,8 @@ interface LogRowProps {
 
 export function LogRow({ day, log, hasDate, isReadOnly }: LogRowProps) {
   const [isEditing, setIsEditing] = useState(false);
+  const isTitleHidden = useMember(({ summary }) => isStyleHidden(log.style, summary));
+  const title = isTitleHidden ? t('pregnancy.hiddenWorkoutTitle') : log.title;
   const subtitle = joinDetails(
     hasDate && formatDate(day.date, 'medium'),
     formatMinutes(log.minutes),
@@ -34,11 +38,11 @@ export function LogRow({ day, log, hasDate, isReadOnly }: LogRowProps) {
     <>
       <ListRow
         leading={<IconSquare icon={ORIGIN_ICONS[log.origin]} accent="primary" />}
-        title={log.title}
+        title={title}
         subtitle={subtitle}
         onPress={isReadOnly ? undefined : () => setIsEditing(true)}
       />
-      {isEditing && <LogSheet day={day} log={log} onClose={() => setIsEditing(false)} />}
+      {isEditing && <LogSheet day={day} log={{ ...log, title }} onClose={() => setIsEditing(false)} />}
     </>
   );
 }

@@ -27,6 +27,7 @@ import { useMemberStore } from '@/stores/member.store';
 
 import { ComingDays } from './ComingDays';
 import { PregnancyStatusTag } from './PregnancyStatusTag';
+import { StageSummary } from './StageSummary';
 
 export function MemberOverview() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -61,7 +62,7 @@ export function MemberOverview() {
       }
     >
       <View className="flex-row flex-wrap gap-2">
-        <PregnancyStatusTag profile={profile} />
+        <PregnancyStatusTag summary={summary} today={today} />
         {profile.limits.length > 0 && (
           <Tag
             accent="streak"
@@ -79,6 +80,7 @@ export function MemberOverview() {
           <Tag key={goal} label={t(`terms.goal.${goal}`)} />
         ))}
       </View>
+      <StageSummary />
       <StatGrid>
         <StreakTile />
         <StatTile

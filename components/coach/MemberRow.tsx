@@ -35,7 +35,7 @@ export function MemberRow({ member }: { member: Person & { id: string } }) {
       subtitle={stats ? describeMemberStats(stats) : t('common.loading')}
       onPress={() => router.push(`/coach/members/${member.id}`)}
     >
-      {stats && <PregnancyStatusTag profile={stats.summary.profile} />}
+      {stats && <PregnancyStatusTag summary={stats.summary} today={stats.today} />}
     </ListRow>
   );
 }

@@ -1,11 +1,7 @@
 import { View } from 'react-native';
 
-import {
-  DietFields,
-  LeaderboardSwitch,
-  PregnancyFields,
-  type ProfileFieldsProps,
-} from '@/components/profile/ProfileFields';
+import { PregnancyFields } from '@/components/profile/PregnancyFields';
+import { DietFields, LeaderboardSwitch, type ProfileFieldsProps } from '@/components/profile/ProfileFields';
 import { WeekendReminderField } from '@/components/profile/WeekendReminderField';
 import { ListGroup } from '@/components/ui/layout/List';
 import { TimeRow } from '@/components/ui/fields/TimeRow';

@@ -10,11 +10,10 @@ import { View } from 'react-native';
 
 import { getPhotoContext } from '@/components/photos/photoText';
 import { ChipGroup } from '@/components/ui/controls/Chip';
-import { ListGroup } from '@/components/ui/layout/List';
 import { OptionCard } from '@/components/ui/controls/OptionCard';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { Text } from '@/components/ui/display/Text';
-import { DIETS, EQUIPMENT, GOALS, LEVELS, PLACES, PREGNANCY_STATUSES } from '@/domain/catalog/vocabulary';
+import { DIETS, EQUIPMENT, GOALS, LEVELS, PLACES } from '@/domain/catalog/vocabulary';
 import { toggleValue } from '@/domain/collections';
 import { MINUTES_PER_DAY_OPTIONS } from '@/domain/limits';
 import type { ResolvedAnswers } from '@/domain/member/defaultAnswers';
@@ -131,33 +130,6 @@ export function DietFields({ answers, onChange }: ProfileFieldsProps) {
       getLabel={(diet) => t(`terms.diet.${diet}`)}
       onPress={(diet) => onChange({ diet })}
     />
-  );
-}
-
-export function PregnancyFields({ answers, onChange }: ProfileFieldsProps) {
-  return (
-    <View className="gap-3">
-      <ChipGroup
-        label={t('onboarding.pregnancyStatus')}
-        options={PREGNANCY_STATUSES}
-        selection={answers.pregnancyStatus}
-        getLabel={(status) => t(`terms.pregnancyStatus.${status}`)}
-        onPress={(pregnancyStatus) => {
-          if (pregnancyStatus !== answers.pregnancyStatus)
-            onChange({ pregnancyStatus, hasHadPostnatalCheck: false });
-        }}
-      />
-      {answers.pregnancyStatus === 'postnatal' && (
-        <ListGroup>
-          <SwitchRow
-            title={t('onboarding.postnatalCheck')}
-            subtitle={t('onboarding.postnatalCheckHelp')}
-            isOn={answers.hasHadPostnatalCheck}
-            onChange={(hasHadPostnatalCheck) => onChange({ hasHadPostnatalCheck })}
-          />
-        </ListGroup>
-      )}
-    </View>
   );
 }
 

@@ -6,11 +6,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { PlanEndedNotice } from '@/components/pregnancy/PlanEndedNotice';
 import { Button } from '@/components/ui/controls/Button';
 import { Celebration } from '@/components/ui/display/Celebration';
 import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
 import { Text } from '@/components/ui/display/Text';
 import type { Program } from '@/domain/catalog/schema';
+import { isOnGentlePlan } from '@/domain/pregnancy/gentlePlan';
 import {
   canRestartProgram,
   findNextProgram,
@@ -29,6 +31,8 @@ export function CompletionCard() {
   const today = useMember((state) => state.today);
   const dispatch = useMember((state) => state.dispatch);
   const [programToConfirm, setProgramToConfirm] = useState<Program>();
+  if (summary.profile.pregnancyStatus === 'pregnant' || isOnGentlePlan(summary)) return <PlanEndedNotice />;
+
   const { programId, plannedWorkoutCount } = summary.enrollment;
   const achievements = getProgramAchievements(summary);
   const nextProgram = findNextProgram(summary, catalog);

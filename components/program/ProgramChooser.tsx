@@ -5,6 +5,7 @@ import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { Tag } from '@/components/ui/display/Tag';
 import type { Program } from '@/domain/catalog/schema';
+import { listProgramsAfterRecovery } from '@/domain/pregnancy/ordinaryPrograms';
 import { rankPrograms } from '@/domain/schedule/programRanking';
 import { useMember } from '@/hooks/member/useMember';
 import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
@@ -17,13 +18,16 @@ export function ProgramChooser() {
   const currentProgramId = useMember(({ summary }) => summary.enrollment.programId);
   const profile = useMember((state) => state.profile);
   const catalog = useMember((state) => state.catalog);
+  const programsAfterRecovery = useMember(({ actor, summary, today }) =>
+    actor === 'member' ? listProgramsAfterRecovery(summary, today, catalog) : [],
+  );
   const navigateWhenFocused = useNavigateWhenFocused();
   const [chosenProgram, setChosenProgram] = useState<Program>();
 
   return (
     <Screen header={<ScreenHeader title={t('program.chooseTitle')} />}>
       <ListGroup>
-        {rankPrograms(catalog, profile).map((program, rank) => {
+        {[...programsAfterRecovery, ...rankPrograms(catalog, profile)].map((program, rank) => {
           const isCurrent = program.id === currentProgramId;
           return (
             <ListRow

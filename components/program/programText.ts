@@ -2,11 +2,13 @@ import { describePeriodOn } from '@/components/periods/periodText';
 import type { Program } from '@/domain/catalog/schema';
 import type { DateKey } from '@/domain/dates';
 import type { Summary } from '@/domain/member/types';
+import { isOnGentlePlan } from '@/domain/pregnancy/gentlePlan';
 import { getEnrollmentState, getProgramDay } from '@/domain/schedule/enrollment';
 import { t } from '@/locales';
 import { joinDetails } from '@/locales/format';
 
 export function describeProgramPosition(summary: Summary, date: DateKey): string {
+  if (isOnGentlePlan(summary)) return t('pregnancy.stages.gentlePlan');
   const state = getEnrollmentState(summary, date);
   if (state === 'completed') return t('today.programComplete');
   const { week } = getProgramDay(summary, date);
@@ -16,9 +18,10 @@ export function describeProgramPosition(summary: Summary, date: DateKey): string
   );
 }
 
-export function describeProgram({ weeks, level, goals }: Program): string {
+export function describeProgram({ weeks, level, goals, pregnancyStatus }: Program): string {
   return joinDetails(
-    t('program.weekCount', { weeks }),
+    // The length of a pregnancy or postnatal program follows her dates.
+    pregnancyStatus === 'none' && t('program.weekCount', { weeks }),
     t(`terms.level.${level}`),
     goals.map((goal) => t(`terms.goal.${goal}`)).join(', '),
   );

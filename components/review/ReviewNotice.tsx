@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 
 import { Notice } from '@/components/ui/feedback/Notice';
+import { isOnGentlePlan } from '@/domain/pregnancy/gentlePlan';
 import { getLastWeekStart, hasReview, isReviewSeen } from '@/domain/review/weeklyReview';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
@@ -11,7 +12,10 @@ export function ReviewNotice() {
   const firstOpenDate = useMember((state) => state.firstOpenDate);
   const weekStart = getLastWeekStart(firstOpenDate);
   const isOffered = useMember(
-    ({ summary }) => hasReview(summary, weekStart, firstOpenDate) && !isReviewSeen(summary, weekStart),
+    ({ summary }) =>
+      !isOnGentlePlan(summary) &&
+      hasReview(summary, weekStart, firstOpenDate) &&
+      !isReviewSeen(summary, weekStart),
   );
   if (!isOffered) return null;
   return (

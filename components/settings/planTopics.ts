@@ -4,9 +4,9 @@ import {
   DietFields,
   GoalFields,
   LevelFields,
-  PregnancyFields,
   RoutineFields,
 } from '@/components/profile/ProfileFields';
+import { PregnancyFields } from '@/components/profile/PregnancyFields';
 import { TrainingDayFields } from '@/components/profile/TrainingDayFields';
 import { describeTrainingDays } from '@/components/profile/trainingDaysText';
 import { describeEquipment } from '@/components/workouts/workoutText';

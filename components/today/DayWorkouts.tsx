@@ -9,6 +9,7 @@ import type { DateKey } from '@/domain/dates';
 import { isReturningFromAbsence } from '@/domain/habits/recovery';
 import { countPickedUpWorkouts } from '@/domain/member/history';
 import { findPeriodOn } from '@/domain/periods/periods';
+import { isOnGentlePlan, isStyleHidden } from '@/domain/pregnancy/gentlePlan';
 import { findLatestMissedWorkout } from '@/domain/schedule/alternatives';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { getEnrollmentState } from '@/domain/schedule/enrollment';
@@ -71,13 +72,19 @@ export function DayWorkouts({ date, onPickUp }: { date: DateKey; onPickUp: () =>
   const period = useMember(({ summary }) => findPeriodOn(summary, date));
   const canOfferCatchUp = useMember(
     ({ summary, today, firstOpenDate }) =>
-      !period && firstOpenDate === today && !isReturningFromAbsence(summary, today),
+      !period &&
+      !isOnGentlePlan(summary) &&
+      firstOpenDate === today &&
+      !isReturningFromAbsence(summary, today),
+  );
+  const shownItems = useMember(({ summary, catalog }) =>
+    workoutItems.filter(({ refId }) => !isStyleHidden(catalog.workouts.find(refId)?.style ?? null, summary)),
   );
   const isRestDay = workoutItems.length === 0 && state === 'active';
 
   return (
     <>
-      {workoutItems.map((item) => (
+      {shownItems.map((item) => (
         <WorkoutCard key={item.id} date={date} item={item} onPickUp={onPickUp} />
       ))}
       {isRestDay && <NoWorkoutNotice date={date} />}

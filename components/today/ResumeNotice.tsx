@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { UnfinishedWorkoutNotice } from '@/components/player/UnfinishedWorkoutNotice';
+import { isStyleHidden } from '@/domain/pregnancy/gentlePlan';
 import { isWorkoutSafe } from '@/domain/schedule/suitability';
 import { useDayItems } from '@/hooks/member/useDayItems';
 import { useDayProfile } from '@/hooks/member/useDayProfile';
@@ -14,7 +15,8 @@ export function ResumeNotice() {
   const today = useMember((state) => state.today);
   const workoutItems = useDayItems(today, 'workout');
   const unfinished = useUnfinishedWorkout();
-  if (!unfinished) return null;
+  const isHidden = useMember(({ summary }) => isStyleHidden(unfinished?.workout.style ?? null, summary));
+  if (!unfinished || isHidden) return null;
 
   const { session, workout } = unfinished;
   const isResumable = unfinished.isResumable && session.status !== 'finished';

@@ -3,22 +3,33 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { Tag } from '@/components/ui/display/Tag';
 import type { Workout } from '@/domain/catalog/schema';
+import type { DateKey } from '@/domain/dates';
 import { isWorkoutSafe } from '@/domain/schedule/suitability';
 import { useDayProfile } from '@/hooks/member/useDayProfile';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
+interface SafetyWarningProps {
+  workout: Workout;
+  /** The date on which she would do it. Defaults to today. */
+  date?: DateKey;
+  isCompact?: boolean;
+}
+
 /** Warns a pregnant or postnatal member about a workout that her program would leave out. */
-export function SafetyWarning({ workout, isCompact }: { workout: Workout; isCompact?: boolean }) {
-  const profile = useDayProfile();
+export function SafetyWarning({ workout, date, isCompact }: SafetyWarningProps) {
+  const profile = useDayProfile(date);
   const catalog = useMember((state) => state.catalog);
   const status = profile.pregnancyStatus;
   if (status === 'none' || isWorkoutSafe(workout, profile, catalog)) return null;
 
-  const title = t(`safety.warningTag.${status}`);
+  const suitsAnotherStage =
+    workout.pregnancySafe || (status === 'postnatal' && workout.style === 'postnatal');
+  const reason = suitsAnotherStage ? 'stage' : status;
+  const title = t(`safety.warningTag.${reason}`);
   return isCompact ? (
     <Tag icon={TriangleAlert} accent="streak" label={title} />
   ) : (
-    <Notice icon={TriangleAlert} accent="streak" title={title} message={t(`safety.warning.${status}`)} />
+    <Notice icon={TriangleAlert} accent="streak" title={title} message={t(`safety.warning.${reason}`)} />
   );
 }

@@ -17,7 +17,7 @@ export function shouldHidePerinatalContent({ profile, hasLeftPerinatalPlan }: Su
   return hasLeftPerinatalPlan && profile.pregnancyStatus === 'none';
 }
 
-/** True if no screen names a workout of `style` to her unless she searches or filters for it. */
+/** True if no screen names a workout of `style` to her unless she filters the library by it. */
 export function isStyleHidden(style: WorkoutStyle | null, summary: Summary): boolean {
   return isPerinatalStyle(style) && shouldHidePerinatalContent(summary);
 }

@@ -19,6 +19,7 @@ export { photos } from './photos';
 export { plan } from './plan';
 export { player } from './player';
 export { points } from './points';
+export { pregnancy } from './pregnancy';
 export { privacy } from './privacy';
 export { program } from './program';
 export { progress } from './progress';

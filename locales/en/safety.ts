@@ -27,8 +27,14 @@ export const safety = {
     postnatal: ['Heavier bleeding', 'Pain at a wound', 'A fever', 'Leaking', 'Heaviness in your pelvis'],
   },
   emergency: 'For chest pain, trouble breathing or heavy bleeding, call emergency services.',
-  warningTag: { pregnant: 'Not for pregnancy', postnatal: 'Not for postnatal recovery' },
+  warningTag: {
+    pregnant: 'Not for pregnancy',
+    postnatal: 'Not for postnatal recovery',
+    stage: 'Not for this stage',
+  },
   warning: {
+    stage:
+      'This workout asks more than your plan does at this stage. Check with your midwife or doctor first.',
     pregnant:
       'This workout has moves or a pace that aren’t advised in pregnancy. Check with your midwife or doctor first.',
     postnatal:

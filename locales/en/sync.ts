@@ -52,7 +52,7 @@ export const sync = {
     retiredContent: 'It’s no longer in the library.',
     itemNotFound: 'Your plan has changed since, and it’s no longer on that day.',
     itemAlreadyDone: 'It’s already done, so it stays as it is.',
-    unsafeWorkout: 'That workout isn’t suitable in pregnancy or after birth.',
+    unsafeWorkout: 'That workout isn’t suitable at that stage of pregnancy or recovery.',
     unsuitableProgram: 'That program doesn’t match the pregnancy or postnatal status on the profile.',
     unsuitableRecipe: 'That recipe doesn’t match the diet or pregnancy status on the profile.',
     tooManyHabits: 'You can keep up to 8 habits at once. Drop one to make room.',

@@ -25,10 +25,6 @@ export const today = {
   viewWorkout: 'View {{title}}',
   restDayTitle: 'Rest day',
   restDayMessage: 'Recovery is part of the plan. A habit or a meal still counts towards your streak.',
-  postnatalCheckTitle: 'Had your postnatal check?',
-  postnatalCheckMessage:
-    'Once your doctor or midwife is happy, your plan can go beyond the gentlest workouts.',
-  postnatalCheckAction: 'Update my answer',
   meals: 'Meals',
   meditation: 'Meditation',
   habits: 'Habits',

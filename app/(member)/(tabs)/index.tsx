@@ -1,7 +1,7 @@
 import { LatestWatchMatchNotice } from '@/components/activity/WatchMatchNotice';
 import { HabitOfferNotice, WelcomeBackNotice } from '@/components/habits/HabitNotices';
 import { PeriodList } from '@/components/periods/PeriodList';
-import { PostnatalCheckNotice } from '@/components/profile/PostnatalCheckNotice';
+import { StageNotice } from '@/components/pregnancy/StageNotice';
 import { SafetyAdviceSheet } from '@/components/profile/SafetyAdviceSheet';
 import { EffortOfferNotice } from '@/components/program/EffortOfferNotice';
 import { ReviewNotice } from '@/components/review/ReviewNotice';
@@ -61,11 +61,11 @@ export default function TodayScreen() {
           isToday && (
             <>
               <PlanIntro />
+              <StageNotice />
               <LatestWatchMatchNotice />
               <EffortOfferNotice />
               <ReviewNotice />
               <HabitOfferNotice />
-              <PostnatalCheckNotice />
             </>
           )
         }

@@ -3,6 +3,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 
 import { PeriodList } from '@/components/periods/PeriodList';
 import { PeriodNotice } from '@/components/periods/PeriodNotice';
+import { StageControls } from '@/components/pregnancy/StageControls';
+import { StageNotice } from '@/components/pregnancy/StageNotice';
 import { AskCoachRow } from '@/components/program/AskCoachRow';
 import { CompletionCard } from '@/components/program/CompletionCard';
 import { ProgramProgress } from '@/components/program/ProgramProgress';
@@ -14,6 +16,7 @@ import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { Tag } from '@/components/ui/display/Tag';
 import { findPeriodOn } from '@/domain/periods/periods';
+import { isOnGentlePlan } from '@/domain/pregnancy/gentlePlan';
 import { getEnrollmentState, getProgramDay } from '@/domain/schedule/enrollment';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
@@ -28,6 +31,9 @@ export default function ProgramScreen() {
   const state = getEnrollmentState(summary, today);
   const period = findPeriodOn(summary, today);
   const currentWeek = getProgramDay(summary, today).week;
+  // The gentle plan is open-ended, so it shows no progress and only one week ahead.
+  const isGentle = isOnGentlePlan(summary);
+  const weekCount = isGentle ? Math.min(currentWeek + 1, enrollment.weeks) : enrollment.weeks;
 
   return (
     <Screen header={<ScreenHeader title={t('program.title')} />}>
@@ -37,10 +43,18 @@ export default function ProgramScreen() {
         program && <PageIntro title={program.title} message={program.description} />
       )}
       {enrollment.adjustedByCoach && <Tag accent="calm" label={t('program.adjustedByCoach')} />}
-      <ProgramProgress />
-      {state !== 'completed' && program && <WorkoutLevelNotice program={program} profile={profile} />}
+      {!isGentle && <ProgramProgress />}
+      {state !== 'completed' && (
+        <>
+          <StageNotice />
+          <StageControls />
+        </>
+      )}
+      {state !== 'completed' && !isGentle && program && (
+        <WorkoutLevelNotice program={program} profile={profile} />
+      )}
       {period && <PeriodNotice period={period} />}
-      {Array.from({ length: enrollment.weeks }, (_, index) => (
+      {Array.from({ length: weekCount }, (_, index) => (
         <ProgramWeek
           key={`${enrollment.id}/${index}`}
           week={index + 1}

@@ -12,6 +12,7 @@ import { FieldError } from '@/components/ui/fields/TextField';
 import { findById } from '@/domain/collections';
 import type { ResolvedAnswers } from '@/domain/member/defaultAnswers';
 import { onboardingAnswersSchema } from '@/domain/member/profile';
+import { GENTLE_PROGRAM_ID } from '@/domain/pregnancy/gentlePlan';
 import { previewReplacement } from '@/domain/schedule/reassignment';
 import { useLeaveGuard } from '@/hooks/navigation/useLeaveGuard';
 import { useMember } from '@/hooks/member/useMember';
@@ -43,7 +44,8 @@ export default function PlanSettingsScreen() {
   }
 
   function handleSave(): void {
-    if (replacement) setIsConfirming(true);
+    // Leaving a pregnancy plan asks no question.
+    if (replacement && replacement.program.id !== GENTLE_PROGRAM_ID) setIsConfirming(true);
     else void saveChanges({ keepsProgram: true });
   }
 

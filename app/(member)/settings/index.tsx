@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { UploadNotice } from '@/components/photos/UploadNotice';
+import { StageControls } from '@/components/pregnancy/StageControls';
 import { SafetyAdviceSheet } from '@/components/profile/SafetyAdviceSheet';
 import { DeleteAccountButton } from '@/components/settings/DeleteAccountButton';
 import { HealthSettings } from '@/components/settings/HealthSettings';
@@ -54,6 +55,7 @@ export default function SettingsScreen() {
             <ListRow title={t('safety.title')} onPress={() => setIsAdviceOpen(true)} />
           )}
         </ListGroup>
+        <StageControls />
       </Section>
       <ReplacedMoves />
       <ReminderSettings />

@@ -13,6 +13,7 @@ import { ExerciseList } from '@/components/workouts/ExerciseList';
 import { Illustration } from '@/components/workouts/Illustration';
 import { OfflineControl } from '@/components/workouts/OfflineControl';
 import { ExtraRoundsTag } from '@/components/workouts/PlanTags';
+import { PregnancySafeTag } from '@/components/workouts/PregnancySafeTag';
 import { SafetyWarning } from '@/components/workouts/SafetyWarning';
 import { StartButton } from '@/components/workouts/StartButton';
 import { WalkActions } from '@/components/workouts/WalkActions';
@@ -60,7 +61,7 @@ export default function WorkoutDetailScreen() {
           <Tag key={area} label={t(`terms.bodyArea.${area}`)} />
         ))}
         <Tag label={t(`terms.format.${workout.format}`)} />
-        {workout.pregnancySafe && <Tag accent="done" label={t('workouts.pregnancySafe')} />}
+        <PregnancySafeTag workout={workout} />
       </View>
       <OfflineControl workout={workout} />
       <ExerciseList exercises={listExercises(catalog, workout.id)} />
