@@ -7,6 +7,8 @@ import { HabitStrengthRow } from '@/components/habits/HabitStrengthRow';
 import { getPhotoContext } from '@/components/photos/photoText';
 import { PeriodList } from '@/components/periods/PeriodList';
 import { StreakTile } from '@/components/points/StreakTile';
+import { describeLimits } from '@/components/profile/limitsText';
+import { describeTrainingDays } from '@/components/profile/trainingDaysText';
 import { describeProgramPosition } from '@/components/program/programText';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
 import { RecentWorkouts } from '@/components/progress/RecentWorkouts';
@@ -21,8 +23,9 @@ import { getCoachThreadId } from '@/domain/community/threads';
 import { listActiveHabits } from '@/domain/habits/memberHabits';
 import { getAdherencePercent } from '@/domain/schedule/programOverview';
 import { useMember } from '@/hooks/member/useMember';
+import { useResolvedProfile } from '@/hooks/member/useResolvedProfile';
 import { t } from '@/locales';
-import { formatMinutes, joinDetails } from '@/locales/format';
+import { joinDetails } from '@/locales/format';
 import { useMemberStore } from '@/stores/member.store';
 
 import { ComingDays } from './ComingDays';
@@ -32,7 +35,7 @@ import { StageSummary } from './StageSummary';
 export function MemberOverview() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const summary = useMember((state) => state.summary);
-  const profile = useMember((state) => state.profile);
+  const profile = useResolvedProfile();
   const catalog = useMember((state) => state.catalog);
   const today = useMember((state) => state.today);
   const firstOpenDate = useMember((state) => state.firstOpenDate);
@@ -64,16 +67,11 @@ export function MemberOverview() {
       <View className="flex-row flex-wrap gap-2">
         <PregnancyStatusTag summary={summary} today={today} />
         {profile.limits.length > 0 && (
-          <Tag
-            accent="streak"
-            label={t('body.coachLimits', {
-              limits: profile.limits.map((limit) => t(`body.limits.${limit}`)).join(', '),
-            })}
-          />
+          <Tag accent="streak" label={t('body.coachLimits', { limits: describeLimits(profile) })} />
         )}
         {profile.diet !== 'none' && <Tag accent="done" label={t(`terms.diet.${profile.diet}`)} />}
         <Tag label={t(`terms.level.${profile.level}`)} />
-        <Tag label={formatMinutes(profile.minutesPerDay)} />
+        <Tag label={describeTrainingDays(profile)} />
         <Tag label={profile.places.map((place) => t(`terms.place.${place}`)).join(', ')} />
         <Tag label={describeEquipment(profile)} />
         {profile.goals.map((goal) => (

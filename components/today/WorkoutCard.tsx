@@ -10,8 +10,8 @@ import { Card } from '@/components/ui/layout/Card';
 import { Pressable } from '@/components/ui/controls/Pressable';
 import { Tag } from '@/components/ui/display/Tag';
 import { Text } from '@/components/ui/display/Text';
+import { ExtraRoundsTag, WorkoutRoleTag } from '@/components/workouts/PlanTags';
 import { SafetyWarning } from '@/components/workouts/SafetyWarning';
-import { StartButton } from '@/components/workouts/StartButton';
 import { WorkoutPoster } from '@/components/workouts/WorkoutPoster';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { describeWorkout, describeWorkoutNeeds } from '@/components/workouts/workoutText';
@@ -21,12 +21,14 @@ import { isReturningFromAbsence } from '@/domain/habits/recovery';
 import { canPickUpWorkout } from '@/domain/schedule/alternatives';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { getCompletedMinutes } from '@/domain/schedule/itemProgress';
+import { getWorkoutRole } from '@/domain/schedule/workoutItemId';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import type { ItemProps } from './ItemRow';
 import { ItemTick } from './ItemTick';
 import { PartialMinutesTag } from './PartialMinutesTag';
+import { WorkoutActionButton } from './WorkoutActionButton';
 
 /** In a shorter safe area, or below the welcome-back or yesterday notice, a full-width poster would push Start under the tab bar. */
 const MIN_HEIGHT_FOR_POSTER = 755;
@@ -79,9 +81,14 @@ export function WorkoutCard({ date, item, onPickUp }: ItemProps & { onPickUp: ()
   const canPickUp = useMember(({ member, summary, catalog }) =>
     canPickUpWorkout(summary, getDay(member, date, catalog), item, today, catalog),
   );
+  const workoutRole = getWorkoutRole(item);
+  // On this date the card of PlanIntro must fit in the window too.
+  const isJoinedDate = useMember(({ summary }) => date === summary.joinedDate);
   const { height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const hasRoomForPoster =
+    workoutRole === 'main' &&
+    !isJoinedDate &&
     height - insets.top - insets.bottom >= MIN_HEIGHT_FOR_POSTER * fontScale &&
     !isReturning &&
     firstOpenDate === today;
@@ -118,14 +125,26 @@ export function WorkoutCard({ date, item, onPickUp }: ItemProps & { onPickUp: ()
           subtitle={describeWorkoutNeeds(workout)}
           trailing={tick}
           onPress={openDetail}
-        />
+        >
+          <WorkoutRoleTag workoutRole={workoutRole} />
+        </WorkoutRow>
       )}
       <View className="gap-3 px-4 pb-4">
+        {workoutRole === 'optional' && isOpenDate && (
+          <Text variant="small" color="muted">
+            {t('plan.optionalHelp')}
+          </Text>
+        )}
+        {hasRoomForPoster && <ExtraRoundsTag workout={workout} />}
         <PartialMinutesTag itemId={item.id} workout={workout} />
         {item.plannedBy === 'coach' && <Tag accent="calm" label={t('today.chosenByCoach')} />}
         {hasRoomForPoster && <SafetyWarning workout={workout} />}
-        {isOpenDate && <StartButton workout={workout} />}
-        {isPlannable && <WorkoutChanges date={date} itemId={item.id} workout={workout} />}
+        {isPlannable && (
+          <View className={workoutRole === 'additional' ? 'flex-row flex-wrap gap-2' : 'gap-3'}>
+            {isOpenDate && <WorkoutActionButton date={date} item={item} workout={workout} />}
+            <WorkoutChanges date={date} itemId={item.id} workout={workout} workoutRole={workoutRole} />
+          </View>
+        )}
         {canPickUp && !isOpenDate && (
           <Button variant="tinted" label={t('program.doToday')} onPress={pickUp} />
         )}

@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ui/layout/List';
 import type { Workout } from '@/domain/catalog/schema';
 
 import { WorkoutLimitWarning } from './LimitWarning';
+import { ExtraRoundsTag } from './PlanTags';
 import { SafetyWarning } from './SafetyWarning';
 import { WorkoutPoster } from './WorkoutPoster';
 import { describeWorkout } from './workoutText';
@@ -31,6 +32,7 @@ export function WorkoutRow({
     >
       <SafetyWarning isCompact workout={workout} />
       <WorkoutLimitWarning isCompact workout={workout} />
+      <ExtraRoundsTag workout={workout} />
       {children}
     </ListRow>
   );
