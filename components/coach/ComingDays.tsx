@@ -31,7 +31,7 @@ function PlannedWorkout({ date, item }: { date: DateKey; item: ScheduleItem }) {
   const workoutRole = getWorkoutRole(item);
   return (
     <Card>
-      <WorkoutRow workout={workout}>
+      <WorkoutRow workout={workout} date={date}>
         <WorkoutRoleTag workoutRole={workoutRole} />
         {item.done && <Tag accent="done" label={t('today.workoutDone')} />}
       </WorkoutRow>

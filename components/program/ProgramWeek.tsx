@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { describePeriodOn } from '@/components/periods/periodText';
+import { describeProgramWeekStage } from '@/components/pregnancy/stageText';
 import { PartialMinutesTag } from '@/components/today/PartialMinutesTag';
 import { Icon } from '@/components/ui/display/Icon';
 import { ListGroup } from '@/components/ui/layout/List';
@@ -15,6 +16,7 @@ import { Text } from '@/components/ui/display/Text';
 import { WorkoutRoleTag } from '@/components/workouts/PlanTags';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { describeMinutes } from '@/components/workouts/workoutText';
+import { isOnGentlePlan } from '@/domain/pregnancy/gentlePlan';
 import { getCompletedMinutes } from '@/domain/schedule/itemProgress';
 import { listWeekWorkouts } from '@/domain/schedule/programOverview';
 import { useMember } from '@/hooks/member/useMember';
@@ -45,7 +47,10 @@ export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: bool
         <View className="flex-1">
           <Text variant="strong">{t('program.week', { week })}</Text>
           <Text variant="small" color="muted">
-            {t('program.workoutsDone', { done: doneCount, total: countedWorkouts.length })}
+            {joinDetails(
+              t('program.workoutsDone', { done: doneCount, total: countedWorkouts.length }),
+              describeProgramWeekStage(member.summary, week),
+            )}
           </Text>
         </View>
         {isCurrent && (
@@ -66,6 +71,7 @@ export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: bool
             <WorkoutRow
               key={itemId}
               workout={workout}
+              date={date ?? undefined}
               subtitle={joinDetails(
                 dateText,
                 describeMinutes(workout, minutes),
@@ -79,9 +85,11 @@ export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: bool
               )}
               {isDone && <Tag icon={Check} accent="done" label={t('today.workoutDone')} />}
               {!isDone && <PartialMinutesTag itemId={itemId} workout={workout} />}
-              {role === 'main' && !isDone && date !== null && date < firstOpenDate && (
-                <Tag accent="streak" label={t('program.notDone')} />
-              )}
+              {role === 'main' &&
+                !isDone &&
+                date !== null &&
+                date < firstOpenDate &&
+                !isOnGentlePlan(member.summary) && <Tag accent="streak" label={t('program.notDone')} />}
             </WorkoutRow>
           );
         })}

@@ -52,6 +52,7 @@ export function SwapSheet({ target, isShort, onClose }: SwapSheetProps) {
         {options.map(({ workout, isProgramWorkout }) => (
           <WorkoutRow
             key={workout.id}
+            date={target.date}
             workout={workout}
             subtitle={describeWorkoutNeeds(workout)}
             onPress={() => swapTo(workout.id)}

@@ -108,11 +108,12 @@ export function deriveEnrollments(summary: Summary, catalog: Catalog): Summary {
     enrollment: deriveStatusFields(current, current.enrollment, openedDate),
     otherEnrollments: current.otherEnrollments.map((enrollment) => {
       const replacementDate = findReplacementDate(current, enrollment, catalog);
-      // Switching on the program's last day counts as reaching its end.
+      // Switching on the program's last day counts as reaching its end. Leaving a pregnancy program earns no badge.
+      const isPregnancyProgram = catalog.programs.find(enrollment.programId)?.pregnancyStatus === 'pregnant';
       return deriveStatusFields(
         current,
         enrollment,
-        replacementDate ? addDays(replacementDate, 1) : openedDate,
+        replacementDate ? addDays(replacementDate, isPregnancyProgram ? 0 : 1) : openedDate,
       );
     }),
   };

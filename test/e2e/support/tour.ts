@@ -54,6 +54,7 @@ export function listMemberStops({ lastRating }, coach) {
     { path: '/', button: 'Adjust my week', heading: 'Adjust my week', text: 'January 2027' },
     { path: '/program', heading: 'Program', text: 'Ask my coach to adjust' },
     { path: '/program/choose', heading: 'Choose a program', text: 'Steady start' },
+    { path: '/program/birth', heading: 'Baby’s here', text: 'Was it a caesarean?' },
     { path: '/points', heading: 'Your days' },
     { path: '/days/2027-01-04', heading: 'Monday 4 January' },
     { path: '/workouts', heading: 'Workouts', text: 'Five-minute wake-up' },
