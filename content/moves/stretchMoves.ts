@@ -119,7 +119,7 @@ export const stretchMoves = {
   'neck-stretch': {
     name: 'Neck stretch',
     level: 'beginner',
-    pattern: 'stretch',
+    pattern: 'mobility',
     bodyAreas: ['back'],
     equipment: [],
     safetyTags: [],

@@ -45,7 +45,7 @@ export const yogaMoves = {
     bodyAreas: ['fullBody', 'back', 'legs'],
     equipment: [],
     safetyTags: ['fallRisk'],
-    loadTags: ['wristLoad', 'overhead', 'shoulderLoad'],
+    loadTags: ['kneeling', 'wristLoad', 'overhead', 'shoulderLoad'],
     isOnFloor: true,
     isHold: true,
     setupSteps: [

@@ -16,6 +16,7 @@ const SIMILARITY_WEIGHTS = {
   sameEquipment: 3,
   samePosition: 2,
   sameLevel: 1,
+  addedTag: -3,
 };
 
 /** True if `candidate` needs no higher level or further equipment than `move`, and adds no impact or heavy load. */
@@ -25,6 +26,11 @@ export function isNoHarderThan(candidate: Move, move: Move): boolean {
     candidate.equipment.every((item) => move.equipment.includes(item)) &&
     HIGH_LOAD_TAGS.every((tag) => move.loadTags.includes(tag) || !candidate.loadTags.includes(tag))
   );
+}
+
+function countAddedTags(candidate: Move, move: Move): number {
+  const tags = [...move.loadTags, ...move.safetyTags];
+  return [...candidate.loadTags, ...candidate.safetyTags].filter((tag) => !tags.includes(tag)).length;
 }
 
 function getSimilarityScore(candidate: Move, move: Move): number {
@@ -37,7 +43,8 @@ function getSimilarityScore(candidate: Move, move: Move): number {
     weights.sameSides * Number(candidate.isOneSided === move.isOneSided) +
     weights.sameEquipment * Number(candidate.equipment.join() === move.equipment.join()) +
     weights.samePosition * Number(candidate.isOnFloor === move.isOnFloor) +
-    weights.sameLevel * Number(candidate.level === move.level)
+    weights.sameLevel * Number(candidate.level === move.level) +
+    weights.addedTag * countAddedTags(candidate, move)
   );
 }
 
