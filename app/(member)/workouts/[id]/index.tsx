@@ -11,6 +11,7 @@ import { NotFoundScreen } from '@/components/ui/feedback/States';
 import { Tag } from '@/components/ui/display/Tag';
 import { ExerciseList } from '@/components/workouts/ExerciseList';
 import { Illustration } from '@/components/workouts/Illustration';
+import { WorkoutLimitWarning } from '@/components/workouts/LimitWarning';
 import { OfflineControl } from '@/components/workouts/OfflineControl';
 import { ExtraRoundsTag } from '@/components/workouts/PlanTags';
 import { PregnancySafeTag } from '@/components/workouts/PregnancySafeTag';
@@ -20,10 +21,11 @@ import { WalkActions } from '@/components/workouts/WalkActions';
 import { WatchButton } from '@/components/workouts/WatchButton';
 import { WatchedTag } from '@/components/workouts/WatchedTag';
 import { describeEquipment } from '@/components/workouts/workoutText';
-import { listExercises } from '@/domain/catalog/catalog';
+import { listAdaptedExercises } from '@/domain/body/memberExercises';
 import { getBaseWorkoutId } from '@/domain/catalog/extraRounds';
 import type { Workout } from '@/domain/catalog/schema';
 import { useMember } from '@/hooks/member/useMember';
+import { useAdaptedWorkout, useMovePreferences } from '@/hooks/member/useMovePreferences';
 import { t } from '@/locales';
 import { formatMinutes } from '@/locales/format';
 
@@ -32,11 +34,10 @@ function WorkoutFooter({ workout }: { workout: Workout }) {
   return workout.style === 'walking' ? <WalkActions walk={workout} /> : <StartButton workout={workout} />;
 }
 
-export default function WorkoutDetailScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+function WorkoutDetail({ workout }: { workout: Workout }) {
   const catalog = useMember((state) => state.catalog);
-  const workout = catalog.workouts.find(id);
-  if (!workout) return <NotFoundScreen />;
+  const preferences = useMovePreferences();
+  const adaptedWorkout = useAdaptedWorkout(workout);
 
   return (
     <Screen
@@ -46,15 +47,16 @@ export default function WorkoutDetailScreen() {
       footer={<WorkoutFooter workout={workout} />}
     >
       <Card>
-        <Illustration mediaId={workout.posterId} />
+        <Illustration mediaId={adaptedWorkout.posterId} />
       </Card>
       <PageIntro title={workout.title} message={workout.description} />
       <SafetyWarning workout={workout} />
+      <WorkoutLimitWarning workout={workout} />
       <View className="flex-row flex-wrap gap-2">
         {workout.isMasterClass && <WatchedTag masterClassId={workout.id} />}
         <Tag icon={Clock} accent="primary" label={formatMinutes(workout.minutes)} />
         <ExtraRoundsTag workout={workout} />
-        <Tag icon={Dumbbell} label={describeEquipment(workout)} />
+        <Tag icon={Dumbbell} label={describeEquipment(adaptedWorkout)} />
         <Tag label={t(`terms.style.${workout.style}`)} />
         <Tag label={t(`terms.level.${workout.level}`)} />
         {workout.bodyAreas.map((area) => (
@@ -64,7 +66,13 @@ export default function WorkoutDetailScreen() {
         <PregnancySafeTag workout={workout} />
       </View>
       <OfflineControl workout={workout} />
-      <ExerciseList exercises={listExercises(catalog, workout.id)} />
+      <ExerciseList exercises={listAdaptedExercises(workout, preferences, catalog)} />
     </Screen>
   );
+}
+
+export default function WorkoutDetailScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const workout = useMember(({ catalog }) => catalog.workouts.find(id));
+  return workout ? <WorkoutDetail workout={workout} /> : <NotFoundScreen />;
 }
