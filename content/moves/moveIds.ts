@@ -23,7 +23,8 @@ export const MOVE_IDS = [
   'biceps-curl', 'shoulder-press', 'lateral-raise', 'bent-over-row', 'triceps-kickback', 'romanian-deadlift',
   'goblet-squat', 'thruster', 'floor-press',
   // Resistance band and kettlebell
-  'band-pull-apart', 'band-side-step', 'kettlebell-swing',
+  'band-pull-apart', 'band-side-step', 'kettlebell-deadlift', 'kettlebell-squat', 'kettlebell-row',
+  'kettlebell-swing',
   // Yoga
   'cat-cow', 'childs-pose', 'downward-dog', 'cobra', 'warrior-two', 'triangle', 'tree', 'chair-pose', 'low-lunge',
   // Stretching and breath

@@ -5,7 +5,7 @@ export const beginnerPrograms: ProgramDefinition[] = [
     id: 'steady-start',
     title: 'Steady start',
     description:
-      'Three friendly workouts a week, growing to five. Toning, dance and low-impact cardio build a routine that you can keep.',
+      'Friendly workouts that grow a little longer each week. Toning, dance and low-impact cardio build a routine that you can keep.',
     level: 'beginner',
     goals: ['loseWeight', 'endurance'],
     pregnancyStatus: 'none',
@@ -215,6 +215,44 @@ export const beginnerPrograms: ProgramDefinition[] = [
           { day: 3, styles: ['danceCardio', 'toning'], bodyArea: 'fullBody' },
           { day: 4, styles: ['meditation', 'stretching'], bodyArea: 'fullBody' },
           { day: 6, styles: ['stretching', 'yoga'], bodyArea: 'back' },
+        ],
+      },
+    ],
+  },
+  {
+    id: 'stronger-still',
+    title: 'Stronger still',
+    description:
+      'Eight weeks for when squats, hinges and rows feel familiar. Add a round here and there, and feel the difference.',
+    level: 'beginner',
+    goals: ['buildMuscle'],
+    pregnancyStatus: 'none',
+    typicalMinutes: 20,
+    initialMinutesRatio: 0.85,
+    habitIds: [
+      'protein-at-breakfast',
+      'regular-bedtime',
+      'morning-water',
+      'daily-walk',
+      'plan-tomorrows-meals',
+    ],
+    meditationThemes: { workoutDay: 'selfLove', restDay: 'sleep', lastDayOfWeek: 'gratitude' },
+    phases: [
+      {
+        weekCount: 4,
+        workoutDays: [
+          { day: 1, styles: ['dumbbell', 'strength'], bodyArea: 'fullBody' },
+          { day: 3, styles: ['strength', 'sculpting'], bodyArea: 'legs' },
+          { day: 5, styles: ['dumbbell', 'strength'], bodyArea: 'back' },
+        ],
+      },
+      {
+        weekCount: 4,
+        workoutDays: [
+          { day: 1, styles: ['dumbbell', 'strength'], bodyArea: 'legs' },
+          { day: 2, styles: ['strength', 'dumbbell'], bodyArea: 'back' },
+          { day: 4, styles: ['sculpting', 'strength'], bodyArea: 'glutes' },
+          { day: 6, styles: ['dumbbell', 'strength'], bodyArea: 'fullBody' },
         ],
       },
     ],

@@ -103,7 +103,7 @@ export const intermediatePrograms: ProgramDefinition[] = [
   {
     id: 'second-wind',
     title: 'Second wind',
-    description: 'Longer rounds of dance, kickboxing and intervals, with one strength day to support them.',
+    description: 'Longer rounds of dance, kickboxing and intervals, with strength work to support them.',
     level: 'intermediate',
     goals: ['endurance', 'loseWeight'],
     pregnancyStatus: 'none',
@@ -213,6 +213,78 @@ export const intermediatePrograms: ProgramDefinition[] = [
           { day: 4, styles: ['toning', 'barre'], bodyArea: 'fullBody' },
           { day: 5, styles: ['danceCardio', 'kickboxing'], bodyArea: 'fullBody' },
           { day: 6, styles: ['meditation', 'stretching'], bodyArea: 'fullBody' },
+        ],
+      },
+    ],
+  },
+  {
+    id: 'built-to-last',
+    title: 'Built to last',
+    description:
+      'Eight weeks of steady lifting for your legs, back and shoulders, with longer sessions from the start.',
+    level: 'intermediate',
+    goals: ['buildMuscle'],
+    pregnancyStatus: 'none',
+    typicalMinutes: 30,
+    initialMinutesRatio: 0.85,
+    habitIds: [
+      'protein-at-breakfast',
+      'regular-bedtime',
+      'morning-water',
+      'rest-break',
+      'vegetables-at-lunch',
+    ],
+    meditationThemes: { workoutDay: 'selfLove', restDay: 'sleep', lastDayOfWeek: 'gratitude' },
+    phases: [
+      {
+        weekCount: 4,
+        workoutDays: [
+          { day: 1, styles: ['dumbbell', 'strength'], bodyArea: 'legs' },
+          { day: 2, styles: ['dumbbell', 'strength'], bodyArea: 'back' },
+          { day: 4, styles: ['strength', 'sculpting'], bodyArea: 'glutes' },
+          { day: 6, styles: ['strength', 'dumbbell'], bodyArea: 'fullBody' },
+        ],
+      },
+      {
+        weekCount: 4,
+        workoutDays: [
+          { day: 1, styles: ['dumbbell', 'strength'], bodyArea: 'legs' },
+          { day: 2, styles: ['dumbbell', 'strength'], bodyArea: 'back' },
+          { day: 4, styles: ['strength', 'sculpting'], bodyArea: 'glutes' },
+          { day: 5, styles: ['strength', 'dumbbell'], bodyArea: 'arms' },
+          { day: 6, styles: ['yoga', 'stretching'], bodyArea: 'fullBody' },
+        ],
+      },
+    ],
+  },
+  {
+    id: 'further-each-week',
+    title: 'Further each week',
+    description:
+      'Long holds and slow flows for hips, hamstrings and shoulders, with enough strength to keep the range that you gain.',
+    level: 'intermediate',
+    goals: ['flexibility'],
+    pregnancyStatus: 'none',
+    typicalMinutes: 30,
+    initialMinutesRatio: 0.8,
+    habitIds: ['desk-stretch', 'slow-breaths', 'daily-walk', 'morning-water', 'screens-off'],
+    meditationThemes: { workoutDay: 'calm', restDay: 'selfLove', lastDayOfWeek: 'gratitude' },
+    phases: [
+      {
+        weekCount: 3,
+        workoutDays: [
+          { day: 1, styles: ['stretching', 'yoga'], bodyArea: 'legs' },
+          { day: 3, styles: ['yoga', 'stretching'], bodyArea: 'fullBody' },
+          { day: 5, styles: ['barre', 'toning'], bodyArea: 'fullBody' },
+        ],
+      },
+      {
+        weekCount: 3,
+        workoutDays: [
+          { day: 1, styles: ['stretching', 'yoga'], bodyArea: 'legs' },
+          { day: 3, styles: ['yoga', 'stretching'], bodyArea: 'fullBody' },
+          { day: 4, styles: ['barre', 'toning'], bodyArea: 'fullBody' },
+          { day: 6, styles: ['yoga', 'stretching'], bodyArea: 'back' },
         ],
       },
     ],

@@ -6,6 +6,14 @@ import { CLASPED_ARM, FIST, pinArm, swingArm } from '../posing/limbs';
 import { createStance, getHinge, getSideStep, getSquat, STANDING } from '../posing/standingPositions';
 import { createAlternatingReps, createCycle, createRep, easePulse, easeStep, getArc } from '../posing/timing';
 
+/** Both hands on a kettlebell's handle, `reach` from the shoulders at `elevation` degrees from the trunk. */
+function holdKettlebell(elevation: number, reach = 50.4) {
+  return pinArm('chest', [reach * sin(elevation) - 1.2, -reach * cos(elevation), 4.2], [-0.3, -1, 0.5], {
+    grip: 1,
+    roll: -60,
+  });
+}
+
 export const equipmentAnimations = {
   'biceps-curl': {
     durationSeconds: 3.04,
@@ -158,6 +166,48 @@ export const equipmentAnimations = {
     }),
   },
 
+  'kettlebell-deadlift': {
+    durationSeconds: 4,
+    cameraYaw: 24,
+    equipment: 'kettlebell',
+    motion: createRep((depth) => ({
+      ...getHinge(0.9 * depth),
+      hip: [lerp(1, -26, depth), lerp(88.5, 77, depth), 0],
+      legs: createStance(27, 16),
+      arms: () => holdKettlebell(lerp(20, 62, depth)),
+    })),
+  },
+
+  'kettlebell-squat': {
+    durationSeconds: 3.04,
+    cameraYaw: 24,
+    equipment: 'kettlebell',
+    motion: createRep((depth) => ({
+      ...getSquat(depth),
+      hip: [lerp(1, -17, depth), lerp(88, 52, depth), 0],
+      lean: 30 * depth,
+      nod: -14 * depth,
+      legs: createStance(30, 26),
+      arms: () => holdKettlebell(lerp(22, 46, depth)),
+    })),
+  },
+
+  'kettlebell-row': {
+    durationSeconds: 3.04,
+    cameraYaw: 22,
+    equipment: 'kettlebell',
+    motion: createRep((pull) => ({
+      ...getHinge(0.85),
+      legs: createStance(20, 12),
+      arms: () =>
+        pinArm('chest', [lerp(44, 18, pull), lerp(-21, -17, pull), 5], [-1, -0.6, 0.7], {
+          grip: 1,
+          fingers: [0, -1, 0],
+          palm: [-1, 0, 0],
+        }),
+    })),
+  },
+
   'kettlebell-swing': {
     durationSeconds: 2,
     cameraYaw: 14,
@@ -172,11 +222,7 @@ export const equipmentAnimations = {
         ...getHinge(0.92 * depth),
         hip: [lerp(1, -24, depth), lerp(88.5, 77, depth), 0],
         legs: createStance(27, 16),
-        arms: () =>
-          pinArm('chest', [50.4 * sin(elevation) - 1.2, -50.4 * cos(elevation), 4.2], [-0.3, -1, 0.5], {
-            grip: 1,
-            roll: -60,
-          }),
+        arms: () => holdKettlebell(elevation),
       };
     }),
   },

@@ -1,8 +1,11 @@
 import type { WorkoutDefinition } from '../types';
+import { bandWorkouts } from './band';
 import { barreWorkouts } from './barre';
 import { danceCardioWorkouts } from './danceCardio';
 import { dumbbellWorkouts } from './dumbbell';
+import { dumbbellSplitWorkouts } from './dumbbellSplits';
 import { hiitWorkouts } from './hiit';
+import { kettlebellWorkouts } from './kettlebell';
 import { kickboxingWorkouts } from './kickboxing';
 import { lowLoadWorkouts } from './lowLoad';
 import { meditationWorkouts } from './meditation';
@@ -21,6 +24,9 @@ export const workoutDefinitions: WorkoutDefinition[] = [
   ...sculptingWorkouts,
   ...strengthWorkouts,
   ...dumbbellWorkouts,
+  ...dumbbellSplitWorkouts,
+  ...kettlebellWorkouts,
+  ...bandWorkouts,
   ...barreWorkouts,
   ...danceCardioWorkouts,
   ...kickboxingWorkouts,

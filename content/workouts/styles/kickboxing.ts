@@ -169,4 +169,21 @@ export const kickboxingWorkouts: WorkoutDefinition[] = [
     ],
     coolDown: ['march 45s', 'hamstring-stretch 45s', 'quad-stretch 45s', 'chest-opener 45s'],
   },
+  {
+    id: 'shadow-boxing',
+    title: 'Shadow boxing',
+    description: 'Light punches and footwork with no jumps, for the day between harder ones.',
+    style: 'kickboxing',
+    level: 'intermediate',
+    bodyAreas: ['fullBody'],
+    minutes: 20,
+    format: 'gif',
+    posterMoveId: 'step-touch',
+    warmUp: ['march 40s', 'step-touch 40s', 'shoulder-rolls 40s', 'hip-circles 40s'],
+    main: [
+      { rounds: 2, restSeconds: 5, sets: ['jab-cross 45s', 'step-touch 50s', 'hook 50s'] },
+      { rounds: 2, restSeconds: 5, sets: ['uppercut 50s', 'heel-dig 50s', 'knee-strike 40s'] },
+    ],
+    coolDown: ['march 40s', 'standing-side-reach 40s', 'calf-stretch 40s'],
+  },
 ];
