@@ -42,15 +42,15 @@ function BoundButton({ label, value, isSelected, onPress }: BoundButtonProps) {
 
 interface PeriodDatesFieldProps {
   settings: PeriodSettings;
+  initialBound: 'from' | 'to';
   onChange: (settings: PeriodSettings) => void;
 }
 
 /** A tap on the calendar sets the selected bound. Setting the first date selects the last. */
-export function PeriodDatesField({ settings, onChange }: PeriodDatesFieldProps) {
+export function PeriodDatesField({ settings, initialBound, onChange }: PeriodDatesFieldProps) {
   const { fromDate, toDate } = settings;
   const today = useMember((state) => state.today);
-  const isRunningPastToday = fromDate === today && toDate !== today;
-  const [bound, setBound] = useState<'from' | 'to'>(isRunningPastToday ? 'to' : 'from');
+  const [bound, setBound] = useState(initialBound);
 
   function selectDate(date: DateKey): void {
     if (bound === 'to' && date >= fromDate) onChange({ ...settings, toDate: date });

@@ -80,7 +80,7 @@ export function PeriodSheet({ period, onClose }: { period?: Period; onClose: () 
       <Text variant="small" color="muted">
         {t(`periods.${actor}.${kind}`)}
       </Text>
-      <PeriodDatesField settings={settings} onChange={setDraft} />
+      <PeriodDatesField settings={settings} initialBound={hasBegun ? 'to' : 'from'} onChange={setDraft} />
       {kind === 'pause' && (
         <Card>
           <SwitchRow
