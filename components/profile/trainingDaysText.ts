@@ -1,21 +1,28 @@
 import { listUnique } from '@/domain/collections';
 import type { ResolvedAnswers } from '@/domain/member/defaultAnswers';
-import { getWeekdayMinutes, listTrainingWeekdays, WEEKDAYS } from '@/domain/member/trainingDays';
+import {
+  getWeekdayMinutes,
+  listTrainingWeekdays,
+  WEEKDAYS,
+  type Weekday,
+} from '@/domain/member/trainingDays';
 import { t } from '@/locales';
-import { formatMinutes, joinDetails } from '@/locales/format';
+import { joinDetails } from '@/locales/format';
 
-/** "Mon, Wed · 20 min" if all days have the same minutes, and otherwise "Tue 20 min, Sat 45 min". */
+function describeWeekdays(weekdays: Weekday[]): string {
+  if (weekdays.length === WEEKDAYS.length) return t('plan.days.everyDay');
+  return weekdays.map((weekday) => t(`plan.shortWeekdays.${weekday}`)).join(', ');
+}
+
+/** Groups the days by their minutes, as in "Mon, Wed: 20 min · Sat: 45 min". */
 export function describeTrainingDays(
   answers: Pick<ResolvedAnswers, 'trainingDays' | 'minutesPerDay'>,
 ): string {
-  const days = listTrainingWeekdays(answers.trainingDays).map((weekday) => ({
-    weekday: t(`plan.shortWeekdays.${weekday}`),
-    minutes: getWeekdayMinutes(answers, weekday),
-  }));
-  const distinctMinutes = listUnique(days.map(({ minutes }) => minutes));
-  if (distinctMinutes.length > 1) return days.map((day) => t('plan.days.dayWithMinutes', day)).join(', ');
-
-  const weekdaysText =
-    days.length === WEEKDAYS.length ? t('plan.days.everyDay') : days.map(({ weekday }) => weekday).join(', ');
-  return joinDetails(weekdaysText, ...distinctMinutes.map(formatMinutes));
+  const weekdays = listTrainingWeekdays(answers.trainingDays);
+  const getMinutes = (weekday: Weekday) => getWeekdayMinutes(answers, weekday);
+  const groupTexts = listUnique(weekdays.map(getMinutes)).map((minutes) => {
+    const group = weekdays.filter((weekday) => getMinutes(weekday) === minutes);
+    return t('plan.days.withMinutes', { weekdays: describeWeekdays(group), minutes });
+  });
+  return joinDetails(...groupTexts);
 }

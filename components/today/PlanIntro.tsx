@@ -1,9 +1,14 @@
-import { router } from 'expo-router';
-import Route from 'lucide-react-native/icons/route';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Flag from 'lucide-react-native/icons/flag';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import Target from 'lucide-react-native/icons/target';
+import { View } from 'react-native';
 
 import { describeLimits } from '@/components/profile/limitsText';
 import { describeTrainingDays } from '@/components/profile/trainingDaysText';
-import { Notice } from '@/components/ui/feedback/Notice';
+import { Icon, type IconComponent } from '@/components/ui/display/Icon';
+import { Text } from '@/components/ui/display/Text';
+import { Card } from '@/components/ui/layout/Card';
 import type { Program } from '@/domain/catalog/schema';
 import { addDays, listDates, type DateKey } from '@/domain/dates';
 import { getDigest } from '@/domain/member/history';
@@ -34,26 +39,38 @@ function describeNextWorkout(summary: Summary, today: DateKey): string | undefin
   return date && t('plan.intro.firstWorkout', { date: formatDate(date, 'long') });
 }
 
-function PlanIntroNotice({ program }: { program: Program }) {
+function IconLine({ icon, text }: { icon: IconComponent; text: string }) {
+  return (
+    <View className="flex-row gap-3">
+      <Icon icon={icon} color="done" />
+      <Text variant="small" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function PlanIntroCard({ program }: { program: Program }) {
   const profile = useResolvedProfile();
   const today = useMember((state) => state.today);
   const hasMainWorkout = useDayItems(today, 'workout').some((item) => getWorkoutRole(item) === 'main');
   const reason = useMember(({ summary }) => describeReason(summary));
   const nextWorkoutText = useMember(({ summary }) => describeNextWorkout(summary, today));
-  const lines = [
-    reason,
-    describeTrainingDays(profile),
-    profile.limits.length > 0 && t('plan.intro.limits', { limits: describeLimits(profile).toLowerCase() }),
-    !hasMainWorkout && nextWorkoutText,
-  ];
   return (
-    <Notice
-      icon={Route}
-      accent="done"
-      title={t('plan.intro.title', { title: program.title })}
-      message={lines.filter(Boolean).join('\n')}
-      actions={[{ label: t('plan.intro.changeDays'), onPress: () => router.push('/settings/days') }]}
-    />
+    <Card className="gap-2 p-4">
+      <Text role="heading" aria-level={2} variant="strong">
+        {t('plan.intro.title', { title: program.title })}
+      </Text>
+      <IconLine icon={Target} text={reason} />
+      <IconLine icon={CalendarDays} text={describeTrainingDays(profile)} />
+      {profile.limits.length > 0 && (
+        <IconLine
+          icon={PersonStanding}
+          text={t('plan.intro.limits', { limits: describeLimits(profile).toLowerCase() })}
+        />
+      )}
+      {!hasMainWorkout && nextWorkoutText !== undefined && <IconLine icon={Flag} text={nextWorkoutText} />}
+    </Card>
   );
 }
 
@@ -63,5 +80,5 @@ export function PlanIntro() {
     const isFirstPlan = today === summary.joinedDate && summary.otherEnrollments.length === 0;
     return isFirstPlan ? catalog.programs.find(summary.enrollment.programId) : undefined;
   });
-  return program && <PlanIntroNotice program={program} />;
+  return program && <PlanIntroCard program={program} />;
 }
