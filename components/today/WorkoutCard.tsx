@@ -104,6 +104,7 @@ export function WorkoutCard({ date, item, onPickUp }: ItemProps & { onPickUp: ()
     return (
       <Card>
         <WorkoutRow
+          date={date}
           workout={workout}
           subtitle={describeWorkout(workout, completedMinutes)}
           trailing={tick}
@@ -121,6 +122,7 @@ export function WorkoutCard({ date, item, onPickUp }: ItemProps & { onPickUp: ()
         <PosterHeader workout={workout} tick={tick} onPress={openDetail} />
       ) : (
         <WorkoutRow
+          date={date}
           workout={workout}
           subtitle={describeWorkoutNeeds(workout)}
           trailing={tick}
@@ -138,7 +140,7 @@ export function WorkoutCard({ date, item, onPickUp }: ItemProps & { onPickUp: ()
         {hasRoomForPoster && <ExtraRoundsTag workout={workout} />}
         <PartialMinutesTag itemId={item.id} workout={workout} />
         {item.plannedBy === 'coach' && <Tag accent="calm" label={t('today.chosenByCoach')} />}
-        {hasRoomForPoster && <SafetyWarning workout={workout} />}
+        {hasRoomForPoster && <SafetyWarning workout={workout} date={date} />}
         {isPlannable && (
           <View className={workoutRole === 'additional' ? 'flex-row flex-wrap gap-2' : 'gap-3'}>
             {isOpenDate && <WorkoutActionButton date={date} item={item} workout={workout} />}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/layout/List';
 import type { Workout } from '@/domain/catalog/schema';
+import type { DateKey } from '@/domain/dates';
 
 import { WorkoutLimitWarning } from './LimitWarning';
 import { ExtraRoundsTag } from './PlanTags';
@@ -11,6 +12,8 @@ import { describeWorkout } from './workoutText';
 
 interface WorkoutRowProps {
   workout: Workout;
+  /** The date that it is planned for, which decides its warning. Defaults to today. */
+  date?: DateKey;
   subtitle?: string;
   trailing?: ReactNode;
   onPress?: () => void;
@@ -19,6 +22,7 @@ interface WorkoutRowProps {
 
 export function WorkoutRow({
   workout,
+  date,
   subtitle = describeWorkout(workout),
   children,
   ...rowProps
@@ -30,7 +34,7 @@ export function WorkoutRow({
       subtitle={subtitle}
       {...rowProps}
     >
-      <SafetyWarning isCompact workout={workout} />
+      <SafetyWarning isCompact workout={workout} date={date} />
       <WorkoutLimitWarning isCompact workout={workout} />
       <ExtraRoundsTag workout={workout} />
       {children}

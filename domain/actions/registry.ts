@@ -5,6 +5,7 @@ import * as healthActions from '../health/actions';
 import * as libraryActions from '../library/actions';
 import * as memberActions from '../member/actions';
 import * as periodActions from '../periods/actions';
+import * as pregnancyActions from '../pregnancy/actions';
 import * as progressActions from '../progress/actions';
 import * as reviewActions from '../review/actions';
 import * as rewardActions from '../rewards/actions';
@@ -20,6 +21,7 @@ export const ACTION_DEFINITIONS = [
   ...Object.values(libraryActions),
   ...Object.values(memberActions),
   ...Object.values(periodActions),
+  ...Object.values(pregnancyActions),
   ...Object.values(progressActions),
   ...Object.values(reviewActions),
   ...Object.values(rewardActions),

@@ -26,6 +26,8 @@ const PROFILE_CHANGES = [
   { pregnancyStatus: 'postnatal' },
   { pregnancyStatus: 'none' },
   { hasHadPostnatalCheck: true },
+  { pregnancyStatus: 'pregnant', dueDate: '2028-04-01' },
+  { pregnancyStatus: 'postnatal', birthDate: '2027-12-20', hadCaesarean: true },
   { leaderboardVisible: false, displayName: 'Renamed' },
 ];
 const MOSTLY_TRUE = [true, true, false];
@@ -75,6 +77,7 @@ export const ACTION_GENERATORS = {
   completeOnboarding: ({ pick }) => ({ answers: buildOnboardingAnswers(pick(PROFILE_CHANGES)) }),
   updateProfile: ({ pick }) => ({ changes: pick(PROFILE_CHANGES), keepsProgram: !pick(MOSTLY_TRUE) }),
   openDay: () => ({}),
+  leavePerinatalPlan: () => ({}),
 
   tickHabit: (view) => generateTick(view, 'habit'),
   tickMeditation: (view) => generateTick(view, 'meditation'),
