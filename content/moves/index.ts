@@ -11,10 +11,12 @@ import {
   PREGNANT_FIGURE_MOVE_IDS,
   type MoveId,
 } from './moveIds';
+import { findEarliestPostnatalStage } from './postnatalStages';
 import { getSecondsPerRep } from './tempo';
 
 function buildMove(moveId: MoveId): Move {
   const definition = moveDefinitions[moveId];
+  const earliestPostnatalStage = findEarliestPostnatalStage(moveId);
   return {
     id: moveId,
     name: definition.name,
@@ -39,6 +41,7 @@ function buildMove(moveId: MoveId): Move {
     ...(PREGNANT_FIGURE_MOVE_IDS.includes(moveId) && {
       pregnantFigure: { gifId: getGifId(moveId, 'pregnant'), posterId: getPosterId(moveId, 'pregnant') },
     }),
+    ...(earliestPostnatalStage && { earliestPostnatalStage }),
     ...(MASTER_CLASS_MOVE_IDS.includes(moveId) && { masterClassId: getMasterClassId(moveId) }),
   };
 }

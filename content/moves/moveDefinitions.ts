@@ -6,6 +6,7 @@ import { equipmentMoves } from './equipmentMoves';
 import { kickboxingMoves } from './kickboxingMoves';
 import { lowerBodyMoves } from './lowerBodyMoves';
 import { mobilityMoves } from './mobilityMoves';
+import { pelvicFloorMoves } from './pelvicFloorMoves';
 import { stretchMoves } from './stretchMoves';
 import { supportedMoves } from './supportedMoves';
 import type { MoveDefinitions } from './types';
@@ -25,6 +26,7 @@ export const moveDefinitions: MoveDefinitions = {
   ...equipmentMoves,
   ...yogaMoves,
   ...stretchMoves,
+  ...pelvicFloorMoves,
   ...supportedMoves,
   ...walkingMoves,
 };

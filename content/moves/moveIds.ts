@@ -35,6 +35,8 @@ export const MOVE_IDS = [
   // Supported
   'seated-leg-extension', 'seated-cat-cow', 'seated-hamstring-stretch', 'chair-breathing',
   'chest-squeeze', 'shoulder-blade-squeeze', 'wall-plank', 'dumbbell-glute-bridge',
+  // Pelvic floor
+  'pelvic-floor-hold', 'pelvic-floor-squeeze',
 ] as const;
 
 export type MoveId = (typeof MOVE_IDS)[number];
@@ -54,6 +56,7 @@ export const CHAIR_MOVE_IDS: readonly MoveId[] = [
   'leg-swing', 'sit-to-stand', 'calf-raise', 'chair-dip', 'releve-plie', 'arabesque-lift',
   'standing-side-leg-lift', 'quad-stretch',
   'seated-leg-extension', 'seated-cat-cow', 'seated-hamstring-stretch', 'chair-breathing',
+  'pelvic-floor-hold', 'pelvic-floor-squeeze',
 ];
 
 /** Also drawn with a pregnant figure. Workouts of the `pregnancy` style use only these. */
@@ -65,6 +68,7 @@ export const PREGNANT_FIGURE_MOVE_IDS: readonly MoveId[] = [
   'chest-opener', 'butterfly', 'seated-side-bend', 'seated-breathing', 'walk',
   'seated-leg-extension', 'seated-cat-cow', 'seated-hamstring-stretch', 'chair-breathing',
   'chest-squeeze', 'shoulder-blade-squeeze', 'wall-plank',
+  'pelvic-floor-hold', 'pelvic-floor-squeeze', 'goblet-squat', 'bent-over-row', 'romanian-deadlift',
 ];
 
 /** Also drawn at half speed from two camera angles. */

@@ -3,7 +3,15 @@ import type { Move } from '@/domain/catalog/schema';
 import type { MoveId } from './moveIds';
 
 type DerivedField =
-  'id' | 'gifId' | 'posterId' | 'loopId' | 'masterClassId' | 'pregnantFigure' | 'isOneSided' | 'needsChair';
+  | 'id'
+  | 'gifId'
+  | 'posterId'
+  | 'loopId'
+  | 'masterClassId'
+  | 'pregnantFigure'
+  | 'isOneSided'
+  | 'needsChair'
+  | 'earliestPostnatalStage';
 type DefaultedField = 'isOnFloor' | 'isHold' | 'secondsPerRep';
 
 export interface MoveDefinition

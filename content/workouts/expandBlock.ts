@@ -11,7 +11,7 @@ const SET_NOTATION_PATTERN = /^(\S+) (?:(\d+)s|x(\d+))$/;
 
 export interface ExpandedSet extends Pick<
   Exercise,
-  'side' | 'seconds' | 'reps' | 'secondsPerRep' | 'restSeconds'
+  'side' | 'seconds' | 'reps' | 'secondsPerRep' | 'restSeconds' | 'caption'
 > {
   moveId: MoveId;
 }
@@ -43,10 +43,12 @@ export function expandBlock({
   rounds,
   restSeconds,
   finalRestSeconds = restSeconds,
+  caption,
   sets,
 }: Block): ExpandedSet[] {
   const notations = Array.from({ length: rounds }, () => sets).flat();
-  return notations.flatMap((notation, index) =>
+  const expandedSets = notations.flatMap((notation, index) =>
     expandSet(notation, index === notations.length - 1 ? finalRestSeconds : restSeconds),
   );
+  return caption ? expandedSets.map((set) => ({ ...set, caption })) : expandedSets;
 }

@@ -12,6 +12,8 @@ export interface Block {
   restSeconds: number;
   /** Replaces `restSeconds` after the last set of the last round. */
   finalRestSeconds?: number;
+  /** Shown and spoken in each set instead of the move's cues. */
+  caption?: string;
   sets: SetNotation[];
 }
 

@@ -116,7 +116,7 @@ export const exerciseSchema = z
     restSeconds: z.number().int().nonnegative(),
     /** Shared by the sets of one round of a circuit, which an extra round repeats. */
     roundGroup: positiveInteger.optional(),
-    /** Teaching text for a master class chapter, shown and spoken instead of the move's cues. */
+    /** Teaching text, shown and spoken instead of the move's cues. */
     caption: text.optional(),
   })
   .refine((exercise) => (exercise.reps === undefined) !== (exercise.seconds === undefined), {

@@ -93,7 +93,7 @@ function getThirdTrimesterWeek({ week }: LifeStage, profile: DayProfile, program
 function getEarlyRecoveryWeek({ week }: LifeStage, programWeek: number): StageWeek {
   const pelvicFloor = createPelvicFloorSession('postnatal', programWeek);
   const breathing = createSession('postnatal', 'recovery', 5, ['rest-and-breathe']);
-  const posture = createSession('postnatal', 'mobility', 5, ['sitting-tall']);
+  const posture = createSession('postnatal', 'mobility', 5, ['tall-and-easy']);
   return week === 0
     ? { sessions: [pelvicFloor, breathing], minutesRatio: 1, maxWalkMinutes: 0 }
     : {
@@ -105,7 +105,7 @@ function getEarlyRecoveryWeek({ week }: LifeStage, programWeek: number): StageWe
 
 function getMobilityWeek({ week }: LifeStage, programWeek: number): StageWeek {
   const pelvicFloor = createPelvicFloorSession('postnatal', programWeek);
-  const posture = createSession('postnatal', 'mobility', 10, ['sitting-tall', 'feeding-time-shoulders']);
+  const posture = createSession('postnatal', 'mobility', 10, ['tall-and-easy', 'feeding-time-shoulders']);
   const core = createSession('postnatal', 'recovery', 10, ['first-breaths', 'reconnect-your-core']);
   return {
     sessions: [pelvicFloor, posture, core],
@@ -123,7 +123,7 @@ const POSTNATAL_STRENGTH = createSession('postnatal', 'strength', 20, [
   'strong-enough-to-carry',
 ]);
 const POSTNATAL_MOBILITY = createSession('postnatal', 'mobility', 10, [
-  'sitting-tall',
+  'tall-and-easy',
   'feeding-time-shoulders',
 ]);
 

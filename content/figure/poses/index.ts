@@ -8,6 +8,7 @@ import { equipmentAnimations } from './equipment';
 import { glutesAnimations } from './glutes';
 import { kickboxingAnimations } from './kickboxing';
 import { mobilityAnimations } from './mobility';
+import { pelvicFloorAnimations } from './pelvicFloor';
 import { squatsAnimations } from './squats';
 import { stretchingAnimations } from './stretching';
 import { supportedAnimations } from './supported';
@@ -24,6 +25,7 @@ export const MOVE_ANIMATIONS: Record<MoveId, MoveAnimation> = {
   ...glutesAnimations,
   ...kickboxingAnimations,
   ...mobilityAnimations,
+  ...pelvicFloorAnimations,
   ...squatsAnimations,
   ...stretchingAnimations,
   ...supportedAnimations,

@@ -4,11 +4,13 @@ import { barreWorkouts } from './barre';
 import { danceCardioWorkouts } from './danceCardio';
 import { dumbbellWorkouts } from './dumbbell';
 import { dumbbellSplitWorkouts } from './dumbbellSplits';
+import { gentleWorkouts } from './gentle';
 import { hiitWorkouts } from './hiit';
 import { kettlebellWorkouts } from './kettlebell';
 import { kickboxingWorkouts } from './kickboxing';
 import { lowLoadWorkouts } from './lowLoad';
 import { meditationWorkouts } from './meditation';
+import { pelvicFloorWorkouts } from './pelvicFloor';
 import { postnatalWorkouts } from './postnatal';
 import { pregnancyWorkouts } from './pregnancy';
 import { sculptingWorkouts } from './sculpting';
@@ -36,7 +38,9 @@ export const workoutDefinitions: WorkoutDefinition[] = [
   ...stretchingWorkouts,
   ...meditationWorkouts,
   ...lowLoadWorkouts,
+  ...gentleWorkouts,
   ...pregnancyWorkouts,
   ...postnatalWorkouts,
+  ...pelvicFloorWorkouts,
   ...walkingWorkouts,
 ];
