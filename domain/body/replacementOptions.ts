@@ -1,5 +1,6 @@
 import type { Catalog } from '../catalog/catalog';
 import type { Move } from '../catalog/schema';
+import { listUnique, rankByScore } from '../collections';
 import type { DayProfile } from '../schedule/types';
 import type { MemberExercise } from './memberExercises';
 import { isMoveAllowed, isMoveSuitable } from './moveSuitability';
@@ -7,10 +8,19 @@ import { listSimilarMoves } from './similarMoves';
 
 /** Each option's pictures are downloaded with the workout. */
 const MAX_ALTERNATIVES = 3;
+/** Keeps a section from becoming one move repeated. */
+const MAX_USES_IN_SECTION = 2;
+
+/** The number of distinct default moves for which `exercises` use `move`. */
+function countMoveUses(move: Move, exercises: MemberExercise[]): number {
+  return listUnique(
+    exercises.filter(({ moveId }) => moveId === move.id).map(({ defaultMoveId }) => defaultMoveId),
+  ).length;
+}
 
 /**
  * The moves that the player offers in place of `exercise`, one of the workout's `exercises`: its default move if
- * she has replaced that, then the most similar suitable moves that its section does not use.
+ * she has replaced that, then the most similar suitable moves. Those that its section uses come last.
  */
 export function listReplacementOptions(
   exercise: MemberExercise,
@@ -20,12 +30,17 @@ export function listReplacementOptions(
 ): Move[] {
   const defaultMove = catalog.moves.find(exercise.defaultMoveId);
   if (!defaultMove) return [];
-  const sectionMoveIds = new Set(
-    exercises.filter(({ section }) => section === exercise.section).map(({ moveId }) => moveId),
+  const sectionExercises = exercises.filter(({ section }) => section === exercise.section);
+  const candidates = listSimilarMoves(defaultMove, catalog).filter(
+    (move) =>
+      move.id !== exercise.moveId &&
+      isMoveSuitable(move, profile) &&
+      countMoveUses(move, sectionExercises) < MAX_USES_IN_SECTION,
   );
-  const alternatives = listSimilarMoves(defaultMove, catalog)
-    .filter((move) => !sectionMoveIds.has(move.id) && isMoveSuitable(move, profile))
-    .slice(0, MAX_ALTERNATIVES);
+  const alternatives = rankByScore(candidates, (move) => -countMoveUses(move, sectionExercises)).slice(
+    0,
+    MAX_ALTERNATIVES,
+  );
   const canRevert = exercise.moveId !== defaultMove.id && isMoveAllowed(defaultMove, profile);
   return canRevert ? [defaultMove, ...alternatives] : alternatives;
 }

@@ -32,7 +32,15 @@ export function getWorkoutMedia(
   const { profile } = preferences;
   const workout = catalog.workouts.find(workoutId);
   const exercises = workout ? listAdaptedExercises({ ...workout, format: 'gif' }, preferences, catalog) : [];
-  const options = exercises
+  const firstSets = exercises.filter(
+    (exercise) =>
+      exercise ===
+      exercises.find(
+        ({ defaultMoveId, section }) =>
+          defaultMoveId === exercise.defaultMoveId && section === exercise.section,
+      ),
+  );
+  const options = (workout?.isMasterClass ? [] : firstSets)
     .flatMap((exercise) => listReplacementOptions(exercise, exercises, profile, catalog))
     .map((move) => getMoveDisplayFields(move, profile));
   return {
