@@ -45,16 +45,7 @@ function createWorkoutTable(loadEntries: () => Retirable<Workout>[]): CatalogTab
     const base = published.find(getBaseWorkoutId(id));
     return base && findById(listWorkoutVariants(base), id);
   }
-  // A variant keeps its identity between calls, as a published entry does, so that it can key a memo.
-  const variantsById = new Map<string, Workout>();
-  return {
-    list: published.list,
-    find(id) {
-      const workout = published.find(id) ?? variantsById.get(id) ?? findVariant(id);
-      if (workout?.extraRoundCount) variantsById.set(id, workout);
-      return workout;
-    },
-  };
+  return { list: published.list, find: (id) => published.find(id) ?? findVariant(id) };
 }
 
 /** Each section is loaded on first use, so a launch pays only for the sections that Today shows. */

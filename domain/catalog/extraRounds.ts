@@ -15,8 +15,7 @@ export function isSameBaseWorkout(firstId: string | null, secondId: string): boo
   return firstId !== null && getBaseWorkoutId(firstId) === getBaseWorkoutId(secondId);
 }
 
-/** The variants of the published `workout`, shortest first. */
-export function listWorkoutVariants(workout: Workout): Workout[] {
+function createVariants(workout: Workout): Workout[] {
   const { extraRound } = workout;
   if (!extraRound) return [];
   return Array.from({ length: extraRound.maxCount }, (_, index) => {
@@ -25,10 +24,19 @@ export function listWorkoutVariants(workout: Workout): Workout[] {
       ...workout,
       id: `${workout.id}${VARIANT_SEPARATOR}${extraRoundCount}`,
       minutes: workout.minutes + Math.round((extraRoundCount * extraRound.seconds) / 60),
-      isGentle: false,
       extraRoundCount,
     };
   });
+}
+
+/** The planner asks for the same variants once per session, and a screen uses one as a memo key. */
+const variantsByWorkout = new WeakMap<Workout, Workout[]>();
+
+/** The variants of the published `workout`, shortest first. */
+export function listWorkoutVariants(workout: Workout): Workout[] {
+  const variants = variantsByWorkout.get(workout) ?? createVariants(workout);
+  variantsByWorkout.set(workout, variants);
+  return variants;
 }
 
 /** Repeats each round group of the ordered `exercises` straight after itself, and renumbers them for `variant`. */

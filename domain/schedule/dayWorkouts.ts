@@ -1,6 +1,6 @@
 import type { Catalog } from '../catalog/catalog';
 import type { Workout } from '../catalog/schema';
-import type { WorkoutPurpose } from '../catalog/vocabulary';
+import type { Level, WorkoutPurpose } from '../catalog/vocabulary';
 import { sumBy } from '../collections';
 import { addDays, countDaysBetween, type DateKey } from '../dates';
 import { MAX_WORKOUTS_PER_DAY } from '../limits';
@@ -24,6 +24,8 @@ const MAX_TARGET_MINUTES: Record<WorkoutPurpose, number> = {
 
 /** A day with a shorter target gets no filler. */
 const MIN_FILLED_DAY_MINUTES = 25;
+/** A filler winds the day down, whatever her level. */
+const FILLER_LEVEL = 'beginner';
 const MIN_FILLER_WALK_MINUTES = 15;
 const MAX_FILLER_STRETCH_MINUTES = 20;
 
@@ -76,6 +78,9 @@ export function planDayWorkouts(
   const profile = getDayProfile(summary, day.date ?? getLatestOpenedDate(summary));
   const week = getIndexWeek(day.dayIndex);
   const sessions = listDaySessions(summary, day, profile, catalog).slice(0, MAX_WORKOUTS_PER_DAY);
+  if (sessions.length === 0)
+    return { workouts: [], isOptional: false, availableMinutes: profile.minutesPerDay };
+
   const isOptional = isOptionalDay(summary, day, catalog);
   const intensityChange = profile.periodKind ? null : findDayIntensityChange(summary, day);
   const budget = getMinuteBudget(profile, week, isOptional);
@@ -85,7 +90,7 @@ export function planDayWorkouts(
   );
   const workouts: Workout[] = [];
 
-  function addWorkout(session: SessionTemplate, reservedMinutes: number): void {
+  function addWorkout(session: SessionTemplate, reservedMinutes: number, level: Level): void {
     const { purpose, minutes, restingRegions = [] } = session;
     const remainingMinutes = budget - sumMinutes(workouts);
     const maxMinutes = Math.min(remainingMinutes, Math.max(minutes, remainingMinutes - reservedMinutes));
@@ -95,7 +100,7 @@ export function planDayWorkouts(
       restingRegions: [...restingRegions, ...recoveringRegions],
     };
     const context = {
-      profile: { ...profile, minutesPerDay: maxMinutes },
+      profile: { ...profile, level, minutesPerDay: maxMinutes },
       week,
       weekWorkouts: earlier.map(({ workout }) => workout),
       dayWorkouts: workouts,
@@ -105,7 +110,9 @@ export function planDayWorkouts(
     if (workout) workouts.push(workout);
   }
 
-  sessions.forEach((session, index) => addWorkout(session, sumMinutes(sessions.slice(index + 1))));
+  sessions.forEach((session, index) =>
+    addWorkout(session, sumMinutes(sessions.slice(index + 1)), profile.level),
+  );
 
   const targetMinutes = sumMinutes(sessions);
   const isFilled =
@@ -115,7 +122,7 @@ export function planDayWorkouts(
   for (let count = workouts.length; isFilled && count < MAX_WORKOUTS_PER_DAY; count += 1) {
     const missingMinutes = targetMinutes - sumMinutes(workouts);
     if (missingMinutes >= SHORTEST_SESSION_MINUTES)
-      addWorkout(createFillerSession(workouts, missingMinutes), 0);
+      addWorkout(createFillerSession(workouts, missingMinutes), 0, FILLER_LEVEL);
   }
   return { workouts, isOptional, availableMinutes: profile.minutesPerDay };
 }

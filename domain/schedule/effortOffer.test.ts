@@ -89,8 +89,8 @@ it('keeps the whole easier week through a pause', () => {
   member.applyAction({ type: 'answerEffortOffer', answer: 'easier' });
   const expected = listWorkouts(member, [0, 2, 4, 7]);
   member.applyAction({ type: 'setPaused', isPaused: true });
-  member.applyAction({ type: 'setPaused', isPaused: false }, { day: 10 });
-  expect(listWorkouts(member, [10, 12, 14, 17])).toEqual(expected);
+  member.applyAction({ type: 'setPaused', isPaused: false }, { day: 14 });
+  expect(listWorkouts(member, [14, 16, 18, 21])).toEqual(expected);
 });
 
 it('does not ask again about ratings that she has answered', () => {

@@ -117,13 +117,13 @@ describe('last week’s review', () => {
   });
 });
 
-it('moves a workout that is unticked after a pause to the date on which she resumed', () => {
+it('moves a workout that is unticked after a pause to its next weekday', () => {
   const firstItem = getWorkoutItem(member, 0);
   member.tickItem(0, 'workout');
   member.applyAction({ type: 'setPaused', isPaused: true });
   member.applyAction({ type: 'setPaused', isPaused: false }, { day: 3 });
   member.applyAction(createTickAction(getDate(0), firstItem, false), { day: 3 });
-  expect([0, 3].map((day) => member.listItems(day, 'workout'))).toEqual([[], [firstItem]]);
+  expect([0, 7].map((day) => member.listItems(day, 'workout'))).toEqual([[], [firstItem]]);
 });
 
 it('drops index entries that are over 28 days old', () => {

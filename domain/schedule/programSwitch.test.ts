@@ -42,8 +42,8 @@ describe('a program switch after today’s workout', () => {
     updateProfile(member, { goals: ['stress'] });
     moveWorkout(member, 1, 0);
     member.applyAction({ type: 'setPaused', isPaused: true });
-    member.applyAction({ type: 'setPaused', isPaused: false }, { day: 3 });
-    expect(countWorkouts(member, [2, 3])).toEqual([0, 1]);
+    member.applyAction({ type: 'setPaused', isPaused: false }, { day: 4 });
+    expect(countWorkouts(member, [3, 4])).toEqual([0, 1]);
   });
 });
 

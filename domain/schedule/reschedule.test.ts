@@ -42,12 +42,12 @@ describe('a move', () => {
 });
 
 describe('a moved workout', () => {
-  it('shifts with a pause that covers its new date', () => {
+  it('keeps its new weekday after a pause that covers it', () => {
     const member = createLocalMember();
     moveWorkout(member, 0, 1);
     member.applyAction({ type: 'setPaused', isPaused: true }, { day: 1 });
     member.applyAction({ type: 'setPaused', isPaused: false }, { day: 3 });
-    expect(countWorkouts(member, [0, 1, 2, 3, 4])).toEqual([0, 0, 0, 1, 1]);
+    expect(countWorkouts(member, [1, 3, 7, 8])).toEqual([0, 0, 0, 1]);
   });
 
   it('is shortened when she lowers her minutes', () => {
@@ -59,11 +59,11 @@ describe('a moved workout', () => {
 });
 
 describe('a pause', () => {
-  it('shifts the remaining workouts by its length', () => {
+  it('leaves the remaining workouts on their weekdays', () => {
     const member = createLocalMember();
     member.applyAction({ type: 'setPaused', isPaused: true }, { day: 1 });
     member.applyAction({ type: 'setPaused', isPaused: false }, { day: 4 });
-    expect(countWorkouts(member, [1, 2, 3, 4, 5, 6, 7])).toEqual([0, 0, 0, 0, 1, 0, 1]);
+    expect(countWorkouts(member, [2, 3, 4, 5, 6, 7, 8, 9])).toEqual([0, 0, 1, 0, 0, 1, 0, 1]);
   });
 
   it('does not bring back the workout that she did on its first day', () => {
@@ -71,7 +71,7 @@ describe('a pause', () => {
     member.tickItem(0, 'workout');
     member.applyAction({ type: 'setPaused', isPaused: true });
     member.applyAction({ type: 'setPaused', isPaused: false }, { day: 3 });
-    expect(countWorkouts(member, [0, 3, 5])).toEqual([1, 0, 1]);
+    expect(countWorkouts(member, [0, 4, 7])).toEqual([1, 1, 0]);
   });
 });
 

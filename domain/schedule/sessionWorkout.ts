@@ -1,7 +1,8 @@
 import type { Catalog } from '../catalog/catalog';
-import { isSameBaseWorkout, listWorkoutVariants } from '../catalog/extraRounds';
+import { getBaseWorkoutId, listWorkoutVariants } from '../catalog/extraRounds';
 import type { Workout } from '../catalog/schema';
 import type { WorkoutPurpose } from '../catalog/vocabulary';
+import { rankByScore } from '../collections';
 import type { IntensityChange } from '../member/types';
 import { isWorkoutSuitable } from './suitability';
 import type { DayProfile, SessionTemplate } from './types';
@@ -20,7 +21,7 @@ export interface SessionContext {
   /** Its `minutesPerDay` is the most that this session may take. */
   profile: DayProfile;
   week: number;
-  /** The workouts planned earlier in the week, and the part of them planned on this day. */
+  /** The workouts planned earlier in the week, and earlier on this day. */
   weekWorkouts: Workout[];
   dayWorkouts: Workout[];
   intensityChange: IntensityChange | null;
@@ -31,9 +32,8 @@ export function isOrdinaryDay({ stage, periodKind }: DayProfile): boolean {
   return stage === null && periodKind === null;
 }
 
-/** A variant counts as its base workout. */
-function includesWorkout(workouts: Workout[], workout: Workout): boolean {
-  return workouts.some(({ id }) => isSameBaseWorkout(id, workout.id));
+function listBaseIds(workouts: Workout[]): string[] {
+  return workouts.map(({ id }) => getBaseWorkoutId(id));
 }
 
 /** Keeps the workouts that satisfy `isPreferred`, or all of them if none does. */
@@ -42,15 +42,20 @@ function preferWorkouts(workouts: Workout[], isPreferred: (workout: Workout) => 
   return preferred.length > 0 ? preferred : workouts;
 }
 
+export function isWalk({ style }: Workout): boolean {
+  return style === 'walking';
+}
+
 /** The published workouts that meet the hard constraints of `template`. */
 function listCandidates(template: SessionTemplate, context: SessionContext, catalog: Catalog): Workout[] {
   const { purpose, restingRegions = [], workoutIds = [] } = template;
+  const dayIds = listBaseIds(context.dayWorkouts);
   const candidates = catalog.workouts
     .list()
     .filter((workout) => workout.purpose === purpose || workoutIds.includes(workout.id))
     .filter((workout) => !workout.loadedRegions.some((region) => restingRegions.includes(region)))
     .filter((workout) => isWorkoutSuitable(workout, context.profile, catalog))
-    .filter((workout) => !includesWorkout(context.dayWorkouts, workout));
+    .filter((workout) => !dayIds.includes(workout.id));
   const gentlerPurpose = GENTLER_PURPOSE[purpose];
   if (candidates.length === 0 && gentlerPurpose)
     return listCandidates({ ...template, purpose: gentlerPurpose }, context, catalog);
@@ -58,21 +63,36 @@ function listCandidates(template: SessionTemplate, context: SessionContext, cata
   return named.length > 0 ? preferWorkouts(named, ({ minutes }) => minutes <= template.minutes) : candidates;
 }
 
-/** The best variant of each of the closest matches in `ranked`. Walks differ only in length, so they count as one. */
-function listRotation(ranked: Workout[], getScore: (workout: Workout) => number): Workout[] {
-  const rotation: Workout[] = [];
-  for (const workout of ranked) {
-    const [best = workout] = rotation;
-    if (rotation.length === ROTATION.maxCount || getScore(best) - getScore(workout) > ROTATION.maxScoreGap)
-      break;
-    const isSecondWalk = isWalk(workout) && rotation.some(isWalk);
-    if (!isSecondWalk && !includesWorkout(rotation, workout)) rotation.push(workout);
-  }
-  return rotation;
+/** `workout` and, on an ordinary day, those of its variants that fit her minutes. */
+function listDoses(workout: Workout, profile: DayProfile): Workout[] {
+  const variants = isOrdinaryDay(profile) ? listWorkoutVariants(workout) : [];
+  return [workout, ...variants.filter(({ minutes }) => minutes <= profile.minutesPerDay)];
 }
 
-export function isWalk({ style }: Workout): boolean {
-  return style === 'walking';
+function findClosestDose(doses: Workout[], targetMinutes: number): Workout {
+  return doses.reduce((closest, dose) =>
+    Math.abs(dose.minutes - targetMinutes) < Math.abs(closest.minutes - targetMinutes) ? dose : closest,
+  );
+}
+
+/** The closest matches among `candidates`, each in its best dose. Walks differ only in length, so they count as one. */
+function listRotation(
+  candidates: Workout[],
+  template: SessionTemplate,
+  profile: DayProfile,
+  catalog: Catalog,
+): Workout[] {
+  const scored = candidates
+    .map((candidate) => findClosestDose(listDoses(candidate, profile), template.minutes))
+    .map((workout) => ({ workout, score: scoreWorkout(workout, template, profile, catalog) }));
+  const minScore = Math.max(...scored.map(({ score }) => score)) - ROTATION.maxScoreGap;
+  const closest = rankByScore(
+    scored.filter(({ score }) => score >= minScore),
+    ({ score }) => score,
+  ).map(({ workout }) => workout);
+  return closest
+    .filter((workout) => !isWalk(workout) || workout === closest.find(isWalk))
+    .slice(0, ROTATION.maxCount);
 }
 
 /** Undefined if no workout fits. Only a walk repeats within a week, unless nothing else fits. */
@@ -82,18 +102,20 @@ export function chooseSessionWorkout(
   catalog: Catalog,
 ): Workout | undefined {
   const { profile, week, weekWorkouts, intensityChange } = context;
-  const published = listCandidates(template, context, catalog);
-  const variants = isOrdinaryDay(profile) ? published.flatMap(listWorkoutVariants) : [];
-  const candidates = [...published, ...variants].filter(({ minutes }) => minutes <= profile.minutesPerDay);
-  const ranked = rankWorkouts(candidates, template, profile, catalog);
-  const unused = preferWorkouts(
-    ranked,
-    (workout) => isWalk(workout) || !includesWorkout(weekWorkouts, workout),
-  );
-
-  const rotation = listRotation(unused, (workout) => scoreWorkout(workout, template, profile, catalog));
+  const candidates = listCandidates(template, context, catalog);
+  const weekIds = listBaseIds(weekWorkouts);
+  const unused = preferWorkouts(candidates, (workout) => isWalk(workout) || !weekIds.includes(workout.id));
+  const rotation = listRotation(unused, template, profile, catalog);
   const planned = rotation[(week - 1) % rotation.length];
-  return planned && intensityChange
-    ? shiftIntensity(planned, [...unused, ...ranked], intensityChange, catalog)
-    : planned;
+  if (!planned || !intensityChange) return planned;
+
+  const ranked = [unused, candidates].flatMap((workouts) =>
+    rankWorkouts(
+      workouts.flatMap((workout) => listDoses(workout, profile)),
+      template,
+      profile,
+      catalog,
+    ),
+  );
+  return shiftIntensity(planned, ranked, intensityChange, catalog);
 }

@@ -24,11 +24,11 @@ export interface DayLayout extends TrainingDay {
   restingRegions: readonly BodyRegion[];
 }
 
-/** A week of N days has the first N `purposes`. A second goal's is inserted after the first `essentialCount`. */
+/** A week of N days has the first N `purposes`. A second goal can replace one after the first `essentialCount`. */
 const WEEK_BY_GOAL: Record<Goal, { purposes: WorkoutPurpose[]; essentialCount: number }> = {
   buildMuscle: {
     purposes: ['strength', 'strength', 'strength', 'strength', 'mobility', 'strength', 'recovery'],
-    essentialCount: 3,
+    essentialCount: 4,
   },
   loseWeight: {
     purposes: ['strength', 'cardio', 'strength', 'cardio', 'mobility', 'cardio', 'recovery'],
@@ -57,18 +57,21 @@ const SPLITS = {
 /** Rest days between strength days come first, then the days' minutes, then an even spread. */
 const SPACING_WEIGHTS = { perAdjacentPair: -1_000, perMinute: 1, perSquaredGap: -0.1 };
 
-/** True if a week of `dayCount` days has one to spare for a second goal. */
-export function hasSecondGoalDay({ lead }: WeekGoals, dayCount: number): boolean {
-  return dayCount > WEEK_BY_GOAL[lead].essentialCount;
-}
-
 function listWeekPurposes({ lead, second }: WeekGoals, dayCount: number): WorkoutPurpose[] {
   const { purposes, essentialCount } = WEEK_BY_GOAL[lead];
-  return [
-    ...purposes.slice(0, essentialCount),
-    ...(second ? [PURPOSE_BY_GOAL[second]] : []),
-    ...purposes.slice(essentialCount),
-  ].slice(0, dayCount);
+  const weekPurposes = purposes.slice(0, dayCount);
+  if (!second) return weekPurposes;
+  const secondPurpose = PURPOSE_BY_GOAL[second];
+  const spareIndex = weekPurposes.findIndex(
+    (purpose, index) => index >= essentialCount && purpose !== 'strength' && purpose !== secondPurpose,
+  );
+  return weekPurposes.map((purpose, index) => (index === spareIndex ? secondPurpose : purpose));
+}
+
+/** True if a week of `dayCount` days has one to spare for the second goal. */
+export function hasSecondGoalDay(goals: WeekGoals, dayCount: number): boolean {
+  const leadPurposes = WEEK_BY_GOAL[goals.lead].purposes;
+  return listWeekPurposes(goals, dayCount).some((purpose, index) => purpose !== leadPurposes[index]);
 }
 
 function isDayAfter(day: TrainingDay, other: TrainingDay): boolean {
@@ -86,15 +89,16 @@ function listCombinations(days: TrainingDay[], size: number): TrainingDay[][] {
   );
 }
 
-/** `prefersLongDays` gives strength her longest days. Otherwise it leaves them to the other purposes. */
-function chooseStrengthDays(days: TrainingDay[], count: number, prefersLongDays: boolean): TrainingDay[] {
-  const [best = []] = rankByScore(listCombinations(days, count), (chosen) => {
+/** As the lead purpose, strength gets her longest and earliest days. Otherwise it leaves those to the others. */
+function chooseStrengthDays(days: TrainingDay[], count: number, isLeadPurpose: boolean): TrainingDay[] {
+  const combinations = listCombinations(days, count);
+  const [best = []] = rankByScore(isLeadPurpose ? combinations : combinations.reverse(), (chosen) => {
     const gaps = chosen.map((day, index) =>
       countDaysUntil((chosen.at(index - 1) ?? day).weekday, day.weekday),
     );
     return (
       gaps.filter((gap) => gap === 1).length * SPACING_WEIGHTS.perAdjacentPair +
-      sumBy(chosen, ({ minutes }) => (prefersLongDays ? minutes : -minutes)) * SPACING_WEIGHTS.perMinute +
+      sumBy(chosen, ({ minutes }) => (isLeadPurpose ? minutes : -minutes)) * SPACING_WEIGHTS.perMinute +
       sumBy(gaps, (gap) => gap ** 2) * SPACING_WEIGHTS.perSquaredGap
     );
   });

@@ -1,7 +1,7 @@
 import { isMoveWithinLimits } from '../body/limits';
 import type { Catalog } from '../catalog/catalog';
 import type { Workout } from '../catalog/schema';
-import { REGIONS_BY_AREA, type WorkoutStyle } from '../catalog/vocabulary';
+import { REGIONS_BY_AREA, type BodyArea, type BodyRegion, type WorkoutStyle } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
 import { getLevelIndex, getWorkoutAudience } from './suitability';
 import type { DayProfile, SessionTemplate } from './types';
@@ -38,19 +38,26 @@ const SCORE_WEIGHTS = {
   usesWeightsForMuscle: 50,
   pushesMoreThanPulls: -20,
   replacedMoveShare: -40,
+  perExtraRound: -3,
+  gentleStrength: -25,
 };
 
 export function getWorkoutLoad(workout: Workout): number {
   return workout.minutes * STYLE_INTENSITY[workout.style] * (1 + 0.25 * getLevelIndex(workout.level));
 }
 
+function getFocusRegion(area: BodyArea): BodyRegion | 'fullBody' | undefined {
+  return area === 'fullBody' ? area : REGIONS_BY_AREA[area][0];
+}
+
 function scoreTemplateMatch(workout: Workout, template: SessionTemplate): number {
   const styleRank = template.styles.indexOf(workout.style);
   const [mainArea = 'fullBody'] = workout.bodyAreas;
-  const isSameRegion = REGIONS_BY_AREA[mainArea].join() === REGIONS_BY_AREA[template.bodyArea].join();
+  const isSameRegion = getFocusRegion(mainArea) === getFocusRegion(template.bodyArea);
   return (
     (workout.purpose === template.purpose ? SCORE_WEIGHTS.purposeMatch : 0) +
     (styleRank >= 0 ? SCORE_WEIGHTS.styleMatch + styleRank * SCORE_WEIGHTS.perStyleRank : 0) +
+    (workout.extraRoundCount ?? 0) * SCORE_WEIGHTS.perExtraRound +
     (isSameRegion ? SCORE_WEIGHTS.mainRegionMatch : 0) +
     (Math.abs(workout.minutes - template.minutes) / template.minutes) * SCORE_WEIGHTS.relativeLengthError
   );
@@ -81,15 +88,15 @@ export function scoreWorkout(
   profile: DayProfile,
   catalog: Catalog,
 ): number {
-  // A walk suits every level, since she sets its pace.
-  const levelGap =
-    workout.style === 'walking' ? 0 : getLevelIndex(profile.level) - getLevelIndex(workout.level);
+  const levelGap = getLevelIndex(profile.level) - getLevelIndex(workout.level);
+  const isTooGentle = workout.purpose === 'strength' && workout.isGentle && profile.stage === null;
   const audience = getWorkoutAudience(workout) ?? profile.pregnancyStatus;
   return (
     scoreTemplateMatch(workout, template) +
     scoreEquipmentUse(workout, profile) +
     levelGap ** 2 * SCORE_WEIGHTS.squaredLevelGap +
     getReplacedMoveShare(workout, profile, catalog) * SCORE_WEIGHTS.replacedMoveShare +
+    (isTooGentle ? SCORE_WEIGHTS.gentleStrength : 0) +
     (audience === profile.pregnancyStatus ? 0 : SCORE_WEIGHTS.otherAudience)
   );
 }

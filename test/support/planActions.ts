@@ -1,3 +1,5 @@
+import { getWorkoutRole } from '@/domain/schedule/workoutItemId';
+
 import { catalog } from './catalog';
 import { getDate } from './localMember';
 
@@ -27,4 +29,8 @@ export const moveWorkout = (member, day, toDay, options) =>
     options,
   );
 
-export const countWorkouts = (member, days) => days.map((day) => member.listItems(day, 'workout').length);
+/** Leaves out additional workouts. */
+export const countWorkouts = (member, days) =>
+  days.map(
+    (day) => member.listItems(day, 'workout').filter((item) => getWorkoutRole(item) !== 'additional').length,
+  );
