@@ -138,7 +138,7 @@ export function GifPlayer({ workout, session, timeline, controls, exercises, pro
           />
         )}
       </View>
-      <View className="flex-row flex-wrap justify-center gap-2">
+      <View className="flex-row flex-wrap justify-center gap-1">
         <Chip
           label={t('player.easier')}
           isSelected={isEasier}

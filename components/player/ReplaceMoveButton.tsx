@@ -1,4 +1,3 @@
-import Repeat from 'lucide-react-native/icons/repeat';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 
@@ -96,7 +95,7 @@ export function ReplaceMoveButton({ onOpen, ...sheetProps }: ReplaceMoveProps & 
 
   return (
     <>
-      <Button variant="plain" size="compact" icon={Repeat} label={t('body.replace')} onPress={openSheet} />
+      <Button variant="plain" size="compact" label={t('body.replace')} onPress={openSheet} />
       {isOpen && <ReplaceMoveSheet {...sheetProps} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -1,6 +1,6 @@
 export const body = {
   question: 'Anything to go easy on? (optional)',
-  help: 'Your plan leaves out or replaces the moves that load it. This is a preference, not treatment: if something hurts, stop and ask a doctor or physiotherapist.',
+  help: 'Your plan leaves out or replaces the moves that don’t suit you. This is a preference, not treatment: if something hurts, stop and ask a doctor or physiotherapist.',
   limits: {
     knees: 'Knees',
     lowerBack: 'Lower back',
