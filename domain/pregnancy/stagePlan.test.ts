@@ -167,6 +167,13 @@ describe.each([
     });
   });
 
+  it('starts strength with short sessions and lengthens walks by only 5 minutes', () => {
+    const member = createPostnatalMember(0, { ...LIFTER, hadCaesarean, hasHadPostnatalCheck: true });
+    const week = listPlannedWeek(member, 7);
+    expect(week.filter(isStrength)).toMatchObject([{ minutes: 10 }, { minutes: 10 }]);
+    expect(Math.max(...week.filter(isWalk).map(({ minutes }) => minutes))).toBe(20);
+  });
+
   it('has no strength without her check', () => {
     const weeks = listPlannedWeeks(createPostnatalMember(0, { ...LIFTER, hadCaesarean }));
     expect(listIds(weeks.flat().filter(isStrength))).toEqual([]);

@@ -1,4 +1,4 @@
-import type { WorkoutPurpose, WorkoutStyle } from '../catalog/vocabulary';
+import type { BodyLimit, WorkoutPurpose, WorkoutStyle } from '../catalog/vocabulary';
 import type { DayProfile, SessionTemplate } from '../schedule/types';
 import { POSTNATAL_CHECK_WEEK } from './stage';
 import { getMaxRecoveryWalkMinutes } from './stageRules';
@@ -14,6 +14,9 @@ export interface StageWeek {
 
 /** The week of pregnancy from which the plan eases a second time. */
 const LATE_PREGNANCY_WEEK = 36;
+
+/** With any of these, the last postnatal stage plans no impact session. */
+const IMPACT_LIMITS: BodyLimit[] = ['noJumping', 'knees', 'lowerBack', 'pelvicFloor', 'pelvicGirdle'];
 
 function createSession(
   style: WorkoutStyle,
@@ -127,25 +130,32 @@ const POSTNATAL_MOBILITY = createSession('postnatal', 'mobility', 10, [
   'feeding-time-shoulders',
 ]);
 
-function getStrengthWeek(profile: DayProfile, programWeek: number): StageWeek {
+/** For its first two weeks, sessions are short and use no weights. Walks grow by 5 minutes a week. */
+function getStrengthWeek({ week }: LifeStage, profile: DayProfile, programWeek: number): StageWeek {
+  const stageWeekCount = week - POSTNATAL_CHECK_WEEK + 1;
+  const isIntroductory = stageWeekCount <= 2;
+  const bodyweight = isIntroductory ? { ...POSTNATAL_STRENGTH, minutes: 10 } : POSTNATAL_STRENGTH;
+  const weights =
+    isTrainingWithWeights(profile) && !isIntroductory
+      ? createSession('postnatal', 'strength', 15, ['light-weights-again'])
+      : bodyweight;
   const pelvicFloor = createPelvicFloorSession('postnatal', programWeek);
-  const secondStrength = isTrainingWithWeights(profile)
-    ? createSession('postnatal', 'strength', 15, ['light-weights-again'])
-    : POSTNATAL_STRENGTH;
   return {
-    sessions: [POSTNATAL_STRENGTH, pelvicFloor, secondStrength, null, POSTNATAL_MOBILITY, pelvicFloor, null],
+    sessions: [bodyweight, pelvicFloor, weights, null, POSTNATAL_MOBILITY, pelvicFloor, null],
     minutesRatio: 1,
-    maxWalkMinutes: 40,
+    maxWalkMinutes: Math.min(40, 15 + 5 * stageWeekCount),
   };
 }
 
-function getTransitionWeek({ equipment }: DayProfile, programWeek: number): StageWeek {
+function getTransitionWeek({ equipment, limits }: DayProfile, programWeek: number): StageWeek {
   const pelvicFloor = createPelvicFloorSession('postnatal', programWeek);
   const bodyweight = createSession('postnatal', 'strength', 20, ['back-to-the-floor', 'ready-for-more']);
   const weights = equipment.includes('dumbbells')
     ? createSession('postnatal', 'strength', 20, ['ready-to-lift'])
     : POSTNATAL_STRENGTH;
-  const impact = createSession('postnatal', 'cardio', 10, ['spring-in-your-step']);
+  const impact = limits.some((limit) => IMPACT_LIMITS.includes(limit))
+    ? pelvicFloor
+    : createSession('postnatal', 'cardio', 10, ['spring-in-your-step']);
   return {
     sessions: [bodyweight, impact, weights, pelvicFloor, POSTNATAL_MOBILITY, null, pelvicFloor],
     minutesRatio: 1,
@@ -185,7 +195,7 @@ export function getStageWeek(stage: LifeStage, profile: DayProfile, programWeek:
     case 'postnatalMobility':
       return getMobilityWeek(stage, programWeek);
     case 'postnatalStrength':
-      return getStrengthWeek(profile, programWeek);
+      return getStrengthWeek(stage, profile, programWeek);
     case 'postnatalTransition':
       return getTransitionWeek(profile, programWeek);
     case 'gentlePlan':

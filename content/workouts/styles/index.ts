@@ -38,9 +38,9 @@ export const workoutDefinitions: WorkoutDefinition[] = [
   ...stretchingWorkouts,
   ...meditationWorkouts,
   ...lowLoadWorkouts,
-  ...gentleWorkouts,
   ...pregnancyWorkouts,
   ...postnatalWorkouts,
   ...pelvicFloorWorkouts,
+  ...gentleWorkouts,
   ...walkingWorkouts,
 ];
