@@ -70,13 +70,22 @@ function getPregnancyStage(dueDate: DateKey | null, date: DateKey): LifeStage {
   return { kind: week >= SECOND_TRIMESTER_WEEK ? 'secondTrimester' : 'firstTrimester', week };
 }
 
+/** True in the first days after a birth, which have no planned session. */
+export function isPostnatalRestDay({ pregnancyStatus, birthDate }: PlanProfile, date: DateKey): boolean {
+  return (
+    pregnancyStatus === 'postnatal' &&
+    birthDate !== null &&
+    countDaysBetween(birthDate, date) < POSTNATAL_REST_DAYS
+  );
+}
+
 function getPostnatalStage(summary: Summary, date: DateKey): LifeStage {
   const { birthDate, hasHadPostnatalCheck } = summary.profile;
   const { mobilityWeek, impactWeek } = getRecoveryTimings(summary.profile);
   const dayCount = countDaysBetween(birthDate ?? estimateBirthDate(summary), date);
   const week = toCompletedWeeks(dayCount);
 
-  if (birthDate !== null && dayCount < POSTNATAL_REST_DAYS) return { kind: 'postnatalRest', week };
+  if (isPostnatalRestDay(summary.profile, date)) return { kind: 'postnatalRest', week };
   if (week < mobilityWeek) return { kind: 'postnatalEarly', week };
   if (week < POSTNATAL_CHECK_WEEK || !hasHadPostnatalCheck) return { kind: 'postnatalMobility', week };
 

@@ -5,6 +5,7 @@ import type { PlanProfile } from '../member/profile';
 import { createTrainingDays, getWeekdayMinutes, type TrainingDays } from '../member/trainingDays';
 import type { Summary } from '../member/types';
 import { applyPeriodToSessions } from '../periods/periodPlan';
+import { isPostnatalRestDay } from '../pregnancy/stage';
 import { listStageSessions } from '../pregnancy/stagePlan';
 import { getDayProfile, getPlanProfileOn } from './dayProfile';
 import { getWorkoutItemId } from './enrollment';
@@ -68,7 +69,7 @@ function toWeekPosition({ week, days, index }: ProgramDayPosition): WeekPosition
 function isTrainingDay(summary: Summary, day: WorkoutDay, catalog: Catalog): boolean {
   const position = findDayPosition(summary, day, catalog);
   if (!position || !day.date) return position !== undefined;
-  return listStageSessions(getDayProfile(summary, day.date), toWeekPosition(position))?.length !== 0;
+  return !isPostnatalRestDay(getPlanProfileOn(summary, day.date), day.date);
 }
 
 /** True for a program's first day, if it is not a training day or if she chose her days and started late. */
