@@ -1,7 +1,7 @@
 import { createLocalMember } from '@/test/support/localMember';
 import { updateProfile } from '@/test/support/planActions';
 
-import { toggleEquipment, togglePlace } from './routine';
+import { setWeekdayMinutes, toggleEquipment, togglePlace, toggleWeekday } from './routine';
 import { EQUIPMENT } from '../catalog/vocabulary';
 
 const saveGymToggle = (member) => updateProfile(member, togglePlace(member.summary.profile, 'gym'));
@@ -36,5 +36,15 @@ describe('deselecting the gym', () => {
     const member = createLocalMember({ places: ['home', 'gym'], equipment: ['dumbbells'] });
     saveGymToggle(member);
     expect(member.summary.profile).toMatchObject({ places: ['home'], equipment: ['dumbbells'] });
+  });
+});
+
+it('keeps the minutes of the other weekdays when one is toggled', () => {
+  expect(toggleWeekday({ tue: null, sat: 45 }, 'tue')).toStrictEqual({ sat: 45 });
+});
+
+it('stores null for a weekday whose minutes equal minutesPerDay', () => {
+  expect(setWeekdayMinutes({ trainingDays: { sat: 45 }, minutesPerDay: 20 }, 'sat', 20)).toEqual({
+    sat: null,
   });
 });

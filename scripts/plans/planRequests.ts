@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { EQUIPMENT } from '@/domain/catalog/vocabulary';
-import type { DateKey } from '@/domain/dates';
+import { countDaysBetween, type DateKey } from '@/domain/dates';
 import { applyDefaultAnswers, type ResolvedAnswers } from '@/domain/member/defaultAnswers';
 import { onboardingAnswersSchema, type OnboardingAnswers } from '@/domain/member/profile';
 import { dateKeySchema } from '@/domain/validation';
@@ -10,6 +10,7 @@ import { validation } from '@/locales/en/validation';
 import { ScriptError } from '../support/runScript';
 
 const MAX_REPORTED_ISSUES = 20;
+const MAX_PREGNANCY_WEEKS = 42;
 
 /** A domain schema's custom message is a key of this table. */
 const MESSAGES_BY_KEY: Record<string, string> = validation;
@@ -40,6 +41,8 @@ function checkPregnancyAnswers({ joined, answers }: PlanRequest, context: z.Refi
     if (birthDate) addIssue('birthDate', 'Requires pregnancyStatus "postnatal"');
     if (hadCaesarean) addIssue('hadCaesarean', 'Requires pregnancyStatus "postnatal"');
   }
+  if (dueDate && countDaysBetween(joined, dueDate) > MAX_PREGNANCY_WEEKS * 7)
+    addIssue('dueDate', `Must be within ${MAX_PREGNANCY_WEEKS} weeks of joined (${joined})`);
   if (birthDate && birthDate > joined) addIssue('birthDate', `Must not be after joined (${joined})`);
 }
 
