@@ -5,7 +5,7 @@ import { addDays, listDates, type DateKey } from '../dates';
 import { findLoggedMasterClass } from '../library/masterClasses';
 import { findPeriodKind } from '../periods/periodPlan';
 import { getEnrollmentState } from './enrollment';
-import { getLevelIndex } from './suitability';
+import { getLevelIndex } from '../catalog/levels';
 import { getWorkoutLoad } from './workoutChoice';
 import { createWorkoutPlanner } from './workoutPlan';
 import type { IntensityChange, Member } from '../member/types';

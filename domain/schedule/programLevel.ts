@@ -1,4 +1,4 @@
-import { isWithinLevel } from './suitability';
+import { isWithinLevel } from '../catalog/levels';
 import type { Program } from '../catalog/schema';
 import type { Profile } from '../member/profile';
 

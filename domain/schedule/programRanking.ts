@@ -1,5 +1,6 @@
 import { rankGoals } from './goals';
-import { getLevelIndex, isProgramSafe, isWithinLevel } from './suitability';
+import { getLevelIndex, isWithinLevel } from '../catalog/levels';
+import { isProgramSafe } from './suitability';
 import type { PlanProfile } from '../member/profile';
 import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
 import type { Catalog } from '../catalog/catalog';

@@ -1,18 +1,11 @@
 import { canAdaptWorkout } from '../body/replacement';
 import type { Catalog } from '../catalog/catalog';
+import { isWithinLevel } from '../catalog/levels';
 import type { Program, Recipe, Workout } from '../catalog/schema';
-import { LEVELS, type Level, type PregnancyStatus } from '../catalog/vocabulary';
+import type { PregnancyStatus } from '../catalog/vocabulary';
 import type { PlanProfile } from '../member/profile';
 import { isWorkoutAllowedInStage } from '../pregnancy/stageRules';
 import type { DayProfile } from './types';
-
-export function getLevelIndex(level: Level): number {
-  return LEVELS.indexOf(level);
-}
-
-export function isWithinLevel(content: { level: Level }, profile: PlanProfile): boolean {
-  return getLevelIndex(content.level) <= getLevelIndex(profile.level);
-}
 
 /** The pregnancy status that `workout` is written for, or null for a general workout. */
 export function getWorkoutAudience(workout: Workout): PregnancyStatus | null {

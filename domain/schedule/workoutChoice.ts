@@ -3,7 +3,8 @@ import type { Catalog } from '../catalog/catalog';
 import type { Workout } from '../catalog/schema';
 import { REGIONS_BY_AREA, type BodyArea, type BodyRegion, type WorkoutStyle } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
-import { getLevelIndex, getWorkoutAudience } from './suitability';
+import { getLevelIndex } from '../catalog/levels';
+import { getWorkoutAudience } from './suitability';
 import type { DayProfile, SessionTemplate } from './types';
 import type { IntensityChange } from '../member/types';
 
