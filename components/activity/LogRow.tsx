@@ -6,8 +6,7 @@ import { useState } from 'react';
 import { IconSquare } from '@/components/ui/display/Icon';
 import { ListRow } from '@/components/ui/layout/List';
 import type { Day, WorkoutLog } from '@/domain/member/types';
-import { isStyleHidden } from '@/domain/pregnancy/gentlePlan';
-import { useMember } from '@/hooks/member/useMember';
+import { useDisplayTitle } from '@/hooks/member/useDisplayTitle';
 import { t } from '@/locales';
 import { formatDate, formatMinutes, joinDetails } from '@/locales/format';
 
@@ -24,8 +23,7 @@ interface LogRowProps {
 
 export function LogRow({ day, log, hasDate, isReadOnly }: LogRowProps) {
   const [isEditing, setIsEditing] = useState(false);
-  const isTitleHidden = useMember(({ summary }) => isStyleHidden(log.style, summary));
-  const title = isTitleHidden ? t('pregnancy.hiddenWorkoutTitle') : log.title;
+  const title = useDisplayTitle(log);
   const subtitle = joinDetails(
     hasDate && formatDate(day.date, 'medium'),
     formatMinutes(log.minutes),

@@ -10,6 +10,7 @@ import {
   needsMinutesAnswer,
   type PlayerSession,
 } from '@/domain/player/session';
+import { useDisplayTitle } from '@/hooks/member/useDisplayTitle';
 import { t } from '@/locales';
 
 import { SaveQuestionSheet } from './SaveQuestion';
@@ -27,6 +28,7 @@ export function UnfinishedWorkoutNotice({
   onResume,
   ...callbacks
 }: UnfinishedWorkoutNoticeProps) {
+  const title = useDisplayTitle(workout);
   const { question, startSave, cancelSave, discardSession } = useSessionSave(session, workout, callbacks);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const minutes = getLoggedMinutes(session, workout);
@@ -39,7 +41,7 @@ export function UnfinishedWorkoutNotice({
       <Notice
         icon={Timer}
         accent="primary"
-        title={t('player.unfinishedTitle', { title: workout.title })}
+        title={t('player.unfinishedTitle', { title })}
         message={
           needsAnswer ? t('player.unansweredMessage') : t('player.unfinishedMessage', { count: minutes })
         }

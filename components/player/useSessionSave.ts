@@ -10,6 +10,7 @@ import {
   type PlayerSession,
 } from '@/domain/player/session';
 import { findPossibleDuplicate, type DatedAttempt, type LogReference } from '@/domain/player/sessionLog';
+import { useDisplayTitle } from '@/hooks/member/useDisplayTitle';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
@@ -34,6 +35,7 @@ export function useSessionSave(
   workout: Workout,
   { onSaved, onDiscarded }: SaveCallbacks,
 ) {
+  const workoutTitle = useDisplayTitle(workout);
   const member = useMember((state) => state.member);
   const catalog = useMember((state) => state.catalog);
   const [step, setStep] = useState<SaveStep>();
@@ -65,7 +67,7 @@ export function useSessionSave(
       title: t('player.minutesQuestion.title'),
       message: t('player.minutesQuestion.message', {
         count: minutes,
-        title: workout.title,
+        title: workoutTitle,
         listed: workout.minutes,
       }),
       answers: [
@@ -88,7 +90,7 @@ export function useSessionSave(
     return {
       title: t('player.repeatQuestion.title'),
       message: t(isSameDate ? 'player.repeatQuestion.message' : 'player.repeatQuestion.earlierMessage', {
-        title: workout.title,
+        title: workoutTitle,
         date: formatDate(duplicate.date, 'long'),
       }),
       answers: [
