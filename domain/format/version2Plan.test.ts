@@ -1,10 +1,17 @@
+import { buildAction, parseZonedTime } from '@/dev/backend/buildAction';
 import sample from '@/test/storedData/version1.json';
 import { catalog } from '@/test/support/catalog';
 
 import { migrateDocument } from './migrate';
+import { applyAction } from '../actions/applyAction';
+import { addDays } from '../dates';
+import { getWeekday } from '../member/trainingDays';
 import { decodeMember, decodeSummary } from '../member/storedFormat';
 import { replanWith } from '../schedule/dayPlan';
+import { getPercentComplete, getProgramDay } from '../schedule/enrollment';
 import { getLatestOpenedDate } from '../schedule/horizon';
+import { listWeekWorkouts } from '../schedule/programOverview';
+import { getWorkoutRole } from '../schedule/workoutItemId';
 
 const SUMMARY_PATH = `members/${sample.userIds.member}`;
 
@@ -41,4 +48,41 @@ it('derives the overrides that version 1 stored', () => {
   expect(new Set(replanMember().summary.enrollment.overrides)).toEqual(
     new Set(member.summary.enrollment.overrides),
   );
+});
+
+describe('a version 1 member', () => {
+  const openedDate = getLatestOpenedDate(member.summary);
+
+  function applyOnDay(state, payload, dayOffset) {
+    const zone = member.summary.profile.timezone;
+    const at = parseZonedTime(`${addDays(openedDate, dayOffset)}T12:00`, zone);
+    return applyAction(state, buildAction(payload, { at, zone }), { catalog, actor: 'member' });
+  }
+
+  function listMainWorkouts({ days }) {
+    return Object.values(days).flatMap(({ date, items }) =>
+      items
+        .filter((item) => item.type === 'workout' && getWorkoutRole(item) === 'main')
+        .map(({ id }) => ({ date, id })),
+    );
+  }
+
+  it('keeps the date of every workout through a replan', () => {
+    expect(listMainWorkouts(replanMember())).toEqual(listMainWorkouts(member));
+  });
+
+  it('keeps her percentage when she receives the new catalogue', () => {
+    const { enrollment } = applyOnDay(member, { type: 'openDay' }, 1).summary;
+    expect(getPercentComplete(enrollment)).toBe(getPercentComplete(member.summary.enrollment));
+  });
+
+  it('keeps her weekdays after a pause', () => {
+    const week = getProgramDay(member.summary, openedDate).week + 2;
+    const listWeekdays = (state) =>
+      new Set(listWeekWorkouts(state, week, catalog).map(({ date }) => getWeekday(date)));
+    const paused = applyOnDay(member, { type: 'setPaused', isPaused: true }, 1);
+    const resumed = applyOnDay(paused, { type: 'setPaused', isPaused: false }, 4);
+    expect(listWeekdays(member).size).toBeGreaterThan(0);
+    expect(listWeekdays(resumed)).toEqual(listWeekdays(member));
+  });
 });

@@ -18,7 +18,7 @@ import {
 import type { DayProfile, SessionTemplate, WeekPosition } from './types';
 import {
   getIndexWeek,
-  getIndexWeekday,
+  createWeekdayLookup,
   listWeekIndexes,
   listWorkoutDays,
   type WorkoutDay,
@@ -33,12 +33,9 @@ export function getWeekTrainingDays(
   week: number,
   profile: PlanProfile,
 ): TrainingDays {
-  return (
-    profile.trainingDays ??
-    createTrainingDays(
-      listProgramWeekWorkouts(program, week).map(({ dayIndex }) => getIndexWeekday(summary, dayIndex)),
-    )
-  );
+  if (profile.trainingDays) return profile.trainingDays;
+  const dayIndexes = listProgramWeekWorkouts(program, week).map(({ dayIndex }) => dayIndex);
+  return createTrainingDays(dayIndexes.map(createWeekdayLookup(summary)));
 }
 
 /** Undefined if `day` is not one of her training days, or lies outside her enrollment. */
@@ -55,7 +52,7 @@ function findDayPosition(
   const trainingDays = getWeekTrainingDays(summary, program, week, profile);
   if (!(day.weekday in trainingDays)) return undefined;
   const weekdays = listWeekIndexes(week)
-    .map((dayIndex) => getIndexWeekday(summary, dayIndex))
+    .map(createWeekdayLookup(summary))
     .filter((weekday) => weekday in trainingDays);
   const days = weekdays.map((weekday) => ({ weekday, minutes: getWeekdayMinutes(profile, weekday) }));
   return { program, week, days, index: weekdays.indexOf(day.weekday) };

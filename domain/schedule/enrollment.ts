@@ -16,8 +16,8 @@ export interface ProgramWorkout {
   template: WorkoutTemplate;
 }
 
-export function listProgramWorkouts(program: Program): ProgramWorkout[] {
-  return program.days.flatMap(({ week, day, items }) => {
+export function listProgramWorkouts({ days }: Pick<Program, 'days'>): ProgramWorkout[] {
+  return days.flatMap(({ week, day, items }) => {
     const template = items.find((item) => item.type === 'workout');
     return template ? [{ dayIndex: (week - 1) * 7 + day - 1, week, template }] : [];
   });
@@ -143,13 +143,13 @@ export function countCompletedWorkouts(enrollment: Enrollment): number {
 }
 
 export function getPercentComplete(enrollment: Enrollment): number {
-  return Math.round((100 * countCompletedWorkouts(enrollment)) / enrollment.plannedWorkoutCount);
+  return Math.round((100 * countCompletedWorkouts(enrollment)) / Math.max(1, enrollment.plannedWorkoutCount));
 }
 
 /** A program is finished when all its workouts are done, or when it ran to its end with at least half done. */
 export function isProgramFinished(enrollment: Enrollment): boolean {
   const requiredShare = enrollment.state === 'completed' ? 0.5 : 1;
-  return countCompletedWorkouts(enrollment) >= requiredShare * enrollment.plannedWorkoutCount;
+  return countCompletedWorkouts(enrollment) >= Math.max(1, requiredShare * enrollment.plannedWorkoutCount);
 }
 
 /** The programs that she finished before her current one. */

@@ -8,7 +8,7 @@ import { getWorkoutItemId, listEnrollments, parseItemDayIndex, replaceEnrollment
 import { getLatestOpenedDate } from './horizon';
 import { mergeEventChanges } from './planEvents';
 import { isWorkoutAllowed, isWorkoutSuitable } from './suitability';
-import { getIndexWeek, getIndexWeekday, getWorkoutDayDate, getWorkoutDayIndex } from './workoutDays';
+import { getIndexWeek, createWeekdayLookup, getWorkoutDayDate, getWorkoutDayIndex } from './workoutDays';
 import { getMainItemId, getWorkoutRole } from './workoutItemId';
 import { PLAN_FIELDS } from '../member/profile';
 import type {
@@ -95,10 +95,10 @@ export function listUpcomingOverrides(summary: Summary, today: DateKey): Workout
 function listInitialDayIndexes(summary: Summary, program: Program): number[] {
   const earlierEvents = summary.planEvents.filter(({ stamp }) => stamp <= summary.enrollment.stamp);
   const profile = { ...summary.profile, ...mergeEventChanges(earlierEvents) };
+  const getIndexWeekday = createWeekdayLookup(summary);
   return [...Array(program.weeks * 7).keys()].filter(
     (dayIndex) =>
-      getIndexWeekday(summary, dayIndex) in
-      getWeekTrainingDays(summary, program, getIndexWeek(dayIndex), profile),
+      getIndexWeekday(dayIndex) in getWeekTrainingDays(summary, program, getIndexWeek(dayIndex), profile),
   );
 }
 

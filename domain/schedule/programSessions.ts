@@ -38,7 +38,8 @@ export interface ProgramDayPosition {
 
 /** The workouts of week `week`. A week after the program's last repeats the last. */
 export function listProgramWeekWorkouts(program: Program, week: number) {
-  return listProgramWorkouts(program).filter((workout) => workout.week === Math.min(week, program.weeks));
+  const programWeek = Math.min(week, program.weeks);
+  return listProgramWorkouts({ days: program.days.filter((day) => day.week === programWeek) });
 }
 
 /** The most that an ordinary program plans on one day of week `week`. */

@@ -24,10 +24,12 @@ export function listWeekIndexes(week: number): number[] {
   return Array.from({ length: 7 }, (_, offset) => (week - 1) * 7 + offset);
 }
 
-export function getIndexWeekday(summary: Summary, dayIndex: number): Weekday {
+/** Returns a function from a day index of her enrollment to the weekday that it names. */
+export function createWeekdayLookup(summary: Summary): (dayIndex: number) => Weekday {
   const { weekdayAnchorDate } = summary.enrollment;
-  const anchorIndex = getProgramDayIndex(summary, weekdayAnchorDate);
-  return getWeekdayAt(getWeekdayIndex(weekdayAnchorDate) + dayIndex - anchorIndex);
+  const firstWeekdayIndex =
+    getWeekdayIndex(weekdayAnchorDate) - getProgramDayIndex(summary, weekdayAnchorDate);
+  return (dayIndex) => getWeekdayAt(firstWeekdayIndex + dayIndex);
 }
 
 /**
@@ -35,17 +37,18 @@ export function getIndexWeekday(summary: Summary, dayIndex: number): Weekday {
  * others. A repeated weekday takes the index of the closest skipped one before it.
  */
 export function listWorkoutDays(summary: Summary, week: number): WorkoutDay[] {
+  const getIndexWeekday = createWeekdayLookup(summary);
   const dated: WorkoutDay[] = [];
   let undated: WorkoutDay[] = listWeekIndexes(week).map((dayIndex) => ({
     dayIndex,
-    weekday: getIndexWeekday(summary, dayIndex),
+    weekday: getIndexWeekday(dayIndex),
     date: null,
   }));
   for (const programDayIndex of listWeekIndexes(week)) {
     const date = getProgramDayDate(summary, programDayIndex);
     if (date === null) break;
     const isAnchored = date >= summary.enrollment.weekdayAnchorDate;
-    const weekday = isAnchored ? getWeekday(date) : getIndexWeekday(summary, programDayIndex);
+    const weekday = isAnchored ? getWeekday(date) : getIndexWeekday(programDayIndex);
     const [closest] = rankByScore(undated, (day) => -countDaysUntil(day.weekday, weekday));
     if (closest) dated.push({ dayIndex: closest.dayIndex, weekday, date });
     undated = undated.filter((day) => day !== closest);

@@ -9,7 +9,7 @@ import { createWorkoutItem } from './items';
 import {
   findWorkoutItemDate,
   getIndexWeek,
-  getIndexWeekday,
+  createWeekdayLookup,
   listWorkoutDays,
   type WorkoutDay,
 } from './workoutDays';
@@ -48,7 +48,8 @@ function placeDayWorkouts(
   const override = findById(summary.enrollment.overrides, getWorkoutItemId(summary.enrollment, dayIndex));
   if (!override || override.dayIndex === dayIndex) return { ...planned, date: day.date, isMoved: false };
   const date = findWorkoutItemDate(summary, override.id);
-  const movedDay = { dayIndex, weekday: getIndexWeekday(summary, dayIndex), date };
+  const getIndexWeekday = createWeekdayLookup(summary);
+  const movedDay = { dayIndex, weekday: getIndexWeekday(dayIndex), date };
   return { ...planDayWorkouts(summary, movedDay, [], catalog), date, isMoved: true };
 }
 

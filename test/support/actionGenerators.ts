@@ -20,6 +20,8 @@ const PROFILE_CHANGES = [
   { goals: ['stress'] },
   { minutesPerDay: 10 },
   { minutesPerDay: 45, equipment: ['dumbbells'] },
+  { trainingDays: { tue: 20, sat: 60 } },
+  { trainingDays: { mon: null, wed: null, thu: 45, fri: null, sun: null }, goals: ['endurance', 'stress'] },
   { diet: 'vegan' },
   { diet: 'highProtein' },
   { pregnancyStatus: 'pregnant' },
