@@ -26,6 +26,13 @@ describe('published entries', () => {
     expect(exerciseSchema.array().parse(exercises)).toEqual(exercises);
   });
 
+  it('state no duration in the title of a workout that takes extra rounds', () => {
+    const durationPattern = /minute|hour|\b(ten|fifteen|twenty|thirty)\b/i;
+    const extensibleWorkouts = workouts.filter(({ extraRound }) => extraRound);
+
+    expect(getFailingIds(extensibleWorkouts, ({ title }) => !durationPattern.test(title))).toEqual([]);
+  });
+
   it.each(['id', 'title', 'description'])('have a unique workout %s', (field) => {
     expect(countDistinct(workouts, field)).toBe(workouts.length);
   });

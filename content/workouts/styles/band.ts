@@ -3,7 +3,7 @@ import type { WorkoutDefinition } from '../types';
 export const bandWorkouts: WorkoutDefinition[] = [
   {
     id: 'band-in-ten',
-    title: 'Band in ten',
+    title: 'Pocket band circuit',
     description: 'A quick whole-body circuit with a band that fits in your pocket.',
     style: 'strength',
     level: 'beginner',

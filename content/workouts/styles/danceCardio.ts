@@ -206,7 +206,7 @@ export const danceCardioWorkouts: WorkoutDefinition[] = [
   },
   {
     id: 'five-minute-pulse',
-    title: 'Five-minute pulse',
+    title: 'Quick pulse raiser',
     description: 'One lively round of easy steps, on its own or after a lift.',
     style: 'danceCardio',
     level: 'beginner',

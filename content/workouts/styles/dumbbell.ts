@@ -3,7 +3,7 @@ import type { WorkoutDefinition } from '../types';
 export const dumbbellWorkouts: WorkoutDefinition[] = [
   {
     id: 'ten-minute-arms',
-    title: 'Ten-minute arms',
+    title: 'Arms, short and sweet',
     description: 'Four standing moves with light dumbbells. Lower each weight more slowly than you lift it.',
     style: 'dumbbell',
     level: 'beginner',
@@ -321,7 +321,7 @@ export const dumbbellWorkouts: WorkoutDefinition[] = [
   },
   {
     id: 'a-solid-half-hour',
-    title: 'A solid half hour',
+    title: 'A solid session',
     description: 'Three rounds of the main lifts, then three for your balance, shoulders and middle.',
     style: 'dumbbell',
     level: 'intermediate',

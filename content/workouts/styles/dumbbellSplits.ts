@@ -3,7 +3,7 @@ import type { WorkoutDefinition } from '../types';
 export const dumbbellSplitWorkouts: WorkoutDefinition[] = [
   {
     id: 'ten-minute-legs',
-    title: 'Ten-minute legs',
+    title: 'Legs, short and sweet',
     description: 'Weighted squats and deadlifts, with calf raises while you catch your breath.',
     style: 'dumbbell',
     level: 'beginner',
@@ -33,7 +33,7 @@ export const dumbbellSplitWorkouts: WorkoutDefinition[] = [
   },
   {
     id: 'strong-hips-in-ten',
-    title: 'Strong hips in ten',
+    title: 'Hinge and bridge',
     description: 'Deadlifts and bridges for the muscles that sitting switches off.',
     style: 'dumbbell',
     level: 'beginner',

@@ -134,7 +134,7 @@ export const hiitWorkouts: WorkoutDefinition[] = [
   },
   {
     id: 'all-out-ten',
-    title: 'All-out ten',
+    title: 'All-out burst',
     description: 'Burpees, jumps and very little rest. Use the warm-up well.',
     style: 'hiit',
     level: 'advanced',

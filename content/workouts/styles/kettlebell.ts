@@ -142,7 +142,7 @@ export const kettlebellWorkouts: WorkoutDefinition[] = [
   },
   {
     id: 'kettlebell-half-hour',
-    title: 'Kettlebell half hour',
+    title: 'The full kettlebell circuit',
     description: 'Every kettlebell lift that you know, three times through.',
     style: 'strength',
     level: 'intermediate',

@@ -118,7 +118,7 @@ export const kickboxingWorkouts: WorkoutDefinition[] = [
   },
   {
     id: 'knockout-fifteen',
-    title: 'Knockout fifteen',
+    title: 'Knockout rounds',
     description: 'Strikes and burpees, back to back. Keep your technique tidy as you tire.',
     style: 'kickboxing',
     level: 'advanced',

@@ -3,8 +3,8 @@ import type { WorkoutDefinition } from '../types';
 export const strengthWorkouts: WorkoutDefinition[] = [
   {
     id: 'strength-in-ten',
-    title: 'Strength in ten',
-    description: 'Squat, push, hinge and hold. Two rounds of the four things that make daily life easier.',
+    title: 'Four moves for strength',
+    description: 'Squat, push, hinge and hold. These four make daily life easier.',
     style: 'strength',
     level: 'beginner',
     bodyAreas: ['fullBody'],

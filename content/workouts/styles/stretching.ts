@@ -179,7 +179,7 @@ export const stretchingWorkouts: WorkoutDefinition[] = [
   },
   {
     id: 'five-minute-loosener',
-    title: 'Five-minute loosener',
+    title: 'Quick loosener',
     description: 'A few good stretches for your legs and chest, on their own or after a workout.',
     style: 'stretching',
     level: 'beginner',

@@ -3,7 +3,7 @@ import type { WorkoutDefinition } from '../types';
 export const toningWorkouts: WorkoutDefinition[] = [
   {
     id: 'five-minute-wake-up',
-    title: 'Five-minute wake-up',
+    title: 'Quick wake-up',
     description: 'A small start before the day gets busy. All you need is a chair and a wall.',
     style: 'toning',
     level: 'beginner',
@@ -146,8 +146,8 @@ export const toningWorkouts: WorkoutDefinition[] = [
   },
   {
     id: 'ten-minute-top-up',
-    title: 'Ten-minute top-up',
-    description: 'Legs, arms and middle in two brisk rounds, for days when ten minutes is what there is.',
+    title: 'Brisk top-up',
+    description: 'Legs, arms and middle in a brisk circuit, for days when time is short.',
     style: 'toning',
     level: 'intermediate',
     bodyAreas: ['fullBody'],

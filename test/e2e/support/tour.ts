@@ -57,7 +57,7 @@ export function listMemberStops({ lastRating }, coach) {
     { path: '/program/birth', heading: 'Baby’s here', text: 'Was it a caesarean?' },
     { path: '/points', heading: 'Your days' },
     { path: '/days/2027-01-04', heading: 'Monday 4 January' },
-    { path: '/workouts', heading: 'Workouts', text: 'Five-minute wake-up' },
+    { path: '/workouts', heading: 'Workouts', text: 'Quick wake-up' },
     { path: '/workouts', button: 'Filters', text: /^Show \d+ workouts$/ },
     { path: '/master-classes', heading: 'Master classes', text: 'How to squat' },
     { path: '/workouts/full-body-foundations', heading: 'Warm-up' },
