@@ -32,6 +32,8 @@ export interface Simulation {
 function startNextProgramIfDue({ catalog, recorder }: Simulation, date: DateKey): void {
   const { summary } = recorder.getMember();
   if (getEnrollmentState(summary, date) !== 'completed') return;
+  // The postnatal program starts only when she records the birth.
+  if (summary.profile.pregnancyStatus === 'pregnant') return;
   const program = findNextProgram(summary, catalog);
   if (program) recorder.recordAction({ type: 'startProgram', programId: program.id });
 }

@@ -12,7 +12,14 @@ it('lets a coach send only changes to the plan', () => {
   const acceptedTypes = ACTION_DEFINITIONS.map(({ type }) => type).filter(
     (type) => adjustmentRequestSchema.safeParse({ memberId: 'member', action: { id: 'id', type } }).success,
   );
-  expect(acceptedTypes.sort()).toEqual(['moveWorkout', 'planMeal', 'startProgram', 'swapWorkout']);
+  expect(acceptedTypes.sort()).toEqual([
+    'cancelPeriod',
+    'moveWorkout',
+    'planMeal',
+    'savePeriod',
+    'startProgram',
+    'swapWorkout',
+  ]);
 });
 
 it('refuses a field that the action does not define', () => {

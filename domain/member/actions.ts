@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { defineAction } from '../actions/definition';
+import { refuseUnless } from '../actions/refusal';
 import { listUnique } from '../collections';
 import { addDays, getLocalDate, type DateKey } from '../dates';
 import { applyOnboarding, createMember } from './createMember';
@@ -21,12 +22,19 @@ import { addPlanEvent, isDateRewound, listReplanReadDates } from '../schedule/pl
 /** A forward jump of the UTC offset by more than this means that she crossed the date line westwards. */
 const DATE_LINE_OFFSET_JUMP_MINUTES = 12 * 60;
 
+function refuseFutureBirthDate(birthDate: DateKey | null | undefined, actionDate: DateKey): void {
+  refuseUnless(!birthDate || birthDate <= actionDate, 'futureDate');
+}
+
 export const completeOnboarding = defineAction({
   type: 'completeOnboarding',
   fields: { answers: onboardingAnswersSchema },
   listReadDates: listReplanReadDates,
   createMember,
-  handleAction: applyOnboarding,
+  handleAction(member, action, context) {
+    refuseFutureBirthDate(action.answers.birthDate, getLocalDate(action));
+    return applyOnboarding(member, action, context);
+  },
 });
 
 export const updateProfile = defineAction({
@@ -45,7 +53,10 @@ export const updateProfile = defineAction({
   resolveDecisions: ({ summary }, action, context) => ({
     resolved: resolveProfileDecisions(summary, action, context),
   }),
-  handleAction: applyProfileChanges,
+  handleAction(member, action, context) {
+    refuseFutureBirthDate(action.changes.birthDate, getLocalDate(action));
+    return applyProfileChanges(member, action, context);
+  },
 });
 
 /** True if she has crossed the date line westwards, which cost her all or most of yesterday. */

@@ -1,5 +1,5 @@
 import { catalog } from '@/test/support/catalog';
-import { createPostnatalMember } from '@/test/support/stagePlans';
+import { createPostnatalMember, createPregnantMember } from '@/test/support/stagePlans';
 
 import { findNextProgram } from '../schedule/programOverview';
 
@@ -7,6 +7,10 @@ const START_ORDINARY_PROGRAM = { type: 'startProgram', programId: 'steady-start'
 
 /** Her last stage starts on day 28. */
 const createCheckedMember = () => createPostnatalMember(56, { hasHadPostnatalCheck: true });
+
+it('follows a pregnancy program with a postnatal program', () => {
+  expect(findNextProgram(createPregnantMember(30).summary, catalog).pregnancyStatus).toBe('postnatal');
+});
 
 it('offers an ordinary program after a recovery that reaches its last stage', () => {
   expect(findNextProgram(createCheckedMember().summary, catalog).pregnancyStatus).toBe('none');

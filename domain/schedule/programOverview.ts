@@ -65,6 +65,9 @@ export function getProgramAchievements(summary: Summary) {
 }
 
 export function findNextProgram(summary: Summary, catalog: Catalog): Program | undefined {
+  if (summary.profile.pregnancyStatus === 'pregnant')
+    return rankPrograms(catalog, { ...summary.profile, pregnancyStatus: 'postnatal' }, [])[0];
+
   const openedDate = getLatestOpenedDate(summary);
   const endDate = getProgramDayDate(summary, summary.enrollment.weeks * 7) ?? openedDate;
   const [programAfterRecovery] = listProgramsAfterRecovery(
