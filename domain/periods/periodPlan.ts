@@ -19,7 +19,7 @@ export function findPeriodKind(summary: Summary, date: DateKey): DayProfile['per
 /** True if the period of `date` was saved after the swap or move with `stamp`, which then could not allow for it. */
 export function isChoiceOlderThanPeriod(summary: Summary, stamp: Stamp, date: DateKey): boolean {
   const period = findPeriodOn(summary, date);
-  return period !== undefined && stamp < period.stamp;
+  return period !== undefined && period.kind !== 'pause' && stamp < period.stamp;
 }
 
 /** Both kinds plan only what she can do anywhere, since she can have a low-energy day while she is away. */

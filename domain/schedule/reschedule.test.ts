@@ -44,10 +44,11 @@ describe('a move', () => {
 describe('a moved workout', () => {
   it('keeps its new weekday after a pause that covers it', () => {
     const member = createLocalMember();
+    const { id } = getWorkoutItem(member, 0);
     moveWorkout(member, 0, 1);
     member.applyAction({ type: 'setPaused', isPaused: true }, { day: 1 });
     member.applyAction({ type: 'setPaused', isPaused: false }, { day: 3 });
-    expect(countWorkouts(member, [1, 3, 7, 8])).toEqual([0, 0, 0, 1]);
+    expect(getWorkoutItem(member, 8).id).toBe(id);
   });
 
   it('is shortened when she lowers her minutes', () => {
