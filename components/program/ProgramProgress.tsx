@@ -27,7 +27,7 @@ export function ProgramProgress() {
       <Text variant="small" color="muted">
         {t('program.workoutsDone', {
           done: countCompletedWorkouts(enrollment),
-          total: enrollment.plannedWorkoutCount,
+          count: enrollment.plannedWorkoutCount,
         })}
       </Text>
     </Card>

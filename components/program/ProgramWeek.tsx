@@ -48,7 +48,7 @@ export function ProgramWeek({ week, isCurrent }: { week: number; isCurrent: bool
           <Text variant="strong">{t('program.week', { week })}</Text>
           <Text variant="small" color="muted">
             {joinDetails(
-              t('program.workoutsDone', { done: doneCount, total: countedWorkouts.length }),
+              t('program.workoutsDone', { done: doneCount, count: countedWorkouts.length }),
               describeProgramWeekStage(member.summary, week),
             )}
           </Text>
