@@ -24,6 +24,12 @@ export const MAX_LOG_MINUTES = 720;
 export const MAX_ACTIVE_HABITS = 8;
 export const MAX_PLAN_TEXT_LENGTH = 120;
 
+export const MAX_SET_REPS = 100;
+export const MAX_SET_SECONDS = 600;
+export const MAX_SET_WEIGHT_KG = 500;
+export const MAX_SETS_PER_MOVE = 40;
+export const MAX_MOVES_PER_SET_LOG = 60;
+
 export const MAX_NOTE_LENGTH = 300;
 export const MAX_PHOTOS_PER_ENTRY = 4;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
@@ -42,3 +48,4 @@ export const MAX_PROGRESS_ENTRIES_PER_YEAR = 500;
 export const MAX_ENTRY_VERSIONS_PER_YEAR = 1_000;
 /** Counts removed photos too. */
 export const MAX_PHOTO_IDS_PER_YEAR = 3_000;
+export const MAX_SET_LOG_BYTES_PER_YEAR = 400_000;

@@ -79,6 +79,8 @@ export function buildMasterClass(definition: MasterClassDefinition): BuiltWorkou
       format: 'video',
       mediaIds: [getVideoId(workoutId)],
       posterId: getPosterId(moveId, 'standard'),
+      pacing: 'handsFree',
+      mainLiftIds: [],
       isMasterClass: true,
       publishedAt: STARTER_PUBLISHED_AT,
     },

@@ -1,4 +1,4 @@
-import type { Exercise } from '@/domain/catalog/schema';
+import type { Exercise, Workout } from '@/domain/catalog/schema';
 
 import { getGifId, getLoopId, getPosterId, getVideoId } from '../mediaIds';
 import { expandBlock } from './expandBlock';
@@ -22,6 +22,10 @@ function expandMainBlock(block: Block, blockIndex: number) {
   const sets = expandSection('main', [block]);
   const setsPerRound = sets.length / block.rounds;
   return sets.map((set, index) => (index < setsPerRound ? { ...set, roundGroup: blockIndex + 1 } : set));
+}
+
+function getDefaultPacing({ format, style }: WorkoutDefinition): Workout['pacing'] {
+  return format === 'gif' && (style === 'strength' || style === 'dumbbell') ? 'selfPaced' : 'handsFree';
 }
 
 export function buildWorkout(definition: WorkoutDefinition): BuiltWorkout {
@@ -64,6 +68,8 @@ export function buildWorkout(definition: WorkoutDefinition): BuiltWorkout {
       moveIds,
       mediaIds: definition.format === 'video' ? [getVideoId(definition.id)] : gifIds,
       posterId: getPosterId(posterMoveId, variant),
+      pacing: definition.pacing ?? getDefaultPacing(definition),
+      mainLiftIds: [],
       isMasterClass: false,
       publishedAt: STARTER_PUBLISHED_AT,
     },

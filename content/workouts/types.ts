@@ -22,6 +22,8 @@ type AuthoredField = 'id' | 'title' | 'description' | 'style' | 'level' | 'bodyA
 export interface WorkoutDefinition extends Pick<Workout, AuthoredField> {
   /** Defaults to the purpose of its style. */
   purpose?: Workout['purpose'];
+  /** Defaults to `selfPaced` for a strength or dumbbell GIF workout, and to `handsFree` for any other. */
+  pacing?: Workout['pacing'];
   posterMoveId: MoveId;
   warmUp: SetNotation[];
   main: Block[];

@@ -10,6 +10,7 @@ import * as progressActions from '../progress/actions';
 import * as reviewActions from '../review/actions';
 import * as rewardActions from '../rewards/actions';
 import * as scheduleActions from '../schedule/actions';
+import * as setActions from '../sets/actions';
 import type { ActionBehaviour } from './definition';
 
 /** Every export of a feature's `actions.ts` is an action definition. */
@@ -26,6 +27,7 @@ export const ACTION_DEFINITIONS = [
   ...Object.values(reviewActions),
   ...Object.values(rewardActions),
   ...Object.values(scheduleActions),
+  ...Object.values(setActions),
 ];
 
 /** Undefined for a `type` that this release does not define. */

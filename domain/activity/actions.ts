@@ -7,6 +7,7 @@ import { MEAL_SLOTS } from '../catalog/vocabulary';
 import { findById, listUnique } from '../collections';
 import { getGraceDate, getLocalDate, MINUTE_MS } from '../dates';
 import { MAX_LOG_MINUTES } from '../limits';
+import { getYear } from '../progress/entries';
 import { getDay, replanDates } from '../schedule/dayPlan';
 import { listPlacementReadDates, placeWorkoutItem } from '../schedule/itemPlacement';
 import {
@@ -16,6 +17,7 @@ import {
   createWorkoutItem,
 } from '../schedule/items';
 import { workoutItemIdSchema } from '../schedule/workoutItemId';
+import { removeSetLog } from '../sets/setLogChanges';
 import { dateKeySchema, idSchema, instantSchema, titleSchema } from '../validation';
 import { addCorrection, addWorkoutLog, getLogDay, listLogChangeReadDates, saveLogChange } from './logChanges';
 import { saveDay, updateFacts } from './saveDay';
@@ -209,15 +211,17 @@ export const rateEffort = defineAction({
   },
 });
 
-/** Removes a workout log, a watch record or a meditation log. The id stays removed even if it arrives later. */
+/** Removes a workout log with its sets, a watch record or a meditation log. The id stays removed even if it arrives later. */
 export const removeLog = defineAction({
   type: 'removeLog',
   fields: { date: dateKeySchema, logId: idSchema },
   listReadDates: ({ action, summary }) => listLogChangeReadDates(summary, action.date),
+  listReadYears: ({ date }) => [getYear(date)],
   handleAction(member, action, context) {
     const day = getLogDay(member, action.date, context);
     const removedLogIds = listUnique([...day.facts.removedLogIds, action.logId]);
-    const removed = saveLogChange(member, day, action.logId, { removedLogIds }, context);
+    const withoutSets = removeSetLog(member, action.date, action.logId, context.catalog);
+    const removed = saveLogChange(withoutSets, day, action.logId, { removedLogIds }, context);
     return day.meditationLogs.length > 0
       ? replanDates(removed, [day.date], context.catalog, ['meditation'])
       : removed;

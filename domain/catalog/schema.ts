@@ -10,15 +10,18 @@ import {
   GOALS,
   HABIT_CATEGORIES,
   LEVELS,
+  LOAD_KINDS,
   LOAD_TAGS,
   MEDITATION_THEMES,
   MOVEMENT_PATTERNS,
+  PACINGS,
   PLACES,
   POSTNATAL_STAGE_KINDS,
   PREGNANCY_STATUSES,
   RECIPE_CATEGORIES,
   RECIPE_DIETS,
   SAFETY_TAGS,
+  SET_MEASURES,
   WORKOUT_PURPOSES,
   WORKOUT_STYLES,
 } from './vocabulary';
@@ -49,6 +52,15 @@ export const moveSchema = z.object({
   secondsPerRep: z.number().positive(),
   /** Set on a move that is allowed before the strength stage. */
   earliestPostnatalStage: z.enum(POSTNATAL_STAGE_KINDS).optional(),
+  /** `min` and `max` bound its range of reps or seconds. Absent for a move that she does not progress on. */
+  progression: z
+    .object({
+      loadKind: z.enum(LOAD_KINDS),
+      measure: z.enum(SET_MEASURES),
+      min: positiveInteger,
+      max: positiveInteger,
+    })
+    .optional(),
   setupSteps: text.array().min(1),
   cues: text.array().min(1),
   commonMistake: text,
@@ -91,6 +103,10 @@ export const workoutSchema = z.object({
   moveIds: id.array(),
   /** The regions that need a day to recover from it. Empty for a light workout. */
   loadedRegions: z.enum(BODY_REGIONS).array(),
+  /** The player's default. */
+  pacing: z.enum(PACINGS),
+  /** The lifts that it is built around, which a program repeats so that she can progress on them. */
+  mainLiftIds: id.array(),
   pushSetCount: z.number().int().nonnegative(),
   pullSetCount: z.number().int().nonnegative(),
   /** The length of one more round of every circuit, and how many a plan may add. Absent if it may add none. */
@@ -116,6 +132,7 @@ export const exerciseSchema = z
     restSeconds: z.number().int().nonnegative(),
     /** Shared by the sets of one round of a circuit, which an extra round repeats. */
     roundGroup: positiveInteger.optional(),
+    isMainLift: z.literal(true).optional(),
     /** Teaching text, shown and spoken instead of the move's cues. */
     caption: text.optional(),
   })

@@ -196,3 +196,23 @@ export const BADGE_RULES = [
   'comebacks',
 ] as const;
 export type BadgeRule = (typeof BADGE_RULES)[number];
+
+/** What resists a move. An `assistedStack` carries part of her body weight, so less of it is harder. */
+export const LOAD_KINDS = [
+  'bodyweight',
+  'band',
+  'dumbbell',
+  'dumbbellPair',
+  'kettlebell',
+  'barbell',
+  'stack',
+  'assistedStack',
+] as const;
+export type LoadKind = (typeof LOAD_KINDS)[number];
+
+export const SET_MEASURES = ['reps', 'seconds'] as const;
+export type SetMeasure = (typeof SET_MEASURES)[number];
+
+/** A counted set waits for her confirmation when `selfPaced`, and plays at its tempo when `handsFree`. */
+export const PACINGS = ['selfPaced', 'handsFree'] as const;
+export type Pacing = (typeof PACINGS)[number];

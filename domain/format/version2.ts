@@ -8,6 +8,7 @@ import { DEFAULT_OPTIONAL_ANSWERS } from '../member/profile';
 import type { StoredDay, StoredSummary } from '../member/storedFormat';
 import type { OrdinaryEnrollment } from '../member/types';
 import type { PlayerSession } from '../player/session';
+import { encodeSetLogs } from '../sets/encoding';
 
 /** Version 1 kept no record of the program that a pregnant or postnatal member was on before. */
 function findOrdinaryEnrollment({ profile, enrollment }: StoredSummary): OrdinaryEnrollment | null {
@@ -23,6 +24,7 @@ function migrateSummary(summary: StoredSummary): StoredSummary {
     ordinaryEnrollment: findOrdinaryEnrollment(summary),
     periodEvents: [],
     watchedMasterClassIds: [],
+    strengthDigests: {},
     moveReplacements: [],
     openedUtcOffsetMinutes: summary.profile.utcOffsetMinutes,
   });
@@ -47,6 +49,8 @@ function migrateWorkout(workout: Workout): Workout {
     purpose,
     moveIds: [],
     loadedRegions: purpose === 'strength' ? regions : [],
+    pacing: 'handsFree',
+    mainLiftIds: [],
     pushSetCount: 0,
     pullSetCount: 0,
   });
@@ -70,6 +74,7 @@ export const STEP_TO_VERSION_2: MigrationStep = {
     users: (account) => addDefaults(account, { hasUnreadCounts: false, consent: null, suspendedAt: null }),
     members: migrateSummary,
     days: migrateDay,
+    progress: (year) => addDefaults(year, { encodedSetLogs: encodeSetLogs([]) }),
     threads: migrateThread,
     peers: (row) => addDefaults(row, { trainedUntil: null }),
     connections: (connection) => addDefaults(connection, { isWithdrawn: false }),

@@ -67,6 +67,7 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
       badges: [],
       favourites: [],
       watchedMasterClassIds: [],
+      strengthDigests: {},
       moveReplacements: [],
       effortAnsweredAt: 0,
       scheduledThrough: addDays(today, -1),

@@ -79,6 +79,8 @@ export function decodeMember(summary: Summary, days: StoredDay[], progress: Stor
   return {
     summary,
     days: Object.fromEntries(days.map(({ formatVersion, revision, ...day }) => [day.date, day])),
-    progress: Object.fromEntries(progress.map(({ year, versions }) => [year, { year, versions }])),
+    progress: Object.fromEntries(
+      progress.map(({ formatVersion, revision, ...content }) => [content.year, content]),
+    ),
   };
 }

@@ -6,6 +6,7 @@ import type { ToggleEvent } from './toggles';
 import type { HabitPlan } from '../habits/plan';
 import type { PeriodEvent } from '../periods/types';
 import type { ProgressYear } from '../progress/types';
+import type { StrengthDigest } from '../progression/types';
 
 export type Planner = 'program' | 'member' | 'coach';
 export type ItemType = 'workout' | 'meal' | 'meditation' | 'habit';
@@ -283,6 +284,8 @@ export interface Summary {
   badges: EarnedBadge[];
   favourites: { id: string; stamp: Stamp; isOn: boolean }[];
   watchedMasterClassIds: string[];
+  /** By year. Recomputed from that year's set logs. */
+  strengthDigests: Record<string, StrengthDigest>;
   /** Her latest choice for the move with this `id` in all GIF workouts. Null if she restored the move. */
   moveReplacements: { id: string; stamp: Stamp; replacementId: string | null }[];
   /** When she last answered an offer of an easier or harder week. */

@@ -2,6 +2,7 @@ import { compareStrings, listUnique } from '../collections';
 import { addDays, getWeekStart, toEpochDay, type DateKey } from '../dates';
 import type { Member, Summary } from '../member/types';
 import { getWeekTotals } from '../review/weeklyReview';
+import { encodeSetLogs } from '../sets/encoding';
 import type { TrendPoint } from '../trend';
 import { toDisplayValue, type Measure, type Units } from './measures';
 import { mergePhotoHistories, type PhotoHistory } from './photoHistory';
@@ -12,6 +13,11 @@ const CHARTED_WEEK_COUNT = 12;
 
 export function getYear(date: DateKey): string {
   return date.slice(0, 4);
+}
+
+/** An empty year if none is stored. */
+export function getProgressYear({ progress }: Member, year: string): ProgressYear {
+  return progress[year] ?? { year, versions: [], encodedSetLogs: encodeSetLogs([]) };
 }
 
 export function getPhotoHistory(version: EntryVersion): PhotoHistory {

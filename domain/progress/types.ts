@@ -16,4 +16,6 @@ export interface EntryVersion {
 export interface ProgressYear {
   year: string;
   versions: EntryVersion[];
+  /** The year's set logs, oldest first. They stay encoded until a screen needs them, so a launch does not parse them. */
+  encodedSetLogs: string;
 }

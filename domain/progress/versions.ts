@@ -1,4 +1,4 @@
-import { getPhotoHistory, getYear } from './entries';
+import { getPhotoHistory, getProgressYear, getYear } from './entries';
 import { mergePhotoHistories } from './photoHistory';
 import type { EntryVersion } from './types';
 import { assertOpenedDate } from '../actions/dateRules';
@@ -56,11 +56,11 @@ export function createVersion(version: EntryVersion, removedPhotoIds: string[] |
 export function saveVersion(member: Member, date: DateKey, version: EntryVersion, today: DateKey): Member {
   assertOpenedDate(member.summary, date, today);
   const year = getYear(date);
-  const storedVersions = member.progress[year]?.versions ?? [];
-  const storedVersion = findById(storedVersions, version.id);
+  const storedYear = getProgressYear(member, year);
+  const storedVersion = findById(storedYear.versions, version.id);
   const mergedVersion = storedVersion ? mergeVersions(storedVersion, version) : version;
-  const versions = pruneTombstones(upsertById(storedVersions, mergedVersion));
+  const versions = pruneTombstones(upsertById(storedYear.versions, mergedVersion));
   const entryCount = versions.filter(({ entry }) => entry).length;
   refuseUnless(entryCount <= MAX_PROGRESS_ENTRIES_PER_YEAR && fitsInYear(versions), 'limitReached');
-  return { ...member, progress: { ...member.progress, [year]: { year, versions } } };
+  return { ...member, progress: { ...member.progress, [year]: { ...storedYear, versions } } };
 }

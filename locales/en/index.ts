@@ -26,6 +26,7 @@ export { progress } from './progress';
 export { reminders } from './reminders';
 export { review } from './review';
 export { safety } from './safety';
+export { sets } from './sets';
 export { settings } from './settings';
 export { sync } from './sync';
 export { terms } from './terms';

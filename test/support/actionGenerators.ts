@@ -124,6 +124,12 @@ export const ACTION_GENERATORS = {
   },
   correctLogMinutes: (view) => ({ ...pickLog(view), minutes: view.pick([2, 30]) }),
   rateEffort: (view) => ({ ...pickLog(view), effort: view.pick([1, 5]) }),
+  saveSets(view) {
+    const { date, logId } = pickLog(view);
+    const sets = [{ amount: view.pick([8, 12]), weightKg: view.pick([6, 8]) }];
+    const moves = view.pick(MOSTLY_TRUE) ? [{ moveId: 'goblet-squat', measure: 'reps', sets }] : [];
+    return { date, logId, workoutId: workouts[0].id, startedAt: pickStart(view, date).startedAt, moves };
+  },
   removeLog: (view) => pickLog(view, (day) => [...day.workoutLogs, ...day.meditationLogs]),
 
   startProgram: ({ member, pick }) => ({ programId: pick(rankPrograms(catalog, member.summary.profile)).id }),

@@ -6,6 +6,7 @@ import { awardBadges } from '@/domain/rewards/badges';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { listFinishedProgramIds } from '@/domain/schedule/enrollment';
 import { listWeekWorkouts } from '@/domain/schedule/programOverview';
+import { listSetLogs } from '@/domain/sets/history';
 
 import { catalog } from './catalog';
 
@@ -42,5 +43,6 @@ export function getVisibleState(member) {
       return { ...day, pickedUpIds, digest: getDigest(summary, date) };
     }),
     progressEntries: listProgressEntries(member.progress),
+    setLogs: listSetLogs(member.progress),
   };
 }

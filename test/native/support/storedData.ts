@@ -38,7 +38,7 @@ export async function storeSignedInUser(member, accountChanges = {}) {
     },
     summary: member && encodeSummary(member.summary, REVISION, 0),
     days: Object.values(member?.days ?? {}).map((day) => encodeDocument(day, REVISION)),
-    progress: [],
+    progress: Object.values(member?.progress ?? {}).map((year) => encodeDocument(year, REVISION)),
   };
   await downloadCatalog(
     { version: 'test', chunkFormatVersion: FORMAT_VERSION, chunkIds: [...chunksById.keys()] },

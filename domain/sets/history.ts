@@ -1,0 +1,71 @@
+import { listDuplicateAttemptIds } from '../activity/attempts';
+import { compareStrings, findById } from '../collections';
+import type { DateKey } from '../dates';
+import { decodeSetLogs } from './encoding';
+import type { MoveSession, SetLog } from './types';
+import type { Day, Member } from '../member/types';
+
+type Progress = Member['progress'];
+
+interface SetHistory {
+  setLogs: SetLog[];
+  sessionsByMoveId: Map<string, MoveSession[]>;
+}
+
+const historiesByProgress = new WeakMap<Progress, SetHistory>();
+
+function buildSetHistory(progress: Progress): SetHistory {
+  const setLogs = Object.values(progress)
+    .sort((first, second) => compareStrings(first.year, second.year))
+    .flatMap(({ encodedSetLogs }) => decodeSetLogs(encodedSetLogs))
+    .filter(({ moves }) => moves.length > 0);
+
+  const sessionsByMoveId = new Map<string, MoveSession[]>();
+  for (const { id, workoutId, date, startedAt, moves } of setLogs) {
+    for (const move of moves) {
+      const sessions = sessionsByMoveId.get(move.moveId) ?? [];
+      sessions.push({ ...move, logId: id, workoutId, date, startedAt });
+      sessionsByMoveId.set(move.moveId, sessions);
+    }
+  }
+  return { setLogs, sessionsByMoveId };
+}
+
+function getSetHistory(progress: Progress): SetHistory {
+  const history = historiesByProgress.get(progress) ?? buildSetHistory(progress);
+  historiesByProgress.set(progress, history);
+  return history;
+}
+
+/** Her set logs that have sets, oldest first. */
+export function listSetLogs(progress: Progress): SetLog[] {
+  return getSetHistory(progress).setLogs;
+}
+
+/** Oldest first. */
+export function listMoveSessions(progress: Progress, moveId: string): MoveSession[] {
+  return getSetHistory(progress).sessionsByMoveId.get(moveId) ?? [];
+}
+
+export function listLoggedMoveIds(progress: Progress): string[] {
+  return [...getSetHistory(progress).sessionsByMoveId.keys()];
+}
+
+/** `logId`, then the ids of the attempts that its log stands for. */
+function listRepresentedLogIds(day: Day | undefined, logId: string): string[] {
+  return [logId, ...(day ? listDuplicateAttemptIds(day, logId) : [])];
+}
+
+/** The sets of workout log `logId`. They can be stored under the id of a shorter attempt that it stands for. */
+export function findSetLog(member: Member, date: DateKey, logId: string): SetLog | undefined {
+  const setLogs = listSetLogs(member.progress);
+  return listRepresentedLogIds(member.days[date], logId).flatMap((id) => findById(setLogs, id) ?? [])[0];
+}
+
+/** Her rating of the workout that `session` was part of. Null if there is none, or if its day is not loaded. */
+export function findSessionEffort(member: Member, { date, logId }: MoveSession): number | null {
+  const day = member.days[date];
+  if (!day) return null;
+  const log = day.workoutLogs.find(({ id }) => listRepresentedLogIds(day, id).includes(logId));
+  return log?.effort ?? findById(day.facts.effortRatings, logId)?.value ?? null;
+}
