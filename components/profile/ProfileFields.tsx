@@ -13,7 +13,7 @@ import { ChipGroup } from '@/components/ui/controls/Chip';
 import { OptionCard } from '@/components/ui/controls/OptionCard';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { Text } from '@/components/ui/display/Text';
-import { DIETS, EQUIPMENT, GOALS, LEVELS, PLACES } from '@/domain/catalog/vocabulary';
+import { DIETS, GOALS, HOME_EQUIPMENT, LEVELS, PLACES } from '@/domain/catalog/vocabulary';
 import { toggleValue } from '@/domain/collections';
 import { MINUTES_PER_DAY_OPTIONS } from '@/domain/limits';
 import type { ResolvedAnswers } from '@/domain/member/defaultAnswers';
@@ -108,7 +108,7 @@ export function RoutineFields({ answers, onChange }: ProfileFieldsProps) {
       <MinutesField answers={answers} onChange={onChange} />
       <ChipGroup
         label={t('onboarding.equipment')}
-        options={EQUIPMENT}
+        options={HOME_EQUIPMENT}
         selection={answers.equipment}
         getLabel={(equipment) => t(`terms.equipment.${equipment}`)}
         onPress={(equipment) => onChange(toggleEquipment(answers, equipment))}

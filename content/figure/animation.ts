@@ -1,4 +1,7 @@
+import type { Apparatus } from './apparatus/parts';
+import type { Vector } from './geometry/vector';
 import type { Pose } from './skeleton/pose';
+import type { Skeleton } from './skeleton/solveSkeleton';
 
 export interface Motion {
   /** A pure function of the loop time, which runs from 0 to 1. */
@@ -18,7 +21,11 @@ export interface Chair {
   yaw: number;
 }
 
-export type Equipment = 'dumbbells' | 'goblet-dumbbell' | 'kettlebell' | 'long-band' | 'loop-band';
+/** A polyline with an arrowhead at its last point. */
+export type Arrow = readonly Vector[];
+
+export type Equipment =
+  'dumbbells' | 'right-dumbbell' | 'goblet-dumbbell' | 'kettlebell' | 'long-band' | 'loop-band';
 
 export interface MoveAnimation {
   durationSeconds: number;
@@ -33,12 +40,16 @@ export interface MoveAnimation {
   isCloseUp?: boolean;
   /** The world axis of the long side of the mat. The default lies across the view. */
   matAxis?: 'x' | 'z';
-  /** An outdoor move has no mat. */
-  isOutdoors?: boolean;
   isBarefoot?: boolean;
   equipment?: Equipment;
   /** A chair or a wall replaces the mat. */
   chair?: Chair;
   wallX?: number;
+  /** She is on bare ground, as outdoors or in a gym. */
+  isMatless?: boolean;
+  /** The bars, benches and machines of one frame. Within a layer, later items cover earlier ones. */
+  getApparatus?: (skeleton: Skeleton) => Apparatus[];
+  /** Arrows that show the direction of a movement too small to read from the pose. */
+  getArrows?: (skeleton: Skeleton, time: number) => Arrow[];
   motion: Motion;
 }

@@ -187,7 +187,7 @@ export const coreMoves = {
     isLowLoad: true,
     setupSteps: [
       'Stand with your feet hip-width apart and your knees soft.',
-      'Rest your hands on your hips.',
+      'Cross your hands over your chest.',
     ],
     cues: ['Breathe out and tuck your tailbone under.', 'Breathe in and release.'],
     commonMistake: 'Swaying the whole body instead of tilting the pelvis.',

@@ -88,7 +88,7 @@ export const equipmentMoves = {
     bodyAreas: ['glutes', 'legs', 'back'],
     equipment: ['dumbbells'],
     safetyTags: [],
-    loadTags: ['heavyLift', 'lumbarLoad', 'abdominalPressure'],
+    loadTags: ['bracedLift', 'lumbarLoad', 'abdominalPressure'],
     secondsPerRep: 4,
     setupSteps: [
       'Stand with your feet hip-width apart and your knees soft.',
@@ -105,7 +105,7 @@ export const equipmentMoves = {
     bodyAreas: ['legs', 'glutes'],
     equipment: ['dumbbells'],
     safetyTags: [],
-    loadTags: ['heavyLift', 'loadedKneeFlexion', 'abdominalPressure'],
+    loadTags: ['bracedLift', 'loadedKneeFlexion', 'abdominalPressure'],
     setupSteps: [
       'Hold one dumbbell against your chest with both hands.',
       'Stand with your feet shoulder-width apart.',
@@ -122,7 +122,7 @@ export const equipmentMoves = {
     equipment: ['dumbbells'],
     safetyTags: [],
     loadTags: [
-      'heavyLift',
+      'bracedLift',
       'loadedKneeFlexion',
       'wristLoad',
       'overhead',
@@ -190,7 +190,7 @@ export const equipmentMoves = {
     bodyAreas: ['glutes', 'legs', 'back'],
     equipment: ['kettlebell'],
     safetyTags: [],
-    loadTags: ['heavyLift', 'lumbarLoad', 'abdominalPressure'],
+    loadTags: ['bracedLift', 'lumbarLoad', 'abdominalPressure'],
     secondsPerRep: 4,
     setupSteps: ['Stand a little wider than your hips.', 'Hold the handle in both hands, with long arms.'],
     cues: ['Push your hips back.', 'Lower it between your feet.', 'Squeeze your glutes to stand.'],
@@ -204,7 +204,7 @@ export const equipmentMoves = {
     bodyAreas: ['legs', 'glutes'],
     equipment: ['kettlebell'],
     safetyTags: [],
-    loadTags: ['heavyLift', 'loadedKneeFlexion', 'abdominalPressure'],
+    loadTags: ['bracedLift', 'loadedKneeFlexion', 'abdominalPressure'],
     setupSteps: [
       'Stand a little wider than your shoulders, toes turned out.',
       'Let the kettlebell hang from both hands.',
@@ -233,7 +233,7 @@ export const equipmentMoves = {
     bodyAreas: ['glutes', 'back', 'fullBody'],
     equipment: ['kettlebell'],
     safetyTags: ['fallRisk'],
-    loadTags: ['heavyLift', 'lumbarLoad', 'wristLoad', 'shoulderLoad', 'abdominalPressure'],
+    loadTags: ['bracedLift', 'lumbarLoad', 'wristLoad', 'shoulderLoad', 'abdominalPressure'],
     needsOpenSpace: true,
     setupSteps: [
       'Clear the space around you and stand a little wider than your hips.',

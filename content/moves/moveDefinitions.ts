@@ -1,10 +1,17 @@
+import { bandMoves } from './bandMoves';
+import { barbellMoves } from './barbellMoves';
 import { barreMoves } from './barreMoves';
+import { bodyweightMoves } from './bodyweightMoves';
+import { cableMoves } from './cableMoves';
 import { cardioMoves } from './cardioMoves';
 import { coreMoves } from './coreMoves';
 import { danceMoves } from './danceMoves';
+import { dumbbellMoves } from './dumbbellMoves';
 import { equipmentMoves } from './equipmentMoves';
+import { hangingMoves } from './hangingMoves';
 import { kickboxingMoves } from './kickboxingMoves';
 import { lowerBodyMoves } from './lowerBodyMoves';
+import { machineMoves } from './machineMoves';
 import { mobilityMoves } from './mobilityMoves';
 import { pelvicFloorMoves } from './pelvicFloorMoves';
 import { stretchMoves } from './stretchMoves';
@@ -29,4 +36,11 @@ export const moveDefinitions: MoveDefinitions = {
   ...pelvicFloorMoves,
   ...supportedMoves,
   ...walkingMoves,
+  ...barbellMoves,
+  ...cableMoves,
+  ...machineMoves,
+  ...hangingMoves,
+  ...dumbbellMoves,
+  ...bandMoves,
+  ...bodyweightMoves,
 };

@@ -37,6 +37,23 @@ export const MOVE_IDS = [
   'chest-squeeze', 'shoulder-blade-squeeze', 'wall-plank', 'dumbbell-glute-bridge',
   // Pelvic floor
   'pelvic-floor-hold', 'pelvic-floor-squeeze',
+  // Barbell
+  'barbell-back-squat', 'barbell-front-squat', 'barbell-deadlift', 'barbell-romanian-deadlift',
+  'barbell-hip-thrust', 'barbell-bench-press', 'barbell-overhead-press', 'barbell-row',
+  // Cable machine
+  'lat-pulldown', 'seated-cable-row', 'face-pull', 'triceps-pushdown', 'pallof-press',
+  // Weight machines
+  'leg-press', 'leg-curl', 'leg-extension', 'machine-chest-press',
+  // Hanging from a bar
+  'assisted-pull-up', 'pull-up', 'hanging-knee-raise', 'inverted-row',
+  // Dumbbell presses, rows and carries
+  'dumbbell-bench-press', 'incline-dumbbell-press', 'step-up', 'one-arm-dumbbell-row', 'reverse-fly',
+  'dumbbell-reverse-lunge', 'farmers-carry', 'suitcase-carry',
+  // Pulling with a resistance band
+  'band-seated-row', 'band-bent-over-row', 'band-pulldown',
+  // Steps of bodyweight ladders
+  'incline-push-up', 'decline-push-up', 'knee-plank', 'knee-side-plank', 'bulgarian-split-squat',
+  'single-leg-sit-to-stand', 'single-leg-calf-raise', 'bent-over-t-raise', 'prone-w-pull',
 ] as const;
 
 export type MoveId = (typeof MOVE_IDS)[number];
@@ -48,6 +65,8 @@ export const ONE_SIDED_MOVE_IDS: readonly MoveId[] = [
   'fire-hydrant', 'clamshell', 'side-lying-leg-lift', 'side-plank', 'jab-cross', 'side-kick', 'knee-strike',
   'arabesque-lift', 'standing-side-leg-lift', 'warrior-two', 'triangle', 'tree', 'low-lunge',
   'hamstring-stretch', 'quad-stretch', 'calf-stretch',
+  'pallof-press', 'step-up', 'one-arm-dumbbell-row', 'dumbbell-reverse-lunge', 'suitcase-carry',
+  'knee-side-plank', 'bulgarian-split-squat', 'single-leg-sit-to-stand', 'single-leg-calf-raise',
 ];
 
 /** Done on a chair, or holding one. */
@@ -57,6 +76,8 @@ export const CHAIR_MOVE_IDS: readonly MoveId[] = [
   'standing-side-leg-lift', 'quad-stretch',
   'seated-leg-extension', 'seated-cat-cow', 'seated-hamstring-stretch', 'chair-breathing',
   'pelvic-floor-hold', 'pelvic-floor-squeeze',
+  'one-arm-dumbbell-row', 'incline-push-up', 'decline-push-up', 'bulgarian-split-squat',
+  'single-leg-sit-to-stand', 'single-leg-calf-raise',
 ];
 
 /** Also drawn with a pregnant figure. Workouts of the `pregnancy` style use only these. */

@@ -2,6 +2,7 @@ import { moveSchema } from '@/domain/catalog/schema';
 import { LEVELS } from '@/domain/catalog/vocabulary';
 
 import { moves } from '.';
+import { deriveSuitability } from '../workouts/suitability';
 import { MOVE_IDS, ONE_SIDED_MOVE_IDS, PREGNANT_FIGURE_MOVE_IDS } from './moveIds';
 
 const getMove = (moveId) => moves.find((move) => move.id === moveId);
@@ -43,6 +44,23 @@ describe('moves', () => {
   });
 });
 
+describe('the heavyLift safety tag', () => {
+  it('is on every barbell move except the inverted row, whose bar stays in the rack', () => {
+    const barbellMoves = moves.filter((move) => move.equipment.includes('barbell'));
+    expect(getFailingIds(barbellMoves, (move) => move.safetyTags.includes('heavyLift'))).toEqual([
+      'inverted-row',
+    ]);
+  });
+
+  it.each(['barbell-back-squat', 'barbell-deadlift', 'leg-press'])(
+    'rules out pregnancySafe for a workout with %s',
+    (moveId) => {
+      const workout = { style: 'strength', level: 'beginner', minutes: 30 };
+      expect(deriveSuitability(workout, ['march', moveId]).pregnancySafe).toBe(false);
+    },
+  );
+});
+
 describe('load tags', () => {
   it.each([
     ['impact', /\b(jump|leap|jog|run)\b/i],
@@ -61,6 +79,7 @@ describe('load tags', () => {
     ['abdominalPressure', 'crunch'],
     ['abdominalPressure', 'fullPlank'],
     ['spinalRotation', 'deepTwist'],
+    ['bracedLift', 'heavyLift'],
   ])('include %s on every move with the safety tag %s', (loadTag, safetyTag) => {
     const taggedMoves = moves.filter((move) => move.safetyTags.includes(safetyTag));
     expect(getFailingIds(taggedMoves, (move) => move.loadTags.includes(loadTag))).toEqual([]);

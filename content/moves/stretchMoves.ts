@@ -141,7 +141,10 @@ export const stretchMoves = {
     isOnFloor: true,
     isHold: true,
     isLowLoad: true,
-    setupSteps: ['Sit cross-legged, on a cushion if you like.', 'Relax your hands, shoulders and jaw.'],
+    setupSteps: [
+      'Sit cross-legged, on a cushion if you like.',
+      'Rest one hand on your chest and one on your tummy.',
+    ],
     cues: [
       'Breathe in and let your tummy soften.',
       'Breathe out and gently lift your pelvic floor.',

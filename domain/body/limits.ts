@@ -4,13 +4,13 @@ import type { BodyLimit, LoadTag } from '../catalog/vocabulary';
 /** A limit excludes every move that has one of its tags. The table is model-labelled, and errs towards excluding. */
 const EXCLUDED_TAGS: Record<BodyLimit, LoadTag[]> = {
   knees: ['impact', 'loadedKneeFlexion', 'deepKneeFlexion', 'kneeling', 'kneeTorque'],
-  lowerBack: ['impact', 'heavyLift', 'spinalFlexion', 'spinalExtension', 'spinalRotation', 'lumbarLoad'],
+  lowerBack: ['impact', 'bracedLift', 'spinalFlexion', 'spinalExtension', 'spinalRotation', 'lumbarLoad'],
   wrists: ['wristLoad'],
   shoulders: ['overhead', 'shoulderLoad', 'shoulderExtension'],
-  pelvicFloor: ['impact', 'heavyLift', 'abdominalPressure', 'loadedWideStance'],
+  pelvicFloor: ['impact', 'bracedLift', 'abdominalPressure', 'loadedWideStance'],
   pelvicGirdle: [
     'impact',
-    'heavyLift',
+    'bracedLift',
     'spinalRotation',
     'abdominalPressure',
     'loadedWideStance',

@@ -2,7 +2,7 @@ import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 import { buildFirstDayProfile } from '@/test/support/movePreferences';
 
-import { BODY_LIMITS, EQUIPMENT } from '../catalog/vocabulary';
+import { BODY_LIMITS, HOME_EQUIPMENT } from '../catalog/vocabulary';
 import { isMoveAllowedInStage } from '../pregnancy/stageRules';
 import { isWorkoutSuitable } from '../schedule/suitability';
 import { isMoveWithinLimits } from './limits';
@@ -15,7 +15,7 @@ const squatVideo = workouts.find(({ format, moveIds }) => format === 'video' && 
 
 describe.each([
   { level: 'beginner', equipment: [] },
-  { level: 'advanced', equipment: [...EQUIPMENT] },
+  { level: 'advanced', equipment: [...HOME_EQUIPMENT] },
   { level: 'intermediate', equipment: ['dumbbells'], pregnancyStatus: 'pregnant' },
   { level: 'intermediate', equipment: [], pregnancyStatus: 'postnatal', birthDate: getDate(-21) },
 ])('every replacement for %j', (answers) => {

@@ -5,7 +5,7 @@ import type { LoadTag } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
 import { getMovePurpose } from './movePurpose';
 
-const HIGH_LOAD_TAGS: LoadTag[] = ['impact', 'heavyLift'];
+const HIGH_LOAD_TAGS: LoadTag[] = ['impact', 'bracedLift'];
 
 const SIMILARITY_WEIGHTS = {
   samePattern: 6,

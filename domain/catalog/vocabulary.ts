@@ -9,7 +9,13 @@ export const PLACES = ['home', 'gym', 'travel'] as const;
 export type Place = (typeof PLACES)[number];
 
 /** A mat, a wall and a chair are assumed to be available and are not equipment. */
-export const EQUIPMENT = ['dumbbells', 'resistanceBand', 'kettlebell'] as const;
+export const HOME_EQUIPMENT = ['dumbbells', 'resistanceBand', 'kettlebell'] as const;
+export type HomeEquipment = (typeof HOME_EQUIPMENT)[number];
+
+/** Found only at a gym, so a profile never lists it. A barbell includes its rack. */
+export const GYM_EQUIPMENT = ['barbell', 'bench', 'cableMachine', 'weightMachine', 'pullUpBar'] as const;
+
+export const EQUIPMENT = [...HOME_EQUIPMENT, ...GYM_EQUIPMENT] as const;
 export type Equipment = (typeof EQUIPMENT)[number];
 
 export const BODY_AREAS = ['fullBody', 'back', 'abs', 'glutes', 'arms', 'legs'] as const;
@@ -105,7 +111,7 @@ export type MovementPattern = (typeof MOVEMENT_PATTERNS)[number];
 /** The demands of a move that a body limit can rule out. */
 export const LOAD_TAGS = [
   'impact', // Jumping or running
-  'heavyLift', // A weight that needs a braced trunk
+  'bracedLift', // A weight that needs a braced trunk
   'loadedKneeFlexion', // A squat or lunge with no seat
   'deepKneeFlexion', // End range, as in sitting cross-legged
   'kneeling',
@@ -135,6 +141,7 @@ export const SAFETY_TAGS = [
   'fullPlank',
   'deepTwist',
   'fallRisk',
+  'heavyLift', // A loaded barbell, a leg press or her whole body weight
 ] as const;
 
 export const PREGNANCY_STATUSES = ['none', 'pregnant', 'postnatal'] as const;

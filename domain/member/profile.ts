@@ -3,8 +3,8 @@ import { z } from 'zod/v3';
 import {
   BODY_LIMITS,
   DIETS,
-  EQUIPMENT,
   GOALS,
+  HOME_EQUIPMENT,
   LEVELS,
   PLACES,
   PREGNANCY_STATUSES,
@@ -46,9 +46,9 @@ export const onboardingAnswersSchema = z
     goals: z.enum(GOALS).array().min(1, 'goalRequired').max(GOALS.length),
     level: z.enum(LEVELS),
     places: z.enum(PLACES).array().min(1, 'placeRequired').max(PLACES.length),
-    equipment: z.enum(EQUIPMENT).array().max(EQUIPMENT.length),
+    equipment: z.enum(HOME_EQUIPMENT).array().max(HOME_EQUIPMENT.length),
     /** The part of `equipment` that selecting the gym added, and that deselecting it removes. */
-    gymEquipment: z.enum(EQUIPMENT).array().max(EQUIPMENT.length).optional(),
+    gymEquipment: z.enum(HOME_EQUIPMENT).array().max(HOME_EQUIPMENT.length).optional(),
     minutesPerDay: dayMinutesSchema,
     diet: z.enum(DIETS),
     pregnancyStatus: z.enum(PREGNANCY_STATUSES),

@@ -2,7 +2,7 @@ import { createLocalMember } from '@/test/support/localMember';
 import { updateProfile } from '@/test/support/planActions';
 
 import { setWeekdayMinutes, toggleEquipment, togglePlace, toggleWeekday } from './routine';
-import { EQUIPMENT } from '../catalog/vocabulary';
+import { HOME_EQUIPMENT } from '../catalog/vocabulary';
 
 const saveGymToggle = (member) => updateProfile(member, togglePlace(member.summary.profile, 'gym'));
 
@@ -12,7 +12,7 @@ const saveEquipmentToggle = (member, item) =>
 it('adds all equipment when she selects the gym', () => {
   const member = createLocalMember();
   saveGymToggle(member);
-  expect(member.summary.profile.equipment).toEqual(EQUIPMENT);
+  expect(member.summary.profile.equipment).toEqual(HOME_EQUIPMENT);
 });
 
 describe('deselecting the gym', () => {

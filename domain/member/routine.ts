@@ -1,4 +1,4 @@
-import { EQUIPMENT, type Equipment, type Place } from '../catalog/vocabulary';
+import { HOME_EQUIPMENT, type HomeEquipment, type Place } from '../catalog/vocabulary';
 import { toggleValue } from '../collections';
 import type { ResolvedAnswers } from './defaultAnswers';
 import type { OnboardingAnswers } from './profile';
@@ -14,8 +14,8 @@ export function togglePlace(routine: Routine, place: Place): Partial<Routine> {
   if (places.includes('gym'))
     return {
       places,
-      equipment: [...EQUIPMENT],
-      gymEquipment: EQUIPMENT.filter((item) => !equipment.includes(item)),
+      equipment: [...HOME_EQUIPMENT],
+      gymEquipment: HOME_EQUIPMENT.filter((item) => !equipment.includes(item)),
     };
   return { places, equipment: equipment.filter((item) => !gymEquipment.includes(item)), gymEquipment: [] };
 }
@@ -23,7 +23,7 @@ export function togglePlace(routine: Routine, place: Place): Partial<Routine> {
 /** An item that she toggles leaves `gymEquipment`, so the gym's selection does not override hers. */
 export function toggleEquipment(
   { equipment, gymEquipment = [] }: Routine,
-  item: Equipment,
+  item: HomeEquipment,
 ): Partial<Routine> {
   return {
     equipment: toggleValue(equipment, item),

@@ -40,7 +40,7 @@ const EARLY_RECOVERY_MOVE_IDS = [
 const listIds = (entries) => entries.map(({ id }) => id);
 const isWalk = ({ style }) => style === 'walking';
 const isStrength = ({ purpose }) => purpose === 'strength';
-const isHeavyLift = ({ loadTags }) => loadTags.includes('heavyLift');
+const isBracedLift = ({ loadTags }) => loadTags.includes('bracedLift');
 const isImpact = ({ loadTags }) => loadTags.includes('impact');
 const hasHolds = ({ moveIds }) => moveIds.includes('pelvic-floor-hold');
 
@@ -82,7 +82,7 @@ describe.each(ROUTINES)('a whole pregnancy on %s', (_name, answers) => {
   });
 
   it('has no heavy lift in the third trimester', () => {
-    expect(listPlannedMoves(member, weeks.slice(28 - 4).flat()).filter(isHeavyLift)).toEqual([]);
+    expect(listPlannedMoves(member, weeks.slice(28 - 4).flat()).filter(isBracedLift)).toEqual([]);
   });
 
   it('shares no strength workout between weeks 14 and 30', () => {
@@ -158,7 +158,7 @@ describe.each([
 
     it(`has no impact or heavy lift before day ${impactDay}`, () => {
       const moves = listPlannedMoves(member, listWorkoutsBefore(impactDay));
-      expect(listIds(moves.filter((move) => isImpact(move) || isHeavyLift(move)))).toEqual([]);
+      expect(listIds(moves.filter((move) => isImpact(move) || isBracedLift(move)))).toEqual([]);
     });
 
     it('has a main workout on each of her days from the second week', () => {
@@ -181,7 +181,7 @@ describe.each([
 
   it.each([
     ['impact', isImpact],
-    ['a heavy lift', isHeavyLift],
+    ['a heavy lift', isBracedLift],
   ])('brings back %s in its last week', (_kind, isMatch) => {
     const member = createPostnatalMember(0, { ...LIFTER, hadCaesarean, hasHadPostnatalCheck: true });
     const lastWeek = listPlannedWeek(member, member.summary.enrollment.weeks);

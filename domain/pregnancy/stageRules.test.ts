@@ -81,5 +81,5 @@ it('follows the calendar, not her program week, across a pause', () => {
   member.applyAction({ type: 'setPaused', isPaused: true }, { day: 7 });
   member.applyAction({ type: 'setPaused', isPaused: false }, { day: 70 });
   const moves = listPlannedMoves(member, listPlannedWeek(member, 2));
-  expect(moves.filter(({ loadTags }) => loadTags.includes('heavyLift'))).toEqual([]);
+  expect(moves.filter(({ loadTags }) => loadTags.includes('bracedLift'))).toEqual([]);
 });

@@ -24,20 +24,20 @@ function hasOnlySafetyTags(move: Move, allowedTags: Move['safetyTags']): boolean
 
 export function isMoveAllowedInStage(move: Move, { stage, level }: DayProfile): boolean {
   if (!stage) return true;
-  const isHeavyLift = move.loadTags.includes('heavyLift');
+  const isBracedLift = move.loadTags.includes('bracedLift');
   const isPregnancySafe = move.safetyTags.length === 0;
   switch (stage.kind) {
     case 'firstTrimester':
     case 'secondTrimester':
-      return isPregnancySafe && (!isHeavyLift || level !== 'beginner');
+      return isPregnancySafe && (!isBracedLift || level !== 'beginner');
     case 'thirdTrimester':
-      return isPregnancySafe && !isHeavyLift;
+      return isPregnancySafe && !isBracedLift;
     case 'postnatalRest':
     case 'postnatalEarly':
     case 'postnatalMobility':
       return isListedForStage(move, stage.kind);
     case 'postnatalStrength':
-      return hasOnlySafetyTags(move, ['supine']) && !isHeavyLift && !move.loadTags.includes('impact');
+      return hasOnlySafetyTags(move, ['supine']) && !isBracedLift && !move.loadTags.includes('impact');
     case 'postnatalTransition':
       return hasOnlySafetyTags(move, ['supine', 'prone', 'fullPlank', 'jump']);
     case 'gentlePlan':

@@ -14,6 +14,11 @@ export const terms = {
     dumbbells: 'Dumbbells',
     resistanceBand: 'Resistance band',
     kettlebell: 'Kettlebell',
+    barbell: 'Barbell',
+    bench: 'Bench',
+    cableMachine: 'Cable machine',
+    weightMachine: 'Weight machines',
+    pullUpBar: 'Pull-up bar',
   },
   bodyArea: { fullBody: 'Full body', back: 'Back', abs: 'Abs', glutes: 'Glutes', arms: 'Arms', legs: 'Legs' },
   style: {

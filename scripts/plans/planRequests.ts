@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { EQUIPMENT } from '@/domain/catalog/vocabulary';
+import { HOME_EQUIPMENT } from '@/domain/catalog/vocabulary';
 import { countDaysBetween, type DateKey } from '@/domain/dates';
 import { applyDefaultAnswers, type ResolvedAnswers } from '@/domain/member/defaultAnswers';
 import { onboardingAnswersSchema, type OnboardingAnswers } from '@/domain/member/profile';
@@ -25,7 +25,7 @@ function resolveAnswers(givenAnswers: Partial<OnboardingAnswers>): ResolvedAnswe
   return applyDefaultAnswers({
     displayName: 'Member',
     goals: ['buildMuscle'],
-    equipment: givenAnswers.places?.includes('gym') ? [...EQUIPMENT] : [],
+    equipment: givenAnswers.places?.includes('gym') ? [...HOME_EQUIPMENT] : [],
     ...givenAnswers,
   });
 }

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { buildOnboardingAnswers } from '@/dev/backend/onboardingAnswers';
 import { applyAction } from '@/domain/actions/applyAction';
 import { listMemberExercises } from '@/domain/body/memberExercises';
-import { EQUIPMENT, GOALS, LEVELS, PLACES } from '@/domain/catalog/vocabulary';
+import { GOALS, HOME_EQUIPMENT, LEVELS, PLACES } from '@/domain/catalog/vocabulary';
 import { listUnique, sumBy } from '@/domain/collections';
 import { MINUTES_PER_DAY_OPTIONS } from '@/domain/limits';
 import { WEEKDAYS } from '@/domain/member/trainingDays';
@@ -20,7 +20,7 @@ const ANSWER_ARBITRARIES = {
   goals: fc.shuffledSubarray([...GOALS], { minLength: 1, maxLength: 3 }),
   level: fc.constantFrom(...LEVELS),
   places: fc.subarray([...PLACES], { minLength: 1 }),
-  equipment: fc.subarray([...EQUIPMENT]),
+  equipment: fc.subarray([...HOME_EQUIPMENT]),
   minutesPerDay: minutesArbitrary,
   trainingDays: fc
     .subarray([...WEEKDAYS], { minLength: 1 })

@@ -11,8 +11,8 @@ import type { Skeleton } from '../skeleton/solveSkeleton';
 const SHADOW_RADIUS = 10;
 const SHADOW_COLOR = 'rgba(58,22,48,0.11)';
 
-function drawBackdrop({ context, camera }: Painter, matCorners: readonly Vector[]): void {
-  const horizonPoints: Vector[] = [[0, 15, 0], ...matCorners.map(([x, , z]): Vector => [x, 5, z])];
+function drawBackdrop({ context, camera }: Painter, floorPoints: readonly Vector[]): void {
+  const horizonPoints: Vector[] = [[0, 15, 0], ...floorPoints.map(([x, , z]): Vector => [x, 5, z])];
   const horizonY = Math.min(...horizonPoints.map((position) => camera.projectPoint(position)[1]));
   context.fillStyle = BACKGROUND_COLOR;
   context.fillRect(0, 0, FRAME_WIDTH, FRAME_HEIGHT);
@@ -39,8 +39,8 @@ function drawShadow(painter: Painter, { legs, pelvis, chest }: Skeleton): void {
 
 /** Draws everything behind the figure. */
 export function drawBackground(painter: Painter, scene: Scene, skeleton: Skeleton): void {
-  const { animation, appearance, matCorners } = scene;
-  drawBackdrop(painter, matCorners);
+  const { animation, appearance, matCorners, apparatusFootprint } = scene;
+  drawBackdrop(painter, [...matCorners, ...apparatusFootprint]);
   const matUnderside = matCorners.map(([x, , z]): Vector => [x, -1.3, z]);
   painter.fillShapes([createRoundedPolygon(matUnderside, 1)], shadeColor(appearance.matColor, 0.18));
   painter.fillShapes([createRoundedPolygon(matCorners, 1)], appearance.matColor);

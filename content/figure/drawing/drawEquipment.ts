@@ -1,11 +1,10 @@
 import type { Build } from '../appearance';
-import { shadeColor } from './colors';
+import { MATERIAL_COLORS, shadeColor } from './colors';
 import { createThighSurface } from './drawLeg';
 import type { Painter } from './painter';
 import { createDecal, createHull, createSolid } from './shapes';
 import { clamp } from '../geometry/scalar';
 import { createBoneSurface, getRingPoint } from '../geometry/surface';
-import { toWorld } from '../geometry/transform';
 import {
   addScaled,
   dot,
@@ -16,15 +15,14 @@ import {
   scale,
   type Vector,
 } from '../geometry/vector';
+import { getGripCentre } from '../skeleton/grip';
 import type { Arm } from '../skeleton/solveArm';
 import type { Skeleton } from '../skeleton/solveSkeleton';
 
-const WEIGHT_COLOR = '#5d6678';
-const WEIGHT_FACE_COLOR = '#8992a5';
+const WEIGHT_COLOR = MATERIAL_COLORS.iron;
+const WEIGHT_FACE_COLOR = MATERIAL_COLORS.steel;
 const HANDLE_COLOR = '#aeb3bf';
-const BAND_COLOR = '#f0812c';
-
-const getGripCentre = (arm: Arm): Vector => toWorld(arm.hand, 6, 1.9, 0);
+const BAND_COLOR = MATERIAL_COLORS.band;
 
 /** Draws the end of a dumbbell that lies along `axis` from `centre`. */
 function drawDumbbellEnd(

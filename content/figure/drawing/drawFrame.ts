@@ -1,6 +1,9 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 
+import { APPARATUS_LAYERS } from '../apparatus/parts';
+import { drawApparatusPart } from './drawApparatus';
 import { drawForearm, drawUpperArm } from './drawArm';
+import { drawArrow } from './drawArrow';
 import { drawBackground } from './drawBackground';
 import {
   drawGobletDumbbell,
@@ -18,16 +21,18 @@ import type { Scene } from './scene';
 import { clamp } from '../geometry/scalar';
 import { dot, lerpVector, subtract } from '../geometry/vector';
 import { SPINE_LENGTH } from '../skeleton/dimensions';
-import type { Side } from '../skeleton/pose';
+import { RIGHT_SIDE, type Side } from '../skeleton/pose';
 import type { Arm } from '../skeleton/solveArm';
 import type { Leg } from '../skeleton/solveLeg';
 import { solveSkeleton, type Skeleton } from '../skeleton/solveSkeleton';
 
 /** Back to front. Parts within a layer are sorted by nearness to the camera. */
 const LAYERS = [
+  'behindFigure',
   'hair',
   'farArms',
   'farLeg',
+  'behindTorso',
   'torso',
   'betweenLegs',
   'nearLegs',
@@ -39,6 +44,7 @@ const LAYERS = [
   'heldWeight',
   'nearUpperArm',
   'nearForearms',
+  'overFigure',
 ] as const;
 
 interface Part {
@@ -97,7 +103,9 @@ function getArmParts(painter: Painter, scene: Scene, skeleton: Skeleton, arm: Ar
   const shade = getLimbShade(scene, skeleton, arm.side);
   const [upperArmLayer, forearmLayer] = getArmLayers(scene, skeleton, arm);
   const nearness = camera.getNearness(arm.end, skeleton.chest.origin);
-  const hasDumbbell = animation.equipment === 'dumbbells';
+  const hasDumbbell =
+    animation.equipment === 'dumbbells' ||
+    (animation.equipment === 'right-dumbbell' && arm.side === RIGHT_SIDE);
   function drawLowerArm(): void {
     if (hasDumbbell) drawHandDumbbell(painter, arm, 'far');
     drawForearm(painter, arm, appearance, shade);
@@ -146,6 +154,15 @@ function getEquipmentParts(painter: Painter, { animation, appearance }: Scene, s
   }
 }
 
+function getApparatusParts(painter: Painter, { animation }: Scene, skeleton: Skeleton): Part[] {
+  const apparatus = animation.getApparatus?.(skeleton) ?? [];
+  return APPARATUS_LAYERS.flatMap((layer) =>
+    apparatus
+      .flatMap((item) => item[layer] ?? [])
+      .map((part) => ({ layer, draw: () => drawApparatusPart(painter, part) })),
+  );
+}
+
 /** Draws `scene` at the loop time `time` on a canvas of FRAME_WIDTH by FRAME_HEIGHT. */
 export function drawFrame(context: SKRSContext2D, scene: Scene, time: number): void {
   const { animation, appearance, camera } = scene;
@@ -164,6 +181,7 @@ export function drawFrame(context: SKRSContext2D, scene: Scene, time: number): v
     ...skeleton.legs.map((leg) => getLegPart(painter, scene, skeleton, leg)),
     ...skeleton.arms.flatMap((arm) => getArmParts(painter, scene, skeleton, arm)),
     ...getEquipmentParts(painter, scene, skeleton),
+    ...getApparatusParts(painter, scene, skeleton),
   ];
   if (isTorsoInFrontOfThighs(scene, skeleton) || isFloorPoseFacingCamera(scene, skeleton)) {
     parts.push({
@@ -179,4 +197,5 @@ export function drawFrame(context: SKRSContext2D, scene: Scene, time: number): v
 
   drawBackground(painter, scene, skeleton);
   for (const part of parts) part.draw();
+  for (const arrow of animation.getArrows?.(skeleton, time) ?? []) drawArrow(painter, arrow);
 }

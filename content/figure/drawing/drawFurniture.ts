@@ -1,11 +1,11 @@
 import { CHAIR_BACK_HEIGHT, CHAIR_SEAT_DEPTH, CHAIR_SEAT_HEIGHT, type Chair } from '../animation';
-import { FLOOR_COLOR, shadeColor } from './colors';
+import { FLOOR_COLOR, MATERIAL_COLORS, shadeColor } from './colors';
 import type { Painter } from './painter';
 import { createHull, type Shape, type Sphere } from './shapes';
 import { createTransform, toWorld } from '../geometry/transform';
 import type { Vector } from '../geometry/vector';
 
-const WOOD_COLOR = '#d3a273';
+const WOOD_COLOR = MATERIAL_COLORS.wood;
 const WALL_COLOR = '#e6cfc2';
 const CHAIR_HALF_WIDTH = 20;
 const WALL_HALF_WIDTH = 60;

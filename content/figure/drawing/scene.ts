@@ -1,4 +1,5 @@
 import { CHAIR_BACK_HEIGHT, type MoveAnimation } from '../animation';
+import { getApparatusBounds } from '../apparatus/parts';
 import type { Appearance } from '../appearance';
 import { fitCamera, type Camera } from './camera';
 import { getChairCorners } from './drawFurniture';
@@ -14,6 +15,8 @@ export interface Scene {
   camera: Camera;
   /** Empty when the move has no mat. */
   matCorners: Vector[];
+  /** The points at which the apparatus stands on the floor. */
+  apparatusFootprint: Vector[];
 }
 
 const SAMPLE_COUNT = 32;
@@ -39,7 +42,7 @@ function getMatEdges(coordinates: number[], minHalfSize: number): number[] {
 
 /** Returns a mat that lies across the primary view, under her body and under hands that touch the floor. */
 function fitMat(animation: MoveAnimation, landmarks: Landmark[]): Vector[] {
-  if (animation.isOutdoors || animation.chair || animation.wallX !== undefined) return [];
+  if (animation.isMatless || animation.chair || animation.wallX !== undefined) return [];
   const contacts = landmarks.filter(
     ({ name, position }) => !ARM_LANDMARK_NAMES.includes(name) || position[1] < MAX_CONTACT_HEIGHT,
   );
@@ -71,9 +74,12 @@ export function createScene(
   cameraYaw = animation.cameraYaw,
 ): Scene {
   const { chair, motion, cameraPitch = DEFAULT_CAMERA_PITCH } = animation;
-  const landmarks = divideRange(0, 1, SAMPLE_COUNT).flatMap((time) =>
-    getLandmarks(solveSkeleton(motion.getPose(time))),
-  );
+  const skeletons = divideRange(0, 1, SAMPLE_COUNT).map((time) => solveSkeleton(motion.getPose(time)));
+  const landmarks = skeletons.flatMap(getLandmarks);
+  const apparatusBounds = skeletons
+    .flatMap((skeleton) => animation.getApparatus?.(skeleton) ?? [])
+    .flatMap(getApparatusBounds);
+  const apparatusFootprint = apparatusBounds.filter(([, y]) => y < MAX_CONTACT_HEIGHT);
   const matCorners = fitMat(animation, landmarks);
   const chairCorners = chair
     ? [0, CHAIR_BACK_HEIGHT].flatMap((height) => getChairCorners(chair, height))
@@ -81,7 +87,13 @@ export function createScene(
   const floorPoint: Vector = [0, -12, 0];
   const { pregnantYaw = Math.min(cameraYaw, MAX_PREGNANT_CAMERA_YAW) } = animation;
   const yaw = appearance.isPregnant ? pregnantYaw : cameraYaw;
-  const positions = [...landmarks.flatMap(getExtremePoints), ...matCorners, ...chairCorners, floorPoint];
+  const positions = [
+    ...landmarks.flatMap(getExtremePoints),
+    ...matCorners,
+    ...chairCorners,
+    ...apparatusBounds,
+    floorPoint,
+  ];
   const camera = animation.isCloseUp
     ? fitCamera(
         yaw,
@@ -90,5 +102,5 @@ export function createScene(
         CLOSE_UP_VIEW_HEIGHT,
       )
     : fitCamera(yaw, cameraPitch, positions, MIN_VIEW_HEIGHT);
-  return { animation, appearance, camera, matCorners };
+  return { animation, appearance, camera, matCorners, apparatusFootprint };
 }

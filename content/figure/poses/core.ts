@@ -1,18 +1,45 @@
+import type { Arrow } from '../animation';
 import type { AnimationGroup } from './types';
 import { clamp, cos, lerp, sin } from '../geometry/scalar';
 import { DOWN, FORWARD, UP } from '../geometry/vector';
+import { createArcArrow } from '../posing/arrows';
 import { ALL_FOURS, getPlank, HIGH_PLANK_INCLINE, SUPINE } from '../posing/floorPositions';
-import { blendLimb, HAND_BEHIND_HEAD, pinAnkle, pinArm, swingArm, swingLeg } from '../posing/limbs';
+import {
+  blendLimb,
+  crossArmOverChest,
+  HAND_BEHIND_HEAD,
+  pinAnkle,
+  pinArm,
+  swingArm,
+  swingLeg,
+} from '../posing/limbs';
 import { STANDING } from '../posing/standingPositions';
-import { createAlternatingReps, createCycle, createHold, createRep, getArc } from '../posing/timing';
+import {
+  createAlternatingReps,
+  createCycle,
+  createHold,
+  createRep,
+  easeStep,
+  getArc,
+} from '../posing/timing';
 import { LEG_REACH } from '../skeleton/dimensions';
 import { RIGHT_SIDE, type LegPose } from '../skeleton/pose';
+import type { Skeleton } from '../skeleton/solveSkeleton';
 
-const FORWARD_ELBOW_ARM = pinArm('head', [0, -6, 12], [1, -1, 0.15], { grip: 0.45 });
+const FORWARD_ELBOW_ARM = swingArm(104, 10, 146, { grip: 0.45 });
 
 /** At an `extension` of 0 the hip and knee are at right angles; at 1 the leg is long and low. */
 function extendTabletopLeg(extension: number): LegPose {
   return swingLeg({ flexion: lerp(87, 10, extension), kneeBend: lerp(90, 3, extension), toePoint: 15 });
+}
+
+/** One arrow in front of the pelvis and one behind it, which turn with the tuck and then with the release. */
+function getPelvicTiltArrows({ pelvis }: Skeleton, time: number): Arrow[] {
+  const direction = time < 0.5 ? 1 : -1;
+  const sweep = lerp(25, 70, easeStep(time % 0.5, 0, 0.45));
+  return [-15, 180].map((angle) =>
+    createArcArrow(pelvis.origin, 29, angle - 35 * direction, angle + (sweep - 35) * direction),
+  );
 }
 
 export const coreAnimations = {
@@ -157,49 +184,40 @@ export const coreAnimations = {
 
   'standing-knee-to-elbow': {
     durationSeconds: 4,
-    cameraYaw: 89,
+    cameraYaw: 34,
     motion: createAlternatingReps((lift, activeSide) => ({
-      hip: [-3 * lift, 90 - lift, -6 * activeSide * lift],
-      lean: 6 * lift,
-      curl: 44 * lift,
-      nod: -24 * lift,
-      twist: -56 * activeSide * lift,
-      headTurn: 34 * activeSide * lift,
-      sideBend: 2 * activeSide * lift,
+      hip: [-8 * lift, 90 - lift, -4 * activeSide * lift],
+      lean: 3 * lift,
+      curl: 36 * lift,
+      nod: -16 * lift,
+      twist: -42 * activeSide * lift,
+      headTurn: 30 * activeSide * lift,
       legs: (side) =>
-        side === activeSide
-          ? blendLimb(
-              STANDING.legs(side),
-              swingLeg({ flexion: 122, abduction: -14, kneeBend: 112, toePoint: 25 }),
-              lift,
-            )
-          : STANDING.legs(side),
-      arms: (side) => blendLimb(HAND_BEHIND_HEAD, FORWARD_ELBOW_ARM, side === activeSide ? 0 : 0.75 * lift),
+        blendLimb(
+          STANDING.legs(side),
+          swingLeg({ flexion: 116, abduction: -8, kneeBend: 110, toePoint: 25 }),
+          side === activeSide ? lift : 0,
+        ),
+      arms: (side) => blendLimb(HAND_BEHIND_HEAD, FORWARD_ELBOW_ARM, side === activeSide ? 0 : lift),
     })),
   },
 
   'standing-pelvic-tilt': {
     durationSeconds: 4,
-    cameraYaw: 6,
-    cameraPitch: 3,
-    isCloseUp: true,
+    cameraYaw: 4,
+    getArrows: getPelvicTiltArrows,
     motion: createRep(
       (tuck) => ({
         ...STANDING,
-        hip: [lerp(-6, 4, tuck), lerp(87.5, 86, tuck), 0],
-        lean: lerp(18, -23, tuck),
-        curl: lerp(-25, 32, tuck),
-        nod: lerp(7, -9, tuck),
+        hip: [lerp(-7, 1, tuck), lerp(87.5, 86, tuck), 0],
+        lean: lerp(22, -21, tuck),
+        curl: lerp(-29, 32, tuck),
+        nod: lerp(7, -8, tuck),
         breath: 1 - tuck,
-        // The elbows point sideways to leave the lumbar curve visible, and the fingers tilt with the pelvis.
-        arms: (side) =>
-          pinArm('pelvis', [-2, 14, 19.5], [0, 0, 1], {
-            fingers: [0.8, lerp(-0.8, -0.05, tuck), -0.4 * side],
-            palm: [-0.6, 0, -side],
-            grip: 0.2,
-          }),
+        // Crossed arms leave the pelvis and the lumbar curve visible.
+        arms: crossArmOverChest,
       }),
-      { posterTime: 0 },
+      { posterTime: 0.46 },
     ),
   },
 } satisfies AnimationGroup;

@@ -1,5 +1,7 @@
 import type { AnimationGroup } from './types';
 import { cos, lerp, sin } from '../geometry/scalar';
+import { toWorld } from '../geometry/transform';
+import { createArcArrow } from '../posing/arrows';
 import {
   blendLimb,
   pinArm,
@@ -18,6 +20,7 @@ import {
   STANDING,
 } from '../posing/standingPositions';
 import { createAlternatingReps, createCycle, easePulse } from '../posing/timing';
+import { SHOULDER_HALF_WIDTH } from '../skeleton/dimensions';
 import { RIGHT_SIDE } from '../skeleton/pose';
 
 /** Returns the radius fraction and the angle of a spiral that leaves the centre and returns to it. */
@@ -53,19 +56,30 @@ export const mobilityAnimations = {
 
   'shoulder-rolls': {
     durationSeconds: 3.2,
-    cameraYaw: 54,
+    cameraYaw: 20,
     isCloseUp: true,
-    motion: createCycle(0.4, (time) => {
+    getArrows: ({ chest }, time) => {
+      const shoulderAngle = 360 * time - 90;
+      return [
+        createArcArrow(
+          toWorld(chest, -1, -1, SHOULDER_HALF_WIDTH),
+          12.5,
+          shoulderAngle - 220,
+          shoulderAngle + 50,
+        ),
+      ];
+    },
+    motion: createCycle(0.56, (time) => {
       const lift = (1 - cos(360 * time)) / 2;
       const forward = sin(360 * time);
       return {
         ...STANDING,
-        curl: -2 + 4 * forward,
-        nod: -4 * forward,
+        curl: -2 + 7 * forward,
+        nod: -7 * forward,
         breath: lift,
-        shoulderLift: 5.5 * lift - 1,
-        shoulderForward: 4.5 * forward,
-        arms: () => pinArm('chest', [5 + 4 * forward, -51 + 7.5 * lift, 23], [-1, 0, 0.3], { grip: 0.3 }),
+        shoulderLift: 7.5 * lift - 2,
+        shoulderForward: 5.5 * forward,
+        arms: () => pinArm('chest', [6 + 11 * forward, -51 + 10 * lift, 22], [-1, 0, 0.3], { grip: 0.3 }),
       };
     }),
   },

@@ -1,13 +1,14 @@
 import type { Chair } from '../animation';
 import type { AnimationGroup } from './types';
-import { clamp, lerp } from '../geometry/scalar';
+import { lerp } from '../geometry/scalar';
 import { FORWARD } from '../geometry/vector';
-import { CLASPED_ARM, pinArm, pinFoot, pinHandToHip, swingArm, swingLeg } from '../posing/limbs';
+import { CLASPED_ARM, crossArmOverChest, pinFoot, pinHandToHip, swingArm, swingLeg } from '../posing/limbs';
 import {
   BALL_X,
   CHAIR_IN_FRONT,
   createStance,
   getHinge,
+  getReverseLunge,
   getSquat,
   holdChairInFront,
 } from '../posing/standingPositions';
@@ -79,23 +80,7 @@ export const squatsAnimations = {
     durationSeconds: 4,
     cameraYaw: 14,
     secondaryYaw: 62,
-    motion: createCycle(0.35, (time) => {
-      const step = easePulse(time, 0.04, 0.3, 0.7, 0.96);
-      const depth = easePulse(time, 0.12, 0.48, 0.54, 0.9);
-      return {
-        hip: [-17 * step - 20 * depth, 90.3 - 4 * step - 35 * depth, 0],
-        lean: 2 + 7 * step,
-        curl: -4,
-        legs: (side) =>
-          side === RIGHT_SIDE
-            ? pinFoot([BALL_X, 0, 10])
-            : pinFoot([BALL_X - 97 * step, 7 * getArc(step), -10], {
-                pitch: 58 * clamp(step * 1.6) + 18 * depth,
-                kneeDirection: [1, -0.4, 0],
-              }),
-        arms: () => CLASPED_ARM,
-      };
-    }),
+    motion: createCycle(0.35, getReverseLunge),
   },
 
   'side-lunge': {
@@ -165,7 +150,7 @@ export const squatsAnimations = {
     cameraYaw: 16,
     motion: createRep((depth) => ({
       ...getHinge(depth),
-      arms: (side) => pinArm('chest', [15 + side, -6, -3], [0.5, -1, 0.5], { grip: 0.35 }),
+      arms: crossArmOverChest,
     })),
   },
 

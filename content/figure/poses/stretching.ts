@@ -1,6 +1,7 @@
 import type { AnimationGroup } from './types';
 import { clamp, cos, lerp, sin } from '../geometry/scalar';
-import { add, DOWN, FORWARD, type Vector } from '../geometry/vector';
+import { BACKWARD, add, DOWN, FORWARD, type Vector } from '../geometry/vector';
+import { getBreathArrows } from '../posing/arrows';
 import { CROSS_LEGGED, SUPINE } from '../posing/floorPositions';
 import { blendLimb, pinAnkle, pinArm, pinFoot, pinPalmToWall, swingArm, swingLeg } from '../posing/limbs';
 import { CHAIR_IN_FRONT, holdChairInFront, STANDING } from '../posing/standingPositions';
@@ -167,14 +168,29 @@ export const stretchingAnimations = {
 
   'seated-breathing': {
     durationSeconds: 8,
-    cameraYaw: 74,
+    cameraYaw: 48,
     cameraPitch: 13,
+    matAxis: 'z',
     isBarefoot: true,
+    getArrows: getBreathArrows,
     motion: createHold((exhalation) => ({
       ...CROSS_LEGGED,
-      curl: lerp(-6, 1, exhalation),
-      nod: lerp(-3, 4, exhalation),
-      shoulderLift: 1.4 * (1 - exhalation),
+      lean: lerp(6, -1, exhalation),
+      curl: lerp(-13, 7, exhalation),
+      nod: lerp(0, 3, exhalation),
+      breath: 2.4 * (1 - exhalation),
+      // The right hand rides on the abdomen and the left on the chest.
+      arms: (side) =>
+        pinArm(
+          'chest',
+          side === RIGHT_SIDE ? [lerp(13, 12, exhalation), -28, 9] : [lerp(17, 15, exhalation), -10, 7],
+          [0, -0.6, 1],
+          {
+            fingers: [0.1, side === RIGHT_SIDE ? -0.1 : 0.5, -side],
+            palm: BACKWARD,
+            grip: 0.1,
+          },
+        ),
     })),
   },
 

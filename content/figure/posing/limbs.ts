@@ -1,4 +1,4 @@
-import { CHAIR_BACK_HEIGHT } from '../animation';
+import { CHAIR_BACK_HEIGHT, CHAIR_SEAT_HEIGHT } from '../animation';
 import { clamp, cos, sin } from '../geometry/scalar';
 import { createTransform, rotateTransform, toWorld, type Transform } from '../geometry/transform';
 import { DOWN, FORWARD, UP, type Vector } from '../geometry/vector';
@@ -66,10 +66,13 @@ export const RELAXED_ARM = swingArm(10, 58, 9, { grip: 0.3, roll: -35 });
 export const CLASPED_ARM = pinArm('chest', [25, -12, 3.5], [-0.1, -1, 0.7], { grip: 0.8 });
 export const HAND_BEHIND_HEAD = pinArm('head', [-6.5, -3, 11.5], [0.12, 0.1, 1], { grip: 0.45 });
 
-export function pinPalmToFloor(x: number, z: number): ArmPose {
+function pinPalmToSurface(x: number, surfaceHeight: number, z: number): ArmPose {
   const hand: HandPose = { fingers: [1, -0.07, 0], palm: DOWN, grip: 0 };
-  return pinArm('world', [x, WRIST_HEIGHT, z], [-1, 0.1, Math.sign(z) * 0.55], hand);
+  return pinArm('world', [x, surfaceHeight + WRIST_HEIGHT, z], [-1, 0.1, Math.sign(z) * 0.55], hand);
 }
+
+export const pinPalmToFloor = (x: number, z: number): ArmPose => pinPalmToSurface(x, 0, z);
+export const pinPalmToSeat = (x: number, z: number): ArmPose => pinPalmToSurface(x, CHAIR_SEAT_HEIGHT, z);
 
 export function pinPalmToWall(wallX: number, height: number, z: number): ArmPose {
   const hand: HandPose = { fingers: [0.07, 1, 0], palm: FORWARD, grip: 0 };
@@ -91,6 +94,10 @@ export function pinHandToHip(side: Side): ArmPose {
     palm: [-0.6, 0, -side],
     grip: 0.2,
   });
+}
+
+export function crossArmOverChest(side: Side): ArmPose {
+  return pinArm('chest', [15 + side, -6, -3], [0.5, -1, 0.5], { grip: 0.35 });
 }
 
 /** A running arm; `swing` is 1 in front and -1 behind. */

@@ -1,10 +1,10 @@
 import type { Chair } from '../animation';
-import { pinFoot, pinHandToChair, RELAXED_ARM } from './limbs';
-import { easeStep, getArc } from './timing';
-import { lerp } from '../geometry/scalar';
+import { CLASPED_ARM, pinFoot, pinHandToChair, RELAXED_ARM } from './limbs';
+import { easePulse, easeStep, getArc } from './timing';
+import { clamp, lerp } from '../geometry/scalar';
 import { FORWARD } from '../geometry/vector';
 import { STANDING_HEIGHT } from '../skeleton/dimensions';
-import type { Pose } from '../skeleton/pose';
+import { RIGHT_SIDE, type Pose } from '../skeleton/pose';
 
 /** The x of the ball of a foot whose ankle is under the hips. */
 export const BALL_X = 11;
@@ -46,6 +46,25 @@ export function getHinge(depth: number): Pose {
     lean: lerp(1, 76, depth),
     curl: lerp(-2, -6, depth),
     nod: -8 * depth,
+  };
+}
+
+/** One repetition over a `time` of 0 to 1, in which the left foot steps back. */
+export function getReverseLunge(time: number): Pose {
+  const step = easePulse(time, 0.04, 0.3, 0.7, 0.96);
+  const depth = easePulse(time, 0.12, 0.48, 0.54, 0.9);
+  return {
+    hip: [-17 * step - 20 * depth, 90.3 - 4 * step - 35 * depth, 0],
+    lean: 2 + 7 * step,
+    curl: -4,
+    legs: (side) =>
+      side === RIGHT_SIDE
+        ? pinFoot([BALL_X, 0, 10])
+        : pinFoot([BALL_X - 97 * step, 7 * getArc(step), -10], {
+            pitch: 58 * clamp(step * 1.6) + 18 * depth,
+            kneeDirection: [1, -0.4, 0],
+          }),
+    arms: () => CLASPED_ARM,
   };
 }
 

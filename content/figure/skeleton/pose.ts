@@ -88,7 +88,7 @@ export interface TrunkPose {
   headTurn?: number;
   shoulderLift?: number;
   shoulderForward?: number;
-  /** 0 is exhaled and 1 is inhaled. */
+  /** 0 is exhaled, 1 is an ordinary inhalation, and more is a deep one. */
   breath?: number;
 }
 

@@ -1,0 +1,73 @@
+import type { MoveDefinitions } from './types';
+
+export const machineMoves = {
+  'leg-press': {
+    name: 'Leg press',
+    level: 'beginner',
+    pattern: 'squat',
+    bodyAreas: ['legs', 'glutes'],
+    equipment: ['weightMachine'],
+    safetyTags: ['heavyLift'],
+    loadTags: ['bracedLift', 'loadedKneeFlexion', 'abdominalPressure'],
+    secondsPerRep: 4,
+    setupSteps: [
+      'Sit with your back and hips against the pads.',
+      'Put your feet in the middle of the plate, shoulder-width apart.',
+      'Press up and release the safety catch. Set it again before you get off.',
+    ],
+    cues: [
+      'Lower until your knees make a square corner.',
+      'Press through your whole foot, without locking your knees.',
+    ],
+    commonMistake: 'Going so deep that the hips curl off the seat.',
+    easierOption: { text: 'Use less weight and bend only halfway.' },
+  },
+  'leg-curl': {
+    name: 'Leg curl',
+    level: 'beginner',
+    pattern: 'legIsolation',
+    bodyAreas: ['legs'],
+    equipment: ['weightMachine'],
+    safetyTags: [],
+    loadTags: ['deepKneeFlexion'],
+    setupSteps: [
+      'Set the seat so that your knees line up with the machine’s pivot.',
+      'Rest your legs on the roller, just above your heels, and lower the thigh pad.',
+    ],
+    cues: ['Pull your heels down and under you.', 'Pause, then let them rise slowly.'],
+    commonMistake: 'Lifting the hips, or letting the weight crash down.',
+    easierOption: { text: 'Move the pin to a lighter weight.' },
+  },
+  'leg-extension': {
+    name: 'Machine leg extension',
+    level: 'beginner',
+    pattern: 'legIsolation',
+    bodyAreas: ['legs'],
+    equipment: ['weightMachine'],
+    safetyTags: [],
+    loadTags: ['loadedKneeFlexion'],
+    setupSteps: [
+      'Set the seat so that your knees line up with the machine’s pivot.',
+      'Put the roller on your shins, just above your ankles, and hold the handles.',
+    ],
+    cues: ['Straighten your knees and tighten your thighs.', 'Lower slowly.'],
+    commonMistake: 'Kicking the weight up and letting it drop.',
+    easierOption: { text: 'Move the pin to a lighter weight.' },
+  },
+  'machine-chest-press': {
+    name: 'Machine chest press',
+    level: 'beginner',
+    pattern: 'push',
+    bodyAreas: ['arms'],
+    equipment: ['weightMachine'],
+    safetyTags: [],
+    loadTags: ['wristLoad', 'shoulderLoad'],
+    setupSteps: [
+      'Set the seat so that the handles are level with the middle of your chest.',
+      'Sit with your back against the pad and your feet flat.',
+    ],
+    cues: ['Breathe out and press forward.', 'Return slowly until your hands are near your chest.'],
+    commonMistake: 'Letting the shoulders roll forward off the pad.',
+    easierOption: { text: 'Move the pin to a lighter weight.' },
+  },
+} satisfies Partial<MoveDefinitions>;
