@@ -27,6 +27,7 @@ export const MAX_PLAN_TEXT_LENGTH = 120;
 export const MAX_SET_REPS = 100;
 export const MAX_SET_SECONDS = 600;
 export const MAX_SET_WEIGHT_KG = 500;
+export const MAX_OWNED_WEIGHTS = 30;
 export const MAX_SETS_PER_MOVE = 40;
 export const MAX_MOVES_PER_SET_LOG = 60;
 

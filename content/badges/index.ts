@@ -7,6 +7,8 @@ import { mealBadges } from './definitions/meals';
 import { meditationBadges } from './definitions/meditations';
 import { minuteBadges } from './definitions/minutes';
 import { programBadges } from './definitions/programs';
+import { recordBadges } from './definitions/records';
+import { setBadges } from './definitions/sets';
 import { streakBadges } from './definitions/streak';
 import { varietyBadges } from './definitions/variety';
 import { workoutBadges } from './definitions/workouts';
@@ -24,6 +26,8 @@ const DEFINITIONS_BY_RULE: Record<BadgeRule, BadgeDefinition[]> = {
   meals: mealBadges,
   programs: programBadges,
   comebacks: comebackBadges,
+  records: recordBadges,
+  sets: setBadges,
 };
 
 /** In the order of `BADGE_RULES`, then by ascending threshold. */

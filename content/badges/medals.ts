@@ -84,6 +84,18 @@ const MEDALS: Record<BadgeRule, Medal> = {
     facePath: 'M13 45a35 35 0 0 1 70 0V81Q83 85 79 85H17Q13 85 13 81Z',
     faceColor: '#B4482A',
   },
+  records: {
+    rimPath: 'M30 4H66L92 30V66L66 92H30L4 66V30Z',
+    rimColor: '#5FC4D6',
+    facePath: 'M32.5 10H63.5L86 32.5V63.5L63.5 86H32.5L10 63.5V32.5Z',
+    faceColor: '#14566B',
+  },
+  sets: {
+    rimPath: createLobedPath(6, 40, 54),
+    rimColor: '#A9A3C2',
+    facePath: ROUND_FACE,
+    faceColor: '#453D5E',
+  },
 };
 
 export function drawMedal(rule: BadgeRule): string[] {

@@ -17,3 +17,8 @@ export function isMoveSuitable(move: Move, profile: DayProfile): boolean {
     move.equipment.every((item) => profile.equipment.includes(item))
   );
 }
+
+/** She reaches a ladder step by her logged sets, so it may be above her level. */
+export function isLadderStepSuitable(move: Move, profile: DayProfile): boolean {
+  return isMoveSuitable(move, { ...profile, level: move.level });
+}

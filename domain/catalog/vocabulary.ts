@@ -201,6 +201,8 @@ export const BADGE_RULES = [
   'meals',
   'programs',
   'comebacks',
+  'records',
+  'sets',
 ] as const;
 export type BadgeRule = (typeof BADGE_RULES)[number];
 

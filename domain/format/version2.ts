@@ -8,6 +8,7 @@ import { DEFAULT_OPTIONAL_ANSWERS } from '../member/profile';
 import type { StoredDay, StoredSummary } from '../member/storedFormat';
 import type { OrdinaryEnrollment } from '../member/types';
 import type { PlayerSession } from '../player/session';
+import { EMPTY_OWNED_WEIGHTS } from '../progression/ownedWeights';
 import { encodeSetLogs } from '../sets/encoding';
 
 /** Version 1 kept no record of the program that a pregnant or postnatal member was on before. */
@@ -17,7 +18,11 @@ function findOrdinaryEnrollment({ profile, enrollment }: StoredSummary): Ordinar
 }
 
 function migrateSummary(summary: StoredSummary): StoredSummary {
-  const profile = addDefaults(summary.profile, { ...DEFAULT_OPTIONAL_ANSWERS, gymEquipment: [] });
+  const profile = addDefaults(summary.profile, {
+    ...DEFAULT_OPTIONAL_ANSWERS,
+    gymEquipment: [],
+    ownedWeightsKg: EMPTY_OWNED_WEIGHTS,
+  });
   return addDefaults(addSummaryPlanFacts({ ...summary, profile }), {
     hasLeftPerinatalPlan: false,
     attemptDates: [],

@@ -8,6 +8,7 @@ import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
 import { addDays, type Moment } from '../dates';
 import { addHabitEvent, STARTING_HABIT_COUNT } from '../habits/memberHabits';
+import { EMPTY_OWNED_WEIGHTS } from '../progression/ownedWeights';
 import { replanWith } from '../schedule/dayPlan';
 import { createEnrollment } from '../schedule/enrollment';
 import { ORDINARY_STATUS, recordOrdinaryEnrollment } from '../schedule/ordinaryEnrollment';
@@ -39,6 +40,7 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
     habitRemindersOn: true,
     habitReminderTime: '19:00',
     units: 'metric',
+    ownedWeightsKg: EMPTY_OWNED_WEIGHTS,
     photoId: null,
   };
 

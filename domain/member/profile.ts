@@ -11,6 +11,7 @@ import {
 } from '../catalog/vocabulary';
 import { MAX_NAME_LENGTH, MIN_NAME_LENGTH } from '../limits';
 import { UNITS } from '../progress/measures';
+import { ownedWeightsSchema } from '../progression/ownedWeights';
 import { createLineSchema, dateKeySchema, idSchema } from '../validation';
 import { dayMinutesSchema, trainingDaysSchema } from './trainingDays';
 
@@ -66,6 +67,7 @@ export const editableProfileSchema = onboardingAnswersSchema.extend({
   habitReminderTime: timeOfDaySchema,
   isVisibleToPregnancyPeers: z.boolean(),
   units: z.enum(UNITS),
+  ownedWeightsKg: ownedWeightsSchema,
   photoId: idSchema.nullable(),
 });
 

@@ -1,6 +1,7 @@
 import type { Exercise } from '../catalog/schema';
 
 export const GET_READY_SECONDS = 10;
+export const SIDE_SWITCH_SECONDS = 5;
 
 export interface Segment {
   kind: 'getReady' | 'work' | 'switchSides' | 'rest';

@@ -59,6 +59,13 @@ function estimateBirthDate(summary: Summary): DateKey {
   return getEarlierDate(statusDate, addDays(checkDate, -POSTNATAL_CHECK_WEEK * 7));
 }
 
+/** The date of her latest birth. After her postnatal status ends, it is known until that plan event is compacted. */
+export function findBirthDate(summary: Summary): DateKey | null {
+  const { profile, planEvents } = summary;
+  if (profile.pregnancyStatus === 'postnatal') return profile.birthDate ?? estimateBirthDate(summary);
+  return planEvents.findLast(({ changes }) => changes.birthDate)?.changes.birthDate ?? null;
+}
+
 function toCompletedWeeks(dayCount: number): number {
   return Math.max(0, Math.floor(dayCount / 7));
 }

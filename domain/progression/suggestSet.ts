@@ -1,23 +1,45 @@
 import type { Catalog } from '../catalog/catalog';
 import type { Exercise } from '../catalog/schema';
 import type { DateKey } from '../dates';
-import type { SetSuggestion } from './types';
 import type { Member } from '../member/types';
-import { listMoveSessions } from '../sets/history';
+import { isProgressiveMove } from './load';
+import { prescribeSet } from './prescribeSet';
+import type { LadderChange, SetSuggestion } from './types';
 
-const FIRST_WEIGHT_KG = 2;
+interface SuggestionQuery {
+  /** From `listMemberExercises`, or the easier option of such an exercise. */
+  exercise: Exercise & { ladderChange?: LadderChange };
+  date: DateKey;
+}
 
+/** Her first set of `exercise` on `date`. The amount of a timed set is always `exercise.seconds`. */
 export function suggestSet(
   member: Member,
-  { exercise, date }: { exercise: Exercise; date: DateKey },
+  { exercise, date }: SuggestionQuery,
   catalog: Catalog,
 ): SetSuggestion {
-  const amount = exercise.reps ?? exercise.seconds ?? 1;
-  const lastSession = listMoveSessions(member.progress, exercise.moveId).findLast(
-    (session) => session.date <= date,
-  );
-  const lastSet = lastSession?.sets[0];
-  if (lastSet) return { amount, weightKg: lastSet.weightKg, reason: { kind: 'repeat' } };
-  const isLoaded = catalog.moves.find(exercise.moveId)?.equipment.some((item) => item !== 'resistanceBand');
-  return { amount, weightKg: isLoaded ? FIRST_WEIGHT_KG : null, reason: { kind: 'firstTime' } };
+  const { workoutId, reps, seconds, ladderChange } = exercise;
+  const plannedAmount = reps ?? seconds ?? 1;
+  const move = catalog.moves.find(exercise.moveId);
+  if (!isProgressiveMove(move)) return { amount: plannedAmount, weightKg: null, reason: null };
+
+  const { progression } = move;
+  const { amount, weightKg, reason } = prescribeSet(move, plannedAmount, {
+    member,
+    catalog,
+    workoutId,
+    date,
+  });
+  if (ladderChange?.toMoveId === move.id) {
+    return {
+      amount: seconds ?? progression.min,
+      weightKg,
+      reason: { kind: ladderChange.reason, progression },
+      previousMoveId: ladderChange.fromMoveId,
+    };
+  }
+  const isPrescribed = progression.measure === 'reps' ? reps !== undefined : seconds === amount;
+  return isPrescribed
+    ? { amount, weightKg, reason: { kind: reason, progression } }
+    : { amount: plannedAmount, weightKg, reason: null };
 }

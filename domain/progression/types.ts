@@ -1,14 +1,49 @@
-export type SuggestionReason = { kind: 'firstTime' } | { kind: 'repeat' };
+import type { Move, MoveProgression } from '../catalog/schema';
+import type { LoggedSet } from '../sets/types';
 
-export interface SetSuggestion {
-  amount: number;
-  weightKg: number | null;
+export type ProgressiveMove = Move & { progression: MoveProgression };
+
+export type SuggestionReason =
+  | 'firstSession'
+  | 'restartAfterBirth'
+  | 'restartAfterBreak'
+  | 'deloadAfterBreak'
+  | 'deloadBelowRange'
+  /** She is below the range, and there is no lighter weight. */
+  | 'minLoadReached'
+  | 'holdAfterMaxEffort'
+  | 'holdInPregnancy'
+  | 'nearestOwnedWeight'
+  | 'increaseAmount'
+  | 'increaseAmountAtHeaviestWeight'
+  | 'increaseAmountBeforeLargeIncrement'
+  | 'increaseWeight'
+  /** She is at the top of the range, and there is no heavier weight. */
+  | 'maxLoadReached'
+  | 'harderStep'
+  | 'easierStep';
+
+export interface Prescription extends LoggedSet {
   reason: SuggestionReason;
-  /** The previous ladder step, if this is her first session on the suggested move's. */
+}
+
+/** The values that are prefilled for a move's first set. */
+export interface SetSuggestion extends LoggedSet {
+  /** Null if the amount is the workout's own. */
+  reason: { kind: SuggestionReason; progression: MoveProgression } | null;
+  /** The ladder step that she did last time, if this move is another. */
   previousMoveId?: string;
+}
+
+export interface LadderChange {
+  reason: 'harderStep' | 'easierStep';
+  fromMoveId: string;
+  toMoveId: string;
 }
 
 /** The figures of one year's set logs that badges are computed from. */
 export interface StrengthDigest {
-  sessionCount: number;
+  setCount: number;
+  /** The `getSetScore` of the best set of the move's first session, and of all its sessions. */
+  scoresByMoveId: Record<string, [first: number, best: number]>;
 }

@@ -6,6 +6,7 @@ import type { DateKey } from '../dates';
 import { getHighestStrengths, toPercent } from '../habits/strength';
 import { createExcusedDayPredicate, isActiveDay } from '../member/history';
 import type { Summary } from '../member/types';
+import { countImprovedMoves, countLoggedSets } from '../progression/strengthDigest';
 import { isProgramFinished, listFinishedProgramIds } from '../schedule/enrollment';
 
 /** Missed days in a row after which an active day is a comeback. */
@@ -38,6 +39,8 @@ const BADGE_MEASURES: Record<BadgeRule, (summary: Summary) => number> = {
   programs: (summary) =>
     listFinishedProgramIds(summary).length + Number(isProgramFinished(summary.enrollment)),
   comebacks: countComebacks,
+  records: ({ strengthDigests }) => countImprovedMoves(strengthDigests),
+  sets: ({ strengthDigests }) => countLoggedSets(strengthDigests),
 };
 
 /** Each badge that she lacks, with her figure for its rule over her whole history. */
@@ -68,10 +71,11 @@ export function listBadgeProgress(summary: Summary, firstOpenDate: DateKey, cata
   }));
 }
 
-/** A comeback is never held out as a goal, since it takes days away. */
+/** A comeback is never held out as a goal, since it takes days away. Nor is a record, in pregnancy. */
 export function findNearestBadge(summary: Summary, firstOpenDate: DateKey, catalog: Catalog) {
+  const isPregnant = summary.profile.pregnancyStatus === 'pregnant';
   const candidates = listBadgeProgress(summary, firstOpenDate, catalog).filter(
-    ({ badge }) => badge.rule !== 'comebacks',
+    ({ badge }) => badge.rule !== 'comebacks' && !(isPregnant && badge.rule === 'records'),
   );
   return rankByScore(candidates, ({ badge, value }) => value / badge.threshold)[0];
 }
