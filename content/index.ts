@@ -1,10 +1,13 @@
 import path from 'node:path';
 
-import type { CatalogContent } from '@/domain/catalog/schema';
+import type { CatalogContent, Workout } from '@/domain/catalog/schema';
+import { hashString } from '@/domain/hash';
 
+import { SCORES } from './audio/scores';
+import { getSectionStartSeconds } from './audio/scoreTiming';
 import { badges } from './badges';
 import { habits } from './habits';
-import { planMeditationAudio, planWorkoutVideo, type JoinPlan } from './join/joinPlan';
+import { planMeditationAudio, planWorkoutVideo, type JoinPlan, type MusicCue } from './join/joinPlan';
 import { createMediaLibrary } from './join/mediaLibrary';
 import { getMeditationAudioId, getMusicLoopId, getVideoId } from './mediaIds';
 import { getMeditationMusicTrack, meditations } from './meditations';
@@ -26,15 +29,21 @@ export const catalogContent: CatalogContent = {
   badges,
 };
 
+/** Videos that share a track start in different sections of it. */
+function getMusicCue(workout: Workout): MusicCue {
+  const track = getWorkoutMusicTrack(workout);
+  const sectionIndex = hashString(workout.id) % SCORES[track].sections.length;
+  return { musicId: getMusicLoopId(track), seconds: getSectionStartSeconds(SCORES[track], sectionIndex) };
+}
+
 function buildJoinPlans(): Map<string, JoinPlan> {
   const plansByMediaId = new Map<string, JoinPlan>();
   for (const workout of workouts) {
     const workoutExercises = exercises.filter((exercise) => exercise.workoutId === workout.id);
     if (workout.format === 'video' && workoutExercises.length > 0) {
-      const musicId = getMusicLoopId(getWorkoutMusicTrack(workout));
       plansByMediaId.set(
         getVideoId(workout.id),
-        planWorkoutVideo(workoutExercises, getExerciseLoopId, musicId),
+        planWorkoutVideo(workoutExercises, getExerciseLoopId, getMusicCue(workout)),
       );
     }
   }

@@ -3,27 +3,52 @@ import type { MoveId } from './moves/moveIds';
 // A media id is the file's path relative to the media directory.
 
 export type FigureVariant = 'standard' | 'pregnant';
-export type LessonAngle = 'primary' | 'secondary';
 
-function getBaseName(moveId: MoveId, variant: FigureVariant): string {
-  return variant === 'pregnant' ? `${moveId}-pregnant` : moveId;
+export interface Figure {
+  /** Selects her features, outfit and build. See `createAppearance`. */
+  appearanceIndex: number;
+  variant: FigureVariant;
+}
+
+export type LessonView = 'set-up' | 'slow-primary' | 'slow-secondary' | 'mistake';
+
+/** One move as one figure demonstrates it. */
+export interface Shot {
+  moveId: MoveId;
+  figure: Figure;
+  /** Omitted for the move at full speed. */
+  lessonView?: LessonView;
+  /** The loop of the `left` side is mirrored. */
+  side?: 'left' | 'right';
+}
+
+function addVariantSuffix(name: string, variant: FigureVariant): string {
+  return variant === 'pregnant' ? `${name}-pregnant` : name;
 }
 
 export function getGifId(moveId: MoveId, variant: FigureVariant): string {
-  return `gifs/${getBaseName(moveId, variant)}.gif`;
+  return `gifs/${addVariantSuffix(moveId, variant)}.gif`;
 }
 
 export function getPosterId(moveId: MoveId, variant: FigureVariant): string {
-  return `posters/${getBaseName(moveId, variant)}.webp`;
+  return `posters/${addVariantSuffix(moveId, variant)}.webp`;
 }
 
-/** One-sided moves have a mirrored loop for the `left` side. */
-export function getLoopId(moveId: MoveId, variant: FigureVariant, side?: 'left' | 'right'): string {
-  return `loops/${getBaseName(moveId, variant)}${side === 'left' ? '-left' : ''}.mp4`;
+function getShotPath({ moveId, figure, lessonView }: Shot): string {
+  const directory = addVariantSuffix(`instructor-${figure.appearanceIndex}`, figure.variant);
+  return `${directory}/${moveId}${lessonView ? `-${lessonView}` : ''}`;
 }
 
-export function getLessonLoopId(moveId: MoveId, angle: LessonAngle): string {
-  return `loops/${moveId}-lesson-${angle}.mp4`;
+export function getShotGifId(shot: Shot): string {
+  return `gifs/${getShotPath(shot)}.gif`;
+}
+
+export function getShotPosterId(shot: Shot): string {
+  return `posters/${getShotPath(shot)}.webp`;
+}
+
+export function getLoopId(shot: Shot): string {
+  return `loops/${getShotPath(shot)}${shot.side === 'left' ? '-left' : ''}.mp4`;
 }
 
 /** Joined from loops on demand; not committed. */

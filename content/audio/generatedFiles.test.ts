@@ -6,8 +6,8 @@ import { BufferSource, Input, MP4 } from 'mediabunny';
 import { getMusicLoopId } from '../mediaIds';
 import { CUES, renderCue } from './cues';
 import { encodeWav } from './encodeWav';
-import { countLoopSamples } from './renderLoop';
 import { MUSIC_TRACKS, SCORES } from './scores';
+import { countLoopSamples } from './scoreTiming';
 import { AAC_FRAME_SAMPLES } from './signal';
 
 function readAudioTrack(track) {

@@ -5,7 +5,7 @@ import { AAC_FRAME_SAMPLES, measurePeakDecibels, measureRmsDecibels } from './si
 const score = {
   beatsPerMinute: 120,
   beatsPerChord: 2,
-  chords: [[45, 57, 60, 64, 67]],
+  sections: [{ kind: 'verse', chords: [[45, 57, 60, 64, 67]] }],
   tonalParts: [
     {
       instrument: { attackSeconds: 0.05, releaseSeconds: 0.1, partials: [{ frequencyRatio: 1, gain: 1 }] },
@@ -39,6 +39,12 @@ describe('renderLoop', () => {
     const extrapolatedSample = 2 * loop.at(-1) - loop.at(-2);
 
     expect(loop[0]).toBeCloseTo(extrapolatedSample, 3);
+  });
+
+  it('omits a part from the sections that it is silent in', () => {
+    const silentPart = { ...score.tonalParts[0], transposeSemitones: 7, silentIn: ['verse'] };
+
+    expect(renderLoop({ ...score, tonalParts: [...score.tonalParts, silentPart] })).toEqual(loop);
   });
 
   it('is deterministic', () => {

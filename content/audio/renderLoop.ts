@@ -1,48 +1,74 @@
-import { renderNote } from './instruments';
-import type { DrumPart, Score, TonalPart } from './scores';
-import { AAC_FRAME_SAMPLES, SAMPLE_RATE, applyGain, measureRmsDecibels, mixIntoLoop } from './signal';
+import { hashString } from '@/domain/hash';
 
-/** Delays the first beat, so that no transient lies in the AAC frames next to the loop boundary. */
-const LEAD_IN_SAMPLES = 3 * AAC_FRAME_SAMPLES;
+import { renderNote } from './instruments';
+import type { DrumPart, Score, TonalPart, VoiceIndex } from './scores';
+import {
+  convertBeatsToSamples,
+  countLoopSamples,
+  getBeatSampleIndex,
+  getSectionStartBeat,
+} from './scoreTiming';
+import type { Section } from './sections';
+import { SAMPLE_RATE, applyGain, measureRmsDecibels, mixIntoLoop } from './signal';
+
 const DRUM_NOTE_SECONDS = 0.15;
 const ECHO_DELAY_BEATS = 0.75;
 const ECHO_COUNT = 3;
 
-function countBeats(score: Score): number {
-  return score.chords.length * score.beatsPerChord;
+interface Note {
+  /** Relative to the start of the section. */
+  beat: number;
+  pitch: number;
 }
 
-/** The score's length, rounded to a whole number of AAC frames. */
-export function countLoopSamples(score: Score): number {
-  const seconds = (countBeats(score) * 60) / score.beatsPerMinute;
-  return Math.round((seconds * SAMPLE_RATE) / AAC_FRAME_SAMPLES) * AAC_FRAME_SAMPLES;
+/** Moves `voice` by at most one chord tone, and never to the bass. The same `seed` gives the same result. */
+function varyVoice(voice: VoiceIndex, seed: string): VoiceIndex {
+  const step = (hashString(seed) % 3) - 1;
+  return Math.max(1, Math.min(4, voice + step)) as VoiceIndex;
 }
 
-function convertBeatsToSamples(score: Score, beats: number): number {
-  return Math.round((beats * countLoopSamples(score)) / countBeats(score));
+export function listTonalNotes(
+  score: Score,
+  part: TonalPart,
+  section: Section,
+  sectionIndex: number,
+): Note[] {
+  return section.chords.flatMap((chord, chordIndex) => {
+    const patternIndex = (chordIndex + sectionIndex) % part.patterns.length;
+    return (part.patterns[patternIndex] ?? []).flatMap(([beat, ...voices]) =>
+      voices
+        .map((voice) => (part.isMelody ? varyVoice(voice, `${sectionIndex}:${patternIndex}:${beat}`) : voice))
+        .map((voice) => ({
+          beat: chordIndex * score.beatsPerChord + beat,
+          pitch: chord[voice] + part.transposeSemitones,
+        })),
+    );
+  });
 }
 
-function getStartIndex(score: Score, chordIndex: number, beat: number): number {
-  return LEAD_IN_SAMPLES + convertBeatsToSamples(score, chordIndex * score.beatsPerChord + beat);
+function listDrumNotes(score: Score, part: DrumPart, section: Section): Note[] {
+  return section.chords.flatMap((_, chordIndex) =>
+    part.beats.map((beat) => ({ beat: chordIndex * score.beatsPerChord + beat, pitch: part.pitch })),
+  );
 }
 
-function mixTonalPart(loop: Float32Array, score: Score, part: TonalPart): void {
-  const durationSeconds = convertBeatsToSamples(score, part.durationBeats) / SAMPLE_RATE;
-  for (const [chordIndex, chord] of score.chords.entries()) {
-    const pattern = part.patterns[chordIndex % part.patterns.length] ?? [];
-    for (const [beat, ...voices] of pattern) {
-      for (const voice of voices) {
-        const note = renderNote(part.instrument, chord[voice] + part.transposeSemitones, durationSeconds);
-        mixIntoLoop(loop, note, getStartIndex(score, chordIndex, beat), part.gain);
-      }
+function mixPart(loop: Float32Array, score: Score, part: TonalPart | DrumPart): void {
+  const isTonal = 'patterns' in part;
+  const noteSeconds = isTonal
+    ? convertBeatsToSamples(score, part.durationBeats) / SAMPLE_RATE
+    : DRUM_NOTE_SECONDS;
+  const samplesByPitch = new Map<number, Float32Array>();
+  for (const [sectionIndex, section] of score.sections.entries()) {
+    if (part.silentIn?.includes(section.kind)) continue;
+    const startBeat = getSectionStartBeat(score, sectionIndex);
+    const notes = isTonal
+      ? listTonalNotes(score, part, section, sectionIndex)
+      : listDrumNotes(score, part, section);
+    for (const { beat, pitch } of notes) {
+      const samples = samplesByPitch.get(pitch) ?? renderNote(part.instrument, pitch, noteSeconds);
+      samplesByPitch.set(pitch, samples);
+      mixIntoLoop(loop, samples, getBeatSampleIndex(score, startBeat + beat), part.gain);
     }
-  }
-}
-
-function mixDrumPart(loop: Float32Array, score: Score, part: DrumPart): void {
-  const note = renderNote(part.instrument, part.pitch, DRUM_NOTE_SECONDS);
-  for (const chordIndex of score.chords.keys()) {
-    for (const beat of part.beats) mixIntoLoop(loop, note, getStartIndex(score, chordIndex, beat), part.gain);
   }
 }
 
@@ -57,8 +83,8 @@ function mixEchoes(loop: Float32Array, score: Score): void {
 /** Renders one period of `score`. Releases and echoes wrap around, so repeats are continuous. */
 export function renderLoop(score: Score): Float32Array {
   const loop = new Float32Array(countLoopSamples(score));
-  for (const part of score.tonalParts) mixTonalPart(loop, score, part);
+  for (const part of score.tonalParts) mixPart(loop, score, part);
   mixEchoes(loop, score);
-  for (const part of score.drumParts) mixDrumPart(loop, score, part);
+  for (const part of score.drumParts) mixPart(loop, score, part);
   return applyGain(loop, score.targetRmsDecibels - measureRmsDecibels(loop));
 }

@@ -10,15 +10,21 @@ import {
   WOODBLOCK,
   type Instrument,
 } from './instruments';
+import { SECTIONS, type Section } from './sections';
+import { UPBEAT_BEATS_PER_MINUTE } from './tempo';
 
-/** MIDI note numbers of a five-voice chord, lowest first. */
-export type Chord = [number, number, number, number, number];
-type VoiceIndex = 0 | 1 | 2 | 3 | 4;
+export type VoiceIndex = 0 | 1 | 2 | 3 | 4;
 
-/** A part that takes its pitches from the current chord. */
-export interface TonalPart {
+interface Part {
   instrument: Instrument;
   gain: number;
+  silentIn?: Section['kind'][];
+}
+
+/** A part that takes its pitches from the current chord. */
+export interface TonalPart extends Part {
+  /** The pitches of a melody's patterns are varied in each section. */
+  isMelody?: boolean;
   durationBeats: number;
   transposeSemitones: number;
   /** Successive chords cycle through the patterns. `beat` is relative to the chord's start. */
@@ -26,9 +32,7 @@ export interface TonalPart {
 }
 
 /** A part with a fixed pitch, repeated for every chord. */
-export interface DrumPart {
-  instrument: Instrument;
-  gain: number;
+export interface DrumPart extends Part {
   pitch: number;
   beats: number[];
 }
@@ -36,29 +40,13 @@ export interface DrumPart {
 export interface Score {
   beatsPerMinute: number;
   beatsPerChord: number;
-  chords: Chord[];
+  sections: Section[];
   tonalParts: TonalPart[];
   drumParts: DrumPart[];
   /** Gain of the first echo of the tonal parts. */
   echoGain: number;
   targetRmsDecibels: number;
 }
-
-const A_ADD9: Chord = [45, 59, 61, 64, 69];
-const A_MINOR7: Chord = [45, 57, 60, 64, 67];
-const B_FLAT_MAJOR7: Chord = [46, 57, 62, 65, 69];
-const B_MINOR7: Chord = [47, 59, 62, 66, 69];
-const C_ADD9: Chord = [48, 55, 62, 64, 67];
-const D_MAJOR: Chord = [50, 57, 62, 66, 69];
-const D_MINOR7: Chord = [50, 57, 60, 65, 69];
-const E_MINOR7: Chord = [40, 55, 59, 62, 67];
-const F_ADD9: Chord = [41, 57, 60, 65, 67];
-const G_ADD9: Chord = [43, 59, 62, 67, 69];
-const G_MINOR7: Chord = [43, 58, 62, 65, 70];
-const LOW_A_FLAT: Chord = [44, 51, 56, 60, 63];
-const LOW_B_FLAT_MINOR7: Chord = [46, 53, 56, 61, 65];
-const LOW_D_FLAT: Chord = [49, 53, 56, 61, 68];
-const LOW_G_FLAT_MAJOR7: Chord = [42, 54, 58, 61, 65];
 
 const PAD_PART: TonalPart = {
   instrument: PAD,
@@ -68,15 +56,32 @@ const PAD_PART: TonalPart = {
   patterns: [[[0, 0, 1, 2, 3, 4]]],
 };
 
+const COUNTERMELODY_PART: TonalPart = {
+  instrument: CHIME,
+  silentIn: ['intro', 'verse'],
+  gain: 0.13,
+  durationBeats: 1,
+  transposeSemitones: 12,
+  isMelody: true,
+  // prettier-ignore
+  patterns: [[[0, 4], [3, 3]], [[0, 2], [2, 3], [4, 4]]],
+};
+
+const ARPEGGIO_PART: TonalPart = {
+  instrument: ELECTRIC_PIANO,
+  silentIn: ['verse', 'bridge'],
+  gain: 0.14,
+  durationBeats: 1.5,
+  transposeSemitones: 0,
+  // prettier-ignore
+  patterns: [[[1, 1], [2, 2], [3, 3], [4, 4], [5, 3], [6, 2]]],
+};
+
 export const SCORES: Record<MusicTrack, Score> = {
   upbeat: {
-    beatsPerMinute: 124,
+    beatsPerMinute: UPBEAT_BEATS_PER_MINUTE,
     beatsPerChord: 8,
-    chords: [
-      [D_MAJOR, A_ADD9, B_MINOR7, G_ADD9],
-      [D_MAJOR, A_ADD9, G_ADD9, A_ADD9],
-      [B_MINOR7, G_ADD9, E_MINOR7, A_ADD9],
-    ].flat(),
+    sections: SECTIONS.upbeat,
     tonalParts: [
       {
         instrument: BASS,
@@ -94,9 +99,11 @@ export const SCORES: Record<MusicTrack, Score> = {
       },
       {
         instrument: MARIMBA,
+        silentIn: ['intro', 'bridge'],
         gain: 0.3,
         durationBeats: 1,
         transposeSemitones: 12,
+        isMelody: true,
         // prettier-ignore
         patterns: [
           [[0, 4], [1, 3], [1.5, 4], [2.5, 2], [4, 3], [5.5, 2], [6.5, 1]],
@@ -105,11 +112,18 @@ export const SCORES: Record<MusicTrack, Score> = {
           [[0, 3], [1.5, 2], [3, 1], [6, 2], [7, 3]],
         ],
       },
+      COUNTERMELODY_PART,
     ],
     drumParts: [
       { instrument: KICK_DRUM, gain: 0.6, pitch: 35, beats: [0, 1, 2, 3, 4, 5, 6, 7] },
-      { instrument: WOODBLOCK, gain: 0.16, pitch: 81, beats: [1, 3, 5, 7] },
-      { instrument: HI_HAT, gain: 0.1, pitch: 110, beats: [0.5, 1.5, 2.5, 3.5, 3.75, 4.5, 5.5, 6.5, 7.5] },
+      { instrument: WOODBLOCK, silentIn: ['intro'], gain: 0.16, pitch: 81, beats: [1, 3, 5, 7] },
+      {
+        instrument: HI_HAT,
+        silentIn: ['bridge'],
+        gain: 0.1,
+        pitch: 110,
+        beats: [0.5, 1.5, 2.5, 3.5, 3.75, 4.5, 5.5, 6.5, 7.5],
+      },
     ],
     echoGain: 0.22,
     targetRmsDecibels: -22,
@@ -117,10 +131,7 @@ export const SCORES: Record<MusicTrack, Score> = {
   steady: {
     beatsPerMinute: 104,
     beatsPerChord: 8,
-    chords: [
-      [A_MINOR7, F_ADD9, C_ADD9, G_ADD9],
-      [A_MINOR7, F_ADD9, C_ADD9, E_MINOR7, D_MINOR7, G_ADD9],
-    ].flat(),
+    sections: SECTIONS.steady,
     tonalParts: [
       { ...PAD_PART, gain: 0.04 },
       {
@@ -139,20 +150,29 @@ export const SCORES: Record<MusicTrack, Score> = {
       },
       {
         instrument: MARIMBA,
+        silentIn: ['intro', 'bridge'],
         gain: 0.22,
         durationBeats: 1,
         transposeSemitones: 12,
+        isMelody: true,
         // prettier-ignore
         patterns: [
           [[1, 2], [2, 3], [3.5, 4], [6, 3]],
           [[1, 4], [2.5, 2], [4, 1]],
         ],
       },
+      COUNTERMELODY_PART,
     ],
     drumParts: [
       { instrument: KICK_DRUM, gain: 0.5, pitch: 35, beats: [0, 2, 4, 5.5, 6] },
-      { instrument: WOODBLOCK, gain: 0.13, pitch: 76, beats: [1, 3, 5, 7] },
-      { instrument: HI_HAT, gain: 0.06, pitch: 110, beats: [0.5, 1.5, 2.5, 3.5, 4.5, 5.5, 6.5, 7.5] },
+      { instrument: WOODBLOCK, silentIn: ['intro'], gain: 0.13, pitch: 76, beats: [1, 3, 5, 7] },
+      {
+        instrument: HI_HAT,
+        silentIn: ['bridge'],
+        gain: 0.06,
+        pitch: 110,
+        beats: [0.5, 1.5, 2.5, 3.5, 4.5, 5.5, 6.5, 7.5],
+      },
     ],
     echoGain: 0.25,
     targetRmsDecibels: -23,
@@ -160,7 +180,7 @@ export const SCORES: Record<MusicTrack, Score> = {
   calm: {
     beatsPerMinute: 64,
     beatsPerChord: 8,
-    chords: [D_MAJOR, G_ADD9, B_MINOR7, G_ADD9, E_MINOR7, A_ADD9],
+    sections: SECTIONS.calm,
     tonalParts: [
       PAD_PART,
       {
@@ -168,9 +188,11 @@ export const SCORES: Record<MusicTrack, Score> = {
         gain: 0.26,
         durationBeats: 3,
         transposeSemitones: 12,
+        isMelody: true,
         // prettier-ignore
         patterns: [[[2, 4], [5, 3]], [[3, 2]], [[2, 3], [3.5, 4], [6, 2]]],
       },
+      ARPEGGIO_PART,
     ],
     drumParts: [],
     echoGain: 0.3,
@@ -179,7 +201,7 @@ export const SCORES: Record<MusicTrack, Score> = {
   warm: {
     beatsPerMinute: 66,
     beatsPerChord: 8,
-    chords: [F_ADD9, A_MINOR7, B_FLAT_MAJOR7, D_MINOR7, G_MINOR7, C_ADD9],
+    sections: SECTIONS.warm,
     tonalParts: [
       PAD_PART,
       {
@@ -187,9 +209,11 @@ export const SCORES: Record<MusicTrack, Score> = {
         gain: 0.26,
         durationBeats: 3,
         transposeSemitones: 12,
+        isMelody: true,
         // prettier-ignore
         patterns: [[[2, 1], [3, 2], [4, 3], [5.5, 4]], [[2, 4], [3.5, 3], [5, 2]]],
       },
+      ARPEGGIO_PART,
     ],
     drumParts: [],
     echoGain: 0.3,
@@ -198,7 +222,7 @@ export const SCORES: Record<MusicTrack, Score> = {
   night: {
     beatsPerMinute: 42,
     beatsPerChord: 8,
-    chords: [LOW_D_FLAT, LOW_B_FLAT_MINOR7, LOW_G_FLAT_MAJOR7, LOW_A_FLAT],
+    sections: SECTIONS.night,
     tonalParts: [
       PAD_PART,
       {
@@ -206,6 +230,7 @@ export const SCORES: Record<MusicTrack, Score> = {
         gain: 0.15,
         durationBeats: 3,
         transposeSemitones: 12,
+        isMelody: true,
         patterns: [[[3, 3]], [[4, 2]]],
       },
     ],

@@ -26,8 +26,9 @@ export function mixIntoLoop(
   startIndex: number,
   gain: number,
 ): void {
-  source.forEach((sample, sourceIndex) => {
-    const loopIndex = (startIndex + sourceIndex) % loop.length;
-    loop[loopIndex] = (loop[loopIndex] ?? 0) + sample * gain;
-  });
+  let loopIndex = startIndex % loop.length;
+  for (let sourceIndex = 0; sourceIndex < source.length; sourceIndex++) {
+    loop[loopIndex] = (loop[loopIndex] ?? 0) + (source[sourceIndex] ?? 0) * gain;
+    loopIndex = loopIndex + 1 < loop.length ? loopIndex + 1 : 0;
+  }
 }

@@ -1,4 +1,4 @@
-import type { FigureVariant } from '../mediaIds';
+import type { Figure, FigureVariant } from '../mediaIds';
 import { MOVE_IDS, type MoveId } from '../moves/moveIds';
 import { getClampedItem } from './geometry/arrays';
 
@@ -58,14 +58,22 @@ const OUTFITS: readonly Outfit[] = [
   { topStyle: 'crop', topColor: '#d1435e', leggingsColor: '#39608c', stripeColor: '#9cc2ea', matColor: '#b4d3ad', hemDistance: 24 },
 ];
 
-/** The list lengths are coprime, so consecutive moves differ in every trait and no combination repeats. */
-export function getAppearance(moveId: MoveId, variant: FigureVariant): Appearance {
-  const moveIndex = MOVE_IDS.indexOf(moveId);
-  const selectItem = <Item>(items: readonly Item[]) => getClampedItem(items, moveIndex % items.length);
+/** The list lengths are coprime, so consecutive indexes differ in every trait, and 105 give every combination. */
+export function createAppearance({ appearanceIndex, variant }: Figure): Appearance {
+  const selectItem = <Item>(items: readonly Item[]) => getClampedItem(items, appearanceIndex % items.length);
   return {
     ...selectItem(FEATURES),
     ...selectItem(OUTFITS),
     build: selectItem(BUILDS),
     isPregnant: variant === 'pregnant',
   };
+}
+
+/** The figure in the GIF and the poster of a move. A video shows its own instructor instead. */
+export function getMoveFigure(moveId: MoveId, variant: FigureVariant): Figure {
+  return { appearanceIndex: MOVE_IDS.indexOf(moveId), variant };
+}
+
+export function getAppearance(moveId: MoveId, variant: FigureVariant): Appearance {
+  return createAppearance(getMoveFigure(moveId, variant));
 }

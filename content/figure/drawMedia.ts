@@ -1,11 +1,16 @@
 // Usage: npm run content:draw [-- <move id>...]
+// Draws the missing files and redraws those of the named moves. Deletes the files that the catalogue does not use.
+import { rm } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
-import { MOVE_IDS, type MoveId } from '../moves/moveIds';
-import { getRenderJobs } from './encoding/renderJobs';
-import { runRenderJob } from './encoding/runRenderJob';
+import { Worker, type JestWorkerFarm } from 'jest-worker';
 
-const MEDIA_DIRECTORY = path.join(__dirname, '..', 'media');
+import { MOVE_IDS, type MoveId } from '../moves/moveIds';
+import { listDrawnMediaIds, MEDIA_DIRECTORY } from './encoding/drawnFiles';
+import { filterJobOutputs, listOutputIds, listRenderJobs, type RenderJob } from './encoding/renderJobs';
+
+type RenderPool = JestWorkerFarm<typeof import('./encoding/runRenderJob')>;
 
 function parseMoveId(argument: string): MoveId {
   const moveId = MOVE_IDS.find((id) => id === argument);
@@ -14,12 +19,38 @@ function parseMoveId(argument: string): MoveId {
   return moveId;
 }
 
-async function drawMedia(commandArguments: string[]): Promise<void> {
-  const moveIds = commandArguments.length > 0 ? commandArguments.map(parseMoveId) : MOVE_IDS;
-  for (const job of moveIds.flatMap(getRenderJobs)) {
-    await runRenderJob(job, MEDIA_DIRECTORY);
-    console.log(job.outputs.map(({ mediaId }) => mediaId).join(' '));
+async function runJobsInParallel(jobs: RenderJob[]): Promise<void> {
+  const workerPath = require.resolve('./encoding/runRenderJob');
+  const pool = new Worker(workerPath, { numWorkers: availableParallelism() }) as RenderPool;
+  pool.getStderr().pipe(process.stderr);
+  try {
+    await Promise.all(
+      jobs.map(async (job) => {
+        await pool.runRenderJob(job, MEDIA_DIRECTORY);
+        console.log(`Drew ${listOutputIds([job]).join(' ')}`);
+      }),
+    );
+  } finally {
+    await pool.end();
   }
+}
+
+async function deleteUnusedFiles(usedMediaIds: string[]): Promise<void> {
+  for (const mediaId of listDrawnMediaIds().filter((id) => !usedMediaIds.includes(id))) {
+    await rm(path.join(MEDIA_DIRECTORY, mediaId));
+    console.log(`Deleted ${mediaId}`);
+  }
+}
+
+async function drawMedia(commandArguments: string[]): Promise<void> {
+  const moveIds = commandArguments.map(parseMoveId);
+  const jobs = listRenderJobs();
+  const existingIds = listDrawnMediaIds();
+  const redrawnIds = listOutputIds(jobs.filter((job) => moveIds.includes(job.shot.moveId)));
+  await runJobsInParallel(
+    filterJobOutputs(jobs, (id) => redrawnIds.includes(id) || !existingIds.includes(id)),
+  );
+  await deleteUnusedFiles(listOutputIds(jobs));
 }
 
 drawMedia(process.argv.slice(2)).catch((error: unknown) => {

@@ -3,11 +3,16 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { EncodedPacket } from 'mediabunny';
 
-import type { Clip } from './joinPlan';
-import { readAudioTrack, readVideoTrack, type EncodedTrack } from './readTrack';
+import { getFadeOutGain } from '@/domain/player/musicFade';
 
-export const FRAMES_PER_SECOND = 25;
+import { attenuateAacPacket } from './attenuateAacPacket';
+import type { Clip, JoinPlan } from './joinPlan';
+import { readAudioTrack, readVideoTrack, type EncodedTrack } from './readTrack';
+import { FRAMES_PER_SECOND } from '../figure/encoding/frameRate';
+
 const SAMPLES_PER_AAC_PACKET = 1024;
+/** Also hides the first packet, which decodes wrongly without the one before it. */
+const FADE_IN_SECONDS = 1;
 
 function repeatPackets(packets: EncodedPacket[], packetCount: number): EncodedPacket[] {
   const repeatCount = Math.ceil(packetCount / packets.length);
@@ -43,23 +48,31 @@ export async function buildVideoTrack(
   return { packets, decoderConfig };
 }
 
-/** Repeats the AAC loop at `musicPath` for exactly `durationSeconds`, without re-encoding. */
+function getFadeInGain(elapsedSeconds: number): number {
+  return Math.min(1, elapsedSeconds / FADE_IN_SECONDS) ** 2;
+}
+
+/** Repeats the plan's AAC loop for exactly its duration and fades both ends, without re-encoding. */
 export async function buildAudioTrack(
-  musicPath: string,
-  durationSeconds: number,
+  { musicId, musicStartSeconds, durationSeconds }: JoinPlan,
+  mediaDirectory: string,
 ): Promise<EncodedTrack<AudioDecoderConfig>> {
-  const { packets: loopPackets, decoderConfig } = await readAudioTrack(musicPath);
+  const { packets: filePackets, decoderConfig } = await readAudioTrack(path.join(mediaDirectory, musicId));
   const packetSeconds = SAMPLES_PER_AAC_PACKET / decoderConfig.sampleRate;
   const packetCount = Math.ceil((durationSeconds * decoderConfig.sampleRate) / SAMPLES_PER_AAC_PACKET);
 
   // The first packet only primes the decoder. Repeating it would insert a gap at every loop boundary.
-  const repeatedPackets = [
-    ...loopPackets.slice(0, 1),
-    ...repeatPackets(loopPackets.slice(1), packetCount - 1),
-  ];
-  const packets = repeatedPackets.map((packet, index) => {
+  const loopPackets = filePackets.slice(1);
+  const startIndex = Math.round(musicStartSeconds / packetSeconds) % loopPackets.length;
+  const rotatedPackets = [...loopPackets.slice(startIndex), ...loopPackets.slice(0, startIndex)];
+  const packets = repeatPackets(rotatedPackets, packetCount).map((packet, index) => {
     const timestamp = index * packetSeconds;
-    return packet.clone({ timestamp, duration: Math.min(packetSeconds, durationSeconds - timestamp) });
+    const secondsLeft = durationSeconds - timestamp;
+    return packet.clone({
+      data: attenuateAacPacket(packet.data, getFadeInGain(timestamp) * getFadeOutGain(secondsLeft)),
+      timestamp,
+      duration: Math.min(packetSeconds, secondsLeft),
+    });
   });
   return { packets, decoderConfig };
 }

@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import {
   EncodedAudioPacketSource,
   EncodedVideoPacketSource,
@@ -8,13 +6,14 @@ import {
   Output,
 } from 'mediabunny';
 
-import { buildAudioTrack, buildVideoTrack, FRAMES_PER_SECOND } from './buildTracks';
+import { buildAudioTrack, buildVideoTrack } from './buildTracks';
 import type { JoinPlan } from './joinPlan';
+import { FRAMES_PER_SECOND } from '../figure/encoding/frameRate';
 
 /** Writes the MP4 that `plan` describes to `outputPath`, from the loops in `mediaDirectory`. */
 export async function joinMedia(plan: JoinPlan, mediaDirectory: string, outputPath: string): Promise<void> {
   const video = await buildVideoTrack(plan.clips, mediaDirectory);
-  const audio = await buildAudioTrack(path.join(mediaDirectory, plan.musicId), plan.durationSeconds);
+  const audio = await buildAudioTrack(plan, mediaDirectory);
 
   const output = new Output({
     format: new Mp4OutputFormat({ fastStart: 'in-memory' }),

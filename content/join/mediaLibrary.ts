@@ -7,7 +7,7 @@ import { joinMedia } from './joinMedia';
 import { getSourceIds, type JoinPlan } from './joinPlan';
 
 /** Part of every joined file's hash. Increment it when `joinMedia` changes its output for the same plan. */
-const JOIN_FORMAT_VERSION = 1;
+const JOIN_FORMAT_VERSION = 2;
 
 /** Uniform access to committed media files and to the ones that are joined from loops. */
 export interface MediaLibrary {

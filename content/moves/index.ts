@@ -1,6 +1,6 @@
 import type { Move } from '@/domain/catalog/schema';
 
-import { getGifId, getLoopId, getPosterId } from '../mediaIds';
+import { getGifId, getPosterId } from '../mediaIds';
 import { getMasterClassId } from './masterClassId';
 import { moveDefinitions } from './moveDefinitions';
 import {
@@ -37,7 +37,6 @@ function buildMove(moveId: MoveId): Move {
     easierOption: definition.easierOption,
     gifId: getGifId(moveId, 'standard'),
     posterId: getPosterId(moveId, 'standard'),
-    loopId: getLoopId(moveId, 'standard'),
     ...(PREGNANT_FIGURE_MOVE_IDS.includes(moveId) && {
       pregnantFigure: { gifId: getGifId(moveId, 'pregnant'), posterId: getPosterId(moveId, 'pregnant') },
     }),

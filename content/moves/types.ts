@@ -6,7 +6,6 @@ type DerivedField =
   | 'id'
   | 'gifId'
   | 'posterId'
-  | 'loopId'
   | 'masterClassId'
   | 'pregnantFigure'
   | 'isOneSided'

@@ -1,8 +1,10 @@
 import type { Exercise, Workout } from '@/domain/catalog/schema';
 
-import { getGifId, getLoopId, getPosterId, getVideoId } from '../mediaIds';
+import { getGifId, getMusicLoopId, getPosterId, getShotPosterId, getVideoId } from '../mediaIds';
 import { expandBlock } from './expandBlock';
 import { deriveExtraRound } from './extraRound';
+import { INSTRUCTOR_BY_STYLE } from './instructors';
+import { getWorkoutMusicTrack } from './musicTrack';
 import { STARTER_PUBLISHED_AT } from './publishedAt';
 import { deriveSuitability } from './suitability';
 import { deriveTrainingEffect } from './trainingEffect';
@@ -30,7 +32,8 @@ function getDefaultPacing({ format, style }: WorkoutDefinition): Workout['pacing
 
 export function buildWorkout(definition: WorkoutDefinition): BuiltWorkout {
   const { posterMoveId, warmUp, main, coolDown, ...publishedFields } = definition;
-  const variant = definition.style === 'pregnancy' ? 'pregnant' : 'standard';
+  const instructor = INSTRUCTOR_BY_STYLE[definition.style];
+  const { variant } = instructor;
   const mainSets = main.flatMap(expandMainBlock);
   const sets = [
     ...expandSection('warmUp', [{ rounds: 1, restSeconds: WARM_UP_REST_SECONDS, sets: warmUp }]),
@@ -49,7 +52,7 @@ export function buildWorkout(definition: WorkoutDefinition): BuiltWorkout {
       posterId: getPosterId(set.moveId, variant),
       ...set,
     },
-    loopId: getLoopId(set.moveId, variant, set.side),
+    shot: { moveId: set.moveId, figure: instructor, side: set.side },
   }));
   const moveIds = [...new Set(sets.map((set) => set.moveId))];
   const gifIds = moveIds.map((moveId) => getGifId(moveId, variant));
@@ -67,7 +70,11 @@ export function buildWorkout(definition: WorkoutDefinition): BuiltWorkout {
       ),
       moveIds,
       mediaIds: definition.format === 'video' ? [getVideoId(definition.id)] : gifIds,
-      posterId: getPosterId(posterMoveId, variant),
+      posterId:
+        definition.format === 'video'
+          ? getShotPosterId({ moveId: posterMoveId, figure: instructor })
+          : getPosterId(posterMoveId, variant),
+      musicId: getMusicLoopId(getWorkoutMusicTrack({ style: definition.style, isMasterClass: false })),
       pacing: definition.pacing ?? getDefaultPacing(definition),
       mainLiftIds: [],
       isMasterClass: false,

@@ -10,11 +10,11 @@ const chapters = masterClasses.flatMap((masterClass) => getChapters(masterClass.
 
 describe('master classes', () => {
   it.each(MASTER_CLASS_MOVE_IDS)('links %s to a four-minute video class', (moveId) => {
-    const { masterClassId, posterId } = moves.find((move) => move.id === moveId);
+    const { masterClassId } = moves.find((move) => move.id === moveId);
     expect(masterClasses.find(({ id }) => id === masterClassId)).toMatchObject({
       format: 'video',
       minutes: 4,
-      posterId,
+      posterId: expect.stringContaining(`/${moveId}.webp`),
     });
   });
 
@@ -27,16 +27,23 @@ describe('master classes', () => {
     expect(chapters.filter(isTooLong)).toEqual([]);
   });
 
-  it('shows both lesson angles, the easier move and then the full-speed loop', () => {
+  it('shows a still, both angles, the mistake, the easier move and then the full-speed loop', () => {
     expect(
       getChapters('master-class-squat').map((chapter) => [chapter.name, getExerciseLoopId(chapter)]),
     ).toEqual([
-      ['Set up', 'loops/squat-lesson-primary.mp4'],
-      ['The movement', 'loops/squat-lesson-primary.mp4'],
-      ['From another angle', 'loops/squat-lesson-secondary.mp4'],
-      ['Common mistakes', 'loops/squat-lesson-primary.mp4'],
-      ['Make it easier', 'loops/sit-to-stand.mp4'],
-      ['Practise', 'loops/squat.mp4'],
+      ['Set up', 'loops/instructor-7/squat-set-up.mp4'],
+      ['The movement', 'loops/instructor-7/squat-slow-primary.mp4'],
+      ['From another angle', 'loops/instructor-7/squat-slow-secondary.mp4'],
+      ['Common mistakes', 'loops/instructor-7/squat-mistake.mp4'],
+      ['Make it easier', 'loops/instructor-7/sit-to-stand.mp4'],
+      ['Practise', 'loops/instructor-7/squat.mp4'],
     ]);
+  });
+
+  it.each([
+    ['Set up', 'posters/instructor-7/squat-set-up.webp'],
+    ['Common mistakes', 'gifs/instructor-7/squat-mistake.gif'],
+  ])('shows %s as %s when it is played as GIFs', (name, gifId) => {
+    expect(getChapters('master-class-squat').find((chapter) => chapter.name === name).gifId).toBe(gifId);
   });
 });

@@ -6,6 +6,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
     title: 'How to squat',
     description: 'Find your stance and depth, and learn what your knees and heels should be doing.',
     style: 'strength',
+    appearanceIndex: 7,
     captions: {
       setUp:
         'Stand with your feet about shoulder-width apart and your toes turned out a little. Feel three points under each foot: the heel, the big toe and the little toe. All three stay down throughout.',
@@ -14,7 +15,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
       secondAngle:
         'Watch the knees. Each one travels in the same direction as its toes, on the way down and on the way up. It is fine for them to pass your toes, as long as your heels stay heavy.',
       mistakes:
-        'If your knees fall inwards, imagine spreading the floor with your feet. If your heels lift, widen your stance or stop higher. If your hips rise before your chest, slow down and bring them up together.',
+        'The red ring shows knees falling inwards. Imagine spreading the floor with your feet, as in the green one. If your heels lift, widen your stance or stop higher. If your hips rise before your chest, slow down and bring them up together.',
       easierOption:
         'Put a sturdy chair against a wall. Lower to the seat slowly, then lean forward and stand. When ten feel easy, only touch the seat before you rise.',
       practice:
@@ -26,6 +27,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
     title: 'How to lunge',
     description: 'Step back with balance and let your front leg do the work.',
     style: 'strength',
+    appearanceIndex: 10,
     captions: {
       setUp:
         'Stand with your feet hip-width apart and clear floor behind you. Imagine that each foot is on its own railway track. Fix your eyes on something still.',
@@ -34,7 +36,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
       secondAngle:
         'See how the feet stay on their own tracks and the hips keep facing forward. The front knee points over the middle toes. A slight forward lean is fine.',
       mistakes:
-        'Stepping directly behind your front foot makes you wobble, so keep the width. A short step lifts your front heel. And if you spring off the back foot, your front leg misses the work.',
+        'The red ring shows the front heel lifting, because the step is too short. A longer step keeps it down, as in the green one. Stepping directly behind your front foot makes you wobble, so keep the width. And try not to spring off the back foot.',
       easierOption:
         'Hold the back of a chair and bend only halfway. If stepping is the hard part, leave your feet apart and simply lower and rise.',
       practice:
@@ -46,6 +48,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
     title: 'How to bridge',
     description: 'Lift from your glutes and keep the effort out of your lower back.',
     style: 'sculpting',
+    appearanceIndex: 18,
     captions: {
       setUp:
         'Lie on your back with your knees bent and your feet flat, hip-width apart. Bring your heels to about a hand’s length from your hips. Rest your arms by your sides.',
@@ -54,7 +57,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
       secondAngle:
         'The knees stay hip-width apart and both sides of the pelvis rise together. At the top, your weight rests on your shoulder blades and feet, never on your neck.',
       mistakes:
-        'If you feel it in your lower back, you are lifting too high: keep your ribs down. If the backs of your thighs cramp, bring your feet closer. If the fronts take over, move them a little further away.',
+        'The red ring shows a back that arches, because the hips have gone too high. Keep your ribs down and stop at a straight line, as in the green one. If the backs of your thighs cramp, bring your feet closer. If the fronts take over, move them further away.',
       easierOption:
         'Start by tilting your pelvis until your lower back meets the mat. Then lift your hips just clear of the floor. Add height as your glutes learn the job.',
       practice:
@@ -66,6 +69,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
     title: 'How to do a push-up',
     description: 'Hands, elbows and a straight body, with a kneeling version to build from.',
     style: 'strength',
+    appearanceIndex: 24,
     captions: {
       setUp:
         'Put your hands a little wider than your shoulders and spread your fingers. Step your feet back. Squeeze your glutes and firm your middle, so that you make one line from head to heels.',
@@ -74,7 +78,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
       secondAngle:
         'Look at the elbows. They angle back, about halfway between your ribs and straight out to the side. From above you would look like an arrow rather than a letter T.',
       mistakes:
-        'Sagging hips mean that your middle has tired, so end the set there. Reaching with your chin only makes the floor seem closer. Look just ahead of your hands and lead with your chest.',
+        'The red ring shows sagging hips. They mean that your middle has tired, so end the set there. In the green one, the body stays in one line. Reaching with your chin only makes the floor seem closer, so lead with your chest.',
       easierOption:
         'Lower your knees and keep one line from head to knees. If that is still too much, use a wall or a kitchen worktop. The higher your hands, the lighter the load.',
       practice:
@@ -86,6 +90,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
     title: 'How to plank',
     description: 'Build a short, solid plank that you can breathe in.',
     style: 'toning',
+    appearanceIndex: 31,
     captions: {
       setUp:
         'Put your forearms on the mat with your elbows directly under your shoulders. Relax your hands. Step back one foot at a time and look at the floor between your wrists.',
@@ -94,7 +99,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
       secondAngle:
         'Shoulders and hips are level, with equal weight on both arms. The upper back stays broad, without sinking between the shoulder blades.',
       mistakes:
-        'Low hips load your back, and high hips let your middle rest. Holding your breath is just as common. If you cannot count aloud, or your back aches, come down.',
+        'The red ring shows low hips, which load your back. Lift them into line, as in the green one, and no higher. Holding your breath is just as common. If you cannot count aloud, or your back aches, come down.',
       easierOption:
         'Lower your knees to the mat and keep your hips in line with your shoulders. Hold for ten seconds at a time. Several short, good holds beat one long, sagging one.',
       practice:
@@ -106,6 +111,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
     title: 'How to do the bird dog',
     description: 'Move your arms and legs while your back stays perfectly quiet.',
     style: 'toning',
+    appearanceIndex: 34,
     captions: {
       setUp:
         'Come onto your hands and knees, with your hands under your shoulders and your knees under your hips. Round and arch your back once, then settle halfway between the two.',
@@ -114,7 +120,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
       secondAngle:
         'Watch the hips. Both keep facing the floor, as if a cup of tea were balanced on the lower back. The body hardly shifts as the sides change.',
       mistakes:
-        'Kicking too high arches your back. Looking forward strains your neck. And hurrying hides the wobble that you are trying to train, so take a full breath for each reach.',
+        'The red ring shows a back that arches, because the leg kicks too high and the head lifts. Reach long and look down, as in the green one. Hurrying hides the wobble that you are trying to train, so take a full breath for each reach.',
       easierOption:
         'Keep both hands down and slide one foot back along the floor. Then try one arm on its own. Put them together when each feels steady.',
       practice:
@@ -126,6 +132,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
     title: 'How to do the dead bug',
     description: 'Train your deep core with your head resting on the floor.',
     style: 'toning',
+    appearanceIndex: 35,
     captions: {
       setUp:
         'Lie on your back and point your arms at the ceiling. Lift your knees one at a time until they are above your hips. Breathe out and let your lower back grow heavy.',
@@ -134,7 +141,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
       secondAngle:
         'Notice the arm and leg that are waiting. They stay still, with the knee above the hip and the hand above the shoulder. The trunk does not rock.',
       mistakes:
-        'If your back arches or your tummy domes, you have reached too far. Pulling your knees towards your chest takes the work away. If you muddle your arms and legs, pause in the middle each time.',
+        'The red ring shows the back lifting off the mat. If yours does, or your tummy domes, you have reached too far. In the green one, it stays heavy. If you muddle your arms and legs, pause in the middle each time.',
       easierOption:
         'Put both feet on the floor and rest your arms. Slide one heel away as you breathe out, then draw it back. Your pelvis stays just as still.',
       practice:
@@ -146,6 +153,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
     title: 'How to deadlift',
     description: 'Learn the hip hinge behind the Romanian deadlift, and behind lifting anything heavy.',
     style: 'dumbbell',
+    appearanceIndex: 70,
     captions: {
       setUp:
         'Stand with your feet hip-width apart and a dumbbell in front of each thigh. Unlock your knees. Draw your shoulders down, as if holding a newspaper under each arm.',
@@ -154,7 +162,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
       secondAngle:
         'The weights stay close to the legs and level with each other. The shins stay almost upright, and the head follows the line of the spine.',
       mistakes:
-        'Reaching for the floor rounds your back: when your hips stop moving, stop lowering. Bending your knees too much turns it into a squat. At the top, stand straight without leaning back.',
+        'The red ring shows a back that rounds to reach the floor. When your hips stop moving, stop lowering, as in the green one. Bending your knees too much turns it into a squat. At the top, stand straight without leaning back.',
       easierOption:
         'Put the weights down. Stand a short step in front of a wall and push your hips back until they touch it. Move a little further away as you improve.',
       practice:
@@ -166,6 +174,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
     title: 'How to row',
     description: 'Hold a steady hinge and pull with your back.',
     style: 'dumbbell',
+    appearanceIndex: 68,
     captions: {
       setUp:
         'Hold a dumbbell in each hand and soften your knees. Push your hips back and lean forward with a long spine. Let your arms hang below your shoulders.',
@@ -174,7 +183,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
       secondAngle:
         'Both elbows rise evenly and stay fairly close to the body. The chest holds the same angle throughout. Only the arms and shoulder blades move.',
       mistakes:
-        'If you bob up with each pull, the weights are too heavy. If your neck tires, you are probably shrugging. Keep your wrists straight and look at the floor a little way ahead.',
+        'The red ring shows the chest bobbing up with each pull, a sign that the weights are too heavy. In the green one, it stays still. If your neck tires, you are probably shrugging. Keep your wrists straight and look at the floor a little way ahead.',
       easierOption:
         'If leaning forward bothers your back, stand upright without weights. Reach up, then draw your elbows down into a W and feel your shoulder blades move.',
       practice:
@@ -186,6 +195,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
     title: 'How to press overhead',
     description: 'Lift overhead without borrowing from your lower back.',
     style: 'dumbbell',
+    appearanceIndex: 66,
     captions: {
       setUp:
         'Stand with your feet hip-width apart. Bring the dumbbells to shoulder height, with your wrists above your elbows. Squeeze your glutes lightly and settle your ribs over your hips.',
@@ -194,7 +204,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
       secondAngle:
         'The forearms stay upright and both weights rise together. They finish above the shoulders, so that wrists, shoulders and hips make one column.',
       mistakes:
-        'Leaning back is the usual sign of too much weight. So is a push from the knees. Keep your knuckles pointing at the ceiling, and if a shoulder pinches, turn your palms to face each other.',
+        'The red ring shows a backward lean, the usual sign of too much weight. Keep your ribs over your hips, as in the green one. Point your knuckles at the ceiling, and if a shoulder pinches, turn your palms to face each other.',
       easierOption:
         'Practise without weights. Reach up only as far as you can with your ribs down, then draw your elbows into a W. Add light weights when that feels smooth.',
       practice:
@@ -206,6 +216,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
     title: 'How to do downward dog',
     description: 'Put a long spine before straight legs, and take the strain off your wrists.',
     style: 'yoga',
+    appearanceIndex: 79,
     captions: {
       setUp:
         'Start on your hands and knees, with your hands slightly ahead of your shoulders. Spread your fingers and press down through each knuckle. Tuck your toes under.',
@@ -214,7 +225,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
       secondAngle:
         'The hands are shoulder-width apart and the feet hip-width apart. The ears sit between the upper arms, and the neck is relaxed.',
       mistakes:
-        'Your heels do not have to reach the floor, and forcing them rounds your back. If your wrists ache, send more weight towards your legs. Come down slowly if you feel dizzy.',
+        'The red ring shows a back that rounds, because the heels are forced down. Let them lift and keep your spine long, as in the green one. If your wrists ache, send more weight towards your legs. Come down slowly if you feel dizzy.',
       easierOption:
         'Lower your knees, take them wide and sit back into child’s pose. You get the same length through your back and arms, and you can choose it in any class.',
       practice:
@@ -226,6 +237,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
     title: 'How to plié',
     description: 'Turn out from your hips and bend with a tall spine.',
     style: 'barre',
+    appearanceIndex: 61,
     captions: {
       setUp:
         'Stand tall and turn your legs out from the top of your thighs. Stop where they stop naturally, without shuffling your feet any further. Let your tailbone point at the floor.',
@@ -234,7 +246,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
       secondAngle:
         'Unlike in a squat, the hips travel straight down. The shoulders stay above them, and each knee stays in line with its middle toes.',
       mistakes:
-        'Too much turn-out makes your knees and arches roll inwards, so bring your toes in a little. If your chest tips forward, you have gone lower than your hips allow today.',
+        'The red ring shows a knee rolling inwards, from too much turn-out. Bring your toes in until your knees can follow them, as in the green one. If your chest tips forward, you have gone lower than your hips allow today.',
       easierOption:
         'Rest a hand on a chair and bend just a few centimetres. A small plié with your knees in line does more for you than a deep, twisted one.',
       practice:
@@ -246,6 +258,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
     title: 'How to jab and cross',
     description: 'Stance, guard and the two straight punches that start every combination.',
     style: 'kickboxing',
+    appearanceIndex: 55,
     captions: {
       setUp:
         'Step one foot back, keeping your feet hip-width apart and your knees soft. Make loose fists with your thumbs outside. Hold them by your cheeks and lower your chin a little.',
@@ -254,7 +267,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
       secondAngle:
         'Watch the hand that is not punching: it stays by the cheek. The power of the cross starts at the back foot and travels through the hip to the arm.',
       mistakes:
-        'Never snap your elbow fully straight; stop just short. Keep your wrist flat. Let your back heel lift and turn, so that your knee does not twist, and avoid leaning after the punch.',
+        'The red ring shows the body leaning after the punch, with the elbow locked. Stay tall and stop just short of straight, as in the green one. Keep your wrist flat. Let your back heel lift and turn, so that your knee does not twist.',
       easierOption:
         'Punch slowly at half reach, with only a small turn. Practise the jab on its own, then the cross, before you put them together.',
       practice:
@@ -266,6 +279,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
     title: 'How to swing a kettlebell',
     description: 'Drive with your hips and let the weight float. Learn the deadlift first.',
     style: 'strength',
+    appearanceIndex: 76,
     captions: {
       setUp:
         'Clear the space around you. Stand a little wider than your hips, with a light kettlebell a short step ahead. Hinge with a long spine, take the handle in both hands and draw your shoulders down.',
@@ -274,7 +288,7 @@ export const masterClassDefinitions: MasterClassDefinition[] = [
       secondAngle:
         'The feet stay flat and the knees follow the toes. At the top, the body is a standing plank. At the bottom, the handle passes above the knees.',
       mistakes:
-        'Squatting and lifting with your arms is the most common mistake. Leaning back at the top is the next. If your lower back aches, put the weight down and return to the hinge.',
+        'The red ring shows the hips dropping into a squat, which leaves the arms to lift. Send them back instead, as in the green one. Avoid leaning back at the top. If your lower back aches, put the weight down and return to the hinge.',
       easierOption:
         'Leave the kettlebell aside. Push your hips back slowly, then stand up briskly and squeeze your glutes. Add the weight when your back stays long every time.',
       practice:

@@ -1,5 +1,6 @@
 import type { Exercise, Workout } from '@/domain/catalog/schema';
 
+import type { Shot } from '../mediaIds';
 import type { MoveId } from '../moves/moveIds';
 
 /** A timed set (`'wall-sit 30s'`) or a counted set (`'squat x12'`). For a one-sided move it is per side. */
@@ -32,20 +33,23 @@ export interface WorkoutDefinition extends Pick<Workout, AuthoredField> {
 
 export interface MasterClassDefinition extends Pick<Workout, 'title' | 'description' | 'style'> {
   moveId: MoveId;
+  /** The appearance of its instructor. See `createAppearance`. */
+  appearanceIndex: number;
   captions: {
     setUp: string;
     movement: string;
     secondAngle: string;
+    /** Starts with the fault that is drawn, from `MISTAKES`. */
     mistakes: string;
     easierOption: string;
     practice: string;
   };
 }
 
-/** An exercise with the video loop that shows it. `loopId` is a build input and is not published. */
+/** An exercise with the shot that shows it in a video. `shot` is a build input and is not published. */
 export interface ExerciseClip {
   exercise: Exercise;
-  loopId: string;
+  shot: Shot;
 }
 
 export interface BuiltWorkout {

@@ -86,7 +86,7 @@ describe('every workout', () => {
 
   it('takes its poster from a main move', () => {
     const isValid = (workout) =>
-      getMainExercises(workout).some(({ posterId }) => posterId === workout.posterId);
+      getMainExercises(workout).some(({ moveId }) => workout.posterId.includes(`/${moveId}`));
     expect(getFailingIds(library, isValid)).toEqual([]);
   });
 

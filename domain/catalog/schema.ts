@@ -73,7 +73,6 @@ export const moveSchema = z.object({
   }),
   gifId: mediaId,
   posterId: mediaId,
-  loopId: mediaId,
   pregnantFigure: z.object({ gifId: mediaId, posterId: mediaId }).optional(),
   masterClassId: id.optional(),
 });
@@ -94,6 +93,8 @@ export const workoutSchema = z.object({
   /** One MP4 for the `video` format; the distinct GIFs for the `gif` format. */
   mediaIds: mediaId.array().min(1),
   posterId: mediaId,
+  /** Accompanies its GIFs. A video has this only if music is all of its sound, which she can then turn off. */
+  musicId: mediaId.optional(),
   isMasterClass: z.boolean(),
   pregnancySafe: z.boolean(),
   /** Low enough in load for a member who has not had her postnatal check. */

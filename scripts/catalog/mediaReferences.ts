@@ -9,12 +9,12 @@ interface MediaReference extends Omit<Problem, 'message'> {
 
 function listSectionReferences<Field extends string>(
   section: keyof CatalogContent,
-  entries: ({ id: string } & Record<NoInfer<Field>, string | string[]>)[],
+  entries: ({ id: string } & Partial<Record<NoInfer<Field>, string | string[]>>)[],
   fields: Field[],
 ): MediaReference[] {
   return entries.flatMap((entry) =>
     fields.flatMap((field) => {
-      const mediaIds: string | string[] = entry[field];
+      const mediaIds: string | string[] = entry[field] ?? [];
       return [mediaIds].flat().map((mediaId) => ({ section, entryId: entry.id, field, mediaId }));
     }),
   );
@@ -25,9 +25,9 @@ function listMediaReferences(content: CatalogContent): MediaReference[] {
     pregnantFigure ? [{ id, ...pregnantFigure }] : [],
   );
   return [
-    ...listSectionReferences('moves', content.moves, ['gifId', 'posterId', 'loopId']),
+    ...listSectionReferences('moves', content.moves, ['gifId', 'posterId']),
     ...listSectionReferences('moves', pregnantFigures, ['gifId', 'posterId']),
-    ...listSectionReferences('workouts', content.workouts, ['mediaIds', 'posterId']),
+    ...listSectionReferences('workouts', content.workouts, ['mediaIds', 'posterId', 'musicId']),
     ...listSectionReferences('exercises', content.exercises, ['gifId', 'posterId']),
     ...listSectionReferences('meditations', content.meditations, ['audioId']),
   ];

@@ -11,9 +11,21 @@ import {
 // packet, so the labels show exactly which packets it copied.
 
 export const FIXTURE_SAMPLE_RATE = 32_000;
+export const FIXTURE_GLOBAL_GAIN = 100;
+
+/** The start of a mono AAC packet, which a fade rewrites. */
+const PACKET_HEADER = [0, FIXTURE_GLOBAL_GAIN << 1];
+
+function createPacketData(label: string): Uint8Array {
+  return Uint8Array.of(...PACKET_HEADER, ...Buffer.from(label));
+}
 
 export function getPacketLabel(packet: EncodedPacket): string {
-  return Buffer.from(packet.data).toString();
+  return Buffer.from(packet.data).toString('utf8', PACKET_HEADER.length);
+}
+
+export function getGlobalGain(packet: EncodedPacket): number {
+  return Buffer.from(packet.data).readUInt16BE() >> 1;
 }
 
 /** Returns a 25 fps video loop whose frames are labelled `${name}0`, `${name}1` and so on. */
@@ -29,7 +41,7 @@ export async function buildVideoLoop(name: string, frameCount: number, avcLevel 
   output.addVideoTrack(source, { frameRate: 25 });
   await output.start();
   for (let index = 0; index < frameCount; index++) {
-    const data = Uint8Array.from(Buffer.from(`${name}${index}`));
+    const data = createPacketData(`${name}${index}`);
     await source.add(new EncodedPacket(data, index === 0 ? 'key' : 'delta', index / 25, 1 / 25), {
       decoderConfig,
     });
@@ -52,7 +64,7 @@ export async function buildMusicLoop(labels: string[]): Promise<Uint8Array> {
   output.addAudioTrack(source);
   await output.start();
   for (const [index, label] of labels.entries()) {
-    const data = Uint8Array.from(Buffer.from(label));
+    const data = createPacketData(label);
     await source.add(new EncodedPacket(data, 'key', index * packetSeconds, packetSeconds), { decoderConfig });
   }
   await output.finalize();

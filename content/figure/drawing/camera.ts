@@ -5,8 +5,16 @@ import { cross, dot, type Vector } from '../geometry/vector';
 export const FRAME_WIDTH = 960;
 export const FRAME_HEIGHT = 720;
 
+export interface Viewport {
+  width: number;
+  height: number;
+}
+
+export const FULL_VIEWPORT: Viewport = { width: FRAME_WIDTH, height: FRAME_HEIGHT };
+
 /** An orthographic camera. */
 export interface Camera {
+  viewport: Viewport;
   /** Unit vector from the subject towards the camera. */
   direction: Vector;
   pixelsPerCentimetre: number;
@@ -19,12 +27,13 @@ const MAX_FILL_FRACTION = 0.92;
 /** The share of the spare height that goes below the subject. */
 const BOTTOM_MARGIN_FRACTION = 0.36;
 
-/** Returns the camera that centres `positions` and keeps all of them inside the frame. */
+/** Returns the camera that centres `positions` and keeps all of them inside `viewport`. */
 export function fitCamera(
   yaw: number,
   pitch: number,
   positions: readonly Vector[],
   minViewHeight: number,
+  viewport = FULL_VIEWPORT,
 ): Camera {
   const direction: Vector = [sin(yaw) * cos(pitch), sin(pitch), cos(yaw) * cos(pitch)];
   const levelDirection: Vector = [sin(yaw), 0, cos(yaw)];
@@ -35,14 +44,15 @@ export function fitCamera(
   const [left, right] = [Math.min(...xValues), Math.max(...xValues)];
   const [bottom, top] = [Math.min(...yValues), Math.max(...yValues)];
   const pixelsPerCentimetre = Math.min(
-    FRAME_HEIGHT / minViewHeight,
-    (FRAME_HEIGHT * MAX_FILL_FRACTION) / (top - bottom),
-    (FRAME_WIDTH * MAX_FILL_FRACTION) / (right - left),
+    viewport.height / minViewHeight,
+    (viewport.height * MAX_FILL_FRACTION) / (top - bottom),
+    (viewport.width * MAX_FILL_FRACTION) / (right - left),
   );
-  const spareHeight = FRAME_HEIGHT - (top - bottom) * pixelsPerCentimetre;
-  const originX = FRAME_WIDTH / 2 - ((left + right) / 2) * pixelsPerCentimetre;
-  const originY = FRAME_HEIGHT - spareHeight * BOTTOM_MARGIN_FRACTION + bottom * pixelsPerCentimetre;
+  const spareHeight = viewport.height - (top - bottom) * pixelsPerCentimetre;
+  const originX = viewport.width / 2 - ((left + right) / 2) * pixelsPerCentimetre;
+  const originY = viewport.height - spareHeight * BOTTOM_MARGIN_FRACTION + bottom * pixelsPerCentimetre;
   return {
+    viewport,
     direction,
     pixelsPerCentimetre,
     projectPoint: (position) => [

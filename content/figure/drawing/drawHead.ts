@@ -65,7 +65,7 @@ export function drawHead(painter: Painter, head: Transform, appearance: Appearan
   const hair = createDecal(scalp, {
     getSpan: (angle) => [HAIRLINE(angle), CROWN_HEIGHT],
     columnCount: 72,
-    rowCount: 24,
+    rowCount: 14,
   });
   painter.fillShapes([hair], hairColor, 0.85);
   painter.fillShapes([createHull([toWorld(head, 0, 10.2, 0), 2.6])], hairColor);

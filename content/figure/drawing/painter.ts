@@ -16,9 +16,9 @@ export class Painter {
 
   fillShapes(shapes: readonly Shape[], color: string, margin = 0): void {
     this.context.beginPath();
-    for (const polygon of shapes.flatMap((shape) => shape(this.camera, margin))) {
-      this.tracePoints(polygon);
-      this.context.closePath();
+    // A fill closes each polygon by itself.
+    for (const shape of shapes) {
+      for (const polygon of shape(this.camera, margin)) this.tracePoints(polygon);
     }
     this.context.fillStyle = color;
     this.context.fill();

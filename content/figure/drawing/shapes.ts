@@ -1,8 +1,9 @@
 import type { Camera } from './camera';
 import { getClampedItem } from '../geometry/arrays';
 import { getConvexHull, type Point } from '../geometry/convexHull';
+import { getMeshOutlines } from '../geometry/meshOutline';
 import { cos, divideRange, sin } from '../geometry/scalar';
-import { getRingPoint, type Surface } from '../geometry/surface';
+import { getRingPoint, type Ring, type Surface } from '../geometry/surface';
 import type { Vector } from '../geometry/vector';
 
 /** A 3D shape, as a function that projects it to polygons. `margin` inflates it, for outlines. */
@@ -11,26 +12,46 @@ export type Sphere = readonly [centre: Vector, radius: number];
 
 const RING_ANGLES = divideRange(0, 345, 23);
 const UNIT_CIRCLE = RING_ANGLES.map((angle): Point => [cos(angle), sin(angle)]);
+const COARSE_UNIT_CIRCLE = UNIT_CIRCLE.filter((_, index) => index % 2 === 0);
+/** Up to this radius in pixels, the coarse circle is within a quarter of a pixel of a true one. */
+const MAX_COARSE_RADIUS = 7;
 
 /** The convex hull of spheres: one makes a ball and two make a capsule. */
 export function createHull(...spheres: Sphere[]): Shape {
   return (camera, margin) => {
-    const points = spheres.flatMap(([centre, radius]) => {
+    const points: Point[] = [];
+    for (const [centre, radius] of spheres) {
       const [centreX, centreY] = camera.projectPoint(centre);
       const pixelRadius = (radius + margin) * camera.pixelsPerCentimetre;
-      return UNIT_CIRCLE.map(([x, y]): Point => [centreX + x * pixelRadius, centreY + y * pixelRadius]);
-    });
+      for (const unitPoint of pixelRadius > MAX_COARSE_RADIUS ? UNIT_CIRCLE : COARSE_UNIT_CIRCLE) {
+        points.push([centreX + unitPoint[0] * pixelRadius, centreY + unitPoint[1] * pixelRadius]);
+      }
+    }
     return [getConvexHull(points)];
   };
+}
+
+/** Returns the points of `ring` at `RING_ANGLES`. The projection is linear, so three points define the rest. */
+function projectRing(camera: Camera, ring: Ring, margin: number): Point[] {
+  const [frontX, frontY] = camera.projectPoint(getRingPoint(ring, 0, margin));
+  const [sideX, sideY] = camera.projectPoint(getRingPoint(ring, 90, margin));
+  const [backX, backY] = camera.projectPoint(getRingPoint(ring, 180, margin));
+  const centreX = (frontX + backX) / 2;
+  const centreY = (frontY + backY) / 2;
+  return UNIT_CIRCLE.map(([x, y]) => [
+    centreX + x * (frontX - centreX) + y * (sideX - centreX),
+    centreY + x * (frontY - centreY) + y * (sideY - centreY),
+  ]);
 }
 
 /** The silhouette of `surface` between the distances `start` and `end`. */
 export function createSolid(surface: Surface, start: number, end: number, stepLength = 3): Shape {
   return (camera, margin) => {
-    const rings = divideRange(start, end, Math.ceil((end - start) / stepLength))
-      .map(surface)
-      .map((ring) => RING_ANGLES.map((angle) => camera.projectPoint(getRingPoint(ring, angle, margin))));
-    return rings.slice(1).map((ring, index) => getConvexHull(ring.concat(getClampedItem(rings, index))));
+    const distances = divideRange(start, end, Math.ceil((end - start) / stepLength));
+    const rings = distances.map((distance) => projectRing(camera, surface(distance), margin));
+    const caps = [0, rings.length - 1].map((index) => getConvexHull(getClampedItem(rings, index)));
+    const closedRings = rings.map((ring) => ring.concat(ring.slice(0, 1)));
+    return [...caps, ...getMeshOutlines(closedRings)];
   };
 }
 
@@ -41,27 +62,6 @@ export interface DecalRegion {
   endAngle?: number;
   columnCount?: number;
   rowCount?: number;
-}
-
-function isFrontFacing(column: Point[], nextColumn: Point[], row: number): boolean {
-  const [a, b, c, d] = [column[row], nextColumn[row], nextColumn[row + 1], column[row + 1]];
-  if (!a || !b || !c || !d) return false;
-  return (c[0] - a[0]) * (d[1] - b[1]) - (c[1] - a[1]) * (d[0] - b[0]) > 0;
-}
-
-/** Merges each run of front-facing quads between two columns into one polygon. */
-function getVisibleStrips(column: Point[], nextColumn: Point[]): Point[][] {
-  const strips: Point[][] = [];
-  let startRow: number | undefined;
-  for (let row = 0; row < column.length; row++) {
-    if (isFrontFacing(column, nextColumn, row)) {
-      startRow ??= row;
-    } else if (startRow !== undefined) {
-      strips.push([...nextColumn.slice(startRow, row + 1), ...column.slice(startRow, row + 1).reverse()]);
-      startRow = undefined;
-    }
-  }
-  return strips;
 }
 
 const DECAL_THICKNESS = 0.25;
@@ -75,8 +75,6 @@ export function createDecal(surface: Surface, region: DecalRegion): Shape {
         camera.projectPoint(getRingPoint(surface(distance), angle, margin + DECAL_THICKNESS)),
       ),
     );
-    return columns
-      .slice(1)
-      .flatMap((column, index) => getVisibleStrips(getClampedItem(columns, index), column));
+    return getMeshOutlines(columns);
   };
 }

@@ -1,65 +1,73 @@
-import { FRAME_HEIGHT, FRAME_WIDTH } from '../drawing/camera';
-import { MOVE_ANIMATIONS } from '../poses';
-import { FRAMES_PER_SECOND, type OutputFormat, type RenderJob } from './renderJobs';
+import type { Viewport } from '../drawing/camera';
+
+/** Raw RGBA frames on ffmpeg's standard input. */
+export interface FrameStream {
+  size: Viewport;
+  framesPerSecond: number;
+  /** The position in the loop of each frame in the stream, ascending from 0. */
+  frameIndexes: number[];
+}
+
+export interface LoopOutput {
+  path: string;
+  isMirrored: boolean;
+}
 
 const GIF_COLOR_COUNT = 64;
-/** Longer loops move slowly, so their GIFs keep every second frame. */
-const MAX_FULL_RATE_GIF_FRAMES = 60;
-
-const CONVERT_TO_BT709 = 'scale=out_color_matrix=bt709:flags=accurate_rnd+full_chroma_int,format=yuv420p';
+const CONVERT_TO_BT709 = 'scale=out_color_matrix=bt709:flags=area+accurate_rnd,format=yuv420p';
 
 // Loops are joined by copying packets and are cut at any frame. They therefore share one SPS and PPS
-// (stitchable), have no B-frames, and have one keyframe, at the start.
+// (stitchable, refs and chroma-qp-offset), have no B-frames, and have one keyframe, at the start.
 // prettier-ignore
 const H264_ARGUMENTS = [
-  '-c:v', 'libx264', '-preset', 'slow', '-tune', 'animation', '-crf', '28',
+  '-c:v', 'libx264', '-preset', 'veryfast', '-tune', 'animation', '-crf', '27',
   '-profile:v', 'high', '-level:v', '3.1', '-bf', '0', '-refs', '4',
-  '-x264-params', 'stitchable=1:keyint=infinite:scenecut=0',
+  '-x264-params', 'stitchable=1:keyint=infinite:scenecut=0:chroma-qp-offset=-2',
   '-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'iec61966-2-1', '-color_range', 'tv',
-  '-an', '-movflags', '+faststart',
+  '-an', '-movflags', '+faststart', '-threads', '1',
 ];
 
-function getGifArguments({ frameCount }: RenderJob): string[] {
-  const frameStep = frameCount > MAX_FULL_RATE_GIF_FRAMES ? 2 : 1;
-  const filters = [
-    `framestep=${frameStep},scale=480:360:flags=area+accurate_rnd+full_chroma_int+full_chroma_inp,split[frames][samples]`,
-    `[samples]palettegen=max_colors=${GIF_COLOR_COUNT}[palette]`,
-    '[frames][palette]paletteuse=dither=none',
-  ];
-  return ['-filter_complex', filters.join(';'), '-loop', '0'];
-}
-
-function getPosterArguments({ moveId, frameCount }: RenderJob): string[] {
-  const frameIndex = Math.round(MOVE_ANIMATIONS[moveId].motion.posterTime * frameCount);
-  const filters = `trim=start_frame=${frameIndex},scale=640:480:flags=bicubic+accurate_rnd+full_chroma_int,format=bgra`;
-  return ['-vf', filters, '-frames:v', '1', '-c:v', 'libwebp', '-quality', '88'];
-}
-
-function getOutputArguments(job: RenderJob, format: OutputFormat): string[] {
-  switch (format) {
-    case 'gif':
-      return getGifArguments(job);
-    case 'poster':
-      return getPosterArguments(job);
-    case 'loop':
-      return ['-vf', CONVERT_TO_BT709, ...H264_ARGUMENTS];
-    case 'mirrored-loop':
-      return ['-vf', `hflip,${CONVERT_TO_BT709}`, ...H264_ARGUMENTS];
-  }
-}
-
-/** Returns the ffmpeg arguments that encode the raw RGBA frames at `inputPath` as `format`. */
-export function getFfmpegArguments(
-  job: RenderJob,
-  format: OutputFormat,
-  inputPath: string,
-  outputPath: string,
-): string[] {
+function getInputArguments({ size, framesPerSecond }: FrameStream): string[] {
   // prettier-ignore
   return [
-    '-y', '-v', 'error', '-filter_threads', '1', '-filter_complex_threads', '1',
-    '-f', 'rawvideo', '-pix_fmt', 'rgba', '-s', `${FRAME_WIDTH}x${FRAME_HEIGHT}`,
-    '-framerate', String(FRAMES_PER_SECOND), '-i', inputPath,
-    ...getOutputArguments(job, format), '-threads', '1', outputPath,
+    '-y', '-v', 'error', '-filter_complex_threads', '1',
+    '-f', 'rawvideo', '-pix_fmt', 'rgba', '-s', `${size.width}x${size.height}`,
+    '-framerate', String(framesPerSecond), '-i', 'pipe:0',
+  ];
+}
+
+/** Returns a filter that gives input frame N the timestamp `frameIndexes[N]`, by adding each gap before it. */
+function getTimestampFilter({ frameIndexes }: FrameStream): string {
+  const gapTerms = frameIndexes.flatMap((frameIndex, inputIndex) => {
+    const skippedCount = frameIndex - (frameIndexes[inputIndex - 1] ?? -1) - 1;
+    return skippedCount > 0 ? [`${skippedCount}*gte(N,${inputIndex})`] : [];
+  });
+  return `setpts='${['N', ...gapTerms].join('+')}'`;
+}
+
+export function getGifArguments(stream: FrameStream, outputPath: string): string[] {
+  const filters = [
+    `${getTimestampFilter(stream)},split[frames][samples]`,
+    `[samples]palettegen=max_colors=${GIF_COLOR_COUNT}[palette]`,
+    '[frames][palette]paletteuse=dither=none:diff_mode=rectangle',
+  ];
+  // prettier-ignore
+  return [
+    ...getInputArguments(stream), '-filter_complex', filters.join(';'),
+    '-fps_mode', 'passthrough', '-loop', '0', outputPath,
+  ];
+}
+
+export function getLoopArguments(stream: FrameStream, outputs: LoopOutput[]): string[] {
+  const copyLabels = outputs.map((_, index) => `[copy${index}]`).join('');
+  const filters = [
+    `${CONVERT_TO_BT709},${getTimestampFilter(stream)},split=${outputs.length}${copyLabels}`,
+    ...outputs.map(({ isMirrored }, index) => `[copy${index}]${isMirrored ? 'hflip' : 'null'}[loop${index}]`),
+  ];
+  // A constant frame rate repeats a frame until the timestamp of the next.
+  // prettier-ignore
+  return [
+    ...getInputArguments(stream), '-filter_complex', filters.join(';'),
+    ...outputs.flatMap(({ path }, index) => ['-map', `[loop${index}]`, '-fps_mode', 'cfr', ...H264_ARGUMENTS, path]),
   ];
 }

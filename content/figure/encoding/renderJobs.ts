@@ -1,74 +1,74 @@
 import {
   getGifId,
-  getLessonLoopId,
   getLoopId,
   getPosterId,
+  getShotGifId,
+  getShotPosterId,
   type FigureVariant,
-  type LessonAngle,
+  type Shot,
 } from '../../mediaIds';
-import {
-  MASTER_CLASS_MOVE_IDS,
-  ONE_SIDED_MOVE_IDS,
-  PREGNANT_FIGURE_MOVE_IDS,
-  type MoveId,
-} from '../../moves/moveIds';
-import { MOVE_ANIMATIONS } from '../poses';
+import { MOVE_IDS, PREGNANT_FIGURE_MOVE_IDS, type MoveId } from '../../moves/moveIds';
+import { exercises, videoShots, workouts } from '../../workouts';
+import { getMoveFigure } from '../appearance';
 
-export const FRAMES_PER_SECOND = 25;
-const LESSON_SLOWDOWN = 2;
-
-export type OutputFormat = 'gif' | 'poster' | 'loop' | 'mirrored-loop';
-
-/** One sequence of frames and the files that are encoded from it. */
+/** One sequence of frames and the files that are encoded from it. Both sides of a loop share their frames. */
 export interface RenderJob {
-  moveId: MoveId;
-  variant: FigureVariant;
-  cameraYaw: number;
-  frameCount: number;
-  outputs: { format: OutputFormat; mediaId: string }[];
+  format: 'gif' | 'poster' | 'loop';
+  shot: Shot;
+  outputs: { mediaId: string; isMirrored: boolean }[];
 }
 
-export function getFrameCount(moveId: MoveId): number {
-  return Math.round(MOVE_ANIMATIONS[moveId].durationSeconds * FRAMES_PER_SECOND);
+function createPictureJob(format: 'gif' | 'poster', shot: Shot, mediaId: string): RenderJob {
+  return { format, shot, outputs: [{ mediaId, isMirrored: false }] };
 }
 
-function createMoveJob(moveId: MoveId, variant: FigureVariant): RenderJob {
-  const outputs: RenderJob['outputs'] = [
-    { format: 'gif', mediaId: getGifId(moveId, variant) },
-    { format: 'poster', mediaId: getPosterId(moveId, variant) },
-    { format: 'loop', mediaId: getLoopId(moveId, variant) },
+function listMovePictureJobs(moveId: MoveId, variant: FigureVariant): RenderJob[] {
+  const shot = { moveId, figure: getMoveFigure(moveId, variant) };
+  return [
+    createPictureJob('gif', shot, getGifId(moveId, variant)),
+    createPictureJob('poster', shot, getPosterId(moveId, variant)),
   ];
-  if (ONE_SIDED_MOVE_IDS.includes(moveId)) {
-    outputs.push({ format: 'mirrored-loop', mediaId: getLoopId(moveId, variant, 'left') });
-  }
-  return {
-    moveId,
-    variant,
-    cameraYaw: MOVE_ANIMATIONS[moveId].cameraYaw,
-    frameCount: getFrameCount(moveId),
-    outputs,
-  };
 }
 
-function createLessonJob(moveId: MoveId, angle: LessonAngle): RenderJob {
-  const animation = MOVE_ANIMATIONS[moveId];
-  const cameraYaw = angle === 'primary' ? animation.cameraYaw : animation.secondaryYaw;
-  if (cameraYaw === undefined)
-    throw new Error(`The animation of master class move "${moveId}" has no secondaryYaw`);
-  return {
-    moveId,
-    variant: 'standard',
-    cameraYaw,
-    frameCount: getFrameCount(moveId) * LESSON_SLOWDOWN,
-    outputs: [{ format: 'loop', mediaId: getLessonLoopId(moveId, angle) }],
-  };
+/** Returns the jobs of every file that can be made from `shot`. */
+function listShotJobs(shot: Shot): RenderJob[] {
+  const loopOutputs = [
+    { mediaId: getLoopId({ ...shot, side: 'right' }), isMirrored: false },
+    { mediaId: getLoopId({ ...shot, side: 'left' }), isMirrored: true },
+  ];
+  return [
+    createPictureJob('gif', shot, getShotGifId(shot)),
+    createPictureJob('poster', shot, getShotPosterId(shot)),
+    { format: 'loop', shot, outputs: loopOutputs },
+  ];
 }
 
-export function getRenderJobs(moveId: MoveId): RenderJob[] {
-  const jobs = [createMoveJob(moveId, 'standard')];
-  if (PREGNANT_FIGURE_MOVE_IDS.includes(moveId)) jobs.push(createMoveJob(moveId, 'pregnant'));
-  if (MASTER_CLASS_MOVE_IDS.includes(moveId)) {
-    jobs.push(createLessonJob(moveId, 'primary'), createLessonJob(moveId, 'secondary'));
-  }
-  return jobs;
+/** Keeps the outputs that satisfy `isIncluded`, and the jobs that then have any. */
+export function filterJobOutputs(jobs: RenderJob[], isIncluded: (mediaId: string) => boolean): RenderJob[] {
+  return jobs
+    .map((job) => ({ ...job, outputs: job.outputs.filter(({ mediaId }) => isIncluded(mediaId)) }))
+    .filter((job) => job.outputs.length > 0);
+}
+
+function listInstructorJobs(): RenderJob[] {
+  const usedMediaIds = new Set([
+    ...videoShots.map(getLoopId),
+    ...workouts.map((workout) => workout.posterId),
+    ...exercises.flatMap((exercise) => [exercise.gifId, exercise.posterId]),
+  ]);
+  const distinctShots = new Map(videoShots.map((shot) => [getShotPosterId(shot), shot])).values();
+  return filterJobOutputs([...distinctShots].flatMap(listShotJobs), (mediaId) => usedMediaIds.has(mediaId));
+}
+
+/** Returns the jobs of every drawn file that the catalogue uses. */
+export function listRenderJobs(): RenderJob[] {
+  return [
+    ...MOVE_IDS.flatMap((moveId) => listMovePictureJobs(moveId, 'standard')),
+    ...PREGNANT_FIGURE_MOVE_IDS.flatMap((moveId) => listMovePictureJobs(moveId, 'pregnant')),
+    ...listInstructorJobs(),
+  ];
+}
+
+export function listOutputIds(jobs: RenderJob[]): string[] {
+  return jobs.flatMap((job) => job.outputs.map(({ mediaId }) => mediaId));
 }

@@ -8,7 +8,8 @@ function isConcaveTurn(a: Point | undefined, b: Point | undefined, c: Point): bo
 function buildChain(sortedPoints: readonly Point[]): Point[] {
   const chain: Point[] = [];
   for (const point of sortedPoints) {
-    while (isConcaveTurn(chain.at(-2), chain.at(-1), point)) chain.pop();
+    while (chain.length > 1 && isConcaveTurn(chain[chain.length - 2], chain[chain.length - 1], point))
+      chain.pop();
     chain.push(point);
   }
   chain.pop();

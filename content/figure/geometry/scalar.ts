@@ -16,5 +16,7 @@ export function lerp(start: number, end: number, fraction: number): number {
 
 /** Returns `stepCount + 1` evenly spaced values, including `start` and `end`. */
 export function divideRange(start: number, end: number, stepCount: number): number[] {
-  return Array.from({ length: stepCount + 1 }, (_, index) => lerp(start, end, index / stepCount));
+  const values: number[] = [];
+  for (let index = 0; index <= stepCount; index++) values.push(lerp(start, end, index / stepCount));
+  return values;
 }

@@ -1,6 +1,6 @@
 import { MOVE_ANIMATIONS } from '.';
 import { CHAIR_MOVE_IDS, MASTER_CLASS_MOVE_IDS, MOVE_IDS, ONE_SIDED_MOVE_IDS } from '../../moves/moveIds';
-import { getFrameCount } from '../encoding/renderJobs';
+import { countFrames } from '../encoding/frameRate';
 import { divideRange } from '../geometry/scalar';
 import { getDistance } from '../geometry/vector';
 import { getLandmarks } from '../skeleton/landmarks';
@@ -16,7 +16,9 @@ const getMaxDistance = (positions, otherPositions) =>
 describe.each(MOVE_IDS)('%s', (moveId) => {
   let skeletons;
   beforeAll(() => {
-    skeletons = divideRange(0, 1, getFrameCount(moveId)).map((time) => getSkeleton(moveId, time));
+    skeletons = divideRange(0, 1, countFrames(MOVE_ANIMATIONS[moveId].durationSeconds)).map((time) =>
+      getSkeleton(moveId, time),
+    );
   });
 
   test('every hand and foot reaches its target on every frame', () => {

@@ -32,7 +32,7 @@ export function getArc(time: number, start = 0, end = 1): number {
   return sin(180 * clamp((time - start) / (end - start)));
 }
 
-const getRepProgress = (time: number): number => easePulse(time, 0.04, 0.47, 0.55, 0.96);
+export const getRepProgress = (time: number): number => easePulse(time, 0.04, 0.47, 0.55, 0.96);
 
 export function createCycle(posterTime: number, getPose: (time: number) => Pose): Motion {
   return { posterTime, getPose };
