@@ -12,7 +12,7 @@ const workout = catalog.workouts.find('strong-legs-first-steps');
 
 function listSets(member, defaultMoveId, sessionReplacements) {
   const query = { workoutId: workout.id, date: getDate(0), sessionReplacements };
-  return listMemberExercises(member.summary, query, catalog).filter(
+  return listMemberExercises(member.state, query, catalog).filter(
     (exercise) => exercise.defaultMoveId === defaultMoveId,
   );
 }

@@ -3,7 +3,7 @@ import type { Exercise, Move, Workout } from '../catalog/schema';
 import { EQUIPMENT } from '../catalog/vocabulary';
 import { findById } from '../collections';
 import type { DateKey } from '../dates';
-import type { Summary } from '../member/types';
+import type { Member } from '../member/types';
 import { getMovePreferences, type ChosenReplacements, type MovePreferences } from './movePreferences';
 import { isMoveSuitable } from './moveSuitability';
 import { getMoveDisplayFields, replaceExerciseMove } from './replaceExercise';
@@ -84,15 +84,18 @@ interface MemberExercisesQuery {
   workoutId: string;
   date: DateKey;
   sessionReplacements?: ChosenReplacements;
+  /** Defaults to the workout's own. A video can be played as GIFs. */
+  format?: Workout['format'];
 }
 
 /** The sets that she does in a workout on `date`: after extra rounds, her limits and her own replacements. */
 export function listMemberExercises(
-  summary: Summary,
-  { workoutId, date, sessionReplacements }: MemberExercisesQuery,
+  member: Member,
+  { workoutId, date, sessionReplacements, format }: MemberExercisesQuery,
   catalog: Catalog,
 ): MemberExercise[] {
   const workout = catalog.workouts.find(workoutId);
   if (!workout) return [];
-  return listAdaptedExercises(workout, getMovePreferences(summary, date, sessionReplacements), catalog);
+  const preferences = getMovePreferences(member.summary, date, sessionReplacements);
+  return listAdaptedExercises({ ...workout, format: format ?? workout.format }, preferences, catalog);
 }

@@ -31,7 +31,7 @@ function listWorkoutReports({ date, items }: Day, summary: Summary, catalog: Cat
     .map(({ id, minutes }) => ({
       workoutId: getBaseWorkoutId(id),
       minutes,
-      exercises: listMemberExercises(summary, { workoutId: id, date }, catalog).map(
+      exercises: listMemberExercises(member, { workoutId: id, date }, catalog).map(
         ({ moveId, section, side = null }) => ({ moveId, section, side }),
       ),
     }));

@@ -63,7 +63,7 @@ export function samplePlans(arbitraries = {}) {
 export function listPlanSetMoves({ summary, days }) {
   return days
     .flatMap(({ date, workouts }) =>
-      workouts.flatMap(({ id }) => listMemberExercises(summary, { workoutId: id, date }, catalog)),
+      workouts.flatMap(({ id }) => listMemberExercises(member, { workoutId: id, date }, catalog)),
     )
     .map(({ moveId }) => catalog.moves.find(moveId));
 }

@@ -40,7 +40,7 @@ export function listPlannedWeeks(member) {
 /** The distinct moves that she does in `workouts`, after replacements. */
 export function listPlannedMoves({ summary }, workouts) {
   const exercises = workouts.flatMap(({ id, date }) =>
-    listMemberExercises(summary, { workoutId: id, date }, catalog),
+    listMemberExercises(member, { workoutId: id, date }, catalog),
   );
   return [...new Set(exercises.map(({ moveId }) => catalog.moves.find(moveId)))];
 }
