@@ -24,7 +24,7 @@ function onboardMember({ joined, answers }: PlanRequest, catalog: Catalog): Memb
   return applyDraftAction(null, action, { catalog, actor: 'member' });
 }
 
-function listWorkoutReports({ date, items }: Day, summary: Summary, catalog: Catalog) {
+function listWorkoutReports({ date, items }: Day, member: Member, catalog: Catalog) {
   return items
     .filter(({ type }) => type === 'workout')
     .flatMap(({ refId }) => catalog.workouts.find(refId) ?? [])
@@ -58,7 +58,7 @@ export function buildPlanReport(request: PlanRequest, catalog: Catalog) {
     nextProgramId: findNextProgram(summary, catalog)?.id ?? null,
     days: listPlannedDays(member, dates, catalog).map((day) => ({
       date: day.date,
-      workouts: listWorkoutReports(day, summary, catalog),
+      workouts: listWorkoutReports(day, member, catalog),
       meals: listMealReports(day, summary, catalog),
     })),
   };

@@ -49,7 +49,7 @@ export function buildPlan(answers, moment = {}) {
       return { date, week: index + 1, workouts, minutes: sumBy(workouts, ({ minutes }) => minutes) };
     });
   });
-  return { summary: member.summary, profile: member.summary.profile, weeks, days: weeks.flat() };
+  return { member, summary: member.summary, profile: member.summary.profile, weeks, days: weeks.flat() };
 }
 
 /** The plans of a seeded sample of all answers and joining weekdays. `arbitraries` adds answers; its `statusAnswers` several at once. */
@@ -60,7 +60,7 @@ export function samplePlans(arbitraries = {}) {
 }
 
 /** The move of every set of `plan`, after replacements. */
-export function listPlanSetMoves({ summary, days }) {
+export function listPlanSetMoves({ member, days }) {
   return days
     .flatMap(({ date, workouts }) =>
       workouts.flatMap(({ id }) => listMemberExercises(member, { workoutId: id, date }, catalog)),

@@ -38,9 +38,9 @@ export function listPlannedWeeks(member) {
 }
 
 /** The distinct moves that she does in `workouts`, after replacements. */
-export function listPlannedMoves({ summary }, workouts) {
+export function listPlannedMoves(member, workouts) {
   const exercises = workouts.flatMap(({ id, date }) =>
-    listMemberExercises(member, { workoutId: id, date }, catalog),
+    listMemberExercises(member.state, { workoutId: id, date }, catalog),
   );
   return [...new Set(exercises.map(({ moveId }) => catalog.moves.find(moveId)))];
 }
