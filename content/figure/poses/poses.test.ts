@@ -44,8 +44,9 @@ describe.each(MOVE_IDS)('%s', (moveId) => {
   });
 
   if (!ONE_SIDED_MOVE_IDS.includes(moveId)) {
-    // One hand may stay on a chair.
-    const limbTypes = MOVE_ANIMATIONS[moveId].chair ? ['legs'] : ['legs', 'arms'];
+    // One hand may rest on a chair or, in seated breathing, on the chest.
+    const hasRestingHand = MOVE_ANIMATIONS[moveId].chair || moveId === 'seated-breathing';
+    const limbTypes = hasRestingHand ? ['legs'] : ['legs', 'arms'];
     test.each(limbTypes)('both %s reach the same height', (limbType) => {
       const getPeakHeight = (index) =>
         Math.max(...skeletons.map((skeleton) => skeleton[limbType][index].end[1]));
