@@ -1,9 +1,10 @@
-import type { Exercise, Workout } from '@/domain/catalog/schema';
+import type { Exercise } from '@/domain/catalog/schema';
 
 import { getGifId, getMusicLoopId, getPosterId, getShotPosterId, getVideoId } from '../mediaIds';
 import { expandBlock } from './expandBlock';
 import { deriveExtraRound } from './extraRound';
 import { INSTRUCTOR_BY_STYLE } from './instructors';
+import { derivePacing, getMainLiftFields, listMainLiftIds } from './mainLifts';
 import { getWorkoutMusicTrack } from './musicTrack';
 import { STARTER_PUBLISHED_AT } from './publishedAt';
 import { deriveSuitability } from './suitability';
@@ -26,10 +27,6 @@ function expandMainBlock(block: Block, blockIndex: number) {
   return sets.map((set, index) => (index < setsPerRound ? { ...set, roundGroup: blockIndex + 1 } : set));
 }
 
-function getDefaultPacing({ format, style }: WorkoutDefinition): Workout['pacing'] {
-  return format === 'gif' && (style === 'strength' || style === 'dumbbell') ? 'selfPaced' : 'handsFree';
-}
-
 export function buildWorkout(definition: WorkoutDefinition): BuiltWorkout {
   const { posterMoveId, warmUp, main, coolDown, ...publishedFields } = definition;
   const instructor = INSTRUCTOR_BY_STYLE[definition.style];
@@ -42,6 +39,7 @@ export function buildWorkout(definition: WorkoutDefinition): BuiltWorkout {
       { rounds: 1, restSeconds: COOL_DOWN_REST_SECONDS, finalRestSeconds: 0, sets: coolDown },
     ]),
   ];
+  const mainLiftIds = listMainLiftIds(definition);
   const clips: ExerciseClip[] = sets.map((set, index) => ({
     exercise: {
       id: `${definition.id}-${index + 1}`,
@@ -51,6 +49,7 @@ export function buildWorkout(definition: WorkoutDefinition): BuiltWorkout {
       gifId: getGifId(set.moveId, variant),
       posterId: getPosterId(set.moveId, variant),
       ...set,
+      ...getMainLiftFields(set, mainLiftIds),
     },
     shot: { moveId: set.moveId, figure: instructor, side: set.side },
   }));
@@ -75,8 +74,8 @@ export function buildWorkout(definition: WorkoutDefinition): BuiltWorkout {
           ? getShotPosterId({ moveId: posterMoveId, figure: instructor })
           : getPosterId(posterMoveId, variant),
       musicId: getMusicLoopId(getWorkoutMusicTrack({ style: definition.style, isMasterClass: false })),
-      pacing: definition.pacing ?? getDefaultPacing(definition),
-      mainLiftIds: [],
+      pacing: derivePacing(definition),
+      mainLiftIds,
       isMasterClass: false,
       publishedAt: STARTER_PUBLISHED_AT,
     },

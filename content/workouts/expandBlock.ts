@@ -6,7 +6,12 @@ import { getSecondsPerRep } from '../moves/tempo';
 
 const SIDE_SWITCH_SECONDS = 5;
 const SIDE_LYING_SWITCH_SECONDS = 10;
-const SIDE_LYING_MOVE_IDS: readonly MoveId[] = ['clamshell', 'side-lying-leg-lift', 'side-plank'];
+const SIDE_LYING_MOVE_IDS: readonly MoveId[] = [
+  'clamshell',
+  'side-lying-leg-lift',
+  'side-plank',
+  'knee-side-plank',
+];
 const SET_NOTATION_PATTERN = /^(\S+) (?:(\d+)s|x(\d+))$/;
 
 export interface ExpandedSet extends Pick<

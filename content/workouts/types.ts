@@ -8,6 +8,8 @@ export type SetNotation = `${MoveId} ${number}s` | `${MoveId} x${number}`;
 
 /** A circuit: `sets` in order, repeated `rounds` times. */
 export interface Block {
+  /** Marks the straight sets of one move that recurs through a strength program. */
+  isMainLift?: true;
   rounds: number;
   /** The rest after each set. */
   restSeconds: number;
@@ -23,8 +25,6 @@ type AuthoredField = 'id' | 'title' | 'description' | 'style' | 'level' | 'bodyA
 export interface WorkoutDefinition extends Pick<Workout, AuthoredField> {
   /** Defaults to the purpose of its style. */
   purpose?: Workout['purpose'];
-  /** Defaults to `selfPaced` for a strength or dumbbell GIF workout, and to `handsFree` for any other. */
-  pacing?: Workout['pacing'];
   posterMoveId: MoveId;
   warmUp: SetNotation[];
   main: Block[];

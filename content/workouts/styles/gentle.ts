@@ -13,7 +13,18 @@ export const gentleWorkouts: WorkoutDefinition[] = [
     format: 'gif',
     posterMoveId: 'chair-breathing',
     warmUp: ['shoulder-rolls 30s'],
-    main: [{ rounds: 3, restSeconds: 10, sets: ['chair-breathing 60s'] }],
+    main: [
+      {
+        rounds: 1,
+        restSeconds: 10,
+        sets: [
+          'chair-breathing 60s',
+          'standing-pelvic-tilt 25s',
+          'chair-breathing 60s',
+          'shoulder-rolls 25s',
+        ],
+      },
+    ],
     coolDown: ['neck-stretch 30s'],
   },
   {

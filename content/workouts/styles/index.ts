@@ -1,10 +1,14 @@
 import type { WorkoutDefinition } from '../types';
 import { bandWorkouts } from './band';
 import { barreWorkouts } from './barre';
+import { bodyweightWorkouts } from './bodyweight';
 import { danceCardioWorkouts } from './danceCardio';
 import { dumbbellWorkouts } from './dumbbell';
 import { dumbbellSplitWorkouts } from './dumbbellSplits';
 import { gentleWorkouts } from './gentle';
+import { gymAdvancedWorkouts } from './gymAdvanced';
+import { gymBeginnerWorkouts } from './gymBeginner';
+import { gymIntermediateWorkouts } from './gymIntermediate';
 import { hiitWorkouts } from './hiit';
 import { kettlebellWorkouts } from './kettlebell';
 import { kickboxingWorkouts } from './kickboxing';
@@ -25,6 +29,7 @@ export const workoutDefinitions: WorkoutDefinition[] = [
   ...toningWorkouts,
   ...sculptingWorkouts,
   ...strengthWorkouts,
+  ...bodyweightWorkouts,
   ...dumbbellWorkouts,
   ...dumbbellSplitWorkouts,
   ...kettlebellWorkouts,
@@ -37,6 +42,9 @@ export const workoutDefinitions: WorkoutDefinition[] = [
   ...yogaWorkouts,
   ...stretchingWorkouts,
   ...meditationWorkouts,
+  ...gymBeginnerWorkouts,
+  ...gymIntermediateWorkouts,
+  ...gymAdvancedWorkouts,
   ...lowLoadWorkouts,
   ...pregnancyWorkouts,
   ...postnatalWorkouts,

@@ -111,7 +111,13 @@ export const lowLoadWorkouts: WorkoutDefinition[] = [
     format: 'gif',
     posterMoveId: 'chair-breathing',
     warmUp: ['shoulder-rolls 30s', 'neck-stretch 30s'],
-    main: [{ rounds: 2, restSeconds: 5, sets: ['chair-breathing 80s', 'seated-cat-cow 50s'] }],
+    main: [
+      {
+        rounds: 2,
+        restSeconds: 5,
+        sets: ['chair-breathing 55s', 'seated-cat-cow 40s', 'shoulder-blade-squeeze 30s'],
+      },
+    ],
     coolDown: ['chair-breathing 60s'],
   },
 ];

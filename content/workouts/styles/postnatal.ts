@@ -60,7 +60,7 @@ export const postnatalWorkouts: WorkoutDefinition[] = [
       {
         rounds: 2,
         restSeconds: 15,
-        sets: ['standing-pelvic-tilt 50s', 'cat-cow 50s', 'seated-breathing 60s'],
+        sets: ['standing-pelvic-tilt 35s', 'hip-circles 35s', 'cat-cow 35s', 'seated-breathing 40s'],
       },
     ],
     coolDown: ['seated-side-bend 45s', 'seated-breathing 45s'],
@@ -81,7 +81,7 @@ export const postnatalWorkouts: WorkoutDefinition[] = [
       {
         rounds: 2,
         restSeconds: 20,
-        sets: ['sit-to-stand x8', 'wall-push-up x10', 'calf-raise x10', 'standing-w-pull x10'],
+        sets: ['sit-to-stand x8', 'wall-push-up x10', 'calf-raise x10', 'shoulder-blade-squeeze x10'],
       },
     ],
     coolDown: ['chest-opener 30s', 'sun-breath 30s'],
@@ -114,7 +114,7 @@ export const postnatalWorkouts: WorkoutDefinition[] = [
     posterMoveId: 'clamshell',
     warmUp: ['march 45s', 'hip-circles 45s', 'standing-pelvic-tilt 45s'],
     main: [
-      { rounds: 2, restSeconds: 20, sets: ['sit-to-stand x8', 'calf-raise x10'] },
+      { rounds: 2, restSeconds: 20, sets: ['sit-to-stand x8', 'hip-circles 30s'] },
       { rounds: 2, restSeconds: 20, sets: ['clamshell x10'] },
     ],
     coolDown: ['seated-side-bend 30s', 'seated-breathing 30s'],
@@ -189,8 +189,8 @@ export const postnatalWorkouts: WorkoutDefinition[] = [
     posterMoveId: 'glute-bridge',
     warmUp: ['march 35s', 'shoulder-rolls 35s', 'hip-circles 35s', 'standing-pelvic-tilt 35s'],
     main: [
-      { rounds: 3, restSeconds: 20, sets: ['squat x12', 'good-morning x10', 'wall-push-up x12'] },
-      { rounds: 2, restSeconds: 20, sets: ['glute-bridge x12', 'dead-bug x12', 'bird-dog x12'] },
+      { rounds: 3, restSeconds: 20, sets: ['sumo-squat x12', 'good-morning x10', 'wall-push-up x12'] },
+      { rounds: 2, restSeconds: 20, sets: ['glute-bridge x12', 'dead-bug x12', 'standing-w-pull x12'] },
     ],
     coolDown: ['childs-pose 40s', 'low-lunge 40s', 'chest-opener 40s'],
   },
@@ -258,7 +258,7 @@ export const postnatalWorkouts: WorkoutDefinition[] = [
     warmUp: ['march 40s', 'shoulder-rolls 40s', 'standing-pelvic-tilt 40s'],
     main: [
       { rounds: 3, restSeconds: 20, sets: ['squat x10', 'wall-push-up x10', 'shoulder-blade-squeeze x12'] },
-      { rounds: 3, restSeconds: 20, sets: ['glute-bridge x12', 'heel-slide x10', 'bird-dog x10'] },
+      { rounds: 3, restSeconds: 20, sets: ['glute-bridge x12', 'heel-slide x10', 'wall-plank 30s'] },
     ],
     coolDown: ['cat-cow 40s', 'pelvic-floor-squeeze x10', 'chair-breathing 40s'],
   },
@@ -319,7 +319,7 @@ export const postnatalWorkouts: WorkoutDefinition[] = [
     posterMoveId: 'dead-bug',
     warmUp: ['march 40s', 'shoulder-rolls 40s', 'standing-pelvic-tilt 40s'],
     main: [
-      { rounds: 3, restSeconds: 20, sets: ['squat x12', 'good-morning x10', 'standing-w-pull x12'] },
+      { rounds: 3, restSeconds: 20, sets: ['sumo-squat x12', 'good-morning x10', 'prone-w-pull x12'] },
       { rounds: 3, restSeconds: 20, sets: ['knee-push-up x8', 'dead-bug x12', 'forearm-plank 15s'] },
     ],
     coolDown: ['childs-pose 40s', 'pelvic-floor-squeeze x10', 'chair-breathing 40s'],
@@ -338,12 +338,13 @@ export const postnatalWorkouts: WorkoutDefinition[] = [
     posterMoveId: 'goblet-squat',
     warmUp: ['march 45s', 'shoulder-rolls 45s', 'standing-pelvic-tilt 45s'],
     main: [
+      { isMainLift: true, rounds: 2, restSeconds: 60, sets: ['goblet-squat x10'] },
+      { isMainLift: true, rounds: 2, restSeconds: 60, sets: ['romanian-deadlift x8'] },
       {
-        rounds: 3,
+        rounds: 2,
         restSeconds: 25,
-        sets: ['goblet-squat x10', 'bent-over-row x10', 'romanian-deadlift x8', 'floor-press x10'],
+        sets: ['one-arm-dumbbell-row x10', 'floor-press x10', 'glute-bridge x12', 'dead-bug x10'],
       },
-      { rounds: 2, restSeconds: 25, sets: ['glute-bridge x12', 'dead-bug x10'] },
     ],
     coolDown: ['childs-pose 45s', 'pelvic-floor-squeeze x10', 'chair-breathing 45s'],
   },

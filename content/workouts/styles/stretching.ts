@@ -4,7 +4,7 @@ export const stretchingWorkouts: WorkoutDefinition[] = [
   {
     id: 'desk-break',
     title: 'Desk break',
-    description: 'Step away from the screen and loosen your neck, shoulders and sides.',
+    description: 'Step away from the screen and loosen your neck, shoulders and back.',
     style: 'stretching',
     level: 'beginner',
     bodyAreas: ['back', 'arms'],
@@ -16,7 +16,7 @@ export const stretchingWorkouts: WorkoutDefinition[] = [
       {
         rounds: 1,
         restSeconds: 5,
-        sets: ['neck-stretch 45s', 'standing-side-reach 45s', 'chest-opener 45s', 'standing-pelvic-tilt 45s'],
+        sets: ['neck-stretch 45s', 'shoulder-blade-squeeze 45s', 'chest-opener 45s', 'seated-cat-cow 45s'],
       },
     ],
     coolDown: ['sun-breath 30s'],
@@ -40,7 +40,7 @@ export const stretchingWorkouts: WorkoutDefinition[] = [
         sets: [
           'neck-stretch 50s',
           'standing-side-reach 50s',
-          'chest-opener 50s',
+          'standing-pelvic-tilt 50s',
           'hamstring-stretch 50s',
           'calf-stretch 50s',
         ],
@@ -139,7 +139,7 @@ export const stretchingWorkouts: WorkoutDefinition[] = [
       {
         rounds: 1,
         restSeconds: 10,
-        sets: ['quad-stretch 45s', 'hamstring-stretch 45s', 'calf-stretch 45s', 'chest-opener 45s'],
+        sets: ['quad-stretch 45s', 'leg-swing 45s', 'calf-stretch 45s', 'roll-down 45s'],
       },
     ],
     coolDown: ['standing-side-reach 30s', 'neck-stretch 30s'],

@@ -28,18 +28,8 @@ export const tabataWorkouts: WorkoutDefinition[] = [
     posterMoveId: 'uppercut',
     warmUp: ['march 35s', 'arm-circles 35s', 'hip-circles 35s', 'step-touch 35s', 'heel-dig 35s'],
     main: [
-      {
-        rounds: 4,
-        restSeconds: 10,
-        finalRestSeconds: 60,
-        sets: ['hamstring-curl-step 20s', 'sumo-squat 20s'],
-      },
-      {
-        rounds: 4,
-        restSeconds: 10,
-        finalRestSeconds: 20,
-        sets: ['standing-knee-to-elbow 20s', 'uppercut 20s'],
-      },
+      { rounds: 4, restSeconds: 10, finalRestSeconds: 60, sets: ['step-jack 20s', 'front-kick 20s'] },
+      { rounds: 4, restSeconds: 10, finalRestSeconds: 20, sets: ['sumo-squat 20s', 'uppercut 20s'] },
     ],
     coolDown: ['march 30s', 'calf-stretch 30s', 'chest-opener 30s'],
   },
@@ -52,14 +42,14 @@ export const tabataWorkouts: WorkoutDefinition[] = [
     bodyAreas: ['fullBody'],
     minutes: 8,
     format: 'video',
-    posterMoveId: 'jumping-jack',
+    posterMoveId: 'butt-kicks',
     warmUp: ['march 30s', 'arm-circles 30s', 'step-jack 30s', 'squat 30s'],
     main: [
       {
         rounds: 2,
         restSeconds: 10,
         finalRestSeconds: 15,
-        sets: ['jumping-jack 20s', 'squat-jump 20s', 'high-knees 20s', 'mountain-climber 20s'],
+        sets: ['butt-kicks 20s', 'squat-jump 20s', 'side-lunge 20s', 'mountain-climber 20s'],
       },
     ],
     coolDown: ['march 30s', 'quad-stretch 30s'],

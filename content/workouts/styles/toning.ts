@@ -118,8 +118,12 @@ export const toningWorkouts: WorkoutDefinition[] = [
     posterMoveId: 'standing-w-pull',
     warmUp: ['march 30s', 'shoulder-rolls 30s', 'standing-side-reach 30s'],
     main: [
-      { rounds: 2, restSeconds: 20, sets: ['standing-w-pull x12', 'wall-push-up x12', 'good-morning x10'] },
-      { rounds: 2, restSeconds: 20, sets: ['bird-dog x12', 'superman x10', 'glute-bridge x12'] },
+      {
+        rounds: 2,
+        restSeconds: 20,
+        sets: ['standing-w-pull x12', 'shoulder-blade-squeeze x12', 'wall-plank 40s'],
+      },
+      { rounds: 2, restSeconds: 20, sets: ['prone-w-pull x12', 'superman x10', 'glute-bridge x12'] },
     ],
     coolDown: ['cat-cow 30s', 'childs-pose 30s', 'chest-opener 30s'],
   },
@@ -179,13 +183,7 @@ export const toningWorkouts: WorkoutDefinition[] = [
       {
         rounds: 2,
         restSeconds: 15,
-        sets: [
-          'plank-shoulder-tap 45s',
-          'leg-lower 45s',
-          'side-plank 30s',
-          'bicycle-crunch 45s',
-          'superman 45s',
-        ],
+        sets: ['plank-shoulder-tap 45s', 'leg-lower 45s', 'side-plank 30s', 'heel-slide 45s', 'bird-dog 45s'],
       },
     ],
     coolDown: ['cobra 30s', 'childs-pose 30s', 'knees-to-chest 30s'],
@@ -246,9 +244,9 @@ export const toningWorkouts: WorkoutDefinition[] = [
         restSeconds: 10,
         sets: [
           'plank-shoulder-tap 50s',
-          'leg-lower 50s',
+          'dead-bug 50s',
           'side-plank 40s',
-          'bicycle-crunch 50s',
+          'bird-dog 50s',
           'mountain-climber 50s',
           'forearm-plank 60s',
         ],
