@@ -11,12 +11,14 @@ import {
   PREGNANT_FIGURE_MOVE_IDS,
   type MoveId,
 } from './moveIds';
+import { findMoveProgression } from './moveProgressions';
 import { findEarliestPostnatalStage } from './postnatalStages';
 import { getSecondsPerRep } from './tempo';
 
 function buildMove(moveId: MoveId): Move {
   const definition = moveDefinitions[moveId];
   const earliestPostnatalStage = findEarliestPostnatalStage(moveId);
+  const progression = findMoveProgression(moveId);
   return {
     id: moveId,
     name: definition.name,
@@ -40,6 +42,7 @@ function buildMove(moveId: MoveId): Move {
     ...(PREGNANT_FIGURE_MOVE_IDS.includes(moveId) && {
       pregnantFigure: { gifId: getGifId(moveId, 'pregnant'), posterId: getPosterId(moveId, 'pregnant') },
     }),
+    ...(progression && { progression }),
     ...(earliestPostnatalStage && { earliestPostnatalStage }),
     ...(MASTER_CLASS_MOVE_IDS.includes(moveId) && { masterClassId: getMasterClassId(moveId) }),
   };

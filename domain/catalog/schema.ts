@@ -34,6 +34,20 @@ const text = z.string().trim().min(1);
 const mediaId = text;
 const positiveInteger = z.number().int().positive();
 
+const moveProgressionSchema = z.object({
+  loadKind: z.enum(LOAD_KINDS),
+  measure: z.enum(SET_MEASURES),
+  /** The range of one set, and its increase per session, in `measure`. */
+  min: positiveInteger,
+  max: positiveInteger,
+  step: positiveInteger,
+  /** A light weight for a first session. */
+  startWeightKg: z.number().positive().optional(),
+  /** The adjacent steps of the move's ladder. */
+  easierMoveId: id.optional(),
+  harderMoveId: id.optional(),
+});
+
 export const moveSchema = z.object({
   id,
   name: text,
@@ -53,14 +67,7 @@ export const moveSchema = z.object({
   /** Set on a move that is allowed before the strength stage. */
   earliestPostnatalStage: z.enum(POSTNATAL_STAGE_KINDS).optional(),
   /** `min` and `max` bound its range of reps or seconds. Absent for a move that she does not progress on. */
-  progression: z
-    .object({
-      loadKind: z.enum(LOAD_KINDS),
-      measure: z.enum(SET_MEASURES),
-      min: positiveInteger,
-      max: positiveInteger,
-    })
-    .optional(),
+  progression: moveProgressionSchema.optional(),
   setupSteps: text.array().min(1),
   cues: text.array().min(1),
   commonMistake: text,
@@ -250,6 +257,7 @@ export const catalogContentSchema = z.object({
   badges: badgeSchema.array(),
 });
 
+export type MoveProgression = z.infer<typeof moveProgressionSchema>;
 export type Move = z.infer<typeof moveSchema>;
 /** `extraRoundCount` is set on a variant with extra rounds, which is derived and never published. */
 export type Workout = z.infer<typeof workoutSchema> & { extraRoundCount?: number };
