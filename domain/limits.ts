@@ -16,6 +16,8 @@ export const MAX_WORKOUTS_PER_DAY = 3;
 export const MIN_NAME_LENGTH = 2;
 export const MAX_NAME_LENGTH = 30;
 export const MIN_MINUTES_PER_DAY = 10;
+/** The length of the shortest gym workout. */
+export const MIN_GYM_MINUTES = 20;
 export const MAX_MINUTES_PER_DAY = 90;
 export const MINUTES_PER_DAY_OPTIONS = [MIN_MINUTES_PER_DAY, 15, 20, 30, 45, 60, MAX_MINUTES_PER_DAY];
 

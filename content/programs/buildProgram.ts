@@ -36,15 +36,20 @@ function buildWeek(
 }
 
 export function buildProgram(definition: ProgramDefinition): Program {
-  const { initialMinutesRatio, meditationThemes, phases, ...publishedFields } = definition;
+  const {
+    initialMinutesRatio,
+    meditationThemes,
+    phases,
+    places = [...PLACES],
+    ...publishedFields
+  } = definition;
   const weeklySchedules = phases.flatMap((phase) =>
     Array.from({ length: phase.weekCount }, () => phase.workoutDays),
   );
   return {
     ...publishedFields,
     weeks: weeklySchedules.length,
-    // Templates resolve to workouts for the member's own places, so no program restricts them.
-    places: [...PLACES],
+    places,
     days: weeklySchedules.flatMap((workoutDays, weekIndex) => {
       const minutesRatio = getMinutesRatio(initialMinutesRatio, weekIndex, weeklySchedules.length);
       return buildWeek(weekIndex + 1, workoutDays, minutesRatio, meditationThemes);

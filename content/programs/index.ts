@@ -4,6 +4,7 @@ import { advancedPrograms } from './advancedPrograms';
 import { beginnerPrograms } from './beginnerPrograms';
 import { buildProgram } from './buildProgram';
 import { gentleProgram } from './gentleProgram';
+import { gymPrograms } from './gymPrograms';
 import { intermediatePrograms } from './intermediatePrograms';
 import { postnatalPrograms } from './postnatalPrograms';
 import { pregnancyPrograms } from './pregnancyPrograms';
@@ -12,6 +13,7 @@ export const programs: Program[] = [
   ...beginnerPrograms,
   ...intermediatePrograms,
   ...advancedPrograms,
+  ...gymPrograms,
   ...pregnancyPrograms,
   ...postnatalPrograms,
   gentleProgram,

@@ -16,6 +16,8 @@ export interface ProgramPhase {
 }
 
 export interface ProgramDefinition extends Omit<Program, 'weeks' | 'places' | 'days'> {
+  /** Defaults to every place, since templates resolve to workouts for the member's own places. */
+  places?: Program['places'];
   /** The `minutesRatio` of week 1. It rises linearly to 1 in the last week. */
   initialMinutesRatio: number;
   meditationThemes: { workoutDay: MeditationTheme; restDay: MeditationTheme; lastDayOfWeek: MeditationTheme };

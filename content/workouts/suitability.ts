@@ -1,5 +1,6 @@
+import { needsGym } from '@/domain/catalog/places';
 import type { Workout } from '@/domain/catalog/schema';
-import { EQUIPMENT, GYM_EQUIPMENT, type Place, type WorkoutStyle } from '@/domain/catalog/vocabulary';
+import { EQUIPMENT, type Place, type WorkoutStyle } from '@/domain/catalog/vocabulary';
 
 import { moveDefinitions } from '../moves/moveDefinitions';
 import { CHAIR_MOVE_IDS, type MoveId } from '../moves/moveIds';
@@ -11,7 +12,7 @@ const MAX_GENTLE_MINUTES = 20;
 type Suitability = Pick<Workout, 'equipment' | 'needsChair' | 'places' | 'pregnancySafe' | 'isGentle'>;
 
 function derivePlaces(equipment: Workout['equipment'], moves: MoveDefinition[]): Place[] {
-  if (GYM_EQUIPMENT.some((item) => equipment.includes(item))) return ['gym'];
+  if (needsGym(equipment)) return ['gym'];
   const suitsTravel =
     equipment.every((item) => item === 'resistanceBand') && !moves.some((move) => move.needsOpenSpace);
   return suitsTravel ? ['home', 'gym', 'travel'] : ['home', 'gym'];

@@ -4,6 +4,7 @@ import { EQUIPMENT } from '../catalog/vocabulary';
 import { findById } from '../collections';
 import type { DateKey } from '../dates';
 import type { Member } from '../member/types';
+import { applyWorkoutPlace } from './equipmentAccess';
 import { getMovePreferences, type ChosenReplacements, type MovePreferences } from './movePreferences';
 import { isMoveSuitable } from './moveSuitability';
 import { getMoveDisplayFields, replaceExerciseMove } from './replaceExercise';
@@ -32,6 +33,7 @@ function findChosenMove(
 
 /** Her choices apply on top of her limits' replacements, so that replacing one move never changes another. */
 function createMoveResolver(workout: Workout, preferences: MovePreferences, catalog: Catalog) {
+  const workoutPreferences = { ...preferences, profile: applyWorkoutPlace(preferences.profile, workout) };
   const limitReplacements = getLimitReplacements(workout, preferences.profile, catalog);
   return (moveId: string): { defaultMoveId: string; replacement?: Move } => {
     if (workout.format === 'video' || workout.isMasterClass) return { defaultMoveId: moveId };
@@ -39,7 +41,7 @@ function createMoveResolver(workout: Workout, preferences: MovePreferences, cata
     const defaultMoveId = limitReplacement?.id ?? moveId;
     return {
       defaultMoveId,
-      replacement: findChosenMove(defaultMoveId, preferences, catalog) ?? limitReplacement,
+      replacement: findChosenMove(defaultMoveId, workoutPreferences, catalog) ?? limitReplacement,
     };
   };
 }

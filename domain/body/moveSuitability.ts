@@ -2,6 +2,7 @@ import type { Move } from '../catalog/schema';
 import { isWithinLevel } from '../catalog/levels';
 import { isMoveAllowedInStage } from '../pregnancy/stageRules';
 import type { DayProfile } from '../schedule/types';
+import { hasRequiredEquipment } from './equipmentAccess';
 import { isMoveWithinLimits } from './limits';
 
 /** True if `move` passes her limits and her pregnancy or postnatal rules. */
@@ -11,11 +12,7 @@ export function isMoveAllowed(move: Move, profile: DayProfile): boolean {
 
 /** True if `move` is allowed, and she has the level and the equipment for it. Every replacement must pass this. */
 export function isMoveSuitable(move: Move, profile: DayProfile): boolean {
-  return (
-    isMoveAllowed(move, profile) &&
-    isWithinLevel(move, profile) &&
-    move.equipment.every((item) => profile.equipment.includes(item))
-  );
+  return isMoveAllowed(move, profile) && isWithinLevel(move, profile) && hasRequiredEquipment(move, profile);
 }
 
 /** She reaches a ladder step by her logged sets, so it may be above her level. */

@@ -1,6 +1,7 @@
 import type { Catalog } from '../catalog/catalog';
 import type { Move, Workout } from '../catalog/schema';
 import type { DayProfile } from '../schedule/types';
+import { applyWorkoutPlace } from './equipmentAccess';
 import { isMoveWithinLimits } from './limits';
 import { isMoveSuitable } from './moveSuitability';
 import { isNoHarderThan, listSimilarMoves } from './similarMoves';
@@ -22,13 +23,14 @@ export function getLimitReplacements(
   catalog: Catalog,
 ): Map<string, Move> {
   const replacements = new Map<string, Move>();
+  const workoutProfile = applyWorkoutPlace(profile, workout);
   const usedMoveIds = new Set(workout.moveIds);
   for (const move of listExcludedMoves(workout, profile, catalog)) {
     const replacement = listSimilarMoves(move, catalog).find(
       (candidate) =>
         !usedMoveIds.has(candidate.id) &&
         isNoHarderThan(candidate, move) &&
-        isMoveSuitable(candidate, profile),
+        isMoveSuitable(candidate, workoutProfile),
     );
     if (!replacement) continue;
     replacements.set(move.id, replacement);

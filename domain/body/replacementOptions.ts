@@ -2,6 +2,7 @@ import type { Catalog } from '../catalog/catalog';
 import type { Move } from '../catalog/schema';
 import { listUnique, rankByScore } from '../collections';
 import type { DayProfile } from '../schedule/types';
+import { applyWorkoutPlace } from './equipmentAccess';
 import type { MemberExercise } from './memberExercises';
 import { isMoveAllowed, isMoveSuitable } from './moveSuitability';
 import { listSimilarMoves } from './similarMoves';
@@ -29,12 +30,14 @@ export function listReplacementOptions(
   catalog: Catalog,
 ): Move[] {
   const defaultMove = catalog.moves.find(exercise.defaultMoveId);
-  if (!defaultMove) return [];
+  const workout = catalog.workouts.find(exercise.workoutId);
+  if (!defaultMove || !workout) return [];
+  const workoutProfile = applyWorkoutPlace(profile, workout);
   const sectionExercises = exercises.filter(({ section }) => section === exercise.section);
   const candidates = listSimilarMoves(defaultMove, catalog).filter(
     (move) =>
       move.id !== exercise.moveId &&
-      isMoveSuitable(move, profile) &&
+      isMoveSuitable(move, workoutProfile) &&
       countMoveUses(move, sectionExercises) < MAX_USES_IN_SECTION,
   );
   const alternatives = rankByScore(candidates, (move) => -countMoveUses(move, sectionExercises)).slice(

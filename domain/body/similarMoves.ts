@@ -1,5 +1,6 @@
 import type { Catalog } from '../catalog/catalog';
 import { isWithinLevel } from '../catalog/levels';
+import { hasWeights, needsGym } from '../catalog/places';
 import type { Move } from '../catalog/schema';
 import type { LoadTag } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
@@ -14,16 +15,20 @@ const SIMILARITY_WEIGHTS = {
   sharedBodyArea: 4,
   sameSides: 3,
   sameEquipment: 3,
+  keepsGymLoad: 5,
   samePosition: 2,
   sameLevel: 1,
   addedTag: -3,
 };
 
-/** True if `candidate` needs no higher level or further equipment than `move`, and adds no impact or heavy load. */
+/**
+ * True if `candidate` needs no higher level than `move` and adds no impact or braced lift. It must also need no
+ * further equipment, unless `move` needs a gym, which has all of it.
+ */
 export function isNoHarderThan(candidate: Move, move: Move): boolean {
   return (
     isWithinLevel(candidate, move) &&
-    candidate.equipment.every((item) => move.equipment.includes(item)) &&
+    (needsGym(move.equipment) || candidate.equipment.every((item) => move.equipment.includes(item))) &&
     HIGH_LOAD_TAGS.every((tag) => move.loadTags.includes(tag) || !candidate.loadTags.includes(tag))
   );
 }
@@ -42,6 +47,7 @@ function getSimilarityScore(candidate: Move, move: Move): number {
     weights.sharedBodyArea * Number(candidate.bodyAreas.some((area) => move.bodyAreas.includes(area))) +
     weights.sameSides * Number(candidate.isOneSided === move.isOneSided) +
     weights.sameEquipment * Number(candidate.equipment.join() === move.equipment.join()) +
+    weights.keepsGymLoad * Number(needsGym(move.equipment) && hasWeights(candidate.equipment)) +
     weights.samePosition * Number(candidate.isOnFloor === move.isOnFloor) +
     weights.sameLevel * Number(candidate.level === move.level) +
     weights.addedTag * countAddedTags(candidate, move)

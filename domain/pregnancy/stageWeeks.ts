@@ -1,3 +1,4 @@
+import { listAvailableEquipment } from '../body/equipmentAccess';
 import type { BodyLimit, WorkoutPurpose, WorkoutStyle } from '../catalog/vocabulary';
 import type { DayProfile, SessionTemplate } from '../schedule/types';
 import { POSTNATAL_CHECK_WEEK } from './stage';
@@ -33,8 +34,12 @@ function createPelvicFloorSession(style: 'pregnancy' | 'postnatal', programWeek:
   return createSession(style, 'recovery', 5, [`${style}-pelvic-floor-${step}`]);
 }
 
-function isTrainingWithWeights({ level, equipment }: DayProfile): boolean {
-  return level !== 'beginner' && equipment.includes('dumbbells');
+function hasDumbbells(profile: DayProfile): boolean {
+  return listAvailableEquipment(profile).includes('dumbbells');
+}
+
+function isTrainingWithWeights(profile: DayProfile): boolean {
+  return profile.level !== 'beginner' && hasDumbbells(profile);
 }
 
 function getEarlyPregnancyWeek({ kind }: LifeStage, profile: DayProfile, programWeek: number): StageWeek {
@@ -147,13 +152,13 @@ function getStrengthWeek({ week }: LifeStage, profile: DayProfile, programWeek: 
   };
 }
 
-function getTransitionWeek({ equipment, limits }: DayProfile, programWeek: number): StageWeek {
+function getTransitionWeek(profile: DayProfile, programWeek: number): StageWeek {
   const pelvicFloor = createPelvicFloorSession('postnatal', programWeek);
   const bodyweight = createSession('postnatal', 'strength', 20, ['back-to-the-floor', 'ready-for-more']);
-  const weights = equipment.includes('dumbbells')
+  const weights = hasDumbbells(profile)
     ? createSession('postnatal', 'strength', 20, ['ready-to-lift'])
     : POSTNATAL_STRENGTH;
-  const impact = limits.some((limit) => IMPACT_LIMITS.includes(limit))
+  const impact = profile.limits.some((limit) => IMPACT_LIMITS.includes(limit))
     ? pelvicFloor
     : createSession('postnatal', 'cardio', 10, ['spring-in-your-step']);
   return {

@@ -2,7 +2,7 @@ import { isLoggableDate, listLoggableDates } from '../actions/dateRules';
 import type { Catalog } from '../catalog/catalog';
 import { getBaseWorkoutId } from '../catalog/extraRounds';
 import type { Workout } from '../catalog/schema';
-import { HOME_EQUIPMENT, type Place } from '../catalog/vocabulary';
+import type { Place } from '../catalog/vocabulary';
 import { findById, rankByScore } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
 import { SCHEDULE_HORIZON_DAYS } from '../limits';
@@ -59,7 +59,7 @@ export function listSwapOptions(
     ...profile,
     minutesPerDay: isShort ? SHORT_WORKOUT_MINUTES : profile.minutesPerDay,
     places: place ? [place] : profile.places,
-    equipment: { gym: [...HOME_EQUIPMENT], travel: [], home: profile.equipment }[place ?? 'home'],
+    equipment: place === 'travel' ? [] : profile.equipment,
   };
   const planned = findProgramWorkout(member, target, catalog);
   const template: SessionTemplate = {

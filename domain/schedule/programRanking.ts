@@ -1,22 +1,38 @@
 import { rankGoals } from './goals';
 import { getLevelIndex, isWithinLevel } from '../catalog/levels';
-import { isProgramSafe } from './suitability';
+import { isGymOnly } from '../catalog/places';
+import { MIN_GYM_MINUTES } from '../limits';
+import { hasSharedPlace, isProgramSafe } from './suitability';
 import type { PlanProfile } from '../member/profile';
 import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
 import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
+
+/** True if the gym is one of her places, and one of her days is long enough for a gym workout. */
+function canTrainAtGym({ places, trainingDays, minutesPerDay }: PlanProfile): boolean {
+  const dayMinutes = trainingDays
+    ? Object.values(trainingDays).map((minutes) => minutes ?? minutesPerDay)
+    : [minutesPerDay];
+  return places.includes('gym') && Math.max(...dayMinutes) >= MIN_GYM_MINUTES;
+}
+
+/** False for a gym program that would plan no gym workout for her. */
+export function isProgramPlaceAvailable(program: Program, profile: PlanProfile): boolean {
+  return isGymOnly(program.places) ? canTrainAtGym(profile) : hasSharedPlace(program, profile);
+}
 
 /** Criteria in order of priority. A higher value is better. */
 function getRankingKey(program: Program, profile: PlanProfile, pastProgramIds: string[]): number[] {
   const [leadGoal] = rankGoals(profile.goals);
   return [
     Number(isWithinLevel(program, profile)),
+    Number(isProgramPlaceAvailable(program, profile)),
     -Math.abs(getLevelIndex(program.level) - getLevelIndex(profile.level)),
     Number(program.goals.some((goal) => goal === leadGoal)),
     -pastProgramIds.lastIndexOf(program.id),
+    Number(isGymOnly(program.places)),
     program.goals.filter((goal) => profile.goals.includes(goal)).length,
     Number(program.goals[0] === leadGoal),
-    Number(program.places.some((place) => profile.places.includes(place))),
     -Math.abs(program.typicalMinutes - profile.minutesPerDay),
   ];
 }

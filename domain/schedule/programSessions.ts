@@ -1,3 +1,4 @@
+import { isGymOnly } from '../catalog/places';
 import type { Program, WorkoutTemplate } from '../catalog/schema';
 import {
   BODY_REGIONS,
@@ -6,7 +7,7 @@ import {
   type WorkoutStyle,
 } from '../catalog/vocabulary';
 import { listUnique } from '../collections';
-import { MIN_MINUTES_PER_DAY } from '../limits';
+import { MIN_GYM_MINUTES, MIN_MINUTES_PER_DAY } from '../limits';
 import { listProgramWorkouts } from './enrollment';
 import { getWeekGoals, PURPOSE_BY_GOAL, type WeekGoals } from './goals';
 import type { DayProfile, SessionTemplate } from './types';
@@ -114,19 +115,21 @@ export function listProgramSessions(
   const layout = layouts[index] as DayLayout;
   const templates = listProgramWeekWorkouts(program, week).map(({ template }) => template);
   const minutes = getTargetMinutes(profile, week, templates[0]?.minutesRatio ?? 1);
-  const main = createMainSession(layout, layouts, templates, minutes);
+  const usesMainLifts = [...program.goals, ...profile.goals].includes('buildMuscle');
+  const main = { ...createMainSession(layout, layouts, templates, minutes), usesMainLifts };
 
   const sharedPurpose = findSharedPurpose(goals, days.length);
   if (!sharedPurpose) return [main];
 
+  const minMainMinutes = isGymOnly(program.places) ? MIN_GYM_MINUTES : MIN_MINUTES_PER_DAY;
   const sharedDays = layouts
     .filter(
-      (day) => day.purpose !== sharedPurpose && day.minutes >= MIN_MINUTES_PER_DAY + SHORTEST_SESSION_MINUTES,
+      (day) => day.purpose !== sharedPurpose && day.minutes >= minMainMinutes + SHORTEST_SESSION_MINUTES,
     )
     .slice(-2);
   if (sharedDays.includes(layout)) {
     const secondMinutes = getSecondGoalMinutes(minutes);
-    const mainMinutes = Math.max(MIN_MINUTES_PER_DAY, minutes - secondMinutes);
+    const mainMinutes = Math.max(minMainMinutes, minutes - secondMinutes);
     return [{ ...main, minutes: mainMinutes }, createLightSession(sharedPurpose, secondMinutes)];
   }
 

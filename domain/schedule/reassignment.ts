@@ -1,3 +1,4 @@
+import { isGymOnly } from '../catalog/places';
 import { rankPrograms } from './programRanking';
 import { isProgramSafe } from './suitability';
 import { PLAN_FIELDS, type Profile } from '../member/profile';
@@ -45,7 +46,11 @@ export function findReplacementProgram(
   const isWrongLevel = hasChanged(before, profile, 'level') && current.level !== best?.level;
   const isWrongGoal =
     hasChanged(before, profile, 'goals') && !profile.goals.some((goal) => goal === current.goals[0]);
-  return isWrongLevel || isWrongGoal ? best : undefined;
+  const isWrongPlace =
+    before.places.includes('gym') !== profile.places.includes('gym') &&
+    best !== undefined &&
+    isGymOnly(current.places) !== isGymOnly(best.places);
+  return isWrongLevel || isWrongGoal || isWrongPlace ? best : undefined;
 }
 
 export interface Replacement {

@@ -4,6 +4,7 @@ import type { Workout } from '../catalog/schema';
 import type { WorkoutPurpose } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
 import type { IntensityChange } from '../member/types';
+import { listMainLiftWorkouts } from './mainLifts';
 import { isWorkoutSuitable } from './suitability';
 import type { DayProfile, SessionTemplate } from './types';
 import { rankWorkouts, scoreWorkout, shiftIntensity } from './workoutChoice';
@@ -105,11 +106,13 @@ export function chooseSessionWorkout(
   const candidates = listCandidates(template, context, catalog);
   const weekIds = listBaseIds(weekWorkouts);
   const unused = preferWorkouts(candidates, (workout) => isWalk(workout) || !weekIds.includes(workout.id));
-  const rotation = listRotation(unused, template, profile, catalog);
+  const mainLiftWorkouts = template.usesMainLifts ? listMainLiftWorkouts(unused, template.bodyArea) : [];
+  const preferred = mainLiftWorkouts.length > 0 ? mainLiftWorkouts : unused;
+  const rotation = listRotation(preferred, template, profile, catalog);
   const planned = rotation[(week - 1) % rotation.length];
   if (!planned || !intensityChange) return planned;
 
-  const ranked = [unused, candidates].flatMap((workouts) =>
+  const ranked = [mainLiftWorkouts, unused, candidates].flatMap((workouts) =>
     rankWorkouts(
       workouts.flatMap((workout) => listDoses(workout, profile)),
       template,

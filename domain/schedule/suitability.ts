@@ -1,3 +1,4 @@
+import { hasRequiredEquipment } from '../body/equipmentAccess';
 import { canAdaptWorkout } from '../body/replacement';
 import type { Catalog } from '../catalog/catalog';
 import { isWithinLevel } from '../catalog/levels';
@@ -23,6 +24,10 @@ export function isWorkoutAllowed(workout: Workout, profile: DayProfile, catalog:
   return isWorkoutSafe(workout, profile, catalog) && canAdaptWorkout(workout, profile, catalog);
 }
 
+export function hasSharedPlace(content: Workout | Program, profile: PlanProfile): boolean {
+  return content.places.some((place) => profile.places.includes(place));
+}
+
 /** True when a program may plan `workout` for her. */
 export function isWorkoutSuitable(workout: Workout, profile: DayProfile, catalog: Catalog): boolean {
   return (
@@ -30,8 +35,8 @@ export function isWorkoutSuitable(workout: Workout, profile: DayProfile, catalog
     (profile.pregnancyStatus !== 'none' || getWorkoutAudience(workout) === null) &&
     isWithinLevel(workout, profile) &&
     workout.minutes <= profile.minutesPerDay &&
-    workout.places.some((place) => profile.places.includes(place)) &&
-    workout.equipment.every((equipment) => profile.equipment.includes(equipment)) &&
+    hasSharedPlace(workout, profile) &&
+    hasRequiredEquipment(workout, profile) &&
     isWorkoutAllowed(workout, profile, catalog)
   );
 }

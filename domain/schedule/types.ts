@@ -21,6 +21,8 @@ export interface SessionTemplate {
   minutes: number;
   /** If any of these workouts is suitable, the choice is among them, within `minutes` where possible. */
   workoutIds?: string[];
+  /** Restricts the choice to the workouts that train her main lifts, if any is suitable. */
+  usesMainLifts?: boolean;
   /** The regions that the workout must not load. */
   restingRegions?: readonly BodyRegion[];
 }

@@ -1,5 +1,7 @@
+import { listAvailableEquipment } from '../body/equipmentAccess';
 import { isMoveWithinLimits } from '../body/limits';
 import type { Catalog } from '../catalog/catalog';
+import { hasWeights, isGymOnly } from '../catalog/places';
 import type { Workout } from '../catalog/schema';
 import { REGIONS_BY_AREA, type BodyArea, type BodyRegion, type WorkoutStyle } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
@@ -36,6 +38,7 @@ const SCORE_WEIGHTS = {
   relativeLengthError: -70,
   otherAudience: -100,
   usesEquipment: 30,
+  usesGym: 30,
   usesWeightsForMuscle: 50,
   pushesMoreThanPulls: -20,
   replacedMoveShare: -40,
@@ -51,26 +54,36 @@ function getFocusRegion(area: BodyArea): BodyRegion | 'fullBody' | undefined {
   return area === 'fullBody' ? area : REGIONS_BY_AREA[area][0];
 }
 
+/** True if the first body area of `workout` lies in the region of `bodyArea`. */
+export function hasSameFocus({ bodyAreas: [mainArea = 'fullBody'] }: Workout, bodyArea: BodyArea): boolean {
+  return getFocusRegion(mainArea) === getFocusRegion(bodyArea);
+}
+
 function scoreTemplateMatch(workout: Workout, template: SessionTemplate): number {
   const styleRank = template.styles.indexOf(workout.style);
-  const [mainArea = 'fullBody'] = workout.bodyAreas;
-  const isSameRegion = getFocusRegion(mainArea) === getFocusRegion(template.bodyArea);
   return (
     (workout.purpose === template.purpose ? SCORE_WEIGHTS.purposeMatch : 0) +
     (styleRank >= 0 ? SCORE_WEIGHTS.styleMatch + styleRank * SCORE_WEIGHTS.perStyleRank : 0) +
     (workout.extraRoundCount ?? 0) * SCORE_WEIGHTS.perExtraRound +
-    (isSameRegion ? SCORE_WEIGHTS.mainRegionMatch : 0) +
+    (hasSameFocus(workout, template.bodyArea) ? SCORE_WEIGHTS.mainRegionMatch : 0) +
     (Math.abs(workout.minutes - template.minutes) / template.minutes) * SCORE_WEIGHTS.relativeLengthError
   );
 }
 
 /** A stage names its own strength workouts, so it gets no preference for equipment. */
-function scoreEquipmentUse(workout: Workout, { equipment, goals, stage }: DayProfile): number {
-  if (workout.purpose !== 'strength' || equipment.length === 0 || stage !== null) return 0;
-  const usesWeights = workout.equipment.some((item) => item !== 'resistanceBand');
+function scoreEquipmentUse(workout: Workout, profile: DayProfile): number {
+  if (
+    workout.purpose !== 'strength' ||
+    listAvailableEquipment(profile).length === 0 ||
+    profile.stage !== null
+  )
+    return 0;
   return (
     (workout.equipment.length > 0 ? SCORE_WEIGHTS.usesEquipment : 0) +
-    (usesWeights && goals.includes('buildMuscle') ? SCORE_WEIGHTS.usesWeightsForMuscle : 0) +
+    (isGymOnly(workout.places) ? SCORE_WEIGHTS.usesGym : 0) +
+    (hasWeights(workout.equipment) && profile.goals.includes('buildMuscle')
+      ? SCORE_WEIGHTS.usesWeightsForMuscle
+      : 0) +
     (workout.pushSetCount > workout.pullSetCount ? SCORE_WEIGHTS.pushesMoreThanPulls : 0)
   );
 }

@@ -1,6 +1,5 @@
 import { z } from 'zod/v3';
 
-import { HOME_EQUIPMENT } from '@/domain/catalog/vocabulary';
 import { countDaysBetween, type DateKey } from '@/domain/dates';
 import { applyDefaultAnswers, type ResolvedAnswers } from '@/domain/member/defaultAnswers';
 import { onboardingAnswersSchema, type OnboardingAnswers } from '@/domain/member/profile';
@@ -20,12 +19,11 @@ export interface PlanRequest {
   answers: ResolvedAnswers;
 }
 
-/** Adds a name and a goal, which onboarding requires, and the equipment that selecting the gym there adds. */
+/** Adds a name and a goal, which onboarding requires. */
 function resolveAnswers(givenAnswers: Partial<OnboardingAnswers>): ResolvedAnswers {
   return applyDefaultAnswers({
     displayName: 'Member',
     goals: ['buildMuscle'],
-    equipment: givenAnswers.places?.includes('gym') ? [...HOME_EQUIPMENT] : [],
     ...givenAnswers,
   });
 }
