@@ -1,12 +1,22 @@
+import { shallow } from 'zustand/shallow';
+
+import { SECOND_MS } from '@/domain/dates';
 import type { PlayerSession } from '@/domain/player/session';
 
 import { createUserStore } from './createUserStore';
 
+function omitClockFields({ positionMs, extraRestMs, trainedMs, updatedAt, ...otherFields }: PlayerSession) {
+  return otherFields;
+}
+
+/** True once a second while the clock runs, and at once for a seek or any other change. */
 function hasSavableChange(session: PlayerSession | null, previous: PlayerSession | null): boolean {
-  if (!session || !previous || session.status !== previous.status || session.logId !== previous.logId)
-    return true;
-  if (session.moveReplacements !== previous.moveReplacements) return true;
-  return Math.floor(session.positionMs / 1_000) !== Math.floor(previous.positionMs / 1_000);
+  if (!session || !previous) return true;
+  return (
+    Math.floor(session.trainedMs / SECOND_MS) !== Math.floor(previous.trainedMs / SECOND_MS) ||
+    Math.abs(session.positionMs - previous.positionMs) >= SECOND_MS ||
+    !shallow(omitClockFields(session), omitClockFields(previous))
+  );
 }
 
 /** The workout in progress, saved once a second so that it survives the app being killed. */

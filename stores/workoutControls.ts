@@ -6,6 +6,7 @@ import type { Member } from '@/domain/member/types';
 import { createSession, setStatus, type PlayerSession } from '@/domain/player/session';
 import {
   createFinishAction,
+  createSessionSetsAction,
   getSessionLog,
   recordPriorAttempts,
   type LogReference,
@@ -53,6 +54,9 @@ export const workoutControls = {
   ): Promise<LogReference | null> {
     const member = getMember();
     if (!member) return null;
+    // The sets go first: the session is not offered again once its log is stored.
+    const setsPayload = createSessionSetsAction(member, session, answers, catalog);
+    if (setsPayload && !(await dispatchAction(setsPayload))) return null;
     const payload = createFinishAction(member, session, answers, catalog);
     if (payload && !(await dispatchAction(payload, session.start))) return null;
     await playerStore.setValue(null);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { EffortScale } from '@/components/player/EffortScale';
+import { SetLogRow, showSets } from '@/components/sets/SetLogRow';
 import { Button } from '@/components/ui/controls/Button';
 import { FormField } from '@/components/ui/fields/FormField';
 import { Sheet } from '@/components/ui/feedback/Sheet';
@@ -12,8 +13,10 @@ import { correctionFormSchema } from '@/domain/input/activityForm';
 import { findLoggedMasterClass } from '@/domain/library/masterClasses';
 import { MAX_BACKDATE_DAYS } from '@/domain/limits';
 import type { Day, WorkoutLog } from '@/domain/member/types';
+import { findSetLog } from '@/domain/sets/history';
 import { useMember } from '@/hooks/member/useMember';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
 import { t } from '@/locales';
 
 import { WatchMatchNotice } from './WatchMatchNotice';
@@ -22,6 +25,8 @@ export function LogSheet({ day, log, onClose }: { day: Day; log: WorkoutLog; onC
   const catalog = useMember((state) => state.catalog);
   const today = useMember((state) => state.today);
   const dispatch = useMember((state) => state.dispatch);
+  const setLog = useMember(({ member }) => findSetLog(member, day.date, log.id));
+  const navigateWhenFocused = useNavigateWhenFocused();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const {
     control,
@@ -34,15 +39,24 @@ export function LogSheet({ day, log, onClose }: { day: Day; log: WorkoutLog; onC
   const canCorrectMinutes = useMember(({ summary }) => isLoggableDate(summary, day.date, today));
   const pendingMatch = listPendingMatches(day).find(({ watchLog }) => watchLog.id === log.id);
 
-  async function saveChanges({ minutes }: { minutes: number }): Promise<void> {
-    const payloads = minutes === log.minutes ? [] : listCorrectionActions(day, log.id, minutes);
+  async function saveChanges(minutes: number, onSaved: () => void): Promise<void> {
+    const payloads = minutes === log.minutes ? [] : listCorrectionActions(day, log.id, minutes, setLog);
     if (isEffortChanged)
       payloads.push({ type: 'rateEffort', date: day.date, logId: log.id, effort: chosenEffort });
-    if ((await Promise.all(payloads.map((payload) => dispatch(payload)))).every(Boolean)) onClose();
+    if ((await Promise.all(payloads.map((payload) => dispatch(payload)))).every(Boolean)) onSaved();
   }
 
   // Untouched minutes are not validated, since a watch log can be longer than the form's maximum.
-  const submit = isDirty ? handleSubmit(saveChanges) : () => saveChanges(log);
+  function submitForm(onSaved: () => void): Promise<void> {
+    return isDirty
+      ? handleSubmit(({ minutes }) => saveChanges(minutes, onSaved))()
+      : saveChanges(log.minutes, onSaved);
+  }
+
+  function openSets(): void {
+    navigateWhenFocused(() => showSets({ date: day.date, logId: log.id }));
+    onClose();
+  }
 
   function removeLog(): void {
     onClose();
@@ -65,7 +79,11 @@ export function LogSheet({ day, log, onClose }: { day: Day; log: WorkoutLog; onC
       title={log.title}
       hasUnsavedInput={isDirty || isEffortChanged}
       onClose={onClose}
-      footer={(canCorrectMinutes || !isMasterClass) && <Button label={t('common.save')} onPress={submit} />}
+      footer={
+        (canCorrectMinutes || !isMasterClass) && (
+          <Button label={t('common.save')} onPress={() => submitForm(onClose)} />
+        )
+      }
     >
       {pendingMatch && <WatchMatchNotice match={pendingMatch} />}
       {canCorrectMinutes ? (
@@ -87,6 +105,7 @@ export function LogSheet({ day, log, onClose }: { day: Day; log: WorkoutLog; onC
           <EffortScale value={chosenEffort ?? log.effort} onChange={setChosenEffort} />
         </>
       )}
+      <SetLogRow date={day.date} logId={log.id} onPress={() => submitForm(openSets)} />
       <Button
         label={t('activity.removeLog')}
         variant="plain"

@@ -2,33 +2,46 @@ import ListIcon from 'lucide-react-native/icons/list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/controls/Button';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Sheet } from '@/components/ui/feedback/Sheet';
 import { Text } from '@/components/ui/display/Text';
 import { describeSide } from '@/components/workouts/workoutText';
 import { SECOND_MS } from '@/domain/dates';
-import type { PlayerSession } from '@/domain/player/session';
+import { getRemainingSeconds, type PlayerSession } from '@/domain/player/session';
 import type { Segment } from '@/domain/player/timeline';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatClock } from '@/locales/format';
+import type { PlaybackControls } from '@/types/playback';
 
+import { EasierToggle } from './EasierToggle';
 import { HowToButton } from './HowToButton';
-import { getCurrentCue } from './segmentText';
-import { SegmentTitle } from './SegmentTitle';
+import { PlayerClock } from './PlayerClock';
+import { PlayerTool, PlayerToolbar } from './PlayerTool';
+import { RestCard } from './RestCard';
+import type { ShownSegment } from './useShownSegment';
+import { WorkPanel } from './WorkPanel';
 
 interface ChapterPanelProps {
   session: PlayerSession;
   timeline: Segment[];
-  segment: Segment;
+  segment: ShownSegment;
+  controls: PlaybackControls;
+  hasEasierOption: boolean;
   onSeek: (positionMs: number) => void;
-  onPause: () => void;
 }
 
-export function ChapterPanel({ session, timeline, segment, onSeek, onPause }: ChapterPanelProps) {
+export function ChapterPanel({
+  session,
+  timeline,
+  segment,
+  controls,
+  hasEasierOption,
+  onSeek,
+}: ChapterPanelProps) {
   const move = useMember(({ catalog }) => catalog.moves.find(segment.exercise.moveId));
   const [isListOpen, setIsListOpen] = useState(false);
+  const clockText = formatClock(getRemainingSeconds(session, segment));
 
   function openChapter(chapter: Segment): void {
     setIsListOpen(false);
@@ -37,22 +50,25 @@ export function ChapterPanel({ session, timeline, segment, onSeek, onPause }: Ch
 
   return (
     <>
-      <View className="grow justify-center gap-3">
-        <SegmentTitle kind={segment.kind} exercise={segment.exercise} />
-        <Text color="muted" className="min-h-12 text-center">
-          {segment.kind === 'work' ? getCurrentCue(session, segment, move) : move?.setupSteps[0]}
-        </Text>
+      <View className="grow justify-center gap-2">
+        {segment.kind === 'work' ? (
+          <WorkPanel session={session} segment={segment} clockText={clockText} />
+        ) : (
+          <>
+            <RestCard session={session} segment={segment}>
+              <PlayerClock text={clockText} color="background" />
+            </RestCard>
+            <Text variant="small" color="muted" className="text-center">
+              {segment.easierText ?? move?.setupSteps[0]}
+            </Text>
+          </>
+        )}
       </View>
-      <View className="flex-row flex-wrap justify-center gap-2">
-        <Button
-          variant="neutral"
-          size="compact"
-          icon={ListIcon}
-          label={t('player.chapters')}
-          onPress={() => setIsListOpen(true)}
-        />
-        <HowToButton exercise={segment.exercise} onOpen={onPause} />
-      </View>
+      <PlayerToolbar>
+        {hasEasierOption && <EasierToggle segment={segment} controls={controls} />}
+        <PlayerTool icon={ListIcon} label={t('player.chapters')} onPress={() => setIsListOpen(true)} />
+        <HowToButton exercise={segment.exercise} onOpen={() => controls.setStatus('paused')} />
+      </PlayerToolbar>
       {isListOpen && (
         <Sheet title={t('player.chapters')} onClose={() => setIsListOpen(false)}>
           <ListGroup>
@@ -62,7 +78,7 @@ export function ChapterPanel({ session, timeline, segment, onSeek, onPause }: Ch
                 <ListRow
                   key={chapter.exercise.id}
                   title={chapter.exercise.name}
-                  titleColor={chapter.exercise === segment.exercise ? 'primary' : 'text'}
+                  titleColor={chapter.exercise.id === segment.exercise.id ? 'primary' : 'text'}
                   subtitle={describeSide(chapter.exercise)}
                   value={formatClock(chapter.startSeconds)}
                   onPress={() => openChapter(chapter)}

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/display/Text';
 import { useColors } from '@/components/ui/display/Theme';
 import { REST_EXTENSION_SECONDS } from '@/domain/player/session';
 import { t } from '@/locales';
+import { formatClock } from '@/locales/format';
 
 interface RestTiming {
   durationSeconds: number;
@@ -24,19 +25,21 @@ interface RestPanelProps extends RestTiming {
 function CountdownRing({ durationSeconds, remainingSeconds, endsAt }: RestTiming) {
   const colors = useColors();
   const [initialSeconds] = useState(remainingSeconds);
+  const wholeSeconds = Math.ceil(remainingSeconds);
+  const isUnderMinute = wholeSeconds < 60;
   return (
     <CountdownCircleTimer
       isPlaying={endsAt !== null}
       duration={Math.max(durationSeconds, initialSeconds)}
       initialRemainingTime={initialSeconds}
-      size={112}
-      strokeWidth={8}
-      colors={colors.calm as ColorFormat}
-      trailColor={colors.calmTint as ColorFormat}
+      size={124}
+      strokeWidth={6}
+      colors={colors.background as ColorFormat}
+      trailColor={colors.calm as ColorFormat}
     >
       {() => (
-        <Text role="timer" variant="display">
-          {Math.ceil(remainingSeconds)}
+        <Text role="timer" variant={isUnderMinute ? 'clock' : 'display'} color="background">
+          {isUnderMinute ? wholeSeconds : formatClock(wholeSeconds)}
         </Text>
       )}
     </CountdownCircleTimer>
@@ -45,7 +48,7 @@ function CountdownRing({ durationSeconds, remainingSeconds, endsAt }: RestTiming
 
 export function RestPanel({ onExtend, onSkip, ...timing }: RestPanelProps) {
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-center gap-2">
       <Button
         className="flex-1"
         variant="neutral"

@@ -1,12 +1,22 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/display/Text';
-import { describeRepsOrDuration, describeSide } from '@/components/workouts/workoutText';
+import { MoveLimitWarning } from '@/components/workouts/LimitWarning';
+import type { PlayerSession } from '@/domain/player/session';
 import type { Segment } from '@/domain/player/timeline';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
-import { joinDetails } from '@/locales/format';
 
-export function SegmentTitle({ kind, exercise }: Pick<Segment, 'kind' | 'exercise'>) {
+import { describeSegment } from './segmentText';
+
+export interface SegmentTitleProps {
+  session: PlayerSession;
+  segment: Segment;
+}
+
+export function SegmentTitle({ session, segment }: SegmentTitleProps) {
+  const units = useMember(({ profile }) => profile.units);
+  const { kind, exercise } = segment;
   const isWork = kind === 'work';
   return (
     <View className="gap-0.5">
@@ -14,18 +24,15 @@ export function SegmentTitle({ kind, exercise }: Pick<Segment, 'kind' | 'exercis
         role="heading"
         aria-level={2}
         variant="title"
-        color={isWork ? 'text' : 'calm'}
+        color={isWork ? 'text' : 'background'}
         className="text-center"
       >
         {isWork ? exercise.name : t(`player.segment.${kind}`)}
       </Text>
-      <Text variant="strong" color="muted" className="text-center">
-        {joinDetails(
-          !isWork && `${t('player.upNext')}: ${exercise.name}`,
-          describeSide(exercise),
-          describeRepsOrDuration(exercise),
-        )}
+      <Text variant="strong" color={isWork ? 'muted' : 'background'} className="text-center">
+        {describeSegment(session, segment, units)}
       </Text>
+      <MoveLimitWarning moveId={exercise.moveId} isCentred />
     </View>
   );
 }

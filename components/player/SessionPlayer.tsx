@@ -1,26 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useMemo } from 'react';
 
-import { listAdaptedExercises } from '@/domain/body/memberExercises';
-import { getMovePreferences } from '@/domain/body/movePreferences';
-import { buildTimeline } from '@/domain/player/timeline';
-import { useMember } from '@/hooks/member/useMember';
+import { useSessionTimeline } from '@/hooks/player/useSessionTimeline';
 
 import { GifPlayer, type PlayerProps } from './GifPlayer';
 import { VideoPlayer } from './VideoPlayer';
 
 /** Plays `session` in its format. The player is unmounted while another screen is focused, to release its media. */
 export function SessionPlayer({ workout, session, controls }: Omit<PlayerProps, 'timeline'>) {
-  const catalog = useMember((state) => state.catalog);
-  const preferences = useMember(({ summary, today }) =>
-    getMovePreferences(summary, today, session.moveReplacements),
-  );
-  const exercises = useMemo(
-    () => listAdaptedExercises({ ...workout, format: session.format }, preferences, catalog),
-    [workout, session.format, preferences, catalog],
-  );
-  const timeline = useMemo(() => buildTimeline(exercises), [exercises]);
+  const { exercises, timeline, replaceMove } = useSessionTimeline(workout, session, controls);
   const isFocused = useIsFocused();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -29,6 +17,6 @@ export function SessionPlayer({ workout, session, controls }: Omit<PlayerProps, 
   return session.format === 'video' ? (
     <VideoPlayer {...playerProps} />
   ) : (
-    <GifPlayer {...playerProps} exercises={exercises} profile={preferences.profile} />
+    <GifPlayer {...playerProps} exercises={exercises} onReplace={replaceMove} />
   );
 }

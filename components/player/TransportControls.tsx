@@ -6,32 +6,35 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { t } from '@/locales';
 
-interface TransportControlsProps {
+interface PlayPauseButtonProps {
   isPlaying: boolean;
   isDisabled?: boolean;
   onTogglePlay: () => void;
+}
+
+export function PlayPauseButton({ isPlaying, isDisabled, onTogglePlay }: PlayPauseButtonProps) {
+  return (
+    <IconButton
+      variant="hero"
+      isFilled
+      isDisabled={isDisabled}
+      icon={isPlaying ? Pause : Play}
+      label={t(isPlaying ? 'player.pause' : 'player.play')}
+      onPress={onTogglePlay}
+    />
+  );
+}
+
+interface TransportControlsProps extends PlayPauseButtonProps {
   leading: ReactNode;
   trailing: ReactNode;
 }
 
-export function TransportControls({
-  isPlaying,
-  isDisabled,
-  onTogglePlay,
-  leading,
-  trailing,
-}: TransportControlsProps) {
+export function TransportControls({ leading, trailing, ...buttonProps }: TransportControlsProps) {
   return (
     <View className="flex-row items-center justify-center gap-8">
       {leading}
-      <IconButton
-        variant="hero"
-        isFilled
-        isDisabled={isDisabled}
-        icon={isPlaying ? Pause : Play}
-        label={t(isPlaying ? 'player.pause' : 'player.play')}
-        onPress={onTogglePlay}
-      />
+      <PlayPauseButton {...buttonProps} />
       {trailing}
     </View>
   );

@@ -8,15 +8,11 @@ import { Card } from '@/components/ui/layout/Card';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Screen } from '@/components/ui/layout/Screen';
 import { LoadingState } from '@/components/ui/feedback/States';
+import { Illustration } from '@/components/workouts/Illustration';
 import { ILLUSTRATION_BACKGROUND } from '@/constants/colors';
 import { ILLUSTRATION_ASPECT_RATIO } from '@/constants/layout';
 import { SECOND_MS } from '@/domain/dates';
-import {
-  getRemainingSeconds,
-  getSegmentIndex,
-  skipToNextExercise,
-  skipToPreviousExercise,
-} from '@/domain/player/session';
+import { skipToNextExercise, skipToPreviousExercise } from '@/domain/player/session';
 import { useIsMediaOverdue, useMediaReachableEffect } from '@/hooks/media/useMediaLoading';
 import { useVideoPlayback } from '@/hooks/player/useVideoPlayback';
 import { t } from '@/locales';
@@ -28,7 +24,7 @@ import { PlayerHeader } from './PlayerHeader';
 import { SeekBar } from './SeekBar';
 import { useCues } from './useCues';
 import { useFullScreen } from './useFullScreen';
-import { VideoOverlay } from './VideoOverlay';
+import { useShownSegment } from './useShownSegment';
 
 const VIDEO_STYLE = {
   width: '100%',
@@ -67,11 +63,10 @@ export function VideoScreen({
   const isPlaying = session.status === 'playing';
   const positionSeconds = session.positionMs / SECOND_MS;
   // Undefined for a filmed video with no chapters.
-  const segment = timeline[getSegmentIndex(session, timeline)];
-  useCues(
-    segment && isPlaying && hasLoaded && !isUnavailable ? segment : null,
-    segment ? getRemainingSeconds(session, segment) : 0,
-  );
+  const segment = useShownSegment(session, timeline);
+  useCues(session, isPlaying && hasLoaded && !isUnavailable ? segment : undefined);
+  // An easier move's GIF covers the video, which keeps the time and the music.
+  const easierExercise = segment?.exercise.moveId === segment?.timelineMoveId ? undefined : segment?.exercise;
 
   function skipToNext(): void {
     const next = skipToNextExercise(session, timeline);
@@ -84,6 +79,7 @@ export function VideoScreen({
       header={
         <PlayerHeader
           workout={workout}
+          format="video"
           timeline={timeline}
           segment={segment}
           secondsLeft={durationSeconds - positionSeconds}
@@ -104,12 +100,20 @@ export function VideoScreen({
       {isUnavailable && unavailableNotice}
       <Card>
         <VideoView player={player} playsInline style={VIDEO_STYLE} {...viewProps} />
+        {easierExercise && (
+          <View className="absolute inset-0">
+            <Illustration
+              mediaId={easierExercise.gifId}
+              label={easierExercise.name}
+              isMirrored={easierExercise.side === 'left'}
+            />
+          </View>
+        )}
         {isWaiting && !isUnavailable && (
           <View className="absolute inset-0">
             <LoadingState />
           </View>
         )}
-        {segment && !isUnavailable && <VideoOverlay session={session} segment={segment} />}
       </Card>
       <View className="-my-2 flex-row items-center gap-2">
         <View className="flex-1">
@@ -135,7 +139,8 @@ export function VideoScreen({
           timeline={timeline}
           segment={segment}
           onSeek={seekTo}
-          onPause={() => controls.setStatus('paused')}
+          controls={controls}
+          hasEasierOption={!workout.isMasterClass}
         />
       )}
     </Screen>

@@ -3,33 +3,41 @@ import * as Haptics from 'expo-haptics';
 import { useEffect, useEffectEvent } from 'react';
 
 import { describeSide } from '@/components/workouts/workoutText';
-import type { Exercise } from '@/domain/catalog/schema';
-import type { Segment } from '@/domain/player/timeline';
+import type { PlayerSession } from '@/domain/player/session';
+import { getCountdownSeconds, getTargetReps } from '@/domain/player/sessionClock';
+import { isAwaitingConfirmation } from '@/domain/player/sessionSets';
 import { useMember } from '@/hooks/member/useMember';
 import { useSpeech } from '@/hooks/player/useSpeech';
 import { t } from '@/locales';
 import { usePreferencesStore } from '@/stores/preferences.store';
+
+import { describeSetPosition } from './segmentText';
+import type { ShownSegment } from './useShownSegment';
 
 const COUNTDOWN_SECONDS = 3;
 
 // Ending the audio session after each beep would cut the voice off.
 const BEEP_OPTIONS = { keepAudioSessionActive: true };
 
-function getSpokenText(kind: Segment['kind'], exercise: Exercise, moveCues: string[]): string {
+function getSpokenText(session: PlayerSession, segment: ShownSegment, moveCues: string[]): string {
+  const { kind, exercise, set, easierText } = segment;
+  // She can step the reps of a set that awaits her, and each change of the text would restart the voice.
+  const reps = isAwaitingConfirmation(session, segment) ? undefined : getTargetReps(session, segment);
   const parts =
     kind === 'work'
       ? [
           exercise.name,
+          set && describeSetPosition(set),
           describeSide(exercise),
-          exercise.reps && t('workouts.reps', { reps: exercise.reps }),
-          exercise.caption ?? moveCues.join(' '),
+          reps && t('workouts.reps', { reps }),
+          easierText ?? exercise.caption ?? moveCues.join(' '),
         ]
       : [t(`player.segment.${kind}`), kind !== 'switchSides' && `${t('player.upNext')}: ${exercise.name}`];
   return parts.filter(Boolean).join('. ');
 }
 
-/** The voice, beeps and haptics that let her follow a workout without looking. Pass null while it is paused. */
-export function useCues(segment: Pick<Segment, 'kind' | 'exercise'> | null, remainingSeconds: number): void {
+/** The voice, beeps and haptics that let her follow a workout without looking. Pass no `segment` while it is paused. */
+export function useCues(session: PlayerSession, segment: ShownSegment | undefined): void {
   const catalog = useMember((state) => state.catalog);
   const isMuted = usePreferencesStore((preferences) => preferences.isMuted);
   const countdownBeep = useAudioPlayer(require('@/assets/sounds/countdown.wav'), BEEP_OPTIONS);
@@ -44,7 +52,7 @@ export function useCues(segment: Pick<Segment, 'kind' | 'exercise'> | null, rema
   }, []);
 
   const moveCues = (segment && catalog.moves.find(segment.exercise.moveId)?.cues) ?? [];
-  useSpeech(segment && !isMuted ? getSpokenText(segment.kind, segment.exercise, moveCues) : null);
+  useSpeech(segment && !isMuted ? getSpokenText(session, segment, moveCues) : null);
 
   const playBeep = useEffectEvent((beep: AudioPlayer) => {
     if (isMuted) return;
@@ -62,7 +70,8 @@ export function useCues(segment: Pick<Segment, 'kind' | 'exercise'> | null, rema
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
   }, [workingExerciseId, startBeep]);
 
-  const countdown = segment && remainingSeconds <= COUNTDOWN_SECONDS ? Math.ceil(remainingSeconds) : 0;
+  const remainingSeconds = segment ? getCountdownSeconds(session, segment) : 0;
+  const countdown = remainingSeconds <= COUNTDOWN_SECONDS ? Math.ceil(remainingSeconds) : 0;
   useEffect(() => {
     if (countdown > 0) playBeep(countdownBeep);
   }, [countdown, countdownBeep]);

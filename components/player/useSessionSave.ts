@@ -11,6 +11,7 @@ import {
 } from '@/domain/player/session';
 import { findPossibleDuplicate, type DatedAttempt, type LogReference } from '@/domain/player/sessionLog';
 import { useDisplayTitle } from '@/hooks/member/useDisplayTitle';
+import { countCompletedSets } from '@/domain/player/setEntries';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
@@ -63,9 +64,10 @@ export function useSessionSave(
 
   function createMinutesQuestion(): SaveQuestion {
     const minutes = getTrainedMinutes(session, workout);
+    const hasSets = countCompletedSets(session.setEntries) > 0;
     return {
       title: t('player.minutesQuestion.title'),
-      message: t('player.minutesQuestion.message', {
+      message: t(hasSets ? 'player.minutesQuestion.setsMessage' : 'player.minutesQuestion.message', {
         count: minutes,
         title: workoutTitle,
         listed: workout.minutes,

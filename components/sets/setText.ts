@@ -1,3 +1,4 @@
+import type { Move } from '@/domain/catalog/schema';
 import type { SetMeasure } from '@/domain/catalog/vocabulary';
 import { listUnique } from '@/domain/collections';
 import { DIMENSIONS, type Units } from '@/domain/progress/measures';
@@ -11,6 +12,11 @@ export function formatWeight(weightKg: number, units: Units): string {
     value: toDisplayWeight(weightKg, units),
     unit: DIMENSIONS.weightKg[units].symbol,
   });
+}
+
+/** Her unit, with what the weight of `move` refers to, as in `kg each`. */
+export function describeWeightUnit({ progression }: Move, units: Units): string {
+  return t('sets.weightUnit', { unit: DIMENSIONS.weightKg[units].symbol, context: progression?.loadKind });
 }
 
 /** Formats the `amounts` of sets that share one weight. */

@@ -5,6 +5,7 @@ import type { DateKey } from '../dates';
 import type { ActionPayload } from './schema';
 import type { Day, ScheduleItem } from '../member/types';
 import { isExtraMeal } from '../schedule/items';
+import type { SetLogContent } from '../sets/types';
 
 export function createTickAction(
   date: DateKey,
@@ -31,6 +32,16 @@ export function createTickAction(
   }
 }
 
+export function createSaveSetsAction({
+  id,
+  date,
+  workoutId,
+  startedAt,
+  moves,
+}: SetLogContent): ActionPayload {
+  return { type: 'saveSets', date, logId: id, workoutId, startedAt, moves };
+}
+
 /** Removes the watch records and duplicates that log `logId` stands for, which would otherwise take its place. */
 function listMergedRemovalActions(day: Day, logId: string): ActionPayload[] {
   return [
@@ -45,9 +56,18 @@ export function listRemovalActions(day: Day, logId: string): ActionPayload[] {
   return [...listMergedRemovalActions(day, logId), { type: 'removeLog', date: day.date, logId }];
 }
 
-/** The minutes that she types are the merged log's total, so they replace everything merged into it. */
-export function listCorrectionActions(day: Day, logId: string, minutes: number): ActionPayload[] {
+/**
+ * The minutes that she types are the merged log's total, so they replace everything merged into it. A `setLog`
+ * that is stored under a removed duplicate is first copied to `logId`.
+ */
+export function listCorrectionActions(
+  day: Day,
+  logId: string,
+  minutes: number,
+  setLog?: SetLogContent,
+): ActionPayload[] {
   return [
+    ...(setLog && setLog.id !== logId ? [createSaveSetsAction({ ...setLog, id: logId })] : []),
     ...listMergedRemovalActions(day, logId),
     { type: 'correctLogMinutes', date: day.date, logId, minutes },
   ];

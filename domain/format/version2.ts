@@ -91,7 +91,13 @@ export const STEP_TO_VERSION_2: MigrationStep = {
     'unsent/messages': (messages: object[]) =>
       messages.map((message) => ({ ...message, needsReencoding: true })),
     player: (session: PlayerSession | null) =>
-      session && addDefaults(session, { priorAttemptIds: [], moveReplacements: {} }),
+      session &&
+      addDefaults(session, {
+        priorAttemptIds: [],
+        moveReplacements: {},
+        pacing: 'handsFree',
+        setEntries: [],
+      }),
   },
   catalogEntries: { workouts: migrateWorkout, moves: migrateMove },
 };

@@ -1,9 +1,7 @@
 import {
-  advanceToTime,
   advanceToVideoPosition,
   createSession,
   extendRest,
-  getCurrentRep,
   getLoggedMinutes,
   getRemainingSeconds,
   getSegmentIndex,
@@ -12,6 +10,7 @@ import {
   skipToNextExercise,
   skipToPreviousExercise,
 } from './session';
+import { advanceToTime, getCurrentRep } from './sessionClock';
 import { buildTimeline } from './timeline';
 
 const workout = { id: 'workout', format: 'gif', minutes: 4 };

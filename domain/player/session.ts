@@ -1,12 +1,11 @@
 import type { Workout } from '../catalog/schema';
+import type { Pacing } from '../catalog/vocabulary';
 import { HOUR_MS, getLocalDate, MINUTE_MS, SECOND_MS, type Moment } from '../dates';
+import { countCompletedSets, type SetEntry } from './setEntries';
 import { getTimelineSeconds, type Segment } from './timeline';
 import { toggleValue } from '../collections';
 
 export const REST_EXTENSION_SECONDS = 15;
-
-/** A longer gap between two clock readings means that she was away from the player. */
-const AWAY_THRESHOLD_MS = 3 * SECOND_MS;
 
 /** Below this share of the listed minutes, she is asked how much she did. */
 const MIN_TRAINED_RATIO = 0.75;
@@ -19,6 +18,7 @@ export interface PlayerSession {
   logId: string;
   workoutId: string;
   format: Workout['format'];
+  pacing: Pacing;
   start: Moment;
   status: 'playing' | 'paused' | 'finished';
   /** The position on the workout's timeline. */
@@ -32,6 +32,7 @@ export interface PlayerSession {
   easierMoveIds: string[];
   /** The id of the replacement that she chose in this session, by the id of the move that it replaces. */
   moveReplacements: Record<string, string>;
+  setEntries: SetEntry[];
   /** The attempts at this workout that existed when the session began. */
   priorAttemptIds: string[];
 }
@@ -41,6 +42,7 @@ export function createSession(logId: string, workout: Workout, start: Moment): P
     logId,
     workoutId: workout.id,
     format: workout.format,
+    pacing: workout.pacing,
     start,
     status: 'playing',
     positionMs: 0,
@@ -49,11 +51,12 @@ export function createSession(logId: string, workout: Workout, start: Moment): P
     updatedAt: start.at,
     easierMoveIds: [],
     moveReplacements: {},
+    setEntries: [],
     priorAttemptIds: [],
   };
 }
 
-function getEndMs(segment: Segment): number {
+export function getEndMs(segment: Segment): number {
   return (segment.startSeconds + segment.durationSeconds) * SECOND_MS;
 }
 
@@ -63,46 +66,20 @@ export function getSegmentIndex(session: PlayerSession, timeline: Segment[]): nu
   return index >= 0 ? index : timeline.length - 1;
 }
 
+export function findCurrentSegment(session: PlayerSession, timeline: Segment[]): Segment | undefined {
+  return timeline[getSegmentIndex(session, timeline)];
+}
+
 export function getRemainingSeconds(session: PlayerSession, segment: Segment): number {
   return Math.max(0, getEndMs(segment) - session.positionMs + session.extraRestMs) / SECOND_MS;
 }
 
-/** The rep that a counted exercise has reached at its illustrated tempo, from 1. */
-export function getCurrentRep(session: PlayerSession, segment: Segment): number {
-  const { reps = 1 } = segment.exercise;
-  const progress = 1 - getRemainingSeconds(session, segment) / segment.durationSeconds;
-  return Math.min(reps, Math.floor(progress * reps) + 1);
-}
-
-function moveTo(session: PlayerSession, timeline: Segment[], positionMs: number): PlayerSession {
+/** Finishes the session at the timeline's end. */
+export function seekSession(session: PlayerSession, timeline: Segment[], positionMs: number): PlayerSession {
   const totalMs = getTimelineSeconds(timeline) * SECOND_MS;
   return positionMs >= totalMs
     ? { ...session, positionMs: totalMs, status: 'finished' }
     : { ...session, positionMs };
-}
-
-function addElapsedTime(session: PlayerSession, timeline: Segment[], elapsedMs: number): PlayerSession {
-  const usedExtraMs = Math.min(session.extraRestMs, elapsedMs);
-  const extraRestMs = session.extraRestMs - usedExtraMs;
-  return moveTo({ ...session, extraRestMs }, timeline, session.positionMs + elapsedMs - usedExtraMs);
-}
-
-/** Time away counts down a rest, but an exercise waits for her, paused. None of it is time trained. */
-function addTimeAway(session: PlayerSession, timeline: Segment[], awayMs: number): PlayerSession {
-  const segment = timeline[getSegmentIndex(session, timeline)];
-  if (!segment || segment.kind === 'work') return { ...session, status: 'paused' };
-  if (awayMs < getRemainingSeconds(session, segment) * SECOND_MS)
-    return addElapsedTime(session, timeline, awayMs);
-  return { ...session, positionMs: getEndMs(segment), extraRestMs: 0, status: 'paused' };
-}
-
-/** Advances the GIF player to the wall clock's `now`. */
-export function advanceToTime(session: PlayerSession, timeline: Segment[], now: number): PlayerSession {
-  if (session.status !== 'playing') return session;
-  const elapsedMs = Math.max(0, now - session.updatedAt);
-  const updated = { ...session, updatedAt: now };
-  if (elapsedMs > AWAY_THRESHOLD_MS) return addTimeAway(updated, timeline, elapsedMs);
-  return addElapsedTime({ ...updated, trainedMs: session.trainedMs + elapsedMs }, timeline, elapsedMs);
 }
 
 /** The media time played since the last update of `session`. The wall clock bounds it, so a seek adds none. */
@@ -141,7 +118,7 @@ export function skipToNextExercise(session: PlayerSession, timeline: Segment[]):
   const next = timeline
     .slice(getSegmentIndex(session, timeline) + 1)
     .find((segment) => segment.kind === 'work');
-  return moveTo({ ...session, extraRestMs: 0 }, timeline, (next?.startSeconds ?? Infinity) * SECOND_MS);
+  return seekSession({ ...session, extraRestMs: 0 }, timeline, (next?.startSeconds ?? Infinity) * SECOND_MS);
 }
 
 /** Jumps to the start of the previous exercise, or to the workout's start from the first one. */
@@ -167,7 +144,7 @@ export function replaceSessionMove(
   timeline: Segment[],
   { moveId, replacementId }: MoveChoice,
 ): PlayerSession {
-  const segment = timeline[getSegmentIndex(session, timeline)];
+  const segment = findCurrentSegment(session, timeline);
   return {
     ...session,
     positionMs: segment?.kind === 'work' ? segment.startSeconds * SECOND_MS : session.positionMs,
@@ -175,8 +152,27 @@ export function replaceSessionMove(
   };
 }
 
+/** Moves the position from `timeline` to the same exercise of `newTimeline`: to its start, or into the rest before it. */
+export function alignPosition(
+  session: PlayerSession,
+  timeline: Segment[],
+  newTimeline: Segment[],
+): PlayerSession {
+  const segment = findCurrentSegment(session, timeline);
+  const newSegments = newTimeline.filter(({ exercise }) => exercise.order === segment?.exercise.order);
+  const [firstSegment] = newSegments;
+  const workSegment = newSegments.find(({ kind }) => kind === 'work');
+  if (!segment || !firstSegment || !workSegment) return session;
+
+  const remainingRestMs = segment.kind === 'work' ? 0 : getEndMs(segment) - session.positionMs;
+  const positionMs = workSegment.startSeconds * SECOND_MS - remainingRestMs;
+  return { ...session, positionMs: Math.max(firstSegment.startSeconds * SECOND_MS, positionMs) };
+}
+
+/** At least 1 once she has completed a set, so that the session can be saved. */
 export function getTrainedMinutes(session: PlayerSession, workout: Workout): number {
-  return Math.min(workout.minutes, Math.round(session.trainedMs / MINUTE_MS));
+  const minMinutes = countCompletedSets(session.setEntries) > 0 ? 1 : 0;
+  return Math.min(workout.minutes, Math.max(minMinutes, Math.round(session.trainedMs / MINUTE_MS)));
 }
 
 /** Reaching the end logs the listed minutes. Ending early logs those really trained. */

@@ -1,4 +1,5 @@
 import { listLoggableDates } from '../actions/dateRules';
+import { createSaveSetsAction } from '../actions/payloads';
 import type { ActionPayload } from '../actions/schema';
 import { listAttempts, listUncountedLogIds, type Attempt } from '../activity/attempts';
 import { listDaysAround } from '../activity/workoutLogs';
@@ -12,7 +13,10 @@ import { isUnloadedDay } from '../member/history';
 import type { Member } from '../member/types';
 import { getProgramDay, isEnrollmentItem } from '../schedule/enrollment';
 import { listWeekWorkouts } from '../schedule/programOverview';
+import { findSetLog } from '../sets/history';
+import { mergeMoveSets } from '../sets/moveSets';
 import { getTrainedMinutes, type PlayerSession } from './session';
+import { countCompletedSets, listCompletedMoves } from './setEntries';
 
 export type DatedAttempt = Attempt & { date: DateKey };
 
@@ -107,6 +111,28 @@ export function createFinishAction(
   return { type: 'finishWorkout', logId, workoutId, minutes, isRepeat, ...(itemId && { itemId }) };
 }
 
+/**
+ * The action that stores the completed sets of `session`, or null if it has none. They go to the attempt that it
+ * duplicates if that has sets already or is the longer one, so that one workout has one set log.
+ */
+export function createSessionSetsAction(
+  member: Member,
+  session: PlayerSession,
+  { minutes, isRepeat }: SessionAnswers,
+  catalog: Catalog,
+): ActionPayload | null {
+  const { logId, workoutId, start } = session;
+  const moves = listCompletedMoves(session.setEntries);
+  if (moves.length === 0) return null;
+
+  const duplicate = isRepeat ? undefined : findPossibleDuplicate(member, session, catalog);
+  const storedLog = duplicate && findSetLog(member, duplicate.date, duplicate.id);
+  if (storedLog) return createSaveSetsAction({ ...storedLog, moves: mergeMoveSets(storedLog.moves, moves) });
+  const { id, date } =
+    duplicate && duplicate.minutes > minutes ? duplicate : { id: logId, date: getLocalDate(start) };
+  return createSaveSetsAction({ id, date, workoutId, startedAt: start.at, moves });
+}
+
 /** The log that stands for a saved `session`: its own, or the one that it duplicates. */
 export function getSessionLog(member: Member, session: PlayerSession, catalog: Catalog): LogReference {
   const date = getLocalDate(session.start);
@@ -135,7 +161,10 @@ export function recordPriorAttempts(session: PlayerSession, member: Member): Pla
 export function isSessionCovered(member: Member, session: PlayerSession, workout: Workout): boolean {
   const date = getLocalDate(session.start);
   if (isUnloadedDay(member, date)) return true;
-  return listNearbyAttempts(member, workout.id, date).some(
+  const attempts = listNearbyAttempts(member, workout.id, date);
+  // No other attempt has the sets that she completed.
+  if (countCompletedSets(session.setEntries) > 0) return findById(attempts, session.logId) !== undefined;
+  return attempts.some(
     ({ id, minutes }) =>
       !session.priorAttemptIds.includes(id) && minutes >= getTrainedMinutes(session, workout),
   );

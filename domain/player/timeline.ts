@@ -1,4 +1,5 @@
 import type { Exercise } from '../catalog/schema';
+import type { PlannedSet } from './setEntries';
 
 export const GET_READY_SECONDS = 10;
 export const SIDE_SWITCH_SECONDS = 5;
@@ -10,6 +11,8 @@ export interface Segment {
   startSeconds: number;
   /** An estimate for a counted exercise. */
   durationSeconds: number;
+  /** Set by `addPlannedSets` if `exercise` is logged. */
+  set?: PlannedSet;
 }
 
 export type Dose = Pick<Exercise, 'seconds' | 'reps' | 'secondsPerRep'>;
@@ -18,7 +21,7 @@ export function getWorkSeconds({ seconds, reps = 0, secondsPerRep = 0 }: Dose): 
   return seconds ?? Math.round(reps * secondsPerRep);
 }
 
-function isSideSwitch(previous: Exercise, next: Exercise): boolean {
+export function isSideSwitch(previous: Exercise, next: Exercise): boolean {
   return previous.moveId === next.moveId && previous.side === 'right' && next.side === 'left';
 }
 

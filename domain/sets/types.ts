@@ -28,6 +28,8 @@ export interface SetLog {
   moves: MoveSets[];
 }
 
+export type SetLogContent = Omit<SetLog, 'stamp'>;
+
 export interface MoveSession extends MoveSets {
   logId: string;
   workoutId: string;

@@ -10,6 +10,7 @@ import {
 import { getPublicRows } from '@/domain/community/publicRows';
 import type { DataExport } from '@/domain/member/dataExport';
 import { decodeSummary, type StoredSummary } from '@/domain/member/storedFormat';
+import { decodeSetLogs } from '@/domain/sets/encoding';
 
 import type { CallContext } from './callable';
 import type { ServerMediaStorage } from './mediaStorage';
@@ -21,6 +22,7 @@ import { decodeSnapshot } from './store/snapshots';
 /** By collection id. Each expands an encoded field, or omits the fields that are another user's data. */
 const DOCUMENT_CONVERTERS: Record<string, (data: DocumentData) => object> = {
   members: (summary) => decodeSummary(summary as StoredSummary),
+  progress: ({ encodedSetLogs, ...year }) => ({ ...year, setLogs: decodeSetLogs(encodedSetLogs) }),
   users: ({ hiddenUserIds, ...account }) => account,
   threads: ({ formerStaffIds, coverGrant, ...thread }) => thread,
   reports: ({ reportedPerson, message, ...report }) => report,

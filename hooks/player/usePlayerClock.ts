@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { advanceToTime } from '@/domain/player/session';
+import { advanceToTime } from '@/domain/player/sessionClock';
 import type { Segment } from '@/domain/player/timeline';
 import { useDeviceStore } from '@/stores/device.store';
 import type { PlaybackControls } from '@/types/playback';

@@ -12,6 +12,9 @@ export const player = {
   skip: 'Skip',
   repProgress: '{{rep}} / {{reps}}',
   easier: 'Easier',
+  handsFree: 'Hands-free',
+  machineTaken: 'Machine is taken',
+  machineTakenHelp: 'These use other equipment. The change is just for today.',
   mute: 'Mute cues',
   unmute: 'Unmute cues',
   chapters: 'Chapters',
@@ -48,6 +51,10 @@ export const player = {
       'You played a minute of {{title}}. If you did the rest at your own pace, all {{listed}} minutes count.',
     message_other:
       'You played {{count}} minutes of {{title}}. If you did the rest at your own pace, all {{listed}} count.',
+    setsMessage_one:
+      'You got through {{title}} in about a minute. If you did it all, all {{listed}} minutes count. Your sets are saved with the log.',
+    setsMessage_other:
+      'You got through {{title}} in {{count}} minutes. If you did it all, all {{listed}} count. Your sets are saved with the log.',
     all: 'I did it all',
     trained: 'Log {{minutes}} min',
     nothing: 'Don’t log it',

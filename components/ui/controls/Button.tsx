@@ -16,6 +16,7 @@ const VARIANTS = {
 } satisfies Record<string, { container: string; color: ColorToken }>;
 
 const SIZES = {
+  hero: { container: 'min-h-[72px] rounded-3xl px-3 py-3', text: 'heading', iconSize: 24 },
   regular: { container: 'min-h-[52px] rounded-2xl px-5 py-3', text: 'strong', iconSize: 20 },
   compact: { container: 'min-h-11 rounded-xl px-3 py-2', text: 'label', iconSize: 16 },
 } as const;

@@ -8,6 +8,7 @@ import { Pressable } from './Pressable';
 const VARIANTS = {
   plain: { container: 'h-11 w-11', color: 'text', iconSize: 22 },
   surface: { container: 'h-12 w-12 bg-surface', color: 'text', iconSize: 22 },
+  large: { container: 'h-16 w-16 bg-surface', color: 'text', iconSize: 28 },
   filled: { container: 'h-12 w-12 bg-primary', color: 'onPrimary', iconSize: 22 },
   hero: { container: 'h-[72px] w-[72px] bg-primary', color: 'onPrimary', iconSize: 30 },
 } as const;

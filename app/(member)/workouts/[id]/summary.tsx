@@ -6,6 +6,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { LockedBadgeRow } from '@/components/badges/BadgeRow';
 import { EffortScale } from '@/components/player/EffortScale';
 import { StreakTile } from '@/components/points/StreakTile';
+import { SetLogRow, showSets } from '@/components/sets/SetLogRow';
 import { Button } from '@/components/ui/controls/Button';
 import { Card } from '@/components/ui/layout/Card';
 import { Celebration } from '@/components/ui/display/Celebration';
@@ -74,6 +75,7 @@ export default function WorkoutSummaryScreen() {
           onChange={(effort) => dispatch({ type: 'rateEffort', date, logId, effort })}
         />
       </Section>
+      <SetLogRow date={date} logId={logId} onPress={() => showSets({ date, logId })} />
       {nearestBadge && (
         <Section title={t('badges.next')}>
           <Card>

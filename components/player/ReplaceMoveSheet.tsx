@@ -1,7 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/controls/Button';
 import { Segmented } from '@/components/ui/controls/Segmented';
 import { Tag } from '@/components/ui/display/Tag';
 import { Text } from '@/components/ui/display/Text';
@@ -13,32 +12,37 @@ import { describeEquipment } from '@/components/workouts/workoutText';
 import type { MemberExercise } from '@/domain/body/memberExercises';
 import { getMoveDisplayFields } from '@/domain/body/replaceExercise';
 import { listReplacementOptions } from '@/domain/body/replacementOptions';
+import { listStationAlternatives } from '@/domain/body/stationAlternatives';
 import type { MoveChoice } from '@/domain/player/session';
-import type { DayProfile } from '@/domain/schedule/types';
+import { useDayProfile } from '@/hooks/member/useDayProfile';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 const SCOPES = ['once', 'always'] as const;
 
-interface ReplaceMoveProps {
+export type ReplacementCause = 'preference' | 'stationTaken';
+
+export interface ReplaceMoveProps {
   exercise: MemberExercise;
   /** All the sets of the workout. */
   exercises: MemberExercise[];
-  profile: DayProfile;
   onReplace: (choice: MoveChoice) => void;
 }
 
-function ReplaceMoveSheet({
+export function ReplaceMoveSheet({
   exercise,
   exercises,
-  profile,
+  cause,
   onReplace,
   onClose,
-}: ReplaceMoveProps & { onClose: () => void }) {
+}: ReplaceMoveProps & { cause: ReplacementCause; onClose: () => void }) {
   const catalog = useMember((state) => state.catalog);
+  const profile = useDayProfile();
   const dispatch = useMember((state) => state.dispatch);
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('once');
-  const options = listReplacementOptions(exercise, exercises, profile, catalog);
+  const isStationTaken = cause === 'stationTaken';
+  const listOptions = isStationTaken ? listStationAlternatives : listReplacementOptions;
+  const options = listOptions(exercise, exercises, profile, catalog);
   const { defaultMoveId } = exercise;
 
   async function chooseMove(moveId: string): Promise<void> {
@@ -56,15 +60,17 @@ function ReplaceMoveSheet({
         <EmptyState icon={SearchX} title={t('body.noOptionsTitle')} message={t('body.noOptionsMessage')} />
       ) : (
         <>
-          <Segmented
-            label={t('body.scopeLabel')}
-            options={SCOPES}
-            value={scope}
-            getLabel={(option) => t(`body.scopes.${option}`)}
-            onChange={setScope}
-          />
+          {!isStationTaken && (
+            <Segmented
+              label={t('body.scopeLabel')}
+              options={SCOPES}
+              value={scope}
+              getLabel={(option) => t(`body.scopes.${option}`)}
+              onChange={setScope}
+            />
+          )}
           <Text variant="small" color="muted">
-            {t(`body.scopeHelp.${scope}`)}
+            {t(isStationTaken ? 'player.machineTakenHelp' : `body.scopeHelp.${scope}`)}
           </Text>
           <ListGroup>
             {options.map((move) => (
@@ -82,21 +88,5 @@ function ReplaceMoveSheet({
         </>
       )}
     </Sheet>
-  );
-}
-
-export function ReplaceMoveButton({ onOpen, ...sheetProps }: ReplaceMoveProps & { onOpen: () => void }) {
-  const [isOpen, setIsOpen] = useState(false);
-
-  function openSheet(): void {
-    onOpen();
-    setIsOpen(true);
-  }
-
-  return (
-    <>
-      <Button variant="plain" size="compact" label={t('body.replace')} onPress={openSheet} />
-      {isOpen && <ReplaceMoveSheet {...sheetProps} onClose={() => setIsOpen(false)} />}
-    </>
   );
 }
