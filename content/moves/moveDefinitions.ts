@@ -19,6 +19,7 @@ import { supportedMoves } from './supportedMoves';
 import type { MoveDefinitions } from './types';
 import { upperBodyMoves } from './upperBodyMoves';
 import { walkingMoves } from './walkingMoves';
+import { yogaFlowMoves } from './yogaFlowMoves';
 import { yogaMoves } from './yogaMoves';
 
 export const moveDefinitions: MoveDefinitions = {
@@ -32,6 +33,7 @@ export const moveDefinitions: MoveDefinitions = {
   ...barreMoves,
   ...equipmentMoves,
   ...yogaMoves,
+  ...yogaFlowMoves,
   ...stretchMoves,
   ...pelvicFloorMoves,
   ...supportedMoves,

@@ -14,11 +14,14 @@ export const MOVE_IDS = [
   // Cardio
   'jumping-jack', 'step-jack', 'high-knees', 'butt-kicks', 'squat-jump', 'skater', 'mountain-climber', 'burpee',
   // Dance
-  'step-touch', 'hamstring-curl-step', 'mambo-step', 'disco-point', 'heel-dig',
+  'step-touch', 'hamstring-curl-step', 'mambo-step', 'disco-point', 'heel-dig', 'grapevine', 'v-step',
+  'knee-lift-clap', 'hip-sway',
   // Kickboxing
   'jab-cross', 'hook', 'uppercut', 'front-kick', 'side-kick', 'knee-strike',
+  'jab-cross-hook-uppercut', 'jab-cross-duck', 'jab-cross-knee', 'jab-cross-kick',
   // Barre
-  'plie', 'releve-plie', 'arabesque-lift', 'standing-side-leg-lift',
+  'plie', 'releve-plie', 'arabesque-lift', 'standing-side-leg-lift', 'port-de-bras', 'rond-de-jambe', 'passe',
+  'battement',
   // Dumbbells
   'biceps-curl', 'shoulder-press', 'lateral-raise', 'bent-over-row', 'triceps-kickback', 'romanian-deadlift',
   'goblet-squat', 'thruster', 'floor-press',
@@ -27,6 +30,9 @@ export const MOVE_IDS = [
   'kettlebell-swing',
   // Yoga
   'cat-cow', 'childs-pose', 'downward-dog', 'cobra', 'warrior-two', 'triangle', 'tree', 'chair-pose', 'low-lunge',
+  // Yoga flows
+  'sun-salutation', 'half-sun-salutation', 'warrior-flow', 'child-to-dog-flow', 'standing-to-mat',
+  'mat-to-standing', 'final-rest',
   // Stretching and breath
   'hamstring-stretch', 'quad-stretch', 'calf-stretch', 'chest-opener', 'knees-to-chest', 'butterfly',
   'seated-side-bend', 'neck-stretch', 'seated-breathing', 'sun-breath',
@@ -67,13 +73,15 @@ export const ONE_SIDED_MOVE_IDS: readonly MoveId[] = [
   'hamstring-stretch', 'quad-stretch', 'calf-stretch',
   'pallof-press', 'step-up', 'one-arm-dumbbell-row', 'dumbbell-reverse-lunge', 'suitcase-carry',
   'knee-side-plank', 'bulgarian-split-squat', 'single-leg-sit-to-stand', 'single-leg-calf-raise',
+  'jab-cross-hook-uppercut', 'jab-cross-duck', 'jab-cross-knee', 'jab-cross-kick', 'rond-de-jambe', 'passe',
+  'battement', 'warrior-flow',
 ];
 
 /** Done on a chair, or holding one. */
 // prettier-ignore
 export const CHAIR_MOVE_IDS: readonly MoveId[] = [
   'leg-swing', 'sit-to-stand', 'calf-raise', 'chair-dip', 'releve-plie', 'arabesque-lift',
-  'standing-side-leg-lift', 'quad-stretch',
+  'standing-side-leg-lift', 'rond-de-jambe', 'passe', 'battement', 'quad-stretch',
   'seated-leg-extension', 'seated-cat-cow', 'seated-hamstring-stretch', 'chair-breathing',
   'pelvic-floor-hold', 'pelvic-floor-squeeze',
   'one-arm-dumbbell-row', 'incline-push-up', 'decline-push-up', 'bulgarian-split-squat',

@@ -3,6 +3,7 @@ import type { Exercise } from '@/domain/catalog/schema';
 import { getGifId, getMusicLoopId, getPosterId, getShotPosterId, getVideoId } from '../mediaIds';
 import { expandBlock } from './expandBlock';
 import { deriveExtraRound } from './extraRound';
+import { getGapSeconds } from './gapSeconds';
 import { INSTRUCTOR_BY_STYLE } from './instructors';
 import { derivePacing, getMainLiftFields, listMainLiftIds } from './mainLifts';
 import { getWorkoutMusicTrack } from './musicTrack';
@@ -12,17 +13,14 @@ import { deriveTrainingEffect } from './trainingEffect';
 import type { Block, BuiltWorkout, ExerciseClip, WorkoutDefinition } from './types';
 import { moveDefinitions } from '../moves/moveDefinitions';
 
-const WARM_UP_REST_SECONDS = 5;
-/** Longer than in the warm-up, because cool-downs move between standing and the floor. */
-const COOL_DOWN_REST_SECONDS = 10;
-
-function expandSection(section: Exercise['section'], blocks: Block[]) {
-  return blocks.flatMap(expandBlock).map((set) => ({ ...set, section }));
+function expandSection(section: Exercise['section'], block: Block, sideSwitchSeconds: number) {
+  return expandBlock(block, sideSwitchSeconds).map((set) => ({ ...set, section }));
 }
 
 /** Marks the first round of `block` as the one that an extra round repeats. */
-function expandMainBlock(block: Block, blockIndex: number) {
-  const sets = expandSection('main', [block]);
+function expandMainBlock(block: Block, blockIndex: number, sideSwitchSeconds: number) {
+  const sets = expandSection('main', block, sideSwitchSeconds);
+  if (block.hasFixedRounds) return sets;
   const setsPerRound = sets.length / block.rounds;
   return sets.map((set, index) => (index < setsPerRound ? { ...set, roundGroup: blockIndex + 1 } : set));
 }
@@ -31,13 +29,20 @@ export function buildWorkout(definition: WorkoutDefinition): BuiltWorkout {
   const { posterMoveId, warmUp, main, coolDown, ...publishedFields } = definition;
   const instructor = INSTRUCTOR_BY_STYLE[definition.style];
   const { variant } = instructor;
-  const mainSets = main.flatMap(expandMainBlock);
+  const gapSeconds = getGapSeconds(definition.style);
+  const mainSets = main.flatMap((block, index) => expandMainBlock(block, index, gapSeconds.sideSwitch));
   const sets = [
-    ...expandSection('warmUp', [{ rounds: 1, restSeconds: WARM_UP_REST_SECONDS, sets: warmUp }]),
+    ...expandSection(
+      'warmUp',
+      { rounds: 1, restSeconds: gapSeconds.warmUp, sets: warmUp },
+      gapSeconds.sideSwitch,
+    ),
     ...mainSets,
-    ...expandSection('coolDown', [
-      { rounds: 1, restSeconds: COOL_DOWN_REST_SECONDS, finalRestSeconds: 0, sets: coolDown },
-    ]),
+    ...expandSection(
+      'coolDown',
+      { rounds: 1, restSeconds: gapSeconds.coolDown, finalRestSeconds: 0, sets: coolDown },
+      gapSeconds.sideSwitch,
+    ),
   ];
   const mainLiftIds = listMainLiftIds(definition);
   const clips: ExerciseClip[] = sets.map((set, index) => ({

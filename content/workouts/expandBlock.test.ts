@@ -25,6 +25,24 @@ describe('expandBlock', () => {
     expect(rightSide.restSeconds).toBe(10);
   });
 
+  it.each(['tree 30s', 'side-plank 30s'])(
+    'leaves no gap within "%s" when sideSwitchSeconds is 0',
+    (notation) => {
+      const [rightSide] = expandBlock({ rounds: 1, restSeconds: 20, sets: [notation] }, 0);
+      expect(rightSide.restSeconds).toBe(0);
+    },
+  );
+
+  it('applies firstSetCaption to the first set of each round', () => {
+    const sets = expandBlock({
+      rounds: 2,
+      restSeconds: 0,
+      firstSetCaption: 'Again.',
+      sets: ['march 8s', 'squat 8s'],
+    });
+    expect(sets.map((set) => set.caption)).toEqual(['Again.', undefined, 'Again.', undefined]);
+  });
+
   it('applies finalRestSeconds to the last set only', () => {
     const sets = expandBlock({ rounds: 3, restSeconds: 10, finalRestSeconds: 60, sets: ['squat 20s'] });
     expect(sets.map((set) => set.restSeconds)).toEqual([10, 10, 60]);

@@ -1,11 +1,11 @@
 import type { Exercise } from '@/domain/catalog/schema';
 
+import { DEFAULT_GAP_SECONDS } from './gapSeconds';
 import type { Block, SetNotation } from './types';
 import { MOVE_IDS, ONE_SIDED_MOVE_IDS, type MoveId } from '../moves/moveIds';
 import { getSecondsPerRep } from '../moves/tempo';
 
-const SIDE_SWITCH_SECONDS = 5;
-const SIDE_LYING_SWITCH_SECONDS = 10;
+const SIDE_LYING_SWITCH_RATIO = 2;
 const SIDE_LYING_MOVE_IDS: readonly MoveId[] = [
   'clamshell',
   'side-lying-leg-lift',
@@ -31,12 +31,12 @@ function parseSet(notation: SetNotation): Omit<ExpandedSet, 'side' | 'restSecond
   return { moveId, reps: Number(reps), secondsPerRep: getSecondsPerRep(moveId) };
 }
 
-function expandSet(notation: SetNotation, restSeconds: number): ExpandedSet[] {
+function expandSet(notation: SetNotation, restSeconds: number, sideSwitchSeconds: number): ExpandedSet[] {
   const set = parseSet(notation);
   if (!ONE_SIDED_MOVE_IDS.includes(set.moveId)) return [{ ...set, restSeconds }];
   const switchSeconds = SIDE_LYING_MOVE_IDS.includes(set.moveId)
-    ? SIDE_LYING_SWITCH_SECONDS
-    : SIDE_SWITCH_SECONDS;
+    ? sideSwitchSeconds * SIDE_LYING_SWITCH_RATIO
+    : sideSwitchSeconds;
   return [
     { ...set, side: 'right', restSeconds: switchSeconds },
     { ...set, side: 'left', restSeconds },
@@ -44,16 +44,15 @@ function expandSet(notation: SetNotation, restSeconds: number): ExpandedSet[] {
 }
 
 /** Unrolls the rounds of a block, and splits each one-sided set into right, then left. */
-export function expandBlock({
-  rounds,
-  restSeconds,
-  finalRestSeconds = restSeconds,
-  caption,
-  sets,
-}: Block): ExpandedSet[] {
+export function expandBlock(
+  { rounds, restSeconds, finalRestSeconds = restSeconds, caption, firstSetCaption = caption, sets }: Block,
+  sideSwitchSeconds = DEFAULT_GAP_SECONDS.sideSwitch,
+): ExpandedSet[] {
   const notations = Array.from({ length: rounds }, () => sets).flat();
-  const expandedSets = notations.flatMap((notation, index) =>
-    expandSet(notation, index === notations.length - 1 ? finalRestSeconds : restSeconds),
-  );
-  return caption ? expandedSets.map((set) => ({ ...set, caption })) : expandedSets;
+  return notations.flatMap((notation, index) => {
+    const setRestSeconds = index === notations.length - 1 ? finalRestSeconds : restSeconds;
+    const setCaption = index % sets.length === 0 ? firstSetCaption : caption;
+    const expandedSets = expandSet(notation, setRestSeconds, sideSwitchSeconds);
+    return setCaption ? expandedSets.map((set) => ({ ...set, caption: setCaption })) : expandedSets;
+  });
 }

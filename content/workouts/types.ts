@@ -17,6 +17,10 @@ export interface Block {
   finalRestSeconds?: number;
   /** Shown and spoken in each set instead of the move's cues. */
   caption?: string;
+  /** Replaces `caption` in the first set of each round. */
+  firstSetCaption?: string;
+  /** Excludes the block from extra rounds. */
+  hasFixedRounds?: boolean;
   sets: SetNotation[];
 }
 

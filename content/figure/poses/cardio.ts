@@ -2,6 +2,7 @@ import type { Motion } from '../animation';
 import type { AnimationGroup } from './types';
 import { clamp, lerp, sin } from '../geometry/scalar';
 import { add, lerpVector } from '../geometry/vector';
+import { BEAT_SECONDS } from '../posing/beat';
 import {
   getHipAboveAnkle,
   getLeanOverHands,
@@ -72,7 +73,7 @@ function getBurpeePose(time: number): Pose {
 
 export const cardioAnimations = {
   'jumping-jack': {
-    durationSeconds: 1.2,
+    durationSeconds: 2 * BEAT_SECONDS,
     cameraYaw: 78,
     motion: createCycle(0.42, (time) => {
       const spread = easePulse(time, 0.1, 0.4, 0.6, 0.9);
@@ -92,7 +93,7 @@ export const cardioAnimations = {
   },
 
   'step-jack': {
-    durationSeconds: 2.88,
+    durationSeconds: 4 * BEAT_SECONDS,
     cameraYaw: 78,
     motion: createAlternatingReps((step, activeSide) => ({
       hip: [-3 * step, 89 - 6 * step, 3 * activeSide * step],
@@ -110,13 +111,13 @@ export const cardioAnimations = {
   },
 
   'high-knees': {
-    durationSeconds: 0.96,
+    durationSeconds: 2 * BEAT_SECONDS,
     cameraYaw: 24,
     motion: createJog((lift) => swingLeg({ flexion: 98 * lift, kneeBend: 105 * lift, toePoint: 22 })),
   },
 
   'butt-kicks': {
-    durationSeconds: 1.04,
+    durationSeconds: 2 * BEAT_SECONDS,
     cameraYaw: 16,
     motion: createJog((lift) => swingLeg({ flexion: 2, kneeBend: lerp(60, 132, lift), toePoint: 28 })),
   },
@@ -149,7 +150,7 @@ export const cardioAnimations = {
   },
 
   skater: {
-    durationSeconds: 2.24,
+    durationSeconds: 4 * BEAT_SECONDS,
     cameraYaw: 90,
     cameraPitch: 12,
     motion: createCycle(0.25, (time) => {
@@ -211,5 +212,5 @@ export const cardioAnimations = {
     }),
   },
 
-  burpee: { durationSeconds: 4.4, cameraYaw: 14, motion: createCycle(0.28, getBurpeePose) },
+  burpee: { durationSeconds: 8 * BEAT_SECONDS, cameraYaw: 14, motion: createCycle(0.28, getBurpeePose) },
 } satisfies AnimationGroup;

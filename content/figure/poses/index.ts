@@ -6,6 +6,7 @@ import { barreAnimations } from './barre';
 import { bodyweightAnimations } from './bodyweight';
 import { cableAnimations } from './cable';
 import { cardioAnimations } from './cardio';
+import { combinationAnimations } from './combinations';
 import { coreAnimations } from './core';
 import { danceAnimations } from './dance';
 import { dumbbellAnimations } from './dumbbells';
@@ -22,6 +23,7 @@ import { supportedAnimations } from './supported';
 import { upperBodyAnimations } from './upperBody';
 import { walkingAnimations } from './walking';
 import { yogaAnimations } from './yoga';
+import { yogaFlowAnimations } from './yogaFlows';
 
 export const MOVE_ANIMATIONS: Record<MoveId, MoveAnimation> = {
   ...bandAnimations,
@@ -30,6 +32,7 @@ export const MOVE_ANIMATIONS: Record<MoveId, MoveAnimation> = {
   ...bodyweightAnimations,
   ...cableAnimations,
   ...cardioAnimations,
+  ...combinationAnimations,
   ...coreAnimations,
   ...danceAnimations,
   ...dumbbellAnimations,
@@ -46,4 +49,5 @@ export const MOVE_ANIMATIONS: Record<MoveId, MoveAnimation> = {
   ...upperBodyAnimations,
   ...walkingAnimations,
   ...yogaAnimations,
+  ...yogaFlowAnimations,
 };

@@ -1,21 +1,13 @@
 import type { AnimationGroup } from './types';
 import { lerp } from '../geometry/scalar';
-import { DOWN } from '../geometry/vector';
+import { BEAT_SECONDS } from '../posing/beat';
+import { GUARD_ARM, pinHookArm } from '../posing/boxingPositions';
 import { blendLimb, pinArm, pinFoot, swingLeg } from '../posing/limbs';
 import { BALL_X, STANDING } from '../posing/standingPositions';
-import { createAlternatingReps, createCycle, createRep, easePulse, easeStep } from '../posing/timing';
-import { RIGHT_SIDE, type ArmPose, type Pose, type Side } from '../skeleton/pose';
+import { createAlternatingReps, createCycle, easePulse, easeStep } from '../posing/timing';
+import { RIGHT_SIDE, type Pose, type Side } from '../skeleton/pose';
 
-const GUARD_ARM = pinArm('chest', [19, 3, 11], [0.2, -1, 0.2], { grip: 1, roll: 20 });
 const CHEEK_GUARD_ARM = pinArm('chest', [15, 6, 12.5], [0.1, -1, 0.55], { grip: 1, roll: 20 });
-
-/** A bent arm with the elbow at shoulder height. The fist is lateral at a `sweep` of 0 and in front at 1. */
-function pinHookArm(sweep: number): ArmPose {
-  return pinArm('chest', [lerp(20, 32, sweep), lerp(11, 9, sweep), lerp(45, 29, sweep)], [0.1, -0.1, 1], {
-    grip: 1,
-    palm: DOWN,
-  });
-}
 
 /** A square stance in which the heel on `activeSide` lifts and turns with the hip. */
 function createPivotStance(activeSide: Side, pivot: number): Pose['legs'] {
@@ -26,48 +18,17 @@ function createPivotStance(activeSide: Side, pivot: number): Pose['legs'] {
 }
 
 export const kickboxingAnimations = {
-  'jab-cross': {
-    durationSeconds: 2,
-    cameraYaw: 20,
-    secondaryYaw: 60,
-    motion: createCycle(0.57, (time) => {
-      const jab = easePulse(time, 0.05, 0.2, 0.23, 0.42);
-      const cross = easePulse(time, 0.37, 0.55, 0.6, 0.85);
-      const turn = -22 - 4 * jab + 32 * cross;
-      const twist = -4 - 16 * jab + 26 * cross;
-      return {
-        hip: [3 * jab + 7 * cross, 83, 0],
-        lean: 6 + 4 * cross,
-        turn,
-        twist,
-        headTurn: -turn - twist,
-        legs: (side) =>
-          side === RIGHT_SIDE
-            ? pinFoot([-18, 0, 15], { pitch: 14 + 31 * cross, yaw: 28 * (1 - cross) })
-            : pinFoot([36, 0, -10], { yaw: 10 }),
-        arms: (side) => {
-          const isRearArm = side === RIGHT_SIDE;
-          const punch = pinArm('world', [isRearArm ? 72 : 67.5, 131, side * 4], [0, -1, side * 0.4], {
-            grip: 1,
-            palm: DOWN,
-          });
-          return blendLimb(GUARD_ARM, punch, isRearArm ? cross : jab);
-        },
-      };
-    }),
-  },
-
   hook: {
-    durationSeconds: 2.4,
+    durationSeconds: 4 * BEAT_SECONDS,
     cameraYaw: 90,
     cameraPitch: 5,
     motion: createAlternatingReps(
       (_, activeSide, repTime) => {
         const windUp = easePulse(repTime, 0, 0.24, 0.24, 0.5);
         const armLift = easePulse(repTime, 0.04, 0.3, 0.68, 0.96);
-        const punch = easePulse(repTime, 0.24, 0.54, 0.66, 0.98);
+        const punch = easePulse(repTime, 0.22, 0.5, 0.62, 0.98);
         const rotation = activeSide * (punch - 0.4 * windUp);
-        const hookArm = pinHookArm(easeStep(repTime, 0.26, 0.54));
+        const hookArm = pinHookArm(easeStep(repTime, 0.24, 0.5));
         return {
           hip: [-2, 85.5 - 3 * windUp, -6 * rotation],
           lean: 2,
@@ -83,7 +44,7 @@ export const kickboxingAnimations = {
   },
 
   uppercut: {
-    durationSeconds: 2.4,
+    durationSeconds: 4 * BEAT_SECONDS,
     cameraYaw: 22,
     motion: createAlternatingReps((_, activeSide, repTime) => {
       const dip = easePulse(repTime, 0, 0.24, 0.24, 0.48);
@@ -108,7 +69,7 @@ export const kickboxingAnimations = {
   },
 
   'front-kick': {
-    durationSeconds: 4,
+    durationSeconds: 8 * BEAT_SECONDS,
     cameraYaw: 22,
     motion: createAlternatingReps((_, activeSide, repTime) => {
       const chamber = easePulse(repTime, 0.04, 0.34, 0.68, 0.96);
@@ -129,7 +90,7 @@ export const kickboxingAnimations = {
   },
 
   'side-kick': {
-    durationSeconds: 2.4,
+    durationSeconds: 4 * BEAT_SECONDS,
     cameraYaw: 82,
     motion: createCycle(0.51, (time) => {
       const chamber = easePulse(time, 0.04, 0.34, 0.68, 0.96);
@@ -158,24 +119,27 @@ export const kickboxingAnimations = {
   },
 
   'knee-strike': {
-    durationSeconds: 1.76,
+    durationSeconds: 4 * BEAT_SECONDS,
     cameraYaw: 20,
-    motion: createRep((strike) => ({
-      hip: [lerp(-12, 3, strike), lerp(82, 89, strike), -3 * strike],
-      lean: lerp(16, -5, strike),
-      curl: lerp(-5, 10, strike),
-      legs: (side) =>
-        side === RIGHT_SIDE
-          ? blendLimb(
-              pinFoot([-46, 0, 10], { pitch: 45 }),
-              swingLeg({ flexion: 98, kneeBend: 122, toePoint: 40 }),
-              strike,
-            )
-          : pinFoot([BALL_X, 0, -9]),
-      arms: () =>
-        pinArm('chest', [lerp(45, 30, strike), lerp(14, -22, strike), 13], [0, -1, 0.5], {
-          grip: lerp(0.4, 1, strike),
-        }),
-    })),
+    motion: createCycle(0.5, (time) => {
+      const strike = easePulse(time, 0.2, 0.5, 0.5, 0.8);
+      return {
+        hip: [lerp(-12, 3, strike), lerp(82, 89, strike), -3 * strike],
+        lean: lerp(16, -5, strike),
+        curl: lerp(-5, 10, strike),
+        legs: (side) =>
+          side === RIGHT_SIDE
+            ? blendLimb(
+                pinFoot([-46, 0, 10], { pitch: 45 }),
+                swingLeg({ flexion: 98, kneeBend: 122, toePoint: 40 }),
+                strike,
+              )
+            : pinFoot([BALL_X, 0, -9]),
+        arms: () =>
+          pinArm('chest', [lerp(45, 30, strike), lerp(14, -22, strike), 13], [0, -1, 0.5], {
+            grip: lerp(0.4, 1, strike),
+          }),
+      };
+    }),
   },
 } satisfies AnimationGroup;

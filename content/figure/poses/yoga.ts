@@ -12,6 +12,7 @@ import {
 import { pinArm, pinFoot, pinPalmToFloor, swingArm, WRIST_HEIGHT } from '../posing/limbs';
 import { BALL_X, createStance } from '../posing/standingPositions';
 import { createCycle, createHold, createRep, easePulse } from '../posing/timing';
+import { pinPrayerHand } from '../posing/yogaPositions';
 import { ANKLE_TO_BALL, THIGH_LENGTH } from '../skeleton/dimensions';
 import { RIGHT_SIDE, type Pose, type Side } from '../skeleton/pose';
 import { solveChain } from '../skeleton/solveChain';
@@ -158,12 +159,7 @@ export const yogaAnimations = {
               toeBend: 0,
             }
           : pinFoot([BALL_X, 0, -7], { yaw: -6 }),
-      arms: (side) =>
-        pinArm('chest', [19, -13, 2.6], [0, -0.7, 1], {
-          fingers: [0.2, 1, -0.08 * side],
-          palm: [0, 0, -side],
-          grip: 0,
-        }),
+      arms: pinPrayerHand,
     })),
   },
 
