@@ -12,6 +12,7 @@ import { describeTrainingDays } from '@/components/profile/trainingDaysText';
 import { describeProgramPosition } from '@/components/program/programText';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
 import { RecentWorkouts } from '@/components/progress/RecentWorkouts';
+import { RecentRecords } from '@/components/progression/RecentRecords';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
@@ -110,6 +111,7 @@ export function MemberOverview() {
         </Section>
       )}
       <RecentWorkouts isReadOnly maxCount={10} />
+      <RecentRecords recordsPath={`/coach/members/${id}/records`} />
       <ProgressCharts emptyTitle={t('coach.noWorkouts')} />
     </Screen>
   );

@@ -55,6 +55,7 @@ function createHistorySeed(dayCount: number, answers: Partial<OnboardingAnswers>
       answers: buildOnboardingAnswers({
         displayName: account.name,
         minutesPerDay: 30,
+        equipment: ['dumbbells'],
         trainingDays: createSampleTrainingDays(today),
         ...answers,
       }),

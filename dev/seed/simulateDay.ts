@@ -10,6 +10,7 @@ import { findNextProgram } from '@/domain/schedule/programOverview';
 
 import type { ActionRecorder } from './actionRecorder';
 import type { SeededRandom } from './seededRandom';
+import { applyFatigue, listSuggestedSets } from './simulateSets';
 
 const COMPLETION_PROBABILITIES: Record<ItemType, number> = {
   workout: 0.9,
@@ -53,7 +54,11 @@ function completeItem({ catalog, random, recorder }: Simulation, date: DateKey, 
     return;
   }
   const logId = recorder.createId();
+  const startedAt = recorder.getNow();
+  const moves = applyFatigue(listSuggestedSets(recorder.getMember(), workout, date, catalog), random);
   recorder.recordAction({ type: 'finishWorkout', logId, workoutId: workout.id, minutes: workout.minutes });
+  if (moves.length > 0)
+    recorder.recordAction({ type: 'saveSets', date, logId, workoutId: workout.id, startedAt, moves });
   recorder.advanceClockBy(workout.minutes);
   recorder.recordAction({ type: 'rateEffort', date, logId, effort: random.drawInteger(2, 4) });
 }

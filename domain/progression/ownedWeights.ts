@@ -2,19 +2,21 @@ import { z } from 'zod/v3';
 
 import { isGymOnly } from '../catalog/places';
 import type { Equipment, LoadKind, Place } from '../catalog/vocabulary';
-import { MAX_OWNED_WEIGHTS, MAX_SET_WEIGHT_KG } from '../limits';
+import { MAX_QUANTITY_LENGTH } from '../input/numbers';
+import { MAX_HANDHELD_WEIGHT_KG, parseWeightKg } from '../input/setForm';
+import { MAX_OWNED_WEIGHTS } from '../limits';
 import type { Units } from '../progress/measures';
 import { toDisplayWeight, toWeightKg } from '../sets/weight';
+import { createRawTextSchema } from '../validation';
 
 const OWNED_WEIGHT_EQUIPMENT = ['dumbbells', 'kettlebell'] as const;
 export type OwnedWeightEquipment = (typeof OWNED_WEIGHT_EQUIPMENT)[number];
 
-const weightListSchema = z
-  .number()
-  .positive()
-  .max(MAX_SET_WEIGHT_KG)
-  .array()
-  .max(MAX_OWNED_WEIGHTS, 'ownedWeightCount');
+const ownedWeightSchema = z
+  .number({ message: 'setWeightInvalid' })
+  .positive('ownedWeightZero')
+  .max(MAX_HANDHELD_WEIGHT_KG, 'handheldWeightRange');
+const weightListSchema = ownedWeightSchema.array().max(MAX_OWNED_WEIGHTS, 'ownedWeightCount');
 
 /** An empty list means that she has not said which weights she owns. */
 export const ownedWeightsSchema = z
@@ -22,6 +24,13 @@ export const ownedWeightsSchema = z
   .strict();
 
 export type OwnedWeights = z.infer<typeof ownedWeightsSchema>;
+
+export function createOwnedWeightFormSchema(units: Units) {
+  const weightSchema = createRawTextSchema(MAX_QUANTITY_LENGTH, 'setWeightInvalid')
+    .transform((text) => parseWeightKg(text, units))
+    .pipe(ownedWeightSchema);
+  return z.object({ weightKg: weightSchema });
+}
 
 export const EMPTY_OWNED_WEIGHTS: OwnedWeights = { dumbbells: [], kettlebell: [] };
 

@@ -22,6 +22,7 @@ const PROFILE_CHANGES = [
   { minutesPerDay: 45, equipment: ['dumbbells'] },
   { trainingDays: { tue: 20, sat: 60 } },
   { trainingDays: { mon: null, wed: null, thu: 45, fri: null, sun: null }, goals: ['endurance', 'stress'] },
+  { ownedWeightsKg: { dumbbells: [4, 6], kettlebell: [] } },
   { diet: 'vegan' },
   { diet: 'highProtein' },
   { pregnancyStatus: 'pregnant' },

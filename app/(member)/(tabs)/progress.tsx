@@ -8,6 +8,7 @@ import { HealthStatusRow } from '@/components/progress/HealthStatusRow';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
 import { ProgressLinks } from '@/components/progress/ProgressLinks';
 import { RecentWorkouts } from '@/components/progress/RecentWorkouts';
+import { RecentRecords } from '@/components/progression/RecentRecords';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { Button } from '@/components/ui/controls/Button';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
@@ -20,6 +21,7 @@ export default function ProgressScreen() {
       <ProgressLinks />
       <Button icon={Plus} label={t('progress.logEntry')} onPress={() => router.push('/entries/edit')} />
       <UploadNotice />
+      <RecentRecords recordsPath="/records" />
       <ProgressCharts emptyTitle={t('progress.empty')} />
       <LatestWatchMatchNotice />
       <RecentWorkouts maxCount={3} />

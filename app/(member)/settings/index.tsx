@@ -5,6 +5,7 @@ import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { UploadNotice } from '@/components/photos/UploadNotice';
 import { StageControls } from '@/components/pregnancy/StageControls';
 import { SafetyAdviceSheet } from '@/components/profile/SafetyAdviceSheet';
+import { describeOwnedWeights } from '@/components/progression/progressionText';
 import { DeleteAccountButton } from '@/components/settings/DeleteAccountButton';
 import { HealthSettings } from '@/components/settings/HealthSettings';
 import { MembershipRow } from '@/components/settings/MembershipRow';
@@ -20,6 +21,7 @@ import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { Section } from '@/components/ui/layout/Section';
 import { Segmented } from '@/components/ui/controls/Segmented';
 import { UNITS } from '@/domain/progress/measures';
+import { listOwnedWeightEquipment } from '@/domain/progression/ownedWeights';
 import { useResolvedProfile } from '@/hooks/member/useResolvedProfile';
 import { t } from '@/locales';
 import { useAuthStore } from '@/stores/auth.store';
@@ -51,6 +53,13 @@ export default function SettingsScreen() {
               onPress={() => router.push(`/settings/${id}`)}
             />
           ))}
+          {listOwnedWeightEquipment(profile).length > 0 && (
+            <ListRow
+              title={t('progression.owned.title')}
+              subtitle={describeOwnedWeights(profile) || t('progression.owned.none')}
+              onPress={() => router.push('/settings/weights')}
+            />
+          )}
           {profile.pregnancyStatus !== 'none' && (
             <ListRow title={t('safety.title')} onPress={() => setIsAdviceOpen(true)} />
           )}

@@ -68,6 +68,8 @@ export function listMemberStops({ lastRating }, coach) {
     { path: `/recipes/${recipe.id}`, heading: recipe.title, text: recipe.steps[0] },
     { path: '/progress', heading: 'Progress', text: 'Log entry' },
     { path: '/history', heading: 'Workout history' },
+    { path: '/records', heading: 'Strength records' },
+    { path: '/records/squat', heading: catalog.moves.find('squat').name },
     { path: '/entries', heading: 'Entries and photos' },
     { path: '/entries/edit', heading: 'Log entry', text: 'Weight (kg)' },
     { path: '/habits', text: /^Strength grows each day/ },
@@ -85,6 +87,7 @@ export function listMemberStops({ lastRating }, coach) {
     { path: '/settings/days', heading: 'Your days', text: 'Wednesday' },
     { path: '/settings/body', heading: 'Your body', text: 'Pelvic girdle pain' },
     { path: '/settings/routine', text: 'Where do you train?' },
+    { path: '/settings/weights', heading: 'Your weights' },
     { path: '/your-data', heading: 'Who sees it' },
     { path: '/delete-account', heading: 'Delete account', text: 'This can’t be undone.' },
     // The players come last, since the workout player asks before she leaves it.
@@ -101,6 +104,7 @@ export function listCoachStops({ userId }) {
     { path: '/coach/settings', heading: 'Theme' },
     { path: memberPath, heading: LONGEST_NAME, text: 'Assign a program' },
     { path: `${memberPath}/program`, text: 'Steady start' },
+    { path: `${memberPath}/records`, heading: 'Strength records' },
     { path: `${memberPath}/entries`, heading: 'Entries and photos' },
   ];
 }

@@ -21,11 +21,11 @@ import { WalkActions } from '@/components/workouts/WalkActions';
 import { WatchButton } from '@/components/workouts/WatchButton';
 import { WatchedTag } from '@/components/workouts/WatchedTag';
 import { describeEquipment } from '@/components/workouts/workoutText';
-import { listAdaptedExercises } from '@/domain/body/memberExercises';
+import { listMemberExercises } from '@/domain/body/memberExercises';
 import { getBaseWorkoutId } from '@/domain/catalog/extraRounds';
 import type { Workout } from '@/domain/catalog/schema';
 import { useMember } from '@/hooks/member/useMember';
-import { useAdaptedWorkout, useMovePreferences } from '@/hooks/member/useMovePreferences';
+import { useAdaptedWorkout } from '@/hooks/member/useMovePreferences';
 import { t } from '@/locales';
 import { formatMinutes } from '@/locales/format';
 
@@ -35,8 +35,9 @@ function WorkoutFooter({ workout }: { workout: Workout }) {
 }
 
 function WorkoutDetail({ workout }: { workout: Workout }) {
-  const catalog = useMember((state) => state.catalog);
-  const preferences = useMovePreferences();
+  const exercises = useMember(({ member, today, catalog }) =>
+    listMemberExercises(member, { workoutId: workout.id, date: today }, catalog),
+  );
   const adaptedWorkout = useAdaptedWorkout(workout);
 
   return (
@@ -66,7 +67,7 @@ function WorkoutDetail({ workout }: { workout: Workout }) {
         <PregnancySafeTag workout={workout} />
       </View>
       <OfflineControl workout={workout} />
-      <ExerciseList exercises={listAdaptedExercises(workout, preferences, catalog)} />
+      <ExerciseList exercises={exercises} />
     </Screen>
   );
 }

@@ -1,0 +1,5 @@
+import { RecordList } from '@/components/progression/RecordList';
+
+export default function RecordsScreen() {
+  return <RecordList recordsPath="/records" />;
+}
