@@ -83,9 +83,9 @@ export function getSideStep({ direction, repTime, stepLength, halfWidth }: SideS
 } {
   const getOffset = (progress: number) => direction * stepLength * (progress - 0.5);
   return {
-    hipZ: getOffset(easeStep(repTime, 0.05, 0.85)),
+    hipZ: getOffset(easeStep(repTime, 0.05, 0.95)),
     legs: (side) => {
-      const progress = side === direction ? easeStep(repTime, 0, 0.42) : easeStep(repTime, 0.46, 0.9);
+      const progress = side === direction ? easeStep(repTime, 0, 0.5) : easeStep(repTime, 0.5, 1);
       const lift = getArc(progress);
       return pinFoot([BALL_X, 4 * lift, side * halfWidth + getOffset(progress)], {
         pitch: 20 * lift,
