@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import type { Workout } from '@/domain/catalog/schema';
 import { readRecord, writeRecord } from '@/lib/storage';
 
 const STORAGE_KEY = 'preferences';
@@ -8,9 +9,14 @@ const STORAGE_KEY = 'preferences';
 interface Preferences {
   theme: 'system' | 'light' | 'dark';
   isMuted: boolean;
+  isMusicOnByFormat: Record<Workout['format'], boolean>;
 }
 
-export const usePreferencesStore = create<Preferences>(() => ({ theme: 'system', isMuted: false }));
+export const usePreferencesStore = create<Preferences>(() => ({
+  theme: 'system',
+  isMuted: false,
+  isMusicOnByFormat: { video: true, gif: false },
+}));
 
 export async function restorePreferences(): Promise<void> {
   usePreferencesStore.setState((await readRecord<Preferences>(STORAGE_KEY)) ?? {});
@@ -19,4 +25,13 @@ export async function restorePreferences(): Promise<void> {
 export function updatePreferences(changes: Partial<Preferences>): Promise<void> {
   usePreferencesStore.setState(changes);
   return writeRecord(STORAGE_KEY, usePreferencesStore.getState());
+}
+
+/** Turning the music on also unmutes, since it would otherwise stay silent. */
+export function setMusicPreference(format: Workout['format'], isOn: boolean): Promise<void> {
+  const { isMuted, isMusicOnByFormat } = usePreferencesStore.getState();
+  return updatePreferences({
+    isMuted: isMuted && !isOn,
+    isMusicOnByFormat: { ...isMusicOnByFormat, [format]: isOn },
+  });
 }

@@ -80,3 +80,9 @@ export function listPrefetchUrls(catalog: Catalog, items: PrefetchItem[]): strin
     ...media.flatMap(({ optionalUrls }) => optionalUrls),
   ]);
 }
+
+/** The addresses of the few tracks that all workouts share. */
+export function listMusicUrls(catalog: Catalog): string[] {
+  const musicIds = catalog.workouts.list().flatMap((workout) => workout.musicId ?? []);
+  return listMediaUrls(catalog, musicIds);
+}

@@ -1,25 +1,28 @@
 import { useEffect } from 'react';
 
-import { listPrefetchItems, listPrefetchUrls } from '@/domain/library/offlineMedia';
+import { listMusicUrls, listPrefetchItems, listPrefetchUrls } from '@/domain/library/offlineMedia';
 import { createRetryingTask } from '@/lib/sync/retryingTask';
 import { cacheMedia, pruneMediaCache } from '@/stores/mediaCache.store';
 import { useAuthStore } from '@/stores/auth.store';
 import { useDeviceStore } from '@/stores/device.store';
+import { usePreferencesStore } from '@/stores/preferences.store';
 
 import { useMember } from '../member/useMember';
 
-/** Keeps the GIFs of the coming week's workouts, and the audio of her next meditations, on this device. */
+/** Keeps the coming week's GIFs, her next meditations and, if she uses it, the workout music on this device. */
 export function useMediaPrefetch(): void {
   const catalog = useMember((state) => state.catalog);
   const items = useMember(({ member, today }) => listPrefetchItems(member, today));
   const isBackendReady = useAuthStore((auth) => auth.isBackendReady);
   const isOnline = useDeviceStore((device) => device.isOnline);
+  const usesMusic = usePreferencesStore((preferences) => preferences.isMusicOnByFormat.gif);
 
   useEffect(() => {
     if (!isBackendReady || !isOnline) return;
     const abortController = new AbortController();
     const task = createRetryingTask(async () => {
       await cacheMedia(listPrefetchUrls(catalog, items), abortController.signal);
+      if (usesMusic) await cacheMedia(listMusicUrls(catalog), abortController.signal);
       if (!abortController.signal.aborted) await pruneMediaCache(catalog.media.list().map(({ url }) => url));
     });
     task.trigger();
@@ -27,5 +30,5 @@ export function useMediaPrefetch(): void {
       abortController.abort();
       task.stop();
     };
-  }, [catalog, items, isBackendReady, isOnline]);
+  }, [catalog, items, isBackendReady, isOnline, usesMusic]);
 }

@@ -9,6 +9,7 @@ import { useDeviceStore } from '@/stores/device.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 import type { PlaybackControls } from '@/types/playback';
 
+import { useIsMusicOn } from './useIsMusicOn';
 import { useHasLasted } from '../device/useHasLasted';
 import { useMediaUrl } from '../media/useMediaUrl';
 
@@ -30,6 +31,7 @@ interface VideoPlaybackOptions {
  */
 export function useVideoPlayback({ workout, session, controls, isFullScreen }: VideoPlaybackOptions) {
   const isMuted = usePreferencesStore((preferences) => preferences.isMuted);
+  const isMusicOn = useIsMusicOn('video');
   const isForeground = useDeviceStore((device) => device.isForeground);
 
   // Constant, since a new source replaces the player, and a catalogue update can change the URL during playback.
@@ -83,9 +85,10 @@ export function useVideoPlayback({ workout, session, controls, isFullScreen }: V
     else player.pause();
   }, [player, shouldPlay]);
 
+  const isSilent = workout.musicId ? !isMusicOn : isMuted;
   useEffect(() => {
-    player.muted = isMuted;
-  }, [player, isMuted]);
+    player.muted = isSilent;
+  }, [player, isSilent]);
 
   const isPausedExternally = useHasLasted(
     shouldPlay && status === 'readyToPlay' && !isVideoPlaying,

@@ -12,6 +12,7 @@ export { masterClass } from './masterClass';
 export { meditation } from './meditation';
 export { messages } from './messages';
 export { moderation } from './moderation';
+export { music } from './music';
 export { nutrition } from './nutrition';
 export { onboarding } from './onboarding';
 export { periods } from './periods';

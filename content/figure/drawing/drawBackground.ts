@@ -1,4 +1,3 @@
-import { FRAME_HEIGHT, FRAME_WIDTH } from './camera';
 import { BACKGROUND_COLOR, CIRCLE_COLOR, FLOOR_COLOR, shadeColor } from './colors';
 import { createRoundedPolygon, drawChair, drawWall } from './drawFurniture';
 import type { Painter } from './painter';
@@ -12,17 +11,18 @@ const SHADOW_RADIUS = 10;
 const SHADOW_COLOR = 'rgba(58,22,48,0.11)';
 
 function drawBackdrop({ context, camera }: Painter, floorPoints: readonly Vector[]): void {
+  const { width, height } = camera.viewport;
   const horizonPoints: Vector[] = [[0, 15, 0], ...floorPoints.map(([x, , z]): Vector => [x, 5, z])];
   const horizonY = Math.min(...horizonPoints.map((position) => camera.projectPoint(position)[1]));
   context.fillStyle = BACKGROUND_COLOR;
-  context.fillRect(0, 0, FRAME_WIDTH, FRAME_HEIGHT);
+  context.fillRect(0, 0, width, height);
   context.fillStyle = CIRCLE_COLOR;
   context.beginPath();
-  context.arc(FRAME_WIDTH / 2, FRAME_HEIGHT * 0.52, FRAME_HEIGHT * 0.43, 0, 2 * Math.PI);
+  context.arc(width / 2, height * 0.52, Math.min(width, height) * 0.43, 0, 2 * Math.PI);
   context.fill();
   context.fillStyle = FLOOR_COLOR;
   // An even row keeps the edge sharp in the half-size GIF.
-  context.fillRect(0, 2 * Math.round(horizonY / 2), FRAME_WIDTH, FRAME_HEIGHT);
+  context.fillRect(0, 2 * Math.round(horizonY / 2), width, height);
 }
 
 function drawShadow(painter: Painter, { legs, pelvis, chest }: Skeleton): void {

@@ -1,7 +1,7 @@
 import { CHAIR_BACK_HEIGHT, type MoveAnimation } from '../animation';
 import { getApparatusBounds } from '../apparatus/parts';
 import type { Appearance } from '../appearance';
-import { fitCamera, type Camera } from './camera';
+import { fitCamera, FULL_VIEWPORT, type Camera } from './camera';
 import { getChairCorners } from './drawFurniture';
 import { divideRange } from '../geometry/scalar';
 import { add, type Vector } from '../geometry/vector';
@@ -72,6 +72,7 @@ export function createScene(
   animation: MoveAnimation,
   appearance: Appearance,
   cameraYaw = animation.cameraYaw,
+  viewport = FULL_VIEWPORT,
 ): Scene {
   const { chair, motion, cameraPitch = DEFAULT_CAMERA_PITCH } = animation;
   const skeletons = divideRange(0, 1, SAMPLE_COUNT).map((time) => solveSkeleton(motion.getPose(time)));
@@ -100,7 +101,8 @@ export function createScene(
         cameraPitch,
         positions.filter(([, y]) => y > CLOSE_UP_MIN_HEIGHT),
         CLOSE_UP_VIEW_HEIGHT,
+        viewport,
       )
-    : fitCamera(yaw, cameraPitch, positions, MIN_VIEW_HEIGHT);
+    : fitCamera(yaw, cameraPitch, positions, MIN_VIEW_HEIGHT, viewport);
   return { animation, appearance, camera, matCorners, apparatusFootprint };
 }

@@ -18,7 +18,11 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('expo-audio', () => jest.requireActual('./fakeAudio'));
 jest.mock('expo-crypto', () => jest.requireActual('@/test/support/fakeCrypto'));
 jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
-jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
+jest.mock('expo-speech', () => ({
+  speak: jest.fn(),
+  stop: jest.fn(),
+  getAvailableVoicesAsync: jest.fn(async () => []),
+}));
 jest.mock('expo-video', () => jest.requireActual('./fakeVideo'));
 
 // These three modules depend on Metro: its dev server, its CSS transformer and `require.context`.
