@@ -2,6 +2,7 @@ import { listAdaptedExercises } from '../body/memberExercises';
 import { getMovePreferences, type MovePreferences } from '../body/movePreferences';
 import { getMoveDisplayFields } from '../body/replaceExercise';
 import { listReplacementOptions } from '../body/replacementOptions';
+import { listStationAlternatives } from '../body/stationAlternatives';
 import type { Catalog } from '../catalog/catalog';
 import { listUnique } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
@@ -41,7 +42,10 @@ export function getWorkoutMedia(
       ),
   );
   const options = (workout?.isMasterClass ? [] : firstSets)
-    .flatMap((exercise) => listReplacementOptions(exercise, exercises, profile, catalog))
+    .flatMap((exercise) => [
+      ...listReplacementOptions(exercise, exercises, profile, catalog),
+      ...listStationAlternatives(exercise, exercises, profile, catalog),
+    ])
     .map((move) => getMoveDisplayFields(move, profile));
   return {
     requiredUrls: listMediaUrls(catalog, [
