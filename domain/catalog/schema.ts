@@ -59,7 +59,7 @@ export const moveSchema = z.object({
   loadTags: z.enum(LOAD_TAGS).array(),
   isOneSided: z.boolean(),
   isOnFloor: z.boolean(),
-  /** A static position, which is timed and never counted. */
+  /** A static position or a carry, which is timed and never counted. */
   isHold: z.boolean(),
   needsChair: z.boolean(),
   /** The tempo of a counted set. */
