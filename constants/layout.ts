@@ -3,3 +3,5 @@ export const GUTTER = 16;
 export const TAB_BAR_HEIGHT = 64;
 export const TAB_BAR_MARGIN = 8;
 export const ILLUSTRATION_ASPECT_RATIO = 4 / 3;
+/** The horizontal margin that each library tile, and the header of their list, adds for itself. */
+export const TILE_MARGIN = 6;

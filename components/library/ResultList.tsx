@@ -5,23 +5,21 @@ import { FlatList, View, type ListRenderItem } from 'react-native';
 
 import { useContentPadding } from '@/components/ui/layout/Screen';
 import { EmptyState } from '@/components/ui/feedback/States';
-import { GUTTER } from '@/constants/layout';
+import { GUTTER, TILE_MARGIN } from '@/constants/layout';
 import { t } from '@/locales';
-
-/** The horizontal margin that each item and the header add for themselves. */
-const ITEM_MARGIN = 6;
 
 // Items hold no state, so keying them by index lets each keystroke reuse the mounted cells.
 const getIndexKey = (_item: unknown, index: number) => String(index);
 
-interface ResultListProps<Item> {
+export interface ResultListProps<Item> {
   items: Item[];
   columnCount?: number;
   renderItem: ListRenderItem<Item>;
   header: ReactNode;
-  isFavouritesOnly: boolean;
+  hasTabBar?: boolean;
+  isFavouritesOnly?: boolean;
   /** Whether she has a favourite of this kind, whatever the query and filters. */
-  hasFavourites: boolean;
+  hasFavourites?: boolean;
 }
 
 function NoResults({
@@ -40,16 +38,17 @@ function NoResults({
   return <EmptyState icon={SearchX} title={title} message={t('library.noResults')} />;
 }
 
-/** A virtualised list of library results that fills a tab. */
+/** A virtualised list of library results that fills a screen. */
 export function ResultList<Item>({
   items,
   columnCount = 1,
   renderItem,
   header,
-  isFavouritesOnly,
-  hasFavourites,
+  hasTabBar = true,
+  isFavouritesOnly = false,
+  hasFavourites = false,
 }: ResultListProps<Item>) {
-  const contentPadding = useContentPadding(true);
+  const contentPadding = useContentPadding(hasTabBar);
   const renderCell = useCallback<ListRenderItem<Item>>(
     (info) => <View style={{ width: `${100 / columnCount}%` }}>{renderItem(info)}</View>,
     [columnCount, renderItem],
@@ -65,7 +64,7 @@ export function ResultList<Item>({
       maxToRenderPerBatch={4}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ ...contentPadding, paddingHorizontal: GUTTER - ITEM_MARGIN }}
+      contentContainerStyle={{ ...contentPadding, paddingHorizontal: GUTTER - TILE_MARGIN }}
       ListHeaderComponent={<View className="mx-1.5 gap-3">{header}</View>}
       ListEmptyComponent={<NoResults isFavouritesOnly={isFavouritesOnly} hasFavourites={hasFavourites} />}
     />

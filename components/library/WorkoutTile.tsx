@@ -8,8 +8,9 @@ import { Pressable } from '@/components/ui/controls/Pressable';
 import { Text } from '@/components/ui/display/Text';
 import { WorkoutLimitWarning } from '@/components/workouts/LimitWarning';
 import { SafetyWarning } from '@/components/workouts/SafetyWarning';
+import { StyledPoster } from '@/components/workouts/StyledPoster';
 import { WatchedTag } from '@/components/workouts/WatchedTag';
-import { WorkoutPoster } from '@/components/workouts/WorkoutPoster';
+import { isGymOnly } from '@/domain/catalog/places';
 import type { Workout } from '@/domain/catalog/schema';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
@@ -22,14 +23,18 @@ export const WorkoutTile = memo(function WorkoutTile({ workout }: { workout: Wor
       onPress={() => router.push(`/workouts/${workout.id}`)}
       className={clsx(CARD_CLASSES, 'mx-1.5 mb-3 grow active:opacity-70')}
     >
-      <WorkoutPoster workout={workout} />
+      <StyledPoster workout={workout} />
       <View className="gap-0.5 p-3">
         <Text variant="label">{workout.title}</Text>
         <Text variant="caption" color="muted">
           {joinDetails(formatMinutes(workout.minutes), kind)}
         </Text>
         <Text variant="caption" color="muted">
-          {joinDetails(t(`terms.level.${workout.level}`), t(`terms.format.${workout.format}`))}
+          {joinDetails(
+            t(`terms.level.${workout.level}`),
+            isGymOnly(workout.places) && t('terms.place.gym'),
+            t(`terms.format.${workout.format}`),
+          )}
         </Text>
         <SafetyWarning isCompact workout={workout} />
         <WorkoutLimitWarning isCompact workout={workout} />

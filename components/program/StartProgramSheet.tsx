@@ -7,6 +7,7 @@ import type { Program } from '@/domain/catalog/schema';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
+import { ProgramPlaceNotice } from './ProgramPlaceNotice';
 import { ProgramSwitchSheet } from './ProgramSwitchSheet';
 import { WorkoutLevelNotice } from './WorkoutLevelNotice';
 
@@ -34,6 +35,7 @@ export function StartProgramSheet({ program, onStarted, onClose }: StartProgramS
   return (
     <ProgramSwitchSheet program={program} endsPause={isMember} onSwitch={startProgram} onClose={onClose}>
       <Text color="muted">{program.description}</Text>
+      <ProgramPlaceNotice program={program} />
       <WorkoutLevelNotice program={program} profile={{ ...profile, level }} />
       {canChangeLevel && (
         <Card>

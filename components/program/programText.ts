@@ -1,4 +1,5 @@
 import { describePeriodOn } from '@/components/periods/periodText';
+import { isGymOnly } from '@/domain/catalog/places';
 import type { Program } from '@/domain/catalog/schema';
 import type { DateKey } from '@/domain/dates';
 import type { Summary } from '@/domain/member/types';
@@ -18,11 +19,12 @@ export function describeProgramPosition(summary: Summary, date: DateKey): string
   );
 }
 
-export function describeProgram({ weeks, level, goals, pregnancyStatus }: Program): string {
+export function describeProgram({ weeks, level, goals, places, pregnancyStatus }: Program): string {
   return joinDetails(
     // The length of a pregnancy or postnatal program follows her dates.
     pregnancyStatus === 'none' && t('program.weekCount', { weeks }),
     t(`terms.level.${level}`),
+    isGymOnly(places) && t('terms.place.gym'),
     goals.map((goal) => t(`terms.goal.${goal}`)).join(', '),
   );
 }

@@ -5,6 +5,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { PeriodNotice } from '@/components/periods/PeriodNotice';
 import { CompletionCard } from '@/components/program/CompletionCard';
 import { Notice } from '@/components/ui/feedback/Notice';
+import { GymGuideLink } from '@/components/workouts/GymGuideLink';
 import type { DateKey } from '@/domain/dates';
 import { isReturningFromAbsence } from '@/domain/habits/recovery';
 import { countPickedUpWorkouts } from '@/domain/member/history';
@@ -13,6 +14,7 @@ import { isOnGentlePlan, isStyleHidden } from '@/domain/pregnancy/gentlePlan';
 import { findLatestMissedWorkout } from '@/domain/schedule/alternatives';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { getEnrollmentState } from '@/domain/schedule/enrollment';
+import { isFirstGymVisit } from '@/domain/schedule/firstGymVisit';
 import { findOtherCompletionDate } from '@/domain/schedule/itemProgress';
 import { useDayItems } from '@/hooks/member/useDayItems';
 import { useMember } from '@/hooks/member/useMember';
@@ -80,6 +82,7 @@ export function DayWorkouts({ date, onPickUp }: { date: DateKey; onPickUp: () =>
   const shownItems = useMember(({ summary, catalog }) =>
     workoutItems.filter(({ refId }) => !isStyleHidden(catalog.workouts.find(refId)?.style ?? null, summary)),
   );
+  const showsGymGuide = useMember(({ summary, catalog }) => isFirstGymVisit(summary, workoutItems, catalog));
   const isRestDay = workoutItems.length === 0 && state === 'active';
 
   return (
@@ -87,6 +90,7 @@ export function DayWorkouts({ date, onPickUp }: { date: DateKey; onPickUp: () =>
       {shownItems.map((item) => (
         <WorkoutCard key={item.id} date={date} item={item} onPickUp={onPickUp} />
       ))}
+      {showsGymGuide && <GymGuideLink />}
       {isRestDay && <NoWorkoutNotice date={date} />}
       {period && <PeriodNotice period={period} />}
       {isRestDay && isToday && canOfferCatchUp && <MissedWorkoutNotice />}

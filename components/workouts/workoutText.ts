@@ -1,3 +1,4 @@
+import { isGymOnly } from '@/domain/catalog/places';
 import type { Exercise, Workout } from '@/domain/catalog/schema';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
@@ -37,6 +38,6 @@ export function describeWorkoutNeeds(workout: Workout): string {
   return joinDetails(
     formatMinutes(workout.minutes),
     workout.style === 'dumbbell' ? undefined : t(`terms.style.${workout.style}`),
-    describeEquipment(workout),
+    isGymOnly(workout.places) ? t('terms.place.gym') : describeEquipment(workout),
   );
 }

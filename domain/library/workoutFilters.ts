@@ -1,5 +1,7 @@
+import { hasWeights, isGymOnly } from '../catalog/places';
 import type { Workout } from '../catalog/schema';
-import { BODY_AREAS, EQUIPMENT, LEVELS, PLACES, WORKOUT_STYLES } from '../catalog/vocabulary';
+import { BODY_AREAS, EQUIPMENT, LEVELS, PLACES, WORKOUT_STYLES, type Place } from '../catalog/vocabulary';
+import { rankByScore } from '../collections';
 
 export const WORKOUT_FILTER_OPTIONS = {
   style: WORKOUT_STYLES,
@@ -29,6 +31,11 @@ function getDurationFilter(minutes: number): WorkoutFilter {
   return minutes <= 30 ? 'duration.upTo30' : 'duration.over30';
 }
 
+/** Any workout can be done at a gym, but the library lists it there only if it uses weights or machines. */
+export function listLibraryPlaces({ places, equipment }: Workout): Place[] {
+  return hasWeights(equipment) || isGymOnly(places) ? places : places.filter((place) => place !== 'gym');
+}
+
 function listMatchingFilters(workout: Workout): WorkoutFilter[] {
   const equipment = workout.equipment.length > 0 ? workout.equipment : (['none'] as const);
   return [
@@ -37,16 +44,19 @@ function listMatchingFilters(workout: Workout): WorkoutFilter[] {
     getDurationFilter(workout.minutes),
     ...workout.bodyAreas.map((area) => `bodyArea.${area}` as const),
     ...equipment.map((item) => `equipment.${item}` as const),
-    ...workout.places.map((place) => `place.${place}` as const),
+    ...listLibraryPlaces(workout).map((place) => `place.${place}` as const),
   ];
 }
 
-/** Options of one filter combine with OR, and different filters with AND. */
+/** Options of one filter combine with OR, and different filters with AND. The gym filter lists gym-only workouts first. */
 export function filterWorkouts(workouts: Workout[], filters: WorkoutFilter[]): Workout[] {
   const groups = WORKOUT_FILTER_NAMES.map((name) =>
     filters.filter((filter) => filter.startsWith(`${name}.`)),
   ).filter((group) => group.length > 0);
-  return workouts.filter((workout) =>
+  const matches = workouts.filter((workout) =>
     groups.every((group) => listMatchingFilters(workout).some((filter) => group.includes(filter))),
   );
+  return filters.includes('place.gym')
+    ? rankByScore(matches, ({ places }) => Number(isGymOnly(places)))
+    : matches;
 }

@@ -16,9 +16,9 @@ function canTrainAtGym({ places, trainingDays, minutesPerDay }: PlanProfile): bo
   return places.includes('gym') && Math.max(...dayMinutes) >= MIN_GYM_MINUTES;
 }
 
-/** False for a gym program that would plan no gym workout for her. */
-export function isProgramPlaceAvailable(program: Program, profile: PlanProfile): boolean {
-  return isGymOnly(program.places) ? canTrainAtGym(profile) : hasSharedPlace(program, profile);
+/** True for a gym program that would plan no gym workout for her. */
+export function lacksGymForProgram(program: Program, profile: PlanProfile): boolean {
+  return isGymOnly(program.places) && !canTrainAtGym(profile);
 }
 
 /** Criteria in order of priority. A higher value is better. */
@@ -26,13 +26,14 @@ function getRankingKey(program: Program, profile: PlanProfile, pastProgramIds: s
   const [leadGoal] = rankGoals(profile.goals);
   return [
     Number(isWithinLevel(program, profile)),
-    Number(isProgramPlaceAvailable(program, profile)),
+    Number(!lacksGymForProgram(program, profile)),
     -Math.abs(getLevelIndex(program.level) - getLevelIndex(profile.level)),
     Number(program.goals.some((goal) => goal === leadGoal)),
     -pastProgramIds.lastIndexOf(program.id),
     Number(isGymOnly(program.places)),
     program.goals.filter((goal) => profile.goals.includes(goal)).length,
     Number(program.goals[0] === leadGoal),
+    Number(hasSharedPlace(program, profile)),
     -Math.abs(program.typicalMinutes - profile.minutesPerDay),
   ];
 }

@@ -5,6 +5,7 @@ export { body } from './body';
 export { coach } from './coach';
 export { common } from './common';
 export { community } from './community';
+export { gymGuide } from './gymGuide';
 export { habits } from './habits';
 export { health } from './health';
 export { library } from './library';

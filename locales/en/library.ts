@@ -11,6 +11,34 @@ export const library = {
     equipment: 'Equipment',
     place: 'Place',
   },
+  shelves: {
+    forYou: { title: 'For you', intro: 'Chosen from your answers, to fit the time that you have today.' },
+    tenMinutes: {
+      title: 'Ten minutes or less',
+      intro: 'Short enough for the fullest day, and it all counts.',
+    },
+    quiet: {
+      title: 'Quiet',
+      intro: 'No jumping or stamping, for a sleeping house or neighbours downstairs.',
+    },
+    deskBreak: {
+      title: 'Desk break',
+      intro: 'A few easy minutes in your work clothes, with nothing on the floor.',
+    },
+    hotelRoom: { title: 'Hotel room', intro: 'A proper workout beside the bed, with no kit and no jumping.' },
+    periodDays: {
+      title: 'Period days',
+      intro: 'Gentle movement for when you want it. If you feel like your usual workout, that is fine too.',
+    },
+    strongAtFifty: {
+      title: 'Strong at 50 and beyond',
+      intro:
+        'Steady strength work for muscles and bones, with no jumps, crunches or twists. If you have osteoporosis, ask your doctor or physiotherapist first.',
+    },
+  },
+  seeAll: 'See all',
+  seeAllOf: 'See all: {{title}}',
+  allWorkouts: 'All workouts',
   clear: 'Clear',
   clearAll: 'Clear all',
   workoutCount_one: '{{count}} workout',

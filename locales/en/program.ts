@@ -30,6 +30,11 @@ export const program = {
     required: 'Your program no longer suits you with this change, so saving starts this one.',
     keepProgram: 'Save and keep my program',
   },
+  needsGym: {
+    member:
+      'Its gym sessions need Gym as one of your places, and a day of {{minutes}} minutes or more. You can change both in Settings.',
+    coach: 'Its gym sessions need Gym as one of her places, and a day of {{minutes}} minutes or more.',
+  },
   workoutLevel: {
     member: 'The program is {{programLevel}}, but its workouts follow your level: {{level}}.',
     coach: 'The program is {{programLevel}}, but its workouts follow her level: {{level}}.',

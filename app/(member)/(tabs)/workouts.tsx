@@ -1,24 +1,20 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { LibraryLinks } from '@/components/library/LibraryLinks';
 import { ResultCount } from '@/components/library/ResultCount';
-import { ResultList } from '@/components/library/ResultList';
+import { Shelves } from '@/components/library/Shelves';
 import { WorkoutFilterSheet } from '@/components/library/WorkoutFilterSheet';
-import { WorkoutTile } from '@/components/library/WorkoutTile';
+import { WorkoutGrid } from '@/components/library/WorkoutGrid';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { Button } from '@/components/ui/controls/Button';
 import { Chip } from '@/components/ui/controls/Chip';
+import { Text } from '@/components/ui/display/Text';
 import { Screen } from '@/components/ui/layout/Screen';
 import { SearchField } from '@/components/ui/fields/SearchField';
-import type { Workout } from '@/domain/catalog/schema';
 import { useWorkoutLibrary } from '@/hooks/library/useWorkoutLibrary';
 import { t } from '@/locales';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
-
-const renderWorkout = ({ item }: { item: Workout }) => <WorkoutTile workout={item} />;
 
 export default function WorkoutsScreen() {
   const {
@@ -33,14 +29,11 @@ export default function WorkoutsScreen() {
     clear,
   } = useWorkoutLibrary();
   const [isFiltering, setIsFiltering] = useState(false);
-  const { fontScale } = useWindowDimensions();
 
   return (
     <Screen isScrollable={false} header={<TabHeader title={t('common.tabs.workouts')} />}>
-      <ResultList
+      <WorkoutGrid
         items={results}
-        columnCount={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
-        renderItem={renderWorkout}
         isFavouritesOnly={isFavouritesOnly}
         hasFavourites={hasFavourites}
         header={
@@ -69,7 +62,15 @@ export default function WorkoutsScreen() {
                 onPress={() => update({ isFavouritesOnly: !isFavouritesOnly })}
               />
             </View>
-            {!isNarrowed && <LibraryLinks />}
+            {!isNarrowed && (
+              <>
+                <LibraryLinks />
+                <Shelves />
+                <Text role="heading" aria-level={2} variant="subheading" className="-mb-4">
+                  {t('library.allWorkouts')}
+                </Text>
+              </>
+            )}
             <ResultCount
               text={t('library.workoutCount', { count: results.length })}
               onClear={isNarrowed ? clear : undefined}

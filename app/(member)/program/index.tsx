@@ -7,6 +7,7 @@ import { StageControls } from '@/components/pregnancy/StageControls';
 import { StageNotice } from '@/components/pregnancy/StageNotice';
 import { AskCoachRow } from '@/components/program/AskCoachRow';
 import { CompletionCard } from '@/components/program/CompletionCard';
+import { ProgramPlaceNotice } from '@/components/program/ProgramPlaceNotice';
 import { ProgramProgress } from '@/components/program/ProgramProgress';
 import { ProgramWeek } from '@/components/program/ProgramWeek';
 import { WorkoutLevelNotice } from '@/components/program/WorkoutLevelNotice';
@@ -51,7 +52,10 @@ export default function ProgramScreen() {
         </>
       )}
       {state !== 'completed' && !isGentle && program && (
-        <WorkoutLevelNotice program={program} profile={profile} />
+        <>
+          <ProgramPlaceNotice program={program} />
+          <WorkoutLevelNotice program={program} profile={profile} />
+        </>
       )}
       {period && <PeriodNotice period={period} />}
       {Array.from({ length: weekCount }, (_, index) => (

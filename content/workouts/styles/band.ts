@@ -152,7 +152,7 @@ export const bandWorkouts: WorkoutDefinition[] = [
   {
     id: 'a-band-for-your-back',
     title: 'A band for your back',
-    description: 'Three sets of rows and push-ups, then more pulling and some quiet core work.',
+    description: 'Rows and push-ups first, then more pulling and some quiet core work.',
     style: 'strength',
     level: 'beginner',
     bodyAreas: ['back', 'arms'],
@@ -206,7 +206,7 @@ export const bandWorkouts: WorkoutDefinition[] = [
   {
     id: 'the-full-band-session',
     title: 'The full band session',
-    description: 'Three sets of each main lift, with a second row to finish.',
+    description: 'Split squats, rows and push-ups with full rests, and a second row to finish.',
     style: 'strength',
     level: 'intermediate',
     bodyAreas: ['fullBody'],

@@ -59,8 +59,7 @@ export const bodyweightWorkouts: WorkoutDefinition[] = [
   {
     id: 'strong-at-home',
     title: 'Strong at home',
-    description:
-      'Three sets of each main lift, with time to recover. Try to beat last week by one repetition.',
+    description: 'Squats and push-ups with time to recover. Try to beat last week by one repetition.',
     style: 'strength',
     level: 'beginner',
     bodyAreas: ['fullBody'],
@@ -222,7 +221,7 @@ export const bodyweightWorkouts: WorkoutDefinition[] = [
   {
     id: 'living-room-strength',
     title: 'Living-room strength',
-    description: 'Three sets of split squats and push-ups, then a circuit for what they miss.',
+    description: 'Split squats and push-ups with full rests, then a circuit for what they miss.',
     style: 'strength',
     level: 'intermediate',
     bodyAreas: ['fullBody'],
@@ -292,7 +291,7 @@ export const bodyweightWorkouts: WorkoutDefinition[] = [
   {
     id: 'push-up-practice',
     title: 'Push-up practice',
-    description: 'Two good sets of push-ups, matched by two for your back.',
+    description: 'Careful push-ups, matched set for set by work for your back.',
     style: 'strength',
     level: 'intermediate',
     bodyAreas: ['back', 'arms'],
@@ -328,7 +327,7 @@ export const bodyweightWorkouts: WorkoutDefinition[] = [
   {
     id: 'upper-body-on-the-mat',
     title: 'Upper body on the mat',
-    description: 'Three sets of each main lift and a core circuit, without standing up in between.',
+    description: 'Your main push and pull, then a core circuit, without standing up in between.',
     style: 'strength',
     level: 'intermediate',
     bodyAreas: ['back', 'arms'],

@@ -315,7 +315,8 @@ export const dumbbellWorkouts: WorkoutDefinition[] = [
   {
     id: 'a-solid-half-hour',
     title: 'A solid session',
-    description: 'Three sets of each main lift, then a circuit for your balance, shoulders and middle.',
+    description:
+      'Squat, press and row with full rests, then a circuit for your balance, shoulders and middle.',
     style: 'dumbbell',
     level: 'intermediate',
     bodyAreas: ['fullBody'],

@@ -238,7 +238,7 @@ export const dumbbellSplitWorkouts: WorkoutDefinition[] = [
   {
     id: 'weighted-hips-and-thighs',
     title: 'Weighted hips and thighs',
-    description: 'Three sets of deadlifts and squats, then a dumbbell across your hips.',
+    description: 'Deadlifts and squats first, then bridges with a dumbbell across your hips.',
     style: 'dumbbell',
     level: 'beginner',
     bodyAreas: ['legs', 'glutes'],

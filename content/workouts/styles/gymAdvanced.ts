@@ -4,7 +4,7 @@ export const gymAdvancedWorkouts: WorkoutDefinition[] = [
   {
     id: 'gym-heavy-and-brief',
     title: 'Heavy and brief',
-    description: 'Three hard sets of each main lift, and pull-ups before you leave.',
+    description: 'Hard sets of squats, bench presses and rows, and pull-ups before you leave.',
     style: 'strength',
     level: 'advanced',
     bodyAreas: ['fullBody'],
@@ -28,7 +28,7 @@ export const gymAdvancedWorkouts: WorkoutDefinition[] = [
   {
     id: 'gym-strength-all-over',
     title: 'Strength all over',
-    description: 'Four sets of squats and bench presses, then a hinge, a lunge and your middle.',
+    description: 'Heavy squats, bench presses and rows, then a hinge, a lunge and your middle.',
     style: 'strength',
     level: 'advanced',
     bodyAreas: ['fullBody'],
@@ -211,10 +211,10 @@ export const gymAdvancedWorkouts: WorkoutDefinition[] = [
     format: 'gif',
     posterMoveId: 'barbell-bench-press',
     warmUp: [
-      'march 45s',
-      'shoulder-rolls 45s',
-      'arm-circles 45s',
-      'standing-side-reach 45s',
+      'march 40s',
+      'shoulder-rolls 40s',
+      'arm-circles 40s',
+      'standing-side-reach 40s',
       'barbell-bench-press x8',
     ],
     main: [
@@ -229,6 +229,6 @@ export const gymAdvancedWorkouts: WorkoutDefinition[] = [
         sets: ['lateral-raise x10', 'triceps-kickback x10', 'hanging-knee-raise x10'],
       },
     ],
-    coolDown: ['chest-opener 45s', 'neck-stretch 45s', 'standing-side-reach 45s'],
+    coolDown: ['chest-opener 40s', 'neck-stretch 40s', 'standing-side-reach 40s'],
   },
 ];

@@ -5,7 +5,7 @@ export const gymIntermediateWorkouts: WorkoutDefinition[] = [
   {
     id: 'gym-squat-bench-row',
     title: 'Squat, bench, row',
-    description: 'Two working sets of each big lift, for days when that is all there is time for.',
+    description: 'The big lifts and a quick finish, for days when that is all there is time for.',
     style: 'strength',
     level: 'intermediate',
     bodyAreas: ['fullBody'],
@@ -92,7 +92,7 @@ export const gymIntermediateWorkouts: WorkoutDefinition[] = [
     minutes: 60,
     format: 'gif',
     posterMoveId: 'barbell-deadlift',
-    warmUp: ['march 45s', 'arm-circles 45s', 'hip-circles 45s', 'good-morning 45s', 'barbell-back-squat x8'],
+    warmUp: ['march 40s', 'arm-circles 40s', 'hip-circles 40s', 'good-morning 40s', 'barbell-back-squat x8'],
     main: [
       { isMainLift: true, rounds: 4, restSeconds: 120, sets: ['barbell-back-squat x8'] },
       { isMainLift: true, rounds: 4, restSeconds: 120, sets: ['barbell-bench-press x8'] },
@@ -102,12 +102,12 @@ export const gymIntermediateWorkouts: WorkoutDefinition[] = [
       { rounds: 3, restSeconds: 75, sets: ['assisted-pull-up x8'] },
       { rounds: 2, restSeconds: 45, sets: ['step-up x8', 'pallof-press x10'] },
     ],
-    coolDown: ['chest-opener 45s', 'knees-to-chest 45s'],
+    coolDown: ['chest-opener 40s', 'knees-to-chest 40s'],
   },
   {
     id: 'gym-two-big-lifts',
     title: 'Two big lifts',
-    description: 'Squats and deadlifts, then a set each for your thighs and calves.',
+    description: 'Squats and deadlifts, then a little for your thighs and calves.',
     style: 'strength',
     level: 'intermediate',
     bodyAreas: ['legs', 'glutes'],
@@ -221,7 +221,7 @@ export const gymIntermediateWorkouts: WorkoutDefinition[] = [
   {
     id: 'gym-bench-and-row',
     title: 'Bench and row',
-    description: 'Three sets of each, then two moves on one cable.',
+    description: 'One big press and one big pull, then two moves on one cable.',
     style: 'strength',
     level: 'intermediate',
     bodyAreas: ['back', 'arms'],
@@ -317,10 +317,10 @@ export const gymIntermediateWorkouts: WorkoutDefinition[] = [
     format: 'gif',
     posterMoveId: 'barbell-row',
     warmUp: [
-      'march 45s',
-      'shoulder-rolls 45s',
-      'arm-circles 45s',
-      'standing-side-reach 45s',
+      'march 40s',
+      'shoulder-rolls 40s',
+      'arm-circles 40s',
+      'standing-side-reach 40s',
       'barbell-bench-press x8',
     ],
     main: [
@@ -332,6 +332,6 @@ export const gymIntermediateWorkouts: WorkoutDefinition[] = [
       { rounds: 3, restSeconds: 45, sets: ['triceps-pushdown x10', 'biceps-curl x10'] },
       { rounds: 3, restSeconds: 45, sets: ['pallof-press x10'] },
     ],
-    coolDown: ['chest-opener 45s', 'neck-stretch 45s', 'standing-side-reach 45s'],
+    coolDown: ['chest-opener 40s', 'neck-stretch 40s', 'standing-side-reach 40s'],
   },
 ];

@@ -152,7 +152,7 @@ export const kettlebellWorkouts: WorkoutDefinition[] = [
   {
     id: 'kettlebell-half-hour',
     title: 'The full kettlebell session',
-    description: 'Every kettlebell lift that you know, for three sets each.',
+    description: 'Every kettlebell lift that you know, with the swings saved for last.',
     style: 'strength',
     level: 'intermediate',
     bodyAreas: ['fullBody'],
@@ -207,7 +207,7 @@ export const kettlebellWorkouts: WorkoutDefinition[] = [
   {
     id: 'steady-kettlebell-legs',
     title: 'Steady kettlebell legs',
-    description: 'Three sets each of squats and deadlifts, then a hold and some hip work.',
+    description: 'Unhurried squats and deadlifts, then a hold and some hip work.',
     style: 'strength',
     level: 'beginner',
     bodyAreas: ['legs', 'glutes'],

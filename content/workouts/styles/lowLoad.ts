@@ -6,7 +6,7 @@ export const lowLoadWorkouts: WorkoutDefinition[] = [
     id: 'easy-on-the-joints',
     title: 'Easy on the joints',
     description:
-      'Ten minutes of strength with a chair and a wall. No kneeling, no weight on your hands and nothing overhead.',
+      'Strength with a chair and a wall. No kneeling, no weight on your hands and nothing overhead.',
     style: 'toning',
     level: 'beginner',
     bodyAreas: ['fullBody'],

@@ -85,7 +85,7 @@ export const meditationWorkouts: WorkoutDefinition[] = [
   {
     id: 'a-moment-to-land',
     title: 'A moment to land',
-    description: 'Five minutes to slow your breath before the rest of the day.',
+    description: 'A short pause to slow your breath before the rest of the day.',
     style: 'meditation',
     level: 'beginner',
     bodyAreas: ['fullBody'],

@@ -25,7 +25,7 @@ export const toningWorkouts: WorkoutDefinition[] = [
     id: 'full-body-foundations',
     title: 'Full-body foundations',
     description:
-      'Three unhurried rounds of the moves that everything else is built on. A good first workout, and one to come back to.',
+      'An unhurried circuit of the moves that everything else is built on. A good first workout, and one to come back to.',
     style: 'toning',
     level: 'beginner',
     bodyAreas: ['fullBody'],

@@ -4,6 +4,7 @@ import { WORKOUT_THESAURUS } from './workoutThesaurus';
 import type { Catalog } from '../../catalog/catalog';
 import type { Move, Workout } from '../../catalog/schema';
 import type { BodyArea, Equipment, Level, Place, WorkoutStyle } from '../../catalog/vocabulary';
+import { listLibraryPlaces } from '../workoutFilters';
 
 interface WorkoutLabels {
   style: Record<WorkoutStyle, string>;
@@ -61,7 +62,7 @@ function listWorkoutTexts(
       labels.level[workout.level],
       labels.format[workout.format],
       ...workout.bodyAreas.map((area) => labels.bodyArea[area]),
-      ...workout.places.map((place) => labels.place[place]),
+      ...listLibraryPlaces(workout).map((place) => labels.place[place]),
       ...equipment.map((item) => labels.equipment[item]),
     ],
     tag: [

@@ -10,19 +10,21 @@ import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { NotFoundScreen } from '@/components/ui/feedback/States';
 import { Tag } from '@/components/ui/display/Tag';
 import { ExerciseList } from '@/components/workouts/ExerciseList';
-import { Illustration } from '@/components/workouts/Illustration';
+import { GymGuideLink } from '@/components/workouts/GymGuideLink';
 import { WorkoutLimitWarning } from '@/components/workouts/LimitWarning';
 import { OfflineControl } from '@/components/workouts/OfflineControl';
 import { ExtraRoundsTag } from '@/components/workouts/PlanTags';
 import { PregnancySafeTag } from '@/components/workouts/PregnancySafeTag';
 import { SafetyWarning } from '@/components/workouts/SafetyWarning';
 import { StartButton } from '@/components/workouts/StartButton';
+import { StyledPoster } from '@/components/workouts/StyledPoster';
 import { WalkActions } from '@/components/workouts/WalkActions';
 import { WatchButton } from '@/components/workouts/WatchButton';
 import { WatchedTag } from '@/components/workouts/WatchedTag';
 import { describeEquipment } from '@/components/workouts/workoutText';
 import { listMemberExercises } from '@/domain/body/memberExercises';
 import { getBaseWorkoutId } from '@/domain/catalog/extraRounds';
+import { isGymOnly } from '@/domain/catalog/places';
 import type { Workout } from '@/domain/catalog/schema';
 import { useMember } from '@/hooks/member/useMember';
 import { useAdaptedWorkout } from '@/hooks/member/useMovePreferences';
@@ -48,7 +50,7 @@ function WorkoutDetail({ workout }: { workout: Workout }) {
       footer={<WorkoutFooter workout={workout} />}
     >
       <Card>
-        <Illustration mediaId={adaptedWorkout.posterId} />
+        <StyledPoster workout={workout} />
       </Card>
       <PageIntro title={workout.title} message={workout.description} />
       <SafetyWarning workout={workout} />
@@ -67,6 +69,7 @@ function WorkoutDetail({ workout }: { workout: Workout }) {
         <PregnancySafeTag workout={workout} />
       </View>
       <OfflineControl workout={workout} />
+      {isGymOnly(workout.places) && <GymGuideLink />}
       <ExerciseList exercises={exercises} />
     </Screen>
   );
