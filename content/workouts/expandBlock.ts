@@ -1,4 +1,5 @@
 import type { Exercise } from '@/domain/catalog/schema';
+import { SIDE_SWITCH_SECONDS } from '@/domain/player/timeline';
 
 import { DEFAULT_GAP_SECONDS } from './gapSeconds';
 import type { Block, SetNotation } from './types';

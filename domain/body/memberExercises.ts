@@ -1,21 +1,29 @@
 import { listExercises, type Catalog } from '../catalog/catalog';
 import type { Exercise, Move, Workout } from '../catalog/schema';
 import { EQUIPMENT } from '../catalog/vocabulary';
-import { findById } from '../collections';
+import { findById, listUnique } from '../collections';
 import type { DateKey } from '../dates';
 import type { Member } from '../member/types';
+import type { ProgressionContext } from '../progression/context';
+import { applyHoldSeconds, listStepExercises } from '../progression/ladderExercises';
+import { isOnSameLadder } from '../progression/ladderMoves';
+import { getLadderSteps } from '../progression/ladderSteps';
+import type { LadderChange } from '../progression/types';
 import { applyWorkoutPlace } from './equipmentAccess';
+import { isLoggedExercise } from '../sets/loggedExercises';
 import { getMovePreferences, type ChosenReplacements, type MovePreferences } from './movePreferences';
-import { isMoveSuitable } from './moveSuitability';
+import { isLadderStepSuitable, isMoveSuitable } from './moveSuitability';
 import { getMoveDisplayFields, replaceExerciseMove } from './replaceExercise';
 import { getLimitReplacements, listWorkoutMoves } from './replacement';
 import { listSimilarMoves } from './similarMoves';
 
 export interface MemberExercise extends Exercise {
-  /** The set's move after her limits and before her own choice. It is the key of that choice. */
+  /** The set's move after her limits and its ladder, and before her own choice. It is the key of that choice. */
   defaultMoveId: string;
   /** The name of the workout's own move, if another replaces it. */
   replacedName?: string;
+  /** Set in the session in which she moves to another step of the move's ladder. */
+  ladderChange?: LadderChange;
 }
 
 /** Her choice is ignored, and stays stored, for as long as it is unsuitable, such as during a pregnancy. */
@@ -28,7 +36,9 @@ function findChosenMove(
   if (!chosenId) return undefined;
   const move = catalog.moves.find(moveId);
   const chosenMove = move && findById(listSimilarMoves(move, catalog), chosenId);
-  return chosenMove && isMoveSuitable(chosenMove, profile) ? chosenMove : undefined;
+  if (!move || !chosenMove) return undefined;
+  const isSuitable = isOnSameLadder(move, chosenMove, catalog) ? isLadderStepSuitable : isMoveSuitable;
+  return isSuitable(chosenMove, profile) ? chosenMove : undefined;
 }
 
 /** Her choices apply on top of her limits' replacements, so that replacing one move never changes another. */
@@ -82,6 +92,34 @@ export function getAdaptedWorkout(workout: Workout, preferences: MovePreferences
   };
 }
 
+/** Replaces each counted main move and each hold by her step of its ladder, unless she always replaces that move. */
+function applyLadderSteps(
+  exercises: MemberExercise[],
+  preferences: MovePreferences,
+  context: ProgressionContext,
+): MemberExercise[] {
+  const { member, date, catalog } = context;
+  const permanentPreferences = getMovePreferences(member.summary, date);
+  const moveIds = exercises
+    .filter((exercise) => isLoggedExercise(exercise, catalog))
+    .map(({ defaultMoveId }) => defaultMoveId)
+    .filter((moveId) => !findChosenMove(moveId, permanentPreferences, catalog));
+  const steps = getLadderSteps(listUnique(moveIds), preferences.profile, context);
+
+  return exercises.flatMap((exercise) => {
+    const step = isLoggedExercise(exercise, catalog) ? steps.get(exercise.defaultMoveId) : undefined;
+    if (!step) return [exercise];
+    const plannedName = exercise.replacedName ?? exercise.name;
+    const moves = { stepMove: step.move, chosenMove: findChosenMove(step.move.id, preferences, catalog) };
+    return listStepExercises(exercise, moves, preferences.profile).map((stepExercise) => ({
+      ...stepExercise,
+      defaultMoveId: step.move.id,
+      replacedName: stepExercise.name === plannedName ? undefined : plannedName,
+      ladderChange: step.change,
+    }));
+  });
+}
+
 interface MemberExercisesQuery {
   workoutId: string;
   date: DateKey;
@@ -90,7 +128,7 @@ interface MemberExercisesQuery {
   format?: Workout['format'];
 }
 
-/** The sets that she does in a workout on `date`: after extra rounds, her limits and her own replacements. */
+/** The sets that she does in a workout on `date`: after extra rounds, her limits, ladders, holds and replacements. */
 export function listMemberExercises(
   member: Member,
   { workoutId, date, sessionReplacements, format }: MemberExercisesQuery,
@@ -99,5 +137,15 @@ export function listMemberExercises(
   const workout = catalog.workouts.find(workoutId);
   if (!workout) return [];
   const preferences = getMovePreferences(member.summary, date, sessionReplacements);
-  return listAdaptedExercises({ ...workout, format: format ?? workout.format }, preferences, catalog);
+  const exercises = listAdaptedExercises(
+    { ...workout, format: format ?? workout.format },
+    preferences,
+    catalog,
+  );
+  if (workout.pacing !== 'selfPaced') return exercises;
+  const context = { member, catalog, workoutId, date };
+  const workoutPreferences = { ...preferences, profile: applyWorkoutPlace(preferences.profile, workout) };
+  return applyLadderSteps(exercises, workoutPreferences, context).map((exercise) =>
+    applyHoldSeconds(exercise, context),
+  );
 }

@@ -1,5 +1,6 @@
 import { listAdaptedExercises } from '../body/memberExercises';
 import { getMovePreferences, type MovePreferences } from '../body/movePreferences';
+import { isLadderStepSuitable } from '../body/moveSuitability';
 import { getMoveDisplayFields } from '../body/replaceExercise';
 import { listReplacementOptions } from '../body/replacementOptions';
 import { listStationAlternatives } from '../body/stationAlternatives';
@@ -8,6 +9,7 @@ import { listUnique } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
 import type { Member, ScheduleItem } from '../member/types';
 import { toEasierExercise } from '../player/easierOption';
+import { listEasierSteps, listHarderSteps } from '../progression/ladderMoves';
 
 export interface OfflineMedia {
   /** The files that playing it offline needs. */
@@ -24,7 +26,7 @@ function listMediaUrls(catalog: Catalog, mediaIds: string[]): string[] {
   return listUnique(mediaIds).flatMap((mediaId) => catalog.media.find(mediaId)?.url ?? []);
 }
 
-/** Every picture that playing a workout as GIFs can show her, its replacements and easier options included. */
+/** Every picture that playing a workout as GIFs can show her, with replacements, ladders and easier options. */
 export function getWorkoutMedia(
   catalog: Catalog,
   workoutId: string,
@@ -47,11 +49,19 @@ export function getWorkoutMedia(
       ...listStationAlternatives(exercise, exercises, profile, catalog),
     ])
     .map((move) => getMoveDisplayFields(move, profile));
+  // She can reach any step of a ladder while she is offline.
+  const ladderSteps = (workout?.pacing === 'selfPaced' ? firstSets : [])
+    .filter(({ section }) => section === 'main')
+    .flatMap(({ defaultMoveId }) => catalog.moves.find(defaultMoveId) ?? [])
+    .flatMap((move) => [...listEasierSteps(move, catalog), ...listHarderSteps(move, catalog)])
+    .filter((move) => isLadderStepSuitable(move, profile))
+    .map((move) => getMoveDisplayFields(move, profile));
   return {
     requiredUrls: listMediaUrls(catalog, [
       ...exercises.map((exercise) => exercise.gifId),
       ...exercises.map((exercise) => exercise.posterId),
       ...exercises.map((exercise) => toEasierExercise(exercise, profile, catalog).gifId),
+      ...ladderSteps.flatMap(({ gifId, posterId }) => [gifId, posterId]),
     ]),
     optionalUrls: listMediaUrls(
       catalog,

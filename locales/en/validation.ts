@@ -23,6 +23,8 @@ export const validation = {
   planLength: 'Keep it to 120 characters.',
   noteLength: 'Keep the note to 300 characters.',
   weightInvalid: 'Enter one number in kg or lb, like 65.5.',
+  ownedWeightZero: 'Enter a weight above 0.',
+  ownedWeightCount: 'You can list up to 30 weights of each kind.',
   weightRange: 'Weight must be between 30 and 250 kg (66.2 and 551.1 lb).',
   lengthInvalid: 'Enter one number in cm or in, like 80.5.',
   lengthRange: 'A measurement must be between 30 and 200 cm (11.9 and 78.7 in).',

@@ -6,6 +6,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { LockedBadgeRow } from '@/components/badges/BadgeRow';
 import { EffortScale } from '@/components/player/EffortScale';
 import { StreakTile } from '@/components/points/StreakTile';
+import { Improvements } from '@/components/progression/Improvements';
 import { SetLogRow, showSets } from '@/components/sets/SetLogRow';
 import { Button } from '@/components/ui/controls/Button';
 import { Card } from '@/components/ui/layout/Card';
@@ -75,6 +76,7 @@ export default function WorkoutSummaryScreen() {
           onChange={(effort) => dispatch({ type: 'rateEffort', date, logId, effort })}
         />
       </Section>
+      <Improvements date={date} logId={logId} />
       <SetLogRow date={date} logId={logId} onPress={() => showSets({ date, logId })} />
       {nearestBadge && (
         <Section title={t('badges.next')}>
