@@ -33,6 +33,15 @@ describe('published entries', () => {
     expect(getFailingIds(extensibleWorkouts, ({ title }) => !durationPattern.test(title))).toEqual([]);
   });
 
+  it('state no duration or set count in the description of a workout that takes extra rounds', () => {
+    const dosePattern = /minute|hour|\b(one|two|three|four|five)( \w+)? (sets|rounds?|times)\b/i;
+    const extensibleWorkouts = workouts.filter(({ extraRound }) => extraRound);
+
+    expect(getFailingIds(extensibleWorkouts, ({ description }) => !dosePattern.test(description))).toEqual(
+      [],
+    );
+  });
+
   it.each(['id', 'title', 'description'])('have a unique workout %s', (field) => {
     expect(countDistinct(workouts, field)).toBe(workouts.length);
   });

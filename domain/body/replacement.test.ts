@@ -2,6 +2,7 @@ import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 import { buildFirstDayProfile } from '@/test/support/movePreferences';
 
+import { isGymOnly } from '../catalog/places';
 import { BODY_LIMITS, HOME_EQUIPMENT } from '../catalog/vocabulary';
 import { isMoveAllowedInStage } from '../pregnancy/stageRules';
 import { isWorkoutSuitable } from '../schedule/suitability';
@@ -25,6 +26,7 @@ describe.each([
       const replacements = getLimitReplacements(workout, { ...baseProfile, limits }, catalog);
       const adaptedMoveIds = workout.moveIds.map((moveId) => replacements.get(moveId)?.id ?? moveId);
       return [...replacements].map(([moveId, replacement]) => ({
+        workout,
         limits,
         adaptedMoveIds,
         move: catalog.moves.find(moveId),
@@ -51,9 +53,10 @@ describe.each([
     expectEveryCase(({ move, replacement }) => getMovePurpose(replacement) === getMovePurpose(move));
   });
 
-  it('needs only equipment in the profile', () => {
-    expectEveryCase(({ replacement }) =>
-      replacement.equipment.every((item) => answers.equipment.includes(item)),
+  it('needs only equipment in the profile, except in a gym workout', () => {
+    expectEveryCase(
+      ({ workout, replacement }) =>
+        isGymOnly(workout.places) || replacement.equipment.every((item) => answers.equipment.includes(item)),
     );
   });
 

@@ -1,3 +1,5 @@
+import { catalog } from '@/test/support/catalog';
+
 import { filterWorkouts } from './workoutFilters';
 
 describe('workout filters', () => {
@@ -33,5 +35,16 @@ describe('workout filters', () => {
     [['level.advanced', 'bodyArea.legs', 'duration.over30'], ['strength']],
   ])('%j keep %j', (filters, expectedIds) => {
     expect(filterWorkouts(workouts, filters).map((workout) => workout.id)).toEqual(expectedIds);
+  });
+});
+
+describe('place filters', () => {
+  const workouts = ['morning-mat', 'leg-day', 'gym-first-session'].map((id) => catalog.workouts.find(id));
+
+  it.each([
+    ['place.home', ['morning-mat', 'leg-day']],
+    ['place.gym', ['gym-first-session', 'leg-day']],
+  ])('%s lists %j', (filter, expectedIds) => {
+    expect(filterWorkouts(workouts, [filter]).map(({ id }) => id)).toEqual(expectedIds);
   });
 });

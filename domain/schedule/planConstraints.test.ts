@@ -55,7 +55,11 @@ it('keeps every day within its minutes', () => {
 it.each([
   ['level', (workout, { level }) => LEVELS.indexOf(workout.level) <= LEVELS.indexOf(level)],
   ['places', (workout, { places }) => workout.places.some((place) => places.includes(place))],
-  ['equipment', (workout, { equipment }) => workout.equipment.every((item) => equipment.includes(item))],
+  [
+    'equipment',
+    (workout, { places, equipment }) =>
+      places.includes('gym') || workout.equipment.every((item) => equipment.includes(item)),
+  ],
   ['pregnancy', (workout, { pregnancyStatus }) => pregnancyStatus !== 'pregnant' || workout.pregnancySafe],
   [
     'postnatal status',

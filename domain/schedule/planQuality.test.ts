@@ -1,6 +1,8 @@
 import { listPlanSetMoves, samplePlans } from '@/test/support/planGrid';
 
+import { listAvailableEquipment } from '../body/equipmentAccess';
 import { getBaseWorkoutId } from '../catalog/extraRounds';
+import { hasWeights } from '../catalog/places';
 import { sumBy } from '../collections';
 import { addDays } from '../dates';
 import { getDayMinutes } from '../member/trainingDays';
@@ -10,7 +12,6 @@ import { getDayMinutes } from '../member/trainingDays';
 const plans = samplePlans();
 
 const getShare = (entries, predicate) => entries.filter(predicate).length / entries.length;
-const hasWeights = ({ equipment }) => equipment.includes('dumbbells') || equipment.includes('kettlebell');
 const listLoadedRegions = ({ workouts }) => workouts.flatMap(({ loadedRegions }) => loadedRegions);
 const listWorkouts = (days) => days.flatMap(({ workouts }) => workouts);
 
@@ -39,15 +40,22 @@ it('plans at most 45 minutes a day for a beginner', () => {
 
 it('uses weights on at least 75% of the days of members who want muscle and have them', () => {
   const days = plans
-    .filter(({ profile }) => profile.goals.includes('buildMuscle') && hasWeights(profile))
+    .filter(
+      ({ profile }) => profile.goals.includes('buildMuscle') && hasWeights(listAvailableEquipment(profile)),
+    )
     // No workout with weights suits the place `travel`.
     .filter(({ profile }) => profile.places.some((place) => place !== 'travel'))
     .flatMap((plan) => plan.days);
-  expect(getShare(days, ({ workouts }) => workouts.some(hasWeights))).toBeGreaterThanOrEqual(0.75);
+  expect(
+    getShare(days, ({ workouts }) => workouts.some(({ equipment }) => hasWeights(equipment))),
+  ).toBeGreaterThanOrEqual(0.75);
 });
 
-it('plans at least 80 pulling sets per 100 pushing sets for members with equipment', () => {
-  const moves = plans.filter(({ profile }) => profile.equipment.length > 0).flatMap(listPlanSetMoves);
+it.each([
+  ['with equipment at home', ({ places, equipment }) => !places.includes('gym') && equipment.length > 0],
+  ['at the gym', ({ places }) => places.includes('gym')],
+])('plans at least 80 pulling sets per 100 pushing sets for members %s', (_name, isIncluded) => {
+  const moves = plans.filter(({ profile }) => isIncluded(profile)).flatMap(listPlanSetMoves);
   const countSets = (pattern) => moves.filter((move) => move.pattern === pattern).length;
   expect(countSets('pull') / countSets('push')).toBeGreaterThanOrEqual(0.8);
 });
@@ -87,6 +95,19 @@ it('plans a workout other than a walk twice in at most 5% of weeks', () => {
       hasRepeat,
     ),
   ).toBeLessThanOrEqual(0.05);
+});
+
+it('repeats at least 95% of a week’s main lifts within two weeks, for members who want muscle', () => {
+  const listMainLiftIds = (days) => listWorkouts(days).flatMap(({ mainLiftIds }) => mainLiftIds);
+  const recurrences = plans
+    .filter(({ profile }) => profile.goals.includes('buildMuscle'))
+    .flatMap(({ weeks }) =>
+      weeks.slice(0, -2).flatMap((days, index) => {
+        const laterIds = listMainLiftIds(weeks.slice(index + 1, index + 3).flat());
+        return listMainLiftIds(days).map((id) => laterIds.includes(id));
+      }),
+    );
+  expect(getShare(recurrences, Boolean)).toBeGreaterThanOrEqual(0.95);
 });
 
 it('loads no region on two consecutive days', () => {

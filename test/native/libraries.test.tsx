@@ -37,6 +37,28 @@ describe('workouts', () => {
     expect(screen.getByText(`${workouts.length} workouts`)).toBeVisible();
   });
 
+  test('"See all" on a shelf opens its workouts', async () => {
+    await launchAsMember();
+    await pressControl('tab', 'Workouts');
+    await pressButton('See all: Desk break');
+
+    expect(screen.getByText(/in your work clothes, with nothing on the floor/)).toBeVisible();
+  });
+
+  test('a search hides the shelves', async () => {
+    await launchAsMember();
+    await searchWorkouts('yoga');
+
+    expect(screen.queryByText('For you')).toBeNull();
+  });
+
+  test('Today links her first gym workout to the guide', async () => {
+    await launchAsMember(createLocalMember({ places: ['gym'] }));
+    await pressButton(/^New to the gym/);
+
+    expect(screen.getByText('Set up a barbell')).toBeVisible();
+  });
+
   test('a workout found by search can be kept as a favourite', async () => {
     await launchAsMember();
     await searchWorkouts(' FOUNDATIONS  full-body toning');
