@@ -16,9 +16,9 @@ it('shows the instructor of its poster in every clip of a video', () => {
   expect(mismatchedExercises).toEqual([]);
 });
 
-it('has six instructors across the workout videos', () => {
+it('has five instructors across the workout videos', () => {
   const posterIds = videos.filter((video) => !video.isMasterClass).map((video) => video.posterId);
-  expect(new Set(posterIds.map(getInstructorName)).size).toBe(6);
+  expect(new Set(posterIds.map(getInstructorName)).size).toBe(5);
 });
 
 it('has a pregnant instructor in exactly the pregnancy videos', () => {

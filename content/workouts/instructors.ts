@@ -6,7 +6,6 @@ const DANCE_INSTRUCTOR: Figure = { appearanceIndex: 36, variant: 'standard' };
 const INTERVAL_INSTRUCTOR: Figure = { appearanceIndex: 94, variant: 'standard' };
 const STRENGTH_INSTRUCTOR: Figure = { appearanceIndex: 63, variant: 'standard' };
 const YOGA_INSTRUCTOR: Figure = { appearanceIndex: 32, variant: 'standard' };
-const BARRE_INSTRUCTOR: Figure = { appearanceIndex: 90, variant: 'standard' };
 const PREGNANCY_INSTRUCTOR: Figure = { appearanceIndex: 96, variant: 'pregnant' };
 
 /** Each instructor needs her own loop of every move in her videos, so styles that share moves share her. */
@@ -23,7 +22,7 @@ export const INSTRUCTOR_BY_STYLE: Record<WorkoutStyle, Figure> = {
   yoga: YOGA_INSTRUCTOR,
   stretching: YOGA_INSTRUCTOR,
   meditation: YOGA_INSTRUCTOR,
-  barre: BARRE_INSTRUCTOR,
-  postnatal: BARRE_INSTRUCTOR,
+  barre: STRENGTH_INSTRUCTOR,
+  postnatal: YOGA_INSTRUCTOR,
   pregnancy: PREGNANCY_INSTRUCTOR,
 };

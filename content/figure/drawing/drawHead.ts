@@ -64,8 +64,8 @@ export function drawHead(painter: Painter, head: Transform, appearance: Appearan
 
   const hair = createDecal(scalp, {
     getSpan: (angle) => [HAIRLINE(angle), CROWN_HEIGHT],
-    columnCount: 72,
-    rowCount: 14,
+    columnCount: 48,
+    rowCount: 11,
   });
   painter.fillShapes([hair], hairColor, 0.85);
   painter.fillShapes([createHull([toWorld(head, 0, 10.2, 0), 2.6])], hairColor);

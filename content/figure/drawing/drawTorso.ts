@@ -66,10 +66,10 @@ export function drawUpperTorso(
   const createBand = (start: number, end: number) =>
     createDecal(torso, { getSpan: () => [start, end], rowCount: 2 });
 
-  painter.fillShapes([createSolid(torso, 12, 63, 1.5)], skinColor);
+  painter.fillShapes([createSolid(torso, 12, 63, 2)], skinColor);
 
   painter.fillShapes(
-    [createDecal(torso, { getSpan: () => [startDistance, Math.min(WAISTLINE, hem + 1)], rowCount: 14 })],
+    [createDecal(torso, { getSpan: () => [startDistance, Math.min(WAISTLINE, hem + 1)], rowCount: 10 })],
     leggingsColor,
   );
   if (hem > WAISTLINE) painter.fillShapes([createBand(13.5, WAISTLINE)], shadeColor(leggingsColor, 0.3));
@@ -77,8 +77,8 @@ export function drawUpperTorso(
     [
       createDecal(torso, {
         getSpan: (angle) => [hem, NECKLINE(Math.abs(angle))],
-        columnCount: 60,
-        rowCount: 20,
+        columnCount: 48,
+        rowCount: 14,
       }),
     ],
     topColor,

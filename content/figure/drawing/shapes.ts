@@ -38,14 +38,14 @@ function projectRing(camera: Camera, ring: Ring, margin: number): Point[] {
   const [backX, backY] = camera.projectPoint(getRingPoint(ring, 180, margin));
   const centreX = (frontX + backX) / 2;
   const centreY = (frontY + backY) / 2;
-  return UNIT_CIRCLE.map(([x, y]) => [
-    centreX + x * (frontX - centreX) + y * (sideX - centreX),
-    centreY + x * (frontY - centreY) + y * (sideY - centreY),
+  return UNIT_CIRCLE.map((unitPoint) => [
+    centreX + unitPoint[0] * (frontX - centreX) + unitPoint[1] * (sideX - centreX),
+    centreY + unitPoint[0] * (frontY - centreY) + unitPoint[1] * (sideY - centreY),
   ]);
 }
 
 /** The silhouette of `surface` between the distances `start` and `end`. */
-export function createSolid(surface: Surface, start: number, end: number, stepLength = 3): Shape {
+export function createSolid(surface: Surface, start: number, end: number, stepLength = 5): Shape {
   return (camera, margin) => {
     const distances = divideRange(start, end, Math.ceil((end - start) / stepLength));
     const rings = distances.map((distance) => projectRing(camera, surface(distance), margin));
@@ -68,7 +68,7 @@ const DECAL_THICKNESS = 0.25;
 
 /** The camera-facing part of a surface region. Clothes and hair are decals, so they fit at any angle. */
 export function createDecal(surface: Surface, region: DecalRegion): Shape {
-  const { getSpan, startAngle = -180, endAngle = 180, columnCount = 36, rowCount = 8 } = region;
+  const { getSpan, startAngle = -180, endAngle = 180, columnCount = 24, rowCount = 8 } = region;
   return (camera, margin) => {
     const columns = divideRange(startAngle, endAngle, columnCount).map((angle) =>
       divideRange(...getSpan(angle), rowCount).map((distance) =>

@@ -21,6 +21,9 @@ export interface Mistake {
 
 const SIDE_CAMERA = { cameraYaw: 4, cameraPitch: 3 };
 
+/** The turn of the line from the hips to the chest, for each degree of `curl`. */
+const CHORD_ANGLE_PER_CURL = 0.555;
+
 const getKnees = ({ legs }: Skeleton): Vector => lerpVector(legs[0].joint, legs[1].joint, 0.5);
 const getLowerBack = (skeleton: Skeleton): Vector => skeleton.getSpineTransform(15).origin;
 const getMidBack = (skeleton: Skeleton): Vector => skeleton.getSpineTransform(25).origin;
@@ -70,7 +73,7 @@ export const MISTAKES: Partial<Record<MoveId, Mistake>> = {
     getPoseChanges: (time) => {
       const lift = getRepProgress(time);
       return {
-        hip: [lerp(3, -4, lift), lerp(11.5, 39, lift), 0],
+        hip: [lerp(3, -4, lift), lerp(11.5, 40, lift), 0],
         lean: lerp(-93, -102, lift),
         curl: -48 * lift,
         nod: lerp(4, 78, lift),
@@ -100,7 +103,7 @@ export const MISTAKES: Partial<Record<MoveId, Mistake>> = {
     getPoseChanges: (time) => {
       const sag = easePulse(time, 0, 0.5, 0.5, 1);
       const { hip, legs } = getPlank(lerp(1.8, 0, sag));
-      return { hip, legs, lean: lerp(90, 86, sag), curl: lerp(-34, -35, sag), nod: 10 };
+      return { hip, legs, lean: lerp(87, 84.5, sag), curl: lerp(-34, -35, sag), nod: 10 };
     },
   },
 
@@ -130,14 +133,15 @@ export const MISTAKES: Partial<Record<MoveId, Mistake>> = {
     getPoseChanges: (time) => {
       const { reach, activeSide } = getAlternatingRep(time);
       return {
-        lean: lerp(-93, -58, reach),
-        curl: -62 * reach,
-        nod: lerp(4, 48, reach),
+        hip: [lerp(3, 0, reach), lerp(11.5, 14, reach), 0],
+        lean: lerp(-93, -46, reach),
+        curl: -88 * reach,
+        nod: lerp(4, 66, reach),
         legs: (side) =>
           side === activeSide
-            ? swingLeg({ flexion: lerp(87, 38, reach), kneeBend: lerp(90, 3, reach), toePoint: 15 })
-            : swingLeg({ flexion: lerp(87, 110, reach), kneeBend: 90, toePoint: 15 }),
-        arms: (side) => swingArm(lerp(86, side === activeSide ? 60 : 146, reach), 3, 3, { grip: 0 }),
+            ? swingLeg({ flexion: lerp(87, 45, reach), kneeBend: lerp(90, 3, reach), toePoint: 15 })
+            : swingLeg({ flexion: lerp(87, 112, reach), kneeBend: 90, toePoint: 15 }),
+        arms: (side) => swingArm(lerp(86, side === activeSide ? 46 : 130, reach), 3, 3, { grip: 0 }),
       };
     },
   },
@@ -191,11 +195,11 @@ export const MISTAKES: Partial<Record<MoveId, Mistake>> = {
   'downward-dog': {
     getFocus: getMidBack,
     getPoseChanges: (time) => {
-      const legs = (side: Side) => pinTuckedToes(-46, side * 9, 0);
+      const legs = (side: Side) => pinTuckedToes(-34, side * 9, 0);
       const [ankleX, ankleY] = legs(RIGHT_SIDE).ankle;
-      const hip = solveChain([ankleX, ankleY, 0], [52, WRIST_HEIGHT, 0], 82.7, 92, UP).joint;
-      const curl = lerp(58, 64, easePulse(time, 0, 0.5, 0.5, 1));
-      return { hip, legs, curl, lean: getLeanOverHands(hip, 52, 50) - 0.555 * curl, nod: 14 };
+      const hip = solveChain([ankleX, ankleY, 0], [52, WRIST_HEIGHT, 0], 82.7, 89, UP).joint;
+      const curl = lerp(84, 90, easePulse(time, 0, 0.5, 0.5, 1));
+      return { hip, legs, curl, lean: getLeanOverHands(hip, 52, 46) - CHORD_ANGLE_PER_CURL * curl, nod: 0 };
     },
   },
 
@@ -211,7 +215,7 @@ export const MISTAKES: Partial<Record<MoveId, Mistake>> = {
   'jab-cross': {
     getFocus: getShoulders,
     getPoseChanges: (time, { arms, legs }) => {
-      const cross = easePulse(time, 0.37, 0.55, 0.6, 0.85);
+      const cross = easePulse(time, 0.34, 0.5, 0.58, 0.85);
       const lockedArm = swingArm(122, 32, 0, { grip: 1, palm: DOWN });
       return {
         lean: 6 + 30 * cross,
