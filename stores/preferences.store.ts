@@ -9,12 +9,15 @@ const STORAGE_KEY = 'preferences';
 interface Preferences {
   theme: 'system' | 'light' | 'dark';
   isMuted: boolean;
+  /** Her latest choice of pacing in a self-paced workout. */
+  prefersHandsFree: boolean;
   isMusicOnByFormat: Record<Workout['format'], boolean>;
 }
 
 export const usePreferencesStore = create<Preferences>(() => ({
   theme: 'system',
   isMuted: false,
+  prefersHandsFree: false,
   isMusicOnByFormat: { video: true, gif: false },
 }));
 

@@ -15,6 +15,7 @@ import {
 
 import { dispatchAction, useMemberStore } from './member.store';
 import { playerStore } from './player.store';
+import { usePreferencesStore } from './preferences.store';
 import { getSessionStartMoment } from './sessionStart';
 
 const getMember = () => useMemberStore.getState().member;
@@ -26,7 +27,8 @@ export const workoutControls = {
       createSession(randomUUID(), workout, getSessionStartMoment(workout.id)),
       member,
     );
-    void playerStore.setValue(session);
+    const pacing = usePreferencesStore.getState().prefersHandsFree ? 'handsFree' : workout.pacing;
+    void playerStore.setValue({ ...session, pacing });
     return session.logId;
   },
 

@@ -1,5 +1,4 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Hand from 'lucide-react-native/icons/hand';
 
 import { ProgressBar } from '@/components/ui/display/ProgressBar';
 import { Notice } from '@/components/ui/feedback/Notice';
@@ -16,7 +15,7 @@ import {
   type MoveChoice,
   type PlayerSession,
 } from '@/domain/player/session';
-import { confirmSet, isAwaitingConfirmation, leaveSegment, togglePacing } from '@/domain/player/sessionSets';
+import { confirmSet, isAwaitingConfirmation, leaveSegment } from '@/domain/player/sessionSets';
 import { getTimelineSeconds, type Segment } from '@/domain/player/timeline';
 import { useOfflineWorkout } from '@/hooks/media/useOfflineWorkout';
 import { usePlayerClock } from '@/hooks/player/usePlayerClock';
@@ -29,9 +28,10 @@ import { ConfirmSetButton } from './ConfirmSetButton';
 import { EasierToggle } from './EasierToggle';
 import { ExerciseControls } from './ExerciseControls';
 import { ExercisePicture } from './ExercisePicture';
+import { HandsFreeToggle } from './HandsFreeToggle';
 import { HowToButton } from './HowToButton';
 import { PlayerHeader } from './PlayerHeader';
-import { PlayerTool, PlayerToolbar } from './PlayerTool';
+import { PlayerToolbar } from './PlayerTool';
 import { ReplaceMoveTools } from './ReplaceMoveTools';
 import { SegmentPanel } from './SegmentPanel';
 import { useCues } from './useCues';
@@ -66,9 +66,14 @@ export function GifPlayer({ workout, session, timeline, controls, exercises, onR
   const memberExercise = segment && findById(exercises, segment.exercise.id);
   if (!segment || !memberExercise) return <NotFoundScreen />;
 
-  const pausePlayer = () => controls.setStatus('paused');
+  const isAwaiting = isAwaitingConfirmation(session, segment);
+  // A set that awaits confirmation has no Play button to resume with.
+  function pauseCountdown(): void {
+    if (!isAwaiting) controls.setStatus('paused');
+  }
+
   const skipToNext = () => controls.update((current) => leaveSegment(current, timeline));
-  const confirmButton = isAwaitingConfirmation(session, segment) && (
+  const confirmButton = isAwaiting && (
     <ConfirmSetButton
       hasSecondSide={segment.set?.hasSecondSide}
       onConfirm={() => controls.update((current) => confirmSet(current, timeline, Date.now()))}
@@ -114,18 +119,13 @@ export function GifPlayer({ workout, session, timeline, controls, exercises, onR
           <ReplaceMoveTools
             exercise={memberExercise}
             exercises={exercises}
-            onOpen={pausePlayer}
+            onOpen={pauseCountdown}
             onReplace={onReplace}
           />
         )}
-        <HowToButton exercise={segment.exercise} onOpen={pausePlayer} />
+        <HowToButton exercise={segment.exercise} onOpen={pauseCountdown} />
         {canChoosePacing(workout, exercises) && (
-          <PlayerTool
-            icon={Hand}
-            label={t('player.handsFree')}
-            isSelected={session.pacing === 'handsFree'}
-            onPress={() => controls.update(togglePacing)}
-          />
+          <HandsFreeToggle workout={workout} session={session} controls={controls} />
         )}
       </PlayerToolbar>
     </Screen>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { SetSheet } from '@/components/sets/SetSheet';
+import { Text } from '@/components/ui/display/Text';
 import { SECOND_MS } from '@/domain/dates';
 import { extendRest, getRemainingSeconds, type PlayerSession } from '@/domain/player/session';
 import { changeSetValues, isAwaitingConfirmation } from '@/domain/player/sessionSets';
@@ -77,6 +78,11 @@ export function SegmentPanel({
       {isAwaiting && set && (
         <>
           <SegmentTitle session={session} segment={segment} />
+          {segment.easierText && (
+            <Text color="muted" className="text-center">
+              {segment.easierText}
+            </Text>
+          )}
           <SetPanel
             set={set}
             values={getSetValues(setEntries, set)}

@@ -3,6 +3,7 @@ import type { Move } from '../catalog/schema';
 import { GYM_EQUIPMENT } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
 import type { DayProfile } from '../schedule/types';
+import { applyWorkoutPlace } from './equipmentAccess';
 import type { MemberExercise } from './memberExercises';
 import { isMoveAllowed, isMoveSuitable } from './moveSuitability';
 import { listSimilarMoves } from './similarMoves';
@@ -26,11 +27,15 @@ export function listStationAlternatives(
   const move = catalog.moves.find(exercise.moveId);
   const defaultMove = catalog.moves.find(exercise.defaultMoveId);
   const station = move && findStation(move);
-  if (!station || !defaultMove) return [];
+  const workout = catalog.workouts.find(exercise.workoutId);
+  if (!station || !defaultMove || !workout) return [];
 
+  const workoutProfile = applyWorkoutPlace(profile, workout);
   const candidates = [
     ...(isMoveAllowed(defaultMove, profile) ? [defaultMove] : []),
-    ...listSimilarMoves(defaultMove, catalog).filter((candidate) => isMoveSuitable(candidate, profile)),
+    ...listSimilarMoves(defaultMove, catalog).filter((candidate) =>
+      isMoveSuitable(candidate, workoutProfile),
+    ),
   ].filter(({ equipment }) => !equipment.includes(station));
   return rankByScore(
     candidates,
