@@ -165,8 +165,15 @@ describe('listReplacementOptions', () => {
   });
 
   it('omits a move that the section already uses twice', () => {
-    const preferences = buildMovePreferences({ limits: ['knees'] }, { 'calf-raise': 'glute-bridge' });
-    expect(listOptionIds('good-morning', preferences)).not.toContain('glute-bridge');
+    const preferences = buildMovePreferences(
+      { limits: ['knees'] },
+      { 'calf-raise': 'glute-bridge', 'sit-to-stand': 'glute-bridge', 'good-morning': 'calf-raise' },
+    );
+    expect(listOptionIds('good-morning', preferences)).toEqual([
+      'good-morning',
+      'sit-to-stand',
+      'seated-leg-extension',
+    ]);
   });
 
   it('omits a move against the limits', () => {
