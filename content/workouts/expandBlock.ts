@@ -1,5 +1,4 @@
 import type { Exercise } from '@/domain/catalog/schema';
-import { SIDE_SWITCH_SECONDS } from '@/domain/player/timeline';
 
 import { DEFAULT_GAP_SECONDS } from './gapSeconds';
 import type { Block, SetNotation } from './types';

@@ -25,6 +25,7 @@ export { pregnancy } from './pregnancy';
 export { privacy } from './privacy';
 export { program } from './program';
 export { progress } from './progress';
+export { progression } from './progression';
 export { reminders } from './reminders';
 export { review } from './review';
 export { safety } from './safety';
