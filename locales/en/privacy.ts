@@ -7,7 +7,7 @@ export const privacy = {
     title: 'What’s stored',
     account: 'Your name, email, time zone and settings, and when you gave your consent.',
     answers: 'Your goals, level and diet, and whether you’re pregnant or postnatal.',
-    activity: 'Your plan, workouts, meals, meditations, habits and points.',
+    activity: 'Your plan, workouts, sets, meals, meditations, habits and points.',
     progress: 'The weight, measurements and notes that you log.',
     progress_withPhotos:
       'The weight, measurements, notes and photos that you add. A photo’s location is removed before it leaves your phone.',
