@@ -17,10 +17,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconComponent } from '@/components/ui/display/Icon';
 import { ILLUSTRATION_BACKGROUND } from '@/constants/colors';
-import { STYLE_COLORS } from '@/constants/styleColors';
 import type { Workout } from '@/domain/catalog/schema';
 import type { WorkoutStyle } from '@/domain/catalog/vocabulary';
 
+import { STYLE_COLORS } from './styleColors';
 import { WorkoutPoster } from './WorkoutPoster';
 
 const TINT_OPACITY = 0.16;

@@ -10,6 +10,6 @@ export function isFirstGymVisit({ enrollment }: Summary, items: ScheduleItem[], 
   }
   return (
     items.some(({ refId }) => isGymWorkout(refId)) &&
-    !enrollment.completedWorkouts.some(({ workoutId }) => isGymWorkout(workoutId))
+    !enrollment.completedWorkouts.some(({ workoutId }) => workoutId !== null && isGymWorkout(workoutId))
   );
 }
