@@ -1,4 +1,5 @@
 import type { WorkoutStyle } from '@/domain/catalog/vocabulary';
+import { SIDE_SWITCH_SECONDS } from '@/domain/player/timeline';
 
 /** The rests that a workout definition does not state. */
 interface GapSeconds {
@@ -8,7 +9,7 @@ interface GapSeconds {
 }
 
 /** `coolDown` is the longest, because cool-downs move between standing and the floor. */
-export const DEFAULT_GAP_SECONDS: GapSeconds = { warmUp: 5, coolDown: 10, sideSwitch: 5 };
+export const DEFAULT_GAP_SECONDS: GapSeconds = { warmUp: 5, coolDown: 10, sideSwitch: SIDE_SWITCH_SECONDS };
 /** Multiples of the 4 seconds of an 8-count. */
 const EIGHT_COUNT_GAP_SECONDS: GapSeconds = { warmUp: 4, coolDown: 8, sideSwitch: 4 };
 
