@@ -32,8 +32,7 @@ export const WorkoutTile = memo(function WorkoutTile({ workout }: { workout: Wor
         <Text variant="caption" color="muted">
           {joinDetails(
             t(`terms.level.${workout.level}`),
-            isGymOnly(workout.places) && t('terms.place.gym'),
-            t(`terms.format.${workout.format}`),
+            isGymOnly(workout.places) ? t('terms.place.gym') : t(`terms.format.${workout.format}`),
           )}
         </Text>
         <SafetyWarning isCompact workout={workout} />

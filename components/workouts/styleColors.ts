@@ -3,10 +3,10 @@ import type { WorkoutStyle } from '@/domain/catalog/vocabulary';
 /** Drawn over illustrations, which are the same in both colour schemes. */
 export const STYLE_COLORS: Record<WorkoutStyle, string> = {
   toning: '#B8324B',
-  sculpting: '#86388F',
+  sculpting: '#B0457F',
   strength: '#22509E',
   dumbbell: '#44566C',
-  barre: '#B0457F',
+  barre: '#7A2FB0',
   danceCardio: '#B5179E',
   kickboxing: '#C62817',
   hiit: '#B94E00',
