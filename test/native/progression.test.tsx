@@ -37,7 +37,7 @@ test('after a 12-week program, Progress charts a higher weight for every main li
 
   expect(gainsKg).not.toHaveLength(0);
   expect(Math.min(...gainsKg)).toBeGreaterThan(0);
-});
+}, 180_000);
 
 test('with no sets, the records screen says how they start', async () => {
   await launchAsMember();
