@@ -8,6 +8,7 @@ import { createTempDirectory } from '@/test/support/tempDirectory';
 import { createMediaApp } from './createMediaApp';
 
 const JOINED_ID = 'meditations/rest.m4a';
+const JOINED_PATH = `0123456789abcdef/${JOINED_ID}`;
 
 let library;
 let server;
@@ -27,8 +28,8 @@ afterEach(() => {
   server.closeAllConnections();
 });
 
-function requestMedia(mediaId, headers = {}) {
-  return fetch(`http://127.0.0.1:${server.address().port}/${mediaId}?v=1`, { headers });
+function requestMedia(mediaPath, headers = {}) {
+  return fetch(`http://127.0.0.1:${server.address().port}/${mediaPath}?v=1`, { headers });
 }
 
 it('serves a committed file to any origin', async () => {
@@ -38,18 +39,18 @@ it('serves a committed file to any origin', async () => {
 });
 
 it('serves a byte range of a joined file', async () => {
-  const response = await requestMedia(JOINED_ID, { Range: 'bytes=4-7' });
+  const response = await requestMedia(JOINED_PATH, { Range: 'bytes=4-7' });
   expect(response.status).toBe(206);
   expect(await response.text()).toBe('ftyp');
 });
 
 it('joins a file once for concurrent and later requests', async () => {
   const writeFile = jest.spyOn(library, 'writeFile');
-  await Promise.all([requestMedia(JOINED_ID), requestMedia(JOINED_ID)]);
-  await requestMedia(JOINED_ID);
+  await Promise.all([requestMedia(JOINED_PATH), requestMedia(JOINED_PATH)]);
+  await requestMedia(JOINED_PATH);
   expect(writeFile).toHaveBeenCalledTimes(1);
 });
 
 it('returns 404 for an unknown media id', async () => {
-  expect((await requestMedia('videos/unknown.mp4')).status).toBe(404);
+  expect((await requestMedia('0123456789abcdef/videos/unknown.mp4')).status).toBe(404);
 });

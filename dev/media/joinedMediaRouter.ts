@@ -25,8 +25,8 @@ export function createJoinedMediaRouter(library: MediaLibrary, cacheDirectory: s
     await pendingJoins.get(cachePath);
   }
 
-  return Router().get('/*segments', async (request, response, next) => {
-    const mediaId = request.path.slice(1);
+  return Router().get('/:hash/*segments', async (request, response, next) => {
+    const mediaId = request.params.segments.join('/');
     if (!library.isJoined(mediaId)) return next();
 
     const fileName = library.getHash(mediaId) + path.extname(mediaId);

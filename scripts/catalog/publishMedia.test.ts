@@ -26,6 +26,12 @@ it('changes the URL when the content of the file changes', () => {
   expect(getMediaUrl('squat.gif', BASE_URL, createLibrary({ 'squat.gif': 'redrawn' }))).not.toBe(originalUrl);
 });
 
+it('changes the path of a joined file when its source changes', () => {
+  const getPath = (music) =>
+    new URL(getMediaUrl('meditations/rest.m4a', BASE_URL, createLibrary({ 'music.m4a': music }))).pathname;
+  expect(getPath('rearranged')).not.toBe(getPath('original'));
+});
+
 it('passes an https media id through', () => {
   expect(getMediaUrl(EXTERNAL_URL, BASE_URL, createLibrary({}))).toBe(EXTERNAL_URL);
 });
@@ -37,9 +43,11 @@ it('writes committed and joined files, and skips external ones', async () => {
   });
   const outputDirectory = createTempDirectory();
   await writeMediaDirectory(['squat.gif', 'meditations/rest.m4a', EXTERNAL_URL], outputDirectory, library);
+  const hash = library.getHash('meditations/rest.m4a');
   expect(readdirSync(outputDirectory, { recursive: true }).sort()).toEqual([
-    'meditations',
-    'meditations/rest.m4a',
+    hash,
+    `${hash}/meditations`,
+    `${hash}/meditations/rest.m4a`,
     'squat.gif',
   ]);
 });

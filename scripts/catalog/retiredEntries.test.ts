@@ -6,8 +6,13 @@ import { createLocalMember } from '@/test/support/localMember';
 import { buildChunks } from './buildChunks';
 import { addRetiredEntries } from './retiredEntries';
 
+const PUBLISHED_MEDIA = [
+  { id: 'videos/dance-break.mp4', url: 'https://example.com/dance-break.mp4' },
+  { id: 'gifs/unused.gif', url: 'https://example.com/unused.gif' },
+];
+
 async function publishWithout(section, removedId, publishedFormatVersion = FORMAT_VERSION) {
-  const chunksById = buildChunks(catalogContent);
+  const chunksById = buildChunks({ ...catalogContent, media: PUBLISHED_MEDIA });
   const manifest = { chunkFormatVersion: publishedFormatVersion, chunkIds: [...chunksById.keys()] };
   const store = {
     readManifest: async () => (publishedFormatVersion > 1 ? manifest : undefined),
@@ -16,6 +21,7 @@ async function publishWithout(section, removedId, publishedFormatVersion = FORMA
   };
   const content = {
     ...catalogContent,
+    media: [],
     [section]: catalogContent[section].filter(({ id }) => id !== removedId),
   };
   return createTestCatalog(await addRetiredEntries(content, store), 'next');
@@ -29,6 +35,11 @@ it('no longer lists a removed workout', async () => {
 it('retires a workout that only the version 1 manifest has', async () => {
   const catalog = await publishWithout('workouts', 'five-minute-wake-up', 1);
   expect(catalog.workouts.find('five-minute-wake-up').isRetired).toBe(true);
+});
+
+it('keeps the media addresses of a removed workout, and no others', async () => {
+  const catalog = await publishWithout('workouts', 'dance-break');
+  expect(catalog.media.list()).toEqual([PUBLISHED_MEDIA[0]]);
 });
 
 it('still counts a removed workout that she finished offline', async () => {

@@ -2,6 +2,7 @@ import { parseSection } from '@/domain/catalog/chunks';
 import type { CatalogSection, PublishedContent } from '@/domain/catalog/published';
 
 import type { CatalogStore } from './catalogStore';
+import { listMediaIds } from './mediaReferences';
 
 /** The sections that members' actions and enrollments refer to by id. */
 const REFERENCED_SECTIONS: CatalogSection[] = [
@@ -15,7 +16,7 @@ const REFERENCED_SECTIONS: CatalogSection[] = [
 
 /**
  * Carries each published entry that `content` drops forward as retired. It is then offered to nobody, while an
- * action made offline still counts, and a member on a retired program can finish it.
+ * action made offline still counts, and a member on a retired program can finish it. Its media keep their addresses.
  */
 export async function addRetiredEntries(
   content: PublishedContent,
@@ -32,5 +33,15 @@ export async function addRetiredEntries(
       .map((entry) => ({ ...entry, isRetired: true }));
     return [section, [...content[section], ...retired]];
   });
-  return { ...content, ...Object.fromEntries(sections) };
+  const combined: PublishedContent = { ...content, ...Object.fromEntries(sections) };
+
+  const currentMediaIds = new Set(content.media.map(({ id }) => id));
+  const retiredMediaIds = new Set(listMediaIds(combined).filter((id) => !currentMediaIds.has(id)));
+  const publishedMedia = parseSection(
+    chunks,
+    'media',
+    manifest.chunkFormatVersion,
+  ) as PublishedContent['media'];
+  const retiredMedia = publishedMedia.filter(({ id }) => retiredMediaIds.has(id));
+  return { ...combined, media: [...content.media, ...retiredMedia] };
 }
