@@ -5,12 +5,12 @@ import { listExercises } from '@/domain/catalog/catalog';
 import { buildTimeline } from '@/domain/player/timeline';
 import { catalog } from '@/test/support/catalog';
 
-import { launchAsMember, openRoute, pressControl } from './support/app';
-import { dragSeekBar, loadVideo } from './support/players';
+import { launchAsMember, openRoute, pressControl, pressElement } from './support/app';
+import { loadVideo, pressButton } from './support/players';
 
 const workout = catalog.workouts.find('a-stronger-back');
 const findEasierMove = ({ moveId }) => catalog.moves.find(catalog.moves.find(moveId).easierOption.moveId);
-const { exercise, startSeconds } = buildTimeline(listExercises(catalog, workout.id)).find(
+const { exercise } = buildTimeline(listExercises(catalog, workout.id)).find(
   (segment) => segment.kind === 'work' && findEasierMove(segment.exercise),
 );
 
@@ -19,7 +19,8 @@ beforeEach(async () => {
   await launchAsMember();
   await openRoute(`/workouts/${workout.id}/play`);
   player = await loadVideo(workout);
-  await dragSeekBar(startSeconds);
+  await pressButton('Chapters');
+  await pressElement(screen.getAllByText(exercise.name)[0]);
 });
 
 test('the clock has the size of the GIF player’s', () => {
