@@ -6,7 +6,7 @@ import { buildTimeline } from '@/domain/player/timeline';
 import { catalog } from '@/test/support/catalog';
 
 import { launchAsMember, openRoute, pressControl, pressElement } from './support/app';
-import { loadVideo, pressButton } from './support/players';
+import { advanceTimeInSteps, loadVideo, pressButton } from './support/players';
 
 const workout = catalog.workouts.find('a-stronger-back');
 const findEasierMove = ({ moveId }) => catalog.moves.find(catalog.moves.find(moveId).easierOption.moveId);
@@ -34,6 +34,7 @@ test('the move is named once', () => {
 test('Easier shows the easier move’s GIF while the video keeps playing', async () => {
   const { name, gifId } = findEasierMove(exercise);
   await pressControl('checkbox', 'Easier');
+  await advanceTimeInSteps(250);
 
   expect(screen.getByLabelText(name).props.source[0].uri).toContain(gifId);
   expect(player.playing).toBe(true);
