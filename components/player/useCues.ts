@@ -3,6 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { useEffect, useEffectEvent } from 'react';
 
 import { describeSide } from '@/components/workouts/workoutText';
+import { shouldPlayBeeps } from '@/domain/player/beeps';
 import type { PlayerSession } from '@/domain/player/session';
 import { getCountdownSeconds, getTargetReps } from '@/domain/player/sessionClock';
 import { isAwaitingConfirmation } from '@/domain/player/sessionSets';
@@ -51,11 +52,13 @@ export function useCues(session: PlayerSession, segment: ShownSegment | undefine
     });
   }, []);
 
-  const moveCues = (segment && catalog.moves.find(segment.exercise.moveId)?.cues) ?? [];
-  useSpeech(segment && !isMuted ? getSpokenText(session, segment, moveCues) : null);
+  const workout = catalog.workouts.find(session.workoutId);
+  const move = segment && catalog.moves.find(segment.exercise.moveId);
+  useSpeech(segment && !isMuted ? getSpokenText(session, segment, move?.cues ?? []) : null);
 
   const playBeep = useEffectEvent((beep: AudioPlayer) => {
     if (isMuted) return;
+    if (workout && move && !shouldPlayBeeps(workout, move)) return;
     // Rejects if she leaves the screen during the seek, which releases the player.
     beep
       .seekTo(0)
