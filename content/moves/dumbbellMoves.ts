@@ -51,7 +51,7 @@ export const dumbbellMoves = {
     easierOption: { text: 'Put the weights down and use a lower step.' },
   },
   'one-arm-dumbbell-row': {
-    name: 'One-arm dumbbell row',
+    name: 'One-arm row',
     level: 'beginner',
     pattern: 'pull',
     bodyAreas: ['back', 'arms'],

@@ -9,6 +9,7 @@ import {
 } from '@/test/support/planActions';
 
 import { listSwapOptions } from './alternatives';
+import { getWorkoutRole } from './workoutItemId';
 
 function listOptions(member, item, criteria = { isShort: false, place: null }) {
   const target = { date: getDate(0), itemId: item.id, workout: catalog.workouts.find(item.refId) };
@@ -65,7 +66,10 @@ it('offers each item its own program workout when a day holds one workout twice'
   const expectedIds = [0, 2].map((day) => getWorkout(member, day).id);
   [0, 2].forEach((day) => swapWorkout(member, day, 'five-minute-wake-up'));
   moveWorkout(member, 2, 0);
-  const offeredIds = member.listItems(0, 'workout').map((item) => listOptions(member, item)[0].workout.id);
+  const offeredIds = member
+    .listItems(0, 'workout')
+    .filter((item) => getWorkoutRole(item) === 'main')
+    .map((item) => listOptions(member, item)[0].workout.id);
   expect(offeredIds).toEqual(expectedIds);
 });
 

@@ -56,7 +56,7 @@ export const bandWorkouts: WorkoutDefinition[] = [
   },
   {
     id: 'band-and-bodyweight',
-    title: 'Band and bodyweight',
+    title: 'The all-round band session',
     description: 'Three main lifts and a circuit with the band, to work you from shoulders to ankles.',
     style: 'strength',
     level: 'beginner',

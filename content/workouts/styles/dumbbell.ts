@@ -226,7 +226,7 @@ export const dumbbellWorkouts: WorkoutDefinition[] = [
   },
   {
     id: 'everyday-lifts',
-    title: 'Everyday lifts',
+    title: 'Lifts for daily life',
     description: 'Strength for getting up, picking up and reaching the top shelf.',
     style: 'dumbbell',
     level: 'beginner',

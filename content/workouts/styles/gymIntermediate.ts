@@ -308,7 +308,7 @@ export const gymIntermediateWorkouts: WorkoutDefinition[] = [
   },
   {
     id: 'gym-upper-body-in-full',
-    title: 'Upper body in full',
+    title: 'The long upper-body day',
     description: 'Every direction of push and pull, then your arms and your middle.',
     style: 'strength',
     level: 'intermediate',

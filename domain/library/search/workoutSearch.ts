@@ -55,8 +55,10 @@ function listWorkoutTexts(
 ): SearchTexts {
   const allMoves = [...(moves?.all ?? [])];
   const equipment = workout.equipment.length > 0 ? workout.equipment : (['none'] as const);
+  const taughtMoves = allMoves.filter(({ masterClassId }) => masterClassId === workout.id);
   return {
-    title: [workout.title],
+    // A second title ranks a master class above the workouts that are named after its move.
+    title: [workout.title, ...taughtMoves.map(({ name }) => name)],
     category: [
       labels.style[workout.style],
       labels.level[workout.level],
