@@ -1,48 +1,29 @@
 import type { Catalog } from '../catalog/catalog';
-import { compareStrings, sumBy } from '../collections';
-import type { SetLog } from '../sets/types';
-import { getBestSet, getSetScore } from './load';
+import { sumBy } from '../collections';
+import { countSets, getMoveKey } from '../sets/moveSets';
+import type { LoggedSet, SetLog } from '../sets/types';
+import { findSetGain } from './gain';
+import { getBestSet } from './load';
 import type { StrengthDigest } from './types';
 
-type MoveScores = StrengthDigest['scoresByMoveId'];
-
-/** `digests` must be oldest first. */
-function mergeDigests(digests: StrengthDigest[]): StrengthDigest {
-  const scoresByMoveId: MoveScores = {};
-  for (const [moveId, [first, best]] of digests.flatMap((digest) => Object.entries(digest.scoresByMoveId))) {
-    const [earlierFirst, earlierBest] = scoresByMoveId[moveId] ?? [first, best];
-    scoresByMoveId[moveId] = [earlierFirst, Math.max(earlierBest, best)];
+function countImprovements(setLogs: SetLog[], catalog: Catalog): number {
+  const previousSetsByMoveKey = new Map<string, LoggedSet>();
+  let improvementCount = 0;
+  for (const moveSets of setLogs.flatMap(({ moves }) => moves)) {
+    const move = catalog.moves.find(moveSets.moveId);
+    if (!move) continue;
+    const bestSet = getBestSet(moveSets.sets, move);
+    const previousSet = previousSetsByMoveKey.get(getMoveKey(moveSets));
+    if (previousSet && findSetGain(bestSet, previousSet, move)) improvementCount += 1;
+    previousSetsByMoveKey.set(getMoveKey(moveSets), bestSet);
   }
-  return { setCount: sumBy(digests, ({ setCount }) => setCount), scoresByMoveId };
-}
-
-function createLogDigest({ moves }: SetLog, catalog: Catalog): StrengthDigest {
-  const scoresByMoveId: MoveScores = {};
-  for (const { moveId, measure, sets } of moves) {
-    const move = catalog.moves.find(moveId);
-    if (move?.progression?.measure !== measure) continue;
-    const score = getSetScore(getBestSet(sets, move), move);
-    scoresByMoveId[moveId] = [score, score];
-  }
-  return { setCount: sumBy(moves, ({ sets }) => sets.length), scoresByMoveId };
+  return improvementCount;
 }
 
 /** `setLogs` are those of one year, oldest first. */
 export function createStrengthDigest(setLogs: SetLog[], catalog: Catalog): StrengthDigest {
-  return mergeDigests(setLogs.map((log) => createLogDigest(log, catalog)));
-}
-
-function mergeYearDigests(digestsByYear: Record<string, StrengthDigest>): StrengthDigest {
-  const entries = Object.entries(digestsByYear).sort(([first], [second]) => compareStrings(first, second));
-  return mergeDigests(entries.map(([, digest]) => digest));
-}
-
-export function countLoggedSets(digestsByYear: Record<string, StrengthDigest>): number {
-  return sumBy(Object.values(digestsByYear), ({ setCount }) => setCount);
-}
-
-/** The number of moves in which she has beaten the best set of her first session. */
-export function countImprovedMoves(digestsByYear: Record<string, StrengthDigest>): number {
-  return Object.values(mergeYearDigests(digestsByYear).scoresByMoveId).filter(([first, best]) => best > first)
-    .length;
+  return {
+    setCount: sumBy(setLogs, ({ moves }) => countSets(moves)),
+    improvementCount: countImprovements(setLogs, catalog),
+  };
 }

@@ -44,6 +44,6 @@ export interface LadderChange {
 /** The figures of one year's set logs that badges are computed from. */
 export interface StrengthDigest {
   setCount: number;
-  /** The `getSetScore` of the best set of the move's first session, and of all its sessions. */
-  scoresByMoveId: Record<string, [first: number, best: number]>;
+  /** How often a move's best set beat that of its previous session in the same year. */
+  improvementCount: number;
 }

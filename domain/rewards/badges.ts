@@ -6,7 +6,6 @@ import type { DateKey } from '../dates';
 import { getHighestStrengths, toPercent } from '../habits/strength';
 import { createExcusedDayPredicate, isActiveDay } from '../member/history';
 import type { Summary } from '../member/types';
-import { countImprovedMoves, countLoggedSets } from '../progression/strengthDigest';
 import { isProgramFinished, listFinishedProgramIds } from '../schedule/enrollment';
 
 /** Missed days in a row after which an active day is a comeback. */
@@ -39,8 +38,9 @@ const BADGE_MEASURES: Record<BadgeRule, (summary: Summary) => number> = {
   programs: (summary) =>
     listFinishedProgramIds(summary).length + Number(isProgramFinished(summary.enrollment)),
   comebacks: countComebacks,
-  records: ({ strengthDigests }) => countImprovedMoves(strengthDigests),
-  sets: ({ strengthDigests }) => countLoggedSets(strengthDigests),
+  records: ({ strengthDigests }) =>
+    sumBy(Object.values(strengthDigests), (digest) => digest.improvementCount),
+  sets: ({ strengthDigests }) => sumBy(Object.values(strengthDigests), (digest) => digest.setCount),
 };
 
 /** Each badge that she lacks, with her figure for its rule over her whole history. */

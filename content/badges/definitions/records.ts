@@ -7,7 +7,7 @@ export const recordBadges: BadgeDefinition[] = [
     id: 'first-record',
     name: 'Personal best',
     threshold: 1,
-    criteria: 'Beat your first session of any move.',
+    criteria: 'Beat your best set from last time, in any move.',
     // An arrow above a dumbbell.
     illustration: [
       drawStroke('M48 47V27M39 35L48 26L57 35', MINT, 5),
@@ -18,10 +18,10 @@ export const recordBadges: BadgeDefinition[] = [
     ],
   },
   {
-    id: 'records-10',
+    id: 'records-25',
     name: 'On the up',
-    threshold: 10,
-    criteria: 'Set a record in 10 different moves.',
+    threshold: 25,
+    criteria: 'Beat your best set from last time on 25 occasions.',
     // Ascending bars under an arrow.
     illustration: [
       drawRect(29, 57, 10, 13, 2, SKY),
@@ -31,10 +31,10 @@ export const recordBadges: BadgeDefinition[] = [
     ],
   },
   {
-    id: 'records-20',
-    name: 'Strong all over',
-    threshold: 20,
-    criteria: 'Set a record in 20 different moves.',
+    id: 'records-100',
+    name: 'Strength to strength',
+    threshold: 100,
+    criteria: 'Beat your best set from last time on 100 occasions.',
     // A crown above a barbell.
     illustration: [
       drawPath('M37 45L34 28L42 35L48 24L54 35L62 28L59 45Z', GOLD),
