@@ -18,7 +18,7 @@ describe('an invented workout item id', () => {
     return { type: 'tickWorkout', date: getDate(0), done: true, itemId, workoutId: 'full-body-foundations' };
   }
 
-  it.each(['workout:invented', 'workout:enrollment:x', 'workout:enrollment:84', 'workout:enrollment:007'])(
+  it.each(['workout:invented', 'workout:enrollment:x', 'workout:enrollment:308', 'workout:enrollment:007'])(
     'is invalid if no program can have it: %s',
     (itemId) => {
       expect(() => parseAction(createLocalAction(createWorkoutTick(itemId)))).toThrow('invalidAction');
