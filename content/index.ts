@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import type { CatalogContent, Workout } from '@/domain/catalog/schema';
+import { groupByKey } from '@/domain/collections';
 import { hashString } from '@/domain/hash';
 
 import { SCORES } from './audio/scores';
@@ -38,8 +39,9 @@ function getMusicCue(workout: Workout): MusicCue {
 
 function buildJoinPlans(): Map<string, JoinPlan> {
   const plansByMediaId = new Map<string, JoinPlan>();
+  const exercisesByWorkoutId = groupByKey(exercises, ({ workoutId }) => workoutId);
   for (const workout of workouts) {
-    const workoutExercises = exercises.filter((exercise) => exercise.workoutId === workout.id);
+    const workoutExercises = exercisesByWorkoutId.get(workout.id) ?? [];
     if (workout.format === 'video' && workoutExercises.length > 0) {
       plansByMediaId.set(
         getVideoId(workout.id),

@@ -1,4 +1,5 @@
-import { findById } from '../collections';
+import { findById, groupByKey } from '../collections';
+import { memoizeByIdentity } from '../memoize';
 import { addExtraRounds, getBaseWorkoutId, listWorkoutVariants } from './extraRounds';
 import type { CatalogSection, PublishedContent } from './published';
 import type { Badge, Exercise, Habit, Meditation, Move, Program, Recipe, Tip, Workout } from './schema';
@@ -68,13 +69,14 @@ export function createCatalog(
   };
 }
 
+const groupExercisesByWorkout = memoizeByIdentity((exercises: Exercise[]) =>
+  groupByKey(exercises, ({ workoutId }) => workoutId),
+);
+
 /** One exercise per set, in order, with the extra rounds of a variant. */
 export function listExercises(catalog: Catalog, workoutId: string): Exercise[] {
-  const baseId = getBaseWorkoutId(workoutId);
-  const exercises = catalog.exercises
-    .list()
-    .filter((exercise) => exercise.workoutId === baseId)
-    .sort((first, second) => first.order - second.order);
+  const published = groupExercisesByWorkout(catalog.exercises.list()).get(getBaseWorkoutId(workoutId)) ?? [];
+  const exercises = [...published].sort((first, second) => first.order - second.order);
   const workout = catalog.workouts.find(workoutId);
   return workout?.extraRoundCount ? addExtraRounds(exercises, workout) : exercises;
 }

@@ -1,4 +1,5 @@
 import type { Exercise, Workout } from './schema';
+import { memoizeByIdentity } from '../memoize';
 
 // A workout with extra rounds is a variant with an id of its own, so that an item or a log needs only that id.
 
@@ -29,15 +30,8 @@ function createVariants(workout: Workout): Workout[] {
   });
 }
 
-/** The planner asks for the same variants once per session, and a screen uses one as a memo key. */
-const variantsByWorkout = new WeakMap<Workout, Workout[]>();
-
-/** The variants of the published `workout`, shortest first. */
-export function listWorkoutVariants(workout: Workout): Workout[] {
-  const variants = variantsByWorkout.get(workout) ?? createVariants(workout);
-  variantsByWorkout.set(workout, variants);
-  return variants;
-}
+/** The variants of a published workout, shortest first. Each keeps its identity, so a screen can use it as a memo key. */
+export const listWorkoutVariants = memoizeByIdentity(createVariants);
 
 /** Repeats each round group of the ordered `exercises` straight after itself, and renumbers them for `variant`. */
 export function addExtraRounds(exercises: Exercise[], variant: Workout): Exercise[] {

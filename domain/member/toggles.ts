@@ -1,6 +1,7 @@
 import type { Stamp } from '../actions/stamp';
 import { compareStrings } from '../collections';
 import { toEpochDay, type DateKey } from '../dates';
+import { memoizeByIdentity } from '../memoize';
 
 /** Switches something on or off from `date` onwards, overriding every event with an earlier stamp. */
 export interface ToggleEvent {
@@ -22,7 +23,7 @@ export function addToggleEvent(events: ToggleEvent[], newEvent: ToggleEvent): To
   );
 }
 
-function computeOnRanges(events: ToggleEvent[]): DayRange[] {
+function computeOnRanges(events: ToggleEvent[]): readonly DayRange[] {
   const ranges: DayRange[] = [];
   for (const event of events) {
     const eventDay = toEpochDay(event.date);
@@ -34,15 +35,8 @@ function computeOnRanges(events: ToggleEvent[]): DayRange[] {
   return ranges;
 }
 
-/** Dating a program's workouts asks for the same ranges once per workout. An events array is never mutated. */
-const rangesByEvents = new WeakMap<ToggleEvent[], readonly DayRange[]>();
-
-/** The ranges are disjoint and in ascending order. */
-export function listOnRanges(events: ToggleEvent[]): readonly DayRange[] {
-  const ranges = rangesByEvents.get(events) ?? computeOnRanges(events);
-  rangesByEvents.set(events, ranges);
-  return ranges;
-}
+/** The ranges are disjoint and in ascending order. Dating a program's workouts asks for them once per workout. */
+export const listOnRanges = memoizeByIdentity(computeOnRanges);
 
 /** A binary search, so `ranges` must be disjoint and in ascending order. */
 export function isInRanges(ranges: readonly DayRange[], epochDay: number): boolean {

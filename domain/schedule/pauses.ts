@@ -4,6 +4,7 @@ import { isInRanges, type DayRange } from '../member/toggles';
 import type { Summary } from '../member/types';
 import { listPeriods } from '../periods/periods';
 import type { Period } from '../periods/types';
+import { memoizeByIdentity } from '../memoize';
 
 function getDayRange({ fromDate, toDate }: Period): DayRange {
   return { start: toEpochDay(fromDate), end: toDate ? toEpochDay(toDate) + 1 : Infinity };
@@ -21,16 +22,13 @@ function mergeRanges(ranges: DayRange[]): DayRange[] {
 }
 
 /** Dating a program's workouts asks for the same ranges once per workout. */
-const rangesByPeriods = new WeakMap<readonly Period[], readonly DayRange[]>();
+const mergePausePeriods = memoizeByIdentity((periods: readonly Period[]) =>
+  mergeRanges(periods.filter(({ kind }) => kind === 'pause').map(getDayRange)),
+);
 
 /** The ranges are disjoint and in ascending order. */
 export function listPausedRanges(summary: Summary): readonly DayRange[] {
-  const periods = listPeriods(summary);
-  const ranges =
-    rangesByPeriods.get(periods) ??
-    mergeRanges(periods.filter(({ kind }) => kind === 'pause').map(getDayRange));
-  rangesByPeriods.set(periods, ranges);
-  return ranges;
+  return mergePausePeriods(listPeriods(summary));
 }
 
 export function isPausedOn(summary: Summary, date: DateKey): boolean {

@@ -4,6 +4,7 @@ import type { DateKey } from '../dates';
 import { decodeSetLogs } from './encoding';
 import type { MoveSession, SetLog } from './types';
 import type { Day, Member } from '../member/types';
+import { memoizeByIdentity } from '../memoize';
 
 type Progress = Member['progress'];
 
@@ -12,30 +13,19 @@ interface SetHistory {
   sessionsByMoveId: Map<string, MoveSession[]>;
 }
 
-const historiesByProgress = new WeakMap<Progress, SetHistory>();
-
 function buildSetHistory(progress: Progress): SetHistory {
   const setLogs = Object.values(progress)
     .sort((first, second) => compareStrings(first.year, second.year))
     .flatMap(({ encodedSetLogs }) => decodeSetLogs(encodedSetLogs))
     .filter(({ moves }) => moves.length > 0);
 
-  const sessionsByMoveId = new Map<string, MoveSession[]>();
-  for (const { id, workoutId, date, startedAt, moves } of setLogs) {
-    for (const move of moves) {
-      const sessions = sessionsByMoveId.get(move.moveId) ?? [];
-      sessions.push({ ...move, logId: id, workoutId, date, startedAt });
-      sessionsByMoveId.set(move.moveId, sessions);
-    }
-  }
-  return { setLogs, sessionsByMoveId };
+  const sessions = setLogs.flatMap(({ id, workoutId, date, startedAt, moves }) =>
+    moves.map((move) => ({ ...move, logId: id, workoutId, date, startedAt })),
+  );
+  return { setLogs, sessionsByMoveId: groupByKey(sessions, ({ moveId }) => moveId) };
 }
 
-function getSetHistory(progress: Progress): SetHistory {
-  const history = historiesByProgress.get(progress) ?? buildSetHistory(progress);
-  historiesByProgress.set(progress, history);
-  return history;
-}
+const getSetHistory = memoizeByIdentity(buildSetHistory);
 
 /** Her set logs that have sets, oldest first. */
 export function listSetLogs(progress: Progress): SetLog[] {
