@@ -39,6 +39,15 @@ const FIELD_BUILDERS = {
       .fill([...createDays(1, { mealCount: 1 }), ...createDays(3, {})])
       .flat(),
   }),
+  records: (threshold, shortfall) => ({
+    strengthDigests: { 2027: { setCount: 0, improvementCount: threshold - shortfall } },
+  }),
+  sets: (threshold, shortfall) => ({
+    strengthDigests: {
+      2027: { setCount: 1, improvementCount: 0 },
+      2028: { setCount: threshold - shortfall - 1, improvementCount: 0 },
+    },
+  }),
 };
 
 describe.each(catalog.badges.list())('$id', ({ id, rule, threshold }) => {
