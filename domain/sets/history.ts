@@ -37,10 +37,6 @@ export function listMoveSessions(progress: Progress, moveId: string): MoveSessio
   return getSetHistory(progress).sessionsByMoveId.get(moveId) ?? [];
 }
 
-export function listLoggedMoveIds(progress: Progress): string[] {
-  return [...getSetHistory(progress).sessionsByMoveId.keys()];
-}
-
 /** `logId`, then the ids of the attempts that its log stands for. */
 function listRepresentedLogIds(day: Day | undefined, logId: string): string[] {
   return [logId, ...(day ? listDuplicateAttemptIds(day, logId) : [])];
