@@ -231,7 +231,7 @@ export const SCORES: Record<MusicTrack, Score> = {
         durationBeats: 3,
         transposeSemitones: 12,
         isMelody: true,
-        patterns: [[[3, 3]], [[4, 2]]],
+        patterns: [[[3, 3]], [[4, 2]], [[2, 3]]],
       },
     ],
     drumParts: [],

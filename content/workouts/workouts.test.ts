@@ -221,9 +221,9 @@ describe('mediaIds', () => {
 
 describe('getExerciseLoopId', () => {
   it.each([
-    ['morning-mat', 'right', 'loops/warrior-two.mp4'],
-    ['morning-mat', 'left', 'loops/warrior-two-left.mp4'],
-    ['prenatal-flow', 'left', 'loops/warrior-two-pregnant-left.mp4'],
+    ['morning-mat', 'right', 'loops/instructor-32/warrior-two.mp4'],
+    ['morning-mat', 'left', 'loops/instructor-32/warrior-two-left.mp4'],
+    ['prenatal-flow', 'left', 'loops/instructor-96-pregnant/warrior-two-left.mp4'],
   ])('maps warrior-two in %s on the %s side to %s', (workoutId, side, expectedLoopId) => {
     const exercise = getExercises(getWorkout(workoutId)).find(
       (candidate) => candidate.moveId === 'warrior-two' && candidate.side === side,

@@ -46,6 +46,7 @@ function getTimestampFilter({ frameIndexes }: FrameStream): string {
 }
 
 export function getGifArguments(stream: FrameStream, outputPath: string): string[] {
+  const frameCentiseconds = 100 / stream.framesPerSecond;
   const filters = [
     `${getTimestampFilter(stream)},split[frames][samples]`,
     `[samples]palettegen=max_colors=${GIF_COLOR_COUNT}[palette]`,
@@ -54,20 +55,22 @@ export function getGifArguments(stream: FrameStream, outputPath: string): string
   // prettier-ignore
   return [
     ...getInputArguments(stream), '-filter_complex', filters.join(';'),
-    '-fps_mode', 'passthrough', '-loop', '0', outputPath,
+    '-fps_mode', 'passthrough', '-final_delay', String(frameCentiseconds), '-loop', '0', outputPath,
   ];
 }
 
 export function getLoopArguments(stream: FrameStream, outputs: LoopOutput[]): string[] {
+  const frameCount = Math.max(...stream.frameIndexes) + 1;
   const copyLabels = outputs.map((_, index) => `[copy${index}]`).join('');
   const filters = [
     `${CONVERT_TO_BT709},${getTimestampFilter(stream)},split=${outputs.length}${copyLabels}`,
     ...outputs.map(({ isMirrored }, index) => `[copy${index}]${isMirrored ? 'hflip' : 'null'}[loop${index}]`),
   ];
-  // A constant frame rate repeats a frame until the timestamp of the next.
+  // A constant frame rate repeats a frame until the timestamp of the next. It would also repeat the last one.
+  const timingArguments = ['-fps_mode', 'cfr', '-frames:v', String(frameCount)];
   // prettier-ignore
   return [
     ...getInputArguments(stream), '-filter_complex', filters.join(';'),
-    ...outputs.flatMap(({ path }, index) => ['-map', `[loop${index}]`, '-fps_mode', 'cfr', ...H264_ARGUMENTS, path]),
+    ...outputs.flatMap(({ path }, index) => ['-map', `[loop${index}]`, ...timingArguments, ...H264_ARGUMENTS, path]),
   ];
 }
