@@ -1,5 +1,5 @@
 import { listDuplicateAttemptIds } from '../activity/attempts';
-import { compareStrings, findById } from '../collections';
+import { compareStrings, findById, groupByKey } from '../collections';
 import type { DateKey } from '../dates';
 import { decodeSetLogs } from './encoding';
 import type { MoveSession, SetLog } from './types';
