@@ -52,4 +52,20 @@ export const habitStrengthBadges: BadgeDefinition[] = [
       drawCircle(65, 45, 3.4, GOLD),
     ],
   },
+  {
+    id: 'habit-strength-95',
+    name: 'Second nature',
+    threshold: 95,
+    criteria: 'Build any habit to 95% strength.',
+    // A watering can.
+    illustration: [
+      drawStroke('M34 44C17 38 17 62 34 61', GOLD, 3.5),
+      drawStroke('M53 60L66 41', CREAM, 5),
+      drawStroke('M62 37L71 43', GOLD, 4.5),
+      drawRect(31, 38, 25, 30, 5, CREAM),
+      drawPath('M43.5 59C32.5 52 38.5 45 43.5 50C48.5 45 54.5 52 43.5 59Z', CORAL),
+      drawStroke('M66 31L67 27M71 33L74 29M75 38L78 36', MINT, 2.2),
+      drawSparkle(44, 26, 5, GOLD),
+    ],
+  },
 ];

@@ -1,4 +1,4 @@
-import { BROWN, CORAL, CREAM, GOLD, ORANGE, PINK, SAND, SKY } from '../colors';
+import { BROWN, CORAL, CREAM, GOLD, GREEN, ORANGE, PINK, PLUM, SAND, SKY } from '../colors';
 import { drawCircle, drawEllipse, drawPath, drawRect, drawSparkle, drawStroke, rotateElements } from '../svg';
 import type { BadgeDefinition } from '../types';
 
@@ -74,6 +74,21 @@ export const streakBadges: BadgeDefinition[] = [
     ],
   },
   {
+    id: 'streak-60',
+    name: 'Home fires',
+    threshold: 60,
+    criteria: 'Be active 60 days in a row.',
+    // A fireplace.
+    illustration: [
+      drawRect(27, 32, 42, 37, 0, SAND),
+      drawPath('M35 69V52A13 13 0 0 1 61 52V69Z', PLUM),
+      drawPath('M48 45C51 52 58 55 57 62Q56 68 48 68T39 62C39 55 46 53 48 45Z', ORANGE),
+      drawPath('M48 55C55 62 53 68 48 68S41 62 48 55Z', GOLD),
+      drawRect(24, 28, 48, 6, 2.5, CORAL),
+      drawRect(25, 67, 46, 4.5, 2, CREAM),
+    ],
+  },
+  {
     id: 'streak-100',
     name: 'Guiding light',
     threshold: 100,
@@ -89,6 +104,47 @@ export const streakBadges: BadgeDefinition[] = [
       drawStroke('M28 69Q33 75 38 71Q43 76 48 72Q53 76 58 71Q63 75 68 69', SKY, 4),
       drawSparkle(68, 55, 4, CREAM),
       drawSparkle(28, 55, 3, CREAM),
+    ],
+  },
+  {
+    id: 'streak-180',
+    name: 'Two seasons',
+    threshold: 180,
+    criteria: 'Be active 180 days in a row.',
+    // A sunrise over water.
+    illustration: [
+      drawPath('M31 56A17 17 0 0 1 65 56Z', GOLD),
+      drawStroke('M48 24V32M32 29L36 35M64 29L60 35M21 41L27 44M75 41L69 44', ORANGE, 3.2),
+      drawStroke('M21 57H75', CREAM, 3.2),
+      drawStroke('M32 65H64M41 72H55', CORAL, 3.2),
+    ],
+  },
+  {
+    id: 'streak-365',
+    name: 'Round the sun',
+    threshold: 365,
+    criteria: 'Be active 365 days in a row.',
+    // A planet in orbit around the sun.
+    illustration: [
+      drawStroke('M22 48A26 26 0 0 1 74 48A26 26 0 0 1 22 48', SAND, 1.8),
+      drawCircle(48, 48, 16, ORANGE),
+      drawCircle(48, 48, 12, GOLD),
+      drawCircle(66, 30, 7, SKY),
+      drawPath('M61 27Q66 23 67 28Q72 30 68 35Q64 35 64 31Q61 31 61 27Z', GREEN),
+      drawCircle(29, 66, 3, CREAM),
+    ],
+  },
+  {
+    id: 'streak-730',
+    name: 'North star',
+    threshold: 730,
+    criteria: 'Be active 730 days in a row.',
+    // An eight-pointed star.
+    illustration: [
+      drawCircle(48, 48, 22, '#8F4B25'),
+      rotateElements(45, [drawSparkle(48, 48, 23, ORANGE)]),
+      drawSparkle(48, 48, 32, GOLD),
+      drawSparkle(48, 48, 12, CREAM),
     ],
   },
 ];

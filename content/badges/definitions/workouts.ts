@@ -1,5 +1,5 @@
 import { CORAL, CREAM, GOLD, ORANGE, PINK, PLUM, SAND, SKY } from '../colors';
-import { drawPath, drawRect, drawSparkle, drawStroke, rotateElements } from '../svg';
+import { drawCircle, drawPath, drawRect, drawSparkle, drawStroke, rotateElements } from '../svg';
 import type { BadgeDefinition } from '../types';
 
 export const workoutBadges: BadgeDefinition[] = [
@@ -74,6 +74,21 @@ export const workoutBadges: BadgeDefinition[] = [
     ],
   },
   {
+    id: 'workouts-50',
+    name: 'A regular',
+    threshold: 50,
+    criteria: 'Finish 50 workouts.',
+    // A gym bag.
+    illustration: [
+      drawStroke('M38 42V35C38 23 58 23 58 35V42', GOLD, 3.5),
+      drawRect(23, 39, 50, 28, 10, CREAM),
+      drawRect(35.5, 39, 5, 28, 0, GOLD),
+      drawRect(55.5, 39, 5, 28, 0, GOLD),
+      drawPath('M48 59C37 52 43 45 48 50C53 45 59 52 48 59Z', CORAL),
+      drawSparkle(68, 31, 4.5, PINK),
+    ],
+  },
+  {
     id: 'workouts-100',
     name: 'The hundred club',
     threshold: 100,
@@ -89,6 +104,79 @@ export const workoutBadges: BadgeDefinition[] = [
       drawPath('M48 33L50.4 38.2L56 38.8L51.8 42.6L53 48L48 45.3L43 48L44.2 42.6L40 38.8L45.6 38.2Z', CORAL),
       drawSparkle(27, 58, 4.5, CREAM),
       drawSparkle(69, 58, 4.5, CREAM),
+    ],
+  },
+  {
+    id: 'workouts-150',
+    name: 'In your stride',
+    threshold: 150,
+    criteria: 'Finish 150 workouts.',
+    // A skipping rope.
+    illustration: [
+      drawStroke('M32 54C17 14 79 14 64 54', GOLD, 3.2),
+      drawStroke('M32 54L37 69M64 54L59 69', CREAM, 7),
+      drawStroke('M32 54L32.5 55.5M64 54L63.5 55.5', PINK, 7.4),
+      drawSparkle(48, 43, 8, CREAM),
+    ],
+  },
+  {
+    id: 'workouts-200',
+    name: 'Tried and true',
+    threshold: 200,
+    criteria: 'Finish 200 workouts.',
+    // A medal on a ribbon.
+    illustration: [
+      drawPath('M65 23H53L42 46H54Z', SKY),
+      drawPath('M31 23H43L54 46H42Z', CREAM),
+      drawCircle(48, 58, 16, GOLD),
+      drawCircle(48, 58, 11.5, ORANGE),
+      drawSparkle(48, 58, 9, CREAM),
+      drawSparkle(24, 47, 4, PINK),
+      drawSparkle(72, 45, 4.5, GOLD),
+    ],
+  },
+  {
+    id: 'workouts-300',
+    name: 'Strong at heart',
+    threshold: 300,
+    criteria: 'Finish 300 workouts.',
+    // A winged heart.
+    illustration: [
+      drawPath('M38 44Q27 42 17 34Q16 44 22 47Q22 54 29 54Q32 60 40 56Z', CREAM),
+      drawPath('M58 44Q69 42 79 34Q80 44 74 47Q74 54 67 54Q64 60 56 56Z', CREAM),
+      drawPath('M48 69C17 49 37 28 48 42C59 28 79 49 48 69Z', GOLD),
+      drawStroke('M37 48Q36 43 40 42', CREAM, 2.2),
+      drawSparkle(48, 26, 5.5, PINK),
+    ],
+  },
+  {
+    id: 'workouts-400',
+    name: 'Brilliant',
+    threshold: 400,
+    criteria: 'Finish 400 workouts.',
+    // A cut diamond.
+    illustration: [
+      drawPath('M34 30H62L73 44L48 74L23 44Z', SKY),
+      drawPath('M34 30L38 44L48 30L58 44L62 30L73 44H23Z', CREAM),
+      drawPath('M38 44H58L48 74Z', '#7DB9EA'),
+      drawPath('M58 44H73L48 74Z', '#5A9BD5'),
+      drawSparkle(68, 62, 5, GOLD),
+      drawSparkle(28, 62, 3.5, PINK),
+    ],
+  },
+  {
+    id: 'workouts-500',
+    name: 'A way of life',
+    threshold: 500,
+    criteria: 'Finish 500 workouts.',
+    // A shooting star.
+    illustration: [
+      drawStroke('M39 46L23 59', PINK, 4),
+      drawStroke('M45 51L28 68', CREAM, 4),
+      drawStroke('M51 57L39 72', ORANGE, 4),
+      drawPath('M55 21L60.5 32.5L73 34L64 43L66 55.5L55 49.5L44 55.5L46 43L37 34L49.5 32.5Z', GOLD),
+      drawSparkle(29, 37, 4.5, CREAM),
+      drawSparkle(64, 66, 4, CREAM),
     ],
   },
 ];
