@@ -24,6 +24,9 @@ export const MINUTES_PER_DAY_OPTIONS = [MIN_MINUTES_PER_DAY, 15, 20, 30, 45, 60,
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_LOG_MINUTES = 720;
 export const MAX_ACTIVE_HABITS = 8;
+export const MIN_HABIT_TARGET = 2;
+export const MAX_HABIT_TARGET = 30;
+export const MAX_HABIT_UNIT_LENGTH = 20;
 export const MAX_PLAN_TEXT_LENGTH = 120;
 
 export const MAX_SET_REPS = 100;
@@ -46,6 +49,9 @@ export const MAX_ATTEMPTED_ITEMS_PER_DAY = 30;
 export const MAX_TOGGLE_EVENTS = 2_000;
 export const MAX_PLAN_EVENTS = 50;
 export const MAX_STORED_HABITS = 200;
+export const MAX_HABIT_EDITS = 600;
+/** Below `MAX_FACTS_PER_DAY`, which includes them, so that she can still tick and log. */
+export const MAX_COUNT_CHANGES_PER_DAY = 300;
 export const MAX_PROGRESS_ENTRIES_PER_YEAR = 500;
 /** Counts removed entries too. */
 export const MAX_ENTRY_VERSIONS_PER_YEAR = 1_000;

@@ -10,6 +10,9 @@ export const idSchema = z.string().regex(/^[A-Za-z0-9][\w.:-]{0,127}$/);
 
 export const dateKeySchema = z.string().date();
 
+/** `HH:mm` on the 24-hour clock. */
+export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'timeInvalid');
+
 /** Epoch milliseconds. */
 export const instantSchema = z.number().int().min(0).max(Date.UTC(2200, 0));
 

@@ -1,39 +1,25 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/controls/Button';
-import { FormField } from '@/components/ui/fields/FormField';
-import { Sheet } from '@/components/ui/feedback/Sheet';
-import { customHabitSchema } from '@/domain/habits/plan';
-import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
-import { t } from '@/locales';
+import type { HabitSettings } from '@/domain/habits/settings';
+import { useMember } from '@/hooks/member/useMember';
+
+import { HabitFormSheet } from './HabitFormSheet';
 
 interface CustomHabitSheetProps {
-  onAdopt: (habitId: string, customTitle: string) => Promise<void>;
+  onAdopted: (habitId: string) => void;
   onClose: () => void;
 }
 
-export function CustomHabitSheet({ onAdopt, onClose }: CustomHabitSheetProps) {
+export function CustomHabitSheet({ onAdopted, onClose }: CustomHabitSheetProps) {
+  const dispatch = useMember((state) => state.dispatch);
   const [habitId] = useState(randomUUID);
-  const { control, handleSubmit, formState } = useSchemaForm(customHabitSchema, { title: '' });
-  const submit = handleSubmit(({ title }) => onAdopt(habitId, title));
 
-  return (
-    <Sheet
-      title={t('habits.writeOwn')}
-      hasUnsavedInput={formState.isDirty}
-      onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={submit} />}
-    >
-      <FormField
-        control={control}
-        name="title"
-        label={t('habits.name')}
-        hint={t('habits.nameHint')}
-        autoFocus
-        returnKeyType="done"
-        onSubmitEditing={() => submit()}
-      />
-    </Sheet>
-  );
+  async function adoptHabit({ title, ...settings }: HabitSettings): Promise<void> {
+    if (!(await dispatch({ type: 'adoptHabit', habitId, customTitle: title, settings }))) return;
+    onClose();
+    onAdopted(habitId);
+  }
+
+  return <HabitFormSheet habitId={habitId} onSubmit={adoptHabit} onClose={onClose} />;
 }

@@ -1,28 +1,23 @@
 import Flame from 'lucide-react-native/icons/flame';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Trophy from 'lucide-react-native/icons/trophy';
 
 import { TrendChart } from '@/components/progress/TrendChart';
 import { Card } from '@/components/ui/layout/Card';
 import { MonthCalendar } from '@/components/ui/calendar/MonthCalendar';
-import { Notice } from '@/components/ui/feedback/Notice';
 import { Section } from '@/components/ui/layout/Section';
 import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
 import { Text } from '@/components/ui/display/Text';
 import { isLoggableDate } from '@/domain/actions/dateRules';
 import type { DateKey } from '@/domain/dates';
-import {
-  getHabitDayStatus,
-  getHabitRuns,
-  listOftenMissedWeekdays,
-  listStrengthTrend,
-} from '@/domain/habits/insights';
+import { getHabitDayStatus, listStrengthTrend } from '@/domain/habits/insights';
 import { isBeforeAdoption } from '@/domain/habits/memberHabits';
+import { getHabitRuns } from '@/domain/habits/runs';
 import { getHabitPercent } from '@/domain/habits/strength';
 import type { MemberHabit } from '@/domain/member/types';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
+import { HabitInsightNotice } from './HabitInsightNotice';
 import { describeStrength } from './habitText';
 
 export function HabitHistory({ habit, isActive }: { habit: MemberHabit; isActive: boolean }) {
@@ -31,12 +26,8 @@ export function HabitHistory({ habit, isActive }: { habit: MemberHabit; isActive
   const firstOpenDate = useMember((state) => state.firstOpenDate);
   const dispatch = useMember((state) => state.dispatch);
   const trend = listStrengthTrend(summary, habit.id, firstOpenDate);
-  const runs = getHabitRuns(summary, habit.id, firstOpenDate);
-  const weekdayNames = t('habits.weekdays', { returnObjects: true });
-  const weekdays = listOftenMissedWeekdays(summary, habit, firstOpenDate)
-    .map((weekday) => weekdayNames[weekday])
-    .join(', ');
-  const getStatus = (date: DateKey) => getHabitDayStatus(summary, habit.id, date);
+  const runs = getHabitRuns(summary, habit, firstOpenDate);
+  const getStatus = (date: DateKey) => getHabitDayStatus(summary, habit, date);
   const isSelectable = (date: DateKey) =>
     isActive && isLoggableDate(summary, date, today) && !isBeforeAdoption(habit, date);
 
@@ -52,7 +43,12 @@ export function HabitHistory({ habit, isActive }: { habit: MemberHabit; isActive
         </Card>
       </Section>
       <StatGrid>
-        <StatTile icon={Flame} accent="streak" value={runs.current} label={t('habits.currentRun')} />
+        <StatTile
+          icon={Flame}
+          accent="streak"
+          value={runs.current}
+          label={t(`habits.currentRun.${runs.unit}`)}
+        />
         <StatTile icon={Trophy} accent="streak" value={runs.best} label={t('habits.bestRun')} />
       </StatGrid>
       <Section title={t('habits.calendarTitle')}>
@@ -72,11 +68,7 @@ export function HabitHistory({ habit, isActive }: { habit: MemberHabit; isActive
           }
         />
       </Section>
-      <Notice
-        icon={Lightbulb}
-        accent="calm"
-        message={weekdays ? t('habits.missedWeekdays', { weekdays }) : t('habits.noMissedWeekdays')}
-      />
+      <HabitInsightNotice habit={habit} />
     </>
   );
 }

@@ -3,7 +3,8 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 
 import { Notice } from '@/components/ui/feedback/Notice';
 import { findHabitOffer } from '@/domain/habits/insights';
-import { findStrongestHabit, isReturningFromAbsence } from '@/domain/habits/recovery';
+import { findRecoveryHabit, isReturningFromAbsence } from '@/domain/habits/recovery';
+import { getDay } from '@/domain/schedule/dayPlan';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
@@ -40,7 +41,9 @@ export function WelcomeBackNotice() {
   const isReturning = useMember(({ summary, firstOpenDate }) =>
     isReturningFromAbsence(summary, firstOpenDate),
   );
-  const habitId = useMember(({ summary }) => isReturning && findStrongestHabit(summary, today)?.habit.id);
+  const habitId = useMember(
+    ({ member, summary }) => isReturning && findRecoveryHabit(summary, getDay(member, today, catalog))?.id,
+  );
   if (!isReturning) return null;
   return (
     <Notice

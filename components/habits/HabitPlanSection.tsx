@@ -6,21 +6,24 @@ import { FormField } from '@/components/ui/fields/FormField';
 import { Section } from '@/components/ui/layout/Section';
 import { Sheet } from '@/components/ui/feedback/Sheet';
 import { Text } from '@/components/ui/display/Text';
+import { getHabitSettings } from '@/domain/habits/memberHabits';
 import { habitPlanSchema, type HabitPlan } from '@/domain/habits/plan';
+import type { HabitGoal } from '@/domain/habits/settings';
 import type { MemberHabit } from '@/domain/member/types';
 import { useMember } from '@/hooks/member/useMember';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { t } from '@/locales';
 
-function HabitPlanSheet({
-  habitId,
-  plan,
-  onClose,
-}: {
+import { describeCue } from './habitText';
+
+interface HabitPlanSheetProps {
   habitId: string;
+  goalKind: HabitGoal['kind'];
   plan: HabitPlan;
   onClose: () => void;
-}) {
+}
+
+function HabitPlanSheet({ habitId, goalKind, plan, onClose }: HabitPlanSheetProps) {
   const catalog = useMember((state) => state.catalog);
   const dispatch = useMember((state) => state.dispatch);
   const examples = catalog.habits.find(habitId);
@@ -55,16 +58,17 @@ function HabitPlanSheet({
         name="fallback"
         autoCapitalize="none"
         label={t('habits.plan.fallbackLabel')}
-        placeholder={t('habits.plan.fallbackExample')}
+        placeholder={t(`habits.plan.fallbackExample.${goalKind}`)}
       />
     </Sheet>
   );
 }
 
 export function HabitPlanSection({ habit }: { habit: MemberHabit }) {
+  const goalKind = useMember(({ today }) => getHabitSettings(habit, today).goal.kind);
   const [isEditing, setIsEditing] = useState(false);
   const { cue = '', routine = '', fallback = '' } = habit.plan ?? {};
-  const sentence = [cue && t('habits.plan.cue', { cue }), routine && t('habits.plan.routine', { routine })]
+  const sentence = [cue && describeCue(cue), routine && t('habits.plan.routine', { routine })]
     .filter(Boolean)
     .join(', ');
   const hasPlan = sentence !== '' || fallback !== '';
@@ -80,11 +84,16 @@ export function HabitPlanSection({ habit }: { habit: MemberHabit }) {
       <Card className="gap-1 p-4">
         {sentence ? <Text variant="strong">{`${sentence}.`}</Text> : null}
         {fallback ? <Text color="muted">{t('habits.plan.fallback', { fallback })}</Text> : null}
-        {!hasPlan && <Text color="muted">{t('habits.plan.empty')}</Text>}
+        {!hasPlan && (
+          <Text color="muted">
+            {t(goalKind === 'avoid' ? 'habits.plan.emptyToAvoid' : 'habits.plan.empty')}
+          </Text>
+        )}
       </Card>
       {isEditing && (
         <HabitPlanSheet
           habitId={habit.id}
+          goalKind={goalKind}
           plan={{ cue, routine, fallback }}
           onClose={() => setIsEditing(false)}
         />

@@ -1,29 +1,35 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { IconSquare } from '@/components/ui/display/Icon';
-import { ListRow } from '@/components/ui/layout/List';
 import { ProgressBar } from '@/components/ui/display/ProgressBar';
-import { getHabitTitle } from '@/domain/habits/memberHabits';
+import { Text } from '@/components/ui/display/Text';
+import { ListRow } from '@/components/ui/layout/List';
+import { getHabitStage } from '@/domain/habits/insights';
+import { getHabitSettings, getHabitTitle } from '@/domain/habits/memberHabits';
 import { getHabitPercent } from '@/domain/habits/strength';
 import type { MemberHabit } from '@/domain/member/types';
 import { useMember } from '@/hooks/member/useMember';
+import { joinDetails } from '@/locales/format';
 
-import { getHabitIcon } from './habitIcons';
-import { describeStrength } from './habitText';
+import { HabitPlant } from './HabitPlant';
+import { describeGoal, describeSchedule, describeStrength } from './habitText';
 
 export function HabitStrengthRow({ habit, isReadOnly }: { habit: MemberHabit; isReadOnly?: boolean }) {
   const catalog = useMember((state) => state.catalog);
+  const { goal, schedule } = useMember(({ today }) => getHabitSettings(habit, today));
   const percent = useMember(({ summary, firstOpenDate }) =>
     getHabitPercent(summary, habit.id, firstOpenDate),
   );
   return (
     <ListRow
-      leading={<IconSquare icon={getHabitIcon(catalog.habits.find(habit.id))} accent="done" />}
+      leading={<HabitPlant habitId={habit.id} stage={getHabitStage(percent)} size={48} />}
       title={getHabitTitle(habit, catalog)}
-      subtitle={describeStrength(percent)}
+      subtitle={joinDetails(describeGoal(goal), describeSchedule(schedule))}
       onPress={isReadOnly ? undefined : () => router.push(`/habits/${habit.id}`)}
     >
+      <Text variant="small" color="done">
+        {describeStrength(percent)}
+      </Text>
       <View aria-hidden className="pt-1">
         <ProgressBar label={describeStrength(percent)} ratio={percent / 100} />
       </View>

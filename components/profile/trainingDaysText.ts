@@ -9,7 +9,7 @@ import {
 import { t } from '@/locales';
 import { joinDetails } from '@/locales/format';
 
-function describeWeekdays(weekdays: Weekday[]): string {
+export function describeWeekdays(weekdays: Weekday[]): string {
   if (weekdays.length === WEEKDAYS.length) return t('plan.days.everyDay');
   return weekdays.map((weekday) => t(`plan.shortWeekdays.${weekday}`)).join(', ');
 }

@@ -1,6 +1,7 @@
 import type { ActionPayload } from '@/domain/actions/schema';
 import type { Catalog } from '@/domain/catalog/catalog';
 import { findById } from '@/domain/collections';
+import { getHabitTitle } from '@/domain/habits/memberHabits';
 import type { Summary } from '@/domain/member/types';
 import { t } from '@/locales';
 
@@ -9,7 +10,8 @@ function findSubject(action: ActionPayload, summary: Summary, catalog: Catalog):
   if ('workoutId' in action && action.workoutId) return catalog.workouts.find(action.workoutId)?.title;
   if ('recipeId' in action) return catalog.recipes.find(action.recipeId)?.title;
   if ('meditationId' in action) return catalog.meditations.find(action.meditationId)?.title;
-  if ('habitId' in action) return findById(summary.habits, action.habitId)?.title;
+  const habit = 'habitId' in action && findById(summary.habits, action.habitId);
+  if (habit) return getHabitTitle(habit, catalog);
   if ('logId' in action) return t('sync.deferred.subjects.log');
   if ('entry' in action || 'entryId' in action) return t('sync.deferred.subjects.progress');
   if ('changes' in action || 'answers' in action) return t('sync.deferred.subjects.profile');

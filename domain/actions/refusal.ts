@@ -16,6 +16,7 @@ export type RefusalReason =
   | 'unsuitableProgram'
   | 'unsuitableRecipe'
   | 'tooManyHabits'
+  | 'duplicateHabit'
   | 'limitReached';
 
 export interface Refusal {

@@ -1,8 +1,9 @@
 import { refuseUnless } from '../actions/refusal';
 import { findById, listUnique, sumBy } from '../collections';
+import { getHabitProgress } from '../habits/dayProgress';
 import { MAX_ATTEMPTED_ITEMS_PER_DAY, MAX_FACTS_PER_DAY } from '../limits';
 import { createDigest, setDigest } from '../member/history';
-import type { Day, DayFacts, Enrollment, Member, ScheduleItem } from '../member/types';
+import type { Day, DayFacts, Enrollment, Member, ScheduleItem, Summary } from '../member/types';
 import { getDayPoints } from '../rewards/points';
 import { isEnrollmentItem, mapEnrollments } from '../schedule/enrollment';
 import { isWorkoutItemId } from '../schedule/workoutItemId';
@@ -11,6 +12,7 @@ import { computeMeditationLogs, listPlayedMeditationLogs } from './meditationLog
 
 export const EMPTY_FACTS: DayFacts = {
   ticks: [],
+  countChanges: [],
   workoutLogs: [],
   watchRecords: [],
   matchAnswers: [],
@@ -40,7 +42,9 @@ export function listPlayedLogs(day: Day, item: ScheduleItem): { id: string }[] {
   return listItemAttempts(day, item).filter(({ origin, isComplete }) => origin === 'player' && isComplete);
 }
 
-function getDoneAt(day: Day, item: ScheduleItem): number | null {
+function getDoneAt(summary: Summary, day: Day, item: ScheduleItem): number | null {
+  const habit = item.type === 'habit' && findById(summary.habits, item.refId);
+  if (habit) return getHabitProgress(habit, day).doneAt;
   if (item.type === 'workout')
     return listItemAttempts(day, item).find(({ isComplete }) => isComplete)?.doneAt ?? null;
   const { facts } = day;
@@ -65,7 +69,7 @@ function recordCompletedWorkouts(enrollment: Enrollment, { date, items }: Day): 
 /** Stores `changedDay`, recomputing from its facts its done flags, its points and its entry in the summary. */
 export function saveDay(member: Member, changedDay: Day): Member {
   const items = changedDay.items.map((item) => {
-    const doneAt = getDoneAt(changedDay, item);
+    const doneAt = getDoneAt(member.summary, changedDay, item);
     return doneAt === item.doneAt ? item : { ...item, done: doneAt !== null, doneAt };
   });
   const meditationLogs = computeMeditationLogs(changedDay.facts);

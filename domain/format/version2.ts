@@ -23,11 +23,13 @@ function migrateSummary(summary: StoredSummary): StoredSummary {
     gymEquipment: [],
     ownedWeightsKg: EMPTY_OWNED_WEIGHTS,
   });
-  return addDefaults(addSummaryPlanFacts({ ...summary, profile }), {
+  const habits = summary.habits.map((habit) => addDefaults(habit, { edits: [], deletionStamp: null }));
+  return addDefaults(addSummaryPlanFacts({ ...summary, profile, habits }), {
     hasLeftPerinatalPlan: false,
     attemptDates: [],
     ordinaryEnrollment: findOrdinaryEnrollment(summary),
     periodEvents: [],
+    habitOrder: null,
     watchedMasterClassIds: [],
     strengthDigests: {},
     moveReplacements: [],
@@ -38,7 +40,7 @@ function migrateSummary(summary: StoredSummary): StoredSummary {
 function migrateDay(day: StoredDay): StoredDay {
   return {
     ...addDefaults(day, { pickedUpIds: [] }),
-    facts: addDefaults(addDayPlanFacts(day).facts, { matchAnswers: [] }),
+    facts: addDefaults(addDayPlanFacts(day).facts, { matchAnswers: [], countChanges: [] }),
   };
 }
 

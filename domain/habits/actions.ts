@@ -1,49 +1,113 @@
 import { z } from 'zod/v3';
 
 import type { ActionContext } from '../actions/context';
+import { assertLoggableDate } from '../actions/dateRules';
 import { defineAction } from '../actions/definition';
 import { refuseUnless } from '../actions/refusal';
-import { isNewerStamp } from '../actions/stamp';
+import { isNewerStamp, sortByStamp } from '../actions/stamp';
+import { saveDay, updateFacts } from '../activity/saveDay';
 import { saveTick } from '../activity/ticks';
 import { findById, listUnique, removeById, upsertById } from '../collections';
-import { MAX_ACTIVE_HABITS, MAX_STORED_HABITS } from '../limits';
-import type { Member } from '../member/types';
-import { replanDates } from '../schedule/dayPlan';
-import { createHabitItem } from '../schedule/items';
+import { MAX_ACTIVE_HABITS, MAX_COUNT_CHANGES_PER_DAY, MAX_HABIT_EDITS, MAX_STORED_HABITS } from '../limits';
+import type { Member, MemberHabit } from '../member/types';
+import { getDay, replanDates } from '../schedule/dayPlan';
+import { createHabitItem, getHabitItemId } from '../schedule/items';
 import { listAffectedDates, listReplanReadDates } from '../schedule/planEvents';
 import { dateKeySchema, idSchema, titleSchema } from '../validation';
-import { addHabitEvent, getHabitTitle, isBeforeAdoption, listActiveHabits } from './memberHabits';
+import {
+  addHabitEdit,
+  addHabitEvent,
+  findDuplicateHabit,
+  getHabitTitle,
+  getHabitTitleOn,
+  isBeforeAdoption,
+  isHabitDeleted,
+  listActiveHabits,
+} from './memberHabits';
 import { habitPlanSchema } from './plan';
+import { habitSettingsSchema, habitTargetSchema, type HabitSettings } from './settings';
+
+function requireHabit({ summary }: Member, habitId: string): MemberHabit {
+  const habit = findById(summary.habits, habitId);
+  refuseUnless(habit, 'itemNotFound');
+  return habit;
+}
+
+function setHabits(member: Member, habits: MemberHabit[]): Member {
+  return { ...member, summary: { ...member.summary, habits } };
+}
+
+function saveHabit(member: Member, habit: MemberHabit): Member {
+  return setHabits(member, upsertById(member.summary.habits, habit));
+}
 
 function toggleHabit(
   member: Member,
   habit: { id: string; title: string },
   isOn: boolean,
-  context: ActionContext,
+  { stamp, today }: ActionContext,
 ): Member {
-  const { catalog, stamp, today } = context;
-  const habits = addHabitEvent(member.summary.habits, habit, { stamp, date: today, isOn });
-  const summary = { ...member.summary, habits };
-  return replanDates({ ...member, summary }, listAffectedDates(summary, context), catalog, ['habit']);
+  return setHabits(member, addHabitEvent(member.summary.habits, habit, { stamp, date: today, isOn }));
+}
+
+function saveHabitEdit(
+  member: Member,
+  habitId: string,
+  changes: Partial<HabitSettings>,
+  { stamp, today }: ActionContext,
+): Member {
+  const edited = saveHabit(
+    member,
+    addHabitEdit(requireHabit(member, habitId), { stamp, date: today, changes }),
+  );
+  refuseUnless(edited.summary.habits.flatMap(({ edits }) => edits).length <= MAX_HABIT_EDITS, 'limitReached');
+  return edited;
+}
+
+function replanHabits(member: Member, context: ActionContext): Member {
+  return replanDates(member, listAffectedDates(member.summary, context), context.catalog, ['habit']);
 }
 
 export const adoptHabit = defineAction({
   type: 'adoptHabit',
-  fields: { habitId: idSchema, customTitle: titleSchema.optional() },
+  fields: {
+    habitId: idSchema,
+    customTitle: titleSchema.optional(),
+    settings: habitSettingsSchema.omit({ title: true }).partial().optional(),
+  },
   listReadDates: listReplanReadDates,
-  // Two devices can each adopt the last habit that fits, and she then keeps both.
-  assertPreconditions({ summary }, { habitId }) {
+  // Two devices can each adopt the last habit that fits, or one with the same title, and she then keeps both.
+  assertPreconditions({ summary }, { habitId, customTitle }, { catalog }) {
     const otherHabits = removeById(listActiveHabits(summary, summary.scheduledThrough), habitId);
     refuseUnless(otherHabits.length < MAX_ACTIVE_HABITS, 'tooManyHabits');
+
+    const storedHabit = findById(summary.habits, habitId);
+    if (storedHabit && !isHabitDeleted(storedHabit)) return;
+    const title = storedHabit
+      ? getHabitTitle(storedHabit, catalog)
+      : (catalog.habits.find(habitId)?.title ?? customTitle);
+    refuseUnless(!title || !findDuplicateHabit(summary, { id: habitId, title }, catalog), 'duplicateHabit');
   },
-  handleAction(member, { habitId, customTitle }, context) {
+  handleAction(member, { habitId, customTitle, settings }, context) {
     const storedHabit = findById(member.summary.habits, habitId);
     const title = storedHabit?.title ?? context.catalog.habits.find(habitId)?.title ?? customTitle;
     refuseUnless(title, 'unknownContent');
 
-    const updated = toggleHabit(member, { id: habitId, title }, true, context);
-    refuseUnless(updated.summary.habits.length <= MAX_STORED_HABITS, 'limitReached');
-    return updated;
+    const adopted = toggleHabit(member, { id: habitId, title }, true, context);
+    refuseUnless(adopted.summary.habits.length <= MAX_STORED_HABITS, 'limitReached');
+    return replanHabits(settings ? saveHabitEdit(adopted, habitId, settings, context) : adopted, context);
+  },
+});
+
+export const editHabit = defineAction({
+  type: 'editHabit',
+  fields: { habitId: idSchema, changes: habitSettingsSchema.partial() },
+  listReadDates: listReplanReadDates,
+  assertPreconditions({ summary }, { habitId, changes: { title } }, { catalog }) {
+    refuseUnless(!title || !findDuplicateHabit(summary, { id: habitId, title }, catalog), 'duplicateHabit');
+  },
+  handleAction(member, { habitId, changes }, context) {
+    return replanHabits(saveHabitEdit(member, habitId, changes, context), context);
   },
 });
 
@@ -51,10 +115,32 @@ export const dropHabit = defineAction({
   type: 'dropHabit',
   fields: { habitId: idSchema },
   listReadDates: listReplanReadDates,
-  handleAction(member, action, context) {
-    const habit = findById(member.summary.habits, action.habitId);
-    refuseUnless(habit, 'itemNotFound');
-    return toggleHabit(member, habit, false, context);
+  handleAction(member, { habitId }, context) {
+    return replanHabits(toggleHabit(member, requireHabit(member, habitId), false, context), context);
+  },
+});
+
+/** Drops and hides the habit. Its ticks stay, so her points and streak are unchanged. */
+export const deleteHabit = defineAction({
+  type: 'deleteHabit',
+  fields: { habitId: idSchema },
+  listReadDates: listReplanReadDates,
+  handleAction(member, { habitId }, context) {
+    const habit = requireHabit(member, habitId);
+    const deletionStamp = isNewerStamp(context.stamp, habit.deletionStamp)
+      ? context.stamp
+      : habit.deletionStamp;
+    const deleted = saveHabit(member, { ...habit, deletionStamp });
+    return replanHabits(toggleHabit(deleted, habit, false, context), context);
+  },
+});
+
+export const reorderHabits = defineAction({
+  type: 'reorderHabits',
+  fields: { habitIds: z.array(idSchema).max(MAX_STORED_HABITS) },
+  handleAction(member, { habitIds }, { stamp }) {
+    if (!isNewerStamp(stamp, member.summary.habitOrder?.stamp)) return member;
+    return { ...member, summary: { ...member.summary, habitOrder: { stamp, habitIds } } };
   },
 });
 
@@ -71,12 +157,10 @@ export const declineHabit = defineAction({
 export const setHabitPlan = defineAction({
   type: 'setHabitPlan',
   fields: { habitId: idSchema, plan: habitPlanSchema },
-  handleAction(member, action, { stamp }) {
-    const habit = findById(member.summary.habits, action.habitId);
-    refuseUnless(habit, 'itemNotFound');
+  handleAction(member, { habitId, plan }, { stamp }) {
+    const habit = requireHabit(member, habitId);
     if (!isNewerStamp(stamp, habit.plan?.stamp)) return member;
-    const habits = upsertById(member.summary.habits, { ...habit, plan: { ...action.plan, stamp } });
-    return { ...member, summary: { ...member.summary, habits } };
+    return saveHabit(member, { ...habit, plan: { ...plan, stamp } });
   },
 });
 
@@ -85,10 +169,34 @@ export const tickHabit = defineAction({
   fields: { date: dateKeySchema, done: z.boolean(), habitId: idSchema },
   listReadDates: ({ action }) => [action.date],
   handleAction(member, action, context) {
-    const habit = findById(member.summary.habits, action.habitId);
-    refuseUnless(habit, 'itemNotFound');
+    const habit = requireHabit(member, action.habitId);
     refuseUnless(!action.done || !isBeforeAdoption(habit, action.date), 'itemNotFound');
-    const item = createHabitItem({ id: habit.id, title: getHabitTitle(habit, context.catalog) });
+    const item = createHabitItem({
+      id: habit.id,
+      title: getHabitTitleOn(habit, action.date, context.catalog),
+    });
     return saveTick(member, action, context, item);
+  },
+});
+
+export const changeHabitCount = defineAction({
+  type: 'changeHabitCount',
+  fields: {
+    date: dateKeySchema,
+    habitId: idSchema,
+    delta: z.union([z.literal(1), z.literal(-1)]),
+    target: habitTargetSchema,
+  },
+  listReadDates: ({ action }) => [action.date],
+  handleAction(member, { at, date, habitId, delta, target }, { catalog, stamp, today }) {
+    assertLoggableDate(member.summary, date, today);
+    refuseUnless(!isBeforeAdoption(requireHabit(member, habitId), date), 'itemNotFound');
+    const day = getDay(member, date, catalog);
+    const countChanges = sortByStamp([
+      ...day.facts.countChanges.filter((change) => change.stamp !== stamp),
+      { id: getHabitItemId(habitId), stamp, at, delta, target },
+    ]);
+    refuseUnless(countChanges.length <= MAX_COUNT_CHANGES_PER_DAY, 'limitReached');
+    return replanDates(saveDay(member, updateFacts(day, { countChanges })), [date], catalog, ['habit']);
   },
 });

@@ -1,9 +1,11 @@
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 
-import { findHabitOffer, getHabitRuns, listOftenMissedWeekdays } from './insights';
-import { customHabitSchema, habitPlanSchema } from './plan';
+import { findHabitOffer, listOftenMissedWeekdays } from './insights';
+import { habitPlanSchema } from './plan';
 import { isReturningFromAbsence } from './recovery';
+import { getHabitRuns } from './runs';
+import { habitSettingsSchema } from './settings';
 import { getHabitPercent } from './strength';
 
 function createMemberWithTicks(days) {
@@ -30,7 +32,7 @@ it.each([
 it('refuses a ninth habit', () => {
   const member = createLocalMember();
   const reasons = listDays(7).map((index) =>
-    member.tryAction({ type: 'adoptHabit', habitId: `own-${index}`, customTitle: 'Read' }),
+    member.tryAction({ type: 'adoptHabit', habitId: `own-${index}`, customTitle: `Habit ${index}` }),
   );
   expect(reasons).toEqual([...Array(6).fill(undefined), 'tooManyHabits']);
 });
@@ -58,12 +60,12 @@ it('refuses a tick of a habit that she never had', () => {
 
 it('counts the current and the best run', () => {
   const { summary } = createMemberWithTicks([0, 1, 2, 4, 5]);
-  expect(getHabitRuns(summary, summary.habits[0].id, getDate(6))).toEqual({ current: 2, best: 3 });
+  expect(getHabitRuns(summary, summary.habits[0], getDate(6))).toEqual({ current: 2, best: 3, unit: 'day' });
 });
 
 it('names the weekdays that she keeps missing, and not a single miss', () => {
   const { summary } = createMemberWithTicks(listDays(21).filter((day) => day % 7 !== 5 && day !== 1));
-  expect(listOftenMissedWeekdays(summary, summary.habits[0], getDate(21))).toEqual([5]);
+  expect(listOftenMissedWeekdays(summary, summary.habits[0], getDate(21))).toEqual(['sat']);
 });
 
 it('welcomes her back after three missed days, and not after two', () => {
@@ -82,6 +84,6 @@ it('drops the lead-in that she typed into her plan', () => {
 
 it('allows a habit name of 60 characters, and not 61', () => {
   expect(
-    [60, 61].map((length) => customHabitSchema.safeParse({ title: 'a'.repeat(length) }).success),
+    [60, 61].map((length) => habitSettingsSchema.shape.title.safeParse('a'.repeat(length)).success),
   ).toEqual([true, false]);
 });

@@ -1,42 +1,41 @@
 import type { Catalog } from '../catalog/catalog';
 import type { Habit } from '../catalog/schema';
 import { findById, listUnique, sumBy } from '../collections';
-import { addDays, getWeekdayIndex, listDates, toEpochDay, type DateKey } from '../dates';
+import { toEpochDay, type DateKey } from '../dates';
 import { MAX_ACTIVE_HABITS } from '../limits';
-import { listActiveHabits } from './memberHabits';
+import { getHabitDay, isHabitDue } from './dueItems';
+import {
+  createTitleKey,
+  getHabitSettings,
+  getHabitTitle,
+  listActiveHabits,
+  listHabits,
+} from './memberHabits';
 import { getHabitPercent, listHabitStrengths, toPercent } from './strength';
+import { countTicks, isScheduledDay, listHabitWeeks, type HabitDay } from './weeks';
 import { getHistoryIndex } from '../member/history';
-import { isToggledOn } from '../member/toggles';
-import type { DayDigest, MemberHabit, Summary } from '../member/types';
-import { getCurrentStreak, getDayStatus, getLongestStreak } from '../rewards/streak';
+import { WEEKDAYS, type Weekday } from '../member/trainingDays';
+import type { MemberHabit, Summary } from '../member/types';
 import type { TrendPoint } from '../trend';
 
 /** Each stage spans 20 percentage points. */
-const HABIT_STAGES = ['seed', 'sprouting', 'rooted', 'budding', 'blooming'] as const;
+export const HABIT_STAGES = ['seed', 'sprouting', 'rooted', 'budding', 'blooming'] as const;
+export type HabitStage = (typeof HABIT_STAGES)[number];
 
 /** The start of the `rooted` stage, at which a habit has taken hold. */
 const ROOTED_PERCENT = 40;
 
 const WEEKDAY_PATTERN_DAYS = 84;
 
-export function getHabitStage(percent: number): (typeof HABIT_STAGES)[number] {
+export function getHabitStage(percent: number): HabitStage {
   return HABIT_STAGES[Math.floor(percent / 20)] ?? 'blooming';
 }
 
-function createTickPredicate(habitId: string) {
-  return (digest: DayDigest) => digest.habitIds.includes(habitId);
-}
-
-export function getHabitDayStatus(summary: Summary, habitId: string, date: DateKey) {
-  return getDayStatus(summary, date, createTickPredicate(habitId));
-}
-
-export function getHabitRuns(summary: Summary, habitId: string, firstOpenDate: DateKey) {
-  const isTicked = createTickPredicate(habitId);
-  return {
-    current: getCurrentStreak(summary, firstOpenDate, isTicked),
-    best: getLongestStreak(summary, isTicked),
-  };
+export function getHabitDayStatus(summary: Summary, habit: MemberHabit, date: DateKey) {
+  const { isTicked, isExcused, isAdopted } = getHabitDay(summary, habit, date);
+  if (isTicked) return 'active';
+  if (isExcused) return 'paused';
+  return isAdopted && !isHabitDue(summary, habit, date) ? 'notDue' : 'plain';
 }
 
 /** The strength in percent on each date, from the day before her first tick. Empty until she has ticked it. */
@@ -54,22 +53,41 @@ export function listStrengthTrend(summary: Summary, habitId: string, firstOpenDa
   }));
 }
 
-/** The weekdays of the last 12 weeks, 0 for Monday, on which she missed it repeatedly and clearly more than usual. */
+/** The closed days of the last 12 weeks on which `habit` was adopted and not excused. */
+function listPatternDays(summary: Summary, habit: MemberHabit, firstOpenDate: DateKey): HabitDay[] {
+  const firstOpenIndex = getHistoryIndex(summary, firstOpenDate);
+  const span = { firstIndex: firstOpenIndex - WEEKDAY_PATTERN_DAYS, lastIndex: firstOpenIndex - 1 };
+  return listHabitWeeks(summary, habit, span)
+    .flat()
+    .filter(({ historyIndex }) => historyIndex >= span.firstIndex && historyIndex <= span.lastIndex)
+    .filter(({ isAdopted, isExcused }) => isAdopted && !isExcused);
+}
+
+/** The weekdays of its current schedule on which she missed `habit` repeatedly and clearly more than usual. */
 export function listOftenMissedWeekdays(
   summary: Summary,
   habit: MemberHabit,
   firstOpenDate: DateKey,
-): number[] {
-  const dueDays = listDates(addDays(firstOpenDate, -WEEKDAY_PATTERN_DAYS), addDays(firstOpenDate, -1))
-    .filter((date) => isToggledOn(habit.events, date))
-    .map((date) => ({ weekday: getWeekdayIndex(date), status: getHabitDayStatus(summary, habit.id, date) }))
-    .filter(({ status }) => status !== 'paused');
-  const countMisses = (days: typeof dueDays) => sumBy(days, ({ status }) => Number(status === 'plain'));
+): Weekday[] {
+  const { schedule } = getHabitSettings(habit, firstOpenDate);
+  const dueDays = listPatternDays(summary, habit, firstOpenDate)
+    .filter((day) => day.schedule.kind !== 'weekly' && isScheduledDay(day))
+    .filter((day) => isScheduledDay({ ...day, schedule }));
+  const countMisses = (days: HabitDay[]) => sumBy(days, ({ isTicked }) => Number(!isTicked));
   const usualMissRate = countMisses(dueDays) / dueDays.length;
 
-  return [0, 1, 2, 3, 4, 5, 6].filter((weekday) => {
+  return WEEKDAYS.filter((weekday) => {
     const days = dueDays.filter((day) => day.weekday === weekday);
     return countMisses(days) >= 2 && countMisses(days) / days.length >= usualMissRate + 0.15;
+  });
+}
+
+/** The weekdays on which she ticked `habit` repeatedly, and in at least half of the weeks. */
+export function listUsualWeekdays(summary: Summary, habit: MemberHabit, firstOpenDate: DateKey): Weekday[] {
+  const patternDays = listPatternDays(summary, habit, firstOpenDate);
+  return WEEKDAYS.filter((weekday) => {
+    const days = patternDays.filter((day) => day.weekday === weekday);
+    return countTicks(days) >= Math.max(2, days.length / 2);
   });
 }
 
@@ -77,10 +95,13 @@ export function listOftenMissedWeekdays(
 export function listUntriedHabits(summary: Summary, today: DateKey, catalog: Catalog): Habit[] {
   if (listActiveHabits(summary, today).length >= MAX_ACTIVE_HABITS) return [];
   const programHabitIds = catalog.programs.find(summary.enrollment.programId)?.habitIds ?? [];
+  const usedTitleKeys = listHabits(summary).map((habit) => createTitleKey(getHabitTitle(habit, catalog)));
   return listUnique([
     ...programHabitIds.flatMap((id) => catalog.habits.find(id) ?? []),
     ...catalog.habits.list(),
-  ]).filter(({ id }) => !findById(summary.habits, id) && !summary.declinedHabitIds.includes(id));
+  ])
+    .filter(({ id }) => !findById(summary.habits, id) && !summary.declinedHabitIds.includes(id))
+    .filter(({ title }) => !usedTitleKeys.includes(createTitleKey(title)));
 }
 
 /** Her program's next habit, once every habit that she has now has taken hold. */

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { MAX_PLAN_TEXT_LENGTH } from '../limits';
-import { createLineSchema, titleSchema } from '../validation';
+import { createLineSchema } from '../validation';
 
 /** One part of her plan. If she typed the sentence's lead-in or full stop too, they are dropped. */
 function createPlanPartSchema(leadIn: RegExp) {
@@ -21,5 +21,3 @@ export const habitPlanSchema = z
   .strict();
 
 export type HabitPlan = z.infer<typeof habitPlanSchema>;
-
-export const customHabitSchema = z.object({ title: titleSchema });

@@ -1,51 +1,82 @@
 import { rankByScore } from '../collections';
 import { addDays, type DateKey } from '../dates';
-import { getHabitDayStatus } from './insights';
-import { listActiveHabits } from './memberHabits';
+import { isHabitDue, listOpenHabitEntries, type DayItems } from './dueItems';
+import { getHabitSettings, listActiveHabits } from './memberHabits';
 import { getHabitPercent } from './strength';
-import { createExcusedDayPredicate, getHistoryIndex, isActiveDay } from '../member/history';
-import { isToggledOn } from '../member/toggles';
+import { listAdoptedSteps, listHabitWeeks } from './weeks';
+import { createExcusedDayPredicate, getDigest, getHistoryIndex, isActiveDay } from '../member/history';
 import type { MemberHabit, Summary } from '../member/types';
 import { findPeriodKind } from '../periods/periodPlan';
 import { COMEBACK_GAP_DAYS } from '../rewards/badges';
 
-export function hasMissedYesterday(summary: Summary, habit: MemberHabit, today: DateKey): boolean {
-  const yesterday = addDays(today, -1);
-  return isToggledOn(habit.events, yesterday) && getHabitDayStatus(summary, habit.id, yesterday) === 'plain';
+export function hasTwoMinuteVersion(habit: MemberHabit, date: DateKey): boolean {
+  return getHabitSettings(habit, date).goal.kind === 'check';
 }
 
-/** True while she is away or low on energy, and after a missed day that is closed. */
-export function shouldOfferTwoMinuteVersion(
+/** True if the latest step of `habit` in this week or the last is a miss. */
+function hasMissedLatestStep(summary: Summary, habit: MemberHabit, today: DateKey): boolean {
+  const todayIndex = getHistoryIndex(summary, today);
+  const weeks = listHabitWeeks(summary, habit, { firstIndex: todayIndex - 7, lastIndex: todayIndex });
+  return weeks.flatMap((week) => listAdoptedSteps(week, todayIndex)).at(-1)?.isDone === false;
+}
+
+function listOpenTwoMinuteHabits(summary: Summary, day: DayItems): MemberHabit[] {
+  return listOpenHabitEntries(summary, day)
+    .map(({ habit }) => habit)
+    .filter((habit) => hasTwoMinuteVersion(habit, day.date));
+}
+
+/**
+ * The one habit whose two-minute version Today shows: the first open one while she is away or low on energy, and
+ * otherwise the first whose latest step is a miss. `day` is today.
+ */
+export function findTwoMinuteHintHabit(
   summary: Summary,
-  habit: MemberHabit,
-  today: DateKey,
+  day: DayItems,
   firstOpenDate: DateKey,
-): boolean {
-  if (findPeriodKind(summary, today)) return true;
-  return firstOpenDate === today && hasMissedYesterday(summary, habit, today);
+): MemberHabit | undefined {
+  const habits = listOpenTwoMinuteHabits(summary, day);
+  if (findPeriodKind(summary, day.date)) return habits[0];
+  if (firstOpenDate !== day.date) return undefined;
+  return habits.find((habit) => hasMissedLatestStep(summary, habit, day.date));
+}
+
+/** True if she had habits on `date`, but neither one of them nor a workout was due. */
+function isPlannedRestDay(summary: Summary, date: DateKey): boolean {
+  const habits = listActiveHabits(summary, date);
+  return (
+    habits.length > 0 &&
+    getDigest(summary, date).plannedWorkoutCount === 0 &&
+    !habits.some((habit) => isHabitDue(summary, habit, date))
+  );
 }
 
 /** True from her return after three or more missed days until she next does something. */
 export function isReturningFromAbsence(summary: Summary, firstOpenDate: DateKey): boolean {
   const isExcused = createExcusedDayPredicate(summary);
+  const firstOpenIndex = getHistoryIndex(summary, firstOpenDate);
   let missedDayCount = 0;
-  for (
-    let index = summary.history.findLastIndex(isActiveDay) + 1;
-    index < getHistoryIndex(summary, firstOpenDate);
-    index += 1
-  ) {
-    if (!isExcused(index)) missedDayCount += 1;
+  for (let index = summary.history.findLastIndex(isActiveDay) + 1; index < firstOpenIndex; index += 1) {
+    if (!isExcused(index) && !isPlannedRestDay(summary, addDays(summary.joinedDate, index)))
+      missedDayCount += 1;
+    if (missedDayCount >= COMEBACK_GAP_DAYS) return true;
   }
-  return missedDayCount >= COMEBACK_GAP_DAYS;
+  return false;
+}
+
+function rankByStrength(summary: Summary, habits: MemberHabit[], today: DateKey) {
+  const strengths = habits.map((habit) => ({ habit, percent: getHabitPercent(summary, habit.id, today) }));
+  return rankByScore(strengths, ({ percent }) => percent);
 }
 
 export function findStrongestHabit(
   summary: Summary,
   today: DateKey,
 ): { habit: MemberHabit; percent: number } | undefined {
-  const habits = listActiveHabits(summary, today).map((habit) => ({
-    habit,
-    percent: getHabitPercent(summary, habit.id, today),
-  }));
-  return rankByScore(habits, ({ percent }) => percent)[0];
+  return rankByStrength(summary, listActiveHabits(summary, today), today)[0];
+}
+
+/** The strongest habit that is open on `day` and has a two-minute version. */
+export function findRecoveryHabit(summary: Summary, day: DayItems): MemberHabit | undefined {
+  return rankByStrength(summary, listOpenTwoMinuteHabits(summary, day), day.date)[0]?.habit;
 }

@@ -1,21 +1,73 @@
 import * as fc from 'fast-check';
 
-import { fromEpochDay } from '../dates';
+import { fromEpochDay, toEpochDay } from '../dates';
+import { createExcusedDayPredicate } from '../member/history';
+import { WEEKDAYS } from '../member/trainingDays';
+import { createMemberHabit } from './memberHabits';
 import { getHighestStrengths, listHabitStrengths } from './strength';
 
 const HABIT_IDS = ['water', 'walk', 'sleep'];
+const ADOPTION_EVENT = { date: fromEpochDay(0), isOn: true };
 
 const dateArbitrary = fc.nat(70).map(fromEpochDay);
-const summaryArbitrary = fc.record({
-  joinedDate: fc.constant(fromEpochDay(0)),
-  history: fc.array(fc.record({ habitIds: fc.subarray(HABIT_IDS) }), { minLength: 30, maxLength: 60 }),
-  pauseEvents: fc.array(fc.record({ date: dateArbitrary, isOn: fc.boolean() })),
-  skippedDates: fc.array(dateArbitrary, { maxLength: 3 }),
+const toggleEventsArbitrary = fc.array(fc.record({ date: dateArbitrary, isOn: fc.boolean() }));
+const scheduleArbitrary = fc.oneof(
+  fc.constant({ kind: 'daily' }),
+  fc.subarray([...WEEKDAYS], { minLength: 1 }).map((weekdays) => ({ kind: 'weekdays', weekdays })),
+  fc.integer({ min: 1, max: 7 }).map((timesPerWeek) => ({ kind: 'weekly', timesPerWeek })),
+);
+const editsArbitrary = fc.array(
+  fc.record({ date: dateArbitrary, changes: fc.record({ schedule: scheduleArbitrary }) }),
+  { maxLength: 3 },
+);
+
+/** `habitFields` maps fields of a habit to their arbitraries. */
+function createSummaryArbitrary(habitFields) {
+  const habitArbitraries = HABIT_IDS.map((id) =>
+    fc
+      .record(habitFields)
+      .map((fields) => ({ ...createMemberHabit(id, id), events: [ADOPTION_EVENT], ...fields })),
+  );
+  return fc.record({
+    joinedDate: fc.constant(fromEpochDay(0)),
+    habits: fc.tuple(...habitArbitraries),
+    history: fc.array(fc.record({ habitIds: fc.subarray(HABIT_IDS) }), { minLength: 30, maxLength: 60 }),
+    pauseEvents: toggleEventsArbitrary,
+    periodEvents: fc.constant([]),
+    skippedDates: fc.array(dateArbitrary, { maxLength: 3 }),
+  });
+}
+
+/** The formula of release 1.0, in which every habit is daily. */
+function listVersion1Strengths(summary, habitId, today) {
+  const retention = 0.5 ** (1 / 13);
+  const isExcused = createExcusedDayPredicate(summary);
+  let strength = 0;
+  return Array.from({ length: Math.max(toEpochDay(today) + 1, summary.history.length) }, (_, index) => {
+    if (summary.history[index]?.habitIds.includes(habitId)) strength = strength * retention + (1 - retention);
+    else if (index < toEpochDay(today) && !isExcused(index)) strength *= retention;
+    return strength;
+  });
+}
+
+it('gives a habit with no edits the strengths of release 1.0', () => {
+  fc.assert(
+    fc.property(
+      createSummaryArbitrary({ events: toggleEventsArbitrary }),
+      dateArbitrary,
+      (summary, today) => {
+        expect(listHabitStrengths(summary, 'walk', today)).toEqual(
+          listVersion1Strengths(summary, 'walk', today),
+        );
+      },
+    ),
+    { seed: 1, numRuns: 200 },
+  );
 });
 
-it('finds in one pass the highest strengths that the daily series give', () => {
+it('finds the highest strengths that the daily series give', () => {
   fc.assert(
-    fc.property(summaryArbitrary, dateArbitrary, (summary, today) => {
+    fc.property(createSummaryArbitrary({ edits: editsArbitrary }), dateArbitrary, (summary, today) => {
       const series = HABIT_IDS.map((habitId) => listHabitStrengths(summary, habitId, today));
       expect(getHighestStrengths(summary, today)).toEqual({
         current: expect.closeTo(Math.max(...series.map((strengths) => strengths.at(-1))), 12),

@@ -1,79 +1,97 @@
+import { findById } from '../collections';
 import type { DateKey } from '../dates';
-import { createExcusedDayPredicate, getHistoryIndex } from '../member/history';
-import type { Summary } from '../member/types';
+import { getHistoryIndex } from '../member/history';
+import type { DayDigest, Summary } from '../member/types';
+import {
+  getLastHistoryIndex,
+  getStepWeight,
+  listHabitWeeks,
+  listWeeksSinceFirstTick,
+  listWeekSteps,
+  type HabitStep,
+  type HabitWeek,
+  type HistorySpan,
+} from './weeks';
 
 /** Loop Habit Tracker's measure: an exponential moving average of ticks with a half-life of 13 days. */
 const DAILY_RETENTION = 0.5 ** (1 / 13);
 
-function addTick(strength: number): number {
-  return strength * DAILY_RETENTION + (1 - DAILY_RETENTION);
+function applyStep(strength: number, step: HabitStep): number {
+  const retention = DAILY_RETENTION ** getStepWeight(step);
+  return strength * retention + (step.isDone ? 1 - retention : 0);
 }
 
-function addMisses(strength: number, missCount: number): number {
-  return strength * DAILY_RETENTION ** missCount;
+/** The strength after the last step of `weeks`, and the highest after any of them. */
+function computeStrength(weeks: HabitWeek[], firstOpenIndex: number): { final: number; peak: number } {
+  let strength = 0;
+  let peak = 0;
+  for (const week of weeks) {
+    for (const step of listWeekSteps(week, firstOpenIndex)) {
+      strength = applyStep(strength, step);
+      peak = Math.max(peak, strength);
+    }
+  }
+  return { final: strength, peak };
 }
 
-/** Returns a predicate on history indexes: true for a date before `firstOpenDate` that is not excused. */
-function createDueDayPredicate(summary: Summary, firstOpenDate: DateKey): (historyIndex: number) => boolean {
-  const isExcused = createExcusedDayPredicate(summary);
-  const firstOpenIndex = getHistoryIndex(summary, firstOpenDate);
-  return (historyIndex) => historyIndex < firstOpenIndex && !isExcused(historyIndex);
+function listStrengthWeeks(summary: Summary, habitId: string, firstOpenDate: DateKey): HabitWeek[] {
+  const habit = findById(summary.habits, habitId);
+  return habit ? listWeeksSinceFirstTick(summary, habit, firstOpenDate) : [];
 }
 
-function countStrengthDays(summary: Summary, firstOpenDate: DateKey): number {
-  return Math.max(getHistoryIndex(summary, firstOpenDate) + 1, summary.history.length);
-}
-
-/**
- * The strength, from 0 to 1, at the end of each date since she joined. An excused date, `firstOpenDate` or a later
- * date leaves it unchanged unless ticked.
- */
+/** The strength, from 0 to 1, at the end of each date since she joined. */
 export function listHabitStrengths(summary: Summary, habitId: string, firstOpenDate: DateKey): number[] {
-  const isDue = createDueDayPredicate(summary, firstOpenDate);
-  const dayCount = countStrengthDays(summary, firstOpenDate);
+  const firstOpenIndex = getHistoryIndex(summary, firstOpenDate);
+  const lastIndex = getLastHistoryIndex(summary, firstOpenDate);
+  const weeks = listStrengthWeeks(summary, habitId, firstOpenDate);
   const strengths: number[] = [];
   let strength = 0;
-  for (let index = 0; index < dayCount; index += 1) {
-    if (summary.history[index]?.habitIds.includes(habitId)) strength = addTick(strength);
-    else if (isDue(index)) strength = addMisses(strength, 1);
-    strengths.push(strength);
+  for (const step of weeks.flatMap((week) => listWeekSteps(week, firstOpenIndex))) {
+    while (strengths.length < step.day.historyIndex) strengths.push(strength);
+    strength = applyStep(strength, step);
   }
+  while (strengths.length <= lastIndex) strengths.push(strength);
   return strengths;
 }
 
+/** The span from the first to the last tick of each habit that has one, by habit id. */
+function indexTickSpans(history: DayDigest[]): Map<string, HistorySpan> {
+  const spans = new Map<string, HistorySpan>();
+  history.forEach(({ habitIds }, index) => {
+    for (const habitId of habitIds) {
+      spans.set(habitId, { firstIndex: spans.get(habitId)?.firstIndex ?? index, lastIndex: index });
+    }
+  });
+  return spans;
+}
+
 /**
- * The highest strength that any of her habits has on `firstOpenDate`, and that any has ever had. It takes one pass over
- * her history, and applies a habit's misses together at its next tick.
+ * The highest strength that an active habit has on `firstOpenDate`, and that any habit has ever had. A dropped habit
+ * is read only up to its last tick, so the cost does not multiply her history by the number of stored habits.
  */
 export function getHighestStrengths(
   summary: Summary,
   firstOpenDate: DateKey,
 ): { current: number; peak: number } {
-  const isDue = createDueDayPredicate(summary, firstOpenDate);
-  const dayCount = countStrengthDays(summary, firstOpenDate);
-  const lastTicks = new Map<string, { strength: number; dueDayCount: number }>();
-  let dueDayCount = 0;
-  let peak = 0;
-
-  function getStrength(habitId: string): number {
-    const lastTick = lastTicks.get(habitId);
-    return lastTick ? addMisses(lastTick.strength, dueDayCount - lastTick.dueDayCount) : 0;
+  const firstOpenIndex = getHistoryIndex(summary, firstOpenDate);
+  const lastIndex = getLastHistoryIndex(summary, firstOpenDate);
+  const tickSpans = indexTickSpans(summary.history);
+  const highest = { current: 0, peak: 0 };
+  for (const habit of summary.habits) {
+    const tickSpan = tickSpans.get(habit.id);
+    if (!tickSpan) continue;
+    const isActive = habit.events.at(-1)?.isOn;
+    const weeks = listHabitWeeks(summary, habit, isActive ? { ...tickSpan, lastIndex } : tickSpan);
+    const { final, peak } = computeStrength(weeks, firstOpenIndex);
+    if (isActive) highest.current = Math.max(highest.current, final);
+    highest.peak = Math.max(highest.peak, peak);
   }
-
-  for (let index = 0; index < dayCount; index += 1) {
-    const nextDueDayCount = isDue(index) ? dueDayCount + 1 : dueDayCount;
-    for (const habitId of summary.history[index]?.habitIds ?? []) {
-      const strength = addTick(getStrength(habitId));
-      lastTicks.set(habitId, { strength, dueDayCount: nextDueDayCount });
-      peak = Math.max(peak, strength);
-    }
-    dueDayCount = nextDueDayCount;
-  }
-  return { current: Math.max(0, ...[...lastTicks.keys()].map(getStrength)), peak };
+  return highest;
 }
 
 export function getHabitStrength(summary: Summary, habitId: string, firstOpenDate: DateKey): number {
-  return listHabitStrengths(summary, habitId, firstOpenDate).at(-1) ?? 0;
+  const weeks = listStrengthWeeks(summary, habitId, firstOpenDate);
+  return computeStrength(weeks, getHistoryIndex(summary, firstOpenDate)).final;
 }
 
 export function toPercent(strength: number): number {

@@ -64,6 +64,7 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
       periodEvents: [],
       skippedDates: [],
       habits: [],
+      habitOrder: null,
       declinedHabitIds: [],
       reviewedWeeks: { seen: null, accepted: null },
       badges: [],

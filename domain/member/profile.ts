@@ -12,12 +12,10 @@ import {
 import { MAX_NAME_LENGTH, MIN_NAME_LENGTH } from '../limits';
 import { UNITS } from '../progress/measures';
 import { ownedWeightsSchema } from '../progression/ownedWeights';
-import { createLineSchema, dateKeySchema, idSchema } from '../validation';
+import { createLineSchema, dateKeySchema, idSchema, timeOfDaySchema } from '../validation';
 import { dayMinutesSchema, trainingDaysSchema } from './trainingDays';
 
 export const displayNameSchema = createLineSchema(MIN_NAME_LENGTH, MAX_NAME_LENGTH, 'nameLength');
-
-const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'timeInvalid');
 
 const optionalAnswersSchema = z.object({
   /** Null follows her program's own days. */

@@ -4,6 +4,7 @@ import type { DateKey } from '../dates';
 import type { PlanProfile, Profile } from './profile';
 import type { ToggleEvent } from './toggles';
 import type { HabitPlan } from '../habits/plan';
+import type { HabitSettings } from '../habits/settings';
 import type { PeriodEvent } from '../periods/types';
 import type { ProgressYear } from '../progress/types';
 import type { StrengthDigest } from '../progression/types';
@@ -98,6 +99,16 @@ export interface Tick {
   declinesWatchRecords?: boolean;
 }
 
+/** One increment or decrement of the count of the habit item with this `id`. */
+export interface CountChange {
+  id: string;
+  stamp: Stamp;
+  at: number;
+  delta: 1 | -1;
+  /** The target that her device showed. */
+  target: number;
+}
+
 /** The latest correction of one field of the log with this `id`. */
 export interface Correction {
   id: string;
@@ -117,6 +128,8 @@ export interface MealChoice {
 /** What she did on a date. The same actions give the same facts in any order. */
 export interface DayFacts {
   ticks: Tick[];
+  /** Sorted by stamp. */
+  countChanges: CountChange[];
   workoutLogs: WorkoutLog[];
   watchRecords: WatchRecord[];
   matchAnswers: MatchAnswer[];
@@ -235,6 +248,13 @@ export interface Enrollment {
 /** What is kept of the enrollment that she would have with no pregnancy status. */
 export type OrdinaryEnrollment = Pick<Enrollment, 'stamp' | 'programId' | 'startDate' | 'assignedByCoach'>;
 
+/** A change of a habit's settings, in effect from `date`. */
+export interface HabitEdit {
+  stamp: Stamp;
+  date: DateKey;
+  changes: Partial<HabitSettings>;
+}
+
 export interface MemberHabit {
   id: string;
   /** Her own wording, or that of the catalogue when she adopted the habit. */
@@ -242,6 +262,10 @@ export interface MemberHabit {
   plan: (HabitPlan & { stamp: Stamp }) | null;
   /** On while the habit is adopted. */
   events: ToggleEvent[];
+  /** Sorted by stamp. */
+  edits: HabitEdit[];
+  /** The stamp of its latest deletion. A later adoption restores the habit. */
+  deletionStamp: Stamp | null;
 }
 
 export interface EarnedBadge {
@@ -278,6 +302,8 @@ export interface Summary {
   /** Dates that she lost by crossing the date line westwards. */
   skippedDates: DateKey[];
   habits: MemberHabit[];
+  /** Her latest ordering of `habits`. */
+  habitOrder: { stamp: Stamp; habitIds: string[] } | null;
   declinedHabitIds: string[];
   /** The latest weeks whose review she opened, and whose suggestion she accepted. */
   reviewedWeeks: { seen: DateKey | null; accepted: DateKey | null };

@@ -13,7 +13,8 @@ import type { Member, Summary } from '../member/types';
 import { getEnrollmentState } from '../schedule/enrollment';
 import { isPausedOn } from '../schedule/pauses';
 
-const MAX_STRUGGLING_TICK_COUNT = 2;
+/** The highest `weightedDayCount`, out of 7, at which dropping a habit is suggested. */
+const MAX_STRUGGLING_DAY_COUNT = 2;
 /** A week with more paused, away or low-energy days says nothing about her plan. */
 const MAX_PERIOD_DAYS = 3;
 
@@ -77,10 +78,11 @@ function suggestDroppingHabit(
   const keptAllWeek = review.habits.filter(({ habit }) =>
     [review.weekStart, today].every((date) => isToggledOn(habit.events, date)),
   );
-  const [weakest] = rankByScore(keptAllWeek, ({ tickCount }) => -tickCount);
+  const habitsWithMisses = keptAllWeek.filter(({ tickCount, dayCount }) => tickCount < dayCount);
+  const [weakest] = rankByScore(habitsWithMisses, ({ weightedDayCount }) => -weightedDayCount);
   if (!weakest || keptAllWeek.length <= STARTING_HABIT_COUNT) return undefined;
   // A week in which she was mostly away says nothing about one habit.
-  if (weakest.tickCount > MAX_STRUGGLING_TICK_COUNT || review.activeDayCount < 5) return undefined;
+  if (weakest.weightedDayCount > MAX_STRUGGLING_DAY_COUNT || review.activeDayCount < 5) return undefined;
   return {
     kind: 'dropHabit',
     subject: getHabitTitle(weakest.habit, catalog),

@@ -1,8 +1,9 @@
 import { rankByScore, sumBy } from '../collections';
 import { addDays, countDaysBetween, getWeekStart, listWeekDates, type DateKey } from '../dates';
+import { listHabits } from '../habits/memberHabits';
 import { listHabitStrengths, toPercent } from '../habits/strength';
+import { getHabitWeek, getHabitWeekTotals } from '../habits/weeks';
 import { getDigest, getHistoryIndex, isActiveDay } from '../member/history';
-import { isToggledOn } from '../member/toggles';
 import type { Summary } from '../member/types';
 import { findPeriodKind } from '../periods/periodPlan';
 import { getWeekPoints } from '../rewards/points';
@@ -13,6 +14,9 @@ export const WEEKLY_MINUTES_GUIDELINE = 150;
 
 /** The week in which she joined is reviewed only if she was a member for this many of its days. */
 const MIN_REVIEWED_DAYS = 4;
+
+/** The lowest `weightedDayCount`, out of 7, at which a habit can be the week's win. */
+const MIN_WINNING_DAY_COUNT = 5;
 
 export function getWeekTotals(summary: Summary, weekStart: DateKey) {
   const digests = listWeekDates(weekStart).map((date) => getDigest(summary, date));
@@ -28,19 +32,15 @@ export function getWeekTotals(summary: Summary, weekStart: DateKey) {
 }
 
 function listHabitChanges(summary: Summary, weekStart: DateKey) {
-  const dates = listWeekDates(weekStart);
   const startIndex = getHistoryIndex(summary, weekStart);
-  return summary.habits.flatMap((habit) => {
-    const isTicked = (date: DateKey) => getDigest(summary, date).habitIds.includes(habit.id);
-    const isDue = (date: DateKey) => isToggledOn(habit.events, date) && !isPausedOn(summary, date);
-    const dayCount = dates.filter((date) => isTicked(date) || isDue(date)).length;
-    if (dayCount === 0) return [];
+  return listHabits(summary).flatMap((habit) => {
+    const totals = getHabitWeekTotals(getHabitWeek(summary, habit, weekStart));
+    if (totals.dayCount === 0) return [];
     const strengths = listHabitStrengths(summary, habit.id, addDays(weekStart, 7));
     const percent = toPercent(strengths[startIndex + 6] ?? 0);
     return {
       habit,
-      tickCount: dates.filter(isTicked).length,
-      dayCount,
+      ...totals,
       percent,
       change: percent - toPercent(strengths[startIndex - 1] ?? 0),
     };
@@ -67,11 +67,11 @@ export type WeeklyWin =
   | { kind: 'habit'; count: number; habitId: string };
 
 export function findWeeklyWin(review: WeeklyReview): WeeklyWin {
-  const [bestHabit] = rankByScore(review.habits, ({ tickCount }) => tickCount);
+  const [bestHabit] = rankByScore(review.habits, ({ weightedDayCount }) => weightedDayCount);
   if (review.minutes >= WEEKLY_MINUTES_GUIDELINE) return { kind: 'guideline', count: review.minutes };
   if (review.plannedCount > 0 && review.plannedDoneCount === review.plannedCount)
     return { kind: 'allWorkouts', count: review.plannedCount };
-  if (bestHabit && bestHabit.tickCount >= 5)
+  if (bestHabit && bestHabit.weightedDayCount >= MIN_WINNING_DAY_COUNT)
     return { kind: 'habit', count: bestHabit.tickCount, habitId: bestHabit.habit.id };
   if (review.activeDayCount > 0) return { kind: 'activeDays', count: review.activeDayCount };
   return { kind: review.pausedDayCount > 0 ? 'rest' : 'freshStart', count: 0 };

@@ -16,7 +16,8 @@ import { getWorkoutPlanner, listItemMoves } from './overrides';
 import { isRecipeSuitable } from './suitability';
 import { findWorkoutItemDate, getIndexWeek, listWorkoutDays } from './workoutDays';
 import { getWorkoutRole } from './workoutItemId';
-import { getHabitTitle } from '../habits/memberHabits';
+import { getHabitProgress } from '../habits/dayProgress';
+import { getHabitTitleOn } from '../habits/memberHabits';
 import { isToggledOn } from '../member/toggles';
 import type { Day, ScheduleItem, Summary } from '../member/types';
 
@@ -100,9 +101,8 @@ export function listMeditationItems(day: Day, summary: Summary, catalog: Catalog
     : day.items.filter(({ type }) => type === 'meditation');
 }
 
-export function listHabitItems({ date, items }: Day, summary: Summary, catalog: Catalog): ScheduleItem[] {
-  const doneIds = items.filter(({ type, done }) => type === 'habit' && done).map(({ refId }) => refId);
+export function listHabitItems(day: Day, summary: Summary, catalog: Catalog): ScheduleItem[] {
   return summary.habits
-    .filter((habit) => doneIds.includes(habit.id) || isToggledOn(habit.events, date))
-    .map((habit) => createHabitItem({ id: habit.id, title: getHabitTitle(habit, catalog) }));
+    .filter((habit) => isToggledOn(habit.events, day.date) || getHabitProgress(habit, day).doneAt !== null)
+    .map((habit) => createHabitItem({ id: habit.id, title: getHabitTitleOn(habit, day.date, catalog) }));
 }

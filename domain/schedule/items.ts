@@ -48,8 +48,12 @@ export function createMeditationItem(meditation: Meditation): ScheduleItem {
   return createItem('meditation', 'meditation', meditation, 'program');
 }
 
+export function getHabitItemId(habitId: string): string {
+  return `habit:${habitId}`;
+}
+
 export function createHabitItem(habit: { id: string; title: string }): ScheduleItem {
-  return createItem(`habit:${habit.id}`, 'habit', habit, 'program');
+  return createItem(getHabitItemId(habit.id), 'habit', habit, 'program');
 }
 
 function getItemPosition({ type, slot }: ScheduleItem): number {

@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect } from 'react';
 
-import { planReminders, type PlannedReminder } from '@/domain/reminders';
+import { hasRemindersOn, planReminders, type PlannedReminder } from '@/domain/reminders';
 import { getDeviceMoment } from '@/lib/deviceClock';
 import { t } from '@/locales';
 import { useDeviceStore } from '@/stores/device.store';
@@ -14,11 +14,11 @@ import {
 
 import { useMember } from '../member/useMember';
 
-function toScheduledReminder({ kind, date, time, items }: PlannedReminder): ScheduledReminder {
+function toScheduledReminder({ kind, date, time, items, goalKind }: PlannedReminder): ScheduledReminder {
   const onlyItem = items.length === 1 ? items[0] : undefined;
   return {
     at: parseISO(`${date}T${time}`).getTime(),
-    title: t(`reminders.${kind}Title`),
+    title: goalKind ? t(`reminders.habitTitle.${goalKind}`) : t('reminders.workoutTitle'),
     body: items.map((item) => item.title).join(', '),
     path: onlyItem ? `/${kind}s/${onlyItem.refId}` : '/',
   };
@@ -27,13 +27,12 @@ function toScheduledReminder({ kind, date, time, items }: PlannedReminder): Sche
 /** Keeps this device's reminders in step with her plan. */
 export function useReminders(): void {
   const member = useMember((state) => state.member);
-  const profile = useMember((state) => state.profile);
   const catalog = useMember((state) => state.catalog);
   const today = useMember((state) => state.today);
   const utcOffsetMinutes = useDeviceStore((device) => device.utcOffsetMinutes);
   const isForeground = useDeviceStore((device) => device.isForeground);
   const permission = useRemindersStore((state) => state.permission);
-  const isEnabled = profile.classRemindersOn || profile.habitRemindersOn;
+  const isEnabled = useMember(({ summary }) => hasRemindersOn(summary, today));
   const shouldCheckPermission = isEnabled || permission === 'denied';
 
   useEffect(() => {

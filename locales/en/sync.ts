@@ -55,6 +55,7 @@ export const sync = {
     unsafeWorkout: 'That workout isn’t suitable at that stage of pregnancy or recovery.',
     unsuitableProgram: 'That program doesn’t match the pregnancy or postnatal status on the profile.',
     unsuitableRecipe: 'That recipe doesn’t match the diet or pregnancy status on the profile.',
+    duplicateHabit: 'You already have a habit with this name.',
     tooManyHabits: 'You can keep up to 8 habits at once. Drop one to make room.',
     limitReached: 'You’ve reached the limit on how many of these can be stored.',
     storageFailed: 'Your phone couldn’t store it. Free up some space and try again.',

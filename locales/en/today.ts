@@ -9,7 +9,13 @@ export const today = {
   chooseDay: 'Day',
   programWeek: 'Week {{week}} of {{weeks}}',
   programComplete: 'Complete',
-  dayStatus: { active: 'done', selected: 'selected', paused: 'paused', workout: 'workout planned' },
+  dayStatus: {
+    active: 'done',
+    selected: 'selected',
+    paused: 'paused',
+    notDue: 'not due',
+    workout: 'workout planned',
+  },
   yesterday: {
     offer: 'Still up? Yesterday stays open until 03:00.',
     finish: 'Finish yesterday',
@@ -28,7 +34,6 @@ export const today = {
   meals: 'Meals',
   meditation: 'Meditation',
   habits: 'Habits',
-  twoMinuteVersion: 'The two-minute version counts too',
   untickTitle: 'Remove this from your log?',
   untickMessage: 'You did {{title}} in the player. Unticking removes that log and its points.',
   keep: 'Keep it',

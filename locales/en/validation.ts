@@ -20,6 +20,10 @@ export const validation = {
   setWeightInvalid: 'Enter one weight in kg or lb, like 12.5.',
   setWeightRange: 'Enter up to 500 kg (1,102 lb).',
   handheldWeightRange: 'Enter up to 70 kg (154 lb) for one weight.',
+  habitDuplicate: 'You already have a habit with this name.',
+  habitDuplicateDropped:
+    'You’ve set aside a habit with this name. Take it up again from Habits, or choose another name.',
+  unitLength: 'Keep it to 20 characters.',
   planLength: 'Keep it to 120 characters.',
   noteLength: 'Keep the note to 300 characters.',
   weightInvalid: 'Enter one number in kg or lb, like 65.5.',

@@ -97,6 +97,17 @@ function toPayload(step, scenario, joinedMember) {
   }
 }
 
+/** Converts an entry of the scenario's `habits`. A habit with no entry is daily. */
+function toHabitSchedule({ timesPerWeek, weekdays } = {}) {
+  if (timesPerWeek !== undefined) return { kind: 'weekly', timesPerWeek };
+  return weekdays ? { kind: 'weekdays', weekdays } : { kind: 'daily' };
+}
+
+function toAdoptionPayload(habitId, scenario) {
+  const schedule = toHabitSchedule(scenario.habits?.[habitId]);
+  return { type: 'adoptHabit', habitId, customTitle: habitId, settings: { schedule } };
+}
+
 function formatActionId(index) {
   return String(index).padStart(6, '0');
 }
@@ -111,7 +122,7 @@ function toActions(scenario, habitIds) {
   const joinedMember = applyAction(null, onboarding, { catalog, actor: 'member' });
   const actions = [
     onboarding,
-    ...habitIds.map((habitId) => buildAction({ type: 'adoptHabit', habitId, customTitle: habitId }, joining)),
+    ...habitIds.map((habitId) => buildAction(toAdoptionPayload(habitId, scenario), joining)),
     // A watch step's `at` is the record's start. The phone imports the record when she next opens the app.
     ...steps.map((step) =>
       buildAction(toPayload(step, scenario, joinedMember), {
@@ -130,6 +141,7 @@ function omitZeros(entries) {
 /** Translates the steps into the product's actions, applies them as the server does, and reads the result. */
 export function playScenario(scenario) {
   const habitIds = listUnique([
+    ...Object.keys(scenario.habits ?? {}),
     ...scenario.steps.flatMap((step) => step.habit ?? []),
     ...Object.keys(scenario.expect.habitStrength),
   ]);

@@ -33,6 +33,12 @@ const PROFILE_CHANGES = [
   { pregnancyStatus: 'postnatal', birthDate: '2026-12-20', hadCaesarean: true },
   { leaderboardVisible: false, displayName: 'Renamed' },
 ];
+const HABIT_CHANGES = [
+  { title: 'Renamed' },
+  { goal: { kind: 'count', target: 2, unit: 'glasses' } },
+  { goal: { kind: 'avoid' }, schedule: { kind: 'weekdays', weekdays: ['mon', 'thu'] } },
+  { schedule: { kind: 'weekly', timesPerWeek: 3 }, reminderTime: '07:30' },
+];
 const MOSTLY_TRUE = [true, true, false];
 
 const workouts = catalog.workouts.list().filter((workout) => !workout.isMasterClass);
@@ -166,12 +172,23 @@ export const ACTION_GENERATORS = {
   adoptHabit: ({ pick }) =>
     pick([
       { habitId: 'custom', customTitle: 'Stretch' },
+      { habitId: 'water', customTitle: 'Water', settings: { goal: { kind: 'count', target: 3, unit: '' } } },
       ...catalog.habits
         .list()
         .slice(0, 5)
         .map(({ id }) => ({ habitId: id })),
     ]),
   dropHabit: ({ member, pick }) => ({ habitId: pick(member.summary.habits).id }),
+  deleteHabit: ({ member, pick }) => ({ habitId: pick(member.summary.habits).id }),
+  editHabit: ({ member, pick }) => ({
+    habitId: pick(member.summary.habits).id,
+    changes: pick(HABIT_CHANGES),
+  }),
+  reorderHabits: ({ member }) => ({ habitIds: member.summary.habits.map(({ id }) => id).reverse() }),
+  changeHabitCount(view) {
+    const [item, { date }] = pickItem(view, 'habit', [view.today]);
+    return { date, habitId: item.refId, delta: view.pick([1, 1, -1]), target: 2 };
+  },
   declineHabit: ({ pick }) => ({ habitId: pick(catalog.habits.list()).id }),
   setHabitPlan: ({ member, actionId, pick }) => ({
     habitId: pick(member.summary.habits).id,

@@ -1,25 +1,30 @@
 import { useLocalSearchParams } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
+import { View } from 'react-native';
 
+import { EditHabitSheet } from '@/components/habits/EditHabitSheet';
 import { HabitHistory } from '@/components/habits/HabitHistory';
 import { HabitPlanSection } from '@/components/habits/HabitPlanSection';
-import { getTwoMinuteVersion } from '@/components/habits/habitText';
-import { ItemTick } from '@/components/today/ItemTick';
+import { HabitPlant } from '@/components/habits/HabitPlant';
+import { HabitRemovalButtons } from '@/components/habits/HabitRemovalButtons';
+import { describeGoal, describeSchedule, getTwoMinuteVersion } from '@/components/habits/habitText';
+import { HabitTodayCard } from '@/components/habits/HabitTodayCard';
 import { Button } from '@/components/ui/controls/Button';
-import { Card } from '@/components/ui/layout/Card';
-import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
-import { ListRow } from '@/components/ui/layout/List';
+import { Text } from '@/components/ui/display/Text';
 import { Notice } from '@/components/ui/feedback/Notice';
+import { NotFoundScreen } from '@/components/ui/feedback/States';
 import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
-import { NotFoundScreen } from '@/components/ui/feedback/States';
 import { findById } from '@/domain/collections';
-import { getHabitTitle } from '@/domain/habits/memberHabits';
+import { getHabitStage } from '@/domain/habits/insights';
+import { getHabitSettings, getHabitTitle, isHabitDeleted } from '@/domain/habits/memberHabits';
+import { hasTwoMinuteVersion } from '@/domain/habits/recovery';
+import { getHabitPercent } from '@/domain/habits/strength';
 import { isToggledOn } from '@/domain/member/toggles';
-import { useDayItems } from '@/hooks/member/useDayItems';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
+import { joinDetails } from '@/locales/format';
 
 export default function HabitScreen() {
   const { id: habitId } = useLocalSearchParams<{ id: string }>();
@@ -27,48 +32,62 @@ export default function HabitScreen() {
   const today = useMember((state) => state.today);
   const dispatch = useMember((state) => state.dispatch);
   const habit = useMember(({ summary }) => findById(summary.habits, habitId));
-  const item = useDayItems(today, 'habit').find(({ refId }) => refId === habitId);
-  const [isConfirmingDrop, setIsConfirmingDrop] = useState(false);
-  if (!habit) return <NotFoundScreen />;
+  const stage = useMember(({ summary, firstOpenDate }) =>
+    getHabitStage(getHabitPercent(summary, habitId, firstOpenDate)),
+  );
+  const [isEditing, setIsEditing] = useState(false);
+  if (!habit || isHabitDeleted(habit)) return <NotFoundScreen />;
 
   const title = getHabitTitle(habit, catalog);
+  const reason = catalog.habits.find(habitId)?.reason;
   const isActive = isToggledOn(habit.events, today);
+  const { goal, schedule, reminderTime } = getHabitSettings(habit, today);
+  const settingsText = joinDetails(
+    describeGoal(goal),
+    describeSchedule(schedule),
+    isActive && reminderTime && t('habits.reminderAt', { time: reminderTime }),
+  );
 
   return (
     <Screen
-      header={<ScreenHeader />}
+      header={
+        <ScreenHeader
+          actions={
+            <Button
+              variant="plain"
+              size="compact"
+              label={t('habits.edit')}
+              onPress={() => setIsEditing(true)}
+            />
+          }
+        />
+      }
       footer={
         !isActive && (
           <Button label={t('habits.takeUpAgain')} onPress={() => dispatch({ type: 'adoptHabit', habitId })} />
         )
       }
     >
-      <PageIntro title={title} message={catalog.habits.find(habitId)?.reason} />
-      {item && (
-        <Card>
-          <ListRow title={t('habits.doneToday')} trailing={<ItemTick date={today} item={item} />} />
-        </Card>
-      )}
-      <Notice
-        icon={Timer}
-        accent="done"
-        title={t('today.twoMinuteVersion')}
-        message={getTwoMinuteVersion(habitId, catalog)}
-      />
-      <HabitPlanSection habit={habit} />
-      <HabitHistory habit={habit} isActive={isActive} />
-      {isActive && (
-        <Button variant="plain" label={t('habits.drop')} onPress={() => setIsConfirmingDrop(true)} />
-      )}
-      {isConfirmingDrop && (
-        <ConfirmSheet
-          title={t('habits.dropTitle', { title })}
-          message={t('habits.dropMessage')}
-          confirmLabel={t('habits.dropConfirm')}
-          onConfirm={() => dispatch({ type: 'dropHabit', habitId })}
-          onClose={() => setIsConfirmingDrop(false)}
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <PageIntro title={title} message={settingsText} />
+        </View>
+        <HabitPlant habitId={habitId} stage={stage} size={96} />
+      </View>
+      {reason ? <Text color="muted">{reason}</Text> : null}
+      <HabitTodayCard habit={habit} />
+      {hasTwoMinuteVersion(habit, today) && (
+        <Notice
+          icon={Timer}
+          accent="done"
+          title={t('habits.twoMinuteVersion')}
+          message={getTwoMinuteVersion(habitId, catalog)}
         />
       )}
+      <HabitPlanSection habit={habit} />
+      <HabitHistory habit={habit} isActive={isActive} />
+      <HabitRemovalButtons habitId={habitId} title={title} isActive={isActive} />
+      {isEditing && <EditHabitSheet habit={habit} onClose={() => setIsEditing(false)} />}
     </Screen>
   );
 }

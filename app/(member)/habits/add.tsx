@@ -5,9 +5,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { CustomHabitSheet } from '@/components/habits/CustomHabitSheet';
+import { getHabitIcon } from '@/components/habits/habitIcons';
 import { Button } from '@/components/ui/controls/Button';
 import { ChipGroup } from '@/components/ui/controls/Chip';
 import { IconButton } from '@/components/ui/controls/IconButton';
+import { IconSquare } from '@/components/ui/display/Icon';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
@@ -32,10 +34,12 @@ export default function AddHabitScreen() {
     .list()
     .filter((habit) => habit.category === category && !findById(activeHabits, habit.id));
 
-  async function adoptHabit(habitId: string, customTitle?: string): Promise<void> {
-    if (!(await dispatch({ type: 'adoptHabit', habitId, customTitle }))) return;
-    setIsWriting(false);
+  function openHabit(habitId: string): void {
     navigateWhenFocused(() => router.replace(`/habits/${habitId}`));
+  }
+
+  async function adoptHabit(habitId: string): Promise<void> {
+    if (await dispatch({ type: 'adoptHabit', habitId })) openHabit(habitId);
   }
 
   return (
@@ -64,6 +68,7 @@ export default function AddHabitScreen() {
         {options.map(({ id, title, reason }) => (
           <ListRow
             key={id}
+            leading={<IconSquare icon={getHabitIcon(title, category)} accent="done" />}
             title={title}
             subtitle={reason}
             trailing={
@@ -79,7 +84,7 @@ export default function AddHabitScreen() {
           />
         ))}
       </ListGroup>
-      {isWriting && <CustomHabitSheet onAdopt={adoptHabit} onClose={() => setIsWriting(false)} />}
+      {isWriting && <CustomHabitSheet onAdopted={openHabit} onClose={() => setIsWriting(false)} />}
     </Screen>
   );
 }

@@ -1,27 +1,44 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Sprout from 'lucide-react-native/icons/sprout';
+import { useState } from 'react';
 
 import { HabitStrengthRow } from '@/components/habits/HabitStrengthRow';
+import { ReorderHabitsSheet } from '@/components/habits/ReorderHabitsSheet';
 import { Button } from '@/components/ui/controls/Button';
 import { ListGroup } from '@/components/ui/layout/List';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { Section } from '@/components/ui/layout/Section';
 import { EmptyState } from '@/components/ui/feedback/States';
 import { Text } from '@/components/ui/display/Text';
-import { listActiveHabits } from '@/domain/habits/memberHabits';
+import { listActiveHabits, listHabits } from '@/domain/habits/memberHabits';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function HabitsScreen() {
   const summary = useMember((state) => state.summary);
   const today = useMember((state) => state.today);
+  const [isReordering, setIsReordering] = useState(false);
   const activeHabits = listActiveHabits(summary, today);
-  const droppedHabits = summary.habits.filter((habit) => !activeHabits.includes(habit));
+  const droppedHabits = listHabits(summary).filter((habit) => !activeHabits.includes(habit));
 
   return (
     <Screen
-      header={<ScreenHeader title={t('habits.title')} />}
+      header={
+        <ScreenHeader
+          title={t('habits.title')}
+          actions={
+            activeHabits.length > 1 && (
+              <Button
+                variant="plain"
+                size="compact"
+                label={t('habits.reorder')}
+                onPress={() => setIsReordering(true)}
+              />
+            )
+          }
+        />
+      }
       footer={<Button icon={Plus} label={t('habits.add')} onPress={() => router.push('/habits/add')} />}
     >
       <Text color="muted">{t('habits.intro')}</Text>
@@ -42,6 +59,7 @@ export default function HabitsScreen() {
           </ListGroup>
         </Section>
       )}
+      {isReordering && <ReorderHabitsSheet onClose={() => setIsReordering(false)} />}
     </Screen>
   );
 }

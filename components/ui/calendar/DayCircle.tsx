@@ -10,6 +10,7 @@ const STYLES = {
   active: { background: 'bg-done', color: 'card' },
   selected: { background: 'bg-primary', color: 'onPrimary' },
   paused: { background: 'bg-calmTint', color: 'calm' },
+  notDue: { background: 'bg-surface', color: 'muted' },
   plain: { background: 'bg-transparent', color: 'text' },
 } as const;
 

@@ -1,0 +1,48 @@
+import { ItemTick } from '@/components/today/ItemTick';
+import { Card } from '@/components/ui/layout/Card';
+import { ListRow } from '@/components/ui/layout/List';
+import type { DateKey } from '@/domain/dates';
+import { isHabitDue } from '@/domain/habits/dueItems';
+import { getHabitSettings } from '@/domain/habits/memberHabits';
+import { countTicks, getHabitWeek, getWeeklyTarget } from '@/domain/habits/weeks';
+import type { MemberHabit, Summary } from '@/domain/member/types';
+import { useDayItems } from '@/hooks/member/useDayItems';
+import { useMember } from '@/hooks/member/useMember';
+import { t } from '@/locales';
+import { joinDetails } from '@/locales/format';
+
+import { HabitCounter } from './HabitCounter';
+import { describeWeeklyProgress } from './habitText';
+
+function describeScheduleStatus(summary: Summary, habit: MemberHabit, today: DateKey): string | undefined {
+  const { schedule } = getHabitSettings(habit, today);
+  if (schedule.kind !== 'weekly')
+    return isHabitDue(summary, habit, today) ? undefined : t('habits.notDueToday');
+
+  const week = getHabitWeek(summary, habit, today);
+  const target = getWeeklyTarget(week);
+  return joinDetails(
+    describeWeeklyProgress(countTicks(week), schedule.timesPerWeek),
+    target < schedule.timesPerWeek &&
+      (target > 0 ? t('habits.shortWeek', { target }) : t('habits.bonusWeek')),
+  );
+}
+
+export function HabitTodayCard({ habit }: { habit: MemberHabit }) {
+  const today = useMember((state) => state.today);
+  const statusText = useMember(({ summary }) => describeScheduleStatus(summary, habit, today));
+  const item = useDayItems(today, 'habit').find(({ refId }) => refId === habit.id);
+  if (!item) return null;
+
+  const { goal } = getHabitSettings(habit, today);
+  return (
+    <Card>
+      <ListRow
+        title={t(goal.kind === 'avoid' ? 'habits.avoidedToday' : 'habits.doneToday')}
+        subtitle={statusText}
+        trailing={<ItemTick date={today} item={item} />}
+      />
+      {goal.kind === 'count' && <HabitCounter date={today} habit={habit} goal={goal} />}
+    </Card>
+  );
+}

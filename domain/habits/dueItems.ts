@@ -1,0 +1,87 @@
+import { findById } from '../collections';
+import { getWeekdayIndex, type DateKey } from '../dates';
+import type { Day, MemberHabit, ScheduleItem, Summary } from '../member/types';
+import { getHabitItemId } from '../schedule/items';
+import { listActiveHabits } from './memberHabits';
+import {
+  countMissingTicks,
+  countTicks,
+  getHabitWeek,
+  isScheduledDay,
+  isWeeklyTargetDay,
+  type HabitDay,
+} from './weeks';
+
+// A day stores an item for every adopted habit. Whether one is due depends on the rest of the week, so it is derived.
+
+export type DayItems = Pick<Day, 'date' | 'items'>;
+
+export interface HabitEntry {
+  habit: MemberHabit;
+  item: ScheduleItem;
+}
+
+export function getHabitDay(summary: Summary, habit: MemberHabit, date: DateKey): HabitDay {
+  return getHabitWeek(summary, habit, date)[getWeekdayIndex(date)] as HabitDay;
+}
+
+function isPlannedDay(day: HabitDay): boolean {
+  return day.isAdopted && isScheduledDay(day);
+}
+
+/** A `weekly` habit is due only if the later days of the week are too few to reach its target. */
+export function isHabitDue(summary: Summary, habit: MemberHabit, date: DateKey): boolean {
+  const day = getHabitDay(summary, habit, date);
+  if (day.schedule.kind !== 'weekly') return isPlannedDay(day);
+  const week = getHabitWeek(summary, habit, date);
+  const laterDays = week.slice(getWeekdayIndex(date) + 1).filter(isWeeklyTargetDay);
+  return isWeeklyTargetDay(day) && countMissingTicks(week) > laterDays.length - countTicks(laterDays);
+}
+
+/** True if `habit` is unticked and planned on `date`, and a `weekly` one is still short of `timesPerWeek`. */
+function isHabitOpen(summary: Summary, habit: MemberHabit, date: DateKey): boolean {
+  const day = getHabitDay(summary, habit, date);
+  if (day.isTicked || !isPlannedDay(day)) return false;
+  return (
+    day.schedule.kind !== 'weekly' ||
+    countTicks(getHabitWeek(summary, habit, date)) < day.schedule.timesPerWeek
+  );
+}
+
+/** The habits that are adopted on the day and not deleted, in her order. */
+function listActiveEntries(summary: Summary, { date, items }: DayItems): HabitEntry[] {
+  return listActiveHabits(summary, date).flatMap((habit) => {
+    const item = findById(items, getHabitItemId(habit.id));
+    return item ? { habit, item } : [];
+  });
+}
+
+/** The habits that a day's list shows. A past day also shows those that she did and has since dropped or deleted. */
+export function listVisibleHabitEntries(summary: Summary, day: DayItems, today: DateKey): HabitEntry[] {
+  const entries = listActiveEntries(summary, day).filter(
+    ({ habit, item }) => item.done || isPlannedDay(getHabitDay(summary, habit, day.date)),
+  );
+  if (day.date >= today) return entries;
+  const inactiveEntries = day.items
+    .filter((item) => item.type === 'habit' && item.done && !entries.some((entry) => entry.item === item))
+    .flatMap((item) => {
+      const habit = findById(summary.habits, item.refId);
+      return habit ? { habit, item } : [];
+    });
+  return [...entries, ...inactiveEntries];
+}
+
+/** The habit items that count towards finishing the day: those that are done or due. */
+export function listDueHabitItems(summary: Summary, day: DayItems): ScheduleItem[] {
+  return listActiveEntries(summary, day)
+    .filter(({ habit, item }) => item.done || isHabitDue(summary, habit, day.date))
+    .map(({ item }) => item);
+}
+
+export function listOpenHabitEntries(summary: Summary, day: DayItems): HabitEntry[] {
+  return listActiveEntries(summary, day).filter(({ habit }) => isHabitOpen(summary, habit, day.date));
+}
+
+export function listOpenHabitItems(summary: Summary, day: DayItems): ScheduleItem[] {
+  return listOpenHabitEntries(summary, day).map(({ item }) => item);
+}
