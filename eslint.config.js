@@ -18,7 +18,7 @@ const ALLOWED_IMPORTS = {
   constants: [],
   locales: [],
   functions: ['domain', 'locales/en/notifications.ts'],
-  content: ['domain'],
+  content: ['domain', 'constants/daylily.ts'],
   scripts: ['domain', 'content', 'functions/src', 'locales/en/validation.ts'],
 };
 

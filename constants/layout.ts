@@ -1,4 +1,5 @@
 export const MAX_CONTENT_WIDTH = 520;
+export const NARROW_WINDOW_WIDTH = 380;
 export const GUTTER = 16;
 export const TAB_BAR_HEIGHT = 64;
 export const TAB_BAR_MARGIN = 8;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { findById } from '@/domain/collections';
 import type { DateKey } from '@/domain/dates';
-import { isDateInPeriod, listEditablePeriods, listPeriodsOn } from '@/domain/periods/periods';
+import { findPeriodOn, isDateInPeriod, listEditablePeriods, listPeriodsOn } from '@/domain/periods/periods';
 import type { Period } from '@/domain/periods/types';
 import { getCurrentStreak } from '@/domain/rewards/streak';
 import { useMember } from '@/hooks/member/useMember';
@@ -66,4 +66,9 @@ export function PeriodNotice({ period: { id, kind } }: { period: Period }) {
       message={t(`periods.notices.${kind}`)}
     />
   );
+}
+
+export function DatePeriodNotice({ date }: { date: DateKey }) {
+  const period = useMember(({ summary }) => findPeriodOn(summary, date));
+  return period && <PeriodNotice period={period} />;
 }

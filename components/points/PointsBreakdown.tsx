@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
-import { ProgressBar } from '@/components/ui/display/ProgressBar';
 import { Text } from '@/components/ui/display/Text';
 import type { DayDigest } from '@/domain/member/types';
 import {
@@ -14,14 +13,12 @@ import { t } from '@/locales';
 
 export function PointsBreakdown({ digest }: { digest: DayDigest }) {
   const { workouts, meditations, habits, uncapped, total } = getPointsBreakdown(digest);
-  const totalText = t('points.total', { points: total, cap: DAILY_POINTS_CAP });
   return (
     <ListGroup>
-      <View className="gap-2 p-4">
-        <Text variant="heading">{totalText}</Text>
-        <ProgressBar label={totalText} accent="primary" ratio={total / DAILY_POINTS_CAP} />
+      <View className="gap-1 p-4">
+        <Text variant="heading">{total > 0 ? t('points.total', { count: total }) : t('points.noneYet')}</Text>
         <Text variant="small" color="muted">
-          {t(uncapped > total ? 'points.capReached' : 'points.capRule', { uncapped, cap: DAILY_POINTS_CAP })}
+          {uncapped > total ? t('points.capReached', { uncapped, cap: DAILY_POINTS_CAP }) : t('points.help')}
         </Text>
       </View>
       <ListRow title={t('points.workouts')} subtitle={t('points.workoutsRule')} value={`+${workouts}`} />

@@ -12,7 +12,7 @@ import { Celebration } from '@/components/ui/display/Celebration';
 import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
 import { Text } from '@/components/ui/display/Text';
 import type { Program } from '@/domain/catalog/schema';
-import { isOnGentlePlan } from '@/domain/pregnancy/gentlePlan';
+import { isPlanEndCelebrated } from '@/domain/pregnancy/gentlePlan';
 import {
   canRestartProgram,
   findNextProgram,
@@ -31,7 +31,7 @@ export function CompletionCard() {
   const today = useMember((state) => state.today);
   const dispatch = useMember((state) => state.dispatch);
   const [programToConfirm, setProgramToConfirm] = useState<Program>();
-  if (summary.profile.pregnancyStatus === 'pregnant' || isOnGentlePlan(summary)) return <PlanEndedNotice />;
+  if (!isPlanEndCelebrated(summary)) return <PlanEndedNotice />;
 
   const { programId, plannedWorkoutCount } = summary.enrollment;
   const achievements = getProgramAchievements(summary);

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -10,18 +11,25 @@ import { t } from '@/locales';
 import { RescheduleSheet } from './RescheduleSheet';
 import { SwapSheet } from './SwapSheet';
 
+interface WorkoutChangesProps extends SwapTarget {
+  workoutRole: WorkoutRole;
+  /** Draws text buttons, to sit beneath a filled one. */
+  isPlain?: boolean;
+}
+
 /** Buttons that swap or move an unfinished workout of today or later. Only a main one is shortened or moved. */
-export function WorkoutChanges({ workoutRole, ...target }: SwapTarget & { workoutRole: WorkoutRole }) {
+export function WorkoutChanges({ workoutRole, isPlain, ...target }: WorkoutChangesProps) {
+  const variant = isPlain ? 'plain' : 'neutral';
   const isMain = workoutRole === 'main';
   const canMove = useMember(({ summary, today }) => listMoveDates(summary, target.date, today).length > 0);
   const [openSheet, setOpenSheet] = useState<'short' | 'swap' | 'move'>();
   const closeSheet = () => setOpenSheet(undefined);
 
   return (
-    <View className="grow flex-row flex-wrap gap-2">
+    <View className={clsx('grow flex-row flex-wrap', isPlain ? '-mx-4' : 'gap-2')}>
       {isMain && (
         <Button
-          variant="neutral"
+          variant={variant}
           size="compact"
           className="shrink grow"
           label={t('program.shortOnTime')}
@@ -29,7 +37,7 @@ export function WorkoutChanges({ workoutRole, ...target }: SwapTarget & { workou
         />
       )}
       <Button
-        variant="neutral"
+        variant={variant}
         size="compact"
         className="grow"
         label={t('program.swap')}
@@ -38,7 +46,7 @@ export function WorkoutChanges({ workoutRole, ...target }: SwapTarget & { workou
       />
       {isMain && canMove && (
         <Button
-          variant="neutral"
+          variant={variant}
           size="compact"
           className="grow"
           label={t('program.move')}

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 
 import { MessagesButton } from '@/components/messages/MessagesButton';
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
-import { LargeHeader } from '@/components/ui/layout/LargeHeader';
+import { LargeHeader, type LargeHeaderProps } from '@/components/ui/layout/LargeHeader';
 import { Pressable } from '@/components/ui/controls/Pressable';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
-export function TabHeader(props: { title: string; subtitle?: string }) {
+export function TabHeader(props: Omit<LargeHeaderProps, 'children'>) {
   const profile = useMember((state) => state.profile);
   return (
     <LargeHeader {...props}>

@@ -1,70 +1,65 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import { ActivitySection } from '@/components/activity/ActivitySection';
+import { DayHabitList } from '@/components/habits/DayHabitList';
 import { ListGroup } from '@/components/ui/layout/List';
-import { Section } from '@/components/ui/layout/Section';
 import type { DateKey } from '@/domain/dates';
 import { useDayItems } from '@/hooks/member/useDayItems';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
-import { DayWorkouts } from './DayWorkouts';
-import { HabitRow, MeditationRow } from './ItemRow';
+import { DayWorkouts, type DayWorkoutsProps } from './DayWorkouts';
+import { MeditationRow } from './ItemRow';
+import { ItemSection } from './ItemSection';
 import { MealList } from './MealList';
+import { MealsCard } from './MealsCard';
 
-interface DayPlanProps {
-  date: DateKey;
-  /** Shown under the workout, so that they never push its Start button out of view. */
-  offers?: ReactNode;
-  footer?: ReactNode;
-  /** Called after she has brought this day's missed workout to today. */
-  onPickUp: () => void;
+interface DayPlanProps extends DayWorkoutsProps {
+  afterHabits?: ReactNode;
 }
 
-const ITEM_ROWS = { meditation: MeditationRow, habit: HabitRow };
-
-function ItemList({ date, type }: { date: DateKey; type: keyof typeof ITEM_ROWS }) {
-  const items = useDayItems(date, type);
-  const Row = ITEM_ROWS[type];
+function MeditationList({ date }: { date: DateKey }) {
+  const items = useDayItems(date, 'meditation');
   return (
     <ListGroup>
       {items.map((item) => (
-        <Row key={item.id} date={date} item={item} />
+        <MeditationRow key={item.id} date={date} item={item} />
       ))}
     </ListGroup>
   );
 }
 
-export function DayPlan({ date, offers, footer, onPickUp }: DayPlanProps) {
+function createSeeAllAction(accessibilityLabel: string, path: string) {
+  return { label: t('habits.seeAll'), accessibilityLabel, onPress: () => router.push(path) };
+}
+
+export function DayPlan({ date, notice, afterHabits, onPickUp }: DayPlanProps) {
+  const isToday = useMember(({ today }) => date === today);
   return (
-    <>
-      <DayWorkouts date={date} onPickUp={onPickUp} />
-      {offers}
-      <Section title={t('today.meals')}>
-        <MealList date={date} />
-      </Section>
-      <Section
-        title={t('today.meditation')}
-        action={{
-          label: t('habits.seeAll'),
-          accessibilityLabel: t('meditation.seeAll'),
-          onPress: () => router.push('/meditations'),
-        }}
-      >
-        <ItemList date={date} type="meditation" />
-      </Section>
-      <Section
+    <Fragment key={date}>
+      <DayWorkouts date={date} notice={notice} onPickUp={onPickUp} />
+      <ItemSection
+        date={date}
+        type="habit"
         title={t('today.habits')}
-        action={{
-          label: t('habits.seeAll'),
-          accessibilityLabel: t('habits.seeAllHabits'),
-          onPress: () => router.push('/habits'),
-        }}
+        action={createSeeAllAction(t('habits.seeAllHabits'), '/habits')}
       >
-        <ItemList date={date} type="habit" />
-      </Section>
+        <DayHabitList date={date} />
+      </ItemSection>
+      {afterHabits}
+      <ItemSection date={date} type="meal" title={t('today.meals')}>
+        {isToday ? <MealsCard date={date} /> : <MealList date={date} />}
+      </ItemSection>
+      <ItemSection
+        date={date}
+        type="meditation"
+        title={t('today.meditation')}
+        action={createSeeAllAction(t('meditation.seeAll'), '/meditations')}
+      >
+        <MeditationList date={date} />
+      </ItemSection>
       <ActivitySection date={date} />
-      {footer}
-    </>
+    </Fragment>
   );
 }

@@ -21,12 +21,14 @@ import { t } from '@/locales';
 interface ItemTickProps {
   date: DateKey;
   item: ScheduleItem;
+  /** Drawn under the checkbox, within its touch target. */
+  caption?: string;
   /** Renders a button with these props in place of the checkbox. */
   button?: ButtonAppearance & { label: string };
 }
 
 /** An item's checkbox, with the two questions that a tick or an untick can raise. */
-export function ItemTick({ date, item, button }: ItemTickProps) {
+export function ItemTick({ date, item, caption, button }: ItemTickProps) {
   const dispatch = useMember((state) => state.dispatch);
   const isEnabled = useMember(({ summary, today }) => isLoggableDate(summary, date, today));
   const playedLogRemovals = useMember(({ member }) => {
@@ -65,15 +67,22 @@ export function ItemTick({ date, item, button }: ItemTickProps) {
         <Pressable
           role="checkbox"
           aria-label={item.title}
+          accessibilityHint={caption}
           aria-checked={item.done}
           disabled={!isEnabled}
           onPress={handlePress}
           className={clsx(
-            'h-12 w-12 items-center justify-center active:opacity-60',
+            'items-center justify-center active:opacity-60',
+            caption ? 'gap-1 py-2.5' : 'h-12 w-12',
             !isEnabled && !item.done && 'opacity-30',
           )}
         >
           <CheckMark isChecked={item.done} accent="done" />
+          {caption ? (
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+              {caption}
+            </Text>
+          ) : null}
         </Pressable>
       )}
       {question === 'removePlayedLog' && (

@@ -6,26 +6,20 @@ import { findById } from '@/domain/collections';
 import type { DateKey } from '@/domain/dates';
 import { useDayItems, useDayPortions } from '@/hooks/member/useDayItems';
 import { useMember } from '@/hooks/member/useMember';
-import { t } from '@/locales';
-import { formatMinutes, joinDetails } from '@/locales/format';
 
 import type { ItemProps } from './ItemRow';
+import { describeMeal, getMealSlot } from './mealText';
 import { TickableRow } from './TickableRow';
 
-const MealRow = memo(function MealRow({ date, item, servings = 1 }: ItemProps & { servings?: number }) {
+const MealRow = memo(function MealRow({ date, item, servings }: ItemProps & { servings?: number }) {
   const recipe = useMember(({ catalog }) => catalog.recipes.find(item.refId));
-  const slot = item.slot ?? 'snack';
   return (
     <TickableRow
       date={date}
       item={item}
-      icon={CATEGORY_ICONS[slot]}
+      icon={CATEGORY_ICONS[getMealSlot(item)]}
       accent="streak"
-      subtitle={joinDetails(
-        t(`terms.meal.${slot}`),
-        recipe && formatMinutes(recipe.prepMinutes),
-        servings > 1 && t('nutrition.portion', { servings }),
-      )}
+      subtitle={describeMeal(item, recipe, servings)}
       path={`/recipes/${item.refId}`}
     />
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
+import { DatePeriodNotice } from '@/components/periods/PeriodNotice';
 import { RemoteContent } from '@/components/shell/RemoteContent';
 import { EmptyState } from '@/components/ui/feedback/States';
 import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
@@ -31,6 +32,7 @@ export function PastDay({ date }: { date: DateKey }) {
           label={t('points.dayPoints', { count: points })}
         />
       </StatGrid>
+      <DatePeriodNotice date={date} />
       {isDayLoaded ? (
         <DayPlan date={date} onPickUp={() => navigateWhenFocused(() => router.dismissTo('/'))} />
       ) : (

@@ -1,5 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
+import Flower2 from 'lucide-react-native/icons/flower-2';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Target from 'lucide-react-native/icons/target';
 import { View } from 'react-native';
@@ -70,15 +71,13 @@ function PlanIntroCard({ program }: { program: Program }) {
         />
       )}
       {!hasMainWorkout && nextWorkoutText !== undefined && <IconLine icon={Flag} text={nextWorkoutText} />}
+      <IconLine icon={Flower2} text={t('today.progressHelp')} />
     </Card>
   );
 }
 
-/** Explains the program that onboarding assigned, on the date that she joined. */
+/** Explains the program that onboarding assigned. */
 export function PlanIntro() {
-  const program = useMember(({ summary, today, catalog }) => {
-    const isFirstPlan = today === summary.joinedDate && summary.otherEnrollments.length === 0;
-    return isFirstPlan ? catalog.programs.find(summary.enrollment.programId) : undefined;
-  });
+  const program = useMember(({ summary, catalog }) => catalog.programs.find(summary.enrollment.programId));
   return program && <PlanIntroCard program={program} />;
 }

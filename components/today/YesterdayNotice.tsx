@@ -2,7 +2,6 @@ import Moon from 'lucide-react-native/icons/moon';
 import { useEffect } from 'react';
 
 import { Notice } from '@/components/ui/feedback/Notice';
-import { hasUnfinishedItems } from '@/domain/activity/lateActivity';
 import type { DateKey } from '@/domain/dates';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
@@ -18,27 +17,21 @@ function FinishingYesterdayNotice() {
 }
 
 interface YesterdayNoticeProps {
-  selectedDate: DateKey;
-  onSelect: (date: DateKey) => void;
+  /** The date that Today shows. */
+  date: DateKey;
+  onSelectDate: (date: DateKey) => void;
 }
 
 /** Offers to finish yesterday while that date is still open. */
-export function YesterdayNotice({ selectedDate, onSelect }: YesterdayNoticeProps) {
-  const today = useMember((state) => state.today);
-  const firstOpenDate = useMember((state) => state.firstOpenDate);
-  const isYesterdayOpen = firstOpenDate < today;
-  const isUnfinished = useMember(
-    ({ member }) => isYesterdayOpen && hasUnfinishedItems(member, firstOpenDate),
-  );
-
-  if (isYesterdayOpen && selectedDate === firstOpenDate) return <FinishingYesterdayNotice />;
-  if (!isUnfinished || selectedDate !== today) return null;
+export function YesterdayNotice({ date, onSelectDate }: YesterdayNoticeProps) {
+  const yesterday = useMember((state) => state.firstOpenDate);
+  if (date === yesterday) return <FinishingYesterdayNotice />;
   return (
     <Notice
       icon={Moon}
       accent="calm"
       message={t('today.yesterday.offer')}
-      actions={[{ label: t('today.yesterday.finish'), onPress: () => onSelect(firstOpenDate) }]}
+      actions={[{ label: t('today.yesterday.finish'), onPress: () => onSelectDate(yesterday) }]}
     />
   );
 }

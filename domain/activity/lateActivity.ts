@@ -2,6 +2,7 @@ import type { DateKey, Moment } from '../dates';
 import { getFirstOpenDate, getToday } from '../member/today';
 import type { Member } from '../member/types';
 import { isPausedOn } from '../schedule/pauses';
+import { getDayProgress } from '../today/dayProgress';
 
 function hasOpenItem({ days }: Member, date: DateKey, contentId: string): boolean {
   return days[date]?.items.some(({ refId, done }) => refId === contentId && !done) ?? false;
@@ -9,7 +10,10 @@ function hasOpenItem({ days }: Member, date: DateKey, contentId: string): boolea
 
 /** A paused date has nothing to finish. */
 export function hasUnfinishedItems({ summary, days }: Member, date: DateKey): boolean {
-  return !isPausedOn(summary, date) && (days[date]?.items.some(({ done }) => !done) ?? false);
+  const day = days[date];
+  if (!day || isPausedOn(summary, date)) return false;
+  const { doneCount, totalCount } = getDayProgress(summary, day);
+  return doneCount < totalCount;
 }
 
 /**

@@ -28,6 +28,8 @@ const SHARED_FIELDS = [
   'classRemindersOn',
   'habitRemindersOn',
   'habitReminderTime',
+  'mealsOn',
+  'meditationOn',
   'isVisibleToPregnancyPeers',
   'units',
   'photoId',

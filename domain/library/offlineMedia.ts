@@ -10,6 +10,7 @@ import { addDays, listDates, type DateKey } from '../dates';
 import type { Member, ScheduleItem } from '../member/types';
 import { toEasierExercise } from '../player/easierOption';
 import { listEasierSteps, listHarderSteps } from '../progression/ladderMoves';
+import { isItemTypeEnabled } from '../today/itemTypes';
 
 export interface OfflineMedia {
   /** The files that playing it offline needs. */
@@ -75,6 +76,7 @@ export function listPrefetchItems(member: Member, today: DateKey): PrefetchItem[
   const tomorrow = addDays(today, 1);
   return listDates(today, addDays(today, 7)).flatMap((date) =>
     (member.days[date]?.items ?? [])
+      .filter(({ type }) => isItemTypeEnabled(member.summary.profile, type))
       .filter(({ type }) => type === 'workout' || (type === 'meditation' && date <= tomorrow))
       .map(({ type, refId }) => ({ type, refId, preferences: getMovePreferences(member.summary, date) })),
   );

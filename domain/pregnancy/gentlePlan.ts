@@ -21,3 +21,8 @@ export function shouldHidePerinatalContent({ profile, hasLeftPerinatalPlan }: Su
 export function isStyleHidden(style: WorkoutStyle | null, summary: Summary): boolean {
   return isPerinatalStyle(style) && shouldHidePerinatalContent(summary);
 }
+
+/** False for a pregnancy or gentle plan, since the app cannot know what has happened at its end. */
+export function isPlanEndCelebrated(summary: Summary): boolean {
+  return summary.profile.pregnancyStatus !== 'pregnant' && !isOnGentlePlan(summary);
+}

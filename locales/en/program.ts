@@ -62,7 +62,7 @@ export const program = {
   swapPlace: 'Somewhere else that day?',
   originalWorkout: 'From the program',
   noOptions: 'No other workout fits. Try another place.',
-  move: 'Move',
+  move: 'Change day',
   moveTitle: 'Move to another day',
   moved: 'Moved to {{date}}',
   hasWorkout: 'Has a workout',

@@ -47,7 +47,7 @@ test('the calendar behind her points opens a day from before the mirror’s wind
   await member.sendAction({ type: 'openDay' });
   await signIn(page, member);
   await getButton(page, '0 points today').click();
-  await expect(getText(page, '0 of 200')).toBeVisible();
+  await expect(getText(page, 'None yet today')).toBeVisible();
   for (let month = 0; month < 5; month += 1) await getButton(page, 'Previous month').click();
   await getButton(page, 'Monday 31 August, done').click();
 

@@ -70,14 +70,14 @@ describe('a member with no stored consent, offline', () => {
   it('reaches Today by consenting', async () => {
     await giveConsent();
 
-    expect(screen.getByText('Hello, Test Member')).toBeVisible();
+    expect(screen.getByText('Hello, Test')).toBeVisible();
   });
 
   it('is not asked again after a restart', async () => {
     await giveConsent();
     await restartApp();
 
-    expect(screen.getByText('Hello, Test Member')).toBeVisible();
+    expect(screen.getByText('Hello, Test')).toBeVisible();
   });
 
   it('sends her consent, with its time, once she is online', async () => {
@@ -91,7 +91,7 @@ describe('a member with no stored consent, offline', () => {
   it('is not asked once another device has stored her consent', async () => {
     await connectServer(member, { consent: { version: 1, givenAt: 0 } });
 
-    expect(screen.getByText('Hello, Test Member')).toBeVisible();
+    expect(screen.getByText('Hello, Test')).toBeVisible();
   });
 
   it('can open account deletion instead', async () => {

@@ -20,7 +20,7 @@ async function leavePlan() {
 }
 
 test('adding a due date from Today names her week', async () => {
-  await launchAfterAdvice(createLocalMember({ pregnancyStatus: 'pregnant' }));
+  await launchAfterAdvice(createLocalMember({ pregnancyStatus: 'pregnant' }), 2);
   await pressButton('Add my due date');
   await pressButton(/^Due date/);
   await pressButton('Next month');
@@ -50,7 +50,9 @@ test('recording her check starts the strength stage', async () => {
 });
 
 test('the last stage leads to an ordinary program', async () => {
-  await launchAfterAdvice(createPostnatalMember(56, { hasHadPostnatalCheck: true }), 28);
+  const member = createPostnatalMember(56, { hasHadPostnatalCheck: true });
+  member.tickItem(27, 'habit');
+  await launchAfterAdvice(member, 28);
   await pressButton('See all programs');
   await pressButton(/^Steady start/);
   await pressButton('Start this program');

@@ -14,7 +14,7 @@ test('a hidden tab renders a change only when it is shown again', async () => {
   await advanceTime(100);
   await advanceTime(0);
   await act(() => updateOwnProfile({ displayName: 'Renamed' }));
-  expect(getGreeting()).toHaveTextContent('Hello, Test Member');
+  expect(getGreeting()).toHaveTextContent('Hello, Test');
 
   await pressControl('tab', 'Today');
   expect(getGreeting()).toHaveTextContent('Hello, Renamed');

@@ -50,7 +50,7 @@ describe('with the server unreachable', () => {
 
   test('she moves a workout to tomorrow in 2 taps, and the program shows it', async () => {
     const { title } = getWorkout(await launchAsMember(), 0);
-    await pressButton('Move');
+    await pressButton('Change day');
     await pressButton(/^Tomorrow/);
     expect(screen.getByText('Rest day')).toBeVisible();
 
@@ -175,7 +175,9 @@ test('after two ratings of 5, she is told why and can take an easier week', asyn
 test('after the last week, she sees what she achieved and starts the next program', async () => {
   await launchOnDay(createLocalMember(), 97);
   expect(screen.getByText(/You’ve reached the end of/)).toBeVisible();
+  await pressButton('See what’s next');
   await pressButton(/^Start /);
+  await pressButton('Back');
 
   expect(screen.getByText(/^Program · Week 1 of/)).toBeVisible();
 });

@@ -49,7 +49,7 @@ describe('before she has a plan', () => {
     await pressControl('button', 'Continue');
     await pressControl('button', 'Build my plan');
 
-    expect(screen.getByText('Hello, Test Member')).toBeVisible();
+    expect(screen.getByText('Hello, Test')).toBeVisible();
   });
 });
 

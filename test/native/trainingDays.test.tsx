@@ -111,7 +111,7 @@ describe('a member who joins on a Monday that is not a training day', () => {
     await launchAsMember(createMember());
 
     expect(screen.getByText('Optional')).toBeVisible();
-    expect(screen.queryByRole('button', { name: 'Move' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Change day' })).toBeNull();
   });
 
   test('does not see a skipped optional workout as missed in Program', async () => {

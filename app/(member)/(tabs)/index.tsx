@@ -1,77 +1,55 @@
-import { LatestWatchMatchNotice } from '@/components/activity/WatchMatchNotice';
-import { HabitOfferNotice, WelcomeBackNotice } from '@/components/habits/HabitNotices';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
+
 import { PeriodList } from '@/components/periods/PeriodList';
-import { StageNotice } from '@/components/pregnancy/StageNotice';
 import { SafetyAdviceSheet } from '@/components/profile/SafetyAdviceSheet';
-import { EffortOfferNotice } from '@/components/program/EffortOfferNotice';
-import { ReviewNotice } from '@/components/review/ReviewNotice';
-import { TabHeader } from '@/components/shell/TabHeader';
+import { CustomiseButton } from '@/components/today/CustomiseButton';
+import { DayCompleteCard } from '@/components/today/DayCompleteCard';
 import { DayPlan } from '@/components/today/DayPlan';
-import { PlanIntro } from '@/components/today/PlanIntro';
-import { ResumeNotice } from '@/components/today/ResumeNotice';
-import { SyncStatus } from '@/components/today/SyncStatus';
-import { TodayStats } from '@/components/today/TodayStats';
+import { TodayHeader } from '@/components/today/TodayHeader';
+import { TodayNotice } from '@/components/today/TodayNotice';
 import { WeekNavigator } from '@/components/today/WeekNavigator';
-import { YesterdayNotice } from '@/components/today/YesterdayNotice';
 import { Screen } from '@/components/ui/layout/Screen';
 import { listLoggableDates } from '@/domain/actions/dateRules';
 import { addDays } from '@/domain/dates';
 import { SCHEDULE_HORIZON_DAYS } from '@/domain/limits';
+import { useReducedMotion } from '@/hooks/device/useReducedMotion';
 import { useMember } from '@/hooks/member/useMember';
 import { useSelectedDate } from '@/hooks/member/useSelectedDate';
-import { t } from '@/locales';
-import { formatRelativeDate } from '@/locales/format';
+import { useTopNotice } from '@/hooks/member/useTopNotice';
 import { updateOwnProfile } from '@/stores/memberState.store';
 
 export default function TodayScreen() {
-  const profile = useMember((state) => state.profile);
+  const hasSeenSafetyAdvice = useMember(({ profile }) => profile.hasSeenSafetyAdvice);
   const today = useMember((state) => state.today);
   const minDate = useMember(({ summary }) => listLoggableDates(summary, today)[0] ?? today);
   const [date, selectDate] = useSelectedDate();
-  const isToday = date === today;
+  const notice = useTopNotice(date);
+  const noticeElement = notice && <TodayNotice kind={notice.kind} date={date} onSelectDate={selectDate} />;
+  const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const scrollToTop = () => scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
 
   return (
-    <Screen
-      hasTabBar
-      header={
-        <>
-          <TabHeader
-            title={formatRelativeDate(date, today)}
-            subtitle={t('today.greeting', { name: profile.displayName })}
-          />
-          <SyncStatus />
-        </>
-      }
-    >
+    <Screen hasTabBar header={<TodayHeader date={date} />} scrollRef={scrollRef}>
       <WeekNavigator
         selectedDate={date}
         minDate={minDate}
         maxDate={addDays(today, SCHEDULE_HORIZON_DAYS)}
         onSelect={selectDate}
       />
-      <TodayStats />
-      <YesterdayNotice selectedDate={date} onSelect={selectDate} />
-      {isToday && <WelcomeBackNotice />}
-      {isToday && <ResumeNotice />}
+      <DayCompleteCard key={date} date={date} onCelebrate={scrollToTop} />
+      {notice?.position === 'beforeWorkout' && noticeElement}
       <DayPlan
         date={date}
-        footer={date >= today && <PeriodList />}
+        notice={notice}
+        afterHabits={notice?.position === 'afterHabits' && noticeElement}
         onPickUp={() => selectDate(today)}
-        offers={
-          isToday && (
-            <>
-              <PlanIntro />
-              <StageNotice />
-              <LatestWatchMatchNotice />
-              <EffortOfferNotice />
-              <ReviewNotice />
-              <HabitOfferNotice />
-            </>
-          )
-        }
       />
+      {date >= today && <PeriodList />}
+      <CustomiseButton />
 
-      {!profile.hasSeenSafetyAdvice && (
+      {!hasSeenSafetyAdvice && (
         <SafetyAdviceSheet onClose={() => updateOwnProfile({ hasSeenSafetyAdvice: true })} />
       )}
     </Screen>

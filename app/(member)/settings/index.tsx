@@ -15,6 +15,7 @@ import { ReplacedMoves } from '@/components/settings/ReplacedMoves';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { SupportSection } from '@/components/settings/SupportSection';
 import { ThemeControl } from '@/components/settings/ThemeControl';
+import { TodaySettings } from '@/components/settings/TodaySettings';
 import { VisibilitySettings } from '@/components/settings/VisibilitySettings';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
@@ -67,6 +68,9 @@ export default function SettingsScreen() {
         <StageControls />
       </Section>
       <ReplacedMoves />
+      <Section title={t('today.customise.title')}>
+        <TodaySettings />
+      </Section>
       <ReminderSettings />
       <HealthSettings />
       <Section title={t('settings.privacy')}>

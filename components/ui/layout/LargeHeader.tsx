@@ -3,16 +3,15 @@ import { View } from 'react-native';
 
 import { Text } from '../display/Text';
 
-/** A tab's header. `children` are its buttons. */
-export function LargeHeader({
-  title,
-  subtitle,
-  children,
-}: {
+export interface LargeHeaderProps {
   title: string;
+  titleVariant?: 'title' | 'heading';
   subtitle?: string;
   children?: ReactNode;
-}) {
+}
+
+/** A tab's header. `children` are its buttons. */
+export function LargeHeader({ title, titleVariant = 'title', subtitle, children }: LargeHeaderProps) {
   return (
     <View className="min-h-[68px] flex-row items-center gap-1 px-4 py-2">
       <View className="flex-1">
@@ -21,7 +20,7 @@ export function LargeHeader({
             {subtitle}
           </Text>
         ) : null}
-        <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        <Text role="heading" variant={titleVariant} numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
       </View>

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -66,10 +66,11 @@ interface ScreenProps {
   hasTabBar?: boolean;
   /** False for content that scrolls by itself, such as a virtualised list. */
   isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
-export function Screen({ header, footer, hasTabBar, isScrollable = true, children }: ScreenProps) {
+export function Screen({ header, footer, hasTabBar, isScrollable = true, scrollRef, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const contentPadding = useContentPadding(hasTabBar);
   return (
@@ -78,6 +79,7 @@ export function Screen({ header, footer, hasTabBar, isScrollable = true, childre
         {header}
         {isScrollable ? (
           <ScrollView
+            ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[contentPadding, { flexGrow: 1, gap: GUTTER }]}

@@ -4,14 +4,12 @@ import { BlurView } from 'expo-blur';
 import { use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from '@/constants/layout';
+import { NARROW_WINDOW_WIDTH, TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from '@/constants/layout';
 
 import { Icon, type IconComponent } from '../display/Icon';
 import { Pressable } from '../controls/Pressable';
 import { Text } from '../display/Text';
 import { ColorSchemeContext } from '../display/Theme';
-
-const NARROW_WINDOW_WIDTH = 380;
 
 interface TabBarProps extends BottomTabBarProps {
   iconsByRoute: Record<string, IconComponent>;

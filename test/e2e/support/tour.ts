@@ -48,7 +48,8 @@ export function listMemberStops({ lastRating }, coach) {
       ]
     : [];
   return [
-    { path: '/', heading: 'Today', text: `Hello, ${LONGEST_NAME}` },
+    { path: '/', heading: 'Today', text: /^Hello, Wilhelmina$/ },
+    { path: '/', button: 'Customise Today', heading: 'On Today' },
     { path: '/', button: 'Swap', text: /^Travel$/ },
     { path: '/', button: 'Log an activity', heading: 'Log an activity' },
     { path: '/', button: 'Adjust my week', heading: 'Adjust my week', text: 'January 2027' },

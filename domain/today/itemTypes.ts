@@ -1,0 +1,16 @@
+import type { DateKey } from '../dates';
+import type { Profile } from '../member/profile';
+import type { Day, ItemType } from '../member/types';
+
+/** False for a type that she has turned off. Its items stay stored, so Nutrition keeps her meal plan. */
+export function isItemTypeEnabled(profile: Profile, type: ItemType): boolean {
+  if (type === 'meal') return profile.mealsOn;
+  if (type === 'meditation') return profile.meditationOn;
+  return true;
+}
+
+/** A past day keeps the section of a disabled `type` if she did one of its items. */
+export function isSectionShown(profile: Profile, day: Day, type: ItemType, today: DateKey): boolean {
+  if (isItemTypeEnabled(profile, type)) return true;
+  return day.date < today && day.items.some((item) => item.type === type && item.done);
+}
