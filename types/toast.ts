@@ -1,7 +1,18 @@
-export interface ToastMessage {
-  kind: 'success' | 'error' | 'badge' | 'reminder';
+import type { Badge } from '@/domain/catalog/schema';
+
+export interface TextToastMessage {
+  kind: 'success' | 'error' | 'reminder';
   title: string;
   body?: string;
-  artworkSvg?: string;
   onPress?: () => void;
 }
+
+export interface BadgeToastMessage {
+  kind: 'badge';
+  /** The badge whose name and artwork the toast shows. */
+  firstBadge: Badge;
+  /** Every badge that the toast announces, including `firstBadge`. */
+  badgeIds: string[];
+}
+
+export type ToastMessage = TextToastMessage | BadgeToastMessage;

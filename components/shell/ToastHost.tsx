@@ -1,31 +1,43 @@
-import * as Haptics from 'expo-haptics';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SvgXml } from 'react-native-svg';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 
-import { IconSquare } from '@/components/ui/display/Icon';
+import { BadgeToast, type BadgeToastProps } from '@/components/badges/BadgeToast';
 import { Pressable } from '@/components/ui/controls/Pressable';
-import { ErrorToastContext } from '@/components/ui/feedback/Sheet';
+import { IconSquare } from '@/components/ui/display/Icon';
 import { Text } from '@/components/ui/display/Text';
+import { ErrorToastContext } from '@/components/ui/feedback/Sheet';
 import { useReducedMotion } from '@/hooks/device/useReducedMotion';
 import { removeCurrentToast, useToastStore } from '@/stores/toast.store';
-import type { ToastMessage } from '@/types/toast';
+import type { TextToastMessage } from '@/types/toast';
 
 const STYLES = {
   success: { icon: CircleCheck, accent: 'done', visibleMs: 2_500 },
   error: { icon: CircleAlert, accent: 'primary', visibleMs: 6_000 },
-  badge: { icon: CircleCheck, accent: 'done', visibleMs: 4_500 },
   reminder: { icon: Bell, accent: 'calm', visibleMs: 10_000 },
 } as const;
 
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
-function ToastCard({ kind, title, body, artworkSvg, onPress }: ToastMessage) {
+const BADGE_TOAST_OPTIONS: ToastShowParams = {
+  type: 'badge',
+  position: 'bottom',
+  bottomOffset: 0,
+  avoidKeyboard: false,
+  visibilityTime: 7_000,
+  // The library's slide runs on the JavaScript thread on Android, so `BadgeToast` has its own transition.
+  animationConfig: NO_ANIMATION,
+};
+
+function ToastCard({ kind, title, body, onPress }: TextToastMessage) {
   const handlePress = () => {
     Toast.hide();
     onPress?.();
@@ -37,11 +49,7 @@ function ToastCard({ kind, title, body, artworkSvg, onPress }: ToastMessage) {
         onPress={handlePress}
         className="flex-row items-center gap-3 rounded-2xl border border-outline bg-card p-3 active:opacity-80"
       >
-        {artworkSvg ? (
-          <SvgXml xml={artworkSvg} width={56} height={56} />
-        ) : (
-          <IconSquare icon={STYLES[kind].icon} accent={STYLES[kind].accent} />
-        )}
+        <IconSquare icon={STYLES[kind].icon} accent={STYLES[kind].accent} />
         <View className="flex-1">
           <Text variant="strong">{title}</Text>
           {body ? (
@@ -56,8 +64,10 @@ function ToastCard({ kind, title, body, artworkSvg, onPress }: ToastMessage) {
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  card: ({ props, isVisible }: ToastConfigParams<ToastMessage>) =>
+  card: ({ props, isVisible }: ToastConfigParams<TextToastMessage>) =>
     isVisible ? <ToastCard {...props} /> : null,
+  badge: ({ props, isVisible }: ToastConfigParams<BadgeToastProps>) =>
+    isVisible ? <BadgeToast {...props} /> : null,
 };
 
 /** Shows the queued toasts one after another. */
@@ -65,25 +75,31 @@ function ToastQueue() {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const message = useToastStore(({ queue }) => queue[0]);
+  const [badgeToastHeight, setBadgeToastHeight] = useState(0);
 
   useEffect(() => {
-    if (!message) return Toast.hide();
-    Toast.show({
-      type: 'card',
-      props: message,
-      visibilityTime: STYLES[message.kind].visibleMs,
-      onHide: removeCurrentToast,
-    });
-    AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.body ?? ''}`);
-    if (message.kind === 'badge') void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    if (!message) {
+      Toast.hide();
+    } else if (message.kind === 'badge') {
+      const props: BadgeToastProps = { message, onHeightChange: setBadgeToastHeight };
+      Toast.show({ ...BADGE_TOAST_OPTIONS, props, onHide: removeCurrentToast });
+    } else {
+      const visibilityTime = STYLES[message.kind].visibleMs;
+      Toast.show({ type: 'card', props: message, visibilityTime, onHide: removeCurrentToast });
+      AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.body ?? ''}`);
+    }
   }, [message]);
 
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-      topOffset={insets.top + 68}
-    />
+    <>
+      {/* This spacer shortens the screen above it, so that the badge toast overlaps nothing. */}
+      {message?.kind === 'badge' && <View style={{ height: badgeToastHeight }} />}
+      <Toast
+        config={TOAST_CONFIG}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+        topOffset={insets.top + 68}
+      />
+    </>
   );
 }
 

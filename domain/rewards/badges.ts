@@ -1,7 +1,7 @@
 import { getCurrentStreak, getLongestStreak } from './streak';
 import type { Catalog } from '../catalog/catalog';
 import type { BadgeRule } from '../catalog/vocabulary';
-import { findById, listUnique, rankByScore, sumBy } from '../collections';
+import { findById, listUnique, sumBy } from '../collections';
 import type { DateKey } from '../dates';
 import { getHighestStrengths, toPercent } from '../habits/strength';
 import { createExcusedDayPredicate, isActiveDay } from '../member/history';
@@ -67,15 +67,12 @@ export function listBadgeProgress(summary: Summary, firstOpenDate: DateKey, cata
   };
   return listLockedBadges(summary, catalog).map(({ badge, value }) => ({
     badge,
-    value: currentValues[badge.rule] ?? value,
+    value: Math.min(currentValues[badge.rule] ?? value, badge.threshold),
   }));
 }
 
-/** A comeback is never held out as a goal, since it takes days away. Nor is a record, in pregnancy. */
-export function findNearestBadge(summary: Summary, firstOpenDate: DateKey, catalog: Catalog) {
-  const isPregnant = summary.profile.pregnancyStatus === 'pregnant';
-  const candidates = listBadgeProgress(summary, firstOpenDate, catalog).filter(
-    ({ badge }) => badge.rule !== 'comebacks' && !(isPregnant && badge.rule === 'records'),
-  );
-  return rankByScore(candidates, ({ badge, value }) => value / badge.threshold)[0];
+/** False for a comeback badge, which requires missed days, and for a record badge in pregnancy. */
+export function isBadgeSuggested({ rule }: Badge, { profile }: Summary): boolean {
+  if (rule === 'records') return profile.pregnancyStatus !== 'pregnant';
+  return rule !== 'comebacks';
 }

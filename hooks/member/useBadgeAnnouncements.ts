@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
-import { t } from '@/locales';
-import { showToast } from '@/stores/toast.store';
+import { showBadgeToast } from '@/stores/toast.store';
 
 import { useMember } from './useMember';
 
@@ -17,13 +16,6 @@ export function useBadgeAnnouncements(): void {
       .flatMap(({ id }) => catalog.badges.find(id) ?? []);
     if (newBadges.length === 0) return;
     void dispatch({ type: 'markBadgesAnnounced', badgeIds: newBadges.map((badge) => badge.id) });
-    for (const { name, criteria, artworkSvg } of newBadges) {
-      showToast({
-        kind: 'badge',
-        title: t('common.newBadge', { name }),
-        body: t('common.goalMet', { criteria }),
-        artworkSvg,
-      });
-    }
+    for (const badge of newBadges) showBadgeToast(badge);
   }, [earnedBadges, catalog, dispatch]);
 }

@@ -19,8 +19,6 @@ export const common = {
   minutes: '{{minutes}} min',
   seconds: '{{seconds}} sec',
   trendDescription: '{{title}}: from {{first}} to {{last}}',
-  newBadge: 'New badge: {{name}}',
-  goalMet: 'Goal met: {{criteria}}',
   unreachableTitle: 'We can’t reach Daylily',
   unreachableMessage: 'Check your connection. This will load as soon as we can reach it.',
   notFoundTitle: 'That’s no longer here',

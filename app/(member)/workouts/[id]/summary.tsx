@@ -1,11 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Clock from 'lucide-react-native/icons/clock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Sun from 'lucide-react-native/icons/sun';
 
 import { LockedBadgeRow } from '@/components/badges/BadgeRow';
 import { EffortScale } from '@/components/player/EffortScale';
-import { StreakTile } from '@/components/points/StreakTile';
+import { SummaryStats } from '@/components/player/SummaryStats';
 import { Improvements } from '@/components/progression/Improvements';
 import { SetLogRow, showSets } from '@/components/sets/SetLogRow';
 import { Button } from '@/components/ui/controls/Button';
@@ -15,54 +13,34 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { Screen } from '@/components/ui/layout/Screen';
 import { Section } from '@/components/ui/layout/Section';
 import { NotFoundScreen } from '@/components/ui/feedback/States';
-import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
 import { findById } from '@/domain/collections';
 import { getDigest } from '@/domain/member/history';
-import { findNearestBadge } from '@/domain/rewards/badges';
-import { DAILY_POINTS_CAP, getDayPoints, getPointsFromLog } from '@/domain/rewards/points';
+import { DAILY_POINTS_CAP, getPointsFromLog } from '@/domain/rewards/points';
+import { useBadgeGallery } from '@/hooks/member/useBadgeGallery';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
+import { formatMinutes, joinDetails } from '@/locales/format';
 
 export default function WorkoutSummaryScreen() {
   const { date, logId } = useLocalSearchParams<{ date: string; logId: string }>();
   const member = useMember((state) => state.member);
   const summary = useMember((state) => state.summary);
-  const catalog = useMember((state) => state.catalog);
-  const firstOpenDate = useMember((state) => state.firstOpenDate);
+  const [nearestBadge] = useBadgeGallery().nearest;
   const dispatch = useMember((state) => state.dispatch);
   const day = member.days[date];
   const log = day && findById(day.workoutLogs, logId);
   if (!log) return <NotFoundScreen />;
 
-  const digest = getDigest(summary, date);
-  const earnedPoints = getPointsFromLog(digest, log.minutes);
-  const nearestBadge = findNearestBadge(summary, firstOpenDate, catalog);
+  const earnedPoints = getPointsFromLog(getDigest(summary, date), log.minutes);
   const close = () => router.dismissTo('/');
 
   return (
     <Screen footer={<Button label={t('common.done')} onPress={close} />}>
-      <Celebration title={t('player.summary.title')} message={log.title} />
-      <StatGrid>
-        <StatTile
-          icon={Clock}
-          accent="calm"
-          value={log.minutes}
-          label={t('player.summary.minutes', { count: log.minutes })}
-        />
-        <StatTile
-          icon={Sparkles}
-          accent="primary"
-          value={`+${earnedPoints}`}
-          label={t('player.summary.points', { count: earnedPoints })}
-        />
-        <StreakTile />
-        <StatTile
-          icon={Sun}
-          accent="done"
-          value={getDayPoints(digest)}
-          label={t('player.summary.dayPoints')}
-        />
-      </StatGrid>
+      <Celebration
+        title={t('player.summary.title')}
+        message={joinDetails(log.title, formatMinutes(log.minutes))}
+      />
+      <SummaryStats date={date} earnedPoints={earnedPoints} />
       {earnedPoints < log.minutes && (
         <Notice
           icon={Sparkles}
@@ -81,7 +59,7 @@ export default function WorkoutSummaryScreen() {
       {nearestBadge && (
         <Section title={t('badges.next')}>
           <Card>
-            <LockedBadgeRow {...nearestBadge} />
+            <LockedBadgeRow status={nearestBadge} />
           </Card>
         </Section>
       )}
