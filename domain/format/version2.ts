@@ -21,6 +21,8 @@ function migrateSummary(summary: StoredSummary): StoredSummary {
   const profile = addDefaults(summary.profile, {
     ...DEFAULT_OPTIONAL_ANSWERS,
     gymEquipment: [],
+    mealsOn: true,
+    meditationOn: true,
     ownedWeightsKg: EMPTY_OWNED_WEIGHTS,
   });
   const habits = summary.habits.map((habit) => addDefaults(habit, { edits: [], deletionStamp: null }));

@@ -39,6 +39,8 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
     classRemindersOn: true,
     habitRemindersOn: true,
     habitReminderTime: '19:00',
+    mealsOn: true,
+    meditationOn: true,
     units: 'metric',
     ownedWeightsKg: EMPTY_OWNED_WEIGHTS,
     photoId: null,

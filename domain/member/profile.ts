@@ -63,6 +63,8 @@ export const editableProfileSchema = onboardingAnswersSchema.extend({
   classRemindersOn: z.boolean(),
   habitRemindersOn: z.boolean(),
   habitReminderTime: timeOfDaySchema,
+  mealsOn: z.boolean(),
+  meditationOn: z.boolean(),
   isVisibleToPregnancyPeers: z.boolean(),
   units: z.enum(UNITS),
   ownedWeightsKg: ownedWeightsSchema,
