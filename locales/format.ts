@@ -54,10 +54,6 @@ export function formatQuantity(quantity: number): string {
   return glyph ? `${Math.floor(quantity) || ''}${glyph}` : String(quantity);
 }
 
-export function formatChange(change: number): string {
-  return change > 0 ? `+${change}` : String(change).replace('-', '−');
-}
-
 export function formatWeekRange(weekStart: string): string {
   return t('review.range', {
     from: formatDate(weekStart, 'short'),

@@ -1,4 +1,4 @@
-import { rankByScore, sumBy } from '../collections';
+import { sumBy } from '../collections';
 import { addDays, countDaysBetween, getWeekStart, listWeekDates, type DateKey } from '../dates';
 import { listHabits } from '../habits/memberHabits';
 import { listHabitStrengths, toPercent } from '../habits/strength';
@@ -61,21 +61,6 @@ export function getWeeklyReview(summary: Summary, weekStart: DateKey) {
 }
 
 export type WeeklyReview = ReturnType<typeof getWeeklyReview>;
-
-export type WeeklyWin =
-  | { kind: 'guideline' | 'allWorkouts' | 'activeDays' | 'rest' | 'freshStart'; count: number }
-  | { kind: 'habit'; count: number; habitId: string };
-
-export function findWeeklyWin(review: WeeklyReview): WeeklyWin {
-  const [bestHabit] = rankByScore(review.habits, ({ weightedDayCount }) => weightedDayCount);
-  if (review.minutes >= WEEKLY_MINUTES_GUIDELINE) return { kind: 'guideline', count: review.minutes };
-  if (review.plannedCount > 0 && review.plannedDoneCount === review.plannedCount)
-    return { kind: 'allWorkouts', count: review.plannedCount };
-  if (bestHabit && bestHabit.weightedDayCount >= MIN_WINNING_DAY_COUNT)
-    return { kind: 'habit', count: bestHabit.tickCount, habitId: bestHabit.habit.id };
-  if (review.activeDayCount > 0) return { kind: 'activeDays', count: review.activeDayCount };
-  return { kind: review.pausedDayCount > 0 ? 'rest' : 'freshStart', count: 0 };
-}
 
 export function getLastWeekStart(today: DateKey): DateKey {
   return addDays(getWeekStart(today), -7);

@@ -7,11 +7,17 @@ export const review = {
   open: 'Open my review',
   emptyTitle: 'Your first review arrives on {{date}}',
   emptyMessage: 'It looks back on your workouts, minutes and habits.',
-  winTitle: 'Your win',
+  winsTitle: 'What went well',
   wins: {
     guideline: 'You moved for {{count}} minutes, which meets the weekly guideline.',
     allWorkouts: 'You did every workout that was planned.',
-    habit: '{{title}}: you did it on {{count}} days.',
+    workouts_one: 'You made time for a workout.',
+    workouts_other: 'You made time for {{count}} workouts.',
+    habitsKept_one: '{{title}}: you kept to it just as you planned.',
+    habitsKept_other: 'You kept to {{count}} habits just as you planned.',
+    habit: '{{title}}: you kept to it on {{count}} days.',
+    meditations_one: 'You took a quiet moment to meditate.',
+    meditations_other: 'You meditated {{count}} times.',
     activeDays_one: 'You showed up for yourself on one day, and that counts.',
     activeDays_other: 'You showed up for yourself on {{count}} days.',
     rest: 'You paused when you needed to, and kept your place.',
@@ -36,8 +42,18 @@ export const review = {
   awayDays_other: 'You were away for {{count}} days of this week.',
   lowEnergyDays_one: 'You kept {{count}} day gentle.',
   lowEnergyDays_other: 'You kept {{count}} days gentle.',
-  habitDays_one: '{{days}} of {{count}} day',
-  habitDays_other: '{{days}} of {{count}} days',
+  changes: {
+    minutes: {
+      up: 'Up from {{previous}} min the week before',
+      down: 'Down from {{previous}} min the week before',
+      same: 'The same as the week before',
+    },
+    strength: {
+      up: 'Strength up from {{previous}}%',
+      down: 'Strength down from {{previous}}%',
+      same: 'Strength unchanged',
+    },
+  },
   suggestionTitle: 'One idea for this week',
   suggestions: {
     shorterWorkouts: {
