@@ -97,7 +97,7 @@ function ToastQueue() {
       <Toast
         config={TOAST_CONFIG}
         animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-        topOffset={insets.top + 68}
+        topOffset={insets.top + 96}
       />
     </>
   );

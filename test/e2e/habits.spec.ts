@@ -22,16 +22,20 @@ test('a badge earned offline is announced at once, and not again after a restart
     [0, 0],
   );
   await secondPage.goto('/badges');
+  await getButton(secondPage, /^First workout/).click();
   await expect(getText(secondPage, 'Earned 6 Jan 2027')).toBeVisible();
 });
 
-test('a badge’s toast slides fully into view when motion is not reduced', async ({ page }) => {
+test('a badge’s toast is fully in view and does not overlap the screen', async ({ page }) => {
   const member = await createMember();
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   await signIn(page, member);
   await getTick(page, findItem(await member.readDay(), 'workout').title).click();
 
-  await expect(getButton(page, /^New badge: First workout/)).toBeInViewport({ ratio: 1 });
+  const toast = getButton(page, /^New badge: First workout/);
+  await expect(toast).toBeInViewport({ ratio: 1 });
+  const { y: toastTop } = await toast.boundingBox();
+  await expect.poll(() => page.getByRole('main').boundingBox()).toMatchObject({ y: 0, height: toastTop });
 });
 
 /** Advances by the minute, so that reminders are planned after start-up and before they are due. */
@@ -54,6 +58,7 @@ test('a class reminder stays silent once the workout is done', async ({ page }) 
   await signIn(page, member, `${TODAY}T18:30`);
   await getTick(page, findItem(await member.readDay(), 'workout').title).click();
   await getButton(page, /^New badge/).click();
+  await getButton(page, 'Continue').click();
   await advanceHalfAnHour(page);
 
   // Toasts queue, so the class reminder would be on screen ahead of the habit reminder of the same minute.

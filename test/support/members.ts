@@ -35,7 +35,7 @@ export async function createMember({ joinedAt = `${TODAY}T06:00`, now = NOW, ...
     setServerTime: (localTime) => backend.setServerClock(account.userId, toInstant(localTime)),
     readSummary: async () => decodeSummary((await summaryRef.get()).data()),
     readDay: async (date = TODAY) => (await summaryRef.collection('days').doc(date).get()).data(),
-    /** Keeps the toasts of badges earned during set-up from covering the screen. */
+    /** Suppresses the toast for badges earned during set-up. */
     async markBadgesAnnounced() {
       const badgeIds = (await member.readSummary()).badges.map(({ id }) => id);
       await member.sendAction({ type: 'markBadgesAnnounced', badgeIds });

@@ -44,6 +44,7 @@ export function listMemberStops({ lastRating }, coach) {
           path: `/workouts/any/summary?date=${lastRating.date}&logId=${lastRating.logId}`,
           heading: 'Well done',
         },
+        { path: '/badges/reveal?ids=first-workout', heading: 'Your new badge' },
         { path: '/reviews/2026-12-28', heading: 'One idea for this week' },
       ]
     : [];
@@ -78,7 +79,8 @@ export function listMemberStops({ lastRating }, coach) {
     { path: '/habits', text: /^Strength grows each day/ },
     { path: '/habits/add', heading: 'Add a habit', text: 'Stretch at your desk' },
     { path: '/habits/morning-water', heading: 'Drink a glass of water first thing' },
-    { path: '/badges', heading: 'Still to come' },
+    { path: '/badges', heading: 'Within reach' },
+    { path: '/badges/minutes-15000', heading: 'Standing tall' },
     { path: '/reviews', heading: 'Weekly reviews' },
     ...historyStops,
     { path: '/community', heading: 'Community', text: 'This week' },
