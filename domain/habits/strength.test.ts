@@ -65,15 +65,26 @@ it('gives a habit with no edits the strengths of release 1.0', () => {
   );
 });
 
-it('finds the highest strengths that the daily series give', () => {
+it('finds the highest current strength on any schedule', () => {
   fc.assert(
     fc.property(createSummaryArbitrary({ edits: editsArbitrary }), dateArbitrary, (summary, today) => {
-      const series = HABIT_IDS.map((habitId) => listHabitStrengths(summary, habitId, today));
-      expect(getHighestStrengths(summary, today)).toEqual({
-        current: expect.closeTo(Math.max(...series.map((strengths) => strengths.at(-1))), 12),
-        peak: expect.closeTo(Math.max(...series.flat()), 12),
-      });
+      const strengths = HABIT_IDS.map((habitId) => listHabitStrengths(summary, habitId, today).at(-1));
+      expect(getHighestStrengths(summary, today).current).toBe(Math.max(...strengths));
     }),
+    { seed: 1, numRuns: 200 },
+  );
+});
+
+it('finds the peak strength among active and dropped habits', () => {
+  fc.assert(
+    fc.property(
+      createSummaryArbitrary({ events: toggleEventsArbitrary }),
+      dateArbitrary,
+      (summary, today) => {
+        const strengths = HABIT_IDS.flatMap((habitId) => listHabitStrengths(summary, habitId, today));
+        expect(getHighestStrengths(summary, today).peak).toBe(Math.max(...strengths));
+      },
+    ),
     { seed: 1, numRuns: 200 },
   );
 });
