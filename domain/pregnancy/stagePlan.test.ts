@@ -193,7 +193,9 @@ it.each(['firstTrimester', 'secondTrimester', 'thirdTrimester', ...POSTNATAL_STA
   'names only published workouts in the %s stage',
   (kind) => {
     const sessions = [LIFTER, { level: 'beginner', equipment: [] }].flatMap((profile) =>
-      [1, 4, 38].flatMap((week) => getStageWeek({ kind, week }, { ...profile, limits: [] }, week).sessions),
+      [1, 4, 38].flatMap(
+        (week) => getStageWeek({ kind, week }, { ...profile, places: ['home'], limits: [] }, week).sessions,
+      ),
     );
     const workoutIds = sessions.flatMap((session) => session?.workoutIds ?? []);
     expect(workoutIds.filter((id) => !catalog.workouts.find(id))).toEqual([]);
