@@ -23,7 +23,7 @@ function BadgeTile({ status, onPress }: { status: BadgeStatus; onPress: () => vo
       role="button"
       aria-label={`${badge.name}, ${shortCriteria}, ${describeBadgeStatus(status)}`}
       onPress={onPress}
-      className="items-center gap-0.5 px-1 py-2.5 active:opacity-60"
+      className="items-center gap-0.5 px-1.5 py-2.5 active:opacity-60"
     >
       <BadgeArtwork badge={badge} size={80} isLocked={isLocked} />
       <Text variant="label" color={isLocked ? 'muted' : 'text'} className="pt-1.5 text-center">

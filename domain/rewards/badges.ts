@@ -1,5 +1,6 @@
 import { getCurrentStreak, getLongestStreak } from './streak';
 import type { Catalog } from '../catalog/catalog';
+import type { Badge } from '../catalog/schema';
 import type { BadgeRule } from '../catalog/vocabulary';
 import { findById, listUnique, sumBy } from '../collections';
 import type { DateKey } from '../dates';
