@@ -16,6 +16,12 @@ import {
 /** Loop Habit Tracker's measure: an exponential moving average of ticks with a half-life of 13 days. */
 const DAILY_RETENTION = 0.5 ** (1 / 13);
 
+/**
+ * Bounds the badge check that follows every action. An older tick has a weight under 1e-8, and an older peak was
+ * checked when it occurred.
+ */
+const STRENGTH_WINDOW_DAYS = 365;
+
 function applyStep(strength: number, step: HabitStep): number {
   const retention = DAILY_RETENTION ** getStepWeight(step);
   return strength * retention + (step.isDone ? 1 - retention : 0);
@@ -54,20 +60,20 @@ export function listHabitStrengths(summary: Summary, habitId: string, firstOpenD
   return strengths;
 }
 
-/** The span from the first to the last tick of each habit that has one, by habit id. */
+/** By habit id, the span from its first to its last tick within the last `STRENGTH_WINDOW_DAYS` of `history`. */
 function indexTickSpans(history: DayDigest[]): Map<string, HistorySpan> {
   const spans = new Map<string, HistorySpan>();
-  history.forEach(({ habitIds }, index) => {
-    for (const habitId of habitIds) {
+  for (let index = Math.max(0, history.length - STRENGTH_WINDOW_DAYS); index < history.length; index += 1) {
+    for (const habitId of history[index]?.habitIds ?? []) {
       spans.set(habitId, { firstIndex: spans.get(habitId)?.firstIndex ?? index, lastIndex: index });
     }
-  });
+  }
   return spans;
 }
 
 /**
- * The highest strength that an active habit has on `firstOpenDate`, and that any habit has ever had. A dropped habit
- * is read only up to its last tick, so the cost does not multiply her history by the number of stored habits.
+ * The highest strength that an active habit has on `firstOpenDate`, and that any habit has had within
+ * `STRENGTH_WINDOW_DAYS`. A dropped habit is read only up to its last tick.
  */
 export function getHighestStrengths(
   summary: Summary,
