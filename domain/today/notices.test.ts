@@ -34,6 +34,12 @@ it('ranks a return from absence above a missed workout and the review', () => {
   expect(findNoticeKind(createLocalMember(), 8)).toBe('welcomeBack');
 });
 
+it('selects no missed workout after her first tick on the day of her return', () => {
+  const member = createLocalMember();
+  member.tickItem(8, 'habit');
+  expect(findNoticeKind(member, 8)).toBe('review');
+});
+
 it('ranks an unfinished workout above a return from absence', () => {
   expect(findNoticeKind(createLocalMember(), 8, { hasUnfinishedWorkout: true })).toBe('unfinishedWorkout');
 });

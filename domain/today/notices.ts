@@ -5,6 +5,7 @@ import type { Catalog } from '../catalog/catalog';
 import type { DateKey } from '../dates';
 import { findHabitOffer } from '../habits/insights';
 import { isReturningFromAbsence } from '../habits/recovery';
+import { getHistoryIndex } from '../member/history';
 import type { Member, Summary } from '../member/types';
 import { findPeriodOn } from '../periods/periods';
 import { isOnGentlePlan } from '../pregnancy/gentlePlan';
@@ -42,6 +43,12 @@ function hasYesterdayNotice({ member, date, today, firstOpenDate }: NoticeContex
   return date === firstOpenDate || (date === today && hasUnfinishedItems(member, firstOpenDate));
 }
 
+/** True all day on `date` if it began with the welcome-back notice, which says that there is nothing to catch up on. */
+function isReturnDate(summary: Summary, date: DateKey): boolean {
+  const history = summary.history.slice(0, getHistoryIndex(summary, date));
+  return isReturningFromAbsence({ ...summary, history }, date);
+}
+
 function canOfferMissedWorkout({ member, summary, catalog, today, firstOpenDate }: NoticeContext): boolean {
   const day = getDay(member, today, catalog);
   const isRestDay =
@@ -51,6 +58,7 @@ function canOfferMissedWorkout({ member, summary, catalog, today, firstOpenDate 
     firstOpenDate === today &&
     !findPeriodOn(summary, today) &&
     !isOnGentlePlan(summary) &&
+    !isReturnDate(summary, today) &&
     !isDayComplete(summary, day) &&
     Boolean(findLatestMissedWorkout(member, today, catalog))
   );

@@ -11,7 +11,7 @@ export const today = {
   complete: {
     present: {
       title: 'Your day is in full bloom',
-      message: 'That’s everything, {{name}}. The rest of today is yours.',
+      message: 'That’s everything for today, {{name}}.',
     },
     past: { title: 'A day in full bloom', message: 'You did everything on this day, {{name}}.' },
   },
