@@ -45,6 +45,7 @@ test('recording her check starts the strength stage', async () => {
   await launchAfterAdvice(createPostnatalMember(49));
   await pressButton('I’ve had my check');
   await pressButton('They’re happy for me to exercise');
+  await openRoute('/program');
 
   expect(screen.getByText('Rebuilding strength · 7 weeks after birth')).toBeVisible();
 });
