@@ -72,7 +72,8 @@ export function HabitFormSheet({ habitId, savedSettings, onSubmit, onClose }: Ha
       <HabitGoalField
         value={goalField.value}
         errorMessage={getErrorMessage('goal.unit')}
-        onChange={goalField.onChange}
+        // react-hook-form treats any object with a `target` property as an event, and a count goal has one.
+        onChange={(goal) => goalField.onChange({ target: { value: goal } })}
         getInitialCountGoal={getInitialCountGoal}
       />
       <HabitScheduleField

@@ -35,6 +35,8 @@ export function findTwoMinuteHintHabit(
   day: DayItems,
   firstOpenDate: DateKey,
 ): MemberHabit | undefined {
+  // The welcome-back notice already shows a two-minute version.
+  if (isReturningFromAbsence(summary, firstOpenDate)) return undefined;
   const habits = listOpenTwoMinuteHabits(summary, day);
   if (findPeriodKind(summary, day.date)) return habits[0];
   if (firstOpenDate !== day.date) return undefined;

@@ -37,6 +37,7 @@ test('a count takes its target from the title, and rapid taps on Today complete 
   await startCustomHabit('3 glasses of water');
   await pressControl('radio', 'Count it');
   await pressButton('Save');
+  expect(screen.getByText('3 glasses · Every day')).toBeVisible();
   await pressButton('Back');
   await pressButton('One more: 3 glasses of water');
   await pressControl('button', 'One more: 3 glasses of water', { intervalMs: 200 });
