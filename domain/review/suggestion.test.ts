@@ -102,3 +102,15 @@ it('suggests no change after a paused week once she has resumed', () => {
   member.applyAction({ type: 'setPaused', isPaused: false }, { day: 7 });
   expect(readSuggestion(member)).toMatchObject({ kind: 'easeBack', actions: [] });
 });
+
+it.each([
+  [true, 'stressHabit'],
+  [false, 'nextHabit'],
+])('with meditationOn %s, suggests %s after a week with no meditation', (meditationOn, kind) => {
+  const member = createLocalMember();
+  member.applyAction({ type: 'updateProfile', changes: { meditationOn } });
+  tickWeekWorkouts(member, 0);
+  const review = { ...getWeeklyReview(member.summary, getDate(0)), minutes: 150 };
+
+  expect(getSuggestion(member.state, review, getDate(7), catalog).kind).toBe(kind);
+});

@@ -107,7 +107,10 @@ function suggestNewHabit(
     },
     {
       kind: 'stressHabit',
-      habit: review.meditationCount === 0 ? untried.find(({ category }) => category === 'stress') : undefined,
+      habit:
+        summary.profile.meditationOn && review.meditationCount === 0
+          ? untried.find(({ category }) => category === 'stress')
+          : undefined,
     },
     { kind: 'nextHabit', habit: untried[0] },
   ] as const;

@@ -60,7 +60,7 @@ describe('the reveal', () => {
 
   test('does not show a locked badge', async () => {
     await launchAsMember();
-    await openRoute('/badges/reveal?ids=workouts-500');
+    await openRoute('/badges/reveal?ids=workouts-600');
 
     expect(screen.getByText('That’s no longer here')).toBeVisible();
   });

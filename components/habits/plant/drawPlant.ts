@@ -105,7 +105,7 @@ const STAGE_DRAWINGS: Record<HabitStage, (species: Species) => Shape[]> = {
 /** The shapes of a potted plant, back to front. `habitId` determines the species and the pot's colour. */
 export function drawPlant(habitId: string, stage: HabitStage): Shape[] {
   const hash = hashString(habitId);
-  const species = SPECIES[hash % SPECIES.length] ?? SPECIES[0];
-  const potColors = POT_COLORS[Math.floor(hash / SPECIES.length) % POT_COLORS.length] ?? POT_COLORS[0];
+  const species = SPECIES[Math.floor(hash / POT_COLORS.length) % SPECIES.length] ?? SPECIES[0];
+  const potColors = POT_COLORS[hash % POT_COLORS.length] ?? POT_COLORS[0];
   return [...STAGE_DRAWINGS[stage](species), SOIL, ...drawPot(potColors)];
 }

@@ -165,10 +165,10 @@ export const workoutBadges: BadgeDefinition[] = [
     ],
   },
   {
-    id: 'workouts-500',
+    id: 'workouts-600',
     name: 'A way of life',
-    threshold: 500,
-    criteria: 'Finish 500 workouts.',
+    threshold: 600,
+    criteria: 'Finish 600 workouts.',
     // A shooting star.
     illustration: [
       drawStroke('M39 46L23 59', PINK, 4),
