@@ -23,7 +23,8 @@ test(
       await getButton(page, new RegExp(`^Week ${week} `)).click();
 
     const rows = getButton(page, /· \d+ min/);
-    await expect(rows).toHaveCount(enrollment.plannedWorkoutCount);
+    const mainWorkoutRows = rows.filter({ hasNotText: /Add-on|Optional/ });
+    await expect(mainWorkoutRows).toHaveCount(enrollment.plannedWorkoutCount);
     const titles = (await rows.allInnerTexts()).map((text) => text.split('\n')[0]);
     expect(
       titles.filter((title) => !workouts.find((workout) => workout.title === title).pregnancySafe),

@@ -37,7 +37,7 @@ async function checkStops(page, stops) {
   }
 }
 
-for (const { colorScheme, width, historyDayCount } of APPEARANCES) {
+for (const { colorScheme, historyDayCount } of APPEARANCES) {
   test.describe(`${colorScheme}, 320 px wide, with ${historyDayCount} days of history`, () => {
     test.use({ colorScheme, viewport: { width: 320, height: 844 } });
     test.slow();
