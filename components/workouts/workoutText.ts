@@ -26,8 +26,16 @@ export function describeWorkout(workout: Workout, minutes = workout.minutes): st
   );
 }
 
-export function describeRepsOrDuration({ reps, seconds }: Exercise): string {
-  return reps ? t('workouts.reps', { reps }) : t('common.seconds', { seconds });
+/** Formats as `45 sec`, `2 min` or `2 min 24 sec`. */
+function formatDuration(totalSeconds: number): string {
+  const minutes = Math.floor(totalSeconds / 60);
+  const seconds = totalSeconds % 60;
+  if (minutes === 0) return t('common.seconds', { seconds });
+  return seconds === 0 ? formatMinutes(minutes) : t('common.minutesAndSeconds', { minutes, seconds });
+}
+
+export function describeRepsOrDuration({ reps, seconds = 0 }: Exercise): string {
+  return reps ? t('workouts.reps', { reps }) : formatDuration(seconds);
 }
 
 export function describeSide({ side }: Exercise): string | undefined {

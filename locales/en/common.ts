@@ -18,6 +18,7 @@ export const common = {
   yesterday: 'Yesterday',
   minutes: '{{minutes}} min',
   seconds: '{{seconds}} sec',
+  minutesAndSeconds: '{{minutes}} min {{seconds}} sec',
   trendDescription: '{{title}}: from {{first}} to {{last}}',
   unreachableTitle: 'We can’t reach Daylily',
   unreachableMessage: 'Check your connection. This will load as soon as we can reach it.',
