@@ -1,3 +1,4 @@
+import { FORMAT_VERSION } from '../limits';
 import type { Consent } from './consent';
 
 export const SPECIALTIES = ['trainer', 'nutritionist'] as const;
@@ -26,4 +27,23 @@ export interface Account {
   /** Set while an operator has barred her from public rows, new connections and sending messages. */
   suspendedAt: number | null;
   deletedAt: number | null;
+}
+
+export function createAccount(email: string, createdAt: number): Account {
+  return {
+    formatVersion: FORMAT_VERSION,
+    email,
+    createdAt,
+    role: 'member',
+    staff: null,
+    consent: null,
+    isOnboarded: false,
+    coachId: null,
+    nutritionistId: null,
+    entitlements: [],
+    hasUnreadCounts: true,
+    hiddenUserIds: [],
+    suspendedAt: null,
+    deletedAt: null,
+  };
 }

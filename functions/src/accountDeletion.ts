@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@/domain/dates';
+import { createAccount } from '@/domain/member/account';
 import { PURGE_DELAY_HOURS } from '@/domain/member/deletion';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -8,7 +9,7 @@ import * as logger from 'firebase-functions/logger';
 import type { CallContext } from './callable';
 import { hideFromCommunity, purgeFromCommunity } from './community/removal';
 import type { ServerMediaStorage } from './mediaStorage';
-import { createAccount, getAccountRef, readAccount } from './store/accounts';
+import { getAccountRef, readAccount } from './store/accounts';
 import { getSummaryRef } from './store/members';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;

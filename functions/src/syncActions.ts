@@ -3,6 +3,7 @@ import type { SyncResponse } from '@/domain/actions/sync';
 import { processSyncRequest, type SyncRequest } from '@/domain/actions/syncRequest';
 import type { Catalog } from '@/domain/catalog/catalog';
 import { NewerFormatError } from '@/domain/format/migrate';
+import { createAccount } from '@/domain/member/account';
 import { mergeConsent, type Consent } from '@/domain/member/consent';
 import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
@@ -11,7 +12,7 @@ import * as logger from 'firebase-functions/logger';
 import type { CallContext } from './callable';
 import { commitActions } from './commitActions';
 import { assignNewMember } from './staff/assignment';
-import { createAccount, getAccountRef, readCallerAccount } from './store/accounts';
+import { getAccountRef, readCallerAccount } from './store/accounts';
 import { loadCatalog } from './store/catalog';
 
 /** The codes of contention and outages, which `runTransaction` throws after its own retries. */

@@ -1,4 +1,3 @@
-import { FORMAT_VERSION } from '@/domain/limits';
 import type { Account } from '@/domain/member/account';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
@@ -7,25 +6,6 @@ import { decodeSnapshot } from './snapshots';
 
 export function getAccountRef(userId: string) {
   return getFirestore().doc(`users/${userId}`);
-}
-
-export function createAccount(email: string, createdAt: number): Account {
-  return {
-    formatVersion: FORMAT_VERSION,
-    email,
-    createdAt,
-    role: 'member',
-    staff: null,
-    consent: null,
-    isOnboarded: false,
-    coachId: null,
-    nutritionistId: null,
-    entitlements: [],
-    hasUnreadCounts: true,
-    hiddenUserIds: [],
-    suspendedAt: null,
-    deletedAt: null,
-  };
 }
 
 export async function readAccount(transaction: Transaction, userId: string): Promise<Account | undefined> {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { catalogContent } from '@/content';
 import { FORMAT_VERSION } from '@/domain/limits';
+import { createAccount } from '@/domain/member/account';
 import { createConsent } from '@/domain/member/consent';
 import { encodeDocument, encodeSummary } from '@/domain/member/storedFormat';
 import { downloadCatalog } from '@/lib/catalogCache';
@@ -20,20 +21,9 @@ export async function storeSignedInUser(member, accountChanges = {}) {
   const user = { id: randomUUID(), email: 'member@example.test', displayName: 'Test Member' };
   const mirror = {
     account: {
-      formatVersion: FORMAT_VERSION,
-      email: user.email,
-      createdAt: 0,
-      role: 'member',
-      staff: null,
+      ...createAccount(user.email, 0),
       consent: createConsent(0),
       isOnboarded: member !== null,
-      coachId: null,
-      nutritionistId: null,
-      entitlements: [],
-      hasUnreadCounts: true,
-      hiddenUserIds: [],
-      suspendedAt: null,
-      deletedAt: null,
       ...accountChanges,
     },
     summary: member && encodeSummary(member.summary, REVISION, 0),
