@@ -5,6 +5,7 @@ import type { DateKey } from '@/domain/dates';
 import { isHabitDue } from '@/domain/habits/dueItems';
 import { getHabitSettings } from '@/domain/habits/memberHabits';
 import { countTicks, getHabitWeek, getWeeklyTarget } from '@/domain/habits/weeks';
+import { isToggledOn } from '@/domain/member/toggles';
 import type { MemberHabit, Summary } from '@/domain/member/types';
 import { useDayItems } from '@/hooks/member/useDayItems';
 import { useMember } from '@/hooks/member/useMember';
@@ -15,6 +16,8 @@ import { HabitCounter } from './HabitCounter';
 import { describeWeeklyProgress } from './habitText';
 
 function describeScheduleStatus(summary: Summary, habit: MemberHabit, today: DateKey): string | undefined {
+  if (!isToggledOn(habit.events, today)) return t('habits.dropped');
+
   const { schedule } = getHabitSettings(habit, today);
   if (schedule.kind !== 'weekly')
     return isHabitDue(summary, habit, today) ? undefined : t('habits.notDueToday');
