@@ -19,7 +19,9 @@ it.each([
   ['finished', 5, { minutes: 0, isWatched: true }],
   ['finished', 600, { minutes: 4, isWatched: true }],
 ])('gives a %s session of %i seconds the result %j', (status, seconds, expected) => {
-  expect(getMasterClassResult({ status, trainedMs: seconds * 1000 }, { minutes: 4 })).toEqual(expected);
+  expect(getMasterClassResult({ status, setEntries: [], trainedMs: seconds * 1000 }, { minutes: 4 })).toEqual(
+    expected,
+  );
 });
 
 it('lists a marked master class once, with no day loaded', () => {

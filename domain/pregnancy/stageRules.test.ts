@@ -10,6 +10,7 @@ import {
 
 import { getDayProfile } from '../schedule/dayProfile';
 import { isWorkoutSafe } from '../schedule/suitability';
+import { isMoveAllowedInStage } from './stageRules';
 
 const trainingDays = { mon: null, wed: null, fri: null };
 const LIFTER = { level: 'intermediate', equipment: ['dumbbells'], trainingDays };
@@ -82,4 +83,14 @@ it('follows the calendar, not her program week, across a pause', () => {
   member.applyAction({ type: 'setPaused', isPaused: false }, { day: 70 });
   const moves = listPlannedMoves(member, listPlannedWeek(member, 2));
   expect(moves.filter(({ loadTags }) => loadTags.includes('bracedLift'))).toEqual([]);
+});
+
+it.each([
+  [5, false],
+  [6, true],
+])('in week %i of the gentle plan, a mobility stage move is allowed: %s', (week, expected) => {
+  const move = catalog.moves
+    .list()
+    .find(({ earliestPostnatalStage }) => earliestPostnatalStage === 'postnatalMobility');
+  expect(isMoveAllowedInStage(move, { stage: { kind: 'gentlePlan', week } })).toBe(expected);
 });

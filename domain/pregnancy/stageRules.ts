@@ -3,6 +3,7 @@ import type { Move, Workout } from '../catalog/schema';
 import { POSTNATAL_STAGE_KINDS, type PostnatalStageKind } from '../catalog/vocabulary';
 import type { DayProfile } from '../schedule/types';
 import { isPerinatalStyle } from './gentlePlan';
+import { POSTNATAL_CHECK_WEEK } from './stage';
 import type { LifeStage } from './types';
 
 const MAX_REST_STAGE_MINUTES = 5;
@@ -41,7 +42,11 @@ export function isMoveAllowedInStage(move: Move, { stage, level }: DayProfile): 
     case 'postnatalTransition':
       return hasOnlySafetyTags(move, ['supine', 'prone', 'fullPlank', 'jump']);
     case 'gentlePlan':
-      return isListedForStage(move, 'postnatalMobility');
+      // She gives no reason for leaving a pregnancy plan, so the caesarean timings apply.
+      return isListedForStage(
+        move,
+        stage.week < POSTNATAL_CHECK_WEEK ? 'postnatalEarly' : 'postnatalMobility',
+      );
   }
 }
 
