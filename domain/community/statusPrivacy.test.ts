@@ -17,6 +17,7 @@ const SHARED_FIELDS = [
   'places',
   'equipment',
   'gymEquipment',
+  'ownedWeightsKg',
   'minutesPerDay',
   'trainingDays',
   'limits',
