@@ -15,11 +15,11 @@ import { ignoreNewerFormatError } from './lib/newerData';
 import { reloadOnZoneChange } from './lib/reloadOnZoneChange';
 import { setServices, type Services } from './lib/services';
 import { routeContext } from './routes';
-import { watchDevice } from './stores/device.store';
-import { restorePreferences } from './stores/preferences.store';
 import { restoreAuthUser } from './stores/auth.store';
+import { watchDevice } from './stores/device.store';
 import { restoreMediaCache } from './stores/mediaCache.store';
 import { playerStore } from './stores/player.store';
+import { restorePreferences } from './stores/preferences.store';
 import { queryClient } from './stores/queryClient';
 
 /** Reads all that the first screen shows from this device's storage. */

@@ -1,10 +1,10 @@
 import { getPhotoContext } from '@/components/photos/photoText';
 import { Button } from '@/components/ui/controls/Button';
-import { PasswordField } from '@/components/ui/fields/PasswordField';
-import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
-import { ErrorNotice } from '@/components/ui/feedback/States';
 import { Text } from '@/components/ui/display/Text';
 import { TextList } from '@/components/ui/display/TextList';
+import { ErrorNotice } from '@/components/ui/feedback/States';
+import { PasswordField } from '@/components/ui/fields/PasswordField';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { signInSchema } from '@/domain/credentials';
 import { MAX_HOURS_UNTIL_PURGE } from '@/domain/member/deletion';
 import { useFormSubmission } from '@/hooks/forms/useFormSubmission';

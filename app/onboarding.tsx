@@ -6,13 +6,13 @@ import { RoutineStepFields } from '@/components/onboarding/RoutineStepFields';
 import { StepHeader } from '@/components/onboarding/StepHeader';
 import { GoalFields, LevelFields } from '@/components/profile/ProfileFields';
 import { Button } from '@/components/ui/controls/Button';
+import { FieldError, TextField } from '@/components/ui/fields/TextField';
 import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { Screen } from '@/components/ui/layout/Screen';
-import { FieldError, TextField } from '@/components/ui/fields/TextField';
 import { onboardingAnswersSchema } from '@/domain/member/profile';
 import { publicNameSchema } from '@/domain/moderation/publicName';
-import { useHardwareBack } from '@/hooks/navigation/useHardwareBack';
 import { useOnboardingDraft } from '@/hooks/account/useOnboardingDraft';
+import { useHardwareBack } from '@/hooks/navigation/useHardwareBack';
 import { t, translateValidation } from '@/locales';
 import { dispatchAction } from '@/stores/member.store';
 

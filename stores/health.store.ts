@@ -6,9 +6,9 @@ import { getDeviceDate } from '@/lib/deviceClock';
 import { getServices } from '@/lib/services';
 import type { HealthPermission, HealthSource } from '@/types/health';
 
+import { useAuthStore } from './auth.store';
 import { createUserStore } from './createUserStore';
 import { dispatchAction, getMemberMoment, useMemberStore } from './member.store';
-import { useAuthStore } from './auth.store';
 
 type SyncStatus = 'off' | 'on' | 'denied' | 'unavailable';
 

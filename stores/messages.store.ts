@@ -10,9 +10,9 @@ import { openUnsentPhotoStore } from '@/lib/media/unsentPhotos';
 import { getBackend, getServices } from '@/lib/services';
 import type { MediaFile } from '@/types/mediaStorage';
 
+import { useAuthStore } from './auth.store';
 import { cacheSentMessage } from './conversations.store';
 import { createUserStore } from './createUserStore';
-import { useAuthStore } from './auth.store';
 import { ensurePushRegistration } from './reminders.store';
 
 export interface UnsentMessage extends MessageRequest {

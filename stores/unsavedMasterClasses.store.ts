@@ -3,8 +3,8 @@ import type { ActionPayload } from '@/domain/actions/schema';
 import type { Workout } from '@/domain/catalog/schema';
 import { removeById, upsertById } from '@/domain/collections';
 import { getLocalDate, type DateKey, type Moment } from '@/domain/dates';
-import { listMasterClassActions } from '@/domain/player/masterClassLog';
 import type { Summary } from '@/domain/member/types';
+import { listMasterClassActions } from '@/domain/player/masterClassLog';
 import type { PlayerSession } from '@/domain/player/session';
 
 import { createUserStore } from './createUserStore';

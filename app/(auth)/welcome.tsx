@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/controls/Button';
 import { IconSquare } from '@/components/ui/display/Icon';
 import { Logo } from '@/components/ui/display/Logo';
-import { Screen } from '@/components/ui/layout/Screen';
 import { Text } from '@/components/ui/display/Text';
+import { Screen } from '@/components/ui/layout/Screen';
 import { t } from '@/locales';
 
 const FEATURE_HIGHLIGHTS = [

@@ -3,13 +3,13 @@ import { useState } from 'react';
 
 import { LogRow } from '@/components/activity/LogRow';
 import { RemoteContent } from '@/components/shell/RemoteContent';
-import { ListGroup } from '@/components/ui/layout/List';
 import { MonthStepper } from '@/components/ui/calendar/MonthStepper';
-import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { EmptyState } from '@/components/ui/feedback/States';
+import { ListGroup } from '@/components/ui/layout/List';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { listLogsBetween } from '@/domain/activity/workoutLogs';
-import { useMember } from '@/hooks/member/useMember';
 import { useStoredDays } from '@/hooks/data/useStoredDays';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export default function HistoryScreen() {

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
+import { Text } from '@/components/ui/display/Text';
 import { Card } from '@/components/ui/layout/Card';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { Section } from '@/components/ui/layout/Section';
-import { Text } from '@/components/ui/display/Text';
 import { WatchedTag } from '@/components/workouts/WatchedTag';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { useMember } from '@/hooks/member/useMember';

@@ -3,9 +3,9 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import Wind from 'lucide-react-native/icons/wind';
 import { useState } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
-import { IconSquare } from '@/components/ui/display/Icon';
 import { IconButton } from '@/components/ui/controls/IconButton';
+import { IconSquare } from '@/components/ui/display/Icon';
+import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Section } from '@/components/ui/layout/Section';
 import { isLoggableDate } from '@/domain/actions/dateRules';

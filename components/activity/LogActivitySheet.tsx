@@ -5,11 +5,11 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/ui/controls/Button';
-import { Card } from '@/components/ui/layout/Card';
 import { ChipGroup } from '@/components/ui/controls/Chip';
-import { FormField } from '@/components/ui/fields/FormField';
 import { Sheet } from '@/components/ui/feedback/Sheet';
+import { FormField } from '@/components/ui/fields/FormField';
 import { TimeRow } from '@/components/ui/fields/TimeRow';
+import { Card } from '@/components/ui/layout/Card';
 import { listLoggableDates } from '@/domain/actions/dateRules';
 import { getEarlierDate, type DateKey } from '@/domain/dates';
 import {
@@ -17,8 +17,8 @@ import {
   DEFAULT_ACTIVITY_MINUTES,
   estimateActivityStart,
 } from '@/domain/input/activityForm';
-import { useMember } from '@/hooks/member/useMember';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatInstant, formatRelativeDate } from '@/locales/format';
 import { healthStore } from '@/stores/health.store';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/controls/Button';
+import { ErrorNotice } from '@/components/ui/feedback/States';
 import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
-import { ErrorNotice } from '@/components/ui/feedback/States';
 import type { FormSubmission } from '@/hooks/forms/useFormSubmission';
 
 interface AuthScreenProps {

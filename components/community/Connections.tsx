@@ -1,7 +1,7 @@
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
+import { Text } from '@/components/ui/display/Text';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Section } from '@/components/ui/layout/Section';
-import { Text } from '@/components/ui/display/Text';
 import type { Contact } from '@/hooks/community/useCommunity';
 import { t } from '@/locales';
 

@@ -2,11 +2,11 @@ import Flame from 'lucide-react-native/icons/flame';
 import Trophy from 'lucide-react-native/icons/trophy';
 
 import { TrendChart } from '@/components/progress/TrendChart';
-import { Card } from '@/components/ui/layout/Card';
 import { MonthCalendar } from '@/components/ui/calendar/MonthCalendar';
-import { Section } from '@/components/ui/layout/Section';
 import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
 import { Text } from '@/components/ui/display/Text';
+import { Card } from '@/components/ui/layout/Card';
+import { Section } from '@/components/ui/layout/Section';
 import { isLoggableDate } from '@/domain/actions/dateRules';
 import type { DateKey } from '@/domain/dates';
 import { getHabitDayStatus, listStrengthTrend } from '@/domain/habits/insights';

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/controls/Button';
-import { Card } from '@/components/ui/layout/Card';
-import { FormField } from '@/components/ui/fields/FormField';
-import { Section } from '@/components/ui/layout/Section';
-import { Sheet } from '@/components/ui/feedback/Sheet';
 import { Text } from '@/components/ui/display/Text';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { FormField } from '@/components/ui/fields/FormField';
+import { Card } from '@/components/ui/layout/Card';
+import { Section } from '@/components/ui/layout/Section';
 import { getHabitSettings } from '@/domain/habits/memberHabits';
 import { habitPlanSchema, type HabitPlan } from '@/domain/habits/plan';
 import type { HabitGoal } from '@/domain/habits/settings';
 import type { MemberHabit } from '@/domain/member/types';
-import { useMember } from '@/hooks/member/useMember';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import { describeCue } from './habitText';

@@ -3,8 +3,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, type ReactNode } from 'react';
 import { FlatList, View, type ListRenderItem } from 'react-native';
 
-import { useContentPadding } from '@/components/ui/layout/Screen';
 import { EmptyState } from '@/components/ui/feedback/States';
+import { useContentPadding } from '@/components/ui/layout/Screen';
 import { GUTTER, TILE_MARGIN } from '@/constants/layout';
 import { t } from '@/locales';
 

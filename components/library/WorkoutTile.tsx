@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { CARD_CLASSES } from '@/components/ui/layout/Card';
 import { Pressable } from '@/components/ui/controls/Pressable';
 import { Text } from '@/components/ui/display/Text';
+import { CARD_CLASSES } from '@/components/ui/layout/Card';
 import { WorkoutLimitWarning } from '@/components/workouts/LimitWarning';
 import { SafetyWarning } from '@/components/workouts/SafetyWarning';
 import { StyledPoster } from '@/components/workouts/StyledPoster';

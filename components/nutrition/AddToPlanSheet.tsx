@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/controls/Button';
 import { ChipGroup } from '@/components/ui/controls/Chip';
-import { Sheet } from '@/components/ui/feedback/Sheet';
 import { Text } from '@/components/ui/display/Text';
+import { Sheet } from '@/components/ui/feedback/Sheet';
 import type { Recipe } from '@/domain/catalog/schema';
 import { MEAL_SLOTS } from '@/domain/catalog/vocabulary';
 import { findById } from '@/domain/collections';

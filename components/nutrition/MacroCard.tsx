@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/layout/Card';
 import { Text } from '@/components/ui/display/Text';
+import { Card } from '@/components/ui/layout/Card';
 import { sumBy } from '@/domain/collections';
 import type { Portion } from '@/domain/schedule/servings';
 import { t } from '@/locales';

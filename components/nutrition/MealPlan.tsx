@@ -1,9 +1,9 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 
 import { MealList } from '@/components/today/MealList';
+import { Text } from '@/components/ui/display/Text';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { Section } from '@/components/ui/layout/Section';
-import { Text } from '@/components/ui/display/Text';
 import { addDays, listDates } from '@/domain/dates';
 import { pickForDate } from '@/domain/schedule/rotation';
 import { useDayPortions } from '@/hooks/member/useDayItems';

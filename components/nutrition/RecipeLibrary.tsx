@@ -4,9 +4,9 @@ import { ScrollView } from 'react-native';
 
 import { ResultCount } from '@/components/library/ResultCount';
 import { ResultList } from '@/components/library/ResultList';
-import { Card } from '@/components/ui/layout/Card';
 import { Chip, ChipGroup } from '@/components/ui/controls/Chip';
 import { SearchField } from '@/components/ui/fields/SearchField';
+import { Card } from '@/components/ui/layout/Card';
 import type { Recipe } from '@/domain/catalog/schema';
 import {
   RECIPE_CATEGORIES,

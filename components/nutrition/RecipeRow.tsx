@@ -1,6 +1,6 @@
 import { IconSquare } from '@/components/ui/display/Icon';
-import { ListRow } from '@/components/ui/layout/List';
 import { Text } from '@/components/ui/display/Text';
+import { ListRow } from '@/components/ui/layout/List';
 import type { Recipe } from '@/domain/catalog/schema';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';

@@ -3,8 +3,8 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/display/Icon';
 import { Pressable } from '@/components/ui/controls/Pressable';
+import { Icon } from '@/components/ui/display/Icon';
 import { Sheet } from '@/components/ui/feedback/Sheet';
 import { usePhotoUrl } from '@/hooks/media/usePhotos';
 import { t } from '@/locales';

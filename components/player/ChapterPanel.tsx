@@ -2,9 +2,9 @@ import ListIcon from 'lucide-react-native/icons/list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ListGroup, ListRow } from '@/components/ui/layout/List';
-import { Sheet } from '@/components/ui/feedback/Sheet';
 import { Text } from '@/components/ui/display/Text';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { describeSide } from '@/components/workouts/workoutText';
 import { SECOND_MS } from '@/domain/dates';
 import { getRemainingSeconds, type PlayerSession } from '@/domain/player/session';

@@ -1,9 +1,9 @@
 import { Button, type ButtonProps } from '@/components/ui/controls/Button';
+import { Text } from '@/components/ui/display/Text';
+import { Sheet } from '@/components/ui/feedback/Sheet';
 import { Card } from '@/components/ui/layout/Card';
 import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
-import { Sheet } from '@/components/ui/feedback/Sheet';
-import { Text } from '@/components/ui/display/Text';
 import { Illustration } from '@/components/workouts/Illustration';
 import type { Workout } from '@/domain/catalog/schema';
 

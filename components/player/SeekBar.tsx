@@ -2,8 +2,8 @@ import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useColors } from '@/components/ui/display/Theme';
 import { useNativeControlGuard } from '@/components/ui/controls/usePressGuard';
+import { useColors } from '@/components/ui/display/Theme';
 import type { Accent } from '@/constants/colors';
 import { SECOND_MS } from '@/domain/dates';
 

@@ -4,10 +4,10 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/layout/Card';
 import { IconButton } from '@/components/ui/controls/IconButton';
-import { Screen } from '@/components/ui/layout/Screen';
 import { LoadingState } from '@/components/ui/feedback/States';
+import { Card } from '@/components/ui/layout/Card';
+import { Screen } from '@/components/ui/layout/Screen';
 import { Illustration } from '@/components/workouts/Illustration';
 import { ILLUSTRATION_BACKGROUND } from '@/constants/colors';
 import { ILLUSTRATION_ASPECT_RATIO } from '@/constants/layout';

@@ -10,8 +10,8 @@ import {
   type PlayerSession,
 } from '@/domain/player/session';
 import { findPossibleDuplicate, type DatedAttempt, type LogReference } from '@/domain/player/sessionLog';
-import { useDisplayTitle } from '@/hooks/member/useDisplayTitle';
 import { countCompletedSets } from '@/domain/player/setEntries';
+import { useDisplayTitle } from '@/hooks/member/useDisplayTitle';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatDate } from '@/locales/format';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Text } from '@/components/ui/display/Text';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import type { DayDigest } from '@/domain/member/types';
 import {
   DAILY_POINTS_CAP,

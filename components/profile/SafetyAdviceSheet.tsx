@@ -1,11 +1,11 @@
 import Phone from 'lucide-react-native/icons/phone';
 
 import { Button } from '@/components/ui/controls/Button';
-import { Notice } from '@/components/ui/feedback/Notice';
-import { Section } from '@/components/ui/layout/Section';
-import { Sheet } from '@/components/ui/feedback/Sheet';
 import { Text } from '@/components/ui/display/Text';
 import { TextList } from '@/components/ui/display/TextList';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { Section } from '@/components/ui/layout/Section';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 

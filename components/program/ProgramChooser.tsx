@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { Tag } from '@/components/ui/display/Tag';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
-import { Tag } from '@/components/ui/display/Tag';
 import type { Program } from '@/domain/catalog/schema';
 import { listProgramsAfterRecovery } from '@/domain/pregnancy/ordinaryPrograms';
 import { rankPrograms } from '@/domain/schedule/programRanking';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/layout/Card';
 import { ProgressBar } from '@/components/ui/display/ProgressBar';
 import { Text } from '@/components/ui/display/Text';
+import { Card } from '@/components/ui/layout/Card';
 import { countCompletedWorkouts, getPercentComplete } from '@/domain/schedule/enrollment';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';

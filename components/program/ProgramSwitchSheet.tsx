@@ -2,9 +2,9 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/controls/Button';
+import { Text } from '@/components/ui/display/Text';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { Sheet } from '@/components/ui/feedback/Sheet';
-import { Text } from '@/components/ui/display/Text';
 import type { Program } from '@/domain/catalog/schema';
 import type { DateKey } from '@/domain/dates';
 import type { Summary } from '@/domain/member/types';

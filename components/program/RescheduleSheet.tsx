@@ -1,6 +1,6 @@
 import { describePeriodOn } from '@/components/periods/periodText';
-import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Sheet } from '@/components/ui/feedback/Sheet';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import type { DateKey } from '@/domain/dates';
 import { getDigest } from '@/domain/member/history';
 import { listMoveDates } from '@/domain/schedule/alternatives';

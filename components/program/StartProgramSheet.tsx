@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Card } from '@/components/ui/layout/Card';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { Text } from '@/components/ui/display/Text';
+import { Card } from '@/components/ui/layout/Card';
 import type { Program } from '@/domain/catalog/schema';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';

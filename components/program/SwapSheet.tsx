@@ -2,16 +2,16 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 
 import { ChipGroup } from '@/components/ui/controls/Chip';
-import { ListGroup } from '@/components/ui/layout/List';
+import { Tag } from '@/components/ui/display/Tag';
 import { Sheet } from '@/components/ui/feedback/Sheet';
 import { EmptyState } from '@/components/ui/feedback/States';
-import { Tag } from '@/components/ui/display/Tag';
+import { ListGroup } from '@/components/ui/layout/List';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { describeWorkoutNeeds } from '@/components/workouts/workoutText';
 import { PLACES, type Place } from '@/domain/catalog/vocabulary';
 import { listSwapOptions, type SwapTarget } from '@/domain/schedule/alternatives';
-import { useMember } from '@/hooks/member/useMember';
 import { useOfflineWorkout } from '@/hooks/media/useOfflineWorkout';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { useDeviceStore } from '@/stores/device.store';
 

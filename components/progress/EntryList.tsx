@@ -5,11 +5,11 @@ import { View } from 'react-native';
 
 import { Photo } from '@/components/photos/Photo';
 import { getPhotoContext } from '@/components/photos/photoText';
-import { CardList } from '@/components/ui/layout/CardList';
-import { ListRow } from '@/components/ui/layout/List';
-import { EmptyState } from '@/components/ui/feedback/States';
 import { Tag } from '@/components/ui/display/Tag';
 import { Text } from '@/components/ui/display/Text';
+import { EmptyState } from '@/components/ui/feedback/States';
+import { CardList } from '@/components/ui/layout/CardList';
+import { ListRow } from '@/components/ui/layout/List';
 import { isLocalPhotoId } from '@/domain/photos/localIds';
 import { listProgressEntries } from '@/domain/progress/entries';
 import type { ProgressEntry } from '@/domain/progress/schema';

@@ -3,9 +3,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Watch from 'lucide-react-native/icons/watch';
 import { useCallback } from 'react';
 
-import { Card } from '@/components/ui/layout/Card';
-import { IconSquare } from '@/components/ui/display/Icon';
 import { IconButton } from '@/components/ui/controls/IconButton';
+import { IconSquare } from '@/components/ui/display/Icon';
+import { Card } from '@/components/ui/layout/Card';
 import { ListRow } from '@/components/ui/layout/List';
 import { hasService } from '@/lib/services';
 import { t } from '@/locales';

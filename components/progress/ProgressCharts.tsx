@@ -1,8 +1,8 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 
-import { Card } from '@/components/ui/layout/Card';
 import { Chart } from '@/components/ui/charts/Chart';
 import { EmptyState } from '@/components/ui/feedback/States';
+import { Card } from '@/components/ui/layout/Card';
 import { listRecentWeeks } from '@/domain/progress/entries';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';

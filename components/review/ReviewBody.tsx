@@ -2,11 +2,11 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect } from 'react';
 
-import { Card } from '@/components/ui/layout/Card';
 import { ProgressBar } from '@/components/ui/display/ProgressBar';
-import { Section } from '@/components/ui/layout/Section';
 import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
 import { Text } from '@/components/ui/display/Text';
+import { Card } from '@/components/ui/layout/Card';
+import { Section } from '@/components/ui/layout/Section';
 import { addDays, type DateKey } from '@/domain/dates';
 import {
   getLastWeekStart,

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
 import { Button } from '@/components/ui/controls/Button';
-import { Card } from '@/components/ui/layout/Card';
-import { Notice } from '@/components/ui/feedback/Notice';
 import { Text } from '@/components/ui/display/Text';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Card } from '@/components/ui/layout/Card';
 import { getSuggestion } from '@/domain/review/suggestion';
 import type { WeeklyReview } from '@/domain/review/weeklyReview';
 import { useMember } from '@/hooks/member/useMember';

@@ -3,10 +3,10 @@ import { useCallback } from 'react';
 
 import { HealthHelp } from '@/components/progress/HealthHelp';
 import { getHealthStoreText } from '@/components/progress/healthText';
+import { SwitchRow } from '@/components/ui/controls/SwitchRow';
+import { ErrorNotice } from '@/components/ui/feedback/States';
 import { Card } from '@/components/ui/layout/Card';
 import { Section } from '@/components/ui/layout/Section';
-import { ErrorNotice } from '@/components/ui/feedback/States';
-import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { useAsyncTask } from '@/hooks/data/useAsyncTask';
 import { hasService } from '@/lib/services';
 import { t } from '@/locales';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/controls/Button';
-import { Card } from '@/components/ui/layout/Card';
-import { ListRow } from '@/components/ui/layout/List';
+import { Text } from '@/components/ui/display/Text';
 import { Sheet } from '@/components/ui/feedback/Sheet';
 import { ErrorNotice } from '@/components/ui/feedback/States';
-import { Text } from '@/components/ui/display/Text';
+import { Card } from '@/components/ui/layout/Card';
+import { ListRow } from '@/components/ui/layout/List';
 import { useMembership } from '@/hooks/account/useMembership';
 import { t } from '@/locales';
 

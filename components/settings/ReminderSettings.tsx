@@ -1,9 +1,9 @@
 import { WeekendReminderField } from '@/components/profile/WeekendReminderField';
-import { ListGroup } from '@/components/ui/layout/List';
-import { Section } from '@/components/ui/layout/Section';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { Text } from '@/components/ui/display/Text';
 import { TimeRow } from '@/components/ui/fields/TimeRow';
+import { ListGroup } from '@/components/ui/layout/List';
+import { Section } from '@/components/ui/layout/Section';
 import { useMember } from '@/hooks/member/useMember';
 import { hasService } from '@/lib/services';
 import { t } from '@/locales';

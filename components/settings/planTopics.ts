@@ -1,4 +1,5 @@
 import { describeLimits } from '@/components/profile/limitsText';
+import { PregnancyFields } from '@/components/profile/PregnancyFields';
 import {
   BodyFields,
   DietFields,
@@ -6,7 +7,6 @@ import {
   LevelFields,
   RoutineFields,
 } from '@/components/profile/ProfileFields';
-import { PregnancyFields } from '@/components/profile/PregnancyFields';
 import { TrainingDayFields } from '@/components/profile/TrainingDayFields';
 import { describeTrainingDays } from '@/components/profile/trainingDaysText';
 import { describeEquipment } from '@/components/workouts/workoutText';

@@ -1,12 +1,12 @@
 import { useUnreadCountSync } from '@/hooks/community/useUnreadCounts';
 import { useHealthImport } from '@/hooks/device/useHealthImport';
 import { useNotifications } from '@/hooks/device/useNotifications';
-import { useBadgeAnnouncements } from '@/hooks/member/useBadgeAnnouncements';
-import { useMasterClassSaveRetry } from '@/hooks/player/useMasterClassSaveRetry';
-import { useMediaPrefetch } from '@/hooks/media/useMediaPrefetch';
 import { useReminders } from '@/hooks/device/useReminders';
-import { useScheduleRefresh } from '@/hooks/member/useScheduleRefresh';
 import { useWatchedMasterClassBackfill } from '@/hooks/library/useWatchedMasterClassBackfill';
+import { useMediaPrefetch } from '@/hooks/media/useMediaPrefetch';
+import { useBadgeAnnouncements } from '@/hooks/member/useBadgeAnnouncements';
+import { useScheduleRefresh } from '@/hooks/member/useScheduleRefresh';
+import { useMasterClassSaveRetry } from '@/hooks/player/useMasterClassSaveRetry';
 
 /** The background work that runs for as long as a member has the app open. */
 export function MemberEffects() {

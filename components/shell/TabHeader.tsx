@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { MessagesButton } from '@/components/messages/MessagesButton';
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
-import { LargeHeader, type LargeHeaderProps } from '@/components/ui/layout/LargeHeader';
 import { Pressable } from '@/components/ui/controls/Pressable';
+import { LargeHeader, type LargeHeaderProps } from '@/components/ui/layout/LargeHeader';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/controls/Button';
 import { IconSquare } from '@/components/ui/display/Icon';
+import { ErrorNotice } from '@/components/ui/feedback/States';
 import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { Screen } from '@/components/ui/layout/Screen';
-import { ErrorNotice } from '@/components/ui/feedback/States';
 import { useUpdateControls } from '@/hooks/device/useUpdatePrompt';
 import { t } from '@/locales';
 

@@ -4,11 +4,11 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 
 import { Button, type ButtonAppearance } from '@/components/ui/controls/Button';
-import { CheckMark } from '@/components/ui/display/CheckMark';
-import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
 import { Pressable } from '@/components/ui/controls/Pressable';
-import { Sheet } from '@/components/ui/feedback/Sheet';
+import { CheckMark } from '@/components/ui/display/CheckMark';
 import { Text } from '@/components/ui/display/Text';
+import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
+import { Sheet } from '@/components/ui/feedback/Sheet';
 import { isLoggableDate } from '@/domain/actions/dateRules';
 import { createTickAction, listRemovalActions } from '@/domain/actions/payloads';
 import { listPlayedLogs } from '@/domain/activity/saveDay';

@@ -4,14 +4,14 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { DatePeriodNotice } from '@/components/periods/PeriodNotice';
 import { RemoteContent } from '@/components/shell/RemoteContent';
-import { EmptyState } from '@/components/ui/feedback/States';
 import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
+import { EmptyState } from '@/components/ui/feedback/States';
 import type { DateKey } from '@/domain/dates';
 import { getDigest } from '@/domain/member/history';
 import { getDayPoints } from '@/domain/rewards/points';
+import { useStoredDays } from '@/hooks/data/useStoredDays';
 import { useMember } from '@/hooks/member/useMember';
 import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
-import { useStoredDays } from '@/hooks/data/useStoredDays';
 import { t } from '@/locales';
 
 import { DayPlan } from './DayPlan';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
 import { IconSquare, type IconComponent } from '@/components/ui/display/Icon';
-import { ListRow } from '@/components/ui/layout/List';
 import { Text } from '@/components/ui/display/Text';
+import { ListRow } from '@/components/ui/layout/List';
 import type { Accent } from '@/constants/colors';
 import type { DateKey } from '@/domain/dates';
 import type { ScheduleItem } from '@/domain/member/types';

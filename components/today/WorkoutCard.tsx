@@ -4,13 +4,12 @@ import { View } from 'react-native';
 
 import { WorkoutChanges } from '@/components/program/WorkoutChanges';
 import { Button } from '@/components/ui/controls/Button';
-import { Card } from '@/components/ui/layout/Card';
 import { Tag } from '@/components/ui/display/Tag';
 import { Text } from '@/components/ui/display/Text';
+import { Card } from '@/components/ui/layout/Card';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { describeWorkout } from '@/components/workouts/workoutText';
 import { isPlannableDate } from '@/domain/actions/dateRules';
-import type { Workout } from '@/domain/catalog/schema';
 import { canPickUpWorkout } from '@/domain/schedule/alternatives';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { getCompletedMinutes } from '@/domain/schedule/itemProgress';

@@ -4,11 +4,11 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { Button } from '@/components/ui/controls/Button';
-import { Card } from '@/components/ui/layout/Card';
-import { Notice } from '@/components/ui/feedback/Notice';
-import { Section } from '@/components/ui/layout/Section';
-import { Sheet } from '@/components/ui/feedback/Sheet';
 import { TextList } from '@/components/ui/display/TextList';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Sheet } from '@/components/ui/feedback/Sheet';
+import { Card } from '@/components/ui/layout/Card';
+import { Section } from '@/components/ui/layout/Section';
 import type { Exercise, Workout } from '@/domain/catalog/schema';
 import { isWorkoutAllowed } from '@/domain/schedule/suitability';
 import { useDayProfile } from '@/hooks/member/useDayProfile';

@@ -2,8 +2,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 
 import { Button } from '@/components/ui/controls/Button';
-import { ErrorNotice } from '@/components/ui/feedback/States';
 import { Tag } from '@/components/ui/display/Tag';
+import { ErrorNotice } from '@/components/ui/feedback/States';
 import type { Workout } from '@/domain/catalog/schema';
 import { useAsyncTask } from '@/hooks/data/useAsyncTask';
 import { useOfflineWorkout } from '@/hooks/media/useOfflineWorkout';

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { Notice } from '@/components/ui/feedback/Notice';
 import { Tag } from '@/components/ui/display/Tag';
+import { Notice } from '@/components/ui/feedback/Notice';
 import type { Workout } from '@/domain/catalog/schema';
 import type { DateKey } from '@/domain/dates';
 import { isWorkoutSafe } from '@/domain/schedule/suitability';

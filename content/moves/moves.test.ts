@@ -2,8 +2,8 @@ import { moveSchema } from '@/domain/catalog/schema';
 import { LEVELS } from '@/domain/catalog/vocabulary';
 
 import { moves } from '.';
-import { deriveSuitability } from '../workouts/suitability';
 import { MOVE_IDS, ONE_SIDED_MOVE_IDS, PREGNANT_FIGURE_MOVE_IDS } from './moveIds';
+import { deriveSuitability } from '../workouts/suitability';
 
 const getMove = (moveId) => moves.find((move) => move.id === moveId);
 const getEasierMove = (move) => getMove(move.easierOption.moveId);

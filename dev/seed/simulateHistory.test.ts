@@ -1,7 +1,7 @@
-import { listOnRanges } from '@/domain/member/toggles';
 import { actionSchema } from '@/domain/actions/schema';
 import { getLocalDate } from '@/domain/dates';
 import { isActiveDay } from '@/domain/member/history';
+import { listOnRanges } from '@/domain/member/toggles';
 import { catalog } from '@/test/support/catalog';
 
 import { simulateHistory, type HistoryOptions } from './simulateHistory';

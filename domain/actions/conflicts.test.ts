@@ -3,10 +3,10 @@ import { createLocalDevice, deliverActions } from '@/test/support/localDevice';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 import { getWorkoutItem } from '@/test/support/planActions';
 
+import { applyAction } from './applyAction';
 import { getAllTimePoints } from '../rewards/points';
 import { getDay } from '../schedule/dayPlan';
 import { countCompletedWorkouts, getEnrollmentState } from '../schedule/enrollment';
-import { applyAction } from './applyAction';
 
 const WEDNESDAY = 2;
 const THURSDAY = 3;

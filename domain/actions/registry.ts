@@ -1,3 +1,4 @@
+import type { ActionBehaviour } from './definition';
 import * as activityActions from '../activity/actions';
 import * as bodyActions from '../body/actions';
 import * as habitActions from '../habits/actions';
@@ -11,7 +12,6 @@ import * as reviewActions from '../review/actions';
 import * as rewardActions from '../rewards/actions';
 import * as scheduleActions from '../schedule/actions';
 import * as setActions from '../sets/actions';
-import type { ActionBehaviour } from './definition';
 
 /** Every export of a feature's `actions.ts` is an action definition. */
 export const ACTION_DEFINITIONS = [

@@ -2,8 +2,8 @@ import { createLocalAction, createLocalMember, getDate } from '@/test/support/lo
 import { getWorkout, swapWorkout } from '@/test/support/planActions';
 
 import { getLocalDate } from '../dates';
-import { getFirstOpenDate } from '../member/today';
 import { getSessionStart } from './lateActivity';
+import { getFirstOpenDate } from '../member/today';
 
 const getMoment = (day, time) => createLocalAction({}, { day, time });
 const FINISH_FOR_DAY_0 = {

@@ -1,14 +1,14 @@
 import { refuseUnless } from '../actions/refusal';
 import { findById, listUnique, sumBy } from '../collections';
+import { listItemAttempts } from './attempts';
 import { getHabitProgress } from '../habits/dayProgress';
 import { MAX_ATTEMPTED_ITEMS_PER_DAY, MAX_FACTS_PER_DAY } from '../limits';
+import { computeMeditationLogs, listPlayedMeditationLogs } from './meditationLogs';
 import { createDigest, setDigest } from '../member/history';
 import type { Day, DayFacts, Enrollment, Member, ScheduleItem, Summary } from '../member/types';
 import { getDayPoints } from '../rewards/points';
 import { isEnrollmentItem, mapEnrollments } from '../schedule/enrollment';
 import { isWorkoutItemId } from '../schedule/workoutItemId';
-import { listItemAttempts } from './attempts';
-import { computeMeditationLogs, listPlayedMeditationLogs } from './meditationLogs';
 
 export const EMPTY_FACTS: DayFacts = {
   ticks: [],

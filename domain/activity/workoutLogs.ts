@@ -1,11 +1,11 @@
 import type { Workout } from '../catalog/schema';
 import { compareStrings, findById } from '../collections';
 import { addDays, listDates, MINUTE_MS, type DateKey } from '../dates';
-import { getActiveMs } from '../health/activeDuration';
 import { listUncountedLogIds } from './attempts';
 import { saveDay } from './saveDay';
 import { applyConfirmedStart, isDeclinedMatch, markPendingMatches } from './watchMatches';
 import { listMerges } from './watchMerge';
+import { getActiveMs } from '../health/activeDuration';
 import type { Day, DayFacts, Member, WatchRecord, WorkoutLog } from '../member/types';
 
 /** A merge can cross midnight, so a change reaches the adjacent dates, which depend on theirs in turn. */

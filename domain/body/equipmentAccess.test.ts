@@ -1,9 +1,9 @@
 import { catalog } from '@/test/support/catalog';
 import { buildMovePreferences } from '@/test/support/movePreferences';
 
-import { needsGym } from '../catalog/places';
 import { listAdaptedExercises } from './memberExercises';
 import { listReplacementOptions } from './replacementOptions';
+import { needsGym } from '../catalog/places';
 
 it.each([
   [['home'], 'gym-first-session', true],

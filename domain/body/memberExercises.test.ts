@@ -2,11 +2,11 @@ import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 import { buildMovePreferences } from '@/test/support/movePreferences';
 
+import { getAdaptedWorkout, listAdaptedExercises, listMemberExercises } from './memberExercises';
+import { listReplacementOptions } from './replacementOptions';
 import { listExercises } from '../catalog/catalog';
 import { BODY_LIMITS } from '../catalog/vocabulary';
 import { buildTimeline } from '../player/timeline';
-import { getAdaptedWorkout, listAdaptedExercises, listMemberExercises } from './memberExercises';
-import { listReplacementOptions } from './replacementOptions';
 
 const workout = catalog.workouts.find('strong-legs-first-steps');
 

@@ -1,21 +1,21 @@
+import { applyWorkoutPlace } from './equipmentAccess';
+import { getMovePreferences, type ChosenReplacements, type MovePreferences } from './movePreferences';
+import { isLadderStepSuitable, isMoveSuitable } from './moveSuitability';
 import { listExercises, type Catalog } from '../catalog/catalog';
 import type { Exercise, Move, Workout } from '../catalog/schema';
 import { EQUIPMENT } from '../catalog/vocabulary';
 import { findById, listUnique } from '../collections';
 import type { DateKey } from '../dates';
+import { getMoveDisplayFields, replaceExerciseMove } from './replaceExercise';
+import { getLimitReplacements, listWorkoutMoves } from './replacement';
+import { listSimilarMoves } from './similarMoves';
 import type { Member } from '../member/types';
 import type { ProgressionContext } from '../progression/context';
 import { applyHoldSeconds, listStepExercises } from '../progression/ladderExercises';
 import { isOnSameLadder } from '../progression/ladderMoves';
 import { getLadderSteps } from '../progression/ladderSteps';
 import type { LadderChange } from '../progression/types';
-import { applyWorkoutPlace } from './equipmentAccess';
 import { isLoggedExercise } from '../sets/loggedExercises';
-import { getMovePreferences, type ChosenReplacements, type MovePreferences } from './movePreferences';
-import { isLadderStepSuitable, isMoveSuitable } from './moveSuitability';
-import { getMoveDisplayFields, replaceExerciseMove } from './replaceExercise';
-import { getLimitReplacements, listWorkoutMoves } from './replacement';
-import { listSimilarMoves } from './similarMoves';
 
 export interface MemberExercise extends Exercise {
   /** The set's move after her limits and its ladder, and before her own choice. It is the key of that choice. */

@@ -1,9 +1,9 @@
-import type { Move } from '../catalog/schema';
-import { isWithinLevel } from '../catalog/levels';
-import { isMoveAllowedInStage } from '../pregnancy/stageRules';
-import type { DayProfile } from '../schedule/types';
 import { hasRequiredEquipment } from './equipmentAccess';
 import { isMoveWithinLimits } from './limits';
+import { isWithinLevel } from '../catalog/levels';
+import type { Move } from '../catalog/schema';
+import { isMoveAllowedInStage } from '../pregnancy/stageRules';
+import type { DayProfile } from '../schedule/types';
 
 /** True if `move` passes her limits and her pregnancy or postnatal rules. */
 export function isMoveAllowed(move: Move, profile: DayProfile): boolean {

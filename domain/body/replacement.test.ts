@@ -2,13 +2,13 @@ import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 import { buildFirstDayProfile } from '@/test/support/movePreferences';
 
+import { isMoveWithinLimits } from './limits';
+import { getMovePurpose } from './movePurpose';
+import { canAdaptWorkout, getLimitReplacements } from './replacement';
 import { isGymOnly } from '../catalog/places';
 import { BODY_LIMITS, HOME_EQUIPMENT } from '../catalog/vocabulary';
 import { isMoveAllowedInStage } from '../pregnancy/stageRules';
 import { isWorkoutSuitable } from '../schedule/suitability';
-import { isMoveWithinLimits } from './limits';
-import { getMovePurpose } from './movePurpose';
-import { canAdaptWorkout, getLimitReplacements } from './replacement';
 
 const LIMIT_SETS = [...BODY_LIMITS.map((limit) => [limit]), ['knees', 'wrists'], [...BODY_LIMITS]];
 const workouts = catalog.workouts.list().filter(({ isMasterClass }) => !isMasterClass);

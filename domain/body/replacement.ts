@@ -1,10 +1,10 @@
-import type { Catalog } from '../catalog/catalog';
-import type { Move, Workout } from '../catalog/schema';
-import type { DayProfile } from '../schedule/types';
 import { applyWorkoutPlace } from './equipmentAccess';
 import { isMoveWithinLimits } from './limits';
 import { isMoveSuitable } from './moveSuitability';
 import { isNoHarderThan, listSimilarMoves } from './similarMoves';
+import type { Catalog } from '../catalog/catalog';
+import type { Move, Workout } from '../catalog/schema';
+import type { DayProfile } from '../schedule/types';
 
 /** With more of its moves replaced, a workout would not match its title, so another is planned. */
 const MAX_REPLACED_RATIO = 0.5;

@@ -1,11 +1,11 @@
 import type { Catalog } from '../catalog/catalog';
 import type { Move } from '../catalog/schema';
 import { listUnique, rankByScore } from '../collections';
-import type { DayProfile } from '../schedule/types';
 import { applyWorkoutPlace } from './equipmentAccess';
 import type { MemberExercise } from './memberExercises';
 import { isMoveAllowed, isMoveSuitable } from './moveSuitability';
 import { listSimilarMoves } from './similarMoves';
+import type { DayProfile } from '../schedule/types';
 
 /** Each option's pictures are downloaded with the workout. */
 const MAX_ALTERNATIVES = 3;

@@ -1,12 +1,12 @@
+import { applyWorkoutPlace } from './equipmentAccess';
+import type { MemberExercise } from './memberExercises';
+import { isMoveAllowed, isMoveSuitable } from './moveSuitability';
+import { listSimilarMoves } from './similarMoves';
 import type { Catalog } from '../catalog/catalog';
 import type { Move } from '../catalog/schema';
 import { GYM_EQUIPMENT } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
 import type { DayProfile } from '../schedule/types';
-import { applyWorkoutPlace } from './equipmentAccess';
-import type { MemberExercise } from './memberExercises';
-import { isMoveAllowed, isMoveSuitable } from './moveSuitability';
-import { listSimilarMoves } from './similarMoves';
 
 const MAX_ALTERNATIVES = 3;
 

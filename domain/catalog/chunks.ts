@@ -1,7 +1,7 @@
-import { assertReadableFormat, migrateCatalogEntry } from '../format/migrate';
 import { createCatalog, type Catalog } from './catalog';
 import { skipUnknownEntries } from './knownEntries';
 import type { CatalogChunk, CatalogManifest, CatalogSection, PublishedContent } from './published';
+import { assertReadableFormat, migrateCatalogEntry } from '../format/migrate';
 
 /** The entries of `section` in `chunks`, migrated from `formatVersion`. */
 export function parseSection(

@@ -2,10 +2,10 @@ import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 import { getWorkoutItem, swapWorkout } from '@/test/support/planActions';
 
-import { findOpenItemId } from '../player/sessionLog';
-import { buildTimeline, getTimelineSeconds } from '../player/timeline';
 import { listExercises } from './catalog';
 import { listWorkoutVariants } from './extraRounds';
+import { findOpenItemId } from '../player/sessionLog';
+import { buildTimeline, getTimelineSeconds } from '../player/timeline';
 
 const countSets = (workoutId, moveId) =>
   listExercises(catalog, workoutId).filter((exercise) => exercise.moveId === moveId).length;

@@ -1,9 +1,9 @@
 import { addDefaults, type MigrationStep } from './step';
 import { addDayPlanFacts, addSummaryPlanFacts } from './version2Plan';
-import type { Thread } from '../community/threads';
 import type { Move, Workout } from '../catalog/schema';
 import { PURPOSE_BY_STYLE, REGIONS_BY_AREA } from '../catalog/vocabulary';
 import { listUnique } from '../collections';
+import type { Thread } from '../community/threads';
 import { DEFAULT_OPTIONAL_ANSWERS } from '../member/profile';
 import type { StoredDay, StoredSummary } from '../member/storedFormat';
 import type { OrdinaryEnrollment } from '../member/types';

@@ -13,11 +13,11 @@ import { getDate } from '@/test/support/localMember';
 import { getVisibleState } from '@/test/support/visibleState';
 
 import { findById } from '../collections';
-import { getAllTimePoints } from '../rewards/points';
-import { getCurrentStreak } from '../rewards/streak';
 import { getHabitProgress } from './dayProgress';
 import { listVisibleHabitEntries } from './dueItems';
 import { getHabitSettings, getHabitTitle, listHabits } from './memberHabits';
+import { getAllTimePoints } from '../rewards/points';
+import { getCurrentStreak } from '../rewards/streak';
 
 const createEditPayload = (habitId, changes) => ({ type: 'editHabit', habitId, changes });
 const createTargetPayload = (target) =>

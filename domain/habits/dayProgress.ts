@@ -1,8 +1,8 @@
 import { sortByStamp } from '../actions/stamp';
 import { MAX_HABIT_TARGET } from '../limits';
+import { getHabitSettings } from './memberHabits';
 import type { CountChange, Day, MemberHabit, Tick } from '../member/types';
 import { getHabitItemId } from '../schedule/items';
-import { getHabitSettings } from './memberHabits';
 
 interface HabitProgress {
   /** Meaningful only for a goal of kind `count`. */

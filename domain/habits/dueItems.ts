@@ -1,7 +1,5 @@
 import { findById } from '../collections';
 import { getWeekdayIndex, type DateKey } from '../dates';
-import type { Day, MemberHabit, ScheduleItem, Summary } from '../member/types';
-import { getHabitItemId } from '../schedule/items';
 import { listActiveHabits } from './memberHabits';
 import {
   countMissingTicks,
@@ -11,6 +9,8 @@ import {
   isWeeklyTargetDay,
   type HabitDay,
 } from './weeks';
+import type { Day, MemberHabit, ScheduleItem, Summary } from '../member/types';
+import { getHabitItemId } from '../schedule/items';
 
 // A day stores an item for every adopted habit. Whether one is due depends on the rest of the week, so it is derived.
 

@@ -2,9 +2,9 @@ import { sortByStamp } from '../actions/stamp';
 import type { Catalog } from '../catalog/catalog';
 import { compareStrings, findById, rankByScore, removeById, upsertById } from '../collections';
 import type { DateKey } from '../dates';
+import { DEFAULT_HABIT_SETTINGS, type HabitSettings } from './settings';
 import { addToggleEvent, isToggledOn, type ToggleEvent } from '../member/toggles';
 import type { HabitEdit, MemberHabit, Summary } from '../member/types';
-import { DEFAULT_HABIT_SETTINGS, type HabitSettings } from './settings';
 
 export const STARTING_HABIT_COUNT = 2;
 

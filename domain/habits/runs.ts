@@ -1,8 +1,8 @@
 import type { DateKey } from '../dates';
-import { getHistoryIndex } from '../member/history';
-import type { MemberHabit, Summary } from '../member/types';
 import { getHabitSettings } from './memberHabits';
 import { countMissingTicks, listWeeksSinceFirstTick, listWeekSteps, type HabitWeek } from './weeks';
+import { getHistoryIndex } from '../member/history';
+import type { MemberHabit, Summary } from '../member/types';
 
 interface HabitRuns {
   current: number;

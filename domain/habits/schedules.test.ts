@@ -9,12 +9,12 @@ import {
 import { getDate } from '@/test/support/localMember';
 
 import { findById } from '../collections';
-import { getWeeklyReview } from '../review/weeklyReview';
 import { listDueHabitItems } from './dueItems';
 import { getHabitDayStatus, listOftenMissedWeekdays, listUsualWeekdays } from './insights';
 import { findTwoMinuteHintHabit, isReturningFromAbsence } from './recovery';
 import { getHabitRuns } from './runs';
 import { getHabitStrength, listHabitStrengths } from './strength';
+import { getWeeklyReview } from '../review/weeklyReview';
 
 const listDays = (dayCount) => Array.from({ length: dayCount }, (_, day) => day);
 const getStrength = (member, habitId, day) => getHabitStrength(member.summary, habitId, getDate(day));

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import { fromEpochDay, toEpochDay } from '../dates';
-import { createExcusedDayPredicate } from '../member/history';
-import { WEEKDAYS } from '../member/trainingDays';
 import { createMemberHabit } from './memberHabits';
 import { getHighestStrengths, listHabitStrengths } from './strength';
+import { createExcusedDayPredicate } from '../member/history';
+import { WEEKDAYS } from '../member/trainingDays';
 
 const HABIT_IDS = ['water', 'walk', 'sleep'];
 const ADOPTION_EVENT = { date: fromEpochDay(0), isOn: true };

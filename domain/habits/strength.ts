@@ -1,7 +1,5 @@
 import { findById } from '../collections';
 import type { DateKey } from '../dates';
-import { getHistoryIndex } from '../member/history';
-import type { DayDigest, Summary } from '../member/types';
 import {
   getLastHistoryIndex,
   getStepWeight,
@@ -12,6 +10,8 @@ import {
   type HabitWeek,
   type HistorySpan,
 } from './weeks';
+import { getHistoryIndex } from '../member/history';
+import type { DayDigest, Summary } from '../member/types';
 
 /** Loop Habit Tracker's measure: an exponential moving average of ticks with a half-life of 13 days. */
 const DAILY_RETENTION = 0.5 ** (1 / 13);

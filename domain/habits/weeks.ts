@@ -1,10 +1,10 @@
 import { sumBy } from '../collections';
 import { getWeekdayIndex, toEpochDay, type DateKey } from '../dates';
+import { countDueDaysPerWeek, DEFAULT_HABIT_SETTINGS, type HabitSchedule } from './settings';
 import { createExcusedDayPredicate, getHistoryIndex } from '../member/history';
 import { isInRanges, listOnRanges } from '../member/toggles';
 import { countDaysUntil, getWeekdayAt, WEEKDAYS, type Weekday } from '../member/trainingDays';
 import type { MemberHabit, Summary } from '../member/types';
-import { countDueDaysPerWeek, DEFAULT_HABIT_SETTINGS, type HabitSchedule } from './settings';
 
 export interface HabitDay {
   historyIndex: number;

@@ -1,8 +1,8 @@
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 
-import { getCurrentStreak } from '../rewards/streak';
 import { getMasterClassResult, listUnmarkedMasterClassIds, listWatchedMasterClassIds } from './masterClasses';
+import { getCurrentStreak } from '../rewards/streak';
 
 const masterClass = catalog.workouts.find('master-class-squat');
 

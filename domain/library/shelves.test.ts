@@ -4,8 +4,8 @@ import { buildFirstDayProfile } from '@/test/support/movePreferences';
 
 import { canAdaptWorkout, listWorkoutMoves } from '../body/replacement';
 import { findById, listUnique } from '../collections';
-import { isWorkoutSafe } from '../schedule/suitability';
 import { LEADING_WORKOUT_COUNT, listShelves, SHELF_IDS } from './shelves';
+import { isWorkoutSafe } from '../schedule/suitability';
 
 const shelves = listShelves(buildFirstDayProfile(), catalog);
 

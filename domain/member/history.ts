@@ -1,9 +1,9 @@
 import { listUnique, sumBy } from '../collections';
 import { countDaysBetween, toEpochDay, type DateKey } from '../dates';
-import { listPausedRanges } from '../schedule/pauses';
-import { getWorkoutRole } from '../schedule/workoutItemId';
 import { isInRanges } from './toggles';
 import type { Day, DayDigest, ItemType, Member, ScheduleItem, Summary } from './types';
+import { listPausedRanges } from '../schedule/pauses';
+import { getWorkoutRole } from '../schedule/workoutItemId';
 
 export const EMPTY_DIGEST: DayDigest = {
   workoutCount: 0,

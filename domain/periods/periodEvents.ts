@@ -1,5 +1,5 @@
-import { sortByStamp } from '../actions/stamp';
 import type { PeriodEvent } from './types';
+import { sortByStamp } from '../actions/stamp';
 
 function isOverriddenBy(event: PeriodEvent, other: PeriodEvent): boolean {
   return other.id === event.id && other.stamp >= event.stamp && other.date <= event.date;

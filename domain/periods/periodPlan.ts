@@ -2,9 +2,9 @@ import type { Stamp } from '../actions/stamp';
 import { PURPOSE_BY_STYLE, type WorkoutStyle } from '../catalog/vocabulary';
 import { listUnique } from '../collections';
 import type { DateKey } from '../dates';
+import { findPeriodOn } from './periods';
 import type { Summary } from '../member/types';
 import type { DayProfile, SessionTemplate } from '../schedule/types';
-import { findPeriodOn } from './periods';
 
 const MAX_MINUTES_BY_KIND = { away: 20, lowEnergy: 15 };
 const GENTLE_STYLES: WorkoutStyle[] = ['stretching', 'yoga'];

@@ -1,9 +1,9 @@
 import { sortByStamp } from '../actions/stamp';
 import { compareStrings, rankByScore } from '../collections';
 import { addDays, getEarlierDate, getLaterDate, type DateKey } from '../dates';
+import { PERIOD_KINDS, type Period, type PeriodEvent, type PeriodSettings } from './types';
 import type { ToggleEvent } from '../member/toggles';
 import type { Summary } from '../member/types';
-import { PERIOD_KINDS, type Period, type PeriodEvent, type PeriodSettings } from './types';
 
 /** The period id of the pauses in `Summary.pauseEvents`. */
 const TOGGLED_PAUSE_ID = 'toggledPause';

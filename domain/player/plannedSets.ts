@@ -1,3 +1,7 @@
+import { toEasierExercise } from './easierOption';
+import type { PlayerSession } from './session';
+import type { PlannedSet } from './setEntries';
+import { isSideSwitch, type Segment } from './timeline';
 import type { Catalog } from '../catalog/catalog';
 import type { Exercise, Workout } from '../catalog/schema';
 import type { Member } from '../member/types';
@@ -6,10 +10,6 @@ import type { DayProfile } from '../schedule/types';
 import { listMoveSessions } from '../sets/history';
 import { getMeasuredMove, isLoggedExercise } from '../sets/loggedExercises';
 import { isSameMove } from '../sets/moveSets';
-import { toEasierExercise } from './easierOption';
-import type { PlayerSession } from './session';
-import type { PlannedSet } from './setEntries';
-import { isSideSwitch, type Segment } from './timeline';
 
 export interface SetPlanInput {
   member: Member;

@@ -9,14 +9,14 @@ import type { Workout } from '../catalog/schema';
 import { findById } from '../collections';
 import { addDays, DAY_MS, getLocalDate, listDates, type DateKey } from '../dates';
 import { MAX_BACKDATE_DAYS } from '../limits';
+import { getTrainedMinutes, type PlayerSession } from './session';
+import { countCompletedSets, listCompletedMoves } from './setEntries';
 import { isUnloadedDay } from '../member/history';
 import type { Member } from '../member/types';
 import { getProgramDay, isEnrollmentItem } from '../schedule/enrollment';
 import { listWeekWorkouts } from '../schedule/programOverview';
 import { findSetLog } from '../sets/history';
 import { mergeMoveSets } from '../sets/moveSets';
-import { getTrainedMinutes, type PlayerSession } from './session';
-import { countCompletedSets, listCompletedMoves } from './setEntries';
 
 export type DatedAttempt = Attempt & { date: DateKey };
 

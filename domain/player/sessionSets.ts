@@ -1,5 +1,4 @@
 import { SECOND_MS } from '../dates';
-import type { LoggedSet } from '../sets/types';
 import {
   findCurrentSegment,
   getEndMs,
@@ -10,6 +9,7 @@ import {
 } from './session';
 import { getSetValues, updateSetEntry, type PlannedSet } from './setEntries';
 import type { Segment } from './timeline';
+import type { LoggedSet } from '../sets/types';
 
 /** A timed set that she leaves sooner than this is skipped, not logged. */
 const MIN_HELD_SECONDS = 5;

@@ -1,5 +1,5 @@
-import type { Exercise } from '../catalog/schema';
 import type { PlannedSet } from './setEntries';
+import type { Exercise } from '../catalog/schema';
 
 export const GET_READY_SECONDS = 10;
 export const SIDE_SWITCH_SECONDS = 5;

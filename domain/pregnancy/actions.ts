@@ -1,11 +1,11 @@
 import { z } from 'zod/v3';
 
+import { GENTLE_PROGRAM_ID } from './gentlePlan';
 import { defineAction } from '../actions/definition';
 import { refuseUnless } from '../actions/refusal';
 import { applyProfileChanges } from '../member/profileChanges';
 import { listReplanReadDates } from '../schedule/planEvents';
 import { isTodaysWorkoutDone } from '../schedule/programSwitch';
-import { GENTLE_PROGRAM_ID } from './gentlePlan';
 
 /** Clears her pregnancy or postnatal status and its dates, and starts the gentle plan. */
 export const leavePerinatalPlan = defineAction({

@@ -9,9 +9,9 @@ import {
   listPlannedWeeks,
 } from '@/test/support/stagePlans';
 
+import { GENTLE_PROGRAM_ID, isOnGentlePlan, shouldHidePerinatalContent } from './gentlePlan';
 import { getPublicRows } from '../community/publicRows';
 import { rankPrograms } from '../schedule/programRanking';
-import { GENTLE_PROGRAM_ID, isOnGentlePlan, shouldHidePerinatalContent } from './gentlePlan';
 
 function leavePlan(member = createPregnantMember(14)) {
   member.applyAction({ type: 'leavePerinatalPlan' });

@@ -2,10 +2,10 @@ import type { ActionContext } from '../actions/context';
 import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
 import type { DateKey } from '../dates';
+import { getLifeStage } from './stage';
 import type { Summary } from '../member/types';
 import { ORDINARY_STATUS } from '../schedule/ordinaryEnrollment';
 import { rankPrograms } from '../schedule/programRanking';
-import { getLifeStage } from './stage';
 
 /** The ordinary programs, best first, that she may start on `date`. Empty unless she is in the last postnatal stage. */
 export function listProgramsAfterRecovery(summary: Summary, date: DateKey, catalog: Catalog): Program[] {

@@ -1,5 +1,5 @@
-import type { DayProfile } from '../schedule/types';
 import { POSTNATAL_CHECK_WEEK } from './stage';
+import type { DayProfile } from '../schedule/types';
 
 const FULL_TERM_WEEK = 37;
 

@@ -2,9 +2,9 @@ import { createLocalMember, getDate } from '@/test/support/localMember';
 import { updateProfile } from '@/test/support/planActions';
 import { createPostnatalMember, createPregnantMember } from '@/test/support/stagePlans';
 
-import { getDayProfile } from '../schedule/dayProfile';
 import { listStagePrompts } from './prompts';
 import { getLifeStage } from './stage';
+import { getDayProfile } from '../schedule/dayProfile';
 
 /** The first day of each stage within 300 days of joining. */
 function getStageStartDays({ summary }) {

@@ -8,11 +8,11 @@ import {
   MAX_UTC_OFFSET_MINUTES,
   type DateKey,
 } from '../dates';
+import { isOnGentlePlan } from './gentlePlan';
+import type { LifeStage } from './types';
 import type { PlanProfile } from '../member/profile';
 import type { Summary } from '../member/types';
 import { countEffectiveEvents } from '../schedule/planEvents';
-import { isOnGentlePlan } from './gentlePlan';
-import type { LifeStage } from './types';
 
 /** A due date is this many days after the start of week 0. */
 export const TERM_DAYS = 280;

@@ -8,9 +8,9 @@ import {
   sumMinutes,
 } from '@/test/support/stagePlans';
 
+import { getStageWeek } from './stageWeeks';
 import { BODY_LIMITS, POSTNATAL_STAGE_KINDS } from '../catalog/vocabulary';
 import { getDayMinutes } from '../member/trainingDays';
-import { getStageWeek } from './stageWeeks';
 
 const THREE_DAYS = { mon: null, wed: null, fri: null };
 const FIVE_DAYS = { ...THREE_DAYS, tue: null, sat: null };

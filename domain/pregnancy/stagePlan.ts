@@ -2,11 +2,11 @@ import type { Program } from '../catalog/schema';
 import { rankByScore, sumBy } from '../collections';
 import { addDays, countDaysBetween, type DateKey } from '../dates';
 import { MAX_ENROLLMENT_WEEKS, MIN_MINUTES_PER_DAY } from '../limits';
-import type { PlanProfile } from '../member/profile';
-import type { DayProfile, SessionTemplate, WeekPosition } from '../schedule/types';
 import { GENTLE_PROGRAM_ID } from './gentlePlan';
 import { getRecoveryTimings, MAX_OVERDUE_DAYS } from './stage';
 import { getStageWeek, type StageWeek } from './stageWeeks';
+import type { PlanProfile } from '../member/profile';
+import type { DayProfile, SessionTemplate, WeekPosition } from '../schedule/types';
 
 const WALK_MINUTES = [5, 10, 15, 20, 25, 30, 40, 45, 60];
 

@@ -1,10 +1,10 @@
+import { isPerinatalStyle } from './gentlePlan';
+import { POSTNATAL_CHECK_WEEK } from './stage';
+import type { LifeStage } from './types';
 import type { Catalog } from '../catalog/catalog';
 import type { Move, Workout } from '../catalog/schema';
 import { POSTNATAL_STAGE_KINDS, type PostnatalStageKind } from '../catalog/vocabulary';
 import type { DayProfile } from '../schedule/types';
-import { isPerinatalStyle } from './gentlePlan';
-import { POSTNATAL_CHECK_WEEK } from './stage';
-import type { LifeStage } from './types';
 
 const MAX_REST_STAGE_MINUTES = 5;
 const MAX_WALK_MINUTES_BEFORE_CHECK = 30;

@@ -1,9 +1,9 @@
-import { listAvailableEquipment } from '../body/equipmentAccess';
-import type { BodyLimit, WorkoutPurpose, WorkoutStyle } from '../catalog/vocabulary';
-import type { DayProfile, SessionTemplate } from '../schedule/types';
 import { POSTNATAL_CHECK_WEEK } from './stage';
 import { getMaxRecoveryWalkMinutes } from './stageRules';
 import type { LifeStage } from './types';
+import { listAvailableEquipment } from '../body/equipmentAccess';
+import type { BodyLimit, WorkoutPurpose, WorkoutStyle } from '../catalog/vocabulary';
+import type { DayProfile, SessionTemplate } from '../schedule/types';
 
 export interface StageWeek {
   /** The session of each training day, in order and repeating. `minutes` is its maximum. Null is a walk alone. */

@@ -1,7 +1,7 @@
-import type { MoveProgression } from '../catalog/schema';
-import type { PregnancyStatus } from '../catalog/vocabulary';
 import { getLoad } from './load';
 import { RESTART_AFTER_DAYS, type MoveHistory } from './moveHistory';
+import type { MoveProgression } from '../catalog/schema';
+import type { PregnancyStatus } from '../catalog/vocabulary';
 
 const MAX_BREAK_DAYS = 14;
 const MAX_EFFORT = 5;

@@ -1,6 +1,6 @@
+import { getLoad } from './load';
 import type { Move } from '../catalog/schema';
 import type { LoggedSet } from '../sets/types';
-import { getLoad } from './load';
 
 export type Gain =
   | { kind: 'weight' | 'assistance'; differenceKg: number }

@@ -1,12 +1,12 @@
+import { findSetGain, type Gain } from './gain';
 import type { Catalog } from '../catalog/catalog';
 import type { Move } from '../catalog/schema';
 import { sumBy } from '../collections';
+import { listEasierSteps, listHarderSteps } from './ladderMoves';
+import { getBestSet, getLoad } from './load';
 import type { Member } from '../member/types';
 import { listMoveSessions } from '../sets/history';
 import type { LoggedSet, MoveSession, MoveSets, SetLog } from '../sets/types';
-import { findSetGain, type Gain } from './gain';
-import { listEasierSteps, listHarderSteps } from './ladderMoves';
-import { getBestSet, getLoad } from './load';
 
 export interface Improvement {
   move: Move;

@@ -1,11 +1,11 @@
-import { getMoveDisplayFields, replaceExerciseMove } from '../body/replaceExercise';
-import type { Exercise, Move } from '../catalog/schema';
-import { SIDE_SWITCH_SECONDS } from '../player/timeline';
-import type { DayProfile } from '../schedule/types';
 import type { ProgressionContext } from './context';
 import { isProgressiveMove } from './load';
 import { prescribeSet } from './prescribeSet';
 import type { ProgressiveMove } from './types';
+import { getMoveDisplayFields, replaceExerciseMove } from '../body/replaceExercise';
+import type { Exercise, Move } from '../catalog/schema';
+import { SIDE_SWITCH_SECONDS } from '../player/timeline';
+import type { DayProfile } from '../schedule/types';
 
 interface StepMoves {
   stepMove: ProgressiveMove;

@@ -1,7 +1,7 @@
-import type { Catalog } from '../catalog/catalog';
-import type { Move } from '../catalog/schema';
 import { isProgressiveMove } from './load';
 import type { ProgressiveMove } from './types';
+import type { Catalog } from '../catalog/catalog';
+import type { Move } from '../catalog/schema';
 
 /** Follows `link` from `move`, nearest first. Stops before a move would repeat. */
 function listLinkedMoves(

@@ -1,11 +1,11 @@
-import { isLadderStepSuitable } from '../body/moveSuitability';
-import type { DayProfile } from '../schedule/types';
 import type { ProgressionContext } from './context';
 import { listEasierSteps, listHarderSteps } from './ladderMoves';
 import { isProgressiveMove, isWeightedLoadKind } from './load';
 import { findMoveHistory, isSelfPacedSession, listPastSessions } from './moveHistory';
 import { prescribeSet } from './prescribeSet';
 import type { LadderChange, ProgressiveMove, SuggestionReason } from './types';
+import { isLadderStepSuitable } from '../body/moveSuitability';
+import type { DayProfile } from '../schedule/types';
 
 export interface LadderStep {
   move: ProgressiveMove;

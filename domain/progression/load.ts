@@ -1,8 +1,8 @@
+import type { ProgressiveMove } from './types';
 import type { Move } from '../catalog/schema';
 import type { LoadKind } from '../catalog/vocabulary';
 import type { LoggedSet } from '../sets/types';
 import { toDisplayWeight } from '../sets/weight';
-import type { ProgressiveMove } from './types';
 
 /** The smallest difference in load, 0.05 kg, scores more than the largest amount of a set. */
 const SCORE_PER_KG = 100_000;

@@ -3,13 +3,13 @@ import type { Move } from '../catalog/schema';
 import { REGIONS_BY_AREA } from '../catalog/vocabulary';
 import { rankByScore, sumBy } from '../collections';
 import { countDaysBetween, type DateKey } from '../dates';
-import { findBirthDate } from '../pregnancy/stage';
-import { findSessionEffort, listMoveSessions, listSetLogs } from '../sets/history';
-import type { LoggedSet, MoveSession } from '../sets/types';
 import type { ProgressionContext } from './context';
 import { isWeightedLoadKind } from './load';
 import type { ProgressiveMove } from './types';
 import { isLimitedToOwnedWeights } from './weightScale';
+import { findBirthDate } from '../pregnancy/stage';
+import { findSessionEffort, listMoveSessions, listSetLogs } from '../sets/history';
+import type { LoggedSet, MoveSession } from '../sets/types';
 
 export const RESTART_AFTER_DAYS = 56;
 

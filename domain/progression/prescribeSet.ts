@@ -1,5 +1,3 @@
-import type { MoveProgression } from '../catalog/schema';
-import type { LoggedSet } from '../sets/types';
 import type { ProgressionContext } from './context';
 import { decideProgression } from './decision';
 import { isWeightedLoadKind } from './load';
@@ -15,6 +13,8 @@ import {
   findNextWeight,
   type WeightScale,
 } from './weightScale';
+import type { MoveProgression } from '../catalog/schema';
+import type { LoggedSet } from '../sets/types';
 
 /** After a break, the amount is reduced instead if the next easier weight differs by more than this ratio. */
 const MAX_BREAK_DELOAD_RATIO = 0.3;

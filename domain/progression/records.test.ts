@@ -1,9 +1,9 @@
 import { getDate } from '@/test/support/localMember';
 import { createLiftingMember, singleMoveCatalog as catalog } from '@/test/support/singleMoveWorkouts';
 
-import { findSetLog } from '../sets/history';
 import { listImprovements } from './improvements';
 import { findMoveRecords, listLoggedMoves, listMoveTrend, listRecordSessions } from './records';
+import { findSetLog } from '../sets/history';
 
 const SQUAT = 'barbell-back-squat';
 const squat = catalog.moves.find(SQUAT);

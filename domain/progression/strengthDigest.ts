@@ -1,10 +1,10 @@
 import type { Catalog } from '../catalog/catalog';
 import { sumBy } from '../collections';
-import { countSets, getMoveKey } from '../sets/moveSets';
-import type { LoggedSet, SetLog } from '../sets/types';
 import { findSetGain } from './gain';
 import { getBestSet } from './load';
 import type { StrengthDigest } from './types';
+import { countSets, getMoveKey } from '../sets/moveSets';
+import type { LoggedSet, SetLog } from '../sets/types';
 
 function countImprovements(setLogs: SetLog[], catalog: Catalog): number {
   const previousSetsByMoveKey = new Map<string, LoggedSet>();

@@ -1,10 +1,10 @@
 import type { Catalog } from '../catalog/catalog';
 import type { Exercise } from '../catalog/schema';
 import type { DateKey } from '../dates';
-import type { Member } from '../member/types';
 import { isProgressiveMove } from './load';
 import { prescribeSet } from './prescribeSet';
 import type { LadderChange, SetSuggestion } from './types';
+import type { Member } from '../member/types';
 
 interface SuggestionQuery {
   /** From `listMemberExercises`, or the easier option of such an exercise. */

@@ -1,9 +1,9 @@
 import { catalog } from '@/test/support/catalog';
 import { followStrengthProgram } from '@/test/support/strengthProgram';
 
-import { toWeightKg } from '../sets/weight';
 import { listHarderSteps } from './ladderMoves';
 import { findMoveRecords } from './records';
+import { toWeightKg } from '../sets/weight';
 
 const GYM = { places: ['gym'], minutesPerDay: 45 };
 const HOME = { level: 'advanced', equipment: ['dumbbells'], minutesPerDay: 45 };

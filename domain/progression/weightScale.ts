@@ -1,12 +1,12 @@
 import { isGymOnly } from '../catalog/places';
 import type { LoadKind } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
-import type { Units } from '../progress/measures';
-import { toDisplayWeight } from '../sets/weight';
 import type { ProgressionContext } from './context';
 import { getLoad, isWeightedLoadKind } from './load';
 import { listOwnedWeightsKg } from './ownedWeights';
 import { listGridWeightsKg, WEIGHT_GRIDS } from './weightSteps';
+import type { Units } from '../progress/measures';
+import { toDisplayWeight } from '../sets/weight';
 
 export const DELOAD_RATIO = 0.1;
 

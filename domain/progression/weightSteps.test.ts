@@ -1,8 +1,8 @@
 import { catalog } from '@/test/support/catalog';
 
 import { MAX_SET_WEIGHT_KG } from '../limits';
-import { toDisplayWeight, toWeightKg } from '../sets/weight';
 import { stepWeight } from './weightSteps';
+import { toDisplayWeight, toWeightKg } from '../sets/weight';
 
 function stepDisplayWeight({ units, moveId, from, direction, owned = [] }) {
   const ownedWeightsKg = { dumbbells: owned.map((value) => toWeightKg(value, units)), kettlebell: [] };

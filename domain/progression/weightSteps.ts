@@ -1,10 +1,10 @@
 import type { Move } from '../catalog/schema';
 import { MAX_SET_WEIGHT_KG } from '../limits';
+import { isWeightedLoadKind, type WeightedLoadKind } from './load';
+import { listOwnedWeightsKg, mergeWeights } from './ownedWeights';
 import type { Profile } from '../member/profile';
 import type { Units } from '../progress/measures';
 import { toDisplayWeight, toWeightKg } from '../sets/weight';
-import { isWeightedLoadKind, type WeightedLoadKind } from './load';
-import { listOwnedWeightsKg, mergeWeights } from './ownedWeights';
 
 /** The weights that a gym has, in display values: `smallStep` apart below `largeStepFrom`, then `largeStep` apart. */
 interface WeightGrid {

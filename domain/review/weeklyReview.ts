@@ -15,9 +15,6 @@ export const WEEKLY_MINUTES_GUIDELINE = 150;
 /** The week in which she joined is reviewed only if she was a member for this many of its days. */
 const MIN_REVIEWED_DAYS = 4;
 
-/** The lowest `weightedDayCount`, out of 7, at which a habit can be the week's win. */
-const MIN_WINNING_DAY_COUNT = 5;
-
 export function getWeekTotals(summary: Summary, weekStart: DateKey) {
   const digests = listWeekDates(weekStart).map((date) => getDigest(summary, date));
   return {

@@ -1,5 +1,9 @@
 import { z } from 'zod/v3';
 
+import { getMealItemId } from './items';
+import { addPlanEvent, listReplanReadDates } from './planEvents';
+import { isProgramSafe, isRecipeSuitable } from './suitability';
+import { getWorkoutRole, workoutItemIdSchema } from './workoutItemId';
 import { isLoggableDate, isPlannableDate } from '../actions/dateRules';
 import { defineAction } from '../actions/definition';
 import { refuseUnless } from '../actions/refusal';
@@ -7,7 +11,6 @@ import { isNewerStamp } from '../actions/stamp';
 import { saveDay, updateFacts } from '../activity/saveDay';
 import { MEAL_SLOTS } from '../catalog/vocabulary';
 import { findById, upsertById } from '../collections';
-import { mergeProfile, pickPlanFields, STATUS_RESETS } from '../member/profileChanges';
 import { getGraceDate } from '../dates';
 import { addToggleEvent } from '../member/toggles';
 import { GENTLE_PROGRAM_ID, isOnGentlePlan } from '../pregnancy/gentlePlan';
@@ -16,12 +19,9 @@ import { dateKeySchema, idSchema } from '../validation';
 import { getDay, replanDates, replanWith } from './dayPlan';
 import { createIntensityChange } from './effortOffer';
 import { isEnrollmentItem } from './enrollment';
-import { isPausedOn } from './pauses';
-import { getMealItemId } from './items';
 import { ORDINARY_STATUS, recordOrdinaryEnrollment } from './ordinaryEnrollment';
-import { addPlanEvent, listReplanReadDates } from './planEvents';
+import { isPausedOn } from './pauses';
 import { addEnrollment, isTodaysWorkoutDone } from './programSwitch';
-import { isProgramSafe, isRecipeSuitable } from './suitability';
 import {
   assertSafeWorkout,
   getMoveDayIndex,
@@ -30,7 +30,7 @@ import {
   saveMove,
   saveSwap,
 } from './workoutChanges';
-import { getWorkoutRole, workoutItemIdSchema } from './workoutItemId';
+import { mergeProfile, pickPlanFields, STATUS_RESETS } from '../member/profileChanges';
 
 /** Bounds the program day of a move, which can lie before the program's start or after its end. */
 const MAX_DAY_INDEX = 1_000;

@@ -1,11 +1,11 @@
 import type { DateKey } from '../dates';
+import { countEffectiveEvents, mergeEventChanges } from './planEvents';
+import type { DayProfile } from './types';
 import type { Profile } from '../member/profile';
 import { getDayMinutes } from '../member/trainingDays';
 import type { Summary } from '../member/types';
 import { applyPeriodToProfile, findPeriodKind } from '../periods/periodPlan';
 import { getLifeStage } from '../pregnancy/stage';
-import { countEffectiveEvents, mergeEventChanges } from './planEvents';
-import type { DayProfile } from './types';
 
 /** Her settings without the changes that she made after `date`. */
 export function getPlanProfileOn({ profile, planEvents }: Summary, date: DateKey): Profile {

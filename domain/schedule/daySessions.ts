@@ -1,13 +1,7 @@
 import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
 import { sumBy } from '../collections';
-import type { PlanProfile } from '../member/profile';
-import { createTrainingDays, getWeekdayMinutes, type TrainingDays } from '../member/trainingDays';
-import type { Summary } from '../member/types';
-import { applyPeriodToSessions } from '../periods/periodPlan';
-import { isPostnatalRestDay } from '../pregnancy/stage';
-import { listStageSessions } from '../pregnancy/stagePlan';
-import { getDayProfile, getPlanProfileOn } from './dayProfile';
+import { getPlanProfileOn } from './dayProfile';
 import { getWorkoutItemId } from './enrollment';
 import {
   createLightSession,
@@ -23,6 +17,12 @@ import {
   listWorkoutDays,
   type WorkoutDay,
 } from './workoutDays';
+import type { PlanProfile } from '../member/profile';
+import { createTrainingDays, getWeekdayMinutes, type TrainingDays } from '../member/trainingDays';
+import type { Summary } from '../member/types';
+import { applyPeriodToSessions } from '../periods/periodPlan';
+import { isPostnatalRestDay } from '../pregnancy/stage';
+import { listStageSessions } from '../pregnancy/stagePlan';
 
 export const OPTIONAL_WORKOUT_MINUTES = 10;
 

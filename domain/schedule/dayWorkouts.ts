@@ -4,7 +4,6 @@ import type { Level, WorkoutPurpose } from '../catalog/vocabulary';
 import { sumBy } from '../collections';
 import { addDays, countDaysBetween, type DateKey } from '../dates';
 import { MAX_WORKOUTS_PER_DAY } from '../limits';
-import type { IntensityChange, Summary } from '../member/types';
 import { getDayProfile } from './dayProfile';
 import { isOptionalDay, listDaySessions, OPTIONAL_WORKOUT_MINUTES } from './daySessions';
 import { getProgramDayIndex } from './enrollment';
@@ -13,6 +12,7 @@ import { createLightSession, getMaxDayMinutes, SHORTEST_SESSION_MINUTES } from '
 import { chooseSessionWorkout, isOrdinaryDay, isWalk } from './sessionWorkout';
 import type { DayProfile, SessionTemplate } from './types';
 import { getIndexWeek, type WorkoutDay } from './workoutDays';
+import type { IntensityChange, Summary } from '../member/types';
 
 /** On an ordinary day, time beyond these goes to another workout. */
 const MAX_TARGET_MINUTES: Record<WorkoutPurpose, number> = {

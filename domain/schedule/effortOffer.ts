@@ -1,14 +1,14 @@
 import type { Catalog } from '../catalog/catalog';
+import { getLevelIndex } from '../catalog/levels';
 import { LEVELS, type Level } from '../catalog/vocabulary';
 import { sumBy } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
-import { findLoggedMasterClass } from '../library/masterClasses';
-import { findPeriodKind } from '../periods/periodPlan';
 import { getEnrollmentState } from './enrollment';
-import { getLevelIndex } from '../catalog/levels';
 import { getWorkoutLoad } from './workoutChoice';
 import { createWorkoutPlanner } from './workoutPlan';
+import { findLoggedMasterClass } from '../library/masterClasses';
 import type { IntensityChange, Member } from '../member/types';
+import { findPeriodKind } from '../periods/periodPlan';
 
 const RATING_LOOKBACK_DAYS = 21;
 const TOO_HARD_EFFORT = 5;

@@ -3,8 +3,8 @@ import { sortByStamp } from '../actions/stamp';
 import type { Program, WorkoutTemplate } from '../catalog/schema';
 import { findById, sumBy } from '../collections';
 import { fromEpochDay, toEpochDay, type DateKey } from '../dates';
-import type { Enrollment, Summary } from '../member/types';
 import { isPausedOn, listPausedRanges } from './pauses';
+import type { Enrollment, Summary } from '../member/types';
 
 /** The local hour from which a program starts too late in the day for a full workout. */
 const LATE_START_HOUR = 21;

@@ -9,10 +9,10 @@ import {
 } from '@/test/support/planActions';
 import { playWorkout } from '@/test/support/playWorkout';
 
-import { createTickAction } from '../actions/payloads';
-import { getWeeklyReview } from '../review/weeklyReview';
 import { findLatestMissedWorkout } from './alternatives';
 import { getPartialMinutes } from './itemProgress';
+import { createTickAction } from '../actions/payloads';
+import { getWeeklyReview } from '../review/weeklyReview';
 
 const FRIDAY = 4;
 const SATURDAY = 5;

@@ -1,10 +1,8 @@
-import { compareAttempts, listAttempts, type Attempt } from '../activity/attempts';
 import { saveDay } from '../activity/saveDay';
 import { listMergeReadDates, saveDayWithLogs } from '../activity/workoutLogs';
 import type { Catalog } from '../catalog/catalog';
 import { findById, listUnique, removeById } from '../collections';
 import type { DateKey } from '../dates';
-import type { Day, Member, ScheduleItem, Summary } from '../member/types';
 import { getDay, replanDates } from './dayPlan';
 import { findItemEnrollment, parseItemDayIndex } from './enrollment';
 import { getFirstReplannableDate } from './horizon';
@@ -13,6 +11,8 @@ import { listItemMoves } from './overrides';
 import { getIndexWeek, getWorkoutDayDate, listWorkoutDays } from './workoutDays';
 import { getMainItemId } from './workoutItemId';
 import { hasPlanChangeInWeek } from './workoutPlan';
+import { compareAttempts, listAttempts, type Attempt } from '../activity/attempts';
+import type { Day, Member, ScheduleItem, Summary } from '../member/types';
 
 interface Placement {
   item: ScheduleItem;

@@ -2,9 +2,9 @@ import { listAttempts, listItemAttempts } from '../activity/attempts';
 import type { Workout } from '../catalog/schema';
 import { findById } from '../collections';
 import type { DateKey } from '../dates';
-import type { Day, Member, Summary } from '../member/types';
-import { findWorkoutItemDate } from './workoutDays';
 import { listItemDays } from './itemPlacement';
+import { findWorkoutItemDate } from './workoutDays';
+import type { Day, Member, Summary } from '../member/types';
 
 /** The minutes of the log that completes item `itemId` of `day`. The listed minutes if that log is not loaded. */
 export function getCompletedMinutes(day: Day | undefined, itemId: string, workout: Workout): number {

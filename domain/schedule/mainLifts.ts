@@ -1,8 +1,8 @@
+import { hasSameFocus } from './workoutChoice';
 import { getLevelIndex } from '../catalog/levels';
 import { isGymOnly } from '../catalog/places';
 import type { Workout } from '../catalog/schema';
 import type { BodyArea, Equipment } from '../catalog/vocabulary';
-import { hasSameFocus } from './workoutChoice';
 
 /** In ascending order of how far the load can be raised. A gym ranks above all of them. */
 const HOME_EQUIPMENT_ORDER: Equipment[] = ['resistanceBand', 'kettlebell', 'dumbbells'];

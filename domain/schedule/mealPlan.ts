@@ -1,11 +1,11 @@
 import { createExtraMealItem, createMealItem } from './items';
 import { pickForDate } from './rotation';
 import { isRecipeSuitable } from './suitability';
-import type { PlanProfile } from '../member/profile';
 import type { Catalog } from '../catalog/catalog';
 import type { Recipe } from '../catalog/schema';
 import { MEAL_SLOTS, type MealSlot, type RecipeCategory } from '../catalog/vocabulary';
 import type { DateKey } from '../dates';
+import type { PlanProfile } from '../member/profile';
 import type { Day, ScheduleItem, Summary } from '../member/types';
 
 export const SLOT_BY_CATEGORY: Record<RecipeCategory, MealSlot> = {

@@ -2,9 +2,9 @@ import { rankByScore } from '../collections';
 import { fromEpochDay, toEpochDay, type DateKey } from '../dates';
 import { isInRanges, type DayRange } from '../member/toggles';
 import type { Summary } from '../member/types';
+import { memoizeByIdentity } from '../memoize';
 import { listPeriods } from '../periods/periods';
 import type { Period } from '../periods/types';
-import { memoizeByIdentity } from '../memoize';
 
 function getDayRange({ fromDate, toDate }: Period): DayRange {
   return { start: toEpochDay(fromDate), end: toDate ? toEpochDay(toDate) + 1 : Infinity };

@@ -1,12 +1,12 @@
 import { rankGoals } from './goals';
+import type { Catalog } from '../catalog/catalog';
 import { getLevelIndex, isWithinLevel } from '../catalog/levels';
 import { isGymOnly } from '../catalog/places';
+import type { Program } from '../catalog/schema';
 import { MIN_GYM_MINUTES } from '../limits';
 import { hasSharedPlace, isProgramSafe } from './suitability';
 import type { PlanProfile } from '../member/profile';
 import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
-import type { Catalog } from '../catalog/catalog';
-import type { Program } from '../catalog/schema';
 
 /** True if the gym is one of her places, and one of her days is long enough for a gym workout. */
 function canTrainAtGym({ places, trainingDays, minutesPerDay }: PlanProfile): boolean {

@@ -1,12 +1,12 @@
 import type { Catalog } from '../catalog/catalog';
 import { listUnique } from '../collections';
 import { getLaterDate } from '../dates';
-import type { Enrollment, Summary } from '../member/types';
-import { getEnrollmentWeeks } from '../pregnancy/stagePlan';
 import { listMainDayIndexes } from './daySessions';
 import { getEnrollmentState } from './enrollment';
 import { getFirstReplannableDate, getLatestOpenedDate } from './horizon';
 import { getWorkoutDayDate } from './workoutDays';
+import type { Enrollment, Summary } from '../member/types';
+import { getEnrollmentWeeks } from '../pregnancy/stagePlan';
 
 /**
  * Her enrollment with the length and the workout days that her settings and her program in `catalog` give. The days

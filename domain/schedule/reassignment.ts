@@ -1,9 +1,9 @@
-import { isGymOnly } from '../catalog/places';
 import { rankPrograms } from './programRanking';
 import { isProgramSafe } from './suitability';
-import { PLAN_FIELDS, type Profile } from '../member/profile';
 import type { Catalog } from '../catalog/catalog';
+import { isGymOnly } from '../catalog/places';
 import type { Program } from '../catalog/schema';
+import { PLAN_FIELDS, type Profile } from '../member/profile';
 import type { Summary } from '../member/types';
 import { GENTLE_PROGRAM_ID, isOnGentlePlan } from '../pregnancy/gentlePlan';
 

@@ -1,8 +1,8 @@
 import { isExtraMeal } from './items';
-import type { PlanProfile } from '../member/profile';
 import type { Catalog } from '../catalog/catalog';
 import type { Recipe } from '../catalog/schema';
 import { sumBy } from '../collections';
+import type { PlanProfile } from '../member/profile';
 import type { Day } from '../member/types';
 
 const SERVING_STEPS = [1.5, 2, 2.5];

@@ -1,3 +1,4 @@
+import type { DayProfile } from './types';
 import { hasRequiredEquipment } from '../body/equipmentAccess';
 import { canAdaptWorkout } from '../body/replacement';
 import type { Catalog } from '../catalog/catalog';
@@ -6,7 +7,6 @@ import type { Program, Recipe, Workout } from '../catalog/schema';
 import type { PregnancyStatus } from '../catalog/vocabulary';
 import type { PlanProfile } from '../member/profile';
 import { isWorkoutAllowedInStage } from '../pregnancy/stageRules';
-import type { DayProfile } from './types';
 
 /** The pregnancy status that `workout` is written for, or null for a general workout. */
 export function getWorkoutAudience(workout: Workout): PregnancyStatus | null {

@@ -6,8 +6,8 @@ import {
   type WorkoutPurpose,
 } from '../catalog/vocabulary';
 import { rankByScore, sumBy } from '../collections';
-import { countDaysUntil, type Weekday } from '../member/trainingDays';
 import { PURPOSE_BY_GOAL, type WeekGoals } from './goals';
+import { countDaysUntil, type Weekday } from '../member/trainingDays';
 
 // The layout treats the week as a cycle, so that its last day and the next week's first also leave time to recover.
 

@@ -1,13 +1,13 @@
+import { getWorkoutAudience } from './suitability';
+import type { DayProfile, SessionTemplate } from './types';
 import { listAvailableEquipment } from '../body/equipmentAccess';
 import { isMoveWithinLimits } from '../body/limits';
 import type { Catalog } from '../catalog/catalog';
+import { getLevelIndex } from '../catalog/levels';
 import { hasWeights, isGymOnly } from '../catalog/places';
 import type { Workout } from '../catalog/schema';
 import { REGIONS_BY_AREA, type BodyArea, type BodyRegion, type WorkoutStyle } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
-import { getLevelIndex } from '../catalog/levels';
-import { getWorkoutAudience } from './suitability';
-import type { DayProfile, SessionTemplate } from './types';
 import type { IntensityChange } from '../member/types';
 
 /** Relative effort per minute, used only to tell an easier workout from a harder one. */

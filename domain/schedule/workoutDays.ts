@@ -1,9 +1,9 @@
 import { findById, rankByScore } from '../collections';
 import { getWeekdayIndex, type DateKey } from '../dates';
-import { countDaysUntil, getWeekday, getWeekdayAt, type Weekday } from '../member/trainingDays';
-import type { Summary } from '../member/types';
 import { getProgramDayDate, getProgramDayIndex, parseItemDayIndex } from './enrollment';
 import { getMainItemId } from './workoutItemId';
+import { countDaysUntil, getWeekday, getWeekdayAt, type Weekday } from '../member/trainingDays';
+import type { Summary } from '../member/types';
 
 // A workout's day index names a weekday of a program week. It equals the program day until a pause shifts the
 // program's weeks against the calendar. Items, swaps and moves use it, so they keep their weekday after a pause.

@@ -11,12 +11,12 @@ import { buildPlan } from '@/test/support/planGrid';
 
 import { createTickAction } from '../actions/payloads';
 import { listUnique, sumBy } from '../collections';
-import { getDigest } from '../member/history';
-import { getWeekday } from '../member/trainingDays';
 import { findLatestMissedWorkout } from './alternatives';
 import { countCompletedWorkouts } from './enrollment';
 import { getAdherencePercent } from './programOverview';
 import { getWorkoutRole } from './workoutItemId';
+import { getDigest } from '../member/history';
+import { getWeekday } from '../member/trainingDays';
 
 // A local member joins on a Monday, which is day 0.
 

@@ -2,7 +2,6 @@ import type { Catalog } from '../catalog/catalog';
 import { findById, listUnique } from '../collections';
 import type { DateKey } from '../dates';
 import { MAX_WORKOUTS_PER_DAY } from '../limits';
-import type { ScheduleItem, Summary } from '../member/types';
 import { planDayWorkouts, type DatedWorkout, type DayWorkouts } from './dayWorkouts';
 import { getProgramDay, getProgramDayIndex, getWorkoutItemId, parseItemDayIndex } from './enrollment';
 import { createWorkoutItem } from './items';
@@ -13,6 +12,7 @@ import {
   listWorkoutDays,
   type WorkoutDay,
 } from './workoutDays';
+import type { ScheduleItem, Summary } from '../member/types';
 
 export interface DatedItem {
   item: ScheduleItem;

@@ -1,5 +1,5 @@
-import type { SetMeasure } from '../catalog/vocabulary';
 import type { MoveSets, SetLog } from './types';
+import type { SetMeasure } from '../catalog/vocabulary';
 
 // A set takes about 10 bytes as a JSON tuple, and over 30 as a Firestore map.
 

@@ -1,6 +1,6 @@
+import type { MeasuredMove } from './moveSets';
 import type { Catalog } from '../catalog/catalog';
 import type { Exercise } from '../catalog/schema';
-import type { MeasuredMove } from './moveSets';
 
 export function getMeasuredMove({ moveId, reps }: Exercise): MeasuredMove {
   return { moveId, measure: reps === undefined ? 'seconds' : 'reps' };

@@ -2,9 +2,9 @@ import { catalog } from '@/test/support/catalog';
 import { createLocalAction, createLocalMember, getDate } from '@/test/support/localMember';
 import { createLocalSession } from '@/test/support/playWorkout';
 
+import { findSessionEffort, findSetLog, listMoveSessions, listSetLogs } from './history';
 import { listCorrectionActions } from '../actions/payloads';
 import { parseAction } from '../actions/schema';
-import { findSessionEffort, findSetLog, listMoveSessions, listSetLogs } from './history';
 import { createFinishAction, createSessionSetsAction, isSessionCovered } from '../player/sessionLog';
 
 const date = getDate(0);

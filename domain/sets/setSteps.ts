@@ -1,9 +1,9 @@
+import { AMOUNT_SCHEMAS } from './schema';
+import type { LoggedSet } from './types';
 import type { Move } from '../catalog/schema';
 import type { SetMeasure } from '../catalog/vocabulary';
 import type { Profile } from '../member/profile';
 import { stepWeight } from '../progression/weightSteps';
-import { AMOUNT_SCHEMAS } from './schema';
-import type { LoggedSet } from './types';
 
 const AMOUNT_STEPS: Record<SetMeasure, number> = { reps: 1, seconds: 5 };
 

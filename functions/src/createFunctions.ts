@@ -7,8 +7,8 @@ import {
   threadRequestSchema,
 } from '@/domain/community/requests';
 import { FUNCTIONS_REGION } from '@/domain/functionsRegion';
-import { reportRequestSchema } from '@/domain/moderation/reports';
 import { PURGE_INTERVAL_HOURS } from '@/domain/member/deletion';
+import { reportRequestSchema } from '@/domain/moderation/reports';
 import { initializeApp } from 'firebase-admin/app';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
@@ -20,10 +20,10 @@ import { changeConnection } from './community/changeConnection';
 import { sendMessage } from './community/messages';
 import { migratePeerRows } from './community/migratePeerRows';
 import { clearPastTrainingDates } from './community/publicCopies';
-import { exportData } from './dataExport';
 import { backfillUnreadCounts, markThreadRead } from './community/unreadCounts';
-import type { ServerServices } from './services';
+import { exportData } from './dataExport';
 import { submitReport } from './moderation/reports';
+import type { ServerServices } from './services';
 import { adjustPlan } from './staff/adjustPlan';
 import { assignWaitingMembers } from './staff/assignment';
 import { flagUnansweredThreads } from './staff/flagThreads';

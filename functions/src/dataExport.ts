@@ -1,3 +1,7 @@
+import { getPublicRows } from '@/domain/community/publicRows';
+import type { DataExport } from '@/domain/member/dataExport';
+import { decodeSummary, type StoredSummary } from '@/domain/member/storedFormat';
+import { decodeSetLogs } from '@/domain/sets/encoding';
 import { getAuth } from 'firebase-admin/auth';
 import {
   getFirestore,
@@ -6,11 +10,6 @@ import {
   type DocumentSnapshot,
   type Query,
 } from 'firebase-admin/firestore';
-
-import { getPublicRows } from '@/domain/community/publicRows';
-import type { DataExport } from '@/domain/member/dataExport';
-import { decodeSummary, type StoredSummary } from '@/domain/member/storedFormat';
-import { decodeSetLogs } from '@/domain/sets/encoding';
 
 import type { CallContext } from './callable';
 import type { ServerMediaStorage } from './mediaStorage';

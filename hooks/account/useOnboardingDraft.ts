@@ -1,8 +1,8 @@
 import { applyDefaultAnswers } from '@/domain/member/defaultAnswers';
 import type { OnboardingAnswers } from '@/domain/member/profile';
 import { publicNameSchema } from '@/domain/moderation/publicName';
-import { onboardingStore, type OnboardingDraft } from '@/stores/onboarding.store';
 import { useAuthStore } from '@/stores/auth.store';
+import { onboardingStore, type OnboardingDraft } from '@/stores/onboarding.store';
 
 function updateDraft(changes: Partial<OnboardingDraft>): void {
   void onboardingStore.setValue({ ...onboardingStore.getValue(), ...changes });

@@ -11,9 +11,9 @@ import { getBackend } from '@/lib/services';
 import { fetchMirror } from '@/lib/sync/fetchMirror';
 import type { Mirror } from '@/lib/sync/mirror';
 import { t } from '@/locales';
+import { useAuthStore } from '@/stores/auth.store';
 import { useCatalogStore } from '@/stores/catalog.store';
 import { useDeviceStore } from '@/stores/device.store';
-import { useAuthStore } from '@/stores/auth.store';
 import { createMemberState, type MemberState } from '@/stores/memberState.store';
 import { showToast } from '@/stores/toast.store';
 

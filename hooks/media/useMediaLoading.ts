@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useDeviceStore } from '@/stores/device.store';
 
-import { useHasLasted } from '../device/useHasLasted';
 import { useMediaLocations } from './useMediaUrl';
+import { useHasLasted } from '../device/useHasLasted';
 
 const ONLINE_TIMEOUT_MS = 15_000;
 

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 
 import { listMusicUrls, listPrefetchItems, listPrefetchUrls } from '@/domain/library/offlineMedia';
 import { createRetryingTask } from '@/lib/sync/retryingTask';
-import { cacheMedia, pruneMediaCache } from '@/stores/mediaCache.store';
 import { useAuthStore } from '@/stores/auth.store';
 import { useDeviceStore } from '@/stores/device.store';
+import { cacheMedia, pruneMediaCache } from '@/stores/mediaCache.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 
 import { useMember } from '../member/useMember';

@@ -13,9 +13,9 @@ import type { ThreadClosureReason } from '@/domain/community/threadAccess';
 import type { Message } from '@/domain/community/threads';
 import { FUNCTIONS_REGION } from '@/domain/functionsRegion';
 import { FORMAT_VERSION } from '@/domain/limits';
-import type { ReportRequest } from '@/domain/moderation/reports';
 import type { Consent } from '@/domain/member/consent';
 import type { DataExport } from '@/domain/member/dataExport';
+import type { ReportRequest } from '@/domain/moderation/reports';
 
 const CALL_TIMEOUT_MS = 30_000;
 /** Years of history take several megabytes. */

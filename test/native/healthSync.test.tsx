@@ -1,10 +1,10 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/domain/dates';
+import { signIn, signOut, useAuthStore } from '@/stores/auth.store';
 import { useDeviceStore } from '@/stores/device.store';
 import { healthStore } from '@/stores/health.store';
 import { useMemberStore } from '@/stores/member.store';
-import { signIn, signOut, useAuthStore } from '@/stores/auth.store';
 import { getDate } from '@/test/support/localMember';
 
 import { advanceTime, launchAsMember, openRoute, pressControl, toggleSwitch } from './support/app';

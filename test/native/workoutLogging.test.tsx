@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/dates';
 import { getUserKey, readRecord } from '@/lib/storage';
+import { useAuthStore } from '@/stores/auth.store';
 import { useMemberStore } from '@/stores/member.store';
 import { playerStore } from '@/stores/player.store';
-import { useAuthStore } from '@/stores/auth.store';
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 import { swapWorkout } from '@/test/support/planActions';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { MealPlan } from '@/components/nutrition/MealPlan';
 import { RecipeLibrary } from '@/components/nutrition/RecipeLibrary';
 import { TabHeader } from '@/components/shell/TabHeader';
-import { Screen } from '@/components/ui/layout/Screen';
 import { Segmented } from '@/components/ui/controls/Segmented';
+import { Screen } from '@/components/ui/layout/Screen';
 import { t } from '@/locales';
 
 const VIEWS = ['day', 'week', 'recipes'] as const;

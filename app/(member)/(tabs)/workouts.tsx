@@ -11,8 +11,8 @@ import { TabHeader } from '@/components/shell/TabHeader';
 import { Button } from '@/components/ui/controls/Button';
 import { Chip } from '@/components/ui/controls/Chip';
 import { Text } from '@/components/ui/display/Text';
-import { Screen } from '@/components/ui/layout/Screen';
 import { SearchField } from '@/components/ui/fields/SearchField';
+import { Screen } from '@/components/ui/layout/Screen';
 import { useWorkoutLibrary } from '@/hooks/library/useWorkoutLibrary';
 import { t } from '@/locales';
 

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { PastDay } from '@/components/today/PastDay';
-import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { NotFoundScreen } from '@/components/ui/feedback/States';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { dateKeySchema } from '@/domain/validation';
 import { formatDate } from '@/locales/format';
 

@@ -8,19 +8,19 @@ import { EntryPhotos } from '@/components/progress/EntryPhotos';
 import { DiscardSheet } from '@/components/shell/DiscardSheet';
 import { Button } from '@/components/ui/controls/Button';
 import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
+import { ErrorNotice } from '@/components/ui/feedback/States';
 import { FormField } from '@/components/ui/fields/FormField';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
-import { ErrorNotice } from '@/components/ui/feedback/States';
 import { findById } from '@/domain/collections';
 import { listProgressEntries } from '@/domain/progress/entries';
 import { DIMENSIONS, MEASURES, toDisplayValue, type Measure } from '@/domain/progress/measures';
 import { createProgressFormSchema, isBlankEntryForm } from '@/domain/progress/schema';
-import { useLeaveGuard } from '@/hooks/navigation/useLeaveGuard';
-import { useMember } from '@/hooks/member/useMember';
-import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
-import { usePhotoPicker } from '@/hooks/media/usePhotoPicker';
-import { useProgressEntryEditor } from '@/hooks/member/useProgressEntryEditor';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { usePhotoPicker } from '@/hooks/media/usePhotoPicker';
+import { useMember } from '@/hooks/member/useMember';
+import { useProgressEntryEditor } from '@/hooks/member/useProgressEntryEditor';
+import { useLeaveGuard } from '@/hooks/navigation/useLeaveGuard';
+import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
 import { t } from '@/locales';
 
 export default function EditEntryScreen() {

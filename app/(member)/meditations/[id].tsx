@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { MeditationPlayer } from '@/components/meditation/MeditationPlayer';
-import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { NotFoundScreen } from '@/components/ui/feedback/States';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { useMember } from '@/hooks/member/useMember';
 import { meditationStore } from '@/stores/playback.store';
 

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { ReviewBody } from '@/components/review/ReviewBody';
-import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { NotFoundScreen } from '@/components/ui/feedback/States';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { hasReview } from '@/domain/review/weeklyReview';
 import { dateKeySchema } from '@/domain/validation';
 import { useMember } from '@/hooks/member/useMember';

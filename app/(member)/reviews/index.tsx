@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 
+import { EmptyState } from '@/components/ui/feedback/States';
 import { CardList } from '@/components/ui/layout/CardList';
 import { ListRow } from '@/components/ui/layout/List';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
-import { EmptyState } from '@/components/ui/feedback/States';
 import { addDays, type DateKey } from '@/domain/dates';
 import { getFirstReviewWeekStart, getWeekTotals, listReviewWeekStarts } from '@/domain/review/weeklyReview';
 import { useMember } from '@/hooks/member/useMember';

@@ -1,7 +1,7 @@
 import type { HabitStage } from '@/domain/habits/insights';
 import { hashString } from '@/domain/hash';
 
-import { fillCircle, fillPath, placeShapes, strokePath, type Placement, type Shape } from './shapes';
+import { fillPath, placeShapes, strokePath, type Placement, type Shape } from './shapes';
 import { ROUND_LEAF, SPECIES, STEM_COLOR, type Species } from './species';
 
 /** The early stages are cropped to their content, so that they stay legible at 40 pt. */

@@ -5,11 +5,11 @@ import { Calendar, type DateData } from 'react-native-calendars';
 
 import { formatDate } from '@/locales/format';
 
-import { Card } from '../layout/Card';
 import { DayCircle, describeDay, type DayStatus } from './DayCircle';
 import { MonthStepper } from './MonthStepper';
 import { Pressable } from '../controls/Pressable';
 import { Text } from '../display/Text';
+import { Card } from '../layout/Card';
 
 export interface CalendarProps {
   today: string;

@@ -3,8 +3,8 @@ import { ActivityIndicator } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 
-import { Icon, type IconComponent } from '../display/Icon';
 import { Pressable } from './Pressable';
+import { Icon, type IconComponent } from '../display/Icon';
 import { Text } from '../display/Text';
 import { useColors } from '../display/Theme';
 

@@ -2,8 +2,8 @@ import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
-import { Icon } from '../display/Icon';
 import { Pressable } from './Pressable';
+import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
 interface ChipProps {

@@ -2,8 +2,8 @@ import { clsx } from 'clsx';
 
 import type { ColorToken } from '@/constants/colors';
 
-import { Icon, type IconComponent } from '../display/Icon';
 import { Pressable } from './Pressable';
+import { Icon, type IconComponent } from '../display/Icon';
 
 const VARIANTS = {
   plain: { container: 'h-11 w-11', color: 'text', iconSize: 22 },

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import type { Accent } from '@/constants/colors';
 
+import { Pressable } from './Pressable';
 import { CheckMark } from '../display/CheckMark';
 import { IconSquare, type IconComponent } from '../display/Icon';
-import { Pressable } from './Pressable';
 import { Text } from '../display/Text';
 
 interface OptionCardProps {

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import type { Accent } from '@/constants/colors';
 
-import { CARD_CLASSES } from '../layout/Card';
-import { IconSquare, type IconComponent } from '../display/Icon';
 import { Pressable } from './Pressable';
+import { IconSquare, type IconComponent } from '../display/Icon';
 import { Text } from '../display/Text';
+import { CARD_CLASSES } from '../layout/Card';
 
 interface Shortcut {
   path: string;

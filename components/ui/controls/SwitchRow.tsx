@@ -2,9 +2,9 @@ import { Switch, View } from 'react-native';
 
 import { PALETTES } from '@/constants/colors';
 
-import { ListRow } from '../layout/List';
-import { useColors } from '../display/Theme';
 import { useNativeControlGuard } from './usePressGuard';
+import { useColors } from '../display/Theme';
+import { ListRow } from '../layout/List';
 
 interface SwitchRowProps {
   title: string;

@@ -4,10 +4,10 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { Accent } from '@/constants/colors';
 
-import { CARD_CLASSES } from '../layout/Card';
 import { IconSquare, type IconComponent } from './Icon';
-import { Pressable } from '../controls/Pressable';
 import { Text } from './Text';
+import { Pressable } from '../controls/Pressable';
+import { CARD_CLASSES } from '../layout/Card';
 
 const MIN_TILE_WIDTH = 130;
 

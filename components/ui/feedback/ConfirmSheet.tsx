@@ -1,7 +1,7 @@
 import { t } from '@/locales';
 
-import { Button } from '../controls/Button';
 import { Sheet } from './Sheet';
+import { Button } from '../controls/Button';
 import { Text } from '../display/Text';
 
 interface ConfirmSheetProps {

@@ -8,11 +8,11 @@ import { t } from '@/locales';
 
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
-import { KeyboardFrame } from '../layout/KeyboardFrame';
 import { Pressable } from '../controls/Pressable';
 import { Text } from '../display/Text';
-import { FieldError } from '../fields/TextField';
 import { ThemeScope } from '../display/Theme';
+import { FieldError } from '../fields/TextField';
+import { KeyboardFrame } from '../layout/KeyboardFrame';
 
 /** The text of the error toast on screen. Toasts are drawn beneath a modal, so a sheet repeats it. */
 export const ErrorToastContext = createContext<string | undefined>(undefined);

@@ -5,12 +5,12 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { t } from '@/locales';
 
+import { Notice } from './Notice';
 import { Button, type ButtonProps } from '../controls/Button';
 import { IconSquare, type IconComponent } from '../display/Icon';
-import { Notice } from './Notice';
-import { Screen, ScreenHeader } from '../layout/Screen';
 import { Text } from '../display/Text';
 import { useColors } from '../display/Theme';
+import { Screen, ScreenHeader } from '../layout/Screen';
 
 interface EmptyStateProps {
   icon: IconComponent;

@@ -3,9 +3,9 @@ import X from 'lucide-react-native/icons/x';
 
 import { t } from '@/locales';
 
-import { Icon } from '../display/Icon';
-import { IconButton } from '../controls/IconButton';
 import { TextField } from './TextField';
+import { IconButton } from '../controls/IconButton';
+import { Icon } from '../display/Icon';
 
 interface SearchFieldProps {
   label: string;

@@ -2,8 +2,8 @@ import { use } from 'react';
 
 import { FONTS } from '@/constants/typography';
 
-import { ColorSchemeContext } from '../display/Theme';
 import type { TimeFieldProps } from './TimeField';
+import { ColorSchemeContext } from '../display/Theme';
 
 export function TimeField({ label, value, onChange }: TimeFieldProps) {
   const colorScheme = use(ColorSchemeContext);

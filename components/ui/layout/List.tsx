@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import type { ColorToken } from '@/constants/colors';
 
 import { Card } from './Card';
-import { Icon } from '../display/Icon';
 import { Pressable } from '../controls/Pressable';
+import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
 /** A card whose children are separated by hairlines. */

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from '@/constants/layout';
 import { t } from '@/locales';
 
-import { IconButton } from '../controls/IconButton';
 import { KeyboardFrame } from './KeyboardFrame';
+import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 
 /** Padding for scrolling content that keeps its end clear of the home bar and the tab bar. */

@@ -6,8 +6,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NARROW_WINDOW_WIDTH, TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from '@/constants/layout';
 
-import { Icon, type IconComponent } from '../display/Icon';
 import { Pressable } from '../controls/Pressable';
+import { Icon, type IconComponent } from '../display/Icon';
 import { Text } from '../display/Text';
 import { ColorSchemeContext } from '../display/Theme';
 

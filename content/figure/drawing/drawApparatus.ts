@@ -1,8 +1,8 @@
-import type { ApparatusPart, Box, Cylinder } from '../apparatus/parts';
 import { MATERIAL_COLORS, shadeColor } from './colors';
 import { createRoundedPolygon } from './drawFurniture';
 import type { Painter } from './painter';
 import { createSolid } from './shapes';
+import type { ApparatusPart, Box, Cylinder } from '../apparatus/parts';
 import { createBoneSurface } from '../geometry/surface';
 import { add, addScaled, dot, normalize, RIGHT, scale, UP, type Vector } from '../geometry/vector';
 

@@ -1,6 +1,5 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 
-import { APPARATUS_LAYERS } from '../apparatus/parts';
 import { drawApparatusPart } from './drawApparatus';
 import { drawForearm, drawUpperArm } from './drawArm';
 import { drawArrow } from './drawArrow';
@@ -18,6 +17,7 @@ import { drawLeg } from './drawLeg';
 import { createTorsoSurface, drawBump, drawTorso, drawUpperTorso } from './drawTorso';
 import { Painter } from './painter';
 import type { Scene } from './scene';
+import { APPARATUS_LAYERS } from '../apparatus/parts';
 import { clamp } from '../geometry/scalar';
 import { dot, lerpVector, subtract } from '../geometry/vector';
 import { SPINE_LENGTH } from '../skeleton/dimensions';

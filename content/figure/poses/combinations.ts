@@ -2,10 +2,10 @@ import type { MoveAnimation } from '../animation';
 import type { AnimationGroup } from './types';
 import { cos, lerp } from '../geometry/scalar';
 import { DOWN } from '../geometry/vector';
+import { BEAT_SECONDS } from '../posing/beat';
 import { GUARD_ARM, pinHookArm } from '../posing/boxingPositions';
 import { blendLimb, pinArm, pinFoot, swingLeg } from '../posing/limbs';
 import { createCycle, easePulse, easeStep } from '../posing/timing';
-import { BEAT_SECONDS } from '../posing/beat';
 import { RIGHT_SIDE, type ArmPose, type LegPose, type Pose } from '../skeleton/pose';
 
 type Technique = 'jab' | 'cross' | 'hook' | 'uppercut' | 'duck' | 'knee' | 'kick';

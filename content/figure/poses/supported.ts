@@ -1,12 +1,12 @@
+import type { AnimationGroup } from './types';
 import { lerp } from '../geometry/scalar';
 import { DOWN, UP } from '../geometry/vector';
 import { getBridge, getHipAboveAnkle } from '../posing/floorPositions';
-import { blendLimb, FIST, pinAnkle, pinArm, pinFoot, swingArm, swingLeg } from '../posing/limbs';
+import { blendLimb, FIST, pinAnkle, pinArm, pinFoot, swingLeg } from '../posing/limbs';
 import { CHAIR_BEHIND, pinHandToThigh, SEATED } from '../posing/seatedPositions';
 import { BALL_X, STANDING } from '../posing/standingPositions';
 import { createAlternatingReps, createHold, createRep } from '../posing/timing';
 import { RIGHT_SIDE, type Side } from '../skeleton/pose';
-import type { AnimationGroup } from './types';
 
 const PLANK_WALL_X = 66;
 

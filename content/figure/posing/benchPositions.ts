@@ -1,6 +1,6 @@
-import { BENCH_HEIGHT, SEAT_TO_HIP } from '../apparatus/supports';
 import { SUPINE } from './floorPositions';
 import { pinFoot, RELAXED_ARM } from './limbs';
+import { BENCH_HEIGHT, SEAT_TO_HIP } from '../apparatus/supports';
 import type { Pose } from '../skeleton/pose';
 
 /** On her back on a flat bench, with the head towards -x and a foot on the floor at each side. */

@@ -1,7 +1,7 @@
-import { cos, lerp, sin } from '../geometry/scalar';
-import type { Knot } from '../geometry/spline';
 import { blendLimb, pinFoot, RELAXED_ARM, swingArm } from './limbs';
 import { easeKeyframes, easeStep, getArc } from './timing';
+import { cos, lerp, sin } from '../geometry/scalar';
+import type { Knot } from '../geometry/spline';
 import { RIGHT_SIDE, type ArmPose, type LegPose, type Pose } from '../skeleton/pose';
 
 /** The gait phase at which the foot leaves the ground. Heel strike is at 0. */

@@ -1,8 +1,8 @@
 import type { Chair } from '../animation';
-import { DOWN, type Vector } from '../geometry/vector';
-import type { ArmPose, Pose } from '../skeleton/pose';
 import { pinArm } from './limbs';
 import { createStance } from './standingPositions';
+import { DOWN, type Vector } from '../geometry/vector';
+import type { ArmPose, Pose } from '../skeleton/pose';
 
 export const CHAIR_BEHIND: Chair = { x: -58, z: 0, yaw: 0 };
 

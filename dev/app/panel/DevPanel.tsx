@@ -1,7 +1,7 @@
+import { SwitchRow } from '@/components/ui/controls/SwitchRow';
+import { Sheet } from '@/components/ui/feedback/Sheet';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Section } from '@/components/ui/layout/Section';
-import { Sheet } from '@/components/ui/feedback/Sheet';
-import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { formatInstant } from '@/locales/format';
 import { useDeviceStore } from '@/stores/device.store';
 import { useEffect } from 'react';

@@ -1,11 +1,10 @@
 import { createHash } from 'node:crypto';
 
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
-
 import { toPerson, type Person } from '@/domain/community/publicRows';
 import { canReadMessage, type ThreadUser } from '@/domain/community/threadAccess';
 import type { Message } from '@/domain/community/threads';
 import type { Report, ReportRequest, ReportTarget } from '@/domain/moderation/reports';
+import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import type { CallContext } from '../callable';
 import { createRefusal } from '../refusal';

@@ -1,8 +1,7 @@
-import { FieldPath, getFirestore } from 'firebase-admin/firestore';
-
 import { isCommunityMember } from '@/domain/community/membership';
 import type { Person } from '@/domain/community/publicRows';
 import { PLACEHOLDER_NAME } from '@/domain/moderation/publicName';
+import { FieldPath, getFirestore } from 'firebase-admin/firestore';
 
 import { queryShared, writePublicRows } from '../community/publicCopies';
 import { readAccount } from '../store/accounts';

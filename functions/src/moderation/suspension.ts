@@ -1,6 +1,5 @@
-import { getFirestore } from 'firebase-admin/firestore';
-
 import { isCommunityMember } from '@/domain/community/membership';
+import { getFirestore } from 'firebase-admin/firestore';
 
 import { writePublicRows } from '../community/publicCopies';
 import { getAccountRef, readAccount } from '../store/accounts';

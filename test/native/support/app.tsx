@@ -7,10 +7,10 @@ import { router } from 'expo-router';
 
 import { createApp } from '@/App';
 import { DOUBLE_TAP_WINDOW_MS } from '@/components/ui/controls/pressGuard';
+import { useAuthStore } from '@/stores/auth.store';
 import { useDeviceStore } from '@/stores/device.store';
 import { closeMember } from '@/stores/member.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
-import { useAuthStore } from '@/stores/auth.store';
 import { useToastStore } from '@/stores/toast.store';
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';

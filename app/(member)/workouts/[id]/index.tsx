@@ -4,11 +4,11 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { View } from 'react-native';
 
 import { FavouriteButton } from '@/components/library/FavouriteButton';
+import { Tag } from '@/components/ui/display/Tag';
+import { NotFoundScreen } from '@/components/ui/feedback/States';
 import { Card } from '@/components/ui/layout/Card';
 import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
-import { NotFoundScreen } from '@/components/ui/feedback/States';
-import { Tag } from '@/components/ui/display/Tag';
 import { ExerciseList } from '@/components/workouts/ExerciseList';
 import { GymGuideLink } from '@/components/workouts/GymGuideLink';
 import { WorkoutLimitWarning } from '@/components/workouts/LimitWarning';

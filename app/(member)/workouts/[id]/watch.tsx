@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { MasterClassPlayer } from '@/components/player/MasterClassPlayer';
-import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { NotFoundScreen } from '@/components/ui/feedback/States';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { useMember } from '@/hooks/member/useMember';
 import { masterClassStore } from '@/stores/playback.store';
 
