@@ -8,6 +8,10 @@ const REQUESTS = {
   adjustPlan: { memberId: 'unknown', action: { id: 'action', type: 'startProgram' } },
   sendMessage: { id: 'message', threadId: 'unknown', body: 'Hello', imageId: null },
   submitReport: { target: { kind: 'member', memberId: 'unknown' }, reason: 'spam', note: '' },
+  markThreadRead: { threadId: 'unknown', sequence: 0 },
+  markNoReplyNeeded: { threadId: 'unknown', sequence: 0 },
+  getThreadClosureReason: { threadId: 'unknown' },
+  backfillUnreadCounts: {},
   exportData: {},
   deleteAccount: {},
 };
