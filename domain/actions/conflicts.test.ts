@@ -186,3 +186,13 @@ it('carries a coach’s swap into a program that she had started offline', () =>
   const merged = applyAction(phone.state, coach.outbox[0], { catalog, actor: 'coach' });
   expect(listWorkoutIds(merged, WEDNESDAY)).toEqual([SWAPPED_WORKOUT_ID]);
 });
+
+it('applies a swap dated before the gentle plan when it arrives after that plan has started', () => {
+  const { state, phone, tablet } = createTwoDevices();
+  tablet.dispatchAction(createSwapPayload(tablet, WEDNESDAY, 'full-body-foundations'));
+  phone.dispatchAction({ type: 'updateProfile', changes: { pregnancyStatus: 'pregnant' } }, { day: 4 });
+  phone.dispatchAction({ type: 'leavePerinatalPlan' }, { day: 5 });
+
+  const merged = deliverActions(state, [...phone.outbox, ...tablet.outbox]);
+  expect(listWorkoutIds(merged, WEDNESDAY)).toEqual(['full-body-foundations']);
+});

@@ -68,11 +68,13 @@ export function deriveOverrides(
   const profileChange = summary.planEvents.findLast(({ changes }) =>
     WORKOUT_FIELDS.some((field) => field in changes),
   );
+  // The life stage depends on `summary.enrollment`, which can be a later one than `enrollment`.
+  const enrollmentSummary = { ...summary, enrollment };
   return listOverrides(enrollment, ({ workoutId, plannedBy, stamp }, dayIndex) => {
     const workout = workoutId ? catalog.workouts.find(workoutId) : undefined;
     if (!workout || workout.isRetired) return false;
-    const date = getWorkoutDayDate({ ...summary, enrollment }, dayIndex) ?? getLatestOpenedDate(summary);
-    const profile = getDayProfile(summary, date);
+    const date = getWorkoutDayDate(enrollmentSummary, dayIndex) ?? getLatestOpenedDate(summary);
+    const profile = getDayProfile(enrollmentSummary, date);
     const isBeforeProfileChange = profileChange !== undefined && stamp < profileChange.stamp;
     const mustBeSuitable =
       (isBeforeProfileChange && plannedBy !== 'coach') || isChoiceOlderThanPeriod(summary, stamp, date);
