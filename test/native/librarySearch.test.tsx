@@ -25,13 +25,16 @@ test('a workout query also lists master classes', async () => {
   expect(getFirstTile()).toHaveTextContent(/^How to do a push-up.*Master class/);
 });
 
-test.each(['pregnant', 'postnatal'])(
+test.each([
+  ['pregnant', /^Reconnect your core/],
+  ['postnatal', /^Rest and breathe/],
+])(
   'a safe workout outranks an unsafe title match for a %s member',
-  async (pregnancyStatus) => {
+  async (pregnancyStatus, expectedTitle) => {
     await launchAsMember(createLocalMember({ pregnancyStatus }));
     await searchWorkouts('core');
 
-    expect(getFirstTile()).toHaveTextContent(/^Reconnect your core/);
+    expect(getFirstTile()).toHaveTextContent(expectedTitle);
   },
 );
 

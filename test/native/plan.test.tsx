@@ -92,9 +92,9 @@ it('Today accepts a tick on the date that she resumed in a zone further east', a
   member.applyAction({ type: 'setPaused', isPaused: true });
   member.applyAction(
     { type: 'setPaused', isPaused: false },
-    { day: 3, time: '00:10', zone: 'Pacific/Kiritimati' },
+    { day: 4, time: '00:10', zone: 'Pacific/Kiritimati' },
   );
-  await launchOnDay(member, 2);
-  await pressControl('checkbox', member.listItems(3, 'workout')[0].title);
-  expect(readSummary().enrollment.completedWorkouts).toMatchObject([{ date: getDate(3) }]);
+  await launchOnDay(member, 3);
+  await pressControl('checkbox', member.listItems(4, 'workout')[0].title);
+  expect(readSummary().enrollment.completedWorkouts).toMatchObject([{ date: getDate(4) }]);
 });
