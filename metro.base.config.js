@@ -20,6 +20,11 @@ function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // obscenity's ES module entry relies on Node's default import of CommonJS, which is undefined under Metro.
+  config.resolver.resolveRequest = (context, moduleName, platform) =>
+    moduleName === 'obscenity'
+      ? { type: 'sourceFile', filePath: require.resolve('obscenity') }
+      : context.resolveRequest(context, moduleName, platform);
 
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
