@@ -79,9 +79,9 @@ test('the weekly review shows her week, takes its suggestion in a tap, and can b
   await pressButton('Open my review');
   expect(screen.getByLabelText('0 of 3 planned workouts')).toBeVisible();
   expect(screen.getByText('7 of 7 days · Sprouting · 31% strong')).toBeVisible();
-  await pressButton('Plan for 15 minutes a day');
+  await pressButton('Plan for 10 minutes a day');
   await flushOutbox();
-  expect(server.member.summary.profile.minutesPerDay).toBe(15);
+  expect(server.member.summary.profile.minutesPerDay).toBe(10);
 
   await pressButton('Back');
   await pressControl('tab', 'Progress');
