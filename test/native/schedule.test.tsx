@@ -29,7 +29,7 @@ describe('with the server unreachable', () => {
     const member = await launchAsMember(createLocalMember({ minutesPerDay: 45 }));
     await pressButton('Short on time');
     await pressFirstSheetButton(/\d min/);
-    expect(screen.getByText(/^([5-9]|10) min · .* equipment/)).toBeVisible();
+    expect(screen.getAllByText(/^\d+ min · /)[0]).toHaveTextContent(/^([5-9]|10) min · .* equipment/);
     await advanceTime(15_000);
     expect(screen.getByText(/1 change is saved on this phone/)).toBeVisible();
 
