@@ -18,12 +18,13 @@ export default defineConfig({
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
+  // A first sign-in downloads the whole catalogue from the emulator, which takes over 15 s on a busy machine.
+  timeout: 240_000,
+  expect: { timeout: 45_000 },
   use: {
     baseURL: `http://localhost:${TEST_PORTS.web}`,
     viewport: { width: 390, height: 844 },
-    actionTimeout: 20_000,
+    actionTimeout: 45_000,
     hasTouch: true,
     isMobile: true,
     // A toast that is still sliding can move from under the pointer between a click's press and release.
