@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { NOW, toInstant } from '@/test/support/members';
 
-import { captureCatalogCache, seedSignedInUser } from './seedStorage';
+import { seedSignedInUser } from './seedStorage';
 
 export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: typeof name === 'string' });
@@ -36,7 +36,6 @@ export async function signIn(page, account, now = NOW) {
   await page.clock.install({ time: toInstant(now) });
   await page.goto('/');
   await expect(page.getByRole('tablist')).toBeAttached();
-  await captureCatalogCache(page);
 }
 
 export async function expectPointsToday(page, points) {
