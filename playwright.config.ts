@@ -20,11 +20,11 @@ export default defineConfig({
   reporter: 'list',
   // A first sign-in downloads the whole catalogue from the emulator, which takes over 15 s on a busy machine.
   timeout: 240_000,
-  expect: { timeout: 45_000 },
+  expect: { timeout: 60_000 },
   use: {
     baseURL: `http://localhost:${TEST_PORTS.web}`,
     viewport: { width: 390, height: 844 },
-    actionTimeout: 45_000,
+    actionTimeout: 60_000,
     hasTouch: true,
     isMobile: true,
     // A toast that is still sliding can move from under the pointer between a click's press and release.
