@@ -27,6 +27,8 @@ export async function requestJson<Result>(
     method,
     headers: {
       'Content-Type': 'application/json',
+      // An emulator closes an idle socket after 5 s, which a blocked event loop does not see before it reuses it.
+      Connection: 'close',
       ...(bearerToken && { Authorization: `Bearer ${bearerToken}` }),
     },
     body: JSON.stringify(body),
