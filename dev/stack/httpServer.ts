@@ -6,7 +6,8 @@ export interface Service {
 }
 
 export async function startHttpServer(app: RequestListener, host: string, port: number): Promise<Service> {
-  const server = createServer(app).listen(port, host);
+  // Idle sockets stay open, so that a client never reuses one that is being closed.
+  const server = createServer({ keepAliveTimeout: 0 }, app).listen(port, host);
   await once(server, 'listening');
   return {
     async stop() {
