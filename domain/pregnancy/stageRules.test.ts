@@ -8,9 +8,9 @@ import {
   listPlannedWeek,
 } from '@/test/support/stagePlans';
 
+import { isMoveAllowedInStage } from './stageRules';
 import { getDayProfile } from '../schedule/dayProfile';
 import { isWorkoutSafe } from '../schedule/suitability';
-import { isMoveAllowedInStage } from './stageRules';
 
 const trainingDays = { mon: null, wed: null, fri: null };
 const LIFTER = { level: 'intermediate', equipment: ['dumbbells'], trainingDays };
