@@ -14,7 +14,7 @@ import { getMeditationAudioId, getMusicLoopId, getVideoId } from './mediaIds';
 import { getMeditationMusicTrack, meditations } from './meditations';
 import { moves } from './moves';
 import { programs } from './programs';
-import { recipes } from './recipes';
+import { ingredients, recipes } from './recipes';
 import { tips } from './tips';
 import { exercises, getExerciseLoopId, getWorkoutMusicTrack, workouts } from './workouts';
 
@@ -24,6 +24,7 @@ export const catalogContent: CatalogContent = {
   exercises,
   programs,
   recipes,
+  ingredients,
   tips,
   meditations,
   habits,

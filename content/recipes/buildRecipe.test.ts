@@ -31,10 +31,10 @@ test('derives flags from the listed ingredients', () => {
 });
 
 test.each([
-  [[0.5, 'each', 'onion'], { qty: 0.5, unit: '', name: 'onion' }],
-  [[1, 'each', 'onion'], { qty: 1, unit: '', name: 'onion' }],
-  [[2, 'each', 'onion'], { qty: 2, unit: '', name: 'onions' }],
-  [[2, 'tbsp', 'honey'], { qty: 2, unit: 'tbsp', name: 'honey' }],
+  [[0.5, 'each', 'onion'], { id: 'onion', qty: 0.5, unit: '', name: 'onion' }],
+  [[1, 'each', 'onion'], { id: 'onion', qty: 1, unit: '', name: 'onion' }],
+  [[2, 'each', 'onion'], { id: 'onion', qty: 2, unit: '', name: 'onions' }],
+  [[2, 'tbsp', 'honey'], { id: 'honey', qty: 2, unit: 'tbsp', name: 'honey' }],
 ])('publishes the line %j as %j', (line, expectedIngredient) => {
   expect(buildRecipe({ ...muesli, ingredients: [line] }, 'breakfast').ingredients).toEqual([
     expectedIngredient,

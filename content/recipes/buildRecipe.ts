@@ -1,20 +1,21 @@
+import type { RecipeIngredient } from '@/domain/catalog/ingredientSchema';
 import type { Recipe } from '@/domain/catalog/schema';
 import type { RecipeCategory } from '@/domain/catalog/vocabulary';
 
 import type { IngredientLine, RecipeDefinition } from './definitions/types';
 import { deriveAllergens, deriveDiets, isPregnancySafe } from './flags';
 import { INGREDIENTS } from './ingredients';
-import type { MeasuredIngredient } from './ingredients/types';
+import type { Ingredient, MeasuredIngredient } from './ingredients/types';
 import { computeMacrosPerServing } from './macros';
 
 function resolveIngredientLine([quantity, unit, ingredientId]: IngredientLine): MeasuredIngredient {
   return { ingredient: INGREDIENTS[ingredientId], quantity, unit };
 }
 
-function formatIngredient({ ingredient, quantity, unit }: MeasuredIngredient): Recipe['ingredients'][number] {
-  const { name, pluralName = name } = ingredient;
-  if (unit !== 'each') return { name, qty: quantity, unit };
-  return { name: quantity > 1 ? pluralName : name, qty: quantity, unit: '' };
+function formatIngredientLine([qty, unit, id]: IngredientLine): RecipeIngredient {
+  const { name, pluralName = name }: Ingredient = INGREDIENTS[id];
+  if (unit !== 'each') return { id, name, qty, unit };
+  return { id, name: qty > 1 ? pluralName : name, qty, unit: '' };
 }
 
 export function buildRecipe(definition: RecipeDefinition, category: RecipeCategory): Recipe {
@@ -25,7 +26,7 @@ export function buildRecipe(definition: RecipeDefinition, category: RecipeCatego
     ...definition,
     ...macros,
     category,
-    ingredients: measuredIngredients.map(formatIngredient),
+    ingredients: definition.ingredients.map(formatIngredientLine),
     diets: deriveDiets(ingredients, macros),
     allergens: deriveAllergens(ingredients),
     pregnancySafe: isPregnancySafe(ingredients),

@@ -1,6 +1,7 @@
 import { findById, groupByKey } from '../collections';
 import { memoizeByIdentity } from '../memoize';
 import { addExtraRounds, getBaseWorkoutId, listWorkoutVariants } from './extraRounds';
+import type { CatalogIngredient } from './ingredientSchema';
 import type { CatalogSection, PublishedContent } from './published';
 import type { Badge, Exercise, Habit, Meditation, Move, Program, Recipe, Tip, Workout } from './schema';
 
@@ -20,6 +21,7 @@ export interface Catalog {
   exercises: CatalogTable<Exercise>;
   programs: CatalogTable<Program>;
   recipes: CatalogTable<Recipe>;
+  ingredients: CatalogTable<CatalogIngredient>;
   tips: CatalogTable<Tip>;
   meditations: CatalogTable<Meditation>;
   habits: CatalogTable<Habit>;
@@ -61,6 +63,7 @@ export function createCatalog(
     exercises: createTable(() => loadSection('exercises')),
     programs: createTable(() => loadSection('programs')),
     recipes: createTable(() => loadSection('recipes')),
+    ingredients: createTable(() => loadSection('ingredients')),
     tips: createTable(() => loadSection('tips')),
     meditations: createTable(() => loadSection('meditations')),
     habits: createTable(() => loadSection('habits')),

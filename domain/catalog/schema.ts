@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { MAX_PROGRAM_WEEKS } from '../limits';
+import { ingredientLineSchema, ingredientSchema } from './ingredientSchema';
 import {
   ALLERGENS,
   BADGE_RULES,
@@ -200,8 +201,8 @@ export const recipeSchema = z.object({
   pregnancySafe: z.boolean(),
   servings: positiveInteger,
   prepMinutes: positiveInteger,
-  /** Quantities make `servings` servings. `unit` is empty for counted items. */
-  ingredients: z.object({ name: text, qty: z.number().positive(), unit: z.string() }).array().min(1),
+  /** Quantities make `servings` servings. */
+  ingredients: ingredientLineSchema.array().min(1),
   steps: text.array().min(1),
   /** Energy and macros are per serving. */
   kcal: positiveInteger,
@@ -251,6 +252,7 @@ export const catalogContentSchema = z.object({
   exercises: exerciseSchema.array(),
   programs: programSchema.array(),
   recipes: recipeSchema.array(),
+  ingredients: ingredientSchema.array(),
   tips: tipSchema.array(),
   meditations: meditationSchema.array(),
   habits: habitSchema.array(),

@@ -1,6 +1,6 @@
 import { addDefaults, type MigrationStep } from './step';
 import { addDayPlanFacts, addSummaryPlanFacts } from './version2Plan';
-import type { Move, Workout } from '../catalog/schema';
+import type { Move, Recipe, Workout } from '../catalog/schema';
 import { PURPOSE_BY_STYLE, REGIONS_BY_AREA } from '../catalog/vocabulary';
 import { listUnique } from '../collections';
 import type { Thread } from '../community/threads';
@@ -77,6 +77,11 @@ function migrateMove(move: Move): Move {
   });
 }
 
+/** Version 1 has no ingredient table, so a line's name serves as its id. */
+function migrateRecipe(recipe: Recipe): Recipe {
+  return { ...recipe, ingredients: recipe.ingredients.map((line) => addDefaults(line, { id: line.name })) };
+}
+
 /** From release 1.0 to 1.1. To add a stored field, make it required in its type and give its default here. */
 export const STEP_TO_VERSION_2: MigrationStep = {
   documents: {
@@ -103,5 +108,5 @@ export const STEP_TO_VERSION_2: MigrationStep = {
         setEntries: [],
       }),
   },
-  catalogEntries: { workouts: migrateWorkout, moves: migrateMove },
+  catalogEntries: { workouts: migrateWorkout, moves: migrateMove, recipes: migrateRecipe },
 };

@@ -6,6 +6,7 @@ export const DAIRY_AND_EGGS = {
     stepKeyword: 'brie',
     usdaId: '01006',
     origin: 'slaughteredAnimal',
+    aisle: 'chilled',
     allergens: ['milk'],
     pregnancyRisk: 'mouldRipenedSoftCheese',
   },
@@ -14,6 +15,8 @@ export const DAIRY_AND_EGGS = {
     stepKeyword: 'butter',
     usdaId: '01145',
     origin: 'livingAnimal',
+    aisle: 'chilled',
+    gramsPerCup: 227,
     allergens: ['milk'],
   },
   cheddar: {
@@ -21,6 +24,7 @@ export const DAIRY_AND_EGGS = {
     stepKeyword: 'cheddar',
     usdaId: '01009',
     origin: 'livingAnimal',
+    aisle: 'chilled',
     allergens: ['milk'],
   },
   cottageCheese: {
@@ -28,6 +32,8 @@ export const DAIRY_AND_EGGS = {
     stepKeyword: 'cottage cheese',
     usdaId: '01012',
     origin: 'livingAnimal',
+    aisle: 'chilled',
+    gramsPerCup: 225,
     allergens: ['milk'],
   },
   creamCheese: {
@@ -35,6 +41,7 @@ export const DAIRY_AND_EGGS = {
     stepKeyword: 'cream cheese',
     usdaId: '01017',
     origin: 'livingAnimal',
+    aisle: 'chilled',
     allergens: ['milk'],
   },
   egg: {
@@ -44,6 +51,7 @@ export const DAIRY_AND_EGGS = {
     usdaId: '01123',
     gramsPerUnit: { each: 50 },
     origin: 'livingAnimal',
+    aisle: 'chilled',
     allergens: ['egg'],
   },
   eggWhite: {
@@ -53,6 +61,8 @@ export const DAIRY_AND_EGGS = {
     usdaId: '01124',
     gramsPerUnit: { each: 33 },
     origin: 'livingAnimal',
+    aisle: 'chilled',
+    product: { id: 'egg', name: 'egg', pluralName: 'eggs', pack: { kind: 'piece', grams: 33 } },
     allergens: ['egg'],
   },
   fatFreeGreekYogurt: {
@@ -61,6 +71,8 @@ export const DAIRY_AND_EGGS = {
     usdaId: '01256',
     gramsPerUnit: { tbsp: 15 },
     origin: 'livingAnimal',
+    aisle: 'chilled',
+    gramsPerCup: 240,
     allergens: ['milk'],
   },
   feta: {
@@ -68,6 +80,7 @@ export const DAIRY_AND_EGGS = {
     stepKeyword: 'feta',
     usdaId: '01019',
     origin: 'livingAnimal',
+    aisle: 'chilled',
     allergens: ['milk'],
   },
   goatsCheese: {
@@ -75,6 +88,7 @@ export const DAIRY_AND_EGGS = {
     stepKeyword: 'goat’s cheese',
     usdaId: '01157',
     origin: 'slaughteredAnimal',
+    aisle: 'chilled',
     allergens: ['milk'],
     pregnancyRisk: 'mouldRipenedSoftCheese',
   },
@@ -84,6 +98,8 @@ export const DAIRY_AND_EGGS = {
     usdaId: '01293',
     gramsPerUnit: { tbsp: 15 },
     origin: 'livingAnimal',
+    aisle: 'chilled',
+    gramsPerCup: 240,
     allergens: ['milk'],
   },
   halloumi: {
@@ -92,6 +108,7 @@ export const DAIRY_AND_EGGS = {
     usdaId: '01229',
     usdaSubstitute: 'Queso blanco',
     origin: 'livingAnimal',
+    aisle: 'chilled',
     allergens: ['milk'],
   },
   milk: {
@@ -100,6 +117,7 @@ export const DAIRY_AND_EGGS = {
     usdaId: '01079',
     gramsPerUnit: { ml: 1.03, tbsp: 15 },
     origin: 'livingAnimal',
+    aisle: 'chilled',
     allergens: ['milk'],
   },
   mozzarella: {
@@ -107,6 +125,7 @@ export const DAIRY_AND_EGGS = {
     stepKeyword: 'mozzarella',
     usdaId: '01026',
     origin: 'livingAnimal',
+    aisle: 'chilled',
     allergens: ['milk'],
   },
   paneer: {
@@ -115,6 +134,7 @@ export const DAIRY_AND_EGGS = {
     usdaId: '01229',
     usdaSubstitute: 'Queso blanco',
     origin: 'livingAnimal',
+    aisle: 'chilled',
     allergens: ['milk'],
   },
   parmesan: {
@@ -122,6 +142,7 @@ export const DAIRY_AND_EGGS = {
     stepKeyword: 'parmesan',
     usdaId: '01033',
     origin: 'slaughteredAnimal',
+    aisle: 'chilled',
     allergens: ['milk'],
   },
   rawEgg: {
@@ -131,6 +152,8 @@ export const DAIRY_AND_EGGS = {
     usdaId: '01123',
     gramsPerUnit: { each: 50 },
     origin: 'livingAnimal',
+    aisle: 'chilled',
+    product: { id: 'egg', name: 'egg', pluralName: 'eggs', pack: { kind: 'piece', grams: 50 } },
     allergens: ['egg'],
     pregnancyRisk: 'undercookedEgg',
   },
@@ -139,6 +162,8 @@ export const DAIRY_AND_EGGS = {
     stepKeyword: 'ricotta',
     usdaId: '01036',
     origin: 'livingAnimal',
+    aisle: 'chilled',
+    gramsPerCup: 246,
     allergens: ['milk'],
   },
   runnyEgg: {
@@ -148,6 +173,8 @@ export const DAIRY_AND_EGGS = {
     usdaId: '01123',
     gramsPerUnit: { each: 50 },
     origin: 'livingAnimal',
+    aisle: 'chilled',
+    product: { id: 'egg', name: 'egg', pluralName: 'eggs', pack: { kind: 'piece', grams: 50 } },
     allergens: ['egg'],
     pregnancyRisk: 'undercookedEgg',
   },
@@ -157,6 +184,7 @@ export const DAIRY_AND_EGGS = {
     usdaId: '01077',
     gramsPerUnit: { ml: 1.03 },
     origin: 'livingAnimal',
+    aisle: 'chilled',
     allergens: ['milk'],
   },
   yogurt: {
@@ -165,6 +193,8 @@ export const DAIRY_AND_EGGS = {
     usdaId: '01116',
     gramsPerUnit: { tbsp: 15 },
     origin: 'livingAnimal',
+    aisle: 'chilled',
+    gramsPerCup: 240,
     allergens: ['milk'],
   },
 } satisfies Record<string, Ingredient>;

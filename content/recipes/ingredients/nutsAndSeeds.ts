@@ -7,6 +7,8 @@ export const NUTS_AND_SEEDS = {
     usdaId: '12195',
     gramsPerUnit: { tbsp: 16 },
     origin: 'nonAnimal',
+    aisle: 'tinsAndJars',
+    product: { name: 'almond butter', pack: { kind: 'jar', grams: 170 } },
     allergens: ['treeNut'],
   },
   almondMilk: {
@@ -15,6 +17,7 @@ export const NUTS_AND_SEEDS = {
     usdaId: '14091',
     gramsPerUnit: { ml: 1.02 },
     origin: 'nonAnimal',
+    aisle: 'chilled',
     allergens: ['treeNut'],
   },
   almonds: {
@@ -22,6 +25,8 @@ export const NUTS_AND_SEEDS = {
     stepKeyword: 'almonds',
     usdaId: '12061',
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
+    gramsPerCup: 92,
     allergens: ['treeNut'],
   },
   cashews: {
@@ -29,6 +34,8 @@ export const NUTS_AND_SEEDS = {
     stepKeyword: 'cashews',
     usdaId: '12087',
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
+    gramsPerCup: 137,
     allergens: ['treeNut'],
   },
   chia: {
@@ -37,6 +44,7 @@ export const NUTS_AND_SEEDS = {
     usdaId: '12006',
     gramsPerUnit: { tbsp: 12 },
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
   },
   coconut: {
     name: 'desiccated coconut',
@@ -44,6 +52,8 @@ export const NUTS_AND_SEEDS = {
     usdaId: '12108',
     gramsPerUnit: { tbsp: 6 },
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
+    gramsPerCup: 93,
     allergens: ['sulphite'],
   },
   flaxseed: {
@@ -52,6 +62,7 @@ export const NUTS_AND_SEEDS = {
     usdaId: '12220',
     gramsPerUnit: { tbsp: 7 },
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
   },
   groundAlmonds: {
     name: 'ground almonds',
@@ -59,6 +70,8 @@ export const NUTS_AND_SEEDS = {
     usdaId: '12062',
     usdaSubstitute: 'Blanched almonds',
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
+    gramsPerCup: 95,
     allergens: ['treeNut'],
   },
   hazelnuts: {
@@ -66,6 +79,8 @@ export const NUTS_AND_SEEDS = {
     stepKeyword: 'hazelnuts',
     usdaId: '12120',
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
+    gramsPerCup: 135,
     allergens: ['treeNut'],
   },
   hemp: {
@@ -74,6 +89,7 @@ export const NUTS_AND_SEEDS = {
     usdaId: '12012',
     gramsPerUnit: { tbsp: 10 },
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
   },
   peanutButter: {
     name: 'peanut butter',
@@ -81,6 +97,8 @@ export const NUTS_AND_SEEDS = {
     usdaId: '16098',
     gramsPerUnit: { tbsp: 16 },
     origin: 'nonAnimal',
+    aisle: 'tinsAndJars',
+    product: { name: 'peanut butter', pack: { kind: 'jar', grams: 340 } },
     allergens: ['peanut'],
   },
   peanuts: {
@@ -88,6 +106,8 @@ export const NUTS_AND_SEEDS = {
     stepKeyword: 'peanuts',
     usdaId: '16390',
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
+    gramsPerCup: 146,
     allergens: ['peanut'],
   },
   pecans: {
@@ -95,6 +115,8 @@ export const NUTS_AND_SEEDS = {
     stepKeyword: 'pecans',
     usdaId: '12142',
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
+    gramsPerCup: 99,
     allergens: ['treeNut'],
   },
   pineNuts: {
@@ -102,6 +124,8 @@ export const NUTS_AND_SEEDS = {
     stepKeyword: 'pine nuts',
     usdaId: '12147',
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
+    gramsPerCup: 135,
     allergens: ['treeNut'],
   },
   pistachios: {
@@ -109,6 +133,8 @@ export const NUTS_AND_SEEDS = {
     stepKeyword: 'pistachios',
     usdaId: '12151',
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
+    gramsPerCup: 123,
     allergens: ['treeNut'],
   },
   pumpkinSeeds: {
@@ -117,6 +143,8 @@ export const NUTS_AND_SEEDS = {
     usdaId: '12014',
     gramsPerUnit: { tbsp: 8 },
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
+    gramsPerCup: 129,
   },
   sesameSeeds: {
     name: 'sesame seeds',
@@ -124,6 +152,7 @@ export const NUTS_AND_SEEDS = {
     usdaId: '12023',
     gramsPerUnit: { tsp: 3, tbsp: 9 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
     allergens: ['sesame'],
   },
   sunflowerSeeds: {
@@ -132,6 +161,8 @@ export const NUTS_AND_SEEDS = {
     usdaId: '12036',
     gramsPerUnit: { tbsp: 9 },
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
+    gramsPerCup: 140,
   },
   tahini: {
     name: 'tahini',
@@ -139,6 +170,9 @@ export const NUTS_AND_SEEDS = {
     usdaId: '12166',
     gramsPerUnit: { tbsp: 15 },
     origin: 'nonAnimal',
+    aisle: 'tinsAndJars',
+    gramsPerCup: 240,
+    product: { name: 'tahini', pack: { kind: 'jar', grams: 300 } },
     allergens: ['sesame'],
   },
   walnuts: {
@@ -146,6 +180,8 @@ export const NUTS_AND_SEEDS = {
     stepKeyword: 'walnuts',
     usdaId: '12155',
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
+    gramsPerCup: 100,
     allergens: ['treeNut'],
   },
   wholeAlmonds: {
@@ -153,6 +189,8 @@ export const NUTS_AND_SEEDS = {
     stepKeyword: 'almonds',
     usdaId: '12061',
     origin: 'nonAnimal',
+    aisle: 'nutsAndDriedFruit',
+    gramsPerCup: 143,
     allergens: ['treeNut'],
   },
 } satisfies Record<string, Ingredient>;

@@ -7,6 +7,7 @@ export const STORE_CUPBOARD = {
     usdaId: '18369',
     gramsPerUnit: { tsp: 4.6 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
   },
   balsamic: {
     name: 'balsamic vinegar',
@@ -14,6 +15,7 @@ export const STORE_CUPBOARD = {
     usdaId: '02069',
     gramsPerUnit: { tsp: 5.3, tbsp: 16 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
     allergens: ['sulphite'],
   },
   beefStock: {
@@ -22,6 +24,8 @@ export const STORE_CUPBOARD = {
     usdaId: '06008',
     gramsPerUnit: { ml: 1 },
     origin: 'slaughteredAnimal',
+    aisle: 'storeCupboard',
+    product: { name: 'beef stock', pack: { kind: 'cube', grams: 500 } },
     allergens: ['celery', 'gluten'],
   },
   bicarbonate: {
@@ -30,6 +34,7 @@ export const STORE_CUPBOARD = {
     usdaId: '18372',
     gramsPerUnit: { tsp: 4.6 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
   },
   brownSugar: {
     name: 'soft brown sugar',
@@ -37,6 +42,8 @@ export const STORE_CUPBOARD = {
     usdaId: '19334',
     gramsPerUnit: { tbsp: 13.8 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
+    gramsPerCup: 220,
   },
   capers: {
     name: 'capers',
@@ -44,6 +51,8 @@ export const STORE_CUPBOARD = {
     usdaId: '02054',
     gramsPerUnit: { tbsp: 8.6 },
     origin: 'nonAnimal',
+    aisle: 'tinsAndJars',
+    product: { name: 'capers', pack: { kind: 'jar', grams: 60 } },
     allergens: ['sulphite'],
   },
   chickenStock: {
@@ -52,6 +61,8 @@ export const STORE_CUPBOARD = {
     usdaId: '06194',
     gramsPerUnit: { ml: 1 },
     origin: 'slaughteredAnimal',
+    aisle: 'storeCupboard',
+    product: { name: 'chicken stock', pack: { kind: 'cube', grams: 500 } },
     allergens: ['celery', 'gluten'],
   },
   chocolate: {
@@ -59,6 +70,7 @@ export const STORE_CUPBOARD = {
     stepKeyword: 'chocolate',
     usdaId: '19904',
     origin: 'nonAnimal',
+    aisle: 'dryGoods',
     allergens: ['soy'],
   },
   ciderVinegar: {
@@ -67,6 +79,7 @@ export const STORE_CUPBOARD = {
     usdaId: '02048',
     gramsPerUnit: { tsp: 5, tbsp: 14.9 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
     allergens: ['sulphite'],
   },
   cocoa: {
@@ -75,6 +88,8 @@ export const STORE_CUPBOARD = {
     usdaId: '19165',
     gramsPerUnit: { tsp: 1.8, tbsp: 5.4 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
+    gramsPerCup: 86,
   },
   coconutMilk: {
     name: 'tinned coconut milk',
@@ -82,6 +97,8 @@ export const STORE_CUPBOARD = {
     usdaId: '12118',
     gramsPerUnit: { ml: 0.96 },
     origin: 'nonAnimal',
+    aisle: 'tinsAndJars',
+    product: { name: 'coconut milk', pack: { kind: 'tin', grams: 384, labelGrams: 400 } },
   },
   coconutOil: {
     name: 'coconut oil',
@@ -89,6 +106,7 @@ export const STORE_CUPBOARD = {
     usdaId: '04047',
     gramsPerUnit: { tbsp: 13.6 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
   },
   decafCoffee: {
     name: 'strong decaffeinated coffee, cooled',
@@ -96,6 +114,8 @@ export const STORE_CUPBOARD = {
     usdaId: '14201',
     gramsPerUnit: { ml: 1 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
+    product: { name: 'decaffeinated coffee' },
   },
   fishSauce: {
     name: 'fish sauce',
@@ -103,6 +123,7 @@ export const STORE_CUPBOARD = {
     usdaId: '06179',
     gramsPerUnit: { tbsp: 18 },
     origin: 'slaughteredAnimal',
+    aisle: 'storeCupboard',
     allergens: ['fish'],
   },
   glutenFreeChickenStock: {
@@ -111,6 +132,8 @@ export const STORE_CUPBOARD = {
     usdaId: '06194',
     gramsPerUnit: { ml: 1 },
     origin: 'slaughteredAnimal',
+    aisle: 'storeCupboard',
+    product: { name: 'gluten-free chicken stock', pack: { kind: 'cube', grams: 500 } },
     allergens: ['celery'],
   },
   glutenFreeVegetableStock: {
@@ -119,6 +142,8 @@ export const STORE_CUPBOARD = {
     usdaId: '06700',
     gramsPerUnit: { ml: 1 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
+    product: { name: 'gluten-free vegan vegetable stock', pack: { kind: 'cube', grams: 500 } },
     allergens: ['celery'],
   },
   hoisin: {
@@ -127,6 +152,7 @@ export const STORE_CUPBOARD = {
     usdaId: '06175',
     gramsPerUnit: { tbsp: 16 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
     allergens: ['soy', 'gluten', 'sesame'],
   },
   honey: {
@@ -135,12 +161,15 @@ export const STORE_CUPBOARD = {
     usdaId: '19296',
     gramsPerUnit: { tsp: 7, tbsp: 21 },
     origin: 'livingAnimal',
+    aisle: 'storeCupboard',
   },
   kimchi: {
     name: 'kimchi',
     stepKeyword: 'kimchi',
     usdaId: '11118',
     origin: 'slaughteredAnimal',
+    aisle: 'chilled',
+    gramsPerCup: 150,
     allergens: ['fish', 'shellfish', 'gluten'],
   },
   maple: {
@@ -149,6 +178,7 @@ export const STORE_CUPBOARD = {
     usdaId: '19353',
     gramsPerUnit: { tsp: 6.7, tbsp: 20 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
   },
   mayonnaise: {
     name: 'shop-bought mayonnaise',
@@ -156,6 +186,7 @@ export const STORE_CUPBOARD = {
     usdaId: '04025',
     gramsPerUnit: { tbsp: 13.8 },
     origin: 'livingAnimal',
+    aisle: 'storeCupboard',
     allergens: ['egg', 'mustard'],
   },
   miso: {
@@ -164,6 +195,7 @@ export const STORE_CUPBOARD = {
     usdaId: '16112',
     gramsPerUnit: { tbsp: 17 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
     allergens: ['soy', 'gluten'],
   },
   mustard: {
@@ -173,6 +205,7 @@ export const STORE_CUPBOARD = {
     usdaSubstitute: 'Prepared yellow mustard',
     gramsPerUnit: { tsp: 5, tbsp: 15 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
     allergens: ['mustard', 'sulphite'],
   },
   oliveOil: {
@@ -181,14 +214,24 @@ export const STORE_CUPBOARD = {
     usdaId: '04053',
     gramsPerUnit: { tsp: 4.5, tbsp: 13.5 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
   },
-  olives: { name: 'pitted black olives', stepKeyword: 'olives', usdaId: '09193', origin: 'nonAnimal' },
+  olives: {
+    name: 'pitted black olives',
+    stepKeyword: 'olives',
+    usdaId: '09193',
+    origin: 'nonAnimal',
+    aisle: 'tinsAndJars',
+    gramsPerCup: 135,
+    product: { name: 'pitted black olives', pack: { kind: 'jar', grams: 160 } },
+  },
   oysterSauce: {
     name: 'oyster sauce',
     stepKeyword: 'oyster sauce',
     usdaId: '06176',
     gramsPerUnit: { tbsp: 18 },
     origin: 'slaughteredAnimal',
+    aisle: 'storeCupboard',
     allergens: ['shellfish', 'gluten', 'soy'],
   },
   passata: {
@@ -197,6 +240,8 @@ export const STORE_CUPBOARD = {
     usdaId: '11547',
     usdaSubstitute: 'US canned tomato puree',
     origin: 'nonAnimal',
+    aisle: 'tinsAndJars',
+    gramsPerCup: 250,
   },
   pesto: {
     name: 'basil pesto',
@@ -204,6 +249,8 @@ export const STORE_CUPBOARD = {
     usdaId: '06626',
     gramsPerUnit: { tbsp: 16 },
     origin: 'slaughteredAnimal',
+    aisle: 'tinsAndJars',
+    product: { name: 'basil pesto', pack: { kind: 'jar', grams: 190 } },
     allergens: ['milk', 'treeNut', 'egg'],
   },
   popcorn: {
@@ -212,6 +259,8 @@ export const STORE_CUPBOARD = {
     usdaId: '20014',
     usdaSubstitute: 'Dried yellow maize grain',
     origin: 'nonAnimal',
+    aisle: 'dryGoods',
+    gramsPerCup: 200,
   },
   rapeseedOil: {
     name: 'rapeseed oil',
@@ -219,6 +268,7 @@ export const STORE_CUPBOARD = {
     usdaId: '04582',
     gramsPerUnit: { tsp: 4.5, tbsp: 14 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
   },
   redWine: {
     name: 'red wine',
@@ -226,6 +276,7 @@ export const STORE_CUPBOARD = {
     usdaId: '14096',
     gramsPerUnit: { ml: 0.99 },
     origin: 'slaughteredAnimal',
+    aisle: 'other',
     allergens: ['sulphite'],
     pregnancyRisk: 'alcohol',
   },
@@ -236,6 +287,7 @@ export const STORE_CUPBOARD = {
     usdaSubstitute: 'Distilled vinegar',
     gramsPerUnit: { tbsp: 14.9 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
   },
   roastedPeppers: {
     name: 'jarred roasted red peppers (drained weight)',
@@ -243,6 +295,8 @@ export const STORE_CUPBOARD = {
     usdaId: '11943',
     usdaSubstitute: 'Canned pimento',
     origin: 'nonAnimal',
+    aisle: 'tinsAndJars',
+    product: { name: 'roasted red peppers', pack: { kind: 'jar', grams: 350 } },
     allergens: ['sulphite'],
   },
   sesameOil: {
@@ -251,6 +305,7 @@ export const STORE_CUPBOARD = {
     usdaId: '04058',
     gramsPerUnit: { tsp: 4.5, tbsp: 13.6 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
     allergens: ['sesame'],
   },
   soySauce: {
@@ -259,6 +314,7 @@ export const STORE_CUPBOARD = {
     usdaId: '16123',
     gramsPerUnit: { tbsp: 16 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
     allergens: ['soy', 'gluten'],
   },
   sriracha: {
@@ -267,6 +323,7 @@ export const STORE_CUPBOARD = {
     usdaId: '06631',
     gramsPerUnit: { tsp: 6.5, tbsp: 19.5 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
     allergens: ['sulphite'],
   },
   sugar: {
@@ -275,12 +332,16 @@ export const STORE_CUPBOARD = {
     usdaId: '19335',
     gramsPerUnit: { tsp: 4.2, tbsp: 12.6 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
+    gramsPerCup: 200,
   },
   sunDriedTomatoes: {
     name: 'sun-dried tomatoes in oil (drained weight)',
     stepKeyword: 'sun-dried tomatoes',
     usdaId: '11956',
     origin: 'nonAnimal',
+    aisle: 'tinsAndJars',
+    product: { name: 'sun-dried tomatoes in oil', pack: { kind: 'jar', grams: 150 } },
     allergens: ['sulphite'],
   },
   tamari: {
@@ -289,6 +350,7 @@ export const STORE_CUPBOARD = {
     usdaId: '16124',
     gramsPerUnit: { tsp: 6, tbsp: 18 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
     allergens: ['soy'],
   },
   tinnedTomatoes: {
@@ -296,6 +358,8 @@ export const STORE_CUPBOARD = {
     stepKeyword: 'tomatoes',
     usdaId: '11531',
     origin: 'nonAnimal',
+    aisle: 'tinsAndJars',
+    product: { name: 'chopped tomatoes', pack: { kind: 'tin', grams: 400, labelGrams: 400 } },
   },
   tomatoPuree: {
     name: 'tomato purée',
@@ -303,6 +367,7 @@ export const STORE_CUPBOARD = {
     usdaId: '11546',
     gramsPerUnit: { tbsp: 16 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
   },
   vanilla: {
     name: 'alcohol-free vanilla flavouring',
@@ -310,6 +375,7 @@ export const STORE_CUPBOARD = {
     usdaId: '02052',
     gramsPerUnit: { tsp: 4.2 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
   },
   vegetableStock: {
     name: 'vegan vegetable stock',
@@ -317,6 +383,8 @@ export const STORE_CUPBOARD = {
     usdaId: '06700',
     gramsPerUnit: { ml: 1 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
+    product: { name: 'vegan vegetable stock', pack: { kind: 'cube', grams: 500 } },
     allergens: ['celery', 'gluten'],
   },
   whiteWine: {
@@ -325,6 +393,7 @@ export const STORE_CUPBOARD = {
     usdaId: '14106',
     gramsPerUnit: { ml: 0.99 },
     origin: 'slaughteredAnimal',
+    aisle: 'other',
     allergens: ['sulphite'],
     pregnancyRisk: 'alcohol',
   },
@@ -334,6 +403,7 @@ export const STORE_CUPBOARD = {
     usdaId: '02068',
     gramsPerUnit: { tsp: 5, tbsp: 14.9 },
     origin: 'nonAnimal',
+    aisle: 'storeCupboard',
     allergens: ['sulphite'],
   },
 } satisfies Record<string, Ingredient>;

@@ -1,3 +1,4 @@
+import type { CatalogIngredient } from '@/domain/catalog/ingredientSchema';
 import type { Allergen } from '@/domain/catalog/vocabulary';
 
 /** `each` counts whole items and is published as an empty unit. */
@@ -22,19 +23,13 @@ export type PregnancyRisk =
   | 'undercookedMeat';
 
 /** One form of a food. A form with a different pregnancy risk, such as a runny egg, is a separate entry. */
-export interface Ingredient {
-  /** Singular for a counted ingredient. States any condition that a flag relies on, such as "pasteurised". */
-  name: string;
-  /** Displayed when the ingredient is counted and the quantity exceeds 1. */
-  pluralName?: string;
+export interface Ingredient extends Omit<CatalogIngredient, 'id'> {
   /** Text that must occur in the steps of every recipe that lists the ingredient. */
   stepKeyword: string;
   /** The SR28 row for the food in the state in which it is measured (raw, dry, cooked or drained). */
   usdaId: string;
   /** The food that `usdaId` describes, set when SR28 has no row for the ingredient itself. */
   usdaSubstitute?: string;
-  /** Edible grams in one of each unit other than `g`. */
-  gramsPerUnit?: Partial<Record<Exclude<Unit, 'g'>, number>>;
   origin: Origin;
   /** Allergens that ordinary UK brands contain. `gluten` also excludes the gluten-free diet. */
   allergens?: readonly Allergen[];
