@@ -10,8 +10,6 @@ const DATE_PATTERNS = {
   short: 'd MMM',
   withYear: 'd MMM yyyy',
   month: 'MMMM yyyy',
-  time: 'HH:mm',
-  dateTime: 'd MMM, HH:mm',
   weekdayShort: 'EEE',
 };
 

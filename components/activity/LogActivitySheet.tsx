@@ -20,7 +20,7 @@ import {
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
-import { formatInstant, formatRelativeDate } from '@/locales/format';
+import { formatRelativeDate } from '@/locales/format';
 import { healthStore } from '@/stores/health.store';
 import { showToast } from '@/stores/toast.store';
 
@@ -55,7 +55,7 @@ export function LogActivitySheet({
   const isStartEstimated = chosenStartTime === undefined;
   const startTime =
     chosenStartTime ??
-    formatInstant(estimateActivityStart(typedMinutes, openedAt, parseISO(deviceDate).getTime()), 'time');
+    format(estimateActivityStart(typedMinutes, openedAt, parseISO(deviceDate).getTime()), 'HH:mm');
 
   const submit = handleSubmit(async (values) => {
     // The estimate assumes that she has just finished, which cannot hold for an earlier date.

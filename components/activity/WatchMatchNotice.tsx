@@ -4,7 +4,8 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { findLatestPendingMatch, type PendingMatch } from '@/domain/activity/watchMatches';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
-import { formatDate, formatInstant } from '@/locales/format';
+import { formatDate } from '@/locales/format';
+import { formatTime } from '@/locales/timeFormat';
 
 /** Asks whether a watch log and an app log are the same workout. */
 export function WatchMatchNotice({ match }: { match: PendingMatch }) {
@@ -21,7 +22,7 @@ export function WatchMatchNotice({ match }: { match: PendingMatch }) {
       message={t('activity.match.message', {
         watchTitle: watchLog.title,
         watchMinutes: watchLog.minutes,
-        time: formatInstant(recordStartedAt, 'time'),
+        time: formatTime(recordStartedAt),
         date: formatDate(date, 'medium'),
         title: appLog.title,
         minutes: appLog.minutes,

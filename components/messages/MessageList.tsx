@@ -13,7 +13,8 @@ import type { Message, Thread } from '@/domain/community/threads';
 import { useMessages, useReadMarking, useRecipientReadSequence } from '@/hooks/community/useConversation';
 import { useOutgoingMessages } from '@/hooks/community/useUnsentMessages';
 import { t } from '@/locales';
-import { formatInstant, joinDetails } from '@/locales/format';
+import { joinDetails } from '@/locales/format';
+import { formatDateTime } from '@/locales/timeFormat';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
 import { useDeviceStore } from '@/stores/device.store';
 
@@ -32,7 +33,7 @@ const DeliveredMessage = memo(function DeliveredMessage({
 }: Message & { isOwn: boolean; isRead: boolean; onReport?: () => void }) {
   const caption = joinDetails(
     !isOwn && senderName,
-    formatInstant(sentAt, 'dateTime'),
+    formatDateTime(sentAt),
     isOwn && t(isRead ? 'messages.state.read' : 'messages.state.sent'),
   );
   return (

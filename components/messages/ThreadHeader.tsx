@@ -8,7 +8,8 @@ import { findOtherPerson } from '@/domain/community/connections';
 import type { Thread } from '@/domain/community/threads';
 import { useLastActive } from '@/hooks/community/useConversation';
 import { t } from '@/locales';
-import { formatInstant, joinDetails } from '@/locales/format';
+import { joinDetails } from '@/locales/format';
+import { formatDateTime } from '@/locales/timeFormat';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
 
 import { describeCoverGrant, getPartner } from './threadText';
@@ -25,7 +26,7 @@ export function ThreadHeader({ thread, onReport }: { thread: Thread; onReport: (
       title={getPartner(thread, userId).displayName}
       subtitle={joinDetails(
         isCoached && t(`messages.specialty.${coaching.specialty}`),
-        lastActiveAt ? t('messages.lastActive', { time: formatInstant(lastActiveAt, 'dateTime') }) : null,
+        lastActiveAt ? t('messages.lastActive', { time: formatDateTime(lastActiveAt) }) : null,
         describeCoverGrant(thread, userId),
       )}
       actions={

@@ -2,7 +2,7 @@ import { findOtherPerson } from '@/domain/community/connections';
 import type { Person } from '@/domain/community/publicRows';
 import type { Thread } from '@/domain/community/threads';
 import { t } from '@/locales';
-import { formatInstant } from '@/locales/format';
+import { formatDateTime } from '@/locales/timeFormat';
 
 /** Whom `userId` is talking to. For any staff in a coach thread, that is the member. */
 export function getPartner(thread: Thread, userId: string): Person {
@@ -19,7 +19,7 @@ export function describeCoverGrant({ coverGrant }: Thread, userId: string): stri
   if (!coverGrant?.staffIds.includes(userId)) return null;
   return coverGrant.expiresAt === null
     ? t('coach.covering')
-    : t('coach.coveringUntil', { time: formatInstant(coverGrant.expiresAt, 'dateTime') });
+    : t('coach.coveringUntil', { time: formatDateTime(coverGrant.expiresAt) });
 }
 
 export function describeLastMessage({ lastMessage }: Thread, userId: string): string {

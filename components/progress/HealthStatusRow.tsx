@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/layout/Card';
 import { ListRow } from '@/components/ui/layout/List';
 import { hasService } from '@/lib/services';
 import { t } from '@/locales';
-import { formatInstant } from '@/locales/format';
+import { formatDateTime } from '@/locales/timeFormat';
 import { healthStore, syncHealth } from '@/stores/health.store';
 
 import { HealthHelp } from './HealthHelp';
@@ -26,7 +26,7 @@ export function HealthStatusRow() {
     title: t('health.title', getHealthStoreText()),
   };
   const syncText =
-    lastSyncAt === null ? undefined : t('health.lastSync', { time: formatInstant(lastSyncAt, 'dateTime') });
+    lastSyncAt === null ? undefined : t('health.lastSync', { time: formatDateTime(lastSyncAt) });
   return (
     <Card>
       {status === 'on' ? (

@@ -8,6 +8,7 @@ import type { Action } from '@/domain/actions/schema';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatInstant } from '@/locales/format';
+import { formatDateTime } from '@/locales/timeFormat';
 
 import { formatActionSubject } from './actionText';
 
@@ -15,7 +16,7 @@ const MAX_LISTED_ACTIONS = 5;
 
 function DeferredActionRow({ action }: { action: Action }) {
   const subject = useMember(({ summary, catalog }) => formatActionSubject(action, summary, catalog));
-  return <ListRow title={subject} subtitle={formatInstant(action.at, 'dateTime')} />;
+  return <ListRow title={subject} subtitle={formatDateTime(action.at)} />;
 }
 
 /** Explains `reason`, and lists the `actions` that are deferred for it. */

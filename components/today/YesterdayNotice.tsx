@@ -2,9 +2,10 @@ import Moon from 'lucide-react-native/icons/moon';
 import { useEffect } from 'react';
 
 import { Notice } from '@/components/ui/feedback/Notice';
-import type { DateKey } from '@/domain/dates';
+import { GRACE_PERIOD_END_TIME, type DateKey } from '@/domain/dates';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
+import { formatTimeOfDay } from '@/locales/timeFormat';
 import { setFinishingYesterday } from '@/stores/sessionStart';
 
 /** While it is mounted, whatever she plays counts for yesterday. */
@@ -13,7 +14,13 @@ function FinishingYesterdayNotice() {
     setFinishingYesterday(true);
     return () => setFinishingYesterday(false);
   }, []);
-  return <Notice icon={Moon} accent="calm" message={t('today.yesterday.finishing')} />;
+  return (
+    <Notice
+      icon={Moon}
+      accent="calm"
+      message={t('today.yesterday.finishing', { time: formatTimeOfDay(GRACE_PERIOD_END_TIME) })}
+    />
+  );
 }
 
 interface YesterdayNoticeProps {
@@ -30,7 +37,7 @@ export function YesterdayNotice({ date, onSelectDate }: YesterdayNoticeProps) {
     <Notice
       icon={Moon}
       accent="calm"
-      message={t('today.yesterday.offer')}
+      message={t('today.yesterday.offer', { time: formatTimeOfDay(GRACE_PERIOD_END_TIME) })}
       actions={[{ label: t('today.yesterday.finish'), onPress: () => onSelectDate(yesterday) }]}
     />
   );

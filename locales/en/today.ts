@@ -41,9 +41,9 @@ export const today = {
     workout: 'workout planned',
   },
   yesterday: {
-    offer: 'Still up? Yesterday stays open until 03:00.',
+    offer: 'Still up? Yesterday stays open until {{time}}.',
     finish: 'Finish yesterday',
-    finishing: 'Until 03:00, what you tick here or play now counts for yesterday.',
+    finishing: 'Until {{time}}, what you tick here or play now counts for yesterday.',
   },
   start: 'Start workout',
   resume: 'Resume workout',

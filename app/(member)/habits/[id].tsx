@@ -25,6 +25,7 @@ import { isToggledOn } from '@/domain/member/toggles';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { joinDetails } from '@/locales/format';
+import { formatTimeOfDay } from '@/locales/timeFormat';
 
 export default function HabitScreen() {
   const { id: habitId } = useLocalSearchParams<{ id: string }>();
@@ -45,7 +46,7 @@ export default function HabitScreen() {
   const settingsText = joinDetails(
     describeGoal(goal),
     describeSchedule(schedule),
-    isActive && reminderTime && t('habits.reminderAt', { time: reminderTime }),
+    isActive && reminderTime && t('habits.reminderAt', { time: formatTimeOfDay(reminderTime) }),
   );
 
   return (

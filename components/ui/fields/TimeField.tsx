@@ -5,6 +5,8 @@ import DateTimePicker, {
 import { use } from 'react';
 import { Platform } from 'react-native';
 
+import { formatTimeOfDay } from '@/locales/timeFormat';
+
 import { Button } from '../controls/Button';
 import { ColorSchemeContext } from '../display/Theme';
 
@@ -23,6 +25,7 @@ function formatUtcTime(date: Date): string {
   return [date.getUTCHours(), date.getUTCMinutes()].map((part) => String(part).padStart(2, '0')).join(':');
 }
 
+/** Both native pickers follow the device's 12- or 24-hour setting by default. */
 export function TimeField({ label, value, onChange }: TimeFieldProps) {
   const colorScheme = use(ColorSchemeContext);
   const pickerProps = {
@@ -36,10 +39,11 @@ export function TimeField({ label, value, onChange }: TimeFieldProps) {
   };
 
   if (Platform.OS === 'android') {
+    const timeText = formatTimeOfDay(value);
     return (
       <Button
-        label={value}
-        accessibilityLabel={`${label}, ${value}`}
+        label={timeText}
+        accessibilityLabel={`${label}, ${timeText}`}
         variant="tinted"
         size="compact"
         onPress={() => DateTimePickerAndroid.open(pickerProps)}

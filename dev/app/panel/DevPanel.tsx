@@ -2,7 +2,7 @@ import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { Sheet } from '@/components/ui/feedback/Sheet';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Section } from '@/components/ui/layout/Section';
-import { formatInstant } from '@/locales/format';
+import { formatDateTime } from '@/locales/timeFormat';
 import { useDeviceStore } from '@/stores/device.store';
 import { useEffect } from 'react';
 
@@ -51,7 +51,7 @@ export function DevPanel({ onClose }: { onClose: () => void }) {
           {reminders.map(({ time, content }, index) => (
             <ListRow
               key={index}
-              title={formatInstant(time.getTime(), 'dateTime')}
+              title={formatDateTime(time.getTime())}
               subtitle={content.body}
               value="Fire now"
               onPress={() => {

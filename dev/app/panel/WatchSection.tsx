@@ -6,7 +6,8 @@ import { Section } from '@/components/ui/layout/Section';
 import { removeById } from '@/domain/collections';
 import { MINUTE_MS } from '@/domain/dates';
 import type { HealthWorkout } from '@/domain/health/imports';
-import { formatInstant, joinDetails } from '@/locales/format';
+import { joinDetails } from '@/locales/format';
+import { formatDateTime } from '@/locales/timeFormat';
 import { randomUUID } from 'expo-crypto';
 import Replace from 'lucide-react-native/icons/replace';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -74,7 +75,7 @@ export function WatchSection() {
             key={record.id}
             title={describeRecord(record)}
             subtitle={joinDetails(
-              formatInstant(record.startedAt, 'dateTime'),
+              formatDateTime(record.startedAt),
               record.pausedSeconds > 0 && `${record.pausedSeconds / 60} min paused`,
             )}
             trailing={
