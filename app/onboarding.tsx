@@ -11,6 +11,7 @@ import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { Screen } from '@/components/ui/layout/Screen';
 import { onboardingAnswersSchema } from '@/domain/member/profile';
 import { publicNameSchema } from '@/domain/moderation/publicName';
+import { useDeviceUnits } from '@/hooks/account/useDeviceUnits';
 import { useOnboardingDraft } from '@/hooks/account/useOnboardingDraft';
 import { useHardwareBack } from '@/hooks/navigation/useHardwareBack';
 import { t, translateValidation } from '@/locales';
@@ -35,6 +36,7 @@ const STEPS = [
 
 export default function OnboardingScreen() {
   const { stepIndex, answers, isLoaded, hasAccountName, updateDraft, updateAnswers } = useOnboardingDraft();
+  const deviceUnits = useDeviceUnits();
   const [submittedStepIndex, setSubmittedStepIndex] = useState<number>();
   const { key, Fields, schema } = STEPS[stepIndex] ?? STEPS[0];
   const errorKey = schema.strip().safeParse(answers).error?.issues[0]?.message;
@@ -43,7 +45,12 @@ export default function OnboardingScreen() {
     setSubmittedStepIndex(stepIndex);
     if (errorKey) return;
     if (stepIndex < STEPS.length - 1) updateDraft({ stepIndex: stepIndex + 1 });
-    else void dispatchAction({ type: 'completeOnboarding', answers: onboardingAnswersSchema.parse(answers) });
+    else
+      void dispatchAction({
+        type: 'completeOnboarding',
+        answers: onboardingAnswersSchema.parse(answers),
+        deviceUnits,
+      });
   }
 
   function handleDefer(): void {

@@ -28,7 +28,11 @@ function refuseFutureBirthDate(birthDate: DateKey | null | undefined, actionDate
 
 export const completeOnboarding = defineAction({
   type: 'completeOnboarding',
-  fields: { answers: onboardingAnswersSchema },
+  fields: {
+    answers: onboardingAnswersSchema,
+    /** The units of the device's region. A format version 1 action lacks this field. */
+    deviceUnits: editableProfileSchema.shape.units.optional(),
+  },
   listReadDates: listReplanReadDates,
   createMember,
   handleAction(member, action, context) {

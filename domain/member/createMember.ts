@@ -1,13 +1,15 @@
 import { extendHistoryBack } from './history';
 import { DEFAULT_OPTIONAL_ANSWERS, type OnboardingAnswers, type PlanProfile, type Profile } from './profile';
 import { mergeProfile, pickPlanFields, STATUS_RESETS } from './profileChanges';
-import type { Member } from './types';
+import type { Member, Summary } from './types';
 import type { ActionContext } from '../actions/context';
 import { refuseUnless } from '../actions/refusal';
+import type { Stamp } from '../actions/stamp';
 import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
 import { addDays, type Moment } from '../dates';
 import { addHabitEvent, STARTING_HABIT_COUNT } from '../habits/memberHabits';
+import type { Units } from '../progress/measures';
 import { EMPTY_OWNED_WEIGHTS } from '../progression/ownedWeights';
 import { replanWith } from '../schedule/dayPlan';
 import { createEnrollment } from '../schedule/enrollment';
@@ -16,9 +18,12 @@ import { addPlanEvent } from '../schedule/planEvents';
 import { rankPrograms } from '../schedule/programRanking';
 import { addEnrollment } from '../schedule/programSwitch';
 
+const DEFAULT_UNITS: Units = 'metric';
+
 interface OnboardingAction extends Moment {
   id: string;
   answers: OnboardingAnswers;
+  deviceUnits?: Units;
 }
 
 function getBestProgram(profile: PlanProfile, catalog: Catalog): Program {
@@ -41,7 +46,7 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
     habitReminderTime: '19:00',
     mealsOn: true,
     meditationOn: true,
-    units: 'metric',
+    units: DEFAULT_UNITS,
     ownedWeightsKg: EMPTY_OWNED_WEIGHTS,
     photoId: null,
   };
@@ -83,6 +88,14 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
   };
 }
 
+/** Only her earliest onboarding sets `units`. It records no stamp, so a choice in Settings always outranks it. */
+function applyDeviceUnits(summary: Summary, units: Units, stamp: Stamp): Summary {
+  const isEarliestOnboarding = summary.planEvents.every((event) => stamp < event.stamp);
+  const hasChosenUnits = summary.profileStamps.units !== undefined;
+  if (!isEarliestOnboarding || hasChosenUnits) return summary;
+  return { ...summary, profile: { ...summary.profile, units } };
+}
+
 /** Of two devices' onboardings, the earlier date, the later answers and program, and the habits of both apply. */
 export function applyOnboarding(member: Member, action: OnboardingAction, context: ActionContext): Member {
   const { catalog, stamp, today } = context;
@@ -96,7 +109,8 @@ export function applyOnboarding(member: Member, action: OnboardingAction, contex
       member.summary.habits,
     );
 
-  const merged = mergeProfile(extendHistoryBack(member.summary, today), answeredFields, stamp);
+  const localized = applyDeviceUnits(member.summary, action.deviceUnits ?? DEFAULT_UNITS, stamp);
+  const merged = mergeProfile(extendHistoryBack(localized, today), answeredFields, stamp);
   const recorded = addPlanEvent(merged, pickPlanFields(answeredFields), context);
   const enrolled = addEnrollment(
     recorded,

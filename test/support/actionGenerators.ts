@@ -83,7 +83,10 @@ function generateTick(view, type) {
  * The view is `{ member, today, utcOffsetMinutes, actionId, pick }`. Pools are small, so that devices collide.
  */
 export const ACTION_GENERATORS = {
-  completeOnboarding: ({ pick }) => ({ answers: buildOnboardingAnswers(pick(PROFILE_CHANGES)) }),
+  completeOnboarding: ({ pick }) => ({
+    answers: buildOnboardingAnswers(pick(PROFILE_CHANGES)),
+    deviceUnits: pick(['metric', 'imperial']),
+  }),
   updateProfile: ({ pick }) => ({ changes: pick(PROFILE_CHANGES), keepsProgram: !pick(MOSTLY_TRUE) }),
   openDay: () => ({}),
   leavePerinatalPlan: () => ({}),
