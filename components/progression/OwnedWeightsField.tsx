@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { formatWeight } from '@/components/sets/setText';
+import { MeasureField } from '@/components/progress/MeasureField';
 import { Button } from '@/components/ui/controls/Button';
 import { ChipGroup } from '@/components/ui/controls/Chip';
 import { Sheet } from '@/components/ui/feedback/Sheet';
-import { FormField } from '@/components/ui/fields/FormField';
 import { DIMENSIONS, type Units } from '@/domain/progress/measures';
 import {
   createOwnedWeightFormSchema,
@@ -40,10 +40,11 @@ function AddWeightSheet({ title, units, onAdd, onClose }: AddWeightSheetProps) {
       onClose={onClose}
       footer={<Button label={t('progression.owned.addConfirm')} onPress={submit} />}
     >
-      <FormField
+      <MeasureField
         autoFocus
         control={control}
         name="weightKg"
+        units={units}
         label={t('progression.owned.weightLabel', { unit: DIMENSIONS.weightKg[units].symbol })}
         inputMode="decimal"
         onSubmitEditing={submit}

@@ -1,3 +1,4 @@
+import { MeasureField } from '@/components/progress/MeasureField';
 import { Button } from '@/components/ui/controls/Button';
 import { Text } from '@/components/ui/display/Text';
 import { Sheet } from '@/components/ui/feedback/Sheet';
@@ -77,9 +78,10 @@ export function SetSheet({ move, measure, setNumber, initialSet, onSave, onRemov
         }
         weightContent={
           initialSet.weightKg !== null && (
-            <FormField
+            <MeasureField
               {...fieldProps}
               name="weightKg"
+              units={units}
               inputMode="decimal"
               label={t('sets.weightLabel', { unit: describeWeightUnit(move, units) })}
             />

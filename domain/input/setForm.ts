@@ -1,11 +1,12 @@
 import { z } from 'zod/v3';
 
 import type { LoadKind, SetMeasure } from '../catalog/vocabulary';
-import { DIMENSIONS, UNITS, type Units } from '../progress/measures';
+import type { Units } from '../progress/measures';
 import { AMOUNT_SCHEMAS, setWeightSchema } from '../sets/schema';
 import type { LoggedSet } from '../sets/types';
-import { toDisplayWeight, toWeightKg } from '../sets/weight';
+import { LOAD_PRECISION } from '../sets/weight';
 import { createRawTextSchema } from '../validation';
+import { createMeasureTextSchema, getMeasureText } from './measureText';
 import { MAX_QUANTITY_LENGTH, parseQuantity } from './numbers';
 
 const AMOUNT_UNIT_PATTERNS: Record<SetMeasure, RegExp> = {
@@ -30,13 +31,15 @@ function parseAmount(text: string, measure: SetMeasure): number {
   return quantity && AMOUNT_UNIT_PATTERNS[measure].test(quantity.unit) ? quantity.value : NaN;
 }
 
-/** NaN unless `text` is one weight. A unit that she typed overrides `defaultUnits`. */
-export function parseWeightKg(text: string, defaultUnits: Units): number {
-  const quantity = parseQuantity(text);
-  const units = quantity?.unit
-    ? UNITS.find((option) => DIMENSIONS.weightKg[option].pattern.test(quantity.unit))
-    : defaultUnits;
-  return quantity && units ? toWeightKg(quantity.value, units) : NaN;
+/** Parses a typed load into kg, or null if the text is empty. The caller checks its range. */
+export function createLoadTextSchema(units: Units, initialWeightKg: number | null) {
+  return createMeasureTextSchema({
+    measure: 'weightKg',
+    units,
+    precision: LOAD_PRECISION,
+    initialValue: initialWeightKg,
+    errorKeys: { invalid: 'setWeightInvalid', precision: 'setWeightPrecision' },
+  });
 }
 
 export function getSetFormTexts(
@@ -45,20 +48,19 @@ export function getSetFormTexts(
 ): Record<keyof LoggedSet, string> {
   return {
     amount: String(amount),
-    weightKg: weightKg === null ? '' : String(toDisplayWeight(weightKg, units)),
+    weightKg: getMeasureText(weightKg, { measure: 'weightKg', units, precision: LOAD_PRECISION }),
   };
 }
 
 function createWeightSchema({ initialSet, loadKind, units }: SetFormOptions) {
-  const initialText = getSetFormTexts(initialSet, units).weightKg;
   const isHandheld = loadKind !== undefined && HANDHELD_LOAD_KINDS.includes(loadKind);
   const rangeSchema = isHandheld
     ? z.number({ message: 'setWeightInvalid' }).max(MAX_HANDHELD_WEIGHT_KG, 'handheldWeightRange')
     : setWeightSchema;
-  // Unchanged text keeps the stored weight, which can have been entered in her other units.
-  return createRawTextSchema(MAX_QUANTITY_LENGTH, 'setWeightInvalid')
-    .transform((text) => (text === initialText ? initialSet.weightKg : parseWeightKg(text, units)))
-    .pipe(rangeSchema.nullable());
+  const isUnweighted = initialSet.weightKg === null;
+  return createLoadTextSchema(units, initialSet.weightKg).pipe(
+    isUnweighted ? rangeSchema.nullable() : rangeSchema,
+  );
 }
 
 export function createSetFormSchema(options: SetFormOptions) {

@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
 
-import { MAX_QUANTITY_LENGTH, parseQuantity } from '../input/numbers';
+import { createMeasureTextSchema } from '../input/measureText';
 import { MAX_NOTE_LENGTH, MAX_PHOTOS_PER_ENTRY } from '../limits';
-import { createParagraphSchema, createRawTextSchema, dateKeySchema, idSchema } from '../validation';
-import { DIMENSIONS, MEASURES, UNITS, type Measure, type Units } from './measures';
+import { createParagraphSchema, dateKeySchema, idSchema } from '../validation';
+import { BODY_PRECISION, DIMENSIONS, MEASURES, type Measure, type Units } from './measures';
 
 function createStoredValueSchema(measure: Measure) {
   const { name, min, max } = DIMENSIONS[measure];
@@ -35,29 +35,21 @@ export function isBlankEntryForm(texts: Partial<Record<Measure | 'note', string>
   return [...MEASURES, 'note' as const].every((field) => !texts[field]?.trim());
 }
 
-/** Reads a typed value into the stored unit. A unit that she typed overrides `defaultUnits`. */
-function createTypedValueSchema(measure: Measure, defaultUnits: Units) {
-  const dimension = DIMENSIONS[measure];
-  return createRawTextSchema(MAX_QUANTITY_LENGTH, `${dimension.name}Invalid`)
-    .transform((text, context) => {
-      if (text.trim() === '') return null;
-      const quantity = parseQuantity(text);
-      const units = quantity?.unit
-        ? UNITS.find((option) => dimension[option].pattern.test(quantity.unit))
-        : defaultUnits;
-      if (quantity && units) return Number((quantity.value * dimension[units].factor).toFixed(4));
-      context.addIssue({ code: 'custom', message: `${dimension.name}Invalid`, fatal: true });
-      return z.NEVER;
-    })
-    .pipe(createStoredValueSchema(measure));
-}
+export function createProgressFormSchema(units: Units, editedEntry?: ProgressEntry) {
+  const createFieldSchema = (measure: Measure) =>
+    createMeasureTextSchema({
+      measure,
+      units,
+      precision: BODY_PRECISION,
+      initialValue: editedEntry?.[measure] ?? null,
+      errorKeys: { invalid: `${DIMENSIONS[measure].name}Invalid`, precision: 'measurePrecision' },
+    }).pipe(createStoredValueSchema(measure));
 
-export function createProgressFormSchema(units: Units) {
   return z.object({
     date: dateKeySchema,
-    weightKg: createTypedValueSchema('weightKg', units),
-    waistCm: createTypedValueSchema('waistCm', units),
-    hipsCm: createTypedValueSchema('hipsCm', units),
+    weightKg: createFieldSchema('weightKg'),
+    waistCm: createFieldSchema('waistCm'),
+    hipsCm: createFieldSchema('hipsCm'),
     note: noteSchema,
   });
 }

@@ -2,8 +2,8 @@ import type { ProgressiveMove } from './types';
 import type { Move } from '../catalog/schema';
 import type { LoadKind } from '../catalog/vocabulary';
 import type { LoggedSet } from '../sets/types';
-import { toDisplayWeight } from '../sets/weight';
 
+const LOAD_STEPS_PER_KG = 20;
 /** The smallest difference in load, 0.05 kg, scores more than the largest amount of a set. */
 const SCORE_PER_KG = 100_000;
 
@@ -22,7 +22,7 @@ export function isWeightedLoadKind(loadKind: LoadKind | undefined): loadKind is 
  * a weight keeps its load when she changes her units.
  */
 export function getLoad(weightKg: number | null, loadKind: LoadKind | undefined): number {
-  const roundedKg = toDisplayWeight(weightKg ?? 0, 'metric');
+  const roundedKg = Math.round((weightKg ?? 0) * LOAD_STEPS_PER_KG) / LOAD_STEPS_PER_KG;
   return loadKind === 'assistedStack' ? -roundedKg : roundedKg;
 }
 

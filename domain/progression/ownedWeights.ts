@@ -2,12 +2,10 @@ import { z } from 'zod/v3';
 
 import { isGymOnly } from '../catalog/places';
 import type { Equipment, LoadKind, Place } from '../catalog/vocabulary';
-import { MAX_QUANTITY_LENGTH } from '../input/numbers';
-import { MAX_HANDHELD_WEIGHT_KG, parseWeightKg } from '../input/setForm';
+import { createLoadTextSchema, MAX_HANDHELD_WEIGHT_KG } from '../input/setForm';
 import { MAX_OWNED_WEIGHTS } from '../limits';
 import type { Units } from '../progress/measures';
 import { toDisplayWeight, toWeightKg } from '../sets/weight';
-import { createRawTextSchema } from '../validation';
 
 const OWNED_WEIGHT_EQUIPMENT = ['dumbbells', 'kettlebell'] as const;
 export type OwnedWeightEquipment = (typeof OWNED_WEIGHT_EQUIPMENT)[number];
@@ -26,10 +24,7 @@ export const ownedWeightsSchema = z
 export type OwnedWeights = z.infer<typeof ownedWeightsSchema>;
 
 export function createOwnedWeightFormSchema(units: Units) {
-  const weightSchema = createRawTextSchema(MAX_QUANTITY_LENGTH, 'setWeightInvalid')
-    .transform((text) => parseWeightKg(text, units))
-    .pipe(ownedWeightSchema);
-  return z.object({ weightKg: weightSchema });
+  return z.object({ weightKg: createLoadTextSchema(units, null).pipe(ownedWeightSchema) });
 }
 
 export const EMPTY_OWNED_WEIGHTS: OwnedWeights = { dumbbells: [], kettlebell: [] };

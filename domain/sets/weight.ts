@@ -1,19 +1,12 @@
-import { DIMENSIONS, type Units } from '../progress/measures';
+import { toDisplayValue, toStoredValue, type Precision, type Units } from '../progress/measures';
 
-/** A twentieth of a unit is fine enough for a 1.25 kg plate, and far coarser than the stored precision. */
-const DISPLAY_STEPS_PER_UNIT = 20;
-const GRAMS_PER_KG = 1_000;
-
-function roundToDisplayStep(value: number): number {
-  return Math.round(value * DISPLAY_STEPS_PER_UNIT) / DISPLAY_STEPS_PER_UNIT;
-}
+/** Tenths as on a 17.6 lb kettlebell, and quarters as on a 1.25 kg plate. A load is stored to the gram. */
+export const LOAD_PRECISION: Precision = { decimalCount: 1, fractionStep: 1 / 4, storedDecimalCount: 3 };
 
 export function toDisplayWeight(weightKg: number, units: Units): number {
-  return roundToDisplayStep(weightKg / DIMENSIONS.weightKg[units].factor);
+  return toDisplayValue(weightKg, 'weightKg', units, LOAD_PRECISION);
 }
 
-/** Rounds to the gram, from which `toDisplayWeight` recovers `displayValue` exactly. */
 export function toWeightKg(displayValue: number, units: Units): number {
-  const weightKg = roundToDisplayStep(displayValue) * DIMENSIONS.weightKg[units].factor;
-  return Math.round(weightKg * GRAMS_PER_KG) / GRAMS_PER_KG;
+  return toStoredValue(displayValue, 'weightKg', units, LOAD_PRECISION);
 }

@@ -1,10 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { Platform } from 'react-native';
 
 import { getPhotoContext } from '@/components/photos/photoText';
 import { EntryDateRow } from '@/components/progress/EntryDateRow';
 import { EntryPhotos } from '@/components/progress/EntryPhotos';
+import { MeasureField } from '@/components/progress/MeasureField';
 import { DiscardSheet } from '@/components/shell/DiscardSheet';
 import { Button } from '@/components/ui/controls/Button';
 import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
@@ -12,8 +14,9 @@ import { ErrorNotice } from '@/components/ui/feedback/States';
 import { FormField } from '@/components/ui/fields/FormField';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { findById } from '@/domain/collections';
+import { getMeasureText } from '@/domain/input/measureText';
 import { listProgressEntries } from '@/domain/progress/entries';
-import { DIMENSIONS, MEASURES, toDisplayValue, type Measure } from '@/domain/progress/measures';
+import { BODY_PRECISION, DIMENSIONS, MEASURES, type Measure } from '@/domain/progress/measures';
 import { createProgressFormSchema, isBlankEntryForm } from '@/domain/progress/schema';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { usePhotoPicker } from '@/hooks/media/usePhotoPicker';
@@ -22,6 +25,12 @@ import { useProgressEntryEditor } from '@/hooks/member/useProgressEntryEditor';
 import { useLeaveGuard } from '@/hooks/navigation/useLeaveGuard';
 import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
 import { t } from '@/locales';
+
+/** These open on digits. The decimal pad lacks the space, slash and letters of `32 1/2` and `10 st 4`. */
+const KEYBOARD_TYPE = Platform.select({
+  ios: 'numbers-and-punctuation',
+  android: 'visible-password',
+} as const);
 
 export default function EditEntryScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
@@ -35,8 +44,8 @@ export default function EditEntryScreen() {
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   const getText = (measure: Measure) =>
-    entry?.[measure] ? String(toDisplayValue(entry[measure], measure, units, 2)) : '';
-  const { control, handleSubmit, formState } = useSchemaForm(createProgressFormSchema(units), {
+    getMeasureText(entry?.[measure] ?? null, { measure, units, precision: BODY_PRECISION });
+  const { control, handleSubmit, formState } = useSchemaForm(createProgressFormSchema(units, entry), {
     date: entry?.date ?? today,
     weightKg: getText('weightKg'),
     waistCm: getText('waistCm'),
@@ -82,11 +91,15 @@ export default function EditEntryScreen() {
     >
       <EntryDateRow date={dateField.value} onChange={dateField.onChange} />
       {MEASURES.map((measure) => (
-        <FormField
+        <MeasureField
           key={measure}
           control={control}
           name={measure}
-          inputMode="decimal"
+          units={units}
+          keyboardType={KEYBOARD_TYPE}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
           label={t('progress.fieldLabel', {
             name: t(`progress.measures.${measure}`),
             unit: DIMENSIONS[measure][units].symbol,
