@@ -53,6 +53,8 @@ export const MAX_HABIT_EDITS = 600;
 /** Below `MAX_FACTS_PER_DAY`, which includes them, so that she can still tick and log. */
 export const MAX_COUNT_CHANGES_PER_DAY = 300;
 export const MAX_PROGRESS_ENTRIES_PER_YEAR = 500;
+/** Bounds the number of year documents that entries from before she joined can create. */
+export const MIN_PROGRESS_ENTRY_DATE = '2000-01-01';
 /** Counts removed entries too. */
 export const MAX_ENTRY_VERSIONS_PER_YEAR = 1_000;
 /** Counts removed photos too. */

@@ -1,11 +1,11 @@
 import { DateRow } from '@/components/ui/fields/DateRow';
 import { Card } from '@/components/ui/layout/Card';
 import type { DateKey } from '@/domain/dates';
+import { MIN_PROGRESS_ENTRY_DATE } from '@/domain/limits';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 export function EntryDateRow({ date, onChange }: { date: DateKey; onChange: (date: DateKey) => void }) {
-  const joinedDate = useMember(({ summary }) => summary.joinedDate);
   const today = useMember((state) => state.today);
   return (
     <Card>
@@ -13,7 +13,7 @@ export function EntryDateRow({ date, onChange }: { date: DateKey; onChange: (dat
         label={t('progress.date')}
         date={date}
         today={today}
-        minDate={joinedDate}
+        minDate={MIN_PROGRESS_ENTRY_DATE}
         maxDate={today}
         onChange={onChange}
       />

@@ -1,17 +1,18 @@
 import { getPhotoHistory, getProgressYear, getYear } from './entries';
 import { mergePhotoHistories } from './photoHistory';
 import type { EntryVersion } from './types';
-import { assertOpenedDate } from '../actions/dateRules';
 import { refuseUnless } from '../actions/refusal';
 import { isNewerStamp } from '../actions/stamp';
 import { compareStrings, findById, removeById, sumBy, upsertById } from '../collections';
-import type { DateKey } from '../dates';
+import { getLaterDate, type DateKey } from '../dates';
 import {
   MAX_ENTRY_VERSIONS_PER_YEAR,
   MAX_PHOTO_IDS_PER_YEAR,
   MAX_PROGRESS_ENTRIES_PER_YEAR,
+  MIN_PROGRESS_ENTRY_DATE,
 } from '../limits';
-import type { Member } from '../member/types';
+import type { Member, Summary } from '../member/types';
+import { getLatestOpenedDate } from '../schedule/horizon';
 
 /** The later stamp wins the entry's values, and both versions contribute their photos. */
 function mergeVersions(stored: EntryVersion, incoming: EntryVersion): EntryVersion {
@@ -53,8 +54,14 @@ export function createVersion(version: EntryVersion, removedPhotoIds: string[] |
   return { ...version, photoHistory };
 }
 
+/** An entry can predate `summary.joinedDate`, and can have a date after `today` that she opened before flying west. */
+function assertEntryDate(summary: Summary, date: DateKey, today: DateKey): void {
+  refuseUnless(date <= getLaterDate(today, getLatestOpenedDate(summary)), 'futureDate');
+  refuseUnless(date >= MIN_PROGRESS_ENTRY_DATE, 'invalidAction');
+}
+
 export function saveVersion(member: Member, date: DateKey, version: EntryVersion, today: DateKey): Member {
-  assertOpenedDate(member.summary, date, today);
+  assertEntryDate(member.summary, date, today);
   const year = getYear(date);
   const storedYear = getProgressYear(member, year);
   const storedVersion = findById(storedYear.versions, version.id);
