@@ -44,7 +44,14 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
-const FRACTION_GLYPHS: Record<string, string> = { '0.25': '¼', '0.50': '½', '0.75': '¾' };
+const FRACTION_GLYPHS: Record<string, string> = {
+  '0.13': '⅛',
+  '0.25': '¼',
+  '0.33': '⅓',
+  '0.50': '½',
+  '0.67': '⅔',
+  '0.75': '¾',
+};
 
 /** Formats 1.5 as 1½, as a recipe would. */
 export function formatQuantity(quantity: number): string {

@@ -100,7 +100,7 @@ export const FRUIT = {
     name: 'fresh lemon juice',
     stepKeyword: 'lemon juice',
     usdaId: '09152',
-    gramsPerUnit: { tsp: 5, tbsp: 15 },
+    gramsPerUnit: { ml: 1, tsp: 5, tbsp: 15 },
     origin: 'nonAnimal',
     aisle: 'produce',
     product: {
@@ -129,7 +129,7 @@ export const FRUIT = {
     name: 'fresh lime juice',
     stepKeyword: 'lime juice',
     usdaId: '09160',
-    gramsPerUnit: { tsp: 5, tbsp: 15 },
+    gramsPerUnit: { ml: 1, tsp: 5, tbsp: 15 },
     origin: 'nonAnimal',
     aisle: 'produce',
     product: { id: 'lime', name: 'lime', pluralName: 'limes', pack: { kind: 'piece', grams: 30 } },

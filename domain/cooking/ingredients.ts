@@ -1,0 +1,39 @@
+import type { Catalog } from '../catalog/catalog';
+import type { CatalogIngredient, RecipeIngredient } from '../catalog/ingredientSchema';
+import { GRAMS_PER_UNIT, ML_PER_UNIT } from './amounts';
+
+/** The table lacks the ingredients of a version 1 catalogue, and can lack those of a retired recipe. */
+export function getIngredient(catalog: Catalog, { id, name, unit }: RecipeIngredient): CatalogIngredient {
+  const isLiquid = unit === 'ml' || unit === 'l';
+  return (
+    catalog.ingredients.find(id) ?? { id, name, aisle: 'other', gramsPerUnit: isLiquid ? { ml: 1 } : {} }
+  );
+}
+
+export function isLiquidIngredient({ gramsPerUnit }: CatalogIngredient): boolean {
+  return gramsPerUnit?.ml !== undefined;
+}
+
+export function isSpoonUnit(unit: RecipeIngredient['unit']): boolean {
+  return unit === 'tsp' || unit === 'tbsp';
+}
+
+/** The density of water if the ingredient has no weight for a unit of volume. */
+export function getGramsPerMl({ gramsPerUnit: { ml, tbsp, tsp } = {} }: CatalogIngredient): number {
+  if (ml) return ml;
+  if (tbsp) return tbsp / ML_PER_UNIT.tbsp;
+  return tsp ? tsp / ML_PER_UNIT.tsp : 1;
+}
+
+export function convertMeasureToGrams(
+  quantity: number,
+  unit: Exclude<RecipeIngredient['unit'], ''>,
+  ingredient: CatalogIngredient,
+): number {
+  if (unit === 'g' || unit === 'kg') return quantity * GRAMS_PER_UNIT[unit];
+  return quantity * ML_PER_UNIT[unit] * getGramsPerMl(ingredient);
+}
+
+export function getNameForCount(names: { name: string; pluralName?: string }, count: number): string {
+  return count > 1 ? (names.pluralName ?? names.name) : names.name;
+}
