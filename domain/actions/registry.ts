@@ -12,6 +12,7 @@ import * as reviewActions from '../review/actions';
 import * as rewardActions from '../rewards/actions';
 import * as scheduleActions from '../schedule/actions';
 import * as setActions from '../sets/actions';
+import * as shoppingActions from '../shopping/actions';
 
 /** Every export of a feature's `actions.ts` is an action definition. */
 export const ACTION_DEFINITIONS = [
@@ -28,6 +29,7 @@ export const ACTION_DEFINITIONS = [
   ...Object.values(rewardActions),
   ...Object.values(scheduleActions),
   ...Object.values(setActions),
+  ...Object.values(shoppingActions),
 ];
 
 /** Undefined for a `type` that this release does not define. */

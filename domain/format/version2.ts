@@ -33,6 +33,7 @@ function migrateSummary(summary: StoredSummary): StoredSummary {
     periodEvents: [],
     habitOrder: null,
     watchedMasterClassIds: [],
+    shoppingTicks: [],
     strengthDigests: {},
     moveReplacements: [],
     openedUtcOffsetMinutes: summary.profile.utcOffsetMinutes,

@@ -77,6 +77,7 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
       badges: [],
       favourites: [],
       watchedMasterClassIds: [],
+      shoppingTicks: [],
       strengthDigests: {},
       moveReplacements: [],
       effortAnsweredAt: 0,

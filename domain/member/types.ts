@@ -8,6 +8,7 @@ import type { HabitSettings } from '../habits/settings';
 import type { PeriodEvent } from '../periods/types';
 import type { ProgressYear } from '../progress/types';
 import type { StrengthDigest } from '../progression/types';
+import type { ShoppingTick } from '../shopping/ticks';
 
 export type Planner = 'program' | 'member' | 'coach';
 export type ItemType = 'workout' | 'meal' | 'meditation' | 'habit';
@@ -310,6 +311,7 @@ export interface Summary {
   badges: EarnedBadge[];
   favourites: { id: string; stamp: Stamp; isOn: boolean }[];
   watchedMasterClassIds: string[];
+  shoppingTicks: ShoppingTick[];
   /** By year. Recomputed from that year's set logs. */
   strengthDigests: Record<string, StrengthDigest>;
   /** Her latest choice for the move with this `id` in all GIF workouts. Null if she restored the move. */

@@ -226,6 +226,11 @@ export const ACTION_GENERATORS = {
     contentId: pick(workouts.slice(0, 2)).id,
     isFavourite: pick(MOSTLY_TRUE),
   }),
+  tickShoppingItem: ({ pick, today }) => ({
+    weekStart: addDays(getWeekStart(today), pick([0, 7])),
+    productId: pick(['rice', 'onion']),
+    quantity: pick([0, 2, 500]),
+  }),
   setMoveReplacement: ({ pick }) => ({
     moveId: pick(['squat', 'wall-sit']),
     replacementId: pick(['sit-to-stand', 'glute-bridge', null]),
