@@ -4,9 +4,11 @@ import type { RecipeCategory } from '@/domain/catalog/vocabulary';
 
 import type { IngredientLine, RecipeDefinition } from './definitions/types';
 import { deriveAllergens, deriveDiets, isPregnancySafe } from './flags';
+import { drawIllustration } from './illustration';
 import { INGREDIENTS } from './ingredients';
 import type { Ingredient, MeasuredIngredient } from './ingredients/types';
 import { computeMacrosPerServing } from './macros';
+import { derivePlanningFlags } from './planningFlags';
 
 function resolveIngredientLine([quantity, unit, ingredientId]: IngredientLine): MeasuredIngredient {
   return { ingredient: INGREDIENTS[ingredientId], quantity, unit };
@@ -19,16 +21,24 @@ function formatIngredientLine([qty, unit, id]: IngredientLine): RecipeIngredient
 }
 
 export function buildRecipe(definition: RecipeDefinition, category: RecipeCategory): Recipe {
+  const { id, title, description, servings, prepMinutes, steps } = definition;
   const measuredIngredients = definition.ingredients.map(resolveIngredientLine);
   const ingredients = measuredIngredients.map(({ ingredient }) => ingredient);
-  const macros = computeMacrosPerServing(measuredIngredients, definition.servings);
+  const macros = computeMacrosPerServing(measuredIngredients, servings);
   return {
-    ...definition,
+    id,
+    title,
+    description,
+    servings,
+    prepMinutes,
+    steps,
     ...macros,
+    ...derivePlanningFlags(definition, ingredients),
     category,
     ingredients: definition.ingredients.map(formatIngredientLine),
     diets: deriveDiets(ingredients, macros),
     allergens: deriveAllergens(ingredients),
     pregnancySafe: isPregnancySafe(ingredients),
+    illustration: drawIllustration(id, definition.plating),
   };
 }

@@ -191,6 +191,13 @@ export const programSchema = z.object({
     .array(),
 });
 
+/** An SVG path in a 200 by 200 square centred on the origin. It is stroked if `strokeWidth` is set, else filled. */
+const illustrationLayerSchema = z.object({
+  path: text,
+  color: text,
+  strokeWidth: positiveInteger.optional(),
+});
+
 export const recipeSchema = z.object({
   id,
   title: text,
@@ -201,6 +208,14 @@ export const recipeSchema = z.object({
   pregnancySafe: z.boolean(),
   servings: positiveInteger,
   prepMinutes: positiveInteger,
+  /** The days for which a made portion keeps in the fridge. 0 if it is eaten at once, and at most 1 with rice. */
+  keepDays: z.number().int().min(0).max(2),
+  hasRice: z.boolean(),
+  /** It needs an unattended wait of an hour or more, which `prepMinutes` excludes. */
+  isOvernight: z.boolean(),
+  hasOilyFish: z.boolean(),
+  /** It has chilled fish, shellfish or poultry, which keeps for at most two days after purchase. */
+  hasFreshFishOrPoultry: z.boolean(),
   /** Quantities make `servings` servings. */
   ingredients: ingredientLineSchema.array().min(1),
   steps: text.array().min(1),
@@ -209,9 +224,18 @@ export const recipeSchema = z.object({
   proteinG: z.number().nonnegative(),
   carbsG: z.number().nonnegative(),
   fatG: z.number().nonnegative(),
+  /** From back to front. Empty for a recipe that version 1 published. */
+  illustration: illustrationLayerSchema.array(),
 });
 
-export const tipSchema = z.object({ id, text });
+export const tipSchema = z.object({
+  id,
+  text,
+  /** The statuses that it is shown to. Absent if it applies to all. */
+  pregnancyStatuses: z.enum(PREGNANCY_STATUSES).array().min(1).optional(),
+  /** The allergens of the foods that it recommends. */
+  allergens: z.enum(ALLERGENS).array().optional(),
+});
 
 export const meditationSchema = z.object({
   id,
@@ -266,6 +290,7 @@ export type Workout = z.infer<typeof workoutSchema> & { extraRoundCount?: number
 export type Exercise = z.infer<typeof exerciseSchema>;
 export type WorkoutTemplate = z.infer<typeof workoutTemplateSchema>;
 export type Program = z.infer<typeof programSchema>;
+export type IllustrationLayer = z.infer<typeof illustrationLayerSchema>;
 export type Recipe = z.infer<typeof recipeSchema>;
 export type Tip = z.infer<typeof tipSchema>;
 export type Meditation = z.infer<typeof meditationSchema>;

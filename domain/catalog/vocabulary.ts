@@ -166,7 +166,15 @@ export type Diet = (typeof DIETS)[number];
 export const MEAL_SLOTS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export type MealSlot = (typeof MEAL_SLOTS)[number];
 
-export const RECIPE_CATEGORIES = ['breakfast', 'lunch', 'dinner', 'snack', 'smoothie', 'dessert'] as const;
+export const RECIPE_CATEGORIES = [
+  'breakfast',
+  'lunch',
+  'dinner',
+  'side',
+  'snack',
+  'smoothie',
+  'dessert',
+] as const;
 export type RecipeCategory = (typeof RECIPE_CATEGORIES)[number];
 
 export const ALLERGENS = [

@@ -80,7 +80,19 @@ function migrateMove(move: Move): Move {
 
 /** Version 1 has no ingredient table, so a line's name serves as its id. */
 function migrateRecipe(recipe: Recipe): Recipe {
-  return { ...recipe, ingredients: recipe.ingredients.map((line) => addDefaults(line, { id: line.name })) };
+  const ingredients = recipe.ingredients.map((line) => addDefaults(line, { id: line.name }));
+  const hasFish = recipe.allergens.includes('fish');
+  return addDefaults(
+    { ...recipe, ingredients },
+    {
+      keepDays: 0,
+      hasRice: ingredients.some(({ name }) => /\brice$/.test(name)),
+      isOvernight: recipe.steps.some((step) => /overnight|freeze/i.test(step)),
+      hasOilyFish: hasFish,
+      hasFreshFishOrPoultry: hasFish || ingredients.some(({ name }) => /chicken|turkey|prawns/.test(name)),
+      illustration: [],
+    },
+  );
 }
 
 /** From release 1.0 to 1.1. To add a stored field, make it required in its type and give its default here. */

@@ -13,6 +13,7 @@ export const SLOT_BY_CATEGORY: Record<RecipeCategory, MealSlot> = {
   smoothie: 'breakfast',
   lunch: 'lunch',
   dinner: 'dinner',
+  side: 'dinner',
   snack: 'snack',
   dessert: 'snack',
 };
@@ -29,7 +30,9 @@ const SLOT_LIMITS: Record<MealSlot, { maxMinutes: number; minPoolSize: number }>
 export function listSlotRecipes(catalog: Catalog, profile: PlanProfile, slot: MealSlot): Recipe[] {
   return catalog.recipes
     .list()
-    .filter(({ category }) => category !== 'dessert' && SLOT_BY_CATEGORY[category] === slot)
+    .filter(
+      ({ category }) => category !== 'dessert' && category !== 'side' && SLOT_BY_CATEGORY[category] === slot,
+    )
     .filter((recipe) => isRecipeSuitable(recipe, profile));
 }
 

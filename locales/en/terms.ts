@@ -53,6 +53,7 @@ export const terms = {
     lunch: 'Lunch',
     dinner: 'Dinner',
     snack: 'Snack',
+    side: 'Side',
     smoothie: 'Smoothie',
     dessert: 'Dessert',
   },

@@ -7,6 +7,8 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Soft, golden and savoury, with spinach folded through.',
     servings: 2,
     prepMinutes: 12,
+    keepsAsLeftovers: true,
+    plating: ['pan', 'yellow', 'tofu', 'spinach', 'cherryTomatoes'],
     ingredients: [
       [300, 'g', 'tofu'],
       [2, 'tsp', 'oliveOil'],
@@ -28,6 +30,8 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Five minutes tonight, and breakfast is waiting tomorrow.',
     servings: 2,
     prepMinutes: 5,
+    keepsAsLeftovers: true,
+    plating: ['jar', 'porridge', 'apple', 'hazelnuts'],
     ingredients: [
       [80, 'g', 'oats'],
       [1, 'each', 'apple'],
@@ -48,6 +52,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Cinnamon, raisins and a carrot you will barely notice.',
     servings: 2,
     prepMinutes: 12,
+    plating: ['cerealBowl', 'porridge', 'carrot', 'walnuts', 'raisins'],
     ingredients: [
       [90, 'g', 'oats'],
       [1, 'each', 'carrot'],
@@ -69,6 +74,8 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'A jar to take with you, rippled with crushed berries.',
     servings: 2,
     prepMinutes: 5,
+    keepsAsLeftovers: true,
+    plating: ['jar', 'porridge', 'raspberries'],
     ingredients: [
       [80, 'g', 'glutenFreeOats'],
       [1, 'tbsp', 'chia'],
@@ -89,6 +96,8 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Bake on Sunday and cut a square each morning.',
     servings: 6,
     prepMinutes: 45,
+    keepsAsLeftovers: true,
+    plating: ['tray', 'golden', 'blueberries', 'almonds'],
     ingredients: [
       [2, 'each', 'banana'],
       [2, 'each', 'egg'],
@@ -111,6 +120,8 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Cool and creamy, with a squeeze of lime.',
     servings: 2,
     prepMinutes: 10,
+    keepsAsLeftovers: true,
+    plating: ['jar', 'cream', 'mango'],
     ingredients: [
       [4, 'tbsp', 'chia'],
       [100, 'ml', 'coconutMilk'],
@@ -131,6 +142,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Eggs baked in a smoky pepper sauce, in one pan.',
     servings: 2,
     prepMinutes: 30,
+    plating: ['pan', 'red', 'egg', 'redPepper', 'feta'],
     ingredients: [
       [2, 'tsp', 'oliveOil'],
       [1, 'each', 'onion'],
@@ -153,6 +165,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'An Indian café breakfast with a little kick.',
     servings: 1,
     prepMinutes: 10,
+    plating: ['omelette', 'yellow', 'tomato', 'coriander', 'redOnion'],
     ingredients: [
       [3, 'each', 'egg'],
       [0.5, 'each', 'redOnion'],
@@ -174,6 +187,8 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Light, tender and filling, with strawberries on top.',
     servings: 2,
     prepMinutes: 18,
+    keepsAsLeftovers: true,
+    plating: ['pancakes', 'yellow', 'strawberries'],
     ingredients: [
       [200, 'g', 'cottageCheese'],
       [3, 'each', 'egg'],
@@ -195,6 +210,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Home-made baked beans in the time it takes to lay the table.',
     servings: 2,
     prepMinutes: 15,
+    plating: ['toast', 'red', 'cannellini'],
     ingredients: [
       [1, 'each', 'shallot'],
       [2, 'tsp', 'oliveOil'],
@@ -217,6 +233,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Soft poached eggs under warm chilli butter.',
     servings: 2,
     prepMinutes: 15,
+    plating: ['bowl', 'beige', 'runnyEgg', 'dill'],
     ingredients: [
       [250, 'g', 'greekYogurt'],
       [1, 'each', 'garlic'],
@@ -238,6 +255,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'A Scandinavian open sandwich that needs no cooking.',
     servings: 1,
     prepMinutes: 5,
+    plating: ['toast', 'cream', 'smokedSalmon', 'cucumber'],
     ingredients: [
       [2, 'each', 'ryeBread'],
       [30, 'g', 'creamCheese'],
@@ -258,6 +276,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'North Indian besan chilla, flecked with spinach and ginger.',
     servings: 2,
     prepMinutes: 20,
+    plating: ['omelette', 'yellow', 'spinach', 'redOnion'],
     ingredients: [
       [130, 'g', 'gramFlour'],
       [0.5, 'tsp', 'cuminSeeds'],
@@ -279,6 +298,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Eggs, beans and cheese, wrapped up to eat with one hand.',
     servings: 2,
     prepMinutes: 12,
+    plating: ['wrap', 'yellow', 'blackBeans', 'tomato'],
     ingredients: [
       [3, 'each', 'egg'],
       [1, 'tsp', 'oliveOil'],
@@ -300,6 +320,8 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'A big jar of crunchy clusters for the week ahead.',
     servings: 10,
     prepMinutes: 40,
+    keepsAsLeftovers: true,
+    plating: ['cerealBowl', 'grains', 'pecans', 'driedApricots', 'pumpkinSeeds'],
     ingredients: [
       [350, 'g', 'glutenFreeOats'],
       [100, 'g', 'pecans'],
@@ -321,6 +343,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Three minutes, and it feels like a holiday.',
     servings: 1,
     prepMinutes: 3,
+    plating: ['cerealBowl', 'cream', 'fig', 'pistachios'],
     ingredients: [
       [200, 'g', 'fatFreeGreekYogurt'],
       [2, 'each', 'fig'],
@@ -338,6 +361,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Juicy mushrooms on a soft, lemony mash.',
     servings: 2,
     prepMinutes: 15,
+    plating: ['toast', 'cream', 'mushrooms'],
     ingredients: [
       [300, 'g', 'mushrooms'],
       [2, 'tsp', 'oliveOil'],
@@ -359,6 +383,8 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Make a batch and eat them warm or cold.',
     servings: 4,
     prepMinutes: 30,
+    keepsAsLeftovers: true,
+    plating: ['muffin', 'yellow', 'redPepper', 'spinach'],
     ingredients: [
       [8, 'each', 'egg'],
       [1, 'each', 'redPepper'],
@@ -379,6 +405,8 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Fluffy weekend pancakes without eggs or wheat.',
     servings: 3,
     prepMinutes: 25,
+    keepsAsLeftovers: true,
+    plating: ['pancakes', 'golden', 'blueberries', 'banana'],
     ingredients: [
       [2, 'each', 'banana'],
       [160, 'g', 'buckwheatFlour'],
@@ -400,6 +428,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Crisp edges, smoky bits and an egg on top.',
     servings: 2,
     prepMinutes: 28,
+    plating: ['pan', 'brown', 'egg', 'sweetPotatoes', 'bacon'],
     ingredients: [
       [350, 'g', 'sweetPotatoes'],
       [1, 'tbsp', 'oliveOil'],
@@ -420,6 +449,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'A brighter take on avocado toast.',
     servings: 2,
     prepMinutes: 10,
+    plating: ['toast', 'green', 'peas', 'mint'],
     ingredients: [
       [160, 'g', 'peas'],
       [0.5, 'each', 'avocado'],
@@ -440,6 +470,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Gently spiced, with more bite than oats.',
     servings: 2,
     prepMinutes: 25,
+    plating: ['cerealBowl', 'porridge', 'pear', 'almonds'],
     ingredients: [
       [100, 'g', 'quinoa'],
       [400, 'ml', 'almondMilk'],
@@ -460,6 +491,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Runny fried eggs on tortillas with beans and fresh salsa.',
     servings: 2,
     prepMinutes: 18,
+    plating: ['bowl', 'golden', 'runnyEgg', 'pintoBeans', 'tomato'],
     ingredients: [
       [2, 'each', 'tomato'],
       [0.5, 'each', 'greenChilli'],
@@ -481,6 +513,8 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Soothing Chinese rice porridge for a slow morning.',
     servings: 4,
     prepMinutes: 60,
+    keepsAsLeftovers: true,
+    plating: ['soup', 'rice', 'chickenThigh', 'springOnion'],
     ingredients: [
       [180, 'g', 'shortGrainRice'],
       [1500, 'ml', 'glutenFreeChickenStock'],
@@ -502,6 +536,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'A Japanese start: rice, tofu and greens in warm broth.',
     servings: 2,
     prepMinutes: 22,
+    plating: ['soup', 'golden', 'silkenTofu', 'pakChoi'],
     ingredients: [
       [70, 'g', 'shortGrainRice'],
       [150, 'g', 'pakChoi'],
@@ -522,6 +557,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'A good use for the end of the loaf.',
     servings: 2,
     prepMinutes: 18,
+    plating: ['toast', 'golden', 'plum'],
     ingredients: [
       [2, 'each', 'egg'],
       [80, 'ml', 'milk'],
@@ -544,6 +580,8 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Salty, minty and crisp, with tomatoes on the side.',
     servings: 3,
     prepMinutes: 25,
+    keepsAsLeftovers: true,
+    plating: ['patties', 'golden', 'cherryTomatoes', 'courgette'],
     ingredients: [
       [2, 'each', 'courgette'],
       [120, 'g', 'halloumi'],
@@ -565,6 +603,8 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Mildly curried rice with flaky fish and boiled eggs.',
     servings: 4,
     prepMinutes: 35,
+    keepsAsLeftovers: true,
+    plating: ['bowl', 'grains', 'egg', 'haddock', 'peas'],
     ingredients: [
       [4, 'each', 'egg'],
       [1, 'each', 'onion'],
@@ -588,6 +628,8 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Wholemeal, lightly sweet and happy in the freezer.',
     servings: 8,
     prepMinutes: 35,
+    keepsAsLeftovers: true,
+    plating: ['muffin', 'golden', 'apple'],
     ingredients: [
       [180, 'g', 'wholemealFlour'],
       [80, 'g', 'oats'],
@@ -600,7 +642,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
       [3, 'tbsp', 'honey'],
     ],
     steps: [
-      'Heat the oven to 190°C (170°C fan). Line 8 holes of a muffin tin.',
+      'Heat the oven to 190°C (170°C fan). Line one hole of a muffin tin per serving.',
       'Grate the apples and beat with the eggs, yogurt, oil and honey. Fold in the flour, oats, baking powder and cinnamon.',
       'Divide between the cases and bake for 22–25 minutes, until a skewer comes out clean.',
     ],
@@ -611,6 +653,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Ripe tomato, good oil and not much else.',
     servings: 2,
     prepMinutes: 8,
+    plating: ['toast', 'red', 'parmaHam'],
     ingredients: [
       [2, 'each', 'sourdough'],
       [1, 'each', 'garlic'],
@@ -630,6 +673,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Dark, warm and ready in ten minutes.',
     servings: 2,
     prepMinutes: 10,
+    plating: ['cerealBowl', 'chocolate', 'cherries'],
     ingredients: [
       [90, 'g', 'glutenFreeOats'],
       [500, 'ml', 'soyMilk'],
@@ -650,6 +694,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Smoky, sticky slices with tomato and rocket.',
     servings: 2,
     prepMinutes: 15,
+    plating: ['bun', 'brown', 'tomato', 'rocket'],
     ingredients: [
       [200, 'g', 'tempeh'],
       [1, 'tbsp', 'soySauce'],
@@ -672,6 +717,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Soft cheese, griddled fruit and torn basil.',
     servings: 2,
     prepMinutes: 10,
+    plating: ['toast', 'cream', 'peach', 'basil'],
     ingredients: [
       [2, 'each', 'peach'],
       [2, 'each', 'sourdough'],
@@ -691,6 +737,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Dippy eggs, grown up a little.',
     servings: 1,
     prepMinutes: 10,
+    plating: ['platter', 'cream', 'runnyEgg', 'asparagus'],
     ingredients: [
       [2, 'each', 'runnyEgg'],
       [120, 'g', 'asparagus'],
@@ -709,6 +756,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'A familiar plate that carries you through to lunch.',
     servings: 1,
     prepMinutes: 8,
+    plating: ['toast', 'yellow', 'ham', 'chives'],
     ingredients: [
       [2, 'each', 'egg'],
       [1, 'tbsp', 'milk'],
@@ -729,6 +777,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'Golden little cakes with lime and a hint of smoke.',
     servings: 3,
     prepMinutes: 22,
+    plating: ['patties', 'yellow', 'avocado', 'sweetcorn'],
     ingredients: [
       [300, 'g', 'sweetcorn'],
       [110, 'g', 'gramFlour'],

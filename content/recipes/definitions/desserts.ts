@@ -7,6 +7,8 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Bubbling fruit under a nutty oat topping.',
     servings: 6,
     prepMinutes: 50,
+    keepsAsLeftovers: true,
+    plating: ['tray', 'golden', 'blackberries', 'apple'],
     ingredients: [
       [4, 'each', 'apple'],
       [250, 'g', 'blackberries'],
@@ -28,6 +30,8 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Rich and dark, and nobody guesses the tofu.',
     servings: 4,
     prepMinutes: 10,
+    keepsAsLeftovers: true,
+    plating: ['jar', 'chocolate', 'raspberries'],
     ingredients: [
       [120, 'g', 'chocolate'],
       [300, 'g', 'silkenTofu'],
@@ -47,6 +51,8 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Soft, buttery and smelling of cinnamon.',
     servings: 4,
     prepMinutes: 45,
+    keepsAsLeftovers: true,
+    plating: ['rounds', 'red', 'pecans'],
     ingredients: [
       [4, 'each', 'apple'],
       [40, 'g', 'raisins'],
@@ -67,6 +73,7 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Ice cream from the fruit bowl.',
     servings: 3,
     prepMinutes: 10,
+    plating: ['scoops', 'beige', 'banana', 'chocolate'],
     ingredients: [
       [3, 'each', 'banana'],
       [2, 'tbsp', 'peanutButter'],
@@ -85,6 +92,8 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Indian kheer, slowly thickened and topped with pistachios.',
     servings: 4,
     prepMinutes: 40,
+    keepsAsLeftovers: true,
+    plating: ['cerealBowl', 'rice', 'pistachios'],
     ingredients: [
       [80, 'g', 'shortGrainRice'],
       [800, 'ml', 'wholeMilk'],
@@ -104,6 +113,8 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Dense, fudgy squares made in the food processor.',
     servings: 12,
     prepMinutes: 35,
+    keepsAsLeftovers: true,
+    plating: ['cakeSlice', 'chocolate', 'chocolate'],
     ingredients: [
       [240, 'g', 'blackBeans'],
       [3, 'each', 'egg'],
@@ -125,6 +136,8 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Warm fruit, cold yogurt and toasted almonds.',
     servings: 4,
     prepMinutes: 25,
+    keepsAsLeftovers: true,
+    plating: ['dip', 'cream', 'peach'],
     ingredients: [
       [4, 'each', 'peach'],
       [2, 'tbsp', 'honey'],
@@ -143,6 +156,8 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'A moist Spanish-style cake made with whole oranges.',
     servings: 12,
     prepMinutes: 125,
+    keepsAsLeftovers: true,
+    plating: ['cakeSlice', 'yellow', 'orange'],
     ingredients: [
       [2, 'each', 'orange'],
       [5, 'each', 'egg'],
@@ -163,6 +178,7 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'A simple version of the Thai market pudding.',
     servings: 4,
     prepMinutes: 35,
+    plating: ['bowl', 'rice', 'mango'],
     ingredients: [
       [140, 'g', 'shortGrainRice'],
       [220, 'ml', 'coconutMilk'],
@@ -182,6 +198,8 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Sharp pink fruit rippled through thick yogurt.',
     servings: 4,
     prepMinutes: 18,
+    keepsAsLeftovers: true,
+    plating: ['jar', 'pink', 'rhubarb'],
     ingredients: [
       [400, 'g', 'rhubarb'],
       [4, 'tbsp', 'sugar'],
@@ -201,6 +219,8 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'A French batter pudding, somewhere between pancake and custard.',
     servings: 6,
     prepMinutes: 45,
+    keepsAsLeftovers: true,
+    plating: ['pan', 'yellow', 'cherries'],
     ingredients: [
       [400, 'g', 'cherries'],
       [3, 'each', 'egg'],
@@ -222,6 +242,8 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Ruby-coloured and good to make ahead.',
     servings: 4,
     prepMinutes: 45,
+    keepsAsLeftovers: true,
+    plating: ['bowl', 'magenta', 'pear'],
     ingredients: [
       [4, 'each', 'pear'],
       [400, 'ml', 'redWine'],
@@ -241,6 +263,7 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Scoopable in minutes, with no churning.',
     servings: 4,
     prepMinutes: 10,
+    plating: ['scoops', 'pink', 'strawberries'],
     ingredients: [
       [450, 'g', 'strawberries'],
       [300, 'g', 'fatFreeGreekYogurt'],
@@ -259,6 +282,8 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Little crustless cheesecakes with blueberries.',
     servings: 4,
     prepMinutes: 32,
+    keepsAsLeftovers: true,
+    plating: ['jar', 'cream', 'blueberries', 'lemonZest'],
     ingredients: [
       [250, 'g', 'ricotta'],
       [2, 'each', 'egg'],
@@ -279,6 +304,7 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Caramelised edges and a snow of coconut.',
     servings: 4,
     prepMinutes: 12,
+    plating: ['platter', 'cream', 'pineapple'],
     ingredients: [
       [600, 'g', 'pineapple'],
       [2, 'tbsp', 'brownSugar'],
@@ -298,6 +324,7 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'The classic, airy kind, from three ingredients.',
     servings: 4,
     prepMinutes: 18,
+    plating: ['jar', 'chocolate', 'chocolate'],
     ingredients: [
       [110, 'g', 'chocolate'],
       [4, 'each', 'rawEgg'],
@@ -315,6 +342,8 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Chewy in the middle, with chocolate on top.',
     servings: 8,
     prepMinutes: 25,
+    keepsAsLeftovers: true,
+    plating: ['rounds', 'golden', 'coconut'],
     ingredients: [
       [2, 'each', 'eggWhite'],
       [80, 'g', 'sugar'],
@@ -333,6 +362,8 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Jammy plums under soft, scone-like tops.',
     servings: 6,
     prepMinutes: 45,
+    keepsAsLeftovers: true,
+    plating: ['tray', 'golden', 'plum', 'almonds'],
     ingredients: [
       [9, 'each', 'plum'],
       [70, 'g', 'sugar'],
@@ -354,6 +385,8 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'One bowl, no mixer and a nutty, chewy middle.',
     servings: 12,
     prepMinutes: 22,
+    keepsAsLeftovers: true,
+    plating: ['rounds', 'golden', 'chocolate'],
     ingredients: [
       [130, 'g', 'tahini'],
       [6, 'tbsp', 'maple'],
@@ -374,6 +407,7 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Pure fruit, bright and cold.',
     servings: 4,
     prepMinutes: 10,
+    plating: ['scoops', 'yellow', 'passionFruit'],
     ingredients: [
       [500, 'g', 'mango'],
       [3, 'each', 'passionFruit'],
@@ -392,6 +426,8 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Dark, soft and best eaten warm.',
     servings: 9,
     prepMinutes: 45,
+    keepsAsLeftovers: true,
+    plating: ['cakeSlice', 'brown', 'date'],
     ingredients: [
       [9, 'each', 'date'],
       [280, 'ml', 'soyMilk'],
@@ -415,6 +451,7 @@ export const DESSERTS: RecipeDefinition[] = [
     description: 'Ordinary grapes turn sweet and jammy in the oven.',
     servings: 4,
     prepMinutes: 25,
+    plating: ['cerealBowl', 'cream', 'grapes', 'hazelnuts'],
     ingredients: [
       [400, 'g', 'grapes'],
       [2, 'tsp', 'balsamic'],

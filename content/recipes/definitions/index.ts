@@ -7,6 +7,7 @@ import { MEAT_DINNERS } from './meatDinners';
 import { POULTRY_DINNERS } from './poultryDinners';
 import { SALADS } from './salads';
 import { SANDWICHES_AND_BOWLS } from './sandwichesAndBowls';
+import { SIDES } from './sides';
 import { SMOOTHIES } from './smoothies';
 import { SNACKS } from './snacks';
 import { SOUPS } from './soups';
@@ -18,6 +19,7 @@ export const DEFINITIONS_BY_CATEGORY: Record<RecipeCategory, RecipeDefinition[]>
   breakfast: BREAKFASTS,
   lunch: [...SOUPS, ...SALADS, ...SANDWICHES_AND_BOWLS],
   dinner: [...VEGAN_DINNERS, ...POULTRY_DINNERS, ...VEGETARIAN_DINNERS, ...MEAT_DINNERS, ...FISH_DINNERS],
+  side: SIDES,
   snack: SNACKS,
   smoothie: SMOOTHIES,
   dessert: DESSERTS,

@@ -7,6 +7,8 @@ export const MEAT_DINNERS: RecipeDefinition[] = [
     description: 'The family standard, with plenty of vegetables in the sauce.',
     servings: 4,
     prepMinutes: 50,
+    keepsAsLeftovers: true,
+    plating: ['pastaAndSauce', 'red', 'beefMince'],
     ingredients: [
       [500, 'g', 'beefMince'],
       [1, 'tbsp', 'oliveOil'],
@@ -31,6 +33,8 @@ export const MEAT_DINNERS: RecipeDefinition[] = [
     description: 'Pear-sweetened bulgogi with sesame spinach.',
     servings: 4,
     prepMinutes: 30,
+    keepsAsLeftovers: true,
+    plating: ['bowl', 'rice', 'beefStrips', 'carrot', 'spinach'],
     ingredients: [
       [500, 'g', 'beefStrips'],
       [0.5, 'each', 'pear'],
@@ -54,6 +58,8 @@ export const MEAT_DINNERS: RecipeDefinition[] = [
     description: 'Fifteen minutes of work, then it looks after itself.',
     servings: 4,
     prepMinutes: 135,
+    keepsAsLeftovers: true,
+    plating: ['soup', 'red', 'braisingBeef', 'potatoes', 'greenPepper'],
     ingredients: [
       [650, 'g', 'braisingBeef'],
       [1, 'tbsp', 'rapeseedOil'],
@@ -77,6 +83,7 @@ export const MEAT_DINNERS: RecipeDefinition[] = [
     description: 'Pink slices of rump under a sharp green sauce.',
     servings: 4,
     prepMinutes: 40,
+    plating: ['plate', 'leaves', 'pinkSteak', 'sweetPotatoes'],
     ingredients: [
       [800, 'g', 'sweetPotatoes'],
       [4, 'tbsp', 'oliveOil'],
@@ -99,6 +106,8 @@ export const MEAT_DINNERS: RecipeDefinition[] = [
     description: 'Savoury mince with olives and raisins.',
     servings: 4,
     prepMinutes: 35,
+    keepsAsLeftovers: true,
+    plating: ['riceAndSauce', 'red', 'beefMince', 'greenPepper', 'olives'],
     ingredients: [
       [500, 'g', 'beefMince'],
       [1, 'tbsp', 'oliveOil'],
@@ -122,6 +131,8 @@ export const MEAT_DINNERS: RecipeDefinition[] = [
     description: 'Grilled skewers with mint yogurt and pomegranate.',
     servings: 4,
     prepMinutes: 30,
+    keepsAsLeftovers: true,
+    plating: ['skewers', 'grains', 'lambMince'],
     ingredients: [
       [450, 'g', 'lambMince'],
       [0.5, 'each', 'onion'],
@@ -144,6 +155,8 @@ export const MEAT_DINNERS: RecipeDefinition[] = [
     description: 'A slow Kashmiri-style curry, scented with cardamom.',
     servings: 4,
     prepMinutes: 90,
+    keepsAsLeftovers: true,
+    plating: ['riceAndSauce', 'red', 'lamb'],
     ingredients: [
       [600, 'g', 'lamb'],
       [1.5, 'tbsp', 'rapeseedOil'],
@@ -168,11 +181,13 @@ export const MEAT_DINNERS: RecipeDefinition[] = [
     description: 'An autumn supper from one frying pan and one pot.',
     servings: 4,
     prepMinutes: 35,
+    keepsAsLeftovers: true,
+    plating: ['plate', 'cream', 'porkFillet', 'apple', 'kale'],
     ingredients: [
+      [550, 'g', 'porkFillet'],
       [800, 'g', 'potatoes'],
       [100, 'ml', 'milk'],
       [1, 'tbsp', 'mustard'],
-      [550, 'g', 'porkFillet'],
       [25, 'g', 'butter'],
       [2, 'each', 'apple'],
       [1, 'tsp', 'sage'],
@@ -191,6 +206,8 @@ export const MEAT_DINNERS: RecipeDefinition[] = [
     description: 'Sticky roast fillet in the style of char siu.',
     servings: 4,
     prepMinutes: 35,
+    keepsAsLeftovers: true,
+    plating: ['bowl', 'noodles', 'porkFillet', 'pakChoi'],
     ingredients: [
       [550, 'g', 'porkFillet'],
       [4, 'tbsp', 'hoisin'],
@@ -212,9 +229,11 @@ export const MEAT_DINNERS: RecipeDefinition[] = [
     description: 'Everything you like about gyoza, without the folding.',
     servings: 4,
     prepMinutes: 22,
+    keepsAsLeftovers: true,
+    plating: ['bowl', 'rice', 'porkMince', 'cabbage', 'springOnion'],
     ingredients: [
-      [220, 'g', 'rice'],
       [500, 'g', 'porkMince'],
+      [220, 'g', 'rice'],
       [1, 'tbsp', 'rapeseedOil'],
       [25, 'g', 'ginger'],
       [500, 'g', 'cabbage'],
@@ -235,10 +254,12 @@ export const MEAT_DINNERS: RecipeDefinition[] = [
     description: 'Turkish-style, with pine nuts and dill.',
     servings: 4,
     prepMinutes: 55,
+    keepsAsLeftovers: true,
+    plating: ['stuffedHalves', 'red', 'beefMince', 'dill'],
     ingredients: [
+      [400, 'g', 'beefMince'],
       [4, 'each', 'redPepper'],
       [150, 'g', 'rice'],
-      [400, 'g', 'beefMince'],
       [1, 'tbsp', 'oliveOil'],
       [1, 'tsp', 'allspice'],
       [300, 'g', 'passata'],

@@ -7,6 +7,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Silken tofu makes this as creamy as a milkshake.',
     servings: 1,
     prepMinutes: 5,
+    plating: ['glass', 'pink', 'strawberries'],
     ingredients: [
       [150, 'g', 'strawberries'],
       [120, 'g', 'silkenTofu'],
@@ -25,6 +26,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Cool and tangy, with a breath of cardamom.',
     servings: 2,
     prepMinutes: 5,
+    plating: ['glass', 'yellow', 'mango'],
     ingredients: [
       [300, 'g', 'mango'],
       [250, 'g', 'yogurt'],
@@ -43,6 +45,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Very green, but it tastes of pineapple.',
     servings: 1,
     prepMinutes: 5,
+    plating: ['glass', 'green', 'pineapple', 'spinach'],
     ingredients: [
       [150, 'g', 'pineapple'],
       [40, 'g', 'spinach'],
@@ -61,6 +64,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Thick enough to count as breakfast.',
     servings: 1,
     prepMinutes: 4,
+    plating: ['glass', 'beige', 'banana'],
     ingredients: [
       [1, 'each', 'banana'],
       [1.5, 'tbsp', 'peanutButter'],
@@ -78,6 +82,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Cottage cheese blends to something rich and smooth.',
     servings: 1,
     prepMinutes: 5,
+    plating: ['glass', 'purple', 'blueberries'],
     ingredients: [
       [130, 'g', 'blueberries'],
       [120, 'g', 'cottageCheese'],
@@ -96,6 +101,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Cherries and cocoa, sweetened with a date.',
     servings: 1,
     prepMinutes: 5,
+    plating: ['glass', 'chocolate', 'cherries'],
     ingredients: [
       [140, 'g', 'cherries'],
       [1, 'tbsp', 'cocoa'],
@@ -113,6 +119,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Bright and zingy for a grey morning.',
     servings: 1,
     prepMinutes: 6,
+    plating: ['glass', 'orange', 'orange', 'carrot'],
     ingredients: [
       [1, 'each', 'carrot'],
       [1, 'each', 'orange'],
@@ -131,6 +138,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Peach and vanilla, with a raspberry swirl.',
     servings: 1,
     prepMinutes: 5,
+    plating: ['glass', 'pink', 'peach', 'raspberries'],
     ingredients: [
       [1, 'each', 'peach'],
       [60, 'g', 'raspberries'],
@@ -149,6 +157,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Deep purple, earthy and sweet.',
     servings: 1,
     prepMinutes: 5,
+    plating: ['glass', 'magenta', 'beetroot', 'apple'],
     ingredients: [
       [70, 'g', 'beetroot'],
       [100, 'g', 'blackberries'],
@@ -167,6 +176,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Your coffee and your breakfast in one glass.',
     servings: 1,
     prepMinutes: 5,
+    plating: ['glass', 'brown', 'banana'],
     ingredients: [
       [100, 'ml', 'decafCoffee'],
       [1, 'each', 'banana'],
@@ -185,6 +195,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'A piña colada for any time of day.',
     servings: 2,
     prepMinutes: 5,
+    plating: ['glass', 'cream', 'pineapple', 'limeJuice'],
     ingredients: [
       [320, 'g', 'pineapple'],
       [100, 'ml', 'coconutMilk'],
@@ -202,6 +213,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Cinnamon, oats and pecans, with no pastry to roll.',
     servings: 1,
     prepMinutes: 5,
+    plating: ['glass', 'beige', 'apple', 'pecans'],
     ingredients: [
       [1, 'each', 'apple'],
       [3, 'tbsp', 'glutenFreeOats'],
@@ -221,6 +233,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Velvety, with a sharp edge.',
     servings: 1,
     prepMinutes: 5,
+    plating: ['glass', 'green', 'kiwi', 'avocado'],
     ingredients: [
       [2, 'each', 'kiwi'],
       [0.5, 'each', 'avocado'],
@@ -239,6 +252,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'The one to make after a hot workout.',
     servings: 2,
     prepMinutes: 5,
+    plating: ['glass', 'pink', 'watermelon', 'mint'],
     ingredients: [
       [500, 'g', 'watermelon'],
       [200, 'g', 'strawberries'],
@@ -256,6 +270,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Like halva through a straw.',
     servings: 1,
     prepMinutes: 5,
+    plating: ['glass', 'beige', 'date', 'banana'],
     ingredients: [
       [2, 'each', 'date'],
       [1, 'tbsp', 'tahini'],
@@ -274,6 +289,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Mild, green and surprisingly creamy.',
     servings: 1,
     prepMinutes: 5,
+    plating: ['glass', 'green', 'pear', 'kale'],
     ingredients: [
       [1, 'each', 'pear'],
       [25, 'g', 'kale'],
@@ -292,6 +308,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Tropical and tart, with a crunchy top.',
     servings: 1,
     prepMinutes: 5,
+    plating: ['glass', 'yellow', 'passionFruit', 'banana'],
     ingredients: [
       [2, 'each', 'passionFruit'],
       [1, 'each', 'banana'],
@@ -309,6 +326,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
     description: 'Berries and almond, just like the tart.',
     servings: 1,
     prepMinutes: 4,
+    plating: ['glass', 'pink', 'raspberries'],
     ingredients: [
       [120, 'g', 'raspberries'],
       [1, 'tbsp', 'almondButter'],

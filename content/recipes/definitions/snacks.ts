@@ -7,6 +7,7 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Warm, salty and sharp, straight from the freezer.',
     servings: 2,
     prepMinutes: 7,
+    plating: ['cerealBowl', 'green', 'edamame'],
     ingredients: [
       [200, 'g', 'edamame'],
       [2, 'tsp', 'limeJuice'],
@@ -24,6 +25,8 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'For when you want something to munch by the handful.',
     servings: 2,
     prepMinutes: 35,
+    keepsAsLeftovers: true,
+    plating: ['cerealBowl', 'brown', 'chickpeas'],
     ingredients: [
       [240, 'g', 'chickpeas'],
       [2, 'tsp', 'oliveOil'],
@@ -41,6 +44,8 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Shocking pink and slightly sweet.',
     servings: 4,
     prepMinutes: 10,
+    keepsAsLeftovers: true,
+    plating: ['dip', 'magenta', 'carrot'],
     ingredients: [
       [240, 'g', 'chickpeas'],
       [150, 'g', 'beetroot'],
@@ -60,6 +65,7 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Crisp, creamy and made in moments.',
     servings: 1,
     prepMinutes: 3,
+    plating: ['platter', 'cream', 'apple'],
     ingredients: [
       [1, 'each', 'apple'],
       [1, 'tbsp', 'almondButter'],
@@ -77,6 +83,8 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Fudgy mouthfuls to keep in the fridge.',
     servings: 6,
     prepMinutes: 12,
+    keepsAsLeftovers: true,
+    plating: ['rounds', 'chocolate', 'hazelnuts'],
     ingredients: [
       [7, 'each', 'date'],
       [90, 'g', 'hazelnuts'],
@@ -95,6 +103,7 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Warm chips and a chunky, limey dip.',
     servings: 4,
     prepMinutes: 18,
+    plating: ['dip', 'green', 'cornTortilla'],
     ingredients: [
       [6, 'each', 'cornTortilla'],
       [2, 'tsp', 'rapeseedOil'],
@@ -114,6 +123,7 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'A retro pairing that still works.',
     servings: 1,
     prepMinutes: 3,
+    plating: ['jar', 'cream', 'pineapple'],
     ingredients: [
       [150, 'g', 'cottageCheese'],
       [80, 'g', 'pineapple'],
@@ -130,6 +140,8 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Boiled eggs with a little more going on.',
     servings: 2,
     prepMinutes: 18,
+    keepsAsLeftovers: true,
+    plating: ['platter', 'cream', 'egg'],
     ingredients: [
       [3, 'each', 'egg'],
       [2, 'tbsp', 'greekYogurt'],
@@ -148,6 +160,8 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'A jar for your desk drawer.',
     servings: 8,
     prepMinutes: 15,
+    keepsAsLeftovers: true,
+    plating: ['cerealBowl', 'beige', 'walnuts', 'cashews', 'rosemary'],
     ingredients: [
       [100, 'g', 'wholeAlmonds'],
       [80, 'g', 'cashews'],
@@ -167,6 +181,7 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Warm, lightly sweet and made for the sofa.',
     servings: 3,
     prepMinutes: 8,
+    plating: ['cerealBowl', 'yellow', 'popcorn'],
     ingredients: [
       [70, 'g', 'popcorn'],
       [1, 'tbsp', 'rapeseedOil'],
@@ -184,6 +199,7 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Cool, crunchy and a little spicy.',
     servings: 2,
     prepMinutes: 7,
+    plating: ['stuffedHalves', 'green', 'tuna'],
     ingredients: [
       [1, 'each', 'cucumber'],
       [110, 'g', 'tuna'],
@@ -202,6 +218,8 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Soft, chewy bars held together with banana.',
     servings: 12,
     prepMinutes: 35,
+    keepsAsLeftovers: true,
+    plating: ['cakeSlice', 'golden', 'driedApricots', 'sunflowerSeeds'],
     ingredients: [
       [2, 'each', 'banana'],
       [4, 'tbsp', 'coconutOil'],
@@ -222,6 +240,8 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'A salty, lemony dip for anything crunchy.',
     servings: 3,
     prepMinutes: 7,
+    keepsAsLeftovers: true,
+    plating: ['dip', 'cream', 'radish'],
     ingredients: [
       [100, 'g', 'feta'],
       [120, 'g', 'fatFreeGreekYogurt'],
@@ -239,6 +259,7 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Light, savoury and gone in minutes.',
     servings: 2,
     prepMinutes: 25,
+    plating: ['platter', 'cream', 'kale'],
     ingredients: [
       [150, 'g', 'kale'],
       [2, 'tsp', 'sesameOil'],
@@ -256,6 +277,8 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Crisp little cubes with a hot dip.',
     servings: 3,
     prepMinutes: 30,
+    keepsAsLeftovers: true,
+    plating: ['dip', 'red', 'tofu'],
     ingredients: [
       [300, 'g', 'tofu'],
       [1, 'tbsp', 'cornflour'],
@@ -275,6 +298,7 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Tomato, mozzarella and basil in one bite.',
     servings: 2,
     prepMinutes: 6,
+    plating: ['skewers', 'cream', 'cherryTomatoes', 'mozzarella', 'basil'],
     ingredients: [
       [150, 'g', 'cherryTomatoes'],
       [90, 'g', 'mozzarella'],
@@ -292,6 +316,7 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Quick fuel for an hour before you train.',
     servings: 1,
     prepMinutes: 3,
+    plating: ['rounds', 'golden', 'banana'],
     ingredients: [
       [2, 'each', 'riceCake'],
       [1, 'tbsp', 'peanutButter'],
@@ -308,6 +333,8 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Smooth and garlicky, with strips of pepper.',
     servings: 3,
     prepMinutes: 8,
+    keepsAsLeftovers: true,
+    plating: ['dip', 'beige', 'redPepper'],
     ingredients: [
       [240, 'g', 'cannellini'],
       [1, 'tbsp', 'lemonJuice'],
@@ -327,6 +354,8 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Snap off a shard whenever you pass the freezer.',
     servings: 4,
     prepMinutes: 8,
+    keepsAsLeftovers: true,
+    plating: ['tray', 'cream', 'raspberries', 'blueberries', 'pistachios'],
     ingredients: [
       [400, 'g', 'greekYogurt'],
       [1, 'tbsp', 'honey'],
@@ -346,6 +375,8 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'They taste like salted caramel.',
     servings: 2,
     prepMinutes: 4,
+    keepsAsLeftovers: true,
+    plating: ['platter', 'cream', 'date'],
     ingredients: [
       [4, 'each', 'date'],
       [1, 'tbsp', 'tahini'],
@@ -362,6 +393,8 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'A Syrian dip of red peppers and walnuts.',
     servings: 4,
     prepMinutes: 10,
+    keepsAsLeftovers: true,
+    plating: ['dip', 'red', 'pitta'],
     ingredients: [
       [200, 'g', 'roastedPeppers'],
       [60, 'g', 'walnuts'],
@@ -382,6 +415,8 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Crumbly Scottish biscuits with the cheese baked in.',
     servings: 8,
     prepMinutes: 30,
+    keepsAsLeftovers: true,
+    plating: ['rounds', 'golden', 'cheddar'],
     ingredients: [
       [200, 'g', 'glutenFreeOats'],
       [80, 'g', 'cheddar'],
@@ -400,6 +435,7 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Mexican street fruit: sweet, sour and tingly.',
     servings: 2,
     prepMinutes: 7,
+    plating: ['jar', 'yellow', 'watermelon', 'cucumber'],
     ingredients: [
       [200, 'g', 'mango'],
       [200, 'g', 'watermelon'],
@@ -418,6 +454,7 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Golden and savoury, straight from the tray.',
     servings: 2,
     prepMinutes: 22,
+    plating: ['platter', 'cream', 'courgette'],
     ingredients: [
       [1, 'each', 'courgette'],
       [1, 'tsp', 'oliveOil'],
@@ -435,6 +472,8 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'A tangy Indian street snack, eaten with a spoon.',
     servings: 3,
     prepMinutes: 8,
+    keepsAsLeftovers: true,
+    plating: ['cerealBowl', 'cream', 'chickpeas', 'tomato', 'pomegranate'],
     ingredients: [
       [240, 'g', 'chickpeas'],
       [1, 'each', 'tomato'],
@@ -455,6 +494,7 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Sweet, salty and no effort at all.',
     servings: 2,
     prepMinutes: 5,
+    plating: ['platter', 'cream', 'melon', 'parmaHam'],
     ingredients: [
       [300, 'g', 'melon'],
       [4, 'each', 'parmaHam'],
@@ -471,6 +511,7 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'An after-school snack worth sharing.',
     servings: 2,
     prepMinutes: 8,
+    plating: ['rounds', 'red', 'mozzarella', 'olives'],
     ingredients: [
       [1, 'each', 'pitta'],
       [2, 'tbsp', 'tomatoPuree'],
@@ -489,6 +530,7 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'A small, fresh bite that feels like a treat.',
     servings: 2,
     prepMinutes: 7,
+    plating: ['stuffedHalves', 'green', 'crab', 'avocado'],
     ingredients: [
       [120, 'g', 'crab'],
       [0.5, 'each', 'avocado'],
@@ -507,6 +549,8 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Chewy, glazed and good hot or cold.',
     servings: 3,
     prepMinutes: 15,
+    keepsAsLeftovers: true,
+    plating: ['platter', 'cream', 'tempeh'],
     ingredients: [
       [200, 'g', 'tempeh'],
       [1, 'tsp', 'rapeseedOil'],
@@ -525,6 +569,7 @@ export const SNACKS: RecipeDefinition[] = [
     description: 'Charred sweetcorn with feta and lime.',
     servings: 2,
     prepMinutes: 10,
+    plating: ['cerealBowl', 'golden', 'sweetcorn', 'feta'],
     ingredients: [
       [250, 'g', 'sweetcorn'],
       [5, 'g', 'butter'],

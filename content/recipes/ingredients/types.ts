@@ -34,6 +34,8 @@ export interface Ingredient extends Omit<CatalogIngredient, 'id'> {
   /** Allergens that ordinary UK brands contain. `gluten` also excludes the gluten-free diet. */
   allergens?: readonly Allergen[];
   pregnancyRisk?: PregnancyRisk;
+  /** Set for a food that has its own storage rule or weekly limit. */
+  foodGroup?: 'rice' | 'oilyFish' | 'poultry';
 }
 
 export interface MeasuredIngredient {
