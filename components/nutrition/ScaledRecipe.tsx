@@ -12,7 +12,8 @@ import { scaleIngredients } from '@/domain/cooking/scaleIngredient';
 import { hasCookingTime, scaleStep } from '@/domain/cooking/scaleStep';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
-import { formatAmount, formatIngredientName, formatServings } from '@/locales/amounts';
+
+import { formatAmount, formatIngredientName, formatServings } from './amountText';
 
 const MAX_SERVINGS = 24;
 

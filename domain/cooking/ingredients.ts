@@ -14,10 +14,6 @@ export function isLiquidIngredient({ gramsPerUnit }: CatalogIngredient): boolean
   return gramsPerUnit?.ml !== undefined;
 }
 
-export function isSpoonUnit(unit: RecipeIngredient['unit']): boolean {
-  return unit === 'tsp' || unit === 'tbsp';
-}
-
 /** The density of water if the ingredient has no weight for a unit of volume. */
 export function getGramsPerMl({ gramsPerUnit: { ml, tbsp, tsp } = {} }: CatalogIngredient): number {
   if (ml) return ml;

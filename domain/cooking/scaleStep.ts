@@ -56,6 +56,21 @@ function measureInches(mm: number): Amount {
   return { quantity: roundToStep(inches, inches < 2 ? 0.25 : 1), unit: 'inch' };
 }
 
+function convertToUsUnits(step: string, formatAmount: StepOptions['formatAmount']): string {
+  return step
+    .replace(TEMPERATURE_PATTERN, (_match, celsius: string, fanCelsius?: string) =>
+      formatFahrenheit(Number(celsius), fanCelsius !== undefined),
+    )
+    .replace(LENGTH_PATTERN, (_match, length: string, unit: string) =>
+      formatAmount(measureInches(Number(length) * (unit === 'cm' ? 10 : 1))),
+    );
+}
+
+/** These numbers start with a vowel sound, as in "an 8 inch tin". */
+function correctArticles(step: string): string {
+  return step.replace(/\ba (?=(?:8|11|18) )/g, 'an ');
+}
+
 /** Scales the amounts and tin sizes in `step`, and converts them and its temperatures and lengths to `units`. */
 export function scaleStep(step: string, { factor, units, formatAmount }: StepOptions): string {
   const scaledStep = step
@@ -63,14 +78,7 @@ export function scaleStep(step: string, { factor, units, formatAmount }: StepOpt
       formatAmount(measureStepAmount(Number(quantity) * factor, unit, units)),
     )
     .replace(TIN_WIDTH_PATTERN, (widthCm) => String(scaleTinWidth(Number(widthCm), factor)));
-  if (units === 'metric') return scaledStep;
-  return scaledStep
-    .replace(TEMPERATURE_PATTERN, (_match, celsius: string, fanCelsius?: string) =>
-      formatFahrenheit(Number(celsius), fanCelsius !== undefined),
-    )
-    .replace(LENGTH_PATTERN, (_match, length: string, unit: string) =>
-      formatAmount(measureInches(Number(length) * (unit === 'cm' ? 10 : 1))),
-    );
+  return correctArticles(units === 'metric' ? scaledStep : convertToUsUnits(scaledStep, formatAmount));
 }
 
 export function hasCookingTime(step: string): boolean {

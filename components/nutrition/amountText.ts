@@ -1,7 +1,6 @@
 import type { Amount } from '@/domain/cooking/amounts';
-
-import { formatQuantity } from './format';
-import { t } from './index';
+import { t } from '@/locales';
+import { formatQuantity } from '@/locales/format';
 
 /** A fraction below 1 takes the singular, as in "½ cup". */
 function getPluralCount(quantity: number): number {
