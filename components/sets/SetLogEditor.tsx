@@ -7,7 +7,7 @@ import { createSaveSetsAction } from '@/domain/actions/payloads';
 import { MAX_SETS_PER_MOVE } from '@/domain/limits';
 import { addSet, getMoveKey, removeSet, updateSet, type MeasuredMove } from '@/domain/sets/moveSets';
 import { listUnloggedMoves } from '@/domain/sets/setLogEditing';
-import type { LoggedSet, MoveSets, SetLogContent } from '@/domain/sets/types';
+import type { LoggedSet, MoveSets, SetLog } from '@/domain/sets/types';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
@@ -15,7 +15,7 @@ import { SetSheet } from './SetSheet';
 import { formatSet } from './setText';
 
 interface MoveSetsEditorProps {
-  setLog: SetLogContent;
+  setLog: SetLog;
   measuredMove: MeasuredMove;
   sets: LoggedSet[];
   /** The initial values of a set that she adds. */
@@ -81,7 +81,7 @@ function MoveSetsEditor({ setLog, measuredMove, sets, newSet }: MoveSetsEditorPr
 }
 
 /** The logged moves of `setLog`, then its workout's other moves. Each change is saved at once. */
-export function SetLogEditor({ setLog }: { setLog: SetLogContent }) {
+export function SetLogEditor({ setLog }: { setLog: SetLog }) {
   const unloggedMoves = useMember(({ member, catalog }) => listUnloggedMoves(member, setLog, catalog));
   const editors = [
     ...setLog.moves.map((move) => ({ measuredMove: move, sets: move.sets, newSet: move.sets.at(-1) })),

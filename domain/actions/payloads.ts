@@ -5,7 +5,7 @@ import type { DateKey } from '../dates';
 import type { ActionPayload } from './schema';
 import type { Day, ScheduleItem } from '../member/types';
 import { isExtraMeal } from '../schedule/items';
-import type { SetLogContent } from '../sets/types';
+import type { SetLog } from '../sets/types';
 
 export function createTickAction(
   date: DateKey,
@@ -32,14 +32,17 @@ export function createTickAction(
   }
 }
 
+/** Replaces the parts with `partIds` by one that holds `moves`. */
 export function createSaveSetsAction({
   id,
+  partIds,
   date,
   workoutId,
   startedAt,
   moves,
-}: SetLogContent): ActionPayload {
-  return { type: 'saveSets', date, logId: id, workoutId, startedAt, moves };
+}: SetLog): ActionPayload {
+  const replacedPartIds = partIds.filter((partId) => partId !== id);
+  return { type: 'saveSets', date, logId: id, replacedPartIds, workoutId, startedAt, moves };
 }
 
 /** Removes the watch records and duplicates that log `logId` stands for, which would otherwise take its place. */
@@ -58,16 +61,16 @@ export function listRemovalActions(day: Day, logId: string): ActionPayload[] {
 
 /**
  * The minutes that she types are the merged log's total, so they replace everything merged into it. A `setLog`
- * that is stored under a removed duplicate is first copied to `logId`.
+ * with parts of a removed duplicate is first moved to `logId`.
  */
 export function listCorrectionActions(
   day: Day,
   logId: string,
   minutes: number,
-  setLog?: SetLogContent,
+  setLog?: SetLog,
 ): ActionPayload[] {
   return [
-    ...(setLog && setLog.id !== logId ? [createSaveSetsAction({ ...setLog, id: logId })] : []),
+    ...(setLog?.partIds.some((id) => id !== logId) ? [createSaveSetsAction({ ...setLog, id: logId })] : []),
     ...listMergedRemovalActions(day, logId),
     { type: 'correctLogMinutes', date: day.date, logId, minutes },
   ];

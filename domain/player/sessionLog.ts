@@ -1,5 +1,4 @@
 import { listLoggableDates } from '../actions/dateRules';
-import { createSaveSetsAction } from '../actions/payloads';
 import type { ActionPayload } from '../actions/schema';
 import { listAttempts, listUncountedLogIds, type Attempt } from '../activity/attempts';
 import { listDaysAround } from '../activity/workoutLogs';
@@ -16,7 +15,6 @@ import type { Member } from '../member/types';
 import { getProgramDay, isEnrollmentItem } from '../schedule/enrollment';
 import { listWeekWorkouts } from '../schedule/programOverview';
 import { findSetLog } from '../sets/history';
-import { mergeMoveSets } from '../sets/moveSets';
 
 export type DatedAttempt = Attempt & { date: DateKey };
 
@@ -112,8 +110,8 @@ export function createFinishAction(
 }
 
 /**
- * The action that stores the completed sets of `session`, or null if it has none. They go to the attempt that it
- * duplicates if that has sets already or is the longer one, so that one workout has one set log.
+ * The action that stores the completed sets of `session`, or null if it has none. Their part joins the attempt
+ * that it duplicates if that has sets already or is the longer one, so that one workout has one set log.
  */
 export function createSessionSetsAction(
   member: Member,
@@ -127,10 +125,10 @@ export function createSessionSetsAction(
 
   const duplicate = isRepeat ? undefined : findPossibleDuplicate(member, session, catalog);
   const storedLog = duplicate && findSetLog(member, duplicate.date, duplicate.id);
-  if (storedLog) return createSaveSetsAction({ ...storedLog, moves: mergeMoveSets(storedLog.moves, moves) });
-  const { id, date } =
+  const longestAttempt =
     duplicate && duplicate.minutes > minutes ? duplicate : { id: logId, date: getLocalDate(start) };
-  return createSaveSetsAction({ id, date, workoutId, startedAt: start.at, moves });
+  const { id, date } = storedLog ?? longestAttempt;
+  return { type: 'saveSets', date, logId: id, partId: logId, workoutId, startedAt: start.at, moves };
 }
 
 /** The log that stands for a saved `session`: its own, or the one that it duplicates. */

@@ -1,17 +1,22 @@
 import { assertOpenedDate } from '../actions/dateRules';
 import { defineAction } from '../actions/definition';
 import { refuseUnless } from '../actions/refusal';
+import { MAX_FACTS_PER_DAY } from '../limits';
 import { getYear } from '../progress/entries';
 import { dateKeySchema, idSchema, instantSchema } from '../validation';
 import { loggedMovesSchema } from './schema';
-import { saveSetLog } from './setLogChanges';
+import { saveSetLogParts } from './setLogChanges';
 
-/** Replaces all the sets of workout log `logId`, which may arrive before or after this action. */
+/** Stores one part of the sets of workout log `logId`, which may arrive before or after this action. */
 export const saveSets = defineAction({
   type: 'saveSets',
   fields: {
     date: dateKeySchema,
     logId: idSchema,
+    /** Defaults to `logId`. */
+    partId: idSchema.optional(),
+    /** The other parts that `moves` supersedes. A part that the author had not seen is kept. */
+    replacedPartIds: idSchema.array().max(MAX_FACTS_PER_DAY).optional(),
     workoutId: idSchema,
     /** Orders the workouts of one date. */
     startedAt: instantSchema,
@@ -19,14 +24,17 @@ export const saveSets = defineAction({
   },
   listReadDates: ({ action }) => [action.date],
   listReadYears: ({ date }) => [getYear(date)],
-  handleAction(member, { date, logId, workoutId, startedAt, moves }, { catalog, stamp, today }) {
+  handleAction(member, action, { catalog, stamp, today }) {
+    const { date, logId, partId = logId, replacedPartIds = [], workoutId, startedAt, moves } = action;
     assertOpenedDate(member.summary, date, today);
     refuseUnless(catalog.workouts.find(workoutId), 'unknownContent');
     refuseUnless(
       moves.every(({ moveId }) => catalog.moves.find(moveId)),
       'unknownContent',
     );
-    if (member.days[date]?.facts.removedLogIds.includes(logId)) return member;
-    return saveSetLog(member, { id: logId, stamp, date, startedAt, workoutId, moves }, catalog);
+    const part = { id: partId, logId, stamp, date, startedAt, workoutId, moves };
+    const tombstones = replacedPartIds.map((id) => ({ ...part, id, logId: id, moves: [] }));
+    const isLogRemoved = member.days[date]?.facts.removedLogIds.includes(logId);
+    return saveSetLogParts(member, date, isLogRemoved ? tombstones : [...tombstones, part], catalog);
   },
 });

@@ -2,27 +2,30 @@ import { listDuplicateAttemptIds } from '../activity/attempts';
 import { compareStrings, findById, groupByKey } from '../collections';
 import type { DateKey } from '../dates';
 import { decodeSetLogs } from './encoding';
-import type { MoveSession, SetLog } from './types';
+import { hasSets, mergeParts, mergePartsByLogId } from './mergeParts';
+import type { MoveSession, SetLog, SetLogPart } from './types';
 import type { Day, Member } from '../member/types';
 import { memoizeByIdentity } from '../memoize';
 
 type Progress = Member['progress'];
 
 interface SetHistory {
+  parts: SetLogPart[];
   setLogs: SetLog[];
   sessionsByMoveId: Map<string, MoveSession[]>;
 }
 
 function buildSetHistory(progress: Progress): SetHistory {
-  const setLogs = Object.values(progress)
+  const parts = Object.values(progress)
     .sort((first, second) => compareStrings(first.year, second.year))
     .flatMap(({ encodedSetLogs }) => decodeSetLogs(encodedSetLogs))
-    .filter(({ moves }) => moves.length > 0);
+    .filter(hasSets);
+  const setLogs = mergePartsByLogId(parts);
 
   const sessions = setLogs.flatMap(({ id, workoutId, date, startedAt, moves }) =>
     moves.map((move) => ({ ...move, logId: id, workoutId, date, startedAt })),
   );
-  return { setLogs, sessionsByMoveId: groupByKey(sessions, ({ moveId }) => moveId) };
+  return { parts, setLogs, sessionsByMoveId: groupByKey(sessions, ({ moveId }) => moveId) };
 }
 
 const getSetHistory = memoizeByIdentity(buildSetHistory);
@@ -42,10 +45,11 @@ function listRepresentedLogIds(day: Day | undefined, logId: string): string[] {
   return [logId, ...(day ? listDuplicateAttemptIds(day, logId) : [])];
 }
 
-/** The sets of workout log `logId`. They can be stored under the id of a shorter attempt that it stands for. */
+/** The sets of workout log `logId`, including those of the shorter attempts that it stands for. */
 export function findSetLog(member: Member, date: DateKey, logId: string): SetLog | undefined {
-  const setLogs = listSetLogs(member.progress);
-  return listRepresentedLogIds(member.days[date], logId).flatMap((id) => findById(setLogs, id) ?? [])[0];
+  const logIds = listRepresentedLogIds(member.days[date], logId);
+  const parts = getSetHistory(member.progress).parts.filter((part) => logIds.includes(part.logId));
+  return parts.length > 0 ? mergeParts(parts) : undefined;
 }
 
 /** Her rating of the workout that `session` was part of. Null if there is none, or if its day is not loaded. */

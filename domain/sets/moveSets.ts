@@ -48,9 +48,10 @@ export function removeSet(moves: MoveSets[], move: MeasuredMove, setIndex: numbe
   return replaceSets(moves, move, sets);
 }
 
-/** Merges two records of one workout. For each move the one with more sets wins, and `later` wins a tie. */
-export function mergeMoveSets(earlier: MoveSets[], later: MoveSets[]): MoveSets[] {
-  return later
-    .filter((move) => move.sets.length >= listSets(earlier, move).length)
-    .reduce((merged, move) => replaceSets(merged, move, move.sets), earlier);
+/** Appends the sets of each move in `later` to those of the same move in `earlier`. */
+export function concatMoveSets(earlier: MoveSets[], later: MoveSets[]): MoveSets[] {
+  return later.reduce(
+    (merged, move) => replaceSets(merged, move, [...listSets(merged, move), ...move.sets]),
+    earlier,
+  );
 }

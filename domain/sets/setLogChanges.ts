@@ -1,17 +1,18 @@
 import { refuseUnless } from '../actions/refusal';
 import { isNewerStamp } from '../actions/stamp';
 import type { Catalog } from '../catalog/catalog';
-import { compareStrings, findById, removeById, upsertById } from '../collections';
+import { compareStrings, findById, upsertById } from '../collections';
 import type { DateKey } from '../dates';
 import { MAX_SET_LOG_BYTES_PER_YEAR } from '../limits';
 import { decodeSetLogs, encodeSetLogs } from './encoding';
-import type { SetLog } from './types';
+import { hasSets, mergePartsByLogId } from './mergeParts';
+import type { SetLogPart } from './types';
 import type { Member } from '../member/types';
 import { getProgressYear, getYear } from '../progress/entries';
 import { createStrengthDigest } from '../progression/strengthDigest';
 
 /** A total order, so that the stored list does not depend on the order of arrival. */
-function compareSetLogs(first: SetLog, second: SetLog): number {
+function compareParts(first: SetLogPart, second: SetLogPart): number {
   return (
     compareStrings(first.date, second.date) ||
     first.startedAt - second.startedAt ||
@@ -19,18 +20,18 @@ function compareSetLogs(first: SetLog, second: SetLog): number {
   );
 }
 
-function listStoredSetLogs(member: Member, year: string): SetLog[] {
+function listStoredParts(member: Member, year: string): SetLogPart[] {
   return decodeSetLogs(getProgressYear(member, year).encodedSetLogs);
 }
 
-/** Stores the set logs of `year`, and recomputes its digest. A year with no sets has no digest. */
-function saveYearSetLogs(member: Member, year: string, setLogs: SetLog[], catalog: Catalog): Member {
-  const encodedSetLogs = encodeSetLogs(setLogs);
+/** Stores the parts of `year`, and recomputes its digest. A year with no sets has no digest. */
+function saveYearParts(member: Member, year: string, parts: SetLogPart[], catalog: Catalog): Member {
+  const encodedSetLogs = encodeSetLogs(parts);
   refuseUnless(encodedSetLogs.length <= MAX_SET_LOG_BYTES_PER_YEAR, 'limitReached');
 
-  const nonEmptyLogs = setLogs.filter(({ moves }) => moves.length > 0);
+  const setLogs = mergePartsByLogId(parts.filter(hasSets));
   const strengthDigests = { ...member.summary.strengthDigests };
-  if (nonEmptyLogs.length > 0) strengthDigests[year] = createStrengthDigest(nonEmptyLogs, catalog);
+  if (setLogs.length > 0) strengthDigests[year] = createStrengthDigest(setLogs, catalog);
   else delete strengthDigests[year];
 
   return {
@@ -40,17 +41,23 @@ function saveYearSetLogs(member: Member, year: string, setLogs: SetLog[], catalo
   };
 }
 
-/** Stores `setLog`, unless the stored one with its id has a later stamp. */
-export function saveSetLog(member: Member, setLog: SetLog, catalog: Catalog): Member {
-  const year = getYear(setLog.date);
-  const storedLogs = listStoredSetLogs(member, year);
-  if (!isNewerStamp(setLog.stamp, findById(storedLogs, setLog.id)?.stamp)) return member;
-  return saveYearSetLogs(member, year, upsertById(storedLogs, setLog).sort(compareSetLogs), catalog);
+/** Stores each of the `parts` of `date`, unless the stored one with its id has a later stamp. */
+export function saveSetLogParts(
+  member: Member,
+  date: DateKey,
+  parts: SetLogPart[],
+  catalog: Catalog,
+): Member {
+  const year = getYear(date);
+  const storedParts = listStoredParts(member, year);
+  const newerParts = parts.filter(({ id, stamp }) => isNewerStamp(stamp, findById(storedParts, id)?.stamp));
+  if (newerParts.length === 0) return member;
+  return saveYearParts(member, year, newerParts.reduce(upsertById, storedParts).sort(compareParts), catalog);
 }
 
 export function removeSetLog(member: Member, date: DateKey, logId: string, catalog: Catalog): Member {
   const year = getYear(date);
-  const storedLogs = listStoredSetLogs(member, year);
-  if (!findById(storedLogs, logId)) return member;
-  return saveYearSetLogs(member, year, removeById(storedLogs, logId), catalog);
+  const storedParts = listStoredParts(member, year);
+  const keptParts = storedParts.filter((part) => part.logId !== logId);
+  return keptParts.length < storedParts.length ? saveYearParts(member, year, keptParts, catalog) : member;
 }

@@ -5,7 +5,7 @@ import type { DateKey } from '../dates';
 import { findSetLog } from './history';
 import { getMeasuredMove, isLoggedExercise } from './loggedExercises';
 import type { MeasuredMove } from './moveSets';
-import type { LoggedSet, SetLogContent } from './types';
+import type { LoggedSet, SetLog } from './types';
 import type { Member } from '../member/types';
 import { suggestSet } from '../progression/suggestSet';
 
@@ -15,13 +15,14 @@ export function findEditableSetLog(
   date: DateKey,
   logId: string,
   catalog: Catalog,
-): SetLogContent | undefined {
+): SetLog | undefined {
   const setLog = findSetLog(member, date, logId);
   if (setLog) return setLog;
   const log = findById(member.days[date]?.workoutLogs ?? [], logId);
   if (!log?.workoutId || catalog.workouts.find(log.workoutId)?.pacing !== 'selfPaced') return undefined;
   return {
     id: logId,
+    partIds: [],
     date,
     workoutId: log.workoutId,
     startedAt: log.startedAt ?? Date.parse(date),
@@ -32,7 +33,7 @@ export function findEditableSetLog(
 /** The moves of the workout of which `setLog` has no set, each with the values to prefill for a first one. */
 export function listUnloggedMoves(
   member: Member,
-  { workoutId, date, moves }: SetLogContent,
+  { workoutId, date, moves }: SetLog,
   catalog: Catalog,
 ): (MeasuredMove & { firstSet: LoggedSet })[] {
   return listMemberExercises(member, { workoutId, date }, catalog)

@@ -3,7 +3,7 @@ import { createLocalAction, createLocalMember, getDate } from '@/test/support/lo
 import { createLocalSession } from '@/test/support/playWorkout';
 
 import { findSessionEffort, findSetLog, listMoveSessions, listSetLogs } from './history';
-import { listCorrectionActions } from '../actions/payloads';
+import { createSaveSetsAction, listCorrectionActions, listRemovalActions } from '../actions/payloads';
 import { parseAction } from '../actions/schema';
 import { createFinishAction, createSessionSetsAction, isSessionCovered } from '../player/sessionLog';
 
@@ -27,15 +27,15 @@ function createSave(fields) {
   };
 }
 
-function createSessionWithSet(time, moveId = 'goblet-squat') {
-  const entry = { id: 'set', moveId, measure: 'reps', amount: 10, weightKg: 8, isCompleted: true };
+function createSessionWithSet(time, { moveId = 'goblet-squat', weightKg = 8 } = {}) {
+  const entry = { id: 'set', moveId, measure: 'reps', amount: 10, weightKg, isCompleted: true };
   return { ...createLocalSession(workout, { time }), setEntries: [entry] };
 }
 
-/** Saves `session` as the player does, and returns its log id. */
-function saveSession(member, session, minutes) {
+/** Saves `session` as the player does on a device that shows `seenState`, and returns its log id. */
+function saveSession(member, session, minutes, seenState = member.state) {
   const payloads = [createSessionSetsAction, createFinishAction].map((createAction) =>
-    createAction(member.state, session, { minutes, isRepeat: false }, catalog),
+    createAction(seenState, session, { minutes, isRepeat: false }, catalog),
   );
   payloads.filter(Boolean).forEach((payload) => member.applyAction(payload, { time: '20:00' }));
   return session.logId;
@@ -116,7 +116,7 @@ describe('a saved session with sets', () => {
 
   it('merges its sets with those of an earlier sitting', () => {
     saveSession(member, createSessionWithSet('10:00'), 3);
-    const logId = saveSession(member, createSessionWithSet('11:00', 'bent-over-row'), 10);
+    const logId = saveSession(member, createSessionWithSet('11:00', { moveId: 'bent-over-row' }), 10);
     expect(findSetLog(member.state, date, logId).moves).toEqual([
       ...createMoves(8),
       ...createMoves(8, 'bent-over-row'),
@@ -135,6 +135,56 @@ describe('a saved session with sets', () => {
     payloads.forEach((payload) => member.applyAction(payload));
     expect(listSetLogs(member.state.progress)).toMatchObject([{ id: logId, moves: createMoves(8) }]);
   });
+});
+
+describe.each([
+  ['one device', false],
+  ['two offline devices', true],
+])('two sessions of one workout on %s', (_name, isConcurrent) => {
+  const secondSession = createSessionWithSet('11:00', { weightKg: 10 });
+  const { logId } = secondSession;
+  const readSetLog = () => findSetLog(member.state, date, logId);
+  const listWeights = () => readSetLog().moves[0].sets.map(({ weightKg }) => weightKg);
+  const applyAll = (payloads) =>
+    payloads.forEach((payload) => member.applyAction(payload, { time: '21:00' }));
+
+  beforeEach(() => {
+    const initialState = member.state;
+    saveSession(member, createSessionWithSet('10:00'), 3);
+    saveSession(member, secondSession, 10, isConcurrent ? initialState : member.state);
+  });
+
+  it('keep the sets of both for the same move', () => {
+    expect(listWeights()).toEqual([8, 10]);
+  });
+
+  it('keep each set once when a save is retried', () => {
+    saveSession(member, secondSession, 10);
+    expect(listWeights()).toEqual([8, 10]);
+  });
+
+  it('keep their sets when the minutes are corrected', () => {
+    applyAll(listCorrectionActions(member.readDay(0), logId, 8, readSetLog()));
+    expect(listWeights()).toEqual([8, 10]);
+  });
+
+  it('have all their sets replaced by an edit', () => {
+    applyAll([createSaveSetsAction({ ...readSetLog(), moves: createMoves(12) })]);
+    expect(listWeights()).toEqual([12]);
+  });
+
+  it('lose all their sets with the log', () => {
+    applyAll(listRemovalActions(member.readDay(0), logId));
+    expect(listSetLogs(member.state.progress)).toEqual([]);
+  });
+});
+
+it('keeps the sets that two offline devices add to the same longer log', () => {
+  const logId = saveSession(member, createLocalSession(workout), 10);
+  const sharedState = member.state;
+  saveSession(member, createSessionWithSet('11:00'), 3, sharedState);
+  saveSession(member, createSessionWithSet('12:00'), 3, sharedState);
+  expect(findSetLog(member.state, date, logId).moves[0].sets).toHaveLength(2);
 });
 
 it('still offers an unfinished session with sets after a longer log of its workout', () => {

@@ -17,18 +17,23 @@ export interface MoveSets {
   sets: LoggedSet[];
 }
 
-/** The sets of the workout log with this `id`. */
-export interface SetLog {
+/** The stored sets of one player session or one edit. A workout that she splits over several sessions has several. */
+export interface SetLogPart {
   id: string;
+  /** The workout log that it belongs to. */
+  logId: string;
   stamp: Stamp;
   date: DateKey;
   startedAt: number;
   workoutId: string;
-  /** Empty once she has removed every set. The stored log then only outranks a late save. */
+  /** Empty in a tombstone, which only outranks a late save of the part. */
   moves: MoveSets[];
 }
 
-export type SetLogContent = Omit<SetLog, 'stamp'>;
+/** The sets of the workout log with this `id`, merged from the parts with `partIds`. */
+export interface SetLog extends Omit<SetLogPart, 'logId' | 'stamp'> {
+  partIds: string[];
+}
 
 export interface MoveSession extends MoveSets {
   logId: string;
