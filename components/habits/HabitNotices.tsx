@@ -2,8 +2,9 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 
 import { Notice } from '@/components/ui/feedback/Notice';
+import { isReturningFromAbsence } from '@/domain/habits/absences';
 import { findHabitOffer } from '@/domain/habits/insights';
-import { findRecoveryHabit, isReturningFromAbsence } from '@/domain/habits/recovery';
+import { findRecoveryHabit } from '@/domain/habits/recovery';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';

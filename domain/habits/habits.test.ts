@@ -1,9 +1,9 @@
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 
+import { isReturningFromAbsence } from './absences';
 import { findHabitOffer, listOftenMissedWeekdays } from './insights';
 import { habitPlanSchema } from './plan';
-import { isReturningFromAbsence } from './recovery';
 import { getHabitRuns } from './runs';
 import { habitSettingsSchema } from './settings';
 import { getHabitPercent } from './strength';

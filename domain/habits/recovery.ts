@@ -1,13 +1,13 @@
 import { rankByScore } from '../collections';
-import { addDays, type DateKey } from '../dates';
-import { isHabitDue, listOpenHabitEntries, type DayItems } from './dueItems';
+import type { DateKey } from '../dates';
+import { isReturningFromAbsence } from './absences';
+import { listOpenHabitEntries, type DayItems } from './dueItems';
 import { getHabitSettings, listActiveHabits } from './memberHabits';
 import { getHabitPercent } from './strength';
 import { listAdoptedSteps, listHabitWeeks } from './weeks';
-import { createExcusedDayPredicate, getDigest, getHistoryIndex, isActiveDay } from '../member/history';
+import { getHistoryIndex } from '../member/history';
 import type { MemberHabit, Summary } from '../member/types';
 import { findPeriodKind } from '../periods/periodPlan';
-import { COMEBACK_GAP_DAYS } from '../rewards/badges';
 
 export function hasTwoMinuteVersion(habit: MemberHabit, date: DateKey): boolean {
   return getHabitSettings(habit, date).goal.kind === 'check';
@@ -41,29 +41,6 @@ export function findTwoMinuteHintHabit(
   if (findPeriodKind(summary, day.date)) return habits[0];
   if (firstOpenDate !== day.date) return undefined;
   return habits.find((habit) => hasMissedLatestStep(summary, habit, day.date));
-}
-
-/** True if she had habits on `date`, but neither one of them nor a workout was due. */
-function isPlannedRestDay(summary: Summary, date: DateKey): boolean {
-  const habits = listActiveHabits(summary, date);
-  return (
-    habits.length > 0 &&
-    getDigest(summary, date).plannedWorkoutCount === 0 &&
-    !habits.some((habit) => isHabitDue(summary, habit, date))
-  );
-}
-
-/** True from her return after three or more missed days until she next does something. */
-export function isReturningFromAbsence(summary: Summary, firstOpenDate: DateKey): boolean {
-  const isExcused = createExcusedDayPredicate(summary);
-  const firstOpenIndex = getHistoryIndex(summary, firstOpenDate);
-  let missedDayCount = 0;
-  for (let index = summary.history.findLastIndex(isActiveDay) + 1; index < firstOpenIndex; index += 1) {
-    if (!isExcused(index) && !isPlannedRestDay(summary, addDays(summary.joinedDate, index)))
-      missedDayCount += 1;
-    if (missedDayCount >= COMEBACK_GAP_DAYS) return true;
-  }
-  return false;
 }
 
 function rankByStrength(summary: Summary, habits: MemberHabit[], today: DateKey) {

@@ -9,9 +9,10 @@ import {
 import { getDate } from '@/test/support/localMember';
 
 import { findById } from '../collections';
+import { isReturningFromAbsence } from './absences';
 import { listDueHabitItems } from './dueItems';
 import { getHabitDayStatus, listOftenMissedWeekdays, listUsualWeekdays } from './insights';
-import { findTwoMinuteHintHabit, isReturningFromAbsence } from './recovery';
+import { findTwoMinuteHintHabit } from './recovery';
 import { getHabitRuns } from './runs';
 import { getHabitStrength, listHabitStrengths } from './strength';
 import { getWeeklyReview } from '../review/weeklyReview';

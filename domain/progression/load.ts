@@ -27,7 +27,7 @@ export function getLoad(weightKg: number | null, loadKind: LoadKind | undefined)
 }
 
 /** Orders the sets of one move by load, then by amount. */
-function getSetScore({ amount, weightKg }: LoggedSet, move: Move): number {
+export function getSetScore({ amount, weightKg }: LoggedSet, move: Move): number {
   return Math.round(getLoad(weightKg, move.progression?.loadKind) * SCORE_PER_KG) + amount;
 }
 

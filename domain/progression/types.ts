@@ -46,4 +46,6 @@ export interface StrengthDigest {
   setCount: number;
   /** How often a move's best set beat that of its previous session in the same year. */
   improvementCount: number;
+  /** By move key, the scores of the best sets of its first and last sessions, for comparison with other years. */
+  boundaryScores: Record<string, [first: number, last: number]>;
 }

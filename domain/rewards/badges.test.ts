@@ -40,12 +40,12 @@ const FIELD_BUILDERS = {
       .flat(),
   }),
   records: (threshold, shortfall) => ({
-    strengthDigests: { 2027: { setCount: 0, improvementCount: threshold - shortfall } },
+    strengthDigests: { 2027: { setCount: 0, improvementCount: threshold - shortfall, boundaryScores: {} } },
   }),
   sets: (threshold, shortfall) => ({
     strengthDigests: {
-      2027: { setCount: 1, improvementCount: 0 },
-      2028: { setCount: threshold - shortfall - 1, improvementCount: 0 },
+      2027: { setCount: 1, improvementCount: 0, boundaryScores: {} },
+      2028: { setCount: threshold - shortfall - 1, improvementCount: 0, boundaryScores: {} },
     },
   }),
 };
@@ -82,4 +82,20 @@ it.each([
     .forEach((day) => member.tickItem(day, 'workout'));
   member.applyAction({ type: 'openDay' }, { day: weeks * 7 });
   expect(member.summary.badges.some(({ id }) => catalog.badges.find(id).rule === 'programs')).toBe(expected);
+});
+
+it.each([
+  [['mon', 'fri'], false],
+  [['mon', 'tue', 'wed', 'thu', 'fri'], true],
+])('counts Friday as a comeback from Monday if her habits are due on %j: %s', (weekdays, expected) => {
+  const member = createLocalMember({ trainingDays: { mon: null, fri: null } });
+  for (const { id } of member.summary.habits) {
+    member.applyAction({
+      type: 'editHabit',
+      habitId: id,
+      changes: { schedule: { kind: 'weekdays', weekdays } },
+    });
+  }
+  [0, 4].forEach((day) => member.tickItem(day, 'workout'));
+  expect(member.summary.badges.some(({ id }) => catalog.badges.find(id).rule === 'comebacks')).toBe(expected);
 });

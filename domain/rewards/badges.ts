@@ -4,29 +4,11 @@ import type { Badge } from '../catalog/schema';
 import type { BadgeRule } from '../catalog/vocabulary';
 import { findById, listUnique, sumBy } from '../collections';
 import type { DateKey } from '../dates';
+import { countComebacks } from '../habits/absences';
 import { getHighestStrengths, toPercent } from '../habits/strength';
-import { createExcusedDayPredicate, isActiveDay } from '../member/history';
 import type { Summary } from '../member/types';
+import { countImprovements } from '../progression/strengthDigest';
 import { isProgramFinished, listFinishedProgramIds } from '../schedule/enrollment';
-
-/** Missed days in a row after which an active day is a comeback. */
-export const COMEBACK_GAP_DAYS = 3;
-
-function countComebacks(summary: Summary): number {
-  const isExcused = createExcusedDayPredicate(summary);
-  const firstActiveIndex = summary.history.findIndex(isActiveDay);
-  let comebackCount = 0;
-  let gapDays = 0;
-  summary.history.forEach((digest, index) => {
-    if (isActiveDay(digest)) {
-      if (index > firstActiveIndex && gapDays >= COMEBACK_GAP_DAYS) comebackCount += 1;
-      gapDays = 0;
-    } else if (!isExcused(index)) {
-      gapDays += 1;
-    }
-  });
-  return comebackCount;
-}
 
 const BADGE_MEASURES: Record<BadgeRule, (summary: Summary) => number> = {
   workouts: ({ history }) => sumBy(history, (digest) => digest.workoutCount),
@@ -39,8 +21,7 @@ const BADGE_MEASURES: Record<BadgeRule, (summary: Summary) => number> = {
   programs: (summary) =>
     listFinishedProgramIds(summary).length + Number(isProgramFinished(summary.enrollment)),
   comebacks: countComebacks,
-  records: ({ strengthDigests }) =>
-    sumBy(Object.values(strengthDigests), (digest) => digest.improvementCount),
+  records: ({ strengthDigests }) => countImprovements(strengthDigests),
   sets: ({ strengthDigests }) => sumBy(Object.values(strengthDigests), (digest) => digest.setCount),
 };
 
