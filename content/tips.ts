@@ -1,6 +1,6 @@
 import type { Tip } from '@/domain/catalog/schema';
 
-/** Model-written. Tips are not filtered by profile, so each must suit a vegan diet and pregnancy. */
+/** Model-written, with doses and limits from NHS advice. Every food that a tip recommends must be vegan. */
 export const tips: Tip[] = [
   {
     id: 'add-one-vegetable',
@@ -29,6 +29,7 @@ export const tips: Tip[] = [
   {
     id: 'protein-each-meal',
     text: 'Include some protein at each meal. Beans, lentils, tofu, nuts and seeds all count.',
+    allergens: ['peanut', 'treeNut', 'soy', 'sesame'],
   },
   {
     id: 'iron-with-vitamin-c',
@@ -41,6 +42,7 @@ export const tips: Tip[] = [
   {
     id: 'try-wholegrain',
     text: 'Wholegrain bread, rice and pasta bring more fibre. Half wholegrain and half white is an easy way in.',
+    allergens: ['gluten', 'soy'],
   },
   {
     id: 'fibre-gradually',
@@ -48,7 +50,8 @@ export const tips: Tip[] = [
   },
   {
     id: 'tinned-beans',
-    text: 'Keep a few tins of beans in the cupboard. They turn soup, salad or toast into a meal in minutes.',
+    text: 'Keep a few tins of beans in the cupboard. They turn soup or salad into a meal in minutes.',
+    allergens: ['sulphite'],
   },
   {
     id: 'cook-double',
@@ -68,7 +71,7 @@ export const tips: Tip[] = [
   },
   {
     id: 'carry-a-snack',
-    text: 'Put a snack in your bag before a long day. A banana or a few oatcakes will travel well.',
+    text: 'Put a snack in your bag before a long day. A banana or an apple will travel well.',
   },
   {
     id: 'regular-meals',
@@ -85,10 +88,12 @@ export const tips: Tip[] = [
   {
     id: 'plant-calcium',
     text: 'Calcium helps keep bones strong. Calcium-set tofu, kale, pak choi and fortified soya drinks are good sources.',
+    allergens: ['soy'],
   },
   {
     id: 'plant-omega-3',
     text: 'Walnuts, chia seeds and ground flaxseed provide omega-3 fat. Scatter a spoonful over breakfast.',
+    allergens: ['treeNut'],
   },
   {
     id: 'unsaturated-oils',
@@ -113,6 +118,7 @@ export const tips: Tip[] = [
   {
     id: 'carbohydrates-fuel',
     text: 'Carbohydrates fuel your muscles and your brain. Toast or a banana an hour before a workout can help.',
+    allergens: ['gluten', 'soy'],
   },
   {
     id: 'plan-three-dinners',
@@ -121,6 +127,7 @@ export const tips: Tip[] = [
   {
     id: 'fallback-meal',
     text: 'Have one ten-minute meal you can always make from the cupboard. Beans on toast is a proper dinner.',
+    allergens: ['gluten', 'soy'],
   },
   {
     id: 'appetite-varies',
@@ -129,5 +136,49 @@ export const tips: Tip[] = [
   {
     id: 'pattern-over-time',
     text: 'What you eat over weeks matters more than any one meal. There is room for food you simply enjoy.',
+  },
+  {
+    id: 'vitamin-d-in-winter',
+    text: 'From October to March there is too little sun to make vitamin D. The NHS suggests a supplement of 10 micrograms a day.',
+  },
+  {
+    id: 'caffeine-and-sleep',
+    text: 'Caffeine stays with you for hours. If sleep is slow to come, try decaf after lunch.',
+  },
+  {
+    id: 'pregnancy-folic-acid',
+    text: 'The NHS advises 400 micrograms of folic acid a day until 12 weeks. Some women need a higher dose, so ask your midwife or GP.',
+    pregnancyStatuses: ['pregnant'],
+    lastPregnancyWeek: 12,
+  },
+  {
+    id: 'pregnancy-vitamin-d',
+    text: 'You and your baby need vitamin D for strong bones. The NHS suggests 10 micrograms a day, above all from September to March.',
+    pregnancyStatuses: ['pregnant'],
+  },
+  {
+    id: 'pregnancy-caffeine',
+    text: 'In pregnancy, keep caffeine to 200 mg a day. A mug of tea has about 75 mg, instant coffee 100 mg and filter coffee 140 mg.',
+    pregnancyStatuses: ['pregnant'],
+  },
+  {
+    id: 'pregnancy-vitamin-a',
+    text: 'Check that any supplement is made for pregnancy. Avoid those with vitamin A, which is also called retinol.',
+    pregnancyStatuses: ['pregnant'],
+  },
+  {
+    id: 'postnatal-vitamin-d',
+    text: 'Vitamin D still matters after the birth. The NHS suggests 10 micrograms a day, including while you breastfeed.',
+    pregnancyStatuses: ['postnatal'],
+  },
+  {
+    id: 'postnatal-caffeine',
+    text: 'If you are breastfeeding, caffeine reaches your baby too. Aim for 200 mg a day or less: about two mugs of instant coffee.',
+    pregnancyStatuses: ['postnatal'],
+  },
+  {
+    id: 'postnatal-snack-in-reach',
+    text: 'Before you settle down for a feed, put a drink and a snack where your free hand can reach them.',
+    pregnancyStatuses: ['postnatal'],
   },
 ];

@@ -70,7 +70,7 @@ function toCompletedWeeks(dayCount: number): number {
   return Math.max(0, Math.floor(dayCount / 7));
 }
 
-function getPregnancyStage(dueDate: DateKey | null, date: DateKey): LifeStage {
+export function getPregnancyStage(dueDate: DateKey | null, date: DateKey): LifeStage {
   if (dueDate === null) return { kind: 'thirdTrimester', week: THIRD_TRIMESTER_WEEK };
   const week = toCompletedWeeks(TERM_DAYS - countDaysBetween(date, dueDate));
   if (week >= THIRD_TRIMESTER_WEEK) return { kind: 'thirdTrimester', week };
