@@ -4,6 +4,9 @@ import { PLAN_FIELDS, type EditableProfile, type PlanProfile, type Profile } fro
 import type { Member, Summary } from './types';
 import type { ActionContext } from '../actions/context';
 import { isNewerStamp, type Stamp } from '../actions/stamp';
+import { MAX_STORED_HABITS } from '../limits';
+import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
+import { dropHabits, listPerinatalHabitIds } from '../pregnancy/perinatalHabits';
 import { replanWith } from '../schedule/dayPlan';
 import {
   ORDINARY_STATUS,
@@ -34,6 +37,7 @@ export const profileDecisionsSchema = z
     replacement: programStartSchema.nullable(),
     /** The replacement that the same changes would cause with no pregnancy status. */
     ordinaryReplacement: programStartSchema.nullable(),
+    droppedHabitIds: idSchema.array().max(MAX_STORED_HABITS),
   })
   .strict();
 
@@ -88,10 +92,13 @@ export function resolveProfileDecisions(
 ): ProfileDecisions {
   const { profile } = mergeProfile(before, action.changes, context.stamp);
   const ordinaryAction = { ...action, changes: { ...action.changes, ...ORDINARY_STATUS } };
+  const replacement = findReplacement(before, action, context);
   return {
     isNewStatus: profile.pregnancyStatus !== before.profile.pregnancyStatus,
-    replacement: findReplacement(before, action, context),
+    replacement,
     ordinaryReplacement: findReplacement(toOrdinarySummary(before, context.catalog), ordinaryAction, context),
+    droppedHabitIds:
+      replacement?.programId === GENTLE_PROGRAM_ID ? listPerinatalHabitIds(before, context) : [],
   };
 }
 
@@ -101,7 +108,7 @@ export function applyProfileChanges(
   action: ProfileAction & { resolved: ProfileDecisions },
   context: ActionContext,
 ): Member {
-  const { isNewStatus, replacement, ordinaryReplacement } = action.resolved;
+  const { isNewStatus, replacement, ordinaryReplacement, droppedHabitIds } = action.resolved;
   const changes =
     isNewStatus && action.changes.pregnancyStatus ? { ...STATUS_RESETS, ...action.changes } : action.changes;
   const merged = mergeProfile(member.summary, changes, context.stamp);
@@ -114,5 +121,5 @@ export function applyProfileChanges(
   const summary = ordinaryReplacement
     ? recordOrdinaryEnrollment(enrolled, ordinaryReplacement, context)
     : enrolled;
-  return replanWith(member, summary, context);
+  return replanWith(member, dropHabits(summary, droppedHabitIds, context), context);
 }

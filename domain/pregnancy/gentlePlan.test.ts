@@ -35,6 +35,15 @@ describe('leaving', () => {
     expect(isOnGentlePlan(member.summary)).toBe(true);
   });
 
+  it.each([
+    ['Leave this plan', leavePlan],
+    ['a change of status', (member) => updateProfile(member, { pregnancyStatus: 'none' })],
+  ])('by %s drops the pelvic floor habit and keeps the other', (_name, leave) => {
+    const member = createPregnantMember(14);
+    leave(member);
+    expect(member.listItems(0, 'habit').map(({ refId }) => refId)).toEqual(['morning-water']);
+  });
+
   it('awards no badge, even on the last day of her program', () => {
     const member = createPregnantMember(42, { trainingDays: { mon: null, tue: null } });
     member.tickItem(0, 'workout');
