@@ -16,7 +16,7 @@ import { ITEM_TYPES, sortItems } from './items';
 import { createMealPlanner } from './mealPlan';
 import { countEffectiveEvents, listAffectedDates } from './planEvents';
 import { deriveEnrollments, getSummaryAfterEvents } from './planHistory';
-import { alignEnrollmentWithProgram } from './programRevision';
+import { alignEnrollments } from './programRevision';
 import { findWorkoutItemDate } from './workoutDays';
 import { createWorkoutPlanner } from './workoutPlan';
 import type { Day, ItemType, Member, ScheduleItem, Summary } from '../member/types';
@@ -129,6 +129,6 @@ export function replanWith(member: Member, changes: Partial<Summary>, context: A
     catalog,
   );
   const isNewCatalog = member.summary.catalogVersion !== catalog.version;
-  const summary = { ...changed, enrollment: alignEnrollmentWithProgram(changed, isNewCatalog, catalog) };
+  const summary = alignEnrollments(changed, isNewCatalog, catalog);
   return planDates({ ...member, summary }, listAffectedDates(summary, context), catalog);
 }

@@ -116,3 +116,29 @@ describe('listSwitchLosses', () => {
     ]);
   });
 });
+
+describe('the workout count of a replaced enrollment', () => {
+  const switchProgram = (member) =>
+    member.applyAction({ type: 'startProgram', programId: 'clear-head' }, { time: '12:00' });
+  const trainOnMondays = (member, time) =>
+    member.applyAction({ type: 'updateProfile', changes: { trainingDays: { mon: null } } }, { time });
+
+  function getWeeklyWorkoutCount(member) {
+    const [{ plannedWorkoutCount, weeks }] = member.summary.otherEnrollments;
+    return plannedWorkoutCount / weeks;
+  }
+
+  it('follows an earlier change of days that arrives after the switch', () => {
+    const member = createLocalMember({ trainingDays: { mon: null, thu: null } });
+    switchProgram(member);
+    trainOnMondays(member, '11:00');
+    expect(getWeeklyWorkoutCount(member)).toBe(1);
+  });
+
+  it('ignores a later change of days that arrives before the switch', () => {
+    const member = createLocalMember({ trainingDays: { mon: null, thu: null } });
+    trainOnMondays(member, '13:00');
+    switchProgram(member);
+    expect(getWeeklyWorkoutCount(member)).toBe(2);
+  });
+});

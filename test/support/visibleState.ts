@@ -30,6 +30,10 @@ export function getVisibleState(member) {
   return {
     ...summaryFields,
     enrollment,
+    replacedWorkoutCounts: otherEnrollments.map(({ id, plannedWorkoutCount }) => ({
+      id,
+      plannedWorkoutCount,
+    })),
     finishedProgramIds: listFinishedProgramIds(summary),
     badges: listMeritedBadgeIds(summary),
     favourites: sortById(summary.favourites),
