@@ -42,11 +42,11 @@ describe('deriveDiets', () => {
 describe('deriveAllergens', () => {
   test.each([
     ['rice', []],
-    ['vegetableStock', ['gluten', 'celery']],
+    ['vegetableStock', ['gluten', 'soy', 'celery']],
     ['glutenFreeVegetableStock', ['celery']],
     ['hummus', ['sesame']],
     ['mayonnaise', ['egg', 'mustard']],
-    ['pesto', ['milk', 'egg', 'treeNut']],
+    ['pesto', ['milk', 'egg', 'peanut', 'treeNut']],
     ['driedApricots', ['sulphite']],
   ])('%s contains %j', (ingredientId, expectedAllergens) => {
     expect(deriveAllergens(getIngredients(ingredientId))).toEqual(expectedAllergens);

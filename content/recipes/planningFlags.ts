@@ -3,19 +3,11 @@ import type { Recipe } from '@/domain/catalog/schema';
 import type { RecipeDefinition } from './definitions/types';
 import type { Ingredient } from './ingredients/types';
 
-type PlanningFlags = Pick<
-  Recipe,
-  'keepDays' | 'hasRice' | 'isOvernight' | 'hasOilyFish' | 'hasFreshFishOrPoultry'
->;
+type PlanningFlags = Pick<Recipe, 'keepDays' | 'hasRice' | 'isOvernight' | 'hasOilyFish'>;
 
 const LEFTOVER_KEEP_DAYS = 2;
 const RICE_KEEP_DAYS = 1;
 const UNATTENDED_WAIT_PATTERN = /\b(chill|freeze|soak|marinate)\b[^.]*\b(overnight|hours?)\b/i;
-
-function isFreshFishOrPoultry({ fridgeDays, foodGroup, allergens = [] }: Ingredient): boolean {
-  const isSeafood = allergens.includes('fish') || allergens.includes('shellfish');
-  return fridgeDays !== undefined && (isSeafood || foodGroup === 'poultry');
-}
 
 export function derivePlanningFlags(definition: RecipeDefinition, ingredients: Ingredient[]): PlanningFlags {
   const hasRice = ingredients.some(({ foodGroup }) => foodGroup === 'rice');
@@ -25,6 +17,5 @@ export function derivePlanningFlags(definition: RecipeDefinition, ingredients: I
     hasRice,
     isOvernight: definition.steps.some((step) => UNATTENDED_WAIT_PATTERN.test(step)),
     hasOilyFish: ingredients.some(({ foodGroup }) => foodGroup === 'oilyFish'),
-    hasFreshFishOrPoultry: ingredients.some(isFreshFishOrPoultry),
   };
 }

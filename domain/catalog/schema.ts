@@ -214,8 +214,6 @@ export const recipeSchema = z.object({
   /** It needs an unattended wait of an hour or more, which `prepMinutes` excludes. */
   isOvernight: z.boolean(),
   hasOilyFish: z.boolean(),
-  /** It has chilled fish, shellfish or poultry, which keeps for at most two days after purchase. */
-  hasFreshFishOrPoultry: z.boolean(),
   /** Quantities make `servings` servings. */
   ingredients: ingredientLineSchema.array().min(1),
   steps: text.array().min(1),
@@ -233,6 +231,8 @@ export const tipSchema = z.object({
   text,
   /** The statuses that it is shown to. Absent if it applies to all. */
   pregnancyStatuses: z.enum(PREGNANCY_STATUSES).array().min(1).optional(),
+  /** The last week of pregnancy in which it is shown, if her due date is known. */
+  lastPregnancyWeek: positiveInteger.optional(),
   /** The allergens of the foods that it recommends. */
   allergens: z.enum(ALLERGENS).array().optional(),
 });

@@ -81,15 +81,13 @@ function migrateMove(move: Move): Move {
 /** Version 1 has no ingredient table, so a line's name serves as its id. */
 function migrateRecipe(recipe: Recipe): Recipe {
   const ingredients = recipe.ingredients.map((line) => addDefaults(line, { id: line.name }));
-  const hasFish = recipe.allergens.includes('fish');
   return addDefaults(
     { ...recipe, ingredients },
     {
       keepDays: 0,
       hasRice: ingredients.some(({ name }) => /\brice$/.test(name)),
       isOvernight: recipe.steps.some((step) => /overnight|freeze/i.test(step)),
-      hasOilyFish: hasFish,
-      hasFreshFishOrPoultry: hasFish || ingredients.some(({ name }) => /chicken|turkey|prawns/.test(name)),
+      hasOilyFish: recipe.allergens.includes('fish'),
       illustration: [],
     },
   );

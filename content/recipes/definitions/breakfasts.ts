@@ -289,7 +289,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     steps: [
       'Whisk the flour, cumin and a pinch of salt with 200 ml water. Grate in the ginger.',
       'Finely chop the spinach and onion and stir them in.',
-      'Brush a non-stick pan with the oil and cook a ladleful at a time over a medium heat, for 2 minutes a side. Serve with the yogurt.',
+      'Brush a non-stick pan with the oil and cook a ladleful at a time over a medium heat, for 2 minutes a side. Serve with the soya yogurt.',
     ],
   },
   {
@@ -557,7 +557,7 @@ export const BREAKFASTS: RecipeDefinition[] = [
     description: 'A good use for the end of the loaf.',
     servings: 2,
     prepMinutes: 18,
-    plating: ['toast', 'golden', 'plum'],
+    plating: ['toast', 'yellow', 'plum'],
     ingredients: [
       [2, 'each', 'egg'],
       [80, 'ml', 'milk'],

@@ -5,6 +5,10 @@ import { DESSERTS } from './desserts';
 import { FISH_DINNERS } from './fishDinners';
 import { MEAT_DINNERS } from './meatDinners';
 import { POULTRY_DINNERS } from './poultryDinners';
+import { QUICK_BREAKFASTS } from './quickBreakfasts';
+import { QUICK_DINNERS } from './quickDinners';
+import { QUICK_LUNCHES } from './quickLunches';
+import { QUICK_SNACKS } from './quickSnacks';
 import { SALADS } from './salads';
 import { SANDWICHES_AND_BOWLS } from './sandwichesAndBowls';
 import { SIDES } from './sides';
@@ -16,11 +20,18 @@ import { VEGAN_DINNERS } from './veganDinners';
 import { VEGETARIAN_DINNERS } from './vegetarianDinners';
 
 export const DEFINITIONS_BY_CATEGORY: Record<RecipeCategory, RecipeDefinition[]> = {
-  breakfast: BREAKFASTS,
-  lunch: [...SOUPS, ...SALADS, ...SANDWICHES_AND_BOWLS],
-  dinner: [...VEGAN_DINNERS, ...POULTRY_DINNERS, ...VEGETARIAN_DINNERS, ...MEAT_DINNERS, ...FISH_DINNERS],
+  breakfast: [...BREAKFASTS, ...QUICK_BREAKFASTS],
+  lunch: [...SOUPS, ...SALADS, ...SANDWICHES_AND_BOWLS, ...QUICK_LUNCHES],
+  dinner: [
+    ...VEGAN_DINNERS,
+    ...POULTRY_DINNERS,
+    ...VEGETARIAN_DINNERS,
+    ...MEAT_DINNERS,
+    ...FISH_DINNERS,
+    ...QUICK_DINNERS,
+  ],
   side: SIDES,
-  snack: SNACKS,
+  snack: [...SNACKS, ...QUICK_SNACKS],
   smoothie: SMOOTHIES,
   dessert: DESSERTS,
 };

@@ -182,7 +182,7 @@ export const MEAT_DINNERS: RecipeDefinition[] = [
     servings: 4,
     prepMinutes: 35,
     keepsAsLeftovers: true,
-    plating: ['plate', 'cream', 'porkFillet', 'apple', 'kale'],
+    plating: ['plate', 'yellow', 'porkFillet', 'apple', 'kale'],
     ingredients: [
       [550, 'g', 'porkFillet'],
       [800, 'g', 'potatoes'],

@@ -134,7 +134,7 @@ export const POULTRY_DINNERS: RecipeDefinition[] = [
     servings: 4,
     prepMinutes: 55,
     keepsAsLeftovers: true,
-    plating: ['pan', 'red', 'chickenThigh', 'redPepper'],
+    plating: ['pan', 'orange', 'chickenThigh', 'redPepper'],
     ingredients: [
       [600, 'g', 'chickenThigh'],
       [2, 'each', 'redPepper'],

@@ -19,7 +19,7 @@ export const SANDWICHES_AND_BOWLS: RecipeDefinition[] = [
       [20, 'g', 'watercress'],
     ],
     steps: [
-      'Roughly crush the chickpeas with the yogurt and curry powder, and season.',
+      'Roughly crush the chickpeas with the soya yogurt and curry powder, and season.',
       'Finely chop the apricots and spring onion and stir them in.',
       'Sandwich between the bread with the watercress.',
     ],

@@ -203,7 +203,7 @@ export const SMOOTHIES: RecipeDefinition[] = [
       [1, 'tbsp', 'limeJuice'],
     ],
     steps: [
-      'Chop the pineapple and blend with the coconut milk, yogurt and lime juice.',
+      'Chop the pineapple and blend with the coconut milk, soya yogurt and lime juice.',
       'Add two handfuls of ice and blend for 30 seconds more, until frothy.',
     ],
   },
@@ -337,6 +337,25 @@ export const SMOOTHIES: RecipeDefinition[] = [
     steps: [
       'Rinse the raspberries and keep a few back.',
       'Blend the rest with the almond butter, tofu, soya drink and maple syrup for 1 minute. Drop the whole berries on top.',
+    ],
+  },
+  {
+    id: 'raspberry-and-banana-oat-smoothie',
+    title: 'Raspberry and banana oat smoothie',
+    description: 'A bowl of porridge that you can drink on the way.',
+    servings: 1,
+    prepMinutes: 4,
+    plating: ['glass', 'pink', 'raspberries', 'banana'],
+    ingredients: [
+      [80, 'g', 'raspberries'],
+      [1, 'each', 'banana'],
+      [25, 'g', 'glutenFreeOats'],
+      [1, 'tbsp', 'hemp'],
+      [200, 'ml', 'oatMilk'],
+    ],
+    steps: [
+      'Blitz the oats and hemp seeds to a powder.',
+      'Add the rinsed raspberries, banana and oat drink and blend for 45 seconds.',
     ],
   },
 ];

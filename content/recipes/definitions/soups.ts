@@ -8,7 +8,7 @@ export const SOUPS: RecipeDefinition[] = [
     servings: 4,
     prepMinutes: 35,
     keepsAsLeftovers: true,
-    plating: ['soup', 'orange', 'lemonJuice'],
+    plating: ['soup', 'orange', 'redLentils'],
     ingredients: [
       [300, 'g', 'redLentils'],
       [1, 'each', 'onion'],

@@ -282,7 +282,7 @@ export const VEGAN_DINNERS: RecipeDefinition[] = [
     steps: [
       'Heat the oven to 220°C (200°C fan). Crumble the tofu and mix with the oil, paprika, cumin, tomato purée and a good pinch of salt. Roast on a lined tray for 20 minutes, stirring once.',
       'Shred the cabbage and scrunch with the lime juice.',
-      'Warm the tortillas in a dry pan and fill with the tofu, slaw and yogurt.',
+      'Warm the tortillas in a dry pan and fill with the tofu, slaw and soya yogurt.',
     ],
   },
   {

@@ -25,14 +25,14 @@ export const BASES = {
   chips: { color: '#D99A3D', texture: ['sticks', '#FBD877'] },
   grains: { color: '#E9CF98', texture: ['flecks', '#CBA765'] },
   leaves: { color: '#B4D67E', texture: ['leaf', '#7DB552', '#B4D67E'] },
-  noodles: { color: '#E3B65F', texture: ['curl', '#FBE4A6'] },
+  noodles: { color: '#DDA94C', texture: ['curl', '#FDEBB5'] },
   pasta: { color: '#E8BB5C', texture: ['sticks', '#FADF94'] },
   porridge: { color: '#F1DFBB', texture: ['flecks', '#DDC18E'] },
   potatoes: { color: '#D4A24C', texture: ['ball', '#F3D07C', '#FBE6AB'] },
   rice: { color: '#FFFCF3', texture: ['flecks', '#E8DDC4'] },
 } satisfies Record<string, Base>;
 
-const TEXTURE_PIECE_COUNT = 7;
+const TEXTURE_PIECE_COUNT = 10;
 const TEXTURE_MARGIN = 16;
 
 export function drawBase({ color, texture }: Base, area: Ellipse): IllustrationLayer[] {

@@ -2,18 +2,18 @@ import type { IngredientId } from '../ingredients';
 import type { Food } from './pieces';
 
 const BROWN_NUTS: Food = ['beans', '#99602F'];
-const CHICKEN: Food = ['chunk', '#EDBE7E', '#B9773A'];
+const CHICKEN: Food = ['chunk', '#F6D3A0', '#A9642B'];
 const DARK_LEAF: Food = ['leaf', '#3C8544', '#7FBB6A'];
 const EGG: Food = ['yolk', '#FFFFFF', '#F8B425'];
 const GREEN_DOTS: Food = ['dots', '#62AB3F'];
 const GREEN_STICKS: Food = ['sticks', '#4E9A43'];
-const HAM: Food = ['strips', '#E07F84'];
+const HAM: Food = ['chunk', '#EE9A9A', '#FBD5CF'];
 const HERB: Food = ['flecks', '#3F8A43'];
 const LEMON: Food = ['wedge', '#F2C21E', '#FDEE94'];
 const LENTILS: Food = ['crumbs', '#6E5A32'];
 const ORANGE_CUBE: Food = ['cube', '#F0842B', '#F9B062'];
 const PALE_LEAF: Food = ['leaf', '#7DB84F', '#DCEFB8'];
-const PALE_MINCE: Food = ['crumbs', '#B47D4E'];
+const PALE_MINCE: Food = ['dots', '#8F5A32'];
 const PALE_NUTS: Food = ['beans', '#D9A662'];
 const PINK_FISH: Food = ['fillet', '#F4875F', '#FFD2B8'];
 const POTATO: Food = ['ball', '#EFC66A', '#FBE6AB'];
@@ -138,6 +138,7 @@ export const FOODS = {
   raspberries: ['dots', '#DB2F5E'],
   redCabbage: ['strips', '#86378C'],
   redChilli: ['flecks', '#DA2A22'],
+  redLentils: ['flecks', '#FBC56E'],
   redOnion: ['curl', '#9C4488'],
   redPepper: RED_STRIPS,
   rhubarb: ['sticks', '#DE4468'],
@@ -162,7 +163,7 @@ export const FOODS = {
   swordfish: WHITE_FISH,
   tempeh: ['chunk', '#B9722F', '#7E451C'],
   tinnedLentils: LENTILS,
-  tofu: ['cube', '#EDB858', '#FBE2A4'],
+  tofu: ['cube', '#D88F35', '#F6CF86'],
   tomato: ['wedge', '#D63227', '#F67458'],
   trout: PINK_FISH,
   tuna: ['crumbs', '#DDAE98'],

@@ -15,7 +15,7 @@ import type { DishContents, DrawDish } from './types';
 
 const CRUST = '#B06E33';
 const CRUMB = '#EFCB8C';
-const IRON = '#5F5A6B';
+const IRON = '#726C80';
 const WOOD = '#C8955C';
 const SHADE = '#00000026';
 
@@ -70,7 +70,7 @@ export const OVERHEAD_DISHES = {
   bowl: ({ base, toppings, crockery }) => [
     ...drawPlate(crockery),
     ...drawBase(base, [0, 0, 69, 69]),
-    ...drawFoods(toppings, distributePlacements([0, 0, 46, 46], 8), 1.1),
+    ...drawFoods(toppings, distributePlacements([0, 0, 43, 43], 6), 1.15),
   ],
   riceAndSauce: ({ base, toppings, crockery }) => [
     ...drawPlate(crockery),
@@ -88,7 +88,7 @@ export const OVERHEAD_DISHES = {
     strokePath('M40 40L79 79', IRON, 20),
     fillCircle(-8, -8, 80, IRON),
     ...drawBase(base, [-8, -8, 69, 69]),
-    ...drawFoods(toppings, distributePlacements([-8, -8, 45, 45], 8), 1.1),
+    ...drawFoods(toppings, distributePlacements([-8, -8, 44, 44], 7), 1.1),
   ],
   tray: ({ base, toppings, crockery }) => [
     strokePath('M-84 -18L-84 18M84 -18L84 18', crockery.color, 16),
@@ -109,7 +109,7 @@ export const OVERHEAD_DISHES = {
     fillPath(transformPath(TOAST_PATH, [0, 0, -8], 1.08), CRUST),
     fillPath(transformPath(TOAST_PATH, [0, 0, -8], 0.95), CRUMB),
     ...drawBase(base, [0, -2, 48, 58]),
-    ...drawFoods(toppings, distributePlacements([0, -2, 29, 41], 6), 1.1),
+    ...drawFoods(toppings, distributePlacements([0, -2, 33, 42], 6), 1.05),
   ],
   /** Three rounds in the base's colour, with the toppings beside them. */
   patties: ({ base, toppings, crockery }) => [

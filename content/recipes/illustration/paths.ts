@@ -3,7 +3,8 @@ import type { IllustrationLayer } from '@/domain/catalog/schema';
 export type Ellipse = [centerX: number, centerY: number, radiusX: number, radiusY: number];
 export type Placement = [x: number, y: number, degrees: number];
 
-const GOLDEN_ANGLE_DEGREES = 137.5;
+const RING_START_DEGREES = 20;
+const PIECE_ROTATION_STEP_DEGREES = 137;
 
 function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
@@ -39,15 +40,15 @@ export function transformPath(path: string, [offsetX, offsetY, degrees]: Placeme
   });
 }
 
-/** Distributes `count` placements evenly over an ellipse, on a Fermat spiral. */
+/** Returns one placement at the centre of an ellipse, and the others evenly spaced around its edge. */
 export function distributePlacements([x, y, radiusX, radiusY]: Ellipse, count: number): Placement[] {
-  return Array.from({ length: count }, (_, index) => {
-    const degrees = index * GOLDEN_ANGLE_DEGREES;
-    const distance = Math.sqrt((index + 0.4) / (count - 0.6));
+  const edgePlacements = Array.from({ length: count - 1 }, (_, index): Placement => {
+    const radians = toRadians(RING_START_DEGREES + (index * 360) / (count - 1));
     return [
-      x + radiusX * distance * Math.cos(toRadians(degrees)),
-      y + radiusY * distance * Math.sin(toRadians(degrees)),
-      degrees + 70,
+      x + radiusX * Math.cos(radians),
+      y + radiusY * Math.sin(radians),
+      (index + 1) * PIECE_ROTATION_STEP_DEGREES,
     ];
   });
+  return [[x, y, 0], ...edgePlacements];
 }

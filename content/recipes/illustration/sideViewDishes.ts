@@ -7,7 +7,7 @@ import type { DishContents, DrawDish } from './types';
 
 const CRUST = '#C4823C';
 const CRUMB = '#F0CE92';
-const GLASS = '#B5D3DC';
+const GLASS = '#8DB9C9';
 const STEAM = '#B9A79A';
 const SHADE = '#00000026';
 const HIGHLIGHT = '#FFFFFF59';

@@ -28,7 +28,7 @@ export const GRAINS = {
     origin: 'nonAnimal',
     aisle: 'dryGoods',
     gramsPerCup: 108,
-    allergens: ['gluten'],
+    allergens: ['gluten', 'soy'],
   },
   brownRice: {
     name: 'brown rice',
@@ -64,7 +64,7 @@ export const GRAINS = {
     gramsPerUnit: { each: 65 },
     origin: 'nonAnimal',
     aisle: 'bakery',
-    allergens: ['gluten', 'soy'],
+    allergens: ['gluten', 'soy', 'sesame'],
   },
   cornTortilla: {
     name: 'small gluten-free corn tortilla',
@@ -119,6 +119,13 @@ export const GRAINS = {
     aisle: 'dryGoods',
     gramsPerCup: 90,
   },
+  glutenFreePasta: {
+    name: 'dried gluten-free corn or rice pasta',
+    stepKeyword: 'pasta',
+    usdaId: '20091',
+    origin: 'nonAnimal',
+    aisle: 'dryGoods',
+  },
   lasagne: {
     name: 'dried egg-free lasagne sheets',
     stepKeyword: 'lasagne',
@@ -134,6 +141,15 @@ export const GRAINS = {
     origin: 'nonAnimal',
     aisle: 'dryGoods',
     allergens: ['gluten'],
+  },
+  oatMilk: {
+    name: 'gluten-free oat drink',
+    stepKeyword: 'oat drink',
+    usdaId: '14639',
+    usdaSubstitute: 'Unsweetened rice drink',
+    gramsPerUnit: { ml: 1.02 },
+    origin: 'nonAnimal',
+    aisle: 'chilled',
   },
   oats: {
     name: 'porridge oats',
@@ -173,7 +189,7 @@ export const GRAINS = {
     allergens: ['gluten'],
   },
   polenta: {
-    name: 'quick-cook polenta',
+    name: 'gluten-free quick-cook polenta',
     stepKeyword: 'polenta',
     usdaId: '20422',
     usdaSubstitute: 'Degermed yellow cornmeal',

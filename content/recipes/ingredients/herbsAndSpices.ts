@@ -118,6 +118,7 @@ export const HERBS_AND_SPICES = {
     usdaSubstitute: 'Curry powder',
     gramsPerUnit: { tsp: 2, tbsp: 6.3 },
     origin: 'nonAnimal',
+    allergens: ['mustard', 'celery'],
     aisle: 'storeCupboard',
   },
   groundCoriander: {

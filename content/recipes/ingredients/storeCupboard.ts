@@ -26,7 +26,7 @@ export const STORE_CUPBOARD = {
     origin: 'slaughteredAnimal',
     aisle: 'storeCupboard',
     product: { name: 'beef stock', pack: { kind: 'cube', grams: 500 } },
-    allergens: ['celery', 'gluten'],
+    allergens: ['gluten', 'milk', 'soy', 'celery'],
   },
   bicarbonate: {
     name: 'bicarbonate of soda',
@@ -63,7 +63,7 @@ export const STORE_CUPBOARD = {
     origin: 'slaughteredAnimal',
     aisle: 'storeCupboard',
     product: { name: 'chicken stock', pack: { kind: 'cube', grams: 500 } },
-    allergens: ['celery', 'gluten'],
+    allergens: ['gluten', 'milk', 'egg', 'soy', 'celery'],
   },
   chocolate: {
     name: 'dairy-free dark chocolate (70%)',
@@ -97,6 +97,7 @@ export const STORE_CUPBOARD = {
     usdaId: '12118',
     gramsPerUnit: { ml: 0.96 },
     origin: 'nonAnimal',
+    allergens: ['sulphite'],
     aisle: 'tinsAndJars',
     product: { name: 'coconut milk', pack: { kind: 'tin', grams: 384, labelGrams: 400 } },
   },
@@ -124,7 +125,7 @@ export const STORE_CUPBOARD = {
     gramsPerUnit: { ml: 1.2, tbsp: 18 },
     origin: 'slaughteredAnimal',
     aisle: 'storeCupboard',
-    allergens: ['fish'],
+    allergens: ['fish', 'shellfish'],
   },
   glutenFreeChickenStock: {
     name: 'gluten-free chicken stock',
@@ -134,16 +135,16 @@ export const STORE_CUPBOARD = {
     origin: 'slaughteredAnimal',
     aisle: 'storeCupboard',
     product: { name: 'gluten-free chicken stock', pack: { kind: 'cube', grams: 500 } },
-    allergens: ['celery'],
+    allergens: ['milk', 'egg', 'soy', 'celery'],
   },
   glutenFreeVegetableStock: {
-    name: 'gluten-free vegan vegetable stock',
+    name: 'gluten-free, soya-free vegan vegetable stock',
     stepKeyword: 'stock',
     usdaId: '06700',
     gramsPerUnit: { ml: 1 },
     origin: 'nonAnimal',
     aisle: 'storeCupboard',
-    product: { name: 'gluten-free vegan vegetable stock', pack: { kind: 'cube', grams: 500 } },
+    product: { name: 'gluten-free, soya-free vegan vegetable stock', pack: { kind: 'cube', grams: 500 } },
     allergens: ['celery'],
   },
   hoisin: {
@@ -153,7 +154,7 @@ export const STORE_CUPBOARD = {
     gramsPerUnit: { tbsp: 16 },
     origin: 'nonAnimal',
     aisle: 'storeCupboard',
-    allergens: ['soy', 'gluten', 'sesame'],
+    allergens: ['gluten', 'peanut', 'soy', 'sesame'],
   },
   honey: {
     name: 'honey',
@@ -170,7 +171,7 @@ export const STORE_CUPBOARD = {
     origin: 'slaughteredAnimal',
     aisle: 'chilled',
     gramsPerCup: 150,
-    allergens: ['fish', 'shellfish', 'gluten'],
+    allergens: ['gluten', 'fish', 'shellfish', 'soy', 'sesame'],
   },
   maple: {
     name: 'maple syrup',
@@ -232,7 +233,7 @@ export const STORE_CUPBOARD = {
     gramsPerUnit: { tbsp: 18 },
     origin: 'slaughteredAnimal',
     aisle: 'storeCupboard',
-    allergens: ['shellfish', 'gluten', 'soy'],
+    allergens: ['gluten', 'fish', 'shellfish', 'soy'],
   },
   passata: {
     name: 'passata',
@@ -251,7 +252,7 @@ export const STORE_CUPBOARD = {
     origin: 'slaughteredAnimal',
     aisle: 'tinsAndJars',
     product: { name: 'basil pesto', pack: { kind: 'jar', grams: 190 } },
-    allergens: ['milk', 'treeNut', 'egg'],
+    allergens: ['milk', 'egg', 'peanut', 'treeNut'],
   },
   popcorn: {
     name: 'popcorn kernels',
@@ -277,7 +278,7 @@ export const STORE_CUPBOARD = {
     gramsPerUnit: { ml: 0.99 },
     origin: 'slaughteredAnimal',
     aisle: 'other',
-    allergens: ['sulphite'],
+    allergens: ['milk', 'egg', 'sulphite'],
     pregnancyRisk: 'alcohol',
   },
   riceVinegar: {
@@ -287,6 +288,7 @@ export const STORE_CUPBOARD = {
     usdaSubstitute: 'Distilled vinegar',
     gramsPerUnit: { ml: 1, tbsp: 14.9 },
     origin: 'nonAnimal',
+    allergens: ['sulphite'],
     aisle: 'storeCupboard',
   },
   roastedPeppers: {
@@ -385,7 +387,7 @@ export const STORE_CUPBOARD = {
     origin: 'nonAnimal',
     aisle: 'storeCupboard',
     product: { name: 'vegan vegetable stock', pack: { kind: 'cube', grams: 500 } },
-    allergens: ['celery', 'gluten'],
+    allergens: ['gluten', 'soy', 'celery'],
   },
   whiteWine: {
     name: 'dry white wine',
@@ -394,7 +396,7 @@ export const STORE_CUPBOARD = {
     gramsPerUnit: { ml: 0.99 },
     origin: 'slaughteredAnimal',
     aisle: 'other',
-    allergens: ['sulphite'],
+    allergens: ['milk', 'egg', 'sulphite'],
     pregnancyRisk: 'alcohol',
   },
   wineVinegar: {

@@ -35,7 +35,7 @@ export interface Ingredient extends Omit<CatalogIngredient, 'id'> {
   allergens?: readonly Allergen[];
   pregnancyRisk?: PregnancyRisk;
   /** Set for a food that has its own storage rule or weekly limit. */
-  foodGroup?: 'rice' | 'oilyFish' | 'poultry';
+  foodGroup?: 'rice' | 'oilyFish';
 }
 
 export interface MeasuredIngredient {
