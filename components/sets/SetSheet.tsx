@@ -7,6 +7,7 @@ import { TEXT_STYLES } from '@/constants/typography';
 import type { Move } from '@/domain/catalog/schema';
 import type { SetMeasure } from '@/domain/catalog/vocabulary';
 import { createSetFormSchema, getSetFormTexts } from '@/domain/input/setForm';
+import { listOwnedWeightsKg } from '@/domain/progression/ownedWeights';
 import { stepSet, type SetStep } from '@/domain/sets/setSteps';
 import type { LoggedSet } from '@/domain/sets/types';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
@@ -33,7 +34,9 @@ interface SetSheetProps {
 export function SetSheet({ move, measure, setNumber, initialSet, onSave, onRemove, onClose }: SetSheetProps) {
   const profile = useMember((state) => state.profile);
   const { units } = profile;
-  const schema = createSetFormSchema({ initialSet, measure, units, loadKind: move.progression?.loadKind });
+  const loadKind = move.progression?.loadKind;
+  const ownedWeightsKg = loadKind ? listOwnedWeightsKg(profile.ownedWeightsKg, loadKind) : [];
+  const schema = createSetFormSchema({ initialSet, measure, units, loadKind, ownedWeightsKg });
   const { control, handleSubmit, getValues, setValue, formState } = useSchemaForm(
     schema,
     getSetFormTexts(initialSet, units),

@@ -8,6 +8,7 @@ it.each([
   ['٤٥', 45],
   ['44,6', 45],
   ['1.5 h', 90],
+  ['1½ hours', 90],
   ['1h 15', 75],
   ['1 hour 15 minutes', 75],
   ['720', 720],
@@ -18,6 +19,7 @@ it.each([
 it.each([
   ['', 'minutesInvalid'],
   ['1:30', 'minutesInvalid'],
+  ['1h 1/2', 'minutesInvalid'],
   ['-5', 'minutesInvalid'],
   ['5 km', 'minutesInvalid'],
   ['0', 'minutesRange'],

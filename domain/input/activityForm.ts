@@ -12,7 +12,8 @@ const HOUR_UNIT = /^(h|hrs?|hours?)$/;
 
 /** Reads `45`, `45 min`, `1.5 h` and `1h 30`. NaN for anything else, such as `1:30`, which has two readings. */
 function parseMinutes(text: string): number {
-  const [, hours, remainder] = /^(\d+)\s*(?:h|hrs?|hours?)\s*(\d.*)$/.exec(normalizeNumericText(text)) ?? [];
+  const [, hours, remainder] =
+    /^(\d+)\s*(?:h|hrs?|hours?)\s*(\d[^/]*)$/.exec(normalizeNumericText(text)) ?? [];
   const quantity = parseQuantity(remainder ?? text);
   if (quantity && MINUTE_UNIT.test(quantity.unit)) return Number(hours ?? 0) * 60 + quantity.value;
   return quantity && !hours && HOUR_UNIT.test(quantity.unit) ? quantity.value * 60 : NaN;

@@ -24,8 +24,8 @@ interface MeasureTextOptions {
   /** The units of a number that is typed without one. */
   units: Units;
   precision: Precision;
-  /** The stored value that the field opens with. */
-  initialValue: number | null;
+  /** The stored values that the field can be filled with, such as its initial value. */
+  presetValues: (number | null)[];
   /** The keys of the messages for text that does not parse, and for a number that is finer than `precision`. */
   errorKeys: { invalid: string; precision: string };
 }
@@ -74,7 +74,7 @@ export function getMeasureText(
  * number that is displayed as typed.
  */
 export function createMeasureTextSchema(options: MeasureTextOptions) {
-  const { measure, precision, initialValue, errorKeys } = options;
+  const { measure, precision, presetValues, errorKeys } = options;
   return createRawTextSchema(MAX_QUANTITY_LENGTH, errorKeys.invalid).transform((text, context) => {
     function rejectText(message: string): never {
       context.addIssue({ code: 'custom', message, fatal: true });
@@ -83,7 +83,8 @@ export function createMeasureTextSchema(options: MeasureTextOptions) {
 
     if (text === '') return null;
     // Parsing the rounded text of a value that was entered in other units would change that value.
-    if (text === getMeasureText(initialValue, options)) return initialValue;
+    const presetValue = presetValues.find((value) => getMeasureText(value, options) === text);
+    if (presetValue !== undefined) return presetValue;
     if (THOUSANDS_PATTERN.test(normalizeNumericText(text))) return rejectText('thousandsSeparator');
 
     const parsed = parseMeasureText(text, options);

@@ -6,6 +6,7 @@ function parseForm(texts, options) {
     measure: 'reps',
     loadKind: 'barbell',
     units: 'metric',
+    ownedWeightsKg: [],
     ...options,
   });
   return schema.safeParse({ amount: '10', weightKg: '20', ...texts });
@@ -18,12 +19,19 @@ it.each([
   ['25 lbs', 'metric', 11.34],
   ['٢٥', 'metric', 25],
   ['0', 'metric', 0],
+  ['32 1/2', 'metric', 32.5],
+  ['1¼kg', 'imperial', 1.25],
+  ['25#', 'metric', 11.34],
 ])('reads the weight "%s" in %s units as %d kg', (weightKg, units, expected) => {
   expect(parseForm({ weightKg }, { units }).data.weightKg).toBe(expected);
 });
 
 it('keeps a weight that was entered in kg while its text in lb is unchanged', () => {
   expect(parseForm({ weightKg: '44.1' }, { units: 'imperial' }).data.weightKg).toBe(20);
+});
+
+it('parses the text in kg of an owned 25 lb weight as that weight', () => {
+  expect(parseForm({ weightKg: '11.3' }, { ownedWeightsKg: [11.34] }).data.weightKg).toBe(11.34);
 });
 
 it('keeps the weight of a bodyweight set null', () => {
@@ -44,6 +52,9 @@ it.each([
   [{ weightKg: '' }, {}, 'setWeightInvalid'],
   [{ weightKg: '-5' }, {}, 'setWeightInvalid'],
   [{ weightKg: '2x10' }, {}, 'setWeightInvalid'],
+  [{ weightKg: '20/40' }, {}, 'setWeightInvalid'],
+  [{ weightKg: '22.68' }, {}, 'setWeightPrecision'],
+  [{ weightKg: '1,100 lb' }, {}, 'thousandsSeparator'],
   [{ weightKg: '501' }, {}, 'setWeightRange'],
   [{ weightKg: '125' }, { loadKind: 'dumbbell' }, 'handheldWeightRange'],
 ])('rejects %j with options %j as %s', (texts, options, message) => {

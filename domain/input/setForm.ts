@@ -23,6 +23,8 @@ export interface SetFormOptions {
   measure: SetMeasure;
   loadKind: LoadKind | undefined;
   units: Units;
+  /** The weights that she owns, which the stepper can fill in. */
+  ownedWeightsKg: number[];
 }
 
 /** NaN unless `text` is one number, with no unit or that of `measure`. */
@@ -32,12 +34,12 @@ function parseAmount(text: string, measure: SetMeasure): number {
 }
 
 /** Parses a typed load into kg, or null if the text is empty. The caller checks its range. */
-export function createLoadTextSchema(units: Units, initialWeightKg: number | null) {
+export function createLoadTextSchema(units: Units, presetWeightsKg: (number | null)[] = []) {
   return createMeasureTextSchema({
     measure: 'weightKg',
     units,
     precision: LOAD_PRECISION,
-    initialValue: initialWeightKg,
+    presetValues: presetWeightsKg,
     errorKeys: { invalid: 'setWeightInvalid', precision: 'setWeightPrecision' },
   });
 }
@@ -52,13 +54,13 @@ export function getSetFormTexts(
   };
 }
 
-function createWeightSchema({ initialSet, loadKind, units }: SetFormOptions) {
+function createWeightSchema({ initialSet, loadKind, units, ownedWeightsKg }: SetFormOptions) {
   const isHandheld = loadKind !== undefined && HANDHELD_LOAD_KINDS.includes(loadKind);
   const rangeSchema = isHandheld
     ? z.number({ message: 'setWeightInvalid' }).max(MAX_HANDHELD_WEIGHT_KG, 'handheldWeightRange')
     : setWeightSchema;
   const isUnweighted = initialSet.weightKg === null;
-  return createLoadTextSchema(units, initialSet.weightKg).pipe(
+  return createLoadTextSchema(units, [initialSet.weightKg, ...ownedWeightsKg]).pipe(
     isUnweighted ? rangeSchema.nullable() : rangeSchema,
   );
 }

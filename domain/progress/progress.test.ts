@@ -2,10 +2,11 @@ import { createLocalMember, getDate } from '@/test/support/localMember';
 
 import { downsampleTrend } from '../trend';
 import { listProgressEntries } from './entries';
+import { toDisplayValue } from './measures';
 import { createProgressFormSchema } from './schema';
 
-function parseField(field, text, units) {
-  const result = createProgressFormSchema(units).safeParse({
+function parseField(field, text, units, editedEntry) {
+  const result = createProgressFormSchema(units, editedEntry).safeParse({
     date: '2027-01-04',
     weightKg: '',
     waistCm: '',
@@ -34,7 +35,12 @@ it.each([
   ['-65', 'weightInvalid'],
   ['1e2', 'weightInvalid'],
   ['65 cm', 'weightInvalid'],
-  ['10 st 7', 'weightInvalid'],
+  ['10 4', 'weightInvalid'],
+  ['10 st 14', 'stonesInvalid'],
+  ['10.4 st', 'stonesInvalid'],
+  ['10½ st 4', 'stonesInvalid'],
+  ['10 st 4 kg', 'stonesInvalid'],
+  ['65.555', 'measurePrecision'],
 ])('reads the weight %j as %j', (text, expected) => {
   expect(parseField('weightKg', text, 'metric')).toBe(expected);
 });
@@ -44,9 +50,54 @@ it.each([
   ['weightKg', '551', 249.9294],
   ['weightKg', '65 kg', 65],
   ['waistCm', '30"', 76.2],
+  ['waistCm', '80 cm', 80],
+  ['waistCm', '321/2', 'lengthInvalid'],
+  ['waistCm', '32 1/0', 'lengthInvalid'],
+  ['waistCm', '10 st', 'lengthInvalid'],
   ['hipsCm', '79', 'lengthRange'],
 ])('in lb and in, reads %s %j as %j', (field, text, expected) => {
   expect(parseField(field, text, 'imperial')).toBe(expected);
+});
+
+const getDisplayValue = (field, text, units) => toDisplayValue(parseField(field, text, units), field, units);
+
+it.each([
+  ['10 st 4', 65.32],
+  ['10st4lb', 65.32],
+  ['10 St. 4 lbs.', 65.32],
+  ['10 stone, 4 pounds', 65.32],
+  ['10 stone and 4', 65.32],
+  ['10 st 4½', 65.54],
+  ['10½ stone', 66.68],
+  ['11 stone', 69.85],
+])('displays %j as %d kg', (text, expected) => {
+  expect(getDisplayValue('weightKg', text, 'metric')).toBe(expected);
+});
+
+it.each(['32 1/2', '32½', '32 ½ in', '32-1/2"', '32 and 1/2 inches', "32.5''", '32.5’’'])(
+  'displays %j as 32.5 in',
+  (text) => {
+    expect(getDisplayValue('waistCm', text, 'imperial')).toBe(32.5);
+  },
+);
+
+describe.each([100, 8])('every multiple of 1/%d', (denominator) => {
+  it.each([
+    ['weightKg', 'metric', 50],
+    ['weightKg', 'imperial', 150],
+    ['waistCm', 'metric', 70],
+    ['waistCm', 'imperial', 25],
+  ])('of %s in %s units from %d is displayed as typed', (field, units, min) => {
+    const values = Array.from(
+      { length: 20 * denominator },
+      (_, index) => (min * denominator + index) / denominator,
+    );
+    expect(values.map((value) => getDisplayValue(field, String(value), units))).toEqual(values);
+  });
+});
+
+it('keeps a weight that was entered in kg while its text in lb is unchanged', () => {
+  expect(parseField('weightKg', '143.3', 'imperial', { weightKg: 65 })).toBe(65);
 });
 
 describe('an entry', () => {
@@ -68,6 +119,20 @@ describe('an entry', () => {
     );
     member.applyAction({ type: 'saveProgressEntry', entry }, { time: '09:00' });
     expect(listProgressEntries(member.state.progress)).toEqual([]);
+  });
+
+  it('is accepted for a year before she joined, and listed first', () => {
+    const member = createLocalMember();
+    const earlierEntry = { ...entry, id: 'earlier', date: '2024-06-01' };
+    member.applyAction({ type: 'saveProgressEntry', entry });
+    member.applyAction({ type: 'saveProgressEntry', entry: earlierEntry });
+    expect(listProgressEntries(member.state.progress)).toEqual([earlierEntry, entry]);
+  });
+
+  it('is refused for a date before 2000', () => {
+    expect(
+      createLocalMember().tryAction({ type: 'saveProgressEntry', entry: { ...entry, date: '1999-12-31' } }),
+    ).toBe('invalidAction');
   });
 
   it('is refused for a future date', () => {

@@ -41,7 +41,7 @@ export function createProgressFormSchema(units: Units, editedEntry?: ProgressEnt
       measure,
       units,
       precision: BODY_PRECISION,
-      initialValue: editedEntry?.[measure] ?? null,
+      presetValues: [editedEntry?.[measure] ?? null],
       errorKeys: { invalid: `${DIMENSIONS[measure].name}Invalid`, precision: 'measurePrecision' },
     }).pipe(createStoredValueSchema(measure));
 

@@ -24,7 +24,7 @@ export const ownedWeightsSchema = z
 export type OwnedWeights = z.infer<typeof ownedWeightsSchema>;
 
 export function createOwnedWeightFormSchema(units: Units) {
-  return z.object({ weightKg: createLoadTextSchema(units, null).pipe(ownedWeightSchema) });
+  return z.object({ weightKg: createLoadTextSchema(units).pipe(ownedWeightSchema) });
 }
 
 export const EMPTY_OWNED_WEIGHTS: OwnedWeights = { dumbbells: [], kettlebell: [] };

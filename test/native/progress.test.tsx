@@ -55,3 +55,13 @@ test('leaving the form with typed text asks first', async () => {
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Slept well');
 });
+
+test('the weight field shows its unit until she types one', async () => {
+  const queryUnitSuffix = () => screen.queryByText('kg', { includeHiddenElements: true });
+  await pressButton('Log entry');
+  await fillField('Weight (kg)', '10');
+  expect(queryUnitSuffix()).not.toBeNull();
+
+  await fillField('Weight (kg)', '10 st 4');
+  expect(queryUnitSuffix()).toBeNull();
+});
