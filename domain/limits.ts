@@ -12,6 +12,9 @@ export const MAX_PROGRAM_WEEKS = 12;
 /** An enrollment can outlast its program's weeks, to cover a whole pregnancy. */
 export const MAX_ENROLLMENT_WEEKS = 44;
 export const MAX_WORKOUTS_PER_DAY = 3;
+/** Her largest portion of one meal. */
+export const MAX_MEAL_SERVINGS = 1.5;
+export const MAX_HOUSEHOLD_SIZE = 8;
 
 export const MIN_NAME_LENGTH = 2;
 export const MAX_NAME_LENGTH = 30;

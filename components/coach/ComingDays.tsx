@@ -18,7 +18,7 @@ import type { MealSlot } from '@/domain/catalog/vocabulary';
 import { addDays, listDates, type DateKey } from '@/domain/dates';
 import type { ScheduleItem } from '@/domain/member/types';
 import { getDay } from '@/domain/schedule/dayPlan';
-import { listSlotRecipes } from '@/domain/schedule/mealPlan';
+import { listSwapRecipes } from '@/domain/meals/swaps';
 import { getWorkoutRole } from '@/domain/schedule/workoutItemId';
 import { useMember } from '@/hooks/member/useMember';
 import { useSelectedDate } from '@/hooks/member/useSelectedDate';
@@ -45,7 +45,7 @@ function PlannedWorkout({ date, item }: { date: DateKey; item: ScheduleItem }) {
 }
 
 function PlannedMeal({ date, item, slot }: { date: DateKey; item: ScheduleItem; slot: MealSlot }) {
-  const profile = useMember((state) => state.profile);
+  const member = useMember((state) => state.member);
   const catalog = useMember((state) => state.catalog);
   const dispatch = useMember((state) => state.dispatch);
   const [isSwapping, setIsSwapping] = useState(false);
@@ -67,7 +67,7 @@ function PlannedMeal({ date, item, slot }: { date: DateKey; item: ScheduleItem; 
       {isSwapping && (
         <Sheet title={t('coach.swapMeal', { meal: meal.toLowerCase() })} onClose={() => setIsSwapping(false)}>
           <ListGroup>
-            {listSlotRecipes(catalog, profile, slot)
+            {listSwapRecipes(member, date, { id: item.id, slot }, catalog)
               .filter(({ id }) => id !== item.refId)
               .map((recipe) => (
                 <RecipeRow key={recipe.id} recipe={recipe} onPress={() => swapTo(recipe.id)} />

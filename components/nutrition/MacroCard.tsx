@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/display/Text';
 import { Card } from '@/components/ui/layout/Card';
 import { sumBy } from '@/domain/collections';
-import type { Portion } from '@/domain/schedule/servings';
+import type { Portion } from '@/domain/meals/portions';
 import { t } from '@/locales';
 
 const MACROS = ['kcal', 'proteinG', 'carbsG', 'fatG'] as const;

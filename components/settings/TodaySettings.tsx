@@ -1,6 +1,7 @@
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { Text } from '@/components/ui/display/Text';
 import { ListGroup } from '@/components/ui/layout/List';
+import { MEAL_SLOTS } from '@/domain/catalog/vocabulary';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { updateOwnProfile } from '@/stores/memberState.store';
@@ -12,8 +13,8 @@ export function TodaySettings() {
       <ListGroup>
         <SwitchRow
           title={t('today.customise.meals')}
-          isOn={profile.mealsOn}
-          onChange={(mealsOn) => updateOwnProfile({ mealsOn })}
+          isOn={profile.plannedMealSlots.length > 0}
+          onChange={(isOn) => updateOwnProfile({ plannedMealSlots: isOn ? [...MEAL_SLOTS] : [] })}
         />
         <SwitchRow
           title={t('today.customise.meditation')}

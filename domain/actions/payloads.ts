@@ -3,8 +3,8 @@ import { listReplacedMeditationLogIds } from '../activity/meditationLogs';
 import { findById } from '../collections';
 import type { DateKey } from '../dates';
 import type { ActionPayload } from './schema';
-import type { Day, ScheduleItem } from '../member/types';
-import { isExtraMeal } from '../schedule/items';
+import { isExtraMeal, isSideMeal } from '../meals/items';
+import type { Day, MealTarget, ScheduleItem } from '../member/types';
 import type { SetLog } from '../sets/types';
 
 export function createTickAction(
@@ -26,10 +26,19 @@ export function createTickAction(
         slot: item.slot ?? 'snack',
         recipeId: item.refId,
         isExtra: isExtraMeal(item),
+        isSide: isSideMeal(item),
       };
     case 'workout':
       return { type: 'tickWorkout', date, done, itemId: item.id, workoutId: item.refId, watchRecordId };
   }
+}
+
+export function createSwapMealAction(date: DateKey, target: MealTarget, recipeId: string): ActionPayload {
+  return { type: 'planMeal', date, slot: target.slot, isSide: isSideMeal(target), recipeId };
+}
+
+export function createSkipMealAction(date: DateKey, target: MealTarget, isSkipped: boolean): ActionPayload {
+  return { type: 'skipMeal', date, slot: target.slot, isSide: isSideMeal(target), isSkipped };
 }
 
 /** Replaces the parts with `partIds` by one that holds `moves`. */

@@ -15,6 +15,7 @@ export type RefusalReason =
   | 'unsafeWorkout'
   | 'unsuitableProgram'
   | 'unsuitableRecipe'
+  | 'oilyFishLimit'
   | 'tooManyHabits'
   | 'duplicateHabit'
   | 'limitReached';

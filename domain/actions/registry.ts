@@ -4,6 +4,7 @@ import * as bodyActions from '../body/actions';
 import * as habitActions from '../habits/actions';
 import * as healthActions from '../health/actions';
 import * as libraryActions from '../library/actions';
+import * as mealActions from '../meals/actions';
 import * as memberActions from '../member/actions';
 import * as periodActions from '../periods/actions';
 import * as pregnancyActions from '../pregnancy/actions';
@@ -21,6 +22,7 @@ export const ACTION_DEFINITIONS = [
   ...Object.values(habitActions),
   ...Object.values(healthActions),
   ...Object.values(libraryActions),
+  ...Object.values(mealActions),
   ...Object.values(memberActions),
   ...Object.values(periodActions),
   ...Object.values(pregnancyActions),

@@ -3,19 +3,13 @@ import { z } from 'zod/v3';
 import { assertLoggableDate, assertStartMatchesDate } from '../actions/dateRules';
 import { defineAction } from '../actions/definition';
 import { refuseUnless } from '../actions/refusal';
-import { MEAL_SLOTS } from '../catalog/vocabulary';
 import { findById, listUnique } from '../collections';
 import { getGraceDate, getLocalDate, MINUTE_MS } from '../dates';
 import { MAX_LOG_MINUTES } from '../limits';
 import { getYear } from '../progress/entries';
 import { getDay, replanDates } from '../schedule/dayPlan';
 import { listPlacementReadDates, placeWorkoutItem } from '../schedule/itemPlacement';
-import {
-  createExtraMealItem,
-  createMealItem,
-  createMeditationItem,
-  createWorkoutItem,
-} from '../schedule/items';
+import { createMeditationItem, createWorkoutItem } from '../schedule/items';
 import { workoutItemIdSchema } from '../schedule/workoutItemId';
 import { removeSetLog } from '../sets/setLogChanges';
 import { dateKeySchema, idSchema, instantSchema, titleSchema } from '../validation';
@@ -25,27 +19,6 @@ import { applyTick, saveTick } from './ticks';
 import { createActivityLog, createWorkoutLog, listMergeReadDates, saveDayWithLogs } from './workoutLogs';
 
 const logMinutesSchema = z.number().min(0.5).max(MAX_LOG_MINUTES);
-
-export const tickMeal = defineAction({
-  type: 'tickMeal',
-  fields: {
-    date: dateKeySchema,
-    done: z.boolean(),
-    slot: z.enum(MEAL_SLOTS),
-    recipeId: idSchema,
-    /** True for a recipe eaten in addition to the slot's planned one. */
-    isExtra: z.boolean().optional(),
-  },
-  listReadDates: ({ action }) => [action.date],
-  handleAction(member, action, context) {
-    const recipe = context.catalog.recipes.find(action.recipeId);
-    refuseUnless(recipe, 'unknownContent');
-    const item = action.isExtra
-      ? createExtraMealItem(action.slot, recipe)
-      : createMealItem(action.slot, recipe, 'member');
-    return saveTick(member, action, context, item);
-  },
-});
 
 export const tickMeditation = defineAction({
   type: 'tickMeditation',

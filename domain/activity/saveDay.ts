@@ -10,19 +10,6 @@ import { getDayPoints } from '../rewards/points';
 import { isEnrollmentItem, mapEnrollments } from '../schedule/enrollment';
 import { isWorkoutItemId } from '../schedule/workoutItemId';
 
-export const EMPTY_FACTS: DayFacts = {
-  ticks: [],
-  countChanges: [],
-  workoutLogs: [],
-  watchRecords: [],
-  matchAnswers: [],
-  meditationLogs: [],
-  minuteCorrections: [],
-  effortRatings: [],
-  removedLogIds: [],
-  mealChoices: [],
-};
-
 function countAttemptedItems({ ticks, workoutLogs }: DayFacts): number {
   const itemIds = [...ticks.map((tick) => tick.id), ...workoutLogs.flatMap((log) => log.itemId ?? [])];
   return listUnique(itemIds).filter(isWorkoutItemId).length;

@@ -4,9 +4,10 @@ import { assertLoggableDate } from '../actions/dateRules';
 import { isNewerStamp } from '../actions/stamp';
 import { findById, upsertById } from '../collections';
 import type { DateKey } from '../dates';
+import { isMealItem } from '../meals/items';
 import type { Day, Member, ScheduleItem, Tick } from '../member/types';
-import { getDay, replanDates } from '../schedule/dayPlan';
-import { restoreItem } from '../schedule/items';
+import { getDay, replanDates, replanMeals } from '../schedule/dayPlan';
+import { includesItem, restoreItem } from '../schedule/restoreItem';
 
 interface TickAction {
   at: number;
@@ -54,6 +55,9 @@ export function saveTick(
 ): Member {
   const { date, done } = action;
   const ticked = saveDay(member, applyTick(member, action, context, item, logs));
-  const isPlannedItem = findById(member.days[date]?.items ?? [], item.id)?.refId === item.refId;
-  return done && isPlannedItem ? ticked : replanDates(ticked, [date], context.catalog, [item.type]);
+  if (done && includesItem(member.days[date]?.items ?? [], item)) return ticked;
+  const { catalog } = context;
+  return isMealItem(item)
+    ? replanMeals(ticked, date, catalog)
+    : replanDates(ticked, [date], catalog, [item.type]);
 }

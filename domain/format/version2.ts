@@ -4,6 +4,7 @@ import type { Move, Recipe, Workout } from '../catalog/schema';
 import { PURPOSE_BY_STYLE, REGIONS_BY_AREA } from '../catalog/vocabulary';
 import { listUnique } from '../collections';
 import type { Thread } from '../community/threads';
+import { isMealItem } from '../meals/items';
 import { DEFAULT_OPTIONAL_ANSWERS } from '../member/profile';
 import type { StoredDay, StoredSummary } from '../member/storedFormat';
 import type { OrdinaryEnrollment } from '../member/types';
@@ -21,7 +22,6 @@ function migrateSummary(summary: StoredSummary): StoredSummary {
   const profile = addDefaults(summary.profile, {
     ...DEFAULT_OPTIONAL_ANSWERS,
     gymEquipment: [],
-    mealsOn: true,
     meditationOn: true,
     ownedWeightsKg: EMPTY_OWNED_WEIGHTS,
   });
@@ -42,8 +42,11 @@ function migrateSummary(summary: StoredSummary): StoredSummary {
 
 function migrateDay(day: StoredDay): StoredDay {
   return {
-    ...addDefaults(day, { pickedUpIds: [] }),
-    facts: addDefaults(addDayPlanFacts(day).facts, { matchAnswers: [], countChanges: [] }),
+    ...addDefaults(day, { pickedUpIds: [], emptyMealSlots: [] }),
+    items: day.items.map((item) =>
+      isMealItem(item) ? addDefaults(item, { servings: 1, leftoverOf: null }) : item,
+    ),
+    facts: addDefaults(addDayPlanFacts(day).facts, { matchAnswers: [], countChanges: [], mealSkips: [] }),
   };
 }
 

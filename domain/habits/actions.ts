@@ -12,7 +12,7 @@ import { MAX_ACTIVE_HABITS, MAX_COUNT_CHANGES_PER_DAY, MAX_HABIT_EDITS, MAX_STOR
 import type { Member, MemberHabit } from '../member/types';
 import { getDay, replanDates } from '../schedule/dayPlan';
 import { createHabitItem, getHabitItemId } from '../schedule/items';
-import { listAffectedDates, listReplanReadDates } from '../schedule/planEvents';
+import { listAffectedDates, listAffectedReadDates } from '../schedule/planEvents';
 import { dateKeySchema, idSchema, titleSchema } from '../validation';
 import {
   addHabitEdit,
@@ -75,7 +75,7 @@ export const adoptHabit = defineAction({
     customTitle: titleSchema.optional(),
     settings: habitSettingsSchema.omit({ title: true }).partial().optional(),
   },
-  listReadDates: listReplanReadDates,
+  listReadDates: listAffectedReadDates,
   // Two devices can each adopt the last habit that fits, or one with the same title, and she then keeps both.
   assertPreconditions({ summary }, { habitId, customTitle }, { catalog }) {
     const otherHabits = removeById(listActiveHabits(summary, summary.scheduledThrough), habitId);
@@ -102,7 +102,7 @@ export const adoptHabit = defineAction({
 export const editHabit = defineAction({
   type: 'editHabit',
   fields: { habitId: idSchema, changes: habitSettingsSchema.partial() },
-  listReadDates: listReplanReadDates,
+  listReadDates: listAffectedReadDates,
   assertPreconditions({ summary }, { habitId, changes: { title } }, { catalog }) {
     refuseUnless(!title || !findDuplicateHabit(summary, { id: habitId, title }, catalog), 'duplicateHabit');
   },
@@ -114,7 +114,7 @@ export const editHabit = defineAction({
 export const dropHabit = defineAction({
   type: 'dropHabit',
   fields: { habitId: idSchema },
-  listReadDates: listReplanReadDates,
+  listReadDates: listAffectedReadDates,
   handleAction(member, { habitId }, context) {
     return replanHabits(toggleHabit(member, requireHabit(member, habitId), false, context), context);
   },
@@ -124,7 +124,7 @@ export const dropHabit = defineAction({
 export const deleteHabit = defineAction({
   type: 'deleteHabit',
   fields: { habitId: idSchema },
-  listReadDates: listReplanReadDates,
+  listReadDates: listAffectedReadDates,
   handleAction(member, { habitId }, context) {
     const habit = requireHabit(member, habitId);
     const deletionStamp = isNewerStamp(context.stamp, habit.deletionStamp)

@@ -44,7 +44,6 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
     classRemindersOn: true,
     habitRemindersOn: true,
     habitReminderTime: '19:00',
-    mealsOn: true,
     meditationOn: true,
     units: DEFAULT_UNITS,
     ownedWeightsKg: EMPTY_OWNED_WEIGHTS,

@@ -1,15 +1,17 @@
 import { z } from 'zod/v3';
 
 import {
+  ALLERGENS,
   BODY_LIMITS,
   DIETS,
   GOALS,
   HOME_EQUIPMENT,
   LEVELS,
+  MEAL_SLOTS,
   PLACES,
   PREGNANCY_STATUSES,
 } from '../catalog/vocabulary';
-import { MAX_NAME_LENGTH, MIN_NAME_LENGTH } from '../limits';
+import { MAX_HOUSEHOLD_SIZE, MAX_NAME_LENGTH, MIN_NAME_LENGTH } from '../limits';
 import { UNITS } from '../progress/measures';
 import { ownedWeightsSchema } from '../progression/ownedWeights';
 import { createLineSchema, dateKeySchema, idSchema, timeOfDaySchema } from '../validation';
@@ -26,6 +28,11 @@ const optionalAnswersSchema = z.object({
   hadCaesarean: z.boolean().nullable(),
   /** Null follows `reminderTime`. */
   weekendReminderTime: timeOfDaySchema.nullable(),
+  avoidedAllergens: z.enum(ALLERGENS).array().max(ALLERGENS.length),
+  /** How many she cooks dinner for, herself included. */
+  dinnerHouseholdSize: z.number().int().min(1).max(MAX_HOUSEHOLD_SIZE),
+  /** Empty turns meals off. */
+  plannedMealSlots: z.enum(MEAL_SLOTS).array().max(MEAL_SLOTS.length),
 });
 
 type OptionalAnswers = z.infer<typeof optionalAnswersSchema>;
@@ -37,6 +44,9 @@ export const DEFAULT_OPTIONAL_ANSWERS: OptionalAnswers = {
   birthDate: null,
   hadCaesarean: null,
   weekendReminderTime: null,
+  avoidedAllergens: [],
+  dinnerHouseholdSize: 1,
+  plannedMealSlots: [...MEAL_SLOTS],
 };
 
 export const onboardingAnswersSchema = z
@@ -63,7 +73,6 @@ export const editableProfileSchema = onboardingAnswersSchema.extend({
   classRemindersOn: z.boolean(),
   habitRemindersOn: z.boolean(),
   habitReminderTime: timeOfDaySchema,
-  mealsOn: z.boolean(),
   meditationOn: z.boolean(),
   isVisibleToPregnancyPeers: z.boolean(),
   units: z.enum(UNITS),
@@ -79,14 +88,13 @@ export interface Profile extends Omit<EditableProfile, keyof OptionalAnswers>, O
   utcOffsetMinutes: number;
 }
 
-/** The profile fields that decide a member's plan. */
-export const PLAN_FIELDS = [
+/** The profile fields that decide a member's program and workouts. */
+export const WORKOUT_PLAN_FIELDS = [
   'goals',
   'level',
   'places',
   'equipment',
   'minutesPerDay',
-  'diet',
   'pregnancyStatus',
   'hasHadPostnatalCheck',
   'trainingDays',
@@ -95,5 +103,8 @@ export const PLAN_FIELDS = [
   'birthDate',
   'hadCaesarean',
 ] as const;
+
+/** The profile fields that decide a member's plan. */
+export const PLAN_FIELDS = [...WORKOUT_PLAN_FIELDS, 'diet', 'avoidedAllergens', 'plannedMealSlots'] as const;
 
 export type PlanProfile = Pick<Profile, (typeof PLAN_FIELDS)[number]>;

@@ -16,7 +16,7 @@ import {
 } from '../schedule/ordinaryEnrollment';
 import { addPlanEvent } from '../schedule/planEvents';
 import { addEnrollment, isTodaysWorkoutDone } from '../schedule/programSwitch';
-import { canKeepProgram, findReplacementProgram, listChangedPlanFields } from '../schedule/reassignment';
+import { canKeepProgram, findReplacementProgram, hasWorkoutFieldChanged } from '../schedule/reassignment';
 import { idSchema } from '../validation';
 
 /** Answers given for one pregnancy status do not carry over to another. */
@@ -76,9 +76,7 @@ function findReplacement(
   { catalog, stamp, today }: ActionContext,
 ): ProgramStart | null {
   const summary = mergeProfile(before, changes, stamp);
-  const affectsWorkouts = listChangedPlanFields(before.profile, summary.profile).some(
-    (field) => field !== 'diet',
-  );
+  const affectsWorkouts = hasWorkoutFieldChanged(before.profile, summary.profile);
   const isProgramKept = !affectsWorkouts || (keepsProgram && canKeepProgram(summary, catalog));
   const program = isProgramKept ? undefined : findReplacementProgram(before.profile, summary, catalog);
   return program ? { programId: program.id, startsTomorrow: isTodaysWorkoutDone(summary, today) } : null;

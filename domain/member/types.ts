@@ -28,6 +28,24 @@ export interface ScheduleItem {
   doneAt: number | null;
 }
 
+/** Identifies one meal of a day. `id` is that of its item. */
+export interface MealTarget {
+  id: string;
+  slot: MealSlot;
+}
+
+export interface MealItem extends ScheduleItem {
+  slot: MealSlot;
+  /** Her own portion. Fixed while the item is done. */
+  servings: number;
+  /** The item at which it was cooked, or null if it is freshly made. */
+  leftoverOf: { date: DateKey; itemId: string } | null;
+}
+
+export interface EmptyMealSlot extends MealTarget {
+  reason: 'skipped' | 'noSuitableRecipe';
+}
+
 export interface WorkoutLog {
   id: string;
   /** Null for an activity done outside the app. */
@@ -126,6 +144,13 @@ export interface MealChoice {
   plannedBy: Planner;
 }
 
+/** The latest skip, or undo of a skip, of the meal item with this `id`. */
+export interface MealSkip {
+  id: string;
+  stamp: Stamp;
+  isSkipped: boolean;
+}
+
 /** What she did on a date. The same actions give the same facts in any order. */
 export interface DayFacts {
   ticks: Tick[];
@@ -139,12 +164,15 @@ export interface DayFacts {
   effortRatings: Correction[];
   removedLogIds: string[];
   mealChoices: MealChoice[];
+  mealSkips: MealSkip[];
 }
 
 /** Stored at `members/{userId}/days/{date}`. */
 export interface Day {
   date: DateKey;
   items: ScheduleItem[];
+  /** The planned meals that have no item. */
+  emptyMealSlots: EmptyMealSlot[];
   facts: DayFacts;
   /** Missed workouts that she moved to, or did in, a later week. They still count as planned in this date's week. */
   pickedUpIds: string[];

@@ -1,16 +1,12 @@
 import { z } from 'zod/v3';
 
-import { getMealItemId } from './items';
 import { addPlanEvent, listReplanReadDates } from './planEvents';
-import { isProgramSafe, isRecipeSuitable } from './suitability';
+import { isProgramSafe } from './suitability';
 import { getWorkoutRole, workoutItemIdSchema } from './workoutItemId';
 import { isLoggableDate, isPlannableDate } from '../actions/dateRules';
 import { defineAction } from '../actions/definition';
 import { refuseUnless } from '../actions/refusal';
-import { isNewerStamp } from '../actions/stamp';
-import { saveDay, updateFacts } from '../activity/saveDay';
-import { MEAL_SLOTS } from '../catalog/vocabulary';
-import { findById, upsertById } from '../collections';
+import { findById } from '../collections';
 import { getGraceDate } from '../dates';
 import { addToggleEvent } from '../member/toggles';
 import { GENTLE_PROGRAM_ID, isOnGentlePlan } from '../pregnancy/gentlePlan';
@@ -168,33 +164,5 @@ export const moveWorkout = defineAction({
     );
     refuseUnless(isPlannableDate(summary, toDate, today), 'dateNotPlannable');
     return saveMove(member, { id: itemId, stamp, date: today, plannedBy: actor, ...resolved }, catalog);
-  },
-});
-
-export const planMeal = defineAction({
-  type: 'planMeal',
-  fields: { date: dateKeySchema, slot: z.enum(MEAL_SLOTS), recipeId: idSchema },
-  isAllowedForCoach: true,
-  listReadDates: ({ action }) => [action.date],
-  assertPreconditions(member, { date, slot, recipeId }, { catalog }) {
-    const recipe = catalog.recipes.find(recipeId);
-    refuseUnless(!recipe || isRecipeSuitable(recipe, member.summary.profile), 'unsuitableRecipe');
-    refuseUnless(
-      !findById(getDay(member, date, catalog).items, getMealItemId(slot))?.done,
-      'itemAlreadyDone',
-    );
-  },
-  handleAction(member, { date, slot, recipeId }, { actor, catalog, stamp, today }) {
-    refuseUnless(catalog.recipes.find(recipeId), 'unknownContent');
-    refuseUnless(isPlannableDate(member.summary, date, today), 'dateNotPlannable');
-
-    const day = getDay(member, date, catalog);
-    const choice = { id: getMealItemId(slot), stamp, slot, recipeId, plannedBy: actor };
-    if (!isNewerStamp(stamp, findById(day.facts.mealChoices, choice.id)?.stamp)) return member;
-    const chosen = saveDay(
-      member,
-      updateFacts(day, { mealChoices: upsertById(day.facts.mealChoices, choice) }),
-    );
-    return replanDates(chosen, [date], catalog, ['meal']);
   },
 });

@@ -10,10 +10,9 @@ import {
   listEnrollments,
   parseItemDayIndex,
 } from './enrollment';
-import { createHabitItem, createMealItem, createMeditationItem, isExtraMeal } from './items';
+import { createHabitItem, createMeditationItem } from './items';
 import { planMeditations } from './meditationPlan';
 import { getWorkoutPlanner, listItemMoves } from './overrides';
-import { isRecipeSuitable } from './suitability';
 import { findWorkoutItemDate, getIndexWeek, listWorkoutDays } from './workoutDays';
 import { getWorkoutRole } from './workoutItemId';
 import { getHabitProgress } from '../habits/dayProgress';
@@ -70,26 +69,6 @@ export function listPickedUpIds(day: Day, summary: Summary, catalog: Catalog): s
     return date === null || date > weekEnd;
   });
   return [...settledIds, ...pickedUpIds];
-}
-
-export function listMealItems(
-  { items, facts }: Day,
-  summary: Summary,
-  plannedItems: ScheduleItem[],
-  catalog: Catalog,
-): ScheduleItem[] {
-  const chosenItems = facts.mealChoices.flatMap(({ slot, recipeId, plannedBy }) => {
-    const recipe = catalog.recipes.find(recipeId);
-    return recipe && isRecipeSuitable(recipe, summary.profile) ? createMealItem(slot, recipe, plannedBy) : [];
-  });
-  const doneItems = items
-    .filter(({ type, done }) => type === 'meal' && done)
-    .map((item): ScheduleItem => {
-      if (isExtraMeal(item)) return item;
-      const choice = findById(facts.mealChoices, item.id);
-      return { ...item, plannedBy: choice?.recipeId === item.refId ? choice.plannedBy : 'program' };
-    });
-  return [...chosenItems, ...doneItems].reduce(upsertById, plannedItems);
 }
 
 export function listMeditationItems(day: Day, summary: Summary, catalog: Catalog): ScheduleItem[] {

@@ -1,46 +1,35 @@
 import type { ActionContext } from '../actions/context';
-import { EMPTY_FACTS, saveDay } from '../activity/saveDay';
+import { saveDay } from '../activity/saveDay';
 import type { Catalog } from '../catalog/catalog';
 import { listUnique } from '../collections';
-import type { DateKey } from '../dates';
-import {
-  listHabitItems,
-  listMealItems,
-  listMeditationItems,
-  listPickedUpIds,
-  listWorkoutItems,
-} from './dayItems';
+import { listWeekDates, type DateKey } from '../dates';
+import { listHabitItems, listMeditationItems, listPickedUpIds, listWorkoutItems } from './dayItems';
 import { listMainItemIds } from './daySessions';
 import { getFirstReplannableDate, listUnscheduledDates } from './horizon';
-import { ITEM_TYPES, sortItems } from './items';
-import { createMealPlanner } from './mealPlan';
+import { ITEM_TYPES, replaceItems } from './items';
 import { countEffectiveEvents, listAffectedDates } from './planEvents';
 import { deriveEnrollments, getSummaryAfterEvents } from './planHistory';
 import { alignEnrollments } from './programRevision';
 import { findWorkoutItemDate } from './workoutDays';
 import { createWorkoutPlanner } from './workoutPlan';
-import type { Day, ItemType, Member, ScheduleItem, Summary } from '../member/types';
+import { createMealPlanner } from '../meals/mealPlanner';
+import { createEmptyDay } from '../member/emptyDay';
+import type { Day, ItemType, Member, Summary } from '../member/types';
 
 type DayPlanner = (day: Day) => Day;
 
-function createEmptyDay(date: DateKey): Day {
-  return {
-    date,
-    items: [],
-    facts: EMPTY_FACTS,
-    pickedUpIds: [],
-    workoutLogs: [],
-    meditationLogs: [],
-    points: 0,
-  };
-}
-
-function replaceItems(day: Day, type: ItemType, items: ScheduleItem[]): Day {
-  return { ...day, items: sortItems([...day.items.filter((item) => item.type !== type), ...items]) };
+interface PlanOptions {
+  /** The item types to rebuild. Defaults to all. */
+  types?: ItemType[];
+  /** Where the meal planner reads a week's earlier days. Omit it for weeks that have no facts yet. */
+  storedDays?: Member['days'];
 }
 
 /** Each returns a function that rebuilds a day's items of its type from `summary`. */
-const PLANNER_FACTORIES: Record<ItemType, (summary: Summary, catalog: Catalog) => DayPlanner> = {
+const PLANNER_FACTORIES: Record<
+  Exclude<ItemType, 'meal'>,
+  (summary: Summary, catalog: Catalog) => DayPlanner
+> = {
   workout(summary, catalog) {
     const planWorkouts = createWorkoutPlanner(summary, catalog);
     return (day) => ({
@@ -48,22 +37,25 @@ const PLANNER_FACTORIES: Record<ItemType, (summary: Summary, catalog: Catalog) =
       pickedUpIds: listPickedUpIds(day, summary, catalog),
     });
   },
-  meal(summary, catalog) {
-    const planMeals = createMealPlanner(summary, catalog);
-    return (day) => replaceItems(day, 'meal', listMealItems(day, summary, planMeals(day.date), catalog));
-  },
   meditation: (summary, catalog) => (day) =>
     replaceItems(day, 'meditation', listMeditationItems(day, summary, catalog)),
   habit: (summary, catalog) => (day) => replaceItems(day, 'habit', listHabitItems(day, summary, catalog)),
 };
 
-/** Returns a function that rebuilds a day's items of `types`, from the profile and program in effect on its date. */
-function createDayPlanner(summary: Summary, catalog: Catalog, types = ITEM_TYPES): DayPlanner {
+/** Returns a function that rebuilds a day's items, from the profile and program in effect on its date. */
+function createDayPlanner(
+  summary: Summary,
+  catalog: Catalog,
+  { types = ITEM_TYPES, storedDays = {} }: PlanOptions = {},
+): DayPlanner {
+  const planMeals = createMealPlanner(summary, storedDays, catalog);
   const plannersByEventCount = new Map<number, DayPlanner[]>();
 
   function createItemPlanners(eventCount: number): DayPlanner[] {
     const effectiveSummary = getSummaryAfterEvents(summary, eventCount, catalog);
-    return types.map((type) => PLANNER_FACTORIES[type](effectiveSummary, catalog));
+    return types.map((type) =>
+      type === 'meal' ? planMeals : PLANNER_FACTORIES[type](effectiveSummary, catalog),
+    );
   }
 
   return (day) => {
@@ -74,10 +66,10 @@ function createDayPlanner(summary: Summary, catalog: Catalog, types = ITEM_TYPES
   };
 }
 
-function planDates(member: Member, dates: DateKey[], catalog: Catalog, types?: ItemType[]): Member {
+function planDates(member: Member, dates: DateKey[], catalog: Catalog, options?: PlanOptions): Member {
   return listUnique(dates)
     .map((date) => member.days[date] ?? createEmptyDay(date))
-    .map(createDayPlanner(member.summary, catalog, types))
+    .map(createDayPlanner(member.summary, catalog, options))
     .reduce(saveDay, member);
 }
 
@@ -111,14 +103,23 @@ export function extendSchedule(member: Member, today: DateKey, catalog: Catalog)
 }
 
 /** Rebuilds the open items of `types` on those of `dates` that the schedule covers. Their days must be loaded. */
-export function replanDates(member: Member, dates: DateKey[], catalog: Catalog, types?: ItemType[]): Member {
+export function replanDates(member: Member, dates: DateKey[], catalog: Catalog, types: ItemType[]): Member {
   const { summary, days } = member;
   const firstDate = getFirstReplannableDate(summary);
   const storedDates = dates.filter((date) => date in days);
   const unstoredDates = dates.filter(
     (date) => !(date in days) && date >= firstDate && date <= summary.scheduledThrough,
   );
-  return planDates(planDates(member, storedDates, catalog, types), unstoredDates, catalog);
+  const replanned = planDates(member, storedDates, catalog, { types, storedDays: days });
+  return planDates(replanned, unstoredDates, catalog, {
+    storedDays: types.includes('meal') ? replanned.days : {},
+  });
+}
+
+/** Rebuilds the open meals from `date` to the end of its week. The whole week's days must be loaded. */
+export function replanMeals(member: Member, date: DateKey, catalog: Catalog): Member {
+  const dates = listWeekDates(date).filter((weekDate) => weekDate >= date);
+  return replanDates(member, dates, catalog, ['meal']);
 }
 
 /** Applies `changes` to the summary, then rebuilds the open items of `listAffectedDates`. */
@@ -130,5 +131,7 @@ export function replanWith(member: Member, changes: Partial<Summary>, context: A
   );
   const isNewCatalog = member.summary.catalogVersion !== catalog.version;
   const summary = alignEnrollments(changed, isNewCatalog, catalog);
-  return planDates({ ...member, summary }, listAffectedDates(summary, context), catalog);
+  return planDates({ ...member, summary }, listAffectedDates(summary, context), catalog, {
+    storedDays: member.days,
+  });
 }

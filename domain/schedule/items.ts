@@ -1,12 +1,12 @@
-import type { Meditation, Recipe, Workout } from '../catalog/schema';
-import { MEAL_SLOTS, type MealSlot } from '../catalog/vocabulary';
-import { compareStrings, findById, upsertById } from '../collections';
-import type { ItemType, Planner, ScheduleItem } from '../member/types';
+import type { Meditation, Workout } from '../catalog/schema';
+import { MEAL_SLOTS } from '../catalog/vocabulary';
+import { compareStrings } from '../collections';
+import type { Day, ItemType, Planner, ScheduleItem } from '../member/types';
 
 /** In the order in which a day lists them. */
 export const ITEM_TYPES: ItemType[] = ['workout', 'meal', 'meditation', 'habit'];
 
-function createItem(
+export function createItem(
   id: string,
   type: ItemType,
   content: { id: string; title: string },
@@ -26,22 +26,6 @@ function createItem(
 
 export function createWorkoutItem(itemId: string, workout: Workout, plannedBy: Planner): ScheduleItem {
   return createItem(itemId, 'workout', workout, plannedBy);
-}
-
-export function getMealItemId(slot: MealSlot): string {
-  return `meal:${slot}`;
-}
-
-export function createMealItem(slot: MealSlot, recipe: Recipe, plannedBy: Planner): ScheduleItem {
-  return { ...createItem(getMealItemId(slot), 'meal', recipe, plannedBy), slot };
-}
-
-export function createExtraMealItem(slot: MealSlot, recipe: Recipe): ScheduleItem {
-  return { ...createMealItem(slot, recipe, 'member'), id: `${getMealItemId(slot)}:${recipe.id}` };
-}
-
-export function isExtraMeal(item: ScheduleItem): boolean {
-  return item.slot !== null && item.id !== getMealItemId(item.slot);
 }
 
 export function createMeditationItem(meditation: Meditation): ScheduleItem {
@@ -72,10 +56,6 @@ export function sortItems(items: ScheduleItem[]): ScheduleItem[] {
   );
 }
 
-/**
- * Puts back an item that she completed, in case another device has since swapped or moved it, so that what she
- * did counts whichever action arrives first.
- */
-export function restoreItem(items: ScheduleItem[], item: ScheduleItem): ScheduleItem[] {
-  return findById(items, item.id)?.refId === item.refId ? items : sortItems(upsertById(items, item));
+export function replaceItems(day: Day, type: ItemType, items: ScheduleItem[]): Day {
+  return { ...day, items: sortItems([...day.items.filter((item) => item.type !== type), ...items]) };
 }

@@ -10,7 +10,7 @@ import { mergeEventChanges } from './planEvents';
 import { isWorkoutAllowed, isWorkoutSuitable } from './suitability';
 import { getIndexWeek, createWeekdayLookup, getWorkoutDayDate, getWorkoutDayIndex } from './workoutDays';
 import { getMainItemId, getWorkoutRole } from './workoutItemId';
-import { PLAN_FIELDS } from '../member/profile';
+import { WORKOUT_PLAN_FIELDS } from '../member/profile';
 import type {
   Enrollment,
   Planner,
@@ -21,8 +21,6 @@ import type {
 } from '../member/types';
 import { isChoiceOlderThanPeriod } from '../periods/periodPlan';
 import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
-
-const WORKOUT_FIELDS = PLAN_FIELDS.filter((field) => field !== 'diet');
 
 /** The moves of workout `itemId`, of which the last one applies. */
 export function listItemMoves({ carriedMoves, moves }: Enrollment, itemId: string): WorkoutMove[] {
@@ -66,7 +64,7 @@ export function deriveOverrides(
   catalog: Catalog,
 ): WorkoutOverride[] {
   const profileChange = summary.planEvents.findLast(({ changes }) =>
-    WORKOUT_FIELDS.some((field) => field in changes),
+    WORKOUT_PLAN_FIELDS.some((field) => field in changes),
   );
   // The life stage depends on `summary.enrollment`, which can be a later one than `enrollment`.
   const enrollmentSummary = { ...summary, enrollment };

@@ -1,11 +1,24 @@
 import { createStamp, sortByStamp, type Stamp, type StampedAction } from '../actions/stamp';
-import { addDays, getEarlierDate, getLocalDate, type DateKey, type Moment } from '../dates';
+import {
+  addDays,
+  getEarlierDate,
+  getLocalDate,
+  getWeekStart,
+  listDates,
+  type DateKey,
+  type Moment,
+} from '../dates';
 import { listReplannableDates } from './horizon';
 import type { PlanEvent, Summary } from '../member/types';
 
 interface EventTime {
   stamp: Stamp;
   today: DateKey;
+}
+
+interface ReadDatesInput {
+  action: StampedAction & Moment;
+  summary: Summary;
 }
 
 /** Every change of her plan's settings or program records an event, so that any recent date can be replanned. */
@@ -32,15 +45,15 @@ export function listAffectedDates(summary: Summary, { stamp, today }: EventTime)
   return listReplannableDates(summary, laterEvents.map(({ date }) => date).reduce(getEarlierDate, today));
 }
 
-/** The `listReadDates` of an action that calls `replanWith`. */
-export function listReplanReadDates({
-  action,
-  summary,
-}: {
-  action: StampedAction & Moment;
-  summary: Summary;
-}): DateKey[] {
+/** The `listReadDates` of an action that rebuilds only the habits of `listAffectedDates`. */
+export function listAffectedReadDates({ action, summary }: ReadDatesInput): DateKey[] {
   return listAffectedDates(summary, { stamp: createStamp(action), today: getLocalDate(action) });
+}
+
+/** The `listReadDates` of an action that calls `replanWith`. Meals depend on the earlier days of their week. */
+export function listReplanReadDates(input: ReadDatesInput): DateKey[] {
+  const [firstDate] = listAffectedReadDates(input);
+  return listDates(getWeekStart(firstDate ?? getLocalDate(input.action)), input.summary.scheduledThrough);
 }
 
 /**

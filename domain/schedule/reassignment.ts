@@ -3,7 +3,7 @@ import { isProgramSafe } from './suitability';
 import type { Catalog } from '../catalog/catalog';
 import { isGymOnly } from '../catalog/places';
 import type { Program } from '../catalog/schema';
-import { PLAN_FIELDS, type Profile } from '../member/profile';
+import { WORKOUT_PLAN_FIELDS, type Profile } from '../member/profile';
 import type { Summary } from '../member/types';
 import { GENTLE_PROGRAM_ID, isOnGentlePlan } from '../pregnancy/gentlePlan';
 
@@ -17,8 +17,8 @@ function hasChanged(before: Profile, after: Profile, field: keyof Profile): bool
   return toCanonicalString(before[field]) !== toCanonicalString(after[field]);
 }
 
-export function listChangedPlanFields(before: Profile, after: Profile) {
-  return PLAN_FIELDS.filter((field) => hasChanged(before, after, field));
+export function hasWorkoutFieldChanged(before: Profile, after: Profile): boolean {
+  return WORKOUT_PLAN_FIELDS.some((field) => hasChanged(before, after, field));
 }
 
 /** False if her program has left the catalogue or is unsafe for her profile. */

@@ -3,7 +3,7 @@ import { hasRequiredEquipment } from '../body/equipmentAccess';
 import { canAdaptWorkout } from '../body/replacement';
 import type { Catalog } from '../catalog/catalog';
 import { isWithinLevel } from '../catalog/levels';
-import type { Program, Recipe, Workout } from '../catalog/schema';
+import type { Program, Workout } from '../catalog/schema';
 import type { PregnancyStatus } from '../catalog/vocabulary';
 import type { PlanProfile } from '../member/profile';
 import { isWorkoutAllowedInStage } from '../pregnancy/stageRules';
@@ -39,11 +39,6 @@ export function isWorkoutSuitable(workout: Workout, profile: DayProfile, catalog
     hasRequiredEquipment(workout, profile) &&
     isWorkoutAllowed(workout, profile, catalog)
   );
-}
-
-export function isRecipeSuitable(recipe: Recipe, profile: PlanProfile): boolean {
-  const matchesDiet = profile.diet === 'none' || recipe.diets.includes(profile.diet);
-  return matchesDiet && (profile.pregnancyStatus !== 'pregnant' || recipe.pregnancySafe);
 }
 
 export function isProgramSafe(program: Program, profile: PlanProfile): boolean {

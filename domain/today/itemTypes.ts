@@ -2,9 +2,9 @@ import type { DateKey } from '../dates';
 import type { Profile } from '../member/profile';
 import type { Day, ItemType } from '../member/types';
 
-/** False for a type that she has turned off. Its items stay stored, so Nutrition keeps her meal plan. */
+/** False for a type that she has turned off. */
 export function isItemTypeEnabled(profile: Profile, type: ItemType): boolean {
-  if (type === 'meal') return profile.mealsOn;
+  if (type === 'meal') return profile.plannedMealSlots.length > 0;
   if (type === 'meditation') return profile.meditationOn;
   return true;
 }

@@ -1,7 +1,7 @@
 import type { DateKey } from '@/domain/dates';
 import type { ItemType, ScheduleItem } from '@/domain/member/types';
 import { getDay } from '@/domain/schedule/dayPlan';
-import { listPortions } from '@/domain/schedule/servings';
+import { listPortions } from '@/domain/meals/portions';
 
 import { useMember } from './useMember';
 
@@ -12,7 +12,5 @@ export function useDayItems(date: DateKey, type: ItemType): ScheduleItem[] {
 }
 
 export function useDayPortions(date: DateKey) {
-  return useMember(({ member, profile, catalog }) =>
-    listPortions(getDay(member, date, catalog), profile, catalog),
-  );
+  return useMember(({ member, profile, catalog }) => listPortions(getDay(member, date, catalog), catalog));
 }

@@ -54,7 +54,9 @@ export const sync = {
     itemAlreadyDone: 'It’s already done, so it stays as it is.',
     unsafeWorkout: 'That workout isn’t suitable at that stage of pregnancy or recovery.',
     unsuitableProgram: 'That program doesn’t match the pregnancy or postnatal status on the profile.',
-    unsuitableRecipe: 'That recipe doesn’t match the diet or pregnancy status on the profile.',
+    unsuitableRecipe: 'That recipe doesn’t match the diet, allergies or pregnancy status on the profile.',
+    oilyFishLimit:
+      'That would be more than two servings of oily fish that week, the most advised in pregnancy.',
     duplicateHabit: 'You already have a habit with this name.',
     tooManyHabits: 'You can keep up to 8 habits at once. Drop one to make room.',
     limitReached: 'You’ve reached the limit on how many of these can be stored.',

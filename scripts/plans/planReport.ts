@@ -3,12 +3,11 @@ import type { Action } from '@/domain/actions/schema';
 import { listMemberExercises } from '@/domain/body/memberExercises';
 import type { Catalog } from '@/domain/catalog/catalog';
 import { getBaseWorkoutId } from '@/domain/catalog/extraRounds';
-import { findById } from '@/domain/collections';
 import { addDays, listDates } from '@/domain/dates';
-import type { Day, Member, Summary } from '@/domain/member/types';
+import { listMealItems } from '@/domain/meals/items';
+import type { Day, Member } from '@/domain/member/types';
 import { listPlannedDays } from '@/domain/schedule/dayPlan';
 import { findNextProgram } from '@/domain/schedule/programOverview';
-import { listPortions } from '@/domain/schedule/servings';
 
 import type { PlanRequest } from './planRequests';
 
@@ -37,13 +36,12 @@ function listWorkoutReports({ date, items }: Day, member: Member, catalog: Catal
     }));
 }
 
-function listMealReports(day: Day, summary: Summary, catalog: Catalog) {
-  return listPortions(day, summary.profile, catalog).map(({ id, recipe, servings }) => ({
-    slot: findById(day.items, id)?.slot,
-    recipeId: recipe.id,
+function listMealReports(day: Day) {
+  return listMealItems(day).map(({ slot, refId, servings, leftoverOf }) => ({
+    slot,
+    recipeId: refId,
     servings,
-    // The meal planner plans every meal as freshly made.
-    isLeftover: false,
+    isLeftover: leftoverOf !== null,
   }));
 }
 
@@ -59,7 +57,7 @@ export function buildPlanReport(request: PlanRequest, catalog: Catalog) {
     days: listPlannedDays(member, dates, catalog).map((day) => ({
       date: day.date,
       workouts: listWorkoutReports(day, member, catalog),
-      meals: listMealReports(day, summary, catalog),
+      meals: listMealReports(day),
     })),
   };
 }

@@ -8,8 +8,9 @@ import { PERIOD_KINDS } from '@/domain/periods/types';
 import { findOpenItemId } from '@/domain/player/sessionLog';
 import { listProgressEntries } from '@/domain/progress/entries';
 import { listMoveDates } from '@/domain/schedule/alternatives';
+import { getMealItemFor, getMealTarget } from '@/domain/meals/items';
+import { listSwapRecipes } from '@/domain/meals/swaps';
 import { getDay } from '@/domain/schedule/dayPlan';
-import { getMealItemFor, listSlotRecipes } from '@/domain/schedule/mealPlan';
 import { rankPrograms } from '@/domain/schedule/programRanking';
 
 import { catalog } from './catalog';
@@ -17,14 +18,14 @@ import { catalog } from './catalog';
 const PROFILE_CHANGES = [
   { level: 'advanced' },
   { level: 'beginner' },
-  { goals: ['stress'] },
+  { goals: ['stress'], plannedMealSlots: ['lunch', 'dinner'], dinnerHouseholdSize: 4 },
   { minutesPerDay: 10 },
   { minutesPerDay: 45, equipment: ['dumbbells'] },
   { trainingDays: { tue: 20, sat: 60 } },
   { trainingDays: { mon: null, wed: null, thu: 45, fri: null, sun: null }, goals: ['endurance', 'stress'] },
   { ownedWeightsKg: { dumbbells: [4, 6], kettlebell: [] } },
   { diet: 'vegan' },
-  { diet: 'highProtein' },
+  { diet: 'highProtein', avoidedAllergens: ['milk', 'gluten'] },
   { pregnancyStatus: 'pregnant' },
   { pregnancyStatus: 'postnatal' },
   { pregnancyStatus: 'none' },
@@ -43,6 +44,7 @@ const MOSTLY_TRUE = [true, true, false];
 
 const workouts = catalog.workouts.list().filter((workout) => !workout.isMasterClass);
 const masterClasses = catalog.workouts.list().filter((workout) => workout.isMasterClass);
+const oilyFishRecipes = catalog.recipes.list().filter((recipe) => recipe.hasOilyFish);
 
 const getRecordId = (startedAt) => `record-${startedAt}`;
 const listRecentDates = ({ member, today }) => listLoggableDates(member.summary, today).slice(-3);
@@ -97,11 +99,7 @@ export const ACTION_GENERATORS = {
   tickMeal(view) {
     if (view.pick(MOSTLY_TRUE)) return generateTick(view, 'meal');
     const [day] = listDays(view, [view.today]);
-    return createTickAction(
-      day.date,
-      getMealItemFor(day, view.pick(catalog.recipes.list().slice(0, 3))),
-      true,
-    );
+    return createTickAction(day.date, getMealItemFor(day, view.pick(oilyFishRecipes.slice(0, 3))), true);
   },
 
   finishWorkout(view) {
@@ -163,10 +161,15 @@ export const ACTION_GENERATORS = {
     return { date, itemId: item.id, toDate: view.pick(listMoveDates(view.member.summary, date, view.today)) };
   },
   planMeal({ member, today, pick }) {
+    const date = pick([today, addDays(today, 1)]);
     const slot = pick(['lunch', 'dinner']);
-    const recipe = pick(listSlotRecipes(catalog, member.summary.profile, slot));
-    return { date: pick([today, addDays(today, 1)]), slot, recipeId: recipe.id };
+    return { date, slot, recipeId: pick(listSwapRecipes(member, date, getMealTarget(slot), catalog)).id };
   },
+  skipMeal: ({ today, pick }) => ({
+    date: pick([today, addDays(today, 1)]),
+    ...pick([{ slot: 'lunch' }, { slot: 'dinner' }, { slot: 'dinner', isSide: true }]),
+    isSkipped: pick(MOSTLY_TRUE),
+  }),
   answerEffortOffer: ({ pick }) => ({
     answer: pick(['easier', 'harder', 'keep']),
     ratedWorkoutIds: [pick(workouts).id],

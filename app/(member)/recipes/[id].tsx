@@ -11,7 +11,7 @@ import { NotFoundScreen } from '@/components/ui/feedback/States';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { createTickAction } from '@/domain/actions/payloads';
 import { getDay } from '@/domain/schedule/dayPlan';
-import { getMealItemFor } from '@/domain/schedule/mealPlan';
+import { getMealItemFor } from '@/domain/meals/items';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 

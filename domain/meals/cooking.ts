@@ -1,0 +1,74 @@
+import { isExtraMeal, listMealItems } from './items';
+import { isFreezingRequired } from './storage';
+import { listMealWeekDates } from './week';
+import type { Catalog } from '../catalog/catalog';
+import type { Recipe } from '../catalog/schema';
+import { sumBy } from '../collections';
+import type { DateKey } from '../dates';
+import type { Profile } from '../member/profile';
+import type { MealItem, Member } from '../member/types';
+import { listPlannedDays } from '../schedule/dayPlan';
+
+export interface DatedMeal {
+  date: DateKey;
+  item: MealItem;
+}
+
+export interface CookedMeal extends DatedMeal {
+  recipe: Recipe;
+  /** The whole batch: her portion and her household's, at this meal and at its `leftovers`. */
+  servings: number;
+  leftovers: DatedMeal[];
+  /** True if its fresh meat or fish does not keep from the week's first date until `date`. */
+  needsFreezing: boolean;
+}
+
+/** Every meal of the meal week of `date`, in order. */
+export function listWeekMeals(member: Member, date: DateKey, catalog: Catalog): DatedMeal[] {
+  return listPlannedDays(member, listMealWeekDates(member.summary, date), catalog).flatMap((day) =>
+    listMealItems(day).map((item) => ({ date: day.date, item })),
+  );
+}
+
+function isLeftoverOf({ item }: DatedMeal, source: DatedMeal): boolean {
+  const { leftoverOf, refId } = item;
+  return (
+    leftoverOf?.date === source.date && leftoverOf.itemId === source.item.id && refId === source.item.refId
+  );
+}
+
+/** Her portion of `item`, plus one serving for each other member of her household at dinner. */
+export function countMealServings({ slot, servings }: MealItem, { dinnerHouseholdSize }: Profile): number {
+  return servings + (slot === 'dinner' ? dinnerHouseholdSize - 1 : 0);
+}
+
+/** What she cooks in the meal week of `date`, in order, whether or not she has eaten it. */
+export function listCookedMeals(member: Member, date: DateKey, catalog: Catalog): CookedMeal[] {
+  const weekDates = listMealWeekDates(member.summary, date);
+  const weekMeals = listWeekMeals(member, date, catalog);
+
+  return weekMeals.flatMap((meal) => {
+    const recipe = catalog.recipes.find(meal.item.refId);
+    if (!recipe || meal.item.leftoverOf || isExtraMeal(meal.item)) return [];
+    const leftovers = weekMeals.filter((other) => isLeftoverOf(other, meal));
+    return {
+      ...meal,
+      recipe,
+      servings: sumBy([meal, ...leftovers], ({ item }) => countMealServings(item, member.summary.profile)),
+      leftovers,
+      needsFreezing: isFreezingRequired(recipe, weekDates.indexOf(meal.date), catalog),
+    };
+  });
+}
+
+/** The batch that item `itemId` of `date` belongs to, as its cooked meal or as a leftover. */
+export function findCookedMeal(
+  member: Member,
+  date: DateKey,
+  itemId: string,
+  catalog: Catalog,
+): CookedMeal | undefined {
+  return listCookedMeals(member, date, catalog).find((cooked) =>
+    [cooked, ...cooked.leftovers].some((meal) => meal.date === date && meal.item.id === itemId),
+  );
+}

@@ -1,0 +1,19 @@
+import type { Catalog } from '../catalog/catalog';
+import { sumBy } from '../collections';
+import type { PlanProfile } from '../member/profile';
+import type { MealItem } from '../member/types';
+
+/** The NHS limit. */
+const MAX_WEEKLY_SERVINGS_IN_PREGNANCY = 2;
+
+export function getMaxOilyFishServings({ pregnancyStatus }: PlanProfile): number {
+  return pregnancyStatus === 'pregnant' ? MAX_WEEKLY_SERVINGS_IN_PREGNANCY : Infinity;
+}
+
+export function isOilyFishMeal({ refId }: MealItem, catalog: Catalog): boolean {
+  return catalog.recipes.find(refId)?.hasOilyFish ?? false;
+}
+
+export function countOilyFishServings(meals: MealItem[], catalog: Catalog): number {
+  return sumBy(meals, (meal) => (isOilyFishMeal(meal, catalog) ? meal.servings : 0));
+}

@@ -1,0 +1,98 @@
+import { isFreezingRequired, listCookingDayIndexes } from './storage';
+import { isRecipeSuitable } from './suitability';
+import type { Course } from './weekTemplate';
+import type { Catalog } from '../catalog/catalog';
+import type { Recipe } from '../catalog/schema';
+import type { RecipeCategory } from '../catalog/vocabulary';
+import { rankByScore } from '../collections';
+import { toEpochDay, type DateKey } from '../dates';
+import { hashString } from '../hash';
+import type { PlanProfile } from '../member/profile';
+
+export interface WeekContext {
+  catalog: Catalog;
+  profile: PlanProfile;
+  /** With `weekStart`, it seeds the ranking. */
+  joinedDate: DateKey;
+  weekStart: DateKey;
+}
+
+interface RecipeRequest {
+  course: Course;
+  /** The days of the meal week on which the recipe will be eaten, ascending. */
+  dayIndexes: number[];
+  /** The recipes that the week already has. */
+  weekRecipes: Recipe[];
+}
+
+/** Desserts are in the library for her to choose, and are never planned. */
+const CATEGORIES_BY_COURSE: Record<Course, RecipeCategory[]> = {
+  breakfast: ['breakfast', 'smoothie'],
+  lunch: ['lunch'],
+  dinner: ['dinner'],
+  snack: ['snack'],
+  side: ['side'],
+};
+
+/** Weights, in units of one more ingredient to buy. docs/meals.md has the figures that they give. */
+const COSTS = {
+  cookingMinute: 0.15,
+  repeatedRecipe: 40,
+  noLeftovers: 15,
+  repeatedMainIngredient: 6,
+  outOfRotation: 6,
+  freezing: 1.5,
+  maxJitter: 3,
+};
+
+/** The recipes are hashed into this many groups, and each week prefers the next group. */
+const ROTATION_WEEK_COUNT = 3;
+
+function listCourseRecipes(course: Course, { catalog, profile }: WeekContext): Recipe[] {
+  return catalog.recipes
+    .list()
+    .filter((recipe) => CATEGORIES_BY_COURSE[course].includes(recipe.category))
+    .filter((recipe) => !recipe.isOvernight && isRecipeSuitable(recipe, profile));
+}
+
+function isMainCourse(course: Course): boolean {
+  return course === 'lunch' || course === 'dinner';
+}
+
+function getCookingCost(recipe: Recipe, { course, dayIndexes }: RecipeRequest, catalog: Catalog): number {
+  const cookingDayIndexes = listCookingDayIndexes(recipe, dayIndexes);
+  const needsFreezing = cookingDayIndexes.some((dayIndex) => isFreezingRequired(recipe, dayIndex, catalog));
+  return (
+    recipe.prepMinutes * cookingDayIndexes.length * COSTS.cookingMinute +
+    (isMainCourse(course) && cookingDayIndexes.length > 1 ? COSTS.noLeftovers : 0) +
+    (needsFreezing ? COSTS.freezing : 0)
+  );
+}
+
+/** A recipe lists its main ingredient first. */
+function getRepetitionCost(recipe: Recipe, weekRecipes: Recipe[]): number {
+  const repeats = weekRecipes.filter(({ id }) => id === recipe.id);
+  const similar = weekRecipes.filter(({ ingredients }) => ingredients[0]?.id === recipe.ingredients[0]?.id);
+  return repeats.length * COSTS.repeatedRecipe + similar.length * COSTS.repeatedMainIngredient;
+}
+
+function getRotationCost(recipe: Recipe, joinedDate: DateKey, weekNumber: number): number {
+  const group = hashString(`${joinedDate}/${recipe.id}`) % ROTATION_WEEK_COUNT;
+  const jitter = hashString(`${weekNumber}/${joinedDate}/${recipe.id}`) / 2 ** 32;
+  return (group === weekNumber % ROTATION_WEEK_COUNT ? 0 : COSTS.outOfRotation) + jitter * COSTS.maxJitter;
+}
+
+/** Every recipe of the course that suits her profile, lowest cost first. */
+export function rankRecipes(request: RecipeRequest, context: WeekContext): Recipe[] {
+  const { course, weekRecipes } = request;
+  const weekNumber = Math.floor(toEpochDay(context.weekStart) / 7);
+  const weekIngredientIds = new Set(
+    weekRecipes.flatMap(({ ingredients }) => ingredients.map(({ id }) => id)),
+  );
+  const getCost = (recipe: Recipe) =>
+    recipe.ingredients.filter(({ id }) => !weekIngredientIds.has(id)).length +
+    getCookingCost(recipe, request, context.catalog) +
+    getRepetitionCost(recipe, weekRecipes) +
+    getRotationCost(recipe, context.joinedDate, weekNumber);
+  return rankByScore(listCourseRecipes(course, context), (recipe) => -getCost(recipe));
+}
