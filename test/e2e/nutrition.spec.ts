@@ -22,7 +22,7 @@ test(
     await expect(page.getByRole('status')).toHaveText(`${expectedTitles.length} recipes`);
 
     // The list is virtualised, so it draws every row only in a window this tall.
-    await page.setViewportSize({ width: 520, height: 16_000 });
+    await page.setViewportSize({ width: 520, height: 24_000 });
     const listTitles = async () =>
       (await getButton(page, /kcal/).allInnerTexts()).map((text) => text.split('\n')[0]).sort();
     await expect.poll(listTitles).toEqual(expectedTitles.sort());

@@ -120,7 +120,7 @@ export const GRAINS = {
     gramsPerCup: 90,
   },
   glutenFreePasta: {
-    name: 'dried gluten-free corn or rice pasta',
+    name: 'dried gluten-free, egg-free pasta',
     stepKeyword: 'pasta',
     usdaId: '20091',
     origin: 'nonAnimal',

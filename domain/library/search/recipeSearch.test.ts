@@ -15,7 +15,7 @@ const lacksAllergens =
   (...allergens) =>
   (recipe) =>
     allergens.every((allergen) => !recipe.allergens.includes(allergen));
-const isPasta = hasIngredient(/lasagne|macaroni|orzo|penne|spaghetti/);
+const isPasta = hasIngredient(/lasagne|macaroni|orzo|pasta|penne|spaghetti/);
 
 function expectExactMatches(query, isExpected) {
   const expectedTitles = listTitles(recipes.filter(isExpected));
@@ -50,11 +50,11 @@ describe('recipe search', () => {
     ['eggplant', 'aubergine', 3],
     ['zucchini', 'courgette', 4],
     ['shrimp', 'prawn', 5],
-    ['chili', 'chilli', 23],
-    ['yoghurt', 'yogurt', 34],
+    ['chili', 'chilli', 25],
+    ['yoghurt', 'yogurt', 36],
     ['cilantro', 'fresh coriander', 5],
-    ['ground beef', 'beef mince', 3],
-    ['green onions', 'spring onion', 16],
+    ['ground beef', 'beef mince', 4],
+    ['green onions', 'spring onion', 18],
   ])('matches %j to its synonym %j in %i recipes', (query, synonym, count) => {
     expect(findTitles(query)).toHaveLength(count);
     expectExactMatches(query, hasTitleOrIngredient(new RegExp(synonym)));
