@@ -87,6 +87,8 @@ export async function restoreAuthUser(): Promise<void> {
   const user = await readRecord<AuthUser>(AUTH_USER_KEY);
   await Promise.all([restoreCatalog(), user && openMember(user.id)]);
   useAuthStore.setState({ user });
+  // The previous process can have ended before its removal timer fired.
+  removeExportFile();
 }
 
 async function openUser(user: AuthUser, { hasConsented = false } = {}): Promise<void> {

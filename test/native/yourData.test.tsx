@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 
-import { signOut } from '@/stores/auth.store';
+import { restoreAuthUser, signOut } from '@/stores/auth.store';
 
 import { fillField, launchAsMember, openRoute, pressControl } from './support/app';
 import { contentsByUri } from './support/fakeFileSystem';
@@ -56,6 +56,13 @@ describe('the export', () => {
     await exportData();
 
     expect(screen.getByText(/Check your connection/)).toBeVisible();
+  });
+
+  it('leaves no file after the next launch', async () => {
+    await exportData();
+    await act(restoreAuthUser);
+
+    expect(readSharedFile()).toBeUndefined();
   });
 
   it('leaves no file after a sign-out', async () => {
