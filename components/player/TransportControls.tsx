@@ -20,6 +20,7 @@ export function PlayPauseButton({ isPlaying, isDisabled, onTogglePlay }: PlayPau
       isDisabled={isDisabled}
       icon={isPlaying ? Pause : Play}
       label={t(isPlaying ? 'player.pause' : 'player.play')}
+      isRepeatable
       onPress={onTogglePlay}
     />
   );

@@ -106,6 +106,15 @@ describe('taps 200 ms apart', () => {
     expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
   });
 
+  test('on Pause and then Play leave the workout playing', async () => {
+    await launchAsMember();
+    await startWorkout('gif');
+    await pressControl('button', 'Pause');
+    await pressControl('button', 'Play', SECOND_TAP);
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeVisible();
+  });
+
   test('on Next move reach the end of the workout and do not answer the question there', async () => {
     await launchAsMember();
     const moveCount = listExercises(catalog, (await startWorkout('gif')).id).length;
