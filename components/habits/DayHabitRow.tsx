@@ -9,7 +9,7 @@ import type { DateKey } from '@/domain/dates';
 import type { HabitEntry } from '@/domain/habits/dueItems';
 import { getHabitSettings, getHabitTitle, isHabitDeleted } from '@/domain/habits/memberHabits';
 import { getHabitPercent } from '@/domain/habits/strength';
-import { countTicks, getHabitWeek } from '@/domain/habits/weeks';
+import { getHabitWeek } from '@/domain/habits/weeks';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { joinDetails } from '@/locales/format';
@@ -33,12 +33,14 @@ export const DayHabitRow = memo(function DayHabitRow({
   const percent = useMember(({ summary, firstOpenDate }) =>
     getHabitPercent(summary, habit.id, firstOpenDate),
   );
-  const weekTickCount = useMember(({ summary }) => countTicks(getHabitWeek(summary, habit, date)));
   const title = getHabitTitle(habit, catalog);
   const { goal, schedule } = getHabitSettings(habit, date);
+  const weeklyProgress = useMember(
+    ({ summary }) => schedule.kind === 'weekly' && describeWeeklyProgress(getHabitWeek(summary, habit, date)),
+  );
   const note = joinDetails(
     goal.kind === 'avoid' && t(item.done ? 'habits.avoided' : 'habits.avoidPrompt'),
-    schedule.kind === 'weekly' && describeWeeklyProgress(weekTickCount, schedule.timesPerWeek),
+    weeklyProgress,
     hasTwoMinuteHint && t('habits.keepItSmall', { version: getTwoMinuteVersion(habit.id, catalog) }),
   );
 

@@ -4,7 +4,7 @@ import { ListRow } from '@/components/ui/layout/List';
 import type { DateKey } from '@/domain/dates';
 import { isHabitDue } from '@/domain/habits/dueItems';
 import { getHabitSettings } from '@/domain/habits/memberHabits';
-import { countTicks, getHabitWeek, getWeeklyTarget } from '@/domain/habits/weeks';
+import { getHabitWeek, getWeeklyTarget } from '@/domain/habits/weeks';
 import { isToggledOn } from '@/domain/member/toggles';
 import type { MemberHabit, Summary } from '@/domain/member/types';
 import { useDayItems } from '@/hooks/member/useDayItems';
@@ -25,9 +25,8 @@ function describeScheduleStatus(summary: Summary, habit: MemberHabit, today: Dat
   const week = getHabitWeek(summary, habit, today);
   const target = getWeeklyTarget(week);
   return joinDetails(
-    describeWeeklyProgress(countTicks(week), schedule.timesPerWeek),
-    target < schedule.timesPerWeek &&
-      (target > 0 ? t('habits.shortWeek', { target }) : t('habits.bonusWeek')),
+    describeWeeklyProgress(week),
+    target > 0 && target < schedule.timesPerWeek && t('habits.shortWeek', { target }),
   );
 }
 

@@ -3,6 +3,7 @@ import type { Catalog } from '@/domain/catalog/catalog';
 import { parseCue } from '@/domain/habits/cue';
 import { getHabitStage } from '@/domain/habits/insights';
 import type { CountGoal, HabitGoal, HabitSchedule } from '@/domain/habits/settings';
+import { countTicks, getWeeklyTarget, type HabitWeek } from '@/domain/habits/weeks';
 import { t } from '@/locales';
 import { joinDetails } from '@/locales/format';
 
@@ -36,12 +37,12 @@ export function describeGoal(goal: HabitGoal): string | undefined {
   return goal.kind === 'avoid' ? t('habits.toAvoid') : undefined;
 }
 
-export function describeWeeklyProgress(tickCount: number, timesPerWeek: number): string {
-  if (tickCount > timesPerWeek) return t('habits.weekExceeded', { count: tickCount - timesPerWeek });
-  return t(tickCount === timesPerWeek ? 'habits.weekMet' : 'habits.weekProgress', {
-    tickCount,
-    timesPerWeek,
-  });
+export function describeWeeklyProgress(week: HabitWeek): string {
+  const tickCount = countTicks(week);
+  const target = getWeeklyTarget(week);
+  if (tickCount > target) return t('habits.weekExceeded', { count: tickCount - target });
+  if (target === 0) return t('habits.bonusWeek');
+  return t(tickCount === target ? 'habits.weekMet' : 'habits.weekProgress', { tickCount, target });
 }
 
 export function describeHabitWeek(totals: {

@@ -38,14 +38,13 @@ export function isHabitDue(summary: Summary, habit: MemberHabit, date: DateKey):
   return isWeeklyTargetDay(day) && countMissingTicks(week) > laterDays.length - countTicks(laterDays);
 }
 
-/** True if `habit` is unticked and planned on `date`, and a `weekly` one is still short of `timesPerWeek`. */
+/** True if `habit` is unticked and planned on `date`, and a `weekly` one has no tick that week or is short of its target. */
 function isHabitOpen(summary: Summary, habit: MemberHabit, date: DateKey): boolean {
   const day = getHabitDay(summary, habit, date);
   if (day.isTicked || !isPlannedDay(day)) return false;
-  return (
-    day.schedule.kind !== 'weekly' ||
-    countTicks(getHabitWeek(summary, habit, date)) < day.schedule.timesPerWeek
-  );
+  if (day.schedule.kind !== 'weekly') return true;
+  const week = getHabitWeek(summary, habit, date);
+  return countTicks(week) === 0 || countMissingTicks(week) > 0;
 }
 
 /** The habits that are adopted on the day and not deleted, in her order. */

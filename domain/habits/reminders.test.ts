@@ -28,6 +28,13 @@ it('has no reminder for a weekly habit from its third tick until Monday', () => 
   expect(listHabitReminders(member, 2)[0].date).toBe(getDate(7));
 });
 
+it('has no reminder for a weekly habit once the target of a short first week is met', () => {
+  const member = createMemberWithHabits();
+  member.applyAction(ADOPT_WALK, { day: 3 });
+  tickHabitOnDays(member, 'walk', [3]);
+  expect(listHabitReminders(member, 3)[0].date).toBe(getDate(7));
+});
+
 it('leaves a habit with its own reminderTime out of the shared reminder', () => {
   const member = createMemberWithHabits(ADOPT_WALK, ADOPT_NO_WINE);
   member.applyAction(SET_OWN_REMINDER);
