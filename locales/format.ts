@@ -10,6 +10,7 @@ const DATE_PATTERNS = {
   short: 'd MMM',
   withYear: 'd MMM yyyy',
   month: 'MMMM yyyy',
+  weekday: 'EEEE',
   weekdayShort: 'EEE',
 };
 
@@ -42,6 +43,10 @@ export function formatMinutes(minutes: number): string {
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 const FRACTION_GLYPHS: Record<string, string> = {

@@ -1,24 +1,20 @@
 import BedDouble from 'lucide-react-native/icons/bed-double';
-import { useState } from 'react';
 import { View } from 'react-native';
 
-import { RecipeRow } from '@/components/nutrition/RecipeRow';
+import { MealList } from '@/components/nutrition/MealList';
+import { SwappableMealRow } from '@/components/nutrition/SwappableMealRow';
 import { describePeriodOn } from '@/components/periods/periodText';
 import { WorkoutChanges } from '@/components/program/WorkoutChanges';
 import { ChipGroup } from '@/components/ui/controls/Chip';
 import { Tag } from '@/components/ui/display/Tag';
 import { Notice } from '@/components/ui/feedback/Notice';
-import { Sheet } from '@/components/ui/feedback/Sheet';
 import { Card } from '@/components/ui/layout/Card';
-import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Section } from '@/components/ui/layout/Section';
 import { WorkoutRoleTag } from '@/components/workouts/PlanTags';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
-import type { MealSlot } from '@/domain/catalog/vocabulary';
 import { addDays, listDates, type DateKey } from '@/domain/dates';
 import type { ScheduleItem } from '@/domain/member/types';
 import { getDay } from '@/domain/schedule/dayPlan';
-import { listSwapRecipes } from '@/domain/meals/swaps';
 import { getWorkoutRole } from '@/domain/schedule/workoutItemId';
 import { useMember } from '@/hooks/member/useMember';
 import { useSelectedDate } from '@/hooks/member/useSelectedDate';
@@ -41,41 +37,6 @@ function PlannedWorkout({ date, item }: { date: DateKey; item: ScheduleItem }) {
         </View>
       )}
     </Card>
-  );
-}
-
-function PlannedMeal({ date, item, slot }: { date: DateKey; item: ScheduleItem; slot: MealSlot }) {
-  const member = useMember((state) => state.member);
-  const catalog = useMember((state) => state.catalog);
-  const dispatch = useMember((state) => state.dispatch);
-  const [isSwapping, setIsSwapping] = useState(false);
-  const meal = t(`terms.meal.${slot}`);
-
-  function swapTo(recipeId: string): void {
-    setIsSwapping(false);
-    void dispatch({ type: 'planMeal', date, slot, recipeId });
-  }
-
-  return (
-    <>
-      <ListRow
-        title={item.title}
-        subtitle={meal}
-        value={t(item.done ? 'today.workoutDone' : 'program.swap')}
-        onPress={item.done ? undefined : () => setIsSwapping(true)}
-      />
-      {isSwapping && (
-        <Sheet title={t('coach.swapMeal', { meal: meal.toLowerCase() })} onClose={() => setIsSwapping(false)}>
-          <ListGroup>
-            {listSwapRecipes(member, date, { id: item.id, slot }, catalog)
-              .filter(({ id }) => id !== item.refId)
-              .map((recipe) => (
-                <RecipeRow key={recipe.id} recipe={recipe} onPress={() => swapTo(recipe.id)} />
-              ))}
-          </ListGroup>
-        </Sheet>
-      )}
-    </>
   );
 }
 
@@ -104,11 +65,7 @@ export function ComingDays() {
       {workoutItems.length === 0 && (
         <Notice icon={BedDouble} accent="calm" message={t('coach.noWorkoutPlanned')} />
       )}
-      <ListGroup>
-        {items.map(
-          (item) => item.slot && <PlannedMeal key={item.id} date={date} item={item} slot={item.slot} />,
-        )}
-      </ListGroup>
+      <MealList date={date} Row={SwappableMealRow} />
     </Section>
   );
 }

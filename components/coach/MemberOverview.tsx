@@ -7,6 +7,7 @@ import { HabitStrengthRow } from '@/components/habits/HabitStrengthRow';
 import { PeriodList } from '@/components/periods/PeriodList';
 import { getPhotoContext } from '@/components/photos/photoText';
 import { StreakTile } from '@/components/points/StreakTile';
+import { describeAvoidedAllergens } from '@/components/profile/foodText';
 import { describeLimits } from '@/components/profile/limitsText';
 import { describeTrainingDays } from '@/components/profile/trainingDaysText';
 import { describeProgramPosition } from '@/components/program/programText';
@@ -69,6 +70,9 @@ export function MemberOverview() {
         <PregnancyStatusTag summary={summary} today={today} />
         {profile.limits.length > 0 && (
           <Tag accent="streak" label={t('body.coachLimits', { limits: describeLimits(profile) })} />
+        )}
+        {profile.avoidedAllergens.length > 0 && (
+          <Tag accent="streak" label={describeAvoidedAllergens(profile)} />
         )}
         {profile.diet !== 'none' && <Tag accent="done" label={t(`terms.diet.${profile.diet}`)} />}
         <Tag label={t(`terms.level.${profile.level}`)} />

@@ -4,36 +4,38 @@ import { Button } from '@/components/ui/controls/Button';
 import { ChipGroup } from '@/components/ui/controls/Chip';
 import { Text } from '@/components/ui/display/Text';
 import { Sheet } from '@/components/ui/feedback/Sheet';
+import { FieldError } from '@/components/ui/fields/TextField';
+import { createSwapMealAction } from '@/domain/actions/payloads';
 import type { Recipe } from '@/domain/catalog/schema';
 import { MEAL_SLOTS } from '@/domain/catalog/vocabulary';
 import { findById } from '@/domain/collections';
 import { addDays, listDates } from '@/domain/dates';
+import { getMealTarget, SLOT_BY_CATEGORY } from '@/domain/meals/items';
+import { findMealRefusal } from '@/domain/meals/swaps';
 import { getDay } from '@/domain/schedule/dayPlan';
-import { getMealItemId, SLOT_BY_CATEGORY } from '@/domain/meals/items';
-import { isRecipeSuitable } from '@/domain/meals/suitability';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatRelativeDate } from '@/locales/format';
 import { showToast } from '@/stores/toast.store';
 
 export function AddToPlanSheet({ recipe, onClose }: { recipe: Recipe; onClose: () => void }) {
-  const profile = useMember((state) => state.profile);
-  const catalog = useMember((state) => state.catalog);
   const today = useMember((state) => state.today);
   const dispatch = useMember((state) => state.dispatch);
   const [date, setDate] = useState(today);
   const [slot, setSlot] = useState(SLOT_BY_CATEGORY[recipe.category]);
-  const replacedItem = useMember(({ member }) =>
-    findById(getDay(member, date, catalog).items, getMealItemId(slot)),
+  const target = getMealTarget(slot, recipe.category === 'side' && slot === 'dinner');
+  const replacedItem = useMember(({ member, catalog }) =>
+    findById(getDay(member, date, catalog).items, target.id),
   );
+  const refusal = useMember(({ member, catalog }) => findMealRefusal(member, date, target, recipe, catalog));
 
   async function addToPlan(): Promise<void> {
     onClose();
-    if (await dispatch({ type: 'planMeal', date, slot, recipeId: recipe.id }))
+    if (await dispatch(createSwapMealAction(date, target, recipe.id)))
       showToast({ kind: 'success', title: t('nutrition.added') });
   }
 
-  if (!isRecipeSuitable(recipe, profile)) {
+  if (refusal === 'unsuitableRecipe') {
     return (
       <Sheet title={t('nutrition.addToPlan')} onClose={onClose}>
         <Text color="muted">{t('nutrition.unsuitable')}</Text>
@@ -44,7 +46,7 @@ export function AddToPlanSheet({ recipe, onClose }: { recipe: Recipe; onClose: (
     <Sheet
       title={t('nutrition.addToPlan')}
       onClose={onClose}
-      footer={<Button label={t('common.save')} isDisabled={replacedItem?.done} onPress={addToPlan} />}
+      footer={<Button label={t('common.save')} isDisabled={refusal !== null} onPress={addToPlan} />}
     >
       <ChipGroup
         label={t('today.chooseDay')}
@@ -67,6 +69,7 @@ export function AddToPlanSheet({ recipe, onClose }: { recipe: Recipe; onClose: (
           })}
         </Text>
       )}
+      {refusal === 'oilyFishLimit' && <FieldError message={t('nutrition.oilyFishLimit')} />}
     </Sheet>
   );
 }

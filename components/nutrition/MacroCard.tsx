@@ -9,7 +9,7 @@ import { t } from '@/locales';
 const MACROS = ['kcal', 'proteinG', 'carbsG', 'fatG'] as const;
 
 /** The energy and macros of `portions`, together. */
-export function MacroCard({ portions }: { portions: Portion[] }) {
+export function MacroCard({ portions }: { portions: Pick<Portion, 'recipe' | 'servings'>[] }) {
   return (
     <Card className="flex-row flex-wrap justify-around gap-2 p-4">
       {MACROS.map((macro) => {

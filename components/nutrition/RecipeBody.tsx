@@ -1,65 +1,60 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Users from 'lucide-react-native/icons/users';
+import Moon from 'lucide-react-native/icons/moon';
 import { View } from 'react-native';
 
 import { Tag } from '@/components/ui/display/Tag';
 import { Text } from '@/components/ui/display/Text';
-import { TextList } from '@/components/ui/display/TextList';
 import { Notice } from '@/components/ui/feedback/Notice';
-import { Card } from '@/components/ui/layout/Card';
-import { ListGroup } from '@/components/ui/layout/List';
 import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { Section } from '@/components/ui/layout/Section';
 import type { Recipe } from '@/domain/catalog/schema';
+import { findCookedMeal } from '@/domain/meals/cooking';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
-import { formatMinutes, formatQuantity } from '@/locales/format';
+import { formatMinutes } from '@/locales/format';
 
+import { BatchSummary } from './BatchSummary';
 import { MacroCard } from './MacroCard';
+import type { MealProps } from './MealRow';
+import { formatAllergens } from './mealText';
+import { RecipeIllustration } from './RecipeIllustration';
+import { RecipeWarnings } from './RecipeWarnings';
+import { ScaledRecipe } from './ScaledRecipe';
 
-export function RecipeBody({ recipe }: { recipe: Recipe }) {
-  const profile = useMember((state) => state.profile);
-  const allergens = recipe.allergens.map((allergen) => t(`terms.allergen.${allergen}`)).join(', ');
+/** With `plannedMeal`, the quantities start at the batch that she cooks for it. */
+export function RecipeBody({ recipe, plannedMeal }: { recipe: Recipe; plannedMeal?: MealProps }) {
+  const cookedMeal = useMember(
+    ({ member, catalog }) =>
+      plannedMeal && findCookedMeal(member, plannedMeal.date, plannedMeal.item.id, catalog),
+  );
+  const servings = cookedMeal?.servings ?? recipe.servings;
+  const allergens = formatAllergens(recipe.allergens);
 
   return (
     <>
+      <RecipeIllustration isBanner recipe={recipe} size={160} />
       <PageIntro title={recipe.title} message={recipe.description} />
       <View className="flex-row flex-wrap gap-2">
         <Tag icon={Clock} label={formatMinutes(recipe.prepMinutes)} />
-        <Tag icon={Users} label={t('nutrition.servings', { servings: recipe.servings })} />
+        {recipe.isOvernight && <Tag icon={Moon} accent="calm" label={t('nutrition.overnight')} />}
         {recipe.diets.map((diet) => (
           <Tag key={diet} accent="done" label={t(`terms.diet.${diet}`)} />
         ))}
       </View>
-      {profile.pregnancyStatus === 'pregnant' && !recipe.pregnancySafe && (
-        <Notice icon={TriangleAlert} accent="streak" message={t('nutrition.pregnancyWarning')} />
+      <RecipeWarnings recipe={recipe} />
+      {plannedMeal && cookedMeal && servings > 1 && (
+        <BatchSummary item={plannedMeal.item} cookedMeal={cookedMeal} />
       )}
-      <Section title={t('nutrition.perServing')}>
-        <MacroCard portions={[{ recipe, servings: 1 }]} />
-      </Section>
-      <Section title={t('nutrition.ingredients')}>
-        <ListGroup>
-          {recipe.ingredients.map(({ name, qty, unit }, index) => (
-            <View key={index} className="flex-row gap-3 px-4 py-3">
-              <Text className="flex-1">{name.charAt(0).toUpperCase() + name.slice(1)}</Text>
-              <Text variant="strong" color="muted">
-                {`${formatQuantity(qty)} ${unit}`.trim()}
-              </Text>
-            </View>
-          ))}
-        </ListGroup>
+      <ScaledRecipe key={servings} recipe={recipe} initialServings={servings}>
         <Notice
           icon={Info}
           accent="calm"
           message={allergens ? t('nutrition.allergens', { allergens }) : t('nutrition.noAllergens')}
         />
-      </Section>
-      <Section title={t('nutrition.method')}>
-        <Card className="p-4">
-          <TextList isNumbered items={recipe.steps} />
-        </Card>
+      </ScaledRecipe>
+      <Section title={t('nutrition.perServing')}>
+        <MacroCard portions={[{ recipe, servings: 1 }]} />
       </Section>
       <Text variant="caption" color="muted">
         {t('nutrition.source')}

@@ -1,8 +1,11 @@
 import { View } from 'react-native';
 
+import { AllergensField, DietField } from '@/components/profile/FoodFields';
+import { describeAvoidedAllergens } from '@/components/profile/foodText';
 import { PregnancyFields } from '@/components/profile/PregnancyFields';
-import { DietFields, LeaderboardSwitch, type ProfileFieldsProps } from '@/components/profile/ProfileFields';
+import { LeaderboardSwitch, type ProfileFieldsProps } from '@/components/profile/ProfileFields';
 import { WeekendReminderField } from '@/components/profile/WeekendReminderField';
+import { SheetRow } from '@/components/ui/fields/SheetRow';
 import { TimeRow } from '@/components/ui/fields/TimeRow';
 import { ListGroup } from '@/components/ui/layout/List';
 import { WEEKEND_DAYS } from '@/domain/reminders';
@@ -13,7 +16,12 @@ export function LifestyleFields(props: ProfileFieldsProps) {
   const trainsAtWeekends = WEEKEND_DAYS.some((weekday) => weekday in props.answers.trainingDays);
   return (
     <View className="gap-6">
-      <DietFields {...props} />
+      <DietField {...props} />
+      <ListGroup>
+        <SheetRow title={t('food.allergens.title')} subtitle={describeAvoidedAllergens(props.answers)}>
+          <AllergensField {...props} />
+        </SheetRow>
+      </ListGroup>
       <PregnancyFields {...props} />
       <ListGroup>
         {hasService('push') && (

@@ -13,7 +13,7 @@ import { ChipGroup } from '@/components/ui/controls/Chip';
 import { OptionCard } from '@/components/ui/controls/OptionCard';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { Text } from '@/components/ui/display/Text';
-import { DIETS, GOALS, HOME_EQUIPMENT, LEVELS, PLACES } from '@/domain/catalog/vocabulary';
+import { GOALS, HOME_EQUIPMENT, LEVELS, PLACES } from '@/domain/catalog/vocabulary';
 import { toggleValue } from '@/domain/collections';
 import { MINUTES_PER_DAY_OPTIONS } from '@/domain/limits';
 import type { ResolvedAnswers } from '@/domain/member/defaultAnswers';
@@ -119,18 +119,6 @@ export function RoutineFields({ answers, onChange }: ProfileFieldsProps) {
 
 export function BodyFields({ answers, onChange }: ProfileFieldsProps) {
   return <LimitsField value={answers.limits} onChange={(limits) => onChange({ limits })} />;
-}
-
-export function DietFields({ answers, onChange }: ProfileFieldsProps) {
-  return (
-    <ChipGroup
-      label={t('onboarding.diet')}
-      options={DIETS}
-      selection={answers.diet}
-      getLabel={(diet) => t(`terms.diet.${diet}`)}
-      onPress={(diet) => onChange({ diet })}
-    />
-  );
 }
 
 export function LeaderboardSwitch({ answers, onChange }: ProfileFieldsProps) {

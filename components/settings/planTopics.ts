@@ -1,12 +1,8 @@
+import { FoodFields } from '@/components/profile/FoodFields';
+import { describeFood } from '@/components/profile/foodText';
 import { describeLimits } from '@/components/profile/limitsText';
 import { PregnancyFields } from '@/components/profile/PregnancyFields';
-import {
-  BodyFields,
-  DietFields,
-  GoalFields,
-  LevelFields,
-  RoutineFields,
-} from '@/components/profile/ProfileFields';
+import { BodyFields, GoalFields, LevelFields, RoutineFields } from '@/components/profile/ProfileFields';
 import { TrainingDayFields } from '@/components/profile/TrainingDayFields';
 import { describeTrainingDays } from '@/components/profile/trainingDaysText';
 import { describeEquipment } from '@/components/workouts/workoutText';
@@ -43,7 +39,7 @@ export const PLAN_TOPICS = [
       ),
   },
   { id: 'body', Fields: BodyFields, describe: describeLimits },
-  { id: 'diet', Fields: DietFields, describe: ({ diet }: Profile) => t(`terms.diet.${diet}`) },
+  { id: 'food', Fields: FoodFields, describe: describeFood },
   {
     id: 'pregnancy',
     Fields: PregnancyFields,

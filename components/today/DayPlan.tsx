@@ -3,6 +3,9 @@ import { Fragment, type ReactNode } from 'react';
 
 import { ActivitySection } from '@/components/activity/ActivitySection';
 import { DayHabitList } from '@/components/habits/DayHabitList';
+import { MealList } from '@/components/nutrition/MealList';
+import { PrepNotice } from '@/components/nutrition/PrepNotice';
+import { TickableMealRow } from '@/components/nutrition/TickableMealRow';
 import { ListGroup } from '@/components/ui/layout/List';
 import type { DateKey } from '@/domain/dates';
 import { useDayItems } from '@/hooks/member/useDayItems';
@@ -12,7 +15,6 @@ import { t } from '@/locales';
 import { DayWorkouts, type DayWorkoutsProps } from './DayWorkouts';
 import { MeditationRow } from './ItemRow';
 import { ItemSection } from './ItemSection';
-import { MealList } from './MealList';
 import { MealsCard } from './MealsCard';
 
 interface DayPlanProps extends DayWorkoutsProps {
@@ -49,8 +51,9 @@ export function DayPlan({ date, notice, afterHabits, onPickUp }: DayPlanProps) {
       </ItemSection>
       {afterHabits}
       <ItemSection date={date} type="meal" title={t('today.meals')}>
-        {isToday ? <MealsCard date={date} /> : <MealList date={date} />}
+        {isToday ? <MealsCard date={date} /> : <MealList date={date} Row={TickableMealRow} />}
       </ItemSection>
+      {isToday && <PrepNotice />}
       <ItemSection
         date={date}
         type="meditation"

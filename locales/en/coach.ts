@@ -41,5 +41,4 @@ export const coach = {
   habits: 'Her habits',
   noWorkouts: 'She hasn’t logged a workout yet.',
   noWorkoutPlanned: 'No workout is planned on this day.',
-  swapMeal: 'Swap {{meal}}',
 };

@@ -6,6 +6,7 @@ export { coach } from './coach';
 export { common } from './common';
 export { community } from './community';
 export { cooking } from './cooking';
+export { food } from './food';
 export { gymGuide } from './gymGuide';
 export { habits } from './habits';
 export { health } from './health';

@@ -8,7 +8,7 @@ export const settings = {
     days: 'Your days',
     routine: 'Time, place and equipment',
     body: 'Your body',
-    diet: 'Diet',
+    food: 'Food and allergies',
     pregnancy: 'Pregnancy',
   },
   planHelp: 'Your plan updates from today. What you’ve already done stays.',

@@ -25,7 +25,7 @@ export const today = {
     title: 'On Today',
     meals: 'Daily meals',
     meditation: 'Daily meditation',
-    help: 'Turn one off and your daylily blooms without it. Your meal plan stays in Nutrition, and meditations in Workouts.',
+    help: 'Turn one off and your daylily blooms without it. Recipes stay in Nutrition, and meditations in Workouts.',
   },
   previousWeek: 'Previous week',
   nextWeek: 'Next week',

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { MealPlan } from '@/components/nutrition/MealPlan';
+import { DayMealPlan } from '@/components/nutrition/DayMealPlan';
 import { RecipeLibrary } from '@/components/nutrition/RecipeLibrary';
+import { WeekMealPlan } from '@/components/nutrition/WeekMealPlan';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { Segmented } from '@/components/ui/controls/Segmented';
 import { Screen } from '@/components/ui/layout/Screen';
@@ -31,7 +32,9 @@ export default function NutritionScreen() {
         </>
       }
     >
-      {view === 'recipes' ? <RecipeLibrary /> : <MealPlan dayCount={view === 'day' ? 1 : 7} />}
+      {view === 'day' && <DayMealPlan />}
+      {view === 'week' && <WeekMealPlan />}
+      {view === 'recipes' && <RecipeLibrary />}
     </Screen>
   );
 }

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ui/layout/List';
+import type { DateKey } from '@/domain/dates';
+import type { MealItem } from '@/domain/member/types';
+import { useMember } from '@/hooks/member/useMember';
+import { t } from '@/locales';
+
+import { describeMeal } from './mealText';
+import { RecipeIllustration } from './RecipeIllustration';
+
+export interface MealProps {
+  date: DateKey;
+  item: MealItem;
+}
+
+interface MealRowProps extends MealProps {
+  isNext?: boolean;
+  trailing?: ReactNode;
+  /** Drawn under the subtitle. */
+  children?: ReactNode;
+}
+
+/** Opens the recipe for this meal, except for a coach, whose routes have no recipe screen. */
+export function MealRow({ date, item, isNext, trailing, children }: MealRowProps) {
+  const recipe = useMember(({ catalog }) => catalog.recipes.find(item.refId));
+  const canOpenRecipe = useMember(({ actor }) => actor === 'member');
+  const details = describeMeal(item, recipe);
+
+  function openRecipe(): void {
+    router.push({ pathname: '/recipes/[id]', params: { id: item.refId, date, itemId: item.id } });
+  }
+
+  return (
+    <ListRow
+      leading={recipe && <RecipeIllustration recipe={recipe} size={48} />}
+      title={item.title}
+      subtitle={isNext ? t('today.nextMeal', { details }) : details}
+      trailing={trailing}
+      onPress={canOpenRecipe ? openRecipe : undefined}
+    >
+      {children}
+    </ListRow>
+  );
+}
