@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -9,7 +10,9 @@ import Toast from 'react-native-toast-message';
 import { Pressable } from '@/components/ui/controls/Pressable';
 import { Icon } from '@/components/ui/display/Icon';
 import { Text } from '@/components/ui/display/Text';
+import { TAB_BAR_MARGIN, TAB_BAR_OUTER_HEIGHT } from '@/constants/layout';
 import { t } from '@/locales';
+import { setBadgeToastHeight, useToastLayoutStore } from '@/stores/toastLayout.store';
 import type { BadgeToastMessage } from '@/types/toast';
 
 import { BadgeArtwork } from './BadgeArtwork';
@@ -18,14 +21,9 @@ import { EntranceTransition } from './EntranceTransition';
 const ARTWORK_SIZE = 48;
 const ARTWORK_START_KEYFRAME = { opacity: 0, rotation: -25, scaleX: 0.4, scaleY: 0.4 };
 
-export interface BadgeToastProps {
-  message: BadgeToastMessage;
-  /** Reports the toast's height, excluding the bottom safe area inset. */
-  onHeightChange: (height: number) => void;
-}
-
-export function BadgeToast({ message: { firstBadge, badgeIds }, onHeightChange }: BadgeToastProps) {
+export function BadgeToast({ firstBadge, badgeIds }: BadgeToastMessage) {
   const insets = useSafeAreaInsets();
+  const isTabBarVisible = useToastLayoutStore((layout) => layout.isTabBarVisible);
   const title = t('badges.toastTitle', { name: firstBadge.name });
   const body =
     badgeIds.length > 1
@@ -40,6 +38,8 @@ export function BadgeToast({ message: { firstBadge, badgeIds }, onHeightChange }
     AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
   }, [title, body]);
 
+  useEffect(() => () => setBadgeToastHeight(0), []);
+
   function openReveal(): void {
     Toast.hide();
     router.push({ pathname: '/badges/reveal', params: { ids: badgeIds.join(',') } });
@@ -48,13 +48,17 @@ export function BadgeToast({ message: { firstBadge, badgeIds }, onHeightChange }
   return (
     <View
       role="alert"
-      className="w-full rounded-t-3xl bg-streakTint"
-      style={{ paddingBottom: insets.bottom }}
+      className={clsx('self-stretch bg-streakTint', isTabBarVisible ? 'rounded-3xl' : 'rounded-t-3xl')}
+      style={
+        isTabBarVisible
+          ? { marginHorizontal: TAB_BAR_MARGIN, marginBottom: insets.bottom + TAB_BAR_OUTER_HEIGHT }
+          : { paddingBottom: insets.bottom }
+      }
     >
       <Pressable
         role="button"
         onPress={openReveal}
-        onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => setBadgeToastHeight(nativeEvent.layout.height)}
         className="flex-row items-center gap-3 px-4 py-3 active:opacity-70"
       >
         <View style={{ width: ARTWORK_SIZE, height: ARTWORK_SIZE }}>

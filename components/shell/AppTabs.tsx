@@ -1,7 +1,10 @@
-import { Tabs } from 'expo-router';
+import { Tabs, useFocusEffect } from 'expo-router';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconComponent } from '@/components/ui/display/Icon';
 import { TabBar } from '@/components/ui/layout/TabBar';
+import { TAB_BAR_MARGIN, TAB_BAR_OUTER_HEIGHT } from '@/constants/layout';
+import { setTabBarVisibility, useToastLayoutStore } from '@/stores/toastLayout.store';
 
 interface Tab {
   name: string;
@@ -15,11 +18,25 @@ interface AppTabsProps {
   badgesByRoute: Record<string, string | undefined>;
 }
 
+function trackTabBarVisibility(): () => void {
+  setTabBarVisibility(true);
+  return () => setTabBarVisibility(false);
+}
+
+/** The padding that ends a tab's screen above the badge toast, so that the toast overlaps nothing. */
+function useBadgeToastPadding(): number {
+  const insets = useSafeAreaInsets();
+  const toastHeight = useToastLayoutStore((layout) => layout.badgeToastHeight);
+  return toastHeight > 0 ? insets.bottom + TAB_BAR_OUTER_HEIGHT + toastHeight + TAB_BAR_MARGIN : 0;
+}
+
 export function AppTabs({ tabs, badgesByRoute }: AppTabsProps) {
+  useFocusEffect(trackTabBarVisibility);
+  const paddingBottom = useBadgeToastPadding();
   const iconsByRoute = Object.fromEntries(tabs.map(({ name, icon }) => [name, icon]));
   return (
     <Tabs
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false, freezeOnBlur: true, sceneStyle: { paddingBottom } }}
       tabBar={(props) => <TabBar {...props} iconsByRoute={iconsByRoute} />}
     >
       {tabs.map(({ name, title }) => (

@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -10,14 +10,15 @@ import Toast, {
   type ToastShowParams,
 } from 'react-native-toast-message';
 
-import { BadgeToast, type BadgeToastProps } from '@/components/badges/BadgeToast';
+import { BadgeToast } from '@/components/badges/BadgeToast';
 import { Pressable } from '@/components/ui/controls/Pressable';
 import { IconSquare } from '@/components/ui/display/Icon';
 import { Text } from '@/components/ui/display/Text';
 import { ErrorToastContext } from '@/components/ui/feedback/Sheet';
 import { useReducedMotion } from '@/hooks/device/useReducedMotion';
 import { removeCurrentToast, useToastStore } from '@/stores/toast.store';
-import type { TextToastMessage } from '@/types/toast';
+import { useToastLayoutStore } from '@/stores/toastLayout.store';
+import type { BadgeToastMessage, TextToastMessage } from '@/types/toast';
 
 const STYLES = {
   success: { icon: CircleCheck, accent: 'done', visibleMs: 2_500 },
@@ -66,7 +67,7 @@ function ToastCard({ kind, title, body, onPress }: TextToastMessage) {
 const TOAST_CONFIG: ToastConfig = {
   card: ({ props, isVisible }: ToastConfigParams<TextToastMessage>) =>
     isVisible ? <ToastCard {...props} /> : null,
-  badge: ({ props, isVisible }: ToastConfigParams<BadgeToastProps>) =>
+  badge: ({ props, isVisible }: ToastConfigParams<BadgeToastMessage>) =>
     isVisible ? <BadgeToast {...props} /> : null,
 };
 
@@ -75,14 +76,15 @@ function ToastQueue() {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const message = useToastStore(({ queue }) => queue[0]);
-  const [badgeToastHeight, setBadgeToastHeight] = useState(0);
+  const spacerHeight = useToastLayoutStore((layout) =>
+    layout.isTabBarVisible ? 0 : layout.badgeToastHeight,
+  );
 
   useEffect(() => {
     if (!message) {
       Toast.hide();
     } else if (message.kind === 'badge') {
-      const props: BadgeToastProps = { message, onHeightChange: setBadgeToastHeight };
-      Toast.show({ ...BADGE_TOAST_OPTIONS, props, onHide: removeCurrentToast });
+      Toast.show({ ...BADGE_TOAST_OPTIONS, props: message, onHide: removeCurrentToast });
     } else {
       const visibilityTime = STYLES[message.kind].visibleMs;
       Toast.show({ type: 'card', props: message, visibilityTime, onHide: removeCurrentToast });
@@ -92,8 +94,8 @@ function ToastQueue() {
 
   return (
     <>
-      {/* This spacer shortens the screen above it, so that the badge toast overlaps nothing. */}
-      {message?.kind === 'badge' && <View style={{ height: badgeToastHeight }} />}
+      {/* This spacer shortens the screen above it, so that the badge toast overlaps nothing. `AppTabs` shortens its own. */}
+      <View style={{ height: spacerHeight }} />
       <Toast
         config={TOAST_CONFIG}
         animationConfig={isMotionReduced ? NO_ANIMATION : undefined}

@@ -1,3 +1,4 @@
+import { TAB_BAR_MARGIN } from '@/constants/layout';
 import { createMember, TODAY } from '@/test/support/members';
 
 import { findItem, getButton, getText, getTick, signIn } from './support/app';
@@ -26,16 +27,23 @@ test('a badge earned offline is announced at once, and not again after a restart
   await expect(getText(secondPage, 'Earned 6 Jan 2027')).toBeVisible();
 });
 
-test('a badge’s toast is fully in view and does not overlap the screen', async ({ page }) => {
+test('a badge’s toast is fully in view, overlaps nothing and leaves the tab bar in place', async ({
+  page,
+}) => {
   const member = await createMember();
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   await signIn(page, member);
+  const tabBarBox = await page.getByRole('tablist').boundingBox();
   await getTick(page, findItem(await member.readDay(), 'workout').title).click();
 
   const toast = getButton(page, /^New badge: First workout/);
   await expect(toast).toBeInViewport({ ratio: 1 });
-  const { y: toastTop } = await toast.boundingBox();
-  await expect.poll(() => page.getByRole('main').boundingBox()).toMatchObject({ y: 0, height: toastTop });
+  const { y: toastTop, height: toastHeight } = await toast.boundingBox();
+  expect(await page.getByRole('tablist').boundingBox()).toEqual(tabBarBox);
+  expect(toastTop + toastHeight).toBeLessThan(tabBarBox.y);
+  await expect
+    .poll(() => page.getByRole('main').boundingBox())
+    .toMatchObject({ y: 0, height: toastTop - TAB_BAR_MARGIN });
 });
 
 /** Advances by the minute, so that reminders are planned after start-up and before they are due. */
