@@ -54,16 +54,15 @@ function saveUnsentMessage(message: UnsentMessage): Promise<void> {
 }
 
 async function uploadMessagePhoto({
+  id,
   file,
   needsReencoding,
   threadId,
 }: UnsentMessage): Promise<string | null> {
   const { mediaStorage } = getServices();
   if (!file || !mediaStorage) return null;
-  return mediaStorage.upload(needsReencoding ? await reencodePhoto(file.uri) : file, {
-    kind: 'thread',
-    threadId,
-  });
+  const encodedFile = needsReencoding ? await reencodePhoto(file.uri) : file;
+  return mediaStorage.upload(encodedFile, { kind: 'thread', threadId }, id);
 }
 
 async function deliverMessage(messageId: string): Promise<void> {

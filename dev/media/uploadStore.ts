@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -27,8 +27,8 @@ export function openUploadStore(directory: string) {
     },
 
     /** Returns its id. The record is written first, so another process never lists an upload with a partial one. */
-    addUpload(upload: Upload, content: Buffer): string {
-      const uploadId = randomUUID();
+    addUpload(upload: Upload, content: Buffer, idempotencyKey: string = randomUUID()): string {
+      const uploadId = createHash('sha256').update(`${upload.ownerId}/${idempotencyKey}`).digest('hex');
       writeFileSync(getPath(uploadId, 'json'), JSON.stringify(upload));
       writeFileSync(getPath(uploadId, 'bin'), content);
       return uploadId;

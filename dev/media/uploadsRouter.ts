@@ -17,7 +17,12 @@ const uploadQuerySchema = z
     z.object({ kind: z.enum(['coach', 'members']) }),
     z.object({ kind: z.literal('thread'), threadId: idSchema }),
   ])
-  .and(z.object({ mimeType: z.string().regex(/^image\/(jpeg|png|webp|gif|heic|heif|avif)$/) }));
+  .and(
+    z.object({
+      mimeType: z.string().regex(/^image\/(jpeg|png|webp|gif|heic|heif|avif)$/),
+      idempotencyKey: z.string().optional(),
+    }),
+  );
 
 /** The server side of the media storage stand-in. An image tag sends no token, so it loads a short-lived ticket. */
 export function createUploadsRouter(backend: Backend, directory: string): Router {
@@ -40,9 +45,9 @@ export function createUploadsRouter(backend: Backend, directory: string): Router
   router.post('/', raw({ type: () => true, limit: MAX_PHOTO_BYTES }), (request, response) => {
     const query = uploadQuerySchema.safeParse(request.query);
     if (!query.success) return response.sendStatus(400);
-    const { mimeType, ...audience } = query.data;
+    const { mimeType, idempotencyKey, ...audience } = query.data;
     const upload: Upload = { ownerId: response.locals.callerId, mimeType, audience };
-    return response.send(addUpload(upload, request.body));
+    return response.send(addUpload(upload, request.body, idempotencyKey));
   });
 
   router.post('/:uploadId/tickets', async ({ params: { uploadId } }, response) => {

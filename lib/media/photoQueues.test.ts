@@ -303,3 +303,16 @@ it('repeats an upload that returned an id which the server would refuse', async 
 
   expect(listServerEntries()).toMatchObject([{ weightKg: 65, photoIds: ['media-front'] }]);
 });
+
+it('retries an upload after a restart with the same idempotency key', async () => {
+  setFailingUploads('front');
+  const localId = await saveEntryWithPhoto('front');
+  await device.syncWithServer();
+  await restartDevice();
+  await device.syncWithServer();
+
+  expect(mediaStorage.upload.mock.calls.map(([, , idempotencyKey]) => idempotencyKey)).toEqual([
+    localId,
+    localId,
+  ]);
+});

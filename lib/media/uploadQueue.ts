@@ -35,8 +35,8 @@ interface UploadQueueListeners {
 export type UploadQueue = ReturnType<typeof openUploadQueue>;
 
 /** Returns the media id. An id that the server would refuse fails the upload, which keeps its action queued. */
-async function uploadFile(mediaStorage: MediaStorage, { file, audience }: QueuedPhoto): Promise<string> {
-  const mediaId = await mediaStorage.upload(file, audience);
+async function uploadFile(mediaStorage: MediaStorage, { id, file, audience }: QueuedPhoto): Promise<string> {
+  const mediaId = await mediaStorage.upload(file, audience, id);
   if (idSchema.safeParse(mediaId).success) return mediaId;
   await mediaStorage.remove(mediaId);
   throw new Error(`MediaStorage.upload returned an id that does not match idSchema: "${mediaId}"`);

@@ -37,10 +37,10 @@ async function getRemoteUrl(id: string): Promise<string> {
 
 /** Keeps her files in app storage, and on the dev media server for the others who may see them. */
 export const mediaStorageStandIn: MediaStorage = {
-  async upload(file, audience) {
+  async upload(file, audience, idempotencyKey) {
     if ((await readControls()).areUploadsFailing)
       throw new Error('upload was refused because areUploadsFailing is set');
-    const query = new URLSearchParams({ ...audience, mimeType: file.mimeType });
+    const query = new URLSearchParams({ ...audience, mimeType: file.mimeType, idempotencyKey });
     const id = await requestUploads('POST', `?${query}`, await (await fetch(file.uri)).blob());
     await (await getOwnFiles()).copy(file.uri, id);
     return id;
