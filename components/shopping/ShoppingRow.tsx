@@ -4,7 +4,7 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { formatAmount, formatIngredientName } from '@/components/nutrition/amountText';
+import { formatIngredientName } from '@/components/nutrition/amountText';
 import { Pressable } from '@/components/ui/controls/Pressable';
 import { CheckMark } from '@/components/ui/display/CheckMark';
 import { Tag } from '@/components/ui/display/Tag';
@@ -29,7 +29,7 @@ export const ShoppingRow = memo(function ShoppingRow({ weekStart, item }: Shoppi
   const amount = formatAmountToBuy(item);
   const packSize = formatPackSize(item, units);
   const freezing = formatFreezing(item);
-  const shortfallNote = item.shortfall && t('shopping.shortfallNote', { amount: formatAmount(item.amount) });
+  const shortfallNote = item.shortfall && t('shopping.shortfallNote');
 
   function toggleTick(): void {
     const quantity = item.isTicked ? 0 : item.quantity;

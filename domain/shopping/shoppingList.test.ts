@@ -86,6 +86,10 @@ describe('ticks', () => {
     ]);
   });
 
+  test('a reopened item records the ticked quantity plus the shortfall', () => {
+    expect(listItems([createMeal([520, 'g', 'rice'])], { ticks })[0].quantity).toBe(300 + 220);
+  });
+
   test('a smaller need leaves it ticked', () => {
     expect(listItems([createMeal([200, 'g', 'rice'])], { ticks })).toMatchObject([
       { isTicked: true, shortfall: null },

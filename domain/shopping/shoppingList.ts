@@ -86,15 +86,17 @@ function buildItem(
 ): ShoppingItem {
   const requiredQuantity = sumUsages(usages);
   const { amount, quantity } = roundUpToPurchase(product, requiredQuantity, units);
-  const isTicked = isQuantitySufficient(product, tick?.quantity ?? 0, requiredQuantity);
+  const ownedQuantity = tick?.quantity ?? 0;
+  const isTicked = isQuantitySufficient(product, ownedQuantity, requiredQuantity);
+  const extraPurchase =
+    tick && !isTicked ? roundUpToPurchase(product, requiredQuantity - ownedQuantity, units) : null;
   return {
     product,
     name: getNameForCount(product, amount.quantity),
     amount,
-    quantity,
+    quantity: extraPurchase ? ownedQuantity + extraPurchase.quantity : quantity,
     isTicked,
-    shortfall:
-      tick && !isTicked ? roundUpToPurchase(product, requiredQuantity - tick.quantity, units).amount : null,
+    shortfall: extraPurchase?.amount ?? null,
     freezing: findFreezing(product, usages, tick?.date ?? today, units),
   };
 }

@@ -21,7 +21,7 @@ export const shopping = {
   packSize_one: '{{size}}',
   packSize_other: '{{size}} each',
   shortfall: '{{amount}} more',
-  shortfallNote: 'Your meals changed: {{amount}} in all',
+  shortfallNote: 'Your meals have changed',
   freezeAll: 'Freeze for {{days}}',
   freezePart: 'Freeze {{amount}} for {{days}}',
   freezeNote: 'Freeze on the day you buy it. Thaw in the fridge overnight, and cook within 24 hours.',

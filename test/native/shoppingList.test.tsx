@@ -14,7 +14,7 @@ function getMondayDinner(member) {
 }
 
 function createMemberWithSalmon(answers) {
-  const member = createLocalMember({ plannedMealSlots: ['dinner'], units: 'metric', ...answers });
+  const member = createLocalMember({ plannedMealSlots: ['dinner'], ...answers });
   member.applyAction(createSwapMealAction(getDate(0), getMondayDinner(member), RECIPE_ID));
   return member;
 }
@@ -72,7 +72,7 @@ test('shows the empty state if no meal is planned', async () => {
 });
 
 test('the servings stepper scales the ingredients of a recipe', async () => {
-  await launchAsMember(createLocalMember({ plannedMealSlots: [], units: 'metric' }));
+  await launchAsMember(createLocalMember({ plannedMealSlots: [] }));
   await openRoute(`/recipes/${RECIPE_ID}`);
   await pressControl('button', 'More servings');
 
@@ -81,7 +81,9 @@ test('the servings stepper scales the ingredients of a recipe', async () => {
 });
 
 test('a recipe uses US measures and Fahrenheit with US units', async () => {
-  await launchAsMember(createLocalMember({ plannedMealSlots: [], units: 'imperial' }));
+  const member = createLocalMember({ plannedMealSlots: [] });
+  member.applyAction({ type: 'updateProfile', changes: { units: 'imperial' } });
+  await launchAsMember(member);
   await openRoute('/recipes/family-fish-pie');
 
   expect(screen.getByText('1 lb 5 oz')).toBeVisible();

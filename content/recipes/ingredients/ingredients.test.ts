@@ -39,3 +39,21 @@ test.each(['fish', 'shellfish'])('no ingredient containing %s is vegetarian', (a
 test.each(['milk', 'egg'])('no ingredient containing %s is vegan', (allergen) => {
   expect(filterByAllergen(allergen).filter(({ origin }) => origin === 'nonAnimal')).toEqual([]);
 });
+
+test('only cured foods in the meat and fish aisle lack fridgeDays', () => {
+  const idsWithoutFridgeDays = Object.entries(INGREDIENTS)
+    .filter(([, { aisle, fridgeDays }]) => aisle === 'meatAndFish' && !fridgeDays)
+    .map(([id]) => id);
+
+  expect(idsWithoutFridgeDays).toEqual(['bacon', 'ham', 'parmaHam', 'smokedSalmon']);
+});
+
+test('every tinned or drained ingredient has a pack size', () => {
+  expect(ingredients.filter(({ name, product }) => /tinned|drained/.test(name) && !product?.pack)).toEqual(
+    [],
+  );
+});
+
+test('every ingredient that shares a product id is bought by the piece', () => {
+  expect(ingredients.filter(({ product }) => product?.id && product.pack?.kind !== 'piece')).toEqual([]);
+});
