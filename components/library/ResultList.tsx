@@ -1,21 +1,29 @@
 import Heart from 'lucide-react-native/icons/heart';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, type ReactNode } from 'react';
-import { FlatList, View, type ListRenderItem } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/feedback/States';
 import { useContentPadding } from '@/components/ui/layout/Screen';
 import { GUTTER, TILE_MARGIN } from '@/constants/layout';
+import { splitIntoChunks } from '@/domain/collections';
 import { t } from '@/locales';
 
-// Items hold no state, so keying them by index lets each keystroke reuse the mounted cells.
-const getIndexKey = (_item: unknown, index: number) => String(index);
+type Row<Item> = ReactElement | Item[];
+
+/** Results hold no state, so keying them by index lets each keystroke reuse the mounted cells. */
+function getRowKey(row: Row<unknown>, index: number): string {
+  return String(Array.isArray(row) ? index : row.key);
+}
 
 export interface ResultListProps<Item> {
   items: Item[];
   columnCount?: number;
-  renderItem: ListRenderItem<Item>;
+  renderItem: (info: { item: Item }) => ReactElement;
+  /** Keep it shorter than the screen: `FlatList` mounts every row while its header covers the render window. */
   header: ReactNode;
+  /** Virtualised rows between `header` and the results. Each needs a `key`. */
+  leadingRows?: ReactElement[];
   hasTabBar?: boolean;
   isFavouritesOnly?: boolean;
   /** Whether she has a favourite of this kind, whatever the query and filters. */
@@ -44,25 +52,34 @@ export function ResultList<Item>({
   columnCount = 1,
   renderItem,
   header,
+  leadingRows = [],
   hasTabBar = true,
   isFavouritesOnly = false,
   hasFavourites = false,
 }: ResultListProps<Item>) {
   const contentPadding = useContentPadding(hasTabBar);
-  const renderCell = useCallback<ListRenderItem<Item>>(
-    (info) => <View style={{ width: `${100 / columnCount}%` }}>{renderItem(info)}</View>,
-    [columnCount, renderItem],
-  );
+
+  function renderRow({ item: row }: { item: Row<Item> }) {
+    if (!Array.isArray(row)) return <View className="mx-1.5">{row}</View>;
+    return (
+      <View className="flex-row">
+        {row.map((item, index) => (
+          <View key={index} style={{ width: `${100 / columnCount}%` }}>
+            {renderItem({ item })}
+          </View>
+        ))}
+      </View>
+    );
+  }
+
   return (
     <FlatList
-      key={columnCount}
-      data={items}
-      numColumns={columnCount}
-      renderItem={renderCell}
-      keyExtractor={getIndexKey}
+      data={[...leadingRows, ...splitIntoChunks(items, columnCount)]}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
       initialNumToRender={6 / columnCount}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={2}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ ...contentPadding, paddingHorizontal: GUTTER - TILE_MARGIN }}
       ListHeaderComponent={<View className="mx-1.5 gap-3">{header}</View>}

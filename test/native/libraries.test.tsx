@@ -40,9 +40,17 @@ describe('workouts', () => {
   test('"See all" on a shelf opens its workouts', async () => {
     await launchAsMember();
     await pressControl('tab', 'Workouts');
-    await pressButton('See all: Desk break');
+    await pressButton('See all: Ten minutes or less');
 
-    expect(screen.getByText(/in your work clothes, with nothing on the floor/)).toBeVisible();
+    expect(screen.getByText(/Short enough for the fullest day/)).toBeVisible();
+  });
+
+  test('a shelf below the viewport is not mounted', async () => {
+    await launchAsMember();
+    await pressControl('tab', 'Workouts');
+
+    expect(screen.getByText('For you')).toBeVisible();
+    expect(screen.queryByText('Strong at 50 and beyond')).toBeNull();
   });
 
   test('a search hides the shelves', async () => {

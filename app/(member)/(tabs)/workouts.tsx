@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { LibraryLinks } from '@/components/library/LibraryLinks';
 import { ResultCount } from '@/components/library/ResultCount';
-import { Shelves } from '@/components/library/Shelves';
+import { ShelfRow } from '@/components/library/ShelfRow';
 import { WorkoutFilterSheet } from '@/components/library/WorkoutFilterSheet';
 import { WorkoutGrid } from '@/components/library/WorkoutGrid';
 import { TabHeader } from '@/components/shell/TabHeader';
@@ -13,6 +13,7 @@ import { Chip } from '@/components/ui/controls/Chip';
 import { Text } from '@/components/ui/display/Text';
 import { SearchField } from '@/components/ui/fields/SearchField';
 import { Screen } from '@/components/ui/layout/Screen';
+import { useShelves } from '@/hooks/library/useShelves';
 import { useWorkoutLibrary } from '@/hooks/library/useWorkoutLibrary';
 import { t } from '@/locales';
 
@@ -29,11 +30,23 @@ export default function WorkoutsScreen() {
     clear,
   } = useWorkoutLibrary();
   const [isFiltering, setIsFiltering] = useState(false);
+  const shelves = useShelves();
+
+  const browsingRows = [
+    <View key="links" className="pb-3">
+      <LibraryLinks />
+    </View>,
+    ...shelves.map((shelf) => <ShelfRow key={shelf.id} shelf={shelf} />),
+    <Text key="allWorkouts" role="heading" aria-level={2} variant="subheading" className="py-2">
+      {t('library.allWorkouts')}
+    </Text>,
+  ];
 
   return (
     <Screen isScrollable={false} header={<TabHeader title={t('common.tabs.workouts')} />}>
       <WorkoutGrid
         items={results}
+        leadingRows={isNarrowed ? [] : browsingRows}
         isFavouritesOnly={isFavouritesOnly}
         hasFavourites={hasFavourites}
         header={
@@ -62,15 +75,6 @@ export default function WorkoutsScreen() {
                 onPress={() => update({ isFavouritesOnly: !isFavouritesOnly })}
               />
             </View>
-            {!isNarrowed && (
-              <>
-                <LibraryLinks />
-                <Shelves />
-                <Text role="heading" aria-level={2} variant="subheading" className="-mb-4">
-                  {t('library.allWorkouts')}
-                </Text>
-              </>
-            )}
             <ResultCount
               text={t('library.workoutCount', { count: results.length })}
               onClear={isNarrowed ? clear : undefined}

@@ -5,7 +5,6 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Section } from '@/components/ui/layout/Section';
 import { GUTTER, TILE_MARGIN } from '@/constants/layout';
 import { LEADING_WORKOUT_COUNT, type Shelf } from '@/domain/library/shelves';
-import { useShelves } from '@/hooks/library/useShelves';
 import { t } from '@/locales';
 
 import { WorkoutTile } from './WorkoutTile';
@@ -14,7 +13,7 @@ const MAX_TILE_COUNT = 8;
 /** Leaves part of the third tile in view from a window width of 320, which shows that the row scrolls. */
 const TILE_WIDTH = 146;
 
-function ShelfRow({ shelf: { id, workouts } }: { shelf: Shelf }) {
+export const ShelfRow = memo(function ShelfRow({ shelf: { id, workouts } }: { shelf: Shelf }) {
   const { fontScale } = useWindowDimensions();
   const title = t(`library.shelves.${id}.title`);
   return (
@@ -42,16 +41,5 @@ function ShelfRow({ shelf: { id, workouts } }: { shelf: Shelf }) {
         contentContainerStyle={{ paddingHorizontal: GUTTER - TILE_MARGIN }}
       />
     </Section>
-  );
-}
-
-export const Shelves = memo(function Shelves() {
-  const shelves = useShelves();
-  return (
-    <View>
-      {shelves.map((shelf) => (
-        <ShelfRow key={shelf.id} shelf={shelf} />
-      ))}
-    </View>
   );
 });
