@@ -1,24 +1,23 @@
 import { router } from 'expo-router';
 import Medal from 'lucide-react-native/icons/medal';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { RemoteContent } from '@/components/shell/RemoteContent';
 import { ChipGroup } from '@/components/ui/controls/Chip';
-import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
 import { Text } from '@/components/ui/display/Text';
 import { EmptyState } from '@/components/ui/feedback/States';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import type { Person } from '@/domain/community/publicRows';
 import { getWeekStart } from '@/domain/dates';
-import { useLeaderboard } from '@/hooks/community/useLeaderboard';
+import { useTopRows } from '@/hooks/community/useLeaderboard';
 import { usePeerProgramId } from '@/hooks/community/useVisibility';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
 
+import { OwnStanding } from './OwnStanding';
 import { VisibilityNotice } from './VisibilityNotice';
 
 const PERIODS = ['week', 'allTime'] as const;
@@ -32,10 +31,11 @@ export function Leaderboard({ onOpen }: { onOpen: OpenPerson }) {
   const userId = useAuthStore(selectUserId);
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('week');
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('global');
-  const board = useLeaderboard({
+  const board = {
     programId: scope === 'program' ? programId : null,
     weekStart: period === 'week' ? getWeekStart(today) : null,
-  });
+  };
+  const topRows = useTopRows(board);
 
   return (
     <>
@@ -57,22 +57,9 @@ export function Leaderboard({ onOpen }: { onOpen: OpenPerson }) {
           onPress={setScope}
         />
       </View>
-      <StatGrid>
-        <StatTile
-          icon={Medal}
-          accent="streak"
-          value={board.ownPoints > 0 && board.ownRank ? t('community.rank', { rank: board.ownRank }) : '–'}
-          label={t('community.yourRank')}
-        />
-        <StatTile
-          icon={Sparkles}
-          accent="primary"
-          value={board.ownPoints}
-          label={t('community.yourPoints')}
-        />
-      </StatGrid>
+      <OwnStanding board={board} topRows={topRows.data} />
       <VisibilityNotice isProgramList={scope === 'program'} />
-      <RemoteContent remote={board}>
+      <RemoteContent remote={topRows}>
         {(rows) =>
           rows.length === 0 ? (
             <EmptyState

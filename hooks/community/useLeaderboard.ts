@@ -15,8 +15,11 @@ import { useHiddenUserIds } from './useCommunity';
 import { useRemoteSubscription, useRemoteValue } from '../data/useRemoteData';
 import { useMember } from '../member/useMember';
 
-/** Hidden rows are left out before ranking and replaced, since a gap in the ranks or a short list reveals a block. */
-function useTopRows(board: Board) {
+/**
+ * The top rows, live while the screen is in view. Hidden rows are left out before ranking and replaced, since a gap
+ * in the ranks or a short list reveals a block.
+ */
+export function useTopRows(board: Board) {
   const hiddenIds = useHiddenUserIds();
   const rowCount = LEADERBOARD_SIZE + hiddenIds.length;
   const rows = useRemoteSubscription<(LeaderboardRow & { id: string })[]>(
@@ -28,11 +31,10 @@ function useTopRows(board: Board) {
   return { ...rows, data: shownRows && rankRows(shownRows, board.weekStart) };
 }
 
-/** The top rows, live while the screen is in view, and her own rank wherever she stands. */
-export function useLeaderboard(board: Board) {
+/** Her points and her rank on `board`. The server counts the rank if she is not in `topRows`. */
+export function useOwnStanding(board: Board, topRows: { id: string; rank: number }[] | undefined) {
   const userId = useAuthStore(selectUserId);
-  const topRows = useTopRows(board);
-  const ownRow = findById(topRows.data ?? [], userId);
+  const ownRow = findById(topRows ?? [], userId);
   const ownPoints = useMember(({ summary }) =>
     board.weekStart ? getWeekPoints(summary, board.weekStart) : getAllTimePoints(summary),
   );
@@ -40,12 +42,12 @@ export function useLeaderboard(board: Board) {
   // Her own row is excluded, since it has more than `ownPoints` until an untick has synced.
   const excludedIds = [userId, ...useHiddenUserIds()];
   // Whoever enters the top rows may have overtaken her.
-  const topIds = topRows.data?.map(({ id }) => id).sort();
+  const topIds = topRows?.map(({ id }) => id).sort();
   const countedRank = useRemoteValue(
     topIds && !ownRow ? ['rank', board] : null,
     ({ community }) => community.fetchRank(board, ownPoints, excludedIds),
     { reloadKey: [ownPoints, excludedIds, topIds], refetchIntervalMs: RECOUNT_INTERVAL_MS },
   );
 
-  return { ...topRows, ownPoints, ownRank: ownRow?.rank ?? countedRank.data };
+  return { ownPoints, ownRank: ownRow?.rank ?? countedRank.data };
 }
