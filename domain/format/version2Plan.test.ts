@@ -43,6 +43,13 @@ it('keeps the workouts and meals chosen in version 1 through a replan', () => {
   expect(listChosenItems(replanMember())).toEqual(listChosenItems(member));
 });
 
+it('gives the meals eaten in version 1 one serving, which a replan keeps', () => {
+  const listEatenMeals = ({ days }) =>
+    Object.values(days).flatMap(({ items }) => items.filter(({ type, done }) => type === 'meal' && done));
+  expect(new Set(listEatenMeals(member).map(({ servings }) => servings))).toEqual(new Set([1]));
+  expect(listEatenMeals(replanMember())).toEqual(listEatenMeals(member));
+});
+
 it('derives the overrides that version 1 stored', () => {
   expect(member.summary.enrollment.overrides).not.toEqual([]);
   expect(new Set(replanMember().summary.enrollment.overrides)).toEqual(

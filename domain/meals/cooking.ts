@@ -1,4 +1,4 @@
-import { isExtraMeal, listMealItems } from './items';
+import { getMealItemId, isExtraMeal, listMealItems } from './items';
 import { isFreezingRequired } from './storage';
 import { listMealWeekDates } from './week';
 import type { Catalog } from '../catalog/catalog';
@@ -37,9 +37,9 @@ function isLeftoverOf({ item }: DatedMeal, source: DatedMeal): boolean {
   );
 }
 
-/** Her portion of `item`, plus one serving for each other member of her household at dinner. */
-export function countMealServings({ slot, servings }: MealItem, { dinnerHouseholdSize }: Profile): number {
-  return servings + (slot === 'dinner' ? dinnerHouseholdSize - 1 : 0);
+/** Her portion of `item`, plus one serving for each other person if it is the day's dinner. A side is hers alone. */
+export function countMealServings({ id, servings }: MealItem, { dinnerHouseholdSize }: Profile): number {
+  return servings + (id === getMealItemId('dinner') ? dinnerHouseholdSize - 1 : 0);
 }
 
 /** What she cooks in the meal week of `date`, in order, whether or not she has eaten it. */

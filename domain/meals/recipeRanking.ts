@@ -8,6 +8,7 @@ import { rankByScore } from '../collections';
 import { toEpochDay, type DateKey } from '../dates';
 import { hashString } from '../hash';
 import type { PlanProfile } from '../member/profile';
+import { memoizeByIdentity } from '../memoize';
 
 export interface WeekContext {
   catalog: Catalog;
@@ -38,11 +39,22 @@ const CATEGORIES_BY_COURSE: Record<Course, RecipeCategory[]> = {
 const COSTS = {
   cookingMinute: 0.15,
   repeatedRecipe: 40,
-  noLeftovers: 15,
+  noLeftovers: 20,
   repeatedMainIngredient: 6,
-  outOfRotation: 6,
-  freezing: 1.5,
-  maxJitter: 3,
+  outOfRotation: 8,
+  freezing: 1,
+  missingKcal: 0.06,
+  unusedServing: 0.5,
+  maxJitter: 6,
+};
+
+/** A lighter recipe makes sides and larger portions more likely. */
+const TARGET_KCAL_BY_COURSE: Record<Course, number> = {
+  breakfast: 400,
+  lunch: 450,
+  dinner: 480,
+  snack: 220,
+  side: 200,
 };
 
 /** The recipes are hashed into this many groups, and each week prefers the next group. */
@@ -76,16 +88,35 @@ function getRepetitionCost(recipe: Recipe, weekRecipes: Recipe[]): number {
   return repeats.length * COSTS.repeatedRecipe + similar.length * COSTS.repeatedMainIngredient;
 }
 
-function getRotationCost(recipe: Recipe, joinedDate: DateKey, weekNumber: number): number {
-  const group = hashString(`${joinedDate}/${recipe.id}`) % ROTATION_WEEK_COUNT;
-  const jitter = hashString(`${weekNumber}/${joinedDate}/${recipe.id}`) / 2 ** 32;
-  return (group === weekNumber % ROTATION_WEEK_COUNT ? 0 : COSTS.outOfRotation) + jitter * COSTS.maxJitter;
+/** Prefers a recipe that has its course's energy and needs little scaling down. */
+function getPortionCost({ kcal, servings }: Recipe, { course, dayIndexes }: RecipeRequest): number {
+  return (
+    Math.max(0, TARGET_KCAL_BY_COURSE[course] - kcal) * COSTS.missingKcal +
+    Math.max(0, servings - dayIndexes.length) * COSTS.unusedServing
+  );
+}
+
+const hashRecipeId = memoizeByIdentity(({ id }: Recipe) => ({ hash: hashString(id) }));
+
+/** Returns the pseudorandom cost of a recipe, which varies her menu from week to week. */
+function createRotationCost({ joinedDate, weekStart }: WeekContext): (recipe: Recipe) => number {
+  const preferredGroup =
+    (Math.floor(toEpochDay(weekStart) / 7) + hashString(joinedDate)) % ROTATION_WEEK_COUNT;
+  // Multiplying by an odd number permutes the 32-bit hashes.
+  const multiplier = hashString(`${weekStart}/${joinedDate}`) | 1;
+  return (recipe) => {
+    const { hash } = hashRecipeId(recipe);
+    const jitter = (Math.imul(hash, multiplier) >>> 0) / 2 ** 32;
+    return (
+      (hash % ROTATION_WEEK_COUNT === preferredGroup ? 0 : COSTS.outOfRotation) + jitter * COSTS.maxJitter
+    );
+  };
 }
 
 /** Every recipe of the course that suits her profile, lowest cost first. */
 export function rankRecipes(request: RecipeRequest, context: WeekContext): Recipe[] {
   const { course, weekRecipes } = request;
-  const weekNumber = Math.floor(toEpochDay(context.weekStart) / 7);
+  const getRotationCost = createRotationCost(context);
   const weekIngredientIds = new Set(
     weekRecipes.flatMap(({ ingredients }) => ingredients.map(({ id }) => id)),
   );
@@ -93,6 +124,7 @@ export function rankRecipes(request: RecipeRequest, context: WeekContext): Recip
     recipe.ingredients.filter(({ id }) => !weekIngredientIds.has(id)).length +
     getCookingCost(recipe, request, context.catalog) +
     getRepetitionCost(recipe, weekRecipes) +
-    getRotationCost(recipe, context.joinedDate, weekNumber);
+    getPortionCost(recipe, request) +
+    getRotationCost(recipe);
   return rankByScore(listCourseRecipes(course, context), (recipe) => -getCost(recipe));
 }

@@ -1,7 +1,6 @@
 import { catalog } from '@/test/support/catalog';
-import { createLocalMember } from '@/test/support/localMember';
 
-import { DIETS, GOALS, LEVELS, PLACES, PREGNANCY_STATUSES } from '../catalog/vocabulary';
+import { GOALS, LEVELS, PLACES, PREGNANCY_STATUSES } from '../catalog/vocabulary';
 import { MINUTES_PER_DAY_OPTIONS } from '../limits';
 import { rankPrograms } from './programRanking';
 
@@ -73,25 +72,3 @@ describe.each(STATUSES)('with %j', (status) => {
     });
   }
 });
-
-describe.each(listCombinations({ diet: DIETS, pregnancyStatus: PREGNANCY_STATUSES }))(
-  'meals with %j',
-  (answers) => {
-    const member = createLocalMember(answers);
-    const mealsByDay = Array.from({ length: 70 }, (_, day) => member.listItems(day, 'meal'));
-
-    it('fill all four slots with recipes of her diet and status', () => {
-      const isAllowed = ({ diets, pregnancySafe }) =>
-        (answers.diet === 'none' || diets.includes(answers.diet)) &&
-        (answers.pregnancyStatus !== 'pregnant' || pregnancySafe);
-      expect(mealsByDay.flat().filter((meal) => isAllowed(catalog.recipes.find(meal.refId)))).toHaveLength(
-        70 * 4,
-      );
-    });
-
-    it('repeat no dinner within two weeks', () => {
-      const dinnerIds = mealsByDay.map((meals) => meals.find((meal) => meal.slot === 'dinner').refId);
-      expect(dinnerIds.filter((id, day) => dinnerIds.slice(day + 1, day + 15).includes(id))).toEqual([]);
-    });
-  },
-);

@@ -4,6 +4,8 @@ import { getDayProgress, isDayComplete, isSectionComplete } from './dayProgress'
 import { createTickAction } from '../actions/payloads';
 import { hasUnfinishedItems } from '../activity/lateActivity';
 
+const THREE_MEALS = { plannedMealSlots: ['breakfast', 'lunch', 'dinner'] };
+
 const readProgress = (member) => getDayProgress(member.summary, member.readDay(0));
 
 function tickItems(member, types) {
@@ -12,17 +14,17 @@ function tickItems(member, types) {
   }
 }
 
-it('counts a workout, four meals, a meditation and two habits', () => {
-  const member = createLocalMember();
+it('counts a workout, three meals, a meditation and two habits', () => {
+  const member = createLocalMember(THREE_MEALS);
   member.tickItem(0, 'meal');
-  expect(readProgress(member)).toEqual({ doneCount: 1, totalCount: 8 });
+  expect(readProgress(member)).toEqual({ doneCount: 1, totalCount: 7 });
 });
 
 it.each([
-  [{ mealsOn: false }, { doneCount: 0, totalCount: 4 }],
-  [{ meditationOn: false }, { doneCount: 1, totalCount: 7 }],
+  [{ plannedMealSlots: [] }, { doneCount: 0, totalCount: 4 }],
+  [{ meditationOn: false }, { doneCount: 1, totalCount: 6 }],
 ])('with one meal done and %j, progress is %j', (changes, progress) => {
-  const member = createLocalMember();
+  const member = createLocalMember(THREE_MEALS);
   member.tickItem(0, 'meal');
   member.applyAction({ type: 'updateProfile', changes });
   expect(readProgress(member)).toEqual(progress);
@@ -38,7 +40,7 @@ it('completes a day without its optional workout', () => {
 it('leaves nothing to finish after midnight when only disabled types are open', () => {
   const member = createLocalMember();
   tickItems(member, ['workout', 'habit']);
-  member.applyAction({ type: 'updateProfile', changes: { mealsOn: false, meditationOn: false } });
+  member.applyAction({ type: 'updateProfile', changes: { plannedMealSlots: [], meditationOn: false } });
   expect(hasUnfinishedItems(member.state, getDate(0))).toBe(false);
 });
 

@@ -6,7 +6,7 @@ export const privacy = {
   stored: {
     title: 'What’s stored',
     account: 'Your name, email, time zone and settings, and when you gave your consent.',
-    answers: 'Your goals, level and diet, and whether you’re pregnant or postnatal.',
+    answers: 'Your goals, level, diet and allergies, and whether you’re pregnant or postnatal.',
     activity: 'Your plan, workouts, sets, meals, meditations, habits and points.',
     progress: 'The weight, measurements and notes that you log.',
     progress_withPhotos:

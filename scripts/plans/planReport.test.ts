@@ -32,6 +32,24 @@ it('has the workouts and meals that the app plans on every day of the program', 
   );
 });
 
+it('has no meal with one of avoidedAllergens', () => {
+  const listAllergens = (avoidedAllergens) =>
+    buildReport({ avoidedAllergens })
+      .days.flatMap(({ meals }) => meals)
+      .flatMap(({ recipeId }) => catalog.recipes.find(recipeId).allergens);
+
+  expect(listAllergens([])).toContain('gluten');
+  expect(listAllergens(['gluten'])).not.toContain('gluten');
+});
+
+it("marks the second day's lunch as a leftover of the first dinner", () => {
+  const [firstDay, secondDay] = buildReport().days;
+  const dinner = firstDay.meals.find(({ slot }) => slot === 'dinner');
+
+  expect(dinner.isLeftover).toBe(false);
+  expect(secondDay.meals[1]).toMatchObject({ slot: 'lunch', recipeId: dinner.recipeId, isLeftover: true });
+});
+
 it('lists the moves after the replacements that her limits cause', () => {
   const listKneeLoadingSets = (limits) =>
     listWorkouts({ limits })
