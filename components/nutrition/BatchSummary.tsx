@@ -1,8 +1,3 @@
-import Flame from 'lucide-react-native/icons/flame';
-import Refrigerator from 'lucide-react-native/icons/refrigerator';
-import Snowflake from 'lucide-react-native/icons/snowflake';
-
-import { Notice } from '@/components/ui/feedback/Notice';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Section } from '@/components/ui/layout/Section';
 import { countMealServings, type CookedMeal } from '@/domain/meals/cooking';
@@ -18,13 +13,12 @@ function getMealTextValues({ date, item }: Pick<CookedMeal, 'date' | 'item'>) {
   return { weekday: formatDate(date, 'weekday'), meal: getMealLabel(item).toLowerCase() };
 }
 
-/** How the servings of `cookedMeal` are divided, and how to store them. `item` is that meal or one of its leftovers. */
+/** How the servings of `cookedMeal` are divided. `item` is that meal or one of its leftovers. */
 export function BatchSummary({ item, cookedMeal }: { item: MealItem; cookedMeal: CookedMeal }) {
   const profile = useMember((state) => state.profile);
   const isLeftover = item.leftoverOf !== null;
   const keptMeals = isLeftover ? [] : cookedMeal.leftovers;
   const othersServings = countMealServings(item, profile) - item.servings;
-  const adviceKind = cookedMeal.recipe.hasRice ? 'rice' : 'general';
 
   return (
     <Section
@@ -47,19 +41,6 @@ export function BatchSummary({ item, cookedMeal }: { item: MealItem; cookedMeal:
           />
         ))}
       </ListGroup>
-      {keptMeals.length > 0 && (
-        <Notice
-          icon={Refrigerator}
-          accent="streak"
-          message={t(`nutrition.leftovers.cooling.${adviceKind}`)}
-        />
-      )}
-      {isLeftover && (
-        <Notice icon={Flame} accent="streak" message={t(`nutrition.leftovers.reheating.${adviceKind}`)} />
-      )}
-      {!isLeftover && cookedMeal.needsFreezing && (
-        <Notice icon={Snowflake} accent="calm" message={t('nutrition.freeze.message')} />
-      )}
     </Section>
   );
 }

@@ -11,17 +11,20 @@ import type { MealProps } from './MealRow';
 
 /** Marks a meal that is still to be cooked if it makes leftovers, or has an ingredient to freeze. */
 export function CookingTags({ date, item }: MealProps) {
-  const cookedMeal = useMember(({ member, catalog }) =>
-    item.done || item.leftoverOf ? undefined : findCookedMeal(member, date, item.id, catalog),
-  );
-  if (!cookedMeal) return null;
-  const hasLeftovers = cookedMeal.leftovers.length > 0;
-  if (!hasLeftovers && !cookedMeal.needsFreezing) return null;
+  const { hasLeftovers, needsFreezing } = useMember(({ member, today, catalog }) => {
+    const isUncooked = date >= today && !item.done && !item.leftoverOf;
+    const cookedMeal = isUncooked ? findCookedMeal(member, date, item.id, catalog) : undefined;
+    return {
+      hasLeftovers: cookedMeal !== undefined && cookedMeal.leftovers.length > 0,
+      needsFreezing: date > today && cookedMeal?.needsFreezing,
+    };
+  });
+  if (!hasLeftovers && !needsFreezing) return null;
 
   return (
     <View className="flex-row flex-wrap gap-1 pt-1">
       {hasLeftovers && <Tag icon={CookingPot} accent="streak" label={t('nutrition.leftovers.tag')} />}
-      {cookedMeal.needsFreezing && <Tag icon={Snowflake} accent="calm" label={t('nutrition.freeze.title')} />}
+      {needsFreezing && <Tag icon={Snowflake} accent="calm" label={t('nutrition.freeze.title')} />}
     </View>
   );
 }

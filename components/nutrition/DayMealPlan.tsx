@@ -17,7 +17,7 @@ import { DayTotals } from './DayTotals';
 import { MealsOffState } from './FoodSettingsLink';
 import { MealList } from './MealList';
 import type { MealProps } from './MealRow';
-import { PrepNotice } from './PrepNotice';
+import { PrepReminder } from './PrepReminder';
 import { ShoppingListLink } from './ShoppingListLink';
 import { SwapMealButton } from './SwapMealButton';
 import { TickableMealRow } from './TickableMealRow';
@@ -52,7 +52,7 @@ function TodayMeals() {
       <Section title={t('common.today')}>
         <MealList date={today} Row={DayMealRow} />
       </Section>
-      <PrepNotice />
+      <PrepReminder />
       <DayTotals date={today} />
       <Text variant="small" color="muted">
         {t('nutrition.portionNote')}

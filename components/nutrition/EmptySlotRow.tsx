@@ -15,7 +15,9 @@ import { getMealLabel } from './mealText';
 
 export function EmptySlotRow({ date, emptySlot }: { date: DateKey; emptySlot: EmptyMealSlot }) {
   const dispatch = useMember((state) => state.dispatch);
-  const isChangeable = useMember(({ summary, today }) => isMealChangeDate(summary, date, today));
+  const canUndoSkip = useMember(
+    ({ actor, summary, today }) => actor === 'member' && isMealChangeDate(summary, date, today),
+  );
   const mealLabel = getMealLabel(emptySlot);
   const undoButton = (
     <Button
@@ -36,7 +38,7 @@ export function EmptySlotRow({ date, emptySlot }: { date: DateKey; emptySlot: Em
       title={mealLabel}
       titleColor="muted"
       subtitle={t(`nutrition.emptySlot.${emptySlot.reason}`)}
-      trailing={emptySlot.reason === 'skipped' && isChangeable && undoButton}
+      trailing={emptySlot.reason === 'skipped' && canUndoSkip && undoButton}
     />
   );
 }

@@ -21,6 +21,7 @@ import { formatAllergens } from './mealText';
 import { RecipeIllustration } from './RecipeIllustration';
 import { RecipeWarnings } from './RecipeWarnings';
 import { ScaledRecipe } from './ScaledRecipe';
+import { ReheatingAdvice, StorageAdvice } from './StorageAdvice';
 
 /** With `plannedMeal`, the quantities start at the batch that she cooks for it. */
 export function RecipeBody({ recipe, plannedMeal }: { recipe: Recipe; plannedMeal?: MealProps }) {
@@ -45,6 +46,11 @@ export function RecipeBody({ recipe, plannedMeal }: { recipe: Recipe; plannedMea
       <RecipeWarnings recipe={recipe} />
       {plannedMeal && cookedMeal && servings > 1 && (
         <BatchSummary item={plannedMeal.item} cookedMeal={cookedMeal} />
+      )}
+      {plannedMeal?.item.leftoverOf ? (
+        <ReheatingAdvice recipe={recipe} />
+      ) : (
+        cookedMeal && <StorageAdvice cookedMeal={cookedMeal} />
       )}
       <ScaledRecipe key={servings} recipe={recipe} initialServings={servings}>
         <Notice

@@ -25,6 +25,7 @@ interface SwapMealSheetProps extends MealProps {
 
 export function SwapMealSheet({ date, item, onChanged, onClose }: SwapMealSheetProps) {
   const dispatch = useMember((state) => state.dispatch);
+  const canSkip = useMember(({ actor }) => actor === 'member');
   const recipes = useMember(({ member, catalog }) => listSwapRecipes(member, date, item, catalog));
   const cookedMeal = useMember(({ member, catalog }) => findCookedMeal(member, date, item.id, catalog));
   const [shownCount, setShownCount] = useState(SWAP_CHOICE_COUNT);
@@ -40,11 +41,13 @@ export function SwapMealSheet({ date, item, onChanged, onClose }: SwapMealSheetP
       title={t('nutrition.swap.title', { meal: getMealLabel(item).toLowerCase() })}
       onClose={onClose}
       footer={
-        <Button
-          variant="neutral"
-          label={t('nutrition.skip.thisMeal')}
-          onPress={() => changeMeal(createSkipMealAction(date, item, true))}
-        />
+        canSkip && (
+          <Button
+            variant="neutral"
+            label={t('nutrition.skip.thisMeal')}
+            onPress={() => changeMeal(createSkipMealAction(date, item, true))}
+          />
+        )
       }
     >
       <Text variant="small" color="muted">

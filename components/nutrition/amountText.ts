@@ -1,6 +1,6 @@
 import type { Amount } from '@/domain/cooking/amounts';
 import { t } from '@/locales';
-import { formatQuantity } from '@/locales/format';
+import { capitalizeFirstLetter, formatQuantity } from '@/locales/format';
 
 /** A fraction below 1 takes the singular, as in "½ cup". */
 function getPluralCount(quantity: number): number {
@@ -23,5 +23,5 @@ export function formatServings(servings: number): string {
 }
 
 export function formatIngredientName(name: string): string {
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return capitalizeFirstLetter(name);
 }

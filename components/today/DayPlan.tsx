@@ -4,7 +4,7 @@ import { Fragment, type ReactNode } from 'react';
 import { ActivitySection } from '@/components/activity/ActivitySection';
 import { DayHabitList } from '@/components/habits/DayHabitList';
 import { MealList } from '@/components/nutrition/MealList';
-import { PrepNotice } from '@/components/nutrition/PrepNotice';
+import { PrepReminder } from '@/components/nutrition/PrepReminder';
 import { TickableMealRow } from '@/components/nutrition/TickableMealRow';
 import { ListGroup } from '@/components/ui/layout/List';
 import type { DateKey } from '@/domain/dates';
@@ -53,7 +53,7 @@ export function DayPlan({ date, notice, afterHabits, onPickUp }: DayPlanProps) {
       <ItemSection date={date} type="meal" title={t('today.meals')}>
         {isToday ? <MealsCard date={date} /> : <MealList date={date} Row={TickableMealRow} />}
       </ItemSection>
-      {isToday && <PrepNotice />}
+      {isToday && <PrepReminder />}
       <ItemSection
         date={date}
         type="meditation"

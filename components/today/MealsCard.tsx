@@ -27,9 +27,9 @@ export function MealsCard({ date }: { date: DateKey }) {
       ) : (
         <ListRow leading={<IconSquare icon={Utensils} accent="streak" />} title={t('today.mealsDone')} />
       )}
-      <View className="flex-row items-start">
+      <View className="flex-row flex-wrap">
         {meals.map((item) => (
-          <View key={item.id} className="min-w-11 shrink grow">
+          <View key={item.id} className="min-w-11 grow">
             <ItemTick date={date} item={item} caption={getMealLabel(item)} />
           </View>
         ))}

@@ -48,16 +48,16 @@ export const nutrition = {
     title: 'Leftovers',
     tag: 'Makes leftovers',
     source: 'Leftovers from {{weekday}}’s {{meal}}',
-    cooling: {
-      general:
-        'Cool what you’re keeping, cover it and have it in the fridge within two hours. Eat it within two days.',
-      rice: 'Cool what you’re keeping, cover it and have it in the fridge within an hour. Rice keeps for one day only.',
-    },
-    reheating: {
-      general:
-        'Keep it in the fridge until you eat. If you’re having it hot, reheat it only once, until it’s steaming all the way through.',
-      rice: 'Eat rice within a day of cooking, and keep it in the fridge until then. If you’re having it hot, reheat it only once, until it’s steaming all the way through.',
-    },
+    cooling_one:
+      'Cool what you’re keeping, cover it and have it in the fridge within two hours. Eat it by the next day.',
+    cooling_other:
+      'Cool what you’re keeping, cover it and have it in the fridge within two hours. Eat it within {{count}} days.',
+    riceCooling:
+      'Cool what you’re keeping, cover it and have it in the fridge within an hour. Rice keeps for one day only.',
+    reheating:
+      'Keep it in the fridge until you eat. If you’re having it hot, reheat it only once, until it’s steaming all the way through.',
+    riceReheating:
+      'Eat rice within a day of cooking, and keep it in the fridge until then. If you’re having it hot, reheat it only once, until it’s steaming all the way through.',
   },
   freeze: {
     title: 'Buy and freeze',

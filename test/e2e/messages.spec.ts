@@ -187,7 +187,7 @@ test('a coach swaps a member’s workout and meal, and the member sees it at onc
   await expect(getText(secondPage, 'Chosen by your coach')).toBeVisible();
 
   await expect(getText(secondPage, title)).toBeVisible();
-  await getButton(page, /Breakfast Swap$/).click();
+  await getButton(page, `Swap ${title}`).click();
   await getButton(getSheet(page), /Vegan/).first().click();
   await expect(getText(secondPage, title)).toBeHidden();
 });

@@ -1,11 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
+import { ALLERGENS } from '@/domain/catalog/vocabulary';
 import { listCookedMeals } from '@/domain/meals/cooking';
 import { listSwapRecipes } from '@/domain/meals/swaps';
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 
-import { fillField, launchAsMember, launchOnDay, openRoute, pressControl, toggleSwitch } from './support/app';
+import {
+  fillField,
+  launchAsMember,
+  launchBeforeOnboarding,
+  launchOnDay,
+  openRoute,
+  pressControl,
+  toggleSwitch,
+} from './support/app';
 import { flushOutbox, launchWithServer } from './support/server';
 
 const pressButton = (name) => pressControl('button', name);
@@ -14,6 +23,19 @@ const findRecipe = (predicate) => catalog.recipes.list().find(predicate);
 function openPlannedMeal({ date, item }) {
   return openRoute(`/recipes/${item.refId}?date=${date}&itemId=${item.id}`);
 }
+
+test('allergens chosen in onboarding reach her profile', async () => {
+  await launchBeforeOnboarding();
+  await pressControl('checkbox', /Build muscle/);
+  for (let step = 1; step < 4; step += 1) await pressButton('Continue');
+  await pressButton(/^Allergies and intolerances/);
+  await pressControl('checkbox', 'Sesame');
+  await pressButton('Done');
+  await pressButton('Build my plan');
+  await pressButton('Settings');
+
+  expect(screen.getByText('Anything · Avoiding sesame')).toBeVisible();
+});
 
 test('the food page saves her allergens, household size and planned meals', async () => {
   const server = await launchWithServer();
@@ -65,6 +87,12 @@ describe('the day view', () => {
     expect(screen.getByText('Eaten so far')).toBeVisible();
     expect(screen.getByText(String(Math.round(catalog.recipes.find(refId).kcal * servings)))).toBeVisible();
     expect(screen.getByText('Still planned')).toBeVisible();
+  });
+
+  test('a slot that no recipe suits gives its reason', async () => {
+    await openDayView(createLocalMember({ diet: 'highProtein', avoidedAllergens: [...ALLERGENS] }));
+
+    expect(screen.getAllByText(/no recipe safely fits/)[0]).toBeVisible();
   });
 
   test('with no planned meals, it links to the food page', async () => {

@@ -1,6 +1,7 @@
 import Moon from 'lucide-react-native/icons/moon';
 
-import { Notice } from '@/components/ui/feedback/Notice';
+import { IconSquare } from '@/components/ui/display/Icon';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { addDays } from '@/domain/dates';
 import { listCookedMeals, type CookedMeal } from '@/domain/meals/cooking';
 import { useMember } from '@/hooks/member/useMember';
@@ -14,7 +15,7 @@ function listPrepTasks({ recipe: { title, isOvernight }, needsFreezing }: Cooked
 }
 
 /** Lists what she must do this evening for tomorrow's meals. */
-export function PrepNotice() {
+export function PrepReminder() {
   const tasks = useMember(({ member, today, catalog }) => {
     const tomorrow = addDays(today, 1);
     return listCookedMeals(member, tomorrow, catalog)
@@ -22,5 +23,13 @@ export function PrepNotice() {
       .flatMap(listPrepTasks);
   });
   if (tasks.length === 0) return null;
-  return <Notice icon={Moon} accent="calm" title={t('nutrition.prep.title')} message={tasks.join('\n')} />;
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<IconSquare icon={Moon} accent="calm" />}
+        title={t('nutrition.prep.title')}
+        subtitle={tasks.join('\n')}
+      />
+    </ListGroup>
+  );
 }
