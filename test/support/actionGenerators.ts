@@ -34,6 +34,7 @@ const PROFILE_CHANGES = [
   { pregnancyStatus: 'postnatal', birthDate: '2026-12-20', hadCaesarean: true },
   { leaderboardVisible: false, displayName: 'Renamed' },
 ];
+const ONBOARDING_CHANGES = PROFILE_CHANGES.filter(({ ownedWeightsKg }) => !ownedWeightsKg);
 const HABIT_CHANGES = [
   { title: 'Renamed' },
   { goal: { kind: 'count', target: 2, unit: 'glasses' } },
@@ -86,7 +87,7 @@ function generateTick(view, type) {
  */
 export const ACTION_GENERATORS = {
   completeOnboarding: ({ pick }) => ({
-    answers: buildOnboardingAnswers(pick(PROFILE_CHANGES)),
+    answers: buildOnboardingAnswers(pick(ONBOARDING_CHANGES)),
     deviceUnits: pick(['metric', 'imperial']),
   }),
   updateProfile: ({ pick }) => ({ changes: pick(PROFILE_CHANGES), keepsProgram: !pick(MOSTLY_TRUE) }),
