@@ -43,8 +43,21 @@ it('keeps the batch of an eaten meal', () => {
 it.each([
   [0, false],
   [4, true],
+  [7, true],
 ])('sets needsFreezing of fresh chicken cooked on day %d to %s', (day, needsFreezing) => {
   const member = createCookForFour();
   swapMeal(member, day, 'dinner', ({ ingredients }) => ingredients[0].id === 'chickenBreast');
   expect(findDinnerBatch(member, day).needsFreezing).toBe(needsFreezing);
+});
+
+it.each([
+  [5, true],
+  [7, false],
+])("sets needsFreezing of day 9's fresh chicken, ticked on day %d, to %s", (day, needsFreezing) => {
+  const member = createCookForFour();
+  swapMeal(member, 9, 'dinner', ({ ingredients }) => ingredients[0].id === 'chickenBreast');
+  const tick = { type: 'tickShoppingItem', weekStart: getDate(7), productId: 'chickenBreast', quantity: 900 };
+  member.applyAction(tick, { day });
+  member.applyAction({ type: 'openDay' }, { day: 8 });
+  expect(findDinnerBatch(member, 9).needsFreezing).toBe(needsFreezing);
 });

@@ -4,10 +4,13 @@ import { listMealWeekDates } from './week';
 import type { Catalog } from '../catalog/catalog';
 import type { Recipe } from '../catalog/schema';
 import { sumBy } from '../collections';
-import type { DateKey } from '../dates';
+import { countDaysBetween, getEarlierDate, getWeekStart, type DateKey } from '../dates';
 import type { Profile } from '../member/profile';
-import type { MealItem, Member } from '../member/types';
+import type { MealItem, Member, Summary } from '../member/types';
 import { listPlannedDays } from '../schedule/dayPlan';
+import { getLatestOpenedDate } from '../schedule/horizon';
+import { getProductUsage } from '../shopping/products';
+import { listWeekTicks } from '../shopping/ticks';
 
 export interface DatedMeal {
   date: DateKey;
@@ -19,7 +22,7 @@ export interface CookedMeal extends DatedMeal {
   /** The whole batch: her portion and her household's, at this meal and at its `leftovers`. */
   servings: number;
   leftovers: DatedMeal[];
-  /** True if its fresh meat or fish does not keep from the week's first date until `date`. */
+  /** True if its fresh meat or fish does not keep from its purchase until `date`. */
   needsFreezing: boolean;
 }
 
@@ -42,9 +45,25 @@ export function countMealServings({ id, servings }: MealItem, { dinnerHouseholdS
   return servings + (id === getMealItemId('dinner') ? dinnerHouseholdSize - 1 : 0);
 }
 
+/** A product is bought on the date of its tick. Without one, assume the week's first date, or today if that is earlier. */
+function hasIngredientToFreeze(
+  summary: Summary,
+  recipe: Recipe,
+  cookingDate: DateKey,
+  catalog: Catalog,
+): boolean {
+  const ticks = listWeekTicks(summary.shoppingTicks, getWeekStart(cookingDate));
+  const [firstDate = cookingDate] = listMealWeekDates(summary, cookingDate);
+  const assumedDate = getEarlierDate(firstDate, getLatestOpenedDate(summary));
+  return recipe.ingredients.some((line) => {
+    const { product } = getProductUsage(line, 1, catalog);
+    const purchaseDate = ticks.find(({ productId }) => productId === product.id)?.date ?? assumedDate;
+    return isFreezingRequired(product, countDaysBetween(purchaseDate, cookingDate));
+  });
+}
+
 /** What she cooks in the meal week of `date`, in order, whether or not she has eaten it. */
 export function listCookedMeals(member: Member, date: DateKey, catalog: Catalog): CookedMeal[] {
-  const weekDates = listMealWeekDates(member.summary, date);
   const weekMeals = listWeekMeals(member, date, catalog);
 
   return weekMeals.flatMap((meal) => {
@@ -56,7 +75,7 @@ export function listCookedMeals(member: Member, date: DateKey, catalog: Catalog)
       recipe,
       servings: sumBy([meal, ...leftovers], ({ item }) => countMealServings(item, member.summary.profile)),
       leftovers,
-      needsFreezing: isFreezingRequired(recipe, weekDates.indexOf(meal.date), catalog),
+      needsFreezing: hasIngredientToFreeze(member.summary, recipe, meal.date, catalog),
     };
   });
 }

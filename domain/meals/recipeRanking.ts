@@ -73,7 +73,10 @@ function isMainCourse(course: Course): boolean {
 
 function getCookingCost(recipe: Recipe, { course, dayIndexes }: RecipeRequest, catalog: Catalog): number {
   const cookingDayIndexes = listCookingDayIndexes(recipe, dayIndexes);
-  const needsFreezing = cookingDayIndexes.some((dayIndex) => isFreezingRequired(recipe, dayIndex, catalog));
+  const storageDays = cookingDayIndexes.at(-1) ?? 0;
+  const needsFreezing = recipe.ingredients.some(({ id }) =>
+    isFreezingRequired(catalog.ingredients.find(id), storageDays),
+  );
   return (
     recipe.prepMinutes * cookingDayIndexes.length * COSTS.cookingMinute +
     (isMainCourse(course) && cookingDayIndexes.length > 1 ? COSTS.noLeftovers : 0) +

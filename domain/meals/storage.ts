@@ -1,18 +1,16 @@
-import type { Catalog } from '../catalog/catalog';
 import type { Recipe } from '../catalog/schema';
 
-/** True if fresh meat or fish of `recipe`, bought on the week's first day, does not keep until `dayIndex`. */
-export function isFreezingRequired(recipe: Recipe, dayIndex: number, catalog: Catalog): boolean {
-  return recipe.ingredients.some(
-    ({ id }) => dayIndex > (catalog.ingredients.find(id)?.fridgeDays ?? Infinity),
-  );
+/** True if `food` does not keep in the fridge for `storageDays` after its purchase. */
+export function isFreezingRequired(food: { fridgeDays?: number } | undefined, storageDays: number): boolean {
+  return food?.fridgeDays !== undefined && storageDays > food.fridgeDays;
 }
 
 /** Those of the ascending `dayIndexes` on which `recipe` must be cooked. Leftovers cover the others. */
 export function listCookingDayIndexes({ keepDays }: Recipe, dayIndexes: number[]): number[] {
   const cookingDayIndexes: number[] = [];
   for (const dayIndex of dayIndexes) {
-    if (dayIndex > (cookingDayIndexes.at(-1) ?? -Infinity) + keepDays) cookingDayIndexes.push(dayIndex);
+    const lastIndex = cookingDayIndexes.at(-1);
+    if (lastIndex === undefined || dayIndex > lastIndex + keepDays) cookingDayIndexes.push(dayIndex);
   }
   return cookingDayIndexes;
 }

@@ -5,6 +5,7 @@ import { compareStrings, groupByKey, listUnique, sumBy } from '../collections';
 import { measureWeight, type Amount } from '../cooking/amounts';
 import { getNameForCount } from '../cooking/ingredients';
 import { addDays, countDaysBetween, getEarlierDate, getLaterDate, type DateKey } from '../dates';
+import { isFreezingRequired } from '../meals/storage';
 import type { Units } from '../progress/measures';
 import {
   getProductUsage,
@@ -13,7 +14,7 @@ import {
   type Product,
   type ProductUsage,
 } from './products';
-import type { ShoppingTick } from './ticks';
+import { listWeekTicks, type ShoppingTick } from './ticks';
 
 export interface ShoppingItem {
   product: Product;
@@ -65,8 +66,9 @@ function findFreezing(
   purchaseDate: DateKey,
   units: Units,
 ): ShoppingItem['freezing'] {
-  const { fridgeDays = Infinity } = product;
-  const lateUsages = usages.filter(({ date }) => countDaysBetween(purchaseDate, date) > fridgeDays);
+  const lateUsages = usages.filter(({ date }) =>
+    isFreezingRequired(product, countDaysBetween(purchaseDate, date)),
+  );
   if (lateUsages.length === 0) return null;
   const dates = listUnique(lateUsages.map(({ date }) => date));
   if (lateUsages.length === usages.length) return { dates, amount: null };
@@ -114,7 +116,7 @@ function groupByAisle(items: ShoppingItem[]): ShoppingAisle[] {
 /** Covers the rest of the week from the date of her first tick, or from today if she has ticked nothing. */
 export function buildShoppingList(input: ShoppingListInput): ShoppingList {
   const { weekStart, cookedMeals, today, catalog } = input;
-  const ticks = input.ticks.filter((tick) => tick.weekStart === weekStart && tick.quantity > 0);
+  const ticks = listWeekTicks(input.ticks, weekStart);
   const firstDate = getLaterDate(weekStart, ticks.map(({ date }) => date).reduce(getEarlierDate, today));
 
   const usages = cookedMeals

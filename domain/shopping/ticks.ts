@@ -15,6 +15,11 @@ export interface ShoppingTick {
 
 export const MAX_SHOPPING_TICKS = 400;
 
+/** The ticks of one week's list, without those that she has unticked. */
+export function listWeekTicks(ticks: ShoppingTick[], weekStart: DateKey): ShoppingTick[] {
+  return ticks.filter((tick) => tick.weekStart === weekStart && tick.quantity > 0);
+}
+
 /**
  * Keeps the ticks of the latest week and the one before it, so the summary does not grow with her history. The
  * result is sorted and truncated independently of the order of arrival.
