@@ -1,11 +1,15 @@
+import { router } from 'expo-router';
+
 import { THEME_ICONS } from '@/components/meditation/themeIcons';
+import { IconSquare } from '@/components/ui/display/Icon';
+import { ListRow } from '@/components/ui/layout/List';
 import type { DateKey } from '@/domain/dates';
 import type { ScheduleItem } from '@/domain/member/types';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
 
-import { TickableRow } from './TickableRow';
+import { ItemTick } from './ItemTick';
 
 export interface ItemProps {
   date: DateKey;
@@ -15,15 +19,14 @@ export interface ItemProps {
 export function MeditationRow({ date, item }: ItemProps) {
   const meditation = useMember(({ catalog }) => catalog.meditations.find(item.refId));
   return (
-    <TickableRow
-      date={date}
-      item={item}
-      icon={THEME_ICONS[meditation?.theme ?? 'calm']}
-      accent="calm"
+    <ListRow
+      leading={<IconSquare icon={THEME_ICONS[meditation?.theme ?? 'calm']} accent="calm" />}
+      title={item.title}
       subtitle={
         meditation && joinDetails(t(`terms.theme.${meditation.theme}`), formatMinutes(meditation.minutes))
       }
-      path={`/meditations/${item.refId}`}
+      trailing={<ItemTick date={date} item={item} />}
+      onPress={() => router.push(`/meditations/${item.refId}`)}
     />
   );
 }

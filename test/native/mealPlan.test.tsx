@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { ALLERGENS } from '@/domain/catalog/vocabulary';
 import { listCookedMeals } from '@/domain/meals/cooking';
 import { listSwapRecipes } from '@/domain/meals/swaps';
-import { catalog } from '@/test/support/catalog';
+import { catalog, createTestCatalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 
 import {
@@ -90,7 +89,13 @@ describe('the day view', () => {
   });
 
   test('a slot that no recipe suits gives its reason', async () => {
-    await openDayView(createLocalMember({ diet: 'highProtein', avoidedAllergens: [...ALLERGENS] }));
+    const recipes = catalog.recipes.list().filter(({ category }) => category !== 'snack');
+    const member = createLocalMember();
+    member.applyAction(
+      { type: 'updateProfile', changes: { avoidedAllergens: ['milk'] } },
+      { time: '00:00', catalog: createTestCatalog({ recipes }) },
+    );
+    await openDayView(member);
 
     expect(screen.getAllByText(/no recipe safely fits/)[0]).toBeVisible();
   });

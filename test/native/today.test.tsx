@@ -21,7 +21,8 @@ const pressButton = (name) => pressControl('button', name);
 
 /** Launches with every item done but the first of `type`, and returns that item. */
 async function launchWithOneOpenItem(type) {
-  const member = createLocalMember();
+  // With two meals, ticking the last one earns no badge.
+  const member = createLocalMember({ plannedMealSlots: ['breakfast', 'lunch'] });
   const [openItem] = member.listItems(0, type);
   for (const item of member.readDay(0).items.filter(({ id }) => id !== openItem.id)) {
     member.applyAction(createTickAction(getDate(0), item, true), { time: '00:00' });
@@ -46,12 +47,13 @@ test.each([
   [true, 0],
 ])('with reduced motion %s, a tick animates the flower natively for %i ms', async (isReduced, duration) => {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isReduced);
-  const [habit] = (await launchAsMember()).listItems(0, 'habit');
+  const member = await launchAsMember();
+  const [habit] = member.listItems(0, 'habit');
   const timingSpy = jest.spyOn(Animated, 'timing');
   await pressControl('checkbox', habit.title);
 
   expect(timingSpy.mock.calls.map(([, config]) => config)).toContainEqual(
-    expect.objectContaining({ toValue: 1 / 8, duration, useNativeDriver: true }),
+    expect.objectContaining({ toValue: 1 / member.readDay(0).items.length, duration, useNativeDriver: true }),
   );
   timingSpy.mockRestore();
 });

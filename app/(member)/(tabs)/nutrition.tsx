@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useRef, useState } from 'react';
+import { View, type ScrollView } from 'react-native';
 
 import { DayMealPlan } from '@/components/nutrition/DayMealPlan';
 import { RecipeLibrary } from '@/components/nutrition/RecipeLibrary';
@@ -10,12 +10,21 @@ import { Screen } from '@/components/ui/layout/Screen';
 import { t } from '@/locales';
 
 const VIEWS = ['day', 'week', 'recipes'] as const;
+type NutritionView = (typeof VIEWS)[number];
 
 export default function NutritionScreen() {
-  const [view, setView] = useState<(typeof VIEWS)[number]>('day');
+  const [view, setView] = useState<NutritionView>('day');
+  const scrollRef = useRef<ScrollView>(null);
+
+  function selectView(nextView: NutritionView): void {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    setView(nextView);
+  }
+
   return (
     <Screen
       hasTabBar
+      scrollRef={scrollRef}
       isScrollable={view !== 'recipes'}
       header={
         <>
@@ -26,7 +35,7 @@ export default function NutritionScreen() {
               options={VIEWS}
               value={view}
               getLabel={(option) => t(`nutrition.views.${option}`)}
-              onChange={setView}
+              onChange={selectView}
             />
           </View>
         </>

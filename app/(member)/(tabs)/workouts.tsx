@@ -1,15 +1,13 @@
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { FilterBar } from '@/components/library/FilterBar';
 import { LibraryLinks } from '@/components/library/LibraryLinks';
 import { ResultCount } from '@/components/library/ResultCount';
 import { ShelfRow } from '@/components/library/ShelfRow';
 import { WorkoutFilterSheet } from '@/components/library/WorkoutFilterSheet';
 import { WorkoutGrid } from '@/components/library/WorkoutGrid';
 import { TabHeader } from '@/components/shell/TabHeader';
-import { Button } from '@/components/ui/controls/Button';
-import { Chip } from '@/components/ui/controls/Chip';
 import { Text } from '@/components/ui/display/Text';
 import { SearchField } from '@/components/ui/fields/SearchField';
 import { Screen } from '@/components/ui/layout/Screen';
@@ -57,24 +55,12 @@ export default function WorkoutsScreen() {
               onChange={(text) => update({ query: text })}
               onFocus={prepareIndex}
             />
-            <View className="flex-row flex-wrap gap-2">
-              <Button
-                size="compact"
-                variant={filters.length > 0 ? 'tinted' : 'neutral'}
-                icon={SlidersHorizontal}
-                label={
-                  filters.length > 0
-                    ? t('library.filtersInUse', { filterCount: filters.length })
-                    : t('library.filters')
-                }
-                onPress={() => setIsFiltering(true)}
-              />
-              <Chip
-                label={t('library.favourites')}
-                isSelected={isFavouritesOnly}
-                onPress={() => update({ isFavouritesOnly: !isFavouritesOnly })}
-              />
-            </View>
+            <FilterBar
+              filterCount={filters.length}
+              isFavouritesOnly={isFavouritesOnly}
+              onOpenFilters={() => setIsFiltering(true)}
+              onToggleFavourites={() => update({ isFavouritesOnly: !isFavouritesOnly })}
+            />
             <ResultCount
               text={t('library.workoutCount', { count: results.length })}
               onClear={isNarrowed ? clear : undefined}
