@@ -1,33 +1,34 @@
-import { addDays, type DateKey } from '../dates';
-import { isHabitDue } from './dueItems';
-import { listActiveHabits } from './memberHabits';
-import type { HistorySpan } from './weeks';
-import { createExcusedDayPredicate, getDigest, getHistoryIndex, isActiveDay } from '../member/history';
+import type { DateKey } from '../dates';
+import { isDueDay } from './dueItems';
+import { listHabits } from './memberHabits';
+import { listHabitWeeks, type HistorySpan } from './weeks';
+import { createExcusedDayPredicate, getHistoryIndex, isActiveDay } from '../member/history';
 import type { Summary } from '../member/types';
 
 const MIN_ABSENCE_MISSED_DAYS = 3;
 
-/** True if she had habits on `date`, but neither one of them nor a workout was due. */
-function isPlannedRestDay(summary: Summary, date: DateKey): boolean {
-  const habits = listActiveHabits(summary, date);
-  return (
-    habits.length > 0 &&
-    getDigest(summary, date).plannedWorkoutCount === 0 &&
-    !habits.some((habit) => isHabitDue(summary, habit, date))
-  );
+/** Returns a predicate on the indexes of `span`: true if she had habits, but neither one of them nor a workout was due. */
+function createRestDayPredicate(summary: Summary, span: HistorySpan): (historyIndex: number) => boolean {
+  const adoptedIndexes = new Set<number>();
+  const dueIndexes = new Set<number>();
+  for (const week of listHabits(summary).flatMap((habit) => listHabitWeeks(summary, habit, span))) {
+    for (const day of week) {
+      if (day.isAdopted) adoptedIndexes.add(day.historyIndex);
+      if (isDueDay(day, week)) dueIndexes.add(day.historyIndex);
+    }
+  }
+  return (index) =>
+    adoptedIndexes.has(index) && !dueIndexes.has(index) && !summary.history[index]?.plannedWorkoutCount;
 }
 
-/** True if a span of inactive days has three or more that are neither excused nor planned rest days. */
-function isAbsence(summary: Summary, { firstIndex, lastIndex }: HistorySpan): boolean {
-  if (lastIndex - firstIndex + 1 < MIN_ABSENCE_MISSED_DAYS) return false;
+/** True if a `span` of inactive days has three or more that are neither excused nor rest days. */
+function isAbsence(summary: Summary, span: HistorySpan): boolean {
+  const dayCount = span.lastIndex - span.firstIndex + 1;
+  if (dayCount < MIN_ABSENCE_MISSED_DAYS) return false;
   const isExcused = createExcusedDayPredicate(summary);
-  let missedDayCount = 0;
-  for (let index = firstIndex; index <= lastIndex; index += 1) {
-    if (!isExcused(index) && !isPlannedRestDay(summary, addDays(summary.joinedDate, index)))
-      missedDayCount += 1;
-    if (missedDayCount >= MIN_ABSENCE_MISSED_DAYS) return true;
-  }
-  return false;
+  const isRestDay = createRestDayPredicate(summary, span);
+  const indexes = Array.from({ length: dayCount }, (_, offset) => span.firstIndex + offset);
+  return indexes.filter((index) => !isExcused(index) && !isRestDay(index)).length >= MIN_ABSENCE_MISSED_DAYS;
 }
 
 /** True from her return after an absence until she next does something. */

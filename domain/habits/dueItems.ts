@@ -8,6 +8,7 @@ import {
   isScheduledDay,
   isWeeklyTargetDay,
   type HabitDay,
+  type HabitWeek,
 } from './weeks';
 import type { Day, MemberHabit, ScheduleItem, Summary } from '../member/types';
 import { getHabitItemId } from '../schedule/items';
@@ -30,12 +31,15 @@ function isPlannedDay(day: HabitDay): boolean {
 }
 
 /** A `weekly` habit is due only if the later days of the week are too few to reach its target. */
-export function isHabitDue(summary: Summary, habit: MemberHabit, date: DateKey): boolean {
-  const day = getHabitDay(summary, habit, date);
+export function isDueDay(day: HabitDay, week: HabitWeek): boolean {
   if (day.schedule.kind !== 'weekly') return isPlannedDay(day);
-  const week = getHabitWeek(summary, habit, date);
-  const laterDays = week.slice(getWeekdayIndex(date) + 1).filter(isWeeklyTargetDay);
+  const laterDays = week.filter((other) => other.historyIndex > day.historyIndex && isWeeklyTargetDay(other));
   return isWeeklyTargetDay(day) && countMissingTicks(week) > laterDays.length - countTicks(laterDays);
+}
+
+export function isHabitDue(summary: Summary, habit: MemberHabit, date: DateKey): boolean {
+  const week = getHabitWeek(summary, habit, date);
+  return isDueDay(week[getWeekdayIndex(date)] as HabitDay, week);
 }
 
 /** True if `habit` is unticked and planned on `date`, and a `weekly` one has no tick that week or is short of its target. */
