@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { createContext, use, useState } from 'react';
+import { createContext, memo, use, useState } from 'react';
 import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
@@ -28,10 +28,9 @@ const CalendarContext = createContext<CalendarProps | null>(null);
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const SAMPLE_WEEK = ['01', '02', '03', '04', '05', '06', '07'].map((day) => `2024-01-${day}`);
 
-function CalendarDay({ date: dateData }: { date?: DateData }) {
+const DayButton = memo(function DayButton({ date }: { date: string }) {
   const props = use(CalendarContext);
-  if (!props || !dateData) return null;
-  const date = dateData.dateString;
+  if (!props) return null;
   const isInRange = date >= props.minDate && date <= props.maxDate;
   const status = isInRange ? props.getStatus(date) : 'plain';
   return (
@@ -49,6 +48,11 @@ function CalendarDay({ date: dateData }: { date?: DateData }) {
       <DayCircle date={date} status={status} />
     </Pressable>
   );
+});
+
+/** The library renders every day again after mounting, with a new `date` object. */
+function CalendarDay({ date }: { date?: DateData }) {
+  return date ? <DayButton date={date.dateString} /> : null;
 }
 
 function WeekdayHeader() {
