@@ -110,6 +110,21 @@ describe('a skip', () => {
     expect(findMeal(member, 3, 'dinner')).toMatchObject({ refId, leftoverOf: null });
   });
 
+  it('of a swapped meal moves the chosen recipe to the slot of its leftovers', () => {
+    const member = createLocalMember();
+    const recipe = swapMeal(member, 0, 'dinner');
+    skipMeal(member, 0, 'dinner');
+    expect(findMeal(member, 1, 'lunch')).toMatchObject({ refId: recipe.id, leftoverOf: null });
+  });
+
+  it('of a swapped meal without leftovers keeps the meal that replaced them', () => {
+    const member = createLocalMember();
+    swapMeal(member, 1, 'dinner', ({ hasRice }) => hasRice);
+    const replacement = findMeal(member, 3, 'dinner');
+    skipMeal(member, 1, 'dinner');
+    expect(findMeal(member, 3, 'dinner')).toEqual(replacement);
+  });
+
   it('is undone to the swapped week', () => {
     const member = createLocalMember();
     swapMeal(member, 0, 'dinner');

@@ -6,7 +6,7 @@ import { listMealWeekDates } from './week';
 import type { Catalog } from '../catalog/catalog';
 import { addDays, getWeekStart, type DateKey } from '../dates';
 import { createEmptyDay } from '../member/emptyDay';
-import type { Day, MealItem, Member, Summary } from '../member/types';
+import type { Day, Member, Summary } from '../member/types';
 import { replaceItems } from '../schedule/items';
 import { countEffectiveEvents, mergeEventChanges } from '../schedule/planEvents';
 
@@ -24,7 +24,7 @@ export function createMealPlanner(
 ): (day: Day) => Day {
   const { joinedDate, planEvents } = summary;
   const menusByDate = new Map<DateKey, Menu>();
-  const mealsByDate = new Map<DateKey, MealItem[]>();
+  const plannedDaysByDate = new Map<DateKey, Day>();
 
   function getWeekContext(date: DateKey, eventCount = countEffectiveEvents(planEvents, date)): WeekContext {
     const profile = { ...summary.profile, ...mergeEventChanges(planEvents.slice(0, eventCount)) };
@@ -48,22 +48,25 @@ export function createMealPlanner(
     return menu;
   }
 
-  function getMeals(date: DateKey): MealItem[] {
-    return mealsByDate.get(date) ?? listMealItems(storedDays[date] ?? planMeals(createEmptyDay(date)));
+  function getPlannedDay(date: DateKey): Day {
+    return plannedDaysByDate.get(date) ?? storedDays[date] ?? planMeals(createEmptyDay(date));
   }
 
   function planMeals(day: Day): Day {
     const { date } = day;
     const earlierDates = listMealWeekDates(summary, date).filter((weekDate) => weekDate < date);
+    const earlierDays = earlierDates.map(getPlannedDay);
     const { meals, emptyMealSlots } = planDayMeals(day, {
       ...getWeekContext(date),
       date,
       dayIndex: earlierDates.length,
       menu: getMenu(date),
-      earlierMeals: earlierDates.map(getMeals),
+      earlierMeals: earlierDays.map(listMealItems),
+      earlierChoices: earlierDays.map(({ facts }) => facts.mealChoices),
     });
-    mealsByDate.set(date, meals);
-    return { ...replaceItems(day, 'meal', meals), emptyMealSlots };
+    const plannedDay = { ...replaceItems(day, 'meal', meals), emptyMealSlots };
+    plannedDaysByDate.set(date, plannedDay);
+    return plannedDay;
   }
 
   return planMeals;

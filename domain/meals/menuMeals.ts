@@ -2,11 +2,12 @@ import { createMealItem } from './items';
 import type { Menu } from './menu';
 import { rankRecipes, type WeekContext } from './recipeRanking';
 import { listCookingDayIndexes } from './storage';
+import { isRecipeSuitable } from './suitability';
 import { findMenuEntry, getTargetCourse, type MenuEntry } from './weekTemplate';
 import type { Recipe } from '../catalog/schema';
 import { findById } from '../collections';
 import { addDays, type DateKey } from '../dates';
-import type { MealItem, MealTarget } from '../member/types';
+import type { DayFacts, MealItem, MealTarget } from '../member/types';
 
 export interface DayContext extends WeekContext {
   date: DateKey;
@@ -15,6 +16,8 @@ export interface DayContext extends WeekContext {
   menu: Menu;
   /** The meals of the week's earlier days, by day index. */
   earlierMeals: MealItem[][];
+  /** The swaps of those days, including the swaps of skipped meals. */
+  earlierChoices: DayFacts['mealChoices'][];
 }
 
 /** The occurrences of `entry` before the context's day that share one cooking of `recipe` with it. */
@@ -36,9 +39,19 @@ function createLeftover(
   return { ...createMealItem(target, recipe, 'program'), leftoverOf };
 }
 
+/** The recipe to which the meal at `occurrence` was swapped, if it suits her profile. */
+function findChosenRecipe(
+  occurrence: MenuEntry['occurrences'][number],
+  context: DayContext,
+): Recipe | undefined {
+  const choice = findById(context.earlierChoices[occurrence.dayIndex] ?? [], occurrence.itemId);
+  const recipe = choice && context.catalog.recipes.find(choice.recipeId);
+  return recipe && isRecipeSuitable(recipe, context.profile) ? recipe : undefined;
+}
+
 /**
  * The meal that the menu gives `target`: leftovers of whatever its batch's first meal actually is, or else the
- * menu's recipe, freshly cooked. The caller must check it against her profile.
+ * batch's recipe, freshly cooked. The caller must check it against her profile.
  */
 export function findMenuMeal(target: MealTarget, context: DayContext): MealItem | undefined {
   const entry = findMenuEntry(context.dayIndex, target.id);
@@ -55,7 +68,13 @@ export function findMenuMeal(target: MealTarget, context: DayContext): MealItem 
   // A dinner is cooked at lunch only if she skipped it, since she then has its ingredients.
   const isSkippedDinner = occurrences.length > 0 && context.profile.plannedMealSlots.includes('dinner');
   const canCook = entry.course === getTargetCourse(target) || isSkippedDinner;
-  return canCook ? createMealItem(target, recipe, 'program') : undefined;
+  if (!canCook) return undefined;
+
+  const [skippedOccurrence] = occurrences;
+  const chosenRecipe = skippedOccurrence && findChosenRecipe(skippedOccurrence, context);
+  if (!chosenRecipe) return createMealItem(target, recipe, 'program');
+  const isLeftoverSlot = context.dayIndex - skippedOccurrence.dayIndex <= chosenRecipe.keepDays;
+  return isLeftoverSlot ? createMealItem(target, chosenRecipe, 'program') : undefined;
 }
 
 /** A freshly cooked meal for a `target` that the menu cannot fill. */
