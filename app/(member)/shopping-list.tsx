@@ -3,6 +3,7 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { HouseholdSizeLink } from '@/components/nutrition/FoodSettingsLink';
 import { AisleSection } from '@/components/shopping/AisleSection';
 import { ShareListButton } from '@/components/shopping/ShareListButton';
 import { formatListRange } from '@/components/shopping/shoppingText';
@@ -49,6 +50,7 @@ export default function ShoppingListScreen() {
         getLabel={(option) => t(option > today ? 'shopping.weeks.next' : 'shopping.weeks.current')}
         onChange={setSelectedDate}
       />
+      <HouseholdSizeLink />
       {items.length === 0 ? (
         <EmptyState
           icon={ShoppingBasket}

@@ -18,6 +18,20 @@ export function FoodSettingsLink() {
   );
 }
 
+/** Shows `dinnerHouseholdSize`, which onboarding does not ask for, and opens its setting. */
+export function HouseholdSizeLink() {
+  const count = useMember(({ profile }) => profile.dinnerHouseholdSize);
+  return (
+    <ListGroup>
+      <ListRow
+        title={t('food.household.title')}
+        value={t('food.household.size', { count })}
+        onPress={openFoodSettings}
+      />
+    </ListGroup>
+  );
+}
+
 export function MealsOffState() {
   return (
     <EmptyState

@@ -7,7 +7,13 @@ import { formatMinutes, joinDetails } from '@/locales/format';
 import { RecipeIllustration } from './RecipeIllustration';
 import { RecipeWarnings } from './RecipeWarnings';
 
-export function RecipeRow({ recipe, onPress }: { recipe: Recipe; onPress: () => void }) {
+interface RecipeRowProps {
+  recipe: Recipe;
+  hasChevron?: boolean;
+  onPress: () => void;
+}
+
+export function RecipeRow({ recipe, hasChevron, onPress }: RecipeRowProps) {
   const { category, title, prepMinutes, kcal, diets } = recipe;
   return (
     <ListRow
@@ -19,6 +25,7 @@ export function RecipeRow({ recipe, onPress }: { recipe: Recipe; onPress: () => 
         recipe.isOvernight && t('nutrition.overnight'),
         t('nutrition.kcal', { kcal }),
       )}
+      hasChevron={hasChevron}
       onPress={onPress}
     >
       {diets.length > 0 && (

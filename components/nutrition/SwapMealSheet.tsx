@@ -60,6 +60,7 @@ export function SwapMealSheet({ date, item, onChanged, onClose }: SwapMealSheetP
           <RecipeRow
             key={recipe.id}
             recipe={recipe}
+            hasChevron={false}
             onPress={() => changeMeal(createSwapMealAction(date, item, recipe.id))}
           />
         ))}

@@ -7,6 +7,7 @@ export const food = {
     summary: 'Avoiding {{allergens}}',
   },
   household: {
+    title: 'Dinner for',
     question: 'How many do you cook dinner for?',
     size_one: 'Just me',
     size_other: '{{count}}, including me',

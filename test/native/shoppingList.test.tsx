@@ -35,6 +35,13 @@ test('a tick made offline survives a restart', async () => {
   expect(screen.getByRole('checkbox', { name: SALMON_ROW })).toBeChecked();
 });
 
+test('the household size row opens the food settings', async () => {
+  await openShoppingList();
+  await pressControl('button', 'Just me');
+
+  expect(await screen.findByText('How many do you cook dinner for?')).toBeOnTheScreen();
+});
+
 test('ticking a reopened item clears its shortfall', async () => {
   const member = createMemberWithSalmon({ dinnerHouseholdSize: 4 });
   member.applyAction({ type: 'tickShoppingItem', weekStart: getDate(0), productId: 'salmon', quantity: 1 });
