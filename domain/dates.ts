@@ -35,7 +35,7 @@ export function getLocalDate({ at, utcOffsetMinutes, heldDate }: Omit<Moment, 'z
 
 /** A date can still be finished for this long after its midnight. */
 const GRACE_PERIOD_HOURS = 3;
-const GRACE_PERIOD_MS = GRACE_PERIOD_HOURS * HOUR_MS;
+export const GRACE_PERIOD_MS = GRACE_PERIOD_HOURS * HOUR_MS;
 /** `HH:mm` on the 24-hour clock. */
 export const GRACE_PERIOD_END_TIME = `${String(GRACE_PERIOD_HOURS).padStart(2, '0')}:00`;
 

@@ -7,6 +7,7 @@ export const MAX_CALLS_PER_MINUTE = {
   adjustPlan: 120,
   markThreadRead: 120,
   markNoReplyNeeded: 120,
+  dismissAlerts: 120,
   getThreadClosureReason: 120,
   sendMessage: 60,
   backfillUnreadCounts: 10,

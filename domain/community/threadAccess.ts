@@ -12,6 +12,10 @@ export function canAccessThread({ readerIds, coverGrant }: Thread, user: ThreadU
   return readerIds.includes(user.id) || (user.isCoach && coverGrant?.staffIds.includes(user.id) === true);
 }
 
+export function isAssignedStaff({ coaching, readerIds }: Thread, userId: string): boolean {
+  return coaching !== null && coaching.memberId !== userId && readerIds.includes(userId);
+}
+
 /** The lowest sequence that `userId` may read, given that she can access the thread. */
 export function getFirstReadableSequence({ readerIds, coverGrant }: Thread, userId: string): number {
   return coverGrant && !readerIds.includes(userId) ? coverGrant.firstSequence : 1;

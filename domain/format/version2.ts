@@ -99,7 +99,13 @@ function migrateRecipe(recipe: Recipe): Recipe {
 /** From release 1.0 to 1.1. To add a stored field, make it required in its type and give its default here. */
 export const STEP_TO_VERSION_2: MigrationStep = {
   documents: {
-    users: (account) => addDefaults(account, { hasUnreadCounts: false, consent: null, suspendedAt: null }),
+    users: (account) =>
+      addDefaults(account, {
+        hasUnreadCounts: false,
+        alertDismissals: { trainer: {}, nutritionist: {} },
+        consent: null,
+        suspendedAt: null,
+      }),
     members: migrateSummary,
     days: migrateDay,
     progress: (year) => addDefaults(year, { encodedSetLogs: encodeSetLogs([]) }),

@@ -1,5 +1,6 @@
 import { FORMAT_VERSION } from '../limits';
 import type { Consent } from './consent';
+import type { AlertDismissals } from '../roster/types';
 
 export const SPECIALTIES = ['trainer', 'nutritionist'] as const;
 export type Specialty = (typeof SPECIALTIES)[number];
@@ -19,6 +20,7 @@ export interface Account {
   isOnboarded: boolean;
   coachId: string | null;
   nutritionistId: string | null;
+  alertDismissals: Record<Specialty, AlertDismissals>;
   entitlements: string[];
   /** False for a version 1 account until `backfillUnreadCounts` has run for it. */
   hasUnreadCounts: boolean;
@@ -40,6 +42,7 @@ export function createAccount(email: string, createdAt: number): Account {
     isOnboarded: false,
     coachId: null,
     nutritionistId: null,
+    alertDismissals: { trainer: {}, nutritionist: {} },
     entitlements: [],
     hasUnreadCounts: true,
     hiddenUserIds: [],

@@ -14,6 +14,7 @@ export const EMPTY_DIGEST: DayDigest = {
   plannedWorkoutDoneCount: 0,
   styles: [],
   habitIds: [],
+  efforts: [],
 };
 
 export function countPickedUpWorkouts({ pickedUpIds, pickedUpCount = 0 }: Day): number {
@@ -42,6 +43,7 @@ export function createDigest(day: Day): DayDigest {
     habitIds: listDoneItems('habit')
       .map((item) => item.refId)
       .sort(),
+    efforts: trainingLogs.flatMap((log) => log.effort ?? []),
   };
 }
 

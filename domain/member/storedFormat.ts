@@ -31,6 +31,7 @@ type EncodedDigest = [
   plannedWorkoutDoneCount: number,
   styleIndexes: number[],
   habitIndexes: number[],
+  ...efforts: number[],
 ];
 
 function encodeDigest(digest: DayDigest, keys: string[]): EncodedDigest {
@@ -43,6 +44,7 @@ function encodeDigest(digest: DayDigest, keys: string[]): EncodedDigest {
     digest.plannedWorkoutDoneCount,
     digest.styles.map((style) => keys.indexOf(style)),
     digest.habitIds.map((habitId) => keys.indexOf(habitId)),
+    ...digest.efforts,
   ];
 }
 
@@ -56,6 +58,7 @@ function decodeDigest(encoded: EncodedDigest, keys: string[]): DayDigest {
     plannedWorkoutDoneCount: encoded[5],
     styles: encoded[6].map((index) => keys[index] as WorkoutStyle),
     habitIds: encoded[7].map((index) => keys[index] as string),
+    efforts: encoded.slice(8) as number[],
   };
 }
 

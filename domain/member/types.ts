@@ -194,6 +194,8 @@ export interface DayDigest {
   plannedWorkoutDoneCount: number;
   styles: WorkoutStyle[];
   habitIds: string[];
+  /** The ratings of her rated workouts. Empty for a day that format version 1 last saved. */
+  efforts: number[];
 }
 
 /** A workout that she or her coach chose for the program's item with this `id`. */

@@ -11,7 +11,7 @@ import type { IntensityChange, Member } from '../member/types';
 import { findPeriodKind } from '../periods/periodPlan';
 
 const RATING_LOOKBACK_DAYS = 21;
-const TOO_HARD_EFFORT = 5;
+export const TOO_HARD_EFFORT = 5;
 const MAX_TOO_EASY_EFFORT = 2;
 
 export interface EffortOffer extends Pick<IntensityChange, 'direction' | 'ratedWorkoutIds'> {
