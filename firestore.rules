@@ -31,6 +31,10 @@ service cloud.firestore {
       return isCoach() && member.deletedAt == null && request.auth.uid in [member.coachId, member.nutritionistId];
     }
 
+    function isCommunityMember() {
+      return isSignedIn() && !isCoach() && getAccount(request.auth.uid).get('suspendedAt', null) == null;
+    }
+
     function isReader(document) {
       return isSignedIn() && request.auth.uid in document.readerIds;
     }
@@ -94,6 +98,46 @@ service cloud.firestore {
       allow read: if isReader(resource.data);
     }
 
+    // A block empties the connection's readers, and a disconnection or a deletion removes the connection.
+    match /sharedWeeks/{userId} {
+      function isConnected(readerId) {
+        let pairId = readerId < userId ? readerId + '_' + userId : userId + '_' + readerId;
+        let connection = get(/databases/$(database)/documents/connections/$(pairId)).data;
+        return connection.state == 'accepted' && connection.readerIds.hasAll([readerId, userId]);
+      }
+
+      allow get: if isCommunityMember() && isConnected(request.auth.uid);
+    }
+
+    match /invitations/{invitationId} {
+      function getInvitation() {
+        return get(/databases/$(database)/documents/invitations/$(invitationId)).data;
+      }
+
+      allow read: if isSignedIn() && request.auth.uid in resource.data.memberIds;
+      // A thread's message outlives the invitation that a block deleted.
+      allow get: if isSignedIn() && resource == null;
+
+      match /workoutPresence/{userId} {
+        function isParticipant(invitation) {
+          return (invitation.state == 'accepted' && userId in invitation.memberIds)
+            || (invitation.state == 'pending' && userId == invitation.fromId);
+        }
+
+        // `finished` is final, so that a late heartbeat or her second phone cannot undo it.
+        function isValidPresence(presence) {
+          return presence.keys().hasOnly(['status', 'updatedAt'])
+            && presence.status in ['training', 'paused', 'left', 'finished']
+            && presence.updatedAt == request.time
+            && (resource == null || resource.data.status != 'finished');
+        }
+
+        allow read: if isSignedIn() && request.auth.uid in getInvitation().memberIds;
+        allow create, update: if isOwner(userId) && isCommunityMember() && isParticipant(getInvitation())
+          && isValidPresence(request.resource.data);
+      }
+    }
+
     match /threads/{threadId} {
       allow read: if isReader(resource.data) || isCoveringStaff(resource.data);
 
@@ -107,7 +151,6 @@ service cloud.firestore {
       }
     }
 
-    // The two kinds of document that a client writes, each only by its owner.
     // Only a version 1 app writes its markers directly. Later ones call markThreadRead.
     match /readMarkers/{markerId} {
       function isValidMarker(marker) {

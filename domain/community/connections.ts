@@ -1,3 +1,4 @@
+import type { DateKey } from '../dates';
 import type { Person } from './publicRows';
 
 export const CONNECTION_OPERATIONS = [
@@ -6,6 +7,7 @@ export const CONNECTION_OPERATIONS = [
   'decline',
   'withdraw',
   'dismiss',
+  'disconnect',
   'block',
   'unblock',
 ] as const;
@@ -25,6 +27,8 @@ export interface Connection {
   readerIds: string[];
   /** A block holds only the blocked member, and only if the blocker could see her. */
   people: Record<string, Person>;
+  /** By sender, the local date of her latest cheer. */
+  cheerDates: Record<string, DateKey>;
 }
 
 /** The id of two members' connection and of their thread. */
@@ -39,6 +43,11 @@ export function getBlockId(blockerId: string, blockedId: string): string {
 /** Only an open connection receives its members' later names and photos. */
 export function isOpenConnection({ state }: Connection): boolean {
   return state === 'pending' || state === 'accepted';
+}
+
+/** A date can only advance, so changing zones gives no second cheer for one date. */
+export function canSendCheer(lastCheerDate: DateKey | undefined, today: DateKey): boolean {
+  return lastCheerDate === undefined || lastCheerDate < today;
 }
 
 export type ConnectionStatus =

@@ -4,6 +4,7 @@ import type { Summary } from '../member/types';
 import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
 import { getAllTimePoints, getWeekPoints } from '../rewards/points';
 import { getLatestOpenedDate } from '../schedule/horizon';
+import { createSharedWeek } from './sharedWeek';
 
 export const LEADERBOARD_SIZE = 50;
 
@@ -76,6 +77,12 @@ export function getPublicRows(summary: Summary): Record<string, LeaderboardRow |
   const peerProgramId = findPeerProgramId(summary);
   if (!peerProgramId) return { [getBoardPath(null)]: row };
   return { [getBoardPath(null)]: row, [getBoardPath(peerProgramId)]: toPeerRow(row, summary) };
+}
+
+/** Every document that is derived from her summary for other members to read, by the path of its collection. */
+export function getPublicDocuments(summary: Summary): Record<string, object> {
+  const rows = getPublicRows(summary);
+  return summary.profile.isWeekShared ? { ...rows, sharedWeeks: createSharedWeek(summary) } : rows;
 }
 
 export function getRowPoints(row: LeaderboardRow, weekStart: DateKey | null): number {

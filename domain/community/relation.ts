@@ -32,6 +32,7 @@ function createConnection(fromId: string, toId: string, state: Connection['state
     memberIds: [fromId, toId],
     readerIds: [fromId],
     people: {},
+    cheerDates: {},
   };
 }
 
@@ -60,6 +61,8 @@ function changeRequest(
       return { ...request, state: 'declined', isWithdrawn: true };
     case 'dismiss':
       return stored?.isWithdrawn && stored.toId === actor.id ? null : stored;
+    case 'disconnect':
+      return stored?.state === 'accepted' ? null : stored;
   }
 }
 

@@ -43,6 +43,10 @@ export interface Thread {
   formerStaffIds: string[] | null;
 }
 
+/** What a member did that the server recorded in her peer thread. */
+export type ThreadEvent =
+  { kind: 'invited'; invitationId: string } | { kind: 'cheered' | 'accepted' | 'declined' | 'cancelled' };
+
 /** Stored at `threads/{threadId}/messages/{id}`. */
 export interface Message {
   id: string;
@@ -54,6 +58,8 @@ export interface Message {
   senderName: string | null;
   body: string;
   imageId: string | null;
+  /** Null for a message that its sender wrote. */
+  event: ThreadEvent | null;
   sentAt: number;
 }
 

@@ -75,6 +75,7 @@ export const editableProfileSchema = onboardingAnswersSchema.extend({
   habitReminderTime: timeOfDaySchema,
   meditationOn: z.boolean(),
   isVisibleToPregnancyPeers: z.boolean(),
+  isWeekShared: z.boolean(),
   units: z.enum(UNITS),
   ownedWeightsKg: ownedWeightsSchema,
   photoId: idSchema.nullable(),

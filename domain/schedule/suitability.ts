@@ -9,7 +9,7 @@ import type { PlanProfile } from '../member/profile';
 import { isWorkoutAllowedInStage } from '../pregnancy/stageRules';
 
 /** The pregnancy status that `workout` is written for, or null for a general workout. */
-export function getWorkoutAudience(workout: Workout): PregnancyStatus | null {
+export function getWorkoutAudience(workout: Workout): Exclude<PregnancyStatus, 'none'> | null {
   if (workout.style === 'pregnancy') return 'pregnant';
   return workout.style === 'postnatal' ? 'postnatal' : null;
 }

@@ -30,7 +30,7 @@ export async function deleteAccount(_request: unknown, { caller, now }: CallCont
         'failed-precondition',
         'The coach role must be removed first, which reassigns her members.',
       );
-    await hideFromCommunity(transaction, caller.id);
+    await hideFromCommunity(transaction, caller.id, now);
     transaction.set(getAccountRef(caller.id), { ...account, deletedAt: account.deletedAt ?? now });
   });
   await getAuth().updateUser(caller.id, { disabled: true });

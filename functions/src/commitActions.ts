@@ -43,7 +43,7 @@ export async function commitActions(
     const before = loaded.member?.summary;
     const person = toPerson(member.summary.profile);
     if (before && !isDeepStrictEqual(person, toPerson(before.profile)))
-      await writePersonCopies(transaction, userId, person);
+      await writePersonCopies(transaction, userId, person, now);
     writePublicRows(transaction, userId, before, member.summary);
   }
   return { revision: writeMember(transaction, userId, loaded, member), refusals };

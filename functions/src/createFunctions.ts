@@ -9,6 +9,11 @@ import {
 import { FUNCTIONS_REGION } from '@/domain/functionsRegion';
 import { PURGE_INTERVAL_HOURS } from '@/domain/member/deletion';
 import { reportRequestSchema } from '@/domain/moderation/reports';
+import {
+  cheerRequestSchema,
+  invitationAnswerRequestSchema,
+  invitationRequestSchema,
+} from '@/domain/together/requests';
 import { initializeApp } from 'firebase-admin/app';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
@@ -30,6 +35,9 @@ import { flagUnansweredThreads } from './staff/flagThreads';
 import { getThreadClosureReason } from './staff/getThreadClosureReason';
 import { markNoReplyNeeded } from './staff/markNoReplyNeeded';
 import { syncActions } from './syncActions';
+import { answerInvitation } from './together/answerInvitation';
+import { sendCheer } from './together/sendCheer';
+import { sendInvitation } from './together/sendInvitation';
 
 export function createFunctions(services: ServerServices) {
   const { clock } = services;
@@ -47,6 +55,18 @@ export function createFunctions(services: ServerServices) {
     ),
     sendMessage: createCallable(clock, 'sendMessage', messageRequestSchema, (request, context) =>
       sendMessage(request, context, services),
+    ),
+    sendCheer: createCallable(clock, 'sendCheer', cheerRequestSchema, (request, context) =>
+      sendCheer(request, context, services),
+    ),
+    sendInvitation: createCallable(clock, 'sendInvitation', invitationRequestSchema, (request, context) =>
+      sendInvitation(request, context, services),
+    ),
+    answerInvitation: createCallable(
+      clock,
+      'answerInvitation',
+      invitationAnswerRequestSchema,
+      (request, context) => answerInvitation(request, context, services),
     ),
     markThreadRead: createCallable(clock, 'markThreadRead', threadPositionSchema, markThreadRead),
     backfillUnreadCounts: createCallable(

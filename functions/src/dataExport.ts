@@ -1,4 +1,4 @@
-import { getPublicRows } from '@/domain/community/publicRows';
+import { getPublicDocuments } from '@/domain/community/publicRows';
 import type { DataExport } from '@/domain/member/dataExport';
 import { decodeSummary, type StoredSummary } from '@/domain/member/storedFormat';
 import { decodeSetLogs } from '@/domain/sets/encoding';
@@ -12,9 +12,11 @@ import {
 } from 'firebase-admin/firestore';
 
 import type { CallContext } from './callable';
+import { queryShared } from './community/publicCopies';
 import type { ServerMediaStorage } from './mediaStorage';
 import { getReportsRef } from './moderation/reports';
 import { getAccountRef, readCallerAccount } from './store/accounts';
+import { getWorkoutPresenceRef } from './store/invitations';
 import { getSummaryRef } from './store/members';
 import { decodeSnapshot } from './store/snapshots';
 
@@ -24,6 +26,7 @@ const DOCUMENT_CONVERTERS: Record<string, (data: DocumentData) => object> = {
   progress: ({ encodedSetLogs, ...year }) => ({ ...year, setLogs: decodeSetLogs(encodedSetLogs) }),
   users: ({ hiddenUserIds, ...account }) => account,
   threads: ({ formerStaffIds, coverGrant, ...thread }) => thread,
+  workoutPresence: (presence) => ({ ...presence, updatedAt: presence.updatedAt.toMillis() }),
   reports: ({ reportedPerson, message, ...report }) => report,
 };
 
@@ -48,9 +51,15 @@ async function readThreads(userId: string): Promise<DocumentSnapshot[]> {
   return (await Promise.all(threads.map(({ ref }) => readWithSubcollections(ref)))).flat();
 }
 
+async function readInvitations(userId: string): Promise<DocumentSnapshot[]> {
+  const invitations = await readMatches(queryShared('invitations', userId));
+  const presences = await Promise.all(invitations.map(({ id }) => getWorkoutPresenceRef(id, userId).get()));
+  return [...invitations, ...presences];
+}
+
 async function readPublicRows(userId: string): Promise<DocumentSnapshot[]> {
   const summary = decodeSnapshot<StoredSummary>(await getSummaryRef(userId).get());
-  const paths = summary ? Object.keys(getPublicRows(decodeSummary(summary))) : [];
+  const paths = summary ? Object.keys(getPublicDocuments(decodeSummary(summary))) : [];
   return Promise.all(paths.map((path) => getFirestore().collection(path).doc(userId).get()));
 }
 
@@ -63,6 +72,7 @@ async function readUserDocuments(userId: string): Promise<DataExport['documents'
     readPublicRows(userId),
     readMatches(queryReadable('connections', userId)),
     readThreads(userId),
+    readInvitations(userId),
     // Her own messages include those in threads that she cannot read.
     readMatches(firestore.collectionGroup('messages').where('senderId', '==', userId)),
     readMatches(firestore.collection('readMarkers').where('userId', '==', userId)),

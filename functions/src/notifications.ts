@@ -1,3 +1,4 @@
+import type { ThreadEvent } from '@/domain/community/threads';
 import { notifications } from '@/locales/en/notifications';
 import * as logger from 'firebase-functions/logger';
 
@@ -24,6 +25,15 @@ export async function announceMessage(
 ): Promise<void> {
   const notification = { ...notifications.message, path: `/messages/${threadId}` };
   await Promise.all(recipientIds.map((id) => sendNotification(services, id, notification)));
+}
+
+export function announceThreadEvent(
+  services: ServerServices,
+  recipientId: string,
+  threadId: string,
+  kind: ThreadEvent['kind'],
+): Promise<void> {
+  return sendNotification(services, recipientId, { ...notifications[kind], path: `/messages/${threadId}` });
 }
 
 export function announceConnectionRequest(services: ServerServices, recipientId: string): Promise<void> {

@@ -10,13 +10,14 @@ import * as community from '../firestore/community';
 import * as members from '../firestore/members';
 import * as messages from '../firestore/messages';
 import * as network from '../firestore/network';
+import * as together from '../firestore/together';
 
 /** Everything that needs the Firebase SDK, behind one module so that it loads as one lazy chunk. */
 export function createBackend(options: FirebaseOptions) {
   initializeAuth(initializeApp(options), { persistence: authPersistence });
   // Firestore logs being offline as an error, and offline is a normal state here.
   setLogLevel('silent');
-  return { auth, callables, catalog, community, members, messages, network };
+  return { auth, callables, catalog, community, members, messages, network, together };
 }
 
 export type Backend = ReturnType<typeof createBackend>;

@@ -16,6 +16,7 @@ import { FORMAT_VERSION } from '@/domain/limits';
 import type { Consent } from '@/domain/member/consent';
 import type { DataExport } from '@/domain/member/dataExport';
 import type { ReportRequest } from '@/domain/moderation/reports';
+import type { CheerRequest, InvitationAnswerRequest, InvitationRequest } from '@/domain/together/requests';
 
 const CALL_TIMEOUT_MS = 30_000;
 /** Years of history take several megabytes. */
@@ -48,6 +49,9 @@ export const exportData = defineCallable<Record<string, never>, DataExport>('exp
 export const deleteAccount = defineCallable<Record<string, never>, null>('deleteAccount');
 export const changeConnection = defineCallable<ConnectionRequest, null>('changeConnection');
 export const sendMessage = defineCallable<MessageRequest, Message>('sendMessage');
+export const sendCheer = defineCallable<CheerRequest, null>('sendCheer');
+export const sendInvitation = defineCallable<InvitationRequest, null>('sendInvitation');
+export const answerInvitation = defineCallable<InvitationAnswerRequest, null>('answerInvitation');
 export const markThreadRead = defineCallable<ThreadPosition, null>('markThreadRead');
 export const backfillUnreadCounts = defineCallable<Record<string, never>, null>('backfillUnreadCounts');
 export const markNoReplyNeeded = defineCallable<ThreadPosition, null>('markNoReplyNeeded');

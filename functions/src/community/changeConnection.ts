@@ -3,7 +3,7 @@ import { isCommunityMember } from '@/domain/community/membership';
 import { toPerson } from '@/domain/community/publicRows';
 import { changeRelation, requiresAvailableMember, type Participant } from '@/domain/community/relation';
 import type { ConnectionRequest } from '@/domain/community/requests';
-import { NO_MESSAGES, type Thread } from '@/domain/community/threads';
+import { CLOSED_THREAD_FIELDS, NO_MESSAGES, type Thread } from '@/domain/community/threads';
 import { splitVersion1Block } from '@/domain/format/version2Blocks';
 import { MAX_PENDING_REQUESTS } from '@/domain/limits';
 import type { Account } from '@/domain/member/account';
@@ -14,6 +14,7 @@ import { announceConnectionRequest } from '../notifications';
 import { createRefusal } from '../refusal';
 import type { ServerServices } from '../services';
 import { getAccountRef, readAccount, readCallerAccount } from '../store/accounts';
+import { deleteInvitations, readOpenInvitationsBetween } from '../store/invitations';
 import { readSummary } from '../store/members';
 import { querySentRequests, readRelation, writeRelation } from '../store/relations';
 import { getThreadRef, readThread } from '../store/threads';
@@ -74,7 +75,7 @@ function writeHiddenUserIds(
 async function applyConnectionChange(
   transaction: Transaction,
   { otherId, operation }: ConnectionRequest,
-  { caller }: CallContext,
+  { caller, now }: CallContext,
 ): Promise<{ isNewRequest: boolean }> {
   const actor = await readParticipant(
     transaction,
@@ -98,8 +99,12 @@ async function applyConnectionChange(
   if (after === 'refused') throw createRefusal('memberUnavailable');
   const isNewRequest = after.connection?.state === 'pending' && before.connection?.state !== 'pending';
   if (isNewRequest) await assertBelowRequestLimit(transaction, caller.id);
+  const isDisconnection = before.connection?.state === 'accepted' && after.connection === null;
+  if (isDisconnection || operation === 'block')
+    deleteInvitations(transaction, await readOpenInvitationsBetween(transaction, [caller.id, otherId], now));
 
   writeRelation(transaction, stored, after);
+  if (isDisconnection && thread) transaction.update(getThreadRef(thread.id), CLOSED_THREAD_FIELDS);
   if (after.connection?.state === 'accepted') writePeerThread(transaction, after.connection, thread);
   if (after.blocks.length !== before.blocks.length)
     writeHiddenUserIds(transaction, caller.id, otherId, after.blocks.length > 0);

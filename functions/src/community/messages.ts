@@ -34,6 +34,7 @@ async function storeMessage(
     sequence: thread.messageCount + 1,
     senderId: caller.id,
     senderName: account?.staff?.displayName ?? null,
+    event: null,
     sentAt: now,
   };
   transaction.create(messageRef, message);

@@ -1,14 +1,15 @@
 import { isOpenConnection, type Connection } from '@/domain/community/connections';
-import { getBoardPath, getPublicRows, type Person } from '@/domain/community/publicRows';
+import { getBoardPath, getPublicDocuments, type Person } from '@/domain/community/publicRows';
 import type { Summary } from '@/domain/member/types';
 import { FieldPath, getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import { writeChangedDocuments } from '../store/changedDocuments';
+import { getInvitationRef, readOpenInvitations } from '../store/invitations';
 import { decodeSnapshot } from '../store/snapshots';
 
 const MAX_ROWS_PER_SWEEP = 5_000;
 
-export function queryShared(collection: 'connections' | 'threads', userId: string) {
+export function queryShared(collection: 'connections' | 'threads' | 'invitations', userId: string) {
   return getFirestore().collection(collection).where('memberIds', 'array-contains', userId);
 }
 
@@ -16,7 +17,7 @@ export function getRowRef(programId: string | null, userId: string) {
   return getFirestore().collection(getBoardPath(programId)).doc(userId);
 }
 
-/** Writes the rows that differ between the two summaries. Leave one undefined to add or remove all rows. */
+/** Writes her rows and shared week where the two summaries differ. Leave one undefined to add or remove them all. */
 export function writePublicRows(
   transaction: Transaction,
   userId: string,
@@ -26,27 +27,31 @@ export function writePublicRows(
   writeChangedDocuments(
     transaction,
     (boardPath) => getFirestore().collection(boardPath).doc(userId),
-    before ? getPublicRows(before) : {},
-    after ? getPublicRows(after) : {},
+    before ? getPublicDocuments(before) : {},
+    after ? getPublicDocuments(after) : {},
   );
 }
 
-/** Copies her name and photo to her open connections and threads. It reads, so it must precede every write. */
+/** Copies her name and photo to her threads and her open connections and invitations. It reads, so it must precede every write. */
 export async function writePersonCopies(
   transaction: Transaction,
   userId: string,
   person: Person,
+  now: number,
 ): Promise<void> {
-  const [connections, threads] = await Promise.all([
+  const [connections, threads, invitations] = await Promise.all([
     transaction.get(queryShared('connections', userId)),
     transaction.get(queryShared('threads', userId)),
+    readOpenInvitations(transaction, userId, now),
   ]);
   const openConnections = connections.docs.filter((snapshot) =>
     isOpenConnection(decodeSnapshot<Connection>(snapshot)),
   );
-  for (const document of [...openConnections, ...threads.docs]) {
-    transaction.update(document.ref, new FieldPath('people', userId), person);
-  }
+  const refs = [
+    ...[...openConnections, ...threads.docs].map(({ ref }) => ref),
+    ...invitations.map(({ id }) => getInvitationRef(id)),
+  ];
+  for (const ref of refs) transaction.update(ref, new FieldPath('people', userId), person);
 }
 
 /** Clears each training date that has ended in its member's zone, since peers may know only about today. */

@@ -3,16 +3,23 @@ import { FieldValue, getFirestore, type Query, type Transaction } from 'firebase
 
 import { queryShared, writePublicRows } from './publicCopies';
 import { getReportsRef } from '../moderation/reports';
+import { deleteInvitations, readOpenInvitations } from '../store/invitations';
 import { readSummary } from '../store/members';
 import { getRateLimitsRef } from '../store/rateLimits';
 
-/** Removes her rows, and closes her connections and threads to every reader. It reads before it writes. */
-export async function hideFromCommunity(transaction: Transaction, userId: string): Promise<void> {
-  const [summary, connections, threads] = await Promise.all([
+/** Removes her rows and open invitations, and closes her connections and threads to every reader. It reads before it writes. */
+export async function hideFromCommunity(
+  transaction: Transaction,
+  userId: string,
+  now: number,
+): Promise<void> {
+  const [summary, connections, threads, invitations] = await Promise.all([
     readSummary(transaction, userId),
     transaction.get(queryShared('connections', userId)),
     transaction.get(queryShared('threads', userId)),
+    readOpenInvitations(transaction, userId, now),
   ]);
+  deleteInvitations(transaction, invitations);
   writePublicRows(transaction, userId, summary, undefined);
   connections.forEach(({ ref }) => transaction.delete(ref));
   threads.forEach(({ ref }) => transaction.update(ref, CLOSED_THREAD_FIELDS));
@@ -32,6 +39,10 @@ export async function purgeFromCommunity(userId: string): Promise<void> {
     // The thread goes last, since it is how an interrupted purge finds the rest.
     await deleteMatches(firestore.collection('readMarkers').where('threadId', '==', id));
     await firestore.recursiveDelete(ref.collection('messages'));
+    await ref.delete();
+  }
+  for (const { ref } of (await queryShared('invitations', userId).get()).docs) {
+    await firestore.recursiveDelete(ref.collection('workoutPresence'));
     await ref.delete();
   }
   await updateMatches(firestore.collection('users').where('hiddenUserIds', 'array-contains', userId), {

@@ -15,11 +15,12 @@ const RESET_VALUES: Person = { displayName: PLACEHOLDER_NAME, photoId: null };
  */
 export function resetPersonField(userId: string, field: keyof Person): Promise<void> {
   return getFirestore().runTransaction(async (transaction) => {
-    const [account, loaded, connections, threads] = await Promise.all([
+    const [account, loaded, connections, threads, invitations] = await Promise.all([
       readAccount(transaction, userId),
       readMember(transaction, userId, [], ''),
       transaction.get(queryShared('connections', userId)),
       transaction.get(queryShared('threads', userId)),
+      transaction.get(queryShared('invitations', userId)),
     ]);
     if (!loaded.member || !account || account.deletedAt) return;
 
@@ -29,7 +30,7 @@ export function resetPersonField(userId: string, field: keyof Person): Promise<v
     if (isCommunityMember(account)) writePublicRows(transaction, userId, before, summary);
 
     const copyPath = new FieldPath('people', userId, field);
-    for (const document of [...connections.docs, ...threads.docs]) {
+    for (const document of [...connections.docs, ...threads.docs, ...invitations.docs]) {
       if (document.get(copyPath) !== undefined)
         transaction.update(document.ref, copyPath, RESET_VALUES[field]);
     }

@@ -3,14 +3,16 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { writePublicRows } from '../community/publicCopies';
 import { getAccountRef, readAccount } from '../store/accounts';
+import { deleteInvitations, readOpenInvitations } from '../store/invitations';
 import { readSummary } from '../store/members';
 import { querySentRequests } from '../store/relations';
 
-/** Removes her public rows and the pending requests that she sent. Her connections and messages are kept. */
+/** Removes her public rows, her open invitations and the pending requests that she sent. Her connections and messages are kept. */
 export function suspendMember(userId: string, now: number): Promise<void> {
   return getFirestore().runTransaction(async (transaction) => {
     const summary = await readSummary(transaction, userId);
     const sentRequests = await transaction.get(querySentRequests(userId));
+    deleteInvitations(transaction, await readOpenInvitations(transaction, userId, now));
     transaction.update(getAccountRef(userId), { suspendedAt: now });
     writePublicRows(transaction, userId, summary, undefined);
     sentRequests.forEach(({ ref }) => transaction.delete(ref));

@@ -5,8 +5,12 @@ import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { writeChangedDocuments } from './changedDocuments';
 import { decodeSnapshot } from './snapshots';
 
-function getConnectionRef(id: string) {
+export function getConnectionRef(id: string) {
   return getFirestore().doc(`connections/${id}`);
+}
+
+export async function readConnection(transaction: Transaction, id: string): Promise<Connection | undefined> {
+  return decodeSnapshot<Connection>(await transaction.get(getConnectionRef(id)));
 }
 
 export async function readRelation(

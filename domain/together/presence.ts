@@ -1,0 +1,42 @@
+import { findById } from '../collections';
+import { SECOND_MS } from '../dates';
+
+export const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
+
+/** Allows for one lost heartbeat. */
+const STALE_AFTER_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
+
+export type PresenceStatus = 'training' | 'paused' | 'left' | 'finished';
+export type PartnerStatus = PresenceStatus | 'notStarted' | 'stale';
+
+/** Stored at `invitations/{invitationId}/workoutPresence/{id}`, by the member with that `id`. */
+export interface WorkoutPresence {
+  id: string;
+  status: PresenceStatus;
+  /** The server's time of the write. */
+  updatedAt: number;
+}
+
+/** The presence documents of one invitation, and the device's time when they arrived. */
+export interface PresenceSnapshot {
+  presences: WorkoutPresence[];
+  receivedAt: number;
+}
+
+/**
+ * Ages a heartbeat against the snapshot's latest write plus the time since it arrived, so that a wrong device clock
+ * does not matter. The viewer's own heartbeats keep that write recent.
+ */
+export function getPartnerStatus(
+  { presences, receivedAt }: PresenceSnapshot,
+  partnerId: string,
+  deviceNow: number,
+): PartnerStatus {
+  const partner = findById(presences, partnerId);
+  if (!partner) return 'notStarted';
+  if (partner.status === 'finished' || partner.status === 'left') return partner.status;
+
+  const latestWriteAt = Math.max(...presences.map(({ updatedAt }) => updatedAt));
+  const serverNow = latestWriteAt + Math.max(0, deviceNow - receivedAt);
+  return serverNow - partner.updatedAt > STALE_AFTER_MS ? 'stale' : partner.status;
+}
