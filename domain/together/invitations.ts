@@ -8,6 +8,9 @@ import { isWalk } from '../schedule/sessionWorkout';
 /** The number of local dates, from today, that she can choose. */
 export const INVITATION_DATE_COUNT = 7;
 
+/** From one member to one connection. */
+export const MAX_PENDING_INVITATIONS = 3;
+
 /** How long before and after `startsAt` either member can begin. */
 const EARLY_START_MS = 30 * MINUTE_MS;
 export const LATE_START_MS = 2 * HOUR_MS;

@@ -1,10 +1,10 @@
 import { getBaseWorkoutId } from '@/domain/catalog/extraRounds';
 import { getPairId } from '@/domain/community/connections';
-import { MAX_PENDING_INVITATIONS } from '@/domain/limits';
 import {
   isDuplicateInvitation,
   isInvitableWorkout,
   isValidStartTime,
+  MAX_PENDING_INVITATIONS,
   type Invitation,
 } from '@/domain/together/invitations';
 import type { InvitationRequest } from '@/domain/together/requests';
