@@ -80,6 +80,12 @@ service cloud.firestore {
       }
     }
 
+    // The server updates these ids with her account's, and deletes the entry when she deletes her account.
+    match /roster/{memberId} {
+      allow read: if isCoach()
+        && (resource.data.coachId == request.auth.uid || resource.data.nutritionistId == request.auth.uid);
+    }
+
     match /leaderboard/{userId} {
       allow read: if isSignedIn();
     }

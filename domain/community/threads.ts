@@ -29,7 +29,8 @@ export interface Thread {
   /** Set for a coach thread. */
   coaching: { memberId: string; specialty: Specialty } | null;
   messageCount: number;
-  lastMessage: { senderId: string; preview: string } | null;
+  /** `senderName` is absent in format version 1. */
+  lastMessage: { senderId: string; senderName?: string | null; preview: string } | null;
   lastMessageAt: number;
   /** By user id, the number of messages from others after that user's read marker. */
   unreadCounts: Record<string, number>;
@@ -138,11 +139,11 @@ function updateWaitingState(thread: Thread, { senderId, sentAt }: Message): Thre
 }
 
 export function addMessage(thread: Thread, message: Message): Thread {
-  const { sequence, senderId, body, sentAt } = message;
+  const { sequence, senderId, senderName, body, sentAt } = message;
   const updatedThread = {
     ...updateWaitingState(thread, message),
     messageCount: sequence,
-    lastMessage: { senderId, preview: [...body].slice(0, PREVIEW_LENGTH).join('') },
+    lastMessage: { senderId, senderName, preview: [...body].slice(0, PREVIEW_LENGTH).join('') },
     lastMessageAt: sentAt,
   };
   return setUnreadCounts(updatedThread, (id) => getUnreadCount(thread, id) + (id === senderId ? 0 : 1));

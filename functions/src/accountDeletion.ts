@@ -11,6 +11,7 @@ import { hideFromCommunity, purgeFromCommunity } from './community/removal';
 import type { ServerMediaStorage } from './mediaStorage';
 import { getAccountRef, readAccount } from './store/accounts';
 import { getSummaryRef } from './store/members';
+import { getRosterEntryRef } from './store/roster';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 

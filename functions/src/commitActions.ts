@@ -12,6 +12,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { writePersonCopies, writePublicRows } from './community/publicCopies';
 import { readMember, writeMember } from './store/members';
+import { writeChangedRosterEntry } from './store/roster';
 
 interface Batch extends Omit<ActionEnvironment, 'serverTimes'> {
   userId: string;
@@ -46,5 +47,11 @@ export async function commitActions(
       await writePersonCopies(transaction, userId, person, now);
     writePublicRows(transaction, userId, before, member.summary);
   }
+  writeChangedRosterEntry(
+    transaction,
+    userId,
+    { account, catalog, summary: member.summary, previousSummary: loaded.member?.summary },
+    now,
+  );
   return { revision: writeMember(transaction, userId, loaded, member), refusals };
 }

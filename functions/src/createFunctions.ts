@@ -9,6 +9,7 @@ import {
 import { FUNCTIONS_REGION } from '@/domain/functionsRegion';
 import { PURGE_INTERVAL_HOURS } from '@/domain/member/deletion';
 import { reportRequestSchema } from '@/domain/moderation/reports';
+import { dismissalRequestSchema } from '@/domain/roster/requests';
 import {
   cheerRequestSchema,
   invitationAnswerRequestSchema,
@@ -23,17 +24,19 @@ import { deleteAccount, purgeDeletedAccounts } from './accountDeletion';
 import { createCallable } from './callable';
 import { changeConnection } from './community/changeConnection';
 import { sendMessage } from './community/messages';
-import { migratePeerRows } from './community/migratePeerRows';
 import { clearPastTrainingDates } from './community/publicCopies';
 import { backfillUnreadCounts, markThreadRead } from './community/unreadCounts';
 import { exportData } from './dataExport';
+import { migrateVersion1Accounts } from './migrateVersion1Accounts';
 import { submitReport } from './moderation/reports';
 import type { ServerServices } from './services';
 import { adjustPlan } from './staff/adjustPlan';
 import { assignWaitingMembers } from './staff/assignment';
+import { dismissAlerts } from './staff/dismissAlerts';
 import { flagUnansweredThreads } from './staff/flagThreads';
 import { getThreadClosureReason } from './staff/getThreadClosureReason';
 import { markNoReplyNeeded } from './staff/markNoReplyNeeded';
+import { refreshRoster } from './staff/roster';
 import { syncActions } from './syncActions';
 import { answerInvitation } from './together/answerInvitation';
 import { sendCheer } from './together/sendCheer';
@@ -82,6 +85,7 @@ export function createFunctions(services: ServerServices) {
       threadRequestSchema,
       getThreadClosureReason,
     ),
+    dismissAlerts: createCallable(clock, 'dismissAlerts', dismissalRequestSchema, dismissAlerts),
     adjustPlan: createCallable(clock, 'adjustPlan', adjustmentRequestSchema, adjustPlan),
     submitReport: createCallable(clock, 'submitReport', reportRequestSchema, submitReport),
     exportData: createCallable(clock, 'exportData', z.object({}).strict(), (_request, context) =>
@@ -93,7 +97,8 @@ export function createFunctions(services: ServerServices) {
     // Catches a member whose assignment failed, or raced with the first grant of a role.
     assignWaitingMembers: createSweep('every 60 minutes', assignWaitingMembers),
     clearPastTrainingDates: createSweep('every 10 minutes', clearPastTrainingDates),
-    migratePeerRows: createSweep('every 10 minutes', migratePeerRows),
+    refreshRoster: createSweep('every 10 minutes', refreshRoster),
+    migrateVersion1Accounts: createSweep('every 10 minutes', migrateVersion1Accounts),
     purgeDeletedAccounts: createSweep(`every ${PURGE_INTERVAL_HOURS} hours`, (now) =>
       purgeDeletedAccounts(now, services.mediaStorage),
     ),

@@ -18,6 +18,7 @@ import { getReportsRef } from './moderation/reports';
 import { getAccountRef, readCallerAccount } from './store/accounts';
 import { getWorkoutPresenceRef } from './store/invitations';
 import { getSummaryRef } from './store/members';
+import { getRosterEntryRef } from './store/roster';
 import { decodeSnapshot } from './store/snapshots';
 
 /** By collection id. Each expands an encoded field, or omits the fields that are another user's data. */
@@ -70,6 +71,7 @@ async function readUserDocuments(userId: string): Promise<DataExport['documents'
     readWithSubcollections(getAccountRef(userId)),
     readWithSubcollections(getSummaryRef(userId)),
     readPublicRows(userId),
+    getRosterEntryRef(userId).get(),
     readMatches(queryReadable('connections', userId)),
     readThreads(userId),
     readInvitations(userId),

@@ -7,9 +7,11 @@ import { authPersistence } from './authPersistence';
 import * as callables from './callables';
 import * as catalog from '../firestore/catalog';
 import * as community from '../firestore/community';
+import * as inbox from '../firestore/inbox';
 import * as members from '../firestore/members';
 import * as messages from '../firestore/messages';
 import * as network from '../firestore/network';
+import * as roster from '../firestore/roster';
 import * as together from '../firestore/together';
 
 /** Everything that needs the Firebase SDK, behind one module so that it loads as one lazy chunk. */
@@ -17,7 +19,7 @@ export function createBackend(options: FirebaseOptions) {
   initializeAuth(initializeApp(options), { persistence: authPersistence });
   // Firestore logs being offline as an error, and offline is a normal state here.
   setLogLevel('silent');
-  return { auth, callables, catalog, community, members, messages, network, together };
+  return { auth, callables, catalog, community, inbox, members, messages, network, roster, together };
 }
 
 export type Backend = ReturnType<typeof createBackend>;

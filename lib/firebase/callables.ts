@@ -16,6 +16,7 @@ import { FORMAT_VERSION } from '@/domain/limits';
 import type { Consent } from '@/domain/member/consent';
 import type { DataExport } from '@/domain/member/dataExport';
 import type { ReportRequest } from '@/domain/moderation/reports';
+import type { DismissalRequest } from '@/domain/roster/requests';
 import type { CheerRequest, InvitationAnswerRequest, InvitationRequest } from '@/domain/together/requests';
 
 const CALL_TIMEOUT_MS = 30_000;
@@ -58,6 +59,7 @@ export const markNoReplyNeeded = defineCallable<ThreadPosition, null>('markNoRep
 export const getThreadClosureReason = defineCallable<ThreadRequest, ThreadClosureReason>(
   'getThreadClosureReason',
 );
+export const dismissAlerts = defineCallable<DismissalRequest, null>('dismissAlerts');
 export const submitReport = defineCallable<ReportRequest, null>('submitReport');
 export const adjustPlan = defineCallable<
   { memberId: string; action: ActionPayload & { id: string } },

@@ -34,3 +34,34 @@ export function watchQuery<Data>(query: Query, observer: Observer<(Data & { id: 
     observer.error,
   );
 }
+
+/** Reports the union of the results of `queries`, once each has answered. */
+export function watchQueryUnion<Data>(
+  queries: Query[],
+  observer: Observer<(Data & { id: string })[]>,
+): () => void {
+  const resultsByQuery = new Map<Query, (Data & { id: string })[]>();
+  const unsubscribers = queries.map((query) =>
+    watchQuery<Data>(query, {
+      next(documents) {
+        resultsByQuery.set(query, documents);
+        if (resultsByQuery.size < queries.length) return;
+        // A document that moves between two queries is briefly in both results.
+        const documentsById = new Map(
+          [...resultsByQuery.values()].flat().map((document) => [document.id, document]),
+        );
+        observer.next([...documentsById.values()]);
+      },
+      error(error) {
+        unsubscribeAll();
+        observer.error(error);
+      },
+    }),
+  );
+
+  function unsubscribeAll(): void {
+    for (const unsubscribe of unsubscribers) unsubscribe();
+  }
+
+  return unsubscribeAll;
+}

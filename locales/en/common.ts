@@ -20,6 +20,7 @@ export const common = {
   seconds: '{{seconds}} sec',
   minutesAndSeconds: '{{minutes}} min {{seconds}} sec',
   trendDescription: '{{title}}: from {{first}} to {{last}}',
+  offlineList: 'You’re offline, so this list may be out of date.',
   unreachableTitle: 'We can’t reach Daylily',
   unreachableMessage: 'Check your connection. This will load as soon as we can reach it.',
   notFoundTitle: 'That’s no longer here',

@@ -67,7 +67,7 @@ it('does not write her peer row when her status changes', async () => {
   expect((await rowRef.get()).updateTime.isEqual(updateTime)).toBe(true);
 });
 
-describe('migratePeerRows', () => {
+describe('migrateVersion1Accounts', () => {
   const PEERS_PATH = 'programs/first-strength/peers';
   const userIds = { ordinary: randomUUID(), pregnant: randomUUID(), hidden: randomUUID() };
   const getSampleDocument = (collectionPath) =>
@@ -93,7 +93,7 @@ describe('migratePeerRows', () => {
     await storeVersion1Member(userIds.pregnant, ['leaderboard'], pregnancy);
     await storeVersion1Member(userIds.hidden, [], { ...pregnancy, 'profile.leaderboardVisible': false });
     version1CreateTime = (await getPeerRowRef(userIds.ordinary).get()).createTime;
-    await runSweep('migratePeerRows', 0);
+    await runSweep('migrateVersion1Accounts', Date.now());
   });
 
   it('gives a pregnant member who sends no action the row of an ordinary member', async () => {

@@ -13,7 +13,15 @@ import { initializeAdminApp } from '@/scripts/support/firebaseTarget';
 
 import { TEST_PORTS } from './testStack';
 
-const USER_COLLECTIONS = ['users', 'members', 'threads', 'readMarkers', 'connections', 'leaderboard'];
+const USER_COLLECTIONS = [
+  'users',
+  'members',
+  'threads',
+  'readMarkers',
+  'connections',
+  'leaderboard',
+  'roster',
+];
 
 /** Gives a test file a Firestore project of its own, for functions that depend on every account. They run in this process. */
 export function setUpIsolatedProject() {

@@ -11,7 +11,7 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (query: string) => void;
-  onFocus: () => void;
+  onFocus?: () => void;
 }
 
 export function SearchField({ label, value, onChange, onFocus }: SearchFieldProps) {

@@ -8,6 +8,7 @@ import { announceMessage } from '../notifications';
 import { createRefusal } from '../refusal';
 import { requireThreadAccess } from './requireThreadAccess';
 import type { ServerServices } from '../services';
+import { dismissThreadAlerts } from '../staff/dismissAlerts';
 import { readCallerAccount } from '../store/accounts';
 import { decodeSnapshot } from '../store/snapshots';
 import { getMessagesRef, getThreadRef, readThread } from '../store/threads';
@@ -28,6 +29,7 @@ async function storeMessage(
   if (storedMessage?.senderId === caller.id) return { message: storedMessage, recipientIds: [] };
   if (storedMessage || account?.suspendedAt) throw createRefusal('threadUnavailable');
   const thread = requireThreadAccess(storedThread, account, context);
+  await dismissThreadAlerts(transaction, thread, context);
 
   const message: Message = {
     ...request,

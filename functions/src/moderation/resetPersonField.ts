@@ -6,6 +6,7 @@ import { FieldPath, getFirestore } from 'firebase-admin/firestore';
 import { queryShared, writePublicRows } from '../community/publicCopies';
 import { readAccount } from '../store/accounts';
 import { readMember, writeMember } from '../store/members';
+import { writeRosterEntry } from '../store/roster';
 
 const RESET_VALUES: Person = { displayName: PLACEHOLDER_NAME, photoId: null };
 
@@ -28,6 +29,7 @@ export function resetPersonField(userId: string, field: keyof Person): Promise<v
     const summary = { ...before, profile: { ...before.profile, [field]: RESET_VALUES[field] } };
     writeMember(transaction, userId, loaded, { ...loaded.member, summary });
     if (isCommunityMember(account)) writePublicRows(transaction, userId, before, summary);
+    await writeRosterEntry(transaction, userId, { account, summary }, Date.now());
 
     const copyPath = new FieldPath('people', userId, field);
     for (const document of [...connections.docs, ...threads.docs, ...invitations.docs]) {

@@ -13,6 +13,7 @@ import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import { getAccountRef, readAccount } from '../store/accounts';
 import { readSummary } from '../store/members';
+import { writeRosterEntry } from '../store/roster';
 import {
   countUnreadMessages,
   getThreadRef,
@@ -62,7 +63,14 @@ export function assignStaff(memberId: string, specialty: Specialty, staffId: str
     const staffUnreadCount =
       storedThread && newStaffId ? await readUnreadCount(transaction, threadId, newStaffId) : 0;
 
-    transaction.update(getAccountRef(memberId), { [STAFF_ID_FIELDS[specialty]]: newStaffId });
+    const accountChanges = { [STAFF_ID_FIELDS[specialty]]: newStaffId };
+    transaction.update(getAccountRef(memberId), accountChanges);
+    await writeRosterEntry(
+      transaction,
+      memberId,
+      { account: { ...account, ...accountChanges }, summary },
+      Date.now(),
+    );
     if (!storedThread && !staff) return;
     const thread: Thread = {
       id: threadId,

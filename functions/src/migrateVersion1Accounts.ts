@@ -4,10 +4,11 @@ import { addMissingOrdinaryEnrollment } from '@/domain/schedule/ordinaryEnrollme
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import { getRowRef, writePublicRows } from './publicCopies';
-import { getAccountRef, readAccount } from '../store/accounts';
-import { loadCatalog } from '../store/catalog';
-import { readMember, readSummary, writeMember } from '../store/members';
+import { getRowRef, writePublicRows } from './community/publicCopies';
+import { getAccountRef, readAccount } from './store/accounts';
+import { loadCatalog } from './store/catalog';
+import { readMember, readSummary, writeMember } from './store/members';
+import { writeRosterEntry } from './store/roster';
 
 const MAX_ACCOUNTS_PER_SWEEP = 1_000;
 
@@ -18,7 +19,12 @@ async function deletePeerRow(transaction: Transaction, userId: string): Promise<
 }
 
 /** Also stores her account in the current format, which takes it out of the sweep's query. */
-async function rewriteRows(transaction: Transaction, userId: string, catalog: Catalog): Promise<void> {
+async function rewriteRows(
+  transaction: Transaction,
+  userId: string,
+  catalog: Catalog,
+  now: number,
+): Promise<void> {
   const [account, loaded, globalRow] = await Promise.all([
     readAccount(transaction, userId),
     readMember(transaction, userId, [], catalog.version),
@@ -31,13 +37,14 @@ async function rewriteRows(transaction: Transaction, userId: string, catalog: Ca
   const summary = addMissingOrdinaryEnrollment(loaded.member.summary, catalog);
   writeMember(transaction, userId, loaded, { ...loaded.member, summary });
   if (globalRow.exists) writePublicRows(transaction, userId, undefined, summary);
+  await writeRosterEntry(transaction, userId, { account, summary }, now);
 }
 
 /**
- * Version 1 left pregnant and postnatal members out of every peer list, and they may never send another action.
+ * Version 1 had no roster and left pregnant and postnatal members out of every peer list. They may never sync again.
  * Every member's row is created anew, since a row's fields or `createTime` would otherwise identify the added ones.
  */
-export async function migratePeerRows(): Promise<void> {
+export async function migrateVersion1Accounts(now: number): Promise<void> {
   const firestore = getFirestore();
   const accounts = await firestore
     .collection('users')
@@ -50,9 +57,9 @@ export async function migratePeerRows(): Promise<void> {
   for (const { id } of accounts.docs) {
     try {
       await firestore.runTransaction((transaction) => deletePeerRow(transaction, id));
-      await firestore.runTransaction((transaction) => rewriteRows(transaction, id, catalog));
+      await firestore.runTransaction((transaction) => rewriteRows(transaction, id, catalog, now));
     } catch (error) {
-      logger.error(`migratePeerRows failed for user ${id}`, error);
+      logger.error(`migrateVersion1Accounts failed for user ${id}`, error);
     }
   }
 }
