@@ -7,6 +7,7 @@ import { MessageList } from '@/components/messages/MessageList';
 import { ThreadHeader } from '@/components/messages/ThreadHeader';
 import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
 import { ThreadReportPanel, type ThreadReportStep } from '@/components/moderation/ThreadReportPanel';
+import { ThreadAlertTags } from '@/components/roster/AlertTags';
 import { UnreachableState } from '@/components/ui/feedback/States';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { useThread } from '@/hooks/community/useConversation';
@@ -41,7 +42,12 @@ export default function ThreadScreen() {
           <ScreenHeader title={t('messages.title')} />
         )
       }
-      footer={isSuspended ? <SuspensionNotice /> : <Composer threadId={threadId} prefill={prefill} />}
+      footer={
+        <>
+          {thread && <ThreadAlertTags thread={thread} />}
+          {isSuspended ? <SuspensionNotice /> : <Composer threadId={threadId} prefill={prefill} />}
+        </>
+      }
     >
       {headerThread && reportStep && (
         <ThreadReportPanel thread={headerThread} step={reportStep} onStepChange={setReportStep} />

@@ -23,6 +23,8 @@ import { Section } from '@/components/ui/layout/Section';
 import { describeEquipment } from '@/components/workouts/workoutText';
 import { getCoachThreadId } from '@/domain/community/threads';
 import { listActiveHabits } from '@/domain/habits/memberHabits';
+import { getPregnancyPosition } from '@/domain/pregnancy/position';
+import { getDayProfile } from '@/domain/schedule/dayProfile';
 import { getAdherencePercent } from '@/domain/schedule/programOverview';
 import { useMember } from '@/hooks/member/useMember';
 import { useResolvedProfile } from '@/hooks/member/useResolvedProfile';
@@ -67,7 +69,7 @@ export function MemberOverview() {
       }
     >
       <View className="flex-row flex-wrap gap-2">
-        <PregnancyStatusTag summary={summary} today={today} />
+        <PregnancyStatusTag position={getPregnancyPosition(getDayProfile(summary, today))} />
         {profile.limits.length > 0 && (
           <Tag accent="streak" label={t('body.coachLimits', { limits: describeLimits(profile) })} />
         )}

@@ -1,18 +1,8 @@
-import { describeStageWeek } from '@/components/pregnancy/stageText';
+import { describePregnancyPosition } from '@/components/pregnancy/stageText';
 import { Tag } from '@/components/ui/display/Tag';
-import type { DateKey } from '@/domain/dates';
-import type { Summary } from '@/domain/member/types';
-import { getDayProfile } from '@/domain/schedule/dayProfile';
-import { t } from '@/locales';
+import type { PregnancyPosition } from '@/domain/pregnancy/position';
 
-export function PregnancyStatusTag({ summary, today }: { summary: Summary; today: DateKey }) {
-  const profile = getDayProfile(summary, today);
-  const { pregnancyStatus } = profile;
-  if (pregnancyStatus === 'none') return null;
-  return (
-    <Tag
-      accent="streak"
-      label={describeStageWeek(profile) ?? t(`terms.pregnancyStatus.${pregnancyStatus}`)}
-    />
-  );
+export function PregnancyStatusTag({ position }: { position: PregnancyPosition }) {
+  const label = describePregnancyPosition(position);
+  return label ? <Tag accent="streak" label={label} /> : null;
 }

@@ -5,6 +5,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { ScreenHeader } from '@/components/ui/layout/Screen';
 import { findOtherPerson } from '@/domain/community/connections';
+import { isAssignedStaff } from '@/domain/community/threadAccess';
 import type { Thread } from '@/domain/community/threads';
 import { useLastActive } from '@/hooks/community/useConversation';
 import { t } from '@/locales';
@@ -19,7 +20,6 @@ export function ThreadHeader({ thread, onReport }: { thread: Thread; onReport: (
   const { coaching } = thread;
   const isCoached = coaching?.memberId === userId;
   const lastActiveAt = useLastActive(isCoached ? (findOtherPerson(thread, userId)?.id ?? null) : null);
-  const isAssignedStaff = coaching !== null && !isCoached && thread.readerIds.includes(userId);
 
   return (
     <ScreenHeader
@@ -31,7 +31,7 @@ export function ThreadHeader({ thread, onReport }: { thread: Thread; onReport: (
       )}
       actions={
         <>
-          {isAssignedStaff && (
+          {coaching && isAssignedStaff(thread, userId) && (
             <IconButton
               icon={UserRound}
               label={t('coach.openMember')}

@@ -15,7 +15,15 @@ import { selectUserId, useAuthStore } from '@/stores/auth.store';
 
 import { describeLastMessage, getPartner } from './threadText';
 
-export function ThreadRow({ thread, tag }: { thread: Thread; tag?: ReactNode }) {
+interface ThreadRowProps {
+  thread: Thread;
+  subtitle?: string;
+  /** Replaces the text of the last message. */
+  preview?: string;
+  tag?: ReactNode;
+}
+
+export function ThreadRow({ thread, subtitle, preview, tag }: ThreadRowProps) {
   const userId = useAuthStore(selectUserId);
   const partner = getPartner(thread, userId);
   const unreadCount = useUnreadCount([thread]);
@@ -24,6 +32,7 @@ export function ThreadRow({ thread, tag }: { thread: Thread; tag?: ReactNode }) 
     <ListRow
       leading={<PersonAvatar person={partner} size={44} />}
       title={partner.displayName}
+      subtitle={subtitle}
       onPress={() => router.push(`/messages/${thread.id}`)}
     >
       <Text
@@ -31,7 +40,7 @@ export function ThreadRow({ thread, tag }: { thread: Thread; tag?: ReactNode }) 
         color={unreadCount > 0 ? 'text' : 'muted'}
         numberOfLines={1}
       >
-        {describeLastMessage(thread, userId)}
+        {preview ?? describeLastMessage(thread, userId)}
       </Text>
       <View className="flex-row flex-wrap gap-1">
         {tag}

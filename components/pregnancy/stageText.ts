@@ -1,5 +1,6 @@
 import type { PlanProfile } from '@/domain/member/profile';
 import type { Summary } from '@/domain/member/types';
+import { getPregnancyPosition, type PregnancyPosition } from '@/domain/pregnancy/position';
 import type { LifeStage } from '@/domain/pregnancy/types';
 import { getDayProfile } from '@/domain/schedule/dayProfile';
 import { getProgramDayDate } from '@/domain/schedule/enrollment';
@@ -7,20 +8,18 @@ import type { DayProfile } from '@/domain/schedule/types';
 import { t } from '@/locales';
 import { formatDate, joinDetails } from '@/locales/format';
 
-/** Counts weeks only from a date that she gave, and never past a due date. */
-export function describeStageWeek({
-  stage,
-  pregnancyStatus,
-  dueDate,
-  birthDate,
-  date,
-}: DayProfile): string | undefined {
-  if (!stage || stage.week === 0) return undefined;
-  if (pregnancyStatus === 'pregnant' && dueDate !== null && date <= dueDate)
-    return t('pregnancy.weeksPregnant', { count: stage.week });
-  if (pregnancyStatus === 'postnatal' && birthDate !== null)
-    return t('pregnancy.weeksAfterBirth', { count: stage.week });
-  return undefined;
+function describePositionWeek({ status, week }: PregnancyPosition): string | undefined {
+  if (week === null) return undefined;
+  return t(status === 'pregnant' ? 'pregnancy.weeksPregnant' : 'pregnancy.weeksAfterBirth', { count: week });
+}
+
+export function describePregnancyPosition(position: PregnancyPosition): string | undefined {
+  if (position.status === 'none') return undefined;
+  return describePositionWeek(position) ?? t(`terms.pregnancyStatus.${position.status}`);
+}
+
+function describeStageWeek(profile: DayProfile): string | undefined {
+  return describePositionWeek(getPregnancyPosition(profile));
 }
 
 export function describeStage({ kind }: LifeStage, profile: DayProfile): string {

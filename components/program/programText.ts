@@ -1,22 +1,23 @@
-import { describePeriodOn } from '@/components/periods/periodText';
 import { isGymOnly } from '@/domain/catalog/places';
 import type { Program } from '@/domain/catalog/schema';
 import type { DateKey } from '@/domain/dates';
 import type { Summary } from '@/domain/member/types';
-import { isOnGentlePlan } from '@/domain/pregnancy/gentlePlan';
-import { getEnrollmentState, getProgramDay } from '@/domain/schedule/enrollment';
+import { getProgramPosition, type ProgramPosition } from '@/domain/schedule/programPosition';
 import { t } from '@/locales';
 import { joinDetails } from '@/locales/format';
 
-export function describeProgramPosition(summary: Summary, date: DateKey): string {
-  if (isOnGentlePlan(summary)) return t('pregnancy.stages.gentlePlan');
-  const state = getEnrollmentState(summary, date);
-  if (state === 'completed') return t('today.programComplete');
-  const { week } = getProgramDay(summary, date);
+export function formatProgramPosition(position: ProgramPosition): string {
+  if (position.kind === 'gentlePlan') return t('pregnancy.stages.gentlePlan');
+  if (position.kind === 'completed') return t('today.programComplete');
+  const { week, weeks, periodKind } = position;
   return joinDetails(
-    t('today.programWeek', { week, weeks: summary.enrollment.weeks }),
-    describePeriodOn(summary, date),
+    t('today.programWeek', { week, weeks }),
+    periodKind && t(`periods.states.${periodKind}`),
   );
+}
+
+export function describeProgramPosition(summary: Summary, date: DateKey): string {
+  return formatProgramPosition(getProgramPosition(summary, date));
 }
 
 export function describeProgram({ weeks, level, goals, places, pregnancyStatus }: Program): string {

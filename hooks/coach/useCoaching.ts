@@ -4,8 +4,7 @@ import { useEffect, useMemo } from 'react';
 import type { ActionPayload } from '@/domain/actions/schema';
 import { MINUTE_MS } from '@/domain/dates';
 import { decodeMember, decodeSummary } from '@/domain/member/storedFormat';
-import { getFirstOpenDate, getToday } from '@/domain/member/today';
-import type { Member, Summary } from '@/domain/member/types';
+import type { Member } from '@/domain/member/types';
 import { getErrorMessage } from '@/lib/errors';
 import { getBackend } from '@/lib/services';
 import { fetchMirror } from '@/lib/sync/fetchMirror';
@@ -36,22 +35,6 @@ export function usePresence(): void {
     const timer = setInterval(writePresence, PRESENCE_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [user, isBackendReady, isForeground]);
-}
-
-export function useCoachedSummary(memberId: string) {
-  const at = useDeviceStore((device) => device.at);
-  const catalog = useCatalogStore((state) => state.catalog);
-  const { data: summary } = useRemoteSubscription<Summary | null>(
-    ['coachedSummary', memberId],
-    ({ members }, observer) =>
-      members.watchSummary(memberId, {
-        ...observer,
-        next: (stored) => observer.next(stored && decodeSummary(stored)),
-      }),
-  );
-  if (!summary || !catalog) return undefined;
-  const now = { at, utcOffsetMinutes: summary.profile.utcOffsetMinutes };
-  return { summary, catalog, today: getToday(summary, now), firstOpenDate: getFirstOpenDate(summary, now) };
 }
 
 async function adjustPlan(memberId: string, payload: ActionPayload): Promise<boolean> {

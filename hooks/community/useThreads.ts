@@ -19,13 +19,3 @@ export function useThreads() {
 
   return { ...threads, data: threads.data ?? cachedThreads ?? undefined };
 }
-
-/** The threads whose cover grant names this coach. */
-export function useCoveredThreads(): Thread[] {
-  const userId = useAuthStore(selectUserId);
-  return (
-    useRemoteSubscription<Thread[]>(['coveredThreads', userId], ({ messages }, observer) =>
-      messages.watchCoveredThreads(userId, observer),
-    ).data ?? []
-  );
-}

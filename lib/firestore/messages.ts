@@ -49,13 +49,6 @@ export function watchUnreadThreads(
   return watchQuery<Thread>(threads, observer);
 }
 
-export function watchCoveredThreads(staffId: string, observer: Observer<Thread[]>): () => void {
-  return watchQuery<Thread>(
-    query(getCollection('threads'), where('coverGrant.staffIds', 'array-contains', staffId)),
-    observer,
-  );
-}
-
 export function watchThread(threadId: string, observer: Observer<Thread | null>): () => void {
   return watchDocument(`threads/${threadId}`, observer);
 }

@@ -2,7 +2,7 @@ export const coach = {
   inbox: 'Inbox',
   members: 'Members',
   emptyInbox: 'No messages yet',
-  emptyInboxMessage: 'Your members’ messages appear here, with the longest wait first.',
+  emptyInboxMessage: 'Your conversations appear here, with the latest first.',
   waiting: 'Waiting {{duration}}',
   flagged: 'Flagged: waiting {{duration}}',
   covering: 'Covering for her team',

@@ -1,3 +1,4 @@
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
@@ -7,7 +8,8 @@ import { useFailedMessages } from '@/hooks/community/useUnsentMessages';
 import { t } from '@/locales';
 
 const TABS = [
-  { name: 'index', title: t('coach.inbox'), icon: Inbox },
+  { name: 'index', title: t('roster.needsYou'), icon: HeartHandshake },
+  { name: 'inbox', title: t('coach.inbox'), icon: Inbox },
   { name: 'members', title: t('coach.members'), icon: Users },
   { name: 'settings', title: t('settings.title'), icon: Settings },
 ];

@@ -1,61 +1,60 @@
-import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
-import Clock from 'lucide-react-native/icons/clock';
-import Flag from 'lucide-react-native/icons/flag';
-import Inbox from 'lucide-react-native/icons/inbox';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { View } from 'react-native';
 
-import { ThreadRow } from '@/components/messages/ThreadRow';
-import { describeCoverGrant } from '@/components/messages/threadText';
-import { UndeliverableNotice } from '@/components/messages/UndeliverableNotice';
+import { WaitingSection } from '@/components/inbox/WaitingSection';
+import { FailedMessagesNotice } from '@/components/messages/FailedMessagesNotice';
+import { AlertRow } from '@/components/roster/AlertRow';
+import { RemoteCardList } from '@/components/shell/RemoteCardList';
 import { RemoteContent } from '@/components/shell/RemoteContent';
-import { Tag } from '@/components/ui/display/Tag';
+import { Text } from '@/components/ui/display/Text';
 import { EmptyState } from '@/components/ui/feedback/States';
-import { CardList } from '@/components/ui/layout/CardList';
 import { LargeHeader } from '@/components/ui/layout/LargeHeader';
 import { Screen } from '@/components/ui/layout/Screen';
-import { findById } from '@/domain/collections';
-import { sortInbox, type Thread } from '@/domain/community/threads';
-import { useCoveredThreads, useThreads } from '@/hooks/community/useThreads';
+import { useWaitingThreads } from '@/hooks/coach/useInbox';
+import { useMembersWithAlerts } from '@/hooks/coach/useRoster';
 import { useFailedMessages } from '@/hooks/community/useUnsentMessages';
 import { t } from '@/locales';
-import { selectUserId, useAuthStore } from '@/stores/auth.store';
 
-function StatusTag({ thread }: { thread: Thread }) {
-  const coverLabel = describeCoverGrant(thread, useAuthStore(selectUserId));
-  const { waitingSince, isFlagged } = thread;
-  if (waitingSince === null) return coverLabel ? <Tag accent="calm" label={coverLabel} /> : null;
-  const duration = formatDistanceToNowStrict(waitingSince);
-  return isFlagged ? (
-    <Tag icon={Flag} accent="primary" label={t('coach.flagged', { duration })} />
-  ) : (
-    <Tag icon={Clock} accent="streak" label={t('coach.waiting', { duration })} />
-  );
-}
+export default function NeedsYouScreen() {
+  const waitingThreads = useWaitingThreads();
+  const members = useMembersWithAlerts();
+  const failedMessages = useFailedMessages();
+  const hasAlerts = members.data !== undefined && members.data.length > 0;
 
-function InboxList({ ownThreads, coveredThreads }: { ownThreads: Thread[]; coveredThreads: Thread[] }) {
-  const threads = [...ownThreads, ...coveredThreads.filter(({ id }) => !findById(ownThreads, id))];
-  const failedThreadIds = useFailedMessages().map(({ threadId }) => threadId);
   return (
-    <CardList
-      hasTabBar
-      header={<UndeliverableNotice threads={threads} />}
-      items={sortInbox(
-        threads.filter(({ id, messageCount }) => messageCount > 0 || failedThreadIds.includes(id)),
-      )}
-      getKey={({ id }) => id}
-      renderRow={(thread) => <ThreadRow thread={thread} tag={<StatusTag thread={thread} />} />}
-      emptyState={
-        <EmptyState icon={Inbox} title={t('coach.emptyInbox')} message={t('coach.emptyInboxMessage')} />
-      }
-    />
-  );
-}
-
-export default function InboxScreen() {
-  const coveredThreads = useCoveredThreads();
-  return (
-    <Screen isScrollable={false} header={<LargeHeader title={t('coach.inbox')} />}>
-      <RemoteContent remote={useThreads()}>
-        {(threads) => <InboxList ownThreads={threads} coveredThreads={coveredThreads} />}
+    <Screen isScrollable={false} header={<LargeHeader title={t('roster.needsYou')} />}>
+      <View className="px-4">
+        <FailedMessagesNotice
+          messages={failedMessages}
+          text={t('roster.inbox.failed', { count: failedMessages.length })}
+        />
+      </View>
+      <RemoteContent remote={waitingThreads}>
+        {(threads) => (
+          <RemoteCardList
+            remote={members}
+            renderRow={(member) => <AlertRow member={member} />}
+            header={
+              <>
+                <WaitingSection threads={waitingThreads} />
+                {hasAlerts && (
+                  <Text role="heading" aria-level={2} variant="subheading" className="py-2">
+                    {t('roster.alertSection')}
+                  </Text>
+                )}
+              </>
+            }
+            emptyState={
+              threads.length === 0 ? (
+                <EmptyState
+                  icon={CheckCheck}
+                  title={t('roster.caughtUp')}
+                  message={t('roster.caughtUpMessage')}
+                />
+              ) : null
+            }
+          />
+        )}
       </RemoteContent>
     </Screen>
   );
