@@ -39,6 +39,11 @@ export const MAX_OWNED_WEIGHTS = 30;
 export const MAX_SETS_PER_MOVE = 40;
 export const MAX_MOVES_PER_SET_LOG = 60;
 
+/** How far ahead a goal's date can lie. */
+export const MAX_GOAL_DAYS = 365;
+export const MIN_HEIGHT_CM = 120;
+export const MAX_HEIGHT_CM = 220;
+
 export const MAX_NOTE_LENGTH = 300;
 export const MAX_PHOTOS_PER_ENTRY = 4;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
@@ -51,6 +56,7 @@ export const MAX_FACTS_PER_DAY = 400;
 export const MAX_ATTEMPTED_ITEMS_PER_DAY = 30;
 export const MAX_TOGGLE_EVENTS = 2_000;
 export const MAX_PLAN_EVENTS = 50;
+export const MAX_GOAL_SUSPENSIONS = 10;
 export const MAX_STORED_HABITS = 200;
 export const MAX_HABIT_EDITS = 600;
 /** Below `MAX_FACTS_PER_DAY`, which includes them, so that she can still tick and log. */

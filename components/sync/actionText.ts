@@ -14,6 +14,7 @@ function findSubject(action: ActionPayload, summary: Summary, catalog: Catalog):
   if (habit) return getHabitTitle(habit, catalog);
   if ('logId' in action) return t('sync.deferred.subjects.log');
   if ('entry' in action || 'entryId' in action) return t('sync.deferred.subjects.progress');
+  if (action.type === 'saveGoal' || action.type === 'endGoal') return t('sync.deferred.subjects.goal');
   if ('changes' in action || 'answers' in action) return t('sync.deferred.subjects.profile');
   return undefined;
 }

@@ -30,7 +30,7 @@ export interface ActionBehaviour<Payload> {
   /** The dates of the stored days that `handleAction` reads or writes. The server loads only these. */
   listReadDates?(input: { action: Payload & Envelope; summary: Summary; catalogVersion: string }): DateKey[];
   /** The same for progress years. */
-  listReadYears?(action: Payload): string[];
+  listReadYears?(action: Payload & Envelope): string[];
 
   /** The photos that it adds or keeps, and those that it removes. */
   listPhotoIds?(action: Payload): { keptIds: string[]; removedIds: string[] };

@@ -16,6 +16,7 @@ export type RefusalReason =
   | 'unsuitableProgram'
   | 'unsuitableRecipe'
   | 'oilyFishLimit'
+  | 'goalOutOfBounds'
   | 'tooManyHabits'
   | 'duplicateHabit'
   | 'limitReached';

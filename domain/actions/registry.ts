@@ -1,6 +1,7 @@
 import type { ActionBehaviour } from './definition';
 import * as activityActions from '../activity/actions';
 import * as bodyActions from '../body/actions';
+import * as goalActions from '../goal/actions';
 import * as habitActions from '../habits/actions';
 import * as healthActions from '../health/actions';
 import * as libraryActions from '../library/actions';
@@ -19,6 +20,7 @@ import * as shoppingActions from '../shopping/actions';
 export const ACTION_DEFINITIONS = [
   ...Object.values(activityActions),
   ...Object.values(bodyActions),
+  ...Object.values(goalActions),
   ...Object.values(habitActions),
   ...Object.values(healthActions),
   ...Object.values(libraryActions),

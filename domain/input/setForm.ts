@@ -54,11 +54,15 @@ export function getSetFormTexts(
   };
 }
 
-function createWeightSchema({ initialSet, loadKind, units, ownedWeightsKg }: SetFormOptions) {
+export function getLoadRangeSchema(loadKind: LoadKind | undefined) {
   const isHandheld = loadKind !== undefined && HANDHELD_LOAD_KINDS.includes(loadKind);
-  const rangeSchema = isHandheld
+  return isHandheld
     ? z.number({ message: 'setWeightInvalid' }).max(MAX_HANDHELD_WEIGHT_KG, 'handheldWeightRange')
     : setWeightSchema;
+}
+
+function createWeightSchema({ initialSet, loadKind, units, ownedWeightsKg }: SetFormOptions) {
+  const rangeSchema = getLoadRangeSchema(loadKind);
   const isUnweighted = initialSet.weightKg === null;
   return createLoadTextSchema(units, [initialSet.weightKg, ...ownedWeightsKg]).pipe(
     isUnweighted ? rangeSchema.nullable() : rangeSchema,

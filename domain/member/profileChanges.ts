@@ -4,6 +4,7 @@ import { PLAN_FIELDS, type EditableProfile, type PlanProfile, type Profile } fro
 import type { Member, Summary } from './types';
 import type { ActionContext } from '../actions/context';
 import { isNewerStamp, type Stamp } from '../actions/stamp';
+import { addGoalSuspension } from '../goal/suspension';
 import { MAX_STORED_HABITS } from '../limits';
 import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
 import { dropHabits, listPerinatalHabitIds } from '../pregnancy/perinatalHabits';
@@ -112,7 +113,10 @@ export function applyProfileChanges(
   const merged = mergeProfile(member.summary, changes, context.stamp);
   if (!hasPlanField(changes)) return { ...member, summary: merged };
 
-  const recorded = addPlanEvent(merged, pickPlanFields(changes), context);
+  const suspendsGoal =
+    isNewStatus && (changes.pregnancyStatus !== 'none' || replacement?.programId === GENTLE_PROGRAM_ID);
+  const suspended = suspendsGoal ? addGoalSuspension(merged, context) : merged;
+  const recorded = addPlanEvent(suspended, pickPlanFields(changes), context);
   const enrolled = replacement
     ? addEnrollment(recorded, { id: action.id, ...replacement }, context)
     : recorded;

@@ -3,6 +3,7 @@ import type { MealSlot, WorkoutStyle } from '../catalog/vocabulary';
 import type { DateKey } from '../dates';
 import type { PlanProfile, Profile } from './profile';
 import type { ToggleEvent } from './toggles';
+import type { GoalSuspension, LongTermGoal } from '../goal/types';
 import type { HabitPlan } from '../habits/plan';
 import type { HabitSettings } from '../habits/settings';
 import type { PeriodEvent } from '../periods/types';
@@ -338,6 +339,11 @@ export interface Summary {
   declinedHabitIds: string[];
   /** The latest weeks whose review she opened, and whose suggestion she accepted. */
   reviewedWeeks: { seen: DateKey | null; accepted: DateKey | null };
+  goal: LongTermGoal | null;
+  /** The stamp of the latest action that saved or ended `goal`. */
+  goalStamp: Stamp | null;
+  /** The latest few, sorted by stamp. */
+  goalSuspensions: GoalSuspension[];
   badges: EarnedBadge[];
   favourites: { id: string; stamp: Stamp; isOn: boolean }[];
   watchedMasterClassIds: string[];

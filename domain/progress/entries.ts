@@ -25,7 +25,7 @@ export function getPhotoHistory(version: EntryVersion): PhotoHistory {
 }
 
 /** A move to another year writes the same stamp to both years, and the version that holds the entry wins. */
-function getLaterVersion(first: EntryVersion, second: EntryVersion): EntryVersion {
+export function getLaterVersion(first: EntryVersion, second: EntryVersion): EntryVersion {
   if (first.stamp === second.stamp) return first.entry ? first : second;
   return first.stamp > second.stamp ? first : second;
 }

@@ -5,13 +5,12 @@ import { MAX_NOTE_LENGTH, MAX_PHOTOS_PER_ENTRY } from '../limits';
 import { createParagraphSchema, dateKeySchema, idSchema } from '../validation';
 import { BODY_PRECISION, DIMENSIONS, MEASURES, type Measure, type Units } from './measures';
 
-function createStoredValueSchema(measure: Measure) {
+export function createMeasureValueSchema(measure: Measure) {
   const { name, min, max } = DIMENSIONS[measure];
   // Comparing at two decimals lets a bound that is shown in lb or in convert back to itself.
   return z
-    .number()
-    .refine((value) => Number(value.toFixed(2)) >= min && Number(value.toFixed(2)) <= max, `${name}Range`)
-    .nullable();
+    .number({ message: `${name}Invalid` })
+    .refine((value) => Number(value.toFixed(2)) >= min && Number(value.toFixed(2)) <= max, `${name}Range`);
 }
 
 const noteSchema = createParagraphSchema(MAX_NOTE_LENGTH, 'noteLength');
@@ -20,9 +19,9 @@ export const progressEntrySchema = z
   .object({
     id: idSchema.max(64),
     date: dateKeySchema,
-    weightKg: createStoredValueSchema('weightKg'),
-    waistCm: createStoredValueSchema('waistCm'),
-    hipsCm: createStoredValueSchema('hipsCm'),
+    weightKg: createMeasureValueSchema('weightKg').nullable(),
+    waistCm: createMeasureValueSchema('waistCm').nullable(),
+    hipsCm: createMeasureValueSchema('hipsCm').nullable(),
     photoIds: idSchema.array().max(MAX_PHOTOS_PER_ENTRY),
     note: noteSchema,
   })
@@ -35,15 +34,22 @@ export function isBlankEntryForm(texts: Partial<Record<Measure | 'note', string>
   return [...MEASURES, 'note' as const].every((field) => !texts[field]?.trim());
 }
 
+/** Parses a typed weight or length into its stored unit, or null if the text is empty. The caller checks its range. */
+export function createBodyMeasureTextSchema(measure: Measure, units: Units, presetValues: (number | null)[]) {
+  return createMeasureTextSchema({
+    measure,
+    units,
+    precision: BODY_PRECISION,
+    presetValues,
+    errorKeys: { invalid: `${DIMENSIONS[measure].name}Invalid`, precision: 'measurePrecision' },
+  });
+}
+
 export function createProgressFormSchema(units: Units, editedEntry?: ProgressEntry) {
   const createFieldSchema = (measure: Measure) =>
-    createMeasureTextSchema({
-      measure,
-      units,
-      precision: BODY_PRECISION,
-      presetValues: [editedEntry?.[measure] ?? null],
-      errorKeys: { invalid: `${DIMENSIONS[measure].name}Invalid`, precision: 'measurePrecision' },
-    }).pipe(createStoredValueSchema(measure));
+    createBodyMeasureTextSchema(measure, units, [editedEntry?.[measure] ?? null]).pipe(
+      createMeasureValueSchema(measure).nullable(),
+    );
 
   return z.object({
     date: dateKeySchema,

@@ -7,6 +7,7 @@ export { common } from './common';
 export { community } from './community';
 export { cooking } from './cooking';
 export { food } from './food';
+export { goal } from './goal';
 export { gymGuide } from './gymGuide';
 export { habits } from './habits';
 export { health } from './health';

@@ -19,7 +19,13 @@ export const sync = {
     limitReached:
       'You’ve reached the limit on how many of these can be stored. What you did is safe on this phone, and will sync once you’ve removed some others.',
     more: 'and {{count}} more',
-    subjects: { profile: 'Your profile', progress: 'Progress entry', log: 'Workout log', plan: 'Your plan' },
+    subjects: {
+      profile: 'Your profile',
+      progress: 'Progress entry',
+      log: 'Workout log',
+      goal: 'Your goal',
+      plan: 'Your plan',
+    },
     keep: 'Keep waiting',
     discardTitle_one: 'Discard this change? It can’t be brought back.',
     discardTitle_other: 'Discard these {{count}} changes? They can’t be brought back.',
@@ -57,6 +63,7 @@ export const sync = {
     unsuitableRecipe: 'That recipe doesn’t match the diet, allergies or pregnancy status on the profile.',
     oilyFishLimit:
       'That would be more than two servings of oily fish that week, the most advised in pregnancy.',
+    goalOutOfBounds: 'That goal is too far or too fast. Choose a nearer target or a later date.',
     duplicateHabit: 'You already have a habit with this name.',
     tooManyHabits: 'You can keep up to 8 habits at once. Drop one to make room.',
     limitReached: 'You’ve reached the limit on how many of these can be stored.',

@@ -36,6 +36,9 @@ export const validation = {
   weightRange: 'Weight must be between 30 and 250 kg (66.2 and 551.1 lb).',
   lengthInvalid: 'Enter one measurement, like 80.5 cm or 32 1/2 in.',
   lengthRange: 'A measurement must be between 30 and 200 cm (11.9 and 78.7 in).',
+  heightInvalid: 'Enter your height, like 163 cm, 1.63 m or 5 ft 4.',
+  heightRange: 'Height must be between 120 and 220 cm (4 ft and 7 ft 2).',
+  workoutCountInvalid: 'Enter a whole number of workouts, like 30.',
   messageLength: 'A message can have up to 2,000 characters.',
   titleLength: 'Give it a name of up to 60 characters.',
 };

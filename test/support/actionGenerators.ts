@@ -3,6 +3,7 @@ import { listLoggableDates } from '@/domain/actions/dateRules';
 import { createTickAction } from '@/domain/actions/payloads';
 import { listUnclaimedWatchLogs } from '@/domain/activity/watchMatches';
 import { addDays, DAY_MS, getWeekStart, listDates, MINUTE_MS, toEpochDay } from '@/domain/dates';
+import { createSaveGoalAction } from '@/domain/goal/draft';
 import { listEditablePeriods } from '@/domain/periods/periods';
 import { PERIOD_KINDS } from '@/domain/periods/types';
 import { findOpenItemId } from '@/domain/player/sessionLog';
@@ -40,6 +41,12 @@ const HABIT_CHANGES = [
   { goal: { kind: 'count', target: 2, unit: 'glasses' } },
   { goal: { kind: 'avoid' }, schedule: { kind: 'weekdays', weekdays: ['mon', 'thu'] } },
   { schedule: { kind: 'weekly', timesPerWeek: 3 }, reminderTime: '07:30' },
+];
+const GOAL_TARGETS = [
+  { kind: 'workouts', currentValue: 0, targetValue: 30 },
+  { kind: 'lift', moveId: 'goblet-squat', currentValue: 6, targetValue: 8 },
+  { kind: 'weightKg', currentValue: 70, targetValue: 65, heightCm: 163 },
+  { kind: 'weightKg', currentValue: 60, targetValue: 58, heightCm: 163 },
 ];
 const MOSTLY_TRUE = [true, true, false];
 
@@ -220,6 +227,10 @@ export const ACTION_GENERATORS = {
     const { id, date, photoIds } = pick(listProgressEntries(member.progress));
     return { entryId: id, date, removedPhotoIds: photoIds };
   },
+
+  saveGoal: ({ member, today, pick }) =>
+    createSaveGoalAction(member, { ...pick(GOAL_TARGETS), targetDate: addDays(today, 84) }, today),
+  endGoal: () => ({}),
 
   markReview: ({ today, pick }) => ({
     weekStart: addDays(getWeekStart(today), -7),

@@ -1,0 +1,89 @@
+import type { Catalog } from '../catalog/catalog';
+import {
+  addDays,
+  countDaysBetween,
+  getEarlierDate,
+  getLaterDate,
+  getWeekStart,
+  listDates,
+  toEpochDay,
+  type DateKey,
+} from '../dates';
+import { getMaxDailyChange, roundToDisplayTenth } from './bounds';
+import { getGoalDirection, getValueAfterReadings, isTargetMet, listSubjectReadings } from './readings';
+import type { LongTermGoal } from './types';
+import type { Profile } from '../member/profile';
+import type { Member } from '../member/types';
+import { stepWeight } from '../progression/weightSteps';
+import { isPausedOn } from '../schedule/pauses';
+import type { TrendPoint } from '../trend';
+
+/** One week's share of what remains of a goal. Values are in the goal's stored unit. */
+export interface WeeklyStep {
+  /** Her value when the step began. */
+  fromValue: number;
+  targetValue: number;
+  /** Sunday, or the goal's date if that is earlier. */
+  endDate: DateKey;
+  isMet: boolean;
+}
+
+/** Whichever of her trend and her last reading is farther from the target, so that the pace holds for both. */
+function getFromValue(goal: LongTermGoal, earlierReadings: TrendPoint[]): number {
+  const value = getValueAfterReadings(goal, earlierReadings);
+  const lastValue = earlierReadings.at(-1)?.value ?? value;
+  return getGoalDirection(goal) > 0 ? Math.min(value, lastValue) : Math.max(value, lastValue);
+}
+
+/** Moves `fromValue` by about `change` towards the target, to a value that she can log. */
+function getStepTarget(
+  goal: LongTermGoal,
+  { fromValue, change }: { fromValue: number; change: number },
+  profile: Profile,
+  catalog: Catalog,
+): number {
+  if (goal.kind === 'workouts') return fromValue + Math.max(1, Math.round(change));
+  if (goal.kind === 'lift') {
+    const move = catalog.moves.find(goal.moveId);
+    const nextWeightKg = Math.min(
+      goal.targetValue,
+      move ? stepWeight(fromValue, 1, move, profile) : fromValue,
+    );
+    return change >= (nextWeightKg - fromValue) / 2 ? nextWeightKg : fromValue;
+  }
+  const direction = getGoalDirection(goal);
+  return roundToDisplayTenth(fromValue + direction * change, -direction, goal.kind, profile.units);
+}
+
+/** The step of the week of `date`. Null if she saved the goal after that week, or has no unpaused day left in it. */
+export function findWeeklyStep(
+  member: Member,
+  goal: LongTermGoal,
+  date: DateKey,
+  catalog: Catalog,
+): WeeklyStep | null {
+  const { summary } = member;
+  const weekStart = getWeekStart(date);
+  const endDate = getEarlierDate(addDays(weekStart, 6), goal.targetDate);
+  // Saving restarts the step from the value that she gave. The week's workouts still count.
+  const isRestarted = goal.savedDate >= weekStart && goal.kind !== 'workouts';
+  const fromDate = isRestarted ? goal.savedDate : getLaterDate(weekStart, goal.start.date);
+  const dayCount = listDates(fromDate, endDate).filter((stepDate) => !isPausedOn(summary, stepDate)).length;
+  if (goal.savedDate > endDate || dayCount === 0) return null;
+
+  const fromEpochDay = toEpochDay(fromDate);
+  const readings = listSubjectReadings(member, goal, goal.start.date, date);
+  const earlierReadings = readings.filter(({ epochDay }) => epochDay < fromEpochDay);
+  const fromValue = isRestarted ? goal.currentValue : getFromValue(goal, earlierReadings);
+  const dailyChange = Math.min(
+    Math.abs(goal.targetValue - fromValue) / (countDaysBetween(fromDate, goal.targetDate) + 1),
+    getMaxDailyChange({ kind: goal.kind, currentValue: fromValue }),
+  );
+
+  const change = dailyChange * dayCount;
+  const targetValue = getStepTarget(goal, { fromValue, change }, summary.profile, catalog);
+  const isMet = readings.some(
+    ({ epochDay, value }) => epochDay >= fromEpochDay && isTargetMet(goal, value, targetValue),
+  );
+  return { fromValue, targetValue, endDate, isMet };
+}
