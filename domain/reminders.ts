@@ -15,7 +15,7 @@ import { getWorkoutRole } from './schedule/workoutItemId';
 const REMINDER_HORIZON_DAYS = 7;
 
 /** The number of pending local notifications that iOS keeps for an app. */
-const MAX_REMINDERS = 64;
+export const MAX_REMINDERS = 64;
 
 /** The days on which `weekendReminderTime` applies. */
 export const WEEKEND_DAYS: Weekday[] = ['sat', 'sun'];

@@ -11,6 +11,7 @@ const DATE_PATTERNS = {
   withYear: 'd MMM yyyy',
   month: 'MMMM yyyy',
   weekday: 'EEEE',
+  dateKey: 'yyyy-MM-dd',
   weekdayShort: 'EEE',
 };
 

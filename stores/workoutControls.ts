@@ -13,6 +13,7 @@ import {
   type SessionAnswers,
 } from '@/domain/player/sessionLog';
 
+import { finishParticipations } from './invitations.store';
 import { dispatchAction, useMemberStore } from './member.store';
 import { playerStore } from './player.store';
 import { usePreferencesStore } from './preferences.store';
@@ -61,7 +62,10 @@ export const workoutControls = {
     if (setsPayload && !(await dispatchAction(setsPayload))) return null;
     const payload = createFinishAction(member, session, answers, catalog);
     if (payload && !(await dispatchAction(payload, session.start))) return null;
+    const log = getSessionLog(getMember() ?? member, session, catalog);
+    // Before the session ends, since a player that closes unfinished tells her partners that she left.
+    finishParticipations(session.logId, log.logId);
     await playerStore.setValue(null);
-    return getSessionLog(getMember() ?? member, session, catalog);
+    return log;
   },
 };

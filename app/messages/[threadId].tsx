@@ -56,6 +56,7 @@ export default function ThreadScreen() {
         key={threadId}
         threadId={threadId}
         thread={thread}
+        cachedThread={cachedThread}
         onReport={
           reportStep?.kind === 'selecting'
             ? (message) => setReportStep({ kind: 'message', message })

@@ -1,4 +1,5 @@
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
+import { WeekSharingSettings } from '@/components/together/WeekSharingSettings';
 import { Text } from '@/components/ui/display/Text';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Section } from '@/components/ui/layout/Section';
@@ -35,7 +36,9 @@ export function Connections({ contacts, onOpen }: { contacts: Contact[]; onOpen:
             </ListGroup>
           </Section>
         ))}
-      {!contacts.some(({ status }) => status === 'connected') && (
+      {contacts.some(({ status }) => status === 'connected') ? (
+        <WeekSharingSettings />
+      ) : (
         <>
           <Text color="muted">{t('community.noConnections')}</Text>
           <Section title={t('community.suggested')}>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ReportMemberButton } from '@/components/moderation/ReportMemberButton';
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
+import { ConnectionActivity } from '@/components/together/ConnectionActivity';
 import { Button } from '@/components/ui/controls/Button';
 import { Text } from '@/components/ui/display/Text';
 import { Sheet } from '@/components/ui/feedback/Sheet';
@@ -19,16 +20,18 @@ const OPERATIONS_BY_STATUS: Record<ConnectionStatus, ConnectionOperation[]> = {
   none: ['request', 'block'],
   sent: ['withdraw', 'block'],
   received: ['accept', 'decline', 'block'],
-  connected: ['block'],
+  connected: ['disconnect', 'block'],
   declined: ['block'],
   withdrawn: ['request', 'dismiss', 'block'],
   blocked: ['unblock'],
 };
 
+type ConfirmedOperation = 'block' | 'disconnect';
+
 export function PersonSheet({ contact, onClose }: { contact: Contact; onClose: () => void }) {
   const userId = useAuthStore(selectUserId);
   const { id, displayName, status } = contact;
-  const [isConfirmingBlock, setIsConfirmingBlock] = useState(false);
+  const [unconfirmedOperation, setUnconfirmedOperation] = useState<ConfirmedOperation | null>(null);
   const task = useConnectionChange(
     id,
     (operation) => operation !== 'request' && operation !== 'accept' && onClose(),
@@ -43,27 +46,32 @@ export function PersonSheet({ contact, onClose }: { contact: Contact; onClose: (
     router.push(`/messages/${getPairId(userId, id)}`);
   }
 
-  function toggleBlockConfirmation(): void {
+  function setConfirmation(operation: ConfirmedOperation | null): void {
     task.clearError();
-    setIsConfirmingBlock(!isConfirmingBlock);
+    setUnconfirmedOperation(operation);
+  }
+
+  function requestOperation(operation: ConnectionOperation): void {
+    if (operation === 'block' || operation === 'disconnect') setConfirmation(operation);
+    else void task.run(operation);
   }
 
   // Unlike `ConfirmSheet`, this stays open until the server has answered, and shows a failure.
-  if (isConfirmingBlock) {
+  if (unconfirmedOperation) {
     return (
-      <Sheet title={t('community.blockTitle', { name: displayName })} onClose={onClose}>
-        <Text color="muted">{t('community.blockMessage')}</Text>
+      <Sheet title={t(`community.${unconfirmedOperation}Title`, { name: displayName })} onClose={onClose}>
+        <Text color="muted">{t(`community.${unconfirmedOperation}Message`)}</Text>
         <ErrorNotice message={task.errorMessage} />
         <Button
-          label={t('community.operations.block')}
+          label={t(`community.operations.${unconfirmedOperation}`)}
           isLoading={task.isRunning}
-          onPress={() => task.run('block')}
+          onPress={() => task.run(unconfirmedOperation)}
         />
         <Button
           label={t('common.cancel')}
           variant="neutral"
           isDisabled={task.isRunning}
-          onPress={toggleBlockConfirmation}
+          onPress={() => setConfirmation(null)}
         />
       </Sheet>
     );
@@ -79,17 +87,24 @@ export function PersonSheet({ contact, onClose }: { contact: Contact; onClose: (
           </Text>
         )}
       </View>
+      {status === 'connected' && !isSuspended && (
+        <ConnectionActivity contact={contact} onNavigate={onClose} />
+      )}
       <ErrorNotice message={task.errorMessage} />
       {status === 'connected' && <Button label={t('community.message')} onPress={openThread} />}
-      {operations.map((operation) => (
-        <Button
-          key={operation}
-          variant={operation === 'request' || operation === 'accept' ? 'filled' : 'neutral'}
-          label={t(`community.operations.${operation}`)}
-          isDisabled={task.isRunning}
-          onPress={operation === 'block' ? toggleBlockConfirmation : () => task.run(operation)}
-        />
-      ))}
+      <View className={status === 'connected' ? 'flex-row flex-wrap gap-2' : 'gap-3'}>
+        {operations.map((operation) => (
+          <Button
+            key={operation}
+            size={status === 'connected' ? 'compact' : 'regular'}
+            className="grow"
+            variant={operation === 'request' || operation === 'accept' ? 'filled' : 'neutral'}
+            label={t(`community.operations.${operation}`)}
+            isDisabled={task.isRunning}
+            onPress={() => requestOperation(operation)}
+          />
+        ))}
+      </View>
       <ReportMemberButton person={contact} />
     </Sheet>
   );

@@ -11,14 +11,17 @@ interface MessageBubbleProps {
   photo: string | MediaFile | null;
   isOwn: boolean;
   caption: string;
+  /** Drawn in place of the bubble. */
+  content?: ReactNode;
   children?: ReactNode;
 }
 
-export function MessageBubble({ body, photo, isOwn, caption, children }: MessageBubbleProps) {
+export function MessageBubble({ body, photo, isOwn, caption, content, children }: MessageBubbleProps) {
   return (
     <View className={clsx('gap-1 py-1.5', isOwn ? 'items-end pl-10' : 'items-start pr-10')}>
       {photo ? <Photo photo={photo} size={200} /> : null}
-      {body ? (
+      {content}
+      {body && !content ? (
         <View
           className={clsx(
             'max-w-full rounded-2xl px-3.5 py-2',

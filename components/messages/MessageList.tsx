@@ -4,12 +4,14 @@ import { FlatList } from 'react-native';
 
 import { NoReplyNeededButton } from '@/components/coach/NoReplyNeededButton';
 import { WaitingState } from '@/components/shell/WaitingState';
+import { ThreadEventMessage } from '@/components/together/ThreadEventMessage';
 import { Button } from '@/components/ui/controls/Button';
 import { Text } from '@/components/ui/display/Text';
 import { EmptyState, ErrorNotice } from '@/components/ui/feedback/States';
 import { GUTTER } from '@/constants/layout';
 import { getFirstReadableSequence } from '@/domain/community/threadAccess';
 import type { Message, Thread } from '@/domain/community/threads';
+import { getFirstName } from '@/domain/member/firstName';
 import { useMessages, useReadMarking, useRecipientReadSequence } from '@/hooks/community/useConversation';
 import { useOutgoingMessages } from '@/hooks/community/useUnsentMessages';
 import { t } from '@/locales';
@@ -20,24 +22,33 @@ import { useDeviceStore } from '@/stores/device.store';
 
 import { MessageBubble } from './MessageBubble';
 import { OutgoingMessageBubble } from './OutgoingMessageBubble';
+import { getPartner } from './threadText';
 
 // Memoised on plain values, so that a new message or read marker re-renders only the bubbles that it changes.
 const DeliveredMessage = memo(function DeliveredMessage({
   body,
   imageId,
+  event,
+  partnerName,
   senderName,
   sentAt,
   isOwn,
   isRead,
   onReport,
-}: Message & { isOwn: boolean; isRead: boolean; onReport?: () => void }) {
+}: Message & { partnerName: string; isOwn: boolean; isRead: boolean; onReport?: () => void }) {
   const caption = joinDetails(
     !isOwn && senderName,
     formatDateTime(sentAt),
     isOwn && t(isRead ? 'messages.state.read' : 'messages.state.sent'),
   );
   return (
-    <MessageBubble isOwn={isOwn} body={body} photo={imageId} caption={caption}>
+    <MessageBubble
+      isOwn={isOwn}
+      body={body}
+      photo={imageId}
+      caption={caption}
+      content={event && <ThreadEventMessage event={event} isOwn={isOwn} partnerName={partnerName} />}
+    >
       {onReport && !isOwn && (
         <Button variant="tinted" size="compact" label={t('moderation.reportMessage')} onPress={onReport} />
       )}
@@ -56,11 +67,13 @@ function ListCaption({ text }: { text: string }) {
 interface MessageListProps {
   threadId: string;
   thread: Thread | null | undefined;
+  /** This device's copy of `thread`. */
+  cachedThread: Thread | undefined;
   /** While set, each incoming message has a report button. */
   onReport?: (message: Message) => void;
 }
 
-export function MessageList({ threadId, thread, onReport }: MessageListProps) {
+export function MessageList({ threadId, thread, cachedThread, onReport }: MessageListProps) {
   const userId = useAuthStore(selectUserId);
   const isOnline = useDeviceStore((device) => device.isOnline);
   const { messages, isLive, lastLiveSequence, loadOlderMessages, olderErrorMessage } = useMessages(
@@ -72,12 +85,15 @@ export function MessageList({ threadId, thread, onReport }: MessageListProps) {
   useReadMarking(thread, lastLiveSequence);
 
   const isAwaitingOwnReply = thread && thread.waitingSince !== null && thread.coaching?.memberId !== userId;
+  const knownThread = thread ?? cachedThread;
+  const partnerName = knownThread ? getFirstName(getPartner(knownThread, userId).displayName) : '';
   const hasPrivateHistory = thread && getFirstReadableSequence(thread, userId) > 1;
 
   function renderDelivered(message: Message) {
     return (
       <DeliveredMessage
         {...message}
+        partnerName={partnerName}
         isOwn={message.senderId === userId}
         isRead={message.sequence <= readSequence}
         onReport={onReport && (() => onReport(message))}

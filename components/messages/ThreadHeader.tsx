@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import UserRound from 'lucide-react-native/icons/user-round';
 
+import { InviteButton } from '@/components/together/InviteButton';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { ScreenHeader } from '@/components/ui/layout/Screen';
 import { findOtherPerson } from '@/domain/community/connections';
@@ -38,6 +39,7 @@ export function ThreadHeader({ thread, onReport }: { thread: Thread; onReport: (
               onPress={() => router.push(`/coach/members/${coaching.memberId}`)}
             />
           )}
+          {peer && <InviteButton otherId={peer.id} />}
           <IconButton icon={Flag} color="muted" label={t('moderation.report')} onPress={onReport} />
         </>
       }

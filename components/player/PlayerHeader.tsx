@@ -1,3 +1,4 @@
+import { PartnerStatuses } from '@/components/together/PartnerStatuses';
 import { ScreenHeader } from '@/components/ui/layout/Screen';
 import type { Workout } from '@/domain/catalog/schema';
 import type { Segment } from '@/domain/player/timeline';
@@ -24,15 +25,18 @@ export function PlayerHeader({ workout, format, timeline, segment, secondsLeft }
     t('player.timeLeft', { time: formatClock(secondsLeft) }),
   );
   return (
-    <ScreenHeader
-      title={workout.title}
-      subtitle={subtitle}
-      actions={
-        <>
-          <MusicButton workout={workout} format={format} />
-          <MuteButton />
-        </>
-      }
-    />
+    <>
+      <ScreenHeader
+        title={workout.title}
+        subtitle={subtitle}
+        actions={
+          <>
+            <MusicButton workout={workout} format={format} />
+            <MuteButton />
+          </>
+        }
+      />
+      {!workout.isMasterClass && <PartnerStatuses />}
+    </>
   );
 }

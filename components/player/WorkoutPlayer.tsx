@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
+import { PresenceEffects } from '@/components/together/PresenceEffects';
 import { Button } from '@/components/ui/controls/Button';
 import { Sheet } from '@/components/ui/feedback/Sheet';
 import type { Workout } from '@/domain/catalog/schema';
@@ -59,6 +60,7 @@ export function WorkoutPlayer({ workout, session }: { workout: Workout; session:
 
   return (
     <>
+      <PresenceEffects logId={session.logId} isPaused={session.status === 'paused'} />
       {question && <SaveQuestionScreen question={question} workout={workout} />}
       {!question && !needsMinutesAnswer(session, workout) && (
         <SessionPlayer workout={workout} session={session} controls={workoutControls} />

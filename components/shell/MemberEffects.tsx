@@ -7,6 +7,7 @@ import { useMediaPrefetch } from '@/hooks/media/useMediaPrefetch';
 import { useBadgeAnnouncements } from '@/hooks/member/useBadgeAnnouncements';
 import { useScheduleRefresh } from '@/hooks/member/useScheduleRefresh';
 import { useMasterClassSaveRetry } from '@/hooks/player/useMasterClassSaveRetry';
+import { useInvitationSync } from '@/hooks/together/useInvitations';
 
 /** The background work that runs for as long as a member has the app open. */
 export function MemberEffects() {
@@ -16,6 +17,7 @@ export function MemberEffects() {
   useReminders();
   useNotifications();
   useUnreadCountSync();
+  useInvitationSync();
   useHealthImport();
   useMasterClassSaveRetry();
   useWatchedMasterClassBackfill();

@@ -5,6 +5,7 @@ import {
   type ConnectionStatus,
 } from '@/domain/community/connections';
 import type { Person } from '@/domain/community/publicRows';
+import type { DateKey } from '@/domain/dates';
 import { getBackend } from '@/lib/services';
 import { t } from '@/locales';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
@@ -13,7 +14,12 @@ import { useMemberStore } from '@/stores/member.store';
 import { useAsyncTask } from '../data/useAsyncTask';
 import { useRemoteSubscription } from '../data/useRemoteData';
 
-export type Contact = Person & { id: string; status: ConnectionStatus };
+export interface Contact extends Person {
+  id: string;
+  status: ConnectionStatus;
+  /** The date on which the signed-in member last cheered her. */
+  lastCheerDate?: DateKey;
+}
 
 /** The members whom a block, by either side, takes out of her lists, ranks and counts. */
 export function useHiddenUserIds(): string[] {
@@ -23,7 +29,12 @@ export function useHiddenUserIds(): string[] {
 function toContact(connection: Connection, userId: string): Contact {
   const id = connection.fromId === userId ? connection.toId : connection.fromId;
   const person = connection.people[id] ?? { displayName: t('community.hiddenMember'), photoId: null };
-  return { ...person, id, status: getConnectionStatus(connection, userId) };
+  return {
+    ...person,
+    id,
+    status: getConnectionStatus(connection, userId),
+    lastCheerDate: connection.cheerDates[userId],
+  };
 }
 
 export function useContacts() {

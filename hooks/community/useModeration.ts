@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { isCommunityMember } from '@/domain/community/membership';
 import { reportFormSchema, type ReportTarget } from '@/domain/moderation/reports';
 import { getBackend } from '@/lib/services';
 import { useMemberStore } from '@/stores/member.store';
@@ -9,6 +10,12 @@ import { useSchemaForm } from '../forms/useSchemaForm';
 
 export function useIsSuspended(): boolean {
   return useMemberStore(({ account }) => Boolean(account?.suspendedAt));
+}
+
+export function useIsCommunityMember(): boolean {
+  return useMemberStore(
+    ({ account, member }) => account !== null && member !== null && isCommunityMember(account),
+  );
 }
 
 export function useReportForm(target: ReportTarget) {

@@ -1,7 +1,8 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect } from 'react';
 
-import { hasRemindersOn, planReminders, type PlannedReminder } from '@/domain/reminders';
+import { hasRemindersOn, MAX_REMINDERS, planReminders, type PlannedReminder } from '@/domain/reminders';
+import type { Invitation } from '@/domain/together/invitations';
 import { getDeviceMoment } from '@/lib/deviceClock';
 import { t } from '@/locales';
 import { useDeviceStore } from '@/stores/device.store';
@@ -13,6 +14,7 @@ import {
 } from '@/stores/reminders.store';
 
 import { useMember } from '../member/useMember';
+import { useOpenInvitations } from '../together/useInvitations';
 
 function toScheduledReminder({ kind, date, time, items, goalKind }: PlannedReminder): ScheduledReminder {
   const onlyItem = items.length === 1 ? items[0] : undefined;
@@ -24,11 +26,23 @@ function toScheduledReminder({ kind, date, time, items, goalKind }: PlannedRemin
   };
 }
 
-/** Keeps this device's reminders in step with her plan. */
+function listInvitationReminders(invitations: Invitation[], now: number): ScheduledReminder[] {
+  return invitations
+    .filter(({ state, startsAt }) => state === 'accepted' && startsAt > now)
+    .map(({ startsAt }) => ({
+      at: startsAt,
+      title: t('together.reminder.title'),
+      body: t('together.reminder.body'),
+      path: '/',
+    }));
+}
+
+/** Keeps this device's reminders in step with her plan and her accepted invitations. */
 export function useReminders(): void {
   const member = useMember((state) => state.member);
   const catalog = useMember((state) => state.catalog);
   const today = useMember((state) => state.today);
+  const invitations = useOpenInvitations();
   const utcOffsetMinutes = useDeviceStore((device) => device.utcOffsetMinutes);
   const isForeground = useDeviceStore((device) => device.isForeground);
   const permission = useRemindersStore((state) => state.permission);
@@ -44,6 +58,10 @@ export function useReminders(): void {
     if (permission === 'denied') replaceReminders([]);
     if (isEnabled && permission !== 'granted') return;
     const now = getDeviceMoment(Date.now(), member.summary.profile.timezone);
-    replaceReminders(planReminders(member, now, catalog).map(toScheduledReminder));
-  }, [member, catalog, today, utcOffsetMinutes, isEnabled, permission]);
+    const reminders = [
+      ...(member.summary.profile.classRemindersOn ? listInvitationReminders(invitations, now.at) : []),
+      ...planReminders(member, now, catalog).map(toScheduledReminder),
+    ];
+    replaceReminders(reminders.slice(0, MAX_REMINDERS));
+  }, [member, invitations, catalog, today, utcOffsetMinutes, isEnabled, permission]);
 }

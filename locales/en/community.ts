@@ -47,7 +47,8 @@ export const community = {
     withdrawn: 'Withdrew her request',
     blocked: 'Blocked',
   },
-  noConnections: 'You have no connections yet. Once someone accepts, you can message each other.',
+  noConnections:
+    'You have no connections yet. Once someone accepts, you can message each other and train together.',
   suggested: 'On your program',
   operations: {
     request: 'Connect',
@@ -55,6 +56,7 @@ export const community = {
     decline: 'Decline',
     withdraw: 'Withdraw request',
     dismiss: 'Remove from list',
+    disconnect: 'Disconnect',
     block: 'Block',
     unblock: 'Unblock',
   },
@@ -62,5 +64,8 @@ export const community = {
   blockTitle: 'Block {{name}}?',
   blockMessage:
     'You won’t see each other in Community or be able to message, and she isn’t told. If you unblock her, any connection and conversation come back.',
+  disconnectTitle: 'Disconnect from {{name}}?',
+  disconnectMessage:
+    'You won’t be able to message or see each other’s week, and open invitations are removed. She isn’t told. If you connect again, your conversation comes back.',
   hiddenMember: 'Hidden member',
 };

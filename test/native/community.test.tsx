@@ -43,7 +43,7 @@ async function openCommunity({ member, rows = createRows(3), hiddenUserIds = [],
     fetchPeers: async (_programId, ids) => rows.filter(({ id }) => ids.includes(id)),
     watchConnections(fromId, observer) {
       const people = Object.fromEntries(rows.map((row) => [row.id, row]));
-      observer.next(sentRequests.map((request) => ({ ...request, fromId, people })));
+      observer.next(sentRequests.map((request) => ({ ...request, fromId, people, cheerDates: {} })));
       return () => {};
     },
   });

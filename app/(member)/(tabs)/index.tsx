@@ -9,6 +9,7 @@ import { DayPlan } from '@/components/today/DayPlan';
 import { TodayHeader } from '@/components/today/TodayHeader';
 import { TodayNotice } from '@/components/today/TodayNotice';
 import { WeekNavigator } from '@/components/today/WeekNavigator';
+import { TodayInvitations } from '@/components/together/TodayInvitations';
 import { Screen } from '@/components/ui/layout/Screen';
 import { listLoggableDates } from '@/domain/actions/dateRules';
 import { addDays } from '@/domain/dates';
@@ -40,6 +41,7 @@ export default function TodayScreen() {
       />
       <DayCompleteCard key={date} date={date} onCelebrate={scrollToTop} />
       {notice?.position === 'beforeWorkout' && noticeElement}
+      {date === today && <TodayInvitations />}
       <DayPlan
         date={date}
         notice={notice}

@@ -44,6 +44,7 @@ export async function connectServer(member, accountChanges = {}, backendOverride
     catalog: { watchManifest: createSilentSubscription },
     community: { watchFirstReceivedRequest: watchEmptyQuery, watchConnections: watchEmptyQuery },
     messages: { watchThreads: watchEmptyQuery, watchUnreadThreads: watchEmptyQuery },
+    together: { watchOpenInvitations: watchEmptyQuery },
     ...backendOverrides,
   });
 

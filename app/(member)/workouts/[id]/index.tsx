@@ -4,6 +4,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { View } from 'react-native';
 
 import { FavouriteButton } from '@/components/library/FavouriteButton';
+import { InviteButton } from '@/components/together/InviteButton';
 import { Tag } from '@/components/ui/display/Tag';
 import { NotFoundScreen } from '@/components/ui/feedback/States';
 import { Card } from '@/components/ui/layout/Card';
@@ -26,6 +27,7 @@ import { listMemberExercises } from '@/domain/body/memberExercises';
 import { getBaseWorkoutId } from '@/domain/catalog/extraRounds';
 import { isGymOnly } from '@/domain/catalog/places';
 import type { Workout } from '@/domain/catalog/schema';
+import { isInvitableWorkout } from '@/domain/together/invitations';
 import { useMember } from '@/hooks/member/useMember';
 import { useAdaptedWorkout } from '@/hooks/member/useMovePreferences';
 import { t } from '@/locales';
@@ -41,11 +43,20 @@ function WorkoutDetail({ workout }: { workout: Workout }) {
     listMemberExercises(member, { workoutId: workout.id, date: today }, catalog),
   );
   const adaptedWorkout = useAdaptedWorkout(workout);
+  const baseWorkoutId = getBaseWorkoutId(workout.id);
+  const isInvitable = useMember(({ catalog }) => isInvitableWorkout(workout.id, catalog));
 
   return (
     <Screen
       header={
-        <ScreenHeader actions={<FavouriteButton kind="workout" contentId={getBaseWorkoutId(workout.id)} />} />
+        <ScreenHeader
+          actions={
+            <>
+              {isInvitable && <InviteButton workoutId={baseWorkoutId} />}
+              <FavouriteButton kind="workout" contentId={baseWorkoutId} />
+            </>
+          }
+        />
       }
       footer={<WorkoutFooter workout={workout} />}
     >

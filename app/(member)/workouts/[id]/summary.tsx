@@ -6,6 +6,7 @@ import { EffortScale } from '@/components/player/EffortScale';
 import { SummaryStats } from '@/components/player/SummaryStats';
 import { Improvements } from '@/components/progression/Improvements';
 import { SetLogRow, showSets } from '@/components/sets/SetLogRow';
+import { TogetherSummary } from '@/components/together/TogetherSummary';
 import { Button } from '@/components/ui/controls/Button';
 import { Celebration } from '@/components/ui/display/Celebration';
 import { Notice } from '@/components/ui/feedback/Notice';
@@ -40,6 +41,7 @@ export default function WorkoutSummaryScreen() {
         title={t('player.summary.title')}
         message={joinDetails(log.title, formatMinutes(log.minutes))}
       />
+      <TogetherSummary logId={logId} />
       <SummaryStats date={date} earnedPoints={earnedPoints} />
       {earnedPoints < log.minutes && (
         <Notice

@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { PersonAvatar } from '@/components/photos/PersonAvatar';
+import { Button } from '@/components/ui/controls/Button';
+import { Text } from '@/components/ui/display/Text';
+import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
+import { ErrorNotice } from '@/components/ui/feedback/States';
+import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
+import { Section } from '@/components/ui/layout/Section';
+import { WorkoutRow } from '@/components/workouts/WorkoutRow';
+import { describeWorkoutNeeds } from '@/components/workouts/workoutText';
+import type { Workout } from '@/domain/catalog/schema';
+import { getFirstName } from '@/domain/member/firstName';
+import { getWorkoutAudience } from '@/domain/schedule/suitability';
+import type { Contact } from '@/hooks/community/useCommunity';
+import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
+import { useInvitationForm } from '@/hooks/together/useInvitationForm';
+import { t } from '@/locales';
+
+import { RadioRow } from './RadioRow';
+import { StartTimeFields } from './StartTimeFields';
+
+/** Sends an invitation to one of `contacts` for one of `workouts`, and then shows it on Today. */
+export function InvitationForm({ contacts, workouts }: { contacts: Contact[]; workouts: Workout[] }) {
+  const navigateWhenFocused = useNavigateWhenFocused();
+  const { draft, updateDraft, task } = useInvitationForm(
+    { otherId: contacts.length === 1 ? contacts[0]?.id : undefined, workoutId: workouts[0]?.id },
+    () => navigateWhenFocused(() => router.dismissTo('/')),
+  );
+  const [isConfirmingDisclosure, setIsConfirmingDisclosure] = useState(false);
+  const contact = contacts.find(({ id }) => id === draft.otherId);
+  const workout = workouts.find(({ id }) => id === draft.workoutId);
+  const audience = workout && getWorkoutAudience(workout);
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('together.form.title')} />}
+      footer={
+        <>
+          <ErrorNotice message={task.errorMessage} />
+          <Button
+            label={t('together.form.send')}
+            isDisabled={!contact || !workout}
+            isLoading={task.isRunning}
+            onPress={audience ? () => setIsConfirmingDisclosure(true) : () => task.run()}
+          />
+        </>
+      }
+    >
+      <Text color="muted">{t('together.form.privacy')}</Text>
+      <Section title={t('together.form.who')}>
+        <View role="radiogroup" aria-label={t('together.form.who')}>
+          <ListGroup>
+            {contacts.map((option) => (
+              <RadioRow
+                key={option.id}
+                isSelected={option === contact}
+                onPress={() => updateDraft({ otherId: option.id })}
+              >
+                <ListRow leading={<PersonAvatar person={option} />} title={option.displayName} />
+              </RadioRow>
+            ))}
+          </ListGroup>
+        </View>
+      </Section>
+      <Section title={t('together.form.when')}>
+        <StartTimeFields draft={draft} onChange={updateDraft} />
+      </Section>
+      <Section title={t('together.form.workout')}>
+        <View role="radiogroup" aria-label={t('together.form.workout')}>
+          <ListGroup>
+            {workouts.map((option) => (
+              <RadioRow
+                key={option.id}
+                isSelected={option === workout}
+                onPress={() => updateDraft({ workoutId: option.id })}
+              >
+                <WorkoutRow workout={option} subtitle={describeWorkoutNeeds(option)} />
+              </RadioRow>
+            ))}
+          </ListGroup>
+        </View>
+        <Text variant="small" color="muted">
+          {t('together.form.workoutHelp')}
+        </Text>
+      </Section>
+      {isConfirmingDisclosure && contact && audience && (
+        <ConfirmSheet
+          title={t(`together.disclosure.title.${audience}`)}
+          message={t(`together.disclosure.message.${audience}`, { name: getFirstName(contact.displayName) })}
+          confirmLabel={t('together.disclosure.confirm')}
+          onConfirm={() => task.run()}
+          onClose={() => setIsConfirmingDisclosure(false)}
+        />
+      )}
+    </Screen>
+  );
+}
