@@ -1,6 +1,7 @@
 import type { Action } from '@/domain/actions/schema';
 import type { Catalog } from '@/domain/catalog/catalog';
 import { addDays, getWeekdayIndex, type DateKey } from '@/domain/dates';
+import type { GoalKind } from '@/domain/goal/schema';
 import { MAX_ACTIONS_PER_BATCH } from '@/domain/limits';
 import type { OnboardingAnswers } from '@/domain/member/profile';
 import type { Member } from '@/domain/member/types';
@@ -8,6 +9,7 @@ import type { Member } from '@/domain/member/types';
 import { createActionRecorder } from './actionRecorder';
 import { createSeededRandom } from './seededRandom';
 import { logProgressEntry, simulateDay } from './simulateDay';
+import { simulateGoal } from './simulateGoal';
 import type { Credentials } from '../backend/authClient';
 import type { Backend } from '../backend/createBackend';
 
@@ -24,6 +26,7 @@ const MISSED_DAYS: Absence = { startFraction: 0.3, dayCount: 4 };
 const PAUSED_DAYS: Absence = { startFraction: 0.6, dayCount: 5 };
 /** A shorter history has no room for both absences with active days around them. */
 const MIN_DAYS_FOR_ABSENCES = 21;
+const MAX_GOAL_AGE_DAYS = 56;
 
 export interface HistoryOptions {
   catalog: Catalog;
@@ -35,6 +38,8 @@ export interface HistoryOptions {
   zone: string;
   /** `daily` has an activity and a progress entry every day. `human` has weaker weekends and, from 21 days, missed days and a pause. */
   pattern: 'daily' | 'human';
+  /** She sets a goal of this kind eight weeks before the history ends, or on her first day. */
+  goalKind?: GoalKind;
   seed: number;
 }
 
@@ -67,6 +72,10 @@ export function simulateHistory(options: HistoryOptions): History {
     if (isPaused !== isAbsent(PAUSED_DAYS, dayIndex - 1, options)) {
       recorder.advanceClockTo(date, '06:30');
       recorder.recordAction({ type: 'setPaused', isPaused });
+    }
+    if (options.goalKind && dayIndex === Math.max(0, dayCount - MAX_GOAL_AGE_DAYS)) {
+      recorder.advanceClockTo(date, '06:45');
+      simulateGoal(simulation, options.goalKind, date);
     }
     if (isPaused || isAbsent(MISSED_DAYS, dayIndex, options)) continue;
 
