@@ -1,4 +1,3 @@
-import { rankByScore } from '../collections';
 import { DAY_MS } from '../dates';
 import type { Person } from './publicRows';
 import { SPECIALTIES, type Specialty } from '../member/account';
@@ -147,11 +146,4 @@ export function addMessage(thread: Thread, message: Message): Thread {
     lastMessageAt: sentAt,
   };
   return setUnreadCounts(updatedThread, (id) => getUnreadCount(thread, id) + (id === senderId ? 0 : 1));
-}
-
-/** The longest wait first, then answered threads from the latest. */
-export function sortInbox<Item extends Thread>(threads: Item[]): Item[] {
-  return rankByScore(threads, ({ waitingSince, lastMessageAt }) =>
-    waitingSince === null ? lastMessageAt : Number.MAX_SAFE_INTEGER - waitingSince,
-  );
 }

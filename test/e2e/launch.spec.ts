@@ -39,12 +39,12 @@ test('Back leads to Today from a screen that a link launched', async ({ page }) 
   await expectPointsToday(page, 0);
 });
 
-test('Back leads a coach to her inbox from a screen that a link launched', async ({ page }) => {
+test('Back leads a coach to Needs you from a screen that a link launched', async ({ page }) => {
   const member = await createMember();
   await signIn(page, await createStaffFor(member));
   await page.goto(`/coach/members/${member.userId}`);
   await expect(getButton(page, 'Assign a program')).toBeVisible();
   await getButton(page, 'Back').click();
 
-  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Needs you' })).toBeVisible();
 });

@@ -96,7 +96,7 @@ test('a link to account deletion takes a coach to her inbox', async ({ page }) =
   await signIn(page, await createStaff());
   await page.goto('/delete-account');
 
-  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Needs you' })).toBeVisible();
 });
 
 test('with notifications refused, both reminder toggles are off and help is shown', async ({ page }) => {

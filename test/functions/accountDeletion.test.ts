@@ -1,5 +1,6 @@
 import { createMemberWithAllData, findPathsContaining } from '@/test/support/accountData';
 import { backend } from '@/test/support/backend';
+import { createStaffFor, readDocument } from '@/test/support/community';
 import { mediaStorage, runSweep } from '@/test/support/functions';
 import { createMember, NOW, toInstant } from '@/test/support/members';
 import { uploadProgressPhoto } from '@/test/support/uploads';
@@ -12,6 +13,13 @@ it('removes her public rows at once', async () => {
   expect(
     (await findPathsContaining([member.userId])).filter((path) => /leaderboard|peers/.test(path)),
   ).toEqual([]);
+});
+
+it('removes her roster entry at once', async () => {
+  const member = await createMember();
+  await createStaffFor(member);
+  await deleteAccount(member);
+  expect(await readDocument(`roster/${member.userId}`)).toBeUndefined();
 });
 
 it('blocks sign-in at once', async () => {

@@ -63,7 +63,6 @@ async function launchWithMessaging(accountChanges = {}) {
     community: { watchFirstReceivedRequest: createSubscription('requests') },
     messages: {
       watchThreads: createSubscription('threads'),
-      watchCoveredThreads: createSubscription('coveredThreads'),
       watchUnreadThreads: createSubscription('unreadThreads'),
       watchThread: createSubscription('thread'),
       watchMessagesAfter: createSubscription('messages'),

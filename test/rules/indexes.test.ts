@@ -1,5 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
+import { STAFF_ID_FIELDS } from '@/domain/member/account';
+import { ROSTER_ORDERINGS } from '@/domain/roster/sorting';
 import { resolveFromRoot } from '@/scripts/support/paths';
 
 // The emulator enforces no index, so these tests read each query's clauses from its statement in the source.
@@ -29,8 +31,28 @@ function getCompositeFields(statement) {
   return isOrdered && fieldsByPath.size > 1 ? [...fieldsByPath.values()] : null;
 }
 
+/** lib/firestore/roster.ts computes its field names, so its statements do not show them. */
+function listRosterIndexFields() {
+  const createField = (fieldPath, direction) => ({
+    fieldPath,
+    order: direction === 'desc' ? 'DESCENDING' : 'ASCENDING',
+  });
+  const nameField = { fieldPath: 'namePrefixes', arrayConfig: 'CONTAINS' };
+  return Object.entries(STAFF_ID_FIELDS).flatMap(([specialty, staffIdField]) => [
+    [
+      createField(staffIdField),
+      createField(`alertPriorities.${specialty}`),
+      createField('lastActiveDate', 'desc'),
+    ],
+    ...Object.values(ROSTER_ORDERINGS).flatMap(({ field, direction }) => [
+      [createField(staffIdField), createField(field, direction)],
+      [createField(staffIdField), nameField, createField(field, direction)],
+    ]),
+  ]);
+}
+
 it('declares exactly the composite indexes that the queries need', () => {
-  const requiredFields = statements.map(getCompositeFields).filter(Boolean);
+  const requiredFields = [...statements.map(getCompositeFields).filter(Boolean), ...listRosterIndexFields()];
   const declaredFields = indexes.map((index) => index.fields);
   expect(declaredFields).toEqual(expect.arrayContaining(requiredFields));
   expect(requiredFields).toEqual(expect.arrayContaining(declaredFields));

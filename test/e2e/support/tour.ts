@@ -106,7 +106,8 @@ export function listMemberStops({ lastRating }, coach) {
 export function listCoachStops({ userId }) {
   const memberPath = `/coach/members/${userId}`;
   return [
-    { path: '/coach', heading: 'Inbox' },
+    { path: '/coach', heading: 'Needs you' },
+    { path: '/coach/inbox', heading: 'Inbox' },
     { path: '/coach/members', heading: 'Members', text: LONGEST_NAME },
     { path: '/coach/settings', heading: 'Theme' },
     { path: memberPath, heading: LONGEST_NAME, text: 'Assign a program' },

@@ -45,6 +45,8 @@ export async function connectServer(member, accountChanges = {}, backendOverride
     community: { watchFirstReceivedRequest: watchEmptyQuery, watchConnections: watchEmptyQuery },
     messages: { watchThreads: watchEmptyQuery, watchUnreadThreads: watchEmptyQuery },
     together: { watchOpenInvitations: watchEmptyQuery },
+    inbox: { watchWaitingThreads: watchEmptyQuery, watchInboxThreads: watchEmptyQuery },
+    roster: { watchEntriesWithAlerts: watchEmptyQuery, watchEntry: createSilentSubscription },
     ...backendOverrides,
   });
 
