@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { Tag } from '@/components/ui/display/Tag';
 import { ListRow } from '@/components/ui/layout/List';
 import type { DateKey } from '@/domain/dates';
 import type { MealItem } from '@/domain/member/types';
@@ -40,6 +41,9 @@ export function MealRow({ date, item, isNext, trailing, children }: MealRowProps
       trailing={trailing}
       onPress={canOpenRecipe ? openRecipe : undefined}
     >
+      {item.plannedBy !== 'program' && item.plannedBy !== 'member' && (
+        <Tag accent="calm" label={t(`staffEdits.mealTags.${item.plannedBy}`)} />
+      )}
       {children}
     </ListRow>
   );

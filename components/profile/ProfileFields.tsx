@@ -75,7 +75,7 @@ export function LevelFields({ answers, onChange }: ProfileFieldsProps) {
   );
 }
 
-function MinutesField({ answers, onChange }: ProfileFieldsProps) {
+export function MinutesField({ answers, onChange }: ProfileFieldsProps) {
   const trainingDays = pickDaysWithOwnMinutes(answers.trainingDays);
   return (
     <View className="gap-2">

@@ -76,15 +76,21 @@ function WeekdayRow({ weekday, answers, onChange }: ProfileFieldsProps & { weekd
   );
 }
 
+export function WeekdayList(props: ProfileFieldsProps) {
+  return (
+    <ListGroup>
+      {WEEKDAYS.map((weekday) => (
+        <WeekdayRow key={weekday} weekday={weekday} {...props} />
+      ))}
+    </ListGroup>
+  );
+}
+
 export function TrainingDayFields(props: ProfileFieldsProps) {
   return (
     <View role="group" aria-label={t('plan.days.title')} className="gap-3">
       <Text color="muted">{t('plan.days.help')}</Text>
-      <ListGroup>
-        {WEEKDAYS.map((weekday) => (
-          <WeekdayRow key={weekday} weekday={weekday} {...props} />
-        ))}
-      </ListGroup>
+      <WeekdayList {...props} />
     </View>
   );
 }

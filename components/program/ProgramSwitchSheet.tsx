@@ -74,7 +74,7 @@ export function ProgramSwitchSheet({
       {onKeepProgram && (
         <Button
           variant="tinted"
-          label={t('program.switch.keepProgram')}
+          label={t(`program.switch.${actor}.keepProgram`)}
           onPress={() => closeAndCall(onKeepProgram)}
         />
       )}

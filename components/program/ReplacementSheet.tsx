@@ -1,5 +1,6 @@
 import { Text } from '@/components/ui/display/Text';
 import type { Replacement } from '@/domain/schedule/reassignment';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import { ProgramSwitchSheet } from './ProgramSwitchSheet';
@@ -16,6 +17,7 @@ export function ReplacementSheet({
   onSave,
   onClose,
 }: ReplacementSheetProps) {
+  const actor = useMember((state) => state.actor);
   return (
     <ProgramSwitchSheet
       program={program}
@@ -24,7 +26,7 @@ export function ReplacementSheet({
       onKeepProgram={isOptional ? () => onSave({ keepsProgram: true }) : undefined}
       onClose={onClose}
     >
-      <Text color="muted">{t(isOptional ? 'program.switch.betterMatch' : 'program.switch.required')}</Text>
+      <Text color="muted">{t(`program.switch.${actor}.${isOptional ? 'betterMatch' : 'required'}`)}</Text>
     </ProgramSwitchSheet>
   );
 }

@@ -12,6 +12,7 @@ import type { DayNotice } from '@/domain/today/notices';
 import { MissedWorkoutNotice } from './MissedWorkoutNotice';
 import { PlanIntro } from './PlanIntro';
 import { ResumeNotice } from './ResumeNotice';
+import { StaffEditNotice } from './StaffEditNotice';
 import { YesterdayNotice } from './YesterdayNotice';
 
 interface NoticeProps {
@@ -23,6 +24,7 @@ const NOTICE_COMPONENTS: Record<DayNotice['kind'], ComponentType<NoticeProps>> =
   yesterday: YesterdayNotice,
   unfinishedWorkout: ResumeNotice,
   pause: DatePeriodNotice,
+  staffEdit: StaffEditNotice,
   welcomeBack: WelcomeBackNotice,
   watchMatch: LatestWatchMatchNotice,
   effortOffer: EffortOfferNotice,

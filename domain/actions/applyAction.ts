@@ -3,6 +3,7 @@ import { DAY_MS } from '../dates';
 import { createActionContext, type ActionContext, type Actor } from './context';
 import { assertValidHeldDate } from './dateRules';
 import { getEarliestSyncInstant } from './deferral';
+import type { ActionBehaviour } from './definition';
 import { ActionRefusedError, refuseUnless, type Refusal } from './refusal';
 import { findActionDefinition } from './registry';
 import type { Action } from './schema';
@@ -22,12 +23,17 @@ export interface ActionEnvironment {
   serverTimes?: { now: number; accountCreatedAt: number };
 }
 
-function recordStamp(summary: Summary, { actor, stamp }: ActionContext): Summary {
+function recordStamp(
+  summary: Summary,
+  { affectsOnlyMeals }: ActionBehaviour<object>,
+  { actor, stamp }: ActionContext,
+): Summary {
   const { logicalTime, latestCoachStamp } = summary;
+  const isCoachAdjustment = actor === 'coach' && !affectsOnlyMeals;
   return {
     ...summary,
     logicalTime: Math.max(logicalTime, getStampLogicalTime(stamp)),
-    latestCoachStamp: actor === 'coach' && isNewerStamp(stamp, latestCoachStamp) ? stamp : latestCoachStamp,
+    latestCoachStamp: isCoachAdjustment && isNewerStamp(stamp, latestCoachStamp) ? stamp : latestCoachStamp,
   };
 }
 
@@ -50,7 +56,7 @@ export function applyAction(member: Member | null, action: Action, environment: 
   const migratedSummary = addMissingOrdinaryEnrollment(current.summary, catalog);
   const opened = {
     ...current,
-    summary: recordStamp(recordOpenedUtcOffset(migratedSummary, action), context),
+    summary: recordStamp(recordOpenedUtcOffset(migratedSummary, action), definition, context),
   };
   const updated = definition.handleAction(
     extendSchedule(opened, context.today, catalog),

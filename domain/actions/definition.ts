@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import { MAX_UTC_OFFSET_MINUTES, type DateKey } from '../dates';
 import type { Member, Summary } from '../member/types';
+import { staffAuthorSchema } from '../staff/author';
 import { dateKeySchema, idSchema, instantSchema } from '../validation';
 import type { ActionContext } from './context';
 
@@ -14,6 +15,8 @@ const envelopeSchema = z.object({
   heldDate: dateKeySchema.optional(),
   /** Orders the action, while `at` dates it. Set by `prepareAction`, and absent in format version 1. */
   logicalTime: instantSchema.optional(),
+  /** Set by `adjustPlan`, and ignored in a member's own action. */
+  staffAuthor: staffAuthorSchema.optional(),
 });
 
 type Envelope = z.infer<typeof envelopeSchema>;
@@ -26,6 +29,8 @@ export interface ActionBehaviour<Payload> {
   isBookkeeping?: boolean;
   /** True if her coach may send it through `adjustPlan`. */
   isAllowedForCoach?: boolean;
+  /** True if a coach's action of this type does not set `adjustedByCoach` on her enrollment. */
+  affectsOnlyMeals?: boolean;
 
   /** The dates of the stored days that `handleAction` reads or writes. The server loads only these. */
   listReadDates?(input: { action: Payload & Envelope; summary: Summary; catalogVersion: string }): DateKey[];

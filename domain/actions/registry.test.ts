@@ -13,6 +13,7 @@ it('lets a coach send only changes to the plan', () => {
     (type) => adjustmentRequestSchema.safeParse({ memberId: 'member', action: { id: 'id', type } }).success,
   );
   expect(acceptedTypes.sort()).toEqual([
+    'adjustTraining',
     'cancelPeriod',
     'moveWorkout',
     'planMeal',

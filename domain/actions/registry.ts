@@ -15,6 +15,7 @@ import * as rewardActions from '../rewards/actions';
 import * as scheduleActions from '../schedule/actions';
 import * as setActions from '../sets/actions';
 import * as shoppingActions from '../shopping/actions';
+import * as staffActions from '../staff/actions';
 
 /** Every export of a feature's `actions.ts` is an action definition. */
 export const ACTION_DEFINITIONS = [
@@ -34,6 +35,7 @@ export const ACTION_DEFINITIONS = [
   ...Object.values(scheduleActions),
   ...Object.values(setActions),
   ...Object.values(shoppingActions),
+  ...Object.values(staffActions),
 ];
 
 /** Undefined for a `type` that this release does not define. */

@@ -17,7 +17,7 @@ export type ActionType = Action['type'];
 export type ActionPayload = {
   [Type in ActionType]: Omit<
     Extract<Action, { type: Type }>,
-    'id' | 'at' | 'zone' | 'utcOffsetMinutes' | 'logicalTime' | 'resolved'
+    'id' | 'at' | 'zone' | 'utcOffsetMinutes' | 'logicalTime' | 'staffAuthor' | 'resolved'
   >;
 }[ActionType];
 

@@ -32,6 +32,8 @@ function migrateSummary(summary: StoredSummary): StoredSummary {
     ordinaryEnrollment: findOrdinaryEnrollment(summary),
     periodEvents: [],
     habitOrder: null,
+    staffEdits: [],
+    seenStaffEditStamp: null,
     watchedMasterClassIds: [],
     shoppingTicks: [],
     goal: null,

@@ -80,19 +80,25 @@ export const planMeal = defineAction({
   type: 'planMeal',
   fields: { ...TARGET_FIELDS, recipeId: idSchema },
   isAllowedForCoach: true,
+  affectsOnlyMeals: true,
   listReadDates: ({ action }) => listWeekDates(action.date),
   assertPreconditions(member, action, { catalog }) {
     const recipe = catalog.recipes.find(action.recipeId);
     const reason = recipe && findMealRefusal(member, action.date, getActionTarget(action), recipe, catalog);
     if (reason) throw new ActionRefusedError(reason);
   },
-  handleAction(member, action, { actor, catalog, stamp, today }) {
+  handleAction(member, action, { actor, staffAuthor, catalog, stamp, today }) {
     const { date, recipeId } = action;
     refuseUnless(catalog.recipes.find(recipeId), 'unknownContent');
     refuseUnless(isMealChangeDate(member.summary, date, today), 'dateNotPlannable');
 
     const day = getDay(member, date, catalog);
-    const choice = { ...getActionTarget(action), stamp, recipeId, plannedBy: actor };
+    const choice = {
+      ...getActionTarget(action),
+      stamp,
+      recipeId,
+      plannedBy: staffAuthor?.specialty ?? actor,
+    };
     if (!isNewerStamp(stamp, findById(day.facts.mealChoices, choice.id)?.stamp)) return member;
     const mealChoices = upsertById(day.facts.mealChoices, choice);
     return replanMeals(saveDay(member, updateFacts(day, { mealChoices })), date, catalog);

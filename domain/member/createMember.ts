@@ -64,6 +64,8 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
       ordinaryEnrollment: null,
       hasLeftPerinatalPlan: false,
       latestCoachStamp: null,
+      staffEdits: [],
+      seenStaffEditStamp: null,
       attemptDates: [],
       finishedProgramIds: [],
       pauseEvents: [],

@@ -1,6 +1,7 @@
 import type { Stamp } from '../actions/stamp';
 import type { MealSlot, WorkoutStyle } from '../catalog/vocabulary';
 import type { DateKey } from '../dates';
+import type { Specialty } from './account';
 import type { PlanProfile, Profile } from './profile';
 import type { ToggleEvent } from './toggles';
 import type { GoalSuspension, LongTermGoal } from '../goal/types';
@@ -10,8 +11,10 @@ import type { PeriodEvent } from '../periods/types';
 import type { ProgressYear } from '../progress/types';
 import type { StrengthDigest } from '../progression/types';
 import type { ShoppingTick } from '../shopping/ticks';
+import type { StaffEdit } from '../staff/edits';
 
-export type Planner = 'program' | 'member' | 'coach';
+/** A meal records its chooser's specialty. `coach` is any staff, on a workout or a format version 1 meal. */
+export type Planner = 'program' | 'member' | 'coach' | Specialty;
 export type ItemType = 'workout' | 'meal' | 'meditation' | 'habit';
 
 export interface ScheduleItem {
@@ -322,7 +325,12 @@ export interface Summary {
   ordinaryEnrollment: OrdinaryEnrollment | null;
   /** True once she has been on the gentle plan. It never reverts. */
   hasLeftPerinatalPlan: boolean;
+  /** The stamp of her staff's latest change other than to a meal. */
   latestCoachStamp: Stamp | null;
+  /** At most one for each field. */
+  staffEdits: StaffEdit[];
+  /** She has seen the `staffEdits` up to this stamp. */
+  seenStaffEditStamp: Stamp | null;
   /** The recent dates on which each workout item was ticked or played, so that the server can load those days. */
   attemptDates: { id: string; date: DateKey }[];
   /** The finished programs of dropped enrollments. `listFinishedProgramIds` adds those of `otherEnrollments`. */

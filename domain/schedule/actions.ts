@@ -11,6 +11,7 @@ import { getGraceDate } from '../dates';
 import { addToggleEvent } from '../member/toggles';
 import { GENTLE_PROGRAM_ID, isOnGentlePlan } from '../pregnancy/gentlePlan';
 import { isReturnFromRecovery } from '../pregnancy/ordinaryPrograms';
+import { recordStaffEdits } from '../staff/edits';
 import { dateKeySchema, idSchema } from '../validation';
 import { getDay, replanDates, replanWith } from './dayPlan';
 import { createIntensityChange } from './effortOffer';
@@ -65,7 +66,7 @@ export const startProgram = defineAction({
       actor === 'member'
         ? addToggleEvent(summary.pauseEvents, { stamp, date: today, isOn: false })
         : summary.pauseEvents;
-    return replanWith(member, { ...summary, pauseEvents }, context);
+    return replanWith(member, recordStaffEdits({ ...summary, pauseEvents }, ['program'], context), context);
   },
 });
 

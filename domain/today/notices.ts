@@ -16,6 +16,7 @@ import { getDay } from '../schedule/dayPlan';
 import { getDayProfile } from '../schedule/dayProfile';
 import { findEffortOffer } from '../schedule/effortOffer';
 import { getEnrollmentState } from '../schedule/enrollment';
+import { listUnseenStaffEdits } from '../staff/edits';
 
 interface NoticeContext {
   member: Member;
@@ -92,6 +93,11 @@ const NOTICE_RULES = [
     position: 'beforeWorkout',
     appliesToAnyDate: true,
     isPending: ({ summary, date }) => findPeriodOn(summary, date)?.kind === 'pause',
+  },
+  {
+    kind: 'staffEdit',
+    position: 'beforeWorkout',
+    isPending: ({ summary }) => listUnseenStaffEdits(summary).length > 0,
   },
   {
     kind: 'welcomeBack',

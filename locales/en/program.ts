@@ -26,9 +26,16 @@ export const program = {
       'Progress in {{title}} will be lost: week {{week}} of {{weekCount}}, with {{doneCount}} of {{plannedCount}} workouts done.',
     overridesLoss_one: '1 swapped or moved workout will leave the plan.',
     overridesLoss_other: '{{count}} swapped or moved workouts will leave the plan.',
-    betterMatch: 'It’s a closer match for you now. You can also keep your program and your place in it.',
-    required: 'Your program no longer suits you with this change, so saving starts this one.',
-    keepProgram: 'Save and keep my program',
+    member: {
+      betterMatch: 'It’s a closer match for you now. You can also keep your program and your place in it.',
+      required: 'Your program no longer suits you with this change, so saving starts this one.',
+      keepProgram: 'Save and keep my program',
+    },
+    coach: {
+      betterMatch: 'It’s a closer match for her now. She can also keep her program and her place in it.',
+      required: 'Her program no longer suits her with this change, so saving starts this one.',
+      keepProgram: 'Save and keep her program',
+    },
   },
   needsGym: {
     member:

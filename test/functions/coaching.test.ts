@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { backend } from '@/test/support/backend';
 import { createStaffFor } from '@/test/support/community';
 import { createMember, TODAY } from '@/test/support/members';
+import { STAFF_AUTHORS } from '@/test/support/staffActions';
 
 async function swapWorkout(staff, member, workoutId) {
   const itemId = (await member.readDay()).items[0].id;
@@ -17,6 +18,22 @@ describe('a coach’s change', () => {
     const member = await createMember();
     await swapWorkout(await createStaffFor(member), member, 'five-minute-wake-up');
     expect((await member.readSummary()).enrollment.adjustedByCoach).toBe(true);
+  });
+
+  it('is attributed to the caller, whatever staffAuthor the request has', async () => {
+    const member = await createMember();
+    const nutritionist = await createStaffFor(member, 'nutritionist');
+    const action = {
+      id: 'action',
+      type: 'adjustTraining',
+      settings: { minutesPerDay: 30 },
+      keepsProgram: true,
+      staffAuthor: STAFF_AUTHORS.trainer,
+    };
+    await backend.callFunction(nutritionist, 'adjustPlan', { memberId: member.userId, action });
+    expect((await member.readSummary()).staffEdits).toMatchObject([
+      { field: 'minutesPerDay', author: { id: nutritionist.userId, specialty: 'nutritionist' } },
+    ]);
   });
 
   it('obeys the pregnancy rule', async () => {

@@ -15,6 +15,7 @@ import { getDay } from '@/domain/schedule/dayPlan';
 import { rankPrograms } from '@/domain/schedule/programRanking';
 
 import { catalog } from './catalog';
+import { STAFF_AUTHORS } from './staffActions';
 
 const PROFILE_CHANGES = [
   { level: 'advanced' },
@@ -36,6 +37,11 @@ const PROFILE_CHANGES = [
   { leaderboardVisible: false, displayName: 'Renamed' },
 ];
 const ONBOARDING_CHANGES = PROFILE_CHANGES.filter(({ ownedWeightsKg }) => !ownedWeightsKg);
+const TRAINING_SETTINGS = [
+  { level: 'intermediate' },
+  { level: 'advanced', minutesPerDay: 60 },
+  { trainingDays: { wed: null, sun: 15 } },
+];
 const HABIT_CHANGES = [
   { title: 'Renamed' },
   { goal: { kind: 'count', target: 2, unit: 'glasses' } },
@@ -98,6 +104,12 @@ export const ACTION_GENERATORS = {
     deviceUnits: pick(['metric', 'imperial']),
   }),
   updateProfile: ({ pick }) => ({ changes: pick(PROFILE_CHANGES), keepsProgram: !pick(MOSTLY_TRUE) }),
+  adjustTraining: ({ pick }) => ({
+    settings: pick(TRAINING_SETTINGS),
+    keepsProgram: !pick(MOSTLY_TRUE),
+    staffAuthor: pick(Object.values(STAFF_AUTHORS)),
+  }),
+  markStaffEditsSeen: ({ member, pick }) => ({ editStamp: pick(member.summary.staffEdits).stamp }),
   openDay: () => ({}),
   leavePerinatalPlan: () => ({}),
 

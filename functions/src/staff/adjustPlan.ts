@@ -7,7 +7,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { parseInput, type CallContext } from '../callable';
 import { commitActions } from '../commitActions';
 import { createRefusal } from '../refusal';
-import { readAccount, readCallerAccount } from '../store/accounts';
+import { requireAssignedStaff } from './requireAssignedStaff';
 import { loadCatalog } from '../store/catalog';
 import { readSummary } from '../store/members';
 
@@ -18,18 +18,20 @@ export async function adjustPlan(
 ): Promise<SyncResponse> {
   const catalog = await loadCatalog();
   return getFirestore().runTransaction(async (transaction) => {
-    const [callerAccount, account, summary] = await Promise.all([
-      readCallerAccount(transaction, caller.id),
-      readAccount(transaction, memberId),
+    const [{ author, memberAccount: account }, summary] = await Promise.all([
+      requireAssignedStaff(transaction, caller.id, memberId),
       readSummary(transaction, memberId),
     ]);
-    const isAssigned =
-      callerAccount?.role === 'coach' && [account?.coachId, account?.nutritionistId].includes(caller.id);
-    if (!isAssigned || !account || account.deletedAt || !summary) throw createRefusal('notYourMember');
+    if (!summary) throw createRefusal('notYourMember');
 
     const { timezone, utcOffsetMinutes } = summary.profile;
     const moment = { at: now, zone: timezone, utcOffsetMinutes };
-    const action = parseInput(actionSchema, { ...payload, ...moment, heldDate: getToday(summary, moment) });
+    const action = parseInput(actionSchema, {
+      ...payload,
+      ...moment,
+      heldDate: getToday(summary, moment),
+      staffAuthor: author,
+    });
     return commitActions(transaction, {
       userId: memberId,
       account,
