@@ -35,6 +35,11 @@ service cloud.firestore {
       return isSignedIn() && !isCoach() && getAccount(request.auth.uid).get('suspendedAt', null) == null;
     }
 
+    function isMemberOf(staffId) {
+      return isSignedIn()
+        && staffId in [getAccount(request.auth.uid).coachId, getAccount(request.auth.uid).nutritionistId];
+    }
+
     function isReader(document) {
       return isSignedIn() && request.auth.uid in document.readerIds;
     }
@@ -78,6 +83,14 @@ service cloud.firestore {
       match /progress/{year} {
         allow read: if isOwner(memberId) || isAssignedStaff(memberId);
       }
+
+      match /staffNotes/{noteId} {
+        allow read: if isAssignedStaff(memberId);
+      }
+    }
+
+    match /staffProfiles/{staffId} {
+      allow get: if isOwner(staffId) || isMemberOf(staffId);
     }
 
     // The server updates these ids with her account's, and deletes the entry when she deletes her account.
@@ -172,8 +185,7 @@ service cloud.firestore {
     }
 
     match /presence/{staffId} {
-      allow get: if isSignedIn()
-        && staffId in [getAccount(request.auth.uid).coachId, getAccount(request.auth.uid).nutritionistId];
+      allow get: if isMemberOf(staffId);
       allow create, update: if isOwner(staffId) && isCoach()
         && request.resource.data == { 'lastActiveAt': request.time };
     }

@@ -12,7 +12,7 @@ import { hasService } from '@/lib/services';
 import { t } from '@/locales';
 import { useAuthStore } from '@/stores/auth.store';
 
-const STORED_DATA_KEYS = ['account', 'answers', 'activity', 'progress', 'community'] as const;
+const STORED_DATA_KEYS = ['account', 'answers', 'activity', 'progress', 'community', 'staffNotes'] as const;
 const READER_KEYS = ['staff', 'cover', 'members', 'operator'] as const;
 
 function listStoredDataTexts(): string[] {

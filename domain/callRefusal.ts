@@ -13,4 +13,5 @@ export type CallRefusal =
   | 'tooManyPendingRequests'
   | 'tooManyMessages'
   | 'tooManyRequests'
+  | 'notYourNote'
   | 'notYourMember';

@@ -49,6 +49,8 @@ export const MAX_PHOTOS_PER_ENTRY = 4;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
 export const MAX_MESSAGE_LENGTH = 2_000;
+export const MAX_STAFF_NOTE_LENGTH = 2_000;
+export const MAX_STAFF_BIO_LENGTH = 300;
 export const MAX_PENDING_REQUESTS = 50;
 
 // These bound the size of a member's documents, far above real use.

@@ -14,6 +14,7 @@ import { describeProgramPosition } from '@/components/program/programText';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
 import { RecentWorkouts } from '@/components/progress/RecentWorkouts';
 import { RecentRecords } from '@/components/progression/RecentRecords';
+import { NotesLink } from '@/components/staffNotes/NotesLink';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
 import { Tag } from '@/components/ui/display/Tag';
@@ -95,7 +96,12 @@ export function MemberOverview() {
           label={t('coach.adherence')}
         />
       </StatGrid>
+      <NotesLink memberId={id} />
       <ListGroup>
+        <ListRow
+          title={t('staffEdits.form.title')}
+          onPress={() => router.push(`/coach/members/${id}/training`)}
+        />
         <ListRow
           title={t('coach.assignProgram')}
           onPress={() => router.push(`/coach/members/${id}/program`)}

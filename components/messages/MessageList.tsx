@@ -22,6 +22,7 @@ import { useDeviceStore } from '@/stores/device.store';
 
 import { MessageBubble } from './MessageBubble';
 import { OutgoingMessageBubble } from './OutgoingMessageBubble';
+import { findOwnStaff, StaffIntroduction } from './StaffIntroduction';
 import { getPartner } from './threadText';
 
 // Memoised on plain values, so that a new message or read marker re-renders only the bubbles that it changes.
@@ -88,6 +89,8 @@ export function MessageList({ threadId, thread, cachedThread, onReport }: Messag
   const knownThread = thread ?? cachedThread;
   const partnerName = knownThread ? getFirstName(getPartner(knownThread, userId).displayName) : '';
   const hasPrivateHistory = thread && getFirstReadableSequence(thread, userId) > 1;
+  const isFullyLoaded = isLive && (messages.at(-1)?.sequence ?? 1) === 1;
+  const introducedStaff = thread && isFullyLoaded ? findOwnStaff(thread, userId) : undefined;
 
   function renderDelivered(message: Message) {
     return (
@@ -102,7 +105,7 @@ export function MessageList({ threadId, thread, cachedThread, onReport }: Messag
   }
 
   const items = [...outgoing, ...messages];
-  if (items.length === 0)
+  if (items.length === 0 && !introducedStaff)
     return isLive ? <EmptyState icon={MessageCircle} title={t('messages.sayHello')} /> : <WaitingState />;
   // The list is inverted, so its header is below the latest message and its footer above the oldest.
   return (
@@ -128,6 +131,7 @@ export function MessageList({ threadId, thread, cachedThread, onReport }: Messag
       ListFooterComponent={
         <>
           {!isLive && isOnline && <WaitingState />}
+          {introducedStaff && <StaffIntroduction staff={introducedStaff} />}
           {hasPrivateHistory && <ListCaption text={t('coach.privateHistory')} />}
           <ErrorNotice message={olderErrorMessage} />
         </>

@@ -3,11 +3,10 @@ import Flag from 'lucide-react-native/icons/flag';
 import Flower2 from 'lucide-react-native/icons/flower-2';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Target from 'lucide-react-native/icons/target';
-import { View } from 'react-native';
 
 import { describeLimits } from '@/components/profile/limitsText';
 import { describeTrainingDays } from '@/components/profile/trainingDaysText';
-import { Icon, type IconComponent } from '@/components/ui/display/Icon';
+import { IconLine } from '@/components/ui/display/IconLine';
 import { Text } from '@/components/ui/display/Text';
 import { Card } from '@/components/ui/layout/Card';
 import type { Program } from '@/domain/catalog/schema';
@@ -38,17 +37,6 @@ function describeNextWorkout(summary: Summary, today: DateKey): string | undefin
   );
   if (date === tomorrow) return t('plan.intro.firstWorkoutTomorrow');
   return date && t('plan.intro.firstWorkout', { date: formatDate(date, 'long') });
-}
-
-function IconLine({ icon, text }: { icon: IconComponent; text: string }) {
-  return (
-    <View className="flex-row gap-3">
-      <Icon icon={icon} color="done" />
-      <Text variant="small" className="flex-1">
-        {text}
-      </Text>
-    </View>
-  );
 }
 
 function PlanIntroCard({ program }: { program: Program }) {

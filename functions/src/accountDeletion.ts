@@ -9,6 +9,7 @@ import * as logger from 'firebase-functions/logger';
 import type { CallContext } from './callable';
 import { hideFromCommunity, purgeFromCommunity } from './community/removal';
 import type { ServerMediaStorage } from './mediaStorage';
+import { purgeStaffData } from './staff/purgeStaffData';
 import { getAccountRef, readAccount } from './store/accounts';
 import { getSummaryRef } from './store/members';
 import { getRosterEntryRef } from './store/roster';
@@ -40,6 +41,7 @@ export async function deleteAccount(_request: unknown, { caller, now }: CallCont
 }
 
 async function purgeDocumentsAndAuthUser(userId: string): Promise<void> {
+  await purgeStaffData(userId);
   await purgeFromCommunity(userId);
   await getFirestore().recursiveDelete(getSummaryRef(userId));
   // Unlike `deleteUser`, this succeeds for a user that is gone already.

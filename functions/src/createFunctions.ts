@@ -10,6 +10,8 @@ import { FUNCTIONS_REGION } from '@/domain/functionsRegion';
 import { PURGE_INTERVAL_HOURS } from '@/domain/member/deletion';
 import { reportRequestSchema } from '@/domain/moderation/reports';
 import { dismissalRequestSchema } from '@/domain/roster/requests';
+import { staffNoteKeySchema, staffNoteRequestSchema } from '@/domain/staff/notes';
+import { staffProfileSchema } from '@/domain/staff/profile';
 import {
   cheerRequestSchema,
   invitationAnswerRequestSchema,
@@ -36,7 +38,9 @@ import { dismissAlerts } from './staff/dismissAlerts';
 import { flagUnansweredThreads } from './staff/flagThreads';
 import { getThreadClosureReason } from './staff/getThreadClosureReason';
 import { markNoReplyNeeded } from './staff/markNoReplyNeeded';
+import { deleteStaffNote, saveStaffNote } from './staff/notes';
 import { refreshRoster } from './staff/roster';
+import { saveStaffProfile } from './staff/saveStaffProfile';
 import { syncActions } from './syncActions';
 import { answerInvitation } from './together/answerInvitation';
 import { sendCheer } from './together/sendCheer';
@@ -87,6 +91,9 @@ export function createFunctions(services: ServerServices) {
     ),
     dismissAlerts: createCallable(clock, 'dismissAlerts', dismissalRequestSchema, dismissAlerts),
     adjustPlan: createCallable(clock, 'adjustPlan', adjustmentRequestSchema, adjustPlan),
+    saveStaffNote: createCallable(clock, 'saveStaffNote', staffNoteRequestSchema, saveStaffNote),
+    deleteStaffNote: createCallable(clock, 'deleteStaffNote', staffNoteKeySchema, deleteStaffNote),
+    saveStaffProfile: createCallable(clock, 'saveStaffProfile', staffProfileSchema, saveStaffProfile),
     submitReport: createCallable(clock, 'submitReport', reportRequestSchema, submitReport),
     exportData: createCallable(clock, 'exportData', z.object({}).strict(), (_request, context) =>
       exportData(context, services.mediaStorage),

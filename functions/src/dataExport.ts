@@ -20,6 +20,7 @@ import { getWorkoutPresenceRef } from './store/invitations';
 import { getSummaryRef } from './store/members';
 import { getRosterEntryRef } from './store/roster';
 import { decodeSnapshot } from './store/snapshots';
+import { getStaffProfileRef } from './store/staff';
 
 /** By collection id. Each expands an encoded field, or omits the fields that are another user's data. */
 const DOCUMENT_CONVERTERS: Record<string, (data: DocumentData) => object> = {
@@ -80,6 +81,7 @@ async function readUserDocuments(userId: string): Promise<DataExport['documents'
     readMatches(firestore.collection('readMarkers').where('userId', '==', userId)),
     readMatches(getReportsRef().where('reporterId', '==', userId)),
     readWithSubcollections(firestore.doc(`presence/${userId}`)),
+    getStaffProfileRef(userId).get(),
   ]);
 
   const documents: DataExport['documents'] = {};

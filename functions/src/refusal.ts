@@ -13,6 +13,7 @@ const ERROR_CODES: Record<CallRefusal, FunctionsErrorCode> = {
   tooManyInvitations: 'resource-exhausted',
   newerMessage: 'failed-precondition',
   notYourMember: 'permission-denied',
+  notYourNote: 'permission-denied',
   tooManyPendingRequests: 'resource-exhausted',
   tooManyMessages: 'resource-exhausted',
   tooManyRequests: 'resource-exhausted',

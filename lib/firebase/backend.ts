@@ -12,6 +12,7 @@ import * as members from '../firestore/members';
 import * as messages from '../firestore/messages';
 import * as network from '../firestore/network';
 import * as roster from '../firestore/roster';
+import * as staff from '../firestore/staff';
 import * as together from '../firestore/together';
 
 /** Everything that needs the Firebase SDK, behind one module so that it loads as one lazy chunk. */
@@ -19,7 +20,7 @@ export function createBackend(options: FirebaseOptions) {
   initializeAuth(initializeApp(options), { persistence: authPersistence });
   // Firestore logs being offline as an error, and offline is a normal state here.
   setLogLevel('silent');
-  return { auth, callables, catalog, community, inbox, members, messages, network, roster, together };
+  return { auth, callables, catalog, community, inbox, members, messages, network, roster, staff, together };
 }
 
 export type Backend = ReturnType<typeof createBackend>;

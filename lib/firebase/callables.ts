@@ -17,6 +17,8 @@ import type { Consent } from '@/domain/member/consent';
 import type { DataExport } from '@/domain/member/dataExport';
 import type { ReportRequest } from '@/domain/moderation/reports';
 import type { DismissalRequest } from '@/domain/roster/requests';
+import type { StaffNoteKey, StaffNoteRequest } from '@/domain/staff/notes';
+import type { StaffProfile } from '@/domain/staff/profile';
 import type { CheerRequest, InvitationAnswerRequest, InvitationRequest } from '@/domain/together/requests';
 
 const CALL_TIMEOUT_MS = 30_000;
@@ -60,6 +62,9 @@ export const getThreadClosureReason = defineCallable<ThreadRequest, ThreadClosur
   'getThreadClosureReason',
 );
 export const dismissAlerts = defineCallable<DismissalRequest, null>('dismissAlerts');
+export const saveStaffNote = defineCallable<StaffNoteRequest, null>('saveStaffNote');
+export const deleteStaffNote = defineCallable<StaffNoteKey, null>('deleteStaffNote');
+export const saveStaffProfile = defineCallable<StaffProfile, null>('saveStaffProfile');
 export const submitReport = defineCallable<ReportRequest, null>('submitReport');
 export const adjustPlan = defineCallable<
   { memberId: string; action: ActionPayload & { id: string } },

@@ -57,6 +57,7 @@ export const common = {
     tooManyInvitations: 'She has 3 of your invitations to answer. Cancel one to send another.',
     newerMessage: 'She has just sent another message. Read it first.',
     notYourMember: 'This member is no longer assigned to you.',
+    notYourNote: 'Only the person who wrote a note can change it.',
     unknown: 'That didn’t work. Please try again.',
   },
 };

@@ -12,6 +12,8 @@ export const privacy = {
     progress_withPhotos:
       'The weight, measurements, notes and photos that you add. A photo’s location is removed before it leaves your phone.',
     community: 'Your messages, connections, blocks and reports.',
+    staffNotes:
+      'Any notes that your coach and nutritionist keep about you. Only those two see them in the app, and they’re in your export.',
     health:
       'If you turn on sync, the type and times of your workouts in {{store}}. Nothing else is read from it.',
   },

@@ -40,5 +40,8 @@ export const validation = {
   heightRange: 'Height must be between 120 and 220 cm (4 ft and 7 ft 2).',
   workoutCountInvalid: 'Enter a whole number of workouts, like 30.',
   messageLength: 'A message can have up to 2,000 characters.',
+  staffNoteRequired: 'Write something first.',
+  staffNoteLength: 'A note can have up to 2,000 characters.',
+  bioLength: 'Keep it to 300 characters.',
   titleLength: 'Give it a name of up to 60 characters.',
 };

@@ -29,7 +29,7 @@ import { blockBackend, unblockBackend } from './support/network';
  */
 async function waitForMessageListener(page) {
   await expect(
-    getText(page, /^Say hello|\d:\d\d(\s[AP]M)?( · (Sent|Read))?$/)
+    getText(page, /^Say hello|^Automatic introduction|\d:\d\d(\s[AP]M)?( · (Sent|Read))?$/)
       .filter({ hasNotText: 'Last active' })
       .first(),
   ).toBeVisible();

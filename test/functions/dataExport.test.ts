@@ -8,8 +8,15 @@ import { changeConnection, connectMembers, sendMessage } from '@/test/support/co
 import { createMember } from '@/test/support/members';
 import { uploadProgressPhoto } from '@/test/support/uploads';
 
-/** Published content, counters of the last minute's calls, and a collection that only staff write. */
-const COLLECTIONS_WITHOUT_MEMBER_DATA = ['catalog', 'catalogChunks', 'rateLimits', 'windows', 'presence'];
+/** Published content, counters of the last minute's calls, and the collections of staff’s own data. */
+const COLLECTIONS_WITHOUT_MEMBER_DATA = [
+  'catalog',
+  'catalogChunks',
+  'rateLimits',
+  'windows',
+  'presence',
+  'staffProfiles',
+];
 
 /** A collection id in a rule's `match`, or in a call of `collection`, `collectionGroup` or `doc`. */
 const COLLECTION_ID_PATTERN =

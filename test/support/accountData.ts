@@ -64,7 +64,9 @@ export async function createMemberWithAllData() {
   await changeConnection(member, 'block', blocked);
   await reportMember(member, blocked);
   await reportMember(friend, member);
-  await sendMessage(member, (await createStaffFor(member)).threadId);
+  const coach = await createStaffFor(member);
+  await sendMessage(member, coach.threadId);
+  await backend.callFunction(coach, 'saveStaffNote', { memberId: member.userId, id: 'note', body: 'Note' });
   await backend.resetServerClock(member.userId);
   return { member, friend, blocked };
 }
