@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { pairedHistoryArbitrary, simulatePairedHistory } from '@/test/support/pairedHistory';
 
 import { findPeerProgramId, getPublicRows } from './publicRows';
+import { createSharedWeek } from './sharedWeek';
 import { editableProfileSchema } from '../member/profile';
 import { ORDINARY_STATUS } from '../schedule/ordinaryEnrollment';
 
@@ -34,6 +35,7 @@ const SHARED_FIELDS = [
   'plannedMealSlots',
   'meditationOn',
   'isVisibleToPregnancyPeers',
+  'isWeekShared',
   'units',
   'photoId',
 ];
@@ -48,6 +50,16 @@ it('gives the same public rows after every action, whatever her pregnancy status
     expect({ action, rows: getPublicRows(subject.member.summary) }).toEqual({
       action,
       rows: getPublicRows(control.member.summary),
+    });
+  }
+});
+
+it('gives the same shared week after every action, whatever her pregnancy status', () => {
+  for (const { subject, control } of results) {
+    const { action } = subject;
+    expect({ action, week: createSharedWeek(subject.member.summary) }).toEqual({
+      action,
+      week: createSharedWeek(control.member.summary),
     });
   }
 });

@@ -23,6 +23,7 @@ function migrateSummary(summary: StoredSummary): StoredSummary {
     ...DEFAULT_OPTIONAL_ANSWERS,
     gymEquipment: [],
     meditationOn: true,
+    isWeekShared: false,
     ownedWeightsKg: EMPTY_OWNED_WEIGHTS,
   });
   const habits = summary.habits.map((habit) => addDefaults(habit, { edits: [], deletionStamp: null }));
@@ -116,7 +117,8 @@ export const STEP_TO_VERSION_2: MigrationStep = {
     progress: (year) => addDefaults(year, { encodedSetLogs: encodeSetLogs([]) }),
     threads: migrateThread,
     peers: (row) => addDefaults(row, { trainedUntil: null }),
-    connections: (connection) => addDefaults(connection, { isWithdrawn: false }),
+    connections: (connection) => addDefaults(connection, { isWithdrawn: false, cheerDates: {} }),
+    messages: (message) => addDefaults(message, { event: null }),
   },
   actions: {},
   deviceRecords: {

@@ -45,6 +45,7 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
     habitRemindersOn: true,
     habitReminderTime: '19:00',
     meditationOn: true,
+    isWeekShared: false,
     units: DEFAULT_UNITS,
     ownedWeightsKg: EMPTY_OWNED_WEIGHTS,
     photoId: null,

@@ -39,7 +39,7 @@ it.each([
     const [{ answers, steps }] = fc.sample(pairedHistoryArbitrary, { seed, numRuns: 1 });
     const lastStep = {
       type: 'updateProfile',
-      changes: { pregnancyStatus, leaderboardVisible: true },
+      changes: { pregnancyStatus, leaderboardVisible: true, isWeekShared: true },
       choices: [0],
       elapsedHours: 0,
     };

@@ -29,6 +29,19 @@ export function sendMessage(sender, threadId, fields = {}) {
   });
 }
 
+/** Returns the invitation's id. */
+export async function sendInvitation(sender, recipient, fields = {}) {
+  const request = {
+    id: randomUUID(),
+    otherId: recipient.userId,
+    workoutId: 'five-minute-wake-up',
+    startsAt: null,
+    ...fields,
+  };
+  await backend.callFunction(sender, 'sendInvitation', request);
+  return request.id;
+}
+
 export async function readDocument(path) {
   return (await backend.firestore.doc(path).get()).data();
 }

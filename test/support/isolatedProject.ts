@@ -19,6 +19,8 @@ const USER_COLLECTIONS = [
   'threads',
   'readMarkers',
   'connections',
+  'invitations',
+  'sharedWeeks',
   'leaderboard',
   'roster',
 ];
