@@ -20,6 +20,7 @@ export function ThreadHeader({ thread, onReport }: { thread: Thread; onReport: (
   const userId = useAuthStore(selectUserId);
   const { coaching } = thread;
   const isCoached = coaching?.memberId === userId;
+  const peer = coaching ? undefined : findOtherPerson(thread, userId);
   const lastActiveAt = useLastActive(isCoached ? (findOtherPerson(thread, userId)?.id ?? null) : null);
 
   return (

@@ -41,6 +41,7 @@ export { staffProfile } from './staffProfile';
 export { sync } from './sync';
 export { terms } from './terms';
 export { today } from './today';
+export { together } from './together';
 export { update } from './update';
 export { validation } from './validation';
 export { watchActivities } from './watchActivities';

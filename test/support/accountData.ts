@@ -4,7 +4,7 @@ import { requestJson } from '@/dev/backend/requestJson';
 import { DEV_PROJECT_ID } from '@/dev/ports';
 
 import { backend } from './backend';
-import { changeConnection, connectMembers, createStaffFor, sendMessage } from './community';
+import { changeConnection, connectMembers, createStaffFor, sendInvitation, sendMessage } from './community';
 import { createMember, TODAY } from './members';
 import { TEST_PORTS } from './testStack';
 
@@ -37,6 +37,13 @@ async function startConversation(member, other) {
   }
 }
 
+async function startInvitedWorkout(member, other) {
+  const invitationId = await sendInvitation(member, other);
+  await backend.firestore
+    .doc(`invitations/${invitationId}/workoutPresence/${member.userId}`)
+    .set({ status: 'training', updatedAt: new Date() });
+}
+
 /** A member with a unique name and a document in every collection that can hold a member's data. */
 export async function createMemberWithAllData() {
   const [member, friend, blocked] = await Promise.all([
@@ -61,6 +68,8 @@ export async function createMemberWithAllData() {
     minutes: 5,
   });
   await startConversation(member, friend);
+  await member.sendAction({ type: 'updateProfile', changes: { isWeekShared: true } });
+  await startInvitedWorkout(member, friend);
   await changeConnection(member, 'block', blocked);
   await reportMember(member, blocked);
   await reportMember(friend, member);
