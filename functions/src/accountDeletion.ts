@@ -33,6 +33,7 @@ export async function deleteAccount(_request: unknown, { caller, now }: CallCont
         'The coach role must be removed first, which reassigns her members.',
       );
     await hideFromCommunity(transaction, caller.id, now);
+    transaction.delete(getRosterEntryRef(caller.id));
     transaction.set(getAccountRef(caller.id), { ...account, deletedAt: account.deletedAt ?? now });
   });
   await getAuth().updateUser(caller.id, { disabled: true });

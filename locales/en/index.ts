@@ -31,6 +31,7 @@ export { progress } from './progress';
 export { progression } from './progression';
 export { reminders } from './reminders';
 export { review } from './review';
+export { roster } from './roster';
 export { safety } from './safety';
 export { sets } from './sets';
 export { settings } from './settings';

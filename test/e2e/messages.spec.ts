@@ -168,7 +168,7 @@ test('a coach sees who is postnatal in her list, and that member’s habits', as
   const { title } = findItem(await member.readDay(), 'habit');
   await signIn(page, await createStaffFor(member));
   await openTab(page, 'Members');
-  await getButton(page, new RegExp(`${member.name}.*Postnatal`)).click();
+  await getButton(page, new RegExp(`${member.name}.*day streak.*Postnatal`)).click();
 
   await expect(getText(page, title)).toBeVisible();
 });
@@ -181,7 +181,7 @@ test('a coach swaps a member’s workout and meal, and the member sees it at onc
   const { title } = findItem(await member.readDay(), 'meal');
   await Promise.all([signIn(page, await createStaffFor(member)), signIn(secondPage, member)]);
   await openTab(page, 'Members');
-  await getButton(page, new RegExp(`${member.name} 0 day streak`)).click();
+  await getButton(page, new RegExp(`${member.name}.*0 day streak`)).click();
   await getButton(page, 'Swap').click();
   await getButton(getSheet(page), /min/).first().click();
   await expect(getText(secondPage, 'Chosen by your coach')).toBeVisible();
