@@ -1,59 +1,57 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import type { ReactNode } from 'react';
 
-import { Chart } from '@/components/ui/charts/Chart';
+import { LiftGoalChart } from '@/components/goal/LiftGoalChart';
 import { EmptyState } from '@/components/ui/feedback/States';
 import { Card } from '@/components/ui/layout/Card';
-import { listRecentWeeks } from '@/domain/progress/entries';
+import { addDays } from '@/domain/dates';
+import { isMeasureKind } from '@/domain/goal/schema';
+import { findUnsuspendedGoal } from '@/domain/goal/suspension';
+import { getLifeStage } from '@/domain/pregnancy/stage';
+import { MEASURES } from '@/domain/progress/measures';
+import { hasReadingBefore } from '@/domain/progress/readings';
 import { useMember } from '@/hooks/member/useMember';
-import { t } from '@/locales';
-import { formatDate } from '@/locales/format';
 
-import { ChartCard } from './ChartCard';
 import { MeasureChart } from './MeasureChart';
+import { WeeklyChart } from './WeeklyChart';
 
-const WEEKLY_CHARTS = [
-  { figure: 'workoutCount', title: t('progress.workoutsPerWeek'), accent: 'primary' },
-  { figure: 'minutes', title: t('progress.minutesPerWeek'), accent: 'calm' },
-] as const;
+interface ProgressChartsProps {
+  emptyTitle: string;
+  /** Drawn between the leading chart and the others. */
+  children?: ReactNode;
+}
 
-export function ProgressCharts({ emptyTitle }: { emptyTitle: string }) {
-  const today = useMember((state) => state.today);
+/** The chart of her goal leads. With no goal, her measures do, except in and after a pregnancy. */
+export function ProgressCharts({ emptyTitle, children }: ProgressChartsProps) {
+  const goal = useMember(({ summary, today }) => findUnsuspendedGoal(summary, today));
+  const hasLifeStage = useMember(({ summary, today }) => getLifeStage(summary, today) !== null);
+  const measures = useMember(({ member, today }) =>
+    MEASURES.filter((measure) => hasReadingBefore(member.progress, measure, addDays(today, 1))),
+  );
   const hasWorkouts = useMember(({ summary }) =>
     summary.history.some((digest) => digest.workoutCount + digest.workoutMinutes > 0),
   );
-  const weeks = useMember(({ summary }) =>
-    listRecentWeeks(summary, today).map(({ weekStart, workoutCount, minutes }) => ({
-      weekStart,
-      workoutCount,
-      minutes,
-    })),
-  );
+  const isLiftFirst = goal?.kind === 'lift';
+  const isMeasureFirst = measures.length > 0 && (goal ? isMeasureKind(goal.kind) : !hasLifeStage);
+  const isWorkoutFirst = !isLiftFirst && !isMeasureFirst;
+  const measureChart = <MeasureChart key={goal?.kind} measures={measures} goal={goal} />;
+  const workoutChart = hasWorkouts && <WeeklyChart figure="workoutCount" />;
 
   return (
     <>
-      {!hasWorkouts && (
+      {isLiftFirst && <LiftGoalChart goal={goal} />}
+      {isMeasureFirst && measureChart}
+      {isWorkoutFirst && workoutChart}
+      {children}
+      {!isWorkoutFirst && workoutChart}
+      {hasWorkouts ? (
+        <WeeklyChart figure="minutes" />
+      ) : (
         <Card>
           <EmptyState icon={ChartColumn} title={emptyTitle} />
         </Card>
       )}
-      {hasWorkouts &&
-        WEEKLY_CHARTS.map(({ figure, title, accent }) => (
-          <ChartCard
-            key={figure}
-            title={title}
-            latest={t('progress.thisWeek', { value: weeks.at(-1)?.[figure] })}
-          >
-            <Chart
-              kind="bar"
-              accent={accent}
-              points={weeks.map((week, position) => ({ position, value: week[figure] }))}
-              startLabel={formatDate(weeks[0]?.weekStart ?? today, 'short')}
-              endLabel={t('program.thisWeek')}
-              description={`${title}: ${weeks.map((week) => week[figure]).join(', ')}`}
-            />
-          </ChartCard>
-        ))}
-      <MeasureChart />
+      {!isMeasureFirst && measureChart}
     </>
   );
 }

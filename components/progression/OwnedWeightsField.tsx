@@ -44,6 +44,7 @@ function AddWeightSheet({ title, units, onAdd, onClose }: AddWeightSheetProps) {
         autoFocus
         control={control}
         name="weightKg"
+        measure="weightKg"
         units={units}
         label={t('progression.owned.weightLabel', { unit: DIMENSIONS.weightKg[units].symbol })}
         inputMode="decimal"

@@ -21,6 +21,7 @@ import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
 import { ChangeTag } from './ChangeTag';
+import { ReviewGoal } from './ReviewGoal';
 import { ReviewHabits } from './ReviewHabits';
 import { SuggestionCard } from './SuggestionCard';
 import { WinsCard } from './WinsCard';
@@ -60,6 +61,7 @@ export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
     <>
       <WinsCard review={review} />
       {periodsText !== '' && <Text color="muted">{periodsText}</Text>}
+      <ReviewGoal weekStart={weekStart} />
       <StatGrid>
         <StatTile icon={Dumbbell} accent="primary" {...describeWorkouts(review)} />
         <StatTile

@@ -84,6 +84,7 @@ export function SetSheet({ move, measure, setNumber, initialSet, onSave, onRemov
             <MeasureField
               {...fieldProps}
               name="weightKg"
+              measure="weightKg"
               units={units}
               inputMode="decimal"
               label={t('sets.weightLabel', { unit: describeWeightUnit(move, units) })}

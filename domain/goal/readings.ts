@@ -69,14 +69,22 @@ export function isTargetMet(goal: LongTermGoal, value: number, targetValue = goa
   return (value - targetValue) * getGoalDirection(goal) >= -TARGET_TOLERANCE;
 }
 
+function getStartPoint({ start }: LongTermGoal): TrendPoint {
+  return { epochDay: toEpochDay(start.date), value: start.value };
+}
+
+/** A reading of the start date takes the place of the start value. */
+export function prependStartPoint(goal: LongTermGoal, readings: TrendPoint[]): TrendPoint[] {
+  const startPoint = getStartPoint(goal);
+  return readings[0]?.epochDay === startPoint.epochDay ? readings : [startPoint, ...readings];
+}
+
 /** Her value after `readings`: the smoothed trend of a weight or measurement, and otherwise the last reading. */
 export function getValueAfterReadings(goal: LongTermGoal, readings: TrendPoint[]): number {
-  const startPoint = { epochDay: toEpochDay(goal.start.date), value: goal.start.value };
-  const lastPoint = readings.at(-1) ?? startPoint;
+  const lastPoint = readings.at(-1) ?? getStartPoint(goal);
   if (!isMeasureKind(goal.kind)) return lastPoint.value;
 
-  const points = readings[0]?.epochDay === startPoint.epochDay ? readings : [startPoint, ...readings];
-  const trendValue = getSmoothedValue(points, lastPoint.epochDay);
+  const trendValue = getSmoothedValue(prependStartPoint(goal, readings), lastPoint.epochDay);
   // Only a reading reaches the target, so the trend must not pass it first.
   return isTargetMet(goal, trendValue) ? lastPoint.value : trendValue;
 }

@@ -32,3 +32,9 @@ export function findSuspensionDate(summary: Summary, goal: LongTermGoal, date: D
   // A device that has not received the change of status can save a goal with a later stamp.
   return isGoalKindSuspended(goal.kind, summary, date) ? goal.savedDate : undefined;
 }
+
+/** Her goal, unless it has been suspended since she saved it. */
+export function findUnsuspendedGoal(summary: Summary, today: DateKey): LongTermGoal | undefined {
+  const { goal } = summary;
+  return goal && !findSuspensionDate(summary, goal, today) ? goal : undefined;
+}

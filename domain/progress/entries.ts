@@ -1,15 +1,10 @@
 import { compareStrings, listUnique } from '../collections';
-import { addDays, getWeekStart, toEpochDay, type DateKey } from '../dates';
-import type { Member, Summary } from '../member/types';
-import { getWeekTotals } from '../review/weeklyReview';
+import type { DateKey } from '../dates';
+import type { Member } from '../member/types';
 import { encodeSetLogs } from '../sets/encoding';
-import type { TrendPoint } from '../trend';
-import { toDisplayValue, type Measure, type Units } from './measures';
 import { mergePhotoHistories, type PhotoHistory } from './photoHistory';
 import type { ProgressEntry } from './schema';
 import type { EntryVersion, ProgressYear } from './types';
-
-const CHARTED_WEEK_COUNT = 12;
 
 export function getYear(date: DateKey): string {
   return date.slice(0, 4);
@@ -55,18 +50,4 @@ export function listProgressEntries(progress: Member['progress']): ProgressEntry
   return mergeProgressYears(Object.values(progress)).sort(
     (first, second) => compareStrings(first.date, second.date) || compareStrings(first.id, second.id),
   );
-}
-
-export function listMeasureTrend(entries: ProgressEntry[], measure: Measure, units: Units): TrendPoint[] {
-  return entries.flatMap(({ date, [measure]: value }) =>
-    value === null ? [] : [{ epochDay: toEpochDay(date), value: toDisplayValue(value, measure, units) }],
-  );
-}
-
-/** Her last 12 weeks, oldest first, the current one included. */
-export function listRecentWeeks(summary: Summary, today: DateKey) {
-  return Array.from({ length: CHARTED_WEEK_COUNT }, (_, index) => {
-    const weekStart = addDays(getWeekStart(today), 7 * (index + 1 - CHARTED_WEEK_COUNT));
-    return { weekStart, ...getWeekTotals(summary, weekStart) };
-  });
 }

@@ -4,7 +4,7 @@ export const goal = {
   set: 'Set a goal',
   setHint: 'One thing to work towards, a week at a time',
   question: 'What would you like to work towards?',
-  replaces: 'A new goal takes the place of the one you have.',
+  replaces: 'A new goal replaces the one you have.',
   privacy: 'Your coach and nutritionist can see your goal. Other members never do.',
   kinds: {
     workouts: { name: 'Workouts', hint: 'A number of them, by a date', title: 'Workout goal' },
@@ -44,14 +44,16 @@ export const goal = {
     maxReduction:
       'A goal can be up to 10% below where you are now, so the lowest target is {{nearest}}. You can set another when you get there.',
     maxIncrease: 'The highest target that fits in a year is {{nearest}}.',
-    maxPace: 'A steady pace is up to 1% a week, so the earliest date is {{nearest}}.',
-    maxPace_workouts: 'At one workout a day, the earliest date is {{nearest}}.',
-    maxPace_lift: 'The earliest date is {{nearest}}.',
+    maxPace: {
+      measure: 'A steady pace is up to 1% a week, so the earliest date is {{nearest}}.',
+      workouts: 'At one workout a day, the earliest date is {{nearest}}.',
+      lift: 'The earliest date is {{nearest}}.',
+    },
     maxDate: 'A goal can be up to a year away, so the latest date is {{nearest}}.',
   },
   workoutCount_one: '{{count}} workout',
   workoutCount_other: '{{count}} workouts',
-  target: '{{subject}} {{value}}',
+  target: '{{subject}} to {{value}}',
   by: 'By {{date}}',
   reachedOn: 'Reached on {{date}}',
   change: {

@@ -1,9 +1,25 @@
 export const progress = {
   empty: 'Complete your first workout to see charts.',
   chartedMeasure: 'Measure to chart',
-  workoutsPerWeek: 'Workouts per week',
-  minutesPerWeek: 'Minutes per week',
-  thisWeek: '{{value}} this week',
+  weekly: {
+    workoutCount: {
+      title: 'Workouts per week',
+      amount_one: '{{count}} workout',
+      amount_other: '{{count}} workouts',
+    },
+    minutes: { title: 'Minutes per week', amount_one: '{{count}} minute', amount_other: '{{count}} minutes' },
+  },
+  thisWeek: '{{amount}} this week',
+  pastWeek: '{{amount}} in the week of {{date}}',
+  average: '4-week average {{average}}',
+  trend: {
+    up: 'Up {{amount}} since {{date}}',
+    down: 'Down {{amount}} since {{date}}',
+    steady: 'Steady since {{date}}',
+  },
+  legend: { trend: 'Line: smoothed trend', goal: 'Dashes: goal' },
+  showAllTime: 'Show all time',
+  showRecent: 'Show the last year',
   measures: { weightKg: 'Weight', waistCm: 'Waist', hipsCm: 'Hips' },
   fieldLabel: '{{name}} ({{unit}})',
   logEntry: 'Log entry',

@@ -87,7 +87,7 @@ describe('tabs', () => {
     await launchAsMember(member);
     await pressControl('tab', 'Progress');
 
-    const chart = screen.getByRole('img', { name: /^Workouts per week: .*1$/ });
+    const chart = screen.getByRole('slider', { name: /^Workouts per week: .*1$/ });
     await fireEventAsync(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
 
     const bars = chart.findAll(

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { LatestWatchMatchNotice } from '@/components/activity/WatchMatchNotice';
+import { GoalCard } from '@/components/goal/GoalCard';
 import { getPhotoContext } from '@/components/photos/photoText';
 import { UploadNotice } from '@/components/photos/UploadNotice';
 import { HealthStatusRow } from '@/components/progress/HealthStatusRow';
@@ -18,11 +19,13 @@ import { t } from '@/locales';
 export default function ProgressScreen() {
   return (
     <Screen hasTabBar header={<TabHeader title={t('common.tabs.progress')} />}>
-      <ProgressLinks />
-      <Button icon={Plus} label={t('progress.logEntry')} onPress={() => router.push('/entries/edit')} />
       <UploadNotice />
+      <GoalCard />
+      <ProgressCharts emptyTitle={t('progress.empty')}>
+        <Button icon={Plus} label={t('progress.logEntry')} onPress={() => router.push('/entries/edit')} />
+        <ProgressLinks />
+      </ProgressCharts>
       <RecentRecords recordsPath="/records" />
-      <ProgressCharts emptyTitle={t('progress.empty')} />
       <LatestWatchMatchNotice />
       <RecentWorkouts maxCount={3} />
       <ListGroup>

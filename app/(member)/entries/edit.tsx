@@ -1,12 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Platform } from 'react-native';
 
 import { getPhotoContext } from '@/components/photos/photoText';
 import { EntryDateRow } from '@/components/progress/EntryDateRow';
 import { EntryPhotos } from '@/components/progress/EntryPhotos';
-import { MeasureField } from '@/components/progress/MeasureField';
+import { MEASURE_KEYBOARD_PROPS, MeasureField } from '@/components/progress/MeasureField';
 import { DiscardSheet } from '@/components/shell/DiscardSheet';
 import { Button } from '@/components/ui/controls/Button';
 import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
@@ -25,12 +24,6 @@ import { useProgressEntryEditor } from '@/hooks/member/useProgressEntryEditor';
 import { useLeaveGuard } from '@/hooks/navigation/useLeaveGuard';
 import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
 import { t } from '@/locales';
-
-/** These open on digits. The decimal pad lacks the space, slash and letters of `32 1/2` and `10 st 4`. */
-const KEYBOARD_TYPE = Platform.select({
-  ios: 'numbers-and-punctuation',
-  android: 'visible-password',
-} as const);
 
 export default function EditEntryScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
@@ -96,10 +89,8 @@ export default function EditEntryScreen() {
           control={control}
           name={measure}
           units={units}
-          keyboardType={KEYBOARD_TYPE}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
+          measure={measure}
+          {...MEASURE_KEYBOARD_PROPS}
           label={t('progress.fieldLabel', {
             name: t(`progress.measures.${measure}`),
             unit: DIMENSIONS[measure][units].symbol,

@@ -26,7 +26,7 @@ export function FormField<Input extends FieldValues, Output>({
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={translateValidation(fieldState.error?.message)}
+      error={translateValidation(fieldState.error?.message) ?? props.error}
     />
   );
 }
