@@ -25,8 +25,10 @@ export function MemberRow({ member }: { member: RosterRow }) {
         {joinDetails(
           t('coach.streak', { days: member.streak }),
           member.adherencePercent !== null && t('coach.adherenceValue', { percent: member.adherencePercent }),
-          formatProgramPosition(member.programPosition),
         )}
+      </Text>
+      <Text variant="small" color="muted">
+        {formatProgramPosition(member.programPosition)}
       </Text>
       <PregnancyStatusTag position={member.pregnancyPosition} />
     </ListRow>

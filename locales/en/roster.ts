@@ -21,8 +21,7 @@ export const roster = {
   },
   suggestions: {
     newMember: 'Hi {{name}}, welcome! It’s good to have you here. What would you most like my help with?',
-    inactive:
-      'Hi {{name}}, just checking in. How are things? If now’s a hard time, tell me and we’ll find something that fits.',
+    inactive: 'Hi {{name}}, just checking in. How are things? If it’s a busy time, I can help.',
     missedWorkouts:
       'Hi {{name}}, how is the plan fitting your week? I can make the workouts shorter or move them to other days.',
     highEffort:

@@ -73,7 +73,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className="min-h-12 min-w-0 flex-1 px-3 py-3 web:outline-none"
+          className={clsx(
+            'min-h-12 min-w-0 flex-1 px-3 py-3 web:outline-none',
+            // A multiline input grows with its text on a phone, and a textarea needs this to do the same.
+            inputProps.multiline && 'web:[field-sizing:content]',
+          )}
           style={[{ fontFamily, fontSize, color: colors.text }, style]}
           {...inputProps}
         />
