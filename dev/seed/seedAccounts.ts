@@ -14,6 +14,7 @@ import type { Backend } from '../backend/createBackend';
 import { buildOnboardingAnswers } from '../backend/onboardingAnswers';
 import { DEV_PROJECT_ID } from '../ports';
 import { seedConversations } from './seedConversations';
+import { seedTogether } from './seedTogether';
 
 type SeedData = (backend: Backend, account: Account) => Promise<void>;
 
@@ -85,5 +86,6 @@ export async function seedAccounts(backend: Backend): Promise<void> {
   await seedAccount(backend, SAMPLE_ACCOUNTS.peer, async (_backend, account) => {
     await createHistorySeed(66, { diet: 'vegetarian' })(backend, account);
     await seedConversations(backend);
+    await seedTogether(backend);
   });
 }
