@@ -8,9 +8,10 @@ export const privacy = {
     account: 'Your name, email, time zone and settings, and when you gave your consent.',
     answers: 'Your goals, level, diet and allergies, and whether you’re pregnant or postnatal.',
     activity: 'Your plan, workouts, sets, meals, meditations, habits and points.',
-    progress: 'The weight, measurements and notes that you log.',
+    progress:
+      'The weight, measurements and notes that you log, and your height while you have a weight goal.',
     progress_withPhotos:
-      'The weight, measurements, notes and photos that you add. A photo’s location is removed before it leaves your phone.',
+      'The weight, measurements, notes and photos that you add, and your height while you have a weight goal. A photo’s location is removed before it leaves your phone.',
     community: 'Your messages, connections, blocks and reports.',
     staffNotes:
       'Any notes that your coach and nutritionist keep about you. Only those two see them in the app, and they’re in your export.',

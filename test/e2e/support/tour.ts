@@ -22,6 +22,7 @@ export async function createTourMember(dayCount) {
     today: TODAY,
     zone: TEST_ZONE,
     pattern: 'human',
+    goalKind: 'weightKg',
     seed: 1,
   });
   await sendHistory(backend, account, actions);
@@ -72,6 +73,8 @@ export function listMemberStops({ lastRating }, coach) {
     { path: '/nutrition', radio: 'Recipes', text: /^\d+ recipes$/ },
     { path: `/recipes/${recipe.id}`, heading: recipe.title, text: recipe.steps[0] },
     { path: '/progress', heading: 'Progress', text: 'Log entry' },
+    { path: '/goal', heading: 'What would you like to work towards?' },
+    { path: '/goal/weightKg', heading: 'Weight goal', text: 'Your height' },
     { path: '/history', heading: 'Workout history' },
     { path: '/records', heading: 'Strength records' },
     { path: '/records/squat', heading: catalog.moves.find('squat').name },
