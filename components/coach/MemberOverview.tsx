@@ -3,6 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { View } from 'react-native';
 
+import { GoalCard } from '@/components/goal/GoalCard';
 import { HabitStrengthRow } from '@/components/habits/HabitStrengthRow';
 import { PeriodList } from '@/components/periods/PeriodList';
 import { getPhotoContext } from '@/components/photos/photoText';
@@ -87,6 +88,7 @@ export function MemberOverview() {
         ))}
       </View>
       <StageSummary />
+      <GoalCard />
       <StatGrid>
         <StreakTile />
         <StatTile

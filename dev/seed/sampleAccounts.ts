@@ -1,34 +1,34 @@
+import { getFirstName } from '@/domain/member/firstName';
+import { getSortName } from '@/domain/roster/nameSearch';
+
+import type { AccountDetails } from '../backend/authClient';
+
 const SAMPLE_PASSWORD = 'daylily-sample';
+
+/** The email's local part is her first name, in lower case and without diacritics. */
+export function buildSampleAccount(name: string): AccountDetails {
+  return { name, email: `${getSortName(getFirstName(name))}@example.com`, password: SAMPLE_PASSWORD };
+}
 
 export const SAMPLE_ACCOUNTS = {
   member: {
-    name: 'Maya Okafor',
-    email: 'maya@example.com',
-    password: SAMPLE_PASSWORD,
+    ...buildSampleAccount('Maya Okafor'),
     description: 'member with ten weeks of history',
   },
   peer: {
-    name: 'Priya Nair',
-    email: 'priya@example.com',
-    password: SAMPLE_PASSWORD,
+    ...buildSampleAccount('Priya Nair'),
     description: 'member on the same program, connected to Maya',
   },
   coach: {
-    name: 'Carla Mendes',
-    email: 'carla@example.com',
-    password: SAMPLE_PASSWORD,
+    ...buildSampleAccount('Carla Mendes'),
     description: 'coach',
   },
   nutritionist: {
-    name: 'Noor Haddad',
-    email: 'noor@example.com',
-    password: SAMPLE_PASSWORD,
+    ...buildSampleAccount('Noor Haddad'),
     description: 'nutritionist',
   },
   newMember: {
-    name: 'Nina Alvarez',
-    email: 'nina@example.com',
-    password: SAMPLE_PASSWORD,
+    ...buildSampleAccount('Nina Alvarez'),
     description: 'member who has not onboarded',
   },
 };

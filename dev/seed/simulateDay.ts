@@ -1,7 +1,9 @@
 import { createTickAction } from '@/domain/actions/payloads';
 import type { Catalog } from '@/domain/catalog/catalog';
+import { findById } from '@/domain/collections';
 import { countDaysBetween, type DateKey } from '@/domain/dates';
-import { STARTING_HABIT_COUNT } from '@/domain/habits/memberHabits';
+import { getHabitSettings, STARTING_HABIT_COUNT } from '@/domain/habits/memberHabits';
+import { countDueDaysPerWeek } from '@/domain/habits/settings';
 import { getDigest, isActiveDay } from '@/domain/member/history';
 import type { ItemType, ScheduleItem } from '@/domain/member/types';
 import { getDay } from '@/domain/schedule/dayPlan';
@@ -63,6 +65,23 @@ function completeItem({ catalog, random, recorder }: Simulation, date: DateKey, 
   recorder.recordAction({ type: 'rateEffort', date, logId, effort: random.drawInteger(2, 4) });
 }
 
+/** A weekly habit is done about as often as it is due. A counted one that is not completed is done in part. */
+function simulateItem(simulation: Simulation, date: DateKey, item: ScheduleItem, adherence: number): void {
+  const { random, recorder } = simulation;
+  const habit = item.type === 'habit' ? findById(recorder.getMember().summary.habits, item.refId) : undefined;
+  const settings = habit && getHabitSettings(habit, date);
+  const dueFraction = settings ? countDueDaysPerWeek(settings.schedule) / 7 : 1;
+
+  if (random.drawBoolean(COMPLETION_PROBABILITIES[item.type] * adherence * dueFraction)) {
+    completeItem(simulation, date, item);
+  } else if (settings?.goal.kind === 'count') {
+    const { target } = settings.goal;
+    for (let count = random.drawInteger(1, target - 1); count > 0; count--) {
+      recorder.recordAction({ type: 'changeHabitCount', date, habitId: item.refId, delta: 1, target });
+    }
+  }
+}
+
 function logWalk({ random, recorder }: Simulation, date: DateKey): void {
   recorder.advanceClockTo(date, '18:00');
   const startedAt = recorder.getNow();
@@ -78,7 +97,7 @@ function logWalk({ random, recorder }: Simulation, date: DateKey): void {
   });
 }
 
-function announceBadges({ recorder }: Simulation): void {
+export function announceBadges({ recorder }: Simulation): void {
   const { badges } = recorder.getMember().summary;
   const badgeIds = badges.filter((badge) => !badge.isAnnounced).map((badge) => badge.id);
   if (badgeIds.length > 0) recorder.recordAction({ type: 'markBadgesAnnounced', badgeIds });
@@ -95,9 +114,7 @@ export function simulateDay(simulation: Simulation, date: DateKey, adherence: nu
 
   for (const item of getDay(recorder.getMember(), date, catalog).items) {
     recorder.advanceClockBy(random.drawInteger(10, 60));
-    if (random.drawBoolean(COMPLETION_PROBABILITIES[item.type] * adherence)) {
-      completeItem(simulation, date, item);
-    }
+    simulateItem(simulation, date, item, adherence);
   }
 
   const isActive = isActiveDay(getDigest(recorder.getMember().summary, date));

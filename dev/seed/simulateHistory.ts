@@ -1,4 +1,4 @@
-import type { Action } from '@/domain/actions/schema';
+import type { Action, ActionPayload } from '@/domain/actions/schema';
 import type { Catalog } from '@/domain/catalog/catalog';
 import { addDays, getWeekdayIndex, type DateKey } from '@/domain/dates';
 import type { GoalKind } from '@/domain/goal/schema';
@@ -8,7 +8,7 @@ import type { Member } from '@/domain/member/types';
 
 import { createActionRecorder } from './actionRecorder';
 import { createSeededRandom } from './seededRandom';
-import { logProgressEntry, simulateDay } from './simulateDay';
+import { logProgressEntry, simulateDay, type Simulation } from './simulateDay';
 import { simulateGoal } from './simulateGoal';
 import type { Credentials } from '../backend/authClient';
 import type { Backend } from '../backend/createBackend';
@@ -41,7 +41,11 @@ export interface HistoryOptions {
   /** She sets a goal of this kind eight weeks before the history ends, or on her first day. */
   goalKind?: GoalKind;
   seed: number;
+  /** Recorded right after onboarding. */
+  setupActions?: ActionPayload[];
 }
+
+export type HistoryEnvironment = Pick<HistoryOptions, 'catalog' | 'today' | 'zone'>;
 
 export interface History {
   actions: Action[];
@@ -55,16 +59,23 @@ function isAbsent(absence: Absence, dayIndex: number, { pattern, dayCount }: His
   return dayIndex >= startIndex && dayIndex < startIndex + absence.dayCount;
 }
 
-/** Generates a member's actions from onboarding onwards. Equal `options` give equal actions. */
-export function simulateHistory(options: HistoryOptions): History {
-  const { catalog, answers, dayCount, today, zone, pattern, seed } = options;
+/** Records her onboarding and `setupActions`, `dayCount` days before `today`. */
+export function startSimulation(options: Omit<HistoryOptions, 'pattern'>): Simulation {
+  const { catalog, answers, dayCount, today, zone, seed, setupActions = [] } = options;
   const recorder = createActionRecorder(catalog, zone, `simulated-${seed}`);
-  const simulation = { catalog, recorder, random: createSeededRandom(seed) };
-  const joinedDate = addDays(today, -dayCount);
-
-  recorder.advanceClockTo(joinedDate, '06:30');
+  recorder.advanceClockTo(addDays(today, -dayCount), '06:30');
   recorder.recordAction({ type: 'completeOnboarding', answers });
   recorder.recordAction({ type: 'updateProfile', changes: { hasSeenSafetyAdvice: true } });
+  for (const payload of setupActions) recorder.recordAction(payload);
+  return { catalog, recorder, random: createSeededRandom(seed) };
+}
+
+/** Generates a member's actions from onboarding onwards. Equal `options` give equal actions. */
+export function simulateHistory(options: HistoryOptions): History {
+  const { dayCount, today, pattern } = options;
+  const simulation = startSimulation(options);
+  const { recorder } = simulation;
+  const joinedDate = addDays(today, -dayCount);
 
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
     const date = addDays(joinedDate, dayIndex);

@@ -11,7 +11,7 @@ import type { PeriodEvent } from '../periods/types';
 import type { ProgressYear } from '../progress/types';
 import type { StrengthDigest } from '../progression/types';
 import type { ShoppingTick } from '../shopping/ticks';
-import type { StaffEdit } from '../staff/edits';
+import type { StaffEdit } from '../staff/types';
 
 /** A meal records its chooser's specialty. `coach` is any staff, on a workout or a format version 1 meal. */
 export type Planner = 'program' | 'member' | 'coach' | Specialty;

@@ -1,7 +1,8 @@
 import { z } from 'zod/v3';
 
-import { recordStaffEdits, type StaffEditField } from './edits';
+import { recordStaffEdits } from './edits';
 import { TRAINING_FIELDS, trainingSettingsSchema } from './trainingSettings';
+import type { StaffEditField } from './types';
 import { defineAction } from '../actions/definition';
 import { isNewerStamp } from '../actions/stamp';
 import {

@@ -1,19 +1,7 @@
-import type { StaffAuthor } from './author';
-import { TRAINING_FIELDS } from './trainingSettings';
+import { STAFF_EDIT_FIELDS, type StaffEdit, type StaffEditField } from './types';
 import type { ActionContext } from '../actions/context';
-import { isNewerStamp, type Stamp } from '../actions/stamp';
+import { isNewerStamp } from '../actions/stamp';
 import type { Summary } from '../member/types';
-
-const STAFF_EDIT_FIELDS = [...TRAINING_FIELDS, 'program'] as const;
-
-export type StaffEditField = (typeof STAFF_EDIT_FIELDS)[number];
-
-/** The latest change of one `field` of her plan by her staff. */
-export interface StaffEdit {
-  field: StaffEditField;
-  stamp: Stamp;
-  author: StaffAuthor;
-}
 
 /** Attributes `fields` to the action's `staffAuthor`, if it has one. For each field, the higher stamp wins. */
 export function recordStaffEdits(
