@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 
 import { RemoteContent } from '@/components/shell/RemoteContent';
@@ -8,11 +8,13 @@ import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { listWorkoutOptions } from '@/domain/together/workoutOptions';
 import { useContacts } from '@/hooks/community/useCommunity';
 import { useMember } from '@/hooks/member/useMember';
+import { useReturnToTab } from '@/hooks/navigation/useReturnToTab';
 import { t } from '@/locales';
 
 /** `otherId` or `workoutId` fixes that choice. */
 export default function InviteScreen() {
   const { otherId, workoutId } = useLocalSearchParams<{ otherId?: string; workoutId?: string }>();
+  const returnToTab = useReturnToTab();
   const contacts = useContacts();
   const invitees = contacts.data?.filter(
     ({ id, status }) => status === 'connected' && (otherId === undefined || id === otherId),
@@ -33,7 +35,7 @@ export default function InviteScreen() {
             message={t('together.form.noConnectionsMessage')}
             action={{
               label: t('together.form.openCommunity'),
-              onPress: () => router.dismissTo('/community'),
+              onPress: () => returnToTab('/community'),
             }}
           />
         )}

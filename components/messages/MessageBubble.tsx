@@ -18,7 +18,13 @@ interface MessageBubbleProps {
 
 export function MessageBubble({ body, photo, isOwn, caption, content, children }: MessageBubbleProps) {
   return (
-    <View className={clsx('gap-1 py-1.5', isOwn ? 'items-end pl-10' : 'items-start pr-10')}>
+    <View
+      className={clsx(
+        'gap-1 py-1.5',
+        isOwn ? 'items-end' : 'items-start',
+        !content && (isOwn ? 'pl-10' : 'pr-10'),
+      )}
+    >
       {photo ? <Photo photo={photo} size={200} /> : null}
       {content}
       {body && !content ? (

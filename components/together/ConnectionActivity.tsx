@@ -5,12 +5,28 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/controls/Button';
+import { Icon } from '@/components/ui/display/Icon';
+import { Text } from '@/components/ui/display/Text';
 import { ErrorNotice } from '@/components/ui/feedback/States';
 import type { Contact } from '@/hooks/community/useCommunity';
 import { useCheer } from '@/hooks/together/useConnectionActivity';
 import { t } from '@/locales';
 
 import { SharedWeekCard } from './SharedWeekCard';
+
+function CheerSentStatus() {
+  return (
+    <View
+      role="status"
+      className="min-h-11 grow basis-36 flex-row items-center justify-center gap-2 rounded-xl bg-doneTint px-2"
+    >
+      <Icon icon={Check} color="done" size={16} />
+      <Text variant="label" color="done" className="shrink">
+        {t('together.cheered')}
+      </Text>
+    </View>
+  );
+}
 
 /** A connection's week, with the buttons that cheer and invite her. `onNavigate` runs before another screen opens. */
 export function ConnectionActivity({ contact, onNavigate }: { contact: Contact; onNavigate: () => void }) {
@@ -26,16 +42,19 @@ export function ConnectionActivity({ contact, onNavigate }: { contact: Contact; 
       <SharedWeekCard contact={contact} />
       <ErrorNotice message={cheer.errorMessage} />
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          variant="tinted"
-          size="compact"
-          className="grow basis-36"
-          icon={cheer.canSend ? PartyPopper : Check}
-          label={t(cheer.canSend ? 'together.cheer' : 'together.cheered')}
-          isLoading={cheer.isRunning}
-          isDisabled={!cheer.canSend}
-          onPress={() => cheer.run()}
-        />
+        {cheer.canSend ? (
+          <Button
+            variant="tinted"
+            size="compact"
+            className="grow basis-36"
+            icon={PartyPopper}
+            label={t('together.cheer')}
+            isLoading={cheer.isRunning}
+            onPress={() => cheer.run()}
+          />
+        ) : (
+          <CheerSentStatus />
+        )}
         <Button
           variant="tinted"
           size="compact"

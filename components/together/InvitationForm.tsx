@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -17,6 +16,7 @@ import { getFirstName } from '@/domain/member/firstName';
 import { getWorkoutAudience } from '@/domain/schedule/suitability';
 import type { Contact } from '@/hooks/community/useCommunity';
 import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
+import { useReturnToTab } from '@/hooks/navigation/useReturnToTab';
 import { useInvitationForm } from '@/hooks/together/useInvitationForm';
 import { t } from '@/locales';
 
@@ -26,9 +26,10 @@ import { StartTimeFields } from './StartTimeFields';
 /** Sends an invitation to one of `contacts` for one of `workouts`, and then shows it on Today. */
 export function InvitationForm({ contacts, workouts }: { contacts: Contact[]; workouts: Workout[] }) {
   const navigateWhenFocused = useNavigateWhenFocused();
+  const returnToTab = useReturnToTab();
   const { draft, updateDraft, task } = useInvitationForm(
     { otherId: contacts.length === 1 ? contacts[0]?.id : undefined, workoutId: workouts[0]?.id },
-    () => navigateWhenFocused(() => router.dismissTo('/')),
+    () => navigateWhenFocused(() => returnToTab('/')),
   );
   const [isConfirmingDisclosure, setIsConfirmingDisclosure] = useState(false);
   const contact = contacts.find(({ id }) => id === draft.otherId);

@@ -31,7 +31,9 @@ function PartnerStatusRow({ invitation }: { invitation: Invitation }) {
         isHighlighted ? 'bg-doneTint' : 'bg-surface',
       )}
     >
-      <PersonAvatar person={partner} size={28} />
+      <View className="rounded-full border border-card">
+        <PersonAvatar person={partner} size={26} />
+      </View>
       <Text variant="label" color={isHighlighted ? 'done' : 'muted'} className="shrink grow">
         {t(`together.partner.${status}`, { name: partner.name })}
       </Text>

@@ -17,6 +17,7 @@ import { useInvitation } from '@/hooks/together/useInvitations';
 import { usePresenceStatus } from '@/hooks/together/useWorkoutPresence';
 import { t } from '@/locales';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
+import { useDeviceStore } from '@/stores/device.store';
 
 import { InvitationCard } from './InvitationCard';
 import { getInvitationPartner } from './invitationText';

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { LockedBadgeRow } from '@/components/badges/BadgeRow';
@@ -19,6 +19,7 @@ import { getDigest } from '@/domain/member/history';
 import { DAILY_POINTS_CAP, getPointsFromLog } from '@/domain/rewards/points';
 import { useBadgeGallery } from '@/hooks/member/useBadgeGallery';
 import { useMember } from '@/hooks/member/useMember';
+import { useReturnToTab } from '@/hooks/navigation/useReturnToTab';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
 
@@ -28,12 +29,13 @@ export default function WorkoutSummaryScreen() {
   const summary = useMember((state) => state.summary);
   const [nearestBadge] = useBadgeGallery().nearest;
   const dispatch = useMember((state) => state.dispatch);
+  const returnToTab = useReturnToTab();
   const day = member.days[date];
   const log = day && findById(day.workoutLogs, logId);
   if (!log) return <NotFoundScreen />;
 
   const earnedPoints = getPointsFromLog(getDigest(summary, date), log.minutes);
-  const close = () => router.dismissTo('/');
+  const close = () => returnToTab('/');
 
   return (
     <Screen footer={<Button label={t('common.done')} onPress={close} />}>

@@ -1,0 +1,35 @@
+import { connectMembers } from '@/test/support/community';
+import { createMember } from '@/test/support/members';
+
+import { getButton, getSheet, getText, openTab, signIn, skipToSummary } from './support/app';
+import { expect, test } from './support/fixtures';
+
+test('two connections train together, and both summaries say so', async ({ page, secondPage }) => {
+  const [sender, recipient] = await Promise.all([
+    createMember({ displayName: 'Sender' }),
+    createMember({ displayName: 'Recipient' }),
+  ]);
+  await connectMembers(sender, recipient);
+  await Promise.all([signIn(page, sender), signIn(secondPage, recipient)]);
+
+  await openTab(page, 'Community');
+  await page.getByRole('radio', { name: 'Connections' }).click();
+  await getButton(page, 'Recipient Connected').click();
+  await getButton(getSheet(page), 'Invite to a workout').click();
+  await getButton(page, 'Send invitation').click();
+  await getButton(page, 'Start together').click();
+  await expect(getText(page, 'Recipient hasn’t started yet')).toBeVisible();
+
+  await getButton(secondPage, 'I’m in').click();
+  await getButton(secondPage, 'Start together').click();
+  await expect(getText(secondPage, 'Sender is training')).toBeVisible();
+  await expect(getText(page, 'Recipient is training')).toBeVisible();
+
+  await skipToSummary(page);
+  await expect(getText(secondPage, 'Sender has finished')).toBeVisible();
+  await skipToSummary(secondPage);
+
+  await expect(getText(secondPage, 'You and Sender did it together')).toBeVisible();
+  await expect(getText(page, 'Recipient has finished')).toBeVisible();
+  await expect(getText(page, 'You and Recipient did it together')).toBeVisible();
+});
