@@ -30,7 +30,8 @@ export function getSubjectName(subject: GoalSubject, catalog: Catalog): string {
 }
 
 export function describeGoal(goal: GoalSettings, units: Units, catalog: Catalog): string {
-  const value = formatGoalValue(goal.targetValue, goal.kind, units);
+  // A no-break space keeps the unit on the line of its number.
+  const value = formatGoalValue(goal.targetValue, goal.kind, units).replace(' ', '\u00A0');
   return goal.kind === 'workouts'
     ? value
     : t('goal.target', { subject: getSubjectName(goal, catalog), value });

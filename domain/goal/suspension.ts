@@ -1,11 +1,14 @@
 import type { ActionContext } from '../actions/context';
 import { isNewerStamp, sortByStamp } from '../actions/stamp';
+import { isMoveAllowed } from '../body/moveSuitability';
+import type { Catalog } from '../catalog/catalog';
 import type { DateKey } from '../dates';
 import { MAX_GOAL_SUSPENSIONS } from '../limits';
-import type { GoalKind } from './schema';
+import type { GoalKind, GoalSubject } from './schema';
 import type { LongTermGoal } from './types';
 import type { Summary } from '../member/types';
 import { getLifeStage, POSTNATAL_CHECK_WEEK } from '../pregnancy/stage';
+import { getDayProfile } from '../schedule/dayProfile';
 
 /**
  * True for a weight, measurement or lift in pregnancy and until her postnatal check. The gentle plan can follow a
@@ -16,6 +19,17 @@ export function isGoalKindSuspended(kind: GoalKind, summary: Summary, date: Date
   if (kind === 'workouts' || !stage) return false;
   if (stage.kind === 'gentlePlan') return stage.week < POSTNATAL_CHECK_WEEK;
   return stage.kind !== 'postnatalStrength' && stage.kind !== 'postnatalTransition';
+}
+
+/** True for a lift that her stage or her limits rule out on `date`, as a barbell lift is after her postnatal check. */
+export function isLiftDisallowed(
+  subject: GoalSubject,
+  summary: Summary,
+  date: DateKey,
+  catalog: Catalog,
+): boolean {
+  const move = subject.kind === 'lift' ? catalog.moves.find(subject.moveId) : undefined;
+  return move !== undefined && !isMoveAllowed(move, getDayProfile(summary, date));
 }
 
 export function addGoalSuspension(summary: Summary, { stamp, today }: ActionContext): Summary {

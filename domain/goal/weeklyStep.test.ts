@@ -112,6 +112,13 @@ describe('a lift goal', () => {
     expect(findStep(77).targetValue).toBe(9);
   });
 
+  it('has no step for a barbell lift after her postnatal check', () => {
+    member = createLocalMember({ pregnancyStatus: 'postnatal', hasHadPostnatalCheck: true });
+    saveGoal(member, { ...LIFT_GOAL, moveId: 'barbell-back-squat' });
+
+    expect(findStep(0)).toBeNull();
+  });
+
   it('ends on the goal’s date in its last week', () => {
     saveGoal(member, { ...LIFT_GOAL, targetDate: getDate(9) });
 

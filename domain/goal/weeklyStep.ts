@@ -11,6 +11,7 @@ import {
 } from '../dates';
 import { getMaxDailyChange, roundToDisplayTenth } from './bounds';
 import { getGoalDirection, getValueAfterReadings, isTargetMet, listSubjectReadings } from './readings';
+import { isLiftDisallowed } from './suspension';
 import type { LongTermGoal } from './types';
 import type { Profile } from '../member/profile';
 import type { Member } from '../member/types';
@@ -55,7 +56,7 @@ function getStepTarget(
   return roundToDisplayTenth(fromValue + direction * change, -direction, goal.kind, profile.units);
 }
 
-/** The step of the week of `date`. Null if she saved the goal after that week, or has no unpaused day left in it. */
+/** The step of the week of `date`. Null for a paused week, one before she saved the goal, or a disallowed lift. */
 export function findWeeklyStep(
   member: Member,
   goal: LongTermGoal,
@@ -69,7 +70,8 @@ export function findWeeklyStep(
   const isRestarted = goal.savedDate >= weekStart && goal.kind !== 'workouts';
   const fromDate = isRestarted ? goal.savedDate : getLaterDate(weekStart, goal.start.date);
   const dayCount = listDates(fromDate, endDate).filter((stepDate) => !isPausedOn(summary, stepDate)).length;
-  if (goal.savedDate > endDate || dayCount === 0) return null;
+  if (goal.savedDate > endDate || dayCount === 0 || isLiftDisallowed(goal, summary, date, catalog))
+    return null;
 
   const fromEpochDay = toEpochDay(fromDate);
   const readings = listSubjectReadings(member, goal, goal.start.date, date);

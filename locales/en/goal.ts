@@ -15,6 +15,8 @@ export const goal = {
   },
   chooseLift: 'Which lift?',
   noLifts: 'A lift needs weights. Add dumbbells, a kettlebell or the gym to see some here.',
+  liftNotAllowed: 'This lift isn’t in your plan for now',
+  liftNotAllowedMessage: 'It doesn’t suit your stage of recovery, or something you’re going easy on.',
   editEquipment: 'Change my equipment',
   form: {
     currentValue: {
