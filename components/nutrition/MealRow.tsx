@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Tag } from '@/components/ui/display/Tag';
 import { ListRow } from '@/components/ui/layout/List';
@@ -42,7 +43,9 @@ export function MealRow({ date, item, isNext, trailing, children }: MealRowProps
       onPress={canOpenRecipe ? openRecipe : undefined}
     >
       {item.plannedBy !== 'program' && item.plannedBy !== 'member' && (
-        <Tag accent="calm" label={t(`staffEdits.mealTags.${item.plannedBy}`)} />
+        <View className="pt-1">
+          <Tag accent="calm" label={t(`staffEdits.mealTags.${item.plannedBy}`)} />
+        </View>
       )}
       {children}
     </ListRow>

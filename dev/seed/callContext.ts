@@ -1,11 +1,17 @@
 import type { CallContext } from '@/functions/src/callable';
+import type { ServerServices } from '@/functions/src/services';
 
-import type { Account } from '../backend/authClient';
+import type { Account, AccountDetails } from '../backend/authClient';
+import type { Backend } from '../backend/createBackend';
 
-/** For running a callable's handler in this process, which avoids an emulator worker's cold start. */
-export function createCallContext(
-  { userId, email }: Pick<Account, 'userId' | 'email'>,
-  now = Date.now(),
-): CallContext {
+// The seed runs the callables' handlers in its own process, since the emulator starts a worker for each callable.
+
+export const SEED_SERVICES: ServerServices = { clock: async () => Date.now() };
+
+export function createCallContext({ userId, email }: Account, now = Date.now()): CallContext {
   return { caller: { id: userId, email, signInAgeMs: 0 }, now };
+}
+
+export async function signInAccount(backend: Backend, details: AccountDetails): Promise<Account> {
+  return { ...details, ...(await backend.signIn(details)) };
 }

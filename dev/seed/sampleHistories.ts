@@ -7,6 +7,8 @@ import { SAMPLE_ACCOUNTS } from './sampleAccounts';
 import { simulateHistory, type History, type HistoryEnvironment } from './simulateHistory';
 import { buildOnboardingAnswers } from '../backend/onboardingAnswers';
 
+const WEEK_SHARING: ActionPayload = { type: 'updateProfile', changes: { isWeekShared: true } };
+
 const HABIT_ADOPTIONS: ActionPayload[] = [
   {
     type: 'adoptHabit',
@@ -40,7 +42,7 @@ export function simulateSampleMember(environment: HistoryEnvironment): History {
       displayName: SAMPLE_ACCOUNTS.member.name,
       avoidedAllergens: ['peanut'],
     }),
-    setupActions: HABIT_ADOPTIONS,
+    setupActions: [WEEK_SHARING, ...HABIT_ADOPTIONS],
     goalKind: 'weightKg',
     dayCount: 70,
     pattern: 'human',
@@ -55,6 +57,7 @@ export function simulateSamplePeer(environment: HistoryEnvironment): History {
       displayName: SAMPLE_ACCOUNTS.peer.name,
       diet: 'vegetarian',
     }),
+    setupActions: [WEEK_SHARING],
     goalKind: 'lift',
     dayCount: 66,
     pattern: 'human',

@@ -9,7 +9,7 @@ import { saveStaffNote } from '@/functions/src/staff/notes';
 import { setRole } from '@/functions/src/staff/roles';
 import { saveStaffProfile } from '@/functions/src/staff/saveStaffProfile';
 
-import { createCallContext } from './callContext';
+import { createCallContext, signInAccount } from './callContext';
 import { SAMPLE_ACCOUNTS } from './sampleAccounts';
 import type { HistoryEnvironment } from './simulateHistory';
 import type { Account } from '../backend/authClient';
@@ -38,14 +38,11 @@ export async function seedCoaching(
   member: Member,
   { catalog, today }: HistoryEnvironment,
 ): Promise<void> {
-  const coach = { ...SAMPLE_ACCOUNTS.coach, ...(await backend.signIn(SAMPLE_ACCOUNTS.coach)) };
+  const coach = await signInAccount(backend, SAMPLE_ACCOUNTS.coach);
   const body = 'Prefers early workouts. Mentioned her left knee in lunges: ask how it is next week.';
   await saveStaffNote({ memberId, id: 'sample-note', body }, createCallContext(coach));
 
-  const nutritionist = {
-    ...SAMPLE_ACCOUNTS.nutritionist,
-    ...(await backend.signIn(SAMPLE_ACCOUNTS.nutritionist)),
-  };
+  const nutritionist = await signInAccount(backend, SAMPLE_ACCOUNTS.nutritionist);
   const date = addDays(today, 1);
   const [recipe] = listSwapRecipes(member, date, getMealTarget('dinner'), catalog);
   const action = { id: 'sample-swap', type: 'planMeal', date, slot: 'dinner', recipeId: recipe?.id };
