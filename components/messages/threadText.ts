@@ -23,7 +23,7 @@ export function describeCoverGrant({ coverGrant }: Thread, userId: string): stri
 }
 
 export function describeLastMessage({ lastMessage }: Thread, userId: string): string {
-  if (!lastMessage) return t('messages.sayHello');
+  if (!lastMessage) return t('messages.noMessages');
   const preview = lastMessage.preview || t('photos.photo');
   return lastMessage.senderId === userId ? t('messages.ownPreview', { preview }) : preview;
 }

@@ -83,7 +83,7 @@ export function WorkoutCard({ date, item, isBelowNotice, onPickUp }: WorkoutCard
           </Text>
         )}
         <PartialMinutesTag itemId={item.id} workout={workout} />
-        {item.plannedBy === 'coach' && <Tag accent="calm" label={t('today.chosenByCoach')} />}
+        {item.plannedBy === 'coach' && <Tag accent="calm" label={t('today.plannedByCoach')} />}
         {isPlannable && (
           <View className={workoutRole === 'additional' ? 'flex-row flex-wrap gap-2' : '-mb-3 gap-1'}>
             {isOpenDate && <WorkoutActionButton date={date} item={item} workout={workout} />}

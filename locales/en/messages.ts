@@ -15,6 +15,7 @@ export const messages = {
   specialty: { trainer: 'Your coach', nutritionist: 'Your nutritionist' },
   unassigned: 'Nobody is available yet. You’ll be matched as soon as someone is.',
   sayHello: 'Say hello',
+  noMessages: 'No messages yet',
   ownPreview: 'You: {{preview}}',
   lastActive: 'Last active {{time}}',
   field: 'Message',
