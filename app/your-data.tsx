@@ -13,7 +13,7 @@ import { t } from '@/locales';
 import { useAuthStore } from '@/stores/auth.store';
 
 const STORED_DATA_KEYS = ['account', 'answers', 'activity', 'progress', 'community', 'staffNotes'] as const;
-const READER_KEYS = ['staff', 'cover', 'members', 'operator'] as const;
+const READER_KEYS = ['staff', 'cover', 'members', 'connections', 'operator'] as const;
 
 function listStoredDataTexts(): string[] {
   const texts = STORED_DATA_KEYS.map((key) => t(`privacy.stored.${key}`, getPhotoContext()));

@@ -7,6 +7,6 @@ export interface ServerServices {
   clock: Clock;
   /** Required if the app is built with a media storage provider. */
   mediaStorage?: ServerMediaStorage;
-  /** Without it, no message or connection request is announced. */
+  /** Without it, no message, connection request, cheer or invitation is announced. */
   push?: ServerPushService;
 }

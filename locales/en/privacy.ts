@@ -12,7 +12,7 @@ export const privacy = {
       'The weight, measurements and notes that you log, and your height while you have a weight goal.',
     progress_withPhotos:
       'The weight, measurements, notes and photos that you add, and your height while you have a weight goal. A photo’s location is removed before it leaves your phone.',
-    community: 'Your messages, connections, blocks and reports.',
+    community: 'Your messages, connections, invitations, blocks and reports.',
     staffNotes:
       'Any notes that your coach and nutritionist keep about you. Only those two see them in the app, and they’re in your export.',
     health:
@@ -35,6 +35,10 @@ export const privacy = {
       text: 'Your name and points, unless you hide yourself. Women on your program also see whether you trained today. They aren’t told that you’re pregnant or postnatal unless you choose that. Your connections see your name and what you send them.',
       text_withPhotos:
         'Your name, profile photo and points, unless you hide yourself. Women on your program also see whether you trained today. They aren’t told that you’re pregnant or postnatal unless you choose that. Your connections see your name, your photo and what you send them.',
+    },
+    connections: {
+      title: 'Connections you train with',
+      text: 'The days you trained this week and your streak, if you turn on “Share my week”. If you send or accept an invitation, she sees the workout and whether you’re training, paused or done. She never sees your limits, replaced moves or warnings.',
     },
     operator: {
       title: 'The people who run Daylily',

@@ -16,7 +16,8 @@ import {
   setUpIsolatedProject,
 } from '@/test/support/isolatedProject';
 
-const NOW = Date.parse('2027-01-06T12:00Z');
+/** Noon UTC tomorrow, since `addMembers` and `updateProfile` use the real clock. */
+const NOW = Math.ceil(Date.now() / DAY_MS) * DAY_MS + 12 * HOUR_MS;
 const THREAD_PATH = 'threads/friend_member';
 const INVITATION_PATH = 'invitations/invitation';
 const sendNotification = jest.fn();

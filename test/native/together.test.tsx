@@ -185,7 +185,7 @@ describe('the player', () => {
   test('publishes that she left', async () => {
     await startTogether(GIF_WORKOUT);
     await pressButton('Back');
-    await pressButton('Finish later');
+    await pressButton('Finish it later');
 
     expect(listWrittenStatuses().at(-1)).toBe('left');
   });

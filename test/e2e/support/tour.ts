@@ -4,14 +4,23 @@ import { buildOnboardingAnswers } from '@/dev/backend/onboardingAnswers';
 import { sendHistory, simulateHistory } from '@/dev/seed/simulateHistory';
 import { backend } from '@/test/support/backend';
 import { catalog } from '@/test/support/catalog';
-import { createStaffFor, sendMessage } from '@/test/support/community';
-import { NOW, TEST_ZONE, TODAY, toInstant } from '@/test/support/members';
+import { connectMembers, createStaffFor, sendInvitation, sendMessage } from '@/test/support/community';
+import { createMember, NOW, TEST_ZONE, TODAY, toInstant } from '@/test/support/members';
 
 import { getButton, getSheet, getText } from './app';
 
 const LONGEST_NAME = 'Wilhelmina Featherstonehaughes';
 
-/** A member with a 30-character name, a coach, and `dayCount` days of history. */
+/** Connects `account` to a member who shares her week and invites her. Returns the id of their thread. */
+async function addInvitingConnection(account) {
+  const friend = await createMember({ displayName: 'Test Friend' });
+  await friend.sendAction({ type: 'updateProfile', changes: { isWeekShared: true } });
+  const threadId = await connectMembers(account, friend);
+  await sendInvitation(friend, account);
+  return threadId;
+}
+
+/** A member with a 30-character name and a coach. With `dayCount` days of history, she also has a connection. */
 export async function createTourMember(dayCount) {
   const account = await backend.createAccount({ name: LONGEST_NAME });
   const answers = buildOnboardingAnswers({ displayName: LONGEST_NAME });
@@ -29,14 +38,18 @@ export async function createTourMember(dayCount) {
   await backend.setServerClock(account.userId, toInstant(NOW));
   const coach = await createStaffFor(account);
   if (dayCount > 0) await sendMessage(account, coach.threadId);
-  return { member: { ...account, lastRating: actions.findLast(({ type }) => type === 'rateEffort') }, coach };
+  const peerThreadId = dayCount > 0 ? await addInvitingConnection(account) : null;
+  return {
+    member: { ...account, peerThreadId, lastRating: actions.findLast(({ type }) => type === 'rateEffort') },
+    coach,
+  };
 }
 
 /**
  * A stop is a route, optionally a `button` or `radio` to press on it, and the `heading` or `text` that shows
  * which screen is drawn.
  */
-export function listMemberStops({ lastRating }, coach) {
+export function listMemberStops({ lastRating, peerThreadId }, coach) {
   const recipe = catalog.recipes.list()[0];
   // These routes lead to "Not found" for a member with no history.
   const historyStops = lastRating
@@ -49,6 +62,17 @@ export function listMemberStops({ lastRating }, coach) {
         { path: '/reviews/2026-12-28', heading: 'One idea for this week' },
       ]
     : [];
+  const connectionStops = peerThreadId
+    ? [
+        { path: '/community', radio: 'Connections', text: 'Share my week' },
+        { path: '/community', button: 'Test Friend Connected', text: 'No workouts yet this week' },
+        { path: '/invite', radio: 'Pick a time', heading: 'Which workout?' },
+        { path: `/messages/${peerThreadId}`, text: 'I’m in' },
+      ]
+    : [
+        { path: '/community', radio: 'Connections', text: /^You have no connections yet/ },
+        { path: '/invite', heading: 'Train together', text: 'No connections yet' },
+      ];
   return [
     { path: '/', heading: 'Today', text: /^Hello, Wilhelmina$/ },
     { path: '/', button: 'Customise Today', heading: 'On Today' },
@@ -88,7 +112,7 @@ export function listMemberStops({ lastRating }, coach) {
     { path: '/reviews', heading: 'Weekly reviews' },
     ...historyStops,
     { path: '/community', heading: 'Community', text: 'This week' },
-    { path: '/community', radio: 'Connections', text: /^You have no connections yet/ },
+    ...connectionStops,
     { path: '/threads', heading: 'Messages', text: coach.name },
     { path: `/messages/${coach.threadId}`, heading: coach.name },
     { path: '/settings', heading: 'Reminders' },
