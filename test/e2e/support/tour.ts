@@ -46,7 +46,7 @@ export async function createTourMember(dayCount) {
 }
 
 /**
- * A stop is a route, optionally a `button` or `radio` to press on it, and the `heading` or `text` that shows
+ * A stop is a route, optionally a `radio` and a `button` to press on it, and the `heading` or `text` that shows
  * which screen is drawn.
  */
 export function listMemberStops({ lastRating, peerThreadId }, coach) {
@@ -65,7 +65,12 @@ export function listMemberStops({ lastRating, peerThreadId }, coach) {
   const connectionStops = peerThreadId
     ? [
         { path: '/community', radio: 'Connections', text: 'Share my week' },
-        { path: '/community', button: 'Test Friend Connected', text: 'No workouts yet this week' },
+        {
+          path: '/community',
+          radio: 'Connections',
+          button: 'Test Friend Connected',
+          text: 'No workouts yet this week',
+        },
         { path: '/invite', radio: 'Pick a time', heading: 'Which workout?' },
         { path: `/messages/${peerThreadId}`, text: 'I’m in' },
       ]
@@ -175,7 +180,8 @@ export function listOverflowingElements(page) {
 export async function visitStop(page, { path, button, radio, heading, text }) {
   if (await getSheet(page).isVisible()) await getButton(getSheet(page), 'Close').click();
   await navigateTo(page, path);
-  if (button || radio) await page.getByRole(button ? 'button' : 'radio', { name: button ?? radio }).click();
+  if (radio) await page.getByRole('radio', { name: radio }).click();
+  if (button) await page.getByRole('button', { name: button }).click();
   if (heading) await expect(page.getByRole('heading', { name: heading, exact: true })).toBeVisible();
   if (text) await expect(getText(page, text).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
