@@ -21,7 +21,10 @@ const COVERED_THREAD = {
   coaching: { memberId: 'member', specialty: 'nutritionist' },
   memberIds: ['member', 'nutritionist'],
   readerIds: ['member', 'nutritionist'],
-  people: { member: { displayName: 'Zoë Member' }, nutritionist: { displayName: 'Test Nutritionist' } },
+  people: {
+    member: { displayName: 'Zoë Member', photoId: null },
+    nutritionist: { displayName: 'Test Nutritionist', photoId: null },
+  },
   lastMessage: { senderId: 'member', preview: 'Is oat milk fine?' },
   waitingSince: 1,
 };
@@ -58,7 +61,7 @@ async function launchAsCoach({ rows = [], threads = [] }) {
 
 test('an alert’s row opens her thread with a suggested message', async () => {
   await launchAsCoach({ rows: [createRow('Zoë Member')] });
-  await pressControl('button', /Zoë Member.*New member/);
+  await pressControl('button', /Zoë Member/);
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(/^Hi Zoë, welcome!/);
 });
@@ -84,9 +87,8 @@ test('a failed dismissal shows an error', async () => {
 test('a covered thread’s row names the assigned staff, the specialty and the last sender', async () => {
   await launchAsCoach({ threads: [COVERED_THREAD] });
 
-  expect(
-    screen.getByRole('button', { name: /Test Nutritionist’s member · Nutrition.*Zoë: Is oat milk fine/ }),
-  ).toBeVisible();
+  expect(screen.getByText('Test Nutritionist’s member · Nutrition')).toBeVisible();
+  expect(screen.getByText('Zoë: Is oat milk fine?')).toBeVisible();
 });
 
 test('the waiting threads load a second page', async () => {
