@@ -10,7 +10,8 @@ import { Tag } from '@/components/ui/display/Tag';
 import type { Accent } from '@/constants/colors';
 import type { Thread } from '@/domain/community/threads';
 import type { Specialty } from '@/domain/member/account';
-import type { AlertReason, RosterEntry } from '@/domain/roster/types';
+import type { AlertReason } from '@/domain/roster/alertReasons';
+import type { RosterEntry } from '@/domain/roster/types';
 import { useThreadRosterEntry } from '@/hooks/coach/useRoster';
 
 import { describeAlert } from './rosterText';

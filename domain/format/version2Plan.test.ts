@@ -66,6 +66,14 @@ describe('a version 1 member', () => {
     return applyAction(state, buildAction(payload, { at, zone }), { catalog, actor: 'member' });
   }
 
+  it('keeps a stored adjustedByCoach', () => {
+    const stored = sample.firestore[SUMMARY_PATH];
+    const adjusted = { ...stored, enrollment: { ...stored.enrollment, adjustedByCoach: true } };
+    const summary = decodeSummary(migrateDocument('members', adjusted));
+    const opened = applyOnDay({ ...member, summary }, { type: 'openDay' }, 0);
+    expect(opened.summary.enrollment.adjustedByCoach).toBe(true);
+  });
+
   function listMainWorkouts({ days }) {
     return Object.values(days).flatMap(({ date, items }) =>
       items

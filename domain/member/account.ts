@@ -1,6 +1,6 @@
 import { FORMAT_VERSION } from '../limits';
 import type { Consent } from './consent';
-import type { AlertDismissals } from '../roster/types';
+import type { AlertDismissals } from '../roster/alertReasons';
 
 export const SPECIALTIES = ['trainer', 'nutritionist'] as const;
 export type Specialty = (typeof SPECIALTIES)[number];

@@ -2,13 +2,8 @@ import type { Catalog } from '../catalog/catalog';
 import { rankByScore, sumBy } from '../collections';
 import { addDays, countDaysBetween, getLocalDate, listDates, type DateKey } from '../dates';
 import { findLastExemptDate, getInactiveSinceDate, isInactiveOn, MIN_INACTIVE_DAYS } from './inactivity';
-import {
-  ALERT_REASONS,
-  type Alert,
-  type AlertDismissals,
-  type AlertReason,
-  type MilestoneRule,
-} from './types';
+import { ALERT_REASONS, type AlertDismissals, type AlertReason } from './alertReasons';
+import type { Alert, MilestoneRule } from './types';
 import type { Account, Specialty } from '../member/account';
 import { getDigest } from '../member/history';
 import type { Summary } from '../member/types';

@@ -4,11 +4,6 @@ import type { Specialty } from '../member/account';
 import type { PregnancyPosition } from '../pregnancy/position';
 import type { ProgramPosition } from '../schedule/programPosition';
 
-/** In order of priority. */
-export const ALERT_REASONS = ['newMember', 'inactive', 'missedWorkouts', 'highEffort', 'milestone'] as const;
-
-export type AlertReason = (typeof ALERT_REASONS)[number];
-
 export type MilestoneRule = 'programs' | 'workouts' | 'streak' | 'meals';
 
 /** A reason for staff to write to a member. */
@@ -18,9 +13,6 @@ export type Alert =
   | { reason: 'missedWorkouts'; missedCount: number; plannedCount: number }
   | { reason: 'highEffort' }
   | { reason: 'milestone'; rule: MilestoneRule; count: number };
-
-/** The instant of each reason's latest dismissal. Only what happens after it can raise that alert again. */
-export type AlertDismissals = Partial<Record<AlertReason, number>>;
 
 /** The fields of a roster entry that can change with time alone. */
 export interface RosterStatus {
