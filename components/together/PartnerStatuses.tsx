@@ -8,6 +8,7 @@ import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { Icon } from '@/components/ui/display/Icon';
 import { Text } from '@/components/ui/display/Text';
 import type { Invitation } from '@/domain/together/invitations';
+import { getShownStatus } from '@/domain/together/presence';
 import { usePresenceStatus, useSessionInvitations } from '@/hooks/together/useWorkoutPresence';
 import { t } from '@/locales';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
@@ -18,8 +19,7 @@ import { getInvitationPartner } from './invitationText';
 function PartnerStatusRow({ invitation }: { invitation: Invitation }) {
   const partner = getInvitationPartner(invitation, useAuthStore(selectUserId));
   const isOnline = useDeviceStore((device) => device.isOnline);
-  const lastStatus = usePresenceStatus(invitation.id, partner.id) ?? 'connecting';
-  const status = isOnline || lastStatus === 'finished' ? lastStatus : 'offline';
+  const status = getShownStatus(usePresenceStatus(invitation.id, partner.id), isOnline);
   const isHighlighted = status === 'training' || status === 'finished';
 
   return (

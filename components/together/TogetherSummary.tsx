@@ -4,11 +4,13 @@ import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { Card } from '@/components/ui/layout/Card';
 import { ListRow } from '@/components/ui/layout/List';
 import { isParticipant, type Invitation } from '@/domain/together/invitations';
+import { getShownStatus } from '@/domain/together/presence';
 import { useResolvedProfile } from '@/hooks/member/useResolvedProfile';
 import { useInvitation } from '@/hooks/together/useInvitations';
 import { usePresenceStatus } from '@/hooks/together/useWorkoutPresence';
 import { t } from '@/locales';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
+import { useDeviceStore } from '@/stores/device.store';
 import { participationsStore } from '@/stores/invitations.store';
 
 import { getInvitationPartner } from './invitationText';
@@ -16,6 +18,7 @@ import { getInvitationPartner } from './invitationText';
 function PartnerSummary({ joinedInvitation }: { joinedInvitation: Invitation }) {
   const userId = useAuthStore(selectUserId);
   const profile = useResolvedProfile();
+  const isOnline = useDeviceStore((device) => device.isOnline);
   const partner = getInvitationPartner(joinedInvitation, userId);
   const invitation = useInvitation(joinedInvitation.id);
   const status = usePresenceStatus(joinedInvitation.id, partner.id);
@@ -39,7 +42,7 @@ function PartnerSummary({ joinedInvitation }: { joinedInvitation: Invitation }) 
           </View>
         }
         title={t(isTogether ? 'together.summary.together' : 'together.summary.alone', { name: partner.name })}
-        subtitle={t(`together.partner.${status}`, { name: partner.name })}
+        subtitle={t(`together.partner.${getShownStatus(status, isOnline)}`, { name: partner.name })}
       />
     </Card>
   );

@@ -1,4 +1,4 @@
-import { getPartnerStatus } from './presence';
+import { getPartnerStatus, getShownStatus } from './presence';
 import { HOUR_MS, SECOND_MS } from '../dates';
 
 /** The viewer's device clock is an hour ahead of the server's. */
@@ -29,4 +29,11 @@ it('becomes stale without a further snapshot', () => {
 
 it.each(['finished', 'left'])('never treats %s as stale', (status) => {
   expect(getStatus(status, { ageAtOwnWrite: 3_600 })).toBe(status);
+});
+
+it.each([
+  ['training', 'offline'],
+  ['finished', 'finished'],
+])('while the viewer is offline, shows %s as %s', (lastStatus, shownStatus) => {
+  expect(getShownStatus(lastStatus, false)).toBe(shownStatus);
 });

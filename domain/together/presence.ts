@@ -40,3 +40,8 @@ export function getPartnerStatus(
   const serverNow = latestWriteAt + Math.max(0, deviceNow - receivedAt);
   return serverNow - partner.updatedAt > STALE_AFTER_MS ? 'stale' : partner.status;
 }
+
+/** Offline, only a final status is still known. `lastStatus` is undefined until the server has answered. */
+export function getShownStatus(lastStatus: PartnerStatus | undefined, isOnline: boolean) {
+  return isOnline || lastStatus === 'finished' ? (lastStatus ?? 'connecting') : 'offline';
+}

@@ -21,6 +21,8 @@ test('two connections train together, and both summaries say so', async ({ page,
   await expect(getText(page, 'Recipient hasn’t started yet')).toBeVisible();
 
   await getButton(secondPage, 'I’m in').click();
+  await getButton(secondPage, /^Messages/).click();
+  await getButton(secondPage, /^Sender/).click();
   await getButton(secondPage, 'Start together').click();
   await expect(getText(secondPage, 'Sender is training')).toBeVisible();
   await expect(getText(page, 'Recipient is training')).toBeVisible();
@@ -32,4 +34,9 @@ test('two connections train together, and both summaries say so', async ({ page,
   await expect(getText(secondPage, 'You and Sender did it together')).toBeVisible();
   await expect(getText(page, 'Recipient has finished')).toBeVisible();
   await expect(getText(page, 'You and Recipient did it together')).toBeVisible();
+
+  // She began in the thread, which is outside the member stack.
+  await getButton(secondPage, 'Done').click();
+  await expect(secondPage.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+  await expect(secondPage.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
 });
