@@ -52,6 +52,14 @@ describe('the notes screen', () => {
     expect(screen.queryByText('Draft, not saved')).toBeNull();
   });
 
+  test('deletes her own note after a confirmation', async () => {
+    backend.callables.deleteStaffNote = jest.fn();
+    await pressControl('button', 'Delete note');
+    await pressControl('button', 'Yes, delete');
+
+    expect(backend.callables.deleteStaffNote.mock.calls).toEqual([[{ memberId: 'member', id: 'own' }]]);
+  });
+
   test('keeps the text of a failed save across a restart', async () => {
     backend.callables.saveStaffNote = () => Promise.reject(createError('functions/internal'));
     await typeNote('Add a note');
