@@ -10,12 +10,19 @@ test('two connections train together, and both summaries say so', async ({ page,
     createMember({ displayName: 'Recipient' }),
   ]);
   await connectMembers(sender, recipient);
+  await sender.sendAction({
+    type: 'setFavourite',
+    kind: 'workout',
+    contentId: 'five-minute-wake-up',
+    isFavourite: true,
+  });
   await Promise.all([signIn(page, sender), signIn(secondPage, recipient)]);
 
   await openTab(page, 'Community');
   await page.getByRole('radio', { name: 'Connections' }).click();
   await getButton(page, 'Recipient Connected').click();
   await getButton(getSheet(page), 'Invite to a workout').click();
+  await page.getByRole('radio', { name: 'Quick wake-up' }).click();
   await getButton(page, 'Send invitation').click();
   await getButton(page, 'Start together').click();
   await expect(getText(page, 'Recipient hasn’t started yet')).toBeVisible();
