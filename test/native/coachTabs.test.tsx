@@ -61,7 +61,7 @@ async function launchAsCoach({ rows = [], threads = [] }) {
 
 test('an alert’s row opens her thread with a suggested message', async () => {
   await launchAsCoach({ rows: [createRow('Zoë Member')] });
-  await pressControl('button', /Zoë Member/);
+  await pressControl('button', /New member/);
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(/^Hi Zoë, welcome!/);
 });
