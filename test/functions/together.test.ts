@@ -3,7 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { buildAction } from '@/dev/backend/buildAction';
 import { DAY_MS, HOUR_MS } from '@/domain/dates';
 import { changeConnection } from '@/functions/src/community/changeConnection';
-import { hideFromCommunity } from '@/functions/src/community/removal';
+import { hideFromCommunity, purgeFromCommunity } from '@/functions/src/community/removal';
 import { suspendMember } from '@/functions/src/moderation/suspension';
 import { syncActions } from '@/functions/src/syncActions';
 import { answerInvitation } from '@/functions/src/together/answerInvitation';
@@ -153,6 +153,15 @@ describe('an open invitation', () => {
     expect(await readField(INVITATION_PATH, 'state')).toBeUndefined();
     await expect(inviteFriend()).rejects.toThrow('memberUnavailable');
   });
+});
+
+it('purges her past invitations with the presence of both members', async () => {
+  await inviteFriend();
+  await answerAs('member', 'cancelled');
+  await getFirestore().doc(`${INVITATION_PATH}/workoutPresence/friend`).set({ status: 'left' });
+  await purgeFromCommunity('member');
+  // `listDocuments` also returns a deleted document that still has a subcollection.
+  expect(await getFirestore().collection('invitations').listDocuments()).toEqual([]);
 });
 
 describe('a disconnection', () => {
