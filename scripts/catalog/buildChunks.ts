@@ -10,6 +10,14 @@ import { ScriptError } from '../support/runScript';
 
 const OPENING_BRACKET_BYTES = 1;
 
+/** One non-ASCII character makes a JavaScript engine use two bytes for every character of a chunk, at each launch. */
+function toAsciiJson(value: unknown): string {
+  return JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    (codeUnit) => `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 /** Serialises `entries` as consecutive JSON arrays of at most MAX_CHUNK_BYTES each. */
 function splitSection(section: CatalogSection, entries: { id: string }[]): string[] {
   const jsonArrays: string[] = [];
@@ -18,19 +26,19 @@ function splitSection(section: CatalogSection, entries: { id: string }[]): strin
 
   for (const entry of entries) {
     // A comma or the closing bracket follows each entry.
-    const entryBytes = Buffer.byteLength(JSON.stringify(entry)) + 1;
+    const entryBytes = toAsciiJson(entry).length + 1;
     if (OPENING_BRACKET_BYTES + entryBytes > MAX_CHUNK_BYTES) {
       throw new ScriptError(`${section} "${entry.id}" does not fit in a chunk of ${MAX_CHUNK_BYTES} bytes.`);
     }
     if (chunkBytes + entryBytes > MAX_CHUNK_BYTES) {
-      jsonArrays.push(JSON.stringify(chunkEntries));
+      jsonArrays.push(toAsciiJson(chunkEntries));
       chunkEntries = [];
       chunkBytes = OPENING_BRACKET_BYTES;
     }
     chunkEntries.push(entry);
     chunkBytes += entryBytes;
   }
-  return [...jsonArrays, JSON.stringify(chunkEntries)];
+  return [...jsonArrays, toAsciiJson(chunkEntries)];
 }
 
 /** Returns the chunks of `content` by document id, in manifest order. */
