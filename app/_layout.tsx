@@ -29,8 +29,12 @@ export default function RootLayout() {
   const isUpdatePromptShown = useIsUpdatePromptShown();
 
   useEffect(() => {
-    // A phone's bundle has no lazy components.
-    void startBackendSync().then(preloadLazyComponents);
+    // This effect runs in the task of the first render, where evaluating Firebase would delay the first frame.
+    const frameId = requestAnimationFrame(() => {
+      // A phone's bundle has no lazy components.
+      void startBackendSync().then(preloadLazyComponents);
+    });
+    return () => cancelAnimationFrame(frameId);
   }, []);
 
   if (isUpdatePromptShown) return <UpdateScreen />;
