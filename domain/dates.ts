@@ -61,7 +61,8 @@ export function countDaysBetween(from: DateKey, to: DateKey): number {
 /** Includes both bounds. Empty when `to` is before `from`. */
 export function listDates(from: DateKey, to: DateKey): DateKey[] {
   const dateCount = Math.max(0, countDaysBetween(from, to) + 1);
-  return Array.from({ length: dateCount }, (_, offset) => addDays(from, offset));
+  const firstEpochDay = toEpochDay(from);
+  return Array.from({ length: dateCount }, (_, offset) => fromEpochDay(firstEpochDay + offset));
 }
 
 export function getLaterDate(first: DateKey, second: DateKey): DateKey {

@@ -33,10 +33,9 @@ function SetGoalLink() {
 
 /** Her goal as of today. Her coach sees it read-only, and sees nothing if she has none. */
 export function GoalCard() {
-  const member = useMember((state) => state.member);
   const today = useMember((state) => state.today);
   const isOwnGoal = useMember(({ actor }) => actor === 'member');
-  const progress = getGoalProgress(member, today);
+  const progress = useMember(({ member }) => getGoalProgress(member, today));
   if (!progress) return isOwnGoal ? <SetGoalLink /> : null;
 
   const { goal, status } = progress;

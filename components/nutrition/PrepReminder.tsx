@@ -3,7 +3,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import { IconSquare } from '@/components/ui/display/Icon';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { addDays } from '@/domain/dates';
-import { listCookedMeals, type CookedMeal } from '@/domain/meals/cooking';
+import { listMealsCookedOn, type CookedMeal } from '@/domain/meals/cooking';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
@@ -16,12 +16,9 @@ function listPrepTasks({ recipe: { title, isOvernight }, needsFreezing }: Cooked
 
 /** Lists what she must do this evening for tomorrow's meals. */
 export function PrepReminder() {
-  const tasks = useMember(({ member, today, catalog }) => {
-    const tomorrow = addDays(today, 1);
-    return listCookedMeals(member, tomorrow, catalog)
-      .filter(({ date }) => date === tomorrow)
-      .flatMap(listPrepTasks);
-  });
+  const tasks = useMember(({ member, today, catalog }) =>
+    listMealsCookedOn(member, addDays(today, 1), catalog).flatMap(listPrepTasks),
+  );
   if (tasks.length === 0) return null;
   return (
     <ListGroup>

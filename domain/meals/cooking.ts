@@ -62,14 +62,20 @@ function hasIngredientToFreeze(
   });
 }
 
-/** What she cooks in the meal week of `date`, in order, whether or not she has eaten it. */
-export function listCookedMeals(member: Member, date: DateKey, catalog: Catalog): CookedMeal[] {
+/** The meals that she cooks in the meal week of `date` and that satisfy `isSelected`, in order. */
+function selectCookedMeals(
+  member: Member,
+  date: DateKey,
+  catalog: Catalog,
+  isSelected: (meal: DatedMeal, leftovers: DatedMeal[]) => boolean,
+): CookedMeal[] {
   const weekMeals = listWeekMeals(member, date, catalog);
 
   return weekMeals.flatMap((meal) => {
     const recipe = catalog.recipes.find(meal.item.refId);
     if (!recipe || meal.item.leftoverOf || isExtraMeal(meal.item)) return [];
     const leftovers = weekMeals.filter((other) => isLeftoverOf(other, meal));
+    if (!isSelected(meal, leftovers)) return [];
     return {
       ...meal,
       recipe,
@@ -80,6 +86,16 @@ export function listCookedMeals(member: Member, date: DateKey, catalog: Catalog)
   });
 }
 
+/** What she cooks in the meal week of `date`, in order, whether or not she has eaten it. */
+export function listCookedMeals(member: Member, date: DateKey, catalog: Catalog): CookedMeal[] {
+  return selectCookedMeals(member, date, catalog, () => true);
+}
+
+/** What she cooks on `date` itself. */
+export function listMealsCookedOn(member: Member, date: DateKey, catalog: Catalog): CookedMeal[] {
+  return selectCookedMeals(member, date, catalog, (meal) => meal.date === date);
+}
+
 /** The batch that item `itemId` of `date` belongs to, as its cooked meal or as a leftover. */
 export function findCookedMeal(
   member: Member,
@@ -87,7 +103,7 @@ export function findCookedMeal(
   itemId: string,
   catalog: Catalog,
 ): CookedMeal | undefined {
-  return listCookedMeals(member, date, catalog).find((cooked) =>
-    [cooked, ...cooked.leftovers].some((meal) => meal.date === date && meal.item.id === itemId),
-  );
+  return selectCookedMeals(member, date, catalog, (cooked, leftovers) =>
+    [cooked, ...leftovers].some((meal) => meal.date === date && meal.item.id === itemId),
+  )[0];
 }

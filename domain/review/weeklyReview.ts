@@ -5,6 +5,7 @@ import { listHabitStrengths, toPercent } from '../habits/strength';
 import { getHabitWeek, getHabitWeekTotals } from '../habits/weeks';
 import { getDigest, getHistoryIndex, isActiveDay } from '../member/history';
 import type { Summary } from '../member/types';
+import { memoizeByIdentityAndDate } from '../memoize';
 import { findPeriodKind } from '../periods/periodPlan';
 import { getWeekPoints } from '../rewards/points';
 import { isPausedOn } from '../schedule/pauses';
@@ -15,7 +16,7 @@ export const WEEKLY_MINUTES_GUIDELINE = 150;
 /** The week in which she joined is reviewed only if she was a member for this many of its days. */
 const MIN_REVIEWED_DAYS = 4;
 
-export function getWeekTotals(summary: Summary, weekStart: DateKey) {
+export const getWeekTotals = memoizeByIdentityAndDate((summary: Summary, weekStart) => {
   const digests = listWeekDates(weekStart).map((date) => getDigest(summary, date));
   return {
     plannedCount: sumBy(digests, (digest) => digest.plannedWorkoutCount),
@@ -26,7 +27,7 @@ export function getWeekTotals(summary: Summary, weekStart: DateKey) {
     activeDayCount: digests.filter(isActiveDay).length,
     points: getWeekPoints(summary, weekStart),
   };
-}
+});
 
 function listHabitChanges(summary: Summary, weekStart: DateKey) {
   const startIndex = getHistoryIndex(summary, weekStart);

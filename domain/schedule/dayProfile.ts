@@ -4,6 +4,7 @@ import type { DayProfile } from './types';
 import type { Profile } from '../member/profile';
 import { getDayMinutes } from '../member/trainingDays';
 import type { Summary } from '../member/types';
+import { memoizeByIdentityAndDate } from '../memoize';
 import { applyPeriodToProfile, findPeriodKind } from '../periods/periodPlan';
 import { getLifeStage } from '../pregnancy/stage';
 
@@ -14,7 +15,7 @@ export function getPlanProfileOn({ profile, planEvents }: Summary, date: DateKey
   return { ...profile, ...mergeEventChanges(planEvents.slice(0, eventCount)) };
 }
 
-export function getDayProfile(summary: Summary, date: DateKey): DayProfile {
+export const getDayProfile = memoizeByIdentityAndDate((summary: Summary, date): DayProfile => {
   const profile = getPlanProfileOn(summary, date);
   return applyPeriodToProfile({
     ...profile,
@@ -23,4 +24,4 @@ export function getDayProfile(summary: Summary, date: DateKey): DayProfile {
     stage: getLifeStage({ ...summary, profile }, date),
     periodKind: findPeriodKind(summary, date),
   });
-}
+});
