@@ -109,6 +109,13 @@ describe('an invitation', () => {
     await expect(inviteFriend({ id: 'second' })).rejects.toThrow('duplicateInvitation');
   });
 
+  it('is stored if its sender has finished the earlier one for that workout and time', async () => {
+    await inviteFriend();
+    await getFirestore().doc(`${INVITATION_PATH}/workoutPresence/member`).set({ status: 'finished' });
+    await inviteFriend({ id: 'second' });
+    expect(await readField('invitations/second', 'state')).toBe('pending');
+  });
+
   it('is refused while three are unanswered', async () => {
     for (const day of [1, 2, 3]) await inviteFriend({ id: `day-${day}`, startsAt: NOW + day * DAY_MS });
     await expect(inviteFriend()).rejects.toThrow('tooManyInvitations');

@@ -17,11 +17,26 @@ import { announceThreadEvent } from '../notifications';
 import { createRefusal } from '../refusal';
 import type { ServerServices } from '../services';
 import { loadCatalog } from '../store/catalog';
-import { getInvitationRef, readInvitation, readOpenInvitationsBetween } from '../store/invitations';
+import {
+  getInvitationRef,
+  getWorkoutPresenceRef,
+  readInvitation,
+  readOpenInvitationsBetween,
+} from '../store/invitations';
 
-function assertCanAddInvitation(invitation: Invitation, openInvitations: Invitation[]): void {
-  if (openInvitations.some((other) => isDuplicateInvitation(invitation, other)))
-    throw createRefusal('duplicateInvitation');
+/** Ignores an invitation that the sender of `invitation` has finished, since she can neither start nor cancel it. */
+async function assertNoDuplicateInvitation(
+  transaction: Transaction,
+  invitation: Invitation,
+  openInvitations: Invitation[],
+): Promise<void> {
+  for (const { id } of openInvitations.filter((other) => isDuplicateInvitation(invitation, other))) {
+    const presence = await transaction.get(getWorkoutPresenceRef(id, invitation.fromId));
+    if (presence.get('status') !== 'finished') throw createRefusal('duplicateInvitation');
+  }
+}
+
+function assertBelowPendingLimit(invitation: Invitation, openInvitations: Invitation[]): void {
   const unanswered = openInvitations.filter(
     ({ state, fromId }) => state === 'pending' && fromId === invitation.fromId,
   );
@@ -50,10 +65,9 @@ async function storeInvitation(
     state: 'pending',
   };
   if (!isValidStartTime(invitation.startsAt, now)) throw createRefusal('startTimeOutOfRange');
-  assertCanAddInvitation(
-    invitation,
-    await readOpenInvitationsBetween(transaction, [caller.id, otherId], now),
-  );
+  const openInvitations = await readOpenInvitationsBetween(transaction, [caller.id, otherId], now);
+  await assertNoDuplicateInvitation(transaction, invitation, openInvitations);
+  assertBelowPendingLimit(invitation, openInvitations);
 
   transaction.create(getInvitationRef(id), invitation);
   writeEventMessage(transaction, thread, { kind: 'invited', invitationId: id }, context);
