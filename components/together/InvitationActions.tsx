@@ -6,12 +6,14 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/controls/Button';
 import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
 import { ErrorNotice } from '@/components/ui/feedback/States';
+import { isSameBaseWorkout } from '@/domain/catalog/extraRounds';
 import type { Workout } from '@/domain/catalog/schema';
 import { isStyleHidden } from '@/domain/pregnancy/gentlePlan';
 import { getDayProfile } from '@/domain/schedule/dayProfile';
 import { isWorkoutAllowed } from '@/domain/schedule/suitability';
 import { canStartInvitation, listAllowedAnswers, type Invitation } from '@/domain/together/invitations';
 import { useMember } from '@/hooks/member/useMember';
+import { useUnfinishedWorkout } from '@/hooks/player/useUnfinishedWorkout';
 import { useInvitationAnswer } from '@/hooks/together/useInvitations';
 import { t } from '@/locales';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
@@ -26,14 +28,23 @@ function StartTogetherButton({ workout }: { workout: Workout }) {
       !isWorkoutAllowed(workout, getDayProfile(summary, today), catalog) ||
       isStyleHidden(workout.style, summary),
   );
+  // A session begun from her plan can be of a variant with extra rounds, which has an id of its own.
+  const unfinished = useUnfinishedWorkout();
+  const isResuming = unfinished?.isResumable && isSameBaseWorkout(unfinished.workout.id, workout.id);
+
+  function openWorkout(): void {
+    if (isResuming) router.navigate(`/workouts/${unfinished.workout.id}/play`);
+    else router.navigate(`/workouts/${workout.id}${opensDetail ? '' : '/play'}`);
+  }
+
   return (
     <Button
       variant="tinted"
       size="compact"
       className="grow"
       icon={Play}
-      label={t('together.card.start')}
-      onPress={() => router.navigate(`/workouts/${workout.id}${opensDetail ? '' : '/play'}`)}
+      label={t(isResuming ? 'together.card.resume' : 'together.card.start')}
+      onPress={openWorkout}
     />
   );
 }

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
+import { Tag } from '@/components/ui/display/Tag';
 import { Text } from '@/components/ui/display/Text';
 import { Card } from '@/components/ui/layout/Card';
 import { ListRow } from '@/components/ui/layout/List';
@@ -11,7 +11,9 @@ import { describeWorkoutNeeds } from '@/components/workouts/workoutText';
 import type { Workout } from '@/domain/catalog/schema';
 import { isStyleHidden } from '@/domain/pregnancy/gentlePlan';
 import type { Invitation } from '@/domain/together/invitations';
+import { getInvitationStatus } from '@/domain/together/invitationStatus';
 import { useMember } from '@/hooks/member/useMember';
+import { usePresenceStatus } from '@/hooks/together/useWorkoutPresence';
 import { t } from '@/locales';
 import { formatInstant } from '@/locales/format';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
@@ -40,40 +42,40 @@ function InvitedWorkoutRow({ workout, startsAt }: { workout: Workout; startsAt: 
   );
 }
 
-interface InvitationCardProps {
-  invitation: Invitation;
-  /** Drawn under the time. */
-  statusTag?: ReactNode;
-  hasActions?: boolean;
-}
-
-export default function InvitationCardView({
-  invitation,
-  statusTag,
-  hasActions = true,
-}: InvitationCardProps) {
+export default function InvitationCardView({ invitation }: { invitation: Invitation }) {
   const userId = useAuthStore(selectUserId);
   // Undefined until this device has a catalogue as new as the sender's.
   const workout = useMember(({ catalog }) => catalog.workouts.find(invitation.workoutId));
   const startTime = useDeviceStore((device) => describeStartTime(invitation.startsAt, device));
   const title = describeInvitationParties(invitation, userId);
+  const partner = getInvitationPartner(invitation, userId);
+  const ownStatus = usePresenceStatus(invitation.id, userId);
+  const partnerStatus = usePresenceStatus(invitation.id, partner.id);
+  const status = useDeviceStore(({ at }) =>
+    getInvitationStatus(invitation, { userId, ownStatus, partnerStatus }, at),
+  );
 
   return (
     <Card role="group" aria-label={title}>
       <View className="flex-row items-center gap-3 border-b border-border px-4 py-3">
-        <PersonAvatar person={getInvitationPartner(invitation, userId)} />
+        <PersonAvatar person={partner} />
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{title}</Text>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <Text variant="small" color="muted">
               {startTime}
             </Text>
-            {statusTag}
+            {status && (
+              <Tag
+                accent={status === 'together' ? 'done' : undefined}
+                label={t(`together.card.status.${status}`, { name: partner.name })}
+              />
+            )}
           </View>
         </View>
       </View>
       {workout && <InvitedWorkoutRow workout={workout} startsAt={invitation.startsAt} />}
-      {workout && hasActions && <InvitationActions invitation={invitation} workout={workout} />}
+      {workout && ownStatus !== 'finished' && <InvitationActions invitation={invitation} workout={workout} />}
     </Card>
   );
 }

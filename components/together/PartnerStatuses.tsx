@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { Icon } from '@/components/ui/display/Icon';
 import { Text } from '@/components/ui/display/Text';
-import type { Invitation } from '@/domain/together/invitations';
+import { selectInvitationPerPartner, type Invitation } from '@/domain/together/invitations';
 import { getShownStatus } from '@/domain/together/presence';
 import { usePresenceStatus, useSessionInvitations } from '@/hooks/together/useWorkoutPresence';
 import { t } from '@/locales';
@@ -44,7 +44,8 @@ function PartnerStatusRow({ invitation }: { invitation: Invitation }) {
 
 /** The live status of each partner in the workout in progress. Memoised, since a player renders on every tick. */
 export const PartnerStatuses = memo(function PartnerStatuses() {
-  const invitations = useSessionInvitations();
+  const userId = useAuthStore(selectUserId);
+  const invitations = selectInvitationPerPartner(useSessionInvitations(), userId);
   if (invitations.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-1 px-4 pb-1">

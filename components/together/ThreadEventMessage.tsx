@@ -6,21 +6,14 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
 import { Icon, type IconComponent } from '@/components/ui/display/Icon';
-import { Tag } from '@/components/ui/display/Tag';
 import { Text } from '@/components/ui/display/Text';
 import type { ColorToken } from '@/constants/colors';
 import type { ThreadEvent } from '@/domain/community/threads';
-import type { Invitation } from '@/domain/together/invitations';
-import { getInvitationStatus } from '@/domain/together/invitationStatus';
 import { useIsCommunityMember } from '@/hooks/community/useModeration';
 import { useInvitation } from '@/hooks/together/useInvitations';
-import { usePresenceStatus } from '@/hooks/together/useWorkoutPresence';
 import { t } from '@/locales';
-import { selectUserId, useAuthStore } from '@/stores/auth.store';
-import { useDeviceStore } from '@/stores/device.store';
 
 import { InvitationCard } from './InvitationCard';
-import { getInvitationPartner } from './invitationText';
 
 const EVENT_STYLES = {
   cheered: { icon: PartyPopper, color: 'streak', background: 'bg-streakTint' },
@@ -42,34 +35,15 @@ function EventLabel({ kind, text }: { kind: ThreadEvent['kind']; text: string })
   );
 }
 
-function InvitationCardWithStatus({ invitation }: { invitation: Invitation }) {
-  const userId = useAuthStore(selectUserId);
-  const now = useDeviceStore((device) => device.at);
-  const { id: partnerId, name } = getInvitationPartner(invitation, userId);
-  const ownStatus = usePresenceStatus(invitation.id, userId);
-  const partnerStatus = usePresenceStatus(invitation.id, partnerId);
-  const status = getInvitationStatus(invitation, { userId, ownStatus, partnerStatus }, now);
-  return (
-    <View className="w-full">
-      <InvitationCard
-        invitation={invitation}
-        hasActions={ownStatus !== 'finished'}
-        statusTag={
-          status && (
-            <Tag
-              accent={status === 'together' ? 'done' : undefined}
-              label={t(`together.card.status.${status}`, { name })}
-            />
-          )
-        }
-      />
-    </View>
-  );
-}
-
 function ThreadInvitation({ invitationId, loadingText }: { invitationId: string; loadingText: string }) {
   const invitation = useInvitation(invitationId);
-  if (invitation) return <InvitationCardWithStatus invitation={invitation} />;
+  if (invitation) {
+    return (
+      <View className="w-full">
+        <InvitationCard invitation={invitation} />
+      </View>
+    );
+  }
   return (
     <EventLabel kind="invited" text={invitation === null ? t('together.card.unavailable') : loadingText} />
   );

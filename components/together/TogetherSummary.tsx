@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { Card } from '@/components/ui/layout/Card';
 import { ListRow } from '@/components/ui/layout/List';
-import { isParticipant, type Invitation } from '@/domain/together/invitations';
+import { isParticipant, selectInvitationPerPartner, type Invitation } from '@/domain/together/invitations';
 import { getShownStatus } from '@/domain/together/presence';
 import { useResolvedProfile } from '@/hooks/member/useResolvedProfile';
 import { useInvitation } from '@/hooks/together/useInvitations';
@@ -51,7 +51,9 @@ function PartnerSummary({ joinedInvitation }: { joinedInvitation: Invitation }) 
 /** Says, live, how each partner in the workout of `logId` is doing. */
 export function TogetherSummary({ logId }: { logId: string }) {
   const participations = participationsStore.useStore((state) => state.value);
-  return participations
-    .filter((participation) => participation.logId === logId)
-    .map((participation) => <PartnerSummary key={participation.id} joinedInvitation={participation} />);
+  const userId = useAuthStore(selectUserId);
+  const joinedInvitations = participations.filter((participation) => participation.logId === logId);
+  return selectInvitationPerPartner(joinedInvitations, userId).map((invitation) => (
+    <PartnerSummary key={invitation.id} joinedInvitation={invitation} />
+  ));
 }

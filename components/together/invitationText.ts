@@ -1,6 +1,6 @@
 import { getLocalDate, MINUTE_MS, type Moment } from '@/domain/dates';
 import { getFirstName } from '@/domain/member/firstName';
-import type { Invitation } from '@/domain/together/invitations';
+import { getPartnerId, type Invitation } from '@/domain/together/invitations';
 import { t } from '@/locales';
 import { formatInstant, formatRelativeDate } from '@/locales/format';
 import { formatTime } from '@/locales/timeFormat';
@@ -9,9 +9,9 @@ import { formatTime } from '@/locales/timeFormat';
 const NOW_TOLERANCE_MS = 5 * MINUTE_MS;
 
 /** The member of `invitation` who is not `userId`, with her first `name`. */
-export function getInvitationPartner({ fromId, toId, people }: Invitation, userId: string) {
-  const id = fromId === userId ? toId : fromId;
-  const person = people[id] ?? { displayName: t('community.hiddenMember'), photoId: null };
+export function getInvitationPartner(invitation: Invitation, userId: string) {
+  const id = getPartnerId(invitation, userId);
+  const person = invitation.people[id] ?? { displayName: t('community.hiddenMember'), photoId: null };
   return { ...person, id, name: getFirstName(person.displayName) };
 }
 

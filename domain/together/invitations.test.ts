@@ -2,6 +2,7 @@ import {
   canStartInvitation,
   isSessionForInvitation,
   listAllowedAnswers,
+  selectInvitationPerPartner,
   splitByUrgency,
 } from './invitations';
 import { getInvitationStatus } from './invitationStatus';
@@ -51,6 +52,23 @@ describe('isSessionForInvitation', () => {
 
   it('includes a session that began hours earlier and is resumed', () => {
     expect(isSessionForInvitation({ ...session, startedAt: -5 * HOUR_MS }, accepted, 'sender', 0)).toBe(true);
+  });
+});
+
+describe('selectInvitationPerPartner', () => {
+  const laterPending = { ...pending, startsAt: HOUR_MS };
+
+  it('prefers an accepted invitation to a later pending one', () => {
+    expect(selectInvitationPerPartner([accepted, laterPending], 'sender')).toEqual([accepted]);
+  });
+
+  it('prefers the later of two pending invitations', () => {
+    expect(selectInvitationPerPartner([pending, laterPending], 'sender')).toEqual([laterPending]);
+  });
+
+  it('keeps the invitations of different partners', () => {
+    const invitations = [accepted, { ...pending, toId: 'third' }];
+    expect(selectInvitationPerPartner(invitations, 'sender')).toEqual(invitations);
   });
 });
 

@@ -1,6 +1,6 @@
 import type { Catalog } from '../catalog/catalog';
 import { getBaseWorkoutId, isSameBaseWorkout } from '../catalog/extraRounds';
-import { rankByScore } from '../collections';
+import { groupByKey, rankByScore } from '../collections';
 import type { Person } from '../community/publicRows';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../dates';
 import { isWalk } from '../schedule/sessionWorkout';
@@ -50,6 +50,11 @@ export function isInvitationOpen({ state, startsAt }: Invitation, now: number): 
   return OPEN_INVITATION_STATES.includes(state) && now < startsAt + LATE_START_MS;
 }
 
+/** `userId` must be one of the invitation's members. */
+export function getPartnerId({ fromId, toId }: Invitation, userId: string): string {
+  return fromId === userId ? toId : fromId;
+}
+
 /** The sender takes part from the start, and the recipient once she has accepted. Also in firestore.rules. */
 export function isParticipant({ state, fromId }: Invitation, userId: string): boolean {
   return state === 'accepted' || (state === 'pending' && fromId === userId);
@@ -81,6 +86,15 @@ export function isSessionForInvitation(
     isParticipant(invitation, userId) &&
     isInvitationOpen(invitation, startedAt) &&
     now >= invitation.startsAt - EARLY_START_MS
+  );
+}
+
+/** Of one session's `invitations`, keeps for each partner the latest accepted one, or else the latest one. */
+export function selectInvitationPerPartner(invitations: Invitation[], userId: string): Invitation[] {
+  const latestFirst = rankByScore(invitations, ({ startsAt }) => startsAt);
+  const invitationsByPartner = groupByKey(latestFirst, (invitation) => getPartnerId(invitation, userId));
+  return [...invitationsByPartner.values()].flatMap(
+    (group) => group.find(({ state }) => state === 'accepted') ?? group.slice(0, 1),
   );
 }
 

@@ -52,14 +52,14 @@ export function usePresenceHeartbeat(
   logId: string,
   status: 'training' | 'paused',
 ): void {
-  const { id } = invitation;
+  const { id, state } = invitation;
   const isOnline = useDeviceStore((device) => device.isOnline);
 
   const recordStart = useEffectEvent(() => startParticipation(invitation, logId));
-  useEffect(() => {
-    recordStart();
-    return () => publishPresence(id, 'left');
-  }, [id]);
+  // The summary selects among the stored copies by `state`.
+  useEffect(() => recordStart(), [id, state]);
+
+  useEffect(() => () => publishPresence(id, 'left'), [id]);
 
   useEffect(() => {
     // Offline, the SDK would queue every heartbeat and send them all on reconnecting.

@@ -70,6 +70,7 @@ export const together = {
     confirmCancel: 'Cancel workout',
     keep: 'Keep it',
     start: 'Start together',
+    resume: 'Resume together',
   },
   partner: {
     notStarted: '{{name}} hasn’t started yet',

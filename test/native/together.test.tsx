@@ -1,9 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { listWorkoutVariants } from '@/domain/catalog/extraRounds';
 import { SECOND_MS } from '@/domain/dates';
 import { HEARTBEAT_INTERVAL_MS } from '@/domain/together/presence';
 import { useAuthStore } from '@/stores/auth.store';
 import { useDeviceStore } from '@/stores/device.store';
+import { playerStore } from '@/stores/player.store';
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember } from '@/test/support/localMember';
 
@@ -102,6 +104,26 @@ describe('Today', () => {
     await restartApp();
 
     expect(screen.getByText('Robin invited you')).toBeVisible();
+  });
+
+  test('shows that her partner has started', async () => {
+    await launchWithInvitation();
+    await advanceTime(SETTLE_MS);
+    await emitFriendStatus('training');
+
+    expect(screen.getByText('Robin has started')).toBeVisible();
+  });
+
+  test('resumes her session of the invited workout with its extra rounds', async () => {
+    const workout = findWorkout(({ format, extraRound }) => format === 'gif' && extraRound);
+    await launchWithInvitation({ workoutId: workout.id });
+    await openRoute(`/workouts/${listWorkoutVariants(workout)[0].id}/play`);
+    const { logId } = playerStore.getValue();
+    await pressButton('Back');
+    await pressButton('Finish it later');
+    await pressButton('Resume together');
+
+    expect(playerStore.getValue()).toMatchObject({ logId, status: 'playing' });
   });
 
   test('shows her own pregnancy warning before the invited workout starts', async () => {

@@ -1,5 +1,5 @@
 import { getPairId } from '@/domain/community/connections';
-import { listAllowedAnswers } from '@/domain/together/invitations';
+import { getPartnerId, listAllowedAnswers } from '@/domain/together/invitations';
 import type { InvitationAnswerRequest } from '@/domain/together/requests';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
@@ -20,7 +20,7 @@ async function storeAnswer(
   const { caller, now } = context;
   const invitation = await readInvitation(transaction, invitationId);
   if (!invitation?.memberIds.includes(caller.id)) throw createRefusal('invitationUnavailable');
-  const otherId = invitation.fromId === caller.id ? invitation.toId : invitation.fromId;
+  const otherId = getPartnerId(invitation, caller.id);
   const { thread } = await requireConnection(transaction, caller.id, otherId);
   if (invitation.state === answer) return null;
   if (!listAllowedAnswers(invitation, caller.id, now).includes(answer))
