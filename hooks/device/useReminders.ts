@@ -14,7 +14,7 @@ import {
 } from '@/stores/reminders.store';
 
 import { useMember } from '../member/useMember';
-import { useOpenInvitations } from '../together/useInvitations';
+import { useUnstartedInvitations } from '../together/useInvitations';
 
 function toScheduledReminder({ kind, date, time, items, goalKind }: PlannedReminder): ScheduledReminder {
   const onlyItem = items.length === 1 ? items[0] : undefined;
@@ -42,7 +42,7 @@ export function useReminders(): void {
   const member = useMember((state) => state.member);
   const catalog = useMember((state) => state.catalog);
   const today = useMember((state) => state.today);
-  const invitations = useOpenInvitations();
+  const invitations = useUnstartedInvitations();
   const utcOffsetMinutes = useDeviceStore((device) => device.utcOffsetMinutes);
   const isForeground = useDeviceStore((device) => device.isForeground);
   const permission = useRemindersStore((state) => state.permission);

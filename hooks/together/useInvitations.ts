@@ -13,6 +13,7 @@ import {
   participationsStore,
   reportPendingFinishes,
 } from '@/stores/invitations.store';
+import { playerStore } from '@/stores/player.store';
 
 import { useAsyncTask } from '../data/useAsyncTask';
 import { useRemoteSubscription } from '../data/useRemoteData';
@@ -48,6 +49,15 @@ export function useOpenInvitations(): Invitation[] {
   const unfinished = invitations.filter(({ id }) => !hasFinishedInvitation(participations, id));
   return useDeviceStore(
     useShallow(({ at }) => unfinished.filter((invitation) => isInvitationOpen(invitation, at))),
+  );
+}
+
+/** Her open invitations, except those that the session in progress has joined. */
+export function useUnstartedInvitations(): Invitation[] {
+  const invitations = useOpenInvitations();
+  const sessionLogId = playerStore.useStore(({ value }) => value?.logId ?? null);
+  return participationsStore.useStore(
+    useShallow(({ value }) => invitations.filter(({ id }) => findById(value, id)?.logId !== sessionLogId)),
   );
 }
 

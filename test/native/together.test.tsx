@@ -155,6 +155,17 @@ test('an accepted invitation schedules a reminder at its start', async () => {
   );
 });
 
+test('starting an invitation early replans the reminders without its own', async () => {
+  await launchWithInvitation({ startsAt: Date.now() + 1_234 * SECOND_MS });
+  const scheduleReminder = jest.spyOn(services.push, 'scheduleReminder').mockClear();
+  await pressButton('Start together');
+  await advanceTime(SETTLE_MS);
+
+  const titles = scheduleReminder.mock.calls.map(([, { title }]) => title);
+  expect(titles).not.toEqual([]);
+  expect(titles).not.toContain('Time to train together');
+});
+
 test('an invitation to a pregnancy workout is sent only after she has read what it reveals', async () => {
   await launchWithInvitation();
   await openRoute(`/invite?workoutId=${findWorkout(({ style }) => style === 'pregnancy').id}`);
