@@ -7,7 +7,7 @@ export const program = {
   workoutsDone_one: '{{done}} of {{count}} workout',
   workoutsDone_other: '{{done}} of {{count}} workouts',
   afterResume: 'After you resume',
-  adjustedByCoach: 'Adjusted by your coach',
+  adjustedByCoach: 'Adjusted by your coaching team',
   change: 'Change program',
   chooseTitle: 'Choose a program',
   bestMatch: 'Best match',

@@ -51,7 +51,7 @@ export const today = {
   minutesOfListed: '{{minutes}} of {{listed}} min',
   partialMinutes: 'You did {{minutes}} of {{listed}} min',
   doneOnOtherDate: 'You did this day’s workout on {{date}}.',
-  plannedByCoach: 'Planned by your coach',
+  plannedByCoach: 'Planned by your coaching team',
   viewWorkout: 'View {{title}}',
   restDayTitle: 'Rest day',
   restDayMessage: 'Recovery is part of the plan. Any tick counts towards your streak.',

@@ -184,7 +184,7 @@ test('a coach swaps a member’s workout and meal, and the member sees it at onc
   await getButton(page, new RegExp(`${member.name}.*0 day streak`)).click();
   await getButton(page, 'Swap').click();
   await getButton(getSheet(page), /min/).first().click();
-  await expect(getText(secondPage, 'Planned by your coach')).toBeVisible();
+  await expect(getText(secondPage, 'Planned by your coaching team')).toBeVisible();
 
   await expect(getText(secondPage, title)).toBeVisible();
   await getButton(page, `Swap ${title}`).click();

@@ -105,6 +105,15 @@ test('Today names the author and the value of a staff edit until she dismisses i
   expect(screen.queryByText('Your plan has changed')).toBeNull();
 });
 
+test('a nutritionist’s training change is attributed to the coaching team', async () => {
+  const member = createLocalMember();
+  adjustTraining(member, { minutesPerDay: 30 }, { specialty: 'nutritionist' });
+  await launchAsMember(member);
+  await openRoute('/program');
+
+  expect(screen.getByText('Adjusted by your coaching team')).toBeVisible();
+});
+
 test.each([
   ['Nutritionist’s choice', STAFF_AUTHORS.nutritionist],
   // This gives the `plannedBy` that format version 1 stored.
