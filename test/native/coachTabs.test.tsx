@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { NO_MESSAGES } from '@/domain/community/threads';
+import { getCoachThreadId, NO_MESSAGES } from '@/domain/community/threads';
 import { createAccount } from '@/domain/member/account';
 import { getRosterEntry } from '@/domain/roster/entry';
 import { listNamePrefixes } from '@/domain/roster/nameSearch';
@@ -74,6 +74,14 @@ test('an alert’s row adds no suggestion to an edited draft', async () => {
   await pressControl('button', /New member/);
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Welcome aboard');
+});
+
+test('a member whose thread awaits a reply has no alert row', async () => {
+  const row = createRow('Zoë Member');
+  const thread = { ...COVERED_THREAD, id: getCoachThreadId(row.id, 'trainer') };
+  await launchAsCoach({ rows: [row], threads: [thread] });
+
+  expect(screen.getByRole('button', { name: /Zoë Member/ })).toHaveTextContent(/Waiting/);
 });
 
 test('a failed dismissal shows an error', async () => {

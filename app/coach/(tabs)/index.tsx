@@ -10,16 +10,23 @@ import { Text } from '@/components/ui/display/Text';
 import { EmptyState } from '@/components/ui/feedback/States';
 import { LargeHeader } from '@/components/ui/layout/LargeHeader';
 import { Screen } from '@/components/ui/layout/Screen';
+import { findById } from '@/domain/collections';
+import { getCoachThreadId } from '@/domain/community/threads';
 import { useWaitingThreads } from '@/hooks/coach/useInbox';
-import { useMembersWithAlerts } from '@/hooks/coach/useRoster';
+import { useMembersWithAlerts, useSpecialty } from '@/hooks/coach/useRoster';
 import { useFailedMessages } from '@/hooks/community/useUnsentMessages';
 import { t } from '@/locales';
 
 export default function NeedsYouScreen() {
   const waitingThreads = useWaitingThreads();
   const members = useMembersWithAlerts();
+  const specialty = useSpecialty();
   const failedMessages = useFailedMessages();
-  const hasAlerts = members.data !== undefined && members.data.length > 0;
+  // A suggested message would end a member's wait without answering her. Her thread shows her alerts.
+  const alertRows = members.data?.filter(
+    ({ id }) => !findById(waitingThreads.data ?? [], getCoachThreadId(id, specialty)),
+  );
+  const hasAlerts = alertRows !== undefined && alertRows.length > 0;
 
   return (
     <Screen isScrollable={false} header={<LargeHeader title={t('roster.needsYou')} />}>
@@ -32,7 +39,7 @@ export default function NeedsYouScreen() {
       <RemoteContent remote={waitingThreads}>
         {(threads) => (
           <RemoteCardList
-            remote={members}
+            remote={{ ...members, data: alertRows }}
             renderRow={(member) => <AlertRow member={member} />}
             header={
               <>
