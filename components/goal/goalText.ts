@@ -57,13 +57,16 @@ export function describeWeeklyStep(step: WeeklyStep, { goal, value }: GoalProgre
   return t('goal.step.measure', { value: targetText, weekday: formatDate(endDate, 'weekday') });
 }
 
-/** Undefined for a lift, whose weight rises in fixed increments. */
+/** Undefined for a lift, whose weight rises in fixed increments, and for a pace that rounds to zero. */
 export function describePace(settings: GoalSettings, today: DateKey, units: Units): string | undefined {
   const { kind, currentValue, targetValue, targetDate } = settings;
   if (kind === 'lift') return undefined;
   const weeklyChange = ((targetValue - currentValue) * 7) / countDaysBetween(today, targetDate);
-  const shownChange = kind === 'workouts' ? Number(weeklyChange.toFixed(1)) : weeklyChange;
-  return t('goal.form.pace', { amount: formatGoalChange(shownChange, kind, units) });
+  const shownChange =
+    kind === 'workouts' ? Number(weeklyChange.toFixed(1)) : getDisplayChange(weeklyChange, kind, units);
+  if (shownChange === 0) return undefined;
+  const amount = formatGoalChange(kind === 'workouts' ? shownChange : weeklyChange, kind, units);
+  return t('goal.form.pace', { amount });
 }
 
 /** Undefined if `violation` has no nearest value or date. */

@@ -71,6 +71,12 @@ describe('a weight goal', () => {
   });
 });
 
+it.each([70, 70.25])('has no step from %s kg if the week’s share rounds to zero', (currentValue) => {
+  saveGoal(member, { ...WEIGHT_GOAL, currentValue, targetValue: 68 }, 6);
+
+  expect(findStep(6)).toBeNull();
+});
+
 it('raises the target of a weight increase', () => {
   saveGoal(member, { ...WEIGHT_GOAL, currentValue: 50, targetValue: 53.6 });
 

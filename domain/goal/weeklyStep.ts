@@ -11,6 +11,7 @@ import {
 } from '../dates';
 import { getMaxDailyChange, roundToDisplayTenth } from './bounds';
 import { getGoalDirection, getValueAfterReadings, isTargetMet, listSubjectReadings } from './readings';
+import { isMeasureKind } from './schema';
 import { isLiftDisallowed } from './suspension';
 import type { LongTermGoal } from './types';
 import type { Profile } from '../member/profile';
@@ -56,7 +57,10 @@ function getStepTarget(
   return roundToDisplayTenth(fromValue + direction * change, -direction, goal.kind, profile.units);
 }
 
-/** The step of the week of `date`. Null for a paused week, one before she saved the goal, or a disallowed lift. */
+/**
+ * The step of the week of `date`. Null for a paused week, one before she saved the goal, a disallowed lift, or a
+ * change of weight or measurement that rounds to zero.
+ */
 export function findWeeklyStep(
   member: Member,
   goal: LongTermGoal,
@@ -84,6 +88,9 @@ export function findWeeklyStep(
 
   const change = dailyChange * dayCount;
   const targetValue = getStepTarget(goal, { fromValue, change }, summary.profile, catalog);
+  // Rounding can leave a slow goal's step at or behind `fromValue`, where it would be met with no change.
+  if (isMeasureKind(goal.kind) && isTargetMet(goal, fromValue, targetValue)) return null;
+
   const isMet = readings.some(
     ({ epochDay, value }) => epochDay >= fromEpochDay && isTargetMet(goal, value, targetValue),
   );
