@@ -10,13 +10,11 @@ import {
   type Units,
 } from '../progress/measures';
 import { createRawTextSchema } from '../validation';
-import { MAX_QUANTITY_LENGTH, normalizeNumericText, parseQuantity } from './numbers';
+import { hasAmbiguousSeparator, MAX_QUANTITY_LENGTH, normalizeNumericText, parseQuantity } from './numbers';
 
 const POUNDS_PER_STONE = 14;
 /** Captures the stones, and the text of the pounds if there is any. */
 const STONES_PATTERN = /^(.*\d) ?(?:stones?|sts?)[.,]?(?: and)? ?(\d.*)?$/;
-/** Matches `1,100`, which is a valid load in lb both as 1.1 and as 1100. */
-const THOUSANDS_PATTERN = /^1[.,]\d{3}(?!\d)/;
 const FLOAT_TOLERANCE = 1e-9;
 
 interface MeasureTextOptions {
@@ -85,7 +83,7 @@ export function createMeasureTextSchema(options: MeasureTextOptions) {
     // Parsing the rounded text of a value that was entered in other units would change that value.
     const presetValue = presetValues.find((value) => getMeasureText(value, options) === text);
     if (presetValue !== undefined) return presetValue;
-    if (THOUSANDS_PATTERN.test(normalizeNumericText(text))) return rejectText('thousandsSeparator');
+    if (hasAmbiguousSeparator(text)) return rejectText('thousandsSeparator');
 
     const parsed = parseMeasureText(text, options);
     if ('errorKey' in parsed) return rejectText(parsed.errorKey);

@@ -5,6 +5,7 @@ const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966];
 
 const QUANTITY_PATTERN = /^(.*\d[.,]?) ?([a-z#"“”'‘’′]*)\.?$/;
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
+const THOUSANDS_PATTERN = /^[1-9][.,]\d{3}(?!\d)/;
 /** Single digits only, so that `321/2` and `20/40` are not fractions. */
 const FRACTION_PATTERN = /^(?:(\d+)(?: | ?- ?| and ))?(\d) ?\/ ?(\d)$/;
 
@@ -26,6 +27,11 @@ export function normalizeNumericText(text: string): string {
     .toLowerCase();
 }
 
+/** True for text such as `1,100`, which can mean 1.1 or 1100. */
+export function hasAmbiguousSeparator(text: string): boolean {
+  return THOUSANDS_PATTERN.test(normalizeNumericText(text));
+}
+
 /** Parses a decimal such as `65,5` or a proper fraction such as `32 1/2`. Null for any other `normalizedText`. */
 function parseNumber(normalizedText: string): number | null {
   if (DECIMAL_PATTERN.test(normalizedText)) return Number(normalizedText.replace(',', '.'));
@@ -38,9 +44,10 @@ function parseNumber(normalizedText: string): number | null {
 
 /**
  * Splits typed text such as ` 65,5 kg ` or `32½"` into its number and its unit, which is empty if none was typed.
- * Null if the text is not one number.
+ * Null if the text is not one unambiguous number.
  */
 export function parseQuantity(text: string): { value: number; unit: string } | null {
+  if (hasAmbiguousSeparator(text)) return null;
   const [, numberText = '', unit = ''] = QUANTITY_PATTERN.exec(normalizeNumericText(text)) ?? [];
   const value = parseNumber(numberText);
   return value === null ? null : { value, unit };
