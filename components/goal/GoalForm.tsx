@@ -79,6 +79,7 @@ export function GoalForm({ subject }: { subject: GoalSubject }) {
       }
       footer={<Button label={t('goal.form.save')} isLoading={isSubmitting} onPress={submit} />}
     >
+      {draft.isReplacement && <Text color="muted">{t('goal.replaces')}</Text>}
       <GoalValueFields
         control={form.control}
         subject={subject}

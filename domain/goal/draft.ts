@@ -19,6 +19,8 @@ const DEFAULT_GOAL_DAYS = 12 * 7;
 export interface GoalDraft {
   /** True if the form changes her goal, and false if it makes a new one. */
   isChange: boolean;
+  /** True if saving discards a different goal that she has not reached. */
+  isReplacement: boolean;
   currentValue: number | null;
   targetValue: number | null;
   targetDate: DateKey;
@@ -49,11 +51,13 @@ function findCurrentValue(member: Member, subject: GoalSubject, today: DateKey):
 /** The target is prefilled only with one that she chose herself. */
 export function getGoalDraft(member: Member, subject: GoalSubject, today: DateKey): GoalDraft {
   const { goal, status } = getGoalProgress(member, today) ?? {};
-  const isChange = goal !== undefined && isSameSubject(goal, subject) && status !== 'reached';
+  const hasUnreachedGoal = goal !== undefined && status !== 'reached';
+  const isChange = hasUnreachedGoal && isSameSubject(goal, subject);
   const isActive = isChange && status === 'active';
   const savedLiftKg = isActive && goal.kind === 'lift' ? goal.currentValue : null;
   return {
     isChange,
+    isReplacement: hasUnreachedGoal && !isChange,
     currentValue: findCurrentValue(member, subject, today) ?? savedLiftKg,
     targetValue: isChange ? goal.targetValue : null,
     targetDate: isActive ? goal.targetDate : addDays(today, DEFAULT_GOAL_DAYS),

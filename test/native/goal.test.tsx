@@ -124,3 +124,12 @@ describe('in pregnancy', () => {
     expect(screen.queryByRole('button', { name: /^Weight/ })).toBeNull();
   });
 });
+
+test('the workout goal form says that it replaces a suspended goal', async () => {
+  const member = createMemberWithGoal(WEIGHT_GOAL);
+  member.applyAction({ type: 'updateProfile', changes: { pregnancyStatus: 'pregnant' } });
+  await openProgress(member);
+  await pressButton('Set a workout goal');
+
+  expect(screen.getByText('A new goal replaces the one you have.')).toBeVisible();
+});
