@@ -1,4 +1,6 @@
 import { MAX_CALLS_PER_MINUTE } from '@/domain/rateLimits';
+import { ALERT_REASONS } from '@/domain/roster/alertReasons';
+import { DEFAULT_STAFF_PROFILE } from '@/domain/staff/profile';
 import { backend } from '@/test/support/backend';
 import { NOW, toInstant } from '@/test/support/members';
 
@@ -14,6 +16,10 @@ const REQUESTS = {
   markThreadRead: { threadId: 'unknown', sequence: 0 },
   markNoReplyNeeded: { threadId: 'unknown', sequence: 0 },
   getThreadClosureReason: { threadId: 'unknown' },
+  dismissAlerts: { memberId: 'unknown', reasons: ALERT_REASONS },
+  saveStaffNote: { memberId: 'unknown', id: 'note', body: 'Note' },
+  deleteStaffNote: { memberId: 'unknown', id: 'note' },
+  saveStaffProfile: DEFAULT_STAFF_PROFILE,
   backfillUnreadCounts: {},
   exportData: {},
   deleteAccount: {},

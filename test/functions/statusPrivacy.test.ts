@@ -11,7 +11,8 @@ import { createMember } from '@/test/support/members';
 import { HISTORY_START, pairedHistoryArbitrary, simulatePairedHistory } from '@/test/support/pairedHistory';
 
 /** What only she, her staff or the server can read. Every other path counts as public, one added later included. */
-const PRIVATE_PATH_PATTERN = /^((users|members|rateLimits|devClocks)\/|threads\/\w+_(trainer|nutritionist))/;
+const PRIVATE_PATH_PATTERN =
+  /^((users|members|roster|rateLimits|devClocks)\/|threads\/\w+_(trainer|nutritionist))/;
 
 /** The public documents that mention `userId`, with that id masked. */
 async function listPublicDocuments(userId) {
