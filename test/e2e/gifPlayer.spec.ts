@@ -50,7 +50,7 @@ test('a workout waits for her while a reminder’s screen covers it', async ({ p
   await openWorkout(page);
   await startWorkout(page);
   await openDevPanel(page);
-  await getButton(page, /08:00.*Fire now/)
+  await getButton(page, /, 8:00\sAM.*Fire now/)
     .first()
     .click();
   await getButton(page.getByRole('alert'), /^Today’s workout is ready/).click();
