@@ -18,7 +18,7 @@ import { useToastStore } from './toast.store';
 /** The storage key of the signed-in user, as format version 1 named it. */
 const AUTH_USER_KEY = 'session';
 /** Key prefixes of what the server cannot restore at her next sign-in. */
-const DEVICE_ONLY_PREFIXES = ['unsent/', 'health'];
+const DEVICE_ONLY_PREFIXES = ['unsent/', 'health', 'player', 'unsavedMasterClasses'];
 
 interface AuthState {
   user: AuthUser | null;
