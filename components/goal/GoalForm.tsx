@@ -19,6 +19,7 @@ import { useGoalForm } from '@/hooks/forms/useGoalForm';
 import { useMember } from '@/hooks/member/useMember';
 import { useLeaveGuard } from '@/hooks/navigation/useLeaveGuard';
 import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
+import { useReturnToTab } from '@/hooks/navigation/useReturnToTab';
 import { t } from '@/locales';
 
 import { EndGoalButton } from './EndGoalButton';
@@ -36,6 +37,7 @@ export function GoalForm({ subject }: { subject: GoalSubject }) {
   const { field: dateField } = useController({ control: form.control, name: 'targetDate' });
   const scrollRef = useRef<ScrollView>(null);
   const navigateWhenFocused = useNavigateWhenFocused();
+  const returnToTab = useReturnToTab();
   // Saving a different goal on a screen above this one closes both.
   const guard = useLeaveGuard(useIsFocused() && isDirty && !isSubmitting);
 
@@ -60,7 +62,7 @@ export function GoalForm({ subject }: { subject: GoalSubject }) {
 
   function closeScreen(): void {
     guard.allowLeaving();
-    navigateWhenFocused(() => router.dismissTo('/progress'));
+    navigateWhenFocused(() => returnToTab('/progress'));
   }
 
   const submit = form.handleSubmit(async (values) => {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
@@ -12,6 +11,7 @@ import { getDayPoints } from '@/domain/rewards/points';
 import { useStoredDays } from '@/hooks/data/useStoredDays';
 import { useMember } from '@/hooks/member/useMember';
 import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';
+import { useReturnToTab } from '@/hooks/navigation/useReturnToTab';
 import { t } from '@/locales';
 
 import { DayPlan } from './DayPlan';
@@ -21,6 +21,7 @@ export function PastDay({ date }: { date: DateKey }) {
   const points = useMember(({ summary }) => getDayPoints(getDigest(summary, date)));
   const storedDays = useStoredDays(date, date);
   const navigateWhenFocused = useNavigateWhenFocused();
+  const returnToTab = useReturnToTab();
 
   return (
     <>
@@ -34,7 +35,7 @@ export function PastDay({ date }: { date: DateKey }) {
       </StatGrid>
       <DatePeriodNotice date={date} />
       {isDayLoaded ? (
-        <DayPlan date={date} onPickUp={() => navigateWhenFocused(() => router.dismissTo('/'))} />
+        <DayPlan date={date} onPickUp={() => navigateWhenFocused(() => returnToTab('/'))} />
       ) : (
         <RemoteContent remote={storedDays}>
           {() => <EmptyState icon={CalendarOff} title={t('activity.nothingLogged')} />}
