@@ -9,7 +9,7 @@ import { createSwapMealAction } from '@/domain/actions/payloads';
 import type { Recipe } from '@/domain/catalog/schema';
 import { MEAL_SLOTS } from '@/domain/catalog/vocabulary';
 import { findById } from '@/domain/collections';
-import { addDays, listDates } from '@/domain/dates';
+import { addDays, getLaterDate, listDates } from '@/domain/dates';
 import { getMealTarget, SLOT_BY_CATEGORY } from '@/domain/meals/items';
 import { findMealRefusal } from '@/domain/meals/swaps';
 import { getDay } from '@/domain/schedule/dayPlan';
@@ -21,7 +21,9 @@ import { showToast } from '@/stores/toast.store';
 export function AddToPlanSheet({ recipe, onClose }: { recipe: Recipe; onClose: () => void }) {
   const today = useMember((state) => state.today);
   const dispatch = useMember((state) => state.dispatch);
-  const [date, setDate] = useState(today);
+  const [selectedDate, setSelectedDate] = useState(today);
+  // The sheet can stay open past midnight.
+  const date = getLaterDate(selectedDate, today);
   const [slot, setSlot] = useState(SLOT_BY_CATEGORY[recipe.category]);
   const target = getMealTarget(slot, recipe.category === 'side' && slot === 'dinner');
   const replacedItem = useMember(({ member, catalog }) =>
@@ -46,14 +48,26 @@ export function AddToPlanSheet({ recipe, onClose }: { recipe: Recipe; onClose: (
     <Sheet
       title={t('nutrition.addToPlan')}
       onClose={onClose}
-      footer={<Button label={t('common.save')} isDisabled={refusal !== null} onPress={addToPlan} />}
+      footer={
+        <>
+          {refusal === 'oilyFishLimit' && <FieldError message={t('nutrition.oilyFishLimit')} />}
+          {refusal !== 'oilyFishLimit' && replacedItem && (
+            <Text variant="small" color="muted">
+              {t(replacedItem.done ? 'nutrition.alreadyEaten' : 'nutrition.replaces', {
+                title: replacedItem.title,
+              })}
+            </Text>
+          )}
+          <Button label={t('common.save')} isDisabled={refusal !== null} onPress={addToPlan} />
+        </>
+      }
     >
       <ChipGroup
         label={t('today.chooseDay')}
         options={listDates(today, addDays(today, 6))}
         selection={date}
         getLabel={(option) => formatRelativeDate(option, today)}
-        onPress={setDate}
+        onPress={setSelectedDate}
       />
       <ChipGroup
         label={t('nutrition.meal')}
@@ -62,14 +76,6 @@ export function AddToPlanSheet({ recipe, onClose }: { recipe: Recipe; onClose: (
         getLabel={(option) => t(`terms.meal.${option}`)}
         onPress={setSlot}
       />
-      {replacedItem && (
-        <Text variant="small" color="muted">
-          {t(replacedItem.done ? 'nutrition.alreadyEaten' : 'nutrition.replaces', {
-            title: replacedItem.title,
-          })}
-        </Text>
-      )}
-      {refusal === 'oilyFishLimit' && <FieldError message={t('nutrition.oilyFishLimit')} />}
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { Text } from '@/components/ui/display/Text';
 import { ListGroup } from '@/components/ui/layout/List';
-import { MEAL_SLOTS } from '@/domain/catalog/vocabulary';
+import { toggleDailyMeals } from '@/domain/meals/mealSlots';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { updateOwnProfile } from '@/stores/memberState.store';
@@ -14,7 +14,7 @@ export function TodaySettings() {
         <SwitchRow
           title={t('today.customise.meals')}
           isOn={profile.plannedMealSlots.length > 0}
-          onChange={(isOn) => updateOwnProfile({ plannedMealSlots: isOn ? [...MEAL_SLOTS] : [] })}
+          onChange={() => updateOwnProfile(toggleDailyMeals(profile))}
         />
         <SwitchRow
           title={t('today.customise.meditation')}

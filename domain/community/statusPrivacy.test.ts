@@ -33,6 +33,7 @@ const SHARED_FIELDS = [
   'avoidedAllergens',
   'dinnerHouseholdSize',
   'plannedMealSlots',
+  'previousMealSlots',
   'meditationOn',
   'isVisibleToPregnancyPeers',
   'isWeekShared',

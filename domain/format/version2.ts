@@ -36,6 +36,7 @@ function migrateSummary(summary: StoredSummary): StoredSummary {
     staffEdits: [],
     seenStaffEditStamp: null,
     watchedMasterClassIds: [],
+    menus: [],
     shoppingTicks: [],
     goal: null,
     goalStamp: null,

@@ -6,7 +6,8 @@ import { isRecipeSuitable } from './suitability';
 import { getTargetCourse, MAIN_TARGETS, SIDE_TARGETS } from './weekTemplate';
 import { isNewerStamp } from '../actions/stamp';
 import { findById } from '../collections';
-import type { Day, DayFacts, EmptyMealSlot, MealItem, MealTarget } from '../member/types';
+import type { Day, DayFacts, EmptyMealSlot, MealChoice, MealItem, MealTarget } from '../member/types';
+import { mergeEventChanges } from '../schedule/planEvents';
 
 export interface DayMeals {
   meals: MealItem[];
@@ -54,6 +55,13 @@ function isAllowed(meal: MealItem, selectedMeals: MealItem[], input: DayInput): 
   return countOilyFishServings(weekMeals, catalog) <= getMaxOilyFishServings(profile);
 }
 
+/** True if `choice` swapped a meal of a slot that she has since turned off. One added to an unplanned slot stays. */
+function isChoiceDisabled({ slot, stamp }: MealChoice, { summary, profile }: DayInput): boolean {
+  if (profile.plannedMealSlots.includes(slot)) return false;
+  const earlierEvents = summary.planEvents.filter((event) => event.stamp < stamp);
+  return mergeEventChanges(earlierEvents).plannedMealSlots?.includes(slot) ?? true;
+}
+
 /** Choosing the recipe of `menuMeal` again keeps it a leftover, if it is one. */
 function findChosenMeal(
   target: MealTarget,
@@ -62,7 +70,7 @@ function findChosenMeal(
 ): MealItem | undefined {
   const choice = findById(input.facts.mealChoices, target.id);
   const recipe = choice && input.catalog.recipes.find(choice.recipeId);
-  if (!choice || !recipe) return undefined;
+  if (!choice || !recipe || isChoiceDisabled(choice, input)) return undefined;
   const leftoverOf = menuMeal?.refId === recipe.id ? menuMeal.leftoverOf : null;
   return { ...createMealItem(target, recipe, choice.plannedBy), leftoverOf };
 }

@@ -24,8 +24,13 @@ function isWithinOilyFishLimit(
 /** Keeps each recipe of `previous` that the context's profile allows, and selects one for every other entry. */
 export function reviseMenu(previous: Menu, context: WeekContext): Menu {
   const menu = new Map<MenuEntry, Recipe>();
-  for (const [entry, recipe] of previous) {
-    if (isRecipeSuitable(recipe, context.profile) && isWithinOilyFishLimit(menu, entry, recipe, context))
+  for (const entry of MENU_ENTRIES) {
+    const recipe = previous.get(entry);
+    if (
+      recipe &&
+      isRecipeSuitable(recipe, context.profile) &&
+      isWithinOilyFishLimit(menu, entry, recipe, context)
+    )
       menu.set(entry, recipe);
   }
   for (const entry of MENU_ENTRIES) {
@@ -39,8 +44,4 @@ export function reviseMenu(previous: Menu, context: WeekContext): Menu {
     if (recipe) menu.set(entry, recipe);
   }
   return menu;
-}
-
-export function createMenu(context: WeekContext): Menu {
-  return reviseMenu(new Map(), context);
 }

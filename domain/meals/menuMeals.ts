@@ -7,9 +7,13 @@ import { findMenuEntry, getTargetCourse, type MenuEntry } from './weekTemplate';
 import type { Recipe } from '../catalog/schema';
 import { findById } from '../collections';
 import { addDays, type DateKey } from '../dates';
-import type { DayFacts, MealItem, MealTarget } from '../member/types';
+import type { PlanProfile } from '../member/profile';
+import type { DayFacts, MealItem, MealTarget, Summary } from '../member/types';
 
 export interface DayContext extends WeekContext {
+  summary: Summary;
+  /** Her profile on `date`. */
+  profile: PlanProfile;
   date: DateKey;
   /** Counted from the meal week's first date. */
   dayIndex: number;

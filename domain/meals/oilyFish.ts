@@ -1,12 +1,12 @@
+import type { DietaryRestrictions } from './restrictions';
 import type { Catalog } from '../catalog/catalog';
 import { sumBy } from '../collections';
-import type { PlanProfile } from '../member/profile';
 import type { MealItem } from '../member/types';
 
 /** The NHS limit. */
 const MAX_WEEKLY_SERVINGS_IN_PREGNANCY = 2;
 
-export function getMaxOilyFishServings({ pregnancyStatus }: PlanProfile): number {
+export function getMaxOilyFishServings({ pregnancyStatus }: DietaryRestrictions): number {
   return pregnancyStatus === 'pregnant' ? MAX_WEEKLY_SERVINGS_IN_PREGNANCY : Infinity;
 }
 

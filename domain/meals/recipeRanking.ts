@@ -1,3 +1,4 @@
+import type { DietaryRestrictions } from './restrictions';
 import { isFreezingRequired, listCookingDayIndexes } from './storage';
 import { isRecipeSuitable } from './suitability';
 import type { Course } from './weekTemplate';
@@ -7,12 +8,11 @@ import type { RecipeCategory } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
 import { toEpochDay, type DateKey } from '../dates';
 import { hashString } from '../hash';
-import type { PlanProfile } from '../member/profile';
 import { memoizeByIdentity } from '../memoize';
 
 export interface WeekContext {
   catalog: Catalog;
-  profile: PlanProfile;
+  profile: DietaryRestrictions;
   /** With `weekStart`, it seeds the ranking. */
   joinedDate: DateKey;
   weekStart: DateKey;

@@ -1,17 +1,17 @@
+import type { DietaryRestrictions } from './restrictions';
 import type { Recipe } from '../catalog/schema';
 import type { Allergen } from '../catalog/vocabulary';
-import type { PlanProfile } from '../member/profile';
 
 /** The allergens of `recipe` that she avoids. */
 export function listAvoidedAllergens(
   recipe: Recipe,
-  { avoidedAllergens }: Pick<PlanProfile, 'avoidedAllergens'>,
+  { avoidedAllergens }: Pick<DietaryRestrictions, 'avoidedAllergens'>,
 ): Allergen[] {
   return recipe.allergens.filter((allergen) => avoidedAllergens.includes(allergen));
 }
 
 /** Every uneaten meal in her plan satisfies this, whoever chose it. */
-export function isRecipeSuitable(recipe: Recipe, profile: PlanProfile): boolean {
+export function isRecipeSuitable(recipe: Recipe, profile: DietaryRestrictions): boolean {
   return (
     (profile.diet === 'none' || recipe.diets.includes(profile.diet)) &&
     (profile.pregnancyStatus !== 'pregnant' || recipe.pregnancySafe) &&

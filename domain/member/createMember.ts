@@ -82,6 +82,7 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
       badges: [],
       favourites: [],
       watchedMasterClassIds: [],
+      menus: [],
       shoppingTicks: [],
       strengthDigests: {},
       moveReplacements: [],

@@ -36,7 +36,8 @@ export function createDigest(day: Day): DayDigest {
     workoutCount: trainingLogs.filter((log) => !log.pendingMatch).length,
     workoutMinutes: sumBy(workoutLogs, (log) => log.pendingMatch?.extraMinutes ?? log.minutes),
     meditationCount: meditationLogs.length,
-    mealCount: listDoneItems('meal').length,
+    // A side, a second snack or an extra belongs to the meal of its slot.
+    mealCount: new Set(listDoneItems('meal').map(({ slot }) => slot)).size,
     plannedWorkoutCount: items.filter(isCountedWorkout).length + countPickedUpWorkouts(day),
     plannedWorkoutDoneCount: listDoneItems('workout').filter(isCountedWorkout).length,
     styles: listUnique(trainingLogs.flatMap((log) => log.style ?? [])).sort(),

@@ -74,6 +74,8 @@ export const editableProfileSchema = onboardingAnswersSchema.extend({
   habitRemindersOn: z.boolean(),
   habitReminderTime: timeOfDaySchema,
   meditationOn: z.boolean(),
+  /** Her `plannedMealSlots` when she last turned meals off. */
+  previousMealSlots: z.enum(MEAL_SLOTS).array().min(1).max(MEAL_SLOTS.length).optional(),
   isVisibleToPregnancyPeers: z.boolean(),
   isWeekShared: z.boolean(),
   units: z.enum(UNITS),

@@ -155,6 +155,12 @@ export interface MealSkip {
   isSkipped: boolean;
 }
 
+/** One revision of a week's menu. `recipeIds` is keyed by menu entry id. */
+export interface StoredMenu {
+  id: string;
+  recipeIds: Record<string, string>;
+}
+
 /** What she did on a date. The same actions give the same facts in any order. */
 export interface DayFacts {
   ticks: Tick[];
@@ -355,6 +361,8 @@ export interface Summary {
   badges: EarnedBadge[];
   favourites: { id: string; stamp: Stamp; isOn: boolean }[];
   watchedMasterClassIds: string[];
+  /** Written by `storeMenus`. */
+  menus: StoredMenu[];
   shoppingTicks: ShoppingTick[];
   /** By year. Recomputed from that year's set logs. */
   strengthDigests: Record<string, StrengthDigest>;

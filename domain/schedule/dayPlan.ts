@@ -13,6 +13,7 @@ import { alignEnrollments } from './programRevision';
 import { findWorkoutItemDate } from './workoutDays';
 import { createWorkoutPlanner } from './workoutPlan';
 import { createMealPlanner } from '../meals/mealPlanner';
+import { storeMenus } from '../meals/storedMenus';
 import { createEmptyDay } from '../member/emptyDay';
 import type { Day, ItemType, Member, Summary } from '../member/types';
 
@@ -99,7 +100,8 @@ export function extendSchedule(member: Member, today: DateKey, catalog: Catalog)
   if (!scheduledThrough) return member;
   // However long an absence was, its workout dates are stored, since weekly totals count them as planned.
   const dates = [...listAbsentWorkoutDates(member.summary, today, catalog), ...unscheduledDates].sort();
-  return planDates({ ...member, summary: { ...member.summary, scheduledThrough } }, dates, catalog);
+  const summary = storeMenus({ ...member.summary, scheduledThrough }, catalog);
+  return planDates({ ...member, summary }, dates, catalog);
 }
 
 /** Rebuilds the open items of `types` on those of `dates` that the schedule covers. Their days must be loaded. */
@@ -130,7 +132,7 @@ export function replanWith(member: Member, changes: Partial<Summary>, context: A
     catalog,
   );
   const isNewCatalog = member.summary.catalogVersion !== catalog.version;
-  const summary = alignEnrollments(changed, isNewCatalog, catalog);
+  const summary = storeMenus(alignEnrollments(changed, isNewCatalog, catalog), catalog);
   return planDates({ ...member, summary }, listAffectedDates(summary, context), catalog, {
     storedDays: member.days,
   });

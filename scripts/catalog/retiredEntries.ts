@@ -4,10 +4,11 @@ import type { CatalogSection, PublishedContent } from '@/domain/catalog/publishe
 import type { CatalogStore } from './catalogStore';
 import { listMediaIds } from './mediaReferences';
 
-/** The sections that members' actions and enrollments refer to by id. */
+/** The sections that members' actions and enrollments, or retired recipes, refer to by id. */
 const REFERENCED_SECTIONS: CatalogSection[] = [
   'workouts',
   'recipes',
+  'ingredients',
   'meditations',
   'habits',
   'programs',
