@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/controls/Button';
 import type { GoalProgress } from '@/domain/goal/progress';
+import { isLiftDisallowed } from '@/domain/goal/suspension';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
@@ -15,13 +16,19 @@ const APPEARANCE = { size: 'compact', className: 'shrink grow' } as const;
 export function GoalActions({ progress: { goal, status } }: { progress: GoalProgress }) {
   const actor = useMember((state) => state.actor);
   const dispatch = useMember((state) => state.dispatch);
+  const isDisallowed = useMember(({ summary, today, catalog }) =>
+    isLiftDisallowed(goal, summary, today, catalog),
+  );
   if (status === 'active' || actor === 'coach') return null;
 
+  const newGoalAction = { label: t('goal.setNext'), onPress: () => router.push('/goal') };
+  const createEditAction = (label: string) =>
+    isDisallowed ? newGoalAction : { label, onPress: () => openGoalForm(goal) };
   const mainActions = {
-    reached: { label: t('goal.setNext'), onPress: () => router.push('/goal') },
-    overdue: { label: t('goal.chooseDate'), onPress: () => openGoalForm(goal) },
+    reached: newGoalAction,
+    overdue: createEditAction(t('goal.chooseDate')),
     suspended: { label: t('goal.setWorkouts'), onPress: () => openGoalForm({ kind: 'workouts' }) },
-    resumable: { label: t('goal.resume'), onPress: () => openGoalForm(goal) },
+    resumable: createEditAction(t('goal.resume')),
   };
   return (
     <View className="flex-row flex-wrap gap-2">

@@ -5,6 +5,7 @@ import { IconSquare } from '@/components/ui/display/Icon';
 import { Text } from '@/components/ui/display/Text';
 import { Card } from '@/components/ui/layout/Card';
 import type { GoalProgress } from '@/domain/goal/progress';
+import { isLiftDisallowed } from '@/domain/goal/suspension';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 
@@ -13,11 +14,10 @@ import { describeGoal, getSuspensionContext } from './goalText';
 
 /** A suspended or resumable goal. Only her coach is shown its target. */
 export function GoalHoldCard({ progress }: { progress: GoalProgress }) {
-  const message = useMember(({ actor, summary, profile, catalog }) => {
+  const message = useMember(({ actor, summary, profile, today, catalog }) => {
     if (actor === 'coach') return describeGoal(progress.goal, profile.units, catalog);
-    return progress.status === 'suspended'
-      ? t('goal.suspended', getSuspensionContext(summary))
-      : t('goal.resumable');
+    if (progress.status === 'suspended') return t('goal.suspended', getSuspensionContext(summary));
+    return t(isLiftDisallowed(progress.goal, summary, today, catalog) ? 'goal.liftWaits' : 'goal.resumable');
   });
   return (
     <Card className="gap-3 p-4">

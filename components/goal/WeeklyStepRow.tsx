@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/display/Text';
 import type { DateKey } from '@/domain/dates';
 import type { GoalProgress } from '@/domain/goal/progress';
 import { findWeeklyStep } from '@/domain/goal/weeklyStep';
+import { isLiftDisallowed } from '@/domain/goal/suspension';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { joinDetails } from '@/locales/format';
@@ -20,10 +21,16 @@ interface WeeklyStepRowProps {
   date: DateKey;
 }
 
-/** Renders nothing if the week of `date` has no step. */
+/** Renders nothing if the week of `date` has no step, unless a disallowed lift is the cause. */
 export function WeeklyStepRow({ label, progress, date }: WeeklyStepRowProps) {
   const member = useMember((state) => state.member);
   const catalog = useMember((state) => state.catalog);
+  if (isLiftDisallowed(progress.goal, member.summary, date, catalog))
+    return (
+      <Text variant="small" color="muted">
+        {t('goal.liftWaits')}
+      </Text>
+    );
   const step = findWeeklyStep(member, progress.goal, date, catalog);
   if (!step) return null;
 

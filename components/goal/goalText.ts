@@ -49,7 +49,10 @@ export function describeGoalChange({ goal: { kind, start }, value }: GoalProgres
 export function describeWeeklyStep(step: WeeklyStep, { goal, value }: GoalProgress, units: Units): string {
   const { fromValue, targetValue, endDate } = step;
   if (goal.kind === 'workouts')
-    return t('goal.step.workouts', { done: value - fromValue, count: targetValue - fromValue });
+    return t('goal.step.workouts', {
+      done: Math.min(value, targetValue) - fromValue,
+      count: targetValue - fromValue,
+    });
 
   const targetText = formatGoalValue(targetValue, goal.kind, units);
   if (goal.kind === 'lift')

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/display/Text';
 import { Card } from '@/components/ui/layout/Card';
 import { Section } from '@/components/ui/layout/Section';
 import { addDays, type DateKey } from '@/domain/dates';
+import { isRecoveringOn } from '@/domain/pregnancy/recovery';
 import {
   getLastWeekStart,
   getWeeklyReview,
@@ -26,9 +27,12 @@ import { ReviewHabits } from './ReviewHabits';
 import { SuggestionCard } from './SuggestionCard';
 import { WinsCard } from './WinsCard';
 
-/** A week with no planned workout, such as a paused one, shows the workouts that she logged. */
-function describeWorkouts({ plannedCount, plannedDoneCount, workoutCount }: WeeklyReview) {
-  if (plannedCount === 0)
+/** A week of recovery, or one with no planned workout, shows the workouts that she logged. */
+function describeWorkouts(
+  { plannedCount, plannedDoneCount, workoutCount }: WeeklyReview,
+  isRecovering: boolean,
+) {
+  if (isRecovering || plannedCount === 0)
     return { value: workoutCount, label: t('review.workouts', { count: workoutCount }) };
   return {
     value: t('review.workoutRatio', { done: plannedDoneCount, planned: plannedCount }),
@@ -49,7 +53,10 @@ export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
   const dispatch = useMember((state) => state.dispatch);
   const review = getWeeklyReview(summary, weekStart);
   const previousWeekStart = addDays(weekStart, -7);
-  const minutesText = t('review.minutes', { minutes: review.minutes, guideline: WEEKLY_MINUTES_GUIDELINE });
+  const isRecovering = isRecoveringOn(summary, addDays(weekStart, 6));
+  const minutesText = isRecovering
+    ? t('review.minuteCount', { count: review.minutes })
+    : t('review.minutes', { minutes: review.minutes, guideline: WEEKLY_MINUTES_GUIDELINE });
   const periodsText = describePeriodDays(review);
   const isUnseen = !isReviewSeen(summary, weekStart);
 
@@ -63,7 +70,7 @@ export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
       {periodsText !== '' && <Text color="muted">{periodsText}</Text>}
       <ReviewGoal weekStart={weekStart} />
       <StatGrid>
-        <StatTile icon={Dumbbell} accent="primary" {...describeWorkouts(review)} />
+        <StatTile icon={Dumbbell} accent="primary" {...describeWorkouts(review, isRecovering)} />
         <StatTile
           icon={Sparkles}
           accent="primary"
@@ -73,7 +80,9 @@ export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
       </StatGrid>
       <Card className="gap-2 p-4">
         <Text variant="subheading">{minutesText}</Text>
-        <ProgressBar label={minutesText} accent="calm" ratio={review.minutes / WEEKLY_MINUTES_GUIDELINE} />
+        {!isRecovering && (
+          <ProgressBar label={minutesText} accent="calm" ratio={review.minutes / WEEKLY_MINUTES_GUIDELINE} />
+        )}
         {hasReview(summary, previousWeekStart, today) && (
           <ChangeTag
             measure="minutes"
@@ -81,9 +90,11 @@ export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
             current={review.minutes}
           />
         )}
-        <Text variant="small" color="muted">
-          {t('review.guideline', { guideline: WEEKLY_MINUTES_GUIDELINE })}
-        </Text>
+        {!isRecovering && (
+          <Text variant="small" color="muted">
+            {t('review.guideline', { guideline: WEEKLY_MINUTES_GUIDELINE })}
+          </Text>
+        )}
       </Card>
       <ReviewHabits review={review} />
       {weekStart === getLastWeekStart(today) && (

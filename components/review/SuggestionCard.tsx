@@ -36,7 +36,7 @@ export function SuggestionCard({ review }: { review: WeeklyReview }) {
           planned: plannedCount,
         })}
       </Text>
-      {kind !== 'keepPlan' && kind !== 'easeBack' && kind !== 'lighterWeek' && (
+      {kind !== 'keepPlan' && kind !== 'easeBack' && kind !== 'lighterWeek' && kind !== 'recovery' && (
         <Button
           label={t(`review.suggestions.${kind}.action`, { subject })}
           onPress={kind === 'nextProgram' ? () => router.push('/program/choose') : acceptSuggestion}

@@ -11,7 +11,7 @@ import type { Member } from '../member/types';
 import { isWeightedLoadKind } from '../progression/load';
 import { RESTART_AFTER_DAYS } from '../progression/moveHistory';
 import { listLoggedMoves } from '../progression/records';
-import { getDayProfile } from '../schedule/dayProfile';
+import { getDayProfile, getPlanProfileOn } from '../schedule/dayProfile';
 
 const DEFAULT_GOAL_DAYS = 12 * 7;
 
@@ -90,7 +90,8 @@ export function isGoalLift(move: Move | undefined): boolean {
 
 /** The moves that a lift goal can have: those that she has logged, then the others that suit her. */
 export function listGoalLifts(member: Member, today: DateKey, catalog: Catalog): Move[] {
-  const profile = getDayProfile(member.summary, today);
+  // A goal outlasts an Away or Low energy period, so her usual level, places and equipment apply.
+  const profile = { ...getDayProfile(member.summary, today), ...getPlanProfileOn(member.summary, today) };
   const loggedMoves = listLoggedMoves(member.progress, catalog).filter((move) =>
     isMoveAllowed(move, profile),
   );

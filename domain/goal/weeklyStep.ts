@@ -1,4 +1,5 @@
 import type { Catalog } from '../catalog/catalog';
+import type { Move } from '../catalog/schema';
 import {
   addDays,
   countDaysBetween,
@@ -16,6 +17,8 @@ import { isLiftDisallowed } from './suspension';
 import type { LongTermGoal } from './types';
 import type { Profile } from '../member/profile';
 import type { Member } from '../member/types';
+import { findPeriodOn } from '../periods/periods';
+import { listOwnedWeightsKg } from '../progression/ownedWeights';
 import { stepWeight } from '../progression/weightSteps';
 import { isPausedOn } from '../schedule/pauses';
 import type { TrendPoint } from '../trend';
@@ -37,6 +40,14 @@ function getFromValue(goal: LongTermGoal, earlierReadings: TrendPoint[]): number
   return getGoalDirection(goal) > 0 ? Math.min(value, lastValue) : Math.max(value, lastValue);
 }
 
+/** The next weight that she owns, unless she has a gym or no heavier one. Otherwise it is the next standard weight. */
+function getNextLiftWeight(weightKg: number, move: Move, profile: Profile): number {
+  const loadKind = move.progression?.loadKind;
+  const ownedWeightsKg =
+    loadKind && !profile.places.includes('gym') ? listOwnedWeightsKg(profile.ownedWeightsKg, loadKind) : [];
+  return ownedWeightsKg.find((ownedKg) => ownedKg > weightKg) ?? stepWeight(weightKg, 1, move, profile);
+}
+
 /** Moves `fromValue` by about `change` towards the target, to a value that she can log. */
 function getStepTarget(
   goal: LongTermGoal,
@@ -49,7 +60,7 @@ function getStepTarget(
     const move = catalog.moves.find(goal.moveId);
     const nextWeightKg = Math.min(
       goal.targetValue,
-      move ? stepWeight(fromValue, 1, move, profile) : fromValue,
+      move ? getNextLiftWeight(fromValue, move, profile) : fromValue,
     );
     return change >= (nextWeightKg - fromValue) / 2 ? nextWeightKg : fromValue;
   }
@@ -73,7 +84,10 @@ export function findWeeklyStep(
   // Saving restarts the step from the value that she gave. The week's workouts still count.
   const isRestarted = goal.savedDate >= weekStart && goal.kind !== 'workouts';
   const fromDate = isRestarted ? goal.savedDate : getLaterDate(weekStart, goal.start.date);
-  const dayCount = listDates(fromDate, endDate).filter((stepDate) => !isPausedOn(summary, stepDate)).length;
+  // Away and Low energy days plan no weights.
+  const isStepDate = (stepDate: DateKey) =>
+    goal.kind === 'lift' ? !findPeriodOn(summary, stepDate) : !isPausedOn(summary, stepDate);
+  const dayCount = listDates(fromDate, endDate).filter(isStepDate).length;
   if (goal.savedDate > endDate || dayCount === 0 || isLiftDisallowed(goal, summary, date, catalog))
     return null;
 

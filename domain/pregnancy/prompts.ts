@@ -26,3 +26,10 @@ export function listStagePrompts({
       return [];
   }
 }
+
+/** True if her plan is waiting for her to record the birth or her check. The other prompts are optional. */
+export function hasDueStagePrompt(profile: DayProfile): boolean {
+  const prompts = listStagePrompts(profile);
+  const isCheckDue = profile.stage !== null && profile.stage.week >= POSTNATAL_CHECK_WEEK;
+  return prompts.includes('recordBirth') || (isCheckDue && prompts.includes('recordCheck'));
+}

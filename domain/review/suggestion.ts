@@ -10,6 +10,7 @@ import { getHabitTitle, STARTING_HABIT_COUNT } from '../habits/memberHabits';
 import { findLoggedMasterClass } from '../library/masterClasses';
 import { isToggledOn } from '../member/toggles';
 import type { Member, Summary } from '../member/types';
+import { isRecoveringOn } from '../pregnancy/recovery';
 import { getEnrollmentState } from '../schedule/enrollment';
 import { isPausedOn } from '../schedule/pauses';
 
@@ -30,6 +31,7 @@ export interface Suggestion {
     | 'resumePlan'
     | 'easeBack'
     | 'lighterWeek'
+    | 'recovery'
     | 'keepPlan';
   /** The new daily minutes, or the habit's title. */
   subject: number | string;
@@ -129,6 +131,7 @@ export function getSuggestion(
   const { summary } = member;
   if (getEnrollmentState(summary, today) === 'completed')
     return { kind: 'nextProgram', subject: '', actions: [] };
+  if (isRecoveringOn(summary, today)) return { kind: 'recovery', subject: '', actions: [] };
   if (review.pausedDayCount > MAX_PERIOD_DAYS) {
     return isPausedOn(summary, today)
       ? { kind: 'resumePlan', subject: '', actions: [{ type: 'setPaused', isPaused: false }] }

@@ -1,5 +1,6 @@
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
+import { adjustTraining } from '@/test/support/staffActions';
 
 import { sumBy } from '../collections';
 import { findEffortOffer } from './effortOffer';
@@ -114,7 +115,28 @@ it('offers no change to a program that her coach assigned', () => {
   const member = createRatedMember([1, 1]);
   member.applyAction(
     { type: 'startProgram', programId: member.summary.enrollment.programId },
-    { actor: 'coach' },
+    { actor: 'coach', time: '00:30' },
   );
   expect(findOffer(member)).toMatchObject({ direction: 'harder', canShiftWeek: false, nextLevel: null });
+});
+
+it.each([
+  [[1, 1], { level: 'intermediate' }],
+  [[5, 5], { minutesPerDay: 15 }],
+])('ignores the ratings %j once her coach has set %j', (efforts, settings) => {
+  const member = createRatedMember(efforts);
+  adjustTraining(member, settings);
+  expect(findOffer(member)).toBeNull();
+});
+
+it('ignores the ratings of her pregnancy once she has left that plan', () => {
+  const member = createRatedMember([5, 5], { pregnancyStatus: 'pregnant' });
+  member.applyAction({ type: 'leavePerinatalPlan' });
+  expect(findOffer(member)).toBeNull();
+});
+
+it('never offers harder on the gentle plan', () => {
+  const member = createRatedMember([1, 1], { pregnancyStatus: 'pregnant' });
+  member.applyAction({ type: 'leavePerinatalPlan' }, { time: '00:30' });
+  expect(findOffer(member)).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { getStampLogicalTime } from '../actions/stamp';
 import type { Catalog } from '../catalog/catalog';
 import { getLevelIndex } from '../catalog/levels';
 import { LEVELS, type Level } from '../catalog/vocabulary';
@@ -7,8 +8,9 @@ import { getEnrollmentState } from './enrollment';
 import { getWorkoutLoad } from './workoutChoice';
 import { createWorkoutPlanner } from './workoutPlan';
 import { findLoggedMasterClass } from '../library/masterClasses';
-import type { IntensityChange, Member } from '../member/types';
+import type { IntensityChange, Member, Summary } from '../member/types';
 import { findPeriodKind } from '../periods/periodPlan';
+import { getLifeStage } from '../pregnancy/stage';
 
 const RATING_LOOKBACK_DAYS = 21;
 export const TOO_HARD_EFFORT = 5;
@@ -28,14 +30,22 @@ export function createIntensityChange(
   return { direction, ratedWorkoutIds, fromDate: today, toDate: addDays(today, 7) };
 }
 
-/** Her last two ratings since she last answered an offer. Master classes and away or low-energy days are left out. */
+/** When she last answered an offer, or her program, level or minutes last changed. */
+function getRatingCutoffInstant({ effortAnsweredAt, enrollment, profileStamps }: Summary): number {
+  const stamps = [enrollment.stamp, profileStamps.level, profileStamps.minutesPerDay];
+  return Math.max(
+    effortAnsweredAt,
+    ...stamps.filter((stamp) => stamp !== undefined).map(getStampLogicalTime),
+  );
+}
+
+/** Her last two ratings since the cutoff. Master classes and away or low-energy days are left out. */
 function listLatestRatings({ summary, days }: Member, today: DateKey, catalog: Catalog) {
+  const cutoffInstant = getRatingCutoffInstant(summary);
   return listDates(addDays(today, -RATING_LOOKBACK_DAYS), today)
     .filter((date) => findPeriodKind(summary, date) === null)
     .flatMap((date) =>
-      (days[date]?.workoutLogs ?? []).filter(
-        (log) => (log.startedAt ?? Date.parse(date)) > summary.effortAnsweredAt,
-      ),
+      (days[date]?.workoutLogs ?? []).filter((log) => (log.startedAt ?? Date.parse(date)) > cutoffInstant),
     )
     .filter((log) => !findLoggedMasterClass(log, catalog))
     .flatMap(({ workoutId, effort }) => (workoutId && effort ? [{ workoutId, effort }] : []))
@@ -87,7 +97,7 @@ export function findEffortOffer(member: Member, today: DateKey, catalog: Catalog
   });
 
   if (ratings.every(({ effort }) => effort === TOO_HARD_EFFORT)) return createOffer('easier', null);
-  if (ratings.every(({ effort }) => effort <= MAX_TOO_EASY_EFFORT) && profile.pregnancyStatus === 'none') {
+  if (ratings.every(({ effort }) => effort <= MAX_TOO_EASY_EFFORT) && !getLifeStage(member.summary, today)) {
     const nextLevel = enrollment.assignedByCoach ? null : (LEVELS[getLevelIndex(profile.level) + 1] ?? null);
     return createOffer('harder', nextLevel);
   }

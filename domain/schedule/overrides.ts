@@ -1,14 +1,22 @@
+import type { Stamp } from '../actions/stamp';
 import type { Catalog } from '../catalog/catalog';
 import type { Program } from '../catalog/schema';
+import { PLACES } from '../catalog/vocabulary';
 import { findById, listUnique } from '../collections';
 import type { DateKey } from '../dates';
 import { getDayProfile } from './dayProfile';
-import { getWeekTrainingDays } from './daySessions';
+import { getWeekTrainingDays, hasMainWorkout } from './daySessions';
 import { getWorkoutItemId, listEnrollments, parseItemDayIndex, replaceEnrollment } from './enrollment';
 import { getLatestOpenedDate } from './horizon';
 import { mergeEventChanges } from './planEvents';
 import { isWorkoutAllowed, isWorkoutSuitable } from './suitability';
-import { getIndexWeek, createWeekdayLookup, getWorkoutDayDate, getWorkoutDayIndex } from './workoutDays';
+import {
+  getIndexWeek,
+  createWeekdayLookup,
+  getWorkoutDayDate,
+  getWorkoutDayIndex,
+  listWorkoutDays,
+} from './workoutDays';
 import { getMainItemId, getWorkoutRole } from './workoutItemId';
 import { WORKOUT_PLAN_FIELDS } from '../member/profile';
 import type {
@@ -54,9 +62,41 @@ function listOverrides(
   });
 }
 
+/** True if `dayIndex` names one of the training days that she had at `stamp`. */
+function wasTrainingDay(summary: Summary, program: Program, dayIndex: number, stamp: Stamp): boolean {
+  const earlierEvents = summary.planEvents.filter((event) => event.stamp <= stamp);
+  const profile = { ...summary.profile, ...mergeEventChanges(earlierEvents) };
+  const getIndexWeekday = createWeekdayLookup(summary);
+  return getIndexWeekday(dayIndex) in getWeekTrainingDays(summary, program, getIndexWeek(dayIndex), profile);
+}
+
+/** True if new training days or a pause have since taken the workout off the move's source and given its target one. */
+function isMoveRedundant(summary: Summary, { id, dayIndex, stamp }: WorkoutMove, catalog: Catalog): boolean {
+  const program = catalog.programs.find(summary.enrollment.programId);
+  const hasWorkoutAt = (index: number) =>
+    listWorkoutDays(summary, getIndexWeek(index)).some(
+      (day) => day.dayIndex === index && hasMainWorkout(summary, day, catalog),
+    );
+  return (
+    program !== undefined &&
+    !wasTrainingDay(summary, program, dayIndex, stamp) &&
+    hasWorkoutAt(dayIndex) &&
+    !hasWorkoutAt(parseItemDayIndex(id))
+  );
+}
+
+/** The enrollment of `summary` without the moves of each item whose last move is redundant. */
+function omitRedundantMoves(summary: Summary, catalog: Catalog): Enrollment {
+  const { moves } = summary.enrollment;
+  const redundantMoves = moves
+    .filter((move) => move === moves.findLast(({ id }) => id === move.id))
+    .filter((move) => isMoveRedundant(summary, move, catalog));
+  return { ...summary.enrollment, moves: moves.filter(({ id }) => !findById(redundantMoves, id)) };
+}
+
 /**
  * A choice holds while it is allowed on its date. It must also suit a period saved since, and her own must suit any
- * profile that she has saved since.
+ * profile saved since. A swap can be for another place, so its place counts only if her places or equipment changed.
  */
 export function deriveOverrides(
   summary: Summary,
@@ -66,20 +106,23 @@ export function deriveOverrides(
   const profileChange = summary.planEvents.findLast(({ changes }) =>
     WORKOUT_PLAN_FIELDS.some((field) => field in changes),
   );
+  const placeChange = summary.planEvents.findLast(({ changes }) => changes.places ?? changes.equipment);
   // The life stage depends on `summary.enrollment`, which can be a later one than `enrollment`.
   const enrollmentSummary = { ...summary, enrollment };
-  return listOverrides(enrollment, ({ workoutId, plannedBy, stamp }, dayIndex) => {
-    const workout = workoutId ? catalog.workouts.find(workoutId) : undefined;
-    if (!workout || workout.isRetired) return false;
-    const date = getWorkoutDayDate(enrollmentSummary, dayIndex) ?? getLatestOpenedDate(summary);
-    const profile = getDayProfile(enrollmentSummary, date);
-    const isBeforeProfileChange = profileChange !== undefined && stamp < profileChange.stamp;
-    const mustBeSuitable =
-      (isBeforeProfileChange && plannedBy !== 'coach') || isChoiceOlderThanPeriod(summary, stamp, date);
-    return mustBeSuitable
-      ? isWorkoutSuitable(workout, profile, catalog)
-      : isWorkoutAllowed(workout, profile, catalog);
-  });
+  return listOverrides(
+    omitRedundantMoves(enrollmentSummary, catalog),
+    ({ workoutId, plannedBy, stamp }, dayIndex) => {
+      const workout = workoutId ? catalog.workouts.find(workoutId) : undefined;
+      if (!workout || workout.isRetired) return false;
+      const date = getWorkoutDayDate(enrollmentSummary, dayIndex) ?? getLatestOpenedDate(summary);
+      const profile = getDayProfile(enrollmentSummary, date);
+      if (!isWorkoutAllowed(workout, profile, catalog)) return false;
+      if (isChoiceOlderThanPeriod(summary, stamp, date)) return isWorkoutSuitable(workout, profile, catalog);
+      if (plannedBy === 'coach' || !profileChange || stamp >= profileChange.stamp) return true;
+      const places = placeChange && stamp < placeChange.stamp ? profile.places : [...PLACES];
+      return isWorkoutSuitable(workout, { ...profile, places }, catalog);
+    },
+  );
 }
 
 /** The swaps and moves of unfinished workouts on `today` or later. */
@@ -93,12 +136,8 @@ export function listUpcomingOverrides(summary: Summary, today: DateKey): Workout
 
 /** The day indexes of her enrollment that fall on the training days that she had when it was created. */
 function listInitialDayIndexes(summary: Summary, program: Program): number[] {
-  const earlierEvents = summary.planEvents.filter(({ stamp }) => stamp <= summary.enrollment.stamp);
-  const profile = { ...summary.profile, ...mergeEventChanges(earlierEvents) };
-  const getIndexWeekday = createWeekdayLookup(summary);
-  return [...Array(program.weeks * 7).keys()].filter(
-    (dayIndex) =>
-      getIndexWeekday(dayIndex) in getWeekTrainingDays(summary, program, getIndexWeek(dayIndex), profile),
+  return [...Array(program.weeks * 7).keys()].filter((dayIndex) =>
+    wasTrainingDay(summary, program, dayIndex, summary.enrollment.stamp),
   );
 }
 

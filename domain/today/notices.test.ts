@@ -1,6 +1,7 @@
 import { catalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 import { buildSavePeriod } from '@/test/support/periodActions';
+import { playWorkout } from '@/test/support/playWorkout';
 import { createPregnantMember } from '@/test/support/stagePlans';
 
 import { findTopNotice } from './notices';
@@ -63,4 +64,24 @@ it('selects the period of another date, and none of today’s notices', () => {
   member.applyAction(buildSavePeriod('away', 2, 3));
   const kinds = [1, 2].map((day) => findNoticeKind(member, 0, { date: getDate(day) }));
   expect(kinds).toEqual([undefined, 'period']);
+});
+
+it('offers no missed workout on a rest day once she has done another workout', () => {
+  const member = createLocalMember();
+  playWorkout(member, catalog.workouts.find('morning-stretch'), { day: 1 });
+  expect(findNoticeKind(member, 1)).toBeUndefined();
+});
+
+describe.each(['pregnant', 'postnatal'])('a %s member who gave no date', (pregnancyStatus) => {
+  it('gets the notice of a running period', () => {
+    const member = createLocalMember({ pregnancyStatus });
+    member.applyAction(buildSavePeriod('lowEnergy', 1, 1));
+    expect(findNoticeKind(member, 1)).toBe('period');
+  });
+
+  it('gets the notice of her weekly review', () => {
+    const member = createLocalMember({ pregnancyStatus });
+    member.tickItem(6, 'habit');
+    expect(findNoticeKind(member, 7)).toBe('review');
+  });
 });

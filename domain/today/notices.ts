@@ -5,11 +5,11 @@ import type { Catalog } from '../catalog/catalog';
 import type { DateKey } from '../dates';
 import { isReturningFromAbsence } from '../habits/absences';
 import { findHabitOffer } from '../habits/insights';
-import { getHistoryIndex } from '../member/history';
+import { getDigest, getHistoryIndex } from '../member/history';
 import type { Member, Summary } from '../member/types';
 import { findPeriodOn } from '../periods/periods';
 import { isOnGentlePlan } from '../pregnancy/gentlePlan';
-import { listStagePrompts } from '../pregnancy/prompts';
+import { hasDueStagePrompt } from '../pregnancy/prompts';
 import { getLastWeekStart, hasReview, isReviewSeen } from '../review/weeklyReview';
 import { findLatestMissedWorkout } from '../schedule/alternatives';
 import { getDay } from '../schedule/dayPlan';
@@ -56,6 +56,7 @@ function canOfferMissedWorkout({ member, summary, catalog, today, firstOpenDate 
     getEnrollmentState(summary, today) === 'active' && day.items.every(({ type }) => type !== 'workout');
   return (
     isRestDay &&
+    getDigest(summary, today).workoutCount === 0 &&
     firstOpenDate === today &&
     !findPeriodOn(summary, today) &&
     !isOnGentlePlan(summary) &&
@@ -117,7 +118,7 @@ const NOTICE_RULES = [
   {
     kind: 'stagePrompt',
     position: 'afterHabits',
-    isPending: ({ summary, today }) => listStagePrompts(getDayProfile(summary, today)).length > 0,
+    isPending: ({ summary, today }) => hasDueStagePrompt(getDayProfile(summary, today)),
   },
   { kind: 'missedWorkout', position: 'beforeWorkout', isPending: canOfferMissedWorkout },
   {

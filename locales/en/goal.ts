@@ -17,6 +17,7 @@ export const goal = {
   noLifts: 'A lift needs weights. Add dumbbells, a kettlebell or the gym to see some here.',
   liftNotAllowed: 'This lift isn’t in your plan for now',
   liftNotAllowedMessage: 'It doesn’t suit your stage of recovery, or something you’re going easy on.',
+  liftWaits: 'This lift is out of the plan for now, so the goal waits until it’s back.',
   editEquipment: 'Change my equipment',
   form: {
     currentValue: {

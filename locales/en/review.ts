@@ -95,6 +95,9 @@ export const review = {
     lighterWeek: {
       message: 'That was a lighter week on purpose. Your plan as it stands is enough for this one.',
     },
+    recovery: {
+      message: 'There’s nothing to add this week. Do what feels comfortable, and rest when you need to.',
+    },
     keepPlan: {
       message: 'Your days are full enough as they are. Another week the same is a good plan.',
     },

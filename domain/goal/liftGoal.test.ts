@@ -1,0 +1,35 @@
+import { catalog } from '@/test/support/catalog';
+import { LIFT_GOAL, saveGoal } from '@/test/support/goalActions';
+import { createLocalMember, getDate } from '@/test/support/localMember';
+import { buildSavePeriod } from '@/test/support/periodActions';
+import { updateProfile } from '@/test/support/planActions';
+
+import { listGoalLifts } from './draft';
+import { findWeeklyStep } from './weeklyStep';
+
+let member;
+
+const findStep = (day) => findWeeklyStep(member.state, member.summary.goal, getDate(day), catalog);
+const listLiftIds = (day) => listGoalLifts(member.state, getDate(day), catalog).map(({ id }) => id);
+
+beforeEach(() => {
+  member = createLocalMember({ level: 'intermediate', equipment: ['dumbbells'] });
+  saveGoal(member, { ...LIFT_GOAL, targetDate: getDate(27) });
+});
+
+it('steps to the next weight that she owns', () => {
+  updateProfile(member, { ownedWeightsKg: { dumbbells: [6, 8, 14], kettlebell: [] } });
+  expect(findStep(0).targetValue).toBe(8);
+});
+
+describe.each(['away', 'lowEnergy'])('in a week of kind %s', (kind) => {
+  beforeEach(() => member.applyAction(buildSavePeriod(kind, 7, 13)));
+
+  it('has no step', () => {
+    expect(findStep(9)).toBeNull();
+  });
+
+  it('lists the same lifts as on an ordinary day', () => {
+    expect(listLiftIds(9)).toEqual(listLiftIds(0));
+  });
+});
