@@ -54,7 +54,8 @@ export function LinePlot({
           data2={points.length > MAX_MARKED_POINTS ? undefined : createSeries('value')}
           color2="transparent"
           dataPointsColor2={colors[accent]}
-          dataPointsRadius2={3.5}
+          // The library sizes the room under the x-axis by the first series' radius, so both series share one.
+          dataPointsRadius={3.5}
           showReferenceLine1={targetValue !== undefined}
           referenceLine1Position={(targetValue ?? axis.min) - axis.min}
           referenceLine1Config={{
