@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo } from 'react';
@@ -8,7 +7,7 @@ import { View } from 'react-native';
 import { formatSet, formatSets } from '@/components/sets/setText';
 import { IconSquare } from '@/components/ui/display/Icon';
 import { Text } from '@/components/ui/display/Text';
-import { EmptyState, NotFoundScreen } from '@/components/ui/feedback/States';
+import { NotFoundScreen } from '@/components/ui/feedback/States';
 import { CardList } from '@/components/ui/layout/CardList';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
@@ -19,6 +18,7 @@ import { t } from '@/locales';
 import { formatDate, joinDetails } from '@/locales/format';
 
 import { MoveChart } from './MoveChart';
+import { NoRecordsState } from './NoRecordsState';
 
 function RecordRows({ records: { bestSet, highestAmountSet, measure } }: { records: MoveRecords }) {
   const units = useMember(({ profile }) => profile.units);
@@ -76,13 +76,7 @@ export function MoveProgress({ onOpenSession }: { onOpenSession?: (session: Move
             onPress={onOpenSession && (() => onOpenSession(session))}
           />
         )}
-        emptyState={
-          <EmptyState
-            icon={Dumbbell}
-            title={t('progression.noRecords')}
-            message={t('progression.noRecordsMessage')}
-          />
-        }
+        emptyState={<NoRecordsState />}
       />
     </Screen>
   );

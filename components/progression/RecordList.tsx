@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
 
-import { EmptyState } from '@/components/ui/feedback/States';
 import { CardList } from '@/components/ui/layout/CardList';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { t } from '@/locales';
 
 import { MoveRecordRow } from './MoveRecordRow';
+import { NoRecordsState } from './NoRecordsState';
 import { useLoggedMoves } from './useLoggedMoves';
 
 /** The screen at `recordsPath`, with a row for each move that she has logged. */
@@ -20,13 +19,7 @@ export function RecordList({ recordsPath }: { recordsPath: string }) {
         renderRow={(move) => (
           <MoveRecordRow move={move} onPress={() => router.push(`${recordsPath}/${move.id}`)} />
         )}
-        emptyState={
-          <EmptyState
-            icon={Dumbbell}
-            title={t('progression.noRecords')}
-            message={t('progression.noRecordsMessage')}
-          />
-        }
+        emptyState={<NoRecordsState />}
       />
     </Screen>
   );

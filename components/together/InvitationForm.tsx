@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { Button } from '@/components/ui/controls/Button';
 import { Text } from '@/components/ui/display/Text';
 import { ConfirmSheet } from '@/components/ui/feedback/ConfirmSheet';
 import { ErrorNotice } from '@/components/ui/feedback/States';
-import { ListGroup, ListRow } from '@/components/ui/layout/List';
+import { ListRow } from '@/components/ui/layout/List';
 import { Screen, ScreenHeader } from '@/components/ui/layout/Screen';
 import { Section } from '@/components/ui/layout/Section';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
@@ -20,7 +19,7 @@ import { useReturnToTab } from '@/hooks/navigation/useReturnToTab';
 import { useInvitationForm } from '@/hooks/together/useInvitationForm';
 import { t } from '@/locales';
 
-import { RadioRow } from './RadioRow';
+import { RadioList } from './RadioList';
 import { StartTimeFields } from './StartTimeFields';
 
 /** Sends an invitation to one of `contacts` for one of `workouts`, and then shows it on Today. */
@@ -53,37 +52,27 @@ export function InvitationForm({ contacts, workouts }: { contacts: Contact[]; wo
     >
       <Text color="muted">{t('together.form.privacy')}</Text>
       <Section title={t('together.form.who')}>
-        <View role="radiogroup" aria-label={t('together.form.who')}>
-          <ListGroup>
-            {contacts.map((option) => (
-              <RadioRow
-                key={option.id}
-                isSelected={option === contact}
-                onPress={() => updateDraft({ otherId: option.id })}
-              >
-                <ListRow leading={<PersonAvatar person={option} />} title={option.displayName} />
-              </RadioRow>
-            ))}
-          </ListGroup>
-        </View>
+        <RadioList
+          label={t('together.form.who')}
+          options={contacts}
+          selectedId={draft.otherId}
+          onSelect={(otherId) => updateDraft({ otherId })}
+          renderRow={(option) => (
+            <ListRow leading={<PersonAvatar person={option} />} title={option.displayName} />
+          )}
+        />
       </Section>
       <Section title={t('together.form.when')}>
         <StartTimeFields draft={draft} onChange={updateDraft} />
       </Section>
       <Section title={t('together.form.workout')}>
-        <View role="radiogroup" aria-label={t('together.form.workout')}>
-          <ListGroup>
-            {workouts.map((option) => (
-              <RadioRow
-                key={option.id}
-                isSelected={option === workout}
-                onPress={() => updateDraft({ workoutId: option.id })}
-              >
-                <WorkoutRow workout={option} subtitle={describeWorkoutNeeds(option)} />
-              </RadioRow>
-            ))}
-          </ListGroup>
-        </View>
+        <RadioList
+          label={t('together.form.workout')}
+          options={workouts}
+          selectedId={draft.workoutId}
+          onSelect={(workoutId) => updateDraft({ workoutId })}
+          renderRow={(option) => <WorkoutRow workout={option} subtitle={describeWorkoutNeeds(option)} />}
+        />
         <Text variant="small" color="muted">
           {t('together.form.workoutHelp')}
         </Text>

@@ -1,4 +1,12 @@
-import { collection, getFirestore, limit, orderBy, query, where } from 'firebase/firestore';
+import {
+  collection,
+  getFirestore,
+  limit,
+  orderBy,
+  query,
+  where,
+  type QueryConstraint,
+} from 'firebase/firestore';
 
 import { rankByScore } from '@/domain/collections';
 import type { Thread } from '@/domain/community/threads';
@@ -6,8 +14,11 @@ import type { Observer } from '@/types/observer';
 
 import { watchQueryUnion } from './listeners';
 
-function getThreads() {
-  return collection(getFirestore(), 'threads');
+/** One query for the threads that `staffId` reads and one for those that she covers, each with `constraints`. */
+function createStaffThreadQueries(staffId: string, constraints: QueryConstraint[]) {
+  return ['readerIds', 'coverGrant.staffIds'].map((field) =>
+    query(collection(getFirestore(), 'threads'), where(field, 'array-contains', staffId), ...constraints),
+  );
 }
 
 /** Her own and her covered threads in which a member awaits a reply, from the longest wait. */
@@ -16,21 +27,12 @@ export function watchWaitingThreads(
   maxCount: number,
   observer: Observer<Thread[]>,
 ): () => void {
-  const ownThreads = query(
-    getThreads(),
-    where('readerIds', 'array-contains', staffId),
+  const queries = createStaffThreadQueries(staffId, [
     where('waitingSince', '>', 0),
     orderBy('waitingSince'),
     limit(maxCount),
-  );
-  const coveredThreads = query(
-    getThreads(),
-    where('coverGrant.staffIds', 'array-contains', staffId),
-    where('waitingSince', '>', 0),
-    orderBy('waitingSince'),
-    limit(maxCount),
-  );
-  return watchQueryUnion<Thread>([ownThreads, coveredThreads], {
+  ]);
+  return watchQueryUnion<Thread>(queries, {
     ...observer,
     next: (threads) =>
       observer.next(rankByScore(threads, ({ waitingSince }) => -(waitingSince ?? 0)).slice(0, maxCount)),
@@ -43,21 +45,12 @@ export function watchInboxThreads(
   maxCount: number,
   observer: Observer<Thread[]>,
 ): () => void {
-  const ownThreads = query(
-    getThreads(),
-    where('readerIds', 'array-contains', staffId),
+  const queries = createStaffThreadQueries(staffId, [
     where('lastMessageAt', '>', 0),
     orderBy('lastMessageAt', 'desc'),
     limit(maxCount),
-  );
-  const coveredThreads = query(
-    getThreads(),
-    where('coverGrant.staffIds', 'array-contains', staffId),
-    where('lastMessageAt', '>', 0),
-    orderBy('lastMessageAt', 'desc'),
-    limit(maxCount),
-  );
-  return watchQueryUnion<Thread>([ownThreads, coveredThreads], {
+  ]);
+  return watchQueryUnion<Thread>(queries, {
     ...observer,
     next: (threads) =>
       observer.next(rankByScore(threads, ({ lastMessageAt }) => lastMessageAt).slice(0, maxCount)),
