@@ -32,6 +32,7 @@ function migrateSummary(summary: StoredSummary): StoredSummary {
     attemptDates: [],
     ordinaryEnrollment: findOrdinaryEnrollment(summary),
     periodEvents: [],
+    optionalWorkoutDates: [],
     habitOrder: null,
     staffEdits: [],
     seenStaffEditStamp: null,

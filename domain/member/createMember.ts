@@ -72,6 +72,7 @@ export function createMember(action: OnboardingAction, context: ActionContext): 
       pauseEvents: [],
       periodEvents: [],
       skippedDates: [],
+      optionalWorkoutDates: [],
       habits: [],
       habitOrder: null,
       declinedHabitIds: [],

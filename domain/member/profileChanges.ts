@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { getDigest } from './history';
 import { PLAN_FIELDS, type EditableProfile, type PlanProfile, type Profile } from './profile';
 import type { Member, Summary } from './types';
 import type { ActionContext } from '../actions/context';
@@ -9,6 +10,7 @@ import { MAX_STORED_HABITS } from '../limits';
 import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
 import { dropHabits, listPerinatalHabitIds } from '../pregnancy/perinatalHabits';
 import { replanWith } from '../schedule/dayPlan';
+import { addOptionalWorkoutDates, isLateEvening } from '../schedule/optionalDates';
 import {
   ORDINARY_STATUS,
   recordOrdinaryEnrollment,
@@ -39,6 +41,8 @@ export const profileDecisionsSchema = z
     /** The replacement that the same changes would cause with no pregnancy status. */
     ordinaryReplacement: programStartSchema.nullable(),
     droppedHabitIds: idSchema.array().max(MAX_STORED_HABITS),
+    /** True if her training days change late in the evening of a day without a workout. */
+    makesTodayOptional: z.boolean(),
   })
   .strict();
 
@@ -94,6 +98,10 @@ export function resolveProfileDecisions(
   const replacement = findReplacement(before, action, context);
   return {
     isNewStatus: profile.pregnancyStatus !== before.profile.pregnancyStatus,
+    makesTodayOptional:
+      isLateEvening(context) &&
+      action.changes.trainingDays !== undefined &&
+      getDigest(before, context.today).plannedWorkoutCount === 0,
     replacement,
     ordinaryReplacement: findReplacement(toOrdinarySummary(before, context.catalog), ordinaryAction, context),
     droppedHabitIds:
@@ -107,7 +115,8 @@ export function applyProfileChanges(
   action: ProfileAction & { resolved: ProfileDecisions },
   context: ActionContext,
 ): Member {
-  const { isNewStatus, replacement, ordinaryReplacement, droppedHabitIds } = action.resolved;
+  const { isNewStatus, replacement, ordinaryReplacement, droppedHabitIds, makesTodayOptional } =
+    action.resolved;
   const changes =
     isNewStatus && action.changes.pregnancyStatus ? { ...STATUS_RESETS, ...action.changes } : action.changes;
   const merged = mergeProfile(member.summary, changes, context.stamp);
@@ -116,7 +125,11 @@ export function applyProfileChanges(
   const suspendsGoal =
     isNewStatus && (changes.pregnancyStatus !== 'none' || replacement?.programId === GENTLE_PROGRAM_ID);
   const suspended = suspendsGoal ? addGoalSuspension(merged, context) : merged;
-  const recorded = addPlanEvent(suspended, pickPlanFields(changes), context);
+  const recorded = addPlanEvent(
+    makesTodayOptional ? addOptionalWorkoutDates(suspended, [context.today]) : suspended,
+    pickPlanFields(changes),
+    context,
+  );
   const enrolled = replacement
     ? addEnrollment(recorded, { id: action.id, ...replacement }, context)
     : recorded;

@@ -345,8 +345,10 @@ export interface Summary {
   pauseEvents: ToggleEvent[];
   /** Her dates away, of low energy and paused. Sorted by stamp. */
   periodEvents: PeriodEvent[];
-  /** Dates that she lost by crossing the date line westwards. */
+  /** Dates that she lost by crossing the date line westwards, or that were paused until the late evening. */
   skippedDates: DateKey[];
+  /** Dates that got their workout too late for her to do it, so that it is never missed. Sorted. */
+  optionalWorkoutDates: DateKey[];
   habits: MemberHabit[];
   /** Her latest ordering of `habits`. */
   habitOrder: { stamp: Stamp; habitIds: string[] } | null;

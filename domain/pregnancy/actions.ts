@@ -29,7 +29,13 @@ export const leavePerinatalPlan = defineAction({
   }),
   handleAction(member, { id, resolved: { startsTomorrow, droppedHabitIds } }, context) {
     const replacement = { programId: GENTLE_PROGRAM_ID, startsTomorrow };
-    const resolved = { isNewStatus: true, replacement, ordinaryReplacement: null, droppedHabitIds };
+    const resolved = {
+      isNewStatus: true,
+      replacement,
+      ordinaryReplacement: null,
+      droppedHabitIds,
+      makesTodayOptional: false,
+    };
     return applyProfileChanges(member, { id, changes: { pregnancyStatus: 'none' }, resolved }, context);
   },
 });

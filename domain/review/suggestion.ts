@@ -10,9 +10,9 @@ import { getHabitTitle, STARTING_HABIT_COUNT } from '../habits/memberHabits';
 import { findLoggedMasterClass } from '../library/masterClasses';
 import { isToggledOn } from '../member/toggles';
 import type { Member, Summary } from '../member/types';
+import { listPeriodsOn } from '../periods/periods';
 import { isRecoveringOn } from '../pregnancy/recovery';
 import { getEnrollmentState } from '../schedule/enrollment';
-import { isPausedOn } from '../schedule/pauses';
 
 /** The highest `weightedDayCount`, out of 7, at which dropping a habit is suggested. */
 const MAX_STRUGGLING_DAY_COUNT = 2;
@@ -133,8 +133,11 @@ export function getSuggestion(
     return { kind: 'nextProgram', subject: '', actions: [] };
   if (isRecoveringOn(summary, today)) return { kind: 'recovery', subject: '', actions: [] };
   if (review.pausedDayCount > MAX_PERIOD_DAYS) {
-    return isPausedOn(summary, today)
-      ? { kind: 'resumePlan', subject: '', actions: [{ type: 'setPaused', isPaused: false }] }
+    const actions = listPeriodsOn(summary, today)
+      .filter(({ kind }) => kind === 'pause')
+      .map(({ id }): ActionPayload => ({ type: 'cancelPeriod', periodId: id }));
+    return actions.length > 0
+      ? { kind: 'resumePlan', subject: '', actions }
       : { kind: 'easeBack', subject: '', actions: [] };
   }
   if (review.pausedDayCount + review.awayDayCount + review.lowEnergyDayCount > MAX_PERIOD_DAYS)

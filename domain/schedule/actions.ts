@@ -16,6 +16,7 @@ import { dateKeySchema, idSchema } from '../validation';
 import { getDay, replanDates, replanWith } from './dayPlan';
 import { createIntensityChange } from './effortOffer';
 import { isEnrollmentItem } from './enrollment';
+import { excuseDate, resolvePauseEnd } from './optionalDates';
 import { ORDINARY_STATUS, recordOrdinaryEnrollment } from './ordinaryEnrollment';
 import { isPausedOn } from './pauses';
 import { addEnrollment, isTodaysWorkoutDone } from './programSwitch';
@@ -36,7 +37,10 @@ export const startProgram = defineAction({
   type: 'startProgram',
   fields: {
     programId: idSchema,
-    resolved: z.object({ startsTomorrow: z.boolean(), endsPostnatalStatus: z.boolean() }).strict().optional(),
+    resolved: z
+      .object({ startsTomorrow: z.boolean(), endsPostnatalStatus: z.boolean(), excusesToday: z.boolean() })
+      .strict()
+      .optional(),
   },
   isAllowedForCoach: true,
   listReadDates: listReplanReadDates,
@@ -50,6 +54,7 @@ export const startProgram = defineAction({
     resolved: {
       startsTomorrow: isTodaysWorkoutDone(summary, context.today),
       endsPostnatalStatus: isReturnFromRecovery(summary, programId, context),
+      ...resolvePauseEnd(summary, context),
     },
   }),
   handleAction(member, { id, programId, resolved }, context) {
@@ -60,7 +65,8 @@ export const startProgram = defineAction({
       { id, programId, ...resolved },
       context,
     );
-    const summary = recordOrdinaryEnrollment(enrolled, { programId, ...resolved }, context);
+    const excused = resolved.excusesToday ? excuseDate(enrolled, today) : enrolled;
+    const summary = recordOrdinaryEnrollment(excused, { programId, ...resolved }, context);
     // Choosing a program herself ends a pause, even one yet to arrive. A coach's assignment waits until she resumes.
     const pauseEvents =
       actor === 'member'

@@ -3,6 +3,7 @@ import type { Program } from '../catalog/schema';
 import { sumBy } from '../collections';
 import { getPlanProfileOn } from './dayProfile';
 import { getWorkoutItemId } from './enrollment';
+import { isOptionalWorkoutDate } from './optionalDates';
 import {
   createLightSession,
   listProgramSessions,
@@ -63,7 +64,7 @@ function toWeekPosition({ week, days, index }: ProgramDayPosition): WeekPosition
 }
 
 /** True for one of her days on which her stage, if she has one, does not prescribe rest. */
-function isTrainingDay(summary: Summary, day: WorkoutDay, catalog: Catalog): boolean {
+export function isTrainingDay(summary: Summary, day: WorkoutDay, catalog: Catalog): boolean {
   const position = findDayPosition(summary, day, catalog);
   if (!position || !day.date) return position !== undefined;
   return !isPostnatalRestDay(getPlanProfileOn(summary, day.date), day.date);
@@ -79,7 +80,11 @@ export function isOptionalDay(summary: Summary, day: WorkoutDay, catalog: Catalo
 
 /** True if `day` has a workout that counts as missed unless she does it. */
 export function hasMainWorkout(summary: Summary, day: WorkoutDay, catalog: Catalog): boolean {
-  return isTrainingDay(summary, day, catalog) && !isOptionalDay(summary, day, catalog);
+  return (
+    isTrainingDay(summary, day, catalog) &&
+    !isOptionalDay(summary, day, catalog) &&
+    !isOptionalWorkoutDate(summary, day.date)
+  );
 }
 
 /** The day indexes of her enrollment that have a main workout. */

@@ -3,11 +3,9 @@ import { sortByStamp } from '../actions/stamp';
 import type { Program, WorkoutTemplate } from '../catalog/schema';
 import { findById, sumBy } from '../collections';
 import { fromEpochDay, toEpochDay, type DateKey } from '../dates';
+import { isLateEvening } from './optionalDates';
 import { isPausedOn, listPausedRanges } from './pauses';
 import type { Enrollment, Summary } from '../member/types';
-
-/** The local hour from which a program starts too late in the day for a full workout. */
-const LATE_START_HOUR = 21;
 
 export interface ProgramWorkout {
   /** Zero-based count of unpaused days since the start date. */
@@ -39,7 +37,7 @@ export function createEnrollment(
     plannedWorkoutCount: workoutDayIndexes.length,
     createdDate: context.today,
     startDate,
-    startsLate: startDate === context.today && context.localHour >= LATE_START_HOUR,
+    startsLate: startDate === context.today && isLateEvening(context),
     weekdayAnchorDate: startDate,
     revisionDate: startDate,
     assignedByCoach: context.actor === 'coach',

@@ -5,7 +5,7 @@ import { PLACES } from '../catalog/vocabulary';
 import { findById, listUnique } from '../collections';
 import type { DateKey } from '../dates';
 import { getDayProfile } from './dayProfile';
-import { getWeekTrainingDays, hasMainWorkout } from './daySessions';
+import { getWeekTrainingDays, isTrainingDay } from './daySessions';
 import { getWorkoutItemId, listEnrollments, parseItemDayIndex, replaceEnrollment } from './enrollment';
 import { getLatestOpenedDate } from './horizon';
 import { mergeEventChanges } from './planEvents';
@@ -75,7 +75,7 @@ function isMoveRedundant(summary: Summary, { id, dayIndex, stamp }: WorkoutMove,
   const program = catalog.programs.find(summary.enrollment.programId);
   const hasWorkoutAt = (index: number) =>
     listWorkoutDays(summary, getIndexWeek(index)).some(
-      (day) => day.dayIndex === index && hasMainWorkout(summary, day, catalog),
+      (day) => day.dayIndex === index && isTrainingDay(summary, day, catalog),
     );
   return (
     program !== undefined &&

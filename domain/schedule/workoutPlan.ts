@@ -5,6 +5,7 @@ import { MAX_WORKOUTS_PER_DAY } from '../limits';
 import { planDayWorkouts, type DatedWorkout, type DayWorkouts } from './dayWorkouts';
 import { getProgramDay, getProgramDayIndex, getWorkoutItemId, parseItemDayIndex } from './enrollment';
 import { createWorkoutItem } from './items';
+import { isOptionalWorkoutDate } from './optionalDates';
 import {
   findWorkoutItemDate,
   getIndexWeek,
@@ -55,11 +56,13 @@ function placeDayWorkouts(
 
 /** Applies her swaps and completions to `placed`. A swap drops the additional workouts that it leaves no time for. */
 function listDayItems(
-  { enrollment }: Summary,
+  summary: Summary,
   dayIndex: number,
   placed: PlacedWorkouts,
   catalog: Catalog,
 ): DatedItem[] {
+  const { enrollment } = summary;
+  const isOnOptionalDate = !placed.isMoved && isOptionalWorkoutDate(summary, placed.date);
   const datedItems: DatedItem[] = [];
   let remainingMinutes = placed.availableMinutes;
 
@@ -76,8 +79,9 @@ function listDayItems(
     const workout = findWorkout(completion?.workoutId, catalog) ?? open;
     if (!workout) continue;
     const item = createWorkoutItem(itemId, workout, override?.plannedBy ?? 'program');
+    const isOptional = placed.isOptional || (isOnOptionalDate && ordinal === 1 && !completion);
     datedItems.push({
-      item: placed.isOptional ? { ...item, isOptional: true } : item,
+      item: isOptional ? { ...item, isOptional: true } : item,
       date: completion?.date ?? placed.date,
     });
   }

@@ -3,14 +3,22 @@ import { z } from 'zod/v3';
 import { recordStaffEdits } from './edits';
 import { TRAINING_FIELDS, trainingSettingsSchema } from './trainingSettings';
 import type { StaffEditField } from './types';
+import { listRevisableDates, listUnseenWorkoutDates } from './unseenWorkouts';
 import { defineAction } from '../actions/definition';
+import { refuseUnless } from '../actions/refusal';
 import { isNewerStamp } from '../actions/stamp';
+import { getLocalDate } from '../dates';
+import { MAX_REPLAN_DAYS } from '../limits';
 import {
   applyProfileChanges,
   profileDecisionsSchema,
   resolveProfileDecisions,
 } from '../member/profileChanges';
+import { replanDates } from '../schedule/dayPlan';
+import { addOptionalWorkoutDates } from '../schedule/optionalDates';
 import { listReplanReadDates } from '../schedule/planEvents';
+import { alignEnrollments } from '../schedule/programRevision';
+import { dateKeySchema } from '../validation';
 
 /** Exceeds an ISO 8601 instant, a separator and the longest action id. */
 const MAX_STAMP_LENGTH = 100;
@@ -42,10 +50,29 @@ export const markStaffEditsSeen = defineAction({
   fields: {
     /** The highest stamp among the edits on her screen. */
     editStamp: z.string().max(MAX_STAMP_LENGTH),
+    resolved: z
+      .object({ optionalDates: dateKeySchema.array().max(MAX_REPLAN_DAYS) })
+      .strict()
+      .optional(),
   },
   isBookkeeping: true,
-  handleAction(member, { editStamp }) {
-    if (!isNewerStamp(editStamp, member.summary.seenStaffEditStamp)) return member;
-    return { ...member, summary: { ...member.summary, seenStaffEditStamp: editStamp } };
+  listReadDates: ({ action }) => action.resolved?.optionalDates ?? listRevisableDates(getLocalDate(action)),
+  resolveDecisions: ({ summary }, _action, { today }) => ({
+    resolved: { optionalDates: listUnseenWorkoutDates(summary, today) },
+  }),
+  handleAction(member, { editStamp, resolved: { optionalDates } }, { catalog, today }) {
+    refuseUnless(
+      optionalDates.every((date) => listRevisableDates(today).includes(date)),
+      'invalidAction',
+    );
+    const storedStamp = member.summary.seenStaffEditStamp;
+    const seenStaffEditStamp = isNewerStamp(editStamp, storedStamp) ? editStamp : storedStamp;
+    const summary = addOptionalWorkoutDates({ ...member.summary, seenStaffEditStamp }, optionalDates);
+    return replanDates(
+      { ...member, summary: alignEnrollments(summary, false, catalog) },
+      optionalDates,
+      catalog,
+      ['workout'],
+    );
   },
 });
