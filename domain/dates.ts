@@ -83,6 +83,11 @@ export function getWeekStart(date: DateKey): DateKey {
   return addDays(date, -getWeekdayIndex(date));
 }
 
+/** The Sunday on or after `date`. */
+export function getWeekEnd(date: DateKey): DateKey {
+  return addDays(getWeekStart(date), 6);
+}
+
 /** Monday to Sunday of the week that contains `date`. */
 export function listWeekDates(date: DateKey): DateKey[] {
   const weekStart = getWeekStart(date);

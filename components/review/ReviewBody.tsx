@@ -7,7 +7,7 @@ import { StatGrid, StatTile } from '@/components/ui/display/StatTile';
 import { Text } from '@/components/ui/display/Text';
 import { Card } from '@/components/ui/layout/Card';
 import { Section } from '@/components/ui/layout/Section';
-import { addDays, type DateKey } from '@/domain/dates';
+import { addDays, getWeekEnd, type DateKey } from '@/domain/dates';
 import { isRecoveringOn } from '@/domain/pregnancy/recovery';
 import {
   getLastWeekStart,
@@ -53,7 +53,7 @@ export function ReviewBody({ weekStart }: { weekStart: DateKey }) {
   const dispatch = useMember((state) => state.dispatch);
   const review = getWeeklyReview(summary, weekStart);
   const previousWeekStart = addDays(weekStart, -7);
-  const isRecovering = isRecoveringOn(summary, addDays(weekStart, 6));
+  const isRecovering = isRecoveringOn(summary, getWeekEnd(weekStart));
   const minutesText = isRecovering
     ? t('review.minuteCount', { count: review.minutes })
     : t('review.minutes', { minutes: review.minutes, guideline: WEEKLY_MINUTES_GUIDELINE });

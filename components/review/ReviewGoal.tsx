@@ -1,7 +1,7 @@
 import { GoalSummary } from '@/components/goal/GoalSummary';
 import { WeeklyStepRow } from '@/components/goal/WeeklyStepRow';
 import { Card } from '@/components/ui/layout/Card';
-import { addDays, type DateKey } from '@/domain/dates';
+import { getWeekEnd, type DateKey } from '@/domain/dates';
 import { getWeekGoalProgress } from '@/domain/goal/progress';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
@@ -14,7 +14,7 @@ export function ReviewGoal({ weekStart }: { weekStart: DateKey }) {
     <Card className="gap-3 p-4">
       <GoalSummary progress={progress} />
       {progress.status !== 'reached' && (
-        <WeeklyStepRow label={t('goal.step.reviewed')} progress={progress} date={addDays(weekStart, 6)} />
+        <WeeklyStepRow label={t('goal.step.reviewed')} progress={progress} date={getWeekEnd(weekStart)} />
       )}
     </Card>
   );

@@ -1,4 +1,4 @@
-import { addDays, fromEpochDay, getEarlierDate, toEpochDay, type DateKey } from '../dates';
+import { addDays, fromEpochDay, getEarlierDate, getWeekEnd, toEpochDay, type DateKey } from '../dates';
 import { getEarliestTargetDate } from './bounds';
 import { getValueAfterReadings, isTargetMet, listSubjectReadings } from './readings';
 import { findSuspensionDate, isGoalKindSuspended } from './suspension';
@@ -58,7 +58,7 @@ export function findDelayedDate({ goal, value }: GoalProgress, today: DateKey): 
 
 /** Her goal at the end of the week from `weekStart`. Null unless it was active on a date of that week. */
 export function getWeekGoalProgress(member: Member, weekStart: DateKey): GoalProgress | null {
-  const weekEnd = addDays(weekStart, 6);
+  const weekEnd = getWeekEnd(weekStart);
   const progress = getGoalProgress(member, weekEnd);
   if (!progress || progress.status === 'suspended' || progress.status === 'resumable') return null;
   const { goal, reachedDate } = progress;

@@ -1,10 +1,10 @@
 import type { Catalog } from '../catalog/catalog';
 import type { Move } from '../catalog/schema';
 import {
-  addDays,
   countDaysBetween,
   getEarlierDate,
   getLaterDate,
+  getWeekEnd,
   getWeekStart,
   listDates,
   toEpochDay,
@@ -80,7 +80,7 @@ export function findWeeklyStep(
 ): WeeklyStep | null {
   const { summary } = member;
   const weekStart = getWeekStart(date);
-  const endDate = getEarlierDate(addDays(weekStart, 6), goal.targetDate);
+  const endDate = getEarlierDate(getWeekEnd(weekStart), goal.targetDate);
   // Saving restarts the step from the value that she gave. The week's workouts still count.
   const isRestarted = goal.savedDate >= weekStart && goal.kind !== 'workouts';
   const fromDate = isRestarted ? goal.savedDate : getLaterDate(weekStart, goal.start.date);

@@ -1,7 +1,7 @@
 import { findScheduledMeditationId } from '../activity/meditationLogs';
 import type { Catalog } from '../catalog/catalog';
 import { findById, listUnique, upsertById } from '../collections';
-import { addDays, getWeekStart } from '../dates';
+import { getWeekEnd } from '../dates';
 import { hasMainWorkout } from './daySessions';
 import {
   findItemEnrollment,
@@ -50,7 +50,7 @@ export function listPickedUpIds(day: Day, summary: Summary, catalog: Catalog): s
   const workoutDay = listWorkoutDays(summary, week).find(({ date }) => date === day.date);
   if (!workoutDay) return settledIds;
 
-  const weekEnd = addDays(getWeekStart(day.date), 6);
+  const weekEnd = getWeekEnd(day.date);
   const itemIds = listUnique([
     ...(hasMainWorkout(summary, workoutDay, catalog)
       ? [getWorkoutItemId(enrollment, workoutDay.dayIndex)]
