@@ -13,9 +13,9 @@ import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
 
 import { GoalActions } from './GoalActions';
-import { GoalHoldCard } from './GoalHoldCard';
 import { GoalSummary } from './GoalSummary';
 import { openGoalForm } from './openGoalForm';
+import { SuspendedGoalCard } from './SuspendedGoalCard';
 import { WeeklyStepRow } from './WeeklyStepRow';
 
 function SetGoalLink() {
@@ -39,7 +39,7 @@ export function GoalCard() {
   if (!progress) return isOwnGoal ? <SetGoalLink /> : null;
 
   const { goal, status } = progress;
-  if (status === 'suspended' || status === 'resumable') return <GoalHoldCard progress={progress} />;
+  if (status === 'suspended' || status === 'resumable') return <SuspendedGoalCard progress={progress} />;
 
   const isActive = status === 'active';
   const delayedDate = isActive && isOwnGoal ? findDelayedDate(progress, today) : undefined;

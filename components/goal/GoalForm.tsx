@@ -23,7 +23,7 @@ import { useReturnToTab } from '@/hooks/navigation/useReturnToTab';
 import { t } from '@/locales';
 
 import { EndGoalButton } from './EndGoalButton';
-import { describePace, describeViolation, formatNearest, getSubjectName } from './goalText';
+import { describePace, describeViolation, formatNearestValidValue, getSubjectName } from './goalText';
 import { GoalValueFields } from './GoalValueFields';
 
 export function GoalForm({ subject }: { subject: GoalSubject }) {
@@ -32,7 +32,7 @@ export function GoalForm({ subject }: { subject: GoalSubject }) {
   const catalog = useMember((state) => state.catalog);
   const dispatch = useMember((state) => state.dispatch);
   const { units } = member.summary.profile;
-  const { form, draft, settings, violation, applyNearest } = useGoalForm(subject);
+  const { form, draft, settings, violation, applyNearestValidValue } = useGoalForm(subject);
   const { isDirty, isSubmitted, isSubmitting, submitCount } = form.formState;
   const { field: dateField } = useController({ control: form.control, name: 'targetDate' });
   const scrollRef = useRef<ScrollView>(null);
@@ -44,14 +44,14 @@ export function GoalForm({ subject }: { subject: GoalSubject }) {
   const shownViolation = isSubmitted ? violation : undefined;
   const errorField = shownViolation?.field;
   const errorMessage = settings && shownViolation && describeViolation(shownViolation, settings, units);
-  const nearest = shownViolation && formatNearest(shownViolation, subject.kind, units);
+  const nearest = shownViolation && formatNearestValidValue(shownViolation, subject.kind, units);
   const nearestButton = shownViolation && nearest !== undefined && (
     <Button
       variant="tinted"
       size="compact"
       className="self-start"
       label={t('goal.form.useNearest', { nearest })}
-      onPress={() => applyNearest(shownViolation)}
+      onPress={() => applyNearestValidValue(shownViolation)}
     />
   );
   const paceText = settings && !violation ? describePace(settings, today, units) : undefined;

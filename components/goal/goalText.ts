@@ -73,7 +73,11 @@ export function describePace(settings: GoalSettings, today: DateKey, units: Unit
 }
 
 /** Undefined if `violation` has no nearest value or date. */
-export function formatNearest(violation: GoalViolation, kind: GoalKind, units: Units): string | undefined {
+export function formatNearestValidValue(
+  violation: GoalViolation,
+  kind: GoalKind,
+  units: Units,
+): string | undefined {
   if ('nearestDate' in violation) return formatDate(violation.nearestDate, 'withYear');
   return 'nearestValue' in violation ? formatGoalValue(violation.nearestValue, kind, units) : undefined;
 }
@@ -82,7 +86,7 @@ export function describeViolation(violation: GoalViolation, settings: GoalSettin
   const { kind, currentValue } = settings;
   const values = {
     current: formatGoalValue(currentValue, kind, units),
-    nearest: formatNearest(violation, kind, units),
+    nearest: formatNearestValidValue(violation, kind, units),
   };
   return violation.rule === 'maxPace'
     ? t(`goal.violations.maxPace.${isMeasureKind(kind) ? 'measure' : kind}`, values)

@@ -27,7 +27,7 @@ export function roundToStep(value: number, step: number): number {
   return Math.max(1, Math.round(value / step)) * step;
 }
 
-function findNearest(candidates: number[], value: number): number {
+function findNearestCandidate(candidates: number[], value: number): number {
   return candidates.reduce((nearest, candidate) =>
     Math.abs(candidate - value) < Math.abs(nearest - value) ? candidate : nearest,
   );
@@ -49,7 +49,7 @@ export function measureSpoons(ml: number): Amount {
   const tablespoons = ml / ML_PER_UNIT.tbsp;
   if (tablespoons >= 2)
     return { quantity: roundToStep(tablespoons, tablespoons < 5 ? 0.5 : 1), unit: 'tbsp' };
-  const teaspoons = findNearest(TSP_QUANTITIES, ml / ML_PER_UNIT.tsp);
+  const teaspoons = findNearestCandidate(TSP_QUANTITIES, ml / ML_PER_UNIT.tsp);
   const fillsHalfTablespoons = teaspoons >= 3 && teaspoons % 1.5 === 0;
   return fillsHalfTablespoons
     ? { quantity: teaspoons / 3, unit: 'tbsp' }
@@ -58,7 +58,7 @@ export function measureSpoons(ml: number): Amount {
 
 function measureCups(ml: number): Amount {
   const cups = ml / ML_PER_UNIT.cup;
-  const nearestCups = Math.floor(cups) + findNearest(CUP_FRACTIONS, cups % 1);
+  const nearestCups = Math.floor(cups) + findNearestCandidate(CUP_FRACTIONS, cups % 1);
   if (Math.abs(nearestCups - cups) <= cups * MAX_CUP_ERROR) return { quantity: nearestCups, unit: 'cup' };
   if (ml < MAX_SPOON_ML) return measureSpoons(ml);
   const quantity = Math.floor(cups * 4) / 4;

@@ -4,7 +4,7 @@ import { findMeal, skipMeal, swapMeal, tickMeal } from '@/test/support/mealActio
 
 import { findCookedMeal } from './cooking';
 
-const createCookForFour = () =>
+const createMemberWithHouseholdOfFour = () =>
   createLocalMember({ dinnerHouseholdSize: 4, plannedMealSlots: ['lunch', 'dinner'] });
 const findDinnerBatch = (member, day) => findCookedMeal(member.state, getDate(day), 'meal:dinner', catalog);
 
@@ -12,7 +12,7 @@ it.each([
   ['her lunch', 0, 5],
   ["the household's dinner", 1, 8],
 ])('sizes a dinner for four whose leftovers are %s', (_name, day, servings) => {
-  expect(findDinnerBatch(createCookForFour(), day).servings).toBe(servings);
+  expect(findDinnerBatch(createMemberWithHouseholdOfFour(), day).servings).toBe(servings);
 });
 
 it('sizes a side for her alone', () => {
@@ -22,20 +22,20 @@ it('sizes a side for her alone', () => {
 });
 
 it('finds the batch of a leftover', () => {
-  expect(findDinnerBatch(createCookForFour(), 3).date).toBe(getDate(1));
+  expect(findDinnerBatch(createMemberWithHouseholdOfFour(), 3).date).toBe(getDate(1));
 });
 
 it.each([
   ['skipped', skipMeal],
   ['swapped', swapMeal],
 ])('omits %s leftovers from the batch', (_name, changeMeal) => {
-  const member = createCookForFour();
+  const member = createMemberWithHouseholdOfFour();
   changeMeal(member, 3, 'dinner');
   expect(findDinnerBatch(member, 1)).toMatchObject({ servings: 4, leftovers: [] });
 });
 
 it('keeps the batch of an eaten meal', () => {
-  const member = createCookForFour();
+  const member = createMemberWithHouseholdOfFour();
   tickMeal(member, 0, findMeal(member, 0, 'dinner'));
   expect(findDinnerBatch(member, 0).servings).toBe(5);
 });
@@ -45,7 +45,7 @@ it.each([
   [4, true],
   [7, true],
 ])('sets needsFreezing of fresh chicken cooked on day %d to %s', (day, needsFreezing) => {
-  const member = createCookForFour();
+  const member = createMemberWithHouseholdOfFour();
   swapMeal(member, day, 'dinner', ({ ingredients }) => ingredients[0].id === 'chickenBreast');
   expect(findDinnerBatch(member, day).needsFreezing).toBe(needsFreezing);
 });
@@ -54,7 +54,7 @@ it.each([
   [5, true],
   [7, false],
 ])("sets needsFreezing of day 9's fresh chicken, ticked on day %d, to %s", (day, needsFreezing) => {
-  const member = createCookForFour();
+  const member = createMemberWithHouseholdOfFour();
   swapMeal(member, 9, 'dinner', ({ ingredients }) => ingredients[0].id === 'chickenBreast');
   const tick = { type: 'tickShoppingItem', weekStart: getDate(7), productId: 'chickenBreast', quantity: 900 };
   member.applyAction(tick, { day });

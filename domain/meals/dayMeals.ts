@@ -37,19 +37,19 @@ function hasActiveSkip(itemId: string, { facts, eatenMeals }: DayInput): boolean
 }
 
 /** An uneaten side is skipped with its dinner. */
-function isSkipped(target: MealTarget, input: DayInput): boolean {
+function isMealSkipped(target: MealTarget, input: DayInput): boolean {
   const isOpenSide = getTargetCourse(target) === 'side' && !findById(input.eatenMeals, target.id);
   return hasActiveSkip(target.id, input) || (isOpenSide && hasActiveSkip(getMealItemId('dinner'), input));
 }
 
 /** True if `meal` suits her profile, and keeps the week within the oily-fish limit beside `selectedMeals`. */
-function isAllowed(meal: MealItem, selectedMeals: MealItem[], input: DayInput): boolean {
+function isMealAllowed(meal: MealItem, selectedMeals: MealItem[], input: DayInput): boolean {
   const { catalog, profile, earlierMeals, eatenMeals } = input;
   const recipe = catalog.recipes.find(meal.refId);
   if (!recipe || !isRecipeSuitable(recipe, profile)) return false;
-  if (!recipe.hasOilyFish || isSkipped(meal, input)) return true;
+  if (!recipe.hasOilyFish || isMealSkipped(meal, input)) return true;
   const openMeals = selectedMeals.filter(
-    (other) => !findById(eatenMeals, other.id) && !isSkipped(other, input),
+    (other) => !findById(eatenMeals, other.id) && !isMealSkipped(other, input),
   );
   const weekMeals = [...earlierMeals.flat(), ...eatenMeals, ...openMeals, meal];
   return countOilyFishServings(weekMeals, catalog) <= getMaxOilyFishServings(profile);
@@ -90,7 +90,7 @@ function selectMeal(
 
   const menuMeal = isPlanned ? findMenuMeal(target, input) : undefined;
   const candidates = [findChosenMeal(target, menuMeal, input), menuMeal];
-  const allowedMeal = candidates.find((meal) => meal && isAllowed(meal, selectedMeals, input));
+  const allowedMeal = candidates.find((meal) => meal && isMealAllowed(meal, selectedMeals, input));
   return allowedMeal ?? (isPlanned ? findSubstituteMeal(target, input) : undefined);
 }
 
@@ -144,7 +144,7 @@ export function planDayMeals(day: Day, context: DayContext): DayMeals {
   const minKcal = isFullyPlanned ? getMinDailyKcal(profile) : 0;
   const meals = assignServings(addSideMeals(mainMeals, minKcal, input), minKcal, input);
   return {
-    meals: [...meals.filter((meal) => !isSkipped(meal, input)), ...input.eatenMeals.filter(isExtraMeal)],
+    meals: [...meals.filter((meal) => !isMealSkipped(meal, input)), ...input.eatenMeals.filter(isExtraMeal)],
     emptyMealSlots: listEmptySlots(meals, input),
   };
 }

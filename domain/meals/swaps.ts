@@ -34,7 +34,7 @@ function getSwapScope(member: Member, date: DateKey, { id }: MealTarget, catalog
   return { date, replacedMeal: replaced?.item, leftovers, otherMeals: others.map(({ item }) => item) };
 }
 
-function findRefusal(
+function findSwapRefusal(
   recipe: Recipe,
   scope: SwapScope,
   profile: PlanProfile,
@@ -58,7 +58,12 @@ export function findMealRefusal(
   recipe: Recipe,
   catalog: Catalog,
 ): MealRefusal | null {
-  return findRefusal(recipe, getSwapScope(member, date, target, catalog), member.summary.profile, catalog);
+  return findSwapRefusal(
+    recipe,
+    getSwapScope(member, date, target, catalog),
+    member.summary.profile,
+    catalog,
+  );
 }
 
 /** Every other recipe of the course that can be planned at `target` on `date`, best for her week first. */
@@ -77,6 +82,6 @@ export function listSwapRecipes(
     weekRecipes: listUnique(scope.otherMeals.flatMap(({ refId }) => catalog.recipes.find(refId) ?? [])),
   };
   return rankRecipes(request, { catalog, profile, joinedDate, weekStart: getWeekStart(date) }).filter(
-    (recipe) => recipe.id !== scope.replacedMeal?.refId && !findRefusal(recipe, scope, profile, catalog),
+    (recipe) => recipe.id !== scope.replacedMeal?.refId && !findSwapRefusal(recipe, scope, profile, catalog),
   );
 }

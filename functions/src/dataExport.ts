@@ -12,7 +12,7 @@ import {
 } from 'firebase-admin/firestore';
 
 import type { CallContext } from './callable';
-import { queryShared } from './community/publicCopies';
+import { querySharedDocuments } from './community/publicCopies';
 import type { ServerMediaStorage } from './mediaStorage';
 import { getReportsRef } from './moderation/reports';
 import { getAccountRef, readCallerAccount } from './store/accounts';
@@ -54,7 +54,7 @@ async function readThreads(userId: string): Promise<DocumentSnapshot[]> {
 }
 
 async function readInvitations(userId: string): Promise<DocumentSnapshot[]> {
-  const invitations = await readMatches(queryShared('invitations', userId));
+  const invitations = await readMatches(querySharedDocuments('invitations', userId));
   const presences = await Promise.all(invitations.map(({ id }) => getWorkoutPresenceRef(id, userId).get()));
   return [...invitations, ...presences];
 }

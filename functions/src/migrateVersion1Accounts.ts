@@ -19,7 +19,7 @@ async function deletePeerRow(transaction: Transaction, userId: string): Promise<
 }
 
 /** Also stores her account in the current format, which takes it out of the sweep's query. */
-async function rewriteRows(
+async function migrateAccount(
   transaction: Transaction,
   userId: string,
   catalog: Catalog,
@@ -57,7 +57,7 @@ export async function migrateVersion1Accounts(now: number): Promise<void> {
   for (const { id } of accounts.docs) {
     try {
       await firestore.runTransaction((transaction) => deletePeerRow(transaction, id));
-      await firestore.runTransaction((transaction) => rewriteRows(transaction, id, catalog, now));
+      await firestore.runTransaction((transaction) => migrateAccount(transaction, id, catalog, now));
     } catch (error) {
       logger.error(`migrateVersion1Accounts failed for user ${id}`, error);
     }

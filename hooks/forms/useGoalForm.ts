@@ -20,7 +20,7 @@ export function useGoalForm(subject: GoalSubject) {
   const form = useSchemaForm(schema, getGoalFormTexts(draft, subject.kind, units));
   const settings = schema.safeParse(useWatch({ control: form.control })).data;
 
-  function applyNearest(violation: GoalViolation): void {
+  function applyNearestValidValue(violation: GoalViolation): void {
     if ('nearestDate' in violation) form.setValue('targetDate', violation.nearestDate, { shouldDirty: true });
     if ('nearestValue' in violation) {
       const text = getGoalValueText(violation.nearestValue, subject.kind, units);
@@ -33,6 +33,6 @@ export function useGoalForm(subject: GoalSubject) {
     draft,
     settings,
     violation: settings && findGoalViolation(settings, today, units),
-    applyNearest,
+    applyNearestValidValue,
   };
 }

@@ -9,7 +9,7 @@ import { decodeSnapshot } from '../store/snapshots';
 
 const MAX_ROWS_PER_SWEEP = 5_000;
 
-export function queryShared(collection: 'connections' | 'threads' | 'invitations', userId: string) {
+export function querySharedDocuments(collection: 'connections' | 'threads' | 'invitations', userId: string) {
   return getFirestore().collection(collection).where('memberIds', 'array-contains', userId);
 }
 
@@ -40,8 +40,8 @@ export async function writePersonCopies(
   now: number,
 ): Promise<void> {
   const [connections, threads, invitations] = await Promise.all([
-    transaction.get(queryShared('connections', userId)),
-    transaction.get(queryShared('threads', userId)),
+    transaction.get(querySharedDocuments('connections', userId)),
+    transaction.get(querySharedDocuments('threads', userId)),
     readOpenInvitations(transaction, userId, now),
   ]);
   const openConnections = connections.docs.filter((snapshot) =>

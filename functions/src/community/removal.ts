@@ -1,7 +1,7 @@
 import { CLOSED_THREAD_FIELDS } from '@/domain/community/threads';
 import { FieldValue, getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
 
-import { queryShared, writePublicRows } from './publicCopies';
+import { querySharedDocuments, writePublicRows } from './publicCopies';
 import { getReportsRef } from '../moderation/reports';
 import { deleteInvitations, readOpenInvitations } from '../store/invitations';
 import { readSummary } from '../store/members';
@@ -15,8 +15,8 @@ export async function hideFromCommunity(
 ): Promise<void> {
   const [summary, connections, threads, invitations] = await Promise.all([
     readSummary(transaction, userId),
-    transaction.get(queryShared('connections', userId)),
-    transaction.get(queryShared('threads', userId)),
+    transaction.get(querySharedDocuments('connections', userId)),
+    transaction.get(querySharedDocuments('threads', userId)),
     readOpenInvitations(transaction, userId, now),
   ]);
   deleteInvitations(transaction, invitations);
@@ -35,13 +35,13 @@ async function updateMatches(query: Query, changes: object): Promise<void> {
 
 export async function purgeFromCommunity(userId: string): Promise<void> {
   const firestore = getFirestore();
-  for (const { id, ref } of (await queryShared('threads', userId).get()).docs) {
+  for (const { id, ref } of (await querySharedDocuments('threads', userId).get()).docs) {
     // The thread goes last, since it is how an interrupted purge finds the rest.
     await deleteMatches(firestore.collection('readMarkers').where('threadId', '==', id));
     await firestore.recursiveDelete(ref.collection('messages'));
     await ref.delete();
   }
-  for (const { ref } of (await queryShared('invitations', userId).get()).docs) {
+  for (const { ref } of (await querySharedDocuments('invitations', userId).get()).docs) {
     await firestore.recursiveDelete(ref.collection('workoutPresence'));
     await ref.delete();
   }

@@ -4,7 +4,7 @@ import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import type { CallContext } from '../callable';
 import { createRefusal } from '../refusal';
-import { queryShared } from './publicCopies';
+import { querySharedDocuments } from './publicCopies';
 import { getAccountRef, readCallerAccount } from '../store/accounts';
 import {
   countUnreadMessages,
@@ -50,7 +50,7 @@ export async function backfillUnreadCounts(_request: unknown, { caller }: CallCo
   const account = await firestore.runTransaction((transaction) => readCallerAccount(transaction, caller.id));
   if (!account || account.hasUnreadCounts) return null;
 
-  for (const { id: threadId } of (await queryShared('threads', caller.id).select().get()).docs) {
+  for (const { id: threadId } of (await querySharedDocuments('threads', caller.id).select().get()).docs) {
     await firestore.runTransaction(async (transaction) => {
       const [thread, sequence] = await Promise.all([
         readThread(transaction, threadId),

@@ -3,7 +3,7 @@ import type { Person } from '@/domain/community/publicRows';
 import { PLACEHOLDER_NAME } from '@/domain/moderation/publicName';
 import { FieldPath, getFirestore } from 'firebase-admin/firestore';
 
-import { queryShared, writePublicRows } from '../community/publicCopies';
+import { querySharedDocuments, writePublicRows } from '../community/publicCopies';
 import { readAccount } from '../store/accounts';
 import { readMember, writeMember } from '../store/members';
 import { writeRosterEntry } from '../store/roster';
@@ -19,9 +19,9 @@ export function resetPersonField(userId: string, field: keyof Person): Promise<v
     const [account, loaded, connections, threads, invitations] = await Promise.all([
       readAccount(transaction, userId),
       readMember(transaction, userId, [], ''),
-      transaction.get(queryShared('connections', userId)),
-      transaction.get(queryShared('threads', userId)),
-      transaction.get(queryShared('invitations', userId)),
+      transaction.get(querySharedDocuments('connections', userId)),
+      transaction.get(querySharedDocuments('threads', userId)),
+      transaction.get(querySharedDocuments('invitations', userId)),
     ]);
     if (!loaded.member || !account || account.deletedAt) return;
 

@@ -13,7 +13,7 @@ import { GoalActions } from './GoalActions';
 import { describeGoal, getSuspensionContext } from './goalText';
 
 /** A suspended or resumable goal. Only her coach is shown its target. */
-export function GoalHoldCard({ progress }: { progress: GoalProgress }) {
+export function SuspendedGoalCard({ progress }: { progress: GoalProgress }) {
   const message = useMember(({ actor, summary, profile, today, catalog }) => {
     if (actor === 'coach') return describeGoal(progress.goal, profile.units, catalog);
     if (progress.status === 'suspended') return t('goal.suspended', getSuspensionContext(summary));
