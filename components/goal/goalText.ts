@@ -12,7 +12,7 @@ import type { Units } from '@/domain/progress/measures';
 import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
 
-export function formatGoalValue(value: number, kind: GoalKind, units: Units): string {
+function formatGoalValue(value: number, kind: GoalKind, units: Units): string {
   if (kind === 'workouts') return t('goal.workoutCount', { count: value });
   return kind === 'lift' ? formatWeight(value, units) : formatMeasure(value, kind, units);
 }

@@ -13,7 +13,7 @@ export interface MovePreferences {
 }
 
 /** The replacements that she chose for every workout. */
-export function getPermanentReplacements({ moveReplacements }: Summary): ChosenReplacements {
+function getPermanentReplacements({ moveReplacements }: Summary): ChosenReplacements {
   return Object.fromEntries(
     moveReplacements.flatMap(({ id, replacementId }) => (replacementId ? [[id, replacementId]] : [])),
   );

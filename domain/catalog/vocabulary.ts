@@ -161,7 +161,6 @@ export const RECIPE_DIETS = ['vegetarian', 'vegan', 'highProtein', 'glutenFree']
 export type RecipeDiet = (typeof RECIPE_DIETS)[number];
 
 export const DIETS = ['none', ...RECIPE_DIETS] as const;
-export type Diet = (typeof DIETS)[number];
 
 export const MEAL_SLOTS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export type MealSlot = (typeof MEAL_SLOTS)[number];

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { instantSchema } from '../validation';
 
 /** The version of the consent statement and the terms. Raising it asks every member again. */
-export const CONSENT_VERSION = 1;
+const CONSENT_VERSION = 1;
 
 /** Covers being 18 or over, the terms, and the use of her health data. */
 export const consentSchema = z.object({ version: z.number().int().min(1), givenAt: instantSchema }).strict();

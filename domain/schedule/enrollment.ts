@@ -126,7 +126,7 @@ export function getEnrollmentState(summary: Summary, date: DateKey): Enrollment[
   return isPausedOn(summary, date) ? 'paused' : 'active';
 }
 
-export function isWorkoutCompleted(enrollment: Enrollment, dayIndex: number): boolean {
+function isWorkoutCompleted(enrollment: Enrollment, dayIndex: number): boolean {
   return findById(enrollment.completedWorkouts, getWorkoutItemId(enrollment, dayIndex)) !== undefined;
 }
 

@@ -43,7 +43,7 @@ export function tickHabitOnDays(member, habitId, days) {
 }
 
 /** The payloads that keep the three habits as planned on `day`. She walks on Monday, Wednesday and Saturday. */
-export function listPlannedHabitPayloads(day) {
+function listPlannedHabitPayloads(day) {
   const weekdayIndex = day % 7;
   return [
     ...listWaterCountPayloads(day, 8),

@@ -10,7 +10,7 @@ import {
 // Valid MP4 containers whose packets hold a text label in place of coded media. Joining never decodes a
 // packet, so the labels show exactly which packets it copied.
 
-export const FIXTURE_SAMPLE_RATE = 32_000;
+const FIXTURE_SAMPLE_RATE = 32_000;
 export const FIXTURE_GLOBAL_GAIN = 100;
 
 /** The start of a mono AAC packet, which a fade rewrites. */

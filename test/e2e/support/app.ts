@@ -48,7 +48,7 @@ export async function expectStreak(page, dayCount) {
   ).toBeVisible();
 }
 
-export async function skipAllMoves(page) {
+async function skipAllMoves(page) {
   const progressText = await getText(page, /Move \d+ of \d+/).textContent();
   const moveCount = Number(/of (\d+)/.exec(progressText)[1]);
   await getButton(page, 'Pause').click();
