@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { getHabitSettings, getHabitTitle } from '@/domain/habits/memberHabits';
 import { habitSettingsSchema, type HabitSettings } from '@/domain/habits/settings';
-import type { MemberHabit } from '@/domain/member/types';
+import type { MemberHabit } from '@/domain/habits/types';
 import { useMember } from '@/hooks/member/useMember';
 
 import { HabitFormSheet } from './HabitFormSheet';

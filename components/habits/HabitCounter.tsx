@@ -7,7 +7,7 @@ import type { DateKey } from '@/domain/dates';
 import { getHabitProgress } from '@/domain/habits/dayProgress';
 import { getHabitTitle } from '@/domain/habits/memberHabits';
 import type { CountGoal } from '@/domain/habits/settings';
-import type { MemberHabit } from '@/domain/member/types';
+import type { MemberHabit } from '@/domain/habits/types';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';

@@ -13,7 +13,7 @@ import { getHabitDayStatus, listStrengthTrend } from '@/domain/habits/insights';
 import { isBeforeAdoption } from '@/domain/habits/memberHabits';
 import { getHabitRuns } from '@/domain/habits/runs';
 import { getHabitPercent } from '@/domain/habits/strength';
-import type { MemberHabit } from '@/domain/member/types';
+import type { MemberHabit } from '@/domain/habits/types';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 

@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { listOftenMissedWeekdays, listUsualWeekdays } from '@/domain/habits/insights';
 import { getHabitSettings } from '@/domain/habits/memberHabits';
 import type { Weekday } from '@/domain/member/trainingDays';
-import type { MemberHabit } from '@/domain/member/types';
+import type { MemberHabit } from '@/domain/habits/types';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import type { MemberState } from '@/stores/memberState.store';

@@ -9,7 +9,7 @@ import { Section } from '@/components/ui/layout/Section';
 import { getHabitSettings } from '@/domain/habits/memberHabits';
 import { habitPlanSchema, type HabitPlan } from '@/domain/habits/plan';
 import type { HabitGoal } from '@/domain/habits/settings';
-import type { MemberHabit } from '@/domain/member/types';
+import type { MemberHabit } from '@/domain/habits/types';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';

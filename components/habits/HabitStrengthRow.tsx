@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/layout/List';
 import { getHabitStage } from '@/domain/habits/insights';
 import { getHabitSettings, getHabitTitle } from '@/domain/habits/memberHabits';
 import { getHabitPercent } from '@/domain/habits/strength';
-import type { MemberHabit } from '@/domain/member/types';
+import type { MemberHabit } from '@/domain/habits/types';
 import { useMember } from '@/hooks/member/useMember';
 import { joinDetails } from '@/locales/format';
 

@@ -1,5 +1,6 @@
 import { compareStrings } from '../collections';
-import type { DayFacts, MeditationLog } from '../member/types';
+import type { DayFacts } from '../member/types';
+import type { MeditationLog } from './types';
 
 /** Those of `logs` that are not removed, earliest first. */
 function listKeptLogs(facts: DayFacts, logs: MeditationLog[]): MeditationLog[] {

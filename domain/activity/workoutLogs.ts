@@ -6,7 +6,8 @@ import { saveDay } from './saveDay';
 import { applyConfirmedStart, isDeclinedMatch, markPendingMatches } from './watchMatches';
 import { listMerges } from './watchMerge';
 import { getActiveMs } from '../health/activeDuration';
-import type { Day, DayFacts, Member, WatchRecord, WorkoutLog } from '../member/types';
+import type { Day, DayFacts, Member } from '../member/types';
+import type { WatchRecord, WorkoutLog } from './types';
 
 /** A merge can cross midnight, so a change reaches the adjacent dates, which depend on theirs in turn. */
 const MERGE_RADIUS_DAYS = 2;

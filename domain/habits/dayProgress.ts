@@ -1,7 +1,9 @@
 import { sortByStamp } from '../actions/stamp';
 import { MAX_HABIT_TARGET } from '../limits';
 import { getHabitSettings } from './memberHabits';
-import type { CountChange, Day, MemberHabit, Tick } from '../member/types';
+import type { Day } from '../member/types';
+import type { MemberHabit } from './types';
+import type { CountChange, Tick } from '../activity/types';
 import { getHabitItemId } from '../schedule/items';
 
 interface HabitProgress {

@@ -10,7 +10,8 @@ import {
   type HabitDay,
   type HabitWeek,
 } from './weeks';
-import type { Day, MemberHabit, ScheduleItem, Summary } from '../member/types';
+import type { Day, ScheduleItem, Summary } from '../member/types';
+import type { MemberHabit } from './types';
 import { getHabitItemId } from '../schedule/items';
 
 // A day stores an item for every adopted habit. Whether one is due depends on the rest of the week, so it is derived.

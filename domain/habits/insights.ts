@@ -15,7 +15,8 @@ import { getHabitPercent, listHabitStrengths, toPercent } from './strength';
 import { countTicks, isScheduledDay, listHabitWeeks, type HabitDay } from './weeks';
 import { getHistoryIndex } from '../member/history';
 import { WEEKDAYS, type Weekday } from '../member/trainingDays';
-import type { MemberHabit, Summary } from '../member/types';
+import type { Summary } from '../member/types';
+import type { MemberHabit } from './types';
 import type { TrendPoint } from '../trend';
 
 /** Each stage spans 20 percentage points. */

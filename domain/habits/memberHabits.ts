@@ -4,7 +4,8 @@ import { compareStrings, findById, rankByScore, removeById, upsertById } from '.
 import type { DateKey } from '../dates';
 import { DEFAULT_HABIT_SETTINGS, type HabitSettings } from './settings';
 import { addToggleEvent, isToggledOn, type ToggleEvent } from '../member/toggles';
-import type { HabitEdit, MemberHabit, Summary } from '../member/types';
+import type { Summary } from '../member/types';
+import type { HabitEdit, MemberHabit } from './types';
 
 export const STARTING_HABIT_COUNT = 2;
 

@@ -6,7 +6,8 @@ import { getHabitSettings, listActiveHabits } from './memberHabits';
 import { getHabitPercent } from './strength';
 import { listAdoptedSteps, listHabitWeeks } from './weeks';
 import { getHistoryIndex } from '../member/history';
-import type { MemberHabit, Summary } from '../member/types';
+import type { Summary } from '../member/types';
+import type { MemberHabit } from './types';
 import { findPeriodKind } from '../periods/periodPlan';
 
 export function hasTwoMinuteVersion(habit: MemberHabit, date: DateKey): boolean {

@@ -2,7 +2,8 @@ import type { DateKey } from '../dates';
 import { getHabitSettings } from './memberHabits';
 import { countMissingTicks, listWeeksSinceFirstTick, listWeekSteps, type HabitWeek } from './weeks';
 import { getHistoryIndex } from '../member/history';
-import type { MemberHabit, Summary } from '../member/types';
+import type { Summary } from '../member/types';
+import type { MemberHabit } from './types';
 
 interface HabitRuns {
   current: number;

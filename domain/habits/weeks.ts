@@ -4,7 +4,8 @@ import { countDueDaysPerWeek, DEFAULT_HABIT_SETTINGS, type HabitSchedule } from 
 import { createExcusedDayPredicate, getHistoryIndex } from '../member/history';
 import { isInRanges, listOnRanges } from '../member/toggles';
 import { countDaysUntil, getWeekdayAt, WEEKDAYS, type Weekday } from '../member/trainingDays';
-import type { MemberHabit, Summary } from '../member/types';
+import type { Summary } from '../member/types';
+import type { MemberHabit } from './types';
 
 export interface HabitDay {
   historyIndex: number;

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../dates';
-import type { WatchRecord } from '../member/types';
+import type { WatchRecord } from '../activity/types';
 
 type RecordTimes = Pick<WatchRecord, 'startedAt' | 'endedAt' | 'pausedSeconds'>;
 

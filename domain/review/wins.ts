@@ -1,6 +1,6 @@
 import { WEEKLY_MINUTES_GUIDELINE, type WeeklyReview } from './weeklyReview';
 import { rankByScore } from '../collections';
-import type { MemberHabit } from '../member/types';
+import type { MemberHabit } from '../habits/types';
 
 const MAX_WIN_COUNT = 3;
 /** The `weightedDayCount`, out of 7, from which a habit with a miss is still a win. */
