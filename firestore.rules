@@ -145,8 +145,9 @@ service cloud.firestore {
 
         // `finished` is final, so that a late heartbeat or her second phone cannot undo it.
         function isValidPresence(presence) {
-          return presence.keys().hasOnly(['status', 'updatedAt'])
+          return presence.keys().hasOnly(['status', 'hasOverlapped', 'updatedAt'])
             && presence.status in ['training', 'paused', 'left', 'finished']
+            && presence.get('hasOverlapped', false) is bool
             && presence.updatedAt == request.time
             && (resource == null || resource.data.status != 'finished');
         }

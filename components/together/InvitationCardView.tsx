@@ -13,7 +13,7 @@ import { isStyleHidden } from '@/domain/pregnancy/gentlePlan';
 import type { Invitation } from '@/domain/together/invitations';
 import { getInvitationStatus } from '@/domain/together/invitationStatus';
 import { useMember } from '@/hooks/member/useMember';
-import { usePresenceStatus } from '@/hooks/together/useWorkoutPresence';
+import { useHasSessionOverlap, usePresenceStatus } from '@/hooks/together/useWorkoutPresence';
 import { t } from '@/locales';
 import { formatInstant } from '@/locales/format';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
@@ -51,8 +51,9 @@ export default function InvitationCardView({ invitation }: { invitation: Invitat
   const partner = getInvitationPartner(invitation, userId);
   const ownStatus = usePresenceStatus(invitation.id, userId);
   const partnerStatus = usePresenceStatus(invitation.id, partner.id);
+  const hasOverlapped = useHasSessionOverlap(invitation.id);
   const status = useDeviceStore(({ at }) =>
-    getInvitationStatus(invitation, { userId, ownStatus, partnerStatus }, at),
+    getInvitationStatus(invitation, { userId, ownStatus, partnerStatus, hasOverlapped }, at),
   );
 
   return (

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import { PersonAvatar } from '@/components/photos/PersonAvatar';
 import { Card } from '@/components/ui/layout/Card';
 import { ListRow } from '@/components/ui/layout/List';
+import { findById } from '@/domain/collections';
 import { isParticipant, selectInvitationPerPartner, type Invitation } from '@/domain/together/invitations';
 import { getShownStatus } from '@/domain/together/presence';
 import { useResolvedProfile } from '@/hooks/member/useResolvedProfile';
 import { useInvitation } from '@/hooks/together/useInvitations';
-import { usePresenceStatus } from '@/hooks/together/useWorkoutPresence';
+import { useHasSessionOverlap, usePresenceStatus } from '@/hooks/together/useWorkoutPresence';
 import { t } from '@/locales';
 import { selectUserId, useAuthStore } from '@/stores/auth.store';
 import { useDeviceStore } from '@/stores/device.store';
@@ -22,10 +23,14 @@ function PartnerSummary({ joinedInvitation }: { joinedInvitation: Invitation }) 
   const partner = getInvitationPartner(joinedInvitation, userId);
   const invitation = useInvitation(joinedInvitation.id);
   const status = usePresenceStatus(joinedInvitation.id, partner.id);
+  const hasPublishedOverlap = useHasSessionOverlap(joinedInvitation.id);
+  const hasRecordedOverlap = participationsStore.useStore(
+    ({ value }) => findById(value, joinedInvitation.id)?.hasOverlapped,
+  );
   const isClosed = invitation === null || (invitation !== undefined && !isParticipant(invitation, userId));
   if (isClosed || !status) return null;
 
-  const isTogether = status === 'training' || status === 'paused' || status === 'finished';
+  const isTogether = hasPublishedOverlap || hasRecordedOverlap;
   return (
     <Card role="status" aria-live="polite">
       <ListRow

@@ -5,17 +5,18 @@ interface Viewer {
   userId: string;
   ownStatus?: PartnerStatus;
   partnerStatus?: PartnerStatus;
+  hasOverlapped: boolean;
 }
 
 /** What a thread says of `invitation`. Null while it is accepted and not begun, or awaits the viewer's answer. */
 export function getInvitationStatus(
   invitation: Invitation,
-  { userId, ownStatus, partnerStatus = 'notStarted' }: Viewer,
+  { userId, ownStatus, partnerStatus = 'notStarted', hasOverlapped }: Viewer,
   now: number,
 ) {
   const { state, fromId } = invitation;
   if (state === 'declined' || state === 'cancelled') return state;
-  if (ownStatus === 'finished') return partnerStatus === 'finished' ? 'together' : 'finished';
+  if (ownStatus === 'finished') return hasOverlapped ? 'together' : 'finished';
   if (!isInvitationOpen(invitation, now)) return 'expired';
   if (partnerStatus === 'finished') return 'partnerFinished';
   if (partnerStatus !== 'notStarted') return 'partnerStarted';

@@ -81,9 +81,22 @@ it('ranks an invitation that she can start above one that she must answer', () =
 });
 
 it.each([
-  ['finished', 'finished', 'together'],
+  ['finished', 'finished', 'finished'],
   ['finished', 'left', 'finished'],
   ['notStarted', 'notStarted', 'expired'],
-])('a day later, with her %s and her partner %s, has the status %s', (ownStatus, partnerStatus, status) => {
-  expect(getInvitationStatus(accepted, { userId: 'sender', ownStatus, partnerStatus }, DAY_MS)).toBe(status);
-});
+])(
+  'a day later, with her %s and her partner %s without an overlap, has the status %s',
+  (ownStatus, partnerStatus, status) => {
+    expect(getInvitationStatus(accepted, { userId: 'sender', ownStatus, partnerStatus }, DAY_MS)).toBe(
+      status,
+    );
+  },
+);
+
+it.each(['finished', 'left', 'stale'])(
+  'after an overlap, with her partner %s, has the status together',
+  (partnerStatus) => {
+    const viewer = { userId: 'sender', ownStatus: 'finished', partnerStatus, hasOverlapped: true };
+    expect(getInvitationStatus(accepted, viewer, DAY_MS)).toBe('together');
+  },
+);

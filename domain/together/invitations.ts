@@ -68,6 +68,11 @@ export function canStartInvitation(invitation: Invitation, userId: string, now: 
   );
 }
 
+/** True if `userId` has not answered `invitation`, and its sender can already be doing the workout. */
+export function isAnswerOverdue(invitation: Invitation, userId: string, now: number): boolean {
+  return !isParticipant(invitation, userId) && canStartInvitation(invitation, invitation.fromId, now);
+}
+
 /** `userId` must be one of the invitation's members. */
 export function listAllowedAnswers(invitation: Invitation, userId: string, now: number): InvitationAnswer[] {
   if (!isInvitationOpen(invitation, now)) return [];

@@ -1,4 +1,4 @@
-import { getPartnerStatus, getShownStatus } from './presence';
+import { getPartnerStatus, getShownStatus, hasSessionOverlap } from './presence';
 import { HOUR_MS, SECOND_MS } from '../dates';
 
 /** The viewer's device clock is an hour ahead of the server's. */
@@ -36,4 +36,13 @@ it.each([
   ['finished', 'finished'],
 ])('while the viewer is offline, shows %s as %s', (lastStatus, shownStatus) => {
   expect(getShownStatus(lastStatus, false)).toBe(shownStatus);
+});
+
+it.each([
+  [true, 'a recent heartbeat', { status: 'paused', updatedAt: -65 * SECOND_MS }],
+  [false, 'a stale heartbeat', { status: 'training', updatedAt: -90 * SECOND_MS }],
+  [false, 'an earlier finish', { status: 'finished', updatedAt: -SECOND_MS }],
+  [true, 'a recorded overlap', { status: 'left', hasOverlapped: true, updatedAt: -HOUR_MS }],
+])('hasSessionOverlap is %s for a partner with %s', (expected, _description, partner) => {
+  expect(hasSessionOverlap([partner, { status: 'training', updatedAt: 0 }])).toBe(expected);
 });

@@ -9,10 +9,15 @@ const STALE_AFTER_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
 export type PresenceStatus = 'training' | 'paused' | 'left' | 'finished';
 export type PartnerStatus = PresenceStatus | 'notStarted' | 'stale';
 
-/** Stored at `invitations/{invitationId}/workoutPresence/{id}`, by the member with that `id`. */
-export interface WorkoutPresence {
-  id: string;
+export interface PresenceUpdate {
   status: PresenceStatus;
+  /** True once her phone has seen both members' players open at the same time. */
+  hasOverlapped: boolean;
+}
+
+/** Stored at `invitations/{invitationId}/workoutPresence/{id}`, by the member with that `id`. */
+export interface WorkoutPresence extends PresenceUpdate {
+  id: string;
   /** The server's time of the write. */
   updatedAt: number;
 }
@@ -39,6 +44,14 @@ export function getPartnerStatus(
   const latestWriteAt = Math.max(...presences.map(({ updatedAt }) => updatedAt));
   const serverNow = latestWriteAt + Math.max(0, deviceNow - receivedAt);
   return serverNow - partner.updatedAt > STALE_AFTER_MS ? 'stale' : partner.status;
+}
+
+/** True if both members' players are open with a recent heartbeat, or if either has recorded that they were. */
+export function hasSessionOverlap(presences: WorkoutPresence[]): boolean {
+  if (presences.some(({ hasOverlapped }) => hasOverlapped)) return true;
+  const [first, second] = presences.filter(({ status }) => status === 'training' || status === 'paused');
+  if (!first || !second) return false;
+  return Math.abs(first.updatedAt - second.updatedAt) <= STALE_AFTER_MS;
 }
 
 /** Offline, only a final status is still known. `lastStatus` is undefined until the server has answered. */

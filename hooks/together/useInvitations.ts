@@ -10,6 +10,7 @@ import { useDeviceStore } from '@/stores/device.store';
 import {
   cachedInvitationsStore,
   hasFinishedInvitation,
+  missedInvitationIdsStore,
   participationsStore,
   reportPendingFinishes,
 } from '@/stores/invitations.store';
@@ -42,11 +43,14 @@ export function useInvitationSync(): void {
   }, [isBackendReady]);
 }
 
-/** Her open invitations, soonest first, except those that she has finished on this device. */
+/** Her open invitations, soonest first, except those that she has finished on this device, or missed and not accepted. */
 export function useOpenInvitations(): Invitation[] {
   const invitations = cachedInvitationsStore.useStore((state) => state.value);
   const participations = participationsStore.useStore((state) => state.value);
-  const unfinished = invitations.filter(({ id }) => !hasFinishedInvitation(participations, id));
+  const missedIds = missedInvitationIdsStore.useStore((state) => state.value);
+  const unfinished = invitations
+    .filter(({ id }) => !hasFinishedInvitation(participations, id))
+    .filter(({ id, state }) => state === 'accepted' || !missedIds.includes(id));
   return useDeviceStore(
     useShallow(({ at }) => unfinished.filter((invitation) => isInvitationOpen(invitation, at))),
   );

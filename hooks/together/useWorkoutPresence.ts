@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { isSessionForInvitation, type Invitation } from '@/domain/together/invitations';
 import {
   getPartnerStatus,
+  hasSessionOverlap,
   HEARTBEAT_INTERVAL_MS,
   type PartnerStatus,
   type PresenceSnapshot,
@@ -15,6 +16,7 @@ import {
   hasFinishedInvitation,
   participationsStore,
   publishPresence,
+  recordSessionOverlap,
   startParticipation,
 } from '@/stores/invitations.store';
 import { playerStore } from '@/stores/player.store';
@@ -46,6 +48,18 @@ export function useSessionInvitations(): Invitation[] {
   );
 }
 
+function usePresenceSnapshot(invitationId: string): PresenceSnapshot | undefined {
+  return useRemoteSubscription<PresenceSnapshot>(
+    ['workoutPresence', invitationId],
+    ({ together }, observer) => together.watchWorkoutPresence(invitationId, observer),
+  ).data;
+}
+
+/** False until the server has answered. */
+export function useHasSessionOverlap(invitationId: string): boolean {
+  return hasSessionOverlap(usePresenceSnapshot(invitationId)?.presences ?? []);
+}
+
 /** Publishes `status` at once and then as a heartbeat, and `left` on unmounting. */
 export function usePresenceHeartbeat(
   invitation: Invitation,
@@ -58,6 +72,11 @@ export function usePresenceHeartbeat(
   const recordStart = useEffectEvent(() => startParticipation(invitation, logId));
   // The summary selects among the stored copies by `state`.
   useEffect(() => recordStart(), [id, state]);
+
+  const hasOverlapped = useHasSessionOverlap(id);
+  useEffect(() => {
+    if (hasOverlapped) recordSessionOverlap(id);
+  }, [id, hasOverlapped]);
 
   useEffect(() => () => publishPresence(id, 'left'), [id]);
 
@@ -72,9 +91,6 @@ export function usePresenceHeartbeat(
 
 /** The live status of `memberId` in an invitation. Undefined until the server has answered. */
 export function usePresenceStatus(invitationId: string, memberId: string): PartnerStatus | undefined {
-  const { data: snapshot } = useRemoteSubscription<PresenceSnapshot>(
-    ['workoutPresence', invitationId],
-    ({ together }, observer) => together.watchWorkoutPresence(invitationId, observer),
-  );
+  const snapshot = usePresenceSnapshot(invitationId);
   return useDeviceStore(({ at }) => snapshot && getPartnerStatus(snapshot, memberId, at));
 }

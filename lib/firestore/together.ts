@@ -13,13 +13,12 @@ import {
 
 import type { SharedWeek } from '@/domain/community/sharedWeek';
 import { LATE_START_MS, OPEN_INVITATION_STATES, type Invitation } from '@/domain/together/invitations';
-import type { PresenceSnapshot, PresenceStatus } from '@/domain/together/presence';
+import type { PresenceSnapshot, PresenceUpdate } from '@/domain/together/presence';
 import type { Observer } from '@/types/observer';
 
 import { watchDocument, watchQuery } from './listeners';
 
-interface StoredPresence {
-  status: PresenceStatus;
+interface StoredPresence extends PresenceUpdate {
   /** Null while her own write is unconfirmed. */
   updatedAt: Timestamp | null;
 }
@@ -57,8 +56,8 @@ export function watchWorkoutPresence(invitationId: string, observer: Observer<Pr
   return watchQuery<StoredPresence>(getPresenceCollection(invitationId), {
     ...observer,
     next(documents) {
-      const presences = documents.flatMap(({ id, status, updatedAt }) =>
-        updatedAt ? { id, status, updatedAt: updatedAt.toMillis() } : [],
+      const presences = documents.flatMap(({ updatedAt, ...fields }) =>
+        updatedAt ? { ...fields, updatedAt: updatedAt.toMillis() } : [],
       );
       if (presences.length === documents.length) observer.next({ presences, receivedAt: Date.now() });
     },
@@ -69,7 +68,10 @@ export function watchWorkoutPresence(invitationId: string, observer: Observer<Pr
 export function writeWorkoutPresence(
   invitationId: string,
   userId: string,
-  status: PresenceStatus,
+  update: PresenceUpdate,
 ): Promise<void> {
-  return setDoc(doc(getPresenceCollection(invitationId), userId), { status, updatedAt: serverTimestamp() });
+  return setDoc(doc(getPresenceCollection(invitationId), userId), {
+    ...update,
+    updatedAt: serverTimestamp(),
+  });
 }

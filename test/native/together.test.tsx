@@ -27,7 +27,8 @@ const VIDEO_WORKOUT = findWorkout(({ format }) => format === 'video');
 const people = { friend: { displayName: 'Robin Friend', photoId: null } };
 
 const getUserId = () => useAuthStore.getState().user.id;
-const listWrittenStatuses = () => backend.together.writeWorkoutPresence.mock.calls.map((call) => call.at(-1));
+const listWrittenStatuses = () =>
+  backend.together.writeWorkoutPresence.mock.calls.map((call) => call.at(-1).status);
 
 function findWorkout(predicate) {
   return catalog.workouts.list().find(predicate);
@@ -98,12 +99,35 @@ async function finishVideoTogether() {
   return member;
 }
 
+async function finishVideoWhileFriendTrains() {
+  await startTogether(VIDEO_WORKOUT);
+  await emitFriendStatus('training');
+  await playToEnd(await loadVideo(VIDEO_WORKOUT));
+}
+
 describe('Today', () => {
   test('keeps an invitation after an offline restart', async () => {
     await launchWithInvitation({ state: 'pending' });
     await restartApp();
 
     expect(screen.getByText('Robin invited you')).toBeVisible();
+  });
+
+  test('removes an unanswered invitation once its sender has finished', async () => {
+    await launchWithInvitation({ state: 'pending' });
+    await advanceTime(SETTLE_MS);
+    expect(screen.getByText('Robin invited you')).toBeVisible();
+    await emitFriendStatus('finished');
+
+    expect(screen.queryByText('Robin invited you')).toBeNull();
+  });
+
+  test('keeps an accepted invitation after her partner has finished', async () => {
+    await launchWithInvitation();
+    await advanceTime(SETTLE_MS);
+    await emitFriendStatus('finished');
+
+    expect(screen.getByText('Robin has finished')).toBeVisible();
   });
 
   test('shows that her partner has started', async () => {
@@ -245,12 +269,36 @@ describe('finishing', () => {
     expect(listWrittenStatuses().filter((status) => status !== 'training')).toEqual(['finished']);
   });
 
-  test('says that they did it together once her partner finishes', async () => {
-    await finishVideoTogether();
-    expect(screen.queryByText(/did it together/)).toBeNull();
-    await emitFriendStatus('finished');
+  test.each([
+    ['finishes', 'finished', 0],
+    ['leaves', 'left', 0],
+    ['loses contact', 'training', 90],
+  ])('says that they did it together if her partner later %s', async (_event, status, ageSeconds) => {
+    await finishVideoWhileFriendTrains();
+    await emitFriendStatus(status, ageSeconds);
 
     expect(screen.getByText('You and Robin did it together')).toBeVisible();
+  });
+
+  test('does not say that they did it together if her partner starts afterwards', async () => {
+    await finishVideoTogether();
+    const presences = [
+      { id: getUserId(), status: 'finished', updatedAt: 0 },
+      { id: 'friend', status: 'training', updatedAt: SECOND_MS },
+    ];
+    await emitResult(backend.together.watchWorkoutPresence, { presences, receivedAt: Date.now() });
+
+    expect(screen.getByText('Robin is training')).toBeVisible();
+    expect(screen.getByText('Your workout counts in full')).toBeVisible();
+  });
+
+  test('publishes that their sessions overlapped', async () => {
+    await finishVideoWhileFriendTrains();
+
+    expect(backend.together.writeWorkoutPresence).toHaveBeenLastCalledWith('invitation', getUserId(), {
+      status: 'finished',
+      hasOverlapped: true,
+    });
   });
 
   test('is published again at the next launch if the server did not confirm it', async () => {

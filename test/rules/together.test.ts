@@ -105,11 +105,18 @@ describe('workout presence', () => {
     ]);
   });
 
+  it('accepts a boolean hasOverlapped', async () => {
+    expect(await listPresenceWriters('accepted', { hasOverlapped: true })).toEqual(memberIds);
+  });
+
   it('cannot change once finished', async () => {
     expect(await listPresenceWriters('finished')).toEqual(['otherMember']);
   });
 
-  it.each([{ moveId: 'squat' }, { status: 'Any text' }, { updatedAt: 1 }])('rejects %j', async (fields) => {
-    expect(await listPresenceWriters('accepted', fields)).toEqual([]);
-  });
+  it.each([{ moveId: 'squat' }, { status: 'Any text' }, { hasOverlapped: 'Any text' }, { updatedAt: 1 }])(
+    'rejects %j',
+    async (fields) => {
+      expect(await listPresenceWriters('accepted', fields)).toEqual([]);
+    },
+  );
 });
