@@ -10,7 +10,7 @@ import {
 } from '@/test/support/goalActions';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 
-import { findDelayedDate, getWeekGoalProgress } from './progress';
+import { findDelayedDate, getGoalProgress, getWeekGoalProgress } from './progress';
 
 let member;
 
@@ -106,6 +106,14 @@ describe('a lift goal', () => {
     logLift(member, 7, 8);
 
     expect(readProgress(member, 7)).toMatchObject({ value: 8, ratio: 0.25 });
+  });
+
+  it('decodes no set log of a year before its start', () => {
+    logLift(member, 7, 8);
+    const earlierYear = { year: '2020', versions: [], encodedSetLogs: 'invalid JSON' };
+    const state = { ...member.state, progress: { ...member.state.progress, 2020: earlierYear } };
+
+    expect(getGoalProgress(state, getDate(7)).value).toBe(8);
   });
 
   it('is reached by a set at the target weight', () => {

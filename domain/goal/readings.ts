@@ -28,12 +28,10 @@ function listWorkoutTotals(summary: Summary, fromDate: DateKey): TrendPoint[] {
 
 /** The heaviest weight of each session of the move. */
 function listLiftedWeights({ progress }: Member, moveId: string, fromDate: DateKey): TrendPoint[] {
-  return listMoveSessions(progress, moveId)
-    .filter(({ date }) => date >= fromDate)
-    .map(({ date, sets }) => ({
-      epochDay: toEpochDay(date),
-      value: Math.max(...sets.map(({ weightKg }) => weightKg ?? 0)),
-    }));
+  return listMoveSessions(progress, moveId, fromDate).map(({ date, sets }) => ({
+    epochDay: toEpochDay(date),
+    value: Math.max(...sets.map(({ weightKg }) => weightKg ?? 0)),
+  }));
 }
 
 function listReadingsFrom(member: Member, subject: GoalSubject, fromDate: DateKey): TrendPoint[] {

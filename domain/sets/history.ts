@@ -6,20 +6,19 @@ import { hasSets, mergeParts, mergePartsByLogId } from './mergeParts';
 import type { MoveSession, SetLog, SetLogPart } from './types';
 import type { Day, Member } from '../member/types';
 import { memoizeByIdentity } from '../memoize';
+import { getYear } from '../progress/entries';
+import type { ProgressYear } from '../progress/types';
 
 type Progress = Member['progress'];
 
-interface SetHistory {
+interface YearSetHistory {
   parts: SetLogPart[];
   setLogs: SetLog[];
   sessionsByMoveId: Map<string, MoveSession[]>;
 }
 
-function buildSetHistory(progress: Progress): SetHistory {
-  const parts = Object.values(progress)
-    .sort((first, second) => compareStrings(first.year, second.year))
-    .flatMap(({ encodedSetLogs }) => decodeSetLogs(encodedSetLogs))
-    .filter(hasSets);
+function buildYearHistory({ encodedSetLogs }: ProgressYear): YearSetHistory {
+  const parts = decodeSetLogs(encodedSetLogs).filter(hasSets);
   const setLogs = mergePartsByLogId(parts);
 
   const sessions = setLogs.flatMap(({ id, workoutId, date, startedAt, moves }) =>
@@ -28,16 +27,27 @@ function buildSetHistory(progress: Progress): SetHistory {
   return { parts, setLogs, sessionsByMoveId: groupByKey(sessions, ({ moveId }) => moveId) };
 }
 
-const getSetHistory = memoizeByIdentity(buildSetHistory);
+/** Cached for each year, so that a save causes only its own year to be decoded again. */
+const getYearHistory = memoizeByIdentity(buildYearHistory);
 
-/** Her set logs that have sets, oldest first. */
-export function listSetLogs(progress: Progress): SetLog[] {
-  return getSetHistory(progress).setLogs;
+/** Oldest first. No year before that of `fromDate` is decoded. */
+function listYearHistories(progress: Progress, fromDate: DateKey = ''): YearSetHistory[] {
+  return Object.values(progress)
+    .filter(({ year }) => year >= getYear(fromDate))
+    .sort((first, second) => compareStrings(first.year, second.year))
+    .map(getYearHistory);
 }
 
-/** Oldest first. */
-export function listMoveSessions(progress: Progress, moveId: string): MoveSession[] {
-  return getSetHistory(progress).sessionsByMoveId.get(moveId) ?? [];
+/** Her set logs that have sets, oldest first. */
+export const listSetLogs = memoizeByIdentity((progress: Progress): SetLog[] =>
+  listYearHistories(progress).flatMap(({ setLogs }) => setLogs),
+);
+
+/** Oldest first, from `fromDate` inclusive if that is given. */
+export function listMoveSessions(progress: Progress, moveId: string, fromDate: DateKey = ''): MoveSession[] {
+  return listYearHistories(progress, fromDate)
+    .flatMap(({ sessionsByMoveId }) => sessionsByMoveId.get(moveId) ?? [])
+    .filter(({ date }) => date >= fromDate);
 }
 
 /** `logId`, then the ids of the attempts that its log stands for. */
@@ -48,7 +58,9 @@ function listRepresentedLogIds(day: Day | undefined, logId: string): string[] {
 /** The sets of workout log `logId`, including those of the shorter attempts that it stands for. */
 export function findSetLog(member: Member, date: DateKey, logId: string): SetLog | undefined {
   const logIds = listRepresentedLogIds(member.days[date], logId);
-  const parts = getSetHistory(member.progress).parts.filter((part) => logIds.includes(part.logId));
+  const parts = listYearHistories(member.progress)
+    .flatMap((history) => history.parts)
+    .filter((part) => logIds.includes(part.logId));
   return parts.length > 0 ? mergeParts(parts) : undefined;
 }
 
