@@ -1,12 +1,12 @@
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
 import { Section } from '@/components/ui/layout/Section';
 import { countMealServings, type CookedMeal } from '@/domain/meals/cooking';
-import type { MealItem } from '@/domain/member/types';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatDate } from '@/locales/format';
 
 import { formatServings } from './amountText';
+import type { MealProps } from './MealRow';
 import { getMealLabel } from './mealText';
 
 function getMealTextValues({ date, item }: Pick<CookedMeal, 'date' | 'item'>) {
@@ -14,9 +14,9 @@ function getMealTextValues({ date, item }: Pick<CookedMeal, 'date' | 'item'>) {
 }
 
 /** How the servings of `cookedMeal` are divided. `item` is that meal or one of its leftovers. */
-export function BatchSummary({ item, cookedMeal }: { item: MealItem; cookedMeal: CookedMeal }) {
+export function BatchSummary({ date, item, cookedMeal }: MealProps & { cookedMeal: CookedMeal }) {
   const profile = useMember((state) => state.profile);
-  const isLeftover = item.leftoverOf !== null;
+  const isLeftover = date !== cookedMeal.date;
   const keptMeals = isLeftover ? [] : cookedMeal.leftovers;
   const othersServings = countMealServings(item, profile) - item.servings;
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Tag } from '@/components/ui/display/Tag';
 import { ListRow } from '@/components/ui/layout/List';
 import type { DateKey } from '@/domain/dates';
+import { findCookedMeal } from '@/domain/meals/cooking';
 import type { MealItem } from '@/domain/member/types';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
@@ -28,7 +29,11 @@ interface MealRowProps extends MealProps {
 export function MealRow({ date, item, isNext, trailing, children }: MealRowProps) {
   const recipe = useMember(({ catalog }) => catalog.recipes.find(item.refId));
   const canOpenRecipe = useMember(({ actor }) => actor === 'member');
-  const details = describeMeal(item, recipe);
+  const isCookedOnDate = useMember(
+    ({ member, catalog }) =>
+      item.leftoverOf !== null && findCookedMeal(member, date, item.id, catalog)?.date === date,
+  );
+  const details = describeMeal(item, recipe, isCookedOnDate);
 
   function openRecipe(): void {
     router.push({ pathname: '/recipes/[id]', params: { id: item.refId, date, itemId: item.id } });

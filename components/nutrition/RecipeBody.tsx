@@ -1,23 +1,23 @@
 import Clock from 'lucide-react-native/icons/clock';
-import Info from 'lucide-react-native/icons/info';
 import Moon from 'lucide-react-native/icons/moon';
 import { View } from 'react-native';
 
 import { Tag } from '@/components/ui/display/Tag';
 import { Text } from '@/components/ui/display/Text';
-import { Notice } from '@/components/ui/feedback/Notice';
 import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { Section } from '@/components/ui/layout/Section';
 import type { Recipe } from '@/domain/catalog/schema';
+import { listConditionalDiets } from '@/domain/cooking/freeFrom';
 import { findCookedMeal } from '@/domain/meals/cooking';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatMinutes } from '@/locales/format';
 
+import { AllergenNotice } from './AllergenNotice';
 import { BatchSummary } from './BatchSummary';
 import { MacroCard } from './MacroCard';
 import type { MealProps } from './MealRow';
-import { formatAllergens } from './mealText';
+import { formatDietTag } from './mealText';
 import { RecipeIllustration } from './RecipeIllustration';
 import { RecipeWarnings } from './RecipeWarnings';
 import { ScaledRecipe } from './ScaledRecipe';
@@ -29,8 +29,10 @@ export function RecipeBody({ recipe, plannedMeal }: { recipe: Recipe; plannedMea
     ({ member, catalog }) =>
       plannedMeal && findCookedMeal(member, plannedMeal.date, plannedMeal.item.id, catalog),
   );
+  const conditionalDiets = useMember(({ profile, catalog }) =>
+    listConditionalDiets(recipe, profile, catalog),
+  );
   const servings = cookedMeal?.servings ?? recipe.servings;
-  const allergens = formatAllergens(recipe.allergens);
 
   return (
     <>
@@ -40,24 +42,15 @@ export function RecipeBody({ recipe, plannedMeal }: { recipe: Recipe; plannedMea
         <Tag icon={Clock} label={formatMinutes(recipe.prepMinutes)} />
         {recipe.isOvernight && <Tag icon={Moon} accent="calm" label={t('nutrition.overnight')} />}
         {recipe.diets.map((diet) => (
-          <Tag key={diet} accent="done" label={t(`terms.diet.${diet}`)} />
+          <Tag key={diet} accent="done" label={formatDietTag(diet, conditionalDiets.includes(diet))} />
         ))}
       </View>
       <RecipeWarnings recipe={recipe} />
-      {plannedMeal && cookedMeal && servings > 1 && (
-        <BatchSummary item={plannedMeal.item} cookedMeal={cookedMeal} />
-      )}
-      {plannedMeal?.item.leftoverOf ? (
-        <ReheatingAdvice recipe={recipe} />
-      ) : (
-        cookedMeal && <StorageAdvice cookedMeal={cookedMeal} />
-      )}
+      {plannedMeal && cookedMeal && servings > 1 && <BatchSummary {...plannedMeal} cookedMeal={cookedMeal} />}
+      {cookedMeal && cookedMeal.date === plannedMeal?.date && <StorageAdvice cookedMeal={cookedMeal} />}
+      {plannedMeal?.item.leftoverOf && <ReheatingAdvice recipe={recipe} />}
       <ScaledRecipe key={servings} recipe={recipe} initialServings={servings}>
-        <Notice
-          icon={Info}
-          accent="calm"
-          message={allergens ? t('nutrition.allergens', { allergens }) : t('nutrition.noAllergens')}
-        />
+        <AllergenNotice recipe={recipe} />
       </ScaledRecipe>
       <Section title={t('nutrition.perServing')}>
         <MacroCard portions={[{ recipe, servings: 1 }]} />

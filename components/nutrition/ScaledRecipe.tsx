@@ -35,7 +35,8 @@ function stepServings(servings: number, direction: 1 | -1, initialServings: numb
 /** The ingredients and the method, in her units and for an adjustable number of servings. */
 export function ScaledRecipe({ recipe, initialServings = recipe.servings, children }: ScaledRecipeProps) {
   const catalog = useMember((state) => state.catalog);
-  const units = useMember((state) => state.profile.units);
+  const profile = useMember((state) => state.profile);
+  const { units } = profile;
   const [servings, setServings] = useState(initialServings);
   const factor = servings / recipe.servings;
 
@@ -57,7 +58,7 @@ export function ScaledRecipe({ recipe, initialServings = recipe.servings, childr
               </Text>
             </Stepper>
           </View>
-          {scaleIngredients(recipe, servings, units, catalog).map(({ id, name, amount }) => (
+          {scaleIngredients(recipe, servings, units, catalog, profile).map(({ id, name, amount }) => (
             <View key={id} accessible className="flex-row gap-3 px-4 py-3">
               <Text className="flex-1">{formatIngredientName(name)}</Text>
               <Text variant="strong" color="muted" className="max-w-[55%] text-right">

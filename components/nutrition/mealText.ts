@@ -1,5 +1,5 @@
 import type { Recipe } from '@/domain/catalog/schema';
-import { ALLERGENS, type Allergen } from '@/domain/catalog/vocabulary';
+import { ALLERGENS, type Allergen, type RecipeDiet } from '@/domain/catalog/vocabulary';
 import { isSideMeal } from '@/domain/meals/items';
 import type { MealItem, MealTarget } from '@/domain/member/types';
 import { t } from '@/locales';
@@ -18,10 +18,22 @@ export function formatAllergens(allergens: Allergen[]): string {
     .join(', ');
 }
 
-export function describeMeal(item: MealItem, recipe: Recipe | undefined): string {
+export function formatDietTag(diet: RecipeDiet, isConditional: boolean): string {
+  const label = t(`terms.diet.${diet}`);
+  return isConditional ? t('nutrition.dietOption', { diet: label }) : label;
+}
+
+function describePreparation(item: MealItem, recipe: Recipe, isCookedOnDate: boolean): string {
+  const minutes = formatMinutes(recipe.prepMinutes);
+  if (!item.leftoverOf) return minutes;
+  return isCookedOnDate ? t('nutrition.leftovers.unconfirmed', { minutes }) : t('nutrition.leftovers.title');
+}
+
+/** `isCookedOnDate` is true for a leftover whose batch she is not known to have cooked. */
+export function describeMeal(item: MealItem, recipe: Recipe | undefined, isCookedOnDate: boolean): string {
   return joinDetails(
     getMealLabel(item),
-    item.leftoverOf ? t('nutrition.leftovers.title') : recipe && formatMinutes(recipe.prepMinutes),
+    recipe && describePreparation(item, recipe, isCookedOnDate),
     item.servings > 1 && formatServings(item.servings),
   );
 }

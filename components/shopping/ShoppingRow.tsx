@@ -33,7 +33,13 @@ export const ShoppingRow = memo(function ShoppingRow({ weekStart, item }: Shoppi
 
   function toggleTick(): void {
     const quantity = item.isTicked ? 0 : item.quantity;
-    void dispatch({ type: 'tickShoppingItem', weekStart, productId: item.product.id, quantity });
+    void dispatch({
+      type: 'tickShoppingItem',
+      weekStart,
+      productId: item.product.id,
+      quantity,
+      purchaseDate: item.purchaseDate,
+    });
   }
 
   return (

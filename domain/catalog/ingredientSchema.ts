@@ -1,5 +1,7 @@
 import { z } from 'zod/v3';
 
+import { ALLERGENS } from './vocabulary';
+
 /** In the order of the shopping list. */
 export const AISLES = [
   'produce',
@@ -46,6 +48,8 @@ export const ingredientSchema = z.object({
   name: text,
   /** Displayed when the ingredient is counted and the quantity exceeds 1. */
   pluralName: text.optional(),
+  /** The allergens that `name` rules out, as in "gluten-free". The ordinary product must differ only in these. */
+  freeFrom: z.enum(ALLERGENS).array().optional(),
   aisle: z.enum(AISLES),
   /** Edible grams in one of each unit other than `g`. */
   gramsPerUnit: z.object({ ml: grams, tsp: grams, tbsp: grams, each: grams }).partial().optional(),

@@ -1,13 +1,19 @@
 import type { Catalog } from '../catalog/catalog';
 import type { CatalogIngredient, RecipeIngredient } from '../catalog/ingredientSchema';
 import { GRAMS_PER_UNIT, ML_PER_UNIT } from './amounts';
+import { substituteOrdinaryIngredient } from './freeFrom';
+import type { DietaryRestrictions } from '../meals/restrictions';
 
-/** The table lacks the ingredients of a version 1 catalogue, and can lack those of a retired recipe. */
-export function getIngredient(catalog: Catalog, { id, name, unit }: RecipeIngredient): CatalogIngredient {
+/** The ingredient that she uses for a recipe's line. The table lacks those of a version 1 recipe. */
+export function getIngredient(
+  catalog: Catalog,
+  { id, name, unit }: RecipeIngredient,
+  restrictions: DietaryRestrictions,
+): CatalogIngredient {
+  const ingredient = catalog.ingredients.find(id);
+  if (ingredient) return substituteOrdinaryIngredient(ingredient, restrictions, catalog);
   const isLiquid = unit === 'ml' || unit === 'l';
-  return (
-    catalog.ingredients.find(id) ?? { id, name, aisle: 'other', gramsPerUnit: isLiquid ? { ml: 1 } : {} }
-  );
+  return { id, name, aisle: 'other', gramsPerUnit: isLiquid ? { ml: 1 } : {} };
 }
 
 export function isLiquidIngredient({ gramsPerUnit }: CatalogIngredient): boolean {

@@ -5,18 +5,20 @@ import { GRAMS_PER_UNIT, ML_PER_UNIT } from './amounts';
 import { convertMeasureToGrams, getGramsPerMl } from './ingredients';
 import { scaleIngredients } from './scaleIngredient';
 
+const RESTRICTIONS = { diet: 'none', avoidedAllergens: [] };
+
 const SERVING_COUNTS = [1, 1.5, 2, 3, 4.5, 7, 8.5, 17, 24];
 
 function formatScaledLine([qty, unit, id], factor, units) {
   const recipe = { servings: 1, ingredients: [{ id, name: id, qty, unit }] };
-  const [{ amount, name }] = scaleIngredients(recipe, factor, units, catalog);
+  const [{ amount, name }] = scaleIngredients(recipe, factor, units, catalog, RESTRICTIONS);
   return `${formatAmount(amount)} ${name}`;
 }
 
 function listScaledLines(units) {
   return catalog.recipes.list().flatMap((recipe) =>
     SERVING_COUNTS.flatMap((servings) =>
-      scaleIngredients(recipe, servings, units, catalog).map(({ amount }, index) => ({
+      scaleIngredients(recipe, servings, units, catalog, RESTRICTIONS).map(({ amount }, index) => ({
         line: recipe.ingredients[index],
         factor: servings / recipe.servings,
         amount,

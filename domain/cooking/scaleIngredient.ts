@@ -1,6 +1,7 @@
 import type { Catalog } from '../catalog/catalog';
 import type { CatalogIngredient, RecipeIngredient } from '../catalog/ingredientSchema';
 import type { Recipe } from '../catalog/schema';
+import type { DietaryRestrictions } from '../meals/restrictions';
 import type { Units } from '../progress/measures';
 import {
   MAX_SPOON_ML,
@@ -58,9 +59,10 @@ export function scaleIngredients(
   servings: number,
   units: Units,
   catalog: Catalog,
+  restrictions: DietaryRestrictions,
 ): ScaledIngredient[] {
   return recipe.ingredients.map((line) => {
-    const ingredient = getIngredient(catalog, line);
+    const ingredient = getIngredient(catalog, line, restrictions);
     const amount = measureIngredient((line.qty * servings) / recipe.servings, line.unit, ingredient, units);
     const name = amount.unit === 'piece' ? getNameForCount(ingredient, amount.quantity) : ingredient.name;
     return { id: line.id, name, amount };

@@ -2,6 +2,7 @@ import { getMealItemId, isExtraMeal, listMealItems } from './items';
 import { isFreezingRequired } from './storage';
 import { listMealWeekDates } from './week';
 import type { Catalog } from '../catalog/catalog';
+import type { RecipeIngredient } from '../catalog/ingredientSchema';
 import type { Recipe } from '../catalog/schema';
 import { sumBy } from '../collections';
 import { countDaysBetween, getEarlierDate, getWeekStart, type DateKey } from '../dates';
@@ -45,48 +46,80 @@ export function countMealServings({ id, servings }: MealItem, { dinnerHouseholdS
   return servings + (id === getMealItemId('dinner') ? dinnerHouseholdSize - 1 : 0);
 }
 
-/** A product is bought on the date of its tick. Without one, assume the week's first date, or today if that is earlier. */
+/** The date on which she ticked the product of `line` on the shopping list of the week of `date`. */
+function findPurchaseDate(
+  { shoppingTicks, profile }: Summary,
+  line: RecipeIngredient,
+  date: DateKey,
+  catalog: Catalog,
+): DateKey | undefined {
+  const ticks = listWeekTicks(shoppingTicks, getWeekStart(date));
+  const { product } = getProductUsage(line, 1, catalog, profile);
+  return ticks.find(({ productId }) => productId === product.id)?.date;
+}
+
+/** For an unticked product, assume a purchase on the week's first date, or today if that is earlier. */
 function hasIngredientToFreeze(
   summary: Summary,
   recipe: Recipe,
   cookingDate: DateKey,
   catalog: Catalog,
 ): boolean {
-  const ticks = listWeekTicks(summary.shoppingTicks, getWeekStart(cookingDate));
   const [firstDate = cookingDate] = listMealWeekDates(summary, cookingDate);
   const assumedDate = getEarlierDate(firstDate, getLatestOpenedDate(summary));
   return recipe.ingredients.some((line) => {
-    const { product } = getProductUsage(line, 1, catalog);
-    const purchaseDate = ticks.find(({ productId }) => productId === product.id)?.date ?? assumedDate;
-    return isFreezingRequired(product, countDaysBetween(purchaseDate, cookingDate));
+    const purchaseDate = findPurchaseDate(summary, line, cookingDate, catalog) ?? assumedDate;
+    return isFreezingRequired(catalog.ingredients.find(line.id), countDaysBetween(purchaseDate, cookingDate));
   });
 }
 
-/** The meals that she cooks in the meal week of `date` and that satisfy `isSelected`, in order. */
+/** False for a past meal that she did not log, and whose main ingredient she had not ticked by its date. */
+function isPresumedCooked(
+  { date, item }: DatedMeal,
+  recipe: Recipe,
+  summary: Summary,
+  catalog: Catalog,
+): boolean {
+  if (item.done || date >= getLatestOpenedDate(summary)) return true;
+  const [mainLine] = recipe.ingredients;
+  const purchaseDate = mainLine && findPurchaseDate(summary, mainLine, date, catalog);
+  return purchaseDate !== undefined && purchaseDate <= date;
+}
+
+/**
+ * The meals that she cooks in the meal week of `date` and that satisfy `isSelected`. A planned batch is split at its
+ * first meal that `isPresumedCooked`, so a cooked meal's item can have a `leftoverOf`.
+ */
 function selectCookedMeals(
   member: Member,
   date: DateKey,
   catalog: Catalog,
   isSelected: (meal: DatedMeal, leftovers: DatedMeal[]) => boolean,
 ): CookedMeal[] {
+  const { summary } = member;
   const weekMeals = listWeekMeals(member, date, catalog);
 
-  return weekMeals.flatMap((meal) => {
-    const recipe = catalog.recipes.find(meal.item.refId);
-    if (!recipe || meal.item.leftoverOf || isExtraMeal(meal.item)) return [];
-    const leftovers = weekMeals.filter((other) => isLeftoverOf(other, meal));
-    if (!isSelected(meal, leftovers)) return [];
-    return {
-      ...meal,
-      recipe,
-      servings: sumBy([meal, ...leftovers], ({ item }) => countMealServings(item, member.summary.profile)),
-      leftovers,
-      needsFreezing: hasIngredientToFreeze(member.summary, recipe, meal.date, catalog),
-    };
+  return weekMeals.flatMap((source) => {
+    const recipe = catalog.recipes.find(source.item.refId);
+    if (!recipe || source.item.leftoverOf || isExtraMeal(source.item)) return [];
+    const meals = [source, ...weekMeals.filter((other) => isLeftoverOf(other, source))];
+    const splitIndex = meals.findIndex((meal) => isPresumedCooked(meal, recipe, summary, catalog));
+    const batches = splitIndex > 0 ? [meals.slice(0, splitIndex), meals.slice(splitIndex)] : [meals];
+
+    return batches.flatMap(([meal, ...leftovers]) => {
+      if (!meal || !isSelected(meal, leftovers)) return [];
+      return {
+        ...meal,
+        recipe,
+        servings: sumBy([meal, ...leftovers], ({ item }) => countMealServings(item, summary.profile)),
+        leftovers,
+        needsFreezing: hasIngredientToFreeze(summary, recipe, meal.date, catalog),
+      };
+    });
   });
 }
 
-/** What she cooks in the meal week of `date`, in order, whether or not she has eaten it. */
+/** What she cooks in the meal week of `date`, whether or not she has eaten it. */
 export function listCookedMeals(member: Member, date: DateKey, catalog: Catalog): CookedMeal[] {
   return selectCookedMeals(member, date, catalog, () => true);
 }

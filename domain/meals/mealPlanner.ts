@@ -1,6 +1,6 @@
 import { planDayMeals } from './dayMeals';
 import { listMealItems } from './items';
-import { getMenuOn } from './storedMenus';
+import { createMenuResolver } from './storedMenus';
 import { listMealWeekDates } from './week';
 import type { Catalog } from '../catalog/catalog';
 import { getWeekStart, type DateKey } from '../dates';
@@ -18,6 +18,7 @@ export function createMealPlanner(
   storedDays: Member['days'],
   catalog: Catalog,
 ): (day: Day) => Day {
+  const getMenu = createMenuResolver(summary, catalog);
   const plannedDaysByDate = new Map<DateKey, Day>();
 
   function getPlannedDay(date: DateKey): Day {
@@ -36,7 +37,7 @@ export function createMealPlanner(
       weekStart: getWeekStart(date),
       date,
       dayIndex: earlierDates.length,
-      menu: getMenuOn(summary, date, catalog),
+      menu: getMenu(date),
       earlierMeals: earlierDays.map(listMealItems),
       earlierChoices: earlierDays.map(({ facts }) => facts.mealChoices),
     });

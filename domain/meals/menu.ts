@@ -1,7 +1,7 @@
 import { getMaxOilyFishServings } from './oilyFish';
 import { rankRecipes, type WeekContext } from './recipeRanking';
 import { isRecipeSuitable } from './suitability';
-import { MENU_ENTRIES, type MenuEntry } from './weekTemplate';
+import { MENU_ENTRIES, SUBSTITUTE_ENTRIES, type MenuEntry } from './weekTemplate';
 import type { Recipe } from '../catalog/schema';
 import { sumBy } from '../collections';
 
@@ -15,6 +15,8 @@ function isWithinOilyFishLimit(
   { profile }: WeekContext,
 ): boolean {
   if (!recipe.hasOilyFish) return true;
+  // A substitute can fill any number of meals.
+  if (SUBSTITUTE_ENTRIES.includes(entry)) return profile.pregnancyStatus !== 'pregnant';
   const servings = sumBy([...menu], ([{ occurrences }, { hasOilyFish }]) =>
     hasOilyFish ? occurrences.length : 0,
   );
@@ -35,11 +37,13 @@ export function reviseMenu(previous: Menu, context: WeekContext): Menu {
   }
   for (const entry of MENU_ENTRIES) {
     if (menu.has(entry)) continue;
-    const dayIndexes = entry.occurrences.map(({ dayIndex }) => dayIndex);
-    const ranked = rankRecipes(
-      { course: entry.course, dayIndexes, weekRecipes: [...menu.values()] },
-      context,
+    const dayIndexes = SUBSTITUTE_ENTRIES.includes(entry)
+      ? [0]
+      : entry.occurrences.map(({ dayIndex }) => dayIndex);
+    const weekRecipes = [...menu].flatMap(([other, recipe]) =>
+      SUBSTITUTE_ENTRIES.includes(other) ? [] : recipe,
     );
+    const ranked = rankRecipes({ course: entry.course, dayIndexes, weekRecipes }, context);
     const recipe = ranked.find((candidate) => isWithinOilyFishLimit(menu, entry, candidate, context));
     if (recipe) menu.set(entry, recipe);
   }

@@ -1,11 +1,13 @@
 import { createMealItem } from './items';
 import type { Menu } from './menu';
-import { rankRecipes, type WeekContext } from './recipeRanking';
+import type { WeekContext } from './recipeRanking';
+import { getRestrictionsOn } from './restrictions';
 import { listCookingDayIndexes } from './storage';
 import { isRecipeSuitable } from './suitability';
-import { findMenuEntry, getTargetCourse, type MenuEntry } from './weekTemplate';
+import { findMenuEntry, getTargetCourse, SUBSTITUTE_ENTRIES, type MenuEntry } from './weekTemplate';
 import type { Recipe } from '../catalog/schema';
 import { findById } from '../collections';
+import { listAddedAllergens } from '../cooking/freeFrom';
 import { addDays, type DateKey } from '../dates';
 import type { PlanProfile } from '../member/profile';
 import type { DayFacts, MealItem, MealTarget, Summary } from '../member/types';
@@ -31,16 +33,32 @@ function listBatchOccurrences({ occurrences }: MenuEntry, recipe: Recipe, contex
   return occurrences.filter(({ dayIndex }) => dayIndex >= cookingDayIndex && dayIndex < context.dayIndex);
 }
 
+/** True if she may have cooked `recipe` on `cookingDate` with an ordinary product that she has since ruled out. */
+function hasExcludedProduct(
+  recipe: Recipe,
+  cookingDate: DateKey,
+  { summary, profile, catalog }: DayContext,
+): boolean {
+  // A change dated `cookingDate` can be later than the cooking.
+  const earlierRestrictions = getRestrictionsOn(summary, addDays(cookingDate, -1));
+  const toleratedAllergens = listAddedAllergens(recipe, profile, catalog);
+  return listAddedAllergens(recipe, earlierRestrictions, catalog).some(
+    (allergen) => !toleratedAllergens.includes(allergen),
+  );
+}
+
 /** Undefined if the recipe of `source`, cooked `ageDays` earlier, does not keep that long. */
 function createLeftover(
   target: MealTarget,
   { source, ageDays }: { source: MealItem; ageDays: number },
-  { catalog, date }: DayContext,
+  context: DayContext,
 ): MealItem | undefined {
+  const { catalog, date } = context;
   const recipe = catalog.recipes.find(source.refId);
   if (!recipe || recipe.keepDays < ageDays) return undefined;
   const leftoverOf = { date: addDays(date, -ageDays), itemId: source.id };
-  return { ...createMealItem(target, recipe, 'program'), leftoverOf };
+  const freshMeal = createMealItem(target, recipe, 'program');
+  return hasExcludedProduct(recipe, leftoverOf.date, context) ? freshMeal : { ...freshMeal, leftoverOf };
 }
 
 /** The recipe to which the meal at `occurrence` was swapped, if it suits her profile. */
@@ -83,15 +101,7 @@ export function findMenuMeal(target: MealTarget, context: DayContext): MealItem 
 
 /** A freshly cooked meal for a `target` that the menu cannot fill. */
 export function findSubstituteMeal(target: MealTarget, context: DayContext): MealItem | undefined {
-  const { dayIndex, menu, profile } = context;
-  const request = {
-    course: getTargetCourse(target),
-    dayIndexes: [dayIndex],
-    weekRecipes: [...menu.values()],
-  };
-  // In pregnancy, oily fish here could exceed the limit or displace a later meal that she has shopped for.
-  const recipe = rankRecipes(request, context).find(
-    ({ hasOilyFish }) => !hasOilyFish || profile.pregnancyStatus !== 'pregnant',
-  );
+  const entry = SUBSTITUTE_ENTRIES.find(({ course }) => course === getTargetCourse(target));
+  const recipe = entry && context.menu.get(entry);
   return recipe && createMealItem(target, recipe, 'program');
 }

@@ -5,7 +5,7 @@ import type { Course } from './weekTemplate';
 import type { Catalog } from '../catalog/catalog';
 import type { Recipe } from '../catalog/schema';
 import type { RecipeCategory } from '../catalog/vocabulary';
-import { rankByScore } from '../collections';
+import { findById, rankByScore } from '../collections';
 import { toEpochDay, type DateKey } from '../dates';
 import { hashString } from '../hash';
 import { memoizeByIdentity } from '../memoize';
@@ -41,6 +41,7 @@ const COSTS = {
   repeatedRecipe: 40,
   noLeftovers: 20,
   repeatedMainIngredient: 6,
+  repeatedBakeryItem: 15,
   outOfRotation: 8,
   freezing: 1,
   missingKcal: 0.06,
@@ -91,6 +92,17 @@ function getRepetitionCost(recipe: Recipe, weekRecipes: Recipe[]): number {
   return repeats.length * COSTS.repeatedRecipe + similar.length * COSTS.repeatedMainIngredient;
 }
 
+/** A dinner is scaled for her household, so two that share tortillas or rolls would need dozens of them. */
+function getBakeryCost({ category, ingredients }: Recipe, weekRecipes: Recipe[], catalog: Catalog): number {
+  if (category !== 'dinner') return 0;
+  const repeatedLines = ingredients.filter(
+    ({ id }) =>
+      catalog.ingredients.find(id)?.aisle === 'bakery' &&
+      weekRecipes.some((other) => other.category === 'dinner' && findById(other.ingredients, id)),
+  );
+  return repeatedLines.length * COSTS.repeatedBakeryItem;
+}
+
 /** Prefers a recipe that has its course's energy and needs little scaling down. */
 function getPortionCost({ kcal, servings }: Recipe, { course, dayIndexes }: RecipeRequest): number {
   return (
@@ -127,6 +139,7 @@ export function rankRecipes(request: RecipeRequest, context: WeekContext): Recip
     recipe.ingredients.filter(({ id }) => !weekIngredientIds.has(id)).length +
     getCookingCost(recipe, request, context.catalog) +
     getRepetitionCost(recipe, weekRecipes) +
+    getBakeryCost(recipe, weekRecipes, context.catalog) +
     getPortionCost(recipe, request) +
     getRotationCost(recipe);
   return rankByScore(listCourseRecipes(course, context), (recipe) => -getCost(recipe));

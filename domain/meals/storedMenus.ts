@@ -36,8 +36,13 @@ function decodeMenu({ recipeIds }: StoredMenu, catalog: Catalog): Menu {
   );
 }
 
-/** The week's first menu, then one revision for each change of her restrictions up to `date`. */
-function listMenuRevisions(summary: Summary, date: DateKey, catalog: Catalog): MenuRevision[] {
+/** The week's first menu, then one revision for each change of her restrictions up to `date`. `menusById` caches them. */
+function listMenuRevisions(
+  summary: Summary,
+  date: DateKey,
+  catalog: Catalog,
+  menusById = new Map<string, Menu>(),
+): MenuRevision[] {
   const weekStart = getWeekStart(date);
   const dietDate = addDays(weekStart, -DIET_LEAD_DAYS);
   const revisions: MenuRevision[] = [];
@@ -54,14 +59,19 @@ function listMenuRevisions(summary: Summary, date: DateKey, catalog: Catalog): M
     const id = `${previous.id}/${key}`;
     const storedMenu = findById(summary.menus, id);
     const baseMenu = storedMenu ? decodeMenu(storedMenu, catalog) : previous.menu;
-    const menu = reviseMenu(baseMenu, { catalog, profile, joinedDate: summary.joinedDate, weekStart });
+    const menu =
+      menusById.get(id) ??
+      reviseMenu(baseMenu, { catalog, profile, joinedDate: summary.joinedDate, weekStart });
+    menusById.set(id, menu);
     revisions.push({ id, menu });
   }
   return revisions;
 }
 
-export function getMenuOn(summary: Summary, date: DateKey, catalog: Catalog): Menu {
-  return listMenuRevisions(summary, date, catalog).at(-1)?.menu ?? new Map();
+/** Returns a function that gives the menu in effect on a date. */
+export function createMenuResolver(summary: Summary, catalog: Catalog): (date: DateKey) => Menu {
+  const menusById = new Map<string, Menu>();
+  return (date) => listMenuRevisions(summary, date, catalog, menusById).at(-1)?.menu ?? new Map();
 }
 
 /** Stores the menus of last, this and next week, so that a new catalogue replaces only recipes that it makes unsuitable. */

@@ -131,6 +131,14 @@ describe('a full week', () => {
     expect(getMean(repeatFlags, Number)).toBeLessThan(0.25);
   });
 
+  it('has at most one dinner recipe with corn tortillas', () => {
+    const countTortillaRecipes = (week) =>
+      listUnique(listCookedDinners(week).map(getRecipe)).filter(({ ingredients }) =>
+        ingredients.some(({ id }) => id === 'cornTortilla'),
+      ).length;
+    expect(Math.max(...fullWeeks.map(countTortillaRecipes))).toBe(1);
+  });
+
   it('has no empty slot for a common allergen set', () => {
     expect(fullWeeks.flatMap(({ days }) => days.flatMap((day) => day.emptyMealSlots))).toEqual([]);
   });

@@ -5,7 +5,7 @@ import type { MealTarget } from '../member/types';
 /** Selects a pool of recipes. */
 export type Course = MealSlot | 'side';
 
-/** One of a week's 14 recipes. */
+/** One of a week's 14 recipes, or with no `occurrences`, its course's substitute. */
 export interface MenuEntry {
   id: string;
   course: Course;
@@ -41,6 +41,13 @@ function createMenuEntries(course: Course, entryCount: number): MenuEntry[] {
   });
 }
 
+/** Each fills the meals of its course for which the planned leftovers are unavailable. */
+export const SUBSTITUTE_ENTRIES: MenuEntry[] = [...MEAL_SLOTS, 'side' as const].map((course) => ({
+  id: `${course}Substitute`,
+  course,
+  occurrences: [],
+}));
+
 /** In selection order. Dinners have the most ingredients, so the other courses are chosen to share theirs. */
 export const MENU_ENTRIES = [
   ...createMenuEntries('dinner', 5),
@@ -48,6 +55,7 @@ export const MENU_ENTRIES = [
   ...createMenuEntries('breakfast', 3),
   ...createMenuEntries('snack', 2),
   ...createMenuEntries('side', 2),
+  ...SUBSTITUTE_ENTRIES,
 ];
 
 export function findMenuEntry(dayIndex: number, itemId: string): MenuEntry | undefined {

@@ -15,12 +15,14 @@ export const tickShoppingItem = defineAction({
     weekStart: dateKeySchema,
     productId: ingredientIdSchema,
     quantity: z.number().min(0).max(MAX_QUANTITY),
+    /** Defaults to the action's date. */
+    purchaseDate: dateKeySchema.optional(),
   },
-  handleAction(member, { weekStart, productId, quantity }, { today, stamp }) {
+  handleAction(member, { weekStart, productId, quantity, purchaseDate }, { today, stamp }) {
     refuseUnless(weekStart === getWeekStart(weekStart), 'invalidAction');
     // A tick in a later week would evict this week's ticks.
     refuseUnless(weekStart <= addDays(today, 7), 'futureDate');
-    const tick = { weekStart, productId, quantity, date: today, stamp };
+    const tick = { weekStart, productId, quantity, date: purchaseDate ?? today, stamp };
     const shoppingTicks = mergeShoppingTick(member.summary.shoppingTicks, tick);
     return { ...member, summary: { ...member.summary, shoppingTicks } };
   },

@@ -15,6 +15,7 @@ import {
   isLiquidIngredient,
 } from '../cooking/ingredients';
 import { roundCount } from '../cooking/scaleIngredient';
+import type { DietaryRestrictions } from '../meals/restrictions';
 import type { Units } from '../progress/measures';
 
 /** One thing to buy. Its base unit is the pack if it has one, and otherwise the gram. */
@@ -74,8 +75,13 @@ function convertToBaseUnit(
   return grams / (ingredient.product?.pack?.grams ?? pieceGrams);
 }
 
-export function getProductUsage(line: RecipeIngredient, factor: number, catalog: Catalog): ProductUsage {
-  const ingredient = getIngredient(catalog, line);
+export function getProductUsage(
+  line: RecipeIngredient,
+  factor: number,
+  catalog: Catalog,
+  restrictions: DietaryRestrictions,
+): ProductUsage {
+  const ingredient = getIngredient(catalog, line, restrictions);
   return {
     product: createProduct(ingredient, line.unit === ''),
     quantity: convertToBaseUnit(line.qty * factor, line.unit, ingredient),

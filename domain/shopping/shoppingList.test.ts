@@ -25,6 +25,7 @@ function buildList(cookedMeals, overrides) {
     ticks: [],
     today: weekStart,
     units: 'metric',
+    restrictions: { diet: 'none', avoidedAllergens: [] },
     catalog,
     ...overrides,
   });
@@ -40,6 +41,7 @@ describe('amounts', () => {
     [[900, 'ml', 'milk'], [12, 'tbsp', 'milk'], 1.1, 'l', 'semi-skimmed milk'],
     [[150, 'g', 'yogurt'], [4, 'tbsp', 'yogurt'], 210, 'g', 'natural yogurt'],
     [[1, 'tbsp', 'cumin'], [3, 'tsp', 'cumin'], 2, 'tbsp', 'ground cumin'],
+    [[50, 'g', 'oats'], [50, 'g', 'glutenFreeOats'], 100, 'g', 'porridge oats'],
     [[0.5, '', 'onion'], [1, '', 'onion'], 2, 'piece', 'onions'],
     [[2, '', 'egg'], [2, '', 'eggWhite'], 4, 'piece', 'eggs'],
     [[8, '', 'garlic'], [6, '', 'garlic'], 2, 'bulb', 'garlic'],
@@ -125,8 +127,28 @@ describe('date range', () => {
     expect(listItems(meals, { today: getDate(3) })[0].quantity).toBe(200);
   });
 
-  test('keeps the days since her first tick', () => {
-    expect(listItems(meals, { today: getDate(3), ticks: [createTick('onion', 1, 1)] })[0].quantity).toBe(500);
+  const getThursdayItem = (tick) => listItems(meals, { today: getDate(3), ticks: [tick] })[0];
+
+  test('keeps the days since the tick of a product', () => {
+    expect(getThursdayItem(createTick('rice', 500, 1))).toMatchObject({ quantity: 500, isTicked: true });
+  });
+
+  test('omits past days for an unticked product', () => {
+    expect(getThursdayItem(createTick('onion', 1, 1)).quantity).toBe(200);
+  });
+
+  test('keeps the first purchase date for a shortfall', () => {
+    expect(getThursdayItem(createTick('rice', 400, 1))).toMatchObject({
+      quantity: 500,
+      purchaseDate: getDate(1),
+    });
+  });
+
+  test('buys nothing for past meals that needed more than she ticked', () => {
+    expect(getThursdayItem(createTick('rice', 100, 1))).toMatchObject({
+      quantity: 200,
+      purchaseDate: getDate(3),
+    });
   });
 });
 

@@ -5,6 +5,7 @@ import { compareStrings, groupByKey, listUnique, sumBy } from '../collections';
 import { measureWeight, type Amount } from '../cooking/amounts';
 import { getNameForCount } from '../cooking/ingredients';
 import { addDays, countDaysBetween, getEarlierDate, getLaterDate, type DateKey } from '../dates';
+import type { DietaryRestrictions } from '../meals/restrictions';
 import { isFreezingRequired } from '../meals/storage';
 import type { Units } from '../progress/measures';
 import {
@@ -22,6 +23,8 @@ export interface ShoppingItem {
   amount: Amount;
   /** The quantity that a tick records, in the product's base unit. */
   quantity: number;
+  /** The date that a tick records. A shortfall keeps that of the first purchase. */
+  purchaseDate: DateKey;
   isTicked: boolean;
   /** Set if her meals need more than the amount that she ticked. */
   shortfall: Amount | null;
@@ -47,6 +50,7 @@ interface ShoppingListInput {
   ticks: ShoppingTick[];
   today: DateKey;
   units: Units;
+  restrictions: DietaryRestrictions;
   catalog: Catalog;
 }
 
@@ -86,6 +90,7 @@ function buildItem(
   tick: ShoppingTick | undefined,
   { today, units }: ShoppingListInput,
 ): ShoppingItem {
+  const purchaseDate = tick?.date ?? today;
   const requiredQuantity = sumUsages(usages);
   const { amount, quantity } = roundUpToPurchase(product, requiredQuantity, units);
   const ownedQuantity = tick?.quantity ?? 0;
@@ -97,10 +102,24 @@ function buildItem(
     name: getNameForCount(product, amount.quantity),
     amount,
     quantity: extraPurchase ? ownedQuantity + extraPurchase.quantity : quantity,
+    purchaseDate,
     isTicked,
     shortfall: extraPurchase?.amount ?? null,
-    freezing: findFreezing(product, usages, tick?.date ?? today, units),
+    freezing: findFreezing(product, usages, purchaseDate, units),
   };
+}
+
+/** True if the meals before today used all that she ticked, and later ones need more. */
+function isPurchaseConsumed(
+  product: Product,
+  usages: DatedUsage[],
+  tick: ShoppingTick,
+  { today, units }: ShoppingListInput,
+): boolean {
+  const usagesSinceTick = usages.filter(({ date }) => date >= tick.date);
+  if (isQuantitySufficient(product, tick.quantity, sumUsages(usagesSinceTick))) return false;
+  const usedQuantity = sumUsages(usagesSinceTick.filter(({ date }) => date < today));
+  return usedQuantity > 0 && roundUpToPurchase(product, usedQuantity, units).quantity >= tick.quantity;
 }
 
 function groupByAisle(items: ShoppingItem[]): ShoppingAisle[] {
@@ -113,25 +132,31 @@ function groupByAisle(items: ShoppingItem[]): ShoppingAisle[] {
   })).filter((group) => group.items.length > 0);
 }
 
-/** Covers the rest of the week from the date of her first tick, or from today if she has ticked nothing. */
+/** A ticked product covers the meals since its purchase, and any other those from today on. */
 export function buildShoppingList(input: ShoppingListInput): ShoppingList {
-  const { weekStart, cookedMeals, today, catalog } = input;
+  const { weekStart, cookedMeals, today, restrictions, catalog } = input;
   const ticks = listWeekTicks(input.ticks, weekStart);
-  const firstDate = getLaterDate(weekStart, ticks.map(({ date }) => date).reduce(getEarlierDate, today));
-
-  const usages = cookedMeals
-    .filter(({ date }) => date >= firstDate)
-    .flatMap(({ date, recipe, servings }) =>
-      recipe.ingredients.map((line) => ({
-        ...getProductUsage(line, servings / recipe.servings, catalog),
-        date,
-      })),
-    );
+  const usages = cookedMeals.flatMap(({ date, recipe, servings }) =>
+    recipe.ingredients.map((line) => ({
+      ...getProductUsage(line, servings / recipe.servings, catalog, restrictions),
+      date,
+    })),
+  );
   const productsById = new Map(usages.map(({ product }) => [product.id, product]));
   const usagesByProductId = groupByKey(usages, ({ product }) => product.id);
-  const items = [...productsById.values()].map((product) => {
-    const tick = ticks.find(({ productId }) => productId === product.id);
-    return buildItem(product, usagesByProductId.get(product.id) ?? [], tick, input);
+  const items = [...productsById.values()].flatMap((product) => {
+    const productUsages = usagesByProductId.get(product.id) ?? [];
+    const tick = ticks.find(
+      (candidate) =>
+        candidate.productId === product.id && !isPurchaseConsumed(product, productUsages, candidate, input),
+    );
+    const firstDate = getEarlierDate(tick?.date ?? today, today);
+    const coveredUsages = productUsages.filter(({ date }) => date >= firstDate);
+    return coveredUsages.length > 0 ? buildItem(product, coveredUsages, tick, input) : [];
   });
-  return { firstDate, lastDate: addDays(weekStart, 6), aisles: groupByAisle(items) };
+  return {
+    firstDate: getLaterDate(weekStart, today),
+    lastDate: addDays(weekStart, 6),
+    aisles: groupByAisle(items),
+  };
 }

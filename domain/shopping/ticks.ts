@@ -8,7 +8,7 @@ export interface ShoppingTick {
   productId: string;
   /** How much she has, in the product's base unit. Zero after an untick. */
   quantity: number;
-  /** The date of the tick, which is taken as the date of purchase. */
+  /** The date of purchase, or of the first one if `quantity` sums several. */
   date: DateKey;
   stamp: Stamp;
 }

@@ -46,6 +46,7 @@ export const nutrition = {
   },
   leftovers: {
     title: 'Leftovers',
+    unconfirmed: 'Leftovers, or {{minutes}}',
     tag: 'Makes leftovers',
     source: 'Leftovers from {{weekday}}’s {{meal}}',
     cooling_one:
@@ -67,7 +68,7 @@ export const nutrition = {
   overnight: 'Make ahead',
   prep: {
     title: 'This evening, for tomorrow',
-    defrost: '{{title}}: move the meat or fish from the freezer to the fridge.',
+    defrost: '{{title}}: if you froze the meat or fish, move it to the fridge.',
     overnight: '{{title}}: start it tonight, so it’s ready in time.',
   },
   allergenWarning: {
@@ -92,6 +93,8 @@ export const nutrition = {
   ingredients: 'Ingredients',
   method: 'Method',
   allergens: 'Contains {{allergens}}. Check the labels on what you buy too.',
+  dietOption: '{{diet}} option',
+  freeFrom: 'To make it without {{allergens}}, use {{products}}.',
   noAllergens: 'None of the common allergens. Check the labels on what you buy too.',
   pregnancyWarning: 'This recipe has an ingredient that’s best avoided in pregnancy.',
   source: 'Nutrition is estimated from USDA figures.',

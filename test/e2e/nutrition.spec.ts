@@ -67,9 +67,10 @@ test('a vegetarian with a nut allergy who cooks for four shops once and cooks he
     for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
     await expect(getText(page, 'You have everything')).toBeVisible();
 
+    const { profile } = await member.readSummary();
     const requiredIds = weekRecipes
       .flatMap(({ ingredients }) => ingredients)
-      .map((line) => getProductUsage(line, 1, catalog).product.id);
+      .map((line) => getProductUsage(line, 1, catalog, profile).product.id);
     const readTickedIds = async () =>
       new Set((await member.readSummary()).shoppingTicks.map(({ productId }) => productId));
     await expect.poll(readTickedIds).toEqual(new Set(requiredIds));

@@ -41,6 +41,7 @@ export const GRAINS = {
   },
   buckwheatFlour: {
     name: 'gluten-free buckwheat flour',
+    freeFrom: ['gluten'],
     stepKeyword: 'flour',
     usdaId: '20011',
     origin: 'nonAnimal',
@@ -69,6 +70,7 @@ export const GRAINS = {
   cornTortilla: {
     name: 'small gluten-free corn tortilla',
     pluralName: 'small gluten-free corn tortillas',
+    freeFrom: ['gluten'],
     stepKeyword: 'tortilla',
     usdaId: '18363',
     gramsPerUnit: { each: 24 },
@@ -112,6 +114,7 @@ export const GRAINS = {
   },
   glutenFreeOats: {
     name: 'gluten-free porridge oats',
+    freeFrom: ['gluten'],
     stepKeyword: 'oats',
     usdaId: '08120',
     gramsPerUnit: { tbsp: 6 },
@@ -121,6 +124,7 @@ export const GRAINS = {
   },
   glutenFreePasta: {
     name: 'dried gluten-free, egg-free pasta',
+    freeFrom: ['gluten', 'egg'],
     stepKeyword: 'pasta',
     usdaId: '20091',
     origin: 'nonAnimal',
@@ -128,6 +132,7 @@ export const GRAINS = {
   },
   lasagne: {
     name: 'dried egg-free lasagne sheets',
+    freeFrom: ['egg'],
     stepKeyword: 'lasagne',
     usdaId: '20420',
     origin: 'nonAnimal',
@@ -144,6 +149,7 @@ export const GRAINS = {
   },
   oatMilk: {
     name: 'gluten-free oat drink',
+    freeFrom: ['gluten'],
     stepKeyword: 'oat drink',
     usdaId: '14639',
     usdaSubstitute: 'Unsweetened rice drink',
@@ -190,6 +196,7 @@ export const GRAINS = {
   },
   polenta: {
     name: 'gluten-free quick-cook polenta',
+    freeFrom: ['gluten'],
     stepKeyword: 'polenta',
     usdaId: '20422',
     usdaSubstitute: 'Degermed yellow cornmeal',

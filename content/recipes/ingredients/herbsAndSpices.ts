@@ -87,6 +87,7 @@ export const HERBS_AND_SPICES = {
   },
   curryPowder: {
     name: 'gluten-free mild curry powder',
+    freeFrom: ['gluten'],
     stepKeyword: 'curry powder',
     usdaId: '02015',
     gramsPerUnit: { tsp: 2, tbsp: 6.3 },

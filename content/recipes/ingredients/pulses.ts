@@ -54,6 +54,7 @@ export const PULSES = {
   },
   gramFlour: {
     name: 'gluten-free gram (chickpea) flour',
+    freeFrom: ['gluten'],
     stepKeyword: 'flour',
     usdaId: '16157',
     gramsPerUnit: { tbsp: 6 },

@@ -3,6 +3,7 @@ import type { Ingredient } from './types';
 export const STORE_CUPBOARD = {
   bakingPowder: {
     name: 'gluten-free baking powder',
+    freeFrom: ['gluten'],
     stepKeyword: 'baking powder',
     usdaId: '18369',
     gramsPerUnit: { tsp: 4.6 },
@@ -67,6 +68,7 @@ export const STORE_CUPBOARD = {
   },
   chocolate: {
     name: 'dairy-free dark chocolate (70%)',
+    freeFrom: ['milk'],
     stepKeyword: 'chocolate',
     usdaId: '19904',
     origin: 'nonAnimal',
@@ -129,6 +131,7 @@ export const STORE_CUPBOARD = {
   },
   glutenFreeChickenStock: {
     name: 'gluten-free chicken stock',
+    freeFrom: ['gluten'],
     stepKeyword: 'stock',
     usdaId: '06194',
     gramsPerUnit: { ml: 1 },
@@ -139,6 +142,7 @@ export const STORE_CUPBOARD = {
   },
   glutenFreeVegetableStock: {
     name: 'gluten-free, soya-free vegan vegetable stock',
+    freeFrom: ['gluten', 'soy'],
     stepKeyword: 'stock',
     usdaId: '06700',
     gramsPerUnit: { ml: 1 },
@@ -348,6 +352,7 @@ export const STORE_CUPBOARD = {
   },
   tamari: {
     name: 'gluten-free tamari',
+    freeFrom: ['gluten'],
     stepKeyword: 'tamari',
     usdaId: '16124',
     gramsPerUnit: { ml: 1.2, tsp: 6, tbsp: 18 },
