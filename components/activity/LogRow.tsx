@@ -5,8 +5,8 @@ import { useState } from 'react';
 
 import { IconSquare } from '@/components/ui/display/Icon';
 import { ListRow } from '@/components/ui/layout/List';
-import type { Day } from '@/domain/member/types';
 import type { WorkoutLog } from '@/domain/activity/types';
+import type { Day } from '@/domain/member/types';
 import { useDisplayTitle } from '@/hooks/member/useDisplayTitle';
 import { t } from '@/locales';
 import { formatDate, formatMinutes, joinDetails } from '@/locales/format';

@@ -2,8 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { formatWeight } from '@/components/sets/setText';
 import { MeasureField } from '@/components/progress/MeasureField';
+import { formatWeight } from '@/components/sets/setText';
 import { Button } from '@/components/ui/controls/Button';
 import { ChipGroup } from '@/components/ui/controls/Chip';
 import { Sheet } from '@/components/ui/feedback/Sheet';

@@ -1,5 +1,6 @@
 import { listAttempts } from './attempts';
 import { updateFacts } from './saveDay';
+import type { Correction, WorkoutLog } from './types';
 import { listMergeReadDates, saveDayWithLogs } from './workoutLogs';
 import type { ActionContext } from '../actions/context';
 import { assertElapsedDate, assertLoggableDate } from '../actions/dateRules';
@@ -9,7 +10,6 @@ import { findById, upsertById } from '../collections';
 import { addDays, type DateKey } from '../dates';
 import { isUnloadedDay } from '../member/history';
 import type { Day, DayFacts, Member, Summary } from '../member/types';
-import type { Correction, WorkoutLog } from './types';
 import { getDay } from '../schedule/dayPlan';
 import { MAX_DATE_REWIND_DAYS } from '../schedule/horizon';
 import { listAttemptedItemIds, listPlacementReadDates, placeWorkoutItem } from '../schedule/itemPlacement';

@@ -1,6 +1,6 @@
 import { compareStrings } from '../collections';
-import type { DayFacts } from '../member/types';
 import type { MeditationLog } from './types';
+import type { DayFacts } from '../member/types';
 
 /** Those of `logs` that are not removed, earliest first. */
 function listKeptLogs(facts: DayFacts, logs: MeditationLog[]): MeditationLog[] {

@@ -4,9 +4,9 @@ import { assertLoggableDate } from '../actions/dateRules';
 import { isNewerStamp } from '../actions/stamp';
 import { findById, upsertById } from '../collections';
 import type { DateKey } from '../dates';
+import type { Tick } from './types';
 import { isMealItem } from '../meals/items';
 import type { Day, Member, ScheduleItem } from '../member/types';
-import type { Tick } from './types';
 import { getDay, replanDates, replanMeals } from '../schedule/dayPlan';
 import { includesItem, restoreItem } from '../schedule/restoreItem';
 

@@ -1,8 +1,8 @@
 import { compareStrings, findById, rankByScore } from '../collections';
 import type { DateKey } from '../dates';
+import type { Tick, WatchRecord, WorkoutLog } from './types';
 import { dropClockSlack } from './watchMerge';
 import type { Day, DayFacts, Member } from '../member/types';
-import type { Tick, WatchRecord, WorkoutLog } from './types';
 
 // A log without a true start time cannot be matched to a watch record by time alone, so she is asked.
 

@@ -1,7 +1,7 @@
 import { compareStrings, sumBy } from '../collections';
 import { MINUTE_MS } from '../dates';
-import { getPausedMs } from '../health/activeDuration';
 import type { WatchRecord, WorkoutLog } from './types';
+import { getPausedMs } from '../health/activeDuration';
 
 /** The largest gap at which a record matches a log, and the most uncovered time that counts as clock slack. */
 const MERGE_TOLERANCE_MINUTES = 5;

@@ -3,11 +3,11 @@ import { compareStrings, findById } from '../collections';
 import { addDays, listDates, MINUTE_MS, type DateKey } from '../dates';
 import { listUncountedLogIds } from './attempts';
 import { saveDay } from './saveDay';
+import type { WatchRecord, WorkoutLog } from './types';
 import { applyConfirmedStart, isDeclinedMatch, markPendingMatches } from './watchMatches';
 import { listMerges } from './watchMerge';
 import { getActiveMs } from '../health/activeDuration';
 import type { Day, DayFacts, Member } from '../member/types';
-import type { WatchRecord, WorkoutLog } from './types';
 
 /** A merge can cross midnight, so a change reaches the adjacent dates, which depend on theirs in turn. */
 const MERGE_RADIUS_DAYS = 2;

@@ -1,10 +1,10 @@
 import { addDays, getDateEndInstant, getWeekStart, MINUTE_MS, type DateKey } from '../dates';
+import { createSharedWeek } from './sharedWeek';
 import { getDigest } from '../member/history';
 import type { Summary } from '../member/types';
 import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
 import { getAllTimePoints, getWeekPoints } from '../rewards/points';
 import { getLatestOpenedDate } from '../schedule/horizon';
-import { createSharedWeek } from './sharedWeek';
 
 export const LEADERBOARD_SIZE = 50;
 

@@ -1,7 +1,7 @@
-import type { Catalog } from '../catalog/catalog';
-import type { CatalogIngredient, RecipeIngredient } from '../catalog/ingredientSchema';
 import { GRAMS_PER_UNIT, ML_PER_UNIT } from './amounts';
 import { substituteOrdinaryIngredient } from './freeFrom';
+import type { Catalog } from '../catalog/catalog';
+import type { CatalogIngredient, RecipeIngredient } from '../catalog/ingredientSchema';
 import type { DietaryRestrictions } from '../meals/restrictions';
 
 /** The ingredient that she uses for a recipe's line. The table lacks those of a version 1 recipe. */

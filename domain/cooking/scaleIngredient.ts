@@ -1,8 +1,3 @@
-import type { Catalog } from '../catalog/catalog';
-import type { CatalogIngredient, RecipeIngredient } from '../catalog/ingredientSchema';
-import type { Recipe } from '../catalog/schema';
-import type { DietaryRestrictions } from '../meals/restrictions';
-import type { Units } from '../progress/measures';
 import {
   MAX_SPOON_ML,
   measureSpoonedVolume,
@@ -13,6 +8,11 @@ import {
   type Amount,
 } from './amounts';
 import { convertMeasureToGrams, getIngredient, getNameForCount, isLiquidIngredient } from './ingredients';
+import type { Catalog } from '../catalog/catalog';
+import type { CatalogIngredient, RecipeIngredient } from '../catalog/ingredientSchema';
+import type { Recipe } from '../catalog/schema';
+import type { DietaryRestrictions } from '../meals/restrictions';
+import type { Units } from '../progress/measures';
 
 export interface ScaledIngredient {
   id: string;

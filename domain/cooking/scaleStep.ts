@@ -1,4 +1,3 @@
-import type { Units } from '../progress/measures';
 import {
   measureSpoonedVolume,
   measureVolume,
@@ -7,6 +6,7 @@ import {
   roundToStep,
   type Amount,
 } from './amounts';
+import type { Units } from '../progress/measures';
 
 interface StepOptions {
   /** The servings to cook, divided by the recipe's. */

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import type { MemberHabit } from './types';
 import type { ActionContext } from '../actions/context';
 import { assertLoggableDate } from '../actions/dateRules';
 import { defineAction } from '../actions/definition';
@@ -10,7 +11,6 @@ import { saveTick } from '../activity/ticks';
 import { findById, listUnique, removeById, upsertById } from '../collections';
 import { MAX_ACTIVE_HABITS, MAX_COUNT_CHANGES_PER_DAY, MAX_HABIT_EDITS, MAX_STORED_HABITS } from '../limits';
 import type { Member } from '../member/types';
-import type { MemberHabit } from './types';
 import { getDay, replanDates } from '../schedule/dayPlan';
 import { createHabitItem, getHabitItemId } from '../schedule/items';
 import { listAffectedDates, listAffectedReadDates } from '../schedule/planEvents';

@@ -1,9 +1,9 @@
 import { sortByStamp } from '../actions/stamp';
 import { MAX_HABIT_TARGET } from '../limits';
 import { getHabitSettings } from './memberHabits';
-import type { Day } from '../member/types';
 import type { MemberHabit } from './types';
 import type { CountChange, Tick } from '../activity/types';
+import type { Day } from '../member/types';
 import { getHabitItemId } from '../schedule/items';
 
 interface HabitProgress {

@@ -1,6 +1,7 @@
 import { findById } from '../collections';
 import { getWeekdayIndex, type DateKey } from '../dates';
 import { listActiveHabits } from './memberHabits';
+import type { MemberHabit } from './types';
 import {
   countMissingTicks,
   countTicks,
@@ -11,7 +12,6 @@ import {
   type HabitWeek,
 } from './weeks';
 import type { Day, ScheduleItem, Summary } from '../member/types';
-import type { MemberHabit } from './types';
 import { getHabitItemId } from '../schedule/items';
 
 // A day stores an item for every adopted habit. Whether one is due depends on the rest of the week, so it is derived.

@@ -12,11 +12,11 @@ import {
   listHabits,
 } from './memberHabits';
 import { getHabitPercent, listHabitStrengths, toPercent } from './strength';
+import type { MemberHabit } from './types';
 import { countTicks, isScheduledDay, listHabitWeeks, type HabitDay } from './weeks';
 import { getHistoryIndex } from '../member/history';
 import { WEEKDAYS, type Weekday } from '../member/trainingDays';
 import type { Summary } from '../member/types';
-import type { MemberHabit } from './types';
 import type { TrendPoint } from '../trend';
 
 /** Each stage spans 20 percentage points. */

@@ -3,9 +3,9 @@ import type { Catalog } from '../catalog/catalog';
 import { compareStrings, findById, rankByScore, removeById, upsertById } from '../collections';
 import type { DateKey } from '../dates';
 import { DEFAULT_HABIT_SETTINGS, type HabitSettings } from './settings';
+import type { HabitEdit, MemberHabit } from './types';
 import { addToggleEvent, isToggledOn, type ToggleEvent } from '../member/toggles';
 import type { Summary } from '../member/types';
-import type { HabitEdit, MemberHabit } from './types';
 
 export const STARTING_HABIT_COUNT = 2;
 

@@ -4,10 +4,10 @@ import { isReturningFromAbsence } from './absences';
 import { listOpenHabitEntries, type DayItems } from './dueItems';
 import { getHabitSettings, listActiveHabits } from './memberHabits';
 import { getHabitPercent } from './strength';
+import type { MemberHabit } from './types';
 import { listAdoptedSteps, listHabitWeeks } from './weeks';
 import { getHistoryIndex } from '../member/history';
 import type { Summary } from '../member/types';
-import type { MemberHabit } from './types';
 import { findPeriodKind } from '../periods/periodPlan';
 
 export function hasTwoMinuteVersion(habit: MemberHabit, date: DateKey): boolean {

@@ -1,9 +1,9 @@
 import type { DateKey } from '../dates';
 import { getHabitSettings } from './memberHabits';
+import type { MemberHabit } from './types';
 import { countMissingTicks, listWeeksSinceFirstTick, listWeekSteps, type HabitWeek } from './weeks';
 import { getHistoryIndex } from '../member/history';
 import type { Summary } from '../member/types';
-import type { MemberHabit } from './types';
 
 interface HabitRuns {
   current: number;

@@ -1,8 +1,8 @@
 import type { Stamp } from '../actions/stamp';
 import type { DateKey } from '../dates';
-import type { ToggleEvent } from '../member/toggles';
 import type { HabitPlan } from './plan';
 import type { HabitSettings } from './settings';
+import type { ToggleEvent } from '../member/toggles';
 
 /** A change of a habit's settings, in effect from `date`. */
 export interface HabitEdit {

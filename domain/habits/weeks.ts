@@ -1,11 +1,11 @@
 import { sumBy } from '../collections';
 import { getWeekdayIndex, toEpochDay, type DateKey } from '../dates';
 import { countDueDaysPerWeek, DEFAULT_HABIT_SETTINGS, type HabitSchedule } from './settings';
+import type { MemberHabit } from './types';
 import { createExcusedDayPredicate, getHistoryIndex } from '../member/history';
 import { isInRanges, listOnRanges } from '../member/toggles';
 import { countDaysUntil, getWeekdayAt, WEEKDAYS, type Weekday } from '../member/trainingDays';
 import type { Summary } from '../member/types';
-import type { MemberHabit } from './types';
 
 export interface HabitDay {
   historyIndex: number;

@@ -1,5 +1,5 @@
-import { SECOND_MS } from '../dates';
 import type { WatchRecord } from '../activity/types';
+import { SECOND_MS } from '../dates';
 
 type RecordTimes = Pick<WatchRecord, 'startedAt' | 'endedAt' | 'pausedSeconds'>;
 

@@ -1,12 +1,12 @@
 import { isLoggableDate } from '../actions/dateRules';
 import { createTickAction } from '../actions/payloads';
 import type { ActionPayload } from '../actions/schema';
+import type { WatchRecord } from '../activity/types';
 import { findById } from '../collections';
 import { DAY_MS, MINUTE_MS, type DateKey } from '../dates';
 import { getActiveMs, getPausedMs } from './activeDuration';
 import { MAX_TITLE_LENGTH } from '../limits';
 import type { Day, Member } from '../member/types';
-import type { WatchRecord } from '../activity/types';
 
 /** Watches sync late, so each read goes back this far before the previous one. */
 const READ_OVERLAP_MS = 7 * DAY_MS;

@@ -1,8 +1,8 @@
+import type { WorkoutLog } from '../activity/types';
 import type { Catalog } from '../catalog/catalog';
 import type { Workout } from '../catalog/schema';
 import { listUnique } from '../collections';
 import type { Member } from '../member/types';
-import type { WorkoutLog } from '../activity/types';
 import { getTrainedMinutes, hasSkippedMuch, type PlayerSession } from '../player/session';
 
 /** The master class that `log` records, or undefined for any other log. */

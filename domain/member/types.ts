@@ -1,3 +1,6 @@
+import type { Specialty } from './account';
+import type { PlanProfile, Profile } from './profile';
+import type { ToggleEvent } from './toggles';
 import type { Stamp } from '../actions/stamp';
 import type {
   Correction,
@@ -17,9 +20,6 @@ import type { ProgressYear } from '../progress/types';
 import type { StrengthDigest } from '../progression/types';
 import type { ShoppingTick } from '../shopping/ticks';
 import type { StaffEdit } from '../staff/types';
-import type { Specialty } from './account';
-import type { PlanProfile, Profile } from './profile';
-import type { ToggleEvent } from './toggles';
 
 /** A meal records its chooser's specialty. `coach` is any staff, on a workout or a format version 1 meal. */
 export type Planner = 'program' | 'member' | 'coach' | Specialty;

@@ -1,10 +1,10 @@
 import { compareStrings, listUnique } from '../collections';
 import type { DateKey } from '../dates';
-import type { Member } from '../member/types';
-import { encodeSetLogs } from '../sets/encoding';
 import { mergePhotoHistories, type PhotoHistory } from './photoHistory';
 import type { ProgressEntry } from './schema';
 import type { EntryVersion, ProgressYear } from './types';
+import type { Member } from '../member/types';
+import { encodeSetLogs } from '../sets/encoding';
 
 export function getYear(date: DateKey): string {
   return date.slice(0, 4);

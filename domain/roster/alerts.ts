@@ -1,8 +1,8 @@
 import type { Catalog } from '../catalog/catalog';
 import { rankByScore, sumBy } from '../collections';
 import { addDays, countDaysBetween, getLocalDate, listDates, type DateKey } from '../dates';
-import { findLastExemptDate, getInactiveSinceDate, isInactiveOn, MIN_INACTIVE_DAYS } from './inactivity';
 import { ALERT_REASONS, type AlertDismissals, type AlertReason } from './alertReasons';
+import { findLastExemptDate, getInactiveSinceDate, isInactiveOn, MIN_INACTIVE_DAYS } from './inactivity';
 import type { Alert, MilestoneRule } from './types';
 import type { Account, Specialty } from '../member/account';
 import { getDigest } from '../member/history';

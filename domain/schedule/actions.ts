@@ -13,7 +13,7 @@ import { GENTLE_PROGRAM_ID, isOnGentlePlan } from '../pregnancy/gentlePlan';
 import { isReturnFromRecovery } from '../pregnancy/ordinaryPrograms';
 import { recordStaffEdits } from '../staff/edits';
 import { dateKeySchema, idSchema } from '../validation';
-import { getDay, replanDates, replanWith } from './dayPlan';
+import { getDay, replanWith } from './dayPlan';
 import { createIntensityChange } from './effortOffer';
 import { isEnrollmentItem } from './enrollment';
 import { excuseDate, resolvePauseEnd } from './optionalDates';

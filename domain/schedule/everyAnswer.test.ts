@@ -1,6 +1,6 @@
 import { catalog } from '@/test/support/catalog';
 
-import { GOALS, LEVELS, PLACES, PREGNANCY_STATUSES } from '../catalog/vocabulary';
+import { GOALS, LEVELS, PLACES } from '../catalog/vocabulary';
 import { MINUTES_PER_DAY_OPTIONS } from '../limits';
 import { rankPrograms } from './programRanking';
 

@@ -1,8 +1,8 @@
 import { catalog } from '@/test/support/catalog';
 import { getDate } from '@/test/support/localMember';
 
-import { createCatalogFromChunks } from '../catalog/chunks';
 import { buildShoppingList } from './shoppingList';
+import { createCatalogFromChunks } from '../catalog/chunks';
 
 const weekStart = getDate(0);
 

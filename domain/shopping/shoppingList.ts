@@ -1,3 +1,11 @@
+import {
+  getProductUsage,
+  isQuantitySufficient,
+  roundUpToPurchase,
+  type Product,
+  type ProductUsage,
+} from './products';
+import { listWeekTicks, type ShoppingTick } from './ticks';
 import type { Catalog } from '../catalog/catalog';
 import { AISLES, type Aisle } from '../catalog/ingredientSchema';
 import type { Recipe } from '../catalog/schema';
@@ -8,14 +16,6 @@ import { addDays, countDaysBetween, getEarlierDate, getLaterDate, type DateKey }
 import type { DietaryRestrictions } from '../meals/restrictions';
 import { isFreezingRequired } from '../meals/storage';
 import type { Units } from '../progress/measures';
-import {
-  getProductUsage,
-  isQuantitySufficient,
-  roundUpToPurchase,
-  type Product,
-  type ProductUsage,
-} from './products';
-import { listWeekTicks, type ShoppingTick } from './ticks';
 
 export interface ShoppingItem {
   product: Product;

@@ -3,9 +3,9 @@ import { createLocalMember, getDate } from '@/test/support/localMember';
 
 import { createSkipMealAction, createSwapMealAction, createTickAction } from '../actions/payloads';
 import { sumBy } from '../collections';
+import { getWeekShoppingList } from './weekList';
 import { getIngredient } from '../cooking/ingredients';
 import { countMealServings } from '../meals/cooking';
-import { getWeekShoppingList } from './weekList';
 
 const WEEK_DAYS = [0, 1, 2, 3, 4, 5, 6];
 

@@ -1,10 +1,10 @@
 import type { Catalog } from '../catalog/catalog';
 import type { DateKey } from '../dates';
+import { buildShoppingList, type ShoppingList } from './shoppingList';
 import { listMealsCookedOn } from '../meals/cooking';
 import { rewindMealPlan } from '../meals/mealHistory';
 import { listMealWeekDates } from '../meals/week';
 import type { Member } from '../member/types';
-import { buildShoppingList, type ShoppingList } from './shoppingList';
 
 export function getWeekShoppingList(
   member: Member,

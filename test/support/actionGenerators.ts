@@ -4,13 +4,13 @@ import { createTickAction } from '@/domain/actions/payloads';
 import { listUnclaimedWatchLogs } from '@/domain/activity/watchMatches';
 import { addDays, DAY_MS, getWeekStart, listDates, MINUTE_MS, toEpochDay } from '@/domain/dates';
 import { createSaveGoalAction } from '@/domain/goal/draft';
+import { getMealItemFor, getMealTarget } from '@/domain/meals/items';
+import { listSwapRecipes } from '@/domain/meals/swaps';
 import { listEditablePeriods } from '@/domain/periods/periods';
 import { PERIOD_KINDS } from '@/domain/periods/types';
 import { findOpenItemId } from '@/domain/player/sessionLog';
 import { listProgressEntries } from '@/domain/progress/entries';
 import { listMoveDates } from '@/domain/schedule/alternatives';
-import { getMealItemFor, getMealTarget } from '@/domain/meals/items';
-import { listSwapRecipes } from '@/domain/meals/swaps';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { rankPrograms } from '@/domain/schedule/programRanking';
 
