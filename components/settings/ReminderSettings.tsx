@@ -1,22 +1,32 @@
 import { WeekendReminderField } from '@/components/profile/WeekendReminderField';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { Text } from '@/components/ui/display/Text';
+import { SheetRow } from '@/components/ui/fields/SheetRow';
 import { TimeRow } from '@/components/ui/fields/TimeRow';
 import { ListGroup } from '@/components/ui/layout/List';
-import { Section } from '@/components/ui/layout/Section';
+import type { Profile } from '@/domain/member/profile';
 import { useMember } from '@/hooks/member/useMember';
-import { hasService } from '@/lib/services';
 import { t } from '@/locales';
+import { joinDetails } from '@/locales/format';
+import { formatTimeOfDay } from '@/locales/timeFormat';
 import { updateOwnProfile } from '@/stores/memberState.store';
 import { registerForReminders, useRemindersStore } from '@/stores/reminders.store';
 
 import { PermissionNotice } from './PermissionNotice';
 
+function describeReminders(profile: Profile): string {
+  const describeTime = (kind: 'class' | 'weekend' | 'habit', time: string | null) =>
+    time && t(`reminders.summary.${kind}`, { time: formatTimeOfDay(time) });
+  return joinDetails(
+    profile.classRemindersOn && describeTime('class', profile.reminderTime),
+    profile.classRemindersOn && describeTime('weekend', profile.weekendReminderTime),
+    profile.habitRemindersOn && describeTime('habit', profile.habitReminderTime),
+  );
+}
+
 export function ReminderSettings() {
   const profile = useMember((state) => state.profile);
   const isDenied = useRemindersStore(({ permission }) => permission === 'denied');
-  if (!hasService('push')) return null;
-
   const isClassOn = profile.classRemindersOn && !isDenied;
   const isHabitOn = profile.habitRemindersOn && !isDenied;
 
@@ -25,7 +35,10 @@ export function ReminderSettings() {
   }
 
   return (
-    <Section title={t('reminders.title')}>
+    <SheetRow
+      title={t('reminders.title')}
+      subtitle={isClassOn || isHabitOn ? describeReminders(profile) : t('reminders.summary.off')}
+    >
       <ListGroup>
         <SwitchRow
           title={t('reminders.classReminders')}
@@ -65,6 +78,6 @@ export function ReminderSettings() {
           {t('reminders.help')}
         </Text>
       )}
-    </Section>
+    </SheetRow>
   );
 }

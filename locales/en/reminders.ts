@@ -6,6 +6,12 @@ export const reminders = {
     count: 'One at a time adds up',
     avoid: 'You planned to go without today',
   },
+  summary: {
+    class: 'Classes at {{time}}',
+    weekend: 'Weekends at {{time}}',
+    habit: 'Habits at {{time}}',
+    off: 'Off',
+  },
   classReminders: 'Class reminders',
   classTime: 'Class reminder time',
   weekendSwitch: 'Different time at weekends',

@@ -103,6 +103,7 @@ test('with notifications refused, both reminder toggles are off and help is show
   await openSettings(page);
   await toggleStandIn(page, 'Refuse notifications');
   await page.reload();
+  await getButton(page, 'Reminders Off').click();
 
   await expect(page.getByRole('alert')).toContainText('Notifications are off for Daylily');
   await expect(page.getByRole('switch', { name: /reminders/, checked: false })).toHaveCount(2);

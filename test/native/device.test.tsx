@@ -92,6 +92,7 @@ describe('the time picker', () => {
   async function openReminderPicker() {
     await launchAsMember();
     await pressControl('button', 'Settings');
+    await pressControl('button', /^Reminders/);
     return openNativePicker();
   }
 
@@ -135,6 +136,7 @@ describe('the note field', () => {
 test('a switch has a name for the screen reader', async () => {
   await launchAsMember();
   await pressControl('button', 'Settings');
+  await pressControl('button', /^Reminders/);
 
   expect(screen.getByLabelText('Class reminders')).toHaveProp('accessibilityLabel', 'Class reminders');
 });

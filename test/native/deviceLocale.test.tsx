@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { getCalendars, useLocales } from 'expo-localization';
 
 import { formatTimeOfDay } from '@/locales/timeFormat';
@@ -52,4 +53,12 @@ test.each([
   setClockPreference(uses24hourClock);
 
   expect(formatTimeOfDay(timeOfDay)).toBe(expected);
+});
+
+test('Settings formats reminderTime with a day period when uses24hourClock is false', async () => {
+  setClockPreference(false);
+  await launchAsMember();
+  await pressControl('button', 'Settings');
+
+  expect(screen.getByText(/^Classes at 8:00\sAM/)).toBeOnTheScreen();
 });

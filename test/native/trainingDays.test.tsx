@@ -84,6 +84,7 @@ describe('Settings', () => {
   test('clears weekendReminderTime when its switch is turned off', async () => {
     await launchAsMember(createLocalMember({ weekendReminderTime: '10:00' }));
     await openRoute('/settings');
+    await pressControl('button', /^Reminders/);
     await toggleSwitch('Different time at weekends');
 
     expect(getProfile().weekendReminderTime).toBeNull();

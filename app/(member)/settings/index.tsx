@@ -15,7 +15,7 @@ import { ReplacedMoves } from '@/components/settings/ReplacedMoves';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { SupportSection } from '@/components/settings/SupportSection';
 import { ThemeControl } from '@/components/settings/ThemeControl';
-import { TodaySettings } from '@/components/settings/TodaySettings';
+import { TodaySettingsRow } from '@/components/settings/TodaySettingsRow';
 import { VisibilitySettings } from '@/components/settings/VisibilitySettings';
 import { Segmented } from '@/components/ui/controls/Segmented';
 import { ListGroup, ListRow } from '@/components/ui/layout/List';
@@ -24,6 +24,7 @@ import { Section } from '@/components/ui/layout/Section';
 import { UNITS } from '@/domain/progress/measures';
 import { listOwnedWeightEquipment } from '@/domain/progression/ownedWeights';
 import { useResolvedProfile } from '@/hooks/member/useResolvedProfile';
+import { hasService } from '@/lib/services';
 import { t } from '@/locales';
 import { useAuthStore } from '@/stores/auth.store';
 import { updateOwnProfile } from '@/stores/memberState.store';
@@ -68,15 +69,17 @@ export default function SettingsScreen() {
         <StageControls />
       </Section>
       <ReplacedMoves />
-      <Section title={t('today.customise.title')}>
-        <TodaySettings />
+      <Section title={t('settings.everyDay')}>
+        <ListGroup>
+          {hasService('push') && <ReminderSettings />}
+          <TodaySettingsRow />
+        </ListGroup>
       </Section>
-      <ReminderSettings />
       <HealthSettings />
       <Section title={t('settings.privacy')}>
         <VisibilitySettings />
       </Section>
-      <Section title={t('settings.units')}>
+      <Section title={t('settings.display')}>
         <Segmented
           label={t('settings.units')}
           options={UNITS}
@@ -84,8 +87,6 @@ export default function SettingsScreen() {
           getLabel={(units) => t(`settings.unitNames.${units}`)}
           onChange={(units) => updateOwnProfile({ units })}
         />
-      </Section>
-      <Section title={t('settings.theme')}>
         <ThemeControl />
       </Section>
       <SupportSection />
