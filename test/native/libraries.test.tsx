@@ -34,7 +34,7 @@ describe('workouts', () => {
     expect(screen.getByText(`${matches.length} workouts`)).toBeVisible();
 
     await pressButton('Clear all');
-    expect(screen.getByText(`${workouts.length} workouts`)).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'For you' })).toBeVisible();
   });
 
   test('"See all" on a shelf opens its workouts', async () => {

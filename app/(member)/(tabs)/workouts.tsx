@@ -31,7 +31,7 @@ export default function WorkoutsScreen() {
   const shelves = useShelves();
 
   const browsingRows = [
-    <View key="links" className="pb-3">
+    <View key="links" className="py-3">
       <LibraryLinks />
     </View>,
     ...shelves.map((shelf) => <ShelfRow key={shelf.id} shelf={shelf} />),
@@ -61,10 +61,9 @@ export default function WorkoutsScreen() {
               onOpenFilters={() => setIsFiltering(true)}
               onToggleFavourites={() => update({ isFavouritesOnly: !isFavouritesOnly })}
             />
-            <ResultCount
-              text={t('library.workoutCount', { count: results.length })}
-              onClear={isNarrowed ? clear : undefined}
-            />
+            {isNarrowed && (
+              <ResultCount text={t('library.workoutCount', { count: results.length })} onClear={clear} />
+            )}
           </>
         }
       />
