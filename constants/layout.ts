@@ -1,5 +1,7 @@
 export const MAX_CONTENT_WIDTH = 520;
 export const NARROW_WINDOW_WIDTH = 380;
+/** The `fontScale` from which a layout gives up columns or picture width for its text. */
+export const LARGE_FONT_SCALE = 1.3;
 export const GUTTER = 16;
 export const TAB_BAR_HEIGHT = 64;
 export const TAB_BAR_MARGIN = 8;

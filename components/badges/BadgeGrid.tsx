@@ -2,13 +2,12 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Pressable } from '@/components/ui/controls/Pressable';
 import { Text } from '@/components/ui/display/Text';
+import { LARGE_FONT_SCALE } from '@/constants/layout';
 import type { BadgeStatus } from '@/domain/rewards/badgeGallery';
 import { t } from '@/locales';
 
 import { BadgeArtwork } from './BadgeArtwork';
 import { describeBadgeStatus } from './badgeText';
-
-const LARGE_FONT_SCALE = 1.3;
 
 export function useBadgeColumnCount(): number {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 2 : 3;

@@ -51,7 +51,7 @@ function WeekdayRow({ weekday, answers, onChange }: ProfileFieldsProps & { weekd
             aria-label={t('plan.days.changeMinutes', { minutes, weekday: name })}
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
-            className="min-h-12 flex-row items-center gap-1 px-4 active:opacity-60"
+            className="ml-auto min-h-12 flex-row items-center gap-1 px-4 active:opacity-60"
           >
             <Text variant="label" color="primary">
               {formatMinutes(minutes)}

@@ -6,6 +6,7 @@ import { isFirstGymVisit } from '@/domain/schedule/firstGymVisit';
 import type { DayNotice } from '@/domain/today/notices';
 import { useDayItems } from '@/hooks/member/useDayItems';
 import { useMember } from '@/hooks/member/useMember';
+import { useOpenInvitations } from '@/hooks/together/useInvitations';
 
 import { NoWorkoutCard } from './NoWorkoutCard';
 import { ProgramEndCard } from './ProgramEndCard';
@@ -29,7 +30,8 @@ export function DayWorkouts({ date, notice, onPickUp }: DayWorkoutsProps) {
   );
   const showsGymGuide = useMember(({ summary, catalog }) => isFirstGymVisit(summary, workoutItems, catalog));
   const isRestDay = workoutItems.length === 0 && state === 'active';
-  const isBelowNotice = notice?.position === 'beforeWorkout';
+  const hasInvitations = useOpenInvitations().length > 0;
+  const isBelowNotice = notice?.position === 'beforeWorkout' || (isToday && hasInvitations);
 
   return (
     <>

@@ -35,7 +35,7 @@ function StatLink({ icon, accent, variant, text, accessibilityLabel, isPlacehold
       role="button"
       aria-label={accessibilityLabel}
       onPress={() => router.push(path)}
-      className="min-h-11 shrink flex-row items-center gap-1 active:opacity-60"
+      className="min-h-11 shrink flex-row items-center gap-1 py-2 active:opacity-60"
     >
       <Icon icon={icon} color={accent} size={15} />
       <Text

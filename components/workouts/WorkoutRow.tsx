@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ListRow } from '@/components/ui/layout/List';
+import { LARGE_FONT_SCALE } from '@/constants/layout';
 import type { Workout } from '@/domain/catalog/schema';
 import type { DateKey } from '@/domain/dates';
 
@@ -27,9 +29,10 @@ export function WorkoutRow({
   children,
   ...rowProps
 }: WorkoutRowProps) {
+  const posterWidth = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 48 : 80;
   return (
     <ListRow
-      leading={<WorkoutPoster workout={workout} width={80} />}
+      leading={<WorkoutPoster workout={workout} width={posterWidth} />}
       title={workout.title}
       subtitle={subtitle}
       {...rowProps}

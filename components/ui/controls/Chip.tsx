@@ -52,7 +52,7 @@ export function ChipGroup<Value extends string | number>({
 }: ChipGroupProps<Value>) {
   const isMultiple = Array.isArray(selection);
   return (
-    <View className="gap-2">
+    <View className="max-w-full gap-2">
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       <View
         role={isMultiple ? 'group' : 'radiogroup'}

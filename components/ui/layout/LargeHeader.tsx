@@ -16,7 +16,7 @@ export function LargeHeader({ title, titleVariant = 'title', subtitle, children 
     <View className="min-h-[68px] flex-row items-center gap-1 px-4 py-2">
       <View className="flex-1">
         {subtitle ? (
-          <Text variant="small" color="muted" numberOfLines={1}>
+          <Text variant="small" color="muted" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.7}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
+import { LARGE_FONT_SCALE } from '@/constants/layout';
 
 import { Card } from './Card';
 import { Pressable } from '../controls/Pressable';
@@ -32,7 +33,7 @@ interface ListRowProps {
   /** Further content under the subtitle. */
   children?: ReactNode;
   leading?: ReactNode;
-  /** Text at the end of the row. */
+  /** Text at the end of the row, or under the title from `LARGE_FONT_SCALE`. */
   value?: string;
   /** A control beside the row's own touch target. It replaces the chevron. */
   trailing?: ReactNode;
@@ -51,6 +52,12 @@ export function ListRow({
   hasChevron = !trailing,
   onPress,
 }: ListRowProps) {
+  const isValueStacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const valueText = value ? (
+    <Text variant="label" color="muted" className={isValueStacked ? undefined : 'max-w-[45%] text-right'}>
+      {value}
+    </Text>
+  ) : null;
   const classes = clsx(
     'min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4',
     hasChevron || value ? 'pr-4' : 'pr-1',
@@ -62,6 +69,7 @@ export function ListRow({
         <Text variant="strong" color={titleColor}>
           {title}
         </Text>
+        {isValueStacked && valueText}
         {subtitle ? (
           <Text variant="small" color="muted">
             {subtitle}
@@ -69,11 +77,7 @@ export function ListRow({
         ) : null}
         {children}
       </View>
-      {value ? (
-        <Text variant="label" color="muted" className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      ) : null}
+      {!isValueStacked && valueText}
       {onPress && hasChevron && <Icon icon={ChevronRight} color="muted" size={18} />}
     </>
   );
