@@ -3,7 +3,7 @@ import { getRestrictionsOn, type DietaryRestrictions } from './restrictions';
 import { MENU_ENTRIES } from './weekTemplate';
 import type { Catalog } from '../catalog/catalog';
 import { findById } from '../collections';
-import { addDays, getLaterDate, getWeekStart, listDates, type DateKey } from '../dates';
+import { addDays, getLaterDate, getWeekEnd, getWeekStart, listDates, type DateKey } from '../dates';
 import type { StoredMenu, Summary } from '../member/types';
 import { getLatestOpenedDate } from '../schedule/horizon';
 
@@ -76,7 +76,7 @@ export function createMenuResolver(summary: Summary, catalog: Catalog): (date: D
 
 /** Stores the menus of last, this and next week, so that a new catalogue replaces only recipes that it makes unsuitable. */
 export function storeMenus(summary: Summary, catalog: Catalog): Summary {
-  const weekEnd = addDays(getWeekStart(getLatestOpenedDate(summary)), 6);
+  const weekEnd = getWeekEnd(getLatestOpenedDate(summary));
   const menus = [addDays(weekEnd, -7), weekEnd, addDays(weekEnd, 7)]
     .filter((date) => date >= summary.joinedDate)
     .flatMap((date) => listMenuRevisions(summary, date, catalog))

@@ -12,7 +12,7 @@ import type { Recipe } from '../catalog/schema';
 import { compareStrings, groupByKey, listUnique, sumBy } from '../collections';
 import { measureWeight, type Amount } from '../cooking/amounts';
 import { getNameForCount } from '../cooking/ingredients';
-import { addDays, countDaysBetween, getEarlierDate, getLaterDate, type DateKey } from '../dates';
+import { countDaysBetween, getEarlierDate, getLaterDate, getWeekEnd, type DateKey } from '../dates';
 import type { DietaryRestrictions } from '../meals/restrictions';
 import { isFreezingRequired } from '../meals/storage';
 import type { Units } from '../progress/measures';
@@ -156,7 +156,7 @@ export function buildShoppingList(input: ShoppingListInput): ShoppingList {
   });
   return {
     firstDate: getLaterDate(weekStart, today),
-    lastDate: addDays(weekStart, 6),
+    lastDate: getWeekEnd(weekStart),
     aisles: groupByAisle(items),
   };
 }
