@@ -50,8 +50,8 @@ const allWeeks = [...commonPlans, ...rarePlans].flat();
 const fullWeeks = commonPlans.flat().filter(({ days }) => days.length === 7);
 
 const getMean = (values, getValue) => sumBy(values, getValue) / values.length;
-const listCooked = ({ meals }) => meals.filter(({ leftoverOf }) => !leftoverOf);
-const listCookedDinners = (week) => listCooked(week).filter(({ id }) => id === 'meal:dinner');
+const listCookedBatches = ({ meals }) => meals.filter(({ leftoverOf }) => !leftoverOf);
+const listCookedDinners = (week) => listCookedBatches(week).filter(({ id }) => id === 'meal:dinner');
 const listViolations = (isViolation) =>
   allWeeks.flatMap((week) => week.meals.filter((meal) => isViolation(meal, week)));
 
@@ -91,7 +91,7 @@ describe('safety', () => {
   it('plans leftovers only of a recipe cooked earlier in the week', () => {
     const hasNoSource = ({ leftoverOf, refId, date }, week) =>
       leftoverOf &&
-      !listCooked(week).some(
+      !listCookedBatches(week).some(
         (source) =>
           source.date === leftoverOf.date &&
           source.date < date &&
@@ -106,7 +106,7 @@ describe('a full week', () => {
   const countRecipes = ({ meals }) => listUnique(meals.map(({ refId }) => refId)).length;
   const countIngredients = ({ meals }) =>
     listUnique(meals.flatMap((meal) => getRecipe(meal).ingredients.map(({ id }) => id))).length;
-  const getDailyMinutes = (week) => sumBy(listCooked(week), (meal) => getRecipe(meal).prepMinutes) / 7;
+  const getDailyMinutes = (week) => sumBy(listCookedBatches(week), (meal) => getRecipe(meal).prepMinutes) / 7;
 
   describe.each(DIETS)('on diet %s', (diet) => {
     const weeks = fullWeeks.filter(({ profile }) => profile.diet === diet);

@@ -108,7 +108,7 @@ function getMetricPurchaseStep(value: number): number {
   return value <= 1_000 ? 50 : 100;
 }
 
-function roundUpMetric({ measure, gramsPerMl }: Product, grams: number): Purchase {
+function roundUpToMetricPurchase({ measure, gramsPerMl }: Product, grams: number): Purchase {
   const unitGrams = measure === 'volume' ? gramsPerMl : 1;
   const value = roundUpToStep(grams / unitGrams, getMetricPurchaseStep(grams / unitGrams));
   return {
@@ -122,7 +122,7 @@ function roundUpToUnit(grams: number, unit: Amount['unit'], unitGrams: number, s
   return { amount: { quantity: value, unit }, quantity: Math.max(grams, value * unitGrams) };
 }
 
-function roundUpImperial({ measure, gramsPerMl }: Product, grams: number): Purchase {
+function roundUpToImperialPurchase({ measure, gramsPerMl }: Product, grams: number): Purchase {
   if (measure === 'weight') {
     return grams <= GRAMS_PER_UNIT.lb - GRAMS_PER_UNIT.oz
       ? roundUpToUnit(grams, 'oz', GRAMS_PER_UNIT.oz, 1)
@@ -141,5 +141,7 @@ export function roundUpToPurchase(product: Product, quantity: number, units: Uni
   }
   const ml = quantity / product.gramsPerMl;
   if (product.isSpooned && ml <= MAX_SPOON_ML) return { amount: measureSpoons(ml), quantity };
-  return units === 'metric' ? roundUpMetric(product, quantity) : roundUpImperial(product, quantity);
+  return units === 'metric'
+    ? roundUpToMetricPurchase(product, quantity)
+    : roundUpToImperialPurchase(product, quantity);
 }

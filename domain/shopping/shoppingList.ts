@@ -84,7 +84,7 @@ function findFreezing(
   return { dates, amount };
 }
 
-function buildItem(
+function buildShoppingItem(
   product: Product,
   usages: DatedUsage[],
   tick: ShoppingTick | undefined,
@@ -152,7 +152,7 @@ export function buildShoppingList(input: ShoppingListInput): ShoppingList {
     );
     const firstDate = getEarlierDate(tick?.date ?? today, today);
     const coveredUsages = productUsages.filter(({ date }) => date >= firstDate);
-    return coveredUsages.length > 0 ? buildItem(product, coveredUsages, tick, input) : [];
+    return coveredUsages.length > 0 ? buildShoppingItem(product, coveredUsages, tick, input) : [];
   });
   return {
     firstDate: getLaterDate(weekStart, today),
