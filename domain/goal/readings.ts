@@ -9,7 +9,7 @@ import { listMoveSessions } from '../sets/history';
 import { getSmoothedValue, type TrendPoint } from '../trend';
 
 /** A weight or measurement counts as her current one for this many days. */
-export const MAX_READING_AGE_DAYS = 7;
+const MAX_READING_AGE_DAYS = 7;
 
 /** Under half of the finest displayed step, so that a value which is displayed as the target meets it. */
 const TARGET_TOLERANCE = 0.002;
