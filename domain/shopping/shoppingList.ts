@@ -1,10 +1,5 @@
-import {
-  getProductUsage,
-  isQuantitySufficient,
-  roundUpToPurchase,
-  type Product,
-  type ProductUsage,
-} from './products';
+import { getProductUsage, type Product, type ProductUsage } from './products';
+import { isQuantitySufficient, roundUpToPurchase } from './purchases';
 import { listWeekTicks, type ShoppingTick } from './ticks';
 import type { Catalog } from '../catalog/catalog';
 import { AISLES, type Aisle } from '../catalog/ingredientSchema';
