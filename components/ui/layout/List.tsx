@@ -33,7 +33,7 @@ interface ListRowProps {
   /** Further content under the subtitle. */
   children?: ReactNode;
   leading?: ReactNode;
-  /** Text at the end of the row, or under the title from `LARGE_FONT_SCALE`. */
+  /** Text at the end of the row, or on its last line from `LARGE_FONT_SCALE`. */
   value?: string;
   /** A control beside the row's own touch target. It replaces the chevron. */
   trailing?: ReactNode;
@@ -69,13 +69,13 @@ export function ListRow({
         <Text variant="strong" color={titleColor}>
           {title}
         </Text>
-        {isValueStacked && valueText}
         {subtitle ? (
           <Text variant="small" color="muted">
             {subtitle}
           </Text>
         ) : null}
         {children}
+        {isValueStacked && valueText}
       </View>
       {!isValueStacked && valueText}
       {onPress && hasChevron && <Icon icon={ChevronRight} color="muted" size={18} />}
