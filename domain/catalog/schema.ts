@@ -205,6 +205,8 @@ export const recipeSchema = z.object({
   category: z.enum(RECIPE_CATEGORIES),
   diets: z.enum(RECIPE_DIETS).array(),
   allergens: z.enum(ALLERGENS).array(),
+  /** Set on a recipe that version 1 published, whose `allergens` can omit those of bought products such as stock. */
+  hasIncompleteAllergens: z.literal(true).optional(),
   pregnancySafe: z.boolean(),
   servings: positiveInteger,
   prepMinutes: positiveInteger,

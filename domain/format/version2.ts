@@ -50,7 +50,7 @@ function migrateSummary(summary: StoredSummary): StoredSummary {
 
 function migrateDay(day: StoredDay): StoredDay {
   return {
-    ...addDefaults(day, { pickedUpIds: [], emptyMealSlots: [] }),
+    ...addDefaults(day, { pickedUpIds: [], emptyMealSlots: [], needsPortions: true }),
     items: day.items.map((item) =>
       isMealItem(item) ? addDefaults(item, { servings: 1, leftoverOf: null }) : item,
     ),
@@ -95,6 +95,7 @@ function migrateRecipe(recipe: Recipe): Recipe {
   return addDefaults(
     { ...recipe, ingredients },
     {
+      hasIncompleteAllergens: true,
       keepDays: 0,
       hasRice: ingredients.some(({ name }) => /\brice$/.test(name)),
       isOvernight: recipe.steps.some((step) => /overnight|freeze/i.test(step)),

@@ -12,7 +12,7 @@ import { saveTick } from '../activity/ticks';
 import { MEAL_SLOTS, type MealSlot } from '../catalog/vocabulary';
 import { findById, upsertById } from '../collections';
 import { listWeekDates } from '../dates';
-import { MAX_MEAL_SERVINGS } from '../limits';
+import { MAX_VERSION_1_SERVINGS } from '../format/version2Portions';
 import type { MealTarget } from '../member/types';
 import { getDay, replanMeals } from '../schedule/dayPlan';
 import { dateKeySchema, idSchema } from '../validation';
@@ -26,7 +26,7 @@ const TARGET_FIELDS = {
 
 const portionSchema = z
   .object({
-    servings: z.number().min(1).max(MAX_MEAL_SERVINGS),
+    servings: z.number().min(1).max(MAX_VERSION_1_SERVINGS),
     leftoverOf: z
       .object({ date: dateKeySchema, itemId: z.string().max(32) })
       .strict()

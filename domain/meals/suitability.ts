@@ -15,6 +15,7 @@ export function isRecipeSuitable(recipe: Recipe, profile: DietaryRestrictions): 
   return (
     (profile.diet === 'none' || recipe.diets.includes(profile.diet)) &&
     (profile.pregnancyStatus !== 'pregnant' || recipe.pregnancySafe) &&
+    (profile.avoidedAllergens.length === 0 || !recipe.hasIncompleteAllergens) &&
     listAvoidedAllergens(recipe, profile).length === 0
   );
 }

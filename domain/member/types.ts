@@ -108,6 +108,8 @@ export interface Day {
   pickedUpIds: string[];
   /** Further such workouts, which format version 1 counted without their ids. */
   pickedUpCount?: number;
+  /** Set on a format version 1 day until `addMissingPortions` has run. */
+  needsPortions?: true;
   // Recomputed from `facts`.
   workoutLogs: WorkoutLog[];
   meditationLogs: MeditationLog[];

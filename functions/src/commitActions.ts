@@ -6,6 +6,7 @@ import type { Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
 import { isCommunityMember } from '@/domain/community/membership';
 import { toPerson } from '@/domain/community/publicRows';
+import { addMissingPortions } from '@/domain/format/version2Portions';
 import type { Account } from '@/domain/member/account';
 import { replaceOffensiveName } from '@/domain/moderation/publicName';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -31,7 +32,7 @@ export async function commitActions(
   // A member's actions were prepared on her phone.
   const applyEachAction = actor === 'coach' ? applyDraftAction : applyAction;
   const { member: appliedMember, refusals } = applyActions(
-    loaded.member,
+    loaded.member && addMissingPortions(loaded.member, catalog),
     actions,
     { catalog, actor, serverTimes },
     applyEachAction,

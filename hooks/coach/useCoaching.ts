@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 
 import type { ActionPayload } from '@/domain/actions/schema';
 import { MINUTE_MS } from '@/domain/dates';
+import { addMissingPortions } from '@/domain/format/version2Portions';
 import { decodeMember, decodeSummary } from '@/domain/member/storedFormat';
 import type { Member } from '@/domain/member/types';
 import { getErrorMessage } from '@/lib/errors';
@@ -74,7 +75,7 @@ export function useCoachedMember(memberId: string): RemoteData<MemberState> {
     if (!member || !catalog) return undefined;
     return createMemberState(
       {
-        member,
+        member: addMissingPortions(member, catalog),
         catalog,
         actor: 'coach',
         dispatch: (payload) => adjustPlan(memberId, payload),

@@ -7,6 +7,7 @@ import { ActionRefusedError, refuseUnless, type RefusalReason } from '@/domain/a
 import { parseAction, type Action } from '@/domain/actions/schema';
 import type { SyncResponse } from '@/domain/actions/sync';
 import type { Catalog } from '@/domain/catalog/catalog';
+import { addMissingPortions } from '@/domain/format/version2Portions';
 import type { Account } from '@/domain/member/account';
 import { isCurrentConsent, type Consent } from '@/domain/member/consent';
 import { decodeMember, decodeSummary } from '@/domain/member/storedFormat';
@@ -56,7 +57,8 @@ function logActionError({ type, id }: Action, error: unknown): void {
 
 /** Skips an action that is refused or throws. It is still sent, since the server has the last word. */
 function applyOutbox(mirror: Mirror, outbox: OutboxEntry[], catalog: Catalog): Member | null {
-  let member = mirror.summary && decodeMember(decodeSummary(mirror.summary), mirror.days, mirror.progress);
+  const stored = mirror.summary && decodeMember(decodeSummary(mirror.summary), mirror.days, mirror.progress);
+  let member = stored && addMissingPortions(stored, catalog);
   for (const { action } of outbox) {
     try {
       member = applyAction(member, action, { catalog, actor: 'member' });

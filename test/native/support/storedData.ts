@@ -16,6 +16,13 @@ const REVISION = 1;
 export const media = listMediaIds(catalogContent).map((id) => ({ id, url: `https://media.test/${id}` }));
 const chunksById = buildChunks({ ...catalogContent, media });
 
+export async function storeCatalog() {
+  await downloadCatalog(
+    { version: 'test', chunkFormatVersion: FORMAT_VERSION, chunkIds: [...chunksById.keys()] },
+    async (id) => chunksById.get(id),
+  );
+}
+
 /** Writes what an earlier sign-in leaves in AsyncStorage. `member` is null before onboarding. */
 export async function storeSignedInUser(member, accountChanges = {}) {
   const user = { id: randomUUID(), email: 'member@example.test', displayName: 'Test Member' };
@@ -30,10 +37,7 @@ export async function storeSignedInUser(member, accountChanges = {}) {
     days: Object.values(member?.days ?? {}).map((day) => encodeDocument(day, REVISION)),
     progress: Object.values(member?.progress ?? {}).map((year) => encodeDocument(year, REVISION)),
   };
-  await downloadCatalog(
-    { version: 'test', chunkFormatVersion: FORMAT_VERSION, chunkIds: [...chunksById.keys()] },
-    async (id) => chunksById.get(id),
-  );
+  await storeCatalog();
   await writeMirror(user.id, mirror, null);
   await writeRecord('session', user);
 }
