@@ -1,5 +1,5 @@
 import { catalog } from '@/test/support/catalog';
-import { LIFT_GOAL, saveGoal } from '@/test/support/goalActions';
+import { LIFT_GOAL, logLift, saveGoal } from '@/test/support/goalActions';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 import { buildSavePeriod } from '@/test/support/periodActions';
 import { updateProfile } from '@/test/support/planActions';
@@ -31,5 +31,21 @@ describe.each(['away', 'lowEnergy'])('in a week of kind %s', (kind) => {
 
   it('lists the same lifts as on an ordinary day', () => {
     expect(listLiftIds(9)).toEqual(listLiftIds(0));
+  });
+});
+
+describe('after a break of three weeks', () => {
+  beforeEach(() => {
+    saveGoal(member, LIFT_GOAL);
+    logLift(member, 0, 10);
+    logLift(member, 23, 9);
+  });
+
+  it('has no step in the week of her first session', () => {
+    expect([21, 24].map(findStep)).toEqual([null, null]);
+  });
+
+  it('steps from the reduced weight in the next week', () => {
+    expect(findStep(28)).toMatchObject({ fromValue: 9, targetValue: 10 });
   });
 });

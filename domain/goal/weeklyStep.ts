@@ -1,6 +1,7 @@
 import type { Catalog } from '../catalog/catalog';
 import type { Move } from '../catalog/schema';
 import {
+  addDays,
   countDaysBetween,
   getEarlierDate,
   getLaterDate,
@@ -18,9 +19,12 @@ import type { LongTermGoal } from './types';
 import type { Profile } from '../member/profile';
 import type { Member } from '../member/types';
 import { findPeriodOn } from '../periods/periods';
+import { isProgressiveMove } from '../progression/load';
 import { listOwnedWeightsKg } from '../progression/ownedWeights';
+import { prescribeSet } from '../progression/prescribeSet';
 import { stepWeight } from '../progression/weightSteps';
 import { isPausedOn } from '../schedule/pauses';
+import { listMoveSessions } from '../sets/history';
 import type { TrendPoint } from '../trend';
 
 /** One week's share of what remains of a goal. Values are in the goal's stored unit. */
@@ -68,9 +72,30 @@ function getStepTarget(
   return roundToDisplayTenth(fromValue + direction * change, -direction, goal.kind, profile.units);
 }
 
+/** True if a break lowers the suggestion for her first session of the lift from `fromDate`, as known on `date`. */
+function isLiftReducedAfterBreak(
+  member: Member,
+  moveId: string,
+  { fromDate, date }: { fromDate: DateKey; date: DateKey },
+  catalog: Catalog,
+): boolean {
+  const move = catalog.moves.find(moveId);
+  const sessions = listMoveSessions(member.progress, moveId);
+  const lastSession = sessions.findLast((session) => session.date < fromDate);
+  if (!isProgressiveMove(move) || !lastSession) return false;
+  const nextSession = sessions.find((session) => session.date >= fromDate && session.date <= date);
+  const { reason } = prescribeSet(move, move.progression.min, {
+    member,
+    catalog,
+    workoutId: lastSession.workoutId,
+    date: nextSession ? addDays(nextSession.date, -1) : date,
+  });
+  return reason === 'deloadAfterBreak' || reason === 'restartAfterBreak';
+}
+
 /**
- * The step of the week of `date`. Null for a paused week, one before she saved the goal, a disallowed lift, or a
- * change of weight or measurement that rounds to zero.
+ * The step of the week of `date`. Null for a paused week, one before she saved the goal, a lift that is disallowed
+ * or reduced after a break, or a change of weight or measurement that rounds to zero.
  */
 export function findWeeklyStep(
   member: Member,
@@ -89,6 +114,9 @@ export function findWeeklyStep(
     goal.kind === 'lift' ? !findPeriodOn(summary, stepDate) : !isPausedOn(summary, stepDate);
   const dayCount = listDates(fromDate, endDate).filter(isStepDate).length;
   if (goal.savedDate > endDate || dayCount === 0 || isLiftDisallowed(goal, summary, date, catalog))
+    return null;
+
+  if (goal.kind === 'lift' && isLiftReducedAfterBreak(member, goal.moveId, { fromDate, date }, catalog))
     return null;
 
   const fromEpochDay = toEpochDay(fromDate);

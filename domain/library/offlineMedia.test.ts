@@ -2,8 +2,9 @@ import { catalogContent } from '@/content';
 import { createTestCatalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
 import { buildMovePreferences } from '@/test/support/movePreferences';
+import { buildCancelPeriod, buildSavePeriod } from '@/test/support/periodActions';
 
-import { getWorkoutMedia, listPrefetchItems } from './offlineMedia';
+import { getWorkoutMedia, listPrefetchItems, listResumedWorkoutItems } from './offlineMedia';
 
 it.each([
   ['meditation', [0, 1]],
@@ -15,6 +16,17 @@ it.each([
 
   expect(items).not.toHaveLength(0);
   expect(items.map(({ refId }) => refId)).toEqual(expected.map(({ refId }) => refId));
+});
+
+it('prefetches during a pause the workouts that ending it would plan', () => {
+  const member = createLocalMember();
+  member.applyAction(buildSavePeriod('pause', 1, null), { day: 1 });
+  const prefetched = listResumedWorkoutItems(member.summary, getDate(9), createTestCatalog());
+  member.applyAction(buildCancelPeriod('pause'), { day: 9 });
+  const planned = listPrefetchItems(member.state, getDate(9)).filter(({ type }) => type === 'workout');
+
+  expect(prefetched).not.toHaveLength(0);
+  expect(prefetched.map(({ refId }) => refId)).toEqual(planned.map(({ refId }) => refId));
 });
 
 describe('getWorkoutMedia', () => {

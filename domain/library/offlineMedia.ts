@@ -1,3 +1,4 @@
+import { createStamp } from '../actions/stamp';
 import { listAdaptedExercises } from '../body/memberExercises';
 import { getMovePreferences, type MovePreferences } from '../body/movePreferences';
 import { isLadderStepSuitable } from '../body/moveSuitability';
@@ -7,9 +8,11 @@ import { listStationAlternatives } from '../body/stationAlternatives';
 import type { Catalog } from '../catalog/catalog';
 import { listUnique } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
-import type { Member, ScheduleItem } from '../member/types';
+import { addToggleEvent } from '../member/toggles';
+import type { Member, ScheduleItem, Summary } from '../member/types';
 import { toEasierExercise } from '../player/easierOption';
 import { listEasierSteps, listHarderSteps } from '../progression/ladderMoves';
+import { createWorkoutPlanner } from '../schedule/workoutPlan';
 import { isItemTypeEnabled } from '../today/itemTypes';
 
 export interface OfflineMedia {
@@ -79,6 +82,21 @@ export function listPrefetchItems(member: Member, today: DateKey): PrefetchItem[
       .filter(({ type }) => isItemTypeEnabled(member.summary.profile, type))
       .filter(({ type }) => type === 'workout' || (type === 'meditation' && date <= tomorrow))
       .map(({ type, refId }) => ({ type, refId, preferences: getMovePreferences(member.summary, date) })),
+  );
+}
+
+/** The coming week's workouts if she ended her pause on `today`, which she can do offline. */
+export function listResumedWorkoutItems(summary: Summary, today: DateKey, catalog: Catalog): PrefetchItem[] {
+  const stamp = createStamp({ id: 'preview', at: summary.logicalTime + 1 });
+  const pauseEvents = addToggleEvent(summary.pauseEvents, { stamp, date: today, isOn: false });
+  const resumed = { ...summary, pauseEvents };
+  const planWorkouts = createWorkoutPlanner(resumed, catalog);
+  return listDates(today, addDays(today, 7)).flatMap((date) =>
+    planWorkouts(date).map(({ type, refId }) => ({
+      type,
+      refId,
+      preferences: getMovePreferences(resumed, date),
+    })),
   );
 }
 

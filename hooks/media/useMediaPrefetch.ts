@@ -1,10 +1,17 @@
 import { useEffect } from 'react';
 
-import { listMusicUrls, listPrefetchItems, listPrefetchUrls } from '@/domain/library/offlineMedia';
+import {
+  listMusicUrls,
+  listPrefetchItems,
+  listPrefetchUrls,
+  listResumedWorkoutItems,
+} from '@/domain/library/offlineMedia';
+import { isPausedOn } from '@/domain/schedule/pauses';
 import { createRetryingTask } from '@/lib/sync/retryingTask';
 import { useAuthStore } from '@/stores/auth.store';
 import { useDeviceStore } from '@/stores/device.store';
 import { cacheMedia, pruneMediaCache } from '@/stores/mediaCache.store';
+import { useMemberStore } from '@/stores/member.store';
 import { usePreferencesStore } from '@/stores/preferences.store';
 
 import { useMember } from '../member/useMember';
@@ -13,6 +20,7 @@ import { useMember } from '../member/useMember';
 export function useMediaPrefetch(): void {
   const catalog = useMember((state) => state.catalog);
   const items = useMember(({ member, today }) => listPrefetchItems(member, today));
+  const pausedDate = useMember(({ summary, today }) => (isPausedOn(summary, today) ? today : null));
   const isBackendReady = useAuthStore((auth) => auth.isBackendReady);
   const isOnline = useDeviceStore((device) => device.isOnline);
   const usesMusic = usePreferencesStore((preferences) => preferences.isMusicOnByFormat.gif);
@@ -21,7 +29,11 @@ export function useMediaPrefetch(): void {
     if (!isBackendReady || !isOnline) return;
     const abortController = new AbortController();
     const task = createRetryingTask(async () => {
-      await cacheMedia(listPrefetchUrls(catalog, items), abortController.signal);
+      // Planned here and not in a selector, which would run the planner on every tick.
+      const { member } = useMemberStore.getState();
+      const resumedItems =
+        member && pausedDate ? listResumedWorkoutItems(member.summary, pausedDate, catalog) : [];
+      await cacheMedia(listPrefetchUrls(catalog, [...items, ...resumedItems]), abortController.signal);
       if (usesMusic) await cacheMedia(listMusicUrls(catalog), abortController.signal);
       if (!abortController.signal.aborted) await pruneMediaCache(catalog.media.list().map(({ url }) => url));
     });
@@ -30,5 +42,5 @@ export function useMediaPrefetch(): void {
       abortController.abort();
       task.stop();
     };
-  }, [catalog, items, isBackendReady, isOnline, usesMusic]);
+  }, [catalog, items, pausedDate, isBackendReady, isOnline, usesMusic]);
 }
