@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createLocalMember } from '@/test/support/localMember';
+import { createLocalMember, getDate } from '@/test/support/localMember';
 import { createPostnatalMember, createPregnantMember } from '@/test/support/stagePlans';
 
 import { fillField, launchOnDay, openRoute, pressControl } from './support/app';
@@ -53,6 +53,7 @@ test('recording her check starts the strength stage', async () => {
 test('the last stage leads to an ordinary program', async () => {
   const member = createPostnatalMember(56, { hasHadPostnatalCheck: true });
   member.tickItem(27, 'habit');
+  member.applyAction({ type: 'markReview', weekStart: getDate(21), state: 'seen' }, { day: 28 });
   await launchAfterAdvice(member, 28);
   await pressButton('See all programs');
   await pressButton(/^Steady start/);
