@@ -13,11 +13,16 @@ export function rewindMealPlan(member: Member, date: DateKey, catalog: Catalog):
   const endInstant = getDateEndInstant(date, summary.profile.utcOffsetMinutes);
   const isEarlier = ({ stamp }: { stamp: Stamp }) => getStampLogicalTime(stamp) < endInstant;
   const planEvents = summary.planEvents.slice(0, countEffectiveEvents(summary.planEvents, date));
-  const planMeals = createMealPlanner({ ...summary, planEvents }, member.days, catalog);
-
-  const days = { ...member.days };
   const laterDates = listMealWeekDates(summary, date).filter((weekDate) => weekDate > date);
-  for (const { facts, ...day } of listPlannedDays(member, laterDates, catalog)) {
+  const laterDays = listPlannedDays(member, laterDates, catalog);
+  const isUnchanged =
+    planEvents.length === summary.planEvents.length &&
+    laterDays.every(({ facts }) => [...facts.mealChoices, ...facts.mealSkips].every(isEarlier));
+  if (isUnchanged) return member;
+
+  const planMeals = createMealPlanner({ ...summary, planEvents }, member.days, catalog);
+  const days = { ...member.days };
+  for (const { facts, ...day } of laterDays) {
     const mealChoices = facts.mealChoices.filter(isEarlier);
     const mealSkips = facts.mealSkips.filter(isEarlier);
     days[day.date] = planMeals({ ...day, items: [], facts: { ...facts, mealChoices, mealSkips } });
