@@ -119,11 +119,6 @@ function selectCookedMeals(
   });
 }
 
-/** What she cooks in the meal week of `date`, whether or not she has eaten it. */
-export function listCookedMeals(member: Member, date: DateKey, catalog: Catalog): CookedMeal[] {
-  return selectCookedMeals(member, date, catalog, () => true);
-}
-
 /** What she cooks on `date` itself. */
 export function listMealsCookedOn(member: Member, date: DateKey, catalog: Catalog): CookedMeal[] {
   return selectCookedMeals(member, date, catalog, (meal) => meal.date === date);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { listCookedMeals } from '@/domain/meals/cooking';
+import { listWeekDates } from '@/domain/dates';
+import { listMealsCookedOn } from '@/domain/meals/cooking';
 import { listSwapRecipes } from '@/domain/meals/swaps';
 import { catalog, createTestCatalog } from '@/test/support/catalog';
 import { createLocalMember, getDate } from '@/test/support/localMember';
@@ -111,9 +112,9 @@ describe('the day view', () => {
 describe('a planned meal’s recipe', () => {
   async function launchWithBatchDinner() {
     const member = await launchAsMember(createLocalMember({ dinnerHouseholdSize: 4 }));
-    return listCookedMeals(member.state, getDate(0), catalog).find(
-      ({ item, leftovers }) => item.slot === 'dinner' && leftovers.length > 0,
-    );
+    return listWeekDates(getDate(0))
+      .flatMap((date) => listMealsCookedOn(member.state, date, catalog))
+      .find(({ item, leftovers }) => item.slot === 'dinner' && leftovers.length > 0);
   }
 
   test('divides the batch between her, the others and the leftovers', async () => {
