@@ -11,7 +11,7 @@ import type { Account } from '@/domain/member/account';
 import { replaceOffensiveName } from '@/domain/moderation/publicName';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { writePersonCopies, writePublicRows } from './community/publicCopies';
+import { writePersonCopies, writePublicDocuments } from './community/publicCopies';
 import { readMember, writeMember } from './store/members';
 import { writeChangedRosterEntry } from './store/roster';
 
@@ -46,7 +46,7 @@ export async function commitActions(
     const person = toPerson(member.summary.profile);
     if (before && !isDeepStrictEqual(person, toPerson(before.profile)))
       await writePersonCopies(transaction, userId, person, now);
-    writePublicRows(transaction, userId, before, member.summary);
+    writePublicDocuments(transaction, userId, before, member.summary);
   }
   writeChangedRosterEntry(
     transaction,

@@ -4,7 +4,7 @@ import { addMissingOrdinaryEnrollment } from '@/domain/schedule/ordinaryEnrollme
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import { getRowRef, writePublicRows } from './community/publicCopies';
+import { getRowRef, writePublicDocuments } from './community/publicCopies';
 import { getAccountRef, readAccount } from './store/accounts';
 import { loadCatalog } from './store/catalog';
 import { readMember, readSummary, writeMember } from './store/members';
@@ -36,7 +36,7 @@ async function migrateAccount(
 
   const summary = addMissingOrdinaryEnrollment(loaded.member.summary, catalog);
   writeMember(transaction, userId, loaded, { ...loaded.member, summary });
-  if (globalRow.exists) writePublicRows(transaction, userId, undefined, summary);
+  if (globalRow.exists) writePublicDocuments(transaction, userId, undefined, summary);
   await writeRosterEntry(transaction, userId, { account, summary }, now);
 }
 

@@ -18,7 +18,7 @@ export function getRowRef(programId: string | null, userId: string) {
 }
 
 /** Writes her rows and shared week where the two summaries differ. Leave one undefined to add or remove them all. */
-export function writePublicRows(
+export function writePublicDocuments(
   transaction: Transaction,
   userId: string,
   before: Summary | undefined,

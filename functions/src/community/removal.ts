@@ -1,7 +1,7 @@
 import { CLOSED_THREAD_FIELDS } from '@/domain/community/threads';
 import { FieldValue, getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
 
-import { querySharedDocuments, writePublicRows } from './publicCopies';
+import { querySharedDocuments, writePublicDocuments } from './publicCopies';
 import { getReportsRef } from '../moderation/reports';
 import { deleteInvitations, readOpenInvitations } from '../store/invitations';
 import { readSummary } from '../store/members';
@@ -20,7 +20,7 @@ export async function hideFromCommunity(
     readOpenInvitations(transaction, userId, now),
   ]);
   deleteInvitations(transaction, invitations);
-  writePublicRows(transaction, userId, summary, undefined);
+  writePublicDocuments(transaction, userId, summary, undefined);
   connections.forEach(({ ref }) => transaction.delete(ref));
   threads.forEach(({ ref }) => transaction.update(ref, CLOSED_THREAD_FIELDS));
 }

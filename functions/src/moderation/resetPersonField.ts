@@ -3,7 +3,7 @@ import type { Person } from '@/domain/community/publicRows';
 import { PLACEHOLDER_NAME } from '@/domain/moderation/publicName';
 import { FieldPath, getFirestore } from 'firebase-admin/firestore';
 
-import { querySharedDocuments, writePublicRows } from '../community/publicCopies';
+import { querySharedDocuments, writePublicDocuments } from '../community/publicCopies';
 import { readAccount } from '../store/accounts';
 import { readMember, writeMember } from '../store/members';
 import { writeRosterEntry } from '../store/roster';
@@ -28,7 +28,7 @@ export function resetPersonField(userId: string, field: keyof Person): Promise<v
     const before = loaded.member.summary;
     const summary = { ...before, profile: { ...before.profile, [field]: RESET_VALUES[field] } };
     writeMember(transaction, userId, loaded, { ...loaded.member, summary });
-    if (isCommunityMember(account)) writePublicRows(transaction, userId, before, summary);
+    if (isCommunityMember(account)) writePublicDocuments(transaction, userId, before, summary);
     await writeRosterEntry(transaction, userId, { account, summary }, Date.now());
 
     const copyPath = new FieldPath('people', userId, field);

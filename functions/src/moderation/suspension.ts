@@ -1,7 +1,7 @@
 import { isCommunityMember } from '@/domain/community/membership';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { writePublicRows } from '../community/publicCopies';
+import { writePublicDocuments } from '../community/publicCopies';
 import { getAccountRef, readAccount } from '../store/accounts';
 import { deleteInvitations, readOpenInvitations } from '../store/invitations';
 import { readSummary } from '../store/members';
@@ -16,7 +16,7 @@ export function suspendMember(userId: string, now: number): Promise<void> {
     const sentRequests = await transaction.get(querySentRequests(userId));
     deleteInvitations(transaction, await readOpenInvitations(transaction, userId, now));
     transaction.update(getAccountRef(userId), { suspendedAt: now });
-    writePublicRows(transaction, userId, summary, undefined);
+    writePublicDocuments(transaction, userId, summary, undefined);
     sentRequests.forEach(({ ref }) => transaction.delete(ref));
     if (account && summary)
       await writeRosterEntry(
@@ -35,7 +35,7 @@ export function reinstateMember(userId: string): Promise<void> {
     if (!account || account.deletedAt) return;
     transaction.update(getAccountRef(userId), { suspendedAt: null });
     const reinstatedAccount = { ...account, suspendedAt: null };
-    if (isCommunityMember(reinstatedAccount)) writePublicRows(transaction, userId, undefined, summary);
+    if (isCommunityMember(reinstatedAccount)) writePublicDocuments(transaction, userId, undefined, summary);
     if (summary)
       await writeRosterEntry(transaction, userId, { account: reinstatedAccount, summary }, Date.now());
   });

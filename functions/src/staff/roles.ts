@@ -3,7 +3,7 @@ import { SPECIALTIES, type Account } from '@/domain/member/account';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { assignStaff, assignWaitingMembers, queryMembersOf } from './assignment';
-import { writePublicRows } from '../community/publicCopies';
+import { writePublicDocuments } from '../community/publicCopies';
 import { getAccountRef, readAccount } from '../store/accounts';
 import { readSummary } from '../store/members';
 
@@ -16,8 +16,9 @@ export async function setRole(
     const suspendedAt = (await readAccount(transaction, userId))?.suspendedAt ?? null;
     const summary = await readSummary(transaction, userId);
     transaction.update(getAccountRef(userId), { role, staff });
-    if (isCommunityMember({ role, suspendedAt })) writePublicRows(transaction, userId, undefined, summary);
-    else writePublicRows(transaction, userId, summary, undefined);
+    if (isCommunityMember({ role, suspendedAt }))
+      writePublicDocuments(transaction, userId, undefined, summary);
+    else writePublicDocuments(transaction, userId, summary, undefined);
   });
 
   for (const specialty of SPECIALTIES) {
