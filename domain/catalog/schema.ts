@@ -228,7 +228,7 @@ export const recipeSchema = z.object({
   illustration: illustrationLayerSchema.array(),
 });
 
-export const tipSchema = z.object({
+const tipSchema = z.object({
   id,
   text,
   /** The statuses that it is shown to. Absent if it applies to all. */
