@@ -13,7 +13,7 @@ import { Section } from '@/components/ui/layout/Section';
 import { WorkoutRoleTag } from '@/components/workouts/PlanTags';
 import { WorkoutRow } from '@/components/workouts/WorkoutRow';
 import { addDays, listDates, type DateKey } from '@/domain/dates';
-import type { ScheduleItem } from '@/domain/member/types';
+import type { ScheduleItem } from '@/domain/schedule/types';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { getWorkoutRole } from '@/domain/schedule/workoutItemId';
 import { useMember } from '@/hooks/member/useMember';

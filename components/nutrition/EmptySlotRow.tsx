@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/layout/List';
 import { createSkipMealAction } from '@/domain/actions/payloads';
 import type { DateKey } from '@/domain/dates';
 import { isMealChangeDate } from '@/domain/meals/week';
-import type { EmptyMealSlot } from '@/domain/member/types';
+import type { EmptyMealSlot } from '@/domain/meals/types';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 

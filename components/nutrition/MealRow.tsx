@@ -6,7 +6,7 @@ import { Tag } from '@/components/ui/display/Tag';
 import { ListRow } from '@/components/ui/layout/List';
 import type { DateKey } from '@/domain/dates';
 import { findCookedMeal } from '@/domain/meals/cooking';
-import type { MealItem } from '@/domain/member/types';
+import type { MealItem } from '@/domain/meals/types';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 

@@ -10,7 +10,7 @@ import type { Recipe } from '@/domain/catalog/schema';
 import type { DateKey } from '@/domain/dates';
 import { getMealItemFor } from '@/domain/meals/items';
 import { isMealChangeDate } from '@/domain/meals/week';
-import type { MealItem } from '@/domain/member/types';
+import type { MealItem } from '@/domain/meals/types';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { useMember } from '@/hooks/member/useMember';
 import { useNavigateWhenFocused } from '@/hooks/navigation/useNavigateWhenFocused';

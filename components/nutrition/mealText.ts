@@ -1,7 +1,7 @@
 import type { Recipe } from '@/domain/catalog/schema';
 import { ALLERGENS, type Allergen, type RecipeDiet } from '@/domain/catalog/vocabulary';
 import { isSideMeal } from '@/domain/meals/items';
-import type { MealItem, MealTarget } from '@/domain/member/types';
+import type { MealItem, MealTarget } from '@/domain/meals/types';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
 

@@ -4,7 +4,7 @@ import { THEME_ICONS } from '@/components/meditation/themeIcons';
 import { IconSquare } from '@/components/ui/display/Icon';
 import { ListRow } from '@/components/ui/layout/List';
 import type { DateKey } from '@/domain/dates';
-import type { ScheduleItem } from '@/domain/member/types';
+import type { ScheduleItem } from '@/domain/schedule/types';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';

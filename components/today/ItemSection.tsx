@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/display/Icon';
 import { Text } from '@/components/ui/display/Text';
 import { Section, type SectionProps } from '@/components/ui/layout/Section';
 import type { DateKey } from '@/domain/dates';
-import type { ItemType } from '@/domain/member/types';
+import type { ItemType } from '@/domain/schedule/types';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { isSectionComplete } from '@/domain/today/dayProgress';
 import { isSectionShown } from '@/domain/today/itemTypes';

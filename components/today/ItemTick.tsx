@@ -14,7 +14,7 @@ import { createTickAction, listRemovalActions } from '@/domain/actions/payloads'
 import { listPlayedLogs } from '@/domain/activity/saveDay';
 import { listUnclaimedWatchLogs } from '@/domain/activity/watchMatches';
 import type { DateKey } from '@/domain/dates';
-import type { ScheduleItem } from '@/domain/member/types';
+import type { ScheduleItem } from '@/domain/schedule/types';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 

@@ -1,7 +1,8 @@
 import { compareStrings, findById, rankByScore } from '../collections';
 import { MINUTE_MS } from '../dates';
 import type { Tick, WorkoutLog } from './types';
-import type { Day, DayFacts, ScheduleItem } from '../member/types';
+import type { Day, DayFacts } from '../member/types';
+import type { ScheduleItem } from '../schedule/types';
 
 /** The share of a workout's listed minutes from which a log completes its schedule item. */
 const MIN_COMPLETE_RATIO = 0.5;

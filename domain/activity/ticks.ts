@@ -6,7 +6,8 @@ import { findById, upsertById } from '../collections';
 import type { DateKey } from '../dates';
 import type { Tick } from './types';
 import { isMealItem } from '../meals/items';
-import type { Day, Member, ScheduleItem } from '../member/types';
+import type { Day, Member } from '../member/types';
+import type { ScheduleItem } from '../schedule/types';
 import { getDay, replanDates, replanMeals } from '../schedule/dayPlan';
 import { includesItem, restoreItem } from '../schedule/restoreItem';
 

@@ -4,7 +4,7 @@ import { fromEpochDay, getLaterDate, type DateKey } from '../dates';
 import { PLAN_FIELDS } from '../member/profile';
 import type { StoredDay, StoredSummary } from '../member/storedFormat';
 import { listOnRanges } from '../member/toggles';
-import type { Enrollment, PlanEvent, WorkoutChoice, WorkoutOverride } from '../member/types';
+import type { Enrollment, PlanEvent, WorkoutChoice, WorkoutOverride } from '../schedule/types';
 import { parseItemDayIndex } from '../schedule/enrollment';
 import { getLatestOpenedDate } from '../schedule/horizon';
 

@@ -11,7 +11,8 @@ import {
   type HabitDay,
   type HabitWeek,
 } from './weeks';
-import type { Day, ScheduleItem, Summary } from '../member/types';
+import type { Day, Summary } from '../member/types';
+import type { ScheduleItem } from '../schedule/types';
 import { getHabitItemId } from '../schedule/items';
 
 // A day stores an item for every adopted habit. Whether one is due depends on the rest of the week, so it is derived.

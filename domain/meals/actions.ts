@@ -13,7 +13,7 @@ import { MEAL_SLOTS, type MealSlot } from '../catalog/vocabulary';
 import { findById, upsertById } from '../collections';
 import { listWeekDates } from '../dates';
 import { MAX_VERSION_1_SERVINGS } from '../format/version2Portions';
-import type { MealTarget } from '../member/types';
+import type { MealTarget } from './types';
 import { getDay, replanMeals } from '../schedule/dayPlan';
 import { dateKeySchema, idSchema } from '../validation';
 

@@ -4,7 +4,7 @@ import type { Catalog } from '../catalog/catalog';
 import { findById, sumBy, upsertById } from '../collections';
 import { MAX_MEAL_SERVINGS } from '../limits';
 import type { PlanProfile } from '../member/profile';
-import type { MealItem } from '../member/types';
+import type { MealItem } from './types';
 
 /** The item ids, in the order in which their servings increase. */
 const SERVING_INCREASE_ORDER = [

@@ -1,6 +1,8 @@
 import type { Recipe } from '../catalog/schema';
 import type { MealSlot, RecipeCategory } from '../catalog/vocabulary';
-import type { Day, MealItem, MealTarget, Planner, ScheduleItem } from '../member/types';
+import type { Day } from '../member/types';
+import type { Planner, ScheduleItem } from '../schedule/types';
+import type { MealItem, MealTarget } from './types';
 import { createItem } from '../schedule/items';
 
 export const SLOT_BY_CATEGORY: Record<RecipeCategory, MealSlot> = {

@@ -10,7 +10,8 @@ import { findById } from '../collections';
 import { listAddedAllergens } from '../cooking/freeFrom';
 import { addDays, type DateKey } from '../dates';
 import type { PlanProfile } from '../member/profile';
-import type { DayFacts, MealItem, MealTarget, Summary } from '../member/types';
+import type { DayFacts, Summary } from '../member/types';
+import type { MealItem, MealTarget } from './types';
 
 export interface DayContext extends WeekContext {
   summary: Summary;

@@ -1,7 +1,7 @@
 import type { DietaryRestrictions } from './restrictions';
 import type { Catalog } from '../catalog/catalog';
 import { sumBy } from '../collections';
-import type { MealItem } from '../member/types';
+import type { MealItem } from './types';
 
 /** The NHS limit. */
 const MAX_WEEKLY_SERVINGS_IN_PREGNANCY = 2;

@@ -4,7 +4,8 @@ import { MENU_ENTRIES } from './weekTemplate';
 import type { Catalog } from '../catalog/catalog';
 import { findById } from '../collections';
 import { addDays, getLaterDate, getWeekEnd, getWeekStart, listDates, type DateKey } from '../dates';
-import type { StoredMenu, Summary } from '../member/types';
+import type { Summary } from '../member/types';
+import type { StoredMenu } from './types';
 import { getLatestOpenedDate } from '../schedule/horizon';
 
 /** A week's menu is selected on the day before its shopping list opens. */

@@ -9,7 +9,8 @@ import type { Recipe } from '../catalog/schema';
 import { listUnique } from '../collections';
 import { countDaysBetween, getWeekStart, type DateKey } from '../dates';
 import type { PlanProfile } from '../member/profile';
-import type { MealItem, MealTarget, Member } from '../member/types';
+import type { Member } from '../member/types';
+import type { MealItem, MealTarget } from './types';
 
 /** How many of `listSwapRecipes` a member is offered. */
 export const SWAP_CHOICE_COUNT = 4;

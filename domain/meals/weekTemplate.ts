@@ -1,6 +1,6 @@
 import { getMealTarget } from './items';
 import { MEAL_SLOTS, type MealSlot } from '../catalog/vocabulary';
-import type { MealTarget } from '../member/types';
+import type { MealTarget } from './types';
 
 /** Selects a pool of recipes. */
 export type Course = MealSlot | 'side';

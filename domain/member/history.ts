@@ -1,7 +1,8 @@
 import { listUnique, sumBy } from '../collections';
 import { countDaysBetween, toEpochDay, type DateKey } from '../dates';
 import { isInRanges } from './toggles';
-import type { Day, DayDigest, ItemType, Member, ScheduleItem, Summary } from './types';
+import type { Day, DayDigest, Member, Summary } from './types';
+import type { ItemType, ScheduleItem } from '../schedule/types';
 import { listPausedRanges } from '../schedule/pauses';
 import { getWorkoutRole } from '../schedule/workoutItemId';
 

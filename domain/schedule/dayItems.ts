@@ -18,7 +18,8 @@ import { getWorkoutRole } from './workoutItemId';
 import { getHabitProgress } from '../habits/dayProgress';
 import { getHabitTitleOn } from '../habits/memberHabits';
 import { isToggledOn } from '../member/toggles';
-import type { Day, ScheduleItem, Summary } from '../member/types';
+import type { Day, Summary } from '../member/types';
+import type { ScheduleItem } from './types';
 
 // Each function combines what she did on a day with its plan, given the `summary` in effect on that day. None
 // depends on the open items that an earlier plan stored, so the result is the same after any sequence of replans.

@@ -15,7 +15,8 @@ import { createWorkoutPlanner } from './workoutPlan';
 import { createMealPlanner } from '../meals/mealPlanner';
 import { storeMenus } from '../meals/storedMenus';
 import { createEmptyDay } from '../member/emptyDay';
-import type { Day, ItemType, Member, Summary } from '../member/types';
+import type { Day, Member, Summary } from '../member/types';
+import type { ItemType } from './types';
 
 type DayPlanner = (day: Day) => Day;
 

@@ -8,7 +8,8 @@ import { getEnrollmentState } from './enrollment';
 import { getWorkoutLoad } from './workoutChoice';
 import { createWorkoutPlanner } from './workoutPlan';
 import { findLoggedMasterClass } from '../library/masterClasses';
-import type { IntensityChange, Member, Summary } from '../member/types';
+import type { Member, Summary } from '../member/types';
+import type { IntensityChange } from './types';
 import { findPeriodKind } from '../periods/periodPlan';
 import { getLifeStage } from '../pregnancy/stage';
 

@@ -13,7 +13,8 @@ import { getIndexWeek, getWorkoutDayDate, listWorkoutDays } from './workoutDays'
 import { getMainItemId } from './workoutItemId';
 import { hasPlanChangeInWeek } from './workoutPlan';
 import { compareAttempts, listAttempts, type Attempt } from '../activity/attempts';
-import type { Day, Member, ScheduleItem, Summary } from '../member/types';
+import type { Day, Member, Summary } from '../member/types';
+import type { ScheduleItem } from './types';
 
 interface Placement {
   item: ScheduleItem;

@@ -19,14 +19,8 @@ import {
 } from './workoutDays';
 import { getMainItemId, getWorkoutRole } from './workoutItemId';
 import { WORKOUT_PLAN_FIELDS } from '../member/profile';
-import type {
-  Enrollment,
-  Planner,
-  Summary,
-  WorkoutChoice,
-  WorkoutMove,
-  WorkoutOverride,
-} from '../member/types';
+import type { Summary } from '../member/types';
+import type { Enrollment, Planner, WorkoutChoice, WorkoutMove, WorkoutOverride } from './types';
 import { isChoiceOlderThanPeriod } from '../periods/periodPlan';
 import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
 

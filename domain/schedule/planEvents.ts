@@ -9,7 +9,8 @@ import {
   type Moment,
 } from '../dates';
 import { listReplannableDates } from './horizon';
-import type { PlanEvent, Summary } from '../member/types';
+import type { Summary } from '../member/types';
+import type { PlanEvent } from './types';
 
 interface EventTime {
   stamp: Stamp;

@@ -8,7 +8,8 @@ import { carryCoachOverrides, deriveOverrides } from './overrides';
 import { countEffectiveEvents, dropOverwrittenEvents, mergeEventChanges } from './planEvents';
 import { isProgramSafe } from './suitability';
 import { getWorkoutRole } from './workoutItemId';
-import type { Enrollment, IntensityChange, Summary } from '../member/types';
+import type { Summary } from '../member/types';
+import type { Enrollment, IntensityChange } from './types';
 
 /** Her latest easier or harder week since `enrollment` began, unless her coach or her status rules it out. */
 function findIntensityChange(

@@ -7,7 +7,8 @@ import { getEnrollmentState, listEnrollments } from './enrollment';
 import { getFirstReplannableDate, getLatestOpenedDate } from './horizon';
 import { mergeEventChanges } from './planEvents';
 import { getWorkoutDayDate } from './workoutDays';
-import type { Enrollment, Summary } from '../member/types';
+import type { Summary } from '../member/types';
+import type { Enrollment } from './types';
 import { getEnrollmentWeeks } from '../pregnancy/stagePlan';
 
 /**

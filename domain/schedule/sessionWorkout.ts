@@ -1,13 +1,12 @@
 import { listMainLiftWorkouts } from './mainLifts';
 import { isWorkoutSuitable } from './suitability';
-import type { DayProfile, SessionTemplate } from './types';
 import { rankWorkouts, scoreWorkout, shiftIntensity } from './workoutChoice';
 import type { Catalog } from '../catalog/catalog';
 import { getBaseWorkoutId, listWorkoutVariants } from '../catalog/extraRounds';
 import type { Workout } from '../catalog/schema';
 import type { WorkoutPurpose } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
-import type { IntensityChange } from '../member/types';
+import type { DayProfile, IntensityChange, SessionTemplate } from './types';
 
 const GENTLER_PURPOSE: Partial<Record<WorkoutPurpose, WorkoutPurpose>> = {
   strength: 'mobility',

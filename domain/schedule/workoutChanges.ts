@@ -11,7 +11,8 @@ import { isNewerStamp, sortByStamp } from '../actions/stamp';
 import type { Catalog } from '../catalog/catalog';
 import { findById, upsertById } from '../collections';
 import { getWeekStart, type DateKey } from '../dates';
-import type { Enrollment, Member, ScheduleItem, Summary, WorkoutChoice, WorkoutMove } from '../member/types';
+import type { Member, Summary } from '../member/types';
+import type { Enrollment, ScheduleItem, WorkoutChoice, WorkoutMove } from './types';
 
 export function getOpenWorkoutItem(
   member: Member,

@@ -1,5 +1,4 @@
 import { getWorkoutAudience } from './suitability';
-import type { DayProfile, SessionTemplate } from './types';
 import { listAvailableEquipment } from '../body/equipmentAccess';
 import { isMoveWithinLimits } from '../body/limits';
 import type { Catalog } from '../catalog/catalog';
@@ -8,7 +7,7 @@ import { hasWeights, isGymOnly } from '../catalog/places';
 import type { Workout } from '../catalog/schema';
 import { REGIONS_BY_AREA, type BodyArea, type BodyRegion, type WorkoutStyle } from '../catalog/vocabulary';
 import { rankByScore } from '../collections';
-import type { IntensityChange } from '../member/types';
+import type { DayProfile, IntensityChange, SessionTemplate } from './types';
 
 /** Relative effort per minute, used only to tell an easier workout from a harder one. */
 const STYLE_INTENSITY: Record<WorkoutStyle, number> = {

@@ -1,5 +1,5 @@
 import { MAX_ENROLLMENT_WEEKS, MAX_WORKOUTS_PER_DAY } from '../limits';
-import type { ScheduleItem } from '../member/types';
+import type { ScheduleItem } from './types';
 import { idSchema } from '../validation';
 
 /** `additional` follows a day's main workout. Only a `main` workout can be missed or moved. */

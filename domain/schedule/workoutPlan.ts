@@ -13,7 +13,8 @@ import {
   listWorkoutDays,
   type WorkoutDay,
 } from './workoutDays';
-import type { ScheduleItem, Summary } from '../member/types';
+import type { Summary } from '../member/types';
+import type { ScheduleItem } from './types';
 
 export interface DatedItem {
   item: ScheduleItem;

@@ -1,6 +1,7 @@
 import { isItemTypeEnabled } from './itemTypes';
 import { listDueHabitItems, listOpenHabitItems } from '../habits/dueItems';
-import type { Day, ItemType, ScheduleItem, Summary } from '../member/types';
+import type { Day, Summary } from '../member/types';
+import type { ItemType, ScheduleItem } from '../schedule/types';
 import { ITEM_TYPES } from '../schedule/items';
 import { getWorkoutRole } from '../schedule/workoutItemId';
 

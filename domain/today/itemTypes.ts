@@ -1,6 +1,7 @@
 import type { DateKey } from '../dates';
 import type { Profile } from '../member/profile';
-import type { Day, ItemType } from '../member/types';
+import type { Day } from '../member/types';
+import type { ItemType } from '../schedule/types';
 
 /** False for a type that she has turned off. */
 export function isItemTypeEnabled(profile: Profile, type: ItemType): boolean {

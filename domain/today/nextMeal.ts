@@ -1,4 +1,4 @@
-import type { MealItem } from '../member/types';
+import type { MealItem } from '../meals/types';
 
 /**
  * The first open item of `meals` after the last main meal that she ate, or else the first that she skipped.

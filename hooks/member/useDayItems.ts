@@ -1,5 +1,5 @@
 import type { DateKey } from '@/domain/dates';
-import type { ItemType, ScheduleItem } from '@/domain/member/types';
+import type { ItemType, ScheduleItem } from '@/domain/schedule/types';
 import { getDay } from '@/domain/schedule/dayPlan';
 
 import { useMember } from './useMember';
