@@ -8,9 +8,9 @@ import type { Profile } from './member/profile';
 import { getToday } from './member/today';
 import { getWeekday, type Weekday } from './member/trainingDays';
 import type { Day, Member, Summary } from './member/types';
-import type { ScheduleItem } from './schedule/types';
 import { getDay } from './schedule/dayPlan';
 import { listUnpausedDates } from './schedule/pauses';
+import type { ScheduleItem } from './schedule/types';
 import { getWorkoutRole } from './schedule/workoutItemId';
 
 const REMINDER_HORIZON_DAYS = 7;

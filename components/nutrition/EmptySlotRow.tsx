@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/display/Icon';
 import { ListRow } from '@/components/ui/layout/List';
 import { createSkipMealAction } from '@/domain/actions/payloads';
 import type { DateKey } from '@/domain/dates';
-import { isMealChangeDate } from '@/domain/meals/week';
 import type { EmptyMealSlot } from '@/domain/meals/types';
+import { isMealChangeDate } from '@/domain/meals/week';
 import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 

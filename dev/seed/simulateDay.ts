@@ -5,10 +5,10 @@ import { countDaysBetween, type DateKey } from '@/domain/dates';
 import { getHabitSettings, STARTING_HABIT_COUNT } from '@/domain/habits/memberHabits';
 import { countDueDaysPerWeek } from '@/domain/habits/settings';
 import { getDigest, isActiveDay } from '@/domain/member/history';
-import type { ItemType, ScheduleItem } from '@/domain/schedule/types';
 import { getDay } from '@/domain/schedule/dayPlan';
 import { getEnrollmentState } from '@/domain/schedule/enrollment';
 import { findNextProgram } from '@/domain/schedule/programOverview';
+import type { ItemType, ScheduleItem } from '@/domain/schedule/types';
 
 import type { ActionRecorder } from './actionRecorder';
 import type { SeededRandom } from './seededRandom';

@@ -4,9 +4,9 @@ import { findById } from '../collections';
 import type { DateKey } from '../dates';
 import type { ActionPayload } from './schema';
 import { isExtraMeal, isSideMeal } from '../meals/items';
+import type { MealTarget } from '../meals/types';
 import type { Day } from '../member/types';
 import type { ScheduleItem } from '../schedule/types';
-import type { MealTarget } from '../meals/types';
 import type { SetLog } from '../sets/types';
 
 export function createTickAction(

@@ -6,9 +6,9 @@ import { MAX_ATTEMPTED_ITEMS_PER_DAY, MAX_FACTS_PER_DAY } from '../limits';
 import { computeMeditationLogs, listPlayedMeditationLogs } from './meditationLogs';
 import { createDigest, setDigest } from '../member/history';
 import type { Day, DayFacts, Member, Summary } from '../member/types';
-import type { Enrollment, ScheduleItem } from '../schedule/types';
 import { getDayPoints } from '../rewards/points';
 import { isEnrollmentItem, mapEnrollments } from '../schedule/enrollment';
+import type { Enrollment, ScheduleItem } from '../schedule/types';
 import { isWorkoutItemId } from '../schedule/workoutItemId';
 
 function countAttemptedItems({ ticks, workoutLogs }: DayFacts): number {

@@ -7,9 +7,9 @@ import type { DateKey } from '../dates';
 import type { Tick } from './types';
 import { isMealItem } from '../meals/items';
 import type { Day, Member } from '../member/types';
-import type { ScheduleItem } from '../schedule/types';
 import { getDay, replanDates, replanMeals } from '../schedule/dayPlan';
 import { includesItem, restoreItem } from '../schedule/restoreItem';
+import type { ScheduleItem } from '../schedule/types';
 
 interface TickAction {
   at: number;

@@ -7,9 +7,9 @@ import type { Thread } from '../community/threads';
 import { isMealItem } from '../meals/items';
 import { DEFAULT_OPTIONAL_ANSWERS } from '../member/profile';
 import type { StoredDay, StoredSummary } from '../member/storedFormat';
-import type { OrdinaryEnrollment } from '../schedule/types';
 import type { PlayerSession } from '../player/session';
 import { EMPTY_OWNED_WEIGHTS } from '../progression/ownedWeights';
+import type { OrdinaryEnrollment } from '../schedule/types';
 import { encodeSetLogs } from '../sets/encoding';
 
 /** Version 1 kept no record of the program that a pregnant or postnatal member was on before. */

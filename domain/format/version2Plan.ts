@@ -4,9 +4,9 @@ import { fromEpochDay, getLaterDate, type DateKey } from '../dates';
 import { PLAN_FIELDS } from '../member/profile';
 import type { StoredDay, StoredSummary } from '../member/storedFormat';
 import { listOnRanges } from '../member/toggles';
-import type { Enrollment, PlanEvent, WorkoutChoice, WorkoutOverride } from '../schedule/types';
 import { parseItemDayIndex } from '../schedule/enrollment';
 import { getLatestOpenedDate } from '../schedule/horizon';
+import type { Enrollment, PlanEvent, WorkoutChoice, WorkoutOverride } from '../schedule/types';
 
 // Version 1 stores only the outcome of her plan changes. These functions restate it as the facts that version 2
 // derives the same plan from.

@@ -12,8 +12,8 @@ import {
   type HabitWeek,
 } from './weeks';
 import type { Day, Summary } from '../member/types';
-import type { ScheduleItem } from '../schedule/types';
 import { getHabitItemId } from '../schedule/items';
+import type { ScheduleItem } from '../schedule/types';
 
 // A day stores an item for every adopted habit. Whether one is due depends on the rest of the week, so it is derived.
 

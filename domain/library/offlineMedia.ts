@@ -10,9 +10,9 @@ import { listUnique } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
 import { addToggleEvent } from '../member/toggles';
 import type { Member, Summary } from '../member/types';
-import type { ScheduleItem } from '../schedule/types';
 import { toEasierExercise } from '../player/easierOption';
 import { listEasierSteps, listHarderSteps } from '../progression/ladderMoves';
+import type { ScheduleItem } from '../schedule/types';
 import { createWorkoutPlanner } from '../schedule/workoutPlan';
 import { isItemTypeEnabled } from '../today/itemTypes';
 

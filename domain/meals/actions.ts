@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import { createMealItem, getExtraMealTarget, getMealTarget, listMealItems } from './items';
 import { findMealRefusal } from './swaps';
+import type { MealTarget } from './types';
 import { isMealChangeDate } from './week';
 import { SIDE_TARGETS } from './weekTemplate';
 import { defineAction } from '../actions/definition';
@@ -13,7 +14,6 @@ import { MEAL_SLOTS, type MealSlot } from '../catalog/vocabulary';
 import { findById, upsertById } from '../collections';
 import { listWeekDates } from '../dates';
 import { MAX_VERSION_1_SERVINGS } from '../format/version2Portions';
-import type { MealTarget } from './types';
 import { getDay, replanMeals } from '../schedule/dayPlan';
 import { dateKeySchema, idSchema } from '../validation';
 

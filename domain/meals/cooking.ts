@@ -1,5 +1,6 @@
 import { getMealItemId, isExtraMeal, listMealItems } from './items';
 import { isFreezingRequired } from './storage';
+import type { MealItem } from './types';
 import { listMealWeekDates } from './week';
 import type { Catalog } from '../catalog/catalog';
 import type { RecipeIngredient } from '../catalog/ingredientSchema';
@@ -8,7 +9,6 @@ import { sumBy } from '../collections';
 import { countDaysBetween, getEarlierDate, getWeekStart, type DateKey } from '../dates';
 import type { Profile } from '../member/profile';
 import type { Member, Summary } from '../member/types';
-import type { MealItem } from './types';
 import { listPlannedDays } from '../schedule/dayPlan';
 import { getLatestOpenedDate } from '../schedule/horizon';
 import { getProductUsage } from '../shopping/products';

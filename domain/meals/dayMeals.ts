@@ -6,8 +6,8 @@ import { isRecipeSuitable } from './suitability';
 import { getTargetCourse, MAIN_TARGETS, SIDE_TARGETS } from './weekTemplate';
 import { isNewerStamp } from '../actions/stamp';
 import { findById } from '../collections';
-import type { Day, DayFacts } from '../member/types';
 import type { EmptyMealSlot, MealChoice, MealItem, MealTarget } from './types';
+import type { Day, DayFacts } from '../member/types';
 import { mergeEventChanges } from '../schedule/planEvents';
 
 export interface DayMeals {

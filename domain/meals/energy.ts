@@ -3,8 +3,8 @@ import { isOilyFishMeal } from './oilyFish';
 import type { Catalog } from '../catalog/catalog';
 import { findById, sumBy, upsertById } from '../collections';
 import { MAX_MEAL_SERVINGS } from '../limits';
-import type { PlanProfile } from '../member/profile';
 import type { MealItem } from './types';
+import type { PlanProfile } from '../member/profile';
 
 /** The item ids, in the order in which their servings increase. */
 const SERVING_INCREASE_ORDER = [

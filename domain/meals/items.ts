@@ -1,9 +1,9 @@
+import type { MealItem, MealTarget } from './types';
 import type { Recipe } from '../catalog/schema';
 import type { MealSlot, RecipeCategory } from '../catalog/vocabulary';
 import type { Day } from '../member/types';
-import type { Planner, ScheduleItem } from '../schedule/types';
-import type { MealItem, MealTarget } from './types';
 import { createItem } from '../schedule/items';
+import type { Planner, ScheduleItem } from '../schedule/types';
 
 export const SLOT_BY_CATEGORY: Record<RecipeCategory, MealSlot> = {
   breakfast: 'breakfast',

@@ -1,8 +1,8 @@
 import { listMealItems } from './items';
 import { MEAL_SLOTS } from '../catalog/vocabulary';
 import { compareStrings } from '../collections';
-import type { Day } from '../member/types';
 import type { EmptyMealSlot, MealItem } from './types';
+import type { Day } from '../member/types';
 
 /** The meals and empty slots of `day`, by slot. A slot's main meal sorts first, since its id prefixes the others. */
 export function listMealEntries(day: Day): (MealItem | EmptyMealSlot)[] {

@@ -4,6 +4,7 @@ import type { WeekContext } from './recipeRanking';
 import { getRestrictionsOn } from './restrictions';
 import { listCookingDayIndexes } from './storage';
 import { isRecipeSuitable } from './suitability';
+import type { MealItem, MealTarget } from './types';
 import { findMenuEntry, getTargetCourse, SUBSTITUTE_ENTRIES, type MenuEntry } from './weekTemplate';
 import type { Recipe } from '../catalog/schema';
 import { findById } from '../collections';
@@ -11,7 +12,6 @@ import { listAddedAllergens } from '../cooking/freeFrom';
 import { addDays, type DateKey } from '../dates';
 import type { PlanProfile } from '../member/profile';
 import type { DayFacts, Summary } from '../member/types';
-import type { MealItem, MealTarget } from './types';
 
 export interface DayContext extends WeekContext {
   summary: Summary;

@@ -1,11 +1,11 @@
 import { reviseMenu, type Menu } from './menu';
 import { getRestrictionsOn, type DietaryRestrictions } from './restrictions';
+import type { StoredMenu } from './types';
 import { MENU_ENTRIES } from './weekTemplate';
 import type { Catalog } from '../catalog/catalog';
 import { findById } from '../collections';
 import { addDays, getLaterDate, getWeekEnd, getWeekStart, listDates, type DateKey } from '../dates';
 import type { Summary } from '../member/types';
-import type { StoredMenu } from './types';
 import { getLatestOpenedDate } from '../schedule/horizon';
 
 /** A week's menu is selected on the day before its shopping list opens. */

@@ -2,6 +2,7 @@ import { listWeekMeals, type DatedMeal } from './cooking';
 import { countOilyFishServings, getMaxOilyFishServings } from './oilyFish';
 import { rankRecipes } from './recipeRanking';
 import { isRecipeSuitable } from './suitability';
+import type { MealItem, MealTarget } from './types';
 import { listMealWeekDates } from './week';
 import { getTargetCourse } from './weekTemplate';
 import type { Catalog } from '../catalog/catalog';
@@ -10,7 +11,6 @@ import { listUnique } from '../collections';
 import { countDaysBetween, getWeekStart, type DateKey } from '../dates';
 import type { PlanProfile } from '../member/profile';
 import type { Member } from '../member/types';
-import type { MealItem, MealTarget } from './types';
 
 /** How many of `listSwapRecipes` a member is offered. */
 export const SWAP_CHOICE_COUNT = 4;

@@ -1,6 +1,6 @@
 import { getMealTarget } from './items';
-import { MEAL_SLOTS, type MealSlot } from '../catalog/vocabulary';
 import type { MealTarget } from './types';
+import { MEAL_SLOTS, type MealSlot } from '../catalog/vocabulary';
 
 /** Selects a pool of recipes. */
 export type Course = MealSlot | 'side';

@@ -2,8 +2,8 @@ import { listUnique, sumBy } from '../collections';
 import { countDaysBetween, toEpochDay, type DateKey } from '../dates';
 import { isInRanges } from './toggles';
 import type { Day, DayDigest, Member, Summary } from './types';
-import type { ItemType, ScheduleItem } from '../schedule/types';
 import { listPausedRanges } from '../schedule/pauses';
+import type { ItemType, ScheduleItem } from '../schedule/types';
 import { getWorkoutRole } from '../schedule/workoutItemId';
 
 export const EMPTY_DIGEST: DayDigest = {

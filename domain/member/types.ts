@@ -10,6 +10,8 @@ import type {
 } from '../activity/types';
 import type { WorkoutStyle } from '../catalog/vocabulary';
 import type { DateKey } from '../dates';
+import type { Profile } from './profile';
+import type { ToggleEvent } from './toggles';
 import type { GoalSuspension, LongTermGoal } from '../goal/types';
 import type { MemberHabit } from '../habits/types';
 import type { EmptyMealSlot, MealChoice, MealSkip, StoredMenu } from '../meals/types';
@@ -19,8 +21,6 @@ import type { StrengthDigest } from '../progression/types';
 import type { Enrollment, OrdinaryEnrollment, PlanEvent, ScheduleItem } from '../schedule/types';
 import type { ShoppingTick } from '../shopping/ticks';
 import type { StaffEdit } from '../staff/types';
-import type { Profile } from './profile';
-import type { ToggleEvent } from './toggles';
 
 /** What she did on a date. The same actions give the same facts in any order. */
 export interface DayFacts {

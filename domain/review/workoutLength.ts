@@ -4,10 +4,10 @@ import { sumBy } from '../collections';
 import { listWeekDates, type DateKey } from '../dates';
 import { MINUTES_PER_DAY_OPTIONS } from '../limits';
 import type { Member, Summary } from '../member/types';
-import type { ScheduleItem } from '../schedule/types';
 import { getDay } from '../schedule/dayPlan';
 import { addPlanEvent } from '../schedule/planEvents';
 import { deriveEnrollments } from '../schedule/planHistory';
+import type { ScheduleItem } from '../schedule/types';
 import { createWorkoutPlanner } from '../schedule/workoutPlan';
 
 const MAX_SUGGESTED_MINUTES_PER_DAY = 30;

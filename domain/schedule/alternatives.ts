@@ -10,11 +10,11 @@ import { getDayProfile } from './dayProfile';
 import { getEnrollmentState, isEnrollmentItem } from './enrollment';
 import { isPausedOn } from './pauses';
 import { isWorkoutAllowed, isWorkoutSuitable } from './suitability';
+import type { DayProfile, ScheduleItem, SessionTemplate } from './types';
 import { rankWorkouts } from './workoutChoice';
 import { getWorkoutRole } from './workoutItemId';
 import { createWorkoutPlanner } from './workoutPlan';
 import type { Day, Member, Summary } from '../member/types';
-import type { DayProfile, ScheduleItem, SessionTemplate } from './types';
 
 export const SHORT_WORKOUT_MINUTES = 10;
 

@@ -13,13 +13,13 @@ import {
 import { createHabitItem, createMeditationItem } from './items';
 import { planMeditations } from './meditationPlan';
 import { getWorkoutPlanner, listItemMoves } from './overrides';
+import type { ScheduleItem } from './types';
 import { findWorkoutItemDate, getIndexWeek, listWorkoutDays } from './workoutDays';
 import { getWorkoutRole } from './workoutItemId';
 import { getHabitProgress } from '../habits/dayProgress';
 import { getHabitTitleOn } from '../habits/memberHabits';
 import { isToggledOn } from '../member/toggles';
 import type { Day, Summary } from '../member/types';
-import type { ScheduleItem } from './types';
 
 // Each function combines what she did on a day with its plan, given the `summary` in effect on that day. None
 // depends on the open items that an earlier plan stored, so the result is the same after any sequence of replans.

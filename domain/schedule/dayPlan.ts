@@ -10,13 +10,13 @@ import { ITEM_TYPES, replaceItems } from './items';
 import { countEffectiveEvents, listAffectedDates } from './planEvents';
 import { deriveEnrollments, getSummaryAfterEvents } from './planHistory';
 import { alignEnrollments } from './programRevision';
+import type { ItemType } from './types';
 import { findWorkoutItemDate } from './workoutDays';
 import { createWorkoutPlanner } from './workoutPlan';
 import { createMealPlanner } from '../meals/mealPlanner';
 import { storeMenus } from '../meals/storedMenus';
 import { createEmptyDay } from '../member/emptyDay';
 import type { Day, Member, Summary } from '../member/types';
-import type { ItemType } from './types';
 
 type DayPlanner = (day: Day) => Day;
 

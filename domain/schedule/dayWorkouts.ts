@@ -10,9 +10,9 @@ import { getProgramDayIndex } from './enrollment';
 import { getLatestOpenedDate } from './horizon';
 import { createLightSession, getMaxDayMinutes, SHORTEST_SESSION_MINUTES } from './programSessions';
 import { chooseSessionWorkout, isOrdinaryDay, isWalk } from './sessionWorkout';
+import type { DayProfile, IntensityChange, SessionTemplate } from './types';
 import { getIndexWeek, type WorkoutDay } from './workoutDays';
 import type { Summary } from '../member/types';
-import type { DayProfile, IntensityChange, SessionTemplate } from './types';
 
 /** On an ordinary day, time beyond these goes to another workout. */
 const MAX_TARGET_MINUTES: Record<WorkoutPurpose, number> = {

@@ -5,11 +5,11 @@ import { LEVELS, type Level } from '../catalog/vocabulary';
 import { sumBy } from '../collections';
 import { addDays, listDates, type DateKey } from '../dates';
 import { getEnrollmentState } from './enrollment';
+import type { IntensityChange } from './types';
 import { getWorkoutLoad } from './workoutChoice';
 import { createWorkoutPlanner } from './workoutPlan';
 import { findLoggedMasterClass } from '../library/masterClasses';
 import type { Member, Summary } from '../member/types';
-import type { IntensityChange } from './types';
 import { findPeriodKind } from '../periods/periodPlan';
 import { getLifeStage } from '../pregnancy/stage';
 

@@ -5,8 +5,8 @@ import { findById, sumBy } from '../collections';
 import { fromEpochDay, toEpochDay, type DateKey } from '../dates';
 import { isLateEvening } from './optionalDates';
 import { isPausedOn, listPausedRanges } from './pauses';
-import type { Summary } from '../member/types';
 import type { Enrollment } from './types';
+import type { Summary } from '../member/types';
 
 export interface ProgramWorkout {
   /** Zero-based count of unpaused days since the start date. */

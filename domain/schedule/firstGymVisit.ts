@@ -1,7 +1,7 @@
+import type { ScheduleItem } from './types';
 import type { Catalog } from '../catalog/catalog';
 import { isGymOnly } from '../catalog/places';
 import type { Summary } from '../member/types';
-import type { ScheduleItem } from './types';
 
 /** True if `items` include a gym workout, and she has completed none in her current program. */
 export function isFirstGymVisit({ enrollment }: Summary, items: ScheduleItem[], catalog: Catalog): boolean {

@@ -9,12 +9,12 @@ import { getFirstReplannableDate } from './horizon';
 import { createWorkoutItem } from './items';
 import { listItemMoves } from './overrides';
 import { restoreItem } from './restoreItem';
+import type { ScheduleItem } from './types';
 import { getIndexWeek, getWorkoutDayDate, listWorkoutDays } from './workoutDays';
 import { getMainItemId } from './workoutItemId';
 import { hasPlanChangeInWeek } from './workoutPlan';
 import { compareAttempts, listAttempts, type Attempt } from '../activity/attempts';
 import type { Day, Member, Summary } from '../member/types';
-import type { ScheduleItem } from './types';
 
 interface Placement {
   item: ScheduleItem;

@@ -1,8 +1,8 @@
 import type { Meditation, Workout } from '../catalog/schema';
 import { MEAL_SLOTS } from '../catalog/vocabulary';
 import { compareStrings } from '../collections';
-import type { Day } from '../member/types';
 import type { ItemType, Planner, ScheduleItem } from './types';
+import type { Day } from '../member/types';
 
 /** In the order in which a day lists them. */
 export const ITEM_TYPES: ItemType[] = ['workout', 'meal', 'meditation', 'habit'];

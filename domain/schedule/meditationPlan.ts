@@ -3,8 +3,8 @@ import type { DateKey } from '../dates';
 import { getProgramDay } from './enrollment';
 import { createMeditationItem } from './items';
 import { pickForDate } from './rotation';
-import type { Summary } from '../member/types';
 import type { ScheduleItem } from './types';
+import type { Summary } from '../member/types';
 
 const MAX_PLANNED_MEDITATION_MINUTES = 10;
 

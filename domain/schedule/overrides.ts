@@ -10,6 +10,7 @@ import { getWorkoutItemId, listEnrollments, parseItemDayIndex, replaceEnrollment
 import { getLatestOpenedDate } from './horizon';
 import { mergeEventChanges } from './planEvents';
 import { isWorkoutAllowed, isWorkoutSuitable } from './suitability';
+import type { Enrollment, Planner, WorkoutChoice, WorkoutMove, WorkoutOverride } from './types';
 import {
   getIndexWeek,
   createWeekdayLookup,
@@ -20,7 +21,6 @@ import {
 import { getMainItemId, getWorkoutRole } from './workoutItemId';
 import { WORKOUT_PLAN_FIELDS } from '../member/profile';
 import type { Summary } from '../member/types';
-import type { Enrollment, Planner, WorkoutChoice, WorkoutMove, WorkoutOverride } from './types';
 import { isChoiceOlderThanPeriod } from '../periods/periodPlan';
 import { GENTLE_PROGRAM_ID } from '../pregnancy/gentlePlan';
 

@@ -9,8 +9,8 @@ import {
   type Moment,
 } from '../dates';
 import { listReplannableDates } from './horizon';
-import type { Summary } from '../member/types';
 import type { PlanEvent } from './types';
+import type { Summary } from '../member/types';
 
 interface EventTime {
   stamp: Stamp;

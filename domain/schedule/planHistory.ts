@@ -7,9 +7,9 @@ import { getLatestOpenedDate } from './horizon';
 import { carryCoachOverrides, deriveOverrides } from './overrides';
 import { countEffectiveEvents, dropOverwrittenEvents, mergeEventChanges } from './planEvents';
 import { isProgramSafe } from './suitability';
+import type { Enrollment, IntensityChange } from './types';
 import { getWorkoutRole } from './workoutItemId';
 import type { Summary } from '../member/types';
-import type { Enrollment, IntensityChange } from './types';
 
 /** Her latest easier or harder week since `enrollment` began, unless her coach or her status rules it out. */
 function findIntensityChange(

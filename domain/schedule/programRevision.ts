@@ -6,9 +6,9 @@ import { listMainDayIndexes } from './daySessions';
 import { getEnrollmentState, listEnrollments } from './enrollment';
 import { getFirstReplannableDate, getLatestOpenedDate } from './horizon';
 import { mergeEventChanges } from './planEvents';
+import type { Enrollment } from './types';
 import { getWorkoutDayDate } from './workoutDays';
 import type { Summary } from '../member/types';
-import type { Enrollment } from './types';
 import { getEnrollmentWeeks } from '../pregnancy/stagePlan';
 
 /**

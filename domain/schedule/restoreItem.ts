@@ -1,7 +1,7 @@
 import { sortItems } from './items';
 import { findById, upsertById } from '../collections';
-import { isMealItem } from '../meals/items';
 import type { ScheduleItem } from './types';
+import { isMealItem } from '../meals/items';
 
 /** True if `items` has `item` with the same content and, for a meal, the same portion. */
 export function includesItem(items: ScheduleItem[], item: ScheduleItem): boolean {

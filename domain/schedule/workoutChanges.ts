@@ -5,6 +5,7 @@ import { listReplannableDates } from './horizon';
 import { listDependentDates } from './itemPlacement';
 import { deriveEnrollments } from './planHistory';
 import { isWorkoutAllowed } from './suitability';
+import type { Enrollment, ScheduleItem, WorkoutChoice, WorkoutMove } from './types';
 import { getWorkoutDayDate, getWorkoutDayIndex } from './workoutDays';
 import { refuseUnless } from '../actions/refusal';
 import { isNewerStamp, sortByStamp } from '../actions/stamp';
@@ -12,7 +13,6 @@ import type { Catalog } from '../catalog/catalog';
 import { findById, upsertById } from '../collections';
 import { getWeekStart, type DateKey } from '../dates';
 import type { Member, Summary } from '../member/types';
-import type { Enrollment, ScheduleItem, WorkoutChoice, WorkoutMove } from './types';
 
 export function getOpenWorkoutItem(
   member: Member,

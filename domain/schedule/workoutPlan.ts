@@ -6,6 +6,7 @@ import { planDayWorkouts, type DatedWorkout, type DayWorkouts } from './dayWorko
 import { getProgramDay, getProgramDayIndex, getWorkoutItemId, parseItemDayIndex } from './enrollment';
 import { createWorkoutItem } from './items';
 import { isOptionalWorkoutDate } from './optionalDates';
+import type { ScheduleItem } from './types';
 import {
   findWorkoutItemDate,
   getIndexWeek,
@@ -14,7 +15,6 @@ import {
   type WorkoutDay,
 } from './workoutDays';
 import type { Summary } from '../member/types';
-import type { ScheduleItem } from './types';
 
 export interface DatedItem {
   item: ScheduleItem;

@@ -1,8 +1,8 @@
 import { isItemTypeEnabled } from './itemTypes';
 import { listDueHabitItems, listOpenHabitItems } from '../habits/dueItems';
 import type { Day, Summary } from '../member/types';
-import type { ItemType, ScheduleItem } from '../schedule/types';
 import { ITEM_TYPES } from '../schedule/items';
+import type { ItemType, ScheduleItem } from '../schedule/types';
 import { getWorkoutRole } from '../schedule/workoutItemId';
 
 /** An optional or additional workout, and a habit that is not due, count only once they are done. */

@@ -1,6 +1,6 @@
 import type { DateKey } from '@/domain/dates';
-import type { ItemType, ScheduleItem } from '@/domain/schedule/types';
 import { getDay } from '@/domain/schedule/dayPlan';
+import type { ItemType, ScheduleItem } from '@/domain/schedule/types';
 
 import { useMember } from './useMember';
 
