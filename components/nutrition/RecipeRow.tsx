@@ -1,9 +1,12 @@
 import { Text } from '@/components/ui/display/Text';
 import { ListRow } from '@/components/ui/layout/List';
 import type { Recipe } from '@/domain/catalog/schema';
+import { listConditionalDiets } from '@/domain/cooking/freeFrom';
+import { useMember } from '@/hooks/member/useMember';
 import { t } from '@/locales';
 import { formatMinutes, joinDetails } from '@/locales/format';
 
+import { formatDietTag } from './mealText';
 import { RecipeIllustration } from './RecipeIllustration';
 import { RecipeWarnings } from './RecipeWarnings';
 
@@ -15,6 +18,9 @@ interface RecipeRowProps {
 
 export function RecipeRow({ recipe, hasChevron, onPress }: RecipeRowProps) {
   const { category, title, prepMinutes, kcal, diets } = recipe;
+  const conditionalDiets = useMember(({ profile, catalog }) =>
+    listConditionalDiets(recipe, profile, catalog),
+  );
   return (
     <ListRow
       leading={<RecipeIllustration recipe={recipe} size={56} />}
@@ -30,7 +36,7 @@ export function RecipeRow({ recipe, hasChevron, onPress }: RecipeRowProps) {
     >
       {diets.length > 0 && (
         <Text variant="caption" color="done">
-          {joinDetails(...diets.map((diet) => t(`terms.diet.${diet}`)))}
+          {joinDetails(...diets.map((diet) => formatDietTag(diet, conditionalDiets.includes(diet))))}
         </Text>
       )}
       <RecipeWarnings isCompact recipe={recipe} />

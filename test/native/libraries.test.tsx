@@ -123,6 +123,23 @@ describe('recipes', () => {
     expect(screen.getByText(dessert.steps[0])).toBeVisible();
   });
 
+  test.each([
+    ['none', /Gluten-free option/],
+    ['glutenFree', /Gluten-free(?! option)/],
+  ])('on diet %s, the row of a gluten-free pasta dish matches %s', async (diet, tagPattern) => {
+    const { title } = catalog.recipes
+      .list()
+      .find(
+        ({ diets, ingredients }) =>
+          diets.includes('glutenFree') && ingredients.some(({ id }) => id === 'glutenFreePasta'),
+      );
+    await launchAsMember(createLocalMember({ diet }));
+    await openRecipes();
+    await fillField('Search recipes or ingredients', title);
+
+    expect(screen.getByRole('button', { name: title })).toHaveTextContent(tagPattern);
+  });
+
   test('"Add to plan" puts a recipe on the chosen day', async () => {
     const server = await launchWithServer();
     await openRoute(`/recipes/${dessert.id}`);
