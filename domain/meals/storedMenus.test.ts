@@ -1,6 +1,9 @@
+import { buildOnboardingAnswers } from '@/dev/backend/onboardingAnswers';
 import { catalog, createTestCatalog } from '@/test/support/catalog';
-import { createLocalMember } from '@/test/support/localMember';
+import { createLocalAction, createLocalMember } from '@/test/support/localMember';
 import { findMeal, getRecipe, swapMeal } from '@/test/support/mealActions';
+
+import { applyActions } from '../actions/applyAction';
 
 const recipes = catalog.recipes.list();
 const quickerCopies = recipes.map((recipe) => ({ ...recipe, id: `new-${recipe.id}`, prepMinutes: 1 }));
@@ -68,4 +71,12 @@ it('stores the menus of three weeks, whatever the length of her history', () => 
   const member = createLocalMember();
   [7, 14, 21, 60].forEach((day) => member.applyAction({ type: 'openDay' }, { day }));
   expect(member.summary.menus).toHaveLength(3);
+});
+
+it('stores the same menus for either order of two onboardings on different dates', () => {
+  const payload = { type: 'completeOnboarding', answers: buildOnboardingAnswers() };
+  const [earlier, later] = [0, 1].map((day) => createLocalAction(payload, { day }));
+  const listMenus = (actions) =>
+    applyActions(null, actions, { catalog, actor: 'member' }).member.summary.menus;
+  expect(listMenus([later, earlier])).toEqual(listMenus([earlier, later]));
 });

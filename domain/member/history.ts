@@ -69,7 +69,8 @@ export function setDigest(summary: Summary, date: DateKey, digest: DayDigest): S
 export function extendHistoryBack(summary: Summary, date: DateKey): Summary {
   if (date >= summary.joinedDate) return summary;
   const addedDigests = Array<DayDigest>(countDaysBetween(date, summary.joinedDate)).fill(EMPTY_DIGEST);
-  return { ...summary, joinedDate: date, history: [...addedDigests, ...summary.history] };
+  // `joinedDate` seeds the selection of `menus`, so the next replan selects them again.
+  return { ...summary, joinedDate: date, history: [...addedDigests, ...summary.history], menus: [] };
 }
 
 export function isActiveDay(digest: DayDigest): boolean {
