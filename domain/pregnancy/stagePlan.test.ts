@@ -1,4 +1,5 @@
 import { catalog } from '@/test/support/catalog';
+import { buildCancelPeriod, buildSavePeriod } from '@/test/support/periodActions';
 import {
   createPostnatalMember,
   createPregnantMember,
@@ -88,6 +89,38 @@ describe.each(ROUTINES)('a whole pregnancy on %s', (_name, answers) => {
   it('shares no strength workout between weeks 14 and 30', () => {
     const week14Ids = listIds(weeks[14 - 4]);
     expect(listIds(weeks[30 - 4].filter(isStrength)).filter((id) => week14Ids.includes(id))).toEqual([]);
+  });
+});
+
+describe('a pause in a 23-week pregnancy program', () => {
+  const START_WEEK = 20;
+  let member;
+
+  beforeEach(() => {
+    member = createPregnantMember(START_WEEK, { trainingDays: THREE_DAYS });
+  });
+
+  it('leaves the last workout in week 42 once she resumes', () => {
+    member.applyAction(buildSavePeriod('pause', 7, null), { day: 7 });
+    member.applyAction(buildCancelPeriod('pause'), { day: 70 });
+    const lastWorkout = listPlannedWeeks(member).flat().at(-1);
+    expect(START_WEEK + Math.floor(lastWorkout.day / 7)).toBe(42);
+  });
+
+  it('keeps the length while it has no end date', () => {
+    member.applyAction(buildSavePeriod('pause', 7, null), { day: 7 });
+    expect(member.summary.enrollment.weeks).toBe(23);
+  });
+
+  it('removes its weeks and their workouts if it has an end date', () => {
+    member.applyAction(buildSavePeriod('pause', 7, 20));
+    expect(member.summary.enrollment).toMatchObject({ weeks: 21, plannedWorkoutCount: 63 });
+  });
+
+  it('restores its weeks and their workouts if it is cancelled before it starts', () => {
+    member.applyAction(buildSavePeriod('pause', 7, 20));
+    member.applyAction(buildCancelPeriod('pause'), { day: 1 });
+    expect(member.summary.enrollment).toMatchObject({ weeks: 23, plannedWorkoutCount: 69 });
   });
 });
 

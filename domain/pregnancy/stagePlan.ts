@@ -6,6 +6,8 @@ import { GENTLE_PROGRAM_ID } from './gentlePlan';
 import { getRecoveryTimings, MAX_OVERDUE_DAYS } from './stage';
 import { getStageWeek, type StageWeek } from './stageWeeks';
 import type { PlanProfile } from '../member/profile';
+import type { Summary } from '../member/types';
+import { countPausedDays, listPausedRanges } from '../schedule/pauses';
 import type { DayProfile, SessionTemplate, WeekPosition } from '../schedule/types';
 
 const WALK_MINUTES = [5, 10, 15, 20, 25, 30, 40, 45, 60];
@@ -101,10 +103,21 @@ function findStageEndDate(profile: PlanProfile): DateKey | null {
   return addDays(birthDate, (getRecoveryTimings(profile).impactWeek + TRANSITION_WEEKS) * 7 - 1);
 }
 
-export function getEnrollmentWeeks(program: Program, profile: PlanProfile, startDate: DateKey): number {
+/** The program weeks up to the one that contains zero-based `lastDayIndex`. */
+function countProgramWeeks(lastDayIndex: number): number {
+  return Math.min(MAX_ENROLLMENT_WEEKS, Math.floor(lastDayIndex / 7) + 1);
+}
+
+/** A pause cannot delay a birth, so it shortens a pregnancy program as soon as it has an end date. */
+export function getEnrollmentWeeks(program: Program, summary: Summary): number {
   if (program.id === GENTLE_PROGRAM_ID) return MAX_ENROLLMENT_WEEKS;
+  const { profile } = summary;
+  const { startDate } = summary.enrollment;
   const endDate = program.pregnancyStatus === profile.pregnancyStatus ? findStageEndDate(profile) : null;
   if (!endDate || endDate < startDate) return program.weeks;
-  const weeks = Math.min(MAX_ENROLLMENT_WEEKS, Math.floor(countDaysBetween(startDate, endDate) / 7) + 1);
-  return profile.pregnancyStatus === 'pregnant' ? weeks : Math.max(weeks, program.weeks);
+
+  const dayCount = countDaysBetween(startDate, endDate);
+  if (profile.pregnancyStatus === 'postnatal') return Math.max(countProgramWeeks(dayCount), program.weeks);
+  const boundedPauses = listPausedRanges(summary).filter(({ end }) => Number.isFinite(end));
+  return countProgramWeeks(dayCount - countPausedDays(boundedPauses, startDate, endDate));
 }

@@ -2,9 +2,9 @@ import type { ActionContext } from '../actions/context';
 import { sortByStamp } from '../actions/stamp';
 import type { Program, WorkoutTemplate } from '../catalog/schema';
 import { findById, sumBy } from '../collections';
-import { fromEpochDay, toEpochDay, type DateKey } from '../dates';
+import { countDaysBetween, fromEpochDay, toEpochDay, type DateKey } from '../dates';
 import { isLateEvening } from './optionalDates';
-import { isPausedOn, listPausedRanges } from './pauses';
+import { countPausedDays, isPausedOn, listPausedRanges } from './pauses';
 import type { Enrollment } from './types';
 import type { Summary } from '../member/types';
 
@@ -95,12 +95,8 @@ export function replaceEnrollment(summary: Summary, updated: Enrollment): Summar
 
 /** Unpaused days from the start date up to `date`. During a pause, this is the day that she resumes on. */
 export function getProgramDayIndex(summary: Summary, date: DateKey): number {
-  const startDay = toEpochDay(summary.enrollment.startDate);
-  const endDay = toEpochDay(date);
-  const pausedDayCount = sumBy(listPausedRanges(summary), (range) =>
-    Math.max(0, Math.min(range.end, endDay) - Math.max(range.start, startDay)),
-  );
-  return endDay - startDay - pausedDayCount;
+  const { startDate } = summary.enrollment;
+  return countDaysBetween(startDate, date) - countPausedDays(listPausedRanges(summary), startDate, date);
 }
 
 /** The inverse of `getProgramDayIndex`. Null when an open pause leaves the date unknown. */

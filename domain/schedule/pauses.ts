@@ -1,4 +1,4 @@
-import { rankByScore } from '../collections';
+import { rankByScore, sumBy } from '../collections';
 import { fromEpochDay, toEpochDay, type DateKey } from '../dates';
 import { isInRanges, type DayRange } from '../member/toggles';
 import type { Summary } from '../member/types';
@@ -33,6 +33,17 @@ export function listPausedRanges(summary: Summary): readonly DayRange[] {
 
 export function isPausedOn(summary: Summary, date: DateKey): boolean {
   return isInRanges(listPausedRanges(summary), toEpochDay(date));
+}
+
+/** The days of `pausedRanges` from `fromDate` inclusive to `toDate` exclusive. */
+export function countPausedDays(
+  pausedRanges: readonly DayRange[],
+  fromDate: DateKey,
+  toDate: DateKey,
+): number {
+  return sumBy(pausedRanges, ({ start, end }) =>
+    Math.max(0, Math.min(end, toEpochDay(toDate)) - Math.max(start, toEpochDay(fromDate))),
+  );
 }
 
 /** The first `count` unpaused dates from `fromDate`. There are fewer if a pause has no end. */

@@ -16,7 +16,7 @@ import { getEnrollmentWeeks } from '../pregnancy/stagePlan';
  * before a new catalogue stay as they were planned, and a completed enrollment keeps its length.
  */
 function alignEnrollmentWithProgram(summary: Summary, isNewCatalog: boolean, catalog: Catalog): Enrollment {
-  const { enrollment, profile } = summary;
+  const { enrollment } = summary;
   const program = catalog.programs.find(enrollment.programId);
   if (!program) return enrollment;
 
@@ -24,7 +24,7 @@ function alignEnrollmentWithProgram(summary: Summary, isNewCatalog: boolean, cat
   const weeks =
     getEnrollmentState(summary, revisionDate) === 'completed'
       ? enrollment.weeks
-      : getEnrollmentWeeks(program, profile, enrollment.startDate);
+      : getEnrollmentWeeks(program, summary);
   const derivedIndexes = listMainDayIndexes({ ...summary, enrollment: { ...enrollment, weeks } }, catalog);
   const storedIndexes = enrollment.workoutDayIndexes ?? derivedIndexes;
   // `compactPlanHistory` drops the settings of dates that cannot be replanned.
