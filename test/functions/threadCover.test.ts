@@ -118,7 +118,9 @@ describe('a flagged thread', () => {
   });
 
   it('loses its grant when she deletes her account', async () => {
-    await getFirestore().runTransaction((transaction) => hideFromCommunity(transaction, 'member'));
+    await getFirestore().runTransaction((transaction) =>
+      hideFromCommunity(transaction, 'member', 40 * HOUR_MS),
+    );
     expect(await readThreadField('coverGrant')).toBeNull();
   });
 });
