@@ -1,7 +1,7 @@
 import type { ActionContext } from '../actions/context';
 import { sortByStamp } from '../actions/stamp';
 import type { Program, WorkoutTemplate } from '../catalog/schema';
-import { findById, sumBy } from '../collections';
+import { findById } from '../collections';
 import { countDaysBetween, fromEpochDay, toEpochDay, type DateKey } from '../dates';
 import { isLateEvening } from './optionalDates';
 import { countPausedDays, isPausedOn, listPausedRanges } from './pauses';
