@@ -14,7 +14,7 @@ export type StoredDay = Day & StoredFields;
 export type StoredProgressYear = ProgressYear & StoredFields;
 
 export interface StoredSummary extends Omit<Summary, 'history'>, StoredFields {
-  /** JSON of `EncodedDigest[]`: about 30 bytes a day, where Firestore maps would take over 300. */
+  /** JSON of `EncodedDigest[]`: about 25 bytes a day, where Firestore maps would take over 300. */
   history: string;
   /** The styles and habit ids that `history` refers to by index. */
   historyKeys: string[];
@@ -22,7 +22,7 @@ export interface StoredSummary extends Omit<Summary, 'history'>, StoredFields {
   progressRevision: number;
 }
 
-type EncodedDigest = [
+type FullDigest = [
   workoutCount: number,
   workoutMinutes: number,
   meditationCount: number,
@@ -34,7 +34,25 @@ type EncodedDigest = [
   ...efforts: number[],
 ];
 
+/** A day whose workout fields are all zero or empty. */
+type RestDayDigest = [meditationCount: number, mealCount: number, habitIndexes: number[]];
+
+type EncodedDigest = FullDigest | RestDayDigest;
+
+function isRestDay(digest: DayDigest): boolean {
+  return [
+    digest.workoutCount,
+    digest.workoutMinutes,
+    digest.plannedWorkoutCount,
+    digest.plannedWorkoutDoneCount,
+    digest.styles.length,
+    digest.efforts.length,
+  ].every((count) => count === 0);
+}
+
 function encodeDigest(digest: DayDigest, keys: string[]): EncodedDigest {
+  const habitIndexes = digest.habitIds.map((habitId) => keys.indexOf(habitId));
+  if (isRestDay(digest)) return [digest.meditationCount, digest.mealCount, habitIndexes];
   return [
     digest.workoutCount,
     digest.workoutMinutes,
@@ -43,12 +61,22 @@ function encodeDigest(digest: DayDigest, keys: string[]): EncodedDigest {
     digest.plannedWorkoutCount,
     digest.plannedWorkoutDoneCount,
     digest.styles.map((style) => keys.indexOf(style)),
-    digest.habitIds.map((habitId) => keys.indexOf(habitId)),
+    habitIndexes,
     ...digest.efforts,
   ];
 }
 
-function decodeDigest(encoded: EncodedDigest, keys: string[]): DayDigest {
+function isRestDayDigest(encoded: EncodedDigest): encoded is RestDayDigest {
+  return encoded.length === 3;
+}
+
+function expandDigest(encoded: EncodedDigest): FullDigest {
+  if (!isRestDayDigest(encoded)) return encoded;
+  const [meditationCount, mealCount, habitIndexes] = encoded;
+  return [0, 0, meditationCount, mealCount, 0, 0, [], habitIndexes];
+}
+
+function decodeDigest(encoded: FullDigest, keys: string[]): DayDigest {
   return {
     workoutCount: encoded[0],
     workoutMinutes: encoded[1],
@@ -71,7 +99,7 @@ export function encodeSummary(summary: Summary, revision: number, progressRevisi
 export function decodeSummary(stored: StoredSummary): Summary {
   const { formatVersion, revision, progressRevision, history, historyKeys, ...fields } = stored;
   const digests: EncodedDigest[] = JSON.parse(history);
-  return { ...fields, history: digests.map((digest) => decodeDigest(digest, historyKeys)) };
+  return { ...fields, history: digests.map((digest) => decodeDigest(expandDigest(digest), historyKeys)) };
 }
 
 export function encodeDocument<Content>(content: Content, revision: number): Content & StoredFields {
