@@ -51,8 +51,23 @@ function listRosterIndexFields() {
   ]);
 }
 
+/** lib/firestore/inbox.ts builds each query from two statements. */
+function listInboxIndexFields() {
+  const orderFields = [
+    { fieldPath: 'waitingSince', order: 'ASCENDING' },
+    { fieldPath: 'lastMessageAt', order: 'DESCENDING' },
+  ];
+  return ['readerIds', 'coverGrant.staffIds'].flatMap((fieldPath) =>
+    orderFields.map((orderField) => [{ fieldPath, arrayConfig: 'CONTAINS' }, orderField]),
+  );
+}
+
 it('declares exactly the composite indexes that the queries need', () => {
-  const requiredFields = [...statements.map(getCompositeFields).filter(Boolean), ...listRosterIndexFields()];
+  const requiredFields = [
+    ...statements.map(getCompositeFields).filter(Boolean),
+    ...listRosterIndexFields(),
+    ...listInboxIndexFields(),
+  ];
   const declaredFields = indexes.map((index) => index.fields);
   expect(declaredFields).toEqual(expect.arrayContaining(requiredFields));
   expect(requiredFields).toEqual(expect.arrayContaining(declaredFields));
