@@ -66,7 +66,7 @@ test(
     await writeMessage(page, 'Is <b>this</b> right?');
     await expect(getText(page, /· Sent$/)).toBeVisible();
 
-    await getButton(secondPage, new RegExp(`${member.name} Is <b>this</b> right.*1 unread`)).click();
+    await getButton(secondPage, new RegExp(`${member.name} .*: Is <b>this</b> right.*1 unread`)).click();
     await expect(getText(page, /· Read$/)).toBeVisible();
     await getButton(page, 'Back').click();
     await getButton(page, 'Back').click();
